@@ -1,0 +1,1 @@
+export const SPACE_STEP = 4;
