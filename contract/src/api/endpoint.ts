@@ -1,0 +1,50 @@
+import type * as z from 'zod';
+import type { Role } from '../rules/roles';
+
+export type Access = 'anyone' | 'signed_in' | Role | 'operator';
+
+/** One route of the API. It drives the server's checks, the OpenAPI document, the typed client and the forms. */
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** With `:name` for each of `params`. */
+  path: `/${string}`;
+  summary: string;
+  access: Access;
+  /** A suspended account can only read, unless this is set. */
+  openToSuspended?: true;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  /** Named in lower case. */
+  headers?: z.ZodObject;
+  body?: z.ZodType;
+  /** For a body of raw bytes in place of JSON. */
+  upload?: { type: string; maxBytes: number };
+  /** Counted by account, or by network address where no token is needed. */
+  rateLimit?: RateLimit;
+  /** Defaults to 200, or to 204 when there is nothing to answer. */
+  status?: 201 | 202;
+  response?: z.ZodType;
+  /** The media type of an answer that is not JSON. */
+  produces?: string;
+}
+
+export interface RateLimit {
+  max: number;
+  seconds: number;
+}
+
+/** A feature's endpoints by name. Declare with `satisfies`, which keeps each one's exact types. */
+export type Endpoints = Record<string, Endpoint>;
+
+export type RequestPart = 'params' | 'query' | 'headers' | 'body';
+
+/** What a caller sends. */
+export type Sent<E extends Endpoint> = { [Part in keyof E & RequestPart]: z.input<E[Part]> };
+
+/** The same once checked, with its defaults filled in. */
+export type Received<E extends Endpoint> = { [Part in keyof E & RequestPart]: z.output<E[Part]> };
+
+export type Answer<E extends Endpoint> = E extends { response: z.ZodType } ? z.output<E['response']> : void;
+
+/** Every reply carries the server's clock, which the app trusts over the device's. */
+export const SERVER_TIME_HEADER = 'x-server-time';

@@ -1,0 +1,66 @@
+import * as z from 'zod';
+import { fault, tooSmall } from '../text/field-faults';
+
+// PostgreSQL can store neither a NUL nor half of a surrogate pair.
+const LONE_SURROGATE = /[\ud800-\udfff]/u;
+
+const storableText = z.string().refine(
+  (value) => !value.includes('\0') && !LONE_SURROGATE.test(value),
+  fault({
+    en: 'This holds a character that cannot be stored.',
+    fr: 'Ce texte contient un caractère impossible à enregistrer.',
+  }),
+);
+
+/** A name or other short text, without the spaces around it. Lengths count code points. */
+export function line(min: number, max: number): z.ZodString {
+  return storableText.trim().min(min).max(max);
+}
+
+/** Free text, kept exactly as typed. Spaces around it do not count towards `min`. */
+export function paragraph(min: number, max: number): z.ZodString {
+  const trimmed = z.string().trim().min(min);
+  return storableText
+    .max(max)
+    .refine((value) => trimmed.safeParse(value).success, fault(tooSmall('string', min)))
+    .meta({ minLength: min });
+}
+
+export const id = z.guid().toLowerCase();
+export const idParam = z.object({ id });
+
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);
+
+const inOurCentury = z.refine<string>(
+  (value) => value.startsWith('20'),
+  fault({ en: 'Use a year from 2000 to 2099.', fr: 'Indiquez une année entre 2000 et 2099.' }),
+);
+
+export const date = z.iso.date().check(inOurCentury);
+
+/** An instant that a caller sends. ISO 8601 lets it leave the seconds out. */
+export const instant = z
+  .string()
+  .max(40)
+  .overwrite((value) => value.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'))
+  .check(z.iso.datetime({ offset: true }), inOurCentury);
+
+// The server writes these three itself, so they are described but not checked again.
+export const instantOut = z.string().meta({ format: 'date-time' });
+export const dateOut = z.string().meta({ format: 'date' });
+/** Sent beside an instant, because phones cannot be trusted to know every time zone. */
+export const localTimeOut = z
+  .string()
+  .describe('The time at the door with its offset: 2030-01-31T09:00+01:00.');
+
+/** A number in a query string. */
+export function queryNumber<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema>, number> {
+  return z.preprocess(
+    (value: number | string) => (typeof value === 'string' && value.trim() !== '' ? Number(value) : value),
+    schema,
+  ) as z.ZodType<z.output<Schema>, number>;
+}
+
+/** A yes or no in a query string. */
+export const queryFlag = z.union([z.boolean(), z.stringbool()]);

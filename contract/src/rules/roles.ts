@@ -1,0 +1,2 @@
+export const ROLES = ['customer', 'tradesperson'] as const;
+export type Role = (typeof ROLES)[number];

@@ -1,0 +1,44 @@
+/** Weekday 0 is Sunday. Times are `HH:mm`, and `24:00` is a valid end. */
+export interface AvailabilityRule {
+  weekday: number;
+  startTime: string;
+  endTime: string;
+}
+
+/** Half-open: it holds `start` and not `end`. */
+export interface Interval {
+  start: number;
+  end: number;
+}
+
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
+
+export function minuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+/** Each weekday's working windows, in minutes of the day. */
+export function weeklyWindows(rules: readonly AvailabilityRule[]): Interval[][] {
+  return WEEKDAYS.map((weekday) =>
+    mergeIntervals(
+      rules
+        .filter((rule) => rule.weekday === weekday)
+        .map((rule) => ({ start: minuteOfDay(rule.startTime), end: minuteOfDay(rule.endTime) })),
+    ),
+  );
+}
+
+/** Puts intervals in order, joining those that overlap or touch. */
+export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
+  const merged: Interval[] = [];
+  let open: Interval | undefined;
+  for (const { start, end } of [...intervals].sort((a, b) => a.start - b.start)) {
+    if (open && start <= open.end) {
+      open.end = Math.max(open.end, end);
+    } else {
+      open = { start, end };
+      merged.push(open);
+    }
+  }
+  return merged;
+}
