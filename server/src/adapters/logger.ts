@@ -1,0 +1,31 @@
+import { pino, type DestinationStream, type Level, type Logger } from 'pino';
+import { sqlState } from '../db/driver';
+
+interface LoggedError {
+  type: string;
+  code?: unknown;
+  message?: string;
+  stack?: string[];
+  cause?: LoggedError;
+}
+
+export function createLogger(level: Level, destination?: DestinationStream): Logger {
+  return pino({ level, base: undefined, serializers: { err: withoutPersonalData } }, destination);
+}
+
+function withoutPersonalData(error: unknown): LoggedError {
+  if (!(error instanceof Error)) return { type: typeof error };
+  return {
+    type: error.constructor.name,
+    code: 'code' in error ? error.code : undefined,
+    message: namesOnlyCode(error) ? error.message : undefined,
+    stack: error.stack?.replace(error.message, '').match(/(?<=^ {4}at ).*/gm) ?? undefined,
+    cause: error.cause === undefined ? undefined : withoutPersonalData(error.cause),
+  };
+}
+
+// Other messages can quote a row, an e-mail address or a request. These name a property, column or constraint.
+function namesOnlyCode(error: Error): boolean {
+  const isSlip = (error instanceof TypeError || error instanceof ReferenceError) && !('code' in error);
+  return isSlip || /^(23|40|42)/.test(sqlState(error) ?? '');
+}

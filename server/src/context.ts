@@ -1,0 +1,30 @@
+import type { PublicSettings } from '@tradesman/contract/api/service-info';
+import type { Logger } from 'pino';
+import type { Clock } from './adapters/clock';
+import type { PushService } from './adapters/expo-push';
+import type { Mailer } from './adapters/mailer';
+import type { Db } from './db/schema';
+import type { Streams } from './live/streams';
+
+export interface Settings extends PublicSettings {
+  databaseUrl: string;
+  poolSize: number;
+  /** Where users reach this server, without a closing slash. */
+  publicUrl: string;
+  limitRequestRates: boolean;
+}
+
+/** What an entry point chooses and hands in. */
+export interface Dependencies {
+  settings: Settings;
+  clock: Clock;
+  mailer: Mailer;
+  push: PushService;
+  log: Logger;
+}
+
+/** What every operation works with. */
+export interface Context extends Dependencies {
+  db: Db;
+  streams: Streams;
+}

@@ -1,0 +1,59 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type Driver } from 'kysely';
+import pg from 'pg';
+import { PreparingDriver } from './driver';
+import type { Db, Tables } from './schema';
+
+// Waiting for a connection and then for its answer must fit in the 5 seconds within which callers get a 503.
+const REQUEST_TIMEOUTS: pg.PoolConfig = {
+  connectionTimeoutMillis: 2200,
+  statement_timeout: 2200,
+  query_timeout: 2500,
+  idleTimeoutMillis: 30_000,
+  // A server that hangs or is cut off must not keep its locks.
+  idle_in_transaction_session_timeout: 10_000,
+  options: '-c idle_session_timeout=40s -c jit=off',
+};
+
+const DATE_ARRAY = 1182;
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+// A date has no zone, so it stays `YYYY-MM-DD`.
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(DATE_ARRAY, (dates) => dates.match(/[\d-]+/g) ?? []);
+
+export function createPool(config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({ keepAlive: true, ...config });
+  // A lost connection fails its query and leaves the pool. Unheard, its event would also end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
+
+/** For serving requests: every wait is short. */
+export function openDatabase(url: string, poolSize: number): Db {
+  return overPool(createPool({ connectionString: url, max: poolSize, types, ...REQUEST_TIMEOUTS }));
+}
+
+/** For migrations, imports and commands, whose statements may take minutes. */
+export async function withPatientDatabase<T>(url: string, work: (db: Db) => Promise<T>): Promise<T> {
+  const db = overPool(createPool({ connectionString: url, max: 3, types, connectionTimeoutMillis: 10_000 }));
+  try {
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
+}
+
+function overPool(pool: pg.Pool): Db {
+  class PreparingDialect extends PostgresDialect {
+    override createDriver(): Driver {
+      return new PreparingDriver(pool);
+    }
+  }
+  return new Kysely<Tables>({
+    dialect: new PreparingDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

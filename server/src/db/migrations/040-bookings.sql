@@ -1,0 +1,35 @@
+create extension if not exists btree_gist;
+
+create table bookings (
+  id uuid primary key default gen_random_uuid(),
+  customer_id uuid not null references users,
+  tradesperson_id uuid not null references users,
+  -- The service as it was when booked: editing or removing it never rewrites history.
+  service_id uuid not null,
+  service_name text not null,
+  price_from numeric,
+  currency text not null,
+  duration_minutes integer not null,
+  trades text[] not null,
+  timezone text not null,
+  slot_start timestamptz not null,
+  slot_end timestamptz not null check (slot_end > slot_start),
+  -- The job's place and description are emptied when the customer's data is purged.
+  address_line text,
+  area text,
+  lat double precision,
+  lon double precision,
+  description text not null,
+  status text not null check (
+    status in ('requested', 'confirmed', 'in_progress', 'completed', 'declined', 'cancelled', 'expired')
+  ),
+  active boolean not null generated always as (status in ('requested', 'confirmed', 'in_progress')) stored,
+  status_history jsonb not null,
+  cancel_reason text,
+  reviewed boolean not null default false,
+  created_at timestamptz not null,
+  updated_at timestamptz not null,
+  constraint no_double_booking
+    exclude using gist (tradesperson_id with =, tstzrange(slot_start, slot_end) with &&) where (active)
+);
+create index bookings_diary on bookings (tradesperson_id, slot_start) include (slot_end, lat, lon, id) where active;

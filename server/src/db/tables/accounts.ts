@@ -1,0 +1,22 @@
+import type { Role } from '@tradesman/contract/rules/roles';
+import type { Language } from '@tradesman/contract/text/language';
+import type { Generated } from 'kysely';
+
+export interface AccountTables {
+  users: {
+    id: Generated<string>;
+    role: Role;
+    email: string | null;
+    passwordHash: string | null;
+    displayName: string;
+    phone: string | null;
+    photoId: string | null;
+    language: Generated<Language>;
+    notificationsOn: Generated<boolean>;
+    isOperator: Generated<boolean>;
+    suspensionReason: string | null;
+    createdAt: Date;
+    deletionRequestedAt: Date | null;
+  };
+  sessions: { id: Generated<string>; tokenHash: Buffer; userId: string; createdAt: Date; lastUsedAt: Date };
+}

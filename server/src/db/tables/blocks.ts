@@ -1,0 +1,3 @@
+export interface BlockTables {
+  blocks: { blockerId: string; blockedId: string; createdAt: Date };
+}

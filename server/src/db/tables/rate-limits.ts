@@ -1,0 +1,3 @@
+export interface RateLimitTables {
+  rateLimits: { keyHash: Buffer; hits: number; endsAt: Date };
+}

@@ -1,0 +1,44 @@
+import type { Trade } from '@tradesman/contract/rules/trades';
+import type { AvailabilityRule } from '@tradesman/contract/rules/working-hours';
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { Json } from './columns';
+
+export interface TradespersonTables {
+  profiles: {
+    userId: string;
+    bio: string;
+    trades: Trade[];
+    skills: string[];
+    baseLat: number;
+    baseLon: number;
+    serviceRadiusKm: number;
+    timezone: string;
+    active: boolean;
+    ratingSum: Generated<number>;
+    ratingCount: Generated<number>;
+  };
+  services: {
+    id: Generated<string>;
+    seq: GeneratedAlways<number>;
+    tradespersonId: string;
+    name: string;
+    priceFrom: number | null;
+    currency: string;
+    durationMinutes: number;
+  };
+  availability: {
+    tradespersonId: string;
+    slotMinutes: number;
+    rules: Json<AvailabilityRule[]>;
+    blockedDates: string[];
+    bufferMinutes: Generated<number>;
+    travelKmh: number | null;
+  };
+  busyTimes: {
+    id: Generated<string>;
+    tradespersonId: string;
+    startsAt: Date;
+    endsAt: Date;
+    note: string | null;
+  };
+}

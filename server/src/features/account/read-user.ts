@@ -1,0 +1,18 @@
+import type { User } from '@tradesman/contract/api/account';
+import type { Db } from '../../db/schema';
+import { photoUrl } from '../photos/photo-url';
+
+export async function readUser(db: Db, userId: string): Promise<User> {
+  const { email, photoId, createdAt, ...user } = await db
+    .selectFrom('users')
+    .select(['id', 'role', 'displayName', 'email', 'phone', 'photoId', 'language'])
+    .select(['notificationsOn', 'isOperator', 'suspensionReason', 'createdAt'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return {
+    ...user,
+    email: email ?? '',
+    photoUrl: photoId && photoUrl(photoId),
+    createdAt: createdAt.toISOString(),
+  };
+}

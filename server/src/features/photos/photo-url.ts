@@ -1,0 +1,3 @@
+export function photoUrl(photoId: string): string {
+  return `/photos/${photoId}`;
+}

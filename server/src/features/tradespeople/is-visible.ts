@@ -1,0 +1,10 @@
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+/** Whether customers can find and book this tradesperson. */
+export function isVisible(tradespersonId: string | Expression<string>): RawBuilder<boolean> {
+  return sql<boolean>`exists (
+    select from profiles shown join users account on account.id = shown.user_id
+    where shown.user_id = ${tradespersonId} and shown.active
+      and account.deletion_requested_at is null and account.suspension_reason is null
+      and exists (select from services where services.tradesperson_id = shown.user_id))`;
+}

@@ -1,0 +1,67 @@
+import type { Endpoint } from '@tradesman/contract/api/endpoint';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import { admit, type Caller } from './access';
+import { countAgainstLimit } from './rate-limit';
+import { languageOf, readRequest } from './read-request';
+import type { Route } from './route';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+/** A request's way through the server: access, rate limit, schemas, the handler, and the answer's schema. */
+export function bindRoute(http: FastifyInstance, context: Context, { endpoint, handle }: Route): void {
+  const status = endpoint.status ?? (endpoint.response || endpoint.produces ? 200 : 204);
+
+  http.register(async (scope) => {
+    if (endpoint.upload) {
+      scope.removeAllContentTypeParsers();
+      scope.addContentTypeParser(endpoint.upload.type, { parseAs: 'buffer' }, (_request, bytes, done) =>
+        done(null, bytes),
+      );
+    }
+    scope.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      bodyLimit: endpoint.upload?.maxBytes,
+      // Before the body is read, so that a stranger cannot make us hold one.
+      onRequest: (request) => guard(context, endpoint, request),
+      async handler(request, reply) {
+        const language = languageOf(request);
+        const received = readRequest(endpoint, request, language);
+        const call = {
+          ...context,
+          ...received,
+          caller: request.caller,
+          now: context.clock.now(),
+          language,
+          request,
+          reply,
+        };
+        reply.status(status);
+        const result = await handle(call as never);
+        if (reply.sent) return reply;
+        if (endpoint.produces) return reply.type(endpoint.produces).send(result);
+        // Parsing drops every field that the schema does not list.
+        return reply.send(endpoint.response?.parse(result));
+      },
+    });
+  });
+}
+
+async function guard(
+  { db, clock, settings }: Context,
+  endpoint: Endpoint,
+  request: FastifyRequest,
+): Promise<void> {
+  const now = clock.now();
+  if (endpoint.access !== 'anyone')
+    request.caller = await admit(db, endpoint, request.headers.authorization, now);
+  if (endpoint.rateLimit && settings.limitRequestRates) {
+    const key = `${endpoint.method} ${endpoint.path} ${request.caller?.id ?? request.ip}`;
+    await countAgainstLimit(db, key, endpoint.rateLimit, now);
+  }
+}

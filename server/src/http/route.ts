@@ -1,0 +1,30 @@
+import type { Answer, Endpoint, Received } from '@tradesman/contract/api/endpoint';
+import type { Language } from '@tradesman/contract/text/language';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import type { Caller } from './access';
+
+/** What a handler is given: the checked request, who sent it and when, and the server's context. */
+export type Call<E extends Endpoint> = Context &
+  Received<E> &
+  (E extends { upload: object } ? { body: Buffer } : unknown) &
+  (E extends { access: 'anyone' } ? unknown : { caller: Caller }) & {
+    now: Date;
+    language: Language;
+    request: FastifyRequest;
+    reply: FastifyReply;
+  };
+
+type Result<E extends Endpoint> = E extends { produces: string } ? string | Buffer | void : Answer<E>;
+
+export interface Route {
+  endpoint: Endpoint;
+  handle: (call: never) => Promise<unknown>;
+}
+
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handle: (call: Call<NoInfer<E>>) => Promise<Result<NoInfer<E>>>,
+): Route {
+  return { endpoint, handle };
+}

@@ -1,0 +1,41 @@
+import { ERROR_STATUS, type ErrorReply } from '@tradesman/contract/api/errors';
+import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
+import type { Translated } from '@tradesman/contract/text/language';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailable, sqlState } from '../db/driver';
+import { ApiError, invalidField, notFound } from './api-error';
+import { languageOf } from './read-request';
+
+const UNREADABLE_BODY: Translated = {
+  en: 'The request’s body is cut short or is not valid JSON.',
+  fr: 'Le corps de la requête est incomplet ou n’est pas du JSON valide.',
+};
+
+export function sendError(thrown: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, details } = toApiError(thrown);
+  if (code === 'internal')
+    request.log.error({ err: thrown, route: request.routeOptions.url }, 'request failed');
+  if (code === 'unavailable') request.log.warn({ err: thrown }, 'unavailable');
+
+  const language = languageOf(request);
+  const error: ErrorReply['error'] = { code, message: (details.message ?? ERROR_MESSAGES[code])[language] };
+  for (const [field, message] of Object.entries(details.fields ?? {})) {
+    (error.fields ??= {})[field] = typeof message === 'string' ? message : message[language];
+  }
+  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+  reply.status(ERROR_STATUS[code]).type('application/json').send({ error });
+}
+
+function toApiError(thrown: unknown): ApiError {
+  if (thrown instanceof ApiError) return thrown;
+  if (thrown instanceof DatabaseUnavailable) return new ApiError('unavailable');
+  // A deadlock or serialization failure changed nothing, and will very likely pass if sent again.
+  if (sqlState(thrown)?.startsWith('40')) return new ApiError('busy');
+
+  const { code, statusCode } = thrown as Partial<FastifyError>;
+  if (code === 'FST_ERR_BAD_URL' || statusCode === 404 || statusCode === 414) return notFound();
+  if (statusCode === 413) return new ApiError('too_large');
+  if (statusCode === 415) return new ApiError('unsupported_type');
+  if (statusCode && statusCode < 500) return invalidField('body', UNREADABLE_BODY);
+  return new ApiError('internal');
+}

@@ -1,0 +1,39 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context, Dependencies } from './context';
+import { openDatabase } from './db/database';
+import { features } from './features/all-features';
+import { createHttp } from './http/create-http';
+import { runMinuteJob } from './jobs/minute-job';
+import { startWorker } from './jobs/queue';
+import { Streams } from './live/streams';
+
+export interface Server {
+  /** Not yet listening. Closing it stops everything else too. */
+  http: FastifyInstance;
+  context: Context;
+  runMinuteJob: () => Promise<void>;
+}
+
+/** Builds the server over a migrated database. */
+export async function createServer(dependencies: Dependencies): Promise<Server> {
+  const { settings, log } = dependencies;
+  const db = openDatabase(settings.databaseUrl, settings.poolSize);
+  const streams = new Streams();
+  const context: Context = { ...dependencies, db, streams };
+
+  const routes = features.flatMap((feature) => feature.routes);
+  const tasks = features.flatMap((feature) => feature.tasks ?? []);
+  const minuteSteps = features.flatMap((feature) => feature.everyMinute ?? []);
+
+  const http = createHttp(context, routes);
+  await streams.start(settings.databaseUrl, log);
+  const stopWorker = await startWorker(context, tasks);
+
+  // Streams never finish by themselves, so they end before the wait for open requests.
+  http.addHook('preClose', async () => streams.stop());
+  http.addHook('onClose', async () => {
+    await stopWorker();
+    await db.destroy();
+  });
+  return { http, context, runMinuteJob: () => runMinuteJob(context, minuteSteps) };
+}

@@ -1,0 +1,73 @@
+import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
+import { Temporal } from 'temporal-polyfill';
+
+// Instants are milliseconds since 1970, and calendar dates are whole days since then.
+
+export function dayOfDate(date: string): number {
+  return Date.parse(date) / DAY;
+}
+
+export function dateOfDay(day: number): string {
+  return new Date(day * DAY).toISOString().slice(0, 10);
+}
+
+export function weekdayOf(day: number): number {
+  const THURSDAY = 4;
+  return (day + THURSDAY) % 7;
+}
+
+const zones = new Map<string, Zone>();
+
+export function zoneNamed(name: string): Zone {
+  const zone = zones.get(name) ?? new Zone(name);
+  zones.set(name, zone);
+  return zone;
+}
+
+/** A time zone in integers. It remembers each day's offset, since asking Temporal is hundreds of times slower. */
+export class Zone {
+  readonly #offsetByUtcDay = new Map<number, number>();
+
+  constructor(readonly name: string) {}
+
+  dayOf(instant: number): number {
+    return Math.floor((instant + this.offsetAt(instant)) / DAY);
+  }
+
+  /** A time that a clock change repeats is the earlier instant; one that it skips moves forward by the gap. */
+  instantOf(day: number, minuteOfDay: number): number {
+    const wallClock = day * DAY + minuteOfDay * MINUTE;
+    const before = this.offsetAt(wallClock - DAY);
+    if (this.offsetAt(wallClock - before) === before) return wallClock - before;
+    const after = this.offsetAt(wallClock + DAY);
+    return wallClock - (this.offsetAt(wallClock - after) === after ? after : before);
+  }
+
+  /** As the API sends it: `2030-01-31T09:00+01:00`. */
+  localTime(instant: number): string {
+    const offset = this.offsetAt(instant);
+    const wallClock = new Date(instant + offset).toISOString().slice(0, 16);
+    return `${wallClock}${offset < 0 ? '-' : '+'}${new Date(Math.abs(offset)).toISOString().slice(11, 16)}`;
+  }
+
+  offsetAt(instant: number): number {
+    const utcDay = Math.floor(instant / DAY);
+    const offset = this.#offsetAtStartOf(utcDay);
+    return offset === this.#offsetAtStartOf(utcDay + 1) ? offset : this.#askTemporal(instant);
+  }
+
+  #offsetAtStartOf(utcDay: number): number {
+    let offset = this.#offsetByUtcDay.get(utcDay);
+    if (offset === undefined) {
+      offset = this.#askTemporal(utcDay * DAY);
+      this.#offsetByUtcDay.set(utcDay, offset);
+    }
+    return offset;
+  }
+
+  #askTemporal(instant: number): number {
+    return (
+      Temporal.Instant.fromEpochMilliseconds(instant).toZonedDateTimeISO(this.name).offsetNanoseconds / 1e6
+    );
+  }
+}
