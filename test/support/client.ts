@@ -1,0 +1,36 @@
+/** Calls the API by its published paths, as an outside program would. */
+export function client(baseUrl: string, token?: string) {
+  async function send(method: string, path: string, body?: unknown, headers: Record<string, string> = {}) {
+    const isBytes = body instanceof Uint8Array;
+    const response = await fetch(baseUrl + path, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body !== undefined && { 'content-type': isBytes ? 'image/jpeg' : 'application/json' }),
+        ...headers,
+      },
+      ...(body !== undefined && { body: isBytes ? body : JSON.stringify(body) }),
+    });
+    const isJson = response.headers.get('content-type')?.startsWith('application/json');
+    const answer: any = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());
+    return { status: response.status, headers: response.headers, body: answer, code: answer.error?.code };
+  }
+
+  const succeeding =
+    (method: string) => async (path: string, body?: unknown, headers?: Record<string, string>) => {
+      const reply = await send(method, path, body, headers);
+      if (reply.status >= 300)
+        throw new Error(`${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`);
+      return reply.body;
+    };
+
+  return {
+    /** Gives the whole reply, whatever its status. The others give the body, and throw on an error. */
+    send,
+    get: succeeding('GET'),
+    post: succeeding('POST'),
+    put: succeeding('PUT'),
+    patch: succeeding('PATCH'),
+    delete: succeeding('DELETE'),
+  };
+}

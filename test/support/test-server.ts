@@ -1,0 +1,53 @@
+import { dropDatabase } from '@tradesman/dev/postgres';
+import { Mailbox } from '@tradesman/dev/stand-ins/mailbox';
+import { MovableClock } from '@tradesman/dev/stand-ins/movable-clock';
+import { noPush } from '@tradesman/dev/stand-ins/no-push';
+import { createLogger } from '@tradesman/server/adapters/logger';
+import type { Dependencies, Settings } from '@tradesman/server/context';
+import { createServer } from '@tradesman/server/server';
+import { client } from './client';
+import { THURSDAY_NOON } from './people';
+import { copyTemplate } from './template-database';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type Overrides = Partial<Omit<Dependencies, 'settings'>> & { settings?: Partial<Settings> };
+
+/** The real server on a free port and a database of its own, with its clock stopped at `THURSDAY_NOON`. */
+export async function startTestServer(overrides: Overrides = {}) {
+  const clock = new MovableClock();
+  clock.stopAt(new Date(THURSDAY_NOON));
+  const mailbox = new Mailbox();
+  const settings = {
+    databaseUrl: overrides.settings?.databaseUrl ?? (await copyTemplate()),
+    poolSize: 5,
+    publicUrl: '',
+    limitRequestRates: false,
+    mapStyleUrl: '/dev/map/style.json',
+    termsUrl: null,
+    privacyUrl: null,
+    contactEmail: null,
+    ...overrides.settings,
+  };
+  const log = createLogger('error');
+  const server = await createServer({ clock, mailer: mailbox, push: noPush, log, ...overrides, settings });
+  const url = await server.http.listen({ host: '127.0.0.1', port: 0 });
+  settings.publicUrl ||= url;
+
+  return {
+    url,
+    databaseUrl: settings.databaseUrl,
+    db: server.context.db,
+    clock,
+    mailbox,
+    anonymous: client(url),
+    /** Moves the clock and runs the minute job. `clock.stopAt` moves it without. */
+    async travelTo(instant: string | number | Date) {
+      clock.stopAt(new Date(instant));
+      await server.runMinuteJob();
+    },
+    async stop() {
+      await server.http.close();
+      if (!overrides.settings?.databaseUrl) await dropDatabase(settings.databaseUrl);
+    },
+  };
+}
