@@ -1,0 +1,35 @@
+import { account } from './en/account';
+import { availability } from './en/availability';
+import { bookings } from './en/bookings';
+import { common } from './en/common';
+import { day } from './en/day';
+import { messages } from './en/messages';
+import { moderation } from './en/moderation';
+import { notifications } from './en/notifications';
+import { photos } from './en/photos';
+import { places } from './en/places';
+import { proposals } from './en/proposals';
+import { qualifications } from './en/qualifications';
+import { reviews } from './en/reviews';
+import { search } from './en/search';
+import { tradespeople } from './en/tradespeople';
+import { ui } from './en/ui';
+
+export const english = {
+  account,
+  availability,
+  bookings,
+  common,
+  day,
+  messages,
+  moderation,
+  notifications,
+  photos,
+  places,
+  proposals,
+  qualifications,
+  reviews,
+  search,
+  tradespeople,
+  ui,
+};

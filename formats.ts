@@ -1,0 +1,129 @@
+import { DAY } from '@tradesman/contract/rules/durations';
+import type { Trade } from '@tradesman/contract/rules/trades';
+import type { Language } from '@tradesman/contract/text/language';
+import type { TFunction } from 'i18next';
+import { createContext, use } from 'react';
+import type { DeviceLocale } from '../device/locale';
+import { firstWeekdayIn } from './first-weekday';
+import { addDays, dateOf, differsFromDeviceClock, todayAt } from './local-time';
+
+/** A `date` is `YYYY-MM-DD` or a local time. For an instant on the device's own clock, use `onDeviceClock` first. */
+export interface Formats {
+  language: Language;
+  /** 0 is Sunday. */
+  firstWeekday: number;
+  weekdayName: (weekday: number, width: 'narrow' | 'short' | 'long') => string;
+  /** January 2027 */
+  monthTitle: (date: string) => string;
+  /** Monday 11 January */
+  longDate: (date: string) => string;
+  /** Mon 11 Jan */
+  shortDate: (date: string) => string;
+  /** 11 Jan 2027 */
+  dateWithYear: (date: string) => string;
+  /** 09:00, from a local time or from `HH:mm`. */
+  time: (time: string) => string;
+  /** Mon 11 Jan, 09:00. Given `now`, it says today or tomorrow where it can. */
+  dateAndTime: (localTime: string, now?: Date) => string;
+  /** Paris time, or nothing when the device's clock shows the same. */
+  zoneNote: (localTime: string, timezone: string) => string | undefined;
+  /** 1 h 30 */
+  duration: (minutes: number) => string;
+  /** 8.0 km */
+  distance: (km: number) => string;
+  /** 4.9 */
+  rating: (average: number) => string;
+  /** 98%, from 0.98 */
+  percent: (share: number) => string;
+  /** €70, or €70.50 */
+  money: (amount: number, currency: string) => string;
+  /** Plumber · Electrician */
+  trades: (trades: readonly Trade[]) => string;
+}
+
+export const FormatsContext = createContext<Formats>(null as never);
+
+export function useFormats(): Formats {
+  return use(FormatsContext);
+}
+
+/** Joins the parts that are there: `Plumber · 0.8 km`. */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+const A_SUNDAY = Date.UTC(2023, 0, 1);
+
+export function createFormats(language: Language, locale: DeviceLocale, t: TFunction): Formats {
+  const tag =
+    locale.languageTags.find((candidate) => candidate.startsWith(`${language}-`)) ??
+    `${language}-${locale.region}`;
+
+  // A formatter is slow to build and quick to use, so each is built once, when first needed.
+  function dateFormat(options: Intl.DateTimeFormatOptions): (instant: number) => string {
+    let format: Intl.DateTimeFormat | undefined;
+    return (instant) =>
+      (format ??= new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' })).format(instant);
+  }
+  function dayFormat(options: Intl.DateTimeFormatOptions): (date: string) => string {
+    const format = dateFormat(options);
+    return (date) => format(Date.parse(dateOf(date)));
+  }
+
+  const weekdays = {
+    narrow: dateFormat({ weekday: 'narrow' }),
+    short: dateFormat({ weekday: 'short' }),
+    long: dateFormat({ weekday: 'long' }),
+  };
+  const clock = dateFormat({ hour: '2-digit', minute: '2-digit', hour12: true });
+  const shortDate = dayFormat({ weekday: 'short', day: 'numeric', month: 'short' });
+  const oneDecimal = new Intl.NumberFormat(tag, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+
+  function time(value: string): string {
+    const hoursAndMinutes = value.length > 5 ? value.slice(11, 16) : value;
+    return locale.uses24HourClock ? hoursAndMinutes : clock(Date.parse(`2023-01-01T${hoursAndMinutes}Z`));
+  }
+
+  function day(localTime: string, now: Date | undefined): string {
+    const today = now && todayAt(localTime, now);
+    if (dateOf(localTime) === today) return t('today');
+    return today && dateOf(localTime) === addDays(today, 1) ? t('tomorrow') : shortDate(localTime);
+  }
+
+  return {
+    language,
+    firstWeekday: firstWeekdayIn(locale.region),
+    weekdayName: (weekday, width) => weekdays[width](A_SUNDAY + weekday * DAY),
+    monthTitle: dayFormat({ month: 'long', year: 'numeric' }),
+    longDate: dayFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
+    shortDate,
+    dateWithYear: dayFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
+    time,
+    dateAndTime: (localTime, now) => `${day(localTime, now)}, ${time(localTime)}`,
+    zoneNote: (localTime, timezone) =>
+      differsFromDeviceClock(localTime) ? t('zoneTime', { city: cityOf(timezone) }) : undefined,
+    duration,
+    distance: (km) => `${oneDecimal.format(km)} km`,
+    rating: (average) => oneDecimal.format(average),
+    percent: (share) => share.toLocaleString(tag, { style: 'percent' }),
+    money: (amount, currency) =>
+      amount.toLocaleString(tag, {
+        style: 'currency',
+        currency,
+        ...(Number.isInteger(amount) && { minimumFractionDigits: 0 }),
+      }),
+    trades: (trades) => dotted(...trades.map((trade) => t(`trades.${trade}`))),
+  };
+}
+
+/** New York, from `America/New_York`. */
+export function cityOf(timezone: string): string {
+  return timezone.replace(/.*\//, '').replaceAll('_', ' ');
+}
+
+function duration(minutes: number): string {
+  const hours = Math.floor(minutes / 60);
+  const rest = minutes % 60;
+  if (hours === 0) return `${rest} min`;
+  return rest === 0 ? `${hours} h` : `${hours} h ${String(rest).padStart(2, '0')}`;
+}

@@ -1,0 +1,4 @@
+import type { availability as english } from '../en/availability';
+import type { Translation } from '../translation';
+
+export const availability: Translation<typeof english> = {};

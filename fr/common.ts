@@ -1,0 +1,35 @@
+import type { common as english } from '../en/common';
+import type { Translation } from '../translation';
+
+export const common: Translation<typeof english> = {
+  appName: 'Tradesman Booking',
+  tabs: {
+    search: 'Recherche',
+    dashboard: 'Journée',
+    bookings: 'Réservations',
+    inbox: 'Alertes',
+    account: 'Compte',
+    unread_one: '{{tab}}, {{count}} non lue',
+    unread_other: '{{tab}}, {{count}} non lues',
+  },
+  trades: {
+    plumber: 'Plombier',
+    mason: 'Maçon',
+    electrician: 'Électricien',
+    carpenter: 'Menuisier',
+    painter: 'Peintre',
+    locksmith: 'Serrurier',
+    other: 'Autre',
+  },
+  offline: 'Hors ligne',
+  unreachable: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
+  today: 'aujourd’hui',
+  tomorrow: 'demain',
+  zoneTime: 'heure de {{city}}',
+  notFound: {
+    title: 'Page introuvable',
+    body: 'Ce lien ne mène nulle part ou ne concerne pas votre compte.',
+  },
+  crashed: { title: 'Cet écran ne répond plus', body: 'Rien de ce que vous avez enregistré n’est perdu.' },
+  goHome: 'Revenir à l’accueil',
+};

@@ -1,0 +1,4 @@
+import type { tradespeople as english } from '../en/tradespeople';
+import type { Translation } from '../translation';
+
+export const tradespeople: Translation<typeof english> = {};

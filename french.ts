@@ -1,0 +1,35 @@
+import { account } from './fr/account';
+import { availability } from './fr/availability';
+import { bookings } from './fr/bookings';
+import { common } from './fr/common';
+import { day } from './fr/day';
+import { messages } from './fr/messages';
+import { moderation } from './fr/moderation';
+import { notifications } from './fr/notifications';
+import { photos } from './fr/photos';
+import { places } from './fr/places';
+import { proposals } from './fr/proposals';
+import { qualifications } from './fr/qualifications';
+import { reviews } from './fr/reviews';
+import { search } from './fr/search';
+import { tradespeople } from './fr/tradespeople';
+import { ui } from './fr/ui';
+
+export const french = {
+  account,
+  availability,
+  bookings,
+  common,
+  day,
+  messages,
+  moderation,
+  notifications,
+  photos,
+  places,
+  proposals,
+  qualifications,
+  reviews,
+  search,
+  tradespeople,
+  ui,
+};
