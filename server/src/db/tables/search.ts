@@ -1,1 +1,4 @@
-export interface SearchTables {}
+export interface SearchTables {
+  listings: { tradespersonId: string; computedAt: Date };
+  newlyBooked: { tradespersonId: string };
+}
