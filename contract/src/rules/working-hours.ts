@@ -13,6 +13,10 @@ export interface Interval {
 
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 
+export const SLOT_LENGTHS = [30, 60, 90, 120] as const;
+export type SlotLength = (typeof SLOT_LENGTHS)[number];
+export const DEFAULT_SLOT_MINUTES: SlotLength = 60;
+
 export function minuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }

@@ -5,6 +5,7 @@ create table profiles (
   skills text[] not null,
   base_lat double precision not null,
   base_lon double precision not null,
+  base_label text,
   service_radius_km integer not null check (service_radius_km between 1 and 100),
   timezone text not null,
   active boolean not null,

@@ -1,5 +1,5 @@
 import type { Trade } from '@tradesman/contract/rules/trades';
-import type { AvailabilityRule } from '@tradesman/contract/rules/working-hours';
+import type { AvailabilityRule, SlotLength } from '@tradesman/contract/rules/working-hours';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Json } from './columns';
 
@@ -11,6 +11,7 @@ export interface TradespersonTables {
     skills: string[];
     baseLat: number;
     baseLon: number;
+    baseLabel: string | null;
     serviceRadiusKm: number;
     timezone: string;
     active: boolean;
@@ -28,7 +29,7 @@ export interface TradespersonTables {
   };
   availability: {
     tradespersonId: string;
-    slotMinutes: number;
+    slotMinutes: SlotLength;
     rules: Json<AvailabilityRule[]>;
     blockedDates: string[];
     bufferMinutes: Generated<number>;

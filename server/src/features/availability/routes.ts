@@ -1,3 +1,25 @@
+import { availabilityApi } from '@tradesman/contract/api/availability';
 import type { Feature } from '../../feature';
+import { route } from '../../http/route';
+import { readHours, saveHours } from './hours';
+import { listSlots } from './list-slots';
 
-export const availability: Feature = { routes: [] };
+export const availability: Feature = {
+  routes: [
+    route(availabilityApi.slots, listSlots),
+    route(availabilityApi.get, ({ db, caller }) => readHours(db, caller.id)),
+    route(availabilityApi.save, saveHours),
+  ],
+  personalData: {
+    availability: {
+      export: (db, userId) =>
+        db.selectFrom('availability').selectAll().where('tradespersonId', '=', userId).execute(),
+      erase: (trx, userId) => trx.deleteFrom('availability').where('tradespersonId', '=', userId).execute(),
+    },
+    busyTimes: {
+      export: (db, userId) =>
+        db.selectFrom('busyTimes').selectAll().where('tradespersonId', '=', userId).execute(),
+      erase: (trx, userId) => trx.deleteFrom('busyTimes').where('tradespersonId', '=', userId).execute(),
+    },
+  },
+};

@@ -1,4 +1,5 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { blockedBetween } from '../blocks/blocked-between';
 
 /** Whether customers can find and book this tradesperson. */
 export function isVisible(tradespersonId: string | Expression<string>): RawBuilder<boolean> {
@@ -7,4 +8,8 @@ export function isVisible(tradespersonId: string | Expression<string>): RawBuild
     where shown.user_id = ${tradespersonId} and shown.active
       and account.deletion_requested_at is null and account.suspension_reason is null
       and exists (select from services where services.tradesperson_id = shown.user_id))`;
+}
+
+export function isBookableBy(tradespersonId: string, customerId: string): RawBuilder<boolean> {
+  return sql<boolean>`(${isVisible(tradespersonId)} and not ${blockedBetween(tradespersonId, customerId)})`;
 }

@@ -1,3 +1,31 @@
+import { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
 import type { Feature } from '../../feature';
+import { route } from '../../http/route';
+import { readOwnProfile, saveProfile } from './own-profile';
+import { readTradesperson } from './read-tradesperson';
+import { addService, editService, listServices, removeService } from './services';
 
-export const tradespeople: Feature = { routes: [] };
+export const tradespeople: Feature = {
+  routes: [
+    route(tradespeopleApi.get, readTradesperson),
+    route(tradespeopleApi.getProfile, ({ db, caller }) => readOwnProfile(db, caller.id)),
+    route(tradespeopleApi.saveProfile, saveProfile),
+    route(tradespeopleApi.listServices, async ({ db, caller }) => ({
+      items: await listServices(db, caller.id),
+      nextCursor: null,
+    })),
+    route(tradespeopleApi.addService, addService),
+    route(tradespeopleApi.editService, editService),
+    route(tradespeopleApi.removeService, removeService),
+  ],
+  personalData: {
+    profiles: {
+      export: (db, userId) => db.selectFrom('profiles').selectAll().where('userId', '=', userId).execute(),
+      erase: (trx, userId) => trx.deleteFrom('profiles').where('userId', '=', userId).execute(),
+    },
+    services: {
+      export: listServices,
+      erase: (trx, userId) => trx.deleteFrom('services').where('tradespersonId', '=', userId).execute(),
+    },
+  },
+};

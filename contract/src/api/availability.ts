@@ -1,0 +1,125 @@
+import * as z from 'zod';
+import { DAY } from '../rules/durations';
+import { SLOT_LENGTHS } from '../rules/working-hours';
+import { fault } from '../text/field-faults';
+import type { Endpoints } from './endpoint';
+import {
+  date,
+  dateOut,
+  id,
+  idParam,
+  instantOut,
+  latitude,
+  localTimeOut,
+  longitude,
+  queryNumber,
+} from './fields';
+
+export const MAX_RULES = 50;
+export const MAX_BLOCKED_DATES = 366;
+const MAX_DAYS_ASKED = 92;
+
+const timeOfDay = z
+  .string()
+  .refine((time) => /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/.test(time), {
+    ...fault({ en: 'Use a time from 00:00 to 24:00.', fr: 'Indiquez une heure entre 00:00 et 24:00.' }),
+    abort: true,
+  })
+  .max(5);
+
+const rule = z.object({ weekday: z.int().min(0).max(6), startTime: timeOfDay, endTime: timeOfDay }).refine(
+  ({ startTime, endTime }) => startTime < endTime,
+  fault(
+    {
+      en: 'The end must come after the start. To work through the night, split the hours at midnight.',
+      fr: 'La fin doit suivre le début. Pour travailler de nuit, coupez la plage à minuit.',
+    },
+    ['endTime'],
+  ),
+);
+
+export const availability = z.object({
+  slotMinutes: z.literal(SLOT_LENGTHS),
+  rules: z.array(rule).max(MAX_RULES),
+  blockedDates: z.array(date).max(MAX_BLOCKED_DATES).default([]),
+  bufferMinutes: z.int().min(0).max(720).default(0),
+  travelKmh: z.number().min(1).max(130).nullable().default(null),
+});
+export type Availability = z.infer<typeof availability>;
+
+const slotsQuery = z
+  .object({
+    from: date,
+    to: date,
+    serviceId: id.optional(),
+    lat: queryNumber(latitude).optional(),
+    lon: queryNumber(longitude).optional(),
+  })
+  .refine(
+    ({ from, to }) => !(Date.parse(to) < Date.parse(from)),
+    fault(
+      {
+        en: 'The last day cannot come before the first.',
+        fr: 'Le dernier jour ne peut pas précéder le premier.',
+      },
+      ['to'],
+    ),
+  )
+  .refine(
+    ({ from, to }) => !(Date.parse(to) - Date.parse(from) >= MAX_DAYS_ASKED * DAY),
+    fault(
+      { en: `Ask for ${MAX_DAYS_ASKED} days at most.`, fr: `Demandez ${MAX_DAYS_ASKED} jours au plus.` },
+      ['to'],
+    ),
+  )
+  .refine(
+    ({ lat, lon }) => lat === undefined || lon !== undefined,
+    fault({ en: 'Give a longitude with the latitude.', fr: 'Indiquez aussi la longitude.' }, ['lon']),
+  )
+  .refine(
+    ({ lat, lon }) => lon === undefined || lat !== undefined,
+    fault({ en: 'Give a latitude with the longitude.', fr: 'Indiquez aussi la latitude.' }, ['lat']),
+  );
+
+const slot = z.object({
+  start: instantOut,
+  end: instantOut,
+  localStart: localTimeOut,
+  localEnd: localTimeOut,
+});
+export type Slot = z.infer<typeof slot>;
+
+const freeSlots = z.object({
+  timezone: z.string(),
+  today: dateOut.describe('In the tradesperson’s zone.'),
+  lastBookableDate: dateOut,
+  slots: z.array(slot),
+});
+export type FreeSlots = z.infer<typeof freeSlots>;
+
+export const availabilityApi = {
+  slots: {
+    method: 'GET',
+    path: '/tradespeople/:id/slots',
+    summary: 'List a tradesperson’s free slots, between two dates in their zone',
+    access: 'signed_in',
+    params: idParam,
+    query: slotsQuery,
+    response: freeSlots,
+  },
+  get: {
+    method: 'GET',
+    path: '/me/availability',
+    summary: 'Read your hours',
+    access: 'tradesperson',
+    response: availability,
+  },
+  save: {
+    method: 'PUT',
+    path: '/me/availability',
+    summary: 'Replace your hours, leaving your bookings as they are',
+    access: 'tradesperson',
+    body: availability,
+    response: availability,
+  },
+} satisfies Endpoints;

@@ -1,0 +1,137 @@
+import * as z from 'zod';
+import { TRADES } from '../rules/trades';
+import { fault } from '../text/field-faults';
+import type { Endpoints } from './endpoint';
+import { idParam, latitude, line, longitude, paragraph } from './fields';
+import { pageOf } from './paging';
+
+export const DEFAULT_SERVICE_RADIUS_KM = 25;
+export const MAX_SERVICES = 50;
+export const MAX_SKILLS = 30;
+
+const withoutRepeats = <T>(items: T[]): T[] => [...new Set(items)];
+
+export const profileInput = z.object({
+  bio: paragraph(0, 2000).default(''),
+  trades: z.array(z.enum(TRADES)).min(1).max(TRADES.length).overwrite(withoutRepeats),
+  skills: z.array(line(1, 60)).max(MAX_SKILLS).overwrite(withoutRepeats).default([]),
+  baseLat: latitude,
+  baseLon: longitude,
+  baseLabel: line(0, 300).nullish().describe('Reminds the owner where the base is. Nobody else sees it.'),
+  serviceRadiusKm: z.int().min(1).max(100).default(DEFAULT_SERVICE_RADIUS_KM),
+  timezone: line(1, 64).describe('An IANA name, such as Europe/Paris.'),
+  active: z.boolean().default(true),
+});
+
+export const serviceInput = z.object({
+  name: line(1, 100),
+  priceFrom: z.number().min(0).max(100_000_000).nullish(),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine(
+      (code) => /^[A-Z]{3}$/.test(code),
+      fault({
+        en: 'Use a three-letter currency code, such as EUR.',
+        fr: 'Indiquez un code de devise à trois lettres, comme EUR.',
+      }),
+    )
+    .max(3),
+  durationMinutes: z.int().min(5).max(720).optional().describe('A new service defaults to the slot length.'),
+});
+
+const publicProfile = z.object({
+  userId: z.string(),
+  bio: z.string(),
+  trades: z.array(z.enum(TRADES)),
+  skills: z.array(z.string()),
+  baseLat: z.number(),
+  baseLon: z.number(),
+  serviceRadiusKm: z.number(),
+  timezone: z.string(),
+  active: z.boolean(),
+  slotMinutes: z.number(),
+  ratingAvg: z.number().nullable(),
+  ratingCount: z.number(),
+});
+
+const profile = publicProfile.extend({ baseLabel: z.string().nullable() });
+export type Profile = z.infer<typeof profile>;
+
+const service = z.object({
+  id: z.string(),
+  tradespersonId: z.string(),
+  name: z.string(),
+  priceFrom: z.number().nullable(),
+  currency: z.string(),
+  durationMinutes: z.number(),
+});
+export type Service = z.infer<typeof service>;
+
+const tradesperson = publicProfile.extend({
+  id: z.string(),
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+  services: z.array(service),
+  bookable: z.boolean().describe('False while they are hidden from the caller’s search.'),
+});
+export type Tradesperson = z.infer<typeof tradesperson>;
+
+export const tradespeopleApi = {
+  get: {
+    method: 'GET',
+    path: '/tradespeople/:id',
+    summary: 'Read a tradesperson’s profile',
+    access: 'signed_in',
+    params: idParam,
+    response: tradesperson,
+  },
+  getProfile: {
+    method: 'GET',
+    path: '/me/profile',
+    summary: 'Read your profile, which is not found until you have saved one',
+    access: 'tradesperson',
+    response: profile,
+  },
+  saveProfile: {
+    method: 'PUT',
+    path: '/me/profile',
+    summary: 'Create or replace your profile',
+    access: 'tradesperson',
+    body: profileInput,
+    response: profile,
+  },
+  listServices: {
+    method: 'GET',
+    path: '/me/services',
+    summary: 'List all your services',
+    access: 'tradesperson',
+    response: pageOf(service),
+  },
+  addService: {
+    method: 'POST',
+    path: '/me/services',
+    summary: 'Offer a service',
+    access: 'tradesperson',
+    body: serviceInput,
+    status: 201,
+    response: service,
+  },
+  editService: {
+    method: 'PATCH',
+    path: '/me/services/:id',
+    summary: 'Change a service, leaving its bookings as they are',
+    access: 'tradesperson',
+    params: idParam,
+    body: serviceInput.partial(),
+    response: service,
+  },
+  removeService: {
+    method: 'DELETE',
+    path: '/me/services/:id',
+    summary: 'Stop offering a service, leaving its bookings as they are',
+    access: 'tradesperson',
+    params: idParam,
+  },
+} satisfies Endpoints;

@@ -1,0 +1,48 @@
+import type { Profile, tradespeopleApi } from '@tradesman/contract/api/tradespeople';
+import { DEFAULT_SLOT_MINUTES } from '@tradesman/contract/rules/working-hours';
+import type { Translated } from '@tradesman/contract/text/language';
+import { sql } from 'kysely';
+import type { Db } from '../../db/schema';
+import { invalidField, notFound } from '../../http/api-error';
+import type { Call } from '../../http/route';
+import { knownZoneName } from '../../time/zone-name';
+import { changeDiary } from '../availability/change-diary';
+
+const UNKNOWN_ZONE: Translated = {
+  en: 'Use a time zone’s name, such as Europe/Paris.',
+  fr: 'Indiquez le nom d’un fuseau horaire, comme Europe/Paris.',
+};
+
+export const PROFILE_COLUMNS = sql`
+  user_id, bio, trades, skills, base_lat, base_lon, service_radius_km, timezone, active,
+  rating_sum::float8 / nullif(rating_count, 0) as rating_avg, rating_count,
+  coalesce(
+    (select slot_minutes from availability where tradesperson_id = user_id), ${sql.lit(DEFAULT_SLOT_MINUTES)}
+  ) as slot_minutes`;
+
+export async function readOwnProfile(db: Db, userId: string): Promise<Profile> {
+  const { rows } = await sql<Profile>`
+    select ${PROFILE_COLUMNS}, base_label from profiles where user_id = ${userId}`.execute(db);
+  const [profile] = rows;
+  if (!profile) throw notFound();
+  return profile;
+}
+
+export async function saveProfile({
+  db,
+  caller,
+  body,
+  now,
+}: Call<typeof tradespeopleApi.saveProfile>): Promise<Profile> {
+  const timezone = knownZoneName(body.timezone);
+  if (!timezone) throw invalidField('timezone', UNKNOWN_ZONE);
+  const profile = { ...body, timezone, baseLabel: body.baseLabel ?? null };
+  return changeDiary(db, caller.id, now, async (trx) => {
+    await trx
+      .insertInto('profiles')
+      .values({ userId: caller.id, ...profile })
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet(profile))
+      .execute();
+    return readOwnProfile(trx, caller.id);
+  });
+}

@@ -1,0 +1,32 @@
+import type { Tradesperson, tradespeopleApi } from '@tradesman/contract/api/tradespeople';
+import { sql } from 'kysely';
+import { notFound } from '../../http/api-error';
+import type { Call } from '../../http/route';
+import { photoUrl } from '../photos/photo-url';
+import { isBookableBy } from './is-visible';
+import { PROFILE_COLUMNS } from './own-profile';
+
+type Found = Omit<Tradesperson, 'photoUrl'> & { photoId: string | null };
+
+/** Someone who is only hidden from search can still be read, since their past customers' bookings lead here. */
+export async function readTradesperson({
+  db,
+  caller,
+  params,
+}: Call<typeof tradespeopleApi.get>): Promise<Tradesperson> {
+  const seesSuspended = caller.isOperator || caller.id === params.id;
+  const { rows } = await sql<Found>`
+    select users.id, display_name, photo_id, ${PROFILE_COLUMNS},
+      ${isBookableBy(params.id, caller.id)} as bookable,
+      to_json(array(
+        select json_build_object(
+          'id', id, 'tradespersonId', tradesperson_id, 'name', name,
+          'priceFrom', price_from, 'currency', currency, 'durationMinutes', duration_minutes)
+        from services where tradesperson_id = user_id order by seq)) as services
+    from profiles join users on users.id = user_id
+    where user_id = ${params.id} and deletion_requested_at is null
+      and (suspension_reason is null or ${seesSuspended})`.execute(db);
+  const [found] = rows;
+  if (!found) throw notFound();
+  return { ...found, photoUrl: found.photoId && photoUrl(found.photoId) };
+}
