@@ -9,6 +9,8 @@ create table profiles (
   service_radius_km integer not null check (service_radius_km between 1 and 100),
   timezone text not null,
   active boolean not null,
+  -- When the last of their checked qualifications lapses.
+  checked_until timestamptz,
   -- Of the reviews on show. Whole numbers, so that the mean never drifts.
   rating_sum integer not null default 0,
   rating_count integer not null default 0

@@ -15,6 +15,7 @@ export interface TradespersonTables {
     serviceRadiusKm: number;
     timezone: string;
     active: boolean;
+    checkedUntil: Date | null;
     ratingSum: Generated<number>;
     ratingCount: Generated<number>;
   };
