@@ -1,3 +1,6 @@
 import type { Feature } from '../../feature';
 
-export const places: Feature = { routes: [] };
+export const places: Feature = {
+  routes: [],
+  personalData: { places: 'none', houses: 'none', placeSources: 'none' },
+};

@@ -1,0 +1,37 @@
+import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE, type Position } from '@tradesman/contract/rules/distance';
+import { sql, type RawBuilder } from 'kysely';
+
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+
+const HOUSE_REACH_KM = 0.15;
+
+/** From a row's `position`, on a map that is flat around `from`: exact enough to tell what is nearer. */
+export function kmFrom({ lat, lon }: Position): RawBuilder<number> {
+  const narrowing = Math.cos(lat * RADIANS_PER_DEGREE);
+  return sql`(${sql.lit(KM_PER_DEGREE)} * (point(0, ${lat}) <->
+    point((180 - abs(180 - abs(position[0] - ${lon}))) * ${narrowing}, position[1])))`;
+}
+
+// The index measures in degrees, which are narrower from east to west, so its first few are measured again.
+function nearest(rows: RawBuilder<unknown>, to: Position): RawBuilder<unknown> {
+  return sql`(
+    select *, ${kmFrom(to)} as km
+    from (${rows} order by position <-> point(${to.lon}, ${to.lat}) limit 6) as few
+    order by km limit 1)`;
+}
+
+/** A subquery of at most one row. */
+export function nearestTown(to: Position): RawBuilder<unknown> {
+  return nearest(
+    sql`select name, city, county, state, country_code, position from places where kind = 'town'`,
+    to,
+  );
+}
+
+/** A subquery of one house with its street's details, or of none when no house is close. */
+export function nearestHouse(to: Position): RawBuilder<unknown> {
+  return sql`(
+    select house.number, house.position, name, city, postcode, county, state, country_code
+    from ${nearest(sql`select * from houses`, to)} as house join places on places.id = house.street_id
+    where km < ${sql.lit(HOUSE_REACH_KM)})`;
+}
