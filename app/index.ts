@@ -1,0 +1,29 @@
+import 'intl-pluralrules';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createEventStreamChannel } from './src/device/event-stream-channel';
+import { phoneAlerts } from './src/device/phone/alerts';
+import { phoneFiles } from './src/device/phone/files';
+import { phoneLocation } from './src/device/phone/location';
+import { phoneMaps } from './src/device/phone/maps';
+import { createPhoneNetwork } from './src/device/phone/network';
+import { phonePhotos } from './src/device/phone/photos';
+import { phoneSecrets } from './src/device/phone/secrets';
+import { checkServerUrl } from './src/device/phone/server-url';
+import { readLocale } from './src/device/read-locale';
+import { start } from './src/start';
+
+const serverUrl = checkServerUrl(process.env.EXPO_PUBLIC_API_URL, { allowHttp: __DEV__ });
+
+start({
+  serverUrl,
+  locale: readLocale(),
+  network: createPhoneNetwork(serverUrl),
+  storage: AsyncStorage,
+  secrets: phoneSecrets,
+  location: phoneLocation,
+  files: phoneFiles,
+  photos: phonePhotos,
+  maps: phoneMaps,
+  alerts: phoneAlerts,
+  createPushChannel: createEventStreamChannel,
+});

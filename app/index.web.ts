@@ -1,0 +1,34 @@
+import '@expo/metro-runtime';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserAlerts } from './src/device/browser/alerts';
+import { browserFiles } from './src/device/browser/files';
+import { browserLocation } from './src/device/browser/location';
+import { browserMaps } from './src/device/browser/maps';
+import { browserNetwork } from './src/device/browser/network';
+import { browserPhotos } from './src/device/browser/photos';
+import { createEventStreamChannel } from './src/device/event-stream-channel';
+import { readLocale } from './src/device/read-locale';
+import { start } from './src/start';
+import { pickLanguage } from '@tradesman/contract/text/language';
+
+const locale = readLocale();
+document.documentElement.lang = pickLanguage(locale.languageTags);
+
+start({
+  serverUrl: process.env.EXPO_PUBLIC_API_URL || location.origin,
+  locale,
+  network: browserNetwork,
+  storage: AsyncStorage,
+  // A browser has no secure storage. The content security policy keeps other scripts away from the token.
+  secrets: AsyncStorage,
+  location: browserLocation,
+  files: browserFiles,
+  photos: browserPhotos,
+  maps: browserMaps,
+  alerts: browserAlerts,
+  createPushChannel: createEventStreamChannel,
+});
+
+// The build adds a service worker, so that the app loads with no network.
+if (!__DEV__)
+  addEventListener('load', () => void navigator.serviceWorker?.register('/app/sw.js').catch(() => {}));

@@ -1,0 +1,94 @@
+import { SERVER_TIME_HEADER, type Answer, type Endpoint, type Sent } from '@tradesman/contract/api/endpoint';
+import type { ErrorCode, ErrorReply } from '@tradesman/contract/api/errors';
+import { SECOND } from '@tradesman/contract/rules/durations';
+import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
+import type { Language } from '@tradesman/contract/text/language';
+import type { Network } from '../device/network';
+
+/** A refusal by the server, or no answer from it. Its message is fit to show. */
+export class ApiFailure extends Error {
+  constructor(
+    readonly code: ErrorCode | 'unreachable',
+    message: string,
+    readonly fields: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+}
+
+export function failedWith(error: unknown, ...codes: ApiFailure['code'][]): error is ApiFailure {
+  return error instanceof ApiFailure && codes.includes(error.code);
+}
+
+export type Api = <E extends Endpoint>(endpoint: E, sent: Sent<E>) => Promise<Answer<E>>;
+
+interface ClientOptions {
+  serverUrl: string;
+  network: Network;
+  token: string | undefined;
+  language: Language;
+  unreachableMessage: string;
+  onServerTime: (instant: string) => void;
+  onTokenRefused: () => void;
+}
+
+interface Parts {
+  params?: Record<string, string>;
+  query?: Record<string, string | number | boolean | null | undefined>;
+  headers?: Record<string, string>;
+  body?: unknown;
+}
+
+const TIMEOUT = 20 * SECOND;
+
+export function createClient(options: ClientOptions): Api {
+  return async <E extends Endpoint>(endpoint: E, sent: Sent<E>): Promise<Answer<E>> => {
+    const { response, answer } = await exchange(options, endpoint, sent as Parts);
+    const serverTime = response.headers.get(SERVER_TIME_HEADER);
+    if (serverTime) options.onServerTime(serverTime);
+    if (response.ok) return answer as Answer<E>;
+
+    // A proxy in front of a stopped server answers with a page of its own.
+    const { error } = answer as Partial<ErrorReply>;
+    if (!error?.code) throw new ApiFailure('unavailable', ERROR_MESSAGES.unavailable[options.language]);
+    if (error.code === 'unauthenticated') options.onTokenRefused();
+    throw new ApiFailure(error.code, error.message, error.fields);
+  };
+}
+
+async function exchange(
+  { serverUrl, network, token, language, unreachableMessage }: ClientOptions,
+  endpoint: Endpoint,
+  parts: Parts,
+): Promise<{ response: Response; answer: unknown }> {
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), TIMEOUT);
+  try {
+    const response = await network.fetch(serverUrl + pathOf(endpoint, parts), {
+      method: endpoint.method,
+      headers: {
+        'accept-language': language,
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(parts.body !== undefined && { 'content-type': 'application/json' }),
+        ...parts.headers,
+      },
+      body: JSON.stringify(parts.body),
+      signal: timeout.signal,
+    });
+    const isJson = response.headers.get('content-type')?.startsWith('application/json');
+    return { response, answer: await (isJson ? response.json() : response.text()) };
+  } catch {
+    throw new ApiFailure('unreachable', unreachableMessage);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+function pathOf({ path }: Endpoint, { params = {}, query = {} }: Parts): string {
+  const search = new URLSearchParams();
+  for (const [name, value] of Object.entries(query)) {
+    if (value !== undefined && value !== null) search.set(name, String(value));
+  }
+  const filled = path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(params[name] ?? ''));
+  return [filled, search.toString()].filter(Boolean).join('?');
+}

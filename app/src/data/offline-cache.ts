@@ -1,0 +1,48 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import type { StoredAccount } from './stored-account';
+
+// Raise this when a stored answer changes shape, so that no screen is handed an old one.
+const FORMAT = 1;
+
+// Android cannot read back a stored value of over 2 MB.
+const MAX_CHARACTERS = 900_000;
+
+export function offlineCacheOf({
+  storage,
+  user,
+}: StoredAccount): PersistQueryClientProviderProps['persistOptions'] {
+  return {
+    persister: createAsyncStoragePersister({
+      storage,
+      key: `cache.${user.id}`,
+      throttleTime: 250,
+      serialize,
+    }),
+    buster: String(FORMAT),
+    // The defaults drop everything after a day, and what no screen shows after five minutes.
+    maxAge: Infinity,
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+    dehydrateOptions: {
+      // The default also drops data whose last refresh failed, just when it is needed.
+      shouldDehydrateQuery: ({ meta, state }) => meta?.keptOffline === true && state.data !== undefined,
+      shouldDehydrateMutation: () => false,
+    },
+  };
+}
+
+/** Keeps the most recently fetched answers that fit. */
+function serialize({ clientState, ...stamp }: PersistedClient): string {
+  const queries: PersistedClient['clientState']['queries'] = [];
+  let room = MAX_CHARACTERS;
+  for (const query of clientState.queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
+    const size = JSON.stringify(query).length;
+    if (size > room) continue;
+    room -= size;
+    queries.push({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    });
+  }
+  return JSON.stringify({ ...stamp, clientState: { ...clientState, queries } });
+}

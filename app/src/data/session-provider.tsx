@@ -1,0 +1,61 @@
+import { authApi } from '@tradesman/contract/api/auth';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../device/device';
+import { useFormats } from '../text/formats';
+import { createClient } from './client';
+import { useWatchConnection } from './connection';
+import { ServerClock } from './server-clock';
+import { SessionContext, type Session } from './session';
+import { loadAccount, saveAccount, saveUser, type StoredAccount } from './stored-account';
+
+/** Renders nothing until it knows who is signed in, so that no screen flashes by. */
+export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
+  const device = useDevice();
+  const { language } = useFormats();
+  const { t } = useTranslation();
+  const [clock] = useState(() => new ServerClock());
+  const [account, setAccount] = useState<StoredAccount | null>();
+
+  useWatchConnection();
+  useEffect(() => {
+    loadAccount(device).then(setAccount, () => setAccount(null));
+  }, [device]);
+
+  const session = useMemo((): Session => {
+    // A late reply for an earlier sign-in must not touch the present one.
+    function replaceAccount(next: StoredAccount | null): void {
+      setAccount((present) => (present?.token === account?.token ? next : present));
+    }
+    async function leave(): Promise<void> {
+      replaceAccount(null);
+      await account?.wipe();
+    }
+    const api = createClient({
+      serverUrl: device.serverUrl,
+      network: device.network,
+      token: account?.token,
+      language,
+      unreachableMessage: t('unreachable'),
+      onServerTime: clock.set,
+      onTokenRefused: () => void leave(),
+    });
+    return {
+      account: account ?? null,
+      api,
+      clock,
+      signIn: async (signedIn) => setAccount(await saveAccount(device, signedIn)),
+      signOut() {
+        api(authApi.signOut, {}).catch(() => {});
+        return leave();
+      },
+      updateUser(user) {
+        if (!account) return;
+        replaceAccount({ ...account, user });
+        void saveUser(account, user);
+      },
+    };
+  }, [account, clock, device, language, t]);
+
+  return account !== undefined && <SessionContext value={session}>{children}</SessionContext>;
+}

@@ -1,0 +1,74 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
+  type UseMutationOptions,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Answer, Endpoint, Sent } from '@tradesman/contract/api/endpoint';
+import type { Page } from '@tradesman/contract/api/paging';
+import { useIsFocused } from 'expo-router';
+import { useSession } from './session';
+
+/** Spread into a query's options. Only such queries are stored on the device. */
+export const KEPT_OFFLINE = { meta: { keptOffline: true }, gcTime: Infinity };
+
+/** Spread into a mutation's options where a form shows the error, in place of a toast. */
+export const SHOWS_OWN_ERRORS = { meta: { showsOwnErrors: true } };
+
+/** Without `sent`, it matches every query of the endpoint. */
+export function keyOf<E extends Endpoint>(endpoint: E, sent?: Sent<E>): QueryKey {
+  return sent ? [endpoint.path, sent] : [endpoint.path];
+}
+
+export function useRead<E extends Endpoint>(
+  endpoint: E,
+  sent: Sent<E>,
+  options?: Partial<UseQueryOptions<Answer<E>>>,
+): UseQueryResult<Answer<E>> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: keyOf(endpoint, sent),
+    queryFn: () => api(endpoint, sent),
+    // Screens stay mounted behind the one in front. They rest there, and refetch on return.
+    subscribed: useIsFocused(),
+    ...options,
+  });
+}
+
+export type Pages<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+
+type Cursor = string | null;
+
+export function usePages<E extends Endpoint>(
+  endpoint: E,
+  sent: Sent<E> & { query: object },
+  options?: Partial<UseInfiniteQueryOptions<Answer<E>, Error, InfiniteData<Answer<E>>, QueryKey, Cursor>>,
+): UseInfiniteQueryResult<InfiniteData<Answer<E>>> {
+  const { api } = useSession();
+  return useInfiniteQuery({
+    queryKey: [...keyOf(endpoint, sent), 'pages'],
+    queryFn: ({ pageParam }) => api(endpoint, { ...sent, query: { ...sent.query, cursor: pageParam } }),
+    initialPageParam: null,
+    getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+    subscribed: useIsFocused(),
+    ...options,
+  });
+}
+
+/** Afterwards every query is refetched, and a failure is shown in a toast: see `createQueryClient`. */
+export type Sender<E extends Endpoint> = UseMutationResult<Answer<E>, Error, Sent<E>>;
+
+export function useSend<E extends Endpoint>(
+  endpoint: E,
+  options?: UseMutationOptions<Answer<E>, Error, Sent<E>>,
+): Sender<E> {
+  const { api } = useSession();
+  return useMutation({ mutationFn: (sent) => api(endpoint, sent), ...options });
+}

@@ -1,0 +1,3 @@
+import type { Alerts } from '../alerts';
+
+export const browserAlerts: Alerts = { forget: async () => {} };

@@ -1,0 +1,13 @@
+import { MINUTE } from '@tradesman/contract/rules/durations';
+import type { Files } from '../files';
+
+export const browserFiles: Files = {
+  async offer({ name, mediaType, text }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], { type: mediaType }));
+    link.download = name;
+    link.click();
+    // Safari reads the file only after the user has agreed to the download.
+    setTimeout(() => URL.revokeObjectURL(link.href), MINUTE);
+  },
+};

@@ -1,0 +1,3 @@
+import type { Maps } from '../maps';
+
+export const browserMaps: Maps = {};

@@ -1,0 +1,33 @@
+import { createContext, use } from 'react';
+import type { Alerts } from './alerts';
+import type { Files } from './files';
+import type { DeviceLocale } from './locale';
+import type { Locator } from './location';
+import type { Maps } from './maps';
+import type { Network } from './network';
+import type { Photos } from './photos';
+import type { CreatePushChannel } from './push-channel';
+import type { KeyValueStore, Storage } from './storage';
+
+/** All that the app needs of what it runs on. An entry point chooses the adapters and hands them to the root. */
+export interface Device {
+  /** Without a closing slash. */
+  serverUrl: string;
+  locale: DeviceLocale;
+  network: Network;
+  storage: Storage;
+  /** For the token. */
+  secrets: KeyValueStore;
+  location: Locator;
+  files: Files;
+  photos: Photos;
+  maps: Maps;
+  alerts: Alerts;
+  createPushChannel: CreatePushChannel;
+}
+
+export const DeviceContext = createContext<Device>(null as never);
+
+export function useDevice(): Device {
+  return use(DeviceContext);
+}

@@ -1,0 +1,3 @@
+import type { CreatePushChannel } from './push-channel';
+
+export const createEventStreamChannel: CreatePushChannel = () => {};

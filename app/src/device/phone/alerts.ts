@@ -1,0 +1,3 @@
+import type { Alerts } from '../alerts';
+
+export const phoneAlerts: Alerts = { forget: async () => {} };

@@ -1,0 +1,22 @@
+import { ExpoRoot } from 'expo-router';
+import type { ComponentProps, ReactNode } from 'react';
+import { SessionProvider } from './data/session-provider';
+import { DeviceContext, type Device } from './device/device';
+import { TextProvider } from './text/text-provider';
+
+interface Props {
+  device: Device;
+  routes: ComponentProps<typeof ExpoRoot>['context'];
+}
+
+export function Root({ device, routes }: Props): ReactNode {
+  return (
+    <DeviceContext value={device}>
+      <TextProvider locale={device.locale}>
+        <SessionProvider>
+          <ExpoRoot context={routes} />
+        </SessionProvider>
+      </TextProvider>
+    </DeviceContext>
+  );
+}
