@@ -12,6 +12,9 @@ export interface Settings extends PublicSettings {
   /** Where users reach this server, without a closing slash. */
   publicUrl: string;
   limitRequestRates: boolean;
+  tls?: { cert: Buffer; key: Buffer };
+  /** The addresses and ranges whose `X-Forwarded-For` is believed. */
+  trustedProxies?: string[];
 }
 
 /** What an entry point chooses and hands in. */

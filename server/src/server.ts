@@ -3,7 +3,7 @@ import type { Context, Dependencies } from './context';
 import { openDatabase } from './db/database';
 import { features } from './features/all-features';
 import { createHttp } from './http/create-http';
-import { runMinuteJob } from './jobs/minute-job';
+import { everyMinute, runMinuteJob } from './jobs/minute-job';
 import { startWorker } from './jobs/queue';
 import { Streams } from './live/streams';
 
@@ -12,6 +12,8 @@ export interface Server {
   http: FastifyInstance;
   context: Context;
   runMinuteJob: () => Promise<void>;
+  /** Runs the minute job from now until the server closes. */
+  startMinuteTimer: () => void;
 }
 
 /** Builds the server over a migrated database. */
@@ -28,12 +30,21 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
   const http = createHttp(context, routes);
   await streams.start(settings.databaseUrl, log);
   const stopWorker = await startWorker(context, tasks);
+  const minuteJob = (): Promise<void> => runMinuteJob(context, minuteSteps);
+  let stopMinuteTimer: (() => Promise<void>) | undefined;
 
   // Streams never finish by themselves, so they end before the wait for open requests.
   http.addHook('preClose', async () => streams.stop());
   http.addHook('onClose', async () => {
-    await stopWorker();
+    await Promise.all([stopMinuteTimer?.(), stopWorker()]);
     await db.destroy();
   });
-  return { http, context, runMinuteJob: () => runMinuteJob(context, minuteSteps) };
+  return {
+    http,
+    context,
+    runMinuteJob: minuteJob,
+    startMinuteTimer() {
+      stopMinuteTimer = everyMinute(minuteJob);
+    },
+  };
 }

@@ -1,17 +1,18 @@
+import { HOUR, SECOND } from '@tradesman/contract/rules/durations';
 import { CamelCasePlugin, Kysely, PostgresDialect, type Driver } from 'kysely';
 import pg from 'pg';
 import { PreparingDriver } from './driver';
 import type { Db, Tables } from './schema';
 
-// Waiting for a connection and then for its answer must fit in the 5 seconds within which callers get a 503.
+// Callers get a 503 within 5 seconds. That must cover two timeouts: the statement they waited behind, and their own.
 const REQUEST_TIMEOUTS: pg.PoolConfig = {
-  connectionTimeoutMillis: 2200,
-  statement_timeout: 2200,
-  query_timeout: 2500,
+  connectionTimeoutMillis: 2300,
+  statement_timeout: 2100,
+  query_timeout: 2300,
   idleTimeoutMillis: 30_000,
   // A server that hangs or is cut off must not keep its locks.
   idle_in_transaction_session_timeout: 10_000,
-  options: '-c idle_session_timeout=40s -c jit=off',
+  options: '-c idle_session_timeout=40s -c jit=off -c timezone=UTC',
 };
 
 const DATE_ARRAY = 1182;
@@ -33,12 +34,18 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
 
 /** For serving requests: every wait is short. */
 export function openDatabase(url: string, poolSize: number): Db {
-  return overPool(createPool({ connectionString: url, max: poolSize, types, ...REQUEST_TIMEOUTS }));
+  return overPool(
+    createPool({ connectionString: url, max: poolSize, types, ...REQUEST_TIMEOUTS }),
+    4 * SECOND,
+  );
 }
 
 /** For migrations, imports and commands, whose statements may take minutes. */
 export async function withPatientDatabase<T>(url: string, work: (db: Db) => Promise<T>): Promise<T> {
-  const db = overPool(createPool({ connectionString: url, max: 3, types, connectionTimeoutMillis: 10_000 }));
+  const db = overPool(
+    createPool({ connectionString: url, max: 3, types, connectionTimeoutMillis: 10_000 }),
+    HOUR,
+  );
   try {
     return await work(db);
   } finally {
@@ -46,10 +53,10 @@ export async function withPatientDatabase<T>(url: string, work: (db: Db) => Prom
   }
 }
 
-function overPool(pool: pg.Pool): Db {
+function overPool(pool: pg.Pool, maxWaitForConnectionMs: number): Db {
   class PreparingDialect extends PostgresDialect {
     override createDriver(): Driver {
-      return new PreparingDriver(pool);
+      return new PreparingDriver(pool, maxWaitForConnectionMs);
     }
   }
   return new Kysely<Tables>({

@@ -1,21 +1,16 @@
 import { PostgresDriver, type CompiledQuery, type DatabaseConnection, type QueryResult } from 'kysely';
 import pg from 'pg';
-
-export class DatabaseUnavailable extends Error {
-  override readonly name = 'DatabaseUnavailable';
-
-  constructor(cause: unknown) {
-    super('The database did not answer.', { cause });
-  }
-}
+import { DatabaseUnavailable } from './unavailable';
+import { WaitingLine } from './waiting-line';
 
 /** The SQLSTATE of an error that PostgreSQL itself reported. */
 export function sqlState(error: unknown): string | undefined {
   return error instanceof pg.DatabaseError ? error.code : undefined;
 }
 
-// Lost connections, exhausted resources, timeouts and shutdowns.
-const OUTAGE_STATES = /^(08|53|57|25P03)/;
+// What a new connection may cure: a lost one, exhausted resources, a timeout or shutdown, a primary that has become
+// a standby, and a statement prepared before a newer server's migration.
+const OUTAGE_STATES = /^(08|53|57|25P03|25006|0A000)/;
 
 // Bulk inserts have a new text for each row count, and would fill every connection with plans.
 const MAX_PREPARED_PARAMETERS = 60;
@@ -33,7 +28,10 @@ function statementName({ sql, parameters }: CompiledQuery): string | undefined {
 class PreparingConnection implements DatabaseConnection {
   #outage: DatabaseUnavailable | undefined;
 
-  constructor(private readonly client: pg.PoolClient) {}
+  constructor(
+    private readonly client: pg.PoolClient,
+    private readonly line: WaitingLine,
+  ) {}
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
     // A rollback would queue behind the stalled statement. Closing the connection does the same job.
@@ -59,23 +57,33 @@ class PreparingConnection implements DatabaseConnection {
 
   release(): void {
     this.client.release(this.#outage);
+    this.line.leave(this.#outage);
   }
 }
 
 /**
- * Kysely's driver, with two changes. Statements are prepared, since planning costs more than running most of ours.
- * And a connection that failed or timed out is closed, never reused.
+ * Kysely's driver, with three changes. Statements are prepared, since planning costs more than running most of ours.
+ * A connection that failed or timed out is closed, never reused. And those waiting for one learn of that at once.
  */
 export class PreparingDriver extends PostgresDriver {
-  constructor(private readonly connections: pg.Pool) {
+  readonly #line: WaitingLine;
+
+  constructor(
+    private readonly connections: pg.Pool,
+    maxWaitMs: number,
+  ) {
     super({ pool: connections });
+    this.#line = new WaitingLine(connections.options.max, maxWaitMs);
   }
 
   override async acquireConnection(): Promise<DatabaseConnection> {
+    await this.#line.enter();
     try {
-      return new PreparingConnection(await this.connections.connect());
+      return new PreparingConnection(await this.connections.connect(), this.#line);
     } catch (error) {
-      throw new DatabaseUnavailable(error);
+      const outage = new DatabaseUnavailable(error);
+      this.#line.leave(outage);
+      throw outage;
     }
   }
 

@@ -2,6 +2,7 @@ import type { Endpoint } from '@tradesman/contract/api/endpoint';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { admit, type Caller } from './access';
+import { callerNetwork } from './caller-network';
 import { countAgainstLimit } from './rate-limit';
 import { languageOf, readRequest } from './read-request';
 import type { Route } from './route';
@@ -61,7 +62,7 @@ async function guard(
   if (endpoint.access !== 'anyone')
     request.caller = await admit(db, endpoint, request.headers.authorization, now);
   if (endpoint.rateLimit && settings.limitRequestRates) {
-    const key = `${endpoint.method} ${endpoint.path} ${request.caller?.id ?? request.ip}`;
+    const key = `${endpoint.method} ${endpoint.path} ${request.caller?.id ?? callerNetwork(request)}`;
     await countAgainstLimit(db, key, endpoint.rateLimit, now);
   }
 }

@@ -2,7 +2,8 @@ import { ERROR_STATUS, type ErrorReply } from '@tradesman/contract/api/errors';
 import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { DatabaseUnavailable, sqlState } from '../db/driver';
+import { sqlState } from '../db/driver';
+import { DatabaseUnavailable } from '../db/unavailable';
 import { ApiError, invalidField, notFound } from './api-error';
 import { languageOf } from './read-request';
 

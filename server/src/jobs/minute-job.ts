@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE } from '@tradesman/contract/rules/durations';
 import type { Context } from '../context';
 
 /** Timed work. Every server runs every step, so each must claim its rows and work in bounded batches. */
@@ -12,4 +14,19 @@ export async function runMinuteJob(context: Context, steps: MinuteStep[]): Promi
       context.log.error({ err, step: step.name }, 'minute job step failed');
     }
   }
+}
+
+/** Runs the job now and at the top of each minute, never twice at once, until the returned function is called. */
+export function everyMinute(job: () => Promise<void>): () => Promise<void> {
+  const stop = new AbortController();
+  const stopped = (async (): Promise<void> => {
+    while (!stop.signal.aborted) {
+      await job();
+      await sleep(MINUTE - (Date.now() % MINUTE), undefined, { signal: stop.signal }).catch(() => {});
+    }
+  })();
+  return () => {
+    stop.abort();
+    return stopped;
+  };
 }
