@@ -1,0 +1,149 @@
+import * as z from 'zod';
+import { BOOKING_STATUSES } from '../rules/booking-status';
+import { TRADES } from '../rules/trades';
+import type { Endpoints } from './endpoint';
+import {
+  id,
+  idParam,
+  instant,
+  instantOut,
+  latitude,
+  line,
+  localTimeOut,
+  longitude,
+  paragraph,
+} from './fields';
+import { pageOf, pageQuery } from './paging';
+
+export const MAX_JOB_PHOTOS = 3;
+
+const status = z.enum(BOOKING_STATUSES);
+
+const party = z.object({
+  id: z.string(),
+  displayName: z.string().describe('Empty if they gave none, or deleted their account.'),
+  photoUrl: z.string().nullable(),
+  phone: z.string().nullable().describe('Shared for as long as the street address is.'),
+  deleted: z.boolean(),
+});
+export type Party = z.infer<typeof party>;
+
+export const booking = z.object({
+  id: z.string(),
+  customerId: z.string(),
+  tradespersonId: z.string(),
+  customer: party,
+  tradesperson: party,
+  serviceId: z.string(),
+  serviceName: z.string(),
+  priceFrom: z.number().nullable(),
+  agreedPrice: z.number().nullable(),
+  currency: z.string(),
+  durationMinutes: z.number(),
+  trades: z.array(z.enum(TRADES)),
+  timezone: z.string(),
+  slotStart: instantOut,
+  slotEnd: instantOut,
+  localStart: localTimeOut,
+  localEnd: localTimeOut,
+  slotAgreedAt: instantOut.nullable().describe('When it was confirmed or, after that, last moved.'),
+  addressLine: z
+    .string()
+    .nullable()
+    .describe(
+      'The tradesperson gets this, the flat, the access notes and the exact position only while the booking is ' +
+        'confirmed, in progress or completed in the last 30 days.',
+    ),
+  flat: z.string().nullable(),
+  accessNotes: z.string().nullable(),
+  area: z.string().nullable(),
+  lat: z.number().nullable(),
+  lon: z.number().nullable(),
+  distanceKm: z.number().nullable().describe('From the tradesperson’s base to the position given here.'),
+  description: z.string(),
+  photoUrls: z.array(z.string()),
+  status,
+  statusHistory: z.array(
+    z.object({ status, at: instantOut, localAt: localTimeOut, by: z.string().nullable() }),
+  ),
+  cancelReason: z.string().nullable().describe('Why it was cancelled or declined.'),
+  reviewed: z.boolean(),
+  unreadMessages: z.number(),
+  createdAt: instantOut,
+  updatedAt: instantOut,
+});
+export type Booking = z.infer<typeof booking>;
+
+const usedTradesperson = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+  trades: z.array(z.enum(TRADES)),
+  completedJobs: z.number(),
+});
+export type UsedTradesperson = z.infer<typeof usedTradesperson>;
+
+const bookingTab = z
+  .enum(['upcoming', 'history', 'requests', 'jobs'])
+  .describe('`requests` and `jobs` split `upcoming` into the unanswered and the rest.');
+export type BookingTab = z.infer<typeof bookingTab>;
+
+export const bookingsApi = {
+  request: {
+    method: 'POST',
+    path: '/bookings',
+    summary: 'Request a free slot',
+    access: 'customer',
+    rateLimit: { max: 120, seconds: 3600 },
+    headers: z.object({
+      'idempotency-key': line(1, 255).optional().describe('Sending it again returns the first booking.'),
+    }),
+    body: z.object({
+      tradespersonId: id,
+      serviceId: id,
+      slotStart: instant,
+      addressLine: line(1, 400),
+      flat: line(0, 80).nullish(),
+      accessNotes: paragraph(0, 500).nullish(),
+      lat: latitude,
+      lon: longitude,
+      description: paragraph(10, 500),
+      photoUrls: z.array(line(1, 200)).max(MAX_JOB_PHOTOS).nullish(),
+    }),
+    status: 201,
+    response: booking,
+  },
+  list: {
+    method: 'GET',
+    path: '/bookings',
+    summary: 'List your bookings: history latest first, the others soonest first',
+    access: 'signed_in',
+    query: pageQuery.extend({ tab: bookingTab.default('upcoming'), trade: z.enum(TRADES).optional() }),
+    response: pageOf(booking),
+  },
+  get: {
+    method: 'GET',
+    path: '/bookings/:id',
+    summary: 'Read one of your bookings',
+    access: 'signed_in',
+    params: idParam,
+    response: booking,
+  },
+  changeStatus: {
+    method: 'PATCH',
+    path: '/bookings/:id/status',
+    summary: 'Confirm, decline, cancel, start or complete a booking',
+    access: 'signed_in',
+    params: idParam,
+    body: z.object({ status, reason: line(0, 500).nullish() }),
+    response: booking,
+  },
+  usedTradespeople: {
+    method: 'GET',
+    path: '/me/tradespeople',
+    summary: 'List the tradespeople who have completed a job for you and can be booked again, latest first',
+    access: 'customer',
+    query: pageQuery.extend({ trade: z.enum(TRADES).optional() }),
+    response: pageOf(usedTradesperson),
+  },
+} satisfies Endpoints;

@@ -1,0 +1,51 @@
+import type { NotificationKind } from '@tradesman/contract/api/notifications';
+import type { Role } from '@tradesman/contract/rules/roles';
+import { otherParty } from '@tradesman/contract/rules/transitions';
+import type { Translated } from '@tradesman/contract/text/language';
+import { sayWhen } from '../../time/say-when';
+import type { Notice } from '../notifications/notify';
+import type { StoredBooking } from './read-bookings';
+
+interface Facts {
+  /** The other party. It must open the sentence. */
+  who: string;
+  job: string;
+  /** "on Monday 11 January at 10:00" */
+  when: string;
+}
+
+export interface News {
+  kind: NotificationKind;
+  wording: Translated<[title: string, body: (facts: Facts) => string]>;
+}
+
+const UNNAMED: Translated<Record<Role | 'job', string>> = {
+  en: { customer: 'The customer', tradesperson: 'The tradesperson', job: 'the job' },
+  fr: { customer: 'Le client', tradesperson: 'L’artisan', job: 'l’intervention' },
+};
+
+const NAMED_JOB: Translated<(service: string) => string> = {
+  en: (service) => `“${service}”`,
+  fr: (service) => `l’intervention « ${service} »`,
+};
+
+/** Words news of a booking for one of its parties: once with names, and once without. */
+export function bookingNotice(booking: StoredBooking, recipient: Role, { kind, wording }: News): Notice {
+  const { id: userId, language } = booking[recipient];
+  const other = otherParty(recipient);
+  const [title, say] = wording[language];
+  const unnamed = UNNAMED[language];
+  const when = sayWhen(booking.slotStart, booking.timezone, language);
+  return {
+    userId,
+    bookingId: booking.id,
+    kind,
+    title,
+    body: say({
+      who: booking[other].displayName || unnamed[other],
+      job: NAMED_JOB[language](booking.serviceName),
+      when,
+    }),
+    plainBody: say({ who: unnamed[other], job: unnamed.job, when }),
+  };
+}

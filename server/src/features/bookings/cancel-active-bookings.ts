@@ -1,0 +1,55 @@
+import { TRANSITIONS } from '@tradesman/contract/rules/transitions';
+import type { Trx } from '../../db/schema';
+import { lockDiaries } from '../availability/diary-lock';
+import { applyTransition } from './apply-transition';
+
+type Occasion =
+  | { cause: 'deletion' | 'suspension'; userId: string; otherId?: never }
+  /** `userId` blocked `otherId`. */
+  | { cause: 'block'; userId: string; otherId: string };
+
+// Each statement must stay well inside the time allowed to a request's queries.
+const BATCH_SIZE = 500;
+
+/**
+ * Cancels a user's bookings with notice. It takes the locks itself, so it comes first in its transaction.
+ * A block or suspension spares the jobs that have begun: cancelling those would prevent their reviews.
+ */
+export async function cancelActiveBookings(
+  trx: Trx,
+  { cause, userId, otherId }: Occasion,
+  now: Date,
+): Promise<void> {
+  const { role } = await trx
+    .selectFrom('users')
+    .select('role')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const [own, others] =
+    role === 'customer'
+      ? (['customerId', 'tradespersonId'] as const)
+      : (['tradespersonId', 'customerId'] as const);
+
+  // Every request holds the locks of both its parties, so none can slip in after this.
+  await lockDiaries(trx, [userId]);
+  let query = trx
+    .selectFrom('bookings')
+    .select(['id', 'tradespersonId'])
+    .where(own, '=', userId)
+    .where('active', '=', true);
+  if (otherId) query = query.where(others, '=', otherId);
+  if (cause !== 'deletion') query = query.where('slotStart', '>', now).where('status', '!=', 'in_progress');
+  const bookings = await query.execute();
+  await lockDiaries(
+    trx,
+    bookings.map((booking) => booking.tradespersonId),
+  );
+
+  const change = {
+    transition: TRANSITIONS.callOff,
+    by: cause === 'suspension' ? null : userId,
+    cancellation: { cause, side: role },
+  };
+  const ids = bookings.map((booking) => booking.id);
+  while (ids.length > 0) await applyTransition(trx, ids.splice(0, BATCH_SIZE), change, now);
+}

@@ -1,0 +1,72 @@
+import type { Language } from '@tradesman/contract/text/language';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
+import type { Db, Tables, Trx } from '../../db/schema';
+import type { Caller } from '../../http/access';
+import { notFound } from '../../http/api-error';
+import { lockDiaries } from '../availability/diary-lock';
+import { blockedBetween } from '../blocks/blocked-between';
+
+export interface StoredParty {
+  id: string;
+  displayName: string;
+  photoId: string | null;
+  phone: string | null;
+  language: Language;
+  deleted: boolean;
+  unreadMessages: number;
+}
+
+/** All that is known of a booking. Only `showBooking` decides how much of it leaves the server. */
+export interface StoredBooking extends Selectable<Tables['bookings']> {
+  customer: StoredParty;
+  tradesperson: StoredParty;
+  baseLat: number | null;
+  baseLon: number | null;
+  blocked: boolean;
+}
+
+const party = (userId: RawBuilder<unknown>): RawBuilder<StoredParty> => sql`(
+  select json_build_object(
+    'id', id, 'displayName', display_name, 'photoId', photo_id, 'phone', phone, 'language', language,
+    'deleted', deletion_requested_at is not null,
+    'unreadMessages', (select count(*) from messages where booking_id = booking.id and recipient_id = users.id and not read))
+  from users where id = ${userId})`;
+
+const WITH_PARTIES = sql`
+  select booking.*,
+    ${party(sql`booking.customer_id`)} as customer,
+    ${party(sql`booking.tradesperson_id`)} as tradesperson,
+    profiles.base_lat, profiles.base_lon,
+    ${blockedBetween(sql.raw('booking.customer_id'), sql.raw('booking.tradesperson_id'))} as blocked
+  from booking
+  left join profiles on profiles.user_id = booking.tradesperson_id
+  order by booking.slot_start, booking.seq`;
+
+/** Runs a statement that selects or returns whole rows of `bookings`, and gives them soonest first. */
+export async function readBookings(db: Db, statement: RawBuilder<unknown>): Promise<StoredBooking[]> {
+  const { rows } = await sql<StoredBooking>`with booking as (${statement}) ${WITH_PARTIES}`.execute(db);
+  return rows;
+}
+
+export async function readBooking(db: Db, statement: RawBuilder<unknown>): Promise<StoredBooking> {
+  const [booking] = await readBookings(db, statement);
+  if (!booking) throw notFound();
+  return booking;
+}
+
+export function readOwnBooking(db: Db, bookingId: string, caller: Caller): Promise<StoredBooking> {
+  return readBooking(
+    db,
+    sql`select * from bookings where id = ${bookingId} and ${caller.id} in (customer_id, tradesperson_id)`,
+  );
+}
+
+/** Reads the caller's booking under its diary's lock, so that it stays as read until the transaction ends. */
+export async function lockOwnBooking(trx: Trx, bookingId: string, caller: Caller): Promise<StoredBooking> {
+  const keeperId =
+    caller.role === 'tradesperson'
+      ? caller.id
+      : (await readOwnBooking(trx, bookingId, caller)).tradespersonId;
+  await lockDiaries(trx, [keeperId]);
+  return readOwnBooking(trx, bookingId, caller);
+}

@@ -1,0 +1,85 @@
+import type { Booking, Party } from '@tradesman/contract/api/bookings';
+import { blur, haversineKm, roundKm } from '@tradesman/contract/rules/distance';
+import { DAY } from '@tradesman/contract/rules/durations';
+import type { Role } from '@tradesman/contract/rules/roles';
+import { zoneNamed } from '../../time/zone';
+import { photoUrl } from '../photos/photo-url';
+import type { StoredBooking, StoredParty } from './read-bookings';
+
+const SHARED_AFTER_COMPLETION = 30 * DAY;
+
+type Place = Pick<Booking, 'addressLine' | 'flat' | 'accessNotes' | 'lat' | 'lon' | 'distanceKm'>;
+
+/** Who sees what. Whatever shows a booking to one of its parties goes through here. */
+export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Booking {
+  const inTouch = areInTouch(booking, now);
+  const zone = zoneNamed(booking.timezone);
+  return {
+    id: booking.id,
+    customerId: booking.customerId,
+    tradespersonId: booking.tradespersonId,
+    customer: showParty(booking.customer, inTouch),
+    tradesperson: showParty(booking.tradesperson, inTouch),
+    serviceId: booking.serviceId,
+    serviceName: booking.serviceName,
+    priceFrom: booking.priceFrom,
+    agreedPrice: booking.agreedPrice,
+    currency: booking.currency,
+    durationMinutes: booking.durationMinutes,
+    trades: booking.trades,
+    timezone: booking.timezone,
+    slotStart: booking.slotStart.toISOString(),
+    slotEnd: booking.slotEnd.toISOString(),
+    localStart: zone.localTime(booking.slotStart.getTime()),
+    localEnd: zone.localTime(booking.slotEnd.getTime()),
+    slotAgreedAt: booking.slotAgreedAt?.toISOString() ?? null,
+    area: booking.area,
+    description: booking.customer.deleted ? '' : booking.description,
+    photoUrls: booking.customer.deleted ? [] : booking.photoIds.map((id) => photoUrl(id)),
+    status: booking.status,
+    statusHistory: booking.statusHistory.map((step) => ({
+      ...step,
+      localAt: zone.localTime(Date.parse(step.at)),
+    })),
+    cancelReason: booking.cancelReason,
+    reviewed: booking.reviewed,
+    unreadMessages: booking[viewer].unreadMessages,
+    createdAt: booking.createdAt.toISOString(),
+    updatedAt: booking.updatedAt.toISOString(),
+    ...showPlace(booking, inTouch || viewer === 'customer'),
+  };
+}
+
+/** Whether the two see each other's phone number, and the tradesperson the door. */
+function areInTouch(
+  { status, closedAt, blocked, customer, tradesperson }: StoredBooking,
+  now: Date,
+): boolean {
+  if (blocked || customer.deleted || tradesperson.deleted) return false;
+  if (status === 'completed' && closedAt)
+    return now.getTime() - closedAt.getTime() <= SHARED_AFTER_COMPLETION;
+  return status === 'confirmed' || status === 'in_progress';
+}
+
+function showParty({ id, displayName, photoId, phone, deleted }: StoredParty, inTouch: boolean): Party {
+  if (deleted) return { id, displayName: '', photoUrl: null, phone: null, deleted };
+  return { id, displayName, photoUrl: photoId && photoUrl(photoId), phone: inTouch ? phone : null, deleted };
+}
+
+function showPlace(
+  { addressLine, flat, accessNotes, lat, lon, baseLat, baseLon }: StoredBooking,
+  exactly: boolean,
+): Place {
+  const door = exactly
+    ? { addressLine, flat, accessNotes }
+    : { addressLine: null, flat: null, accessNotes: null };
+  if (lat === null || lon === null) return { ...door, lat, lon, distanceKm: null };
+
+  const position = exactly ? { lat, lon } : blur({ lat, lon });
+  // To the position shown: exact distances from three bases would find the door.
+  const distanceKm =
+    baseLat === null || baseLon === null
+      ? null
+      : roundKm(haversineKm({ lat: baseLat, lon: baseLon }, position));
+  return { ...door, ...position, distanceKm };
+}

@@ -1,0 +1,60 @@
+import type { BookingStatus } from '@tradesman/contract/rules/booking-status';
+import type { News } from './booking-notice';
+import type { StoredBooking } from './read-bookings';
+
+const WORDING: Record<BookingStatus | 'called_off', News['wording']> = {
+  requested: {
+    en: ['New request', ({ who, job, when }) => `${who} requested ${job} ${when}.`],
+    fr: ['Nouvelle demande', ({ who, job, when }) => `${who} demande ${job} ${when}.`],
+  },
+  confirmed: {
+    en: ['Booking confirmed', ({ who, job, when }) => `${who} confirmed ${job} ${when}.`],
+    fr: ['Réservation confirmée', ({ who, job, when }) => `${who} a confirmé ${job} prévue ${when}.`],
+  },
+  in_progress: {
+    en: ['Job started', ({ who, job, when }) => `${who} started ${job}, due ${when}.`],
+    fr: ['Intervention commencée', ({ who, job, when }) => `${who} a commencé ${job} prévue ${when}.`],
+  },
+  completed: {
+    en: ['Job completed', ({ who, job, when }) => `${who} marked ${job} ${when} as completed.`],
+    fr: [
+      'Intervention terminée',
+      ({ who, job, when }) => `${who} indique que ${job} prévue ${when} est terminée.`,
+    ],
+  },
+  declined: {
+    en: [
+      'Request declined',
+      ({ who, job, when }) => `${who} declined ${job} ${when}. You can send it to someone else.`,
+    ],
+    fr: [
+      'Demande refusée',
+      ({ who, job, when }) =>
+        `${who} a refusé ${job} prévue ${when}. Vous pouvez la confier à un autre artisan.`,
+    ],
+  },
+  cancelled: {
+    en: ['Booking cancelled', ({ who, job, when }) => `${who} cancelled ${job} ${when}.`],
+    fr: ['Réservation annulée', ({ who, job, when }) => `${who} a annulé ${job} prévue ${when}.`],
+  },
+  // It names nobody and no cause, so it gives away no block or suspension.
+  called_off: {
+    en: ['Booking cancelled', ({ job, when }) => `Your booking for ${job} ${when} was cancelled.`],
+    fr: ['Réservation annulée', ({ job, when }) => `La réservation de ${job} prévue ${when} est annulée.`],
+  },
+  expired: {
+    en: ['Request expired', ({ job, when }) => `The request for ${job} ${when} was not answered in time.`],
+    fr: [
+      'Demande expirée',
+      ({ job, when }) => `La demande pour ${job} prévue ${when} est restée sans réponse.`,
+    ],
+  },
+};
+
+/** What to say of a booking that has just reached its status. */
+export function statusNews({ status, cancelCause }: StoredBooking): News {
+  return {
+    kind: status === 'requested' ? 'new_request' : 'status_change',
+    wording: WORDING[cancelCause && cancelCause !== 'choice' ? 'called_off' : status],
+  };
+}
