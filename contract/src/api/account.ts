@@ -2,7 +2,9 @@ import * as z from 'zod';
 import { ROLES } from '../rules/roles';
 import { LANGUAGES } from '../text/language';
 import type { Endpoints } from './endpoint';
-import { instantOut } from './fields';
+import { instantOut, line } from './fields';
+
+export const MAX_NAME_LENGTH = 80;
 
 export const user = z.object({
   id: z.string(),
@@ -21,4 +23,22 @@ export type User = z.infer<typeof user>;
 
 export const accountApi = {
   get: { method: 'GET', path: '/me', summary: 'Read your account', access: 'signed_in', response: user },
+  update: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change your name, phone number, language or notifications',
+    access: 'signed_in',
+    openToSuspended: true,
+    body: z.object({
+      displayName: line(1, MAX_NAME_LENGTH).optional(),
+      phone: line(0, 40).nullish().describe('As people type it. Empty or null removes it.'),
+      region: line(0, 3)
+        .toUpperCase()
+        .nullish()
+        .describe('The device’s country, such as GB, for a phone number without its country code.'),
+      notificationsOn: z.boolean().optional(),
+      language: z.enum(LANGUAGES).optional().describe('For notifications and mail.'),
+    }),
+    response: user,
+  },
 } satisfies Endpoints;

@@ -1,11 +1,22 @@
 import * as z from 'zod';
 import { ROLES } from '../rules/roles';
-import { user } from './account';
+import { fault } from '../text/field-faults';
+import { MAX_NAME_LENGTH, user } from './account';
 import type { Endpoints } from './endpoint';
 import { line } from './fields';
 
 const email = z.string().trim().toLowerCase().max(254).check(z.email());
-const newPassword = z.string().min(8).max(128);
+const newPassword = z.string().min(8).max(128).describe('A common password is refused.');
+const currentPassword = z.string().min(1).max(128);
+
+const resetCode = z
+  .string()
+  .max(40)
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .refine(
+    (code) => /^\d{8}$/.test(code),
+    fault({ en: 'Enter the 8 digits from the e-mail.', fr: 'Saisissez les 8 chiffres reçus par e-mail.' }),
+  );
 
 const signedIn = z.object({ token: z.string(), user });
 export type SignedIn = z.infer<typeof signedIn>;
@@ -21,7 +32,9 @@ export const authApi = {
       email,
       password: newPassword,
       role: z.enum(ROLES),
-      displayName: line(0, 80).optional(),
+      displayName: line(0, MAX_NAME_LENGTH)
+        .nullish()
+        .describe('Without one, the account is named after its role.'),
     }),
     status: 201,
     response: signedIn,
@@ -31,7 +44,8 @@ export const authApi = {
     path: '/auth/signin',
     summary: 'Sign in',
     access: 'anyone',
-    body: z.object({ email, password: z.string().min(1).max(128) }),
+    rateLimit: { max: 3000, seconds: 3600 },
+    body: z.object({ email, password: currentPassword }),
     response: signedIn,
   },
   signOut: {
@@ -40,5 +54,41 @@ export const authApi = {
     summary: 'End this device’s token',
     access: 'signed_in',
     openToSuspended: true,
+  },
+  requestReset: {
+    method: 'POST',
+    path: '/auth/reset',
+    summary: 'Mail an 8-digit code to the address, if it has an account',
+    access: 'anyone',
+    rateLimit: { max: 100, seconds: 3600 },
+    body: z.object({ email }),
+    status: 202,
+  },
+  confirmReset: {
+    method: 'POST',
+    path: '/auth/reset/confirm',
+    summary: 'Set a new password with the mailed code, and sign every device out',
+    access: 'anyone',
+    rateLimit: { max: 300, seconds: 3600 },
+    body: z.object({ email, code: resetCode, password: newPassword }),
+  },
+  changePassword: {
+    method: 'PUT',
+    path: '/me/password',
+    summary: 'Change your password, and sign your other devices out',
+    access: 'signed_in',
+    openToSuspended: true,
+    rateLimit: { max: 30, seconds: 3600 },
+    body: z.object({ currentPassword, password: newPassword }),
+  },
+  changeEmail: {
+    method: 'PUT',
+    path: '/me/email',
+    summary: 'Correct your e-mail address',
+    access: 'signed_in',
+    openToSuspended: true,
+    rateLimit: { max: 30, seconds: 3600 },
+    body: z.object({ email, currentPassword }),
+    response: user,
   },
 } satisfies Endpoints;

@@ -17,6 +17,22 @@ export interface AccountTables {
     suspensionReason: string | null;
     createdAt: Date;
     deletionRequestedAt: Date | null;
+    purgedAt: Date | null;
   };
   sessions: { id: Generated<string>; tokenHash: Buffer; userId: string; createdAt: Date; lastUsedAt: Date };
+  resetCodes: { userId: string; codeHash: string; triesLeft: number; expiresAt: Date };
+  savedAddresses: {
+    id: Generated<string>;
+    seq: Generated<number>;
+    userId: string;
+    label: string;
+    line: string;
+    city: string;
+    postcode: string | null;
+    lat: number;
+    lon: number;
+    flat: string | null;
+    accessNotes: string | null;
+    preferred: Generated<boolean>;
+  };
 }

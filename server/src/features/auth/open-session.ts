@@ -1,14 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import type { SignedIn } from '@tradesman/contract/api/auth';
+import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { sha256 } from '../../http/access';
+import { ApiError } from '../../http/api-error';
 import { readUser } from '../account/read-user';
+import type { Credentials } from './check-password';
 
-export async function openSession(db: Db, userId: string, now: Date): Promise<SignedIn> {
+export async function openSession(db: Db, { id, passwordHash }: Credentials, now: Date): Promise<SignedIn> {
   const token = randomBytes(32).toString('base64url');
-  await db
-    .insertInto('sessions')
-    .values({ tokenHash: sha256(token), userId, createdAt: now, lastUsedAt: now })
-    .execute();
-  return { token, user: await readUser(db, userId) };
+  const { numAffectedRows } = await sql`
+    insert into sessions (token_hash, user_id, created_at, last_used_at)
+    select ${sha256(token)}, id, ${now}, ${now} from users
+    where id = ${id} and password_hash = ${passwordHash} for share`.execute(db);
+  if (!numAffectedRows) throw new ApiError('wrong_credentials');
+  return { token, user: await readUser(db, id) };
 }

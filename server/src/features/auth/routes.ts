@@ -1,6 +1,12 @@
 import { authApi } from '@tradesman/contract/api/auth';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
+import { changeEmail } from './change-email';
+import { changePassword } from './change-password';
+import { confirmReset } from './confirm-reset';
+import { endIdleSessions, endSessions } from './end-sessions';
+import { mailResetCode, requestReset } from './request-reset';
+import { dropResetCode } from './reset-codes';
 import { signIn } from './sign-in';
 import { signUp } from './sign-up';
 
@@ -11,5 +17,23 @@ export const auth: Feature = {
     route(authApi.signOut, async ({ db, caller }) => {
       await db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
     }),
+    route(authApi.requestReset, requestReset),
+    route(authApi.confirmReset, confirmReset),
+    route(authApi.changePassword, changePassword),
+    route(authApi.changeEmail, changeEmail),
   ],
+  everyMinute: [endIdleSessions],
+  tasks: [mailResetCode],
+  personalData: {
+    sessions: {
+      export: (db, userId) =>
+        db.selectFrom('sessions').select(['createdAt', 'lastUsedAt']).where('userId', '=', userId).execute(),
+      erase: endSessions,
+    },
+    resetCodes: {
+      export: (db, userId) =>
+        db.selectFrom('resetCodes').select('expiresAt').where('userId', '=', userId).execute(),
+      erase: dropResetCode,
+    },
+  },
 };

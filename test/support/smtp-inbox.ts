@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export type SmtpInbox = Awaited<ReturnType<typeof startSmtpInbox>>;
+
+interface ReceivedMail {
+  to: string;
+  subject: string;
+  text: string;
+  /** Unfolded, by lower-case name. */
+  headers: Record<string, string>;
+}
+
+/** A real SMTP server on loopback. After `stop`, `start` brings it back on the same port. */
+export async function startSmtpInbox(options = {}) {
+  const items: ReceivedMail[] = [];
+  let port = 0;
+  let smtp: any;
+
+  async function keep(stream: any, { envelope }: any) {
+    const { subject, text, headerLines } = await simpleParser(stream);
+    const headers = headerLines.map(({ key, line }: any) => [
+      key,
+      line
+        .slice(key.length + 1)
+        .replaceAll('\r\n', '')
+        .trim(),
+    ]);
+    const to = envelope.rcptTo.map(({ address }: any) => address).join(', ');
+    items.push({ to, subject, text, headers: Object.fromEntries(headers) });
+  }
+
+  async function start() {
+    smtp = new SMTPServer({
+      authOptional: true,
+      disableReverseLookup: true,
+      closeTimeout: 1,
+      onData: (stream: any, session: any, done: any) => keep(stream, session).then(done, done),
+      ...options,
+    });
+    // Senders that hang up half-way are part of what is tested.
+    smtp.on('error', () => {});
+    await once(smtp.listen(port, '127.0.0.1'), 'listening');
+    port = smtp.server.address().port;
+  }
+
+  await start();
+  return {
+    url: `smtp://127.0.0.1:${port}`,
+    items,
+    start,
+    stop: () => new Promise<void>((resolve) => smtp.close(resolve)),
+  };
+}
