@@ -1,1 +1,18 @@
-export const ui = {} as const;
+export const ui = {
+  back: 'Back',
+  close: 'Close',
+  notNow: 'Not now',
+  loading: 'Loading',
+  retry: 'Retry',
+  notLoaded: 'This could not be loaded',
+  needsConnection: 'Connect to the internet to see it.',
+  reveal: 'Show characters',
+  conceal: 'Hide characters',
+  choose: 'Choose',
+  search: 'Search',
+  noMatch: 'Nothing matches. Try fewer letters.',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  stars_one: '{{count}} star',
+  stars_other: '{{count}} stars',
+} as const;

@@ -1,4 +1,21 @@
 import type { ui as english } from '../en/ui';
 import type { Translation } from '../translation';
 
-export const ui: Translation<typeof english> = {};
+export const ui: Translation<typeof english> = {
+  back: 'Retour',
+  close: 'Fermer',
+  notNow: 'Pas maintenant',
+  loading: 'Chargement',
+  retry: 'Réessayer',
+  notLoaded: 'Le chargement a échoué',
+  needsConnection: 'Connectez-vous à Internet pour l’afficher.',
+  reveal: 'Afficher les caractères',
+  conceal: 'Masquer les caractères',
+  choose: 'Choisir',
+  search: 'Rechercher',
+  noMatch: 'Aucun résultat. Essayez avec moins de lettres.',
+  previousMonth: 'Mois précédent',
+  nextMonth: 'Mois suivant',
+  stars_one: '{{count}} étoile',
+  stars_other: '{{count}} étoiles',
+};

@@ -1,0 +1,85 @@
+import { type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Chip } from './chip';
+import type { Choice, ChoiceValue } from './choice';
+import { Field, type FieldProps } from './field';
+import { space } from './tokens';
+
+export interface ChipLayoutProps extends FieldProps {
+  /** 'scroll' is one line that runs to the screen's edges. 'grid' is equal columns, as for times. */
+  layout?: 'wrap' | 'scroll' | 'grid';
+}
+
+interface ChipGroupProps<Value extends ChoiceValue> extends ChipLayoutProps {
+  options: readonly Choice<Value>[];
+  chipRole: 'radio' | 'checkbox';
+  isSelected: (value: Value) => boolean;
+  onPress: (value: Value) => void;
+}
+
+export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value>): ReactNode {
+  const { options, chipRole, isSelected, onPress, layout = 'wrap', ...field } = props;
+  const { fontScale, width } = useWindowDimensions();
+  const scroller = useRef<ScrollView>(null);
+
+  function bringIntoView({ nativeEvent: { layout: chip } }: LayoutChangeEvent): void {
+    if (chip.x + chip.width > width - space(4))
+      scroller.current?.scrollTo({ x: chip.x - space(8), animated: false });
+  }
+
+  const chips = (
+    <View
+      role={chipRole === 'radio' ? 'radiogroup' : 'group'}
+      aria-label={field.label}
+      style={styles[layout]}
+    >
+      {options.map(({ value, label, icon, disabled }) => (
+        <View
+          key={String(value)}
+          onLayout={(event) => isSelected(value) && bringIntoView(event)}
+          style={[
+            layout === 'wrap' && styles.wrapped,
+            layout === 'grid' && { width: fontScale > 1.3 ? '50%' : '25%', padding: space(1) },
+          ]}
+        >
+          <Chip
+            role={chipRole}
+            label={label}
+            icon={icon}
+            disabled={disabled}
+            square={layout === 'grid'}
+            selected={isSelected(value)}
+            onPress={() => onPress(value)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+  return (
+    <Field {...field}>
+      {layout === 'scroll' ? (
+        <ScrollView
+          ref={scroller}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.toEdges}
+          contentContainerStyle={styles.fromEdges}
+        >
+          {chips}
+        </ScrollView>
+      ) : (
+        chips
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space(2) },
+  wrapped: { maxWidth: '100%' },
+  scroll: { flexDirection: 'row', gap: space(2) },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space(1) },
+  toEdges: { marginHorizontal: -space(4), flexGrow: 0 },
+  fromEdges: { paddingHorizontal: space(4) },
+});

@@ -1,0 +1,26 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { type ColorName, useColors } from './tokens';
+
+const SIZES = { small: 14, medium: 18, large: 22, huge: 32 } as const;
+
+export type IconSize = keyof typeof SIZES;
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: IconSize;
+  color?: ColorName;
+  fill?: ColorName;
+  /** Only for an icon that says something which no text beside it does. */
+  label?: string;
+}
+
+export function Icon({ icon: Glyph, size = 'medium', color = 'muted', fill, label }: IconProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}>
+      <Glyph size={SIZES[size]} color={colors[color]} fill={fill ? colors[fill] : 'none'} />
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { ErrorState } from './error-state';
+import { Loaded, type QueryState } from './loaded';
+import { Skeleton } from './skeleton';
+import { Stack } from './stack';
+import { space } from './tokens';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+interface Pages<Item> {
+  pages: { items: Item[] }[];
+}
+
+/** What is needed of a TanStack infinite query's result. */
+interface PagedQueryState<Item> extends QueryState<Pages<Item>> {
+  hasNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: (options?: { cancelRefetch: boolean }) => Promise<unknown>;
+  isFetchingNextPage: boolean;
+}
+
+interface PagedListProps<Item> {
+  query: PagedQueryState<Item>;
+  renderItem: (item: Item, index: number, items: Item[]) => ReactElement | null;
+  empty: ReactNode;
+  /** Scrolls with the list, and shows in every state. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  skeleton?: ReactNode;
+  gap?: number;
+}
+
+/** Fills a `<Screen scroll={false}>` with a list that pages as it scrolls. */
+export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactNode {
+  const { query, renderItem, empty, header, footer, skeleton, gap = 3 } = props;
+  const { data, error, isPaused, refetch, hasNextPage, isFetchNextPageError, isFetchingNextPage } = query;
+  const items = useMemo(() => itemsOf(data), [data]);
+  const refreshControl = usePullToRefresh(refetch);
+  const firstPages = { data, isPaused, refetch, error: isFetchNextPageError ? null : error };
+  const hasTop = !!header || items.length === 0 || !!firstPages.error;
+  const fetchMore = (): Promise<unknown> => query.fetchNextPage({ cancelRefetch: !isFetchingNextPage });
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <Stack style={{ paddingBottom: space(gap) }}>{renderItem(item, index, items)}</Stack>
+      )}
+      ListHeaderComponent={
+        <Stack style={hasTop && styles.top}>
+          {header}
+          <Loaded query={firstPages} skeleton={skeleton}>
+            {() => items.length === 0 && empty}
+          </Loaded>
+        </Stack>
+      }
+      ListFooterComponent={
+        <Stack>
+          {isFetchingNextPage && <Skeleton count={1} />}
+          {isFetchNextPageError && <ErrorState compact error={error} onRetry={fetchMore} />}
+          {footer}
+        </Stack>
+      }
+      onEndReached={() => hasNextPage && !isFetchNextPageError && void fetchMore()}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+/** An item that moved between two fetches can be on two pages. It is shown once. */
+export function itemsOf<Item extends { id: string }>(data: Pages<Item> | undefined): Item[] {
+  const all = data?.pages.flatMap((page) => page.items) ?? [];
+  return [...new Map(all.map((item) => [item.id, item])).values()];
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space(4), paddingTop: space(2), paddingBottom: space(6) },
+  top: { paddingBottom: space(3) },
+});

@@ -1,0 +1,81 @@
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { Stack } from './stack';
+import { SIZE, space, useColors } from './tokens';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Stays above the keyboard and the home bar, for the main action. */
+  footer?: ReactNode;
+  /** False for a list or a map, which then fills the screen with no padding. */
+  scroll?: boolean;
+  /** Lets a wide window hold two panes. */
+  wide?: boolean;
+  onRefresh?: () => unknown;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function Screen(props: ScreenProps): ReactNode {
+  const { footer, scroll = true, wide, onRefresh, scrollRef, children, ...header } = props;
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const column = [styles.column, { maxWidth: wide ? SIZE.wideColumn : SIZE.column }];
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[
+        styles.fill,
+        {
+          backgroundColor: colors.page,
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <View style={column}>
+        <ScreenHeader {...header} />
+      </View>
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            column,
+            styles.content,
+            { paddingBottom: space(6) + (footer ? 0 : insets.bottom) },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fill]}>{children}</View>
+      )}
+      {footer && (
+        <View
+          style={[
+            styles.footer,
+            { backgroundColor: colors.card, borderColor: colors.line, paddingBottom: insets.bottom },
+          ]}
+        >
+          <Stack gap={2} padX={4} padY={3} style={column}>
+            {footer}
+          </Stack>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  content: { flexGrow: 1, gap: space(4), paddingHorizontal: space(4), paddingTop: space(2) },
+  footer: { borderTopWidth: 1 },
+});

@@ -1,0 +1,105 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import type { ChoiceValue, OneChoiceProps } from './choice';
+import { Divider } from './divider';
+import { EmptyState } from './empty-state';
+import { Search } from './icons';
+import { RadioRow } from './radio-row';
+import { Sheet } from './sheet';
+import { Stack } from './stack';
+import { TextField } from './text-field';
+import { SIZE } from './tokens';
+
+const SEARCHABLE_FROM = 16;
+
+interface SelectSheetProps<Value extends ChoiceValue> extends OneChoiceProps<Value> {
+  visible: boolean;
+  onClose: () => void;
+  /** By default, a long list is searchable. */
+  searchable?: boolean;
+}
+
+export function SelectSheet<Value extends ChoiceValue>(props: SelectSheetProps<Value>): ReactNode {
+  const {
+    visible,
+    onClose,
+    onChange,
+    searchable = props.options.length >= SEARCHABLE_FROM,
+    ...choice
+  } = props;
+  function choose(value: Value): void {
+    onClose();
+    onChange(value);
+  }
+  return (
+    <Sheet visible={visible} title={choice.label} onClose={onClose} tall={searchable} scroll={false}>
+      <Options {...choice} searchable={searchable} onChange={choose} />
+    </Sheet>
+  );
+}
+
+function Options<Value extends ChoiceValue>(
+  props: OneChoiceProps<Value> & { searchable: boolean },
+): ReactNode {
+  const { label, options, value, onChange, searchable } = props;
+  const { t } = useTranslation('ui');
+  const [query, setQuery] = useState('');
+  const scroller = useRef<ScrollView>(null);
+  const wanted = fold(query);
+  const matches = options.filter((option) => fold(`${option.label} ${option.hint ?? ''}`).includes(wanted));
+
+  function showChosen({ nativeEvent }: LayoutChangeEvent): void {
+    if (!wanted)
+      scroller.current?.scrollTo({
+        y: Math.max(0, nativeEvent.layout.y - 3 * SIZE.control),
+        animated: false,
+      });
+  }
+
+  function search(text: string): void {
+    setQuery(text);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <>
+      {searchable && (
+        <Stack padX={4} padY={1}>
+          <TextField
+            label={t('search')}
+            hideLabel
+            placeholder={t('search')}
+            icon={Search}
+            autoCorrect={false}
+            value={query}
+            onChangeText={search}
+          />
+        </Stack>
+      )}
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        <Stack role="radiogroup" aria-label={label} gap={0} padX={4} padY={2}>
+          {matches.map((option, index) => (
+            <View key={String(option.value)} onLayout={option.value === value ? showChosen : undefined}>
+              {index > 0 && <Divider />}
+              <RadioRow
+                option={option}
+                checked={option.value === value}
+                onPress={() => onChange(option.value)}
+              />
+            </View>
+          ))}
+        </Stack>
+        {matches.length === 0 && <EmptyState icon={Search} title={t('noMatch')} />}
+      </ScrollView>
+    </>
+  );
+}
+
+/** Drops case, accents and separators, so that "sao paulo" finds "São_Paulo". */
+function fold(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\s_/:.,'’-]/g, '')
+    .toLowerCase();
+}

@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './icon-button';
+import { X } from './icons';
+import { Overlay } from './overlay';
+import { RiseIn } from './rise-in';
+import { Row } from './row';
+import { Stack } from './stack';
+import { Text } from './text';
+import { RADIUS, SIZE, space, useColors } from './tokens';
+import { useWide } from './use-wide';
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Stays in view below the content, for the main action. */
+  footer?: ReactNode;
+  /** Keeps one height whatever it holds, so that a search box stays put while its results change. */
+  tall?: boolean;
+  /** False for content that scrolls by itself. It then has no padding. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+/** A sheet that opens over another must be rendered among that one's children. */
+export function Sheet({ visible, ...panel }: SheetProps): ReactNode {
+  if (!visible) return null;
+  return (
+    <Overlay label={panel.title} onClose={panel.onClose}>
+      <Panel {...panel} />
+    </Overlay>
+  );
+}
+
+function Panel({
+  title,
+  onClose,
+  footer,
+  tall,
+  scroll = true,
+  children,
+}: Omit<SheetProps, 'visible'>): ReactNode {
+  const { t } = useTranslation('ui');
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
+      {/* Not a Pressable, which would take the focus that belongs in the sheet. */}
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={(event) => {
+          // In a browser, the click that follows a touch would land on whatever the sheet covered.
+          event.preventDefault();
+          onClose();
+        }}
+      />
+      <View style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + space(6) }]}>
+        <RiseIn
+          style={[
+            styles.panel,
+            wide && styles.floating,
+            tall && styles.fill,
+            { backgroundColor: colors.page, paddingBottom: insets.bottom },
+          ]}
+        >
+          <Row style={styles.header}>
+            <Text variant="heading" grow>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('close')} onPress={onClose} />
+          </Row>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && (
+            <Stack gap={2} style={styles.footer}>
+              {footer}
+            </Stack>
+          )}
+        </RiseIn>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centred: { justifyContent: 'center', paddingBottom: space(6) },
+  panel: {
+    width: '100%',
+    maxWidth: SIZE.column,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  floating: { maxWidth: 480, maxHeight: 720, borderRadius: RADIUS.sheet },
+  header: { paddingStart: space(4), paddingEnd: space(2), paddingTop: space(3), paddingBottom: space(1) },
+  content: { gap: space(4), paddingHorizontal: space(4), paddingTop: space(1), paddingBottom: space(4) },
+  footer: { paddingHorizontal: space(4), paddingTop: space(2), paddingBottom: space(4) },
+});

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { Icon } from './icon';
+import { CircleAlert, CircleCheck, Info } from './icons';
+import { Stack } from './stack';
+import { Text } from './text';
+import { RADIUS, SIZE, space, useColors } from './tokens';
+import { useAnnouncement } from './use-announcement';
+
+const KINDS = {
+  success: { icon: CircleCheck, color: 'good', shownMs: 3000 },
+  error: { icon: CircleAlert, color: 'danger', shownMs: 6000 },
+  info: { icon: Info, color: 'primary', shownMs: 5000 },
+} as const;
+
+type ToastKind = keyof typeof KINDS;
+
+interface ToastExtras {
+  detail?: string;
+  onPress?: () => void;
+}
+
+export function showToast(kind: ToastKind, message: string, extras: ToastExtras = {}): void {
+  Toast.show({ type: kind, text1: message, props: extras, visibilityTime: KINDS[kind].shownMs });
+}
+
+// The library keeps the last toast mounted off screen, where a screen reader would still find it.
+const draw = (toast: ToastConfigParams<ToastExtras>): ReactNode =>
+  toast.isVisible && <ToastCard {...toast} />;
+const config: ToastConfig = { success: draw, error: draw, info: draw };
+
+/** Mounted once, after every screen. */
+export function Toasts(): ReactNode {
+  // Below the header, so that the way back stays within reach.
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + SIZE.touch + space(3)} />;
+}
+
+function ToastCard({
+  type,
+  text1,
+  props: { detail, onPress },
+  hide,
+}: ToastConfigParams<ToastExtras>): ReactNode {
+  const colors = useColors();
+  const { icon, color } = KINDS[type as ToastKind];
+  useAnnouncement([text1, detail].filter(Boolean).join('. '));
+  return (
+    <View role="alert" style={styles.margins}>
+      <Pressable
+        role={onPress && 'button'}
+        tabIndex={onPress ? 0 : -1}
+        onPress={() => {
+          hide();
+          onPress?.();
+        }}
+        style={[styles.card, { backgroundColor: colors.card, borderColor: colors.outline }]}
+      >
+        <Icon icon={icon} size="large" color={color} />
+        <Stack gap={0} grow>
+          <Text variant="strong">{text1}</Text>
+          {!!detail && (
+            <Text variant="small" color="muted" numberOfLines={3}>
+              {detail}
+            </Text>
+          )}
+        </Stack>
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  margins: { width: '100%', maxWidth: SIZE.column, paddingHorizontal: space(4) },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space(3),
+    padding: space(3),
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.16)',
+  },
+});
