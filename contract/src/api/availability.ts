@@ -14,6 +14,7 @@ import {
   longitude,
   queryNumber,
 } from './fields';
+import { pageOf, pageQuery } from './paging';
 
 export const MAX_RULES = 50;
 export const MAX_BLOCKED_DATES = 366;
@@ -97,6 +98,14 @@ const freeSlots = z.object({
 });
 export type FreeSlots = z.infer<typeof freeSlots>;
 
+const clash = slot.extend({
+  bookingId: z.string(),
+  serviceName: z.string(),
+  customerName: z.string(),
+  cause: z.enum(['blocked_date', 'busy_time', 'outside_hours']),
+});
+export type Clash = z.infer<typeof clash>;
+
 export const availabilityApi = {
   slots: {
     method: 'GET',
@@ -121,5 +130,13 @@ export const availabilityApi = {
     access: 'tradesperson',
     body: availability,
     response: availability,
+  },
+  clashes: {
+    method: 'GET',
+    path: '/me/clashes',
+    summary: 'List your coming bookings that fall outside your hours, on a blocked date or in busy time',
+    access: 'tradesperson',
+    query: pageQuery,
+    response: pageOf(clash),
   },
 } satisfies Endpoints;

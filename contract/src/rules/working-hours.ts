@@ -11,6 +11,7 @@ export interface Interval {
   end: number;
 }
 
+export const MINUTES_IN_A_DAY = 24 * 60;
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 
 export const SLOT_LENGTHS = [30, 60, 90, 120] as const;
@@ -19,6 +20,20 @@ export const DEFAULT_SLOT_MINUTES: SlotLength = 60;
 
 export function minuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+export function timeOfDay(minute: number): string {
+  return [Math.floor(minute / 60), minute % 60].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+/** A service longer than this is never offered. */
+export function longestWindowMinutes(rules: readonly AvailabilityRule[]): number {
+  return Math.max(
+    0,
+    ...weeklyWindows(rules)
+      .flat()
+      .map(({ start, end }) => end - start),
+  );
 }
 
 /** Each weekday's working windows, in minutes of the day. */

@@ -1,4 +1,5 @@
 import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
+import { MINUTES_IN_A_DAY, timeOfDay } from '@tradesman/contract/rules/working-hours';
 import { Temporal } from 'temporal-polyfill';
 
 // Instants are milliseconds since 1970, and calendar dates are whole days since then.
@@ -7,8 +8,22 @@ export function dayOfDate(date: string): number {
   return Date.parse(date) / DAY;
 }
 
+// A month of slots is a thousand times to write, and `toISOString` would cost more than the query that found them.
+const TIMES_OF_DAY = Array.from({ length: MINUTES_IN_A_DAY }, (_, minute) => timeOfDay(minute));
+const dates = new Map<number, string>();
+
 export function dateOfDay(day: number): string {
-  return new Date(day * DAY).toISOString().slice(0, 10);
+  let date = dates.get(day);
+  if (date === undefined) {
+    date = new Date(day * DAY).toISOString().slice(0, 10);
+    dates.set(day, date);
+  }
+  return date;
+}
+
+/** What a clock on UTC shows, to the minute: `2030-01-31T08:00`. */
+export function clockReading(instant: number): string {
+  return `${dateOfDay(Math.floor(instant / DAY))}T${TIMES_OF_DAY[Math.floor((instant % DAY) / MINUTE)]}`;
 }
 
 export function weekdayOf(day: number): number {
@@ -46,8 +61,7 @@ export class Zone {
   /** As the API sends it: `2030-01-31T09:00+01:00`. */
   localTime(instant: number): string {
     const offset = this.offsetAt(instant);
-    const wallClock = new Date(instant + offset).toISOString().slice(0, 16);
-    return `${wallClock}${offset < 0 ? '-' : '+'}${new Date(Math.abs(offset)).toISOString().slice(11, 16)}`;
+    return `${clockReading(instant + offset)}${offset < 0 ? '-' : '+'}${TIMES_OF_DAY[Math.abs(offset) / MINUTE]}`;
   }
 
   offsetAt(instant: number): number {

@@ -41,14 +41,12 @@ export function freeStarts(diary: Diary, job: JobToFit, range: SlotRange = {}): 
   const taken = takenTimes(diary, job.position);
 
   const starts: number[] = [];
-  let earliest = job.now + MINIMUM_NOTICE;
+  const earliest = job.now + MINIMUM_NOTICE;
   let nextTaken = 0;
   for (let day = Math.max(fromDay, today); day <= lastDay; day++) {
     for (const window of windowsOn(diary, day)) {
       for (let start = window.start; start + duration <= window.end; start += step) {
         if (start < earliest) continue;
-        // A clock change at midnight can push one day's last window over the next day's first.
-        earliest = start + 1;
         while ((taken[nextTaken]?.end ?? Infinity) <= start) nextTaken++;
         if ((taken[nextTaken]?.start ?? Infinity) < start + duration) continue;
         if (starts.push(start) >= limit) return starts;
@@ -66,16 +64,21 @@ export function whyNotFree(
 ): 'slot_taken' | 'slot_not_offered' | undefined {
   const day = diary.zone.dayOf(start);
   const isFreeIn = (tried: Diary): boolean =>
-    freeStarts(tried, job, { fromDay: day - 1, toDay: day }).includes(start);
+    freeStarts(tried, job, { fromDay: day, toDay: day }).includes(start);
   if (isFreeIn(diary)) return undefined;
   return isFreeIn({ ...diary, jobs: [], busyTimes: [] }) ? 'slot_taken' : 'slot_not_offered';
 }
 
-function windowsOn({ zone, windows, blockedDays }: Diary, day: number): Interval[] {
+/** A day's working windows, as instants. */
+export function windowsOn({ zone, windows, blockedDays }: Diary, day: number): Interval[] {
   const hours = blockedDays.has(day) ? [] : (windows[weekdayOf(day)] ?? []);
-  // Merged again, because a skipped hour can bring two windows together.
+  const midnight = zone.instantOf(day + 1, 0);
+  // A skipped hour can push a closing time past midnight, or bring two windows together.
   return mergeIntervals(
-    hours.map(({ start, end }) => ({ start: zone.instantOf(day, start), end: zone.instantOf(day, end) })),
+    hours.map(({ start, end }) => ({
+      start: zone.instantOf(day, start),
+      end: Math.min(zone.instantOf(day, end), midnight),
+    })),
   );
 }
 

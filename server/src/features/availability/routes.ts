@@ -1,7 +1,10 @@
 import { availabilityApi } from '@tradesman/contract/api/availability';
+import { busyTimeApi } from '@tradesman/contract/api/busy-time';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
+import { addBusyTime, listBusyTimes, removeBusyTime } from './busy-time';
 import { readHours, saveHours } from './hours';
+import { listClashes } from './list-clashes';
 import { listSlots } from './list-slots';
 
 export const availability: Feature = {
@@ -9,6 +12,10 @@ export const availability: Feature = {
     route(availabilityApi.slots, listSlots),
     route(availabilityApi.get, ({ db, caller }) => readHours(db, caller.id)),
     route(availabilityApi.save, saveHours),
+    route(availabilityApi.clashes, listClashes),
+    route(busyTimeApi.list, listBusyTimes),
+    route(busyTimeApi.add, addBusyTime),
+    route(busyTimeApi.remove, removeBusyTime),
   ],
   personalData: {
     availability: {

@@ -1,10 +1,10 @@
 import type { Slot } from '@tradesman/contract/api/availability';
-import type { Zone } from '../../time/zone';
+import { clockReading, type Zone } from '../../time/zone';
 
 export function toSlot(zone: Zone, start: number, end: number): Slot {
   return {
-    start: new Date(start).toISOString(),
-    end: new Date(end).toISOString(),
+    start: `${clockReading(start)}:00.000Z`,
+    end: `${clockReading(end)}:00.000Z`,
     localStart: zone.localTime(start),
     localEnd: zone.localTime(end),
   };

@@ -1,0 +1,103 @@
+import type { BusyTime, busyTimeApi } from '@tradesman/contract/api/busy-time';
+import { id } from '@tradesman/contract/api/fields';
+import type { Page } from '@tradesman/contract/api/paging';
+import { DAY, shift } from '@tradesman/contract/rules/durations';
+import { minuteOfDay } from '@tradesman/contract/rules/working-hours';
+import type { Translated } from '@tradesman/contract/text/language';
+import { sql, type Selectable } from 'kysely';
+import * as z from 'zod';
+import type { Tables, Trx } from '../../db/schema';
+import { invalidField, notFound } from '../../http/api-error';
+import { readCursor, toPage } from '../../http/paging';
+import type { Call } from '../../http/route';
+import { dayOfDate, zoneNamed, type Zone } from '../../time/zone';
+import { readZone, zoneNameOf } from '../tradespeople/zone-of';
+import { changeDiary } from './change-diary';
+
+type Api = typeof busyTimeApi;
+
+const MAX_BUSY_TIMES = 1000;
+const KEPT_AFTER_ITS_END = 30 * DAY;
+
+const ENDS_FIRST: Translated = {
+  en: 'The end must come after the start.',
+  fr: 'La fin doit suivre le début.',
+};
+const TOO_MANY: Translated = {
+  en: `You have ${MAX_BUSY_TIMES} busy times. Remove one first.`,
+  fr: `Vous avez ${MAX_BUSY_TIMES} indisponibilités. Retirez-en une d’abord.`,
+};
+
+const cursorKey = z.tuple([z.int().min(0).max(Date.UTC(2101, 0)), id]);
+
+export async function listBusyTimes({ db, caller, query, now }: Call<Api['list']>): Promise<Page<BusyTime>> {
+  const after = readCursor(query.cursor, cursorKey);
+  const rows = await db
+    .selectFrom('busyTimes')
+    .selectAll()
+    .select(zoneNameOf(caller.id).as('timezone'))
+    .where('tradespersonId', '=', caller.id)
+    .where('endsAt', '>', now)
+    .where(after ? sql<boolean>`(starts_at, id) > (${new Date(after[0])}, ${after[1]})` : sql.lit(true))
+    .orderBy('startsAt')
+    .orderBy('id')
+    .limit(query.limit + 1)
+    .execute();
+  return toPage(
+    rows,
+    query.limit,
+    (row) => [row.startsAt.getTime(), row.id],
+    (row) => toBusyTime(row, zoneNamed(row.timezone)),
+  );
+}
+
+export function addBusyTime({ db, caller, body, now }: Call<Api['add']>): Promise<BusyTime> {
+  return changeDiary(db, caller.id, now, async (trx) => {
+    const zone = await readZone(trx, caller.id);
+    const read = (time: string): Date =>
+      new Date(
+        body.inOwnZone ? zone.instantOf(dayOfDate(time.slice(0, 10)), minuteOfDay(time.slice(11))) : time,
+      );
+    const [startsAt, endsAt] = [read(body.start), read(body.end)];
+    if (endsAt <= startsAt) throw invalidField('end', ENDS_FIRST);
+
+    await makeRoom(trx, caller.id, now);
+    const added = await trx
+      .insertInto('busyTimes')
+      .values({ tradespersonId: caller.id, startsAt, endsAt, note: body.note || null })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return toBusyTime(added, zone);
+  });
+}
+
+export async function removeBusyTime({ db, caller, params, now }: Call<Api['remove']>): Promise<void> {
+  await changeDiary(db, caller.id, now, (trx) =>
+    trx
+      .deleteFrom('busyTimes')
+      .where('id', '=', params.id)
+      .where('tradespersonId', '=', caller.id)
+      .returning('id')
+      .executeTakeFirstOrThrow(notFound),
+  );
+}
+
+async function makeRoom(trx: Trx, tradespersonId: string, now: Date): Promise<void> {
+  const longAgo = shift(now, -KEPT_AFTER_ITS_END);
+  const { rows } = await sql<{ full: boolean }>`
+    with forgotten as (delete from busy_times where tradesperson_id = ${tradespersonId} and ends_at <= ${longAgo})
+    select count(*) >= ${MAX_BUSY_TIMES} as full
+    from busy_times where tradesperson_id = ${tradespersonId} and ends_at > ${longAgo}`.execute(trx);
+  if (rows[0]?.full) throw invalidField('start', TOO_MANY);
+}
+
+function toBusyTime({ id, startsAt, endsAt, note }: Selectable<Tables['busyTimes']>, zone: Zone): BusyTime {
+  return {
+    id,
+    start: startsAt.toISOString(),
+    end: endsAt.toISOString(),
+    localStart: zone.localTime(startsAt.getTime()),
+    localEnd: zone.localTime(endsAt.getTime()),
+    note,
+  };
+}
