@@ -17,7 +17,7 @@ test('the free starts are those that brute force finds', () => {
       expect(starts).toEqual(bruteForceStarts(diary, job, from, to));
       found += starts.length;
     }),
-    { seed, numRuns: 600 },
+    { seed, numRuns: 1500 },
   );
   expect(found).toBeGreaterThan(5000);
 });

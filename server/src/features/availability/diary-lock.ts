@@ -12,15 +12,20 @@ export async function lockDiaries(trx: Trx, tradespersonIds: string[]): Promise<
   );
 }
 
-/** Holds the same lock outside a transaction, for a SERIALIZABLE one, whose snapshot must come after the wait. */
+/**
+ * Holds the same locks outside a transaction, for a SERIALIZABLE one, whose snapshot must come after the wait.
+ * They are taken in the order given: a customer's always comes before any tradesperson's.
+ */
 export function withDiaryLock<T>(
   db: Db,
-  tradespersonId: string,
+  userIds: string[],
   work: (connection: Db) => Promise<T>,
 ): Promise<T> {
   return db.connection().execute(async (connection) => {
-    await sql`select pg_advisory_lock(hashtextextended(${tradespersonId}, 0))`.execute(connection);
     try {
+      await sql`select pg_advisory_lock(hashtextextended(id, 0)) from unnest(${userIds}::text[]) as id`.execute(
+        connection,
+      );
       return await work(connection);
     } finally {
       // If this fails the connection is closed, which frees the lock too, and the work's outcome still stands.
