@@ -70,7 +70,7 @@ function isClear(diary, job, start: number, end: number) {
 }
 
 export function bruteForceStarts(diary, job, from: string, to: string) {
-  const { compare } = Temporal.PlainDate;
+  const compare = (a, b) => Temporal.PlainDate.compare(a, b);
   const lastBookable = dateAt(job.now, diary.timezone).add({ days: 60 });
   const starts: number[] = [];
   for (let date = Temporal.PlainDate.from(from); compare(date, to) <= 0; date = date.add({ days: 1 })) {

@@ -1,3 +1,4 @@
+import { inTurn } from '../../db/in-turn';
 import type { Db, Trx } from '../../db/schema';
 import { refreshListings } from '../search/refresh-listings';
 import { lockDiaries } from './diary-lock';
@@ -9,10 +10,12 @@ export function changeDiary<T>(
   now: Date,
   change: (trx: Trx) => Promise<T>,
 ): Promise<T> {
-  return db.transaction().execute(async (trx) => {
-    await lockDiaries(trx, [tradespersonId]);
-    const outcome = await change(trx);
-    await refreshListings(trx, [tradespersonId], now);
-    return outcome;
-  });
+  return inTurn(tradespersonId, () =>
+    db.transaction().execute(async (trx) => {
+      await lockDiaries(trx, [tradespersonId]);
+      const outcome = await change(trx);
+      await refreshListings(trx, [tradespersonId], now);
+      return outcome;
+    }),
+  );
 }

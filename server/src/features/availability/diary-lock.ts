@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { inTurn } from '../../db/in-turn';
 import type { Db, Trx } from '../../db/schema';
 
 // Whatever changes a tradesperson's bookings, hours, services or profile holds their lock, and takes it before any
@@ -18,18 +19,21 @@ export async function lockDiaries(trx: Trx, tradespersonIds: string[]): Promise<
  */
 export function withDiaryLock<T>(
   db: Db,
-  userIds: string[],
+  ids: string | string[],
   work: (connection: Db) => Promise<T>,
 ): Promise<T> {
-  return db.connection().execute(async (connection) => {
-    try {
-      await sql`select pg_advisory_lock(hashtextextended(id, 0)) from unnest(${userIds}::text[]) as id`.execute(
-        connection,
-      );
-      return await work(connection);
-    } finally {
-      // If this fails the connection is closed, which frees the lock too, and the work's outcome still stands.
-      await sql`select pg_advisory_unlock_all()`.execute(connection).catch(() => {});
-    }
-  });
+  const userIds = [ids].flat();
+  return inTurn(String(userIds.at(-1)), () =>
+    db.connection().execute(async (connection) => {
+      try {
+        await sql`select pg_advisory_lock(hashtextextended(id, 0)) from unnest(${userIds}::text[]) as id`.execute(
+          connection,
+        );
+        return await work(connection);
+      } finally {
+        // If this fails the connection is closed, which frees the lock too, and the work's outcome still stands.
+        await sql`select pg_advisory_unlock_all()`.execute(connection).catch(() => {});
+      }
+    }),
+  );
 }
