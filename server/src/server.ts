@@ -4,7 +4,7 @@ import { openDatabase } from './db/database';
 import { features } from './features/all-features';
 import { createHttp } from './http/create-http';
 import { everyMinute, runMinuteJob } from './jobs/minute-job';
-import { startWorker } from './jobs/queue';
+import { startWorker } from './jobs/worker';
 import { Streams } from './live/streams';
 
 export interface Server {
@@ -29,7 +29,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
 
   const http = createHttp(context, routes);
   await streams.start(settings.databaseUrl, log);
-  const stopWorker = await startWorker(context, tasks);
+  const stopWorker = startWorker(context, tasks);
   const minuteJob = (): Promise<void> => runMinuteJob(context, minuteSteps);
   let stopMinuteTimer: (() => Promise<void>) | undefined;
 

@@ -10,7 +10,23 @@ interface LoggedError {
 }
 
 export function createLogger(level: Level, destination?: DestinationStream): Logger {
-  return pino({ level, base: undefined, serializers: { err: withoutPersonalData } }, destination);
+  return pino(
+    {
+      level,
+      base: undefined,
+      // Fastify's own warnings carry the request, with its URL and the caller's address.
+      serializers: { err: withoutPersonalData, req: () => undefined },
+      hooks: {
+        // Given an error and no message, pino would log the error's, and Fastify sometimes passes that itself.
+        logMethod(args, write): void {
+          const [fields, message] = args as [{ err?: Error }?, string?];
+          if (fields?.err && (!message || message === fields.err.message)) write.call(this, fields, 'error');
+          else write.apply(this, args);
+        },
+      },
+    },
+    destination,
+  );
 }
 
 function withoutPersonalData(error: unknown): LoggedError {

@@ -5,7 +5,8 @@ import { admit, type Caller } from './access';
 import { callerNetwork } from './caller-network';
 import { countAgainstLimit } from './rate-limit';
 import { languageOf, readRequest } from './read-request';
-import type { Route } from './route';
+import { successStatus, type Route } from './route';
+import { acceptUploads } from './uploads';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -15,15 +16,10 @@ declare module 'fastify' {
 
 /** A request's way through the server: access, rate limit, schemas, the handler, and the answer's schema. */
 export function bindRoute(http: FastifyInstance, context: Context, { endpoint, handle }: Route): void {
-  const status = endpoint.status ?? (endpoint.response || endpoint.produces ? 200 : 204);
+  const status = successStatus(endpoint);
 
   http.register(async (scope) => {
-    if (endpoint.upload) {
-      scope.removeAllContentTypeParsers();
-      scope.addContentTypeParser(endpoint.upload.type, { parseAs: 'buffer' }, (_request, bytes, done) =>
-        done(null, bytes),
-      );
-    }
+    if (endpoint.upload) acceptUploads(scope, endpoint.upload);
     scope.route({
       method: endpoint.method,
       url: endpoint.path,

@@ -1,8 +1,10 @@
 import { SERVER_TIME_HEADER } from '@tradesman/contract/api/endpoint';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import type { Context } from '../context';
+import type { Context, Settings } from '../context';
 import { notFound } from './api-error';
 import { bindRoute } from './bind-route';
+import { closePromptly, connectionOptions } from './connections';
+import { openApiDocument } from './openapi';
 import type { Route } from './route';
 import { sendError } from './send-error';
 
@@ -10,6 +12,7 @@ const MAX_JSON_BYTES = 64 * 1024;
 
 export function createHttp(context: Context, routes: Route[]): FastifyInstance {
   const http = Fastify({
+    ...connectionOptions(context.settings),
     loggerInstance: context.log as FastifyBaseLogger,
     // Fastify's own lines hold whole URLs, and ours carry addresses and positions.
     logController: new LogController({ disableRequestLogging: true }),
@@ -20,10 +23,12 @@ export function createHttp(context: Context, routes: Route[]): FastifyInstance {
   http.setErrorHandler(sendError);
   http.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
   acceptOnlyJson(http);
+  closePromptly(http);
 
+  const headers = standingHeaders(context.settings);
   http.addHook('onRequest', (_request, reply, done) => {
     reply.header(SERVER_TIME_HEADER, context.clock.now().toISOString());
-    reply.header('cache-control', 'no-store');
+    reply.headers(headers);
     done();
   });
   http.addHook('onResponse', ({ method, routeOptions, log }, reply, done) => {
@@ -35,7 +40,21 @@ export function createHttp(context: Context, routes: Route[]): FastifyInstance {
   });
 
   for (const route of routes) bindRoute(http, context, route);
+  let document: string | undefined;
+  http.get('/openapi.json', (_request, reply) => {
+    document ??= JSON.stringify(openApiDocument(routes.map(({ endpoint }) => endpoint)));
+    return reply.type('application/json').send(document);
+  });
   return http;
+}
+
+function standingHeaders({ tls, trustedProxies }: Settings): Record<string, string> {
+  return {
+    'cache-control': 'no-store',
+    'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+    'x-content-type-options': 'nosniff',
+    ...((tls ?? trustedProxies) && { 'strict-transport-security': 'max-age=31536000; includeSubDomains' }),
+  };
 }
 
 function acceptOnlyJson(http: FastifyInstance): void {

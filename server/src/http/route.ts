@@ -28,3 +28,7 @@ export function route<E extends Endpoint>(
 ): Route {
   return { endpoint, handle };
 }
+
+export function successStatus({ status, response, produces }: Endpoint): number {
+  return status ?? (response || produces ? 200 : 204);
+}

@@ -1,6 +1,5 @@
 import { readdirSync } from 'node:fs';
 import { extname, normalize } from 'node:path';
-import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from './api-error';
@@ -11,16 +10,15 @@ const HASHED_NAME = /[.-][\da-f]{32}[.@]/;
 /** Serves the app's web export under `/app/`. Its pages may load nothing from elsewhere but the map. */
 export function serveWebApp(http: FastifyInstance, directory: string, mapOrigins: string[] = []): void {
   const files = new Set(readdirSync(directory, { recursive: true, encoding: 'utf8' }));
+  const headers = {
+    'content-security-policy': pagePolicy(mapOrigins),
+    'cross-origin-opener-policy': 'same-origin',
+    // Map providers tie a key to the referring site.
+    'referrer-policy': 'strict-origin',
+    vary: 'accept-encoding',
+  };
 
   http.register(async (scope) => {
-    await scope.register(helmet, {
-      contentSecurityPolicy: { useDefaults: false, directives: pagePolicy(mapOrigins) },
-      // Map providers tie a key to the referring site.
-      referrerPolicy: { policy: 'strict-origin' },
-      // Every reply has it already, wherever there is TLS.
-      strictTransportSecurity: false,
-      xFrameOptions: { action: 'deny' },
-    });
     await scope.register(fastifyStatic, {
       root: directory,
       serve: false,
@@ -37,25 +35,26 @@ export function serveWebApp(http: FastifyInstance, directory: string, mapOrigins
       const file = isFile ? path : 'index.html';
       return reply
         .header('cache-control', HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache')
-        .header('vary', 'accept-encoding')
+        .headers(headers)
         .sendFile(file);
     });
   });
 }
 
-function pagePolicy(mapOrigins: string[]): Record<string, string[]> {
-  return {
-    defaultSrc: ["'none'"],
-    scriptSrc: ["'self'"],
-    workerSrc: ["'self'"],
-    manifestSrc: ["'self'"],
-    fontSrc: ["'self'"],
+function pagePolicy(mapOrigins: string[]): string {
+  const content = ["'self'", 'data:', 'blob:', ...mapOrigins].join(' ');
+  return [
+    "default-src 'none'",
+    "script-src 'self'",
+    "worker-src 'self'",
+    "manifest-src 'self'",
+    "font-src 'self'",
     // react-native-web and Expo's modules write style elements as they run.
-    styleSrc: ["'self'", "'unsafe-inline'"],
-    imgSrc: ["'self'", 'data:', 'blob:', ...mapOrigins],
-    connectSrc: ["'self'", 'data:', 'blob:', ...mapOrigins],
-    baseUri: ["'none'"],
-    formAction: ["'self'"],
-    frameAncestors: ["'none'"],
-  };
+    "style-src 'self' 'unsafe-inline'",
+    `img-src ${content}`,
+    `connect-src ${content}`,
+    "base-uri 'none'",
+    "form-action 'self'",
+    "frame-ancestors 'none'",
+  ].join('; ');
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Feature } from '../../feature';
 import { forgetOldCounts } from '../../http/rate-limit';
 import { route } from '../../http/route';
+import { freeAbandonedTasks } from '../../jobs/queue';
 
 export const serviceInfo: Feature = {
   routes: [
@@ -20,7 +21,7 @@ export const serviceInfo: Feature = {
       }),
     ),
   ],
-  everyMinute: [forgetOldCounts],
+  everyMinute: [forgetOldCounts, freeAbandonedTasks],
   // Hashed counters, each gone within a day.
   personalData: { rateLimits: 'none' },
 };

@@ -1,0 +1,17 @@
+import { cp, rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+import { dependencies } from './package.json';
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20.19',
+  sourcemap: true,
+  // Libraries stay in node_modules, beside their native code and data. The contract is TypeScript, so it comes along.
+  external: Object.keys(dependencies).filter((name) => name !== '@tradesman/contract'),
+});
+await cp('src/db/migrations', 'dist/migrations', { recursive: true });

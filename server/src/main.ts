@@ -1,0 +1,75 @@
+import { fileURLToPath } from 'node:url';
+import { SECOND } from '@tradesman/contract/rules/durations';
+import type { FastifyInstance } from 'fastify';
+import { systemClock } from './adapters/clock';
+import { createExpoPush } from './adapters/expo-push';
+import { createLogger } from './adapters/logger';
+import { createSmtpMailer } from './adapters/smtp-mailer';
+import { migrate } from './db/migrate';
+import { loadBundledTowns } from './features/places/load-bundled-towns';
+import { createMetricsServer } from './http/metrics';
+import { serveWebApp } from './http/web-app';
+import { createServer } from './server';
+import { explainFailure } from './settings/explain-failure';
+import { productionVariables } from './settings/production-variables';
+import { readVariables } from './settings/read-variables';
+
+const WEB_APP = fileURLToPath(new URL('../../app/dist', import.meta.url));
+
+async function start(): Promise<void> {
+  const env = readVariables(productionVariables, process.env);
+  const tls = env.TLS_CERT_FILE && env.TLS_KEY_FILE && { cert: env.TLS_CERT_FILE, key: env.TLS_KEY_FILE };
+
+  await migrate(env.DATABASE_URL);
+  await loadBundledTowns(env.DATABASE_URL);
+  const { http, context, startMinuteTimer } = await createServer({
+    settings: {
+      databaseUrl: env.DATABASE_URL,
+      poolSize: env.DATABASE_POOL_SIZE,
+      publicUrl: env.PUBLIC_URL,
+      limitRequestRates: true,
+      tls,
+      trustedProxies: env.TRUSTED_PROXIES,
+      mapStyleUrl: env.MAP_STYLE_URL,
+      termsUrl: env.TERMS_URL ?? null,
+      privacyUrl: env.PRIVACY_URL ?? null,
+      contactEmail: env.CONTACT_EMAIL ?? null,
+    },
+    clock: systemClock,
+    mailer: createSmtpMailer(env.SMTP_URL, env.MAIL_FROM),
+    push: createExpoPush(env.EXPO_ACCESS_TOKEN),
+    log: createLogger(env.LOG_LEVEL),
+  });
+  serveWebApp(http, WEB_APP, [new URL(env.MAP_STYLE_URL).origin, ...env.MAP_ORIGINS]);
+  handleEndings(http);
+
+  if (env.METRICS_PORT !== undefined)
+    await createMetricsServer(http, context).listen({ host: env.METRICS_HOST, port: env.METRICS_PORT });
+  // Plain HTTP stays on this machine unless HOST says otherwise.
+  await http.listen({
+    host: env.HOST ?? (tls ? '0.0.0.0' : '127.0.0.1'),
+    port: env.PORT ?? (tls ? 8443 : 8080),
+  });
+  startMinuteTimer();
+}
+
+function handleEndings(http: FastifyInstance): void {
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    // Not `once`: npm passes on a signal that its whole process group has already had.
+    process.on(signal, () => {
+      setTimeout(() => process.exit(1), 25 * SECOND);
+      closing ??= http.close().then(() => process.exit(0));
+    });
+  }
+  // Node would print the whole error, which can quote a row.
+  process.on('uncaughtException', (err) => {
+    http.log.fatal({ err }, 'crashed');
+    process.exit(1);
+  });
+}
+
+await start().catch((error: unknown) => {
+  console.error(`The server cannot start.\n${explainFailure(error)}`);
+  process.exit(1);
+});
