@@ -1,13 +1,21 @@
+import { createSmtpMailer } from '@tradesman/server/adapters/smtp-mailer';
 import { startTestServer } from './test-server';
 
-const { settings, now } = JSON.parse(process.argv[2]);
-const server = await startTestServer({ settings });
+const { settings, now, smtpUrl } = JSON.parse(process.argv[2]);
+const server = await startTestServer({
+  settings,
+  ...(smtpUrl && { mailer: createSmtpMailer(smtpUrl, 'bookings@example.com') }),
+});
 server.clock.stopAt(new Date(now));
 
 const commands = {
   stopClockAt: (instant: string) => server.clock.stopAt(new Date(instant)),
   travelTo: (instant: string) => server.travelTo(instant),
   mail: () => server.mailbox.items,
+  memory() {
+    gc!();
+    return process.memoryUsage();
+  },
   stop: () => server.stop(),
 };
 

@@ -7,16 +7,17 @@ import { THURSDAY_NOON } from './people';
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 type Instant = string | number | Date;
+type Options = { now?: Instant; settings?: Partial<Settings>; smtpUrl?: string };
 
 /** A test server in a process of its own, on an existing database, with its clock stopped at `now`. */
 export async function startServerProcess(
   databaseUrl: string,
-  { now = THURSDAY_NOON, settings = {} }: { now?: Instant; settings?: Partial<Settings> } = {},
+  { now = THURSDAY_NOON, settings = {}, smtpUrl }: Options = {},
 ) {
   const child = fork(
     new URL('server-process-entry.ts', import.meta.url),
-    [JSON.stringify({ now, settings: { ...settings, databaseUrl } })],
-    { execArgv: ['--import', 'tsx'] },
+    [JSON.stringify({ now, smtpUrl, settings: { ...settings, databaseUrl } })],
+    { execArgv: ['--import', 'tsx', '--expose-gc'] },
   );
   const exited = once(child, 'exit');
 
@@ -50,6 +51,8 @@ export async function startServerProcess(
     /** Moves the clock and runs the minute job. */
     travelTo: (instant: Instant) => ask('travelTo', instant),
     mail: () => ask('mail'),
+    /** After a garbage collection. */
+    memory: (): Promise<NodeJS.MemoryUsage> => ask('memory'),
     /** Ends it outright, as a power cut would. */
     kill,
     stop: () => (child.connected ? ask('stop').finally(kill) : exited),

@@ -2,10 +2,10 @@ import { dropDatabase } from '@tradesman/dev/postgres';
 import { Mailbox } from '@tradesman/dev/stand-ins/mailbox';
 import { MovableClock } from '@tradesman/dev/stand-ins/movable-clock';
 import { noPush } from '@tradesman/dev/stand-ins/no-push';
-import { createLogger } from '@tradesman/server/adapters/logger';
 import type { Dependencies, Settings } from '@tradesman/server/context';
 import { createServer } from '@tradesman/server/server';
 import { client } from './client';
+import { watchLog } from './log-watch';
 import { THURSDAY_NOON } from './people';
 import { copyTemplate } from './template-database';
 
@@ -28,8 +28,9 @@ export async function startTestServer(overrides: Overrides = {}) {
     contactEmail: null,
     ...overrides.settings,
   };
-  const log = createLogger('error');
+  const { log, ...logWatch } = watchLog();
   const server = await createServer({ clock, mailer: mailbox, push: noPush, log, ...overrides, settings });
+  logWatch.noteRequestsTo(server.http);
   const url = await server.http.listen({ host: '127.0.0.1', port: 0 });
   settings.publicUrl ||= url;
 
@@ -48,6 +49,7 @@ export async function startTestServer(overrides: Overrides = {}) {
     async stop() {
       await server.http.close();
       if (!overrides.settings?.databaseUrl) await dropDatabase(settings.databaseUrl);
+      logWatch.assertNothingPersonal();
     },
   };
 }

@@ -19,7 +19,7 @@ export function createLogger(level: Level, destination?: DestinationStream): Log
       hooks: {
         // Given an error and no message, pino would log the error's, and Fastify sometimes passes that itself.
         logMethod(args, write): void {
-          const [fields, message] = args as [{ err?: Error }?, string?];
+          const [fields, message] = args as [{ err?: Error } | undefined, ...unknown[]];
           if (fields?.err && (!message || message === fields.err.message)) write.call(this, fields, 'error');
           else write.apply(this, args);
         },
