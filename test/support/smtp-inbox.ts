@@ -34,6 +34,7 @@ export async function startSmtpInbox(options = {}) {
   async function start() {
     smtp = new SMTPServer({
       authOptional: true,
+      disabledCommands: ['STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
       onData: (stream: any, session: any, done: any) => keep(stream, session).then(done, done),

@@ -1,12 +1,11 @@
 import { createTransport } from 'nodemailer';
+import { isLoopback } from '../settings/is-loopback';
 import type { Mailer } from './mailer';
-
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 
 /** Mail to another host goes over verified TLS, unless the URL has `requireTLS=false` or `ignoreTLS=true`. */
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const { hostname, searchParams } = new URL(smtpUrl);
-  const isLocal = LOOPBACK.test(hostname);
+  const isLocal = isLoopback(hostname);
   const allowsPlain = searchParams.get('requireTLS') === 'false' || searchParams.get('ignoreTLS') === 'true';
 
   const transport = createTransport({
@@ -18,7 +17,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     dnsTimeout: 5000,
     connectionTimeout: 5000,
     greetingTimeout: 10_000,
-    socketTimeout: 15_000,
+    socketTimeout: 10_000,
   });
 
   return {

@@ -3,6 +3,7 @@ import type { NotNull } from 'kysely';
 import type { Db } from '../../db/schema';
 import type { Caller } from '../../http/access';
 import { invalidField, type ApiError } from '../../http/api-error';
+import { callerNetwork } from '../../http/caller-network';
 import { readUser } from '../account/read-user';
 import { countWrongGuess, refuseIfThrottled } from './guess-throttle';
 import { matchesSlowHash } from './slow-hash';
@@ -25,7 +26,7 @@ export async function checkPassword(
   email: string,
   password: string,
 ): Promise<Credentials | undefined> {
-  const guesser = { network: request.ip, email };
+  const guesser = { network: callerNetwork(request), email };
   await refuseIfThrottled(db, guesser, now);
 
   const account = await db

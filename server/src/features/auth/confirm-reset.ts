@@ -1,6 +1,7 @@
 import type { authApi } from '@tradesman/contract/api/auth';
 import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
 import { ApiError } from '../../http/api-error';
+import { callerNetwork } from '../../http/caller-network';
 import type { Call } from '../../http/route';
 import { refuseCommonPassword } from './common-passwords';
 import { endSessions } from './end-sessions';
@@ -31,6 +32,6 @@ export async function confirmReset({
       .executeTakeFirstOrThrow(badCode);
     await endSessions(trx, code.userId);
     // People reset a password after failing to remember it, and then want to sign in.
-    await forgiveGuesses(trx, { network: request.ip, email: body.email });
+    await forgiveGuesses(trx, { network: callerNetwork(request), email: body.email });
   });
 }

@@ -1,6 +1,7 @@
 import type { authApi } from '@tradesman/contract/api/auth';
 import type { RateLimit } from '@tradesman/contract/api/endpoint';
 import type { Translated } from '@tradesman/contract/text/language';
+import { callerNetwork } from '../../http/caller-network';
 import { countAgainstLimit } from '../../http/rate-limit';
 import type { Call } from '../../http/route';
 import { enqueue, type Task } from '../../jobs/queue';
@@ -14,7 +15,12 @@ const FROM_ANYWHERE: RateLimit = { max: 50, seconds: 24 * 3600 };
 export async function requestReset(call: Call<typeof authApi.requestReset>): Promise<void> {
   const { db, settings, request, body, now } = call;
   if (settings.limitRequestRates) {
-    await countAgainstLimit(db, `resets from ${request.ip} for ${body.email}`, FROM_ONE_NETWORK, now);
+    await countAgainstLimit(
+      db,
+      `resets from ${callerNetwork(request)} for ${body.email}`,
+      FROM_ONE_NETWORK,
+      now,
+    );
     await countAgainstLimit(db, `resets for ${body.email}`, FROM_ANYWHERE, now);
   }
   const user = await db.selectFrom('users').select('id').where('email', '=', body.email).executeTakeFirst();

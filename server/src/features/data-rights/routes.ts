@@ -2,6 +2,7 @@ import { dataRightsApi } from '@tradesman/contract/api/data-rights';
 import type { Feature, PersonalData } from '../../feature';
 import { route } from '../../http/route';
 import type { MinuteStep } from '../../jobs/minute-job';
+import { deleteAccount } from './delete-account';
 import { purgeDueAccounts } from './purge-due-accounts';
 
 /** Export and deletion, over the personal data that the other features declare. */
@@ -19,6 +20,7 @@ export function dataRights(features: Feature[]): Feature {
         for (const [table, data] of byTable) held[table] = (await data.export(db, caller.id, now)) ?? null;
         return { exportedAt: now.toISOString(), ...held };
       }),
+      route(dataRightsApi.deleteAccount, deleteAccount),
     ],
     everyMinute: [purge],
   };

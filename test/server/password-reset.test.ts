@@ -1,0 +1,112 @@
+import { MINUTE } from '@tradesman/contract/rules/durations';
+import { createSmtpMailer } from '@tradesman/server/adapters/smtp-mailer';
+import { afterAll, expect, test, vi } from 'vitest';
+import { findInDatabase } from '../support/dump';
+import { newCustomer, PASSWORD, THURSDAY_NOON } from '../support/people';
+import { statusOfMe } from '../support/sign-in';
+import { startSmtpInbox } from '../support/smtp-inbox';
+import { openStream } from '../support/stream';
+import { useServer } from './use-server';
+
+const inbox = await startSmtpInbox();
+afterAll(() => inbox.stop());
+const server = useServer({
+  mailer: createSmtpMailer(inbox.url, 'Tradesman Booking <hello@example.com>'),
+  settings: { limitRequestRates: true },
+});
+const NEW_PASSWORD = 'brass tap in the yard';
+
+const post = (path: string, body: object) => server.anonymous.send('POST', path, body);
+const confirm = (email: string, code: string, password = NEW_PASSWORD) =>
+  post('/auth/reset/confirm', { email, code, password });
+const anotherCode = (code: string) => code.slice(0, 7) + (code.endsWith('0') ? '1' : '0');
+
+async function nextMail(email: string) {
+  const index = () => inbox.items.findIndex(({ to }) => to === email);
+  await vi.waitUntil(() => index() >= 0, 15_000);
+  const mail = inbox.items.splice(index(), 1)[0]!;
+  return { ...mail, code: /\b\d{8}\b/.exec(mail.text)![0] };
+}
+
+async function codeFor(email: string) {
+  await post('/auth/reset', { email });
+  return (await nextMail(email)).code;
+}
+
+test('a code sent by SMTP sets a new password once, and ends every token and stream', async () => {
+  const customer = await newCustomer(server);
+  const { email } = customer;
+  const stream = await openStream(server, customer);
+  await post('/auth/reset', { email: ` ${email.toUpperCase()}` });
+  const { code } = await nextMail(email);
+  expect(await findInDatabase(server.db, [code])).toEqual([]);
+
+  expect((await confirm(email, code, 'password1')).body.error.fields).toHaveProperty('password');
+  const spaced = `${code.slice(0, 4)} ${code.slice(4)} `;
+  const together = await Promise.all([confirm(email, spaced), confirm(email, spaced)]);
+  expect(new Set(together.map(({ status }) => status))).toEqual(new Set([204, 422]));
+
+  expect(await statusOfMe(customer)).toBe(401);
+  await expect.poll(() => stream.ended).toBe(true);
+  expect((await post('/auth/signin', { email, password: PASSWORD })).status).toBe(401);
+  expect((await post('/auth/signin', { email, password: NEW_PASSWORD })).status).toBe(200);
+});
+
+test('the mail is in the account’s language', async () => {
+  const customer = await newCustomer(server);
+  await customer.patch('/me', { language: 'fr' });
+  await post('/auth/reset', { email: customer.email });
+  expect((await nextMail(customer.email)).subject).toBe('Votre code pour réinitialiser votre mot de passe');
+});
+
+test.each([
+  { wrongTries: 4, status: 204 },
+  { wrongTries: 5, status: 422 },
+])('after $wrongTries wrong tries the right code gets $status', async ({ wrongTries, status }) => {
+  const { email } = await newCustomer(server);
+  const code = await codeFor(email);
+  await Promise.all(Array.from({ length: wrongTries }, () => confirm(email, anotherCode(code))));
+  expect((await confirm(email, code)).status).toBe(status);
+});
+
+test('a code lasts 10 minutes, and a new one replaces it', async () => {
+  const { email } = await newCustomer(server);
+  const [first, second] = [await codeFor(email), await codeFor(email)];
+  expect((await confirm(email, first)).code).toBe('bad_code');
+  server.clock.stopAt(new Date(Date.parse(THURSDAY_NOON) + 10 * MINUTE));
+  expect((await confirm(email, second)).code).toBe('bad_code');
+  server.clock.stopAt(new Date(Date.parse(THURSDAY_NOON) + 10 * MINUTE - 1));
+  expect((await confirm(email, second)).status).toBe(204);
+});
+
+test('correcting the address ends a code that went to the wrong one', async () => {
+  const customer = await newCustomer(server);
+  const code = await codeFor(customer.email);
+  await customer.put('/me/email', { email: 'corrected@example.com', currentPassword: PASSWORD });
+  expect((await confirm('corrected@example.com', code)).code).toBe('bad_code');
+});
+
+test('an unknown address gets the same answers and no mail', async () => {
+  const { email } = await newCustomer(server);
+  const unknown = await post('/auth/reset', { email: 'nobody@example.com' });
+  expect(await post('/auth/reset', { email })).toMatchObject({ status: 202, body: unknown.body });
+  expect(unknown.status).toBe(202);
+
+  const wrong = anotherCode((await nextMail(email)).code);
+  expect((await confirm('nobody@example.com', wrong)).body).toEqual((await confirm(email, wrong)).body);
+  expect(inbox.items).toEqual([]);
+});
+
+test('nobody can flood an address with reset mail', async () => {
+  const flood = Array.from({ length: 11 }, () => post('/auth/reset', { email: 'flooded@example.com' }));
+  expect((await Promise.all(flood)).filter(({ status }) => status === 429)).toHaveLength(1);
+});
+
+test('the answer does not wait for the mail server, and the mail follows once that is back', async () => {
+  const { email } = await newCustomer(server);
+  await inbox.stop();
+  expect((await post('/auth/reset', { email })).status).toBe(202);
+  await vi.waitUntil(async () => (await findInDatabase(server.db, ['"last_error":"'])).length > 0, 15_000);
+  await inbox.start();
+  expect((await confirm(email, (await nextMail(email)).code)).status).toBe(204);
+});
