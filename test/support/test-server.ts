@@ -3,17 +3,21 @@ import { Mailbox } from '@tradesman/dev/stand-ins/mailbox';
 import { MovableClock } from '@tradesman/dev/stand-ins/movable-clock';
 import { noPush } from '@tradesman/dev/stand-ins/no-push';
 import type { Dependencies, Settings } from '@tradesman/server/context';
-import { createServer } from '@tradesman/server/server';
+import { createServer, type Server } from '@tradesman/server/server';
 import { client } from './client';
 import { watchLog } from './log-watch';
 import { THURSDAY_NOON } from './people';
 import { copyTemplate } from './template-database';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-export type Overrides = Partial<Omit<Dependencies, 'settings'>> & { settings?: Partial<Settings> };
+export type Overrides = Partial<Omit<Dependencies, 'settings'>> & {
+  settings?: Partial<Settings>;
+  /** Called before it listens, to add routes. */
+  prepare?: (server: Server) => void;
+};
 
 /** The real server on a free port and a database of its own, with its clock stopped at `THURSDAY_NOON`. */
-export async function startTestServer(overrides: Overrides = {}) {
+export async function startTestServer({ prepare, ...overrides }: Overrides = {}) {
   const clock = new MovableClock();
   clock.stopAt(new Date(THURSDAY_NOON));
   const mailbox = new Mailbox();
@@ -31,6 +35,7 @@ export async function startTestServer(overrides: Overrides = {}) {
   const { log, ...logWatch } = watchLog();
   const server = await createServer({ clock, mailer: mailbox, push: noPush, log, ...overrides, settings });
   logWatch.noteRequestsTo(server.http);
+  prepare?.(server);
   const url = await server.http.listen({ host: '127.0.0.1', port: 0 });
   settings.publicUrl ||= url;
 
