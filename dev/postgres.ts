@@ -1,6 +1,7 @@
 import { userInfo } from 'node:os';
 import { withPatientDatabase } from '@tradesman/server/db/database';
 import { sql } from 'kysely';
+import { SetupProblem } from './setup-problem';
 
 const DEV_DATABASE = 'tradesman_booking_dev';
 
@@ -21,7 +22,7 @@ export async function findPostgres(configuredUrl: string | undefined): Promise<s
       // Try the next one.
     }
   }
-  throw new Error(
+  throw new SetupProblem(
     'No PostgreSQL on localhost let us in. Start one, or set DATABASE_URL=postgres://user:password@host/database (see README.md).',
   );
 }

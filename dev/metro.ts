@@ -1,0 +1,35 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SetupProblem } from './setup-problem';
+
+const APP_FOLDER = new URL('../app/', import.meta.url);
+
+/** Starts Expo's bundler, which serves the app and reloads it as its code changes. */
+export function startMetro(port: number, serverUrl: string): ChildProcess {
+  const expo = createRequire(APP_FOLDER).resolve('expo/bin/cli');
+  return spawn(process.execPath, [expo, 'start', '--localhost', '--port', String(port)], {
+    cwd: APP_FOLDER,
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: {
+      ...process.env,
+      EXPO_PUBLIC_API_URL: serverUrl,
+      // Without these three the Expo CLI calls outside hosts and downloads a debugger.
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
+  });
+}
+
+/** Waits for the page and then for its script, so that the first visit finds the app already bundled. */
+export async function appAnswers(appUrl: string): Promise<void> {
+  let page: Response | undefined;
+  while (!(page = await fetch(appUrl).catch(() => undefined))) await sleep(200);
+
+  const scriptPath = /<script src="([^"]+)"/.exec(await page.text())?.[1];
+  const script = scriptPath && (await fetch(new URL(scriptPath, appUrl)));
+  if (!script || !script.ok)
+    throw new SetupProblem('The app could not be bundled. The error is printed above.');
+  await script.arrayBuffer();
+}
