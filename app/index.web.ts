@@ -1,5 +1,8 @@
 import '@expo/metro-runtime';
+import './src/device/browser/no-eval';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { pickLanguage } from '@tradesman/contract/text/language';
+import { enableScreens } from 'react-native-screens';
 import { browserAlerts } from './src/device/browser/alerts';
 import { browserFiles } from './src/device/browser/files';
 import { browserLocation } from './src/device/browser/location';
@@ -9,10 +12,12 @@ import { browserPhotos } from './src/device/browser/photos';
 import { createEventStreamChannel } from './src/device/event-stream-channel';
 import { readLocale } from './src/device/read-locale';
 import { start } from './src/start';
-import { pickLanguage } from '@tradesman/contract/text/language';
 
 const locale = readLocale();
 document.documentElement.lang = pickLanguage(locale.languageTags);
+
+// Without this, the tabs behind the one in front stay within the keyboard's reach.
+enableScreens();
 
 start({
   serverUrl: process.env.EXPO_PUBLIC_API_URL || location.origin,

@@ -1,4 +1,5 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { showToast } from '../ui/toast';
 import { failedWith } from './client';
 
 declare module '@tanstack/react-query' {
@@ -8,16 +9,16 @@ declare module '@tanstack/react-query' {
   }
 }
 
-export function createQueryClient(showError: (message: string) => void): QueryClient {
+export function createQueryClient(): QueryClient {
   const client: QueryClient = new QueryClient({
     queryCache: new QueryCache({
       onError(error) {
-        if (failedWith(error, 'unavailable')) showError(error.message);
+        if (failedWith(error, 'unavailable')) showToast('error', error.message);
       },
     }),
     mutationCache: new MutationCache({
       onError(error, _variables, _context, { meta }) {
-        if (!meta?.showsOwnErrors) showError(error.message);
+        if (!meta?.showsOwnErrors) showToast('error', error.message);
       },
       // Only the screen in front refetches at once, so this is cheap, and no list can miss a change.
       // A refusal counts too, since it often means that what we show is out of date.

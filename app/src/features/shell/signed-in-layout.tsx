@@ -1,0 +1,47 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { Redirect, Stack, usePathname } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { offlineCacheOf } from '../../data/offline-cache';
+import { createQueryClient } from '../../data/query-client';
+import { useAccount, useSession } from '../../data/session';
+import { useKeepUserInStep } from '../../data/use-keep-user-in-step';
+import { LiveUpdates } from '../notifications/live-updates';
+
+export function SignedInLayout(): ReactNode {
+  const { account } = useSession();
+  // A link that is opened while signed out is followed after signing in. A screen left by signing out is not.
+  const [arrivedSignedOut] = useState(!account);
+  if (!account) return arrivedSignedOut ? <SignInFirst /> : <Redirect href="/welcome" />;
+  return (
+    <AccountQueries key={account.token}>
+      <Screens />
+    </AccountQueries>
+  );
+}
+
+function SignInFirst(): ReactNode {
+  const [next] = useState(usePathname());
+  return <Redirect href={next === '/' ? '/welcome' : `/welcome?next=${encodeURIComponent(next)}`} />;
+}
+
+/** Each sign-in has a cache of its own, so nothing of one account can show in another. */
+function AccountQueries({ children }: { children: ReactNode }): ReactNode {
+  const account = useAccount();
+  const [client] = useState(createQueryClient);
+  const [persistOptions] = useState(() => offlineCacheOf(account));
+  return (
+    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}
+
+function Screens(): ReactNode {
+  useKeepUserInStep();
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <LiveUpdates />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { fileURLToPath } from 'node:url';
+import { AxeBuilder } from '@axe-core/playwright';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { serveWebApp } from '@tradesman/server/http/web-app';
+import type { Person } from '../support/people';
+import { startTestServer, type TestServer } from '../support/test-server';
+
+export { expect };
+
+const BUILT_APP = fileURLToPath(new URL('../../app/dist', import.meta.url));
+
+interface Fixtures {
+  /** The real server with the built app, on an empty database of the test's own. */
+  server: TestServer;
+  /** Opens the app on a phone of its own, signed in as `person` unless that is null. */
+  openApp: (person: Person | null, path?: string, device?: BrowserContextOptions) => Promise<Page>;
+  serverSettings: object;
+}
+
+export const test = base.extend<Fixtures>({
+  serverSettings: [{}, { option: true }],
+
+  async server({ serverSettings }, provide) {
+    const server = await startTestServer({
+      settings: serverSettings,
+      prepare: ({ http }) => serveWebApp(http, BUILT_APP),
+    });
+    await provide(server);
+    await server.stop();
+  },
+
+  async openApp({ browser, server }, provide) {
+    const phones: BrowserContext[] = [];
+    const uncaught: Error[] = [];
+    await provide(async (person, path = '/', device = {}) => {
+      const localStorage = person
+        ? [
+            { name: 'token', value: person.token },
+            { name: 'account.user', value: JSON.stringify(await person.get('/me')) },
+          ]
+        : [];
+      const phone = await browser.newContext({
+        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+        ...device,
+      });
+      phones.push(phone);
+      phone.on('weberror', (failure) => uncaught.push(failure.error()));
+      const page = await phone.newPage();
+      await page.goto(`${server.url}/app${path}`);
+      return page;
+    });
+    await Promise.all(phones.map((phone) => phone.close()));
+    expect(uncaught).toEqual([]);
+  },
+});
+
+/** Text on the screen in front. The screens behind it stay in the page, hidden. */
+export function shown(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true }).first();
+}
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    // Saves opening a second page for each check, which only frames need.
+    .setLegacyMode()
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  expect(violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))).toEqual([]);
+}

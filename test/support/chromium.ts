@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  NAMES.flatMap((name) => process.env.PATH!.split(delimiter).map((folder) => join(folder, name))).find(
+    existsSync,
+  );
+
+/** Playwright's launch options for the machine's own Chromium, or failing that its Chrome. */
+export const installedChromium = {
+  ...(executablePath ? { executablePath } : { channel: 'chrome' }),
+  // Keeps the browser from calling any host but this one.
+  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost', '--disable-quic'],
+};
