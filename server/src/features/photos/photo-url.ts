@@ -1,3 +1,11 @@
+import { id } from '@tradesman/contract/api/fields';
+
+const PATH = '/photos/';
+
 export function photoUrl(photoId: string): string {
-  return `/photos/${photoId}`;
+  return PATH + photoId;
+}
+
+export function photoIdIn(url: string): string | undefined {
+  return url.startsWith(PATH) ? id.safeParse(url.slice(PATH.length)).data : undefined;
 }

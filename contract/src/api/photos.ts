@@ -1,0 +1,72 @@
+import * as z from 'zod';
+import { user } from './account';
+import type { Endpoints } from './endpoint';
+import { idParam, line } from './fields';
+
+/** In pixels. The app shrinks a photo to this before sending it, and the server stores none larger. */
+export const MAX_PHOTO_SIDE = 2048;
+export const MAX_PAST_WORK_PHOTOS = 12;
+
+const uploadedPhoto = line(1, 200).describe('The `url` of one of your own uploads.');
+const pastWork = z.object({ photoUrls: z.array(z.string()) });
+export type PastWork = z.infer<typeof pastWork>;
+
+const photoSize = z.enum(['full', 'thumbnail']);
+export type PhotoSize = z.infer<typeof photoSize>;
+
+export const photosApi = {
+  upload: {
+    method: 'POST',
+    path: '/photos',
+    summary:
+      'Upload a photo. It is stored upright and without metadata, and removed after a day unless it is used.',
+    access: 'signed_in',
+    upload: { type: 'image/jpeg', maxBytes: 5 * 1024 * 1024 },
+    rateLimit: { max: 120, seconds: 3600 },
+    status: 201,
+    response: z.object({ url: z.string().describe('A path on this server.') }),
+  },
+  get: {
+    method: 'GET',
+    path: '/photos/:id',
+    summary:
+      'Get a photo. Those of profiles and past work need no token. A job’s are for its two parties, and a ' +
+      'qualification’s for its owner and operators.',
+    access: 'anyone',
+    params: idParam,
+    query: z.object({ size: photoSize.default('full') }),
+    produces: 'image/jpeg',
+  },
+  setProfilePhoto: {
+    method: 'PUT',
+    path: '/me/photo',
+    summary: 'Set your profile photo, or remove it with null.',
+    access: 'signed_in',
+    body: z.object({ photoUrl: uploadedPhoto.nullable() }),
+    response: user,
+  },
+  pastWork: {
+    method: 'GET',
+    path: '/tradespeople/:id/past-work',
+    summary: 'List a tradesperson’s photos of past work.',
+    access: 'signed_in',
+    params: idParam,
+    response: pastWork,
+  },
+  addPastWork: {
+    method: 'POST',
+    path: '/me/past-work',
+    summary: `Show a photo of past work on your profile, which holds up to ${MAX_PAST_WORK_PHOTOS}.`,
+    access: 'tradesperson',
+    body: z.object({ photoUrl: uploadedPhoto }),
+    status: 201,
+    response: pastWork,
+  },
+  removePastWork: {
+    method: 'DELETE',
+    path: '/me/past-work/:id',
+    summary: 'Delete one of your photos of past work, by the id that ends its URL.',
+    access: 'tradesperson',
+    params: idParam,
+  },
+} satisfies Endpoints;

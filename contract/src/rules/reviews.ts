@@ -1,0 +1,26 @@
+import type { BookingStatus } from './booking-status';
+import { DAY } from './durations';
+
+const OPEN_FOR = 90 * DAY;
+
+interface Job {
+  reviewed: boolean;
+  statusHistory: { status: BookingStatus; at: string }[];
+}
+
+export type ReviewRefusal = 'wrong_status' | 'already_reviewed' | 'review_closed';
+
+/** A job is reviewed once, within 90 days of its completion. Null means that it can be now. */
+export function whyNotReviewable(job: Job, now: Date): ReviewRefusal | null {
+  const completion = job.statusHistory.find((step) => step.status === 'completed');
+  if (!completion) return 'wrong_status';
+  if (job.reviewed) return 'already_reviewed';
+  return now.getTime() - Date.parse(completion.at) > OPEN_FOR ? 'review_closed' : null;
+}
+
+/** "Camille D.", which is all that a review shows of its author. */
+export function firstNameAndInitial(displayName: string): string {
+  const [firstName = '', ...others] = displayName.normalize().trim().split(/\s+/);
+  const initial = others.flatMap((word) => /\p{L}/u.exec(word)?.[0] ?? []).pop();
+  return initial ? `${firstName} ${initial.toUpperCase()}.` : firstName;
+}

@@ -1,0 +1,58 @@
+import type { photosApi } from '@tradesman/contract/api/photos';
+import { SECOND } from '@tradesman/contract/rules/durations';
+import type { Translated } from '@tradesman/contract/text/language';
+import type { Trx } from '../../db/schema';
+import { ApiError } from '../../http/api-error';
+import type { Call } from '../../http/route';
+import { lockOwner } from './lock-owner';
+import { photoUrl } from './photo-url';
+import { reEncode } from './re-encode';
+import { expiryFrom } from './remove-unattached';
+
+const MAX_UNUSED = 100;
+const MAX_STORED = 2000;
+
+const TOO_MANY_UNUSED: Translated = {
+  en: `You have uploaded ${MAX_UNUSED} photos without using them. Try again tomorrow.`,
+  fr: `Vous avez envoyé ${MAX_UNUSED} photos sans les utiliser. Réessayez demain.`,
+};
+const ACCOUNT_FULL: Translated = {
+  en: `Your account has reached its limit of ${MAX_STORED} photos.`,
+  fr: `Votre compte a atteint sa limite de ${MAX_STORED} photos.`,
+};
+
+export async function uploadPhoto({
+  db,
+  caller,
+  body,
+  now,
+}: Call<typeof photosApi.upload>): Promise<{ url: string }> {
+  const encoded = await reEncode(body);
+  const { id } = await db.transaction().execute(async (trx) => {
+    await lockOwner(trx, caller.id);
+    await requireRoom(trx, caller.id, now);
+    return trx
+      .insertInto('photos')
+      .values({ ...encoded, ownerId: caller.id, createdAt: now, expiresAt: expiryFrom(now) })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+  });
+  return { url: photoUrl(id) };
+}
+
+async function requireRoom(trx: Trx, ownerId: string, now: Date): Promise<void> {
+  const { stored, unused, nextExpiry } = await trx
+    .selectFrom('photos')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('stored'),
+      fn.countAll<number>().filterWhere('use', 'is', null).as('unused'),
+      fn.min<Date>('expiresAt').filterWhere('use', 'is', null).as('nextExpiry'),
+    ])
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  if (stored >= MAX_STORED) throw new ApiError('too_large', { message: ACCOUNT_FULL });
+  if (unused >= MAX_UNUSED) {
+    const retryAfterSeconds = Math.max(1, Math.ceil((nextExpiry.getTime() - now.getTime()) / SECOND));
+    throw new ApiError('rate_limited', { message: TOO_MANY_UNUSED, retryAfterSeconds });
+  }
+}

@@ -1,0 +1,44 @@
+import type { Answer } from '@tradesman/contract/api/endpoint';
+import type { reviewsApi } from '@tradesman/contract/api/reviews';
+import { whyNotReviewable } from '@tradesman/contract/rules/reviews';
+import type { Translated } from '@tradesman/contract/text/language';
+import { ApiError } from '../../http/api-error';
+import type { Call } from '../../http/route';
+import { bookingNotice } from '../bookings/booking-notice';
+import { lockOwnBooking } from '../bookings/read-bookings';
+import { notify } from '../notifications/notify';
+import { recountRatings } from './recount-ratings';
+import { REVIEWED } from './review-news';
+import { showReview } from './show-review';
+
+type Create = typeof reviewsApi.create;
+
+const GONE: Translated = {
+  en: 'This tradesperson has deleted their account.',
+  fr: 'Cet artisan a supprimé son compte.',
+};
+
+export function leaveReview({ db, caller, body, now, language }: Call<Create>): Promise<Answer<Create>> {
+  return db.transaction().execute(async (trx) => {
+    const booking = await lockOwnBooking(trx, body.bookingId, caller);
+    const refusal = whyNotReviewable(booking, now);
+    if (refusal) throw new ApiError(refusal);
+    if (booking.tradesperson.deleted) throw new ApiError('review_closed', { message: GONE });
+
+    const job = { bookingId: booking.id, customerId: caller.id, tradespersonId: booking.tradespersonId };
+    const comment = body.comment?.trim() ? body.comment : null;
+    const review = await trx
+      .insertInto('reviews')
+      .values({ ...job, serviceName: booking.serviceName, stars: body.stars, comment, createdAt: now })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await trx
+      .updateTable('bookings')
+      .set({ reviewed: true, updatedAt: now })
+      .where('id', '=', booking.id)
+      .execute();
+    await recountRatings(trx, [booking.tradespersonId], now);
+    await notify(trx, [bookingNotice(booking, 'tradesperson', REVIEWED)], now);
+    return { ...job, ...showReview({ ...review, customerName: booking.customer.displayName }, language) };
+  });
+}
