@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { BOOKING_STATUSES } from '../rules/booking-status';
+import { ROLES } from '../rules/roles';
 import { TRADES } from '../rules/trades';
 import type { Endpoints } from './endpoint';
 import {
@@ -21,12 +22,30 @@ const status = z.enum(BOOKING_STATUSES);
 
 const party = z.object({
   id: z.string(),
-  displayName: z.string().describe('Empty if they gave none, or deleted their account.'),
+  displayName: z.string(),
   photoUrl: z.string().nullable(),
   phone: z.string().nullable().describe('Shared for as long as the street address is.'),
   deleted: z.boolean(),
 });
 export type Party = z.infer<typeof party>;
+
+export const proposal = z.object({
+  id: z.string(),
+  proposedBy: z.string(),
+  slotStart: instantOut.nullable(),
+  localStart: localTimeOut.nullable(),
+  price: z.number().nullable(),
+  status: z.enum(['open', 'accepted']),
+  at: instantOut.describe('When it reached that status.'),
+  localAt: localTimeOut,
+  bookingStatus: status.describe('The booking’s status at that time.'),
+});
+export type Proposal = z.infer<typeof proposal>;
+
+const noShow = z.object({
+  side: z.enum(ROLES).describe('The party said not to have turned up.'),
+  localDeadline: localTimeOut.nullable().describe('When the claim cancels the booking. Null once disputed.'),
+});
 
 export const booking = z.object({
   id: z.string(),
@@ -67,6 +86,10 @@ export const booking = z.object({
     z.object({ status, at: instantOut, localAt: localTimeOut, by: z.string().nullable() }),
   ),
   cancelReason: z.string().nullable().describe('Why it was cancelled or declined.'),
+  cancelSide: z.enum(ROLES).nullable().describe('The party that a cancellation is put down to.'),
+  openProposal: proposal.nullable(),
+  acceptedProposals: z.array(proposal),
+  noShow: noShow.nullable(),
   reviewed: z.boolean(),
   unreadMessages: z.number(),
   createdAt: instantOut,
@@ -102,7 +125,7 @@ export const bookingsApi = {
       tradespersonId: id,
       serviceId: id,
       slotStart: instant,
-      addressLine: line(1, 400),
+      addressLine: line(1, 450),
       flat: line(0, 80).nullish(),
       accessNotes: paragraph(0, 500).nullish(),
       lat: latitude,

@@ -49,11 +49,13 @@ export function transitionsOf(role: Role): Transition[] {
   return Object.values<Transition>(TRANSITIONS).filter(({ actor }) => actor === role);
 }
 
+export function isOpen({ from, when }: Transition, booking: TimedBooking, now: Date): boolean {
+  return from.includes(booking.status) && (when?.(booking, now) ?? true);
+}
+
 /** What this role can do to this booking now. */
 export function openTransitions(booking: TimedBooking, role: Role, now: Date): Transition[] {
-  return transitionsOf(role).filter(
-    ({ from, when }) => from.includes(booking.status) && (when?.(booking, now) ?? true),
-  );
+  return transitionsOf(role).filter((transition) => isOpen(transition, booking, now));
 }
 
 /** Starting this early is allowed, but is more likely a slip of the thumb. */

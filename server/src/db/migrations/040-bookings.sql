@@ -38,6 +38,9 @@ create table bookings (
   cancel_cause text check (cancel_cause in ('choice', 'deletion', 'block', 'suspension', 'no_show')),
   -- The party who cancelled, left, blocked, was suspended or did not turn up.
   cancel_side text check (cancel_side in ('customer', 'tradesperson')),
+  -- The party said not to have turned up, and until when they can dispute it. A dispute clears the deadline.
+  no_show_side text check (no_show_side in ('customer', 'tradesperson')),
+  no_show_deadline timestamptz,
   closed_at timestamptz,
   reviewed boolean not null default false,
   created_at timestamptz not null,
@@ -50,4 +53,5 @@ create index on bookings (customer_id, active, slot_start, seq);
 create index on bookings (tradesperson_id, active, slot_start, seq);
 create index bookings_unanswered on bookings (slot_start) where status = 'requested';
 create index on bookings (next_reminder_at) where next_reminder_at is not null;
+create index on bookings (no_show_deadline) where active and no_show_deadline is not null;
 create unique index on bookings (customer_id, idempotency_key) where idempotency_key is not null;

@@ -39,6 +39,8 @@ export interface BookingTables {
     cancelReason: string | null;
     cancelCause: CancelCause | null;
     cancelSide: Role | null;
+    noShowSide: Role | null;
+    noShowDeadline: Date | null;
     closedAt: Date | null;
     reviewed: Generated<boolean>;
     createdAt: Date;

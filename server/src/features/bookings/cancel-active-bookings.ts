@@ -1,4 +1,5 @@
 import { TRANSITIONS } from '@tradesman/contract/rules/transitions';
+import { sql } from 'kysely';
 import type { Trx } from '../../db/schema';
 import { lockDiaries } from '../availability/diary-lock';
 import { applyTransition } from './apply-transition';
@@ -51,5 +52,7 @@ export async function cancelActiveBookings(
     cancellation: { cause, side: role },
   };
   const ids = bookings.map((booking) => booking.id);
-  while (ids.length > 0) await applyTransition(trx, ids.splice(0, BATCH_SIZE), change, now);
+  while (ids.length > 0) {
+    await applyTransition(trx, sql`id = any(${ids.splice(0, BATCH_SIZE)})`, change, now);
+  }
 }

@@ -1,24 +1,18 @@
 import type { Booking, bookingsApi } from '@tradesman/contract/api/bookings';
 import { openTransitions, transitionsOf } from '@tradesman/contract/rules/transitions';
+import { sql } from 'kysely';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { firstReminderAt } from '../notifications/reminder-times';
-import { applyTransition } from './apply-transition';
-import { lockOwnBooking } from './read-bookings';
+import { applyTransition, type Change } from './apply-transition';
+import { changeOwnBooking } from './change-own-booking';
 import { showBooking } from './show-booking';
 
-export function changeStatus({
-  db,
-  caller,
-  params,
-  body,
-  now,
-}: Call<typeof bookingsApi.changeStatus>): Promise<Booking> {
-  const { status } = body;
-  const reason = status === 'cancelled' || status === 'declined' ? body.reason || null : null;
+export function changeStatus(call: Call<typeof bookingsApi.changeStatus>): Promise<Booking> {
+  const { caller, now } = call;
+  const { status, reason } = call.body;
 
-  return db.transaction().execute(async (trx) => {
-    const booking = await lockOwnBooking(trx, params.id, caller);
+  return changeOwnBooking(call, async (trx, booking) => {
     const transition = openTransitions(booking, caller.role, now).find(({ to }) => to === status);
     if (!transition) {
       const isEverAllowed = transitionsOf(caller.role).some(({ to }) => to === status);
@@ -26,20 +20,14 @@ export function changeStatus({
     }
     if (!reason && transition.needsReason?.(booking, now)) throw new ApiError('reason_required');
 
-    const cancellation =
-      status === 'cancelled' ? ({ cause: 'choice', side: caller.role } as const) : undefined;
-    const [changed] = await applyTransition(
-      trx,
-      [booking.id],
-      {
-        transition,
-        by: caller.id,
-        reason,
-        cancellation,
-        nextReminderAt: firstReminderAt({ ...booking, status }, now),
-      },
-      now,
-    );
+    const change: Change = {
+      transition,
+      by: caller.id,
+      reason: reason && (status === 'cancelled' || status === 'declined') ? reason : null,
+      cancellation: status === 'cancelled' ? { cause: 'choice', side: caller.role } : undefined,
+      nextReminderAt: firstReminderAt({ ...booking, status }, now),
+    };
+    const [changed] = await applyTransition(trx, sql`id = ${booking.id}`, change, now);
     if (!changed) throw new ApiError('wrong_status');
     return showBooking(changed, caller.role, now);
   });

@@ -1,9 +1,10 @@
+import type { Proposal } from '@tradesman/contract/api/bookings';
+import type { Role } from '@tradesman/contract/rules/roles';
 import type { Language } from '@tradesman/contract/text/language';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
-import type { Db, Tables, Trx } from '../../db/schema';
+import type { Db, Tables } from '../../db/schema';
 import type { Caller } from '../../http/access';
 import { notFound } from '../../http/api-error';
-import { lockDiaries } from '../availability/diary-lock';
 import { blockedBetween } from '../blocks/blocked-between';
 
 export interface StoredParty {
@@ -13,7 +14,16 @@ export interface StoredParty {
   phone: string | null;
   language: Language;
   deleted: boolean;
+  suspended: boolean;
   unreadMessages: number;
+}
+
+export interface StoredProposal extends Pick<
+  Proposal,
+  'id' | 'slotStart' | 'price' | 'status' | 'bookingStatus'
+> {
+  proposer: Role;
+  updatedAt: string;
 }
 
 /** All that is known of a booking. Only `showBooking` decides how much of it leaves the server. */
@@ -23,13 +33,16 @@ export interface StoredBooking extends Selectable<Tables['bookings']> {
   baseLat: number | null;
   baseLon: number | null;
   blocked: boolean;
+  /** The accepted ones and the open one, oldest first. */
+  proposals: StoredProposal[];
 }
 
 const party = (userId: RawBuilder<unknown>): RawBuilder<StoredParty> => sql`(
   select json_build_object(
     'id', id, 'displayName', display_name, 'photoId', photo_id, 'phone', phone, 'language', language,
-    'deleted', deletion_requested_at is not null,
-    'unreadMessages', (select count(*) from messages where booking_id = booking.id and recipient_id = users.id and not read))
+    'deleted', deletion_requested_at is not null, 'suspended', suspension_reason is not null,
+    'unreadMessages', (
+      select count(*) from messages where booking_id = booking.id and recipient_id = users.id and not read))
   from users where id = ${userId})`;
 
 const WITH_PARTIES = sql`
@@ -37,7 +50,12 @@ const WITH_PARTIES = sql`
     ${party(sql`booking.customer_id`)} as customer,
     ${party(sql`booking.tradesperson_id`)} as tradesperson,
     profiles.base_lat, profiles.base_lon,
-    ${blockedBetween(sql.raw('booking.customer_id'), sql.raw('booking.tradesperson_id'))} as blocked
+    ${blockedBetween(sql.raw('booking.customer_id'), sql.raw('booking.tradesperson_id'))} as blocked,
+    to_json(array(
+      select json_build_object(
+        'id', id, 'proposer', proposer, 'slotStart', slot_start, 'price', price, 'status', status,
+        'updatedAt', updated_at, 'bookingStatus', booking_status)
+      from proposals where booking_id = booking.id and status in ('open', 'accepted') order by seq)) as proposals
   from booking
   left join profiles on profiles.user_id = booking.tradesperson_id
   order by booking.slot_start, booking.seq`;
@@ -59,14 +77,4 @@ export function readOwnBooking(db: Db, bookingId: string, caller: Caller): Promi
     db,
     sql`select * from bookings where id = ${bookingId} and ${caller.id} in (customer_id, tradesperson_id)`,
   );
-}
-
-/** Reads the caller's booking under its diary's lock, so that it stays as read until the transaction ends. */
-export async function lockOwnBooking(trx: Trx, bookingId: string, caller: Caller): Promise<StoredBooking> {
-  const keeperId =
-    caller.role === 'tradesperson'
-      ? caller.id
-      : (await readOwnBooking(trx, bookingId, caller)).tradespersonId;
-  await lockDiaries(trx, [keeperId]);
-  return readOwnBooking(trx, bookingId, caller);
 }

@@ -30,7 +30,7 @@ const EXCLUSION_VIOLATION = '23P01';
  */
 export async function requestBooking(request: Request): Promise<Booking> {
   const { db, caller, body, now } = request;
-  const booking = await withDiaryLock(db, body.tradespersonId, async (connection) => {
+  const booking = await withDiaryLock(db, [caller.id, body.tradespersonId], async (connection) => {
     const { repeatOf, openRequests, offer, diary, area } = await readRequestFacts(connection, request);
     if (repeatOf) return readOwnBooking(connection, repeatOf, caller);
     if (!offer) throw notFound();

@@ -1,5 +1,5 @@
 import { ApiError } from '../../http/api-error';
-import { whyNotFree } from '../availability/free-starts';
+import { whyNotFree, type JobToFit } from '../availability/free-starts';
 import { toDiary, type StoredDiary } from '../availability/read-diary';
 
 interface Job {
@@ -9,15 +9,14 @@ interface Job {
   lon: number | null;
 }
 
-/** Refuses every start that the calendar would not list for a job at this position. */
-export function requireFreeSlot(
-  diary: StoredDiary | null,
-  { slotStart, durationMinutes, lat, lon }: Job,
-  now: Date,
-): void {
-  if (!diary) throw new ApiError('slot_not_offered');
+export function jobToFit({ durationMinutes, lat, lon }: Job, now: Date): JobToFit {
   const position = lat === null || lon === null ? undefined : { lat, lon };
-  const job = { now: now.getTime(), durationMinutes, position };
-  const refusal = whyNotFree(toDiary(diary), job, new Date(slotStart).getTime());
+  return { now: now.getTime(), durationMinutes, position };
+}
+
+/** Refuses every start that the calendar would not list for a job at this position. */
+export function requireFreeSlot(diary: StoredDiary | null, job: Job, now: Date): void {
+  if (!diary) throw new ApiError('slot_not_offered');
+  const refusal = whyNotFree(toDiary(diary), jobToFit(job, now), new Date(job.slotStart).getTime());
   if (refusal) throw new ApiError(refusal);
 }

@@ -1,10 +1,14 @@
 import type { Booking, Party } from '@tradesman/contract/api/bookings';
 import { blur, haversineKm, roundKm } from '@tradesman/contract/rules/distance';
 import { DAY } from '@tradesman/contract/rules/durations';
+import { isOpenTo } from '@tradesman/contract/rules/proposals';
 import type { Role } from '@tradesman/contract/rules/roles';
+import { FORMER_NAME, UNNAMED } from '@tradesman/contract/text/account-names';
 import { zoneNamed } from '../../time/zone';
+import { NO_SHOW_REASON } from '../no-shows/no-show-wording';
 import { photoUrl } from '../photos/photo-url';
-import type { StoredBooking, StoredParty } from './read-bookings';
+import { showProposal } from '../proposals/show-proposal';
+import type { StoredBooking } from './read-bookings';
 
 const SHARED_AFTER_COMPLETION = 30 * DAY;
 
@@ -14,12 +18,14 @@ type Place = Pick<Booking, 'addressLine' | 'flat' | 'accessNotes' | 'lat' | 'lon
 export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Booking {
   const inTouch = areInTouch(booking, now);
   const zone = zoneNamed(booking.timezone);
+  const absentee = booking.cancelCause === 'no_show' && booking.cancelSide;
+  const proposals = booking.proposals.map((proposal) => showProposal(proposal, booking));
   return {
     id: booking.id,
     customerId: booking.customerId,
     tradespersonId: booking.tradespersonId,
-    customer: showParty(booking.customer, inTouch),
-    tradesperson: showParty(booking.tradesperson, inTouch),
+    customer: showParty(booking, 'customer', viewer, inTouch),
+    tradesperson: showParty(booking, 'tradesperson', viewer, inTouch),
     serviceId: booking.serviceId,
     serviceName: booking.serviceName,
     priceFrom: booking.priceFrom,
@@ -41,7 +47,15 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
       ...step,
       localAt: zone.localTime(Date.parse(step.at)),
     })),
-    cancelReason: booking.cancelReason,
+    cancelReason: absentee ? NO_SHOW_REASON[absentee][booking[viewer].language] : booking.cancelReason,
+    cancelSide: booking.cancelSide,
+    openProposal:
+      proposals.find((proposal) => proposal.status === 'open' && isOpenTo(proposal, booking, now)) ?? null,
+    acceptedProposals: proposals.filter((proposal) => proposal.status === 'accepted'),
+    noShow: booking.noShowSide && {
+      side: booking.noShowSide,
+      localDeadline: booking.noShowDeadline && zone.localTime(booking.noShowDeadline.getTime()),
+    },
     reviewed: booking.reviewed,
     unreadMessages: booking[viewer].unreadMessages,
     createdAt: booking.createdAt.toISOString(),
@@ -61,9 +75,17 @@ function areInTouch(
   return status === 'confirmed' || status === 'in_progress';
 }
 
-function showParty({ id, displayName, photoId, phone, deleted }: StoredParty, inTouch: boolean): Party {
-  if (deleted) return { id, displayName: '', photoUrl: null, phone: null, deleted };
-  return { id, displayName, photoUrl: photoId && photoUrl(photoId), phone: inTouch ? phone : null, deleted };
+function showParty(booking: StoredBooking, role: Role, viewer: Role, inTouch: boolean): Party {
+  const { id, displayName, photoId, phone, deleted } = booking[role];
+  const { language } = booking[viewer];
+  if (deleted) return { id, displayName: FORMER_NAME[role][language], photoUrl: null, phone: null, deleted };
+  return {
+    id,
+    displayName: displayName || UNNAMED[role][language],
+    photoUrl: photoId && photoUrl(photoId),
+    phone: inTouch ? phone : null,
+    deleted,
+  };
 }
 
 function showPlace(

@@ -2,7 +2,7 @@ import type { BookingStatus } from '@tradesman/contract/rules/booking-status';
 import type { News } from './booking-notice';
 import type { StoredBooking } from './read-bookings';
 
-const WORDING: Record<BookingStatus | 'called_off', News['wording']> = {
+const WORDING: Record<BookingStatus | 'called_off' | 'no_show', News['wording']> = {
   requested: {
     en: ['New request', ({ who, job, when }) => `${who} requested ${job} ${when}.`],
     fr: ['Nouvelle demande', ({ who, job, when }) => `${who} demande ${job} ${when}.`],
@@ -42,6 +42,18 @@ const WORDING: Record<BookingStatus | 'called_off', News['wording']> = {
     en: ['Booking cancelled', ({ job, when }) => `Your booking for ${job} ${when} was cancelled.`],
     fr: ['Réservation annulée', ({ job, when }) => `La réservation de ${job} prévue ${when} est annulée.`],
   },
+  no_show: {
+    en: [
+      'Booking cancelled',
+      ({ job, when }) =>
+        `Your booking for ${job} ${when} was cancelled, as the missed appointment was not disputed.`,
+    ],
+    fr: [
+      'Réservation annulée',
+      ({ job, when }) =>
+        `La réservation de ${job} prévue ${when} est annulée, car l’absence n’a pas été contestée.`,
+    ],
+  },
   expired: {
     en: ['Request expired', ({ job, when }) => `The request for ${job} ${when} was not answered in time.`],
     fr: [
@@ -53,8 +65,8 @@ const WORDING: Record<BookingStatus | 'called_off', News['wording']> = {
 
 /** What to say of a booking that has just reached its status. */
 export function statusNews({ status, cancelCause }: StoredBooking): News {
-  return {
-    kind: status === 'requested' ? 'new_request' : 'status_change',
-    wording: WORDING[cancelCause && cancelCause !== 'choice' ? 'called_off' : status],
-  };
+  if (cancelCause && cancelCause !== 'choice') {
+    return { kind: 'status_change', wording: WORDING[cancelCause === 'no_show' ? 'no_show' : 'called_off'] };
+  }
+  return { kind: status === 'requested' ? 'new_request' : 'status_change', wording: WORDING[status] };
 }

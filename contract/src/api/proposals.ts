@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import { availabilityApi } from './availability';
+import { booking, proposal } from './bookings';
+import type { Endpoints } from './endpoint';
+import { id, idParam, instant } from './fields';
+import { tradespeopleApi } from './tradespeople';
+
+const price = tradespeopleApi.addService.body.shape.priceFrom;
+
+export const proposalsApi = {
+  otherTimes: {
+    method: 'GET',
+    path: '/bookings/:id/slots',
+    summary: 'List the slots that a booking could move to',
+    access: 'signed_in',
+    params: idParam,
+    response: availabilityApi.slots.response.pick({ slots: true }),
+  },
+  propose: {
+    method: 'POST',
+    path: '/bookings/:id/proposals',
+    summary: 'Propose another time or, as the tradesperson, a price. It replaces the open proposal',
+    access: 'signed_in',
+    rateLimit: { max: 60, seconds: 3600 },
+    params: idParam,
+    body: z.object({ slotStart: instant.nullish(), price }),
+    status: 201,
+    response: proposal,
+  },
+  answer: {
+    method: 'PATCH',
+    path: '/bookings/:id/proposals/:proposalId',
+    summary: 'Accept or decline the other party’s proposal',
+    access: 'signed_in',
+    params: z.object({ id, proposalId: id }),
+    body: z.object({ status: z.enum(['accepted', 'declined']) }),
+    response: booking,
+  },
+} satisfies Endpoints;

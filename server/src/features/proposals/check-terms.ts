@@ -1,0 +1,35 @@
+import { isOpenTo } from '@tradesman/contract/rules/proposals';
+import type { Translated } from '@tradesman/contract/text/language';
+import type { Db, Trx } from '../../db/schema';
+import { ApiError } from '../../http/api-error';
+import { storedDiary, type StoredDiary } from '../availability/read-diary';
+import type { StoredBooking, StoredProposal } from '../bookings/read-bookings';
+import { requireFreeSlot } from '../bookings/require-free-slot';
+
+const FROZEN: Translated = {
+  en: 'This booking can no longer be changed.',
+  fr: 'Cette réservation ne peut plus être modifiée.',
+};
+
+/** Asked when terms are proposed and again when they are accepted, since a proposal holds no slot. */
+export async function checkTerms(
+  trx: Trx,
+  booking: StoredBooking,
+  terms: Pick<StoredProposal, 'slotStart' | 'price'>,
+  now: Date,
+): Promise<void> {
+  if (!isOpenTo(terms, booking, now)) throw new ApiError('wrong_status');
+  if (isFrozen(booking)) throw new ApiError('wrong_status', { message: FROZEN });
+  const { slotStart } = terms;
+  if (slotStart) requireFreeSlot(await diaryWithout(trx, booking, now), { ...booking, slotStart }, now);
+}
+
+/** A job that a block or suspension spared must not be moved into the future. */
+export function isFrozen({ blocked, customer, tradesperson }: StoredBooking): boolean {
+  return blocked || customer.suspended || tradesperson.suspended;
+}
+
+export async function diaryWithout(db: Db, booking: StoredBooking, now: Date): Promise<StoredDiary | null> {
+  const column = storedDiary(booking.tradespersonId, now, booking.id).as('diary');
+  return (await db.selectNoFrom(column).executeTakeFirstOrThrow()).diary;
+}

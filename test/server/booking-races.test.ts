@@ -1,0 +1,147 @@
+import { travelMinutes } from '@tradesman/contract/rules/distance';
+import { MINUTE } from '@tradesman/contract/rules/durations';
+import { openSession } from '@tradesman/server/features/auth/open-session';
+import fc from 'fast-check';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { client } from '../support/client';
+import { bookingRequest, newTradesperson, THURSDAY_NOON, type Tradesperson } from '../support/people';
+import { startServerProcess, type ServerProcess } from '../support/server-process';
+import { useServer } from './use-server';
+
+const first = useServer();
+let second: ServerProcess;
+/** 64 customers, on the two servers in turn. */
+let crowd: ReturnType<typeof client>[];
+
+beforeAll(async () => {
+  second = await startServerProcess(first.databaseUrl);
+  // Not signed up, since hashing their passwords would take longer than all the races.
+  const now = new Date(THURSDAY_NOON);
+  const rows = Array(64).fill({ role: 'customer', displayName: 'Camille', createdAt: now });
+  const users = await first.db.insertInto('users').values(rows).returning('id').execute();
+  const sessions = await Promise.all(
+    users.map(({ id }) => first.db.transaction().execute((trx) => openSession(trx, id, now))),
+  );
+  crowd = sessions.map(({ token }, index) => client(index % 2 ? second.url : first.url, token));
+});
+afterAll(() => second.stop());
+
+function tally(replies: { status: number; code?: string }[]) {
+  const counts: Record<string, number> = {};
+  for (const { status, code = status } of replies) counts[code] = (counts[code] ?? 0) + 1;
+  return counts;
+}
+
+async function startsOf(plumber: Tradesperson, to = '2027-01-29'): Promise<string[]> {
+  const { slots } = await crowd[0]!.get(`/tradespeople/${plumber.id}/slots?from=2027-01-11&to=${to}`);
+  return slots.map((slot: any) => slot.start);
+}
+
+const rush = (requestOf: (index: number) => object) =>
+  Promise.all(crowd.map((customer, index) => customer.send('POST', '/bookings', requestOf(index))));
+
+test('64 customers on one slot give one booking', async () => {
+  const plumber = await newTradesperson(first);
+  expect(tally(await rush(() => bookingRequest(plumber)))).toEqual({ 201: 1, slot_taken: 63 });
+});
+
+test('64 customers on 64 free slots give 64 bookings, of one tradesperson or of several', async () => {
+  const plumbers = await Promise.all([1, 2, 3, 4, 5, 6].map(() => newTradesperson(first)));
+  const alone = plumbers.pop()!;
+  const starts = await startsOf(alone);
+  expect(tally(await rush((index) => bookingRequest(alone, { slotStart: starts[index] })))).toEqual({
+    201: 64,
+  });
+  expect(
+    tally(await rush((index) => bookingRequest(plumbers[index % 5]!, { slotStart: starts[index] }))),
+  ).toEqual({ 201: 64 });
+});
+
+test('120 minutes at 09:00 and 60 minutes at 10:00, requested together, give one booking', async () => {
+  const plumber = await newTradesperson(first);
+  const long = await plumber.post('/me/services', { name: 'Boiler', currency: 'EUR', durationMinutes: 120 });
+  const replies = await Promise.all([
+    crowd[0]!.send(
+      'POST',
+      '/bookings',
+      bookingRequest(plumber, { serviceId: long.id, slotStart: '2027-01-11T08:00Z' }),
+    ),
+    crowd[1]!.send('POST', '/bookings', bookingRequest(plumber)),
+  ]);
+  expect(tally(replies)).toEqual({ 201: 1, slot_taken: 1 });
+});
+
+test('racing requests and accepted proposals never leave an overlap or a broken gap', async () => {
+  const pace = { bufferMinutes: 10, travelKmh: 20 };
+  const wish = fc.record({ slot: fc.nat(14), lat: fc.constantFrom(48.75, 48.8566, 48.9, 49) });
+  let nextCustomer = 0;
+  const someone = () => crowd[nextCustomer++ % crowd.length]!;
+
+  const wishes = fc.array(wish, { minLength: 6, maxLength: 6 });
+  await fc.assert(
+    fc.asyncProperty(wishes, wishes, async (moves, requests) => {
+      const plumber = await newTradesperson(first, { availability: { slotMinutes: 30, ...pace } });
+      const monday = await startsOf(plumber, '2027-01-11');
+      const racers = [];
+      for (const [index, { slot, lat }] of moves.entries()) {
+        const [mover, newcomer, wanted] = [someone(), someone(), requests[index]!];
+        const slotStart = `2027-01-${[12, 13, 14, 15, 18, 19][index]}T09:00Z`;
+        const { id } = await mover.post('/bookings', bookingRequest(plumber, { slotStart, lat }));
+        const proposal = await mover.post(`/bookings/${id}/proposals`, { slotStart: monday[slot] });
+        const answerer = index % 2 ? second.as(plumber) : plumber;
+        racers.push(
+          () => answerer.send('PATCH', `/bookings/${id}/proposals/${proposal.id}`, { status: 'accepted' }),
+          () =>
+            newcomer.send(
+              'POST',
+              '/bookings',
+              bookingRequest(plumber, { slotStart: monday[wanted.slot], lat: wanted.lat }),
+            ),
+        );
+      }
+      const replies = await Promise.all(racers.map((race) => race()));
+      expect(replies.filter(({ code }) => code && code !== 'slot_taken')).toEqual([]);
+
+      const jobs = await first.db
+        .selectFrom('bookings')
+        .selectAll()
+        .where('tradespersonId', '=', plumber.id)
+        .where('slotStart', '<', new Date('2027-01-12'))
+        .orderBy('slotStart')
+        .$castTo<any>()
+        .execute();
+      expect(jobs.length).toBe(replies.filter(({ code }) => !code).length);
+      expect(jobs.length).toBeGreaterThan(0);
+      for (const [index, next] of jobs.slice(1).entries()) {
+        const needed = pace.bufferMinutes + travelMinutes(jobs[index], next, pace.travelKmh);
+        expect((next.slotStart - jobs[index].slotEnd) / MINUTE).toBeGreaterThanOrEqual(needed);
+      }
+    }),
+    { seed: 42, numRuns: 5, endOnFailure: true },
+  );
+});
+
+test('two servers expire each request once, however many fall due', async () => {
+  const plumber = await newTradesperson(first);
+  const starts = await startsOf(plumber, '2027-03-05');
+  for (const offset of [0, 64, 128, 192])
+    await rush((index) => bookingRequest(plumber, { slotStart: starts[offset + index] }));
+
+  await Promise.all([first.travelTo('2027-03-06'), second.travelTo('2027-03-06')]);
+  await second.stopClockAt(THURSDAY_NOON);
+  const bookings = await first.db
+    .selectFrom('bookings')
+    .select('statusHistory')
+    .where('tradespersonId', '=', plumber.id)
+    .execute();
+  expect(bookings.map(({ statusHistory }) => statusHistory.map((step) => step.status))).toEqual(
+    Array(256).fill(['requested', 'expired']),
+  );
+  const notices = await first.db
+    .selectFrom('notifications')
+    .select('id')
+    .where('userId', '=', plumber.id)
+    .where('kind', '=', 'status_change')
+    .execute();
+  expect(notices).toHaveLength(256);
+});
