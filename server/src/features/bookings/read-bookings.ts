@@ -2,9 +2,10 @@ import type { Proposal } from '@tradesman/contract/api/bookings';
 import type { Role } from '@tradesman/contract/rules/roles';
 import type { Language } from '@tradesman/contract/text/language';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
-import type { Db, Tables } from '../../db/schema';
+import type { Db, Tables, Trx } from '../../db/schema';
 import type { Caller } from '../../http/access';
 import { notFound } from '../../http/api-error';
+import { lockDiaries } from '../availability/diary-lock';
 import { blockedBetween } from '../blocks/blocked-between';
 
 export interface StoredParty {
@@ -77,4 +78,10 @@ export function readOwnBooking(db: Db, bookingId: string, caller: Caller): Promi
     db,
     sql`select * from bookings where id = ${bookingId} and ${caller.id} in (customer_id, tradesperson_id)`,
   );
+}
+
+/** Reads the caller's booking under its diary's lock, so that it stays as read until the transaction ends. */
+export async function lockOwnBooking(trx: Trx, bookingId: string, caller: Caller): Promise<StoredBooking> {
+  await lockDiaries(trx, [(await readOwnBooking(trx, bookingId, caller)).tradespersonId]);
+  return readOwnBooking(trx, bookingId, caller);
 }

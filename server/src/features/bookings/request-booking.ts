@@ -9,6 +9,7 @@ import type { Call } from '../../http/route';
 import { withDiaryLock } from '../availability/diary-lock';
 import { notify } from '../notifications/notify';
 import { firstReminderAt } from '../notifications/reminder-times';
+import { claimPhotos } from '../photos/claim-photos';
 import { bookingNotice } from './booking-notice';
 import { readBooking, readOwnBooking, type StoredBooking } from './read-bookings';
 import { readRequestFacts, type Offer } from './read-request-facts';
@@ -62,7 +63,8 @@ async function insertBooking(
   area: string | null,
 ): Promise<StoredBooking> {
   const slotStart = new Date(body.slotStart);
-  const photoIds: string[] = [];
+  const photos = { ownerId: caller.id, urls: body.photoUrls ?? [], use: 'job', field: 'photoUrls' } as const;
+  const photoIds = await claimPhotos(trx, photos, now);
   const booking = await readBooking(
     trx,
     sql`
