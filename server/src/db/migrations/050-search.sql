@@ -6,13 +6,31 @@ create table listings (
   tradesperson_id uuid primary key references users,
   lat double precision not null,
   lon double precision not null,
-  service_radius_km integer not null,
+  -- The service radius, as a chord.
+  reach double precision not null,
   -- 0 without reviews.
   rating_avg double precision not null,
+  checked_until timestamptz not null,
+  refresh_at timestamptz not null,
   rating_count integer not null,
+  trade_bits integer not null,
+  -- These two are in minutes since 1970. `later_start` is the first free start after those listed, if there was one.
+  listed_from integer not null,
+  later_start integer,
+  -- The base in three dimensions, in kilometres from the centre of the Earth.
+  place cube not null,
+  -- The shortest service's next starts, in minutes after `listed_from`, were no travel needed. Travel only removes
+  -- starts, so these are lower bounds. `certain` marks those that no journey within the service area can remove.
+  starts smallint[] not null,
+  certain bit varying not null,
+  words tsvector not null,
   trades text[] not null,
-  computed_at timestamptz not null
-);
+  timezone text not null,
+  shortest_service_id uuid not null,
+  shortest_minutes integer not null
+) with (fillfactor = 90);
+create index listings_place on listings using gist (place);
+create index listings_words on listings using gin (words) with (fastupdate = off);
 
 -- A new booking only removes starts, so the stored ones remain a lower bound and it is enough to note the doubt.
 -- This blind insert, unlike an update of the listing, cannot make SERIALIZABLE bookings conflict.

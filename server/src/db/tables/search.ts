@@ -1,4 +1,28 @@
+import type { Trade } from '@tradesman/contract/rules/trades';
+
+export interface Listing {
+  tradespersonId: string;
+  lat: number;
+  lon: number;
+  reach: number;
+  ratingAvg: number;
+  checkedUntil: Date;
+  refreshAt: Date;
+  ratingCount: number;
+  tradeBits: number;
+  listedFrom: number;
+  laterStart: number | null;
+  place: string;
+  starts: number[];
+  certain: string;
+  words: string;
+  trades: Trade[];
+  timezone: string;
+  shortestServiceId: string;
+  shortestMinutes: number;
+}
+
 export interface SearchTables {
-  listings: { tradespersonId: string; computedAt: Date };
+  listings: Listing;
   newlyBooked: { tradespersonId: string };
 }

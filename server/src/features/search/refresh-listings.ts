@@ -1,16 +1,87 @@
+import type { Trade } from '@tradesman/contract/rules/trades';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/schema';
+import type { Listing } from '../../db/tables/search';
+import { storedDiary, toDiary, type StoredDiary } from '../availability/read-diary';
 import { isVisible } from '../tradespeople/is-visible';
+import { chordOfRadius, pointInSpace } from './chords';
+import { listStarts } from './listed-starts';
+import { listedWords } from './search-words';
+import { tradeBits } from './trade-bits';
+
+export const LISTINGS_PER_BATCH = 250;
+
+interface Source {
+  tradespersonId: string;
+  lat: number;
+  lon: number;
+  serviceRadiusKm: number;
+  ratingAvg: number;
+  ratingCount: number;
+  checkedUntil: Date;
+  trades: Trade[];
+  texts: string[];
+  timezone: string;
+  shortestServiceId: string;
+  shortestMinutes: number;
+  diary: StoredDiary | null;
+}
 
 /** Rewrites what search knows of these tradespeople. Call it after the change, holding their diary locks. */
 export async function refreshListings(trx: Trx, tradespersonIds: string[], now: Date): Promise<void> {
-  await sql`
-    with settled as (delete from newly_booked where tradesperson_id = any(${tradespersonIds}))
-    delete from listings where tradesperson_id = any(${tradespersonIds})`.execute(trx);
-  await sql`
-    insert into listings
-    select user_id, base_lat, base_lon, service_radius_km, rating_sum::float8 / greatest(rating_count, 1),
-      rating_count, trades, ${now}
-    from profiles
-    where user_id = any(${tradespersonIds}) and ${isVisible(sql.ref('profiles.user_id'))}`.execute(trx);
+  const ids = [...new Set(tradespersonIds)];
+  for (let from = 0; from < ids.length; from += LISTINGS_PER_BATCH) {
+    const batch = ids.slice(from, from + LISTINGS_PER_BATCH);
+    const listings = (await readSources(trx, batch, now)).map((source) => toListing(source, now));
+    await replaceListings(trx, batch, listings);
+  }
+}
+
+async function readSources(trx: Trx, ids: string[], now: Date): Promise<Source[]> {
+  const id = sql.ref<string>('profiles.user_id');
+  const { rows } = await sql<Source>`
+    select user_id as tradesperson_id, base_lat as lat, base_lon as lon, service_radius_km, trades, timezone,
+      rating_sum::float8 / greatest(rating_count, 1) as rating_avg, rating_count,
+      coalesce(checked_until, 'epoch') as checked_until,
+      display_name || skills || array(select name from services where tradesperson_id = user_id) as texts,
+      shortest.id as shortest_service_id, shortest.duration_minutes as shortest_minutes,
+      ${storedDiary(id, now)} as diary
+    from profiles join users on users.id = user_id,
+      lateral (
+        select id, duration_minutes from services where tradesperson_id = user_id
+        order by duration_minutes, seq limit 1) shortest
+    where user_id = any(${ids}) and ${isVisible(id)}`.execute(trx);
+  return rows;
+}
+
+function toListing(source: Source, now: Date): Listing {
+  const { serviceRadiusKm, texts, diary, ...copied } = source;
+  return {
+    ...copied,
+    ...listStarts(diary && toDiary(diary), source, now),
+    place: pointInSpace(source),
+    reach: chordOfRadius(serviceRadiusKm),
+    tradeBits: tradeBits(source.trades),
+    words: listedWords(source.trades, texts),
+  };
+}
+
+async function replaceListings(trx: Trx, ids: string[], listings: Listing[]): Promise<void> {
+  const shown = new Set(listings.map((listing) => listing.tradespersonId));
+  const hidden = ids.filter((id) => !shown.has(id));
+  await trx
+    .with('settled', (db) => db.deleteFrom('newlyBooked').where(sql<boolean>`tradesperson_id = any(${ids})`))
+    .deleteFrom('listings')
+    .where(sql<boolean>`tradesperson_id = any(${hidden})`)
+    .execute();
+
+  const [first] = listings;
+  if (!first) return;
+  // An update that keeps the place and the words touches no index, unlike a delete and an insert.
+  const everyColumn = Object.keys(first).map((column) => [column, sql.ref(`excluded.${column}`)]);
+  await trx
+    .insertInto('listings')
+    .values(listings)
+    .onConflict((conflict) => conflict.column('tradespersonId').doUpdateSet(Object.fromEntries(everyColumn)))
+    .execute();
 }

@@ -1,0 +1,33 @@
+import type { MapCells } from '@tradesman/contract/api/search';
+import { cellDegreesFor } from '@tradesman/contract/rules/map-grid';
+import { sql } from 'kysely';
+import type { Db } from '../../db/schema';
+import { storedDiary, type StoredDiary } from '../availability/read-diary';
+import { surelyFreeBetween } from './listed-starts';
+import { boxOf, firstMinute, lastMinute, mayMatch, nextFreeMinute, type Search } from './matching';
+
+export async function mapTradespeople(db: Db, search: Search): Promise<MapCells> {
+  const cellDegrees = cellDegreesFor(boxOf(search));
+  const leftOut = search.availableThisWeek ? await notFreeAfterAll(db, search) : [];
+  const { rows } = await sql<MapCells['cells'][number]>`
+    select sum(lat) / count(*) as lat, sum(lon) / count(*) as lon, count(*)
+    from listings
+    where ${mayMatch(search)} and tradesperson_id <> all(${leftOut})
+    group by floor(lat / ${cellDegrees}), floor(lon / ${cellDegrees})`.execute(db);
+  return { cellDegrees, cells: rows };
+}
+
+/** Those whose listing lets them through "available this week", and whose diary does not. */
+async function notFreeAfterAll(db: Db, search: Search): Promise<string[]> {
+  const last = lastMinute(search);
+  const { rows } = await sql<{ id: string; shortestMinutes: number; diary: StoredDiary | null }>`
+    select tradesperson_id as id, shortest_minutes,
+      ${storedDiary(sql.ref('listings.tradesperson_id'), search.now)} as diary
+    from listings
+    where ${mayMatch(search)} and not ${surelyFreeBetween(firstMinute(search), sql`${last}::int`)}`.execute(
+    db,
+  );
+  return rows
+    .filter(({ diary, shortestMinutes }) => nextFreeMinute(search, diary, shortestMinutes) > last)
+    .map(({ id }) => id);
+}
