@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
+import { id, idParam, instantOut } from './fields';
+import { pageOf, pageQuery } from './paging';
 
 export const NOTIFICATION_KINDS = [
   'new_request',
@@ -18,23 +20,112 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
+/** The Android channel that the app creates and the server's pushes name. */
+export const ALERT_CHANNEL_ID = 'bookings';
+
+export const HEARTBEAT_SECONDS = 20;
+
 export const pushMessage = z.object({
   title: z.string(),
   body: z.string(),
   data: z.object({
     bookingId: z.string().nullable(),
-    notificationId: z.string(),
+    notificationId: z.string().nullable().describe('Null when nothing was added to the inbox.'),
     kind: z.enum(NOTIFICATION_KINDS),
+    alertKey: z.string().nullable().describe('A device alerts once for each key. Null asks for no alert.'),
   }),
 });
 export type PushMessage = z.infer<typeof pushMessage>;
 
+const notification = z.object({
+  id: z.string(),
+  userId: z.string(),
+  bookingId: z.string().nullable(),
+  kind: z.enum(NOTIFICATION_KINDS),
+  title: z.string(),
+  body: z.string(),
+  read: z.boolean(),
+  createdAt: instantOut,
+});
+export type Notification = z.infer<typeof notification>;
+
+const comingReminder = z.object({ at: instantOut, message: pushMessage });
+export type ComingReminder = z.infer<typeof comingReminder>;
+
+const unsubscribeLink = {
+  path: '/unsubscribe/:id',
+  access: 'anyone',
+  params: idParam,
+  rateLimit: { max: 6000, seconds: 3600 },
+  produces: 'text/html; charset=utf-8',
+} as const;
+
 export const notificationsApi = {
+  list: {
+    method: 'GET',
+    path: '/notifications',
+    summary: 'List your notifications, newest first',
+    access: 'signed_in',
+    query: pageQuery,
+    response: pageOf(notification),
+  },
+  countUnread: {
+    method: 'GET',
+    path: '/notifications/unread',
+    summary: 'Count your unread notifications, up to 100',
+    access: 'signed_in',
+    response: z.object({ count: z.int() }),
+  },
+  markRead: {
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark a notification and all earlier ones as read',
+    access: 'signed_in',
+    openToSuspended: true,
+    body: z.object({ upTo: id }),
+  },
   stream: {
     method: 'GET',
     path: '/notifications/stream',
     summary: 'Receive your notifications as they happen',
     access: 'signed_in',
     produces: 'text/event-stream',
+  },
+  acknowledge: {
+    method: 'POST',
+    path: '/notifications/:id/alerted',
+    summary: 'Say that this device raised the alert, so that no push to it or e-mail follows',
+    access: 'signed_in',
+    openToSuspended: true,
+    params: idParam,
+  },
+  comingReminders: {
+    method: 'GET',
+    path: '/notifications/reminders',
+    summary: 'List the reminders that this device should schedule itself',
+    access: 'signed_in',
+    response: z.object({ items: z.array(comingReminder) }),
+  },
+  registerPhone: {
+    method: 'PUT',
+    path: '/me/push-token',
+    summary: 'Register this device for Expo push, or stop with null',
+    access: 'signed_in',
+    openToSuspended: true,
+    body: z.object({
+      token: z
+        .string()
+        .max(200)
+        .regex(/^Expo(nent)?PushToken\[[!-~]+\]$/)
+        .nullable(),
+    }),
+  },
+  unsubscribePage: { ...unsubscribeLink, method: 'GET', summary: 'Show the page that alert mail links to' },
+  unsubscribe: {
+    ...unsubscribeLink,
+    method: 'POST',
+    summary: 'Turn alerts off for the recipient of an alert mail',
+    // Mail programs post either kind of form (RFC 8058), and nothing in it matters.
+    upload: { type: '*', maxBytes: 1024 },
   },
 } satisfies Endpoints;

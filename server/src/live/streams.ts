@@ -1,5 +1,6 @@
 import type { ServerResponse } from 'node:http';
-import type { PushMessage } from '@tradesman/contract/api/notifications';
+import { HEARTBEAT_SECONDS, type PushMessage } from '@tradesman/contract/api/notifications';
+import { SECOND } from '@tradesman/contract/rules/durations';
 import type { Logger } from 'pino';
 import { listen } from './listener';
 
@@ -13,7 +14,6 @@ interface Stream {
   response: ServerResponse;
 }
 
-const HEARTBEAT_MS = 20_000;
 const MAX_STREAMS_PER_USER = 20;
 const MAX_UNREAD_BYTES = 64 * 1024;
 
@@ -21,7 +21,10 @@ const MAX_UNREAD_BYTES = 64 * 1024;
 export class Streams {
   readonly #byUser = new Map<string, Set<Stream>>();
   readonly #stop = new AbortController();
-  readonly #heartbeat = setInterval(() => this.#each((stream) => write(stream, ':\n\n')), HEARTBEAT_MS);
+  readonly #heartbeat = setInterval(
+    () => this.#each((stream) => write(stream, ':\n\n')),
+    HEARTBEAT_SECONDS * SECOND,
+  );
   #listening = false;
 
   /** Resolves once events are being heard. */

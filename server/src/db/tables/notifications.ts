@@ -11,7 +11,20 @@ export interface NotificationTables {
     title: string;
     body: string;
     plainBody: string;
+    onceKey: string | null;
     read: Generated<boolean>;
+    alerted: Generated<boolean>;
     createdAt: Date;
+  };
+  channels: { sessionId: string; id: string };
+  pushTokens: { sessionId: string; token: string };
+  alerts: {
+    id: GeneratedAlways<number>;
+    notificationId: string;
+    sessionId: string | null;
+    ticketId: string | null;
+    dueAt: Date;
+    rounds: Generated<number>;
+    claimedUntil: Date | null;
   };
 }

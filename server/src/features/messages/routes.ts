@@ -1,3 +1,31 @@
+import { messagesApi } from '@tradesman/contract/api/messages';
 import type { Feature } from '../../feature';
+import { route } from '../../http/route';
+import { listMessages } from './list-messages';
+import { markMessagesRead } from './mark-messages-read';
+import { sendMessage } from './send-message';
 
-export const messages: Feature = { routes: [] };
+export const messages: Feature = {
+  routes: [
+    route(messagesApi.list, listMessages),
+    route(messagesApi.send, sendMessage),
+    route(messagesApi.markRead, markMessagesRead),
+  ],
+  personalData: {
+    messages: {
+      export: (db, userId) =>
+        db
+          .selectFrom('messages')
+          .select(['id', 'bookingId', 'senderId', 'text', 'createdAt'])
+          .where((where) => where.or({ senderId: userId, recipientId: userId }))
+          .orderBy('seq')
+          .execute(),
+      // Both sides go: the replies name the person and repeat their address.
+      erase: (trx, userId) =>
+        trx
+          .deleteFrom('messages')
+          .where((where) => where.or({ senderId: userId, recipientId: userId }))
+          .execute(),
+    },
+  },
+};

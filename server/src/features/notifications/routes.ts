@@ -1,6 +1,31 @@
 import { notificationsApi } from '@tradesman/contract/api/notifications';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
+import { acknowledge } from './alerts/acknowledge';
+import { queueDueAlerts } from './alerts/queue-alerts';
+import { readReceipts } from './alerts/read-receipts';
+import { registerPhone } from './alerts/register-phone';
+import { sendAlerts } from './alerts/send-alerts';
+import { showUnsubscribePage, unsubscribe } from './alerts/unsubscribe';
+import { countUnread, listNotifications, markNotificationsRead } from './inbox';
+import { listComingReminders } from './list-coming-reminders';
 import { openStream } from './open-stream';
+import { personalData } from './personal-data';
+import { sendReminders } from './send-reminders';
 
-export const notifications: Feature = { routes: [route(notificationsApi.stream, openStream)] };
+export const notifications: Feature = {
+  routes: [
+    route(notificationsApi.list, listNotifications),
+    route(notificationsApi.countUnread, countUnread),
+    route(notificationsApi.markRead, markNotificationsRead),
+    route(notificationsApi.stream, openStream),
+    route(notificationsApi.acknowledge, acknowledge),
+    route(notificationsApi.comingReminders, listComingReminders),
+    route(notificationsApi.registerPhone, registerPhone),
+    route(notificationsApi.unsubscribePage, showUnsubscribePage),
+    route(notificationsApi.unsubscribe, unsubscribe),
+  ],
+  everyMinute: [sendReminders, queueDueAlerts],
+  tasks: [sendAlerts, readReceipts],
+  personalData,
+};

@@ -1,0 +1,51 @@
+import type { PushMessage } from '@tradesman/contract/api/notifications';
+import type { Language } from '@tradesman/contract/text/language';
+import { sql } from 'kysely';
+import type { Db } from '../../../db/schema';
+import { PUSH_MESSAGE } from '../push-message';
+
+export interface Alert {
+  id: number;
+  notificationId: string;
+  /** False once the notification is read, alerts are turned off or the account is deleted. */
+  wanted: boolean;
+  byMail: boolean;
+  /** Null for mail, and for a phone that has signed out since. */
+  token: string | null;
+  email: string;
+  language: Language;
+  message: PushMessage;
+  plainBody: string;
+}
+
+/**
+ * Takes those of the alerts that no other worker is sending and no open stream is holding back.
+ * The claim lapses by the database's time, like the queue's own locks: a moved clock must not send anything twice.
+ */
+export async function claimAlerts(db: Db, ids: number[]): Promise<Alert[]> {
+  const { rows } = await sql<Alert>`
+    update alerts a set claimed_until = clock_timestamp() + interval '5 minutes'
+    from notifications n join users u on u.id = n.user_id
+    where a.id = any(${ids}) and n.id = a.notification_id and a.ticket_id is null
+      and (a.claimed_until is null or a.claimed_until < clock_timestamp())
+      and (a.rounds > 0 or not exists (
+        select from sessions s join channels c on c.session_id = s.id
+        where s.user_id = n.user_id and (a.session_id is null or a.session_id = s.id)))
+    returning a.id, a.notification_id, a.session_id is null as by_mail, u.email, u.language, n.plain_body,
+      not n.read and u.notifications_on and u.deletion_requested_at is null as wanted,
+      (select token from push_tokens where session_id = a.session_id),
+      ${PUSH_MESSAGE} as message`.execute(db);
+  return rows;
+}
+
+export async function releaseAlerts(db: Db, alerts: { id: number }[]): Promise<void> {
+  await sql`update alerts set claimed_until = null where id = any(${idsOf(alerts)})`.execute(db);
+}
+
+export async function removeAlerts(db: Db, alerts: { id: number }[]): Promise<void> {
+  if (alerts.length > 0) await sql`delete from alerts where id = any(${idsOf(alerts)})`.execute(db);
+}
+
+export function idsOf(alerts: { id: number }[]): number[] {
+  return alerts.map(({ id }) => id);
+}

@@ -1,0 +1,62 @@
+import type { notificationsApi } from '@tradesman/contract/api/notifications';
+import type { Language, Translated } from '@tradesman/contract/text/language';
+import { notFound } from '../../../http/api-error';
+import type { Call } from '../../../http/route';
+
+const WORDS: Translated<Record<'question' | 'effect' | 'button' | 'done' | 'undo', string>> = {
+  en: {
+    question: 'Stop alerts from Tradesman Booking?',
+    effect:
+      'You will get no more alerts or reminders. Updates to your bookings will still be in the app’s inbox.',
+    button: 'Unsubscribe',
+    done: 'You are unsubscribed',
+    undo: 'You can turn notifications back on under Account in the app.',
+  },
+  fr: {
+    question: 'Arrêter les alertes de Tradesman Booking ?',
+    effect:
+      'Vous ne recevrez plus d’alertes ni de rappels. Le suivi de vos réservations restera dans l’application.',
+    button: 'Se désabonner',
+    done: 'Votre désabonnement est enregistré',
+    undo: 'Vous pouvez réactiver les notifications dans l’application, sous Compte.',
+  },
+};
+
+/** Only asks, because mail scanners open every link. */
+export async function showUnsubscribePage({
+  language,
+}: Call<typeof notificationsApi.unsubscribePage>): Promise<string> {
+  const { question, effect, button } = WORDS[language];
+  return page(language, question, `<p>${effect}</p><form method="post"><button>${button}</button></form>`);
+}
+
+/** The link holds the id of the mail's notification, which nobody but its recipient is ever sent. */
+export async function unsubscribe({
+  db,
+  params,
+  language,
+}: Call<typeof notificationsApi.unsubscribe>): Promise<string> {
+  await db
+    .updateTable('users')
+    .set({ notificationsOn: false })
+    .where('id', '=', db.selectFrom('notifications').select('userId').where('id', '=', params.id))
+    .returning('id')
+    .executeTakeFirstOrThrow(notFound);
+  const { done, undo } = WORDS[language];
+  return page(language, done, `<p>${undo}</p>`);
+}
+
+function page(language: Language, title: string, content: string): string {
+  return `<!doctype html>
+<html lang="${language}">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="color-scheme" content="light dark">
+<title>${title}</title>
+<style>
+  main { max-width: 28rem; margin: 4rem auto; padding: 0 1rem; font: 1.0625rem/1.4 system-ui, sans-serif }
+  h1 { font-size: 1.625rem; line-height: 1.2 }
+  button { padding: 0.75rem 1.5rem; border: 0; border-radius: 12px; background: #0b5d57; color: #fff; font: inherit }
+</style>
+<main><h1>${title}</h1>${content}</main>
+</html>`;
+}

@@ -1,0 +1,51 @@
+import { MINUTE } from '@tradesman/contract/rules/durations';
+import type { Language, Translated } from '@tradesman/contract/text/language';
+import { sayWhen } from '../../time/say-when';
+import type { Notice } from './notify';
+import type { Reminder, ReminderKind } from './reminder-times';
+
+/** A booking, with the party who is reminded of it. */
+export interface RemindedBooking {
+  id: string;
+  serviceName: string;
+  slotStart: Date;
+  timezone: string;
+  userId: string;
+  language: Language;
+}
+
+type Words = Record<ReminderKind, string> & Record<'appointment' | 'request', (when: string) => string>;
+
+const WORDS: Translated<Words> = {
+  en: {
+    reminder_24h: 'Reminder: your appointment is coming up',
+    reminder_2h: 'Reminder: your appointment is soon',
+    request_reminder: 'A request is waiting for your answer',
+    appointment: (when) => `Your appointment is ${when}.`,
+    request: (when) => `Confirm or decline the job ${when} before the request expires.`,
+  },
+  fr: {
+    reminder_24h: 'Rappel : votre rendez-vous approche',
+    reminder_2h: 'Rappel : votre rendez-vous a lieu bientôt',
+    request_reminder: 'Une demande attend votre réponse',
+    appointment: (when) => `Votre rendez-vous a lieu ${when}.`,
+    request: (when) => `Confirmez ou refusez l’intervention prévue ${when} avant que la demande n’expire.`,
+  },
+};
+
+export function wordReminder(booking: RemindedBooking, { kind, at }: Reminder): Required<Notice> {
+  const { id, serviceName, slotStart, timezone, userId, language } = booking;
+  const words = WORDS[language];
+  const say = kind === 'request_reminder' ? words.request : words.appointment;
+  return {
+    userId,
+    bookingId: id,
+    kind,
+    title: words[kind],
+    body: `${serviceName} · ${say(sayWhen(slotStart, timezone, language, at))}`,
+    // Mail may be read days later, so it gives the date.
+    plainBody: say(sayWhen(slotStart, timezone, language)),
+    // In minutes, to stay within the 64 bytes that Apple allows for a push's collapse id.
+    onceKey: `${kind}:${id}:${Math.floor(slotStart.getTime() / MINUTE)}`,
+  };
+}
