@@ -8,7 +8,7 @@ const OPEN_AFTER_CLOSING = 30 * DAY;
 /** Whether the parties of booking `b` may still write to each other. */
 export function conversationIsOpen(now: Date): RawBuilder<boolean> {
   return sql<boolean>`(
-    (b.active or (b.status_history -> -1 ->> 'at')::timestamptz > ${shift(now, -OPEN_AFTER_CLOSING)})
+    (b.active or b.closed_at > ${shift(now, -OPEN_AFTER_CLOSING)})
     and not ${blockedBetween(sql.ref<string>('b.customer_id'), sql.ref<string>('b.tradesperson_id'))}
     and not exists (
       select from users where id in (b.customer_id, b.tradesperson_id)

@@ -1,0 +1,240 @@
+import { DAY, HOUR, MINUTE } from '@tradesman/contract/rules/durations';
+import { createSmtpMailer } from '@tradesman/server/adapters/smtp-mailer';
+import { notify } from '@tradesman/server/features/notifications/notify';
+import { sql } from 'kysely';
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { anotherDevice } from '../support/another-device';
+import { startExpoPushService } from '../support/expo-push-service';
+import {
+  MONDAY_TEN,
+  newBooking,
+  newCustomer,
+  newTradesperson,
+  THURSDAY_NOON,
+  type Person,
+  type Tradesperson,
+} from '../support/people';
+import { startSmtpInbox } from '../support/smtp-inbox';
+import { openStream } from '../support/stream';
+import { useServer } from './use-server';
+
+const refusedAddresses = new Map<string, number>();
+const smtp = await startSmtpInbox({
+  hideSTARTTLS: true,
+  onRcptTo({ address }: any, _session: unknown, done: any) {
+    const responseCode = refusedAddresses.get(address);
+    done(responseCode && Object.assign(new Error('Refused'), { responseCode }));
+  },
+});
+const expo = await startExpoPushService();
+afterAll(() => Promise.all([smtp.stop(), expo.stop()]));
+const server = useServer({ push: expo.push, mailer: createSmtpMailer(smtp.url, 'alerts@example.com') });
+
+let customer: Person;
+let plumber: Tradesperson;
+beforeEach(async () => {
+  [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+});
+
+const mailTo = ({ email }: Person) => smtp.items.filter(({ to }) => to === email);
+const minutesPass = (minutes: number) => server.travelTo(server.clock.now().getTime() + minutes * MINUTE);
+const jobsWhere = async (condition = sql`true`) =>
+  (await sql<{ id: number }>`select id from graphile_worker.jobs where ${condition}`.execute(server.db)).rows;
+const queueRunsDry = () => expect.poll(jobsWhere).toEqual([]);
+
+function notifyAll(people: Person[], body = 'News.') {
+  const notice = { bookingId: null, kind: 'account', title: 'News', body, plainBody: 'News.' } as const;
+  const notices = people.map(({ id }) => ({ ...notice, userId: id }));
+  return server.db.transaction().execute((trx) => notify(trx, notices, new Date(THURSDAY_NOON)));
+}
+
+test('without a phone, mail says only what happened and when, and its unsubscribe works', async () => {
+  const booking = await newBooking(customer, plumber);
+  await queueRunsDry();
+  const [{ subject, text, headers }] = mailTo(plumber) as [any];
+  const unsubscribeUrl = headers['list-unsubscribe'].slice(1, -1);
+  expect(subject).toBe('New request');
+  expect(text.trim().split(/\n+/)).toEqual([
+    'The customer requested the job on Monday 11 January at 10:00.',
+    'Open the booking:',
+    `${server.url}/app/booking/${booking.id}`,
+    'Unsubscribe from alerts:',
+    unsubscribeUrl,
+  ]);
+
+  expect(await (await fetch(unsubscribeUrl)).text()).toContain('<form method="post">');
+  expect((await plumber.get('/me')).notificationsOn).toBe(true);
+  const multipart = new FormData();
+  multipart.set('List-Unsubscribe', 'One-Click');
+  for (const body of [multipart, new URLSearchParams({ 'List-Unsubscribe': 'One-Click' })]) {
+    await plumber.patch('/me', { notificationsOn: true });
+    expect((await fetch(unsubscribeUrl, { method: 'POST', body })).status).toBe(200);
+    expect((await plumber.get('/me')).notificationsOn).toBe(false);
+  }
+  expect((await server.anonymous.send('POST', `/unsubscribe/${customer.id}`)).status).toBe(404);
+
+  await customer.patch(`/bookings/${booking.id}/status`, { status: 'cancelled' });
+  await queueRunsDry();
+  expect(mailTo(plumber)).toHaveLength(1);
+  expect((await plumber.get('/notifications')).items).toHaveLength(2);
+});
+
+test('each registered phone gets one push and no mail, and its receipt is read after 15 minutes', async () => {
+  const phones = [await expo.phoneOf(plumber), await expo.phoneOf(await anotherDevice(server, plumber))];
+  const booking = await newBooking(customer, plumber);
+  await queueRunsDry();
+  const timesAsked = () =>
+    expo.receiptsAskedFor.filter((id) => id === phones[0]!.received[0].ticketId).length;
+  for (const [minutes, asked] of [
+    [14, 0],
+    [1, 1],
+    [60, 1],
+  ] as const) {
+    await minutesPass(minutes);
+    await queueRunsDry();
+    expect(timesAsked()).toBe(asked);
+  }
+  for (const { received } of phones) {
+    expect(received).toMatchObject([
+      { title: 'New request', channelId: 'bookings', data: { bookingId: booking.id } },
+    ]);
+  }
+  expect(mailTo(plumber)).toEqual([]);
+});
+
+test('a device that alerted from its stream gets no push, and does not silence another', async () => {
+  const inHand = await expo.phoneOf(plumber);
+  const inTheVan = await expo.phoneOf(await anotherDevice(server, plumber));
+  const streams = [await openStream(server, plumber), await openStream(server, customer)];
+  await newBooking(customer, plumber, { status: 'confirmed' });
+  for (const [index, person] of [plumber, customer].entries()) {
+    await expect.poll(() => streams[index]!.messages).toHaveLength(1);
+    await person.post(`/notifications/${streams[index]!.messages[0].data.notificationId}/alerted`);
+  }
+  await minutesPass(2);
+  await queueRunsDry();
+  expect([inHand.received.length, inTheVan.received.length, mailTo(customer).length]).toEqual([0, 1, 0]);
+});
+
+test('a stream that stays silent holds an alert back for a minute, and a closed one not at all', async () => {
+  const stream = await openStream(server, customer);
+  await notifyAll([customer]);
+  await queueRunsDry();
+  expect(mailTo(customer)).toEqual([]);
+  await minutesPass(1);
+  await expect.poll(() => mailTo(customer)).toHaveLength(1);
+
+  stream.close();
+  const channels = sql`select from channels join sessions s on s.id = session_id where user_id = ${customer.id}`;
+  await expect.poll(async () => (await channels.execute(server.db)).rows).toEqual([]);
+  await notifyAll([customer]);
+  await expect.poll(() => mailTo(customer)).toHaveLength(2);
+});
+
+test('a message that is read in time is not mailed', async () => {
+  const { id } = await newBooking(customer, plumber);
+  await openStream(server, customer);
+  const message = await plumber.post(`/bookings/${id}/messages`, { text: 'Which floor?' });
+  await customer.post(`/bookings/${id}/messages/read`, { upTo: message.id });
+  await minutesPass(1);
+  await queueRunsDry();
+  expect(mailTo(customer)).toEqual([]);
+});
+
+test.each([
+  [{ ticketError: 'DeviceNotRegistered' }, { mails: 2, pushes: 0 }],
+  [{ receiptError: 'DeviceNotRegistered' }, { mails: 2, pushes: 0 }],
+  [{ receiptError: 'InvalidCredentials' }, { mails: 1, pushes: 1 }],
+  [{ receiptError: 'MessageRateExceeded' }, { mails: 0, pushes: 2 }],
+])('after %o, that alert and the next arrive as %o', async (fault, expected) => {
+  const phone = await expo.phoneOf(customer, fault);
+  await notifyAll([customer]);
+  await queueRunsDry();
+  await minutesPass(15);
+  await queueRunsDry();
+
+  phone.ticketError = phone.receiptError = undefined;
+  await notifyAll([customer]);
+  await minutesPass(5);
+  await queueRunsDry();
+  expect({ mails: mailTo(customer).length, pushes: phone.received.length }).toEqual(expected);
+});
+
+test('mail takes over when Expo refuses our access token', async ({ onTestFinished }) => {
+  await expo.phoneOf(customer);
+  const { accessToken } = expo;
+  onTestFinished(() => void (expo.accessToken = accessToken));
+  expo.accessToken = 'replaced';
+  await notifyAll([customer]);
+  await queueRunsDry();
+  expect(mailTo(customer)).toHaveLength(1);
+});
+
+test('a phone’s token ends at sign-out, and moves to whoever signs in on it next', async () => {
+  const phone = await expo.phoneOf(customer);
+  await plumber.put('/me/push-token', { token: phone.token });
+  await notifyAll([customer]);
+  await plumber.post('/auth/signout');
+  await notifyAll([plumber]);
+  await queueRunsDry();
+  expect([phone.received.length, mailTo(customer).length, mailTo(plumber).length]).toEqual([0, 1, 1]);
+  expect((await customer.send('PUT', '/me/push-token', { token: 'not a token' })).code).toBe('invalid');
+});
+
+test('many long alerts at once stay within Expo’s limits', async () => {
+  const phone = await expo.phoneOf(customer);
+  await notifyAll(Array(130).fill(customer), '🔧\u0001'.repeat(2000));
+  await queueRunsDry();
+  expect(new Set(phone.received.map(({ data }) => data.alertKey)).size).toBe(130);
+  expect(phone.received).toHaveLength(130);
+});
+
+test('another app’s token or a dead address costs nobody else their alert', async () => {
+  const [gone, reachable] = await Promise.all([newCustomer(server), newCustomer(server)]);
+  refusedAddresses.set(gone.email, 550);
+  await expo.phoneOf(customer, { project: 'theirs' });
+  const phone = await expo.phoneOf(plumber);
+  await notifyAll([gone, customer, plumber, reachable]);
+  await queueRunsDry();
+  expect([phone.received.length, mailTo(reachable).length]).toEqual([1, 1]);
+});
+
+test('with the mail and push servers down and then back, bookings go on and every alert arrives once', async () => {
+  const phone = await expo.phoneOf(plumber);
+  await smtp.stop();
+  expo.down = true;
+  for (const hours of [0, 1]) {
+    const slotStart = new Date(Date.parse(MONDAY_TEN) + hours * HOUR);
+    expect((await newBooking(customer, plumber, { status: 'confirmed', slotStart })).status).toBe(
+      'confirmed',
+    );
+  }
+  await expect.poll(() => jobsWhere(sql`last_error is not null`)).toHaveLength(4);
+
+  await smtp.start();
+  expo.down = false;
+  // Skips the wait before the queue's next attempt.
+  await sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())`.execute(
+    server.db,
+  );
+  await queueRunsDry();
+  await minutesPass(5);
+  await queueRunsDry();
+  expect(phone.received.map(({ title }) => title)).toEqual(['New request', 'New request']);
+  expect(mailTo(customer).map(({ subject }) => subject)).toEqual(['Booking confirmed', 'Booking confirmed']);
+});
+
+test('an alert that a killed server had claimed is sent once the claim lapses', async () => {
+  await openStream(server, customer);
+  await notifyAll([customer]);
+  await queueRunsDry();
+  for (const [claimLeft, mails] of [
+    [DAY, 0],
+    [-DAY, 1],
+  ] as const) {
+    await sql`update alerts set claimed_until = ${new Date(Date.now() + claimLeft)}`.execute(server.db);
+    await minutesPass(5);
+    await queueRunsDry();
+    expect(mailTo(customer)).toHaveLength(mails);
+  }
+});

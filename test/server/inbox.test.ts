@@ -1,0 +1,73 @@
+import { expect, test } from 'vitest';
+import { anotherDevice } from '../support/another-device';
+import { newBooking, newCustomer, newTradesperson, THURSDAY_NOON } from '../support/people';
+import { openStream } from '../support/stream';
+import { useServer } from './use-server';
+
+const server = useServer();
+const newParties = () => Promise.all([newCustomer(server), newTradesperson(server)]);
+
+test('the inbox pages newest first, counts the unread, and marks them read up to the one seen', async () => {
+  const [customer, plumber] = await newParties();
+  const booking = await newBooking(customer, plumber, { status: 'completed' });
+
+  const first = await customer.get('/notifications?limit=2');
+  const second = await customer.get(`/notifications?limit=2&cursor=${first.nextCursor}`);
+  expect(first.items.map(({ title }: any) => title)).toEqual(['Job completed', 'Job started']);
+  expect(second).toMatchObject({
+    items: [
+      {
+        userId: customer.id,
+        bookingId: booking.id,
+        kind: 'status_change',
+        read: false,
+        createdAt: THURSDAY_NOON,
+      },
+    ],
+    nextCursor: null,
+  });
+
+  const upTo = first.items[1].id;
+  expect((await plumber.send('POST', '/notifications/read', { upTo })).status).toBe(404);
+  expect((await plumber.send('POST', `/notifications/${upTo}/alerted`)).status).toBe(404);
+  expect(await customer.get('/notifications/unread')).toEqual({ count: 3 });
+  await customer.post('/notifications/read', { upTo });
+  expect(await customer.get('/notifications/unread')).toEqual({ count: 1 });
+  expect((await customer.get('/notifications')).items.map(({ read }: any) => read)).toEqual([
+    false,
+    true,
+    true,
+  ]);
+  expect(await plumber.get('/notifications/unread')).toEqual({ count: 1 });
+});
+
+test('every device of the recipient hears, nobody else does, and a sign-out ends only its own stream', async () => {
+  const [customer, plumber] = await newParties();
+  const tablet = await anotherDevice(server, plumber);
+  const onPhone = await openStream(server, plumber);
+  const onTablet = await openStream(server, tablet);
+  const customers = await openStream(server, customer);
+
+  const { id } = await newBooking(customer, plumber, { status: 'confirmed' });
+  for (const stream of [onPhone, onTablet]) {
+    await expect
+      .poll(() => stream.messages)
+      .toMatchObject([{ title: 'New request', data: { bookingId: id } }]);
+  }
+  await expect.poll(() => customers.messages).toMatchObject([{ title: 'Booking confirmed' }]);
+
+  await tablet.post('/auth/signout');
+  await expect.poll(() => onTablet.ended).toBe(true);
+  await customer.patch(`/bookings/${id}/status`, { status: 'cancelled' });
+  await expect.poll(() => onPhone.messages).toHaveLength(2);
+});
+
+test('with notifications off, news still reaches the inbox and the screen, but asks for no alert', async () => {
+  const [customer, plumber] = await newParties();
+  await customer.patch('/me', { notificationsOn: false });
+  const stream = await openStream(server, customer);
+  await newBooking(customer, plumber, { status: 'confirmed' });
+
+  await expect.poll(() => stream.messages).toMatchObject([{ data: { alertKey: null } }]);
+  expect((await customer.get('/notifications')).items).toHaveLength(1);
+});

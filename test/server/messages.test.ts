@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
+import { beforeEach, expect, test } from 'vitest';
+import {
+  newBooking,
+  newCustomer,
+  newTradesperson,
+  THURSDAY_NOON,
+  type Person,
+  type Tradesperson,
+} from '../support/people';
+import { openStream } from '../support/stream';
+import { useServer } from './use-server';
+
+const server = useServer();
+
+let customer: Person;
+let plumber: Tradesperson;
+let booking: string;
+let messages: string;
+beforeEach(async () => {
+  [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  booking = `/bookings/${(await newBooking(customer, plumber)).id}`;
+  messages = `${booking}/messages`;
+});
+
+const after = (milliseconds: number) => new Date(Date.parse(THURSDAY_NOON) + milliseconds);
+const textsOf = ({ items }: any) => items.map(({ text }: any) => text);
+
+async function expectClosedTo(person: Person) {
+  expect((await person.send('POST', messages, { text: 'Hello?' })).code).toBe('wrong_status');
+  expect((await person.get(messages)).canSend).toBe(false);
+}
+
+test('the parties write to each other, and read it back unchanged, newest first', async () => {
+  expect(await plumber.get(messages)).toEqual({ items: [], nextCursor: null, canSend: true });
+  const typed = ' 3ᵉ étage 🔧 <b>100%</b>\n"rear door" \\';
+  await plumber.post(messages, { text: 'Which floor?' });
+  const reply = await customer.send('POST', messages, { text: typed });
+  await plumber.post(messages, { text: 'Thanks' });
+
+  expect(reply).toMatchObject({
+    status: 201,
+    body: { senderId: customer.id, text: typed, createdAt: THURSDAY_NOON },
+  });
+  const page = await customer.get(`${messages}?limit=2`);
+  expect(textsOf(page)).toEqual(['Thanks', typed]);
+  expect(textsOf(await plumber.get(`${messages}?cursor=${page.nextCursor}`))).toEqual(['Which floor?']);
+});
+
+test('a stranger finds nothing, and empty or overlong text is refused', async () => {
+  const stranger = await newCustomer(server);
+  const { id } = await customer.post(messages, { text: 'Hello' });
+  expect((await stranger.send('GET', messages)).status).toBe(404);
+  expect((await stranger.send('POST', messages, { text: 'Hello' })).status).toBe(404);
+  expect((await stranger.send('POST', `${messages}/read`, { upTo: id })).status).toBe(404);
+  for (const text of ['', ' \n ', 'a'.repeat(2001), 'a\0b']) {
+    expect((await customer.send('POST', messages, { text })).body.error.fields).toHaveProperty('text');
+  }
+});
+
+test('a message sent again after a lost reply is kept once', async () => {
+  const message = { id: randomUUID(), text: 'Hello' };
+  const [first, again] = await Promise.all([
+    customer.post(messages, message),
+    customer.post(messages, message),
+  ]);
+  expect(again).toEqual(first);
+  expect((await plumber.send('POST', messages, message)).code).toBe('invalid');
+  expect(textsOf(await plumber.get(messages))).toEqual(['Hello']);
+});
+
+test('each message is live and counted, and a run of unread ones alerts once', async () => {
+  const stream = await openStream(server, customer);
+  const write = () => plumber.post(messages, { text: 'Is it 12 Rue Exemple?' });
+  const unread = async () => [
+    (await customer.get(booking)).unreadMessages,
+    (await customer.get('/notifications/unread')).count,
+  ];
+
+  const [first, second] = [await write(), await write()];
+  expect(await unread()).toEqual([2, 1]);
+  await plumber.post(`${messages}/read`, { upTo: second.id });
+  await customer.post(`${messages}/read`, { upTo: first.id });
+  expect(await unread()).toEqual([1, 1]);
+  await customer.post(`${messages}/read`, { upTo: second.id });
+  expect(await unread()).toEqual([0, 0]);
+
+  await write();
+  server.clock.stopAt(after(10 * MINUTE));
+  await write();
+  await expect
+    .poll(() => stream.messages.map(({ data }) => data.alertKey !== null))
+    .toEqual([true, false, true, true]);
+  expect(JSON.stringify(stream.messages)).not.toContain('Exemple');
+});
+
+test('a block stops both parties from writing, and keeps what was written', async () => {
+  await customer.post(messages, { text: 'Hello' });
+  await server.db
+    .insertInto('blocks')
+    .values({ blockerId: plumber.id, blockedId: customer.id, createdAt: after(0) })
+    .execute();
+  await expectClosedTo(customer);
+  await expectClosedTo(plumber);
+  expect(textsOf(await plumber.get(messages))).toEqual(['Hello']);
+});
+
+test('messages stay open for 30 days after the booking closes', async () => {
+  await plumber.patch(`${booking}/status`, { status: 'declined' });
+  server.clock.stopAt(after(30 * DAY - 1));
+  expect((await customer.send('POST', messages, { text: 'Another day?' })).status).toBe(201);
+  server.clock.stopAt(after(30 * DAY));
+  await expectClosedTo(customer);
+});
+
+test('a deletion stops messages at once, and the purge takes them and the name in notifications', async () => {
+  await customer.post(messages, { text: 'Hello' });
+  await plumber.post(messages, { text: 'Hello Camille' });
+  await customer.delete('/me');
+  await expectClosedTo(plumber);
+
+  await server.travelTo(after(30 * DAY));
+  await expect.poll(async () => textsOf(await plumber.get(messages))).toEqual([]);
+  const inbox = JSON.stringify(await plumber.get('/notifications'));
+  expect(inbox).toContain('The customer wrote to you');
+  expect(inbox).not.toContain('Camille');
+});
