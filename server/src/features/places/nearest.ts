@@ -22,16 +22,13 @@ function nearest(rows: RawBuilder<unknown>, to: Position): RawBuilder<unknown> {
 
 /** A subquery of at most one row. */
 export function nearestTown(to: Position): RawBuilder<unknown> {
-  return nearest(
-    sql`select name, city, county, state, country_code, position from places where kind = 'town'`,
-    to,
-  );
+  return nearest(sql`select * from places where kind = 'town'`, to);
 }
 
 /** A subquery of one house with its street's details, or of none when no house is close. */
 export function nearestHouse(to: Position): RawBuilder<unknown> {
   return sql`(
-    select house.number, house.position, name, city, postcode, county, state, country_code
+    select label, house.position, kind, name, city, postcode, county, state, country_code
     from ${nearest(sql`select * from houses`, to)} as house join places on places.id = house.street_id
     where km < ${sql.lit(HOUSE_REACH_KM)})`;
 }

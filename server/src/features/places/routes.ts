@@ -1,6 +1,15 @@
+import { placesApi } from '@tradesman/contract/api/places';
 import type { Feature } from '../../feature';
+import { route } from '../../http/route';
+import { geocode } from './geocode';
+import { reverseGeocode } from './reverse-geocode';
+import { listSources } from './sources';
 
 export const places: Feature = {
-  routes: [],
-  personalData: { places: 'none', houses: 'none', placeSources: 'none' },
+  routes: [
+    route(placesApi.geocode, geocode),
+    route(placesApi.reverseGeocode, reverseGeocode),
+    route(placesApi.listPlaceSources, async ({ db }) => ({ sources: await listSources(db) })),
+  ],
+  personalData: { places: 'none', houses: 'none', placeWords: 'none', placeSources: 'none' },
 };

@@ -1,0 +1,77 @@
+import * as z from 'zod';
+import { fault } from '../text/field-faults';
+import type { Endpoints } from './endpoint';
+import { latitude, line, longitude, queryNumber } from './fields';
+
+export const MAX_ADDRESS_QUERY_LENGTH = 200;
+
+const placeFeature = z.object({
+  type: z.literal('Feature'),
+  geometry: z.object({
+    type: z.literal('Point'),
+    coordinates: z.tuple([z.number(), z.number()]).describe('Longitude, then latitude.'),
+  }),
+  properties: z.object({
+    type: z.enum(['house', 'street', 'postcode', 'town']),
+    name: z.string().describe('A house’s number and street, a street, or a town.'),
+    context: z.string().describe('Where it lies, in enough detail to tell it from its namesakes.'),
+    label: z.string().describe('The name and the context on one line.'),
+    housenumber: z.string().optional(),
+    street: z.string().optional(),
+    postcode: z.string().optional(),
+    city: z.string(),
+    county: z.string().optional(),
+    state: z.string().optional(),
+    country: z.string().optional().describe('In the language of Accept-Language.'),
+    countryCode: z.string().optional(),
+  }),
+});
+export type PlaceFeature = z.infer<typeof placeFeature>;
+
+const placeCollection = z.object({ type: z.literal('FeatureCollection'), features: z.array(placeFeature) });
+export type PlaceCollection = z.infer<typeof placeCollection>;
+
+const placeSource = z.object({ name: z.string(), licence: z.string().nullable(), url: z.string() });
+export type PlaceSource = z.infer<typeof placeSource>;
+
+const NEEDS_BOTH = {
+  en: 'Give both lat and lon, or neither.',
+  fr: 'Indiquez lat et lon, ou aucun des deux.',
+};
+const rateLimit = { max: 600, seconds: 60 };
+
+export const placesApi = {
+  geocode: {
+    method: 'GET',
+    path: '/geocode',
+    summary: 'Suggest addresses, streets, postcodes and towns for what has been typed so far',
+    access: 'signed_in',
+    rateLimit,
+    query: z
+      .object({
+        q: line(1, MAX_ADDRESS_QUERY_LENGTH),
+        limit: queryNumber(z.int().min(1).max(100)).default(5),
+        lat: queryNumber(latitude).optional(),
+        lon: queryNumber(longitude).optional(),
+      })
+      .refine(({ lat, lon }) => lat !== undefined || lon === undefined, fault(NEEDS_BOTH, ['lat']))
+      .refine(({ lat, lon }) => lon !== undefined || lat === undefined, fault(NEEDS_BOTH, ['lon'])),
+    response: placeCollection,
+  },
+  reverseGeocode: {
+    method: 'GET',
+    path: '/geocode/reverse',
+    summary: 'The house at a position, or else the nearest town',
+    access: 'signed_in',
+    rateLimit,
+    query: z.object({ lat: queryNumber(latitude), lon: queryNumber(longitude) }),
+    response: placeCollection,
+  },
+  listPlaceSources: {
+    method: 'GET',
+    path: '/geocode/sources',
+    summary: 'Whom to credit for the addresses that this server holds',
+    access: 'signed_in',
+    response: z.object({ sources: z.array(placeSource) }),
+  },
+} satisfies Endpoints;

@@ -1,0 +1,118 @@
+import type { Position } from '@tradesman/contract/rules/distance';
+import { sql } from 'kysely';
+import type { Trx } from '../../../db/schema';
+import { isNarrow } from '../text/postcodes';
+import { cellTerm } from '../text/terms';
+import { wordsOf } from '../text/words';
+import type { NewAddress, NewPlace } from './rows';
+import { storePlaces } from './store-places';
+
+type Town = Pick<NewPlace, 'city' | 'county' | 'state' | 'stateCode' | 'countryCode' | 'population'>;
+
+const TOWN_REACH_DEGREES = 1;
+
+/** What tells a street from its namesakes. The less a row says of its town, the more its position has to. */
+function localityOf(address: NewAddress): string {
+  const { city, postcode } = address;
+  if (city && postcode) return `${postcode} ${city}`.toLowerCase();
+  return `${postcode ?? city ?? ''} ${cellTerm(address, (postcode ?? city) ? 1 : 0.05)}`.toLowerCase();
+}
+
+/** For each locality, the nearby town of its name, or else the nearest. */
+async function findTowns(trx: Trx, addresses: NewAddress[]): Promise<Map<string, Town>> {
+  const localities = new Map<string, Position & { locality: string; words: string | null }>();
+  for (const address of addresses) {
+    const locality = localityOf(address);
+    const words = wordsOf(address.city ?? '').join(' & ') || null;
+    localities.set(locality, { locality, words, lat: address.lat, lon: address.lon });
+  }
+  const { rows } = await sql<Town & { locality: string }>`
+    select locality, city, county, state, state_code, country_code, population
+    from json_to_recordset(${JSON.stringify([...localities.values()])})
+      as (locality text, words tsquery, lat float8, lon float8),
+    lateral (
+      with named as materialized (select * from places where terms @@ words)
+      select * from (
+        (select * from named where kind = 'town' and position <-> point(lon, lat) < ${TOWN_REACH_DEGREES}
+         order by (position <-> point(lon, lat)) / sqrt(population + 1) limit 1)
+        union all
+        (select * from places where kind = 'town' order by position <-> point(lon, lat) limit 1)
+      ) as either
+      where position <-> point(lon, lat) < ${TOWN_REACH_DEGREES} limit 1
+    ) as town`.execute(trx);
+  return new Map(rows.map(({ locality, ...town }) => [locality, town]));
+}
+
+const NO_TOWN: Town = {
+  city: '',
+  county: null,
+  state: null,
+  stateCode: null,
+  countryCode: null,
+  population: 0,
+};
+
+/** The street of this address, and its postcode unless that is only a few doors. */
+function placesOf(key: string, address: NewAddress, town: Town): NewPlace[] {
+  const { street, postcode, lat, lon } = address;
+  const shared = {
+    ...town,
+    city: address.city ?? town.city,
+    countryCode: address.countryCode ?? town.countryCode,
+    postcode,
+    lat,
+    lon,
+  };
+  const umlautsSpelledOut = street.normalize('NFD').replace(/(?<=[aou])\u0308/gi, 'e');
+  const places: NewPlace[] = [
+    { ...shared, kind: 'street', key, name: street, otherNames: [umlautsSpelledOut] },
+  ];
+  if (postcode && !isNarrow(postcode)) {
+    places.push({
+      ...shared,
+      kind: 'postcode',
+      key: `postcode ${localityOf(address)}`,
+      name: shared.city,
+      otherNames: [],
+    });
+  }
+  return places;
+}
+
+async function storeHouses(trx: Trx, streets: Map<string, NewAddress[]>): Promise<void> {
+  const houses = [...streets].flatMap(([key, addresses]) => {
+    // A file with a row for each flat repeats the house.
+    const byLabel = new Map(addresses.map((address) => [address.houseNumber, address]));
+    return [...byLabel].flatMap(([label, { lat, lon }]) =>
+      label ? { key, number: Number(/\d{1,9}/.exec(label)), label, lat, lon } : [],
+    );
+  });
+  await sql`
+    insert into houses (street_id, position, number, label)
+    select hashtextextended(key, 0), point(lon, lat), number, label
+    from json_to_recordset(${JSON.stringify(houses)}) as (key text, number integer, label text, lat float8, lon float8)
+    on conflict (street_id, number, label) do update set position = excluded.position
+    where houses.position <> excluded.position`.execute(trx);
+}
+
+export async function storeAddresses(trx: Trx, addresses: NewAddress[]): Promise<void> {
+  const streets = new Map<string, NewAddress[]>();
+  for (const address of addresses) {
+    const key = `street ${localityOf(address)}, ${wordsOf(address.street).join(' ')}`;
+    if (!streets.get(key)?.push(address)) streets.set(key, [address]);
+  }
+  // The middle door lies on the street, which the centre of a curved one does not.
+  const middles = [...streets].flatMap(([key, doors]) => {
+    const address = doors[doors.length >> 1];
+    return address ? { key, address } : [];
+  });
+  const towns = await findTowns(
+    trx,
+    middles.map(({ address }) => address),
+  );
+  const places = middles.flatMap(({ key, address }) =>
+    placesOf(key, address, towns.get(localityOf(address)) ?? NO_TOWN),
+  );
+  await storePlaces(trx, places, 'keep');
+  await storeHouses(trx, streets);
+}

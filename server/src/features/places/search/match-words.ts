@@ -1,0 +1,86 @@
+import { isWithinTypos, SHORTEST_WITH_TWO_TYPOS } from '../text/typos';
+import { roleOf, WEIGHTS, type QueryWord } from './read-query';
+
+const REGROUPED = 0.9;
+const ONE_TYPO = 0.65;
+const TWO_TYPOS = 0.45;
+
+/** One word of what is known about a place. */
+export interface PlaceWord {
+  text: string;
+  part: 'name' | 'postcode' | 'city' | 'region';
+  /** Which word of the query it accounts for, and how surely, from 0 to 1. */
+  match?: { at: number; likeness: number };
+}
+
+/** How far `text` may be what was meant by a word that is not the same. */
+function roughLikeness({ text: typed, isOpen }: QueryWord, { text, part }: PlaceWord): number {
+  const hasDigits = /\d/.test(typed + text);
+  if (isOpen && text.startsWith(typed)) {
+    // A short number at the end is more often a house's than the start of a postcode.
+    if (hasDigits) return part === 'postcode' && typed.length > 2 ? 0.7 : 0;
+    return 0.7 + (0.15 * typed.length) / text.length;
+  }
+  if (hasDigits) return 0;
+  const isLongEnough = Math.max(typed.length, text.length) > 3 || typed.length < text.length;
+  if (isLongEnough && isWithinTypos(typed, text, 1))
+    return typed.length < text.length ? ONE_TYPO : ONE_TYPO - 0.05;
+  return typed.length >= SHORTEST_WITH_TWO_TYPOS && isWithinTypos(typed, text, 2) ? TWO_TYPOS : 0;
+}
+
+/** How many of `parts`, from `from` on, spell `whole` when run together. 0 if they do not. */
+function countRunTogether(whole: string, parts: { text: string }[], from: number): number {
+  let spelled = 0;
+  for (let to = from; ; to++) {
+    const part = parts[to];
+    if (!part || !whole.startsWith(part.text, spelled)) return 0;
+    spelled += part.text.length;
+    if (spelled === whole.length) return to + 1 - from;
+  }
+}
+
+/**
+ * Pairs a place's words with the query's, surest pairs first, and sets each one's `match`.
+ * Gives the likeness found for each word of the query, with 0 for those that the place does not account for.
+ */
+export function matchWords(query: QueryWord[], words: PlaceWord[]): number[] {
+  const likenesses = query.map(() => 0);
+  function pair(word: PlaceWord, at: number, likeness: number): void {
+    word.match = { at, likeness };
+    likenesses[at] = likeness;
+  }
+  function pairBest(likenessOf: (typed: QueryWord, word: PlaceWord) => number): void {
+    words.forEach((word, index) => {
+      if (word.match) return;
+      const expectedAt = (words[index - 1]?.match?.at ?? NaN) + 1;
+      let best = { at: 0, likeness: 0, worth: 0 };
+      query.forEach((typed, at) => {
+        const likeness = likenesses[at] ? 0 : likenessOf(typed, word);
+        const worth = likeness && likeness + (at === expectedAt ? 0.1 : 0);
+        if (worth > best.worth) best = { at, likeness, worth };
+      });
+      if (best.likeness > 0) pair(word, best.at, best.likeness);
+    });
+  }
+
+  pairBest((typed, { text }) => (typed.text === text ? 1 : typed.synonyms.includes(text) ? 0.97 : 0));
+  words.forEach((word, index) => {
+    query.forEach((typed, at) => {
+      if (word.match || likenesses[at] || word.text[0] !== typed.text[0]) return;
+      for (const part of words.slice(index, index + countRunTogether(typed.text, words, index)))
+        pair(part, at, REGROUPED);
+      for (let more = 0; more < countRunTogether(word.text, query, at); more++)
+        pair(word, at + more, REGROUPED);
+    });
+  });
+  pairBest(roughLikeness);
+  return likenesses;
+}
+
+export function isSure({ match }: PlaceWord): boolean {
+  return (match?.likeness ?? 0) >= REGROUPED;
+}
+
+export function weightOf({ text }: PlaceWord): number {
+  return WEIGHTS[roleOf(text)];
+}

@@ -1,0 +1,103 @@
+import { haversineKm } from '@tradesman/contract/rules/distance';
+import { fold } from '../text/words';
+import { explain, type Explanation } from './explain';
+import type { Candidate } from './find-candidates';
+import { hasPostcode, isPlausible, strayWords } from './is-plausible';
+import { isSure, weightOf } from './match-words';
+import { WEIGHTS, type QueryWord } from './read-query';
+
+export interface Suggestion extends Explanation {
+  score: number;
+}
+
+// Scores count words: a key word typed exactly is worth 1.
+const PER_OMITTED_WORD = 0.4;
+const PER_WORD_STILL_TO_TYPE = 0.2;
+const PER_WORD_OUT_OF_ORDER = 0.08;
+const OTHER_NAME = 0.22;
+const KIND_HANDICAP = { town: 0, postcode: 0.1, street: 0.35 };
+const TOWN_BEFORE_STRAY_WORDS = 0.8;
+const SAME_TOWN_KM = 25;
+
+function scoreOf(query: QueryWord[], explanation: Explanation): number {
+  const { place, name, words, likenesses, isOtherName } = explanation;
+  let score = place.prominence - KIND_HANDICAP[place.kind] - (isOtherName ? OTHER_NAME : 0);
+  query.forEach(({ role }, at) => (score += WEIGHTS[role] * (likenesses[at] ?? 0)));
+
+  const typingAt = name.findIndex(({ match }) => match?.at === query.length - 1);
+  let previousAt: number | undefined;
+  name.forEach((word, index) => {
+    if (word.match) {
+      const step = word.match.at - (previousAt ?? word.match.at);
+      if (step < 0 || step > 1) score -= PER_WORD_OUT_OF_ORDER;
+      previousAt = word.match.at;
+    } else {
+      score -=
+        weightOf(word) * (typingAt >= 0 && index > typingAt ? PER_WORD_STILL_TO_TYPE : PER_OMITTED_WORD);
+    }
+  });
+  // A region is typed less often than a town of the same name.
+  for (const word of words) if (word.part === 'region' && word.match) score -= 0.2 * weightOf(word);
+
+  // An address ends with its town, so one that comes earlier is more likely part of the street's name.
+  const lastStray = strayWords(query, explanation).at(-1);
+  if (
+    place.kind !== 'street' &&
+    lastStray &&
+    !words.some(({ part, match }) => part !== 'region' && match && match.at > query.indexOf(lastStray))
+  ) {
+    score -= TOWN_BEFORE_STRAY_WORDS * Math.max(1, name.filter(isSure).length);
+  }
+  return score;
+}
+
+/** "5 rue Victor Hugo, Lyon" means Lyon, even if the only Rue Victor Hugo that we hold is in Paris. */
+function putNamedTownFirst(query: QueryWord[], suggestions: Suggestion[]): void {
+  const town = suggestions.find(({ place, name }) => place.kind !== 'street' && name.every(isSure));
+  if (!town) return;
+  for (const street of suggestions) {
+    const isPlaced = street.words.some(
+      ({ part, match }) =>
+        match && (part === 'postcode' || (part === 'city' && query[match.at]?.role === 'key')),
+    );
+    if (street.place.kind !== 'street' || isPlaced || street.score < town.score) continue;
+    const strays = strayWords(query, street);
+    if (town.name.some(({ match }) => strays.some((stray) => stray === query[match?.at ?? -1]))) {
+      street.score = town.score - 0.01;
+    }
+  }
+}
+
+function repeats(later: Suggestion, earlier: Suggestion): boolean {
+  const [one, other] = [later.place, earlier.place];
+  if ((one.kind === 'street') !== (other.kind === 'street') || fold(one.name) !== fold(other.name))
+    return false;
+  if (haversineKm(one, other) > SAME_TOWN_KM) return false;
+  if (one.kind === 'town' && other.kind === 'town')
+    return one.county === other.county && one.state === other.state;
+  if (one.kind === 'street') return one.postcode === other.postcode && one.city === other.city;
+  // A town's postcodes are listed only for someone who is typing one.
+  return !hasPostcode(later) || one.postcode === other.postcode;
+}
+
+const bestFirst = (a: Suggestion, b: Suggestion): number => b.score - a.score;
+
+export function rank(query: QueryWord[], candidates: Candidate[], limit: number): Suggestion[] {
+  const suggestions = candidates
+    .flatMap((candidate) =>
+      explain(query, candidate)
+        .filter((explanation) => isPlausible(query, explanation))
+        .map((explanation) => ({ ...explanation, score: scoreOf(query, explanation) }))
+        .sort(bestFirst)
+        .slice(0, 1),
+    )
+    .sort(bestFirst);
+  putNamedTownFirst(query, suggestions);
+
+  const distinct: Suggestion[] = [];
+  for (const suggestion of suggestions.sort(bestFirst)) {
+    if (distinct.length < limit && !distinct.some((earlier) => repeats(suggestion, earlier)))
+      distinct.push(suggestion);
+  }
+  return distinct;
+}

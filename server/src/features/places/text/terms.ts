@@ -1,0 +1,23 @@
+import type { Position } from '@tradesman/contract/rules/distance';
+
+// One inverted index holds a place's words, where it lies and how large it is, so that one scan can ask for
+// "begins with ri, and lies around here". A word of the name is its own term; a mark sets each other sort apart.
+
+/** Longer beginnings fit few enough words for the index to list them when asked. */
+export const LONGEST_STORED_PREFIX = 3;
+
+/** In degrees, smallest first. Each divides 360. */
+export const CELL_SIZES = [0.02, 0.2, 2];
+
+/** Largest first. */
+export const POPULATION_TIERS = [1_000_000, 100_000, 10_000];
+
+export const prefixTerm = (letters: string): string => `^${letters}`;
+/** A word of the town, postcode or state that the place lies in. */
+export const withinTerm = (word: string): string => `@${word}`;
+export const countryTerm = (countryCode: string): string => `#${countryCode}`;
+export const populationTerm = (tier: number): string => `+${tier}`;
+
+export function cellTerm({ lat, lon }: Position, size: number): string {
+  return `~${size}/${Math.floor(lat / size)}/${Math.floor(((lon + 360) % 360) / size)}`;
+}

@@ -1,0 +1,51 @@
+const groups = (text: string): string[][] => text.split(/,\s*/).map((group) => group.split(' '));
+
+// In each list, commas part the groups of words that mean the same.
+const TYPES_BEFORE_NAME = groups(`rue r, allee all al, allees all, impasse imp, passage pass pas psg pge,
+  chemin ch che chem, route rte rt, quai qu q, cours crs, cour, cite, villa vla, voie, ruelle rle,
+  sentier sen sent, esplanade esp espl, promenade prom, residence res, lotissement lot, hameau ham,
+  faubourg fg fbg faub, carrefour carr, galerie gal, chaussee chs`);
+const TYPES_AFTER_NAME = groups(`street st str, road rd, lane ln, drive dr, court ct, close cl, crescent cres,
+  terrace terr tce, gardens gdns, grove gr, way wy, mews, highway hwy, parkway pkwy, circle cir, trail trl,
+  strasse str, weg, platz pl, gasse`);
+const TYPES_ON_EITHER_SIDE = groups('avenue av ave avn, boulevard bd blvd boul bld bvd, place pl, square sq');
+const QUALIFIERS =
+  groups(`saint st sankt, sainte ste, north n, south s, east e, west w, northeast ne, northwest nw,
+  southeast se, southwest sw, mount mt, mont mt, fort ft, great gt, upper upr, lower lwr, grand gd, grande gde,
+  petit pt, petite pte, porte pte, point pt, general gal gen, marechal mal, docteur dr, doktor dr,
+  president pdt pres, professeur pr prof, commandant cdt, capitaine cne, lieutenant lt, colonel col`);
+const NUMBERS =
+  groups(`1 first premier i, 2 second deux ii, 3 third trois iii, 4 fourth quatre iv, 5 fifth cinq v,
+  6 sixth six vi, 7 seventh sept vii, 8 eighth huit viii, 9 ninth ix, 10 tenth dix x, 11 eleventh onze xi,
+  12 twelfth douze xii, 13 treize xiii, 14 quatorze xiv, 15 quinze xv, 16 seize xvi, 23 xxiii`);
+const SUFFIXES = groups('bis b, ter t, quater q');
+
+const LINKING_WORDS = new Set(
+  'a am an and au aux d de dem den der des du en et im in l la le les of on sur the und zum zur'.split(' '),
+);
+const BEFORE_NAME = new Set([...TYPES_BEFORE_NAME, ...TYPES_ON_EITHER_SIDE].flat());
+const AFTER_NAME = new Set([...TYPES_AFTER_NAME, ...TYPES_ON_EITHER_SIDE].flat());
+const COMMON_WORDS = new Set([...BEFORE_NAME, ...AFTER_NAME, ...QUALIFIERS.flat()]);
+
+const SYNONYMS = new Map<string, string[]>();
+for (const group of [
+  TYPES_BEFORE_NAME,
+  TYPES_AFTER_NAME,
+  TYPES_ON_EITHER_SIDE,
+  QUALIFIERS,
+  NUMBERS,
+  SUFFIXES,
+].flat()) {
+  for (const word of group) SYNONYMS.set(word, [...new Set([...synonymsOf(word), ...group])]);
+}
+
+/** The word, with its abbreviations or what it abbreviates. */
+export function synonymsOf(word: string): string[] {
+  return SYNONYMS.get(word) ?? [word];
+}
+
+export const isLinkingWord = (word: string): boolean => LINKING_WORDS.has(word);
+/** A kind of street or a title: shared by too many names to find one by. */
+export const isCommonWord = (word: string): boolean => COMMON_WORDS.has(word);
+export const opensStreetName = (word: string): boolean => BEFORE_NAME.has(word);
+export const closesStreetName = (word: string): boolean => AFTER_NAME.has(word);

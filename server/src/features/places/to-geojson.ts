@@ -1,0 +1,53 @@
+import type { PlaceCollection, PlaceFeature } from '@tradesman/contract/api/places';
+import type { Position } from '@tradesman/contract/rules/distance';
+import type { Language } from '@tradesman/contract/text/language';
+import type { Tables } from '../../db/schema';
+import { countryName, streetLine } from './text/countries';
+
+export interface FoundPlace
+  extends
+    Position,
+    Pick<Tables['places'], 'kind' | 'name' | 'city' | 'postcode' | 'county' | 'state' | 'countryCode'> {
+  houseNumber: string | null;
+}
+
+function toFeature(place: FoundPlace, needsCounty: boolean, language: Language): PlaceFeature {
+  const { kind, houseNumber, city, postcode, county, state, countryCode } = place;
+  const name = houseNumber ? streetLine(houseNumber, place.name, countryCode) : place.name;
+  const country = countryCode ? countryName(countryCode, language) : undefined;
+  const locality = [postcode, kind === 'street' && city].filter(Boolean).join(' ');
+  const context = [locality, needsCounty && county, !postcode && state, country].filter(Boolean).join(', ');
+  return {
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [place.lon, place.lat] },
+    properties: {
+      type: houseNumber ? 'house' : kind,
+      name,
+      context,
+      label: [name, context].filter(Boolean).join(', '),
+      housenumber: houseNumber ?? undefined,
+      street: kind === 'street' ? place.name : undefined,
+      postcode: postcode ?? undefined,
+      city,
+      county: county ?? undefined,
+      state: state ?? undefined,
+      country,
+      countryCode: countryCode ?? undefined,
+    },
+  };
+}
+
+export function toGeoJson(places: FoundPlace[], language: Language): PlaceCollection {
+  const hasNamesakeInState = (place: FoundPlace): boolean =>
+    places.some(
+      (other) =>
+        other !== place &&
+        other.name === place.name &&
+        other.postcode === place.postcode &&
+        other.state === place.state,
+    );
+  return {
+    type: 'FeatureCollection',
+    features: places.map((place) => toFeature(place, hasNamesakeInState(place), language)),
+  };
+}
