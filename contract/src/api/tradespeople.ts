@@ -4,6 +4,8 @@ import { fault } from '../text/field-faults';
 import type { Endpoints } from './endpoint';
 import { idParam, latitude, line, longitude, paragraph } from './fields';
 import { pageOf } from './paging';
+import { shownQualification } from './qualifications';
+import { reliability } from './reliability';
 
 export const DEFAULT_SERVICE_RADIUS_KM = 25;
 export const MAX_SERVICES = 50;
@@ -74,6 +76,8 @@ const tradesperson = publicProfile.extend({
   displayName: z.string(),
   photoUrl: z.string().nullable(),
   services: z.array(service),
+  qualifications: z.array(shownQualification),
+  reliability,
   bookable: z.boolean().describe('False while they are hidden from the caller’s search.'),
 });
 export type Tradesperson = z.infer<typeof tradesperson>;

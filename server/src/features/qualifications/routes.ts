@@ -1,3 +1,26 @@
+import { qualificationsApi } from '@tradesman/contract/api/qualifications';
 import type { Feature } from '../../feature';
+import { route } from '../../http/route';
+import { announceLapses } from './announce-lapses';
+import { addQualification, editQualification, removeQualification } from './declare-qualification';
+import { judgeQualification } from './judge-qualification';
+import { listToCheck } from './list-to-check';
+import { listOwnQualifications } from './read-qualifications';
 
-export const qualifications: Feature = { routes: [] };
+export const qualifications: Feature = {
+  routes: [
+    route(qualificationsApi.list, async ({ db, caller, now }) => ({ items: await listOwnQualifications(db, caller.id, now), nextCursor: null })),
+    route(qualificationsApi.add, addQualification),
+    route(qualificationsApi.edit, editQualification),
+    route(qualificationsApi.remove, removeQualification),
+    route(qualificationsApi.listToCheck, listToCheck),
+    route(qualificationsApi.judge, judgeQualification),
+  ],
+  everyMinute: [announceLapses],
+  personalData: {
+    qualifications: {
+      export: listOwnQualifications,
+      erase: (trx, userId) => trx.deleteFrom('qualifications').where('tradespersonId', '=', userId).execute(),
+    },
+  },
+};

@@ -7,6 +7,7 @@ import { invalidField, notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { knownZoneName } from '../../time/zone-name';
 import { changeDiary } from '../availability/change-diary';
+import { refreshBadge } from '../qualifications/refresh-badge';
 
 const UNKNOWN_ZONE: Translated = {
   en: 'Use a time zone’s name, such as Europe/Paris.',
@@ -43,6 +44,8 @@ export async function saveProfile({
       .values({ userId: caller.id, ...profile })
       .onConflict((conflict) => conflict.column('userId').doUpdateSet(profile))
       .execute();
+    // A qualification may have been checked before there was a profile to carry its badge.
+    await refreshBadge(trx, caller.id);
     return readOwnProfile(trx, caller.id);
   });
 }

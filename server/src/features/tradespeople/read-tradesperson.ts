@@ -3,8 +3,10 @@ import { sql } from 'kysely';
 import { notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { photoUrl } from '../photos/photo-url';
+import { shownQualifications } from '../qualifications/read-qualifications';
 import { isBookableBy } from './is-visible';
 import { PROFILE_COLUMNS } from './own-profile';
+import { reliabilityOf } from './reliability-of';
 
 type Found = Omit<Tradesperson, 'photoUrl'> & { photoId: string | null };
 
@@ -12,12 +14,14 @@ type Found = Omit<Tradesperson, 'photoUrl'> & { photoId: string | null };
 export async function readTradesperson({
   db,
   caller,
-  params,
+  params,now,
 }: Call<typeof tradespeopleApi.get>): Promise<Tradesperson> {
   const seesSuspended = caller.isOperator || caller.id === params.id;
   const { rows } = await sql<Found>`
     select users.id, display_name, photo_id, ${PROFILE_COLUMNS},
       ${isBookableBy(params.id, caller.id)} as bookable,
+      ${shownQualifications(params.id, now)} as qualifications,
+      ${reliabilityOf(params.id, now)} as reliability,
       to_json(array(
         select json_build_object(
           'id', id, 'tradespersonId', tradesperson_id, 'name', name,

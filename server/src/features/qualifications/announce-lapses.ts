@@ -1,0 +1,31 @@
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { notify } from '../notifications/notify';
+import { qualificationNotice } from './qualification-news';
+
+const BATCH_SIZE = 250;
+
+/** Tells owners of a coming lapse, and then of the lapse. After downtime, only the later of the two goes out. */
+export async function announceLapses({ db }: Context, now: Date): Promise<void> {
+  for (let claimed = BATCH_SIZE; claimed === BATCH_SIZE; ) {
+    claimed = await db.transaction().execute(async (trx) => {
+      const due = await trx
+        .updateTable('qualifications')
+        .from('users')
+        .set({ nextNoticeAt: sql`case when lapses_at > ${now} then lapses_at end` })
+        .whereRef('users.id', '=', 'tradespersonId')
+        .where(
+          sql<boolean>`qualifications.id = any(array(
+            select id from qualifications where next_notice_at <= ${now}
+            limit ${sql.lit(BATCH_SIZE)} for update skip locked))`,
+        )
+        .returning(['tradespersonId', 'title', 'rejectionReason', 'lapsesAt', 'language', 'deletionRequestedAt'])
+        .execute();
+      const notices = due
+        .filter((row) => !row.rejectionReason && !row.deletionRequestedAt)
+        .map((row) => qualificationNotice(row.lapsesAt > now ? 'lapsing' : 'lapsed', row));
+      await notify(trx, notices, now);
+      return due.length;
+    });
+  }
+}

@@ -1,0 +1,38 @@
+import type { Language, Translated } from '@tradesman/contract/text/language';
+import type { Notice } from '../notifications/notify';
+
+type News = 'checked' | 'rejected' | 'lapsing' | 'lapsed';
+
+const WORDS: Translated<Record<News, { title: string; sentence: string }>> = {
+  en: {
+    checked: { title: 'Qualification checked', sentence: 'Customers now see it as checked.' },
+    rejected: { title: 'Qualification not accepted', sentence: 'Edit it to have it checked again.' },
+    lapsing: { title: 'A qualification expires soon', sentence: 'Add its renewal, or it will leave your profile when it expires.' },
+    lapsed: { title: 'A qualification has expired', sentence: 'It has left your profile until you add its renewal.' },
+  },
+  fr: {
+    checked: { title: 'Qualification vérifiée', sentence: 'Les clients la voient désormais comme vérifiée.' },
+    rejected: { title: 'Qualification refusée', sentence: 'Modifiez-la pour la faire vérifier de nouveau.' },
+    lapsing: { title: 'Une qualification expire bientôt', sentence: 'Ajoutez son renouvellement, sinon elle quittera votre profil à son expiration.' },
+    lapsed: { title: 'Une qualification a expiré', sentence: 'Elle reviendra sur votre profil une fois son renouvellement ajouté.' },
+  },
+};
+
+interface Subject {
+  tradespersonId: string;
+  title: string;
+  rejectionReason: string | null;
+  language: Language;
+}
+
+export function qualificationNotice(news: News, subject: Subject): Notice {
+  const { title, sentence } = WORDS[subject.language][news];
+  return {
+    userId: subject.tradespersonId,
+    bookingId: null,
+    kind: 'qualification',
+    title,
+    body: [subject.title, subject.rejectionReason, sentence].filter(Boolean).join(' · '),
+    plainBody: sentence,
+  };
+}

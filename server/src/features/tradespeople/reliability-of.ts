@@ -1,0 +1,27 @@
+import type { Reliability } from '@tradesman/contract/api/reliability';
+import { sql, type RawBuilder } from 'kysely';
+
+const SMALLEST_SAMPLE = sql.lit(5);
+// Recent conduct tells more than old, and a bounded sample costs the same after ten years as after one.
+const LARGEST_SAMPLE = sql.lit(200);
+
+/** A job that fell through on the customer's side counts neither way. */
+export function reliabilityOf(tradespersonId: string, now: Date): RawBuilder<Reliability> {
+  return sql`json_build_object(
+    'jobsKept', (
+      select json_build_object('share', avg((status <> 'cancelled')::int), 'sampleSize', count(*))
+      from (
+        select status from bookings
+        where tradesperson_id = ${tradespersonId} and slot_end <= ${now}
+          and status_history -> 1 ->> 'status' = 'confirmed' and cancel_side is distinct from 'customer'
+        order by slot_end desc limit ${LARGEST_SAMPLE}) promised
+      having count(*) >= ${SMALLEST_SAMPLE}),
+    'timeToAnswer', (
+      select json_build_object(
+        'medianMinutes', ceil(percentile_cont(0.5) within group (order by minutes_to_answer)), 'sampleSize', count(*))
+      from (
+        select minutes_to_answer from bookings
+        where tradesperson_id = ${tradespersonId} and minutes_to_answer is not null
+        order by seq desc limit ${LARGEST_SAMPLE}) answered
+      having count(*) >= ${SMALLEST_SAMPLE}))`;
+}
