@@ -1,7 +1,7 @@
 import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
-import { availabilityApi, type FreeSlots } from '@tradesman/contract/api/availability';
+import { availabilityApi, type Availability, type FreeSlots } from '@tradesman/contract/api/availability';
 import type { Sent } from '@tradesman/contract/api/endpoint';
-import { useRead } from './use-endpoint';
+import { KEPT_OFFLINE, useRead } from './use-endpoint';
 
 export function useSlots(
   id: string,
@@ -9,4 +9,8 @@ export function useSlots(
   options?: Partial<UseQueryOptions<FreeSlots>>,
 ): UseQueryResult<FreeSlots> {
   return useRead(availabilityApi.slots, { params: { id }, query }, options);
+}
+
+export function useOwnAvailability(): UseQueryResult<Availability> {
+  return useRead(availabilityApi.get, {}, KEPT_OFFLINE);
 }

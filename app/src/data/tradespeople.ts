@@ -1,10 +1,26 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@tradesman/contract/api/paging';
-import { tradespeopleApi, type Service, type Tradesperson } from '@tradesman/contract/api/tradespeople';
-import { KEPT_OFFLINE, useRead } from './use-endpoint';
+import { tradespeopleApi, type Profile, type Service, type Tradesperson } from '@tradesman/contract/api/tradespeople';
+import { failedWith } from './client';
+import { useSession } from './session';
+import { keyOf, KEPT_OFFLINE, useRead } from './use-endpoint';
 
 export function useTradesperson(id: string): UseQueryResult<Tradesperson> {
   return useRead(tradespeopleApi.get, { params: { id } }, KEPT_OFFLINE);
+}
+
+/** Null until one has been saved. */
+export function useOwnProfile(): UseQueryResult<Profile | null> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: keyOf(tradespeopleApi.getProfile),
+    queryFn: () =>
+      api(tradespeopleApi.getProfile, {}).catch((error: unknown) => {
+        if (failedWith(error, 'not_found')) return null;
+        throw error;
+      }),
+    ...KEPT_OFFLINE,
+  });
 }
 
 export function useOwnServices(): UseQueryResult<Page<Service>> {

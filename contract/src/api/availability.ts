@@ -28,7 +28,7 @@ const timeOfDay = z
   })
   .max(5);
 
-const rule = z.object({ weekday: z.int().min(0).max(6), startTime: timeOfDay, endTime: timeOfDay }).refine(
+export const workingPeriod = z.object({ startTime: timeOfDay, endTime: timeOfDay }).refine(
   ({ startTime, endTime }) => startTime < endTime,
   fault(
     {
@@ -38,6 +38,8 @@ const rule = z.object({ weekday: z.int().min(0).max(6), startTime: timeOfDay, en
     ['endTime'],
   ),
 );
+
+const rule = workingPeriod.safeExtend({ weekday: z.int().min(0).max(6) });
 
 export const availability = z.object({
   slotMinutes: z.literal(SLOT_LENGTHS),

@@ -106,6 +106,13 @@ export const tradespeopleApi = {
     body: profileInput,
     response: profile,
   },
+  timezones: {
+    method: 'GET',
+    path: '/timezones',
+    summary: 'List the time zones to pick from, which not every phone can',
+    access: 'tradesperson',
+    response: z.object({ names: z.array(z.string()) }),
+  },
   listServices: {
     method: 'GET',
     path: '/me/services',

@@ -26,14 +26,10 @@ export function timeOfDay(minute: number): string {
   return [Math.floor(minute / 60), minute % 60].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
-/** A service longer than this is never offered. */
-export function longestWindowMinutes(rules: readonly AvailabilityRule[]): number {
-  return Math.max(
-    0,
-    ...weeklyWindows(rules)
-      .flat()
-      .map(({ start, end }) => end - start),
-  );
+/** Whether there are hours, yet none long enough for this service. */
+export function fitsNoWindow(durationMinutes: number, rules: readonly AvailabilityRule[]): boolean {
+  const windows = weeklyWindows(rules).flat();
+  return windows.length > 0 && windows.every(({ start, end }) => end - start < durationMinutes);
 }
 
 /** Each weekday's working windows, in minutes of the day. */

@@ -1,4 +1,37 @@
 import type { qualifications as english } from '../en/qualifications';
 import type { Translation } from '../translation';
 
-export const qualifications: Translation<typeof english> = {};
+export const qualifications: Translation<typeof english> = {
+  title: 'Qualifications',
+  hint: 'Agréments, certificats et assurances',
+  none: 'Aucune qualification',
+  noneHint: 'Ajoutez un agrément, un certificat ou une assurance. Après notre vérification, un badge vous distingue dans la recherche.',
+  add: 'Ajouter une qualification',
+  edit: 'Modifier la qualification',
+  kind: 'Type',
+  kinds: { licence: 'Agrément', certificate: 'Certificat', insurance: 'Assurance' },
+  name: 'Intitulé',
+  namePlaceholder: 'Certificat gaz',
+  issuer: 'Organisme',
+  number: 'Numéro',
+  photo: 'Photo du document',
+  private: 'Le numéro et la photo ne sont visibles que de vous et des personnes qui les vérifient.',
+  expiry: 'Date d’expiration',
+  expiryYear: 'Année',
+  expiryMonth: 'Mois',
+  neverExpires: 'Sans date d’expiration',
+  validUntil: 'Valable jusqu’au {{date}}',
+  editClearsCheck: 'Toute modification annule la vérification, jusqu’à notre prochain examen.',
+  status: {
+    self_declared: 'Déclarée, en attente de vérification',
+    checked: 'Vérifiée le {{date}}',
+    rejected: 'Refusée',
+    lapsed: 'Expirée',
+  },
+  lapsesSoon: 'Elle quittera votre profil après le {{date}}. Ajoutez son renouvellement d’ici là.',
+  hidden: 'Les clients ne la voient plus. Modifiez-la pour la faire vérifier de nouveau.',
+  shownChecked: '{{title}}, vérification du {{date}}',
+  shownDeclared: '{{title}}, sur déclaration de l’artisan',
+  removeTitle: 'Retirer {{title}} ?',
+  removeHint: 'Sa photo et sa vérification seront supprimées.',
+};

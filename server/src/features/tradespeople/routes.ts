@@ -1,6 +1,7 @@
 import { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
+import { ZONE_NAMES } from '../../time/zone-name';
 import { readOwnProfile, saveProfile } from './own-profile';
 import { readTradesperson } from './read-tradesperson';
 import { addService, editService, listServices, removeService } from './services';
@@ -10,6 +11,7 @@ export const tradespeople: Feature = {
     route(tradespeopleApi.get, readTradesperson),
     route(tradespeopleApi.getProfile, ({ db, caller }) => readOwnProfile(db, caller.id)),
     route(tradespeopleApi.saveProfile, saveProfile),
+ route(tradespeopleApi.timezones, async () => ({ names: ZONE_NAMES })),
     route(tradespeopleApi.listServices, async ({ db, caller }) => ({
       items: await listServices(db, caller.id),
       nextCursor: null,

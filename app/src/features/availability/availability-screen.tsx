@@ -1,0 +1,87 @@
+import { availability, availabilityApi, type Availability } from '@tradesman/contract/api/availability';
+import { SLOT_LENGTHS } from '@tradesman/contract/rules/working-hours';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ScrollView } from 'react-native';
+//UI
+import { EditorLoader } from '../editing/editor-loader';
+import { LeaveGuard } from '../editing/leave-guard';
+import { SaveButton } from '../editing/save-button';
+import { withChosen } from '../editing/with-chosen';
+import { FormBlockedDates } from './blocked-dates';
+import { ClashList } from './clash-list';
+import { USUAL_DAY, withPeriodsOn } from './periods';
+import { FormTravelField } from './travel-field';
+import { UnfitServices } from './unfit-services';
+import { usePlannableDates } from './use-plannable-dates';
+import { useZoneNote } from './use-zone-note';
+import { FormWeeklyHours } from './weekly-hours';
+
+const BUFFERS = [0, 10, 15, 30, 45, 60];
+
+// Without its default, so that the question is asked.
+const availabilityForm = availability.extend({ travelKmh: availability.shape.travelKmh.unwrap() });
+
+export function AvailabilityScreen(): ReactNode {
+  const { t } = useTranslation('availability');
+  return (
+    <EditorLoader title={t('title')} query={useOwnAvailability()}>
+      {(saved) => <AvailabilityEditor saved={saved} />}
+    </EditorLoader>
+  );
+}
+
+function startingValues(saved: Availability, today: string): Partial<Availability> {
+  // Past dates would use up the allowance. Yesterday stays, as it may be today in the tradesperson's zone.
+  const blockedDates = [...new Set(saved.blockedDates)].filter((date) => date >= addDays(today, -1)).sort();
+  if (saved.rules.length > 0) return { ...saved, blockedDates };
+  const rules = withPeriodsOn([1, 2, 3, 4, 5], [USUAL_DAY], []);
+  return { ...saved, blockedDates, rules, travelKmh: saved.travelKmh ?? undefined };
+}
+
+function AvailabilityEditor({ saved }: { saved: Availability }): ReactNode {
+  const { t } = useTranslation('availability');
+  const formats = useFormats();
+  const scroller = useRef<ScrollView>(null);
+  const form = useSchemaForm(availabilityForm, startingValues(saved, usePlannableDates().min));
+  const { control } = form;
+  const rules = useWatch({ control, name: 'rules' });
+  const save = useSend(availabilityApi.save, SHOWS_OWN_ERRORS);
+
+  const { errors, submitCount } = form.formState;
+  const travelUnanswered = !!errors.travelKmh;
+  useEffect(() => {
+    if (travelUnanswered) scroller.current?.scrollToEnd();
+  }, [travelUnanswered, submitCount]);
+
+  const submit = form.submitTo(async (body) => {
+    form.reset(await save.mutateAsync({ body }));
+    showToast('success', t('saved'));
+    // Any bookings that now clash are listed at the top.
+    scroller.current?.scrollTo({ y: 0 });
+  });
+
+  return (
+    <Screen back title={t('title')} scrollRef={scroller} footer={<SaveButton formState={form.formState} onPress={submit} />}>
+      <ClashList />
+      <Section title={t('weeklyHours')} hint={useZoneNote()}>
+        <Notice message={saved.rules.length === 0 && rules.length > 0 && t('suggested')} />
+        <FormWeeklyHours control={control} name="rules" />
+        <UnfitServices rules={rules} />
+      </Section>
+      <FormChoiceChips control={control} name="slotMinutes" label={t('slotLength')} hint={t('slotLengthHint')} layout="grid"
+        options={SLOT_LENGTHS.map((value) => ({ value, label: formats.duration(value) }))} />
+      <Section title={t('blocked.title')} hint={t('blocked.hint')}>
+        <FormBlockedDates control={control} name="blockedDates" />
+        <Card divided>
+          <ListRow icon={CalendarClock} title={t('busy.title')} detail={t('busy.hint')} onPress={() => router.push('/pro/busy')} />
+        </Card>
+      </Section>
+      <Section title={t('betweenJobs')}>
+        <FormSelectField control={control} name="bufferMinutes" label={t('buffer')}
+          options={withChosen(BUFFERS, saved.bufferMinutes).map((value) => ({ value, label: value ? formats.duration(value) : t('noBuffer') }))} />
+        <FormTravelField control={control} name="travelKmh" />
+      </Section>
+      <LeaveGuard unsaved={form.formState.isDirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+//UI
+import { usePlannableDates } from './use-plannable-dates';
+
+interface BlockedDatesProps {
+  value: string[];
+  onChange: (dates: string[]) => void;
+  error?: string;
+}
+
+function BlockedDates({ value: dates, onChange, error }: BlockedDatesProps): ReactNode {
+  const { t } = useTranslation('availability');
+  const formats = useFormats();
+  const plannable = usePlannableDates();
+  const [picking, setPicking] = useState(false);
+  const close = (): void => setPicking(false);
+
+  function toggle(date: string): void {
+    onChange(dates.includes(date) ? dates.filter((kept) => kept !== date) : [...dates, date].sort());
+  }
+
+  return (
+    <Field label={t('blocked.title')} hideLabel error={error}>
+      <Row wrap>
+        {dates.map((date) => (
+          <Chip key={date} selected icon={X} label={formats.shortDate(date)} aria-label={t('blocked.remove', { date: formats.shortDate(date) })} onPress={() => toggle(date)} />
+        ))}
+        <Chip icon={CalendarOff} label={t('blocked.add')} onPress={() => setPicking(true)} />
+      </Row>
+      <Sheet visible={picking} title={t('blocked.title')} onClose={close} footer={<Button label={t('done')} onPress={close} />}>
+        <MonthGrid {...plannable} selected={dates} onSelect={toggle} />
+      </Sheet>
+    </Field>
+  );
+}
+
+export const FormBlockedDates = bindToForm(BlockedDates);

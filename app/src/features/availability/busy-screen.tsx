@@ -1,0 +1,25 @@
+import { busyTimeApi } from '@tradesman/contract/api/busy-time';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+//UI
+import { BusyCard } from './busy-card';
+import { BusySheet } from './busy-sheet';
+import { ClashList } from './clash-list';
+import { useZoneNote } from './use-zone-note';
+
+export function BusyScreen(): ReactNode {
+  const { t } = useTranslation(['availability', 'tradespeople']);
+  const busyTimes = usePages(busyTimeApi.list, { query: {} }, KEPT_OFFLINE);
+  const needsProfile = useOwnProfile().data === null;
+  const [adding, setAdding] = useState(false);
+
+  return (
+    <Screen back scroll={false} title={t('busy.title')} overline={useZoneNote()}
+      footer={needsProfile
+        ? <Button label={t('tradespeople:checklist.profile')} onPress={() => router.push('/pro/profile')} />
+        : <Button icon={Plus} label={t('busy.add')} onPress={() => setAdding(true)} />}>
+      <PagedList query={busyTimes} header={<ClashList />} renderItem={(busy) => <BusyCard busy={busy} />}
+        empty={<EmptyState icon={CalendarClock} title={t('busy.none')} message={t(needsProfile ? 'busy.needsProfile' : 'busy.hint')} />} />
+      {adding && <BusySheet onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { busyTimeApi } from '@tradesman/contract/api/busy-time';
+//UI
+import { FormSheet } from '../editing/form-sheet';
+import { busyForm, runAfterTap } from './busy-form';
+import { FormTimeField } from './time-field';
+import { usePlannableDates } from './use-plannable-dates';
+import { useZoneNote } from './use-zone-note';
+
+export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation('availability', { keyPrefix: 'busy' });
+  const plannable = usePlannableDates();
+  const zoneNote = useZoneNote();
+  const { control, formState, submitTo } = useSchemaForm(busyForm, { length: 'part', dates: [plannable.min], start: '13:00', end: '17:00', note: '' });
+  const { field: length } = useController({ control, name: 'length' });
+  const { field: dates, fieldState } = useController({ control, name: 'dates' });
+  const wholeDays = length.value === 'days';
+  const add = useSend(busyTimeApi.add, SHOWS_OWN_ERRORS);
+
+  const submit = submitTo(async (body) => {
+    await add.mutateAsync({ body });
+    showToast('success', t('added'));
+    onClose();
+  });
+
+  return (
+    <FormSheet title={t('add')} saveLabel={t('block')} formState={formState} onSave={submit} onClose={onClose}>
+      <SegmentedControl label={t('length')} value={length.value}
+        options={(['part', 'days'] as const).map((value) => ({ value, label: t(value) }))}
+        onChange={(value) => {
+          length.onChange(value);
+          dates.onChange(value === 'days' ? [] : [dates.value[0] ?? plannable.min]);
+        }} />
+      <Field label={t(length.value)} hideLabel hint={dotted(wholeDays && t('daysHint'), zoneNote)} error={fieldState.error && t('daysHint')}>
+        <MonthGrid {...plannable} selected={dates.value} onSelect={(date) => dates.onChange(wholeDays ? runAfterTap(dates.value, date) : [date])} />
+      </Field>
+      {wholeDays ? (
+        <Notice tone="danger" message={formState.errors.start?.message ?? formState.errors.end?.message} />
+      ) : (
+        <Row align="start">
+          <FormTimeField control={control} name="start" edge="from" />
+          <FormTimeField control={control} name="end" edge="to" />
+        </Row>
+      )}
+      <FormTextField control={control} name="note" label={t('note')} placeholder={t('notePlaceholder')} />
+    </FormSheet>
+  );
+}

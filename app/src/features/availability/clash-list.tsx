@@ -1,0 +1,23 @@
+import { availabilityApi } from '@tradesman/contract/api/availability';
+//UI
+
+/** The bookings that saved hours, blocked dates or busy time now run into. Draws nothing when there are none. */
+export function ClashList(): ReactNode {
+  const { t } = useTranslation('availability', { keyPrefix: 'clashes' });
+  const formats = useFormats();
+  const query = usePages(availabilityApi.clashes, { query: {} });
+  const clashes = query.data?.pages.flatMap((page) => page.items) ?? [];
+  if (clashes.length === 0) return query.error && <ErrorState compact error={query.error} onRetry={query.refetch} />;
+
+  return (
+    <Section title={t('title')} hint={t('hint')}>
+      <Card divided>
+        {clashes.map(({ bookingId, localStart, serviceName, customerName, cause }) => (
+          <ListRow key={bookingId} leading={<Icon icon={CircleAlert} color="waiting" />} title={formats.dateAndTime(localStart)}
+            detail={dotted(t(cause), serviceName, customerName)} onPress={() => router.push(`/booking/${bookingId}`)} />
+        ))}
+      </Card>
+      {query.hasNextPage && <Button variant="quiet" label={t('more')} busy={query.isFetchingNextPage} onPress={query.fetchNextPage} />}
+    </Section>
+  );
+}

@@ -1,0 +1,10 @@
+import { fitsNoWindow, type AvailabilityRule } from '@tradesman/contract/rules/working-hours';
+//UI
+
+export function UnfitServices({ rules }: { rules: AvailabilityRule[] }): ReactNode {
+  const { t } = useTranslation('tradespeople');
+  const services = useOwnServices().data?.items ?? [];
+  const names = services.filter((service) => fitsNoWindow(service.durationMinutes, rules)).map(({ name }) => name);
+  if (names.length === 0) return null;
+  return <Notice announce tone="waiting" message={t('service.unfit', { count: names.length, names: names.join(', ') })} />;
+}

@@ -1,0 +1,44 @@
+import type { AvailabilityRule } from '@tradesman/contract/rules/working-hours';
+//UI
+import { DaySheet } from './day-sheet';
+import { periodsOn, sayPeriod, weekOf, withPeriodsOn } from './periods';
+
+interface WeeklyHoursProps {
+  value: AvailabilityRule[];
+  onChange: (rules: AvailabilityRule[]) => void;
+  error?: string;
+}
+
+function WeeklyHours({ value: rules, onChange, error }: WeeklyHoursProps): ReactNode {
+  const { t } = useTranslation('availability');
+  const formats = useFormats();
+  const [opened, setOpened] = useState<number>();
+
+  return (
+    <Field label={t('weeklyHours')} hideLabel error={error}>
+      <Card divided>
+        {weekOf(formats).map((weekday) => {
+          const hours = periodsOn(weekday, rules).map((period) => sayPeriod(period, formats)).join('\n');
+          return (
+            <ListRow key={weekday} strong title={formats.weekdayName(weekday, 'long')} onPress={() => setOpened(weekday)}
+              trailing={
+                <>
+                  <Text align="right" color={hours ? 'text' : 'muted'}>{hours || t('dayOff')}</Text>
+                  <Icon icon={ChevronRight} />
+                </>
+              } />
+          );
+        })}
+      </Card>
+      {opened !== undefined && (
+        <DaySheet weekday={opened} periods={periodsOn(opened, rules)} onClose={() => setOpened(undefined)}
+          onDone={(weekdays, periods) => {
+            onChange(withPeriodsOn(weekdays, periods, rules));
+            setOpened(undefined);
+          }} />
+      )}
+    </Field>
+  );
+}
+
+export const FormWeeklyHours = bindToForm(WeeklyHours);
