@@ -9,11 +9,31 @@ import { describe, expect, test } from 'vitest';
 const seed = 20270107;
 
 describe('a typed price', () => {
-  test.each([['70,50', 70.5], ['70.50', 70.5], [' €70 ', 70], ['70,5 €', 70.5], ['70.', 70], [',5', 0.5], ['0', 0], ['1 200', 1200], ['1,200,000', 1_200_000], ['', null]])('%j is %j', (typed, amount) => {
+  test.each([
+    ['70,50', 70.5],
+    ['70.50', 70.5],
+    [' €70 ', 70],
+    ['70,5 €', 70.5],
+    ['70.', 70],
+    [',5', 0.5],
+    ['0', 0],
+    ['1 200', 1200],
+    ['1,200,000', 1_200_000],
+    ['', null],
+  ])('%j is %j', (typed, amount) => {
     expect(typedPrice.parse(typed)).toBe(amount);
   });
 
-  test.each([['1,200', 'thousands or decimals'], ['1.200', 'thousands or decimals'], ['seventy', 'such as 70'], ['-5', 'such as 70'], ['1e3', 'such as 70'], ['.', 'such as 70'], ['70-90', 'such as 70'], ['1,200,50', 'such as 70']])('%j is refused: %s', (typed, cause) => {
+  test.each([
+    ['1,200', 'thousands or decimals'],
+    ['1.200', 'thousands or decimals'],
+    ['seventy', 'such as 70'],
+    ['-5', 'such as 70'],
+    ['1e3', 'such as 70'],
+    ['.', 'such as 70'],
+    ['70-90', 'such as 70'],
+    ['1,200,50', 'such as 70'],
+  ])('%j is refused: %s', (typed, cause) => {
     expect(typedPrice.safeParse(typed, { error: faultsIn('en') }).error?.issues[0].message).toContain(cause);
   });
 
@@ -30,7 +50,11 @@ describe('a typed price', () => {
 
 describe('a home’s cell', () => {
   test('has its centre on the globe, within half a diagonal of the home', () => {
-    const degrees = (max) => fc.oneof(fc.constantFrom(-max, max), fc.integer({ min: -max * 1e5, max: max * 1e5 }).map((n) => n / 1e5));
+    const degrees = (max) =>
+      fc.oneof(
+        fc.constantFrom(-max, max),
+        fc.integer({ min: -max * 1e5, max: max * 1e5 }).map((n) => n / 1e5),
+      );
     fc.assert(
       fc.property(fc.record({ lat: degrees(90), lon: degrees(180) }), (home) => {
         const centre = homeCell(home);
@@ -43,7 +67,10 @@ describe('a home’s cell', () => {
   });
 
   test('is shared by 500 m of a street', () => {
-    const kilometreOfHomes = Array.from({ length: 100 }, (_, index) => ({ lat: 60, lon: 10 + index * 0.00018 }));
+    const kilometreOfHomes = Array.from({ length: 100 }, (_, index) => ({
+      lat: 60,
+      lon: 10 + index * 0.00018,
+    }));
     expect(new Set(kilometreOfHomes.map((home) => homeCell(home).lon)).size).toBe(3);
   });
 });

@@ -144,7 +144,9 @@ describe('hours', () => {
     expect(Object.keys(body.error.fields)).toEqual([
       'slotMinutes',
       'rules.0.endTime',
-'rules.1.startTime','rules.1.endTime','rules.1.weekday',
+      'rules.1.startTime',
+      'rules.1.endTime',
+      'rules.1.weekday',
     ]);
   });
 

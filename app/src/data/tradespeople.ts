@@ -1,6 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@tradesman/contract/api/paging';
-import { tradespeopleApi, type Profile, type Service, type Tradesperson } from '@tradesman/contract/api/tradespeople';
+import {
+  tradespeopleApi,
+  type Profile,
+  type Service,
+  type Tradesperson,
+} from '@tradesman/contract/api/tradespeople';
 import { failedWith } from './client';
 import { useSession } from './session';
 import { keyOf, KEPT_OFFLINE, useRead } from './use-endpoint';

@@ -2,7 +2,22 @@ import { availability, availabilityApi, type Availability } from '@tradesman/con
 import { SLOT_LENGTHS } from '@tradesman/contract/rules/working-hours';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ScrollView } from 'react-native';
-//UI
+import { router } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useOwnAvailability } from '../../data/availability';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
+import { useSchemaForm } from '../../data/use-schema-form';
+import { useFormats } from '../../text/formats';
+import { addDays } from '../../text/local-time';
+import { Card } from '../../ui/card';
+import { FormChoiceChips, FormSelectField } from '../../ui/form-fields';
+import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { showToast } from '../../ui/toast';
 import { EditorLoader } from '../editing/editor-loader';
 import { LeaveGuard } from '../editing/leave-guard';
 import { SaveButton } from '../editing/save-button';
@@ -51,34 +66,57 @@ function AvailabilityEditor({ saved }: { saved: Availability }): ReactNode {
   const travelUnanswered = !!errors.travelKmh;
   useEffect(() => {
     if (travelUnanswered) scroller.current?.scrollToEnd();
-  }, [travelUnanswered, submitCount]);
+    // Any bookings that now clash are listed at the top.
+    else if (save.isSuccess) scroller.current?.scrollTo({ y: 0 });
+  }, [travelUnanswered, submitCount, save.isSuccess]);
 
   const submit = form.submitTo(async (body) => {
     form.reset(await save.mutateAsync({ body }));
     showToast('success', t('saved'));
-    // Any bookings that now clash are listed at the top.
-    scroller.current?.scrollTo({ y: 0 });
   });
 
   return (
-    <Screen back title={t('title')} scrollRef={scroller} footer={<SaveButton formState={form.formState} onPress={submit} />}>
+    <Screen
+      back
+      title={t('title')}
+      scrollRef={scroller}
+      footer={<SaveButton formState={form.formState} onPress={submit} />}
+    >
       <ClashList />
       <Section title={t('weeklyHours')} hint={useZoneNote()}>
         <Notice message={saved.rules.length === 0 && rules.length > 0 && t('suggested')} />
         <FormWeeklyHours control={control} name="rules" />
         <UnfitServices rules={rules} />
       </Section>
-      <FormChoiceChips control={control} name="slotMinutes" label={t('slotLength')} hint={t('slotLengthHint')} layout="grid"
-        options={SLOT_LENGTHS.map((value) => ({ value, label: formats.duration(value) }))} />
+      <FormChoiceChips
+        control={control}
+        name="slotMinutes"
+        label={t('slotLength')}
+        hint={t('slotLengthHint')}
+        layout="grid"
+        options={SLOT_LENGTHS.map((value) => ({ value, label: formats.duration(value) }))}
+      />
       <Section title={t('blocked.title')} hint={t('blocked.hint')}>
         <FormBlockedDates control={control} name="blockedDates" />
         <Card divided>
-          <ListRow icon={CalendarClock} title={t('busy.title')} detail={t('busy.hint')} onPress={() => router.push('/pro/busy')} />
+          <ListRow
+            icon={CalendarClock}
+            title={t('busy.title')}
+            detail={t('busy.hint')}
+            onPress={() => router.push('/pro/busy')}
+          />
         </Card>
       </Section>
       <Section title={t('betweenJobs')}>
-        <FormSelectField control={control} name="bufferMinutes" label={t('buffer')}
-          options={withChosen(BUFFERS, saved.bufferMinutes).map((value) => ({ value, label: value ? formats.duration(value) : t('noBuffer') }))} />
+        <FormSelectField
+          control={control}
+          name="bufferMinutes"
+          label={t('buffer')}
+          options={withChosen(BUFFERS, saved.bufferMinutes).map((value) => ({
+            value,
+            label: value ? formats.duration(value) : t('noBuffer'),
+          }))}
+        />
         <FormTravelField control={control} name="travelKmh" />
       </Section>
       <LeaveGuard unsaved={form.formState.isDirty} />

@@ -1,5 +1,15 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-//UI
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../text/formats';
+import { Button } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { Field } from '../../ui/field';
+import { bindToForm } from '../../ui/form-fields';
+import { X } from '../../ui/icons';
+import { MonthGrid } from '../../ui/month-grid';
+import { Row } from '../../ui/row';
+import { Sheet } from '../../ui/sheet';
 import { usePlannableDates } from './use-plannable-dates';
 
 interface BlockedDatesProps {
@@ -23,11 +33,23 @@ function BlockedDates({ value: dates, onChange, error }: BlockedDatesProps): Rea
     <Field label={t('blocked.title')} hideLabel error={error}>
       <Row wrap>
         {dates.map((date) => (
-          <Chip key={date} selected icon={X} label={formats.shortDate(date)} aria-label={t('blocked.remove', { date: formats.shortDate(date) })} onPress={() => toggle(date)} />
+          <Chip
+            key={date}
+            selected
+            icon={X}
+            label={formats.shortDate(date)}
+            aria-label={t('blocked.remove', { date: formats.shortDate(date) })}
+            onPress={() => toggle(date)}
+          />
         ))}
         <Chip icon={CalendarOff} label={t('blocked.add')} onPress={() => setPicking(true)} />
       </Row>
-      <Sheet visible={picking} title={t('blocked.title')} onClose={close} footer={<Button label={t('done')} onPress={close} />}>
+      <Sheet
+        visible={picking}
+        title={t('blocked.title')}
+        onClose={close}
+        footer={<Button label={t('done')} onPress={close} />}
+      >
         <MonthGrid {...plannable} selected={dates} onSelect={toggle} />
       </Sheet>
     </Field>

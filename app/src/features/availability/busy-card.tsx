@@ -1,6 +1,12 @@
 import { busyTimeApi, type BusyTime } from '@tradesman/contract/api/busy-time';
-import Trash from 'lucide-react-native/icons/trash';
-//UI
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
+import { useFormats, type Formats } from '../../text/formats';
+import { dateOf, addDays } from '../../text/local-time';
+import { Card } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { RemoveButton } from '../editing/remove-button';
 import { sayPeriod } from './periods';
 
 const isMidnight = (localTime: string): boolean => localTime.includes('T00:00');
@@ -17,22 +23,25 @@ function sayWhen({ localStart, localEnd }: BusyTime, formats: Formats): string {
 }
 
 export function BusyCard({ busy }: { busy: BusyTime }): ReactNode {
-  const { t } = useTranslation(['availability', 'tradespeople']);
+  const { t } = useTranslation('availability', { keyPrefix: 'busy' });
   const when = sayWhen(busy, useFormats());
-  const [asking, setAsking] = useState(false);
-  const remove = useSend(busyTimeApi.remove, { ...SHOWS_OWN_ERRORS, onSuccess: () => setAsking(false) });
-
+  const removal = useSend(busyTimeApi.remove, SHOWS_OWN_ERRORS);
   return (
-    <Card>
-      <Row>
-        <Stack gap={0} grow>
-          <Text variant="strong">{when}</Text>
-          {!!busy.note && <Text color="muted">{busy.note}</Text>}
-        </Stack>
-        <IconButton icon={Trash} variant="danger" label={t('busy.remove', { when })} onPress={() => setAsking(true)} />
-      </Row>
-      <ConfirmSheet danger visible={asking} title={t('busy.removeTitle')} message={t('busy.removeHint')} confirmLabel={t('tradespeople:remove')}
-        busy={remove.isPending} error={remove.error?.message} onConfirm={() => remove.mutate({ params: { id: busy.id } })} onClose={() => setAsking(false)} />
+    <Card divided>
+      <ListRow
+        strong
+        title={when}
+        detail={busy.note}
+        trailing={
+          <RemoveButton
+            spokenLabel={t('remove', { when })}
+            question={t('removeTitle')}
+            consequence={t('removeHint')}
+            removal={removal}
+            onConfirm={() => removal.mutate({ params: { id: busy.id } })}
+          />
+        }
+      />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { busyTimeInput } from '@tradesman/contract/api/busy-time';
-//UI
+import * as z from 'zod';
+import { addDays } from '../../text/local-time';
 
 const picked = z.object({
   length: z.enum(['part', 'days']),

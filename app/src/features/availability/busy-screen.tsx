@@ -1,6 +1,15 @@
-import { busyTimeApi } from '@tradesman/contract/api/busy-time';
+import { busyTimeApi, type BusyTime } from '@tradesman/contract/api/busy-time';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-//UI
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOwnProfile } from '../../data/tradespeople';
+import { KEPT_OFFLINE, usePages } from '../../data/use-endpoint';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Plus } from '../../ui/icons';
+import { PagedList } from '../../ui/paged-list';
+import { Screen } from '../../ui/screen';
 import { BusyCard } from './busy-card';
 import { BusySheet } from './busy-sheet';
 import { ClashList } from './clash-list';
@@ -13,12 +22,31 @@ export function BusyScreen(): ReactNode {
   const [adding, setAdding] = useState(false);
 
   return (
-    <Screen back scroll={false} title={t('busy.title')} overline={useZoneNote()}
-      footer={needsProfile
-        ? <Button label={t('tradespeople:checklist.profile')} onPress={() => router.push('/pro/profile')} />
-        : <Button icon={Plus} label={t('busy.add')} onPress={() => setAdding(true)} />}>
-      <PagedList query={busyTimes} header={<ClashList />} renderItem={(busy) => <BusyCard busy={busy} />}
-        empty={<EmptyState icon={CalendarClock} title={t('busy.none')} message={t(needsProfile ? 'busy.needsProfile' : 'busy.hint')} />} />
+    <Screen
+      back
+      scroll={false}
+      title={t('busy.title')}
+      overline={useZoneNote()}
+      footer={
+        needsProfile ? (
+          <Button label={t('tradespeople:checklist.profile')} onPress={() => router.push('/pro/profile')} />
+        ) : (
+          <Button icon={Plus} label={t('busy.add')} onPress={() => setAdding(true)} />
+        )
+      }
+    >
+      <PagedList<BusyTime>
+        query={busyTimes}
+        header={<ClashList />}
+        renderItem={(busy) => <BusyCard busy={busy} />}
+        empty={
+          <EmptyState
+            icon={CalendarClock}
+            title={t('busy.none')}
+            message={t(needsProfile ? 'busy.needsProfile' : 'busy.hint')}
+          />
+        }
+      />
       {adding && <BusySheet onClose={() => setAdding(false)} />}
     </Screen>
   );

@@ -1,5 +1,17 @@
 import { busyTimeApi } from '@tradesman/contract/api/busy-time';
-//UI
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
+import { useSchemaForm } from '../../data/use-schema-form';
+import { dotted } from '../../text/formats';
+import { Field } from '../../ui/field';
+import { FormTextField } from '../../ui/form-fields';
+import { MonthGrid } from '../../ui/month-grid';
+import { Notice } from '../../ui/notice';
+import { Row } from '../../ui/row';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { showToast } from '../../ui/toast';
 import { FormSheet } from '../editing/form-sheet';
 import { busyForm, runAfterTap } from './busy-form';
 import { FormTimeField } from './time-field';
@@ -10,7 +22,13 @@ export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('availability', { keyPrefix: 'busy' });
   const plannable = usePlannableDates();
   const zoneNote = useZoneNote();
-  const { control, formState, submitTo } = useSchemaForm(busyForm, { length: 'part', dates: [plannable.min], start: '13:00', end: '17:00', note: '' });
+  const { control, formState, submitTo } = useSchemaForm(busyForm, {
+    length: 'part',
+    dates: [plannable.min],
+    start: '13:00',
+    end: '17:00',
+    note: '',
+  });
   const { field: length } = useController({ control, name: 'length' });
   const { field: dates, fieldState } = useController({ control, name: 'dates' });
   const wholeDays = length.value === 'days';
@@ -23,15 +41,33 @@ export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
   });
 
   return (
-    <FormSheet title={t('add')} saveLabel={t('block')} formState={formState} onSave={submit} onClose={onClose}>
-      <SegmentedControl label={t('length')} value={length.value}
+    <FormSheet
+      title={t('add')}
+      saveLabel={t('block')}
+      formState={formState}
+      onSave={submit}
+      onClose={onClose}
+    >
+      <SegmentedControl
+        label={t('length')}
+        value={length.value}
         options={(['part', 'days'] as const).map((value) => ({ value, label: t(value) }))}
         onChange={(value) => {
           length.onChange(value);
           dates.onChange(value === 'days' ? [] : [dates.value[0] ?? plannable.min]);
-        }} />
-      <Field label={t(length.value)} hideLabel hint={dotted(wholeDays && t('daysHint'), zoneNote)} error={fieldState.error && t('daysHint')}>
-        <MonthGrid {...plannable} selected={dates.value} onSelect={(date) => dates.onChange(wholeDays ? runAfterTap(dates.value, date) : [date])} />
+        }}
+      />
+      <Field
+        label={t(length.value)}
+        hideLabel
+        hint={dotted(wholeDays && t('daysHint'), zoneNote)}
+        error={fieldState.error && t('daysHint')}
+      >
+        <MonthGrid
+          {...plannable}
+          selected={dates.value}
+          onSelect={(date) => dates.onChange(wholeDays ? runAfterTap(dates.value, date) : [date])}
+        />
       </Field>
       {wholeDays ? (
         <Notice tone="danger" message={formState.errors.start?.message ?? formState.errors.end?.message} />

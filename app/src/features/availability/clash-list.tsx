@@ -1,5 +1,16 @@
 import { availabilityApi } from '@tradesman/contract/api/availability';
-//UI
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePages } from '../../data/use-endpoint';
+import { useFormats, dotted } from '../../text/formats';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { ErrorState } from '../../ui/error-state';
+import { Icon } from '../../ui/icon';
+import { CircleAlert } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
 
 /** The bookings that saved hours, blocked dates or busy time now run into. Draws nothing when there are none. */
 export function ClashList(): ReactNode {
@@ -7,17 +18,30 @@ export function ClashList(): ReactNode {
   const formats = useFormats();
   const query = usePages(availabilityApi.clashes, { query: {} });
   const clashes = query.data?.pages.flatMap((page) => page.items) ?? [];
-  if (clashes.length === 0) return query.error && <ErrorState compact error={query.error} onRetry={query.refetch} />;
+  if (clashes.length === 0)
+    return query.error && <ErrorState compact error={query.error} onRetry={query.refetch} />;
 
   return (
     <Section title={t('title')} hint={t('hint')}>
       <Card divided>
         {clashes.map(({ bookingId, localStart, serviceName, customerName, cause }) => (
-          <ListRow key={bookingId} leading={<Icon icon={CircleAlert} color="waiting" />} title={formats.dateAndTime(localStart)}
-            detail={dotted(t(cause), serviceName, customerName)} onPress={() => router.push(`/booking/${bookingId}`)} />
+          <ListRow
+            key={bookingId}
+            leading={<Icon icon={CircleAlert} color="waiting" />}
+            title={formats.dateAndTime(localStart)}
+            detail={dotted(t(cause), serviceName, customerName)}
+            onPress={() => router.push(`/booking/${bookingId}`)}
+          />
         ))}
       </Card>
-      {query.hasNextPage && <Button variant="quiet" label={t('more')} busy={query.isFetchingNextPage} onPress={query.fetchNextPage} />}
+      {query.hasNextPage && (
+        <Button
+          variant="quiet"
+          label={t('more')}
+          busy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
     </Section>
   );
 }

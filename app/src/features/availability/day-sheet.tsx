@@ -1,6 +1,21 @@
 import { workingPeriod } from '@tradesman/contract/api/availability';
 import Coffee from 'lucide-react-native/icons/coffee';
-//UI
+import type { ReactNode } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { useSchemaForm } from '../../data/use-schema-form';
+import { useFormats } from '../../text/formats';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { FormMultiChoiceChips } from '../../ui/form-fields';
+import { IconButton } from '../../ui/icon-button';
+import { X } from '../../ui/icons';
+import { Row } from '../../ui/row';
+import { Sheet } from '../../ui/sheet';
+import { Stack } from '../../ui/stack';
+import { SwitchRow } from '../../ui/switch-row';
+import { space } from '../../ui/tokens';
 import { sayPeriod, USUAL_DAY, weekOf, withBreak, type Period } from './periods';
 import { FormTimeField } from './time-field';
 
@@ -22,10 +37,18 @@ export function DaySheet({ weekday, periods: saved, onDone, onClose }: DaySheetP
   const split = withBreak(periods);
 
   return (
-    <Sheet visible title={formats.weekdayName(weekday, 'long')} onClose={onClose}
-      footer={<Button label={t('done')} onPress={handleSubmit((day) => onDone(day.weekdays, day.periods))} />}>
+    <Sheet
+      visible
+      title={formats.weekdayName(weekday, 'long')}
+      onClose={onClose}
+      footer={<Button label={t('done')} onPress={handleSubmit((day) => onDone(day.weekdays, day.periods))} />}
+    >
       <Card divided>
-        <SwitchRow label={t('works')} value={fields.length > 0} onChange={(works) => replace(works ? [USUAL_DAY] : [])} />
+        <SwitchRow
+          label={t('works')}
+          value={fields.length > 0}
+          onChange={(works) => replace(works ? [USUAL_DAY] : [])}
+        />
       </Card>
       {fields.map((field, index) => (
         <Row key={field.id} align="start">
@@ -33,14 +56,31 @@ export function DaySheet({ weekday, periods: saved, onDone, onClose }: DaySheetP
           <FormTimeField control={control} name={`periods.${index}.endTime`} edge="to" />
           {fields.length > 1 && (
             <Stack style={{ paddingTop: space(6.5) }}>
-              <IconButton icon={X} label={t('removePeriod', { period: sayPeriod(periods[index] ?? field, formats) })} onPress={() => remove(index)} />
+              <IconButton
+                icon={X}
+                label={t('removePeriod', { period: sayPeriod(periods[index] ?? field, formats) })}
+                onPress={() => remove(index)}
+              />
             </Stack>
           )}
         </Row>
       ))}
-      {split && <Button variant="secondary" small icon={Coffee} label={t('addBreak')} onPress={() => replace(split)} />}
-      <FormMultiChoiceChips control={control} name="weekdays" label={t('useFor')} layout="grid"
-        options={weekOf(formats).map((day) => ({ value: day, label: formats.weekdayName(day, 'short') }))} />
+      {split && (
+        <Button
+          variant="secondary"
+          small
+          icon={Coffee}
+          label={t('addBreak')}
+          onPress={() => replace(split)}
+        />
+      )}
+      <FormMultiChoiceChips
+        control={control}
+        name="weekdays"
+        label={t('useFor')}
+        layout="grid"
+        options={weekOf(formats).map((day) => ({ value: day, label: formats.weekdayName(day, 'short') }))}
+      />
     </Sheet>
   );
 }

@@ -1,4 +1,9 @@
-import { minuteOfDay, timeOfDay, weeklyWindows, type AvailabilityRule } from '@tradesman/contract/rules/working-hours';
+import {
+  minuteOfDay,
+  timeOfDay,
+  weeklyWindows,
+  type AvailabilityRule,
+} from '@tradesman/contract/rules/working-hours';
 import type { Formats } from '../../text/formats';
 
 /** One stretch of a day's hours. */
@@ -14,7 +19,11 @@ export function periodsOn(weekday: number, rules: readonly AvailabilityRule[]): 
   return windows.map(({ start, end }) => ({ startTime: timeOfDay(start), endTime: timeOfDay(end) }));
 }
 
-export function withPeriodsOn(weekdays: number[], periods: Period[], rules: readonly AvailabilityRule[]): AvailabilityRule[] {
+export function withPeriodsOn(
+  weekdays: number[],
+  periods: Period[],
+  rules: readonly AvailabilityRule[],
+): AvailabilityRule[] {
   return [
     ...rules.filter((rule) => !weekdays.includes(rule.weekday)),
     ...weekdays.flatMap((weekday) => periods.map((period) => ({ weekday, ...period }))),
@@ -34,7 +43,10 @@ export function withBreak(periods: Period[]): Period[] | undefined {
   const breakStart = start < NOON && NOON + BREAK_MINUTES < end ? NOON : middle;
   return periods.flatMap((period) =>
     period === longest.period
-      ? [{ ...period, endTime: timeOfDay(breakStart) }, { ...period, startTime: timeOfDay(breakStart + BREAK_MINUTES) }]
+      ? [
+          { ...period, endTime: timeOfDay(breakStart) },
+          { ...period, startTime: timeOfDay(breakStart + BREAK_MINUTES) },
+        ]
       : period,
   );
 }

@@ -1,8 +1,14 @@
 import { MINUTES_IN_A_DAY, timeOfDay } from '@tradesman/contract/rules/working-hours';
-//UI
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../text/formats';
+import { bindToForm } from '../../ui/form-fields';
+import { SelectField } from '../../ui/select-field';
 
 const STEP_MINUTES = 15;
-const TIMES = Array.from({ length: MINUTES_IN_A_DAY / STEP_MINUTES + 1 }, (_, step) => timeOfDay(step * STEP_MINUTES));
+const TIMES = Array.from({ length: MINUTES_IN_A_DAY / STEP_MINUTES + 1 }, (_, step) =>
+  timeOfDay(step * STEP_MINUTES),
+);
 
 interface TimeFieldProps {
   edge: 'from' | 'to';

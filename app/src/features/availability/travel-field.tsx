@@ -3,7 +3,11 @@ import Building from 'lucide-react-native/icons/building';
 import Footprints from 'lucide-react-native/icons/footprints';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import Trees from 'lucide-react-native/icons/trees';
-//UI
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Choice } from '../../ui/choice';
+import { bindToForm } from '../../ui/form-fields';
+import { RadioGroup } from '../../ui/radio-group';
 
 // Slower than the speedometer, since they are applied to a straight line.
 const WAYS = [

@@ -1,4 +1,5 @@
-//UI
+import { useNow } from '../../data/session';
+import { dateOf, addDays, onDeviceClock } from '../../text/local-time';
 
 const DAYS_AHEAD = 2 * 365;
 

@@ -1,4 +1,7 @@
-//UI
+import { useTranslation } from 'react-i18next';
+import { useOwnProfile } from '../../data/tradespeople';
+import { useDevice } from '../../device/device';
+import { cityOf } from '../../text/formats';
 
 /** "Paris time", when the tradesperson's own zone is not the device's. */
 export function useZoneNote(): string | undefined {

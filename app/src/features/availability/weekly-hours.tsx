@@ -1,5 +1,14 @@
 import type { AvailabilityRule } from '@tradesman/contract/rules/working-hours';
-//UI
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../text/formats';
+import { Card } from '../../ui/card';
+import { Field } from '../../ui/field';
+import { bindToForm } from '../../ui/form-fields';
+import { Icon } from '../../ui/icon';
+import { ChevronRight } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Text } from '../../ui/text';
 import { DaySheet } from './day-sheet';
 import { periodsOn, sayPeriod, weekOf, withPeriodsOn } from './periods';
 
@@ -18,24 +27,37 @@ function WeeklyHours({ value: rules, onChange, error }: WeeklyHoursProps): React
     <Field label={t('weeklyHours')} hideLabel error={error}>
       <Card divided>
         {weekOf(formats).map((weekday) => {
-          const hours = periodsOn(weekday, rules).map((period) => sayPeriod(period, formats)).join('\n');
+          const hours = periodsOn(weekday, rules)
+            .map((period) => sayPeriod(period, formats))
+            .join('\n');
           return (
-            <ListRow key={weekday} strong title={formats.weekdayName(weekday, 'long')} onPress={() => setOpened(weekday)}
+            <ListRow
+              key={weekday}
+              strong
+              title={formats.weekdayName(weekday, 'long')}
+              onPress={() => setOpened(weekday)}
               trailing={
                 <>
-                  <Text align="right" color={hours ? 'text' : 'muted'}>{hours || t('dayOff')}</Text>
+                  <Text align="right" color={hours ? 'text' : 'muted'}>
+                    {hours || t('dayOff')}
+                  </Text>
                   <Icon icon={ChevronRight} />
                 </>
-              } />
+              }
+            />
           );
         })}
       </Card>
       {opened !== undefined && (
-        <DaySheet weekday={opened} periods={periodsOn(opened, rules)} onClose={() => setOpened(undefined)}
+        <DaySheet
+          weekday={opened}
+          periods={periodsOn(opened, rules)}
+          onClose={() => setOpened(undefined)}
           onDone={(weekdays, periods) => {
             onChange(withPeriodsOn(weekdays, periods, rules));
             setOpened(undefined);
-          }} />
+          }}
+        />
       )}
     </Field>
   );

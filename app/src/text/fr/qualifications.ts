@@ -5,7 +5,8 @@ export const qualifications: Translation<typeof english> = {
   title: 'Qualifications',
   hint: 'Agréments, certificats et assurances',
   none: 'Aucune qualification',
-  noneHint: 'Ajoutez un agrément, un certificat ou une assurance. Après notre vérification, un badge vous distingue dans la recherche.',
+  noneHint:
+    'Ajoutez un agrément, un certificat ou une assurance. Après notre vérification, un badge vous distingue dans la recherche.',
   add: 'Ajouter une qualification',
   edit: 'Modifier la qualification',
   kind: 'Type',

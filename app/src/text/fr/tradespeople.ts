@@ -80,7 +80,8 @@ export const tradespeople: Translation<typeof english> = {
     currency: 'Devise',
     duration: 'Durée',
     fitsNoWindow: 'Cette durée dépasse chacune de vos plages horaires : personne ne pourrait réserver.',
-    unfit_one: '{{names}} dépasse chacune de vos plages horaires : personne ne peut réserver cette prestation.',
+    unfit_one:
+      '{{names}} dépasse chacune de vos plages horaires : personne ne peut réserver cette prestation.',
     unfit_other: '{{names}} dépassent chacune de vos plages horaires : personne ne peut les réserver.',
     noHours: 'Les clients pourront réserver une fois vos horaires définis.',
     removeTitle: 'Retirer {{name}} ?',

@@ -19,10 +19,9 @@ export async function lockDiaries(trx: Trx, tradespersonIds: string[]): Promise<
  */
 export function withDiaryLock<T>(
   db: Db,
-  ids: string | string[],
+  userIds: [...customerIds: string[], tradespersonId: string],
   work: (connection: Db) => Promise<T>,
 ): Promise<T> {
-  const userIds = [ids].flat();
   return inTurn(String(userIds.at(-1)), () =>
     db.connection().execute(async (connection) => {
       try {

@@ -7,7 +7,7 @@ const BATCH_SIZE = 250;
 
 /** Tells owners of a coming lapse, and then of the lapse. After downtime, only the later of the two goes out. */
 export async function announceLapses({ db }: Context, now: Date): Promise<void> {
-  for (let claimed = BATCH_SIZE; claimed === BATCH_SIZE; ) {
+  for (let claimed = BATCH_SIZE; claimed === BATCH_SIZE;) {
     claimed = await db.transaction().execute(async (trx) => {
       const due = await trx
         .updateTable('qualifications')
@@ -19,7 +19,14 @@ export async function announceLapses({ db }: Context, now: Date): Promise<void> 
             select id from qualifications where next_notice_at <= ${now}
             limit ${sql.lit(BATCH_SIZE)} for update skip locked))`,
         )
-        .returning(['tradespersonId', 'title', 'rejectionReason', 'lapsesAt', 'language', 'deletionRequestedAt'])
+        .returning([
+          'tradespersonId',
+          'title',
+          'rejectionReason',
+          'lapsesAt',
+          'language',
+          'deletionRequestedAt',
+        ])
         .execute();
       const notices = due
         .filter((row) => !row.rejectionReason && !row.deletionRequestedAt)

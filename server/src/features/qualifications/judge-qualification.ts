@@ -19,7 +19,13 @@ const CHANGED_SINCE: Translated = {
   fr: 'Cette qualification a changé depuis que vous l’avez ouverte. Examinez-la de nouveau.',
 };
 
-export async function judgeQualification({ db, caller, params, body, now }: Call<typeof qualificationsApi.judge>): Promise<Qualification> {
+export async function judgeQualification({
+  db,
+  caller,
+  params,
+  body,
+  now,
+}: Call<typeof qualificationsApi.judge>): Promise<Qualification> {
   const owner = await db
     .selectFrom('qualifications')
     .innerJoin('users', 'users.id', 'tradespersonId')

@@ -5,7 +5,12 @@ import { readCursor, toPage } from '../../http/paging';
 import type { Call } from '../../http/route';
 import { toQualification } from './read-qualifications';
 
-export async function listToCheck({ db, caller, query, now }: Call<typeof qualificationsApi.listToCheck>): Promise<Page<QualificationToCheck>> {
+export async function listToCheck({
+  db,
+  caller,
+  query,
+  now,
+}: Call<typeof qualificationsApi.listToCheck>): Promise<Page<QualificationToCheck>> {
   const rows = await db
     .selectFrom('qualifications')
     .innerJoin('users', 'users.id', 'tradespersonId')
@@ -20,5 +25,10 @@ export async function listToCheck({ db, caller, query, now }: Call<typeof qualif
     .orderBy('seq')
     .limit(query.limit + 1)
     .execute();
-  return toPage(rows, query.limit, (row) => row.seq, (row) => ({ ...toQualification(row, now), tradespersonName: row.displayName }));
+  return toPage(
+    rows,
+    query.limit,
+    (row) => row.seq,
+    (row) => ({ ...toQualification(row, now), tradespersonName: row.displayName }),
+  );
 }

@@ -7,14 +7,26 @@ const WORDS: Translated<Record<News, { title: string; sentence: string }>> = {
   en: {
     checked: { title: 'Qualification checked', sentence: 'Customers now see it as checked.' },
     rejected: { title: 'Qualification not accepted', sentence: 'Edit it to have it checked again.' },
-    lapsing: { title: 'A qualification expires soon', sentence: 'Add its renewal, or it will leave your profile when it expires.' },
-    lapsed: { title: 'A qualification has expired', sentence: 'It has left your profile until you add its renewal.' },
+    lapsing: {
+      title: 'A qualification expires soon',
+      sentence: 'Add its renewal, or it will leave your profile when it expires.',
+    },
+    lapsed: {
+      title: 'A qualification has expired',
+      sentence: 'It has left your profile until you add its renewal.',
+    },
   },
   fr: {
     checked: { title: 'Qualification vérifiée', sentence: 'Les clients la voient désormais comme vérifiée.' },
     rejected: { title: 'Qualification refusée', sentence: 'Modifiez-la pour la faire vérifier de nouveau.' },
-    lapsing: { title: 'Une qualification expire bientôt', sentence: 'Ajoutez son renouvellement, sinon elle quittera votre profil à son expiration.' },
-    lapsed: { title: 'Une qualification a expiré', sentence: 'Elle reviendra sur votre profil une fois son renouvellement ajouté.' },
+    lapsing: {
+      title: 'Une qualification expire bientôt',
+      sentence: 'Ajoutez son renouvellement, sinon elle quittera votre profil à son expiration.',
+    },
+    lapsed: {
+      title: 'Une qualification a expiré',
+      sentence: 'Elle reviendra sur votre profil une fois son renouvellement ajouté.',
+    },
   },
 };
 

@@ -8,8 +8,17 @@ export const WARNING_BEFORE_LAPSE = 30 * DAY;
 
 type Stored = Selectable<Tables['qualifications']>;
 
-export async function listOwnQualifications(db: Db, tradespersonId: string, now: Date): Promise<Qualification[]> {
-  const rows = await db.selectFrom('qualifications').selectAll().where('tradespersonId', '=', tradespersonId).orderBy('seq').execute();
+export async function listOwnQualifications(
+  db: Db,
+  tradespersonId: string,
+  now: Date,
+): Promise<Qualification[]> {
+  const rows = await db
+    .selectFrom('qualifications')
+    .selectAll()
+    .where('tradespersonId', '=', tradespersonId)
+    .orderBy('seq')
+    .execute();
   return rows.map((row) => toQualification(row, now));
 }
 

@@ -9,7 +9,10 @@ import { listOwnQualifications } from './read-qualifications';
 
 export const qualifications: Feature = {
   routes: [
-    route(qualificationsApi.list, async ({ db, caller, now }) => ({ items: await listOwnQualifications(db, caller.id, now), nextCursor: null })),
+    route(qualificationsApi.list, async ({ db, caller, now }) => ({
+      items: await listOwnQualifications(db, caller.id, now),
+      nextCursor: null,
+    })),
     route(qualificationsApi.add, addQualification),
     route(qualificationsApi.edit, editQualification),
     route(qualificationsApi.remove, removeQualification),

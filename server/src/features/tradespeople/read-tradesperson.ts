@@ -6,6 +6,7 @@ import { photoUrl } from '../photos/photo-url';
 import { shownQualifications } from '../qualifications/read-qualifications';
 import { isBookableBy } from './is-visible';
 import { PROFILE_COLUMNS } from './own-profile';
+import { readableTradesperson } from './readable-tradesperson';
 import { reliabilityOf } from './reliability-of';
 
 type Found = Omit<Tradesperson, 'photoUrl'> & { photoId: string | null };
@@ -14,11 +15,11 @@ type Found = Omit<Tradesperson, 'photoUrl'> & { photoId: string | null };
 export async function readTradesperson({
   db,
   caller,
-  params,now,
+  params,
+  now,
 }: Call<typeof tradespeopleApi.get>): Promise<Tradesperson> {
-  const seesSuspended = caller.isOperator || caller.id === params.id;
   const { rows } = await sql<Found>`
-    select users.id, display_name, photo_id, ${PROFILE_COLUMNS},
+    select account.id, display_name, photo_id, ${PROFILE_COLUMNS},
       ${isBookableBy(params.id, caller.id)} as bookable,
       ${shownQualifications(params.id, now)} as qualifications,
       ${reliabilityOf(params.id, now)} as reliability,
@@ -27,9 +28,9 @@ export async function readTradesperson({
           'id', id, 'tradespersonId', tradesperson_id, 'name', name,
           'priceFrom', price_from, 'currency', currency, 'durationMinutes', duration_minutes)
         from services where tradesperson_id = user_id order by seq)) as services
-    from profiles join users on users.id = user_id
-    where user_id = ${params.id} and deletion_requested_at is null
-      and (suspension_reason is null or ${seesSuspended})`.execute(db);
+    from profiles join ${readableTradesperson(params.id, caller)} account on account.id = user_id`.execute(
+    db,
+  );
   const [found] = rows;
   if (!found) throw notFound();
   return { ...found, photoUrl: found.photoId && photoUrl(found.photoId) };

@@ -11,7 +11,7 @@ export const tradespeople: Feature = {
     route(tradespeopleApi.get, readTradesperson),
     route(tradespeopleApi.getProfile, ({ db, caller }) => readOwnProfile(db, caller.id)),
     route(tradespeopleApi.saveProfile, saveProfile),
- route(tradespeopleApi.timezones, async () => ({ names: ZONE_NAMES })),
+    route(tradespeopleApi.timezones, async () => ({ names: ZONE_NAMES })),
     route(tradespeopleApi.listServices, async ({ db, caller }) => ({
       items: await listServices(db, caller.id),
       nextCursor: null,

@@ -1,0 +1,4 @@
+import { AvailabilityScreen } from '../../../features/availability/availability-screen';
+import { onlyFor } from '../../../features/shell/only-for';
+
+export default onlyFor('tradesperson', AvailabilityScreen);

@@ -1,0 +1,35 @@
+import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../text/formats';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+
+export interface SavingState {
+  errors: { root?: { message?: string } };
+  isDirty: boolean;
+  isSubmitting: boolean;
+}
+
+interface SaveButtonProps {
+  formState: SavingState;
+  label?: string;
+  onPress: () => void;
+}
+
+/** Says why a save failed, since the faulty field may be scrolled out of sight. */
+export function SaveButton({
+  formState: { errors, isSubmitting },
+  label,
+  onPress,
+}: SaveButtonProps): ReactNode {
+  const { t } = useTranslation('tradespeople');
+  const { language } = useFormats();
+  const faulty = Object.keys(errors).length > 0;
+  return (
+    <>
+      <Notice tone="danger" message={faulty && (errors.root?.message ?? ERROR_MESSAGES.invalid[language])} />
+      <Button label={label ?? t('save')} busy={isSubmitting} onPress={onPress} />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import Circle from 'lucide-react-native/icons/circle';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOwnAvailability } from '../../data/availability';
+import { useUser } from '../../data/session';
+import { useOwnProfile, useOwnServices } from '../../data/tradespeople';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { CircleCheck } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { Section } from '../../ui/section';
+import { UnfitServices } from '../availability/unfit-services';
+
+/** Whatever stands between a tradesperson and their next booking. Draws nothing once nothing does. */
+export function SetupChecklist(): ReactNode {
+  const { t } = useTranslation('tradespeople', { keyPrefix: 'checklist' });
+  const { displayName } = useUser();
+  const profile = useOwnProfile().data;
+  const services = useOwnServices().data;
+  const hours = useOwnAvailability().data;
+  if (profile === undefined || !services || !hours) return null;
+
+  const steps = [
+    { name: 'profile', path: '/pro/profile', done: !!profile && displayName !== '' },
+    { name: 'service', path: '/pro/profile?tab=services', done: services.items.length > 0 },
+    { name: 'hours', path: '/pro/availability', done: hours.rules.length > 0 },
+  ] as const;
+  const stepsDone = steps.filter((step) => step.done).length;
+
+  if (stepsDone < steps.length) {
+    return (
+      <Section title={t('title')} hint={t('progress', { done: stepsDone, all: steps.length })}>
+        <Card divided>
+          {steps.map(({ name, path, done }) => (
+            <ListRow
+              key={name}
+              title={t(name)}
+              detail={done ? t('done') : t(`${name}Hint`)}
+              onPress={() => router.push(path)}
+              leading={
+                <Icon size="large" icon={done ? CircleCheck : Circle} color={done ? 'good' : 'muted'} />
+              }
+            />
+          ))}
+        </Card>
+      </Section>
+    );
+  }
+  if (!profile?.active) {
+    return (
+      <Notice
+        tone="waiting"
+        message={t('paused')}
+        trailing={
+          <Button small variant="quiet" label={t('change')} onPress={() => router.push('/pro/profile')} />
+        }
+      />
+    );
+  }
+  return <UnfitServices rules={hours.rules} />;
+}

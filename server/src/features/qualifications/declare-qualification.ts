@@ -1,0 +1,106 @@
+import {
+  MAX_QUALIFICATIONS,
+  type Qualification,
+  type qualificationsApi,
+} from '@tradesman/contract/api/qualifications';
+import { shift } from '@tradesman/contract/rules/durations';
+import type { Translated } from '@tradesman/contract/text/language';
+import { sql, type Insertable } from 'kysely';
+import type { Tables, Trx } from '../../db/schema';
+import { invalidField, notFound } from '../../http/api-error';
+import type { Call } from '../../http/route';
+import { dayOfDate } from '../../time/zone';
+import { changeDiary } from '../availability/change-diary';
+import { claimPhotos } from '../photos/claim-photos';
+import { readZone } from '../tradespeople/zone-of';
+import { listOwnQualifications, toQualification, WARNING_BEFORE_LAPSE } from './read-qualifications';
+import { refreshBadge } from './refresh-badge';
+
+type Api = typeof qualificationsApi;
+
+const NEVER = new Date('9999-01-01');
+
+const EXPIRED: Translated = { en: 'That date has passed.', fr: 'Cette date est passée.' };
+const TOO_MANY: Translated = {
+  en: `You can list ${MAX_QUALIFICATIONS} qualifications. Remove one first.`,
+  fr: `Vous pouvez indiquer ${MAX_QUALIFICATIONS} qualifications. Retirez-en une d’abord.`,
+};
+
+export function addQualification(call: Call<Api['add']>): Promise<Qualification> {
+  const { db, caller, now } = call;
+  return changeDiary(db, caller.id, now, async (trx) => {
+    const others = await listOwnQualifications(trx, caller.id, now);
+    if (others.length >= MAX_QUALIFICATIONS) throw invalidField('title', TOO_MANY);
+    const added = await trx
+      .insertInto('qualifications')
+      .values(await declared(trx, call))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return toQualification(added, now);
+  });
+}
+
+export function editQualification(call: Call<Api['edit']>): Promise<Qualification> {
+  const { db, caller, params, now } = call;
+  return changeDiary(db, caller.id, now, async (trx) => {
+    const edited = await trx
+      .updateTable('qualifications')
+      .set({
+        ...(await declared(trx, call)),
+        version: sql`version + 1`,
+        checkedOn: null,
+        rejectionReason: null,
+      })
+      .where('id', '=', params.id)
+      .where('tradespersonId', '=', caller.id)
+      .returningAll()
+      .executeTakeFirstOrThrow(notFound);
+    await refreshBadge(trx, caller.id);
+    await removeUnusedPhotos(trx, caller.id);
+    return toQualification(edited, now);
+  });
+}
+
+export function removeQualification({ db, caller, params, now }: Call<Api['remove']>): Promise<void> {
+  return changeDiary(db, caller.id, now, async (trx) => {
+    await trx
+      .deleteFrom('qualifications')
+      .where('id', '=', params.id)
+      .where('tradespersonId', '=', caller.id)
+      .returning('id')
+      .executeTakeFirstOrThrow(notFound);
+    await refreshBadge(trx, caller.id);
+    await removeUnusedPhotos(trx, caller.id);
+  });
+}
+
+async function declared(
+  trx: Trx,
+  { caller, body, now }: Call<Api['add']>,
+): Promise<Insertable<Tables['qualifications']>> {
+  const { photoUrl, ...details } = body;
+  const zone = await readZone(trx, caller.id);
+  const lapsesAt = body.expiresOn ? new Date(zone.instantOf(dayOfDate(body.expiresOn) + 1, 0)) : NEVER;
+  if (lapsesAt <= now) throw invalidField('expiresOn', EXPIRED);
+
+  const [photoId = ''] = await claimPhotos(
+    trx,
+    { ownerId: caller.id, urls: [photoUrl], use: 'qualification', field: 'photoUrl' },
+    now,
+  );
+  return {
+    ...details,
+    tradespersonId: caller.id,
+    photoId,
+    lapsesAt,
+    nextNoticeAt: shift(lapsesAt, -WARNING_BEFORE_LAPSE),
+  };
+}
+
+async function removeUnusedPhotos(trx: Trx, ownerId: string): Promise<void> {
+  await sql`
+    delete from photos where owner_id = ${ownerId} and use = 'qualification'
+      and not exists (select from qualifications where tradesperson_id = owner_id and photo_id = photos.id)`.execute(
+    trx,
+  );
+}
