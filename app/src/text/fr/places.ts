@@ -1,4 +1,33 @@
 import type { places as english } from '../en/places';
 import type { Translation } from '../translation';
 
-export const places: Translation<typeof english> = {};
+export const places: Translation<typeof english> = {
+  choose: 'Choisir une adresse',
+  change: 'Modifier',
+  search: 'Rechercher une adresse',
+  townOrAddress: 'Ville, code postal ou adresse',
+  fullAddress: 'Numéro, rue et ville',
+  useLocation: 'Utiliser ma position',
+  myLocation: 'Ma position',
+  saved: 'Adresses enregistrées',
+  noSuggestions: 'Aucune suggestion pour l’instant. Essayez d’ajouter la ville.',
+  useTyped: 'Utiliser l’adresse telle que saisie',
+  credits: 'Données d’adresses :',
+  problems: {
+    denied: {
+      title: 'La localisation est désactivée pour cette application',
+      advice: 'Saisissez plutôt une adresse.',
+    },
+    unavailable: { title: 'Impossible de vous localiser', advice: 'Réessayez, ou saisissez une adresse.' },
+    notFound: {
+      title: 'Adresse introuvable',
+      advice: 'Vérifiez l’orthographe et terminez par la ville la plus proche.',
+    },
+  },
+  confirm: {
+    title: 'Vérifiez l’adresse',
+    line: 'Numéro et rue',
+    lineNeeded: 'Saisissez le numéro et la rue.',
+    use: 'Utiliser cette adresse',
+  },
+};

@@ -1,0 +1,97 @@
+import { MAX_ADDRESS_QUERY_LENGTH } from '@tradesman/contract/api/places';
+import type { Position } from '@tradesman/contract/rules/distance';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Sheet } from '../../ui/sheet';
+import { TextField } from '../../ui/text-field';
+import type { Address } from './address';
+import { ConfirmAddressSheet } from './confirm-address-sheet';
+import { SavedAddressList } from './saved-address-list';
+import { SourceCredits } from './source-credits';
+import { SuggestionList } from './suggestion-list';
+import { useAddressChoice } from './use-address-choice';
+
+export interface AddressOptions {
+  /** For a place to search around. Otherwise the user is led on to a street line and an exact position. */
+  acceptsTown?: boolean;
+  /** False where a saved address is itself being entered. */
+  offersSaved?: boolean;
+  /** Suggestions around here come first. */
+  near?: Position;
+}
+
+interface AddressSheetProps extends AddressOptions {
+  visible: boolean;
+  title: string;
+  onPick: (address: Address) => void;
+  /** Also called after `onPick`. */
+  onClose: () => void;
+}
+
+export function AddressSheet(props: AddressSheetProps): ReactNode {
+  return props.visible && <OpenAddressSheet {...props} />;
+}
+
+function OpenAddressSheet(props: AddressSheetProps): ReactNode {
+  const { title, acceptsTown = false, offersSaved = true, near, onPick, onClose } = props;
+  const { t } = useTranslation('places');
+  const [text, setText] = useState('');
+  const typed = text.trim();
+
+  function pick(address: Address): void {
+    onPick(address);
+    onClose();
+  }
+  const choice = useAddressChoice(pick, acceptsTown, near);
+
+  return (
+    <Sheet visible tall title={title} onClose={onClose}>
+      <TextField
+        label={t('search')}
+        hideLabel
+        icon={Search}
+        placeholder={t(acceptsTown ? 'townOrAddress' : 'fullAddress')}
+        value={text}
+        onChangeText={(next) => {
+          setText(next);
+          choice.startOver();
+        }}
+        maxLength={MAX_ADDRESS_QUERY_LENGTH}
+        autoFocus
+        autoCorrect={false}
+        autoComplete="street-address"
+        returnKeyType="search"
+      />
+      {choice.problem && (
+        <Notice
+          tone="waiting"
+          announce
+          title={t(`problems.${choice.problem}.title`)}
+          message={t(`problems.${choice.problem}.advice`)}
+        />
+      )}
+      {typed ? (
+        <SuggestionList typed={typed} near={near} choice={choice} />
+      ) : (
+        <>
+          <Button
+            variant="secondary"
+            icon={LocateFixed}
+            label={t('useLocation')}
+            busy={choice.busy === 'location'}
+            onPress={choice.fromLocation}
+          />
+          {offersSaved && <SavedAddressList onPick={pick} />}
+        </>
+      )}
+      <SourceCredits />
+      {choice.draft && (
+        <ConfirmAddressSheet draft={choice.draft} onConfirm={pick} onClose={choice.startOver} />
+      )}
+    </Sheet>
+  );
+}
