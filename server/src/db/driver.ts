@@ -1,4 +1,4 @@
-import { PostgresDriver, type CompiledQuery, type DatabaseConnection, type QueryResult } from 'kysely';
+import { CompiledQuery, PostgresDriver, type DatabaseConnection, type QueryResult } from 'kysely';
 import pg from 'pg';
 import { DatabaseUnavailable } from './unavailable';
 import { WaitingLine } from './waiting-line';
@@ -85,6 +85,10 @@ export class PreparingDriver extends PostgresDriver {
       this.#line.leave(outage);
       throw outage;
     }
+  }
+
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('rollback'));
   }
 
   override async releaseConnection(connection: DatabaseConnection): Promise<void> {

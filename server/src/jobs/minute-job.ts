@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@tradesman/contract/rules/durations';
 import type { Context } from '../context';
+import { DatabaseUnavailable } from '../db/unavailable';
 
 /** Timed work. Every server runs every step, so each must claim its rows and work in bounded batches. */
 export type MinuteStep = (context: Context, now: Date) => Promise<void>;
@@ -11,7 +12,8 @@ export async function runMinuteJob(context: Context, steps: MinuteStep[]): Promi
       await step(context, context.clock.now());
     } catch (err) {
       // The next run picks its work up again, and the other steps need not wait for that.
-      context.log.error({ err, step: step.name }, 'minute job step failed');
+      const level = err instanceof DatabaseUnavailable ? 'warn' : 'error';
+      context.log[level]({ err, step: step.name }, 'minute job step failed');
     }
   }
 }
