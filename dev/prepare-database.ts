@@ -43,5 +43,5 @@ async function mark(db: Db): Promise<void> {
       'This database has users and was not made for development, so it is left alone. Set DATABASE_URL to another (see README.md).',
     );
   }
-  await sql`create table dev_mark ()`.execute(db);
+  await sql`create table dev_mark as select false as has_demo`.execute(db);
 }

@@ -1,4 +1,6 @@
 import { parseArgs } from 'node:util';
+import { loadBundledTowns } from '@tradesman/server/features/places/bundled-towns';
+import { DEMO_SIGN_INS, loadDemo } from './demo/load-demo';
 import { createDevServer } from './dev-server';
 import { appAnswers, startMetro } from './metro';
 import { freePort } from './ports';
@@ -8,6 +10,7 @@ import { SetupProblem } from './setup-problem';
 
 const USUAL_APP_PORT = 8081;
 const { env } = process;
+const withDemo = env.DEMO !== '0';
 
 async function start(withApp: boolean): Promise<void> {
   const host = env.HOST || '127.0.0.1';
@@ -20,8 +23,9 @@ async function start(withApp: boolean): Promise<void> {
   const databaseUrl = await findPostgres(env.DATABASE_URL);
   await prepareDatabase(databaseUrl);
 
+  console.log('Starting. The first time takes longer, as it loads the world’s towns.');
   const appUrl = withApp ? await startApp(serverUrl) : undefined;
-  await Promise.all([appUrl && appAnswers(appUrl), loadData(databaseUrl)].map(async (work) => work));
+  await Promise.all([loadData(databaseUrl), ...(appUrl ? [appAnswers(appUrl)] : [])]);
 
   const server = await createDevServer(
     {
@@ -38,16 +42,27 @@ async function start(withApp: boolean): Promise<void> {
   );
   await server.http.listen({ host, port });
   server.startMinuteTimer();
+  if (!env.MAP_STYLE_URL)
+    console.log('For streets on the map, set MAP_STYLE_URL=https://tiles.openfreemap.org/styles/liberty');
+  if (withDemo) printSignIns();
   console.log(`API: ${serverUrl}`);
   if (appUrl) console.log(`App: ${appUrl}`);
 }
 
-async function loadData(_databaseUrl: string): Promise<void> {}
+async function loadData(databaseUrl: string): Promise<void> {
+  await loadBundledTowns(databaseUrl);
+  if (withDemo) await loadDemo(databaseUrl, new Date());
+}
+
+function printSignIns({ customer, tradesperson, password } = DEMO_SIGN_INS): void {
+  console.log(`The demo's people, jobs and reviews are made up. Sign in as:
+  Customer:     ${customer} / ${password}
+  Tradesperson: ${tradesperson} / ${password}`);
+}
 
 async function startApp(serverUrl: string): Promise<string> {
   const port =
     (await freePort('localhost', USUAL_APP_PORT)) ?? (await freePort('localhost', 0)) ?? USUAL_APP_PORT;
-  console.log('Bundling the app…');
   const metro = startMetro(port, serverUrl);
   process.once('exit', () => metro.kill());
   metro.once('exit', (code) => process.exit(code));

@@ -7,6 +7,7 @@ import {
   withDatabaseName,
 } from '@tradesman/dev/postgres';
 import { migrate } from '@tradesman/server/db/migrate';
+import { loadTestPlaces } from './places';
 
 const uniqueName = () => `tradesman_test_${randomBytes(6).toString('hex')}`;
 
@@ -16,6 +17,7 @@ export default async function createTemplate() {
   await createDatabase(url);
   try {
     await migrate(url);
+    await loadTestPlaces(url);
   } catch (error) {
     await dropDatabase(url);
     throw error;

@@ -15,7 +15,6 @@ import { photos } from './photos/routes';
 import { places } from './places/routes';
 import { proposals } from './proposals/routes';
 import { qualifications } from './qualifications/routes';
-import { reliability } from './reliability/routes';
 import { reviews } from './reviews/routes';
 import { search } from './search/routes';
 import { serviceInfo } from './service-info/routes';
@@ -39,7 +38,6 @@ const product: Feature[] = [
   calendars,
   reviews,
   qualifications,
-  reliability,
   blocks,
   moderation,
   notifications,

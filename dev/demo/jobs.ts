@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, HOUR, MINUTE } from '@tradesman/contract/rules/durations';
+import { firstReminderAt } from '@tradesman/server/features/notifications/reminder-times';
+import { weekdayOf, zoneNamed } from '@tradesman/server/time/zone';
+import { VERDICTS } from './catalogue';
+import { somewhereNear } from './cities';
+import type { DemoTradesperson, Scene } from './people';
+
+const STEPS = ['requested', 'confirmed', 'in_progress', 'completed'] as const;
+
+export interface DemoJob {
+  customerId: string;
+  tradesperson: DemoTradesperson;
+  /** Weekdays from today, and never 0. */
+  inWeekdays: number;
+  /** Every service fits from these two in everyone's hours, with time to travel between them. */
+  hour: 9 | 14;
+  status: 'requested' | 'confirmed' | 'completed';
+  reviewed?: boolean;
+}
+
+export function addJob(scene: Scene, job: DemoJob): void {
+  const { rows, city, now } = scene;
+  const { helpers, number } = city.faker;
+  const { customerId, tradesperson, status, reviewed = false } = job;
+  const { id: serviceId, name: serviceName, ...service } = helpers.arrayElement(tradesperson.services);
+
+  const start = startOf(scene, job);
+  const end = start + service.durationMinutes * MINUTE;
+  const requested = Math.min(start - 2 * DAY, now.getTime() - 2 * HOUR);
+  const at = {
+    requested: new Date(requested),
+    confirmed: new Date(requested + number.int({ min: 2, max: 90 }) * MINUTE),
+    in_progress: new Date(start),
+    completed: new Date(end),
+  };
+  const history = STEPS.slice(0, STEPS.indexOf(status) + 1).map((step) => ({
+    status: step,
+    at: at[step],
+    by: step === 'requested' ? customerId : tradesperson.id,
+  }));
+
+  const id = randomUUID();
+  const between = { customerId, tradespersonId: tradesperson.id, serviceName };
+  rows.bookings.push({
+    ...between,
+    ...service,
+    ...somewhereNear(city, tradesperson.base, 4),
+    id,
+    serviceId,
+    currency: city.currency,
+    trades: [tradesperson.trade],
+    timezone: city.timezone,
+    slotStart: at.in_progress,
+    slotEnd: at.completed,
+    slotAgreedAt: status === 'requested' ? null : at.confirmed,
+    nextReminderAt: firstReminderAt({ status, slotStart: at.in_progress }, now),
+    addressLine: `${number.int({ min: 1, max: 90 })} ${city.street}, ${city.name}`,
+    area: city.name,
+    status,
+    statusHistory: JSON.stringify(history),
+    closedAt: status === 'completed' ? at.completed : null,
+    reviewed,
+    createdAt: at.requested,
+    updatedAt: at[status],
+  });
+  if (reviewed)
+    rows.reviews.push({
+      ...between,
+      ...helpers.weightedArrayElement(VERDICTS),
+      bookingId: id,
+      createdAt: at.completed,
+    });
+}
+
+function startOf({ city, now }: Scene, { inWeekdays, hour }: DemoJob): number {
+  const zone = zoneNamed(city.timezone);
+  let day = zone.dayOf(now.getTime());
+  for (let left = Math.abs(inWeekdays); left > 0;) {
+    day += Math.sign(inWeekdays);
+    if (weekdayOf(day) >= 1 && weekdayOf(day) <= 5) left--;
+  }
+  return zone.instantOf(day, hour * 60);
+}

@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import type { Position } from '@tradesman/contract/rules/distance';
+import { DAY, shift } from '@tradesman/contract/rules/durations';
+import type { Role } from '@tradesman/contract/rules/roles';
+import type { Trade } from '@tradesman/contract/rules/trades';
+import { CATALOGUE, type Offer } from './catalogue';
+import { somewhereNear, type City } from './cities';
+import type { DemoRows } from './demo-rows';
+
+/** Where and when rows are being made up. */
+export interface Scene {
+  rows: DemoRows;
+  city: City;
+  now: Date;
+}
+
+export interface DemoTradesperson {
+  id: string;
+  trade: Trade;
+  base: Position;
+  services: (Offer & { id: string })[];
+}
+
+/** Those without one cannot sign in. */
+export interface SignIn {
+  displayName: string;
+  email: string;
+  passwordHash: string;
+}
+
+export function addCustomer(scene: Scene, signIn?: SignIn): string {
+  const { person } = scene.city.faker;
+  return addUser(scene, 'customer', `${person.firstName()} ${person.lastName()}`, signIn);
+}
+
+export function addTradesperson(
+  scene: Scene,
+  trade: Trade,
+  withinKm: number,
+  signIn?: SignIn,
+): DemoTradesperson {
+  const { rows, city } = scene;
+  const { helpers, number, person } = city.faker;
+  const { firm, skills, offers } = CATALOGUE[trade];
+  const id = addUser(scene, 'tradesperson', `${person.lastName()} ${firm}`, signIn);
+  const base = somewhereNear(city, city.centre, withinKm);
+
+  rows.profiles.push({
+    userId: id,
+    bio: `${number.int({ min: 3, max: 30 })} years of work in and around ${city.name}. The price is agreed before work starts. This profile and its reviews are made up.`,
+    trades: [trade],
+    skills: helpers.arrayElements(skills, 3),
+    baseLat: base.lat,
+    baseLon: base.lon,
+    baseLabel: city.name,
+    serviceRadiusKm: helpers.arrayElement([15, 25, 40]),
+    timezone: city.timezone,
+    active: true,
+  });
+
+  const services = offers.map((offer) => ({
+    ...offer,
+    id: randomUUID(),
+    priceFrom: offer.priceFrom + 5 * number.int(4),
+  }));
+  rows.services.push(
+    ...services.map(({ description, ...service }) => ({
+      ...service,
+      tradespersonId: id,
+      currency: city.currency,
+    })),
+  );
+
+  const opening = helpers.arrayElement(['07:00', '08:00', '09:00']);
+  const closing = helpers.arrayElement(['17:00', '18:00', '20:00']);
+  const rules = [1, 2, 3, 4, 5, ...helpers.arrayElement([[], [], [6], [6, 0]])].flatMap((weekday) => [
+    { weekday, startTime: opening, endTime: '12:00' },
+    { weekday, startTime: '13:00', endTime: closing },
+  ]);
+  rows.availability.push({
+    tradespersonId: id,
+    slotMinutes: helpers.arrayElement([30, 60] as const),
+    rules: JSON.stringify(rules),
+    blockedDates: [],
+    travelKmh: 20,
+  });
+  return { id, trade, base, services };
+}
+
+function addUser(
+  { rows, city, now }: Scene,
+  role: Role,
+  displayName: string,
+  signIn: SignIn | undefined,
+): string {
+  const id = randomUUID();
+  rows.users.push({ id, role, displayName, phone: city.phone, createdAt: shift(now, -365 * DAY), ...signIn });
+  return id;
+}
