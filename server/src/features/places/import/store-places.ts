@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Trx } from '../../../db/schema';
 import { isNarrow } from '../text/postcodes';
 import {
+  bareTerm,
   CELL_SIZES,
   cellTerm,
   countryTerm,
@@ -11,7 +12,7 @@ import {
   prefixTerm,
   withinTerm,
 } from '../text/terms';
-import { isLinkingWord } from '../text/vocabulary';
+import { isKeyWord, roleOf } from '../text/vocabulary';
 import { wordsOf } from '../text/words';
 import type { NewPlace } from './rows';
 
@@ -25,10 +26,11 @@ function termsOf(place: NewPlace, nameWords: string[], otherWords: string[]): st
   const foundBy = kind === 'postcode' || isNarrow(postcode) ? [...nameWords, ...postcodeWords] : nameWords;
   const terms = new Set([...foundBy, ...otherWords]);
   for (const [index, word] of foundBy.entries()) {
-    if (index > 0 && isLinkingWord(word)) continue;
+    if (index > 0 && roleOf(word) === 'link') continue;
     for (let length = 1; length <= LONGEST_STORED_PREFIX; length++)
       terms.add(prefixTerm(word.slice(0, length)));
   }
+  if (!nameWords.some(isKeyWord)) for (const word of nameWords) terms.add(bareTerm(word));
   const within = `${kind === 'street' ? place.city : ''} ${place.state ?? ''} ${place.stateCode ?? ''}`;
   for (const word of [...wordsOf(within), ...postcodeWords]) terms.add(withinTerm(word));
   if (countryCode) terms.add(countryTerm(countryCode));

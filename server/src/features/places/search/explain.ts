@@ -50,8 +50,8 @@ function surroundingsOf({
 }: Candidate): PlaceWord[] {
   const region = [stateCode, state, county, countryCode && countryName(countryCode, 'en')].join(' ');
   return [
-    ...wordsOf(postcode ?? '').map((text) => ({ text, part: 'postcode' as const })),
     ...wordsOf(kind === 'street' ? city : '').map((text) => ({ text, part: 'city' as const })),
+    ...wordsOf(postcode ?? '').map((text) => ({ text, part: 'postcode' as const })),
     ...wordsOf(region).map((text) => ({ text, part: 'region' as const })),
   ];
 }

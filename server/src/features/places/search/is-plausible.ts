@@ -1,13 +1,14 @@
 import { isNarrow } from '../text/postcodes';
+import { roleOf, isKeyWord } from '../text/vocabulary';
 import type { Explanation } from './explain';
 import { isSure, type PlaceWord } from './match-words';
-import { namesStreet, roleOf, type QueryWord } from './read-query';
+import { namesStreet, type QueryWord } from './read-query';
 
 // Some village's name is within a typo of almost any short word.
 const LARGE_TOWN = 20_000;
 const SHORTEST_MISSPELLED_VILLAGE = 5;
 
-const isKey = ({ text }: PlaceWord): boolean => roleOf(text) === 'key';
+const isKey = ({ text }: PlaceWord): boolean => isKeyWord(text);
 
 export function hasPostcode({ words }: Explanation): boolean {
   return Boolean(words.find(({ part }) => part === 'postcode')?.match);

@@ -1,5 +1,6 @@
 import { isWithinTypos, SHORTEST_WITH_TWO_TYPOS } from '../text/typos';
-import { roleOf, WEIGHTS, type QueryWord } from './read-query';
+import { roleOf } from '../text/vocabulary';
+import { WEIGHTS, type QueryWord } from './read-query';
 
 const REGROUPED = 0.9;
 const ONE_TYPO = 0.65;

@@ -1,26 +1,59 @@
-import { countryTerm, LONGEST_STORED_PREFIX, prefixTerm, withinTerm } from '../text/terms';
-import { roleOf, type QueryWord } from './read-query';
+import { bareTerm, countryTerm, LONGEST_STORED_PREFIX, prefixTerm, withinTerm } from '../text/terms';
+import { isKeyWord } from '../text/vocabulary';
+import type { QueryWord } from './read-query';
 import type { Respellings } from './respell';
 
 // A probe is the text of a tsquery. Words hold only letters and digits, so nothing typed can act as an operator.
-export const anyOf = (parts: string[]): string => `(${parts.join('|')})`;
-const allOf = (parts: string[]): string => `(${parts.join('&')})`;
+export const anyOf = (parts: readonly string[]): string => `(${parts.join('|')})`;
+const allOf = (parts: readonly string[]): string => `(${parts.join('&')})`;
 
 const MAX_LOOSE_WORDS = 6;
 
-function asName({ text, synonyms, isOpen }: QueryWord): string[] {
-  if (!isOpen) return synonyms;
-  return [...synonyms, text.length > LONGEST_STORED_PREFIX ? `${text}:*` : prefixTerm(text)];
+/** The terms by which one typed word may be found in a place's name, and in its town, postcode, state or country. */
+interface Reading {
+  name: readonly string[];
+  surroundings: readonly string[];
 }
 
-function asSurroundings({ text, isOpen, countryCode }: QueryWord): string[] {
-  const term = withinTerm(isOpen && text.length > LONGEST_STORED_PREFIX ? `${text}:*` : text);
-  return countryCode ? [term, countryTerm(countryCode)] : [term];
+const isShortBeginning = ({ text, isOpen }: QueryWord): boolean =>
+  isOpen && text.length <= LONGEST_STORED_PREFIX;
+
+function asTyped(word: QueryWord): Reading {
+  const { text, synonyms, isOpen, countryCode } = word;
+  const term = isOpen && !isShortBeginning(word) ? `${text}:*` : text;
+  return {
+    name: isOpen ? [...synonyms, isShortBeginning(word) ? prefixTerm(text) : term] : synonyms,
+    surroundings: countryCode ? [withinTerm(term), countryTerm(countryCode)] : [withinTerm(term)],
+  };
 }
 
-/** Fits a place that has this word in its name, town, postcode, state or country. */
-export function wordProbe(word: QueryWord): string {
-  return anyOf([...asName(word), ...asSurroundings(word)]);
+function asRespelled(word: QueryWord, respellings: Respellings): Reading {
+  const { name, surroundings } = asTyped(word);
+  const meanings = (respellings.get(word.text) ?? [])
+    .map((parts) => parts.filter(isKeyWord))
+    .filter((keys) => keys.length > 0);
+  // Of words run together, the first is the one that must be in the name: "rivoliparis".
+  const inName = meanings.map((keys) =>
+    allOf(keys.map((key, index) => (index === 0 ? key : anyOf([key, withinTerm(key)])))),
+  );
+  return {
+    name: [...name, ...inName],
+    surroundings: [...surroundings, ...meanings.map((keys) => allOf(keys.map(withinTerm)))],
+  };
+}
+
+const anywhere = ({ name, surroundings }: Reading): string => anyOf([...name, ...surroundings]);
+
+export const wordProbe = (word: QueryWord): string => anywhere(asTyped(word));
+
+/** Every reading is found somewhere. One is in the name, unless that is made of the query's minor words alone. */
+function together(readings: Reading[], query: QueryWord[] = []): string {
+  const inName = readings.flatMap(({ name }) => name);
+  const minorWords = query.filter(({ role }) => role === 'common' || role === 'number');
+  const inBareName =
+    minorWords.length > 1 ? minorWords.flatMap(({ synonyms }) => synonyms.map(bareTerm)) : [];
+  if (readings.length === 1 && inBareName.length === 0) return anyOf(inName);
+  return allOf([anyOf([...inName, ...inBareName]), ...readings.map(anywhere)]);
 }
 
 /** The words to look up: those that tell names apart, or failing these the best there are ("Grande Rue", "75004"). */
@@ -32,59 +65,40 @@ function soughtWords(query: QueryWord[]): QueryWord[] {
   return [];
 }
 
-interface Reading {
-  name: string[];
-  surroundings: string[];
-}
-
-/** Every reading is found somewhere, and at least one in the name. */
-function together(readings: Reading[]): string {
-  const inName = anyOf(readings.flatMap(({ name }) => name));
-  if (readings.length === 1) return inName;
-  return allOf([inName, ...readings.map(({ name, surroundings }) => anyOf([...name, ...surroundings]))]);
-}
-
-const asTyped = (word: QueryWord): Reading => ({ name: asName(word), surroundings: asSurroundings(word) });
-
-function asRespelled(word: QueryWord, respellings: Respellings): Reading {
-  const { name, surroundings } = asTyped(word);
-  for (const parts of respellings.get(word.text) ?? []) {
-    const keys = parts.filter((part) => roleOf(part) === 'key');
-    if (keys.length === 0) continue;
-    name.push(together(keys.map((key) => ({ name: [key], surroundings: [withinTerm(key)] }))));
-    surroundings.push(allOf(keys.map(withinTerm)));
-  }
-  return { name, surroundings };
-}
-
 /** For places that have every word as it was typed. */
 export function exactProbes(query: QueryWord[]): string[] {
   const words = soughtWords(query);
   const last = words.at(-1);
   if (!last) return [];
-  const probes = [together(words.map(asTyped))];
+  const probe = together(words.map(asTyped), query);
+  if (!isShortBeginning(last)) return [probe];
   // The index has short beginnings only of names, and this may be that of a town.
-  if (words.length > 1 && last.isOpen && last.text.length <= LONGEST_STORED_PREFIX) {
-    probes.push(together(words.slice(0, -1).map(asTyped)));
-  }
-  return probes;
+  if (words.length > 1) return [probe, together(words.slice(0, -1).map(asTyped), query)];
+  // In "boulevard a", the boulevard tells more than the letter.
+  return [allOf([probe, ...query.filter(({ role }) => role === 'common').map(wordProbe)])];
 }
 
 /** For places that have every word once typos are mended, and for those with a word that was typed in two. */
 export function respelledProbes(query: QueryWord[], respellings: Respellings): string[] {
-  const plainMeaning = (word: QueryWord): string[] | undefined =>
-    respellings.get(word.text)?.find((parts) => parts.every((part) => roleOf(part) !== 'key'));
   const words = soughtWords(query);
   // "ue" and "avene" need not be found if they are slips for "rue" and "avenue".
-  const certain = words.filter((word) => !plainMeaning(word));
+  const certain = words.filter(
+    ({ text }) => respellings.get(text)?.every((parts) => parts.some(isKeyWord)) ?? true,
+  );
+  const groups = [words, certain].filter((group) => group.length > 0);
   const joined = query.slice(1).flatMap((word, index) => {
-    const text = `${query[index]?.text}${word.text}`;
-    return anyOf(
-      asName({ ...word, text, synonyms: word.synonyms.map((synonym) => `${query[index]?.text}${synonym}`) }),
+    const join = (text: string): string => `${query[index]?.text}${text}`;
+    return asTyped({ ...word, text: join(word.text), synonyms: word.synonyms.map(join) }).name.filter(
+      isKeyWord,
     );
   });
-  const wholes = [words, certain].filter((group) => group.length > 0);
-  return [...wholes.map((group) => together(group.map((word) => asRespelled(word, respellings)))), ...joined];
+  const probes = groups.map((group) =>
+    together(
+      group.map((word) => asRespelled(word, respellings)),
+      query,
+    ),
+  );
+  return joined.length > 0 ? [...probes, anyOf(joined)] : probes;
 }
 
 /** For places that have one or two of the words: the rest may be a person's name, or a street that we do not hold. */
@@ -99,5 +113,5 @@ export function looseProbes(query: QueryWord[], respellings: Respellings): strin
       : asRespelled(word, respellings);
   });
   const pairs = readings.slice(1).map((_, index) => together(readings.slice(index, index + 2)));
-  return [...readings.map((reading) => together([reading])), ...pairs];
+  return [...readings.map((reading) => together([reading], query)), ...pairs];
 }

@@ -1,22 +1,13 @@
 import { countryNamed } from '../text/countries';
-import {
-  closesStreetName,
-  isCommonWord,
-  isLinkingWord,
-  opensStreetName,
-  synonymsOf,
-} from '../text/vocabulary';
+import { closesStreetName, opensStreetName, roleOf, synonymsOf, type Role } from '../text/vocabulary';
 import { fold, isNumber, wordsOf } from '../text/words';
-
-/** Only `key` words tell one name from another. A `suffix` follows a house number. */
-export type Role = 'key' | 'number' | 'common' | 'link' | 'suffix';
 
 export const WEIGHTS: Record<Role, number> = { key: 1, number: 0.6, common: 0.5, link: 0.15, suffix: 0.15 };
 
 export interface QueryWord {
   text: string;
   role: Role;
-  synonyms: string[];
+  synonyms: readonly string[];
   /** The last word, which may be half typed. */
   isOpen: boolean;
   /** Set where the word may be part of a country's name. */
@@ -31,12 +22,6 @@ const FLAT =
 const FLOOR = /\b(\d{1,2}(st|nd|rd|th|er|e|eme|\.)|ground|first|second|third|top) ?(floor|etage|og|stock)\b/g;
 const POSTAL_JARGON = /\bcedex( \d\d?\b)?|\barr(ondissement|dt)?\b|\b(n°|no\.?|nr\.?) ?(?=\d)/g;
 const NUMBER_SUFFIX = /^(bis|ter|quater|[a-z]{1,2}\d{0,2})$/;
-
-export function roleOf(word: string): Role {
-  if (isNumber(word)) return 'number';
-  if (isLinkingWord(word)) return 'link';
-  return isCommonWord(word) ? 'common' : 'key';
-}
 
 export function readQuery(typed: string): QueryWord[] {
   const texts = wordsOf(fold(typed).replace(FLOOR, ' ').replace(FLAT, ' ').replace(POSTAL_JARGON, ' ')).slice(

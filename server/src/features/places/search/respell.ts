@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import type { Db } from '../../../db/schema';
 import { earlyTyposOf, isWithinTypos, SHORTEST_WITH_TWO_TYPOS } from '../text/typos';
-import { roleOf, type QueryWord } from './read-query';
+import { isKeyWord } from '../text/vocabulary';
+import type { QueryWord } from './read-query';
 
 /** What each typed word may have been meant as: another word, or several that were run together. */
 export type Respellings = Map<string, string[][]>;
@@ -23,9 +24,9 @@ function piecesOf(word: string): string[] {
 
 /** The ways to cut a word into the fewest known ones. */
 function splitsOf(word: string, known: Set<string>): string[][] {
-  const isWord = (piece: string): boolean => known.has(piece) || roleOf(piece) !== 'key';
+  const isWord = (piece: string): boolean => known.has(piece) || !isKeyWord(piece);
   const cost = (parts: string[]): number =>
-    parts.reduce((sum, part) => sum + (roleOf(part) === 'key' ? 2 + 1 / part.length : 1), 0);
+    parts.reduce((sum, part) => sum + (isKeyWord(part) ? 2 + 1 / part.length : 1), 0);
   const splitsUpTo: string[][][] = [[[]]];
   for (let to = 1; to <= word.length; to++) {
     const splits = splitsUpTo.flatMap((heads, from) => {

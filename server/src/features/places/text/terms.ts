@@ -15,6 +15,8 @@ export const POPULATION_TIERS = [1_000_000, 100_000, 10_000];
 export const prefixTerm = (letters: string): string => `^${letters}`;
 /** A word of the town, postcode or state that the place lies in. */
 export const withinTerm = (word: string): string => `@${word}`;
+/** A word of a name that has no key word: Grande Rue, North Street, 5th Avenue. */
+export const bareTerm = (word: string): string => `=${word}`;
 export const countryTerm = (countryCode: string): string => `#${countryCode}`;
 export const populationTerm = (tier: number): string => `+${tier}`;
 

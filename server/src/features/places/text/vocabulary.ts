@@ -1,3 +1,5 @@
+import { isNumber } from './words';
+
 const groups = (text: string): string[][] => text.split(/,\s*/).map((group) => group.split(' '));
 
 // In each list, commas part the groups of words that mean the same.
@@ -40,12 +42,22 @@ for (const group of [
 }
 
 /** The word, with its abbreviations or what it abbreviates. */
-export function synonymsOf(word: string): string[] {
+export function synonymsOf(word: string): readonly string[] {
   return SYNONYMS.get(word) ?? [word];
 }
 
-export const isLinkingWord = (word: string): boolean => LINKING_WORDS.has(word);
-/** A kind of street or a title: shared by too many names to find one by. */
-export const isCommonWord = (word: string): boolean => COMMON_WORDS.has(word);
+/**
+ * Only a `key` word tells one name from another. A `common` one is a kind of street or a title, and a `suffix`
+ * follows a house number.
+ */
+export type Role = 'key' | 'number' | 'common' | 'link' | 'suffix';
+
+export function roleOf(word: string): Role {
+  if (isNumber(word)) return 'number';
+  if (LINKING_WORDS.has(word)) return 'link';
+  return COMMON_WORDS.has(word) ? 'common' : 'key';
+}
+
+export const isKeyWord = (word: string): boolean => roleOf(word) === 'key';
 export const opensStreetName = (word: string): boolean => BEFORE_NAME.has(word);
 export const closesStreetName = (word: string): boolean => AFTER_NAME.has(word);
