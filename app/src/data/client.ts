@@ -20,7 +20,12 @@ export function failedWith(error: unknown, ...codes: ApiFailure['code'][]): erro
   return error instanceof ApiFailure && codes.includes(error.code);
 }
 
-export type Api = <E extends Endpoint>(endpoint: E, sent: Sent<E>) => Promise<Answer<E>>;
+/** `fetchWith` takes the place of the network's own fetch, for an upload. */
+export type Api = <E extends Endpoint>(
+  endpoint: E,
+  sent: Sent<E>,
+  fetchWith?: Network['fetch'],
+) => Promise<Answer<E>>;
 
 interface ClientOptions {
   serverUrl: string;
@@ -42,8 +47,12 @@ interface Parts {
 const TIMEOUT = 20 * SECOND;
 
 export function createClient(options: ClientOptions): Api {
-  return async <E extends Endpoint>(endpoint: E, sent: Sent<E>): Promise<Answer<E>> => {
-    const { response, answer } = await exchange(options, endpoint, sent as Parts);
+  return async <E extends Endpoint>(
+    endpoint: E,
+    sent: Sent<E>,
+    fetchWith = options.network.fetch,
+  ): Promise<Answer<E>> => {
+    const { response, answer } = await exchange(options, endpoint, sent as Parts, fetchWith);
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
     if (serverTime) options.onServerTime(serverTime);
     if (response.ok) return answer as Answer<E>;
@@ -57,14 +66,15 @@ export function createClient(options: ClientOptions): Api {
 }
 
 async function exchange(
-  { serverUrl, network, token, language, unreachableMessage }: ClientOptions,
+  { serverUrl, token, language, unreachableMessage }: ClientOptions,
   endpoint: Endpoint,
   parts: Parts,
+  fetchWith: Network['fetch'],
 ): Promise<{ response: Response; answer: unknown }> {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), TIMEOUT);
   try {
-    const response = await network.fetch(serverUrl + pathOf(endpoint, parts), {
+    const response = await fetchWith(serverUrl + pathOf(endpoint, parts), {
       method: endpoint.method,
       headers: {
         'accept-language': language,

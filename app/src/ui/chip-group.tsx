@@ -1,9 +1,11 @@
 import { type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from './chip';
 import type { Choice, ChoiceValue } from './choice';
 import { Field, type FieldProps } from './field';
+import { SideScroll } from './side-scroll';
 import { space } from './tokens';
+import { useWide } from './use-wide';
 
 export interface ChipLayoutProps extends FieldProps {
   /** 'scroll' is one line that runs to the screen's edges. 'grid' is equal columns, as for times. */
@@ -18,7 +20,9 @@ interface ChipGroupProps<Value extends ChoiceValue> extends ChipLayoutProps {
 }
 
 export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value>): ReactNode {
-  const { options, chipRole, isSelected, onPress, layout = 'wrap', ...field } = props;
+  const { options, chipRole, isSelected, onPress, layout: wanted = 'wrap', ...field } = props;
+  // A mouse cannot scroll sideways.
+  const layout = useWide() && wanted === 'scroll' ? 'wrap' : wanted;
   const { fontScale, width } = useWindowDimensions();
   const scroller = useRef<ScrollView>(null);
 
@@ -56,22 +60,7 @@ export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value
     </View>
   );
   return (
-    <Field {...field}>
-      {layout === 'scroll' ? (
-        <ScrollView
-          ref={scroller}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.toEdges}
-          contentContainerStyle={styles.fromEdges}
-        >
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
-    </Field>
+    <Field {...field}>{layout === 'scroll' ? <SideScroll ref={scroller}>{chips}</SideScroll> : chips}</Field>
   );
 }
 
@@ -80,6 +69,4 @@ const styles = StyleSheet.create({
   wrapped: { maxWidth: '100%' },
   scroll: { flexDirection: 'row', gap: space(2) },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space(1) },
-  toEdges: { marginHorizontal: -space(4), flexGrow: 0 },
-  fromEdges: { paddingHorizontal: space(4) },
 });

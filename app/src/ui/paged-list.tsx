@@ -12,30 +12,34 @@ interface Pages<Item> {
 }
 
 /** What is needed of a TanStack infinite query's result. */
-interface PagedQueryState<Item> extends QueryState<Pages<Item>> {
+interface PagedQueryState extends QueryState<Pages<{ id: string }>> {
   hasNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage: (options?: { cancelRefetch: boolean }) => Promise<unknown>;
   isFetchingNextPage: boolean;
 }
 
-interface PagedListProps<Item> {
-  query: PagedQueryState<Item>;
-  renderItem: (item: Item, index: number, items: Item[]) => ReactElement | null;
+type ItemOf<Query extends PagedQueryState> = NonNullable<Query['data']>['pages'][number]['items'][number];
+
+interface PagedListProps<Query extends PagedQueryState> {
+  query: Query;
+  renderItem: (item: ItemOf<Query>, index: number, items: ItemOf<Query>[]) => ReactElement | null;
   empty: ReactNode;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
   footer?: ReactNode;
   skeleton?: ReactNode;
   gap?: number;
+  /** In place of refetching the list alone. */
+  onRefresh?: () => unknown;
 }
 
 /** Fills a `<Screen scroll={false}>` with a list that pages as it scrolls. */
-export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactNode {
-  const { query, renderItem, empty, header, footer, skeleton, gap = 3 } = props;
+export function PagedList<Query extends PagedQueryState>(props: PagedListProps<Query>): ReactNode {
+  const { query, renderItem, empty, header, footer, skeleton, gap = 3, onRefresh } = props;
   const { data, error, isPaused, refetch, hasNextPage, isFetchNextPageError, isFetchingNextPage } = query;
   const items = useMemo(() => itemsOf(data), [data]);
-  const refreshControl = usePullToRefresh(refetch);
+  const refreshControl = usePullToRefresh(onRefresh ?? refetch);
   const firstPages = { data, isPaused, refetch, error: isFetchNextPageError ? null : error };
   const hasTop = !!header || items.length === 0 || !!firstPages.error;
   const fetchMore = (): Promise<unknown> => query.fetchNextPage({ cancelRefetch: !isFetchingNextPage });

@@ -12,7 +12,7 @@ import { Text } from './text';
 import { RADIUS, SIZE, space, useColors } from './tokens';
 import { useWide } from './use-wide';
 
-interface SheetProps {
+export interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;

@@ -1,9 +1,18 @@
 import * as z from 'zod';
+import { fault } from '../text/field-faults';
 import type { Endpoints } from './endpoint';
 import { id, idParam, instantOut, paragraph } from './fields';
 import { pageOf, pageQuery } from './paging';
 
 export const MAX_REVIEW_LENGTH = 1000;
+
+const stars = z
+  .int()
+  .refine(
+    (count) => count >= 1 && count <= 5,
+    fault({ en: 'Choose from 1 to 5 stars.', fr: 'Choisissez de 1 à 5 étoiles.' }),
+  )
+  .meta({ minimum: 1, maximum: 5 });
 
 const review = z.object({
   id: z.string(),
@@ -24,7 +33,7 @@ export const reviewsApi = {
     access: 'customer',
     body: z.object({
       bookingId: id,
-      stars: z.int().min(1).max(5),
+      stars,
       comment: paragraph(0, MAX_REVIEW_LENGTH).nullish(),
     }),
     status: 201,

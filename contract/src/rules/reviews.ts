@@ -1,3 +1,5 @@
+import { UNNAMED } from '../text/account-names';
+import type { Language } from '../text/language';
 import type { BookingStatus } from './booking-status';
 import { DAY } from './durations';
 
@@ -8,7 +10,7 @@ interface Job {
   statusHistory: { status: BookingStatus; at: string }[];
 }
 
-export type ReviewRefusal = 'wrong_status' | 'already_reviewed' | 'review_closed';
+type ReviewRefusal = 'wrong_status' | 'already_reviewed' | 'review_closed';
 
 /** A job is reviewed once, within 90 days of its completion. Null means that it can be now. */
 export function whyNotReviewable(job: Job, now: Date): ReviewRefusal | null {
@@ -19,8 +21,8 @@ export function whyNotReviewable(job: Job, now: Date): ReviewRefusal | null {
 }
 
 /** "Camille D.", which is all that a review shows of its author. */
-export function firstNameAndInitial(displayName: string): string {
+export function authorName(displayName: string, language: Language): string {
   const [firstName = '', ...others] = displayName.normalize().trim().split(/\s+/);
   const initial = others.flatMap((word) => /\p{L}/u.exec(word)?.[0] ?? []).pop();
-  return initial ? `${firstName} ${initial.toUpperCase()}.` : firstName;
+  return initial ? `${firstName} ${initial.toUpperCase()}.` : firstName || UNNAMED.customer[language];
 }

@@ -1,1 +1,40 @@
-export const photos = {} as const;
+export const photos = {
+  photos: 'Photos',
+  add: 'Add photo',
+  addShort: 'Add photo',
+  nth: 'Photo {{number}} of {{total}}',
+  removeNth: 'Remove photo {{number}}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  notLoaded: 'This photo could not be loaded.',
+  sending: 'Sending photo',
+  retry: 'Retry sending this photo',
+  drop: 'Do not send this photo',
+  notSent: 'A photo was not sent: retry or remove it. {{cause}}',
+  leftOut_one: 'There was no room for {{count}} photo, so it was left out.',
+  leftOut_other: 'There was no room for {{count}} photos, so they were left out.',
+  sources: { camera: 'Take a photo', library: 'Choose from your photos' },
+  problems: {
+    heic: 'This browser cannot read HEIC photos. Save it as a JPEG, then add it again.',
+    unreadable: 'That file is not a photo, or is damaged. Choose a JPEG or PNG.',
+    cameraRefused: 'Allow this app to use the camera in your phone’s settings, then try again.',
+    libraryRefused: 'Allow this app to see your photos in your phone’s settings, then try again.',
+    noCamera: 'The camera could not be opened. Choose from your photos instead.',
+  },
+  removal: {
+    title: 'Remove this photo?',
+    message: 'It will be deleted from your profile.',
+    confirm: 'Remove photo',
+  },
+  profile: {
+    label: 'Profile photo',
+    add: 'Add a profile photo',
+    change: 'Change photo',
+    remove: 'Remove',
+    removeInFull: 'Remove profile photo',
+  },
+  pastWork: {
+    title: 'Past work',
+    hint: 'Up to {{max}} photos that anyone can see. Ask your customer before you show their home.',
+  },
+} as const;

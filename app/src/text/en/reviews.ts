@@ -1,1 +1,37 @@
-export const reviews = {} as const;
+export const reviews = {
+  title: 'Reviews',
+  one: 'Review',
+  by: 'Review by {{name}}',
+  outOfFive: 'out of 5',
+  spread_one: '{{stars}}: {{count}} review',
+  spread_other: '{{stars}}: {{count}} reviews',
+  none: { title: 'No reviews yet', detail: 'Only a customer whose job was completed can leave one.' },
+  form: {
+    title: 'Your review',
+    question: 'How did it go?',
+    rating: 'Rating',
+    comment: 'Comment (optional)',
+    prompt: 'Were they on time? Was the work good, and the price as agreed?',
+    limit: 'Up to {{max}} characters.',
+    shownAs: 'Your review is public, signed “{{name}}”, and cannot be changed afterwards.',
+    submit: 'Submit review',
+    thanks: 'Thank you. Your review is on their profile.',
+    toBooking: 'See the booking',
+  },
+  refusals: {
+    wrong_status: 'A job can be reviewed once it is completed.',
+    already_reviewed: 'You have already reviewed this job.',
+    review_closed: 'Reviews close 90 days after the job.',
+  },
+  reply: {
+    theirs: 'The tradesperson’s reply',
+    yours: 'Your reply',
+    write: 'Reply',
+    edit: 'Edit reply',
+    title: 'Reply to {{name}}',
+    hint: 'Everyone who sees the review will see your reply.',
+    publish: 'Publish reply',
+    remove: 'Remove reply',
+    removeTitle: 'Remove your reply?',
+  },
+} as const;

@@ -15,4 +15,10 @@ export const ui = {
   nextMonth: 'Next month',
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
+  unsaved: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    discard: 'Discard',
+    keep: 'Keep editing',
+  },
 } as const;

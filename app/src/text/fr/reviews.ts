@@ -1,4 +1,43 @@
 import type { reviews as english } from '../en/reviews';
 import type { Translation } from '../translation';
 
-export const reviews: Translation<typeof english> = {};
+export const reviews: Translation<typeof english> = {
+  title: 'Avis',
+  one: 'Avis',
+  by: 'Avis de {{name}}',
+  outOfFive: 'sur 5',
+  spread_one: '{{stars}} : {{count}} avis',
+  spread_other: '{{stars}} : {{count}} avis',
+  none: {
+    title: 'Pas encore d’avis',
+    detail: 'Seul un client dont l’intervention est terminée peut en laisser un.',
+  },
+  form: {
+    title: 'Votre avis',
+    question: 'Comment cela s’est-il passé ?',
+    rating: 'Note',
+    comment: 'Commentaire (facultatif)',
+    prompt: 'Ponctualité, qualité du travail, respect du prix convenu…',
+    limit: '{{max}} caractères au plus.',
+    shownAs: 'Votre avis est public, signé « {{name}} », et ne pourra plus être modifié.',
+    submit: 'Publier l’avis',
+    thanks: 'Merci. Votre avis figure sur son profil.',
+    toBooking: 'Voir la réservation',
+  },
+  refusals: {
+    wrong_status: 'Vous pourrez donner votre avis une fois l’intervention terminée.',
+    already_reviewed: 'Vous avez déjà donné votre avis sur cette intervention.',
+    review_closed: 'Les avis sont clos 90 jours après l’intervention.',
+  },
+  reply: {
+    theirs: 'Réponse de l’artisan',
+    yours: 'Votre réponse',
+    write: 'Répondre',
+    edit: 'Modifier la réponse',
+    title: 'Répondre à {{name}}',
+    hint: 'Votre réponse sera visible de tous ceux qui lisent l’avis.',
+    publish: 'Publier la réponse',
+    remove: 'Retirer la réponse',
+    removeTitle: 'Retirer votre réponse ?',
+  },
+};

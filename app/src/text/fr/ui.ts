@@ -18,4 +18,10 @@ export const ui: Translation<typeof english> = {
   nextMonth: 'Mois suivant',
   stars_one: '{{count}} étoile',
   stars_other: '{{count}} étoiles',
+  unsaved: {
+    title: 'Abandonner vos modifications ?',
+    message: 'Votre saisie n’a pas été enregistrée.',
+    discard: 'Abandonner',
+    keep: 'Continuer la saisie',
+  },
 };

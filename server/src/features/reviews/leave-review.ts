@@ -5,7 +5,7 @@ import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { bookingNotice } from '../bookings/booking-notice';
-import { lockOwnBooking } from '../bookings/read-bookings';
+import { changeOwnBooking } from '../bookings/change-own-booking';
 import { notify } from '../notifications/notify';
 import { recountRatings } from './recount-ratings';
 import { REVIEWED } from './review-news';
@@ -19,8 +19,7 @@ const GONE: Translated = {
 };
 
 export function leaveReview({ db, caller, body, now, language }: Call<Create>): Promise<Answer<Create>> {
-  return db.transaction().execute(async (trx) => {
-    const booking = await lockOwnBooking(trx, body.bookingId, caller);
+  return changeOwnBooking({ db, caller, params: { id: body.bookingId } }, async (trx, booking) => {
     const refusal = whyNotReviewable(booking, now);
     if (refusal) throw new ApiError(refusal);
     if (booking.tradesperson.deleted) throw new ApiError('review_closed', { message: GONE });

@@ -1,0 +1,63 @@
+import Camera from 'lucide-react-native/icons/camera';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Field, type FieldProps } from '../../ui/field';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { PhotoStrip } from './photo-strip';
+import { Tile } from './tile';
+import { UploadTile } from './upload-tile';
+import { usePhotoPicker } from './use-photo-picker';
+import { useUploads } from './use-uploads';
+
+export interface PhotoEditorProps extends Partial<FieldProps> {
+  urls: readonly string[];
+  max: number;
+  onAdd: (url: string) => unknown;
+  onRemove: (url: string) => void;
+  /** True while a chosen photo is not yet among `urls`, a failed one included, so that no form is sent without it. */
+  onBusyChange?: (busy: boolean) => void;
+}
+
+export function PhotoEditor({
+  urls,
+  max,
+  onAdd,
+  onRemove,
+  onBusyChange,
+  ...field
+}: PhotoEditorProps): ReactNode {
+  const { t } = useTranslation('photos');
+  const { uploads, add, retry, drop } = useUploads(onAdd);
+  const room = max - urls.length - uploads.length;
+  const picker = usePhotoPicker(room, add);
+
+  const busy = picker.picking || uploads.length > 0;
+  const report = useEffectEvent((state: boolean) => onBusyChange?.(state));
+  useEffect(() => {
+    if (!busy) return undefined;
+    report(true);
+    return () => report(false);
+  }, [busy]);
+
+  const failure = uploads.find((upload) => upload.error)?.error;
+  const error = failure ? t('notSent', { cause: failure }) : (picker.problem ?? field.error);
+  return (
+    <Field label={t('photos')} {...field} error={error}>
+      <PhotoStrip urls={urls} onRemove={onRemove}>
+        {uploads.map((upload) => (
+          <UploadTile key={upload.key} upload={upload} onRetry={retry} onDrop={drop} />
+        ))}
+        {room > 0 && (
+          <Tile vacant action={{ label: t('add'), onPress: picker.open }}>
+            <Icon icon={Camera} size="large" color="primary" />
+            <Text variant="smallStrong" color="primary">
+              {t('addShort')}
+            </Text>
+          </Tile>
+        )}
+      </PhotoStrip>
+      {picker.sheet}
+    </Field>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../ui/row';
+import { SideScroll } from '../../ui/side-scroll';
+import { PhotoViewer } from './photo-viewer';
+import { StoredPhoto } from './stored-photo';
+import { Tile } from './tile';
+
+interface PhotoStripProps {
+  urls: readonly string[];
+  /** One line that runs to the screen's edges, in place of wrapping. */
+  scroll?: boolean;
+  onRemove?: (url: string) => void;
+  /** Further tiles. */
+  children?: ReactNode;
+}
+
+/** Thumbnails that open full screen. */
+export function PhotoStrip({ urls, scroll, onRemove, children }: PhotoStripProps): ReactNode {
+  const { t } = useTranslation('photos');
+  const [opened, setOpened] = useState<number>();
+  if (urls.length === 0 && !children) return null;
+
+  const tiles = (
+    <Row wrap={!scroll}>
+      {urls.map((url, index) => (
+        <Tile
+          key={url}
+          action={{
+            label: t('nth', { number: index + 1, total: urls.length }),
+            onPress: () => setOpened(index),
+          }}
+          removal={onRemove && { label: t('removeNth', { number: index + 1 }), onPress: () => onRemove(url) }}
+        >
+          <StoredPhoto url={url} size="thumbnail" />
+        </Tile>
+      ))}
+      {children}
+    </Row>
+  );
+  return (
+    <>
+      {scroll ? <SideScroll>{tiles}</SideScroll> : tiles}
+      {opened !== undefined && (
+        <PhotoViewer urls={urls} first={opened} onClose={() => setOpened(undefined)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import Camera from 'lucide-react-native/icons/camera';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSetProfilePhoto } from '../../data/photos';
+import { useUser } from '../../data/session';
+import { Button } from '../../ui/button';
+import { Field } from '../../ui/field';
+import { Row } from '../../ui/row';
+import { PersonAvatar } from './person-avatar';
+import { RemovePhotoSheet } from './remove-photo-sheet';
+import { UploadTile } from './upload-tile';
+import { usePhotoPicker } from './use-photo-picker';
+import { useUploads } from './use-uploads';
+
+/** Saves by itself, apart from any form around it. */
+export function ProfilePhotoField(): ReactNode {
+  const { t } = useTranslation('photos');
+  const { displayName, photoUrl } = useUser();
+  const change = useSetProfilePhoto();
+  const removal = useSetProfilePhoto();
+  const { uploads, add, retry, drop } = useUploads((url) => change.mutateAsync({ body: { photoUrl: url } }));
+  const [upload] = uploads;
+  const picker = usePhotoPicker(1, add);
+  const [removing, setRemoving] = useState(false);
+  const close = (): void => setRemoving(false);
+
+  return (
+    <Field label={t('profile.label')} hideLabel error={upload?.error ?? picker.problem}>
+      <Row gap={4}>
+        <PersonAvatar name={displayName} photoUrl={photoUrl} size="large" />
+        {upload ? (
+          <UploadTile upload={upload} onRetry={retry} onDrop={drop} />
+        ) : (
+          <Row wrap grow>
+            <Button
+              small
+              variant="secondary"
+              icon={Camera}
+              label={t(photoUrl ? 'profile.change' : 'profile.add')}
+              onPress={picker.open}
+            />
+            {!!photoUrl && (
+              <Button
+                small
+                variant="quietDanger"
+                label={t('profile.remove')}
+                spokenLabel={t('profile.removeInFull')}
+                onPress={() => setRemoving(true)}
+              />
+            )}
+          </Row>
+        )}
+      </Row>
+      {picker.sheet}
+      {removing && (
+        <RemovePhotoSheet
+          removal={removal}
+          onConfirm={() => removal.mutate({ body: { photoUrl: null } }, { onSuccess: close })}
+          onClose={close}
+        />
+      )}
+    </Field>
+  );
+}

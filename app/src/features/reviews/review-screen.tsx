@@ -1,0 +1,38 @@
+import { whyNotReviewable } from '@tradesman/contract/rules/reviews';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { bookingsApi } from '@tradesman/contract/api/bookings';
+import { KEPT_OFFLINE, useRead } from '../../data/use-endpoint';
+import { useNow } from '../../data/session';
+import { EmptyState } from '../../ui/empty-state';
+import { Star } from '../../ui/icons';
+import { Loaded } from '../../ui/loaded';
+import { Screen } from '../../ui/screen';
+import { ReviewForm } from './review-form';
+
+export function ReviewScreen(): ReactNode {
+  const { t } = useTranslation('reviews');
+  const { id: bookingId } = useLocalSearchParams<{ id: string }>();
+  const booking = useRead(bookingsApi.get, { params: { id: bookingId } }, KEPT_OFFLINE);
+  const now = useNow();
+  const refusal = booking.data && whyNotReviewable(booking.data, now);
+  const toBooking = (): void => router.dismissTo(`/booking/${bookingId}`);
+
+  if (booking.data && !refusal) return <ReviewForm booking={booking.data} onDone={toBooking} />;
+  return (
+    <Screen back title={t('form.title')}>
+      <Loaded query={booking}>
+        {() =>
+          refusal && (
+            <EmptyState
+              icon={Star}
+              title={t(`refusals.${refusal}`)}
+              action={{ label: t('form.toBooking'), onPress: toBooking }}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
