@@ -8,22 +8,21 @@ import { space } from './tokens';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
 interface Pages<Item> {
-  pages: { items: Item[] }[];
+  // TypeScript may give up inferring through an array inside another of the same kind.
+  pages: readonly { items: Item[] }[];
 }
 
 /** What is needed of a TanStack infinite query's result. */
-interface PagedQueryState extends QueryState<Pages<{ id: string }>> {
+interface PagedQueryState<Item> extends QueryState<Pages<Item>> {
   hasNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage: (options?: { cancelRefetch: boolean }) => Promise<unknown>;
   isFetchingNextPage: boolean;
 }
 
-type ItemOf<Query extends PagedQueryState> = NonNullable<Query['data']>['pages'][number]['items'][number];
-
-interface PagedListProps<Query extends PagedQueryState> {
-  query: Query;
-  renderItem: (item: ItemOf<Query>, index: number, items: ItemOf<Query>[]) => ReactElement | null;
+interface PagedListProps<Item> {
+  query: PagedQueryState<Item>;
+  renderItem: (item: Item, index: number, items: Item[]) => ReactElement | null;
   empty: ReactNode;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
@@ -35,7 +34,7 @@ interface PagedListProps<Query extends PagedQueryState> {
 }
 
 /** Fills a `<Screen scroll={false}>` with a list that pages as it scrolls. */
-export function PagedList<Query extends PagedQueryState>(props: PagedListProps<Query>): ReactNode {
+export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactNode {
   const { query, renderItem, empty, header, footer, skeleton, gap = 3, onRefresh } = props;
   const { data, error, isPaused, refetch, hasNextPage, isFetchNextPageError, isFetchingNextPage } = query;
   const items = useMemo(() => itemsOf(data), [data]);
