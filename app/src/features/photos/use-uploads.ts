@@ -33,20 +33,16 @@ export function useUploads(onUploaded: (url: string) => unknown): Uploads {
   }
 
   const handOver = useEffectEvent(onUploaded);
-  const sendNext = useEffectEvent(async (signal: AbortSignal) => {
+  const sendNext = useEffectEvent((signal: AbortSignal) => {
     if (!next) return;
-    try {
-      const { url } = await uploadPhoto(next.jpeg, signal, (sent) => update(next.key, { sent }));
-      if (signal.aborted) return;
-      await handOver(url);
-      drop(next.key);
-    } catch (error) {
-      if (!signal.aborted) update(next.key, { error: (error as Error).message });
-    }
+    uploadPhoto(next.jpeg, signal, (sent) => update(next.key, { sent }))
+      .then(({ url }) => signal.aborted || handOver(url))
+      .then(() => drop(next.key))
+      .catch((error: Error) => signal.aborted || update(next.key, { error: error.message }));
   });
   useEffect(() => {
     const sending = new AbortController();
-    void sendNext(sending.signal);
+    sendNext(sending.signal);
     return () => sending.abort();
   }, [next?.key]);
 
