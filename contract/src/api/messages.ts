@@ -3,8 +3,6 @@ import type { Endpoints } from './endpoint';
 import { id, idParam, instantOut, paragraph } from './fields';
 import { pageOf, pageQuery } from './paging';
 
-export const MAX_MESSAGE_LENGTH = 2000;
-
 const message = z.object({
   id: z.string(),
   senderId: z.string(),
@@ -32,7 +30,7 @@ export const messagesApi = {
     rateLimit: { max: 120, seconds: 600 },
     params: idParam,
     body: z.object({
-      text: paragraph(1, MAX_MESSAGE_LENGTH),
+      text: paragraph(1, 2000),
       id: id
         .nullish()
         .describe('Chosen by the sender, so that sending again after a lost reply adds nothing.'),

@@ -1,4 +1,16 @@
 import type { notifications as english } from '../en/notifications';
 import type { Translation } from '../translation';
 
-export const notifications: Translation<typeof english> = {};
+export const notifications: Translation<typeof english> = {
+  title: 'Alertes',
+  today: 'Aujourd’hui',
+  yesterday: 'Hier',
+  new: 'Nouveau',
+  empty: {
+    title: 'Aucune alerte pour le moment',
+    body: 'Le suivi de vos réservations, vos messages et vos rappels s’afficheront ici.',
+    action: 'Voir vos réservations',
+  },
+  notAllowed: { body: 'Recevez les alertes sur cet appareil.', action: 'Autoriser' },
+  turnedOff: { body: 'Les alertes et les rappels sont désactivés.', action: 'Modifier' },
+};

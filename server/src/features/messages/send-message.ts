@@ -4,7 +4,7 @@ import { otherParty } from '@tradesman/contract/rules/transitions';
 import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError, invalidField } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { lockOwnBooking } from '../bookings/read-bookings';
+import { changeOwnBooking } from '../bookings/change-own-booking';
 import { announceMessage } from './announce-message';
 import { conversationIsOpen, toMessage } from './conversation';
 
@@ -18,16 +18,9 @@ const ID_TAKEN: Translated = {
   fr: 'Un autre message porte cet identifiant.',
 };
 
-export function sendMessage({
-  db,
-  caller,
-  params,
-  body,
-  now,
-}: Call<typeof messagesApi.send>): Promise<Message> {
-  return db.transaction().execute(async (trx) => {
-    // The lock makes a booking's messages commit in the order of their numbers.
-    const booking = await lockOwnBooking(trx, params.id, caller);
+export function sendMessage(call: Call<typeof messagesApi.send>): Promise<Message> {
+  const { caller, params, body, now } = call;
+  return changeOwnBooking(call, async (trx, booking) => {
     await trx
       .selectFrom('bookings as b')
       .select('id')

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../features/shell/not-found-screen';
+export { InboxScreen as default } from '../../../features/notifications/inbox-screen';

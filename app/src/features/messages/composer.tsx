@@ -1,0 +1,51 @@
+import { randomUUID } from 'expo-crypto';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { failedWith } from '../../data/client';
+import { useOnline } from '../../data/connection';
+import { useSendMessage } from '../../data/messages';
+import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/row';
+import { TextField } from '../../ui/text-field';
+import { useDraft } from './use-draft';
+
+export function Composer({ bookingId }: { bookingId: string }): ReactNode {
+  const { t } = useTranslation('messages');
+  const online = useOnline();
+  const draft = useDraft(bookingId);
+  const { mutateAsync, error, isPending, variables } = useSendMessage();
+  const text = draft.text.trim();
+
+  function send(): void {
+    // A try that seemed to fail may have arrived. With the same id, the server keeps one copy.
+    const body = error && variables?.body.text === text ? variables.body : { id: randomUUID(), text };
+    mutateAsync({ params: { id: bookingId }, body }).then(
+      () => draft.removeSent(draft.text),
+      () => {},
+    );
+  }
+
+  return (
+    <Row align="start">
+      <TextField
+        grow
+        multiline
+        lines={2}
+        hideLabel
+        label={t('write')}
+        placeholder={t('write')}
+        value={draft.text}
+        onChangeText={draft.change}
+        error={(failedWith(error, 'invalid') && error.fields.text) || error?.message}
+      />
+      <IconButton
+        icon={SendHorizontal}
+        variant="primary"
+        label={t('send')}
+        disabled={!text || !online || isPending}
+        onPress={send}
+      />
+    </Row>
+  );
+}
