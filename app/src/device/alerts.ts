@@ -5,7 +5,7 @@ export type AlertPermission = 'granted' | 'askable' | 'refused';
 /** The system's own notifications. */
 export interface Alerts {
   permission: () => Promise<AlertPermission>;
-  askPermission: () => Promise<void>;
+  askPermission: () => Promise<unknown>;
   show: (key: string, message: PushMessage) => Promise<void>;
   /** Null where nothing can alert once the app is closed. */
   whileClosed: {

@@ -10,7 +10,7 @@ const tapListeners = new Set<(data: PushMessage['data']) => void>();
 export const browserAlerts: Alerts = {
   // Safari on an iPhone has no Notification at all.
   permission: async () => ('Notification' in window ? PERMISSIONS[Notification.permission] : 'refused'),
-  askPermission: async () => void (await Notification.requestPermission()),
+  askPermission: () => Notification.requestPermission(),
   whileClosed: null,
 
   async show(key, { title, body, data }) {

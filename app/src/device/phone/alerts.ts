@@ -46,7 +46,7 @@ export const phoneAlerts: Alerts = {
     if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
     return canAskAgain ? 'askable' : 'refused';
   },
-  askPermission: async () => void (await Notifications.requestPermissionsAsync()),
+  askPermission: () => Notifications.requestPermissionsAsync(),
   show: present,
 
   whileClosed: {

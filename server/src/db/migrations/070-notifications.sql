@@ -2,7 +2,9 @@ create table notifications (
   id uuid primary key,
   seq bigint generated always as identity,
   user_id uuid not null references users,
-  booking_id uuid references bookings,
+  -- No foreign key, here or from alerts: its check reads an index page that other SERIALIZABLE bookings write,
+  -- so they would abort each other.
+  booking_id uuid,
   kind text not null,
   title text not null,
   body text not null,
@@ -34,7 +36,7 @@ create table push_tokens (
 -- A push or a mail that is still on its way.
 create table alerts (
   id bigint primary key generated always as identity,
-  notification_id uuid not null references notifications on delete cascade,
+  notification_id uuid not null,
   -- The phone to push to, or null for mail. No foreign key: a sign-out must never fail somebody's booking.
   session_id uuid,
   -- Set once Expo has taken the push, until its receipt is read.

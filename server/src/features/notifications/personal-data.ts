@@ -11,7 +11,9 @@ export const personalData: Feature['personalData'] = {
         .orderBy('seq')
         .execute(),
     async erase(trx, userId) {
-      await trx.deleteFrom('notifications').where('userId', '=', userId).execute();
+      await sql`
+        with erased as (delete from notifications where user_id = ${userId} returning id)
+        delete from alerts where notification_id in (select id from erased)`.execute(trx);
       // What the other parties were told names the person, and may quote them.
       await sql`
         update notifications set body = plain_body
