@@ -1,6 +1,6 @@
 import { travelMinutes } from '@tradesman/contract/rules/distance';
 import { MINUTE } from '@tradesman/contract/rules/durations';
-import { openSession } from '@tradesman/server/features/auth/open-session';
+import { sha256 } from '@tradesman/server/http/access';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { client } from '../support/client';
@@ -19,10 +19,14 @@ beforeAll(async () => {
   const now = new Date(THURSDAY_NOON);
   const rows = Array(64).fill({ role: 'customer', displayName: 'Camille', createdAt: now });
   const users = await first.db.insertInto('users').values(rows).returning('id').execute();
-  const sessions = await Promise.all(
-    users.map(({ id }) => first.db.transaction().execute((trx) => openSession(trx, id, now))),
-  );
-  crowd = sessions.map(({ token }, index) => client(index % 2 ? second.url : first.url, token));
+  const sessions = users.map(({ id }) => ({
+    userId: id,
+    tokenHash: sha256(id),
+    createdAt: now,
+    lastUsedAt: now,
+  }));
+  await first.db.insertInto('sessions').values(sessions).execute();
+  crowd = users.map(({ id }, index) => client(index % 2 ? second.url : first.url, id));
 });
 afterAll(() => second.stop());
 

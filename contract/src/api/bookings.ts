@@ -17,6 +17,7 @@ import {
 import { pageOf, pageQuery } from './paging';
 
 export const MAX_JOB_PHOTOS = 3;
+export const MAX_REASON_LENGTH = 500;
 
 const status = z.enum(BOOKING_STATUSES);
 
@@ -89,7 +90,7 @@ export const booking = z.object({
   cancelSide: z.enum(ROLES).nullable().describe('The party that a cancellation is put down to.'),
   openProposal: proposal.nullable(),
   acceptedProposals: z.array(proposal),
-  noShow: noShow.nullable(),
+  noShow: noShow.nullable().describe('Null once the booking has closed.'),
   reviewed: z.boolean(),
   unreadMessages: z.number(),
   createdAt: instantOut,
@@ -158,7 +159,7 @@ export const bookingsApi = {
     summary: 'Confirm, decline, cancel, start or complete a booking',
     access: 'signed_in',
     params: idParam,
-    body: z.object({ status, reason: line(0, 500).nullish() }),
+    body: z.object({ status, reason: line(0, MAX_REASON_LENGTH).nullish() }),
     response: booking,
   },
   usedTradespeople: {

@@ -58,6 +58,10 @@ export function openTransitions(booking: TimedBooking, role: Role, now: Date): T
   return transitionsOf(role).filter((transition) => isOpen(transition, booking, now));
 }
 
+export function takesReason(status: BookingStatus): boolean {
+  return status === 'cancelled' || status === 'declined';
+}
+
 /** Starting this early is allowed, but is more likely a slip of the thumb. */
 export function isEarlyToStart({ slotStart }: TimedBooking, now: Date): boolean {
   return since(slotStart, now) < -HOUR;

@@ -1,9 +1,9 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/schema';
 import { lockDiaries } from '../availability/diary-lock';
-import { applyTransition, type Change } from './apply-transition';
+import { applyTransition, BOOKINGS_PER_STATEMENT, type Change } from './apply-transition';
 
-const BATCH_SIZE = 250;
+const READ_AT_ONCE = 20_000;
 
 /**
  * For the minute job, in batches that each hold their diaries briefly. `isDue` must stop being true of a booking
@@ -16,20 +16,21 @@ export async function applyToAllDue(
   now: Date,
 ): Promise<void> {
   for (;;) {
-    const batch = await db
-      .selectFrom('bookings')
-      .select(['id', 'tradespersonId'])
-      .where(isDue)
-      .limit(sql.lit(BATCH_SIZE))
-      .execute();
-    if (batch.length === 0) return;
-    const ids = batch.map((booking) => booking.id);
-    const tradespersonIds = batch.map((booking) => booking.tradespersonId);
+    // By tradesperson, so that each one's search listing is rewritten once and not for every booking.
+    const { rows: due } = await sql<{ id: string; tradespersonId: string }>`
+      with due as materialized (select id, tradesperson_id from bookings where ${isDue})
+      select * from due order by tradesperson_id limit ${READ_AT_ONCE}`.execute(db);
+    if (due.length === 0) return;
 
-    await db.transaction().execute(async (trx) => {
-      await lockDiaries(trx, tradespersonIds);
-      // Asked again, since one may have been moved or answered during the wait.
-      await applyTransition(trx, sql`id = any(${ids}) and ${isDue}`, change, now);
-    });
+    while (due.length > 0) {
+      const batch = due.splice(0, BOOKINGS_PER_STATEMENT);
+      const ids = batch.map((booking) => booking.id);
+      const tradespersonIds = batch.map((booking) => booking.tradespersonId);
+      await db.transaction().execute(async (trx) => {
+        await lockDiaries(trx, tradespersonIds);
+        // Asked again, since one may have been moved or answered meanwhile.
+        await applyTransition(trx, sql`id = any(${ids}) and ${isDue}`, change, now);
+      });
+    }
   }
 }

@@ -10,6 +10,9 @@ import { bookingNotice } from './booking-notice';
 import { readBookings, type StoredBooking } from './read-bookings';
 import { statusNews } from './status-news';
 
+// Few enough to stay well inside the time allowed to one query.
+export const BOOKINGS_PER_STATEMENT = 250;
+
 export interface Change {
   transition: Transition;
   by: string | null;

@@ -2,15 +2,12 @@ import { TRANSITIONS } from '@tradesman/contract/rules/transitions';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/schema';
 import { lockDiaries } from '../availability/diary-lock';
-import { applyTransition } from './apply-transition';
+import { applyTransition, BOOKINGS_PER_STATEMENT } from './apply-transition';
 
 type Occasion =
   | { cause: 'deletion' | 'suspension'; userId: string; otherId?: never }
   /** `userId` blocked `otherId`. */
   | { cause: 'block'; userId: string; otherId: string };
-
-// Each statement must stay well inside the time allowed to a request's queries.
-const BATCH_SIZE = 500;
 
 /**
  * Cancels a user's bookings with notice. It takes the locks itself, so it comes first in its transaction.
@@ -53,6 +50,6 @@ export async function cancelActiveBookings(
   };
   const ids = bookings.map((booking) => booking.id);
   while (ids.length > 0) {
-    await applyTransition(trx, sql`id = any(${ids.splice(0, BATCH_SIZE)})`, change, now);
+    await applyTransition(trx, sql`id = any(${ids.splice(0, BOOKINGS_PER_STATEMENT)})`, change, now);
   }
 }

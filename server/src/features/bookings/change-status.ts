@@ -1,5 +1,5 @@
 import type { Booking, bookingsApi } from '@tradesman/contract/api/bookings';
-import { openTransitions, transitionsOf } from '@tradesman/contract/rules/transitions';
+import { openTransitions, takesReason, transitionsOf } from '@tradesman/contract/rules/transitions';
 import { sql } from 'kysely';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
@@ -23,7 +23,7 @@ export function changeStatus(call: Call<typeof bookingsApi.changeStatus>): Promi
     const change: Change = {
       transition,
       by: caller.id,
-      reason: reason && (status === 'cancelled' || status === 'declined') ? reason : null,
+      reason: reason && takesReason(status) ? reason : null,
       cancellation: status === 'cancelled' ? { cause: 'choice', side: caller.role } : undefined,
       nextReminderAt: firstReminderAt({ ...booking, status }, now),
     };

@@ -1,5 +1,5 @@
 import type { bookingsApi } from '@tradesman/contract/api/bookings';
-import type { Position } from '@tradesman/contract/rules/distance';
+import type { ServiceArea } from '@tradesman/contract/rules/service-area';
 import type { Trade } from '@tradesman/contract/rules/trades';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
@@ -10,15 +10,13 @@ import { areaOf } from '../places/area-of';
 import { isBookableBy } from '../tradespeople/is-visible';
 
 /** A service that this customer may book, with what a booking needs of its tradesperson. */
-export interface Offer {
+export interface Offer extends ServiceArea {
   name: string;
   priceFrom: number | null;
   currency: string;
   durationMinutes: number;
   trades: Trade[];
   timezone: string;
-  base: Position;
-  serviceRadiusKm: number;
 }
 
 interface RequestFacts {
@@ -45,7 +43,7 @@ export async function readRequestFacts(
       (select json_build_object(
          'name', name, 'priceFrom', price_from, 'currency', services.currency, 'durationMinutes', duration_minutes,
          'trades', trades, 'timezone', timezone, 'serviceRadiusKm', service_radius_km,
-         'base', json_build_object('lat', base_lat, 'lon', base_lon))
+         'baseLat', base_lat, 'baseLon', base_lon)
        from services join profiles on profiles.user_id = services.tradesperson_id
        where services.id = ${body.serviceId} and services.tradesperson_id = ${tradespersonId}
          and ${isBookableBy(tradespersonId, caller.id)}) as offer,

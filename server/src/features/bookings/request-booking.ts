@@ -1,6 +1,6 @@
 import type { Booking, bookingsApi } from '@tradesman/contract/api/bookings';
-import { haversineKm } from '@tradesman/contract/rules/distance';
 import { MINUTE, shift } from '@tradesman/contract/rules/durations';
+import { serves } from '@tradesman/contract/rules/service-area';
 import { sql } from 'kysely';
 import { sqlState } from '../../db/driver';
 import type { Db, Trx } from '../../db/schema';
@@ -35,11 +35,18 @@ export async function requestBooking(request: Request): Promise<Booking> {
     const { repeatOf, openRequests, offer, diary, area } = await readRequestFacts(connection, request);
     if (repeatOf) return readOwnBooking(connection, repeatOf, caller);
     if (!offer) throw notFound();
-    if (haversineKm(offer.base, body) > offer.serviceRadiusKm) throw new ApiError('outside_area');
+    if (!serves(offer, body)) throw new ApiError('outside_area');
     requireFreeSlot(diary, { ...body, durationMinutes: offer.durationMinutes }, now);
     if (openRequests >= MAX_OPEN_REQUESTS) throw new ApiError('too_many_open_requests');
 
-    return serializably(connection, (trx) => insertBooking(trx, request, offer, area));
+    const photos = {
+      ownerId: caller.id,
+      urls: body.photoUrls ?? [],
+      use: 'job',
+      field: 'photoUrls',
+    } as const;
+    const photoIds = await claimPhotos(connection, photos, now);
+    return serializably(connection, (trx) => insertBooking(trx, request, { offer, area, photoIds }));
   });
   return showBooking(booking, 'customer', now);
 }
@@ -59,12 +66,9 @@ async function serializably<T>(db: Db, work: (trx: Trx) => Promise<T>): Promise<
 async function insertBooking(
   trx: Trx,
   { caller, headers, body, now }: Request,
-  offer: Offer,
-  area: string | null,
+  { offer, area, photoIds }: { offer: Offer; area: string | null; photoIds: string[] },
 ): Promise<StoredBooking> {
   const slotStart = new Date(body.slotStart);
-  const photos = { ownerId: caller.id, urls: body.photoUrls ?? [], use: 'job', field: 'photoUrls' } as const;
-  const photoIds = await claimPhotos(trx, photos, now);
   const booking = await readBooking(
     trx,
     sql`

@@ -52,10 +52,7 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
     openProposal:
       proposals.find((proposal) => proposal.status === 'open' && isOpenTo(proposal, booking, now)) ?? null,
     acceptedProposals: proposals.filter((proposal) => proposal.status === 'accepted'),
-    noShow: booking.noShowSide && {
-      side: booking.noShowSide,
-      localDeadline: booking.noShowDeadline && zone.localTime(booking.noShowDeadline.getTime()),
-    },
+    noShow: showNoShow(booking),
     reviewed: booking.reviewed,
     unreadMessages: booking[viewer].unreadMessages,
     createdAt: booking.createdAt.toISOString(),
@@ -104,4 +101,12 @@ function showPlace(
       ? null
       : roundKm(haversineKm({ lat: baseLat, lon: baseLon }, position));
   return { ...door, ...position, distanceKm };
+}
+
+function showNoShow({ active, noShowSide, noShowDeadline, timezone }: StoredBooking): Booking['noShow'] {
+  if (!active || !noShowSide) return null;
+  return {
+    side: noShowSide,
+    localDeadline: noShowDeadline && zoneNamed(timezone).localTime(noShowDeadline.getTime()),
+  };
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../features/shell/not-found-screen';
+export { BookingsScreen as default } from '../../../features/bookings/bookings-screen';

@@ -1,0 +1,110 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
+import { BOOKABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSlots } from '../../data/availability';
+import { useRequestBooking } from '../../data/bookings';
+import { failedWith } from '../../data/client';
+import { useOnline } from '../../data/connection';
+import { useNow } from '../../data/session';
+import { useSchemaForm } from '../../data/use-schema-form';
+import { dotted, useFormats } from '../../text/formats';
+import { addDays, dateOf } from '../../text/local-time';
+import { Button } from '../../ui/button';
+import { FormChoiceChips } from '../../ui/form-fields';
+import { Loaded } from '../../ui/loaded';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { LeaveGuard } from '../editing/leave-guard';
+import { bookingForm, toRequest, type BookingValues } from './booking-values';
+import { ChosenSlot } from './chosen-slot';
+import { JobFields } from './job-fields';
+import { SlotPicker } from './slot-picker';
+
+interface BookingFormProps {
+  tradesperson: Tradesperson;
+  firstValues: Partial<BookingValues>;
+}
+
+export function BookingForm({ tradesperson, firstValues }: BookingFormProps): ReactNode {
+  const { t } = useTranslation('bookings');
+  const formats = useFormats();
+  const online = useOnline();
+  const request = useRequestBooking();
+  const [uploading, setUploading] = useState(false);
+  const { control, formState, submitTo, setValue } = useSchemaForm(bookingForm, firstValues);
+  const { errors, dirtyFields } = formState;
+  const [serviceId, address] = useWatch({ control, name: ['serviceId', 'address'] });
+  const { field: start } = useController({ control, name: 'slotStart' });
+
+  // A day either side, since the tradesperson's date may not be UTC's.
+  const today = dateOf(useNow().toISOString());
+  const days = { from: addDays(today, -1), to: addDays(today, BOOKABLE_DAYS_AHEAD + 1) };
+  const free = useSlots(
+    tradesperson.id,
+    { ...days, serviceId, lat: address?.lat, lon: address?.lon },
+    { placeholderData: keepPreviousData },
+  );
+  const slot = free.data?.slots.find((offered) => offered.start === start.value);
+
+  // After a render, so that the guard below has let go.
+  const bookedId = request.data?.id;
+  useEffect(() => {
+    if (bookedId) router.replace(`/booking/${bookedId}`);
+  }, [bookedId]);
+
+  const send = submitTo((values) =>
+    request.mutateAsync(toRequest(values), {
+      onError: (error) => failedWith(error, 'slot_taken', 'slot_not_offered') && setValue('slotStart', ''),
+    }),
+  );
+  const problem =
+    errors.root?.message ??
+    (errors.slotStart && t('calendar.chooseTime')) ??
+    (errors.address && t('address.needed'));
+  const footer = (
+    <>
+      <Notice tone="danger" message={problem} />
+      <ChosenSlot slot={slot} service={tradesperson.services.find(({ id }) => id === serviceId)} />
+      <Button
+        label={t('calendar.request')}
+        busy={formState.isSubmitting || !!bookedId}
+        disabled={!online || uploading}
+        onPress={send}
+      />
+    </>
+  );
+  return (
+    <Screen back title={tradesperson.displayName} footer={footer} onRefresh={free.refetch}>
+      <FormChoiceChips
+        control={control}
+        name="serviceId"
+        label={t('calendar.service')}
+        hideLabel
+        layout="scroll"
+        options={tradesperson.services.map(({ id, name, durationMinutes }) => ({
+          value: id,
+          label: dotted(name, formats.duration(durationMinutes)),
+        }))}
+      />
+      <Loaded query={free}>
+        {({ slots, timezone }) => (
+          <SlotPicker
+            slots={slots}
+            timezone={timezone}
+            value={start.value}
+            onChange={start.onChange}
+            error={
+              start.value && !slot && request.isIdle ? t('calendar.timeGone') : errors.slotStart?.message
+            }
+          />
+        )}
+      </Loaded>
+      <JobFields control={control} serviceArea={tradesperson} onUploading={setUploading} />
+      <LeaveGuard unsaved={!bookedId && !!(dirtyFields.description || dirtyFields.photoUrls)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { bookingsApi, type Booking } from '@tradesman/contract/api/bookings';
+import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
+import * as z from 'zod';
+import type { BookingRequest } from '../../data/bookings';
+import { addressText, type Address } from '../places/address';
+
+export const bookingForm = bookingsApi.request.body
+  .omit({ addressLine: true, lat: true, lon: true })
+  .extend({ address: z.custom<Address>(Boolean) });
+
+export type BookingValues = z.output<typeof bookingForm>;
+
+interface Wishes {
+  serviceId?: string;
+  start?: string;
+  earlier?: Booking;
+  home?: Address;
+}
+
+/** An earlier booking lends its service and address and, unless its job was done, its description and photos. */
+export function firstValues(
+  { id, services }: Tradesperson,
+  { serviceId, start, earlier, home }: Wishes,
+): Partial<BookingValues> {
+  const service =
+    services.find((offered) => offered.id === (serviceId ?? earlier?.serviceId)) ??
+    services.find((offered) => offered.name === earlier?.serviceName) ??
+    services[0];
+  const address = (earlier && addressOfJob(earlier)) ?? home;
+  const undone = earlier?.status === 'completed' ? undefined : earlier;
+  return {
+    tradespersonId: id,
+    serviceId: service?.id,
+    slotStart: start ?? '',
+    address,
+    flat: address?.flat ?? '',
+    accessNotes: address?.accessNotes ?? '',
+    description: undone?.description ?? '',
+    photoUrls: undone?.photoUrls ?? [],
+  };
+}
+
+export function toRequest({ address, ...job }: BookingValues): BookingRequest {
+  return { ...job, addressLine: addressText(address), lat: address.lat, lon: address.lon };
+}
+
+function addressOfJob({ addressLine: line, lat, lon, flat, accessNotes }: Booking): Address | undefined {
+  return line === null || lat === null || lon === null
+    ? undefined
+    : { line, city: '', lat, lon, flat, accessNotes };
+}

@@ -1,0 +1,63 @@
+import type { Slot } from '@tradesman/contract/api/availability';
+import { BOOKABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../text/formats';
+import { dateOf } from '../../text/local-time';
+import { ChoiceChips } from '../../ui/choice-chips';
+import { EmptyState } from '../../ui/empty-state';
+import { MonthGrid } from '../../ui/month-grid';
+import { Section } from '../../ui/section';
+
+interface SlotPickerProps {
+  slots: Slot[];
+  timezone: string;
+  /** The start of the chosen slot. */
+  value: string | null | undefined;
+  onChange: (start: string) => void;
+  error?: string;
+}
+
+/** A month with its free days marked, above the times of one day. It opens on the first free day. */
+export function SlotPicker({ slots, timezone, value, onChange, error }: SlotPickerProps): ReactNode {
+  const { t } = useTranslation('bookings', { keyPrefix: 'calendar' });
+  const formats = useFormats();
+  const days = useMemo(() => [...new Set(slots.map((slot) => dateOf(slot.localStart)))], [slots]);
+  const [wantedDay, setWantedDay] = useState(() =>
+    dateOf(slots.find((slot) => slot.start === value)?.localStart ?? ''),
+  );
+
+  const day = days.includes(wantedDay) ? wantedDay : days[0];
+  const times = slots.filter((slot) => dateOf(slot.localStart) === day);
+  if (!day || !times[0])
+    return <EmptyState icon={CalendarX} title={t('noSlots', { days: BOOKABLE_DAYS_AHEAD })} />;
+  return (
+    <>
+      <MonthGrid
+        min={days[0] ?? day}
+        max={days.at(-1) ?? day}
+        selected={day}
+        onSelect={(date) => {
+          setWantedDay(date);
+          // A time left chosen on a day that is out of sight would be booked by mistake.
+          if (value && date !== day) onChange('');
+        }}
+        isMarked={(date) => days.includes(date)}
+        isDisabled={(date) => !days.includes(date)}
+        markLabel={t('freeSlots')}
+      />
+      <Section title={formats.longDate(day)} hint={formats.zoneNote(times[0].localStart, timezone)}>
+        <ChoiceChips
+          label={t('time')}
+          hideLabel
+          layout="grid"
+          options={times.map((slot) => ({ value: slot.start, label: formats.time(slot.localStart) }))}
+          value={value}
+          onChange={onChange}
+          error={error}
+        />
+      </Section>
+    </>
+  );
+}

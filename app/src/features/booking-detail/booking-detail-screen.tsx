@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBooking } from '../../data/bookings';
+import { useNow, useUser } from '../../data/session';
+import { Loaded } from '../../ui/loaded';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Stack } from '../../ui/stack';
+import { NextSteps } from '../bookings/next-steps';
+import { StatusButton } from '../bookings/status-button';
+import { OpenProposal } from '../proposals/open-proposal';
+import { ProposeButtons } from '../proposals/propose-buttons';
+import { BookingReview } from '../reviews/booking-review';
+import { Headline } from './headline';
+import { JobFacts } from './job-facts';
+import { hasMainAction, MainAction } from './main-action';
+import { ClaimNoShowButton, NoShowClaim } from './no-show';
+import { OtherParty } from './other-party';
+import { Timeline } from './timeline';
+
+export function BookingDetailScreen(): ReactNode {
+  const { t } = useTranslation('bookings');
+  const { role } = useUser();
+  const now = useNow();
+  const query = useBooking(useLocalSearchParams<{ id: string }>().id);
+  const footer = query.data && hasMainAction(query.data, role, now) && <MainAction booking={query.data} />;
+  return (
+    <Screen back title={t('detail.title')} onRefresh={query.refetch} footer={footer}>
+      <Loaded query={query}>
+        {(booking) => (
+          <>
+            <Headline booking={booking} />
+            <Notice tone="muted" title={t('detail.reason')} message={booking.cancelReason} />
+            <NoShowClaim booking={booking} />
+            <OpenProposal booking={booking} />
+            <Timeline booking={booking} />
+            <OtherParty booking={booking} />
+            <JobFacts booking={booking} />
+            <BookingReview booking={booking} />
+            <Stack gap={2}>
+              <NextSteps booking={booking} />
+              <ProposeButtons booking={booking} />
+              <ClaimNoShowButton booking={booking} />
+              <StatusButton booking={booking} to="cancelled" variant="quietDanger" />
+            </Stack>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
+import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
+import { useUser } from '../../data/session';
+import { dotted, useFormats } from '../../text/formats';
+import { Card } from '../../ui/card';
+import { IconButton } from '../../ui/icon-button';
+import { ListRow } from '../../ui/list-row';
+import { Stack } from '../../ui/stack';
+import { PhotoStrip } from '../photos/photo-strip';
+
+// Each opens the phone's own map app if it is installed, and a web page if not.
+const DIRECTIONS_TO = Platform.select({
+  ios: 'https://maps.apple.com/?daddr=',
+  default: 'https://www.google.com/maps/dir/?api=1&destination=',
+});
+
+export function JobFacts({ booking }: { booking: Booking }): ReactNode {
+  const { lat, flat, accessNotes, description, photoUrls } = booking;
+  const access = dotted(flat, accessNotes);
+  // Nothing is left of a job whose customer's data has been purged.
+  if (lat === null) return null;
+  return (
+    <Card divided>
+      <Place booking={booking} />
+      {!!access && <ListRow icon={KeyRound} title={access} />}
+      {!!description && <ListRow icon={FileText} title={description} />}
+      {photoUrls.length > 0 && (
+        <Stack padY={3}>
+          <PhotoStrip urls={photoUrls} />
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+function Place({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation('bookings');
+  const formats = useFormats();
+  const { role } = useUser();
+  const { addressLine, area, distanceKm, lat, lon, status } = booking;
+  if (!addressLine) {
+    return (
+      <ListRow
+        icon={MapPin}
+        strong={false}
+        title={dotted(area ?? t('detail.nearby'), distanceKm !== null && formats.distance(distanceKm))}
+        detail={status === 'requested' ? t('detail.addressLater') : null}
+      />
+    );
+  }
+  const directions = role === 'tradesperson' && (
+    <IconButton
+      variant="tinted"
+      icon={Navigation}
+      label={t('detail.directions')}
+      onPress={() => Linking.openURL(DIRECTIONS_TO + encodeURIComponent(`${lat},${lon}`))}
+    />
+  );
+  return <ListRow icon={MapPin} title={addressLine} trailing={directions} />;
+}

@@ -1,0 +1,86 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
+import { instant } from '@tradesman/contract/api/fields';
+import { proposalsApi } from '@tradesman/contract/api/proposals';
+import { typedPrice } from '@tradesman/contract/text/typed-price';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { SHOWS_OWN_ERRORS, useRead, useSend } from '../../data/use-endpoint';
+import { useSchemaForm } from '../../data/use-schema-form';
+import { bindToForm, FormTextField } from '../../ui/form-fields';
+import { Loaded } from '../../ui/loaded';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { SlotPicker } from '../booking-calendar/slot-picker';
+import { useBookingWords } from '../bookings/use-booking-words';
+import { FormSheet } from '../editing/form-sheet';
+
+interface ProposalSheetProps {
+  booking: Booking;
+  onClose: () => void;
+}
+
+const timeForm = z.object({ slotStart: instant });
+const priceForm = z.object({ price: typedPrice.pipe(z.number()) });
+const FormSlotPicker = bindToForm(SlotPicker);
+
+function usePropose({
+  booking,
+  onClose,
+}: ProposalSheetProps): (terms: z.input<typeof proposalsApi.propose.body>) => Promise<void> {
+  const { mutateAsync } = useSend(proposalsApi.propose, SHOWS_OWN_ERRORS);
+  return (body) => mutateAsync({ params: { id: booking.id }, body }).then(onClose);
+}
+
+export function TimeSheet(props: ProposalSheetProps): ReactNode {
+  const { booking, onClose } = props;
+  const { t } = useTranslation('proposals');
+  const { other } = useBookingWords(booking);
+  const times = useRead(proposalsApi.otherTimes, { params: { id: booking.id } }, { gcTime: 0 });
+  const { control, formState, submitTo } = useSchemaForm(timeForm, { slotStart: '' });
+  const propose = submitTo(usePropose(props));
+  return (
+    <FormSheet
+      title={t('proposeTime')}
+      formState={formState}
+      saveLabel={t('send')}
+      onSave={propose}
+      onClose={onClose}
+    >
+      <Text color="muted">{t('timeHint', { name: other.displayName })}</Text>
+      <Notice tone="waiting" message={booking.openProposal && t('replaces')} />
+      <Loaded query={times}>
+        {({ slots }) => (
+          <FormSlotPicker control={control} name="slotStart" slots={slots} timezone={booking.timezone} />
+        )}
+      </Loaded>
+    </FormSheet>
+  );
+}
+
+export function PriceSheet(props: ProposalSheetProps): ReactNode {
+  const { booking, onClose } = props;
+  const { t } = useTranslation('proposals');
+  const { control, formState, submitTo } = useSchemaForm(priceForm, { price: '' });
+  const propose = submitTo(usePropose(props));
+  return (
+    <FormSheet
+      title={t('proposePrice')}
+      formState={formState}
+      saveLabel={t('send')}
+      onSave={propose}
+      onClose={onClose}
+    >
+      <Notice tone="waiting" message={booking.openProposal && t('replaces')} />
+      <FormTextField
+        control={control}
+        name="price"
+        label={t('price', { currency: booking.currency })}
+        hint={t('priceHint', { name: booking.customer.displayName })}
+        inputMode="decimal"
+        autoFocus
+        onSubmitEditing={propose}
+      />
+    </FormSheet>
+  );
+}

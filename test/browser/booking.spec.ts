@@ -1,0 +1,200 @@
+import type { Page } from '@playwright/test';
+import { MONDAY_TEN, newBooking, newCustomer, newTradesperson, PARIS } from '../support/people';
+import { button, expectStatus, timesOffered } from './booking-screens';
+import { expect, expectAccessible, shown, test } from './fixtures';
+
+const MONDAY_MORNINGS = { availability: { rules: [{ weekday: 1, startTime: '09:00', endTime: '12:00' }] } };
+const DESCRIPTION = 'The pipe under the kitchen sink drips.';
+
+async function customerAtHome(server: { url: string }) {
+  const customer = await newCustomer(server);
+  await customer.post('/me/addresses', {
+    line: '12 Rue Exemple',
+    city: 'Paris',
+    postcode: '75004',
+    ...PARIS,
+  });
+  return customer;
+}
+
+async function fillInTenOClock(page: Page) {
+  await page.getByRole('radio', { name: '10:00' }).click();
+  await page.getByRole('textbox', { name: 'Describe the job' }).fill(DESCRIPTION);
+}
+
+test('checks 3 and 4: Monday offers exactly its three slots, and a requested one is offered no more', async ({
+  server,
+  openApp,
+}) => {
+  const plumber = await newTradesperson(server, MONDAY_MORNINGS);
+  const page = await openApp(await customerAtHome(server), `/book/${plumber.id}`);
+  await expect(button(page, /Tuesday 12 January/)).toBeDisabled();
+  await button(page, /Monday 11 January/).click();
+  await expect(timesOffered(page)).toHaveText(['09:00', '10:00', '11:00']);
+
+  await button(page, 'Request booking').click();
+  await expect(shown(page, 'Choose a time.')).toBeVisible();
+  await expect(shown(page, 'Use at least 10 characters.')).toBeVisible();
+  await expectAccessible(page);
+  await fillInTenOClock(page);
+  await button(page, 'Request booking').click();
+  await expectStatus(page, 'Requested');
+  await expect(shown(page, '12 Rue Exemple, 75004 Paris')).toBeVisible();
+
+  const inNewYork = await openApp(await newCustomer(server), `/book/${plumber.id}`, {
+    timezoneId: 'America/New_York',
+  });
+  await expect(timesOffered(inNewYork)).toHaveText(['09:00', '11:00']);
+  await expect(shown(inNewYork, 'Paris time')).toBeVisible();
+});
+
+test('check 5: of two customers on one slot, one is told that it was just taken and loses nothing', async ({
+  server,
+  openApp,
+}) => {
+  const plumber = await newTradesperson(server, MONDAY_MORNINGS);
+  const customers = await Promise.all([customerAtHome(server), customerAtHome(server)]);
+  const pages = await Promise.all(customers.map((customer) => openApp(customer, `/book/${plumber.id}`)));
+  await Promise.all(pages.map(fillInTenOClock));
+  await Promise.all(pages.map((page) => button(page, 'Request booking').click()));
+
+  const requests = async () => (await plumber.get('/bookings?tab=upcoming')).items;
+  await expect.poll(requests).toHaveLength(1);
+  const [winner, loser] = (await requests())[0].customerId === customers[0].id ? pages : pages.toReversed();
+  await expectStatus(winner, 'Requested');
+  await expect(shown(loser, 'This slot was just taken')).toBeVisible();
+  await expect(timesOffered(loser)).toHaveText(['09:00', '11:00']);
+
+  // The next request arrives but its reply is lost. Sent again, it opens the booking that it had made.
+  await loser.route('**/bookings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loser.getByRole('radio', { name: '11:00' }).click();
+  await button(loser, 'Request booking').click();
+  await expect(shown(loser, /can’t reach the server/)).toBeVisible();
+  await button(loser, 'Request booking').click();
+  await expectStatus(loser, 'Requested');
+  expect(await requests()).toMatchObject([{ slotStart: MONDAY_TEN }, { description: DESCRIPTION }]);
+});
+
+test('the calendar offers only the times that can be reached at the job’s address', async ({
+  server,
+  openApp,
+}) => {
+  const plumber = await newTradesperson(server, {
+    availability: { ...MONDAY_MORNINGS.availability, travelKmh: 20 },
+  });
+  await newBooking(await newCustomer(server), plumber, { slotStart: '2027-01-11T08:00Z' });
+  const customer = await customerAtHome(server);
+  await customer.post('/me/addresses', {
+    line: '3 Allée Lointaine',
+    city: 'Sarcelles',
+    lat: 48.99,
+    lon: 2.38,
+  });
+
+  const page = await openApp(customer, `/book/${plumber.id}`);
+  await expect(timesOffered(page)).toHaveText(['10:00', '11:00']);
+  await page.getByRole('radio', { name: '10:00' }).click();
+  await button(page, /Job address/).click();
+  await button(page, /3 Allée Lointaine/).click();
+  await expect(timesOffered(page)).toHaveText(['11:00']);
+  await expect(shown(page, /That time is no longer free/)).toBeVisible();
+});
+
+test('the tradesperson confirms in one tap, starts and completes, while the customer’s screen follows', async ({
+  server,
+  openApp,
+}) => {
+  const [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  await plumber.patch('/me', { phone: '+33639981234' });
+  const { id } = await newBooking(customer, plumber);
+  const [detail, dashboard] = await Promise.all([openApp(customer, `/booking/${id}`), openApp(plumber)]);
+  await expect(shown(dashboard, '1 request')).toBeVisible();
+  await expect(dashboard.getByText('Rue Exemple')).toHaveCount(0);
+  await expectAccessible(dashboard);
+
+  await button(dashboard, /^Confirm/).click();
+  await expectStatus(detail, 'Confirmed');
+  await expect(button(detail, 'Call Marais Plumbing')).toBeVisible();
+  await expectAccessible(detail);
+
+  await button(dashboard, /^Start/).click();
+  await button(dashboard, 'Start now').click();
+  await expectStatus(detail, 'In progress');
+
+  await button(dashboard, /12 Rue Exemple/).click();
+  await expect(button(dashboard, 'Directions')).toBeVisible();
+  await button(dashboard, 'Complete').click();
+  await button(dashboard, 'Mark as completed').click();
+  await expectStatus(detail, 'Completed');
+  await expect(button(detail, 'Leave review')).toBeVisible();
+});
+
+test('check 9: a request whose start passes unconfirmed shows Expired in History', async ({
+  server,
+  openApp,
+}) => {
+  const customer = await newCustomer(server);
+  await newBooking(customer, await newTradesperson(server));
+  await server.travelTo(MONDAY_TEN);
+
+  const page = await openApp(customer, '/bookings');
+  await expect(shown(page, 'No bookings yet — find a tradesperson.')).toBeVisible();
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(button(page, /Fix a leak Expired/)).toBeVisible();
+  await page.getByRole('radio', { name: 'Mason' }).click();
+  await expect(shown(page, 'No bookings for this trade.')).toBeVisible();
+});
+
+test('check 10: Book again opens the calendar on the same tradesperson and service, and rebooks in 5 taps', async ({
+  server,
+  openApp,
+}) => {
+  const [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const boiler = await plumber.post('/me/services', {
+    name: 'Boiler service',
+    currency: 'EUR',
+    durationMinutes: 90,
+  });
+  await newBooking(customer, plumber, { status: 'completed', serviceId: boiler.id });
+  const page = await openApp(customer, '/bookings');
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(button(page, /Marais Plumbing Plumber · 1 job/)).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, /Boiler service Completed/).click();
+  await button(page, 'Book again').click();
+  await expect(page.getByRole('heading', { name: 'Marais Plumbing' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Boiler service · 1 h 30' })).toBeChecked();
+  await button(page, /Tuesday 12 January/).click();
+  await fillInTenOClock(page);
+  await button(page, 'Request booking').click();
+  await expect(page.getByRole('heading', { name: 'Tue 12 Jan, 10:00' })).toBeVisible();
+});
+
+test('check 11: offline, cached bookings show under the banner and Cancel is disabled', async ({
+  server,
+  openApp,
+}) => {
+  const customer = await newCustomer(server);
+  await newBooking(customer, await newTradesperson(server), {
+    status: 'confirmed',
+    slotStart: '2027-01-08T09:00Z',
+  });
+  const page = await openApp(customer, '/bookings');
+  const card = button(page, /Fix a leak Confirmed/);
+  await expect(card).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(shown(page, 'Offline')).toBeVisible();
+  await card.click();
+  await expect(shown(page, DESCRIPTION)).toBeVisible();
+  await expect(button(page, 'Cancel booking')).toBeDisabled();
+
+  await page.context().setOffline(false);
+  await button(page, 'Cancel booking').click();
+  await button(page, 'Yes, cancel it').click();
+  await expect(shown(page, /Give a reason/)).toBeVisible();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('It stopped by itself');
+  await button(page, 'Yes, cancel it').click();
+  await expectStatus(page, 'Cancelled');
+});
