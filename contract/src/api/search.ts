@@ -54,7 +54,7 @@ export type SearchResult = z.infer<typeof searchResult>;
 const mapCells = z.object({
   cellDegrees: z.number(),
   cells: z
-    .array(z.object({ lat: z.number(), lon: z.number(), count: z.int() }))
+    .array(z.object({ lat: z.number(), lon: z.number(), count: z.int(), samePlace: z.boolean() }))
     .describe('Each lies at the mean position of its matches, so a cell of one is that tradesperson’s pin.'),
 });
 export type MapCells = z.infer<typeof mapCells>;

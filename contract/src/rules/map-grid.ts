@@ -29,7 +29,7 @@ export function boxAround({ lat, lon }: Position, radiusKm: number): Box {
 
 /** A power of two, so that cells stay where they are as the map pans, and their edges are exact. */
 export function cellDegreesFor({ west, south, east, north }: Box): number {
-  const across = Math.max(east - west, north - south);
+  const across = Math.max(0, east - west, north - south);
   return Math.max(SMALLEST_CELL, 2 ** Math.ceil(Math.log2(across / MOST_CELLS_ACROSS)));
 }
 

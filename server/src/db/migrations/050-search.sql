@@ -11,11 +11,14 @@ create table listings (
   -- 0 without reviews.
   rating_avg double precision not null,
   checked_until timestamptz not null,
-  refresh_at timestamptz not null,
   rating_count integer not null,
   trade_bits integer not null,
-  -- These two are in minutes since 1970. `later_start` is the first free start after those listed, if there was one.
+  -- A thin belt of latitude.
+  band integer not null,
+  -- In minutes since 1970: the first bookable minute when the row was written, the one from which it is due to be
+  -- rewritten, and the first free start after those listed, if there was one.
   listed_from integer not null,
+  refresh_from integer not null,
   later_start integer,
   -- The base in three dimensions, in kilometres from the centre of the Earth.
   place cube not null,
@@ -23,14 +26,22 @@ create table listings (
   -- starts, so these are lower bounds. `certain` marks those that no journey within the service area can remove.
   starts smallint[] not null,
   certain bit varying not null,
-  words tsvector not null,
+  -- Each with a space before it. `short_words` is the same, unless that would be too long for an index.
+  words text not null,
+  short_words text generated always as (case when octet_length(words) <= 1500 then words end) stored,
   trades text[] not null,
   timezone text not null,
   shortest_service_id uuid not null,
   shortest_minutes integer not null
-) with (fillfactor = 90);
-create index listings_place on listings using gist (place);
-create index listings_words on listings using gin (words) with (fastupdate = off);
+) with (autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0.002);
+
+-- A search reads one of these alone, since they keep neighbours together while the table scatters them.
+-- That only works on vacuumed pages, hence the eager settings above.
+create index listings_brief on listings (band, lon)
+  include (trade_bits, rating_count, rating_avg, checked_until, lat, reach, tradesperson_id, place);
+create index listings_full on listings (band, lon)
+  include (trade_bits, rating_count, rating_avg, checked_until, lat, reach, tradesperson_id,
+    listed_from, refresh_from, later_start, place, starts, certain, short_words);
 
 -- A new booking only removes starts, so the stored ones remain a lower bound and it is enough to note the doubt.
 -- This blind insert, unlike an update of the listing, cannot make SERIALIZABLE bookings conflict.

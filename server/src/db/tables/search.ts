@@ -7,9 +7,10 @@ export interface Listing {
   reach: number;
   ratingAvg: number;
   checkedUntil: Date;
-  refreshAt: Date;
   ratingCount: number;
   tradeBits: number;
+  band: number;
+  refreshFrom: number;
   listedFrom: number;
   laterStart: number | null;
   place: string;

@@ -1,21 +1,19 @@
-import { BOOKABLE_DAYS_AHEAD, MINIMUM_NOTICE } from '@tradesman/contract/rules/booking-horizon';
+import { MINIMUM_NOTICE } from '@tradesman/contract/rules/booking-horizon';
 import type { Position } from '@tradesman/contract/rules/distance';
-import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { MINUTE } from '@tradesman/contract/rules/durations';
 import type { Listing } from '../../db/tables/search';
 import { freeStarts, type Diary } from '../availability/free-starts';
 
-// A listing holds answers of the slot function, in whole minutes. SQL only looks them up.
+// A listing holds answers of the slot function, in whole minutes.
 
 /** Stands for "no free slot", and sorts last. */
 export const NEVER = 2 ** 30;
 
 const MOST_STARTS = 160;
 // A smallint of minutes: nearly 23 days.
-const LONGEST_LIST = 32_767;
+export const LONGEST_LIST = 32_767;
 // Blurring moves each end of a journey by less than 800 m.
 const BLUR_KM = 1.6;
-const MINUTES_SURELY_BOOKABLE = ((BOOKABLE_DAYS_AHEAD - 1) * DAY) / MINUTE;
 
 export function firstBookableMinute(now: Date): number {
   return Math.ceil((now.getTime() + MINIMUM_NOTICE) / MINUTE);
@@ -30,9 +28,9 @@ export function listStarts(
   diary: Diary | null,
   offer: Offer,
   now: Date,
-): Pick<Listing, 'listedFrom' | 'starts' | 'certain' | 'laterStart' | 'refreshAt'> {
+): Pick<Listing, 'listedFrom' | 'starts' | 'certain' | 'laterStart' | 'refreshFrom'> {
   if (!diary) {
-    return { listedFrom: 0, starts: [], certain: '', laterStart: null, refreshAt: new Date(NEVER * MINUTE) };
+    return { listedFrom: 0, starts: [], certain: '', laterStart: null, refreshFrom: NEVER };
   }
   const listedFrom = firstBookableMinute(now);
   const job = { now: now.getTime(), durationMinutes: offer.shortestMinutes };
@@ -50,7 +48,7 @@ export function listStarts(
     starts: listed.map((start) => start / MINUTE - listedFrom),
     certain: listed.map((start) => Number(certain.has(start))).join(''),
     laterStart: later === undefined ? null : later / MINUTE,
-    refreshAt: new Date(later === undefined ? midnight : halfUsed),
+    refreshFrom: firstBookableMinute(new Date(later === undefined ? midnight : halfUsed)),
   };
 }
 
@@ -58,29 +56,4 @@ export function listStarts(
 function withLongestJourneys(diary: Diary, { serviceRadiusKm }: Offer): Diary {
   const toEdge = diary.travelKmh ? Math.ceil(((serviceRadiusKm + BLUR_KM) / diary.travelKmh) * 60) : 0;
   return { ...diary, bufferMinutes: diary.bufferMinutes + toEdge };
-}
-
-type Minute = Expression<number>;
-
-/** A lower bound on a listing's first free start at or after `minute`, however long ago or ahead it was written. */
-export function startBound(minute: Minute, now: Date): RawBuilder<number> {
-  return sql`case when ${minute} < listed_from then ${minute} else coalesce(
-    listed_from + starts[${countBefore(minute)} + 1],
-    greatest(${minute}, coalesce(later_start, case
-      when ${now} < refresh_at then ${sql.lit(NEVER)} else listed_from + ${sql.lit(MINUTES_SURELY_BOOKABLE)} end))) end`;
-}
-
-/** Whether a listing alone proves a free start from `first` to `last`, wherever in the service area the job is. */
-export function surelyFreeBetween(first: Minute, last: Minute): RawBuilder<boolean> {
-  const passed = countBefore(first);
-  return sql`(
-    ${first} >= listed_from
-    and bit_count(substring(substring(certain for ${countBefore(sql`${last} + 1`)}) from ${passed} + 1)) > 0
-    and tradesperson_id not in (select tradesperson_id from newly_booked))`;
-}
-
-// A binary search.
-function countBefore(minute: Minute): RawBuilder<number> {
-  return sql`width_bucket(
-    greatest(-1, least(${minute} - 1 - listed_from, ${sql.lit(LONGEST_LIST)}))::smallint, starts)`;
 }

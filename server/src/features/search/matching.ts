@@ -1,14 +1,16 @@
 import type { SearchFilters } from '@tradesman/contract/api/search';
 import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
-import { boxAround, type Box } from '@tradesman/contract/rules/map-grid';
+import type { Box } from '@tradesman/contract/rules/map-grid';
+import { TRADES } from '@tradesman/contract/rules/trades';
 import type { Language } from '@tradesman/contract/text/language';
 import { sql, type RawBuilder } from 'kysely';
 import { freeStarts } from '../availability/free-starts';
 import { toDiary, type StoredDiary } from '../availability/read-diary';
-import { blockedBetween } from '../blocks/blocked-between';
-import { chordOfRadius, pointInSpace } from './chords';
-import { firstBookableMinute, NEVER, startBound } from './listed-starts';
+import { pointInSpace } from './geometry';
+import { firstBookableMinute, NEVER } from './listed-starts';
+import { boxOf } from './rings';
 import { wantedWords } from './search-words';
+import { startBound } from './start-bounds';
 import { tradeBits } from './trade-bits';
 
 /** Who asks for what, and when. */
@@ -18,49 +20,60 @@ export interface Search extends SearchFilters {
   now: Date;
 }
 
-export function chordTo(search: Search): RawBuilder<number> {
-  return sql`(place <-> ${pointInSpace(search)}::cube)`;
-}
-
-export function firstMinute({ now }: Search): RawBuilder<number> {
-  return sql`${firstBookableMinute(now)}::int`;
-}
+export const CHORD = '(place <-> asked.point)';
+export const NEXT_START_BOUND = startBound('asked.first_minute');
 
 /** The latest that a match's next free slot may be. */
 export function lastMinute({ availableThisWeek, now }: Search): number {
   return availableThisWeek ? Math.floor((now.getTime() + 7 * DAY) / MINUTE) : NEVER;
 }
 
-/** The part of the map that the search keeps to. An edge that it leaves out cuts nothing off. */
-export function boxOf(search: Search): Box {
-  const whole = boxAround(search, search.radiusKm * 1.01);
-  const { west = whole.west, south = whole.south, east = whole.east, north = whole.north } = search;
-  return { west, south, east, north };
+/** The one-row table `asked`, with the values that a query needs many times. */
+export function asked(search: Search, cursorMinute = 0): RawBuilder<unknown> {
+  return sql`(
+    select ${pointInSpace(search)}::cube as point, ${cursorMinute}::int as cursor_minute,
+      ${firstBookableMinute(search.now)}::int as first_minute, ${lastMinute(search)}::int as last_minute) asked`;
 }
 
-/** Every filter, on a listing. All are exact but "available this week", which `nextFreeMinute` has to settle. */
+/** Every filter, on the listings of a `ring`. All are exact but "available this week", which diaries have to settle. */
 export function mayMatch(search: Search): RawBuilder<boolean> {
-  const { trade, minRating, now } = search;
-  const chord = chordOfRadius(search.radiusKm);
-  const words = search.q && wantedWords(search.q, search.language);
+  const { trade, minRating, callerId } = search;
   const hasBox = (search.west ?? search.south ?? search.east ?? search.north) !== undefined;
-  const conditions = [
-    sql`place <@ cube_enlarge(${pointInSpace(search)}::cube, ${chord}, 3)`,
-    trade && sql`trade_bits & ${tradeBits([trade])} <> 0`,
-    minRating !== undefined && sql`rating_count > 0 and rating_avg >= ${minRating}`,
-    search.checkedOnly && sql`checked_until > ${now}`,
-    hasBox && inside(boxOf(search)),
-    sql`${chordTo(search)} <= least(reach, ${chord})`,
-    words && sql`words @@ ${words}::tsquery`,
-    search.availableThisWeek && sql`${startBound(firstMinute(search), now)} <= ${lastMinute(search)}`,
-    sql`not ${blockedBetween(search.callerId, sql.ref('tradesperson_id'))}`,
-  ];
-  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+  return sql`
+    band = any(array(select generate_series(ring.first_band, ring.last_band)))
+    and lon between ring.west and ring.east
+    and trade_bits & ${tradeBits(trade ? [trade] : TRADES)} <> 0
+    and rating_avg >= ${minRating === undefined ? 0 : Math.max(1, minRating)}
+    and checked_until > ${search.checkedOnly ? search.now : '-infinity'}
+    and ${sql.raw(CHORD)} <= least(reach, ring.up_to)
+    and ${hasBox ? inside(boxOf(search)) : sql`true`}
+    and ${hasEveryWord(search)}
+    and ${sql.raw(search.availableThisWeek ? `${NEXT_START_BOUND} <= asked.last_minute` : 'true')}
+    and tradesperson_id <> all(array(
+      select blocked_id from blocks where blocker_id = ${callerId}
+      union all select blocker_id from blocks where blocked_id = ${callerId}))`;
 }
 
 function inside({ west, south, east, north }: Box): RawBuilder<boolean> {
   const laps = [0, -360, 360].map((lap) => sql`lon >= ${west + lap} and lon < ${east + lap}`);
   return sql`lat >= ${south} and lat < ${north} and (${sql.join(laps, sql` or `)})`;
+}
+
+function hasEveryWord({ q = '', language }: Search): RawBuilder<boolean> {
+  const [rarest, ...others] = wantedWords(q, language);
+  if (!rarest) return sql`true`;
+  // The first word is tested in line, which is several times faster, and leaves few rows for the others.
+  return sql`${hasWord(rarest.beginning, tradeBits(rarest.trades))} and (${others.length === 0} or not exists (
+    select from unnest(
+      ${others.map(({ beginning }) => beginning)}::text[], ${others.map(({ trades }) => tradeBits(trades))}::int[]
+    ) as other (beginning, bits)
+    where not ${hasWord(sql`other.beginning`, sql`other.bits`)}))`;
+}
+
+function hasWord(beginning: unknown, bits: unknown): RawBuilder<boolean> {
+  return sql`(trade_bits & ${bits} <> 0 or 0 < strpos(
+    coalesce(short_words, (select words from listings whole where whole.tradesperson_id = listings.tradesperson_id)),
+    ${beginning}))`;
 }
 
 /** The exact next free slot for a job at the search point, from the diary itself. */

@@ -4,8 +4,10 @@ import type { Trade } from '@tradesman/contract/rules/trades';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/schema';
 import { storedDiary, type StoredDiary } from '../availability/read-diary';
-import { NEVER, startBound, surelyFreeBetween } from './listed-starts';
-import { chordTo, firstMinute, mayMatch, type Search } from './matching';
+import { NEVER } from './listed-starts';
+import { asked, CHORD, mayMatch, NEXT_START_BOUND, type Search } from './matching';
+import { rings } from './rings';
+import { startBound, surelyFreeBefore } from './start-bounds';
 import type { SortKey } from './sort-key';
 
 export interface Candidate extends Position {
@@ -36,51 +38,50 @@ export interface Stretch {
   count: number;
 }
 
-/** The next `count` or more listings that may match, in order. Under "earliest", their rank is a lower bound. */
+// Nearest first needs only the middle of a dense town: rings are read in turn, until the page is full.
+const RING_WIDTHS_KM = [0.4, 3, 10];
+// Keeps PostgreSQL from copying a subquery's expressions into each place that uses them.
+const RANK_EACH_ROW_ONCE = 'offset 0';
+
+/** The next listings that may match, in order. Under "earliest", their rank is a lower bound. */
 export async function readCandidates(db: Db, search: Search, stretch: Stretch): Promise<Candidate[]> {
-  const { now } = search;
-  const { after, count } = stretch;
-  const { rank, subrank, order, stillToCome } = ranking(search, stretch);
-  const first = firstMinute(search);
-  const isAfter = after
-    ? sql`(${rank}, ${subrank}, ${chordTo(search)}, tradesperson_id) > (${after[0]}::float8, ${after[1]}, ${after[2]}, ${after[3]})`
-    : sql`true`;
+  const { sort, cursor, after, count } = stretch;
+  const cuts = sort === 'distance' ? RING_WIDTHS_KM.map((km) => km + (after?.[2] ?? 0)) : [];
   const { rows } = await sql<Candidate>`
     select rank, subrank, chord, id, display_name, photo_id, lat, lon, trades, rating_avg, rating_count,
-      checked_until > ${now} as checked, timezone, shortest_service_id, shortest_minutes, bound,
-      case when bound < ${sql.lit(NEVER)} and not ${surelyFreeBetween(first, sql`bound`)}
-        then ${storedDiary(sql.ref('users.id'), now)} end as diary
-    from (
-      select ${rank} as rank, ${subrank} as subrank, ${chordTo(search)} as chord, tradesperson_id
-      from listings
-      where ${mayMatch(search)} and ${stillToCome} and ${isAfter}
-      order by ${order} fetch first (${count}::int) rows with ties
+      checked_until > ${search.now} as checked, timezone, shortest_service_id, shortest_minutes, bound,
+      case when ${sql.raw(`bound < ${NEVER} and not ${surelyFreeBefore('bound + 1')}`)}
+        then ${storedDiary(sql.ref('users.id'), search.now)} end as diary
+    from ${asked(search, Math.floor(cursor?.[0] ?? 0))}, lateral (
+      select best.* from ${rings(search, cuts)}, lateral (
+        select * from (
+          select ${rankOf(stretch)} as rank, ${sql.raw(sort === 'rating' ? '-rating_count' : '0')} as subrank,
+            ${sql.raw(CHORD)} as chord, tradesperson_id
+          from listings where ${mayMatch(search)} ${sql.raw(after ? RANK_EACH_ROW_ONCE : '')}
+        ) ranked
+        where (ring.beyond < 0 or chord > ring.beyond)
+          and ${after ? sql`rank <= asked.last_minute and (rank::float8, subrank, chord, tradesperson_id) > (${sql.join(after)})` : sql`true`}
+        order by rank, subrank, chord, tradesperson_id limit ${count}
+      ) best limit ${count}
     ) picked
     join listings using (tradesperson_id)
     join users on id = tradesperson_id,
-      lateral (select ${startBound(first, now)} as bound) next
+      lateral (select ${sql.raw(NEXT_START_BOUND)} as bound) next
     order by rank, subrank, chord, id`.execute(db);
   return rows;
 }
 
-type Ranking = Record<'rank' | 'subrank' | 'order' | 'stillToCome', RawBuilder<unknown>>;
+function rankOf({ sort, cursor, after }: Stretch): RawBuilder<number | null> {
+  if (sort === 'distance') return sql`0`;
+  if (sort === 'rating') return sql`-rating_avg`;
+  if (!cursor) return sql.raw(NEXT_START_BOUND);
 
-function ranking(search: Search, { sort, cursor }: Stretch): Ranking {
-  const plain = { rank: sql`0`, subrank: sql`0`, order: sql`chord`, stillToCome: sql`true` };
-  if (sort === 'distance') return plain;
-  const order = sql`rank, subrank, chord, tradesperson_id`;
-  if (sort === 'rating') return { ...plain, order, rank: sql`-rating_avg`, subrank: sql`-rating_count` };
-
-  const first = firstMinute(search);
-  if (!cursor) return { ...plain, order, rank: startBound(first, search.now) };
-  // Whoever has not been shown yet is not free before this minute.
-  const [minute, , chord, id] = cursor;
-  const resumed = sql<number>`greatest(${first},
-    ${Math.floor(minute)}::int + ((${chordTo(search)}, tradesperson_id) <= (${chord}, ${id}))::int)`;
-  return {
-    ...plain,
-    order,
-    rank: startBound(resumed, search.now),
-    stillToCome: sql`${resumed} <= ${sql.lit(NEVER)} and not ${surelyFreeBetween(first, sql`${resumed} - 1`)}`,
+  // Whoever is still to be shown is not free before the cursor's minute, nor at it if they would win that tie.
+  const from = (minute: string): RawBuilder<number | null> => {
+    const bound = startBound(`greatest(asked.first_minute, ${minute})`);
+    // Weeding out those of earlier pages only pays when they crowded the first stretch.
+    return sql.raw(after === cursor ? bound : `case when not ${surelyFreeBefore(minute)} then ${bound} end`);
   };
+  return sql`case when (${sql.raw(CHORD)}, tradesperson_id) > (${cursor[2]}, ${cursor[3]})
+    then ${from('asked.cursor_minute')} else ${from('asked.cursor_minute + 1')} end`;
 }

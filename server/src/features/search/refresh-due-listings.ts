@@ -12,7 +12,8 @@ const CLOCK_SLACK_MINUTES = 5;
  * Search is exact without this, but has to read more diaries.
  */
 export async function refreshDueListings({ db }: Context, now: Date): Promise<void> {
-  const { rows } = await dueListings(now).execute(db);
+  // Neighbours written together land on the same pages.
+  const { rows } = await sql<{ id: string }>`${dueListings(now)} order by band, lon`.execute(db);
   for (let from = 0; from < rows.length; from += LISTINGS_PER_BATCH) {
     const batch = rows.slice(from, from + LISTINGS_PER_BATCH).map(({ id }) => id);
     await db.transaction().execute(async (trx) => {
@@ -33,7 +34,7 @@ export async function refreshDueListings({ db }: Context, now: Date): Promise<vo
 function dueListings(now: Date): RawBuilder<{ id: string }> {
   return sql`
     select tradesperson_id as id from listings
-    where (refresh_at <= ${now}
+    where (refresh_from <= ${firstBookableMinute(now)}
       or listed_from > ${firstBookableMinute(now) + CLOCK_SLACK_MINUTES}
       or tradesperson_id in (select tradesperson_id from newly_booked))`;
 }

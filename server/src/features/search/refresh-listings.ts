@@ -4,7 +4,7 @@ import type { Trx } from '../../db/schema';
 import type { Listing } from '../../db/tables/search';
 import { storedDiary, toDiary, type StoredDiary } from '../availability/read-diary';
 import { isVisible } from '../tradespeople/is-visible';
-import { chordOfRadius, pointInSpace } from './chords';
+import { bandOf, chordOfRadius, pointInSpace } from './geometry';
 import { listStarts } from './listed-starts';
 import { listedWords } from './search-words';
 import { tradeBits } from './trade-bits';
@@ -33,7 +33,10 @@ export async function refreshListings(trx: Trx, tradespersonIds: string[], now: 
   for (let from = 0; from < ids.length; from += LISTINGS_PER_BATCH) {
     const batch = ids.slice(from, from + LISTINGS_PER_BATCH);
     const listings = (await readSources(trx, batch, now)).map((source) => toListing(source, now));
-    await replaceListings(trx, batch, listings);
+    await sql`
+      with settled as (delete from newly_booked where tradesperson_id = any(${batch}))
+      delete from listings where tradesperson_id = any(${batch})`.execute(trx);
+    if (listings.length > 0) await trx.insertInto('listings').values(listings).execute();
   }
 }
 
@@ -59,29 +62,10 @@ function toListing(source: Source, now: Date): Listing {
   return {
     ...copied,
     ...listStarts(diary && toDiary(diary), source, now),
+    band: bandOf(source.lat),
     place: pointInSpace(source),
     reach: chordOfRadius(serviceRadiusKm),
     tradeBits: tradeBits(source.trades),
-    words: listedWords(source.trades, texts),
+    words: listedWords(texts),
   };
-}
-
-async function replaceListings(trx: Trx, ids: string[], listings: Listing[]): Promise<void> {
-  const shown = new Set(listings.map((listing) => listing.tradespersonId));
-  const hidden = ids.filter((id) => !shown.has(id));
-  await trx
-    .with('settled', (db) => db.deleteFrom('newlyBooked').where(sql<boolean>`tradesperson_id = any(${ids})`))
-    .deleteFrom('listings')
-    .where(sql<boolean>`tradesperson_id = any(${hidden})`)
-    .execute();
-
-  const [first] = listings;
-  if (!first) return;
-  // An update that keeps the place and the words touches no index, unlike a delete and an insert.
-  const everyColumn = Object.keys(first).map((column) => [column, sql.ref(`excluded.${column}`)]);
-  await trx
-    .insertInto('listings')
-    .values(listings)
-    .onConflict((conflict) => conflict.column('tradespersonId').doUpdateSet(Object.fromEntries(everyColumn)))
-    .execute();
 }

@@ -1,11 +1,10 @@
 import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
 import type { Language, Translated } from '@tradesman/contract/text/language';
+import { fold } from '../places/text/words';
 import { EVERYDAY_WORDS, FILLER_WORDS } from './everyday-words';
 
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}%_]*/gu;
 const SIGN = /[^\p{L}\p{N}\s]/gu;
-// Longer words are cut, on both sides alike: PostgreSQL refuses very long ones.
-const LONGEST_WORD = 60;
 
 const FRENCH_NAMES: Record<Trade, string> = {
   plumber: 'plombier',
@@ -20,28 +19,33 @@ const FRENCH_NAMES: Record<Trade, string> = {
 const fillers = vocabulary(FILLER_WORDS);
 const everydayWords = new Map(TRADES.map((trade) => [trade, vocabulary(EVERYDAY_WORDS[trade])]));
 
-/** What a listing is found by, as the text of a `tsvector`. */
-export function listedWords(trades: Trade[], texts: string[]): string {
-  const text = fold(texts.join(' '));
-  const words = [...wordsIn(text), ...wordsIn(text.replaceAll(/['’-]/g, '')), ...(text.match(SIGN) ?? [])];
-  return [...trades.map(tradeLexeme), ...new Set(words.map(lexeme))].join(' ');
+export interface WantedWord {
+  /** To look for in `listedWords`. */
+  beginning: string;
+  /** Having one of these trades matches too. */
+  trades: Trade[];
 }
 
-/** What typed text asks for, as the text of a `tsquery`: each word must begin a listed word, or stand for a trade. */
-export function wantedWords(typed: string, language: Language): string {
+/** What a listing is found by. A space before each word lets a plain text search match only beginnings. */
+export function listedWords(texts: string[]): string {
+  const text = fold(texts.join(' '));
+  const words = [...wordsIn(text), ...wordsIn(text.replaceAll(/['’-]/g, '')), ...(text.match(SIGN) ?? [])];
+  return ` ${[...new Set(words)].join(' ')}`;
+}
+
+/** The words of a search, all of which must match. The longest comes first, as the likeliest to be rare. */
+export function wantedWords(typed: string, language: Language): WantedWord[] {
   const text = fold(typed);
-  const words = [...new Set(text.match(WORD) ?? text.match(SIGN))];
+  const words = [...new Set(text.match(WORD) ?? text.match(SIGN))].sort((a, b) => b.length - a.length);
   const described = likeliestTrades(words);
   const telling = described.length > 0 ? words.filter((word) => !fillers.has(word)) : words;
-  return telling
-    .map((word) => {
-      const named = TRADES.filter(
-        (trade) => trade.startsWith(word) || (language === 'fr' && FRENCH_NAMES[trade].startsWith(word)),
-      );
-      const meant = named.length === 0 && tradesThatDo(word).length > 0 ? described : named;
-      return `(${[`${lexeme(word)}:*`, ...meant.map(tradeLexeme)].join('|')})`;
-    })
-    .join('&');
+  return telling.map((word) => {
+    const named = TRADES.filter(
+      (trade) => trade.startsWith(word) || (language === 'fr' && FRENCH_NAMES[trade].startsWith(word)),
+    );
+    const isEveryday = named.length === 0 && tradesThatDo(word).length > 0;
+    return { beginning: ` ${word}`, trades: isEveryday ? described : named };
+  });
 }
 
 /** "Door" may mean a carpenter or a locksmith, and "door lock" means the locksmith. */
@@ -63,18 +67,4 @@ function vocabulary({ en, fr }: Translated): Set<string> {
 
 function wordsIn(text: string): string[] {
   return text.match(WORD) ?? [];
-}
-
-function fold(text: string): string {
-  return text.normalize('NFKD').replaceAll(/\p{M}/gu, '').toLowerCase();
-}
-
-function lexeme(word: string): string {
-  const cut = Array.from(word).slice(0, LONGEST_WORD).join('');
-  return `'${cut.replaceAll(/['\\]/g, '\\$&')}'`;
-}
-
-// In capitals, which no folded word has.
-function tradeLexeme(trade: Trade): string {
-  return trade.toUpperCase();
 }

@@ -19,3 +19,8 @@ export function pointInSpace({ lat, lon }: Position): string {
 export function chordOfRadius(radiusKm: number): number {
   return 2 * EARTH_RADIUS_KM * Math.sin(radiusKm / (2 * EARTH_RADIUS_KM)) + ROUNDING_KM;
 }
+
+/** Belts of latitude 1.7 km high. In each, an area is one range of longitudes, and so one range of an index. */
+export function bandOf(lat: number): number {
+  return Math.floor(lat * 64);
+}

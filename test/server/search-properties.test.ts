@@ -1,0 +1,166 @@
+import { DAY, HOUR, MINUTE } from '@tradesman/contract/rules/durations';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import {
+  bookingRequest,
+  newCustomer,
+  newTradesperson,
+  PARIS,
+  type Person,
+  type Tradesperson,
+} from '../support/people';
+import { plainScan } from './search-plain-scan';
+import { useServer } from './use-server';
+
+const server = useServer();
+const seed = Number(process.env.SEED ?? 7);
+const STEPS = Number(process.env.STEPS ?? 120);
+
+const between = (min: number, max: number) => fc.integer({ min, max });
+const near = (degrees: number) =>
+  fc.record({
+    lat: between(-999, 999).map((share) => PARIS.lat + (share / 1000) * degrees),
+    lon: between(-999, 999).map((share) => PARIS.lon + (share / 1000) * degrees),
+  });
+const hours = (weekdays: number[], startTime: string, endTime: string) =>
+  weekdays.map((weekday) => ({ weekday, startTime, endTime }));
+
+const availability = fc.record({
+  slotMinutes: fc.constantFrom(30, 60, 60, 120),
+  rules: fc.oneof(
+    { weight: 4, arbitrary: fc.constant(hours([1, 2, 3, 4, 5], '09:00', '17:00')) },
+    fc.constant(hours([0, 1, 2, 3, 4, 5, 6], '00:00', '24:00')),
+    between(0, 6).map((weekday) => hours([weekday], '08:10', '11:10')),
+    fc.constantFrom([], hours([4], '09:00', '10:00')),
+  ),
+  blockedDates: fc.constant([]),
+  bufferMinutes: fc.constantFrom(0, 0, 20),
+  travelKmh: fc.constantFrom(null, 1, 5, 25),
+});
+
+const tradesperson = fc.record({
+  // Some share a door, so that ties go all the way down.
+  base: fc.oneof(fc.constant(PARIS), near(0.02), near(0.15)),
+  profile: fc.record({
+    trades: fc.subarray(['plumber', 'mason'], { minLength: 1 }),
+    skills: fc.subarray(['thatch', 'thermal', 'zinc']),
+    serviceRadiusKm: fc.constantFrom(10, 25, 50),
+    timezone: fc.constantFrom('Europe/Paris', 'Europe/Paris', 'Asia/Kathmandu'),
+  }),
+  service: fc.record({ durationMinutes: fc.constantFrom(45, 60, 120) }),
+  availability,
+});
+
+const query = fc
+  .tuple(
+    fc.oneof(near(0.003), near(0.15)),
+    fc.record({ radiusKm: fc.constantFrom(5, 25, 50), limit: between(1, 6) }),
+    fc.record({
+      sort: fc.constantFrom('distance', 'rating', 'earliest', 'earliest'),
+      availableThisWeek: fc.boolean(),
+    }),
+    fc.constantFrom(
+      {},
+      {},
+      {},
+      { trade: 'mason' },
+      { q: 'th' },
+      { minRating: 4 },
+      { trade: 'plumber', q: 'zinc' },
+    ),
+  )
+  .map((parts) => Object.assign({}, ...parts));
+
+const step = fc.record({
+  action: fc.constantFrom(
+    'book',
+    'book',
+    'book',
+    'move',
+    'cancel',
+    'review',
+    'busy',
+    'hours',
+    'wait',
+    'wait',
+  ),
+  who: fc.nat(),
+  nth: between(0, 2),
+  door: near(0.05),
+  span: fc.constantFrom(MINUTE + 1, 50 * MINUTE, 3 * HOUR, 13 * HOUR, 6 * DAY, 25 * DAY, 61 * DAY),
+  backwards: fc.boolean(),
+  runsMinuteJob: fc.boolean(),
+  availability,
+  query,
+});
+type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
+
+const iso = (ahead: number) => new Date(server.clock.now().getTime() + ahead).toISOString();
+
+/** Refusals, such as of a door outside the area, are part of life here: search must be right either way. */
+async function play({ action, nth, door, span, ...rest }: Step, pro: Tradesperson, customer: Person) {
+  const days = { from: iso(-DAY).slice(0, 10), to: iso(9 * DAY).slice(0, 10) };
+  const asked = new URLSearchParams({ ...days, ...door, serviceId: pro.serviceId } as any);
+  const slotStart = (await customer.get(`/tradespeople/${pro.id}/slots?${asked}`)).slots[nth]?.start;
+  const [booking] = (await pro.get('/bookings?tab=upcoming')).items;
+  const setStatus = (id: string, status: string) =>
+    pro.send('PATCH', `/bookings/${id}/status`, { status, reason: 'The van broke down.' });
+
+  if (action === 'wait') server.clock.stopAt(new Date(iso(rest.backwards ? -span : span)));
+  else if (action === 'hours') await pro.put('/me/availability', rest.availability);
+  else if (action === 'busy')
+    await pro.post('/me/busy', { start: iso(nth * HOUR), end: iso(2 * HOUR + span) });
+  else if (action === 'cancel' && booking) await setStatus(booking.id, 'cancelled');
+  else if (action === 'review' && booking?.status === 'confirmed') {
+    for (const status of ['in_progress', 'completed']) await setStatus(booking.id, status);
+    await customer.post('/reviews', { bookingId: booking.id, stars: 3 + nth });
+  } else if (action === 'move' && booking?.status === 'confirmed') {
+    const { body } = await pro.send('POST', `/bookings/${booking.id}/proposals`, { slotStart });
+    if (!body.id) return 'refused';
+    await customer.patch(`/bookings/${booking.id}/proposals/${body.id}`, { status: 'accepted' });
+  } else {
+    const { body } = await customer.send('POST', '/bookings', bookingRequest(pro, { slotStart, ...door }));
+    if (!body.id) return 'refused';
+    if (span > HOUR) await setStatus(body.id, 'confirmed');
+    return 'book';
+  }
+  return action;
+}
+
+async function everyPage(customer: Person, asked: URLSearchParams, cursor = ''): Promise<object[]> {
+  const { items, nextCursor } = await customer.get(`/tradespeople?${asked}&cursor=${cursor}`);
+  if (!nextCursor) return items;
+  expect(items).toHaveLength(Number(asked.get('limit')));
+  return [...items, ...(await everyPage(customer, asked, nextCursor))];
+}
+
+// Each step builds on the database that the last one left, so the run is sampled rather than shrunk.
+it(
+  'agrees with a plain scan as diaries, ratings and the clock change',
+  { timeout: 1000 * STEPS },
+  async () => {
+    const customer = await newCustomer(server);
+    const pros = await Promise.all(
+      fc
+        .sample(tradesperson, { seed, numRuns: 14, unbiased: true })
+        .map(({ base, profile, ...rest }) =>
+          newTradesperson(server, { ...rest, profile: { ...profile, baseLat: base.lat, baseLon: base.lon } }),
+        ),
+    );
+
+    const played = new Set();
+    for (const next of fc.sample(step, { seed, numRuns: STEPS, unbiased: true })) {
+      played.add(await play(next, pros[next.who % pros.length]!, customer));
+      if (next.runsMinuteJob) await server.travelTo(server.clock.now());
+
+      const asked = new URLSearchParams(next.query);
+      const expected = await plainScan(server.db, next.query, server.clock.now());
+      expect(await everyPage(customer, asked), `${iso(0)} ${asked}`).toMatchObject(expected);
+      const { cells } = await customer.get(`/map/tradespeople?${asked}`);
+      expect(cells.reduce((sum: number, cell: any) => sum + cell.count, 0)).toBe(expected.length);
+    }
+    expect([...played]).toEqual(
+      expect.arrayContaining(['book', 'move', 'cancel', 'review', 'busy', 'hours', 'wait']),
+    );
+  },
+);
