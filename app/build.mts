@@ -1,10 +1,11 @@
 // Builds the browser app into dist/, with a service worker and compressed copies of its files.
 import { execSync } from 'node:child_process';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { copyMapFiles } from './copy-map-files.mjs';
 
 execSync('expo export --platform web', {
   stdio: 'inherit',
@@ -17,6 +18,10 @@ execSync('expo export --platform web', {
     EXPO_OFFLINE: '1',
   },
 });
+
+// The export has taken along the development server's copy, from public/.
+await rm('dist/app', { recursive: true, force: true });
+copyMapFiles('dist');
 
 await generateSW({
   globDirectory: 'dist',

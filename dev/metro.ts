@@ -1,12 +1,14 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { copyMapFiles } from '../app/copy-map-files.mjs';
 import { SetupProblem } from './setup-problem';
 
 const APP_FOLDER = new URL('../app/', import.meta.url);
 
 /** Starts Expo's bundler, which serves the app and reloads it as its code changes. */
 export function startMetro(port: number, serverUrl: string): ChildProcess {
+  copyMapFiles('public/app');
   const expo = createRequire(APP_FOLDER).resolve('expo/bin/cli');
   return spawn(process.execPath, [expo, 'start', '--localhost', '--port', String(port)], {
     cwd: APP_FOLDER,

@@ -1,4 +1,78 @@
 import type { search as english } from '../en/search';
 import type { Translation } from '../translation';
 
-export const search: Translation<typeof english> = {};
+export const search: Translation<typeof english> = {
+  title: 'Que faut-il réparer ?',
+  box: {
+    label: 'Rechercher des travaux, une compétence ou un nom',
+    placeholder: 'Fuite, chaudière, nouvelle prise…',
+    clear: 'Effacer la recherche',
+  },
+  trade: 'Métier',
+  location: {
+    near: 'Près de :',
+    none: 'à choisir',
+    title: 'Lieu de la recherche',
+    question: 'Où sont les travaux ?',
+    why: 'Indiquez une adresse ou une ville, ou utilisez votre position, pour voir qui y intervient.',
+    choose: 'Choisir un lieu',
+    change: 'Changer de lieu',
+  },
+  setup: {
+    why: 'Indiquez une fois vos nom, téléphone et adresse, puis réservez en quelques gestes.',
+    start: 'Compléter mon profil',
+    skip: 'Plus tard',
+  },
+  filters: {
+    title: 'Filtres',
+    radius: 'Rayon',
+    minRating: 'Note minimale',
+    anyRating: 'Toutes',
+    availableThisWeek: 'Disponible cette semaine',
+    checkedOnly: 'Vérifiés uniquement',
+    hints: {
+      availableThisWeek: 'Un créneau libre dans les 7 prochains jours',
+      checkedOnly: 'Un agrément, un certificat ou une assurance vérifiés par nos soins',
+    },
+    clear: 'Tout effacer',
+    done: 'Voir les résultats',
+  },
+  sort: {
+    title: 'Trier par',
+    distance: 'Distance',
+    rating: 'Note',
+    earliest: 'Délai',
+    hints: {
+      distance: 'Les plus proches d’abord',
+      rating: 'Les mieux notés d’abord',
+      earliest: 'Les premiers disponibles d’abord',
+    },
+  },
+  view: { label: 'Affichage', list: 'Liste', map: 'Carte' },
+  empty: 'Aucun artisan trouvé. Élargissez le rayon ou changez de métier.',
+  widen: 'Élargir à {{km}} km',
+  result: {
+    new: 'Nouveau',
+    checked: 'Qualification vérifiée',
+    rated_one: 'Note de {{rating}} pour {{count}} avis',
+    rated_other: 'Note de {{rating}} pour {{count}} avis',
+    nextFree: 'Libre',
+    noSlot: 'Aucun créneau libre pour le moment',
+    book: 'Ouvre le calendrier de {{name}}',
+  },
+  map: {
+    results: 'Carte des résultats',
+    serviceArea: 'Carte de la zone d’intervention, de {{km}} km de rayon',
+    pin: 'Carte. Déplacez-la pour placer le repère sur votre porte.',
+    zoomIn: 'Zoomer',
+    zoomOut: 'Dézoomer',
+    cluster: '{{count}} artisans, voir de plus près',
+    open_one: 'Voir l’artisan situé ici',
+    open_other: 'Voir les {{count}} artisans situés ici',
+    atPin: 'À ce repère',
+    gone: 'Plus personne ici ne correspond.',
+    failed: 'La carte n’a pas pu se charger : voici la liste.',
+    pinFailed:
+      'La carte n’a pas pu se charger, le repère reste donc en place. Vous pouvez tout de même utiliser cette adresse.',
+  },
+};

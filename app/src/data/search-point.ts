@@ -1,0 +1,21 @@
+import type { Address } from '../features/places/address';
+import { useSavedAddresses } from './saved-addresses';
+import { useStored } from './use-stored';
+
+interface SearchPoint {
+  /** Undefined while it is being found out, and null if the user has yet to say. */
+  point: Address | null | undefined;
+  choose: (address: Address) => void;
+}
+
+/** Where Home searches: the place last chosen, or the default address if that was set since. */
+export function useSearchPoint(): SearchPoint {
+  const saved = useSavedAddresses();
+  const [chosen, store] = useStored<{ address: Address; defaultId?: string }>('search-point');
+  const home = saved.data?.items[0];
+  const choose = (address: Address): void => store({ address, defaultId: home?.id });
+
+  if (chosen === undefined || saved.isLoading) return { point: undefined, choose };
+  if (home && home.id !== chosen?.defaultId) return { point: home, choose };
+  return { point: chosen?.address ?? null, choose };
+}

@@ -1,0 +1,37 @@
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import {
+  searchApi,
+  type MapCells,
+  type SearchFilters,
+  type SearchResult,
+  type SearchSort,
+} from '@tradesman/contract/api/search';
+import type { Box } from '@tradesman/contract/rules/map-grid';
+import { useOnline } from './connection';
+import { KEPT_OFFLINE, usePages, useRead, type Pages } from './use-endpoint';
+
+export function useSearch(query: SearchFilters & { sort?: SearchSort }): Pages<SearchResult> {
+  const online = useOnline();
+  return usePages(
+    searchApi.list,
+    { query },
+    {
+      // Each half-typed word would crowd the bookings out of the device's store.
+      ...(!query.q && KEPT_OFFLINE),
+      // Offline, the last search's results would stand for this one's for good.
+      ...(online && { placeholderData: keepPreviousData }),
+    },
+  );
+}
+
+export function useMatchesIn(box: Box, filters: SearchFilters): Pages<SearchResult> {
+  return usePages(searchApi.list, { query: { ...filters, ...box } });
+}
+
+export function useMapCells(filters: SearchFilters, box: Box | undefined): UseQueryResult<MapCells> {
+  return useRead(
+    searchApi.map,
+    { query: { ...filters, ...box } },
+    { enabled: !!box, placeholderData: keepPreviousData },
+  );
+}

@@ -1,3 +1,0 @@
-import type { Maps } from '../maps';
-
-export const phoneMaps: Maps = {};

@@ -1,0 +1,52 @@
+import { haversineKm, type Position } from '@tradesman/contract/rules/distance';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Camera } from '../../device/maps';
+import { Icon } from '../../ui/icon';
+import { Notice } from '../../ui/notice';
+import { space } from '../../ui/tokens';
+import { MapFrame } from './map-frame';
+import { useViewport } from './use-viewport';
+
+const FIRST_RADIUS_KM = 1;
+const SMALLEST_MOVE_KM = 0.001;
+
+interface PinMapProps {
+  /** Where the pin starts. */
+  position: Position;
+  onChange: (position: Position) => void;
+}
+
+/** The pin stays in the middle, and the map moves under it: by a drag, a tap or the arrow keys. */
+export function PinMap({ position, onChange }: PinMapProps): ReactNode {
+  const { t } = useTranslation('search');
+  const [start] = useState(position);
+  const viewport = useViewport({ ...start, radiusKm: FIRST_RADIUS_KM });
+  const [failed, setFailed] = useState(false);
+
+  function onMove(camera: Camera): void {
+    viewport.onMove(camera);
+    if (haversineKm(camera, position) > SMALLEST_MOVE_KM) onChange({ lat: camera.lat, lon: camera.lon });
+  }
+
+  if (failed) return <Notice tone="waiting" announce message={t('map.pinFailed')} />;
+  return (
+    <MapFrame
+      label={t('map.pin')}
+      viewport={{ ...viewport, onMove }}
+      height={space(60)}
+      onPress={viewport.goTo}
+      onFail={() => setFailed(true)}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.tipInTheMiddle]}>
+        <Icon icon={MapPin} size="huge" color="onPrimary" fill="primary" />
+      </View>
+    </MapFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  tipInTheMiddle: { bottom: '50%', alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'none' },
+});

@@ -1,0 +1,52 @@
+import type { MapCells } from '@tradesman/contract/api/search';
+import type { Position } from '@tradesman/contract/rules/distance';
+import { wholeCells, type Box } from '@tradesman/contract/rules/map-grid';
+import Supercluster from 'supercluster';
+
+export interface Cluster extends Position {
+  key: string;
+  count: number;
+  /** Whether zooming in would never part its tradespeople. True of a single one. */
+  samePlace: boolean;
+  /** Holds all of its tradespeople. */
+  box: Box;
+}
+
+type Cell = MapCells['cells'][number];
+
+// In points. Clusters settle between their members, so this leaves room for a touch target each.
+const CLUSTER_RADIUS = 60;
+
+/** Joins the server's cells whose pins would touch at this zoom. */
+export function clusterCells({ cells, cellDegrees }: MapCells, zoom: number): Cluster[] {
+  const index = new Supercluster<Cell>({ radius: CLUSTER_RADIUS, minZoom: zoom, maxZoom: zoom }).load(
+    cells.map((cell) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [cell.lon, cell.lat] },
+      properties: cell,
+    })),
+  );
+  return index.getClusters([-180, -90, 180, 90], zoom).map(({ geometry, properties }) => {
+    const [lon = 0, lat = 0] = geometry.coordinates;
+    const members =
+      'cluster' in properties
+        ? index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties)
+        : [properties];
+    const lats = members.map((cell) => cell.lat);
+    const lons = members.map((cell) => cell.lon);
+    const spread = {
+      west: Math.min(...lons),
+      south: Math.min(...lats),
+      east: Math.max(...lons),
+      north: Math.max(...lats),
+    };
+    return {
+      key: `${lat} ${lon}`,
+      lat,
+      lon,
+      count: members.reduce((sum, cell) => sum + cell.count, 0),
+      samePlace: members.length === 1 && members.every((cell) => cell.samePlace),
+      box: wholeCells(spread, cellDegrees),
+    };
+  });
+}

@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useSearchPoint } from '../../data/search-point';
+import { useDebounced } from '../../data/use-debounced';
+import { Notice } from '../../ui/notice';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Skeleton } from '../../ui/skeleton';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { useWide } from '../../ui/use-wide';
+import { AddressSheet } from '../places/address-sheet';
+import { FIRST_CRITERIA, type Criteria } from './criteria';
+import { FilterButton } from './filter-button';
+import { LocationLine, LocationPrompt } from './location-line';
+import { NoResults } from './no-results';
+import { Results } from './results';
+import { SearchBox } from './search-box';
+import { SetupOffer } from './setup-offer';
+import { SortButton } from './sort-button';
+import { TradeChips } from './trade-chips';
+
+const VIEWS = ['list', 'map'] as const;
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation('search');
+  const wide = useWide();
+  const { point, choose } = useSearchPoint();
+  const [choosingPlace, setChoosingPlace] = useState(false);
+  const [text, setText] = useState('');
+  const q = useDebounced(text.trim()) || undefined;
+  const [criteria, setCriteria] = useState(FIRST_CRITERIA);
+  const [pickedView, setView] = useState<'list' | 'map' | 'mapFailed'>();
+  const view = pickedView ?? (wide ? 'map' : 'list');
+  const picks = {
+    criteria,
+    onChange: (changes: Partial<Criteria>) => setCriteria({ ...criteria, ...changes }),
+  };
+
+  const controls = (
+    <Stack>
+      <Stack gap={0}>
+        <LocationLine point={point} onPress={() => setChoosingPlace(true)} />
+        <Text variant="title">{t('title')}</Text>
+      </Stack>
+      <SearchBox text={text} onChange={setText} />
+      <TradeChips {...picks} />
+      <Row gap={2} justify="between" wrap>
+        <Row gap={2} wrap>
+          <FilterButton {...picks} />
+          <SortButton {...picks} />
+        </Row>
+        <SegmentedControl
+          label={t('view.label')}
+          options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
+          value={view === 'map' ? 'map' : 'list'}
+          onChange={setView}
+        />
+      </Row>
+      <Notice tone="waiting" announce message={view === 'mapFailed' && t('map.failed')} />
+    </Stack>
+  );
+
+  return (
+    <Screen scroll={false} wide={wide && view === 'map' && point !== null}>
+      {point ? (
+        <Results
+          query={{ ...criteria, q, lat: point.lat, lon: point.lon }}
+          controls={controls}
+          empty={
+            <NoResults
+              {...picks}
+              hasText={!!q}
+              onClearText={() => setText('')}
+              onMove={() => setChoosingPlace(true)}
+            />
+          }
+          showsMap={view === 'map'}
+          onMapFail={() => setView('mapFailed')}
+        />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <Stack padX={4} padY={2}>
+            {point === null && controls}
+            {point === null ? <LocationPrompt onPress={() => setChoosingPlace(true)} /> : <Skeleton avatar />}
+            <SetupOffer />
+          </Stack>
+        </ScrollView>
+      )}
+      <AddressSheet
+        visible={choosingPlace}
+        title={t('location.title')}
+        acceptsTown
+        near={point ?? undefined}
+        onPick={choose}
+        onClose={() => setChoosingPlace(false)}
+      />
+    </Screen>
+  );
+}

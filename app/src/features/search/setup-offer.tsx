@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSavedAddresses } from '../../data/saved-addresses';
+import { useStored } from '../../data/use-stored';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+
+const SKIPPED = 'setup-skipped';
+
+/** Profile setup is offered until there is a saved address, or the customer says no. */
+export function useSetupOffered(): boolean {
+  const [skipped] = useStored<true>(SKIPPED);
+  return useSavedAddresses().data?.items.length === 0 && skipped === null;
+}
+
+export function SetupOffer(): ReactNode {
+  const { t } = useTranslation('search');
+  const [, setSkipped] = useStored<true>(SKIPPED);
+  if (!useSetupOffered()) return null;
+  return (
+    <Card>
+      <Text color="muted">{t('setup.why')}</Text>
+      <Row gap={2} wrap>
+        <Button small label={t('setup.start')} onPress={() => router.push('/profile-setup')} />
+        <Button small variant="quiet" label={t('setup.skip')} onPress={() => setSkipped(true)} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { SEARCH_SORTS } from '@tradesman/contract/api/search';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../ui/chip';
+import { SelectSheet } from '../../ui/select-sheet';
+import type { CriteriaProps } from './criteria';
+
+export function SortButton({ criteria, onChange }: CriteriaProps): ReactNode {
+  const { t } = useTranslation('search');
+  const [open, setOpen] = useState(false);
+  const label = t(`sort.${criteria.sort}`);
+  return (
+    <>
+      <Chip
+        square
+        icon={ArrowUpDown}
+        label={label}
+        aria-label={`${t('sort.title')}, ${label}`}
+        onPress={() => setOpen(true)}
+      />
+      <SelectSheet
+        visible={open}
+        label={t('sort.title')}
+        options={SEARCH_SORTS.map((value) => ({
+          value,
+          label: t(`sort.${value}`),
+          hint: t(`sort.hints.${value}`),
+        }))}
+        value={criteria.sort}
+        onChange={(sort) => onChange({ sort })}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
