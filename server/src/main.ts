@@ -6,6 +6,7 @@ import { createExpoPush } from './adapters/expo-push';
 import { createLogger } from './adapters/logger';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { migrate } from './db/migrate';
+import { loadBundledTowns } from './features/places/bundled-towns';
 import { createMetricsServer } from './http/metrics';
 import { serveWebApp } from './http/web-app';
 import { createServer } from './server';
@@ -20,6 +21,7 @@ async function start(): Promise<void> {
   const tls = env.TLS_CERT_FILE && env.TLS_KEY_FILE && { cert: env.TLS_CERT_FILE, key: env.TLS_KEY_FILE };
 
   await migrate(env.DATABASE_URL);
+  await loadBundledTowns(env.DATABASE_URL);
   const { http, context, startMinuteTimer } = await createServer({
     settings: {
       databaseUrl: env.DATABASE_URL,

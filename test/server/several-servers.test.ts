@@ -1,17 +1,61 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { authApi } from '@tradesman/contract/api/auth';
+import { dropDatabase } from '@tradesman/dev/postgres';
+import { migrate } from '@tradesman/server/db/migrate';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { createEmptyDatabase } from '../support/empty-database';
 import { newCustomer } from '../support/people';
 import { startServerProcess, type ServerProcess } from '../support/server-process';
+import { openStream } from '../support/stream';
 import { useServer } from './use-server';
 
-const settings = { limitRequestRates: true };
+const settings = { limitRequestRates: true, trustedProxies: ['127.0.0.1'] };
 const first = useServer({ settings });
 let second: ServerProcess;
 beforeAll(async () => void (second = await startServerProcess(first.databaseUrl, { settings })));
 afterAll(() => second.stop());
 
-test('a sign-out on one server ends the token on the other', async () => {
+test('a sign-out on one server ends the token and its stream on the other', async () => {
   const customer = await newCustomer(first);
-  expect((await second.as(customer).get('/me')).id).toBe(customer.id);
+  const stream = await openStream(second, customer);
   await customer.post('/auth/signout');
   expect((await second.as(customer).send('GET', '/me')).code).toBe('unauthenticated');
+  await expect.poll(() => stream.ended).toBe(true);
+});
+
+test.each([
+  ['192.0.2.1', '::ffff:192.0.2.1', '192.0.2.2'],
+  ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', '2001:db8:0:2::1'],
+  // Only the address that our own proxy added is believed.
+  ['192.0.2.3', '192.0.2.4, 192.0.2.3', '192.0.2.3, 192.0.2.4'],
+])(
+  'a limit that %s reaches on one server holds %s on the other, but not %s',
+  async (address, same, other) => {
+    const reset = (server, from) =>
+      server.anonymous.send(
+        'POST',
+        '/auth/reset',
+        { email: `${randomUUID()}@example.com` },
+        { 'x-forwarded-for': from },
+      );
+    const { rateLimit } = Object.values(authApi).find(({ path }) => path === '/auth/reset');
+    await reset(first, address);
+    await first.db
+      .updateTable('rateLimits')
+      .set({ hits: rateLimit.max - 1 })
+      .execute();
+    expect((await reset(first, address)).status).toBe(202);
+
+    const { code, headers } = await reset(second, same);
+    expect([code, headers.get('retry-after')]).toEqual(['rate_limited', String(rateLimit.seconds)]);
+    expect((await reset(second, other)).status).toBe(202);
+    first.clock.stopAt(new Date(+first.clock.now() + rateLimit.seconds * 1000));
+    expect((await reset(first, address)).status).toBe(202);
+  },
+);
+
+test('servers that start together on an empty database all get through the migrations', async () => {
+  const url = await createEmptyDatabase();
+  onTestFinished(() => dropDatabase(url));
+  await expect(Promise.all([migrate(url), migrate(url), migrate(url)])).resolves.toHaveLength(3);
 });

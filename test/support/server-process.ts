@@ -20,6 +20,7 @@ export async function startServerProcess(
     { execArgv: ['--import', 'tsx', '--expose-gc'] },
   );
   const exited = once(child, 'exit');
+  const isRunning = () => child.connected && !child.killed;
 
   async function answerTo(id: string) {
     for await (const [message] of on(child, 'message', { close: ['exit'] })) {
@@ -30,9 +31,10 @@ export async function startServerProcess(
     throw new Error('The server process ended.');
   }
 
-  function ask(command: string, argument?: unknown) {
+  async function ask(command: string, argument?: unknown) {
+    if (!isRunning()) throw new Error('The server process has ended.');
     const id = randomUUID();
-    child.send({ id, command, argument });
+    child.send({ id, command, argument }, () => {});
     return answerTo(id);
   }
 
@@ -55,6 +57,6 @@ export async function startServerProcess(
     memory: (): Promise<NodeJS.MemoryUsage> => ask('memory'),
     /** Ends it outright, as a power cut would. */
     kill,
-    stop: () => (child.connected ? ask('stop').finally(kill) : exited),
+    stop: () => (isRunning() ? ask('stop').finally(kill) : exited),
   };
 }

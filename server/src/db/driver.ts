@@ -34,15 +34,22 @@ class PreparingConnection implements DatabaseConnection {
   ) {}
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+    const { rows, rowCount, command } = await this.#send(query);
+    // PostgreSQL reports no error for this, and the caller would take its work for saved.
+    if (query.sql === 'commit' && command === 'ROLLBACK')
+      throw new Error('An earlier error aborted the transaction.');
+    return { rows: (rows ?? []) as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
+  }
+
+  async #send(query: CompiledQuery): Promise<pg.QueryResult> {
     // A rollback would queue behind the stalled statement. Closing the connection does the same job.
     if (this.#outage) throw this.#outage;
     try {
-      const { rows, rowCount } = await this.client.query({
+      return await this.client.query({
         name: statementName(query),
         text: query.sql,
         values: [...query.parameters],
       });
-      return { rows: (rows ?? []) as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
     } catch (error) {
       const state = sqlState(error);
       if (state && !OUTAGE_STATES.test(state)) throw error;
@@ -87,6 +94,7 @@ export class PreparingDriver extends PostgresDriver {
     }
   }
 
+  // Kysely's own handles a failure through its own class of connection.
   override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('rollback'));
   }

@@ -27,5 +27,7 @@ export function acceptUploads(
     reply.raw.once('close', () => underWay.delete(request));
   });
   scope.removeAllContentTypeParsers();
-  scope.addContentTypeParser(type, { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  scope.addContentTypeParser(type === '*/*' ? '*' : type, { parseAs: 'buffer' }, (_request, bytes, done) =>
+    done(null, bytes),
+  );
 }

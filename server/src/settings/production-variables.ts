@@ -10,12 +10,12 @@ const port = z.coerce.number().int().min(0).max(65_535);
 const host = z.union([z.ipv4(), z.ipv6(), z.hostname()]);
 const commaSeparated = z.string().transform((list) => list.split(/[\s,]+/).filter(Boolean));
 
-const secureUrl = z
-  .url({ protocol: /^https?$/, abort: true })
-  .refine((url) => new URL(url).protocol === 'https:' || isLoopback(new URL(url).hostname), { abort: true });
-
-const secureOrigin = secureUrl
+const secureAddress = z
+  .url({ protocol: /^https?$/, hostname: /^[\w.:[\]-]+$/ })
   .transform((url) => new URL(url))
+  .refine(({ protocol, hostname }) => protocol === 'https:' || isLoopback(hostname));
+const secureUrl = secureAddress.transform(({ href }) => href);
+const secureOrigin = secureAddress
   .refine(({ href, origin }) => href === `${origin}/`)
   .transform(({ origin }) => origin);
 

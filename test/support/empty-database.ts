@@ -1,0 +1,11 @@
+import { randomBytes } from 'node:crypto';
+import { createDatabase, findPostgres, withDatabaseName } from '@tradesman/dev/postgres';
+
+export async function createEmptyDatabase() {
+  const url = withDatabaseName(
+    await findPostgres(process.env.DATABASE_URL),
+    `tradesman_test_${randomBytes(6).toString('hex')}`,
+  );
+  await createDatabase(url);
+  return url;
+}

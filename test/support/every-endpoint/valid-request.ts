@@ -1,0 +1,58 @@
+import type { Endpoint } from '@tradesman/contract/api/endpoint';
+import sharp from 'sharp';
+import { inputSchema, nameOf, type RawRequest } from './endpoints';
+
+export interface Examples {
+  /** By the path segment that comes before the id: `bookings`. */
+  ids: Record<string, string>;
+  /** For the fields whose schema does not say enough, by name or as `METHOD /path name`. */
+  fields: Record<string, unknown>;
+}
+
+export const JPEG = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
+  .jpeg()
+  .toBuffer();
+
+/** A request that the endpoint accepts, made up from its schemas. */
+export function validRequest(endpoint: Endpoint, { ids, fields }: Examples): RawRequest {
+  const example = (name: string) => fields[`${nameOf(endpoint)} ${name}`] ?? fields[name];
+
+  function make(schema: any, name = ''): unknown {
+    if (!schema) return undefined;
+    const given = example(name) ?? schema.const ?? schema.enum?.[0];
+    if (given !== undefined) return given;
+    const [choice] = schema.anyOf ?? schema.oneOf ?? [];
+    if (choice) return make(choice, name);
+    if (schema.format === 'uuid')
+      return ids[endpoint.path.split('/').findLast((segment) => ids[segment]) ?? ''];
+    if (schema.format) return fields[schema.format];
+
+    switch ([schema.type].flat()[0]) {
+      case 'object':
+        return Object.fromEntries(
+          Object.entries(schema.properties ?? {})
+            .filter(([key]) => schema.required?.includes(key) || example(key) !== undefined)
+            .map(([key, field]) => [key, make(field, key)]),
+        );
+      case 'array':
+        return [make(schema.items)];
+      case 'string':
+        return 'Made-up text'.padEnd(schema.minLength, '.').slice(0, schema.maxLength);
+      case 'boolean':
+        return true;
+      default:
+        return Math.max(schema.minimum ?? 1, 1);
+    }
+  }
+
+  const params = [...endpoint.path.matchAll(/([\w-]+)\/:(\w+)/g)].map(([, segment = '', name = '']) => [
+    name,
+    example(name) ?? ids[segment] ?? 'missing-from-the-scene',
+  ]);
+  return {
+    params: Object.fromEntries(params),
+    query: make(inputSchema(endpoint, 'query')),
+    headers: make(inputSchema(endpoint, 'headers')),
+    body: endpoint.upload ? JPEG : make(inputSchema(endpoint, 'body')),
+  };
+}

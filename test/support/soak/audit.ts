@@ -1,0 +1,69 @@
+import type { Db } from '@tradesman/server/db/schema';
+import { sql, type RawBuilder } from 'kysely';
+import type { Ledger } from './traffic';
+
+async function count(db: Db, query: RawBuilder<unknown>) {
+  const { rows } = await sql<{ count: number }>`select count(*) from (${query}) as found`.execute(db);
+  return rows[0]!.count;
+}
+
+export function countOverlaps(db: Db) {
+  return count(
+    db,
+    sql`
+    select from bookings a join bookings b on a.tradesperson_id = b.tradesperson_id and a.id < b.id
+    where a.active and b.active and a.slot_start < b.slot_end and b.slot_start < a.slot_end`,
+  );
+}
+
+/** Holds the tables against what callers were told, and against each other. Every count should be 0. */
+export async function countViolations(db: Db, ledger: Ledger) {
+  return {
+    'acknowledged bookings or statuses lost': await count(
+      db,
+      sql`
+      select from json_to_recordset(${JSON.stringify(ledger.statuses)}) as told (id uuid, status text)
+      left join bookings b using (id)
+      where (b.status_history @> jsonb_build_array(jsonb_build_object('status', told.status))) is not true`,
+    ),
+    'acknowledged reviews lost': await count(
+      db,
+      sql`
+      select unnest(${ledger.reviewIds}::uuid[]) except select id from reviews`,
+    ),
+    'statuses without their history': await count(
+      db,
+      sql`
+      select from bookings where status_history -> -1 ->> 'status' is distinct from status`,
+    ),
+    // An expiry is told to both parties.
+    'transitions without exactly their notifications': await count(
+      db,
+      sql`
+      select from bookings b
+      where jsonb_array_length(status_history) + (status = 'expired')::int <> (
+        select count(*) from notifications where booking_id = b.id and kind in ('new_request', 'status_change'))`,
+    ),
+    'doubled reminders': await count(
+      db,
+      sql`
+      select from notifications where kind like '%reminder%' group by booking_id, user_id, kind having count(*) > 1`,
+    ),
+    'ratings that are not the mean of their reviews': await count(
+      db,
+      sql`
+      select from profiles p, lateral (select count(*), sum(stars) from reviews where tradesperson_id = p.user_id) r
+      where p.rating_count <> r.count or p.rating_sum <> coalesce(r.sum, 0)`,
+    ),
+  };
+}
+
+/** Shows that the run reached what the audit is about. */
+export async function countWorkDone(db: Db) {
+  return {
+    bookings: await count(db, sql`select from bookings`),
+    expiries: await count(db, sql`select from bookings where status = 'expired'`),
+    reminders: await count(db, sql`select from notifications where kind like '%reminder%'`),
+    reviews: await count(db, sql`select from reviews`),
+  };
+}
