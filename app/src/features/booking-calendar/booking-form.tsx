@@ -15,10 +15,10 @@ import { dotted, useFormats } from '../../text/formats';
 import { addDays, dateOf } from '../../text/local-time';
 import { Button } from '../../ui/button';
 import { FormChoiceChips } from '../../ui/form-fields';
+import { LeaveGuard } from '../../ui/leave-guard';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { LeaveGuard } from '../editing/leave-guard';
 import { bookingForm, toRequest, type BookingValues } from './booking-values';
 import { ChosenSlot } from './chosen-slot';
 import { JobFields } from './job-fields';
@@ -104,7 +104,7 @@ export function BookingForm({ tradesperson, firstValues }: BookingFormProps): Re
         )}
       </Loaded>
       <JobFields control={control} serviceArea={tradesperson} onUploading={setUploading} />
-      <LeaveGuard unsaved={!bookedId && !!(dirtyFields.description || dirtyFields.photoUrls)} />
+      <LeaveGuard when={!bookedId && !!(dirtyFields.description || dirtyFields.photoUrls)} />
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { showToast } from '../../ui/toast';
 import { useBookingWords } from '../bookings/use-booking-words';
+import { MessagesButton } from '../messages/messages-button';
 import { PersonAvatar } from '../photos/person-avatar';
 
 export function OtherParty({ booking }: { booking: Booking }): ReactNode {
@@ -32,6 +33,7 @@ export function OtherParty({ booking }: { booking: Booking }): ReactNode {
             onPress={isTradesperson && !deleted ? () => router.push(`/tradesperson/${id}`) : undefined}
           />
         </Stack>
+        {!deleted && <MessagesButton booking={booking} />}
         {!!phone && (
           <IconButton
             variant="tinted"

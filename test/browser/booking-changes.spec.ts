@@ -1,0 +1,90 @@
+import { newBooking, newCustomer, newTradesperson } from '../support/people';
+import { uploadPhoto } from '../support/photos';
+import { button, expectStatus } from './booking-screens';
+import { expect, expectAccessible, shown, test } from './fixtures';
+
+async function confirmedJob(server: { url: string }) {
+  const parties = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const { id } = await newBooking(...parties, { status: 'confirmed' });
+  return { parties, path: `/booking/${id}` };
+}
+
+test('the two agree on another time and on a price, and the timeline shows both', async ({
+  server,
+  openApp,
+}) => {
+  const { parties, path } = await confirmedJob(server);
+  const [customer, plumber] = await Promise.all(parties.map((party) => openApp(party, path)));
+
+  await button(customer, 'Propose another time').click();
+  await button(customer, /Wednesday 13 January/).click();
+  await customer.getByRole('radio', { name: '14:00' }).click();
+  await button(customer, 'Send proposal').click();
+  await expect(shown(customer, 'Waiting for Marais Plumbing to answer.')).toBeVisible();
+  await button(plumber, 'Accept, Wed 13 Jan, 14:00').click();
+  await expect(customer.getByRole('heading', { name: 'Wed 13 Jan, 14:00' })).toBeVisible();
+
+  await button(plumber, 'Propose a price').click();
+  await plumber.getByRole('textbox', { name: 'Price in EUR' }).fill('85,50');
+  await button(plumber, 'Send proposal').click();
+  await expect(shown(customer, 'Marais Plumbing proposes')).toBeVisible();
+  await expectAccessible(customer);
+  await button(customer, 'Accept, €85.50').click();
+  await expect(shown(plumber, '€85.50 agreed')).toBeVisible();
+  await expect(plumber.getByRole('listitem')).toContainText([
+    'Requested',
+    'Confirmed',
+    'Moved to Wed 13 Jan, 14:00',
+    'Price agreed: €85.50',
+    'In progress',
+  ]);
+});
+
+test('a disputed no-show counts against nobody, and a day on the customer can complete the job', async ({
+  server,
+  openApp,
+}) => {
+  const { parties, path } = await confirmedJob(server);
+  await server.travelTo('2027-01-12T10:30Z');
+  const [customer, plumber] = await Promise.all(parties.map((party) => openApp(party, path)));
+
+  await button(plumber, 'They did not turn up').click();
+  await button(plumber, 'Report it').click();
+  await expect(shown(customer, /Unless you dispute this by Thu 14 Jan, 11:30/)).toBeVisible();
+  await button(customer, 'I was there').click();
+  await expect(shown(plumber, /It counts against nobody/)).toBeVisible();
+
+  await button(customer, 'Complete').click();
+  await button(customer, 'Mark as completed').click();
+  await expectStatus(plumber, 'Completed');
+  await expect(button(customer, 'Leave review')).toBeVisible();
+});
+
+test('a declined job goes to someone else, with its photo and without retyping', async ({
+  server,
+  openApp,
+}) => {
+  const [customer, plumber, other] = await Promise.all([
+    newCustomer(server),
+    newTradesperson(server),
+    newTradesperson(server, { displayName: 'Canal Repairs' }),
+  ]);
+  const first = await newBooking(customer, plumber, { photoUrls: [await uploadPhoto(customer)], flat: '2B' });
+  const [page, dashboard] = await Promise.all([openApp(customer, `/booking/${first.id}`), openApp(plumber)]);
+  await button(dashboard, /^Decline/).click();
+  await button(dashboard, 'Decline request').click();
+
+  await button(page, 'Send to someone else').click();
+  await expect(button(page, /^Canal Repairs/)).toBeVisible();
+  await expect(button(page, /^Marais Plumbing/)).toHaveCount(0);
+  await button(page, /^Canal Repairs/).click();
+  await page.getByRole('radio', { name: '15:00' }).click();
+  await button(page, 'Request booking').click();
+  await expectStatus(page, 'Requested');
+
+  const { addressLine, flat, lat, lon, description, photoUrls } = first;
+  expect((await customer.get('/bookings?tab=upcoming')).items).toMatchObject([
+    { tradespersonId: other.id, addressLine, flat, lat, lon, description, photoUrls },
+  ]);
+  expect((await other.send('GET', photoUrls[0])).status).toBe(200);
+});
