@@ -48,6 +48,22 @@ function notifyAll(people: Person[], body = 'News.') {
   return server.db.transaction().execute((trx) => notify(trx, notices, new Date(THURSDAY_NOON)));
 }
 
+test('a reminder is mailed with its date, unless it was held up until after the start', async () => {
+  await newBooking(customer, plumber, { status: 'confirmed' });
+  await queueRunsDry();
+  await server.travelTo(Date.parse(MONDAY_TEN) - 24 * HOUR);
+  await queueRunsDry();
+  expect(mailTo(customer)[1]!.text).toMatch(/^Your appointment is on Monday 11 January at 10:00\./);
+
+  await openStream(server, customer);
+  await minutesPass(22 * 60);
+  await queueRunsDry();
+  await minutesPass(2 * 60);
+  await queueRunsDry();
+  expect((await customer.get('/notifications')).items[0].kind).toBe('reminder_2h');
+  expect(mailTo(customer)).toHaveLength(2);
+});
+
 test('without a phone, mail says only what happened and when, and its unsubscribe works', async () => {
   const booking = await newBooking(customer, plumber);
   await queueRunsDry();

@@ -1,8 +1,7 @@
-import { MINUTE } from '@tradesman/contract/rules/durations';
 import type { Language, Translated } from '@tradesman/contract/text/language';
 import { sayWhen } from '../../time/say-when';
 import type { Notice } from './notify';
-import type { Reminder, ReminderKind } from './reminder-times';
+import { reminderKey, type Reminder, type ReminderKind } from './reminder-times';
 
 /** A booking, with the party who is reminded of it. */
 export interface RemindedBooking {
@@ -45,7 +44,6 @@ export function wordReminder(booking: RemindedBooking, { kind, at }: Reminder): 
     body: `${serviceName} · ${say(sayWhen(slotStart, timezone, language, at))}`,
     // Mail may be read days later, so it gives the date.
     plainBody: say(sayWhen(slotStart, timezone, language)),
-    // In minutes, to stay within the 64 bytes that Apple allows for a push's collapse id.
-    onceKey: `${kind}:${id}:${Math.floor(slotStart.getTime() / MINUTE)}`,
+    onceKey: reminderKey(kind, id, slotStart),
   };
 }

@@ -1,13 +1,15 @@
 import type { PushMessage } from '@tradesman/contract/api/notifications';
+import type { BookingStatus } from '@tradesman/contract/rules/booking-status';
 import type { Language } from '@tradesman/contract/text/language';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/schema';
 import { PUSH_MESSAGE } from '../push-message';
+import { isOvertakenReminder } from '../reminder-times';
 
 export interface Alert {
   id: number;
   notificationId: string;
-  /** False once the notification is read, alerts are turned off or the account is deleted. */
+  /** False once the notification is read or overtaken, alerts are turned off or the account is deleted. */
   wanted: boolean;
   byMail: boolean;
   /** Null for mail, and for a phone that has signed out since. */
@@ -22,10 +24,10 @@ export interface Alert {
  * Takes those of the alerts that no other worker is sending and no open stream is holding back.
  * The claim lapses by the database's time, like the queue's own locks: a moved clock must not send anything twice.
  */
-export async function claimAlerts(db: Db, ids: number[]): Promise<Alert[]> {
-  const { rows } = await sql<Alert>`
+export async function claimAlerts(db: Db, ids: number[], now: Date): Promise<Alert[]> {
+  const { rows } = await sql<Alert & { status: BookingStatus; slotStart: Date }>`
     update alerts a set claimed_until = clock_timestamp() + interval '5 minutes'
-    from notifications n join users u on u.id = n.user_id
+    from notifications n join users u on u.id = n.user_id left join bookings b on b.id = n.booking_id
     where a.id = any(${ids}) and n.id = a.notification_id and a.ticket_id is null
       and (a.claimed_until is null or a.claimed_until < clock_timestamp())
       and (a.rounds > 0 or not exists (
@@ -34,8 +36,11 @@ export async function claimAlerts(db: Db, ids: number[]): Promise<Alert[]> {
     returning a.id, a.notification_id, a.session_id is null as by_mail, u.email, u.language, n.plain_body,
       not n.read and u.notifications_on and u.deletion_requested_at is null as wanted,
       (select token from push_tokens where session_id = a.session_id),
-      ${PUSH_MESSAGE} as message`.execute(db);
-  return rows;
+      b.status, b.slot_start, ${PUSH_MESSAGE} as message`.execute(db);
+  return rows.map((row) => ({
+    ...row,
+    wanted: row.wanted && !isOvertakenReminder(row.message.data, row, now),
+  }));
 }
 
 export async function releaseAlerts(db: Db, alerts: { id: number }[]): Promise<void> {

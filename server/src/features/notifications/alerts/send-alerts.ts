@@ -8,7 +8,7 @@ import { sendPushes } from './send-pushes';
 export const sendAlerts: Task<AlertIds> = {
   name: SEND_ALERTS,
   async run(context, { ids }) {
-    const claimed = await claimAlerts(context.db, ids);
+    const claimed = await claimAlerts(context.db, ids, context.clock.now());
     const unwanted = claimed.filter(({ wanted }) => !wanted);
     const mails = claimed.filter(({ wanted, byMail }) => wanted && byMail);
     const pushes = claimed.filter(({ wanted, byMail }) => wanted && !byMail);

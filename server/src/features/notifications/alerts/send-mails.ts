@@ -17,8 +17,8 @@ const WORDS: Translated<{ openBooking: string; openInbox: string; unsubscribe: s
   },
 };
 
-// How nodemailer reports that the mail server works, and turns this one address down.
-const refusedRecipient = z.object({ command: z.literal('RCPT TO'), responseCode: z.number() });
+// How nodemailer reports that the mail server works, and turns this one address or mail down.
+const refusedMail = z.object({ command: z.literal(['RCPT TO', 'DATA']), responseCode: z.number() });
 
 export async function sendMails({ db, mailer, settings, log }: Context, alerts: Alert[]): Promise<void> {
   let refusedForNow: unknown;
@@ -26,7 +26,7 @@ export async function sendMails({ db, mailer, settings, log }: Context, alerts: 
     try {
       await mailer.send(toMail(alert, settings.publicUrl));
     } catch (err) {
-      const refusal = refusedRecipient.safeParse(err).data;
+      const refusal = refusedMail.safeParse(err).data;
       if (!refusal) throw err;
       if (refusal.responseCode < 500) {
         refusedForNow = err;
