@@ -5,6 +5,8 @@ import { MAX_NAME_LENGTH, user } from './account';
 import type { Endpoints } from './endpoint';
 import { line } from './fields';
 
+export const RESET_CODE_MINUTES = 10;
+
 const email = z.string().trim().toLowerCase().max(254).check(z.email());
 const newPassword = z.string().min(8).max(128).describe('A common password is refused.');
 const currentPassword = z.string().min(1).max(128);

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../features/shell/not-found-screen';
+export { WelcomeScreen as default } from '../../features/auth/welcome-screen';

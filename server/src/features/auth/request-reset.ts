@@ -1,11 +1,11 @@
-import type { authApi } from '@tradesman/contract/api/auth';
+import { RESET_CODE_MINUTES, type authApi } from '@tradesman/contract/api/auth';
 import type { RateLimit } from '@tradesman/contract/api/endpoint';
 import type { Translated } from '@tradesman/contract/text/language';
 import { callerNetwork } from '../../http/caller-network';
 import { countAgainstLimit } from '../../http/rate-limit';
 import type { Call } from '../../http/route';
 import { enqueue, type Task } from '../../jobs/queue';
-import { issueResetCode, RESET_CODE_MINUTES } from './reset-codes';
+import { issueResetCode } from './reset-codes';
 
 // The first is the lower, so that one stranger cannot use up the owner's mails.
 const FROM_ONE_NETWORK: RateLimit = { max: 10, seconds: 24 * 3600 };

@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
+import { RESET_CODE_MINUTES } from '@tradesman/contract/api/auth';
 import { MINUTE, shift } from '@tradesman/contract/rules/durations';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { matchesSlowHash, slowHash } from './slow-hash';
 
-export const RESET_CODE_MINUTES = 10;
 const TRIES = 5;
 
 export interface ResetCode {

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../features/shell/not-found-screen';
+export { AccountScreen as default } from '../../../features/account/account-screen';

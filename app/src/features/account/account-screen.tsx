@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSavedAddresses } from '../../data/saved-addresses';
+import { useSession, useUser } from '../../data/session';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { Stack } from '../../ui/stack';
+import { showToast } from '../../ui/toast';
+import { PersonAvatar } from '../photos/person-avatar';
+import { AboutSection } from './about-section';
+import { BusinessSection } from './business-section';
+import { DeleteAccountButton } from './delete-account-button';
+import { NotificationsSwitch } from './notifications-switch';
+
+export function AccountScreen(): ReactNode {
+  const { t } = useTranslation('account');
+  const { signOut } = useSession();
+  const { role, displayName, photoUrl, email, suspensionReason } = useUser();
+  const defaultAddress = useSavedAddresses().data?.items[0];
+
+  return (
+    <Screen title={t('title')}>
+      <Notice tone="danger" title={t('suspended')} message={suspensionReason} />
+      <Card divided>
+        <ListRow
+          leading={<PersonAvatar name={displayName} photoUrl={photoUrl} size="medium" />}
+          title={displayName}
+          detail={t('profile.edit')}
+          onPress={() => router.push('/account/profile')}
+        />
+        {role === 'customer' && (
+          <ListRow
+            strong
+            icon={MapPin}
+            title={t('addresses.title')}
+            detail={defaultAddress?.line}
+            onPress={() => router.push('/account/addresses')}
+          />
+        )}
+        <NotificationsSwitch />
+      </Card>
+      {role === 'tradesperson' && <BusinessSection />}
+      <Section title={t('signingIn')}>
+        <Card divided>
+          <ListRow
+            strong={false}
+            icon={AtSign}
+            title={t('email.change')}
+            detail={email}
+            onPress={() => router.push('/account/email')}
+          />
+          <ListRow
+            icon={KeyRound}
+            title={t('password.change')}
+            onPress={() => router.push('/account/password')}
+          />
+        </Card>
+      </Section>
+      <AboutSection />
+      <Stack gap={2}>
+        <Button variant="secondary" icon={LogOut} label={t('signOut')} onPress={signOut} />
+        <DeleteAccountButton
+          variant="quietDanger"
+          onDeleted={() => showToast('success', t('deletion.done'))}
+        />
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+
+interface Props<Typed extends FieldValues, Checked> {
+  title: string;
+  form: UseFormReturn<Typed, unknown, Checked>;
+  submitLabel: string;
+  onSubmit: () => void;
+  back?: true | (() => void);
+  otherAction?: { label: string; onPress: () => unknown; busy?: boolean };
+  children: ReactNode;
+}
+
+/** A screen that is one form. A refusal that names no field shows above the button. */
+export function FormScreen<Typed extends FieldValues, Checked>(props: Props<Typed, Checked>): ReactNode {
+  const { title, form, submitLabel, onSubmit, back = true, otherAction, children } = props;
+  const { errors, isSubmitting } = form.formState;
+  return (
+    <Screen
+      title={title}
+      back={back}
+      footer={
+        <>
+          <Notice tone="danger" message={errors.root?.message} />
+          <Button label={submitLabel} busy={isSubmitting} onPress={onSubmit} />
+          {otherAction && <Button variant="quiet" {...otherAction} />}
+        </>
+      }
+    >
+      <FormProvider {...form}>{children}</FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { accountApi } from '@tradesman/contract/api/account';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../data/connection';
+import { useSession, useUser } from '../../data/session';
+import { useSend } from '../../data/use-endpoint';
+import { SwitchRow } from '../../ui/switch-row';
+
+export function NotificationsSwitch(): ReactNode {
+  const { t } = useTranslation('account');
+  const user = useUser();
+  const update = useSend(accountApi.update, {
+    onSuccess: useSession().updateUser,
+    // Quick taps reach the server one after another, so the last one wins.
+    scope: { id: 'notificationsOn' },
+  });
+  return (
+    <SwitchRow
+      icon={Bell}
+      label={t('notifications.label')}
+      hint={t('notifications.hint')}
+      value={!!(update.isPending ? update.variables.body : user).notificationsOn}
+      disabled={!useOnline()}
+      onChange={(notificationsOn) => update.mutate({ body: { notificationsOn } })}
+    />
+  );
+}

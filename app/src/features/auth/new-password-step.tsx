@@ -1,0 +1,63 @@
+import { authApi, RESET_CODE_MINUTES } from '@tradesman/contract/api/auth';
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../data/session';
+import { useSend } from '../../data/use-endpoint';
+import { useSchemaForm } from '../../data/use-schema-form';
+import { FormTextField } from '../../ui/form-fields';
+import { Notice } from '../../ui/notice';
+import { showToast } from '../../ui/toast';
+import { FormScreen } from '../account/form-screen';
+import { NEW_PASSWORD_INPUT } from './credential-inputs';
+
+interface Props {
+  email: string;
+  onChanged: (password: string) => void;
+  onBack: () => void;
+}
+
+export function NewPasswordStep({ email, onChanged, onBack }: Props): ReactNode {
+  const { t } = useTranslation('account');
+  const { api } = useSession();
+  const form = useSchemaForm(authApi.confirmReset.body, { email, code: '', password: '' });
+  const resend = useSend(authApi.requestReset, { onSuccess: () => showToast('info', t('reset.sentAgain')) });
+  const submit = form.submitTo(async (body) => {
+    await api(authApi.confirmReset, { body });
+    showToast('success', t('password.changed'));
+    onChanged(body.password);
+  });
+
+  return (
+    <FormScreen
+      title={t('reset.title')}
+      back={onBack}
+      form={form}
+      submitLabel={t('reset.submit')}
+      onSubmit={submit}
+      otherAction={{
+        label: t('reset.sendAgain'),
+        busy: resend.isPending,
+        onPress: () => resend.mutate({ body: { email } }),
+      }}
+    >
+      <Notice announce icon={Mail} message={t('reset.sent', { email, minutes: RESET_CODE_MINUTES })} />
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t('reset.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('fields.newPassword')}
+        hint={t('fields.newPasswordHint')}
+        {...NEW_PASSWORD_INPUT}
+        onSubmitEditing={submit}
+      />
+    </FormScreen>
+  );
+}

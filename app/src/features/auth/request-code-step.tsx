@@ -1,0 +1,45 @@
+import { authApi } from '@tradesman/contract/api/auth';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../data/session';
+import { useSchemaForm } from '../../data/use-schema-form';
+import { FormTextField } from '../../ui/form-fields';
+import { Text } from '../../ui/text';
+import { FormScreen } from '../account/form-screen';
+import { EMAIL_INPUT } from './credential-inputs';
+
+interface Props {
+  email: string;
+  onSent: (email: string) => void;
+  onBack: () => void;
+}
+
+export function RequestCodeStep({ email, onSent, onBack }: Props): ReactNode {
+  const { t } = useTranslation('account');
+  const { api } = useSession();
+  const form = useSchemaForm(authApi.requestReset.body, { email });
+  const submit = form.submitTo(async (body) => {
+    await api(authApi.requestReset, { body });
+    onSent(body.email);
+  });
+
+  return (
+    <FormScreen
+      title={t('reset.title')}
+      back={onBack}
+      form={form}
+      submitLabel={t('reset.send')}
+      onSubmit={submit}
+    >
+      <Text color="muted">{t('reset.intro')}</Text>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('fields.email')}
+        {...EMAIL_INPUT}
+        autoFocus
+        onSubmitEditing={submit}
+      />
+    </FormScreen>
+  );
+}

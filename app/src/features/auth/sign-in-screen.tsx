@@ -1,0 +1,68 @@
+import { authApi } from '@tradesman/contract/api/auth';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEnter } from '../../data/auth';
+import { useSchemaForm } from '../../data/use-schema-form';
+import { Button } from '../../ui/button';
+import { FormTextField } from '../../ui/form-fields';
+import { Notice } from '../../ui/notice';
+import { FormScreen } from '../account/form-screen';
+import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT, LEADS_ON } from './credential-inputs';
+import { NewPasswordStep } from './new-password-step';
+import { RequestCodeStep } from './request-code-step';
+
+/** A reset is two steps of this screen, not routes, so that the e-mail address stays out of the URL. */
+export function SignInScreen({ reason }: { reason?: string }): ReactNode {
+  const { t } = useTranslation('account');
+  const [step, setStep] = useState<'signIn' | 'requestCode' | 'newPassword'>('signIn');
+  const form = useSchemaForm(authApi.signIn.body, { email: '', password: '' });
+  const signIn = useEnter(authApi.signIn);
+  const submit = form.submitTo((body) => signIn({ body }));
+
+  if (step === 'requestCode') {
+    return (
+      <RequestCodeStep
+        email={form.getValues('email')}
+        onBack={() => setStep('signIn')}
+        onSent={(email) => {
+          form.setValue('email', email);
+          setStep('newPassword');
+        }}
+      />
+    );
+  }
+  if (step === 'newPassword') {
+    return (
+      <NewPasswordStep
+        email={form.getValues('email')}
+        onBack={() => setStep('requestCode')}
+        onChanged={(password) => {
+          form.setValue('password', password);
+          setStep('signIn');
+          submit();
+        }}
+      />
+    );
+  }
+  return (
+    <FormScreen title={t('signIn.title')} form={form} submitLabel={t('signIn.title')} onSubmit={submit}>
+      <Notice message={reason} />
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('fields.email')}
+        {...EMAIL_INPUT}
+        {...LEADS_ON}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('fields.password')}
+        {...CURRENT_PASSWORD_INPUT}
+        onSubmitEditing={submit}
+      />
+      <Button variant="quiet" label={t('signIn.forgot')} onPress={() => setStep('requestCode')} />
+    </FormScreen>
+  );
+}
