@@ -7,4 +7,6 @@ export interface TextFile {
 export interface Files {
   /** Hands a file to the user: a download in a browser, the share sheet on a phone. */
   offer: (file: TextFile) => Promise<void>;
+  /** Removes the app's own copies of what it has offered. */
+  forget: () => Promise<void>;
 }

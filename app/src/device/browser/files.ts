@@ -10,4 +10,6 @@ export const browserFiles: Files = {
     // Safari reads the file only after the user has agreed to the download.
     setTimeout(() => URL.revokeObjectURL(link.href), MINUTE);
   },
+  // A download leaves no copy with the app.
+  async forget() {},
 };

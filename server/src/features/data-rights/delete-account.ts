@@ -4,16 +4,23 @@ import { emptyUser } from '../account/empty-user';
 import { endSessions } from '../auth/end-sessions';
 import { dropResetCode } from '../auth/reset-codes';
 import { cancelActiveBookings } from '../bookings/cancel-active-bookings';
+import { eraseReviewTexts } from '../reviews/erase-review-texts';
 import { refreshListings } from '../search/refresh-listings';
 
 /** What happens at once. The purge removes the rest. */
-export function deleteAccount({ db, caller, now }: Call<typeof dataRightsApi.deleteAccount>): Promise<void> {
+export function deleteAccount({
+  db,
+  caller,
+  query,
+  now,
+}: Call<typeof dataRightsApi.deleteAccount>): Promise<void> {
   return db.transaction().execute(async (trx) => {
     await cancelActiveBookings(trx, { cause: 'deletion', userId: caller.id }, now);
     await trx.updateTable('users').set({ deletionRequestedAt: now }).where('id', '=', caller.id).execute();
     await emptyUser(trx, caller.id);
     await dropResetCode(trx, caller.id);
     await endSessions(trx, caller.id);
+    if (query.eraseReviews) await eraseReviewTexts(trx, caller.id);
     if (caller.role === 'tradesperson') await refreshListings(trx, [caller.id], now);
   });
 }
