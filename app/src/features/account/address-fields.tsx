@@ -1,0 +1,45 @@
+import { savedAddressesApi } from '@tradesman/contract/api/saved-addresses';
+import type { ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type * as z from 'zod';
+import { bindToForm, FormTextField } from '../../ui/form-fields';
+import { AddressField } from '../places/address-field';
+
+const FormAddressField = bindToForm(AddressField);
+
+const PICKED_TOGETHER = { line: true, city: true, postcode: true, lat: true, lon: true } as const;
+const { body } = savedAddressesApi.add;
+
+/** A saved address, with the parts that the picker gives as one field. */
+export const addressSchema = body.omit(PICKED_TOGETHER).extend({ place: body.pick(PICKED_TOGETHER) });
+
+/** For a form whose schema includes `addressSchema`. */
+export function AddressFields(): ReactNode {
+  const { t } = useTranslation('account');
+  const { control } = useFormContext<z.input<typeof addressSchema>>();
+  const place = useWatch({ control, name: 'place' });
+  return (
+    <>
+      <FormAddressField control={control} name="place" label={t('addresses.address')} />
+      {place && (
+        <>
+          <FormTextField
+            control={control}
+            name="flat"
+            label={t('addresses.flat')}
+            autoComplete="address-line2"
+          />
+          <FormTextField
+            control={control}
+            name="accessNotes"
+            label={t('addresses.accessNotes')}
+            hint={t('addresses.accessNotesHint')}
+            multiline
+            lines={2}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { accountApi } from '@tradesman/contract/api/account';
+import { UNNAMED } from '@tradesman/contract/text/account-names';
+import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type * as z from 'zod';
+import { useUser } from '../../data/session';
+import { useDevice } from '../../device/device';
+import { FormTextField } from '../../ui/form-fields';
+import { LEADS_ON } from '../auth/credential-inputs';
+
+export const contactSchema = accountApi.update.body.pick({ displayName: true, phone: true, region: true });
+type Contact = z.input<typeof contactSchema>;
+
+export function useStoredContact(): Contact {
+  const { role, displayName, phone } = useUser();
+  const { region } = useDevice().locale;
+  const isUnnamed = Object.values(UNNAMED[role]).includes(displayName);
+  return { displayName: isUnnamed ? '' : displayName, phone, region };
+}
+
+/** For a form whose schema includes `contactSchema`. */
+export function ContactFields(): ReactNode {
+  const { t } = useTranslation('account');
+  const { role } = useUser();
+  const { control, setFocus } = useFormContext<Contact>();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('fields.name')}
+        hint={t(`fields.nameHint.${role}`)}
+        autoComplete="name"
+        autoCapitalize="words"
+        {...LEADS_ON}
+        onSubmitEditing={() => setFocus('phone')}
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('fields.phone')}
+        hint={t('fields.phoneHint')}
+        inputMode="tel"
+        autoComplete="tel"
+      />
+    </>
+  );
+}
