@@ -19,7 +19,7 @@ export async function startSmtpInbox(options = {}) {
   let smtp: any;
 
   async function keep(stream: any, { envelope }: any) {
-    const { subject, text, headerLines } = await simpleParser(stream);
+    const { subject = '', text = '', headerLines } = await simpleParser(stream);
     const headers = headerLines.map(({ key, line }: any) => [
       key,
       line

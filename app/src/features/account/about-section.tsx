@@ -1,7 +1,5 @@
-import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
-import Globe from 'lucide-react-native/icons/globe';
 import Mail from 'lucide-react-native/icons/mail';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
@@ -10,6 +8,7 @@ import { useExportData } from '../../data/data-rights';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import { SourceCredits } from '../places/source-credits';
 import { useServiceLinks } from './use-service-links';
 
 const ICONS = { terms: FileText, privacy: Shield, contact: Mail };
@@ -38,8 +37,8 @@ export function AboutSection(): ReactNode {
             onPress={open}
           />
         ))}
-        <ListRow icon={Globe} title={t('about.credits')} onPress={() => router.push('/credits')} />
       </Card>
+      <SourceCredits />
     </Section>
   );
 }

@@ -21,7 +21,7 @@ export function AddressFields(): ReactNode {
   const place = useWatch({ control, name: 'place' });
   return (
     <>
-      <FormAddressField control={control} name="place" label={t('addresses.address')} />
+      <FormAddressField control={control} name="place" offersSaved={false} label={t('addresses.address')} />
       {place && (
         <>
           <FormTextField

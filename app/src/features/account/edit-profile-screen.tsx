@@ -21,7 +21,13 @@ export function EditProfileScreen(): ReactNode {
   });
 
   return (
-    <FormScreen title={t('profile.edit')} form={form} submitLabel={t('save')} onSubmit={submit}>
+    <FormScreen
+      title={t('profile.edit')}
+      form={form}
+      submitLabel={t('save')}
+      onSubmit={submit}
+      asksBeforeLeaving
+    >
       <ProfilePhotoField />
       <ContactFields />
     </FormScreen>

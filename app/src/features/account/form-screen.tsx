@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../../ui/button';
+import { LeaveGuard } from '../../ui/leave-guard';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 
@@ -11,13 +12,14 @@ interface Props<Typed extends FieldValues, Checked> {
   onSubmit: () => void;
   back?: true | (() => void);
   otherAction?: { label: string; onPress: () => unknown; busy?: boolean };
+  asksBeforeLeaving?: boolean;
   children: ReactNode;
 }
 
 /** A screen that is one form. A refusal that names no field shows above the button. */
 export function FormScreen<Typed extends FieldValues, Checked>(props: Props<Typed, Checked>): ReactNode {
-  const { title, form, submitLabel, onSubmit, back = true, otherAction, children } = props;
-  const { errors, isSubmitting } = form.formState;
+  const { title, form, submitLabel, onSubmit, back = true, otherAction, asksBeforeLeaving, children } = props;
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   return (
     <Screen
       title={title}
@@ -31,6 +33,7 @@ export function FormScreen<Typed extends FieldValues, Checked>(props: Props<Type
       }
     >
       <FormProvider {...form}>{children}</FormProvider>
+      {asksBeforeLeaving && <LeaveGuard when={isDirty && !isSubmitting && !isSubmitSuccessful} />}
     </Screen>
   );
 }

@@ -15,7 +15,13 @@ const schema = contactSchema.extend(addressSchema.partial({ place: true }).shape
 
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useTranslation('account');
-  const form = useSchemaForm(schema, { ...useStoredContact(), label: t('addresses.home'), isDefault: true });
+  const form = useSchemaForm(schema, {
+    ...useStoredContact(),
+    label: t('addresses.home'),
+    flat: '',
+    accessNotes: '',
+    isDefault: true,
+  });
   const update = useSend(accountApi.update, { ...SHOWS_OWN_ERRORS, onSuccess: useSession().updateUser });
   const addAddress = useSend(savedAddressesApi.add, SHOWS_OWN_ERRORS);
   const submit = form.submitTo(async ({ displayName, phone, region, place, ...details }) => {
@@ -30,6 +36,7 @@ export function ProfileSetupScreen(): ReactNode {
       form={form}
       submitLabel={t('save')}
       onSubmit={submit}
+      asksBeforeLeaving
       otherAction={{ label: t('profile.skip'), onPress: goBack }}
     >
       <Text color="muted">{t('profile.setupIntro')}</Text>

@@ -12,6 +12,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { ListRow } from '../../ui/list-row';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
+import { addressText } from '../places/address';
 
 export function SavedAddressesScreen(): ReactNode {
   const { t } = useTranslation('account');

@@ -1,0 +1,102 @@
+import sharp from 'sharp';
+import { newBooking, newCustomer, newTradesperson, type Person } from './people';
+import type { TestServer } from './test-server';
+
+async function upload(person: Person): Promise<string> {
+  const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+  return (await person.post('/photos', jpeg)).url;
+}
+
+let pairs = 0;
+
+/**
+ * A customer and a tradesperson who have used every feature that stores personal data. Each comes with the traces
+ * they left: those `shown` to the other, and those `withheld` once their jobs are long over.
+ */
+export async function livedInPair(server: TestServer) {
+  const n = ++pairs;
+  const customer = await newCustomer(server, `Ottoline${n} Vasseur${n}`);
+  const base = { baseLat: 48.860011 + n / 1000, baseLon: 2.340011 + n / 1000 };
+  const pro = await newTradesperson(server, {
+    displayName: `Ambroise${n} Quillet${n}`,
+    profile: { bio: `bio${n}x`, skills: [`skill${n}x`], ...base },
+  });
+  await customer.patch('/me', { phone: `+3363998100${n}` });
+  await pro.patch('/me', { phone: `+3363998200${n}` });
+  const [portrait, jobPhoto] = [await upload(customer), await upload(customer)];
+  const [proPortrait, licencePhoto] = [await upload(pro), await upload(pro)];
+  await customer.put('/me/photo', { photoUrl: portrait });
+  await pro.put('/me/photo', { photoUrl: proPortrait });
+  const licence = {
+    kind: 'licence',
+    title: 'Gas',
+    issuer: 'The guild',
+    number: `licence${n}x`,
+    expiresOn: null,
+  };
+  await pro.post('/me/qualifications', { ...licence, photoUrl: licencePhoto });
+  await pro.post('/me/busy', { start: '2027-03-01T09:00Z', end: '2027-03-01T10:00Z', note: `dentist${n}x` });
+
+  const door = {
+    lat: 48.850011 + n / 1000,
+    lon: 2.350011 + n / 1000,
+    flat: `flat${n}x`,
+    accessNotes: `gate${n}x`,
+  };
+  await customer.post('/me/addresses', { ...door, label: `label${n}x`, line: `street${n}x`, city: 'Paris' });
+  const job = { ...door, addressLine: `street${n}x`, description: `dripping${n}x tap` };
+  const done = await newBooking(customer, pro, { ...job, status: 'completed', photoUrls: [jobPhoto] });
+  const review = await customer.post('/reviews', { bookingId: done.id, stars: 4, comment: 'Tidy work.' });
+  await pro.put(`/reviews/${review.id}/reply`, { text: `Thank you, ${customer.displayName}` });
+
+  const names = `${customer.displayName} and ${pro.displayName}`;
+  const dropped = await newBooking(customer, pro, {
+    ...job,
+    status: 'confirmed',
+    slotStart: '2027-01-12T09:00Z',
+  });
+  await pro.patch(`/bookings/${dropped.id}/status`, { status: 'cancelled', reason: names });
+  const upcoming = await newBooking(customer, pro, {
+    ...job,
+    status: 'confirmed',
+    slotStart: '2027-01-13T09:00Z',
+  });
+  for (const person of [customer, pro]) {
+    await person.post(`/bookings/${upcoming.id}/messages`, { text: names });
+    await server.anonymous.post('/auth/reset', { email: person.email });
+  }
+
+  const idOf = (photoUrl: string) => photoUrl.split('/').pop()!;
+  const digits = (degrees: number) => degrees.toFixed(5);
+  return {
+    upcoming,
+    customer: {
+      ...customer,
+      shown: [`Ottoline${n}`, `Vasseur${n}`, job.description, idOf(portrait), idOf(jobPhoto)],
+      withheld: [
+        customer.email,
+        `63998100${n}`,
+        `label${n}x`,
+        job.addressLine,
+        door.flat,
+        door.accessNotes,
+        digits(door.lat),
+        digits(door.lon),
+      ],
+    },
+    tradesperson: {
+      ...pro,
+      shown: [
+        `Ambroise${n}`,
+        `Quillet${n}`,
+        `bio${n}x`,
+        `skill${n}x`,
+        ...Object.values(base).map(digits),
+        idOf(proPortrait),
+      ],
+      withheld: [pro.email, `63998200${n}`, `dentist${n}x`, licence.number, idOf(licencePhoto)],
+    },
+  };
+}
