@@ -24,6 +24,8 @@ export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value
   // A mouse cannot scroll sideways.
   const layout = useWide() && wanted === 'scroll' ? 'wrap' : wanted;
   const { fontScale, width } = useWindowDimensions();
+  const longest = Math.max(...options.map((option) => option.label.length)) * fontScale;
+  const columns = longest <= 6 ? 4 : longest <= 10 ? 3 : 2;
   const scroller = useRef<ScrollView>(null);
 
   function bringIntoView({ nativeEvent: { layout: chip } }: LayoutChangeEvent): void {
@@ -43,7 +45,7 @@ export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value
           onLayout={(event) => isSelected(value) && bringIntoView(event)}
           style={[
             layout === 'wrap' && styles.wrapped,
-            layout === 'grid' && { width: fontScale > 1.3 ? '50%' : '25%', padding: space(1) },
+            layout === 'grid' && { width: `${100 / columns}%`, padding: space(1) },
           ]}
         >
           <Chip

@@ -40,7 +40,7 @@ export function Chip({
       {...rest}
     >
       {icon && <Icon icon={icon} size={square ? 'small' : 'medium'} color={ink} />}
-      <Text variant="smallStrong" color={ink}>
+      <Text variant="smallStrong" color={ink} align="center">
         {label}
       </Text>
     </Touchable>
@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: SIZE.touch / 2,
   },
-  square: { borderRadius: RADIUS.control, paddingHorizontal: space(3) },
+  square: { borderRadius: RADIUS.control, paddingHorizontal: space(2.5) },
 });

@@ -23,7 +23,7 @@ export function Loaded<Data>({ query, skeleton = <Skeleton />, children }: Loade
     return error || isPaused ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
   return (
     <>
-      {error && <ErrorState compact error={error} onRetry={refetch} />}
+      {error && !isPaused && <ErrorState compact error={error} onRetry={refetch} />}
       {children(data)}
     </>
   );

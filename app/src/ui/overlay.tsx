@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -17,7 +17,7 @@ const IOS_HANDOVER_MS = 80;
  */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const [ready, setReady] = useState(Platform.OS !== 'ios');
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (Platform.OS !== 'web') Keyboard.dismiss();
     const timer = setTimeout(() => setReady(true), IOS_HANDOVER_MS);
     return () => clearTimeout(timer);

@@ -1,5 +1,6 @@
 import type { KeyboardEvent, ReactNode, Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { answerKey } from './browser-keys';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onKeyDown' | 'children'> {
   onPress: () => unknown;
@@ -21,11 +22,7 @@ export function Touchable({
   const keyboard: object = {
     onKeyDown(event: KeyboardEvent): void {
       onKeyDown?.(event);
-      // react-native-web gives Space to buttons alone, and leaves Enter on a link to an anchor that is not there.
-      const missed = role === 'link' ? 'Enter' : role !== 'button' && ' ';
-      if (event.key !== missed || rest.disabled) return;
-      event.preventDefault();
-      if (!event.repeat) onPress();
+      if (!rest.disabled) answerKey(event, role, onPress);
     },
   };
   return (

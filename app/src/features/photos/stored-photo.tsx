@@ -25,12 +25,13 @@ export function StoredPhoto({ url, size, label = '' }: StoredPhotoProps): ReactN
   const online = useOnline();
   const [failed, setFailed] = useState<{ online: boolean }>();
   if (failed && failed.online !== online) setFailed(undefined);
+  const [loaded, setLoaded] = useState(false);
   const full = size === 'full';
   return (
     <Stack grow align="center" justify="center">
       {failed && <Icon icon={ImageOff} size="large" color={full ? 'onPhoto' : 'muted'} />}
       {failed && full && <Text color="onPhoto">{t('notLoaded')}</Text>}
-      {!failed && full && <ActivityIndicator aria-hidden color={colors.onPhoto} />}
+      {!failed && !loaded && full && <ActivityIndicator aria-hidden color={colors.onPhoto} />}
       {!failed && (
         <Image
           source={source}
@@ -38,6 +39,7 @@ export function StoredPhoto({ url, size, label = '' }: StoredPhotoProps): ReactN
           accessibilityLabel={label}
           contentFit={full ? 'contain' : 'cover'}
           allowDownscaling={!full}
+          onLoad={() => setLoaded(true)}
           onError={() => setFailed({ online })}
           style={StyleSheet.absoluteFill}
         />

@@ -2,8 +2,7 @@ import { whyNotReviewable } from '@tradesman/contract/rules/reviews';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { bookingsApi } from '@tradesman/contract/api/bookings';
-import { KEPT_OFFLINE, useRead } from '../../data/use-endpoint';
+import { useBooking } from '../../data/bookings';
 import { useNow } from '../../data/session';
 import { EmptyState } from '../../ui/empty-state';
 import { Star } from '../../ui/icons';
@@ -14,7 +13,7 @@ import { ReviewForm } from './review-form';
 export function ReviewScreen(): ReactNode {
   const { t } = useTranslation('reviews');
   const { id: bookingId } = useLocalSearchParams<{ id: string }>();
-  const booking = useRead(bookingsApi.get, { params: { id: bookingId } }, KEPT_OFFLINE);
+  const booking = useBooking(bookingId);
   const now = useNow();
   const refusal = booking.data && whyNotReviewable(booking.data, now);
   const toBooking = (): void => router.dismissTo(`/booking/${bookingId}`);

@@ -1,7 +1,6 @@
 import type { reviewsApi } from '@tradesman/contract/api/reviews';
 import { notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { lockDiaries } from '../availability/diary-lock';
 import { bookingNotice } from '../bookings/booking-notice';
 import { readOwnBooking } from '../bookings/read-bookings';
 import { notify } from '../notifications/notify';
@@ -15,7 +14,6 @@ export function replyToReview({
   now,
 }: Call<typeof reviewsApi.reply>): Promise<void> {
   return db.transaction().execute(async (trx) => {
-    await lockDiaries(trx, [caller.id]);
     const review = trx.updateTable('reviews').where('id', '=', params.id);
     const { bookingId, firstRepliedAt } = await review
       .set({ reply: body.text })
