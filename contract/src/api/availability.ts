@@ -16,8 +16,8 @@ import {
 } from './fields';
 import { pageOf, pageQuery } from './paging';
 
-export const MAX_RULES = 50;
-export const MAX_BLOCKED_DATES = 366;
+const MAX_RULES = 50;
+const MAX_BLOCKED_DATES = 366;
 const MAX_DAYS_ASKED = 92;
 
 const timeOfDay = z

@@ -10,13 +10,14 @@ import { reliability } from './reliability';
 export const DEFAULT_SERVICE_RADIUS_KM = 25;
 export const MAX_SERVICES = 50;
 export const MAX_SKILLS = 30;
+export const MAX_SKILL_LENGTH = 60;
 
 const withoutRepeats = <T>(items: T[]): T[] => [...new Set(items)];
 
 export const profileInput = z.object({
   bio: paragraph(0, 2000).default(''),
   trades: z.array(z.enum(TRADES)).min(1).max(TRADES.length).overwrite(withoutRepeats),
-  skills: z.array(line(1, 60)).max(MAX_SKILLS).overwrite(withoutRepeats).default([]),
+  skills: z.array(line(1, MAX_SKILL_LENGTH)).max(MAX_SKILLS).overwrite(withoutRepeats).default([]),
   baseLat: latitude,
   baseLon: longitude,
   baseLabel: line(0, 300).nullish().describe('Reminds the owner where the base is. Nobody else sees it.'),

@@ -13,13 +13,13 @@ import { useFormats } from '../../text/formats';
 import { addDays } from '../../text/local-time';
 import { Card } from '../../ui/card';
 import { FormChoiceChips, FormSelectField } from '../../ui/form-fields';
+import { LeaveGuard } from '../../ui/leave-guard';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { showToast } from '../../ui/toast';
 import { EditorLoader } from '../editing/editor-loader';
-import { LeaveGuard } from '../editing/leave-guard';
 import { SaveButton } from '../editing/save-button';
 import { withChosen } from '../editing/with-chosen';
 import { FormBlockedDates } from './blocked-dates';
@@ -119,7 +119,7 @@ function AvailabilityEditor({ saved }: { saved: Availability }): ReactNode {
         />
         <FormTravelField control={control} name="travelKmh" />
       </Section>
-      <LeaveGuard unsaved={form.formState.isDirty} />
+      <LeaveGuard when={form.formState.isDirty} />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { showToast } from '../../ui/toast';
-import { FormSheet } from '../editing/form-sheet';
+import { SaveSheet } from '../editing/save-sheet';
 import { busyForm, runAfterTap } from './busy-form';
 import { FormTimeField } from './time-field';
 import { usePlannableDates } from './use-plannable-dates';
@@ -41,7 +41,7 @@ export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
   });
 
   return (
-    <FormSheet
+    <SaveSheet
       title={t('add')}
       saveLabel={t('block')}
       formState={formState}
@@ -78,6 +78,6 @@ export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
         </Row>
       )}
       <FormTextField control={control} name="note" label={t('note')} placeholder={t('notePlaceholder')} />
-    </FormSheet>
+    </SaveSheet>
   );
 }

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnAvailability } from '../../data/availability';
-import { useUser } from '../../data/session';
 import { useOwnProfile, useOwnServices } from '../../data/tradespeople';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -17,14 +16,13 @@ import { UnfitServices } from '../availability/unfit-services';
 /** Whatever stands between a tradesperson and their next booking. Draws nothing once nothing does. */
 export function SetupChecklist(): ReactNode {
   const { t } = useTranslation('tradespeople', { keyPrefix: 'checklist' });
-  const { displayName } = useUser();
   const profile = useOwnProfile().data;
   const services = useOwnServices().data;
   const hours = useOwnAvailability().data;
   if (profile === undefined || !services || !hours) return null;
 
   const steps = [
-    { name: 'profile', path: '/pro/profile', done: !!profile && displayName !== '' },
+    { name: 'profile', path: '/pro/profile', done: !!profile },
     { name: 'service', path: '/pro/profile?tab=services', done: services.items.length > 0 },
     { name: 'hours', path: '/pro/availability', done: hours.rules.length > 0 },
   ] as const;

@@ -1,0 +1,1 @@
+export { TradespersonScreen as default } from '../../../features/tradespeople/tradesperson-screen';

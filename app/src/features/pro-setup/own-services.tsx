@@ -1,0 +1,27 @@
+import type { Service } from '@tradesman/contract/api/tradespeople';
+import Wrench from 'lucide-react-native/icons/wrench';
+//UI
+import { UnfitServices } from '../availability/unfit-services';
+import { ServiceRows } from '../tradespeople/service-rows';
+
+export function OwnServices({ onEdit }: { onEdit: (service: Service) => void }): ReactNode {
+  const { t } = useTranslation('tradespeople');
+  const services = useOwnServices();
+  const rules = useOwnAvailability().data?.rules;
+  return (
+    <Loaded query={services}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <EmptyState icon={Wrench} title={t('service.none')} message={t('service.noneHint')} />
+        ) : (
+          <>
+            <ServiceRows services={items} onPress={onEdit} />
+            <UnfitServices rules={rules ?? []} />
+            <Notice message={rules?.length === 0 && t('service.noHours')}
+              trailing={<Button small variant="quiet" label={t('checklist.hours')} onPress={() => router.replace('/pro/availability')} />} />
+          </>
+        )
+      }
+    </Loaded>
+  );
+}

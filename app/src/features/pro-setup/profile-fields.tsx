@@ -1,0 +1,36 @@
+import { DEFAULT_SERVICE_RADIUS_KM } from '@tradesman/contract/api/tradespeople';
+import { TRADES } from '@tradesman/contract/rules/trades';
+import { useFormContext } from 'react-hook-form';
+//UI
+import { ContactFields } from '../account/contact-fields';
+import { withChosen } from '../editing/with-chosen';
+import { ProfilePhotoField } from '../photos/profile-photo-field';
+import { BaseFields } from './base-fields';
+import type { TypedProfile } from './profile-form';
+import { FormZoneField } from './zone-field';
+
+const RADII_KM = [1, 2, 5, 10, 15, 20, 25, 30, 40, 50, 75, 100];
+
+export function ProfileFields(): ReactNode {
+  const { t } = useTranslation('tradespeople');
+  const formats = useFormats();
+  const { control, getValues } = useFormContext<TypedProfile>();
+  const radii = withChosen(RADII_KM, getValues('serviceRadiusKm') ?? DEFAULT_SERVICE_RADIUS_KM);
+  return (
+    <>
+      <ProfilePhotoField />
+      <ContactFields />
+      <FormMultiChoiceChips control={control} name="trades" label={t('edit.trades')} options={TRADES.map((value) => ({ value, label: formats.trades([value]) }))} />
+      <FormTextField multiline control={control} name="bio" label={t('edit.bio')} placeholder={t('edit.bioPlaceholder')} />
+      <FormTextField multiline lines={2} control={control} name="skills" label={t('skills')} placeholder={t('edit.skillPlaceholder')} hint={t('edit.skillHint')} />
+      <Section title={t('edit.where')}>
+        <BaseFields />
+        <FormSelectField control={control} name="serviceRadiusKm" label={t('edit.radius')} options={radii.map((km) => ({ value: km, label: t('edit.km', { km }) }))} />
+        <FormZoneField control={control} name="timezone" />
+      </Section>
+      <Card divided>
+        <FormSwitchRow control={control} name="active" label={t('edit.active')} hint={t('edit.activeHint')} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { serviceInput, tradespeopleApi, type Service } from '@tradesman/contract/api/tradespeople';
+import { DEFAULT_SLOT_MINUTES, fitsNoWindow } from '@tradesman/contract/rules/working-hours';
+import { typedPrice } from '@tradesman/contract/text/typed-price';
+//UI
+import { SaveSheet } from '../editing/save-sheet';
+import { RemoveButton } from '../editing/remove-button';
+import { withChosen } from '../editing/with-chosen';
+
+const DURATIONS = [15, 30, 45, 60, 90, 120, 150, 180, 210, 240, 300, 360, 420, 480, 600, 720];
+const COMMON_CURRENCIES = ['EUR', 'GBP', 'USD', 'CAD', 'CHF', 'AUD', 'NZD'];
+
+const serviceForm = serviceInput.required().extend({ priceFrom: typedPrice });
+
+interface ServiceSheetProps {
+  /** Left out to add one. */
+  saved?: Service;
+  onClose: () => void;
+}
+
+export function ServiceSheet({ saved, onClose }: ServiceSheetProps): ReactNode {
+  const { t } = useTranslation('tradespeople', { keyPrefix: 'service' });
+  const formats = useFormats();
+  const { locale } = useDevice();
+  const hours = useOwnAvailability().data;
+  const latest = useOwnServices().data?.items.at(-1);
+  const start = {
+    name: saved?.name ?? '',
+    priceFrom: saved?.priceFrom?.toLocaleString(formats.language, { useGrouping: false, minimumFractionDigits: 2, maximumFractionDigits: 2 }) ?? '',
+    currency: (saved ?? latest ?? locale).currency,
+    durationMinutes: saved?.durationMinutes ?? hours?.slotMinutes ?? DEFAULT_SLOT_MINUTES,
+  };
+  const { control, formState, submitTo } = useSchemaForm(serviceForm, start);
+  const durationMinutes = useWatch({ control, name: 'durationMinutes' });
+
+  const thenClose = { ...SHOWS_OWN_ERRORS, onSuccess: onClose };
+  const add = useSend(tradespeopleApi.addService, thenClose);
+  const edit = useSend(tradespeopleApi.editService, thenClose);
+  const removal = useSend(tradespeopleApi.removeService, thenClose);
+  const submit = submitTo((body) => (saved ? edit.mutateAsync({ params: { id: saved.id }, body }) : add.mutateAsync({ body })));
+
+  return (
+    <SaveSheet title={t(saved ? 'edit' : 'add')} formState={formState} onSave={submit} onClose={onClose}>
+      <FormTextField control={control} name="name" label={t('name')} placeholder={t('namePlaceholder')} />
+      <Row align="start">
+        <FormTextField grow control={control} name="priceFrom" label={t('price')} placeholder={t('priceHint')} inputMode="decimal" />
+        <FormSelectField grow control={control} name="currency" label={t('currency')}
+          options={[...new Set([start.currency, locale.currency, ...COMMON_CURRENCIES])].map((code) => ({ value: code, label: code }))} />
+      </Row>
+      <FormSelectField control={control} name="durationMinutes" label={t('duration')} searchable={false}
+        options={withChosen(DURATIONS, start.durationMinutes).map((value) => ({ value, label: formats.duration(value) }))} />
+      <Notice announce tone="waiting" message={fitsNoWindow(durationMinutes, hours?.rules ?? []) && t('fitsNoWindow')} />
+      {saved && <RemoveButton question={t('removeTitle', { name: saved.name })} consequence={t('removeHint')} removal={removal} onConfirm={() => removal.mutate({ params: { id: saved.id } })} />}
+    </SaveSheet>
+  );
+}

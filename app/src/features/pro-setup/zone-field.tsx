@@ -1,0 +1,19 @@
+import { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
+import Globe from 'lucide-react-native/icons/globe';
+//UI
+
+interface ZoneFieldProps {
+  value: string;
+  onChange: (timezone: string) => void;
+  error?: string;
+}
+
+function ZoneField(field: ZoneFieldProps): ReactNode {
+  const { t } = useTranslation('tradespeople', { keyPrefix: 'edit' });
+  const { locale } = useDevice();
+  const known = useRead(tradespeopleApi.timezones, {}, { staleTime: 'static' }).data?.names ?? [];
+  const options = [...new Set([field.value, locale.timezone, ...known])].map((name) => ({ value: name, label: cityOf(name), hint: name.replaceAll('_', ' ') }));
+  return <SelectField icon={Globe} label={t('timezone')} hint={t('timezoneHint')} options={options} {...field} />;
+}
+
+export const FormZoneField = bindToForm(ZoneField);

@@ -1,0 +1,46 @@
+import { QUALIFICATION_KINDS, qualificationInput, qualificationsApi, type Qualification } from '@tradesman/contract/api/qualifications';
+//UI
+import { SaveSheet } from '../editing/save-sheet';
+import { RemoveButton } from '../editing/remove-button';
+import { PhotoField } from '../photos/photo-field';
+import { FormExpiryField } from './expiry-field';
+
+const BLANK = { kind: 'certificate', title: '', issuer: '', number: '', expiresOn: '', photoUrl: '' } as const;
+
+interface QualificationSheetProps {
+  /** Left out to add one. */
+  saved?: Qualification;
+  onClose: () => void;
+}
+
+export function QualificationSheet({ saved, onClose }: QualificationSheetProps): ReactNode {
+  const { t } = useTranslation('qualifications');
+  const { control, formState, submitTo } = useSchemaForm(qualificationInput, saved ?? BLANK);
+  const { field: photo, fieldState: photoState } = useController({ control, name: 'photoUrl' });
+  const [uploading, setUploading] = useState(false);
+  const thenClose = { ...SHOWS_OWN_ERRORS, onSuccess: onClose };
+  const add = useSend(qualificationsApi.add, thenClose);
+  const edit = useSend(qualificationsApi.edit, thenClose);
+  const removal = useSend(qualificationsApi.remove, thenClose);
+  const checked = saved?.status === 'checked';
+
+  const submit = submitTo(async (body) => {
+    // Saving it unchanged would only lose the check.
+    if (checked && !formState.isDirty) return onClose();
+    return saved ? edit.mutateAsync({ params: { id: saved.id }, body }) : add.mutateAsync({ body });
+  });
+
+  return (
+    <SaveSheet title={t(saved ? 'edit' : 'add')} onSave={submit} onClose={onClose}
+      formState={{ errors: formState.errors, isDirty: formState.isDirty, isSubmitting: formState.isSubmitting || uploading }}>
+      <Notice tone="waiting" message={checked && t('editClearsCheck')} />
+      <FormChoiceChips control={control} name="kind" label={t('kind')} options={QUALIFICATION_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))} />
+      <FormTextField control={control} name="title" label={t('name')} placeholder={t('namePlaceholder')} />
+      <FormTextField control={control} name="issuer" label={t('issuer')} autoCapitalize="words" />
+      <FormTextField control={control} name="number" label={t('number')} hint={t('private')} autoCapitalize="characters" autoCorrect={false} />
+      <FormExpiryField control={control} name="expiresOn" />
+      <PhotoField label={t('photo')} max={1} value={photo.value ? [photo.value] : []} onChange={([url = '']) => photo.onChange(url)} onBusyChange={setUploading} error={photoState.error?.message} />
+      {saved && <RemoveButton question={t('removeTitle', { title: saved.title })} consequence={t('removeHint')} removal={removal} onConfirm={() => removal.mutate({ params: { id: saved.id } })} />}
+    </SaveSheet>
+  );
+}

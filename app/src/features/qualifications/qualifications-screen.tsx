@@ -1,0 +1,25 @@
+import { qualificationsApi, type Qualification } from '@tradesman/contract/api/qualifications';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+//UI
+import { QualificationCard } from './qualification-card';
+import { QualificationSheet } from './qualification-sheet';
+
+export function QualificationsScreen(): ReactNode {
+  const { t } = useTranslation('qualifications');
+  const query = useRead(qualificationsApi.list, {}, KEPT_OFFLINE);
+  const [editing, setEditing] = useState<{ saved?: Qualification }>();
+  return (
+    <Screen back title={t('title')} onRefresh={query.refetch} footer={<Button icon={Plus} label={t('add')} onPress={() => setEditing({})} />}>
+      <Loaded query={query}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState icon={BadgeCheck} title={t('none')} message={t('noneHint')} />
+          ) : (
+            items.map((saved) => <QualificationCard key={saved.id} qualification={saved} onPress={() => setEditing({ saved })} />)
+          )
+        }
+      </Loaded>
+      {editing && <QualificationSheet {...editing} onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ShownQualification } from '@tradesman/contract/api/qualifications';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import FileText from 'lucide-react-native/icons/file-text';
+//UI
+
+export function ShownQualifications({ qualifications }: { qualifications: ShownQualification[] }): ReactNode {
+  const { t } = useTranslation('qualifications');
+  const { dateWithYear } = useFormats();
+  if (qualifications.length === 0) return null;
+  return (
+    <Stack gap={2}>
+      {qualifications.map(({ id, kind, title, issuer, expiresOn, checkedOn }) => (
+        <Notice key={id} tone={checkedOn ? 'primary' : 'muted'} icon={checkedOn ? BadgeCheck : FileText}
+          title={checkedOn ? t('shownChecked', { title, date: dateWithYear(checkedOn) }) : t('shownDeclared', { title })}
+          message={dotted(t(`kinds.${kind}`), issuer, expiresOn && t('validUntil', { date: dateWithYear(expiresOn) }))} />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Service, Tradesperson } from '@tradesman/contract/api/tradespeople';
+import { haversineKm, roundKm, type Position } from '@tradesman/contract/rules/distance';
+//UI
+import { PastWork } from '../photos/past-work';
+import { PersonAvatar } from '../photos/person-avatar';
+import { ShownQualifications } from '../qualifications/shown-qualifications';
+import { ProfileFigures } from './profile-figures';
+import { ServiceRows } from './service-rows';
+
+interface ProfileDetailsProps {
+  tradesperson: Tradesperson;
+  /** Where the customer was searching. */
+  from?: Position;
+  onBook?: (service: Service) => void;
+}
+
+export function ProfileDetails({ tradesperson, from, onBook }: ProfileDetailsProps): ReactNode {
+  const { t } = useTranslation('tradespeople');
+  const formats = useFormats();
+  const { id, displayName, photoUrl, trades, bio, skills, services, serviceRadiusKm: km } = tradesperson;
+  const base = { lat: tradesperson.baseLat, lon: tradesperson.baseLon };
+  const distance = from && formats.distance(roundKm(haversineKm(from, base)));
+  return (
+    <>
+      <Row gap={3}>
+        <PersonAvatar name={displayName} photoUrl={photoUrl} size="large" />
+        <Stack gap={0} grow>
+          <Text variant="title">{displayName}</Text>
+          <Text variant="small" color="muted">{dotted(formats.trades(trades), distance, t('travels', { km }))}</Text>
+        </Stack>
+      </Row>
+      <ProfileFigures tradesperson={tradesperson} />
+      <ShownQualifications qualifications={tradesperson.qualifications} />
+      {bio.trim() !== '' && <Text>{bio.trim()}</Text>}
+      {skills.length > 0 && (
+        <Row wrap role="group" aria-label={t('skills')}>
+          {skills.map((skill) => <Badge key={skill} label={skill} />)}
+        </Row>
+      )}
+      {services.length > 0 && (
+        <Section title={t('services')}>
+          <ServiceRows services={services} onPress={onBook} />
+        </Section>
+      )}
+      <PastWork tradespersonId={id} />
+      <Section title={t('serviceArea')} hint={t('within', { km })} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { latitude, longitude, queryNumber } from '@tradesman/contract/api/fields';
+import type { Service } from '@tradesman/contract/api/tradespeople';
+import UserX from 'lucide-react-native/icons/user-x';
+//UI
+import { ReviewList } from '../reviews/review-list';
+import { ProfileDetails } from './profile-details';
+
+const searchPoint = z.object({ lat: queryNumber(latitude), lon: queryNumber(longitude) });
+
+export function TradespersonScreen(): ReactNode {
+  const { t } = useTranslation(['tradespeople', 'common']);
+  const params = useLocalSearchParams<{ id: string }>();
+  const query = useTradesperson(params.id);
+  const canBook = useUser().role === 'customer' && query.data?.bookable;
+
+  function book(service?: Service): void {
+    router.push(`/book/${params.id}${service ? `?serviceId=${service.id}` : ''}`);
+  }
+
+  if (failedWith(query.error, 'not_found')) {
+    return (
+      <Screen back>
+        <EmptyState icon={UserX} title={t('gone')} action={{ label: t('common:goHome'), onPress: () => router.dismissTo('/') }} />
+      </Screen>
+    );
+  }
+
+  const footer = canBook ? <Button label={t('book')} onPress={() => book()} /> : query.data?.bookable === false && <Notice tone="muted" message={t('notBookable')} />;
+  const details = (
+    <Loaded query={query} skeleton={<Skeleton avatar />}>
+      {(tradesperson) => <ProfileDetails tradesperson={tradesperson} from={searchPoint.safeParse(params).data} onBook={canBook ? book : undefined} />}
+    </Loaded>
+  );
+  return (
+    <Screen back scroll={false} footer={footer}>
+      <ReviewList tradespersonId={params.id} header={details} />
+    </Screen>
+  );
+}
