@@ -12,5 +12,12 @@ interface SaveSheetProps {
 }
 
 export function SaveSheet({ formState, saveLabel, onSave, ...sheet }: SaveSheetProps): ReactNode {
-  return <FormSheet visible unsaved={formState.isDirty} footer={<SaveButton formState={formState} label={saveLabel} onPress={onSave} />} {...sheet} />;
+  return (
+    <FormSheet
+      visible
+      unsaved={formState.isDirty}
+      footer={<SaveButton formState={formState} label={saveLabel} onPress={onSave} />}
+      {...sheet}
+    />
+  );
 }

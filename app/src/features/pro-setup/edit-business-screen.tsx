@@ -1,7 +1,19 @@
 import type { Profile, Service } from '@tradesman/contract/api/tradespeople';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { FormProvider } from 'react-hook-form';
-//UI
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOwnProfile, useOwnServices } from '../../data/tradespeople';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { IconButton } from '../../ui/icon-button';
+import { Eye, Plus } from '../../ui/icons';
+import { LeaveGuard } from '../../ui/leave-guard';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { showToast } from '../../ui/toast';
 import { EditorLoader } from '../editing/editor-loader';
 import { SaveButton } from '../editing/save-button';
 import { PastWorkEditor } from '../photos/past-work-editor';
@@ -37,16 +49,32 @@ function BusinessEditor({ saved }: { saved: Profile | null }): ReactNode {
     services: <Button icon={Plus} label={t('service.add')} onPress={() => setEditing({})} />,
     work: undefined,
   };
-  const preview = saved && <IconButton icon={Eye} label={t('edit.preview')} onPress={() => router.push(`/tradesperson/${saved.userId}`)} />;
+  const preview = saved && (
+    <IconButton
+      icon={Eye}
+      label={t('edit.preview')}
+      onPress={() => router.push(`/tradesperson/${saved.userId}`)}
+    />
+  );
 
   return (
     <Screen back title={t('edit.title')} action={preview} footer={footers[tab]}>
-      <SegmentedControl label={t('edit.title')} value={tab} onChange={setTab} options={TABS.map((value) => ({ value, label: t(`edit.tabs.${value}`) }))} />
+      <SegmentedControl
+        label={t('edit.title')}
+        value={tab}
+        onChange={setTab}
+        options={TABS.map((value) => ({ value, label: t(`edit.tabs.${value}`) }))}
+      />
       {tab === 'profile' && (
         <FormProvider {...form}>
           <ProfileFields />
           <Card divided>
-            <ListRow icon={BadgeCheck} title={t('qualifications:title')} detail={t('qualifications:hint')} onPress={() => router.push('/pro/qualifications')} />
+            <ListRow
+              icon={BadgeCheck}
+              title={t('qualifications:title')}
+              detail={t('qualifications:hint')}
+              onPress={() => router.push('/pro/qualifications')}
+            />
           </Card>
         </FormProvider>
       )}

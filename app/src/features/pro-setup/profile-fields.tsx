@@ -1,7 +1,12 @@
 import { DEFAULT_SERVICE_RADIUS_KM } from '@tradesman/contract/api/tradespeople';
 import { TRADES } from '@tradesman/contract/rules/trades';
 import { useFormContext } from 'react-hook-form';
-//UI
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../text/formats';
+import { Card } from '../../ui/card';
+import { FormMultiChoiceChips, FormSelectField, FormSwitchRow, FormTextField } from '../../ui/form-fields';
+import { Section } from '../../ui/section';
 import { ContactFields } from '../account/contact-fields';
 import { withChosen } from '../editing/with-chosen';
 import { ProfilePhotoField } from '../photos/profile-photo-field';
@@ -20,12 +25,36 @@ export function ProfileFields(): ReactNode {
     <>
       <ProfilePhotoField />
       <ContactFields />
-      <FormMultiChoiceChips control={control} name="trades" label={t('edit.trades')} options={TRADES.map((value) => ({ value, label: formats.trades([value]) }))} />
-      <FormTextField multiline control={control} name="bio" label={t('edit.bio')} placeholder={t('edit.bioPlaceholder')} />
-      <FormTextField multiline lines={2} control={control} name="skills" label={t('skills')} placeholder={t('edit.skillPlaceholder')} hint={t('edit.skillHint')} />
+      <FormMultiChoiceChips
+        control={control}
+        name="trades"
+        label={t('edit.trades')}
+        options={TRADES.map((value) => ({ value, label: formats.trades([value]) }))}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="bio"
+        label={t('edit.bio')}
+        placeholder={t('edit.bioPlaceholder')}
+      />
+      <FormTextField
+        multiline
+        lines={2}
+        control={control}
+        name="skills"
+        label={t('skills')}
+        placeholder={t('edit.skillPlaceholder')}
+        hint={t('edit.skillHint')}
+      />
       <Section title={t('edit.where')}>
         <BaseFields />
-        <FormSelectField control={control} name="serviceRadiusKm" label={t('edit.radius')} options={radii.map((km) => ({ value: km, label: t('edit.km', { km }) }))} />
+        <FormSelectField
+          control={control}
+          name="serviceRadiusKm"
+          label={t('edit.radius')}
+          options={radii.map((km) => ({ value: km, label: t('edit.km', { km }) }))}
+        />
         <FormZoneField control={control} name="timezone" />
       </Section>
       <Card divided>

@@ -1,15 +1,31 @@
 import { accountApi } from '@tradesman/contract/api/account';
-import { DEFAULT_SERVICE_RADIUS_KM, MAX_SKILL_LENGTH, MAX_SKILLS, profileInput, tradespeopleApi, type Profile } from '@tradesman/contract/api/tradespeople';
+import {
+  DEFAULT_SERVICE_RADIUS_KM,
+  MAX_SKILL_LENGTH,
+  MAX_SKILLS,
+  profileInput,
+  tradespeopleApi,
+  type Profile,
+} from '@tradesman/contract/api/tradespeople';
 import { homeCell } from '@tradesman/contract/rules/home-cell';
 import { fault } from '@tradesman/contract/text/field-faults';
 import type { DefaultValues } from 'react-hook-form';
-//UI
+import * as z from 'zod';
+import { useSession } from '../../data/session';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
+import { useSchemaForm, type SchemaForm } from '../../data/use-schema-form';
+import { useDevice } from '../../device/device';
 import { contactSchema, useStoredContact } from '../account/contact-fields';
 import { addressText } from '../places/address';
 
 const typedSkills = z
   .string()
-  .transform((typed) => typed.split(/[,;\n]/).map((skill) => skill.trim()).filter(Boolean))
+  .transform((typed) =>
+    typed
+      .split(/[,;\n]/)
+      .map((skill) => skill.trim())
+      .filter(Boolean),
+  )
   .refine(
     (skills) => profileInput.shape.skills.safeParse(skills).success,
     fault({
@@ -37,12 +53,33 @@ function publicBase({ base, baseKind }: CheckedProfile): Pick<Profile, 'baseLat'
 function typedFrom(saved: Profile): DefaultValues<TypedProfile> {
   const { bio, trades, skills, baseLabel, baseLat, baseLon, serviceRadiusKm, timezone, active } = saved;
   const base = { line: baseLabel ?? '', city: baseLabel ?? '', lat: baseLat, lon: baseLon };
-  return { bio, trades, skills: skills.join(', '), base, baseKind: 'as_saved', serviceRadiusKm, timezone, active };
+  return {
+    bio,
+    trades,
+    skills: skills.join(', '),
+    base,
+    baseKind: 'as_saved',
+    serviceRadiusKm,
+    timezone,
+    active,
+  };
 }
 
-export function useProfileForm(saved: Profile | null, onSaved: () => void): { form: SchemaForm<TypedProfile, CheckedProfile>; submit: () => void } {
+export function useProfileForm(
+  saved: Profile | null,
+  onSaved: () => void,
+): { form: SchemaForm<TypedProfile, CheckedProfile>; submit: () => void } {
   const { timezone } = useDevice().locale;
-  const blank = { bio: '', trades: [], skills: '', base: undefined, baseKind: undefined, serviceRadiusKm: DEFAULT_SERVICE_RADIUS_KM, timezone, active: true };
+  const blank = {
+    bio: '',
+    trades: [],
+    skills: '',
+    base: undefined,
+    baseKind: undefined,
+    serviceRadiusKm: DEFAULT_SERVICE_RADIUS_KM,
+    timezone,
+    active: true,
+  };
   const form = useSchemaForm(profileForm, { ...useStoredContact(), ...(saved ? typedFrom(saved) : blank) });
   const saveContact = useSend(accountApi.update, { ...SHOWS_OWN_ERRORS, onSuccess: useSession().updateUser });
   const saveProfile = useSend(tradespeopleApi.saveProfile, SHOWS_OWN_ERRORS);

@@ -1,7 +1,18 @@
 import { serviceInput, tradespeopleApi, type Service } from '@tradesman/contract/api/tradespeople';
 import { DEFAULT_SLOT_MINUTES, fitsNoWindow } from '@tradesman/contract/rules/working-hours';
 import { typedPrice } from '@tradesman/contract/text/typed-price';
-//UI
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useOwnAvailability } from '../../data/availability';
+import { useOwnServices } from '../../data/tradespeople';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
+import { useSchemaForm } from '../../data/use-schema-form';
+import { useDevice } from '../../device/device';
+import { useFormats } from '../../text/formats';
+import { FormSelectField, FormTextField } from '../../ui/form-fields';
+import { Notice } from '../../ui/notice';
+import { Row } from '../../ui/row';
 import { SaveSheet } from '../editing/save-sheet';
 import { RemoveButton } from '../editing/remove-button';
 import { withChosen } from '../editing/with-chosen';
@@ -25,7 +36,12 @@ export function ServiceSheet({ saved, onClose }: ServiceSheetProps): ReactNode {
   const latest = useOwnServices().data?.items.at(-1);
   const start = {
     name: saved?.name ?? '',
-    priceFrom: saved?.priceFrom?.toLocaleString(formats.language, { useGrouping: false, minimumFractionDigits: 2, maximumFractionDigits: 2 }) ?? '',
+    priceFrom:
+      saved?.priceFrom?.toLocaleString(formats.language, {
+        useGrouping: false,
+        minimumFractionDigits: 2,
+        maximumFractionDigits: 2,
+      }) ?? '',
     currency: (saved ?? latest ?? locale).currency,
     durationMinutes: saved?.durationMinutes ?? hours?.slotMinutes ?? DEFAULT_SLOT_MINUTES,
   };
@@ -36,20 +52,56 @@ export function ServiceSheet({ saved, onClose }: ServiceSheetProps): ReactNode {
   const add = useSend(tradespeopleApi.addService, thenClose);
   const edit = useSend(tradespeopleApi.editService, thenClose);
   const removal = useSend(tradespeopleApi.removeService, thenClose);
-  const submit = submitTo((body) => (saved ? edit.mutateAsync({ params: { id: saved.id }, body }) : add.mutateAsync({ body })));
+  const submit = submitTo((body) =>
+    saved ? edit.mutateAsync({ params: { id: saved.id }, body }) : add.mutateAsync({ body }),
+  );
 
   return (
     <SaveSheet title={t(saved ? 'edit' : 'add')} formState={formState} onSave={submit} onClose={onClose}>
       <FormTextField control={control} name="name" label={t('name')} placeholder={t('namePlaceholder')} />
       <Row align="start">
-        <FormTextField grow control={control} name="priceFrom" label={t('price')} placeholder={t('priceHint')} inputMode="decimal" />
-        <FormSelectField grow control={control} name="currency" label={t('currency')}
-          options={[...new Set([start.currency, locale.currency, ...COMMON_CURRENCIES])].map((code) => ({ value: code, label: code }))} />
+        <FormTextField
+          grow
+          control={control}
+          name="priceFrom"
+          label={t('price')}
+          placeholder={t('priceHint')}
+          inputMode="decimal"
+        />
+        <FormSelectField
+          grow
+          control={control}
+          name="currency"
+          label={t('currency')}
+          options={[...new Set([start.currency, locale.currency, ...COMMON_CURRENCIES])].map((code) => ({
+            value: code,
+            label: code,
+          }))}
+        />
       </Row>
-      <FormSelectField control={control} name="durationMinutes" label={t('duration')} searchable={false}
-        options={withChosen(DURATIONS, start.durationMinutes).map((value) => ({ value, label: formats.duration(value) }))} />
-      <Notice announce tone="waiting" message={fitsNoWindow(durationMinutes, hours?.rules ?? []) && t('fitsNoWindow')} />
-      {saved && <RemoveButton question={t('removeTitle', { name: saved.name })} consequence={t('removeHint')} removal={removal} onConfirm={() => removal.mutate({ params: { id: saved.id } })} />}
+      <FormSelectField
+        control={control}
+        name="durationMinutes"
+        label={t('duration')}
+        searchable={false}
+        options={withChosen(DURATIONS, start.durationMinutes).map((value) => ({
+          value,
+          label: formats.duration(value),
+        }))}
+      />
+      <Notice
+        announce
+        tone="waiting"
+        message={fitsNoWindow(durationMinutes, hours?.rules ?? []) && t('fitsNoWindow')}
+      />
+      {saved && (
+        <RemoveButton
+          question={t('removeTitle', { name: saved.name })}
+          consequence={t('removeHint')}
+          removal={removal}
+          onConfirm={() => removal.mutate({ params: { id: saved.id } })}
+        />
+      )}
     </SaveSheet>
   );
 }

@@ -1,6 +1,12 @@
 import { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
 import Globe from 'lucide-react-native/icons/globe';
-//UI
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRead } from '../../data/use-endpoint';
+import { useDevice } from '../../device/device';
+import { cityOf } from '../../text/formats';
+import { bindToForm } from '../../ui/form-fields';
+import { SelectField } from '../../ui/select-field';
 
 interface ZoneFieldProps {
   value: string;
@@ -12,8 +18,14 @@ function ZoneField(field: ZoneFieldProps): ReactNode {
   const { t } = useTranslation('tradespeople', { keyPrefix: 'edit' });
   const { locale } = useDevice();
   const known = useRead(tradespeopleApi.timezones, {}, { staleTime: 'static' }).data?.names ?? [];
-  const options = [...new Set([field.value, locale.timezone, ...known])].map((name) => ({ value: name, label: cityOf(name), hint: name.replaceAll('_', ' ') }));
-  return <SelectField icon={Globe} label={t('timezone')} hint={t('timezoneHint')} options={options} {...field} />;
+  const options = [...new Set([field.value, locale.timezone, ...known])].map((name) => ({
+    value: name,
+    label: cityOf(name),
+    hint: name.replaceAll('_', ' '),
+  }));
+  return (
+    <SelectField icon={Globe} label={t('timezone')} hint={t('timezoneHint')} options={options} {...field} />
+  );
 }
 
 export const FormZoneField = bindToForm(ZoneField);

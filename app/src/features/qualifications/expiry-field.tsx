@@ -1,5 +1,15 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-//UI
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../text/formats';
+import { addDays } from '../../text/local-time';
+import { Button } from '../../ui/button';
+import { bindToForm } from '../../ui/form-fields';
+import { monthOf, addMonths } from '../../ui/month-days';
+import { MonthGrid } from '../../ui/month-grid';
+import { PickerField } from '../../ui/picker-field';
+import { SelectField } from '../../ui/select-field';
+import { Sheet } from '../../ui/sheet';
 import { usePlannableDates } from '../availability/use-plannable-dates';
 
 const YEARS_AHEAD = 20;
@@ -18,7 +28,9 @@ function ExpiryField({ value, onChange, error }: ExpiryFieldProps): ReactNode {
   const today = usePlannableDates().min;
   const [picking, setPicking] = useState(false);
   const [month, setMonth] = useState(monthOf(value && value > today ? value : today));
-  const months = Array.from({ length: picking ? YEARS_AHEAD * 12 : 0 }, (_, ahead) => addMonths(monthOf(today), ahead));
+  const months = Array.from({ length: picking ? YEARS_AHEAD * 12 : 0 }, (_, ahead) =>
+    addMonths(monthOf(today), ahead),
+  );
 
   function pick(date: string | null): void {
     onChange(date);
@@ -27,10 +39,33 @@ function ExpiryField({ value, onChange, error }: ExpiryFieldProps): ReactNode {
 
   return (
     <>
-      <PickerField label={t('expiry')} icon={Calendar} error={error} text={value === null ? t('neverExpires') : value && formats.dateWithYear(value)} onPress={() => setPicking(true)} />
-      <Sheet visible={picking} title={t('expiry')} onClose={() => setPicking(false)} footer={<Button variant="secondary" label={t('neverExpires')} onPress={() => pick(null)} />}>
-        <SelectField label={t('expiryMonth')} value={month} onChange={setMonth} options={months.map((option) => ({ value: option, label: formats.monthTitle(`${option}-01`) }))} />
-        <MonthGrid key={month} min={`${month}-01`} max={addDays(`${addMonths(month, 1)}-01`, -1)} selected={value ? [value] : []} isDisabled={(date) => date < today} onSelect={pick} />
+      <PickerField
+        label={t('expiry')}
+        icon={Calendar}
+        error={error}
+        text={value === null ? t('neverExpires') : value && formats.dateWithYear(value)}
+        onPress={() => setPicking(true)}
+      />
+      <Sheet
+        visible={picking}
+        title={t('expiry')}
+        onClose={() => setPicking(false)}
+        footer={<Button variant="secondary" label={t('neverExpires')} onPress={() => pick(null)} />}
+      >
+        <SelectField
+          label={t('expiryMonth')}
+          value={month}
+          onChange={setMonth}
+          options={months.map((option) => ({ value: option, label: formats.monthTitle(`${option}-01`) }))}
+        />
+        <MonthGrid
+          key={month}
+          min={`${month}-01`}
+          max={addDays(`${addMonths(month, 1)}-01`, -1)}
+          selected={value ? [value] : []}
+          isDisabled={(date) => date < today}
+          onSelect={pick}
+        />
       </Sheet>
     </>
   );

@@ -1,7 +1,15 @@
 import type { Qualification } from '@tradesman/contract/api/qualifications';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
-//UI
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats, dotted } from '../../text/formats';
+import { Badge } from '../../ui/badge';
+import { Card } from '../../ui/card';
+import { CircleAlert } from '../../ui/icons';
+import { Notice } from '../../ui/notice';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
 
 const LOOKS = {
   self_declared: { tone: 'muted', icon: Clock },
@@ -10,22 +18,40 @@ const LOOKS = {
   lapsed: { tone: 'danger', icon: CircleAlert },
 } as const;
 
-export function QualificationCard({ qualification, onPress }: { qualification: Qualification; onPress: () => void }): ReactNode {
+export function QualificationCard({
+  qualification,
+  onPress,
+}: {
+  qualification: Qualification;
+  onPress: () => void;
+}): ReactNode {
   const { t } = useTranslation('qualifications');
   const { dateWithYear } = useFormats();
-  const { kind, title, issuer, number, status, checkedOn, expiresOn, lapsesSoon, rejectionReason } = qualification;
+  const { kind, title, issuer, number, status, checkedOn, expiresOn, lapsesSoon, rejectionReason } =
+    qualification;
   const hidden = status === 'rejected' || status === 'lapsed';
   const expiry = expiresOn && { date: dateWithYear(expiresOn) };
   return (
     <Card gap={2} onPress={onPress}>
       <Stack gap={0}>
         <Text variant="strong">{title}</Text>
-        <Text variant="small" color="muted">{dotted(t(`kinds.${kind}`), issuer, number)}</Text>
-        <Text variant="small" color="muted">{expiry ? t('validUntil', expiry) : t('neverExpires')}</Text>
+        <Text variant="small" color="muted">
+          {dotted(t(`kinds.${kind}`), issuer, number)}
+        </Text>
+        <Text variant="small" color="muted">
+          {expiry ? t('validUntil', expiry) : t('neverExpires')}
+        </Text>
       </Stack>
-      <Badge {...LOOKS[status]} label={t(`status.${status}`, { date: checkedOn ? dateWithYear(checkedOn) : '' })} />
+      <Badge
+        {...LOOKS[status]}
+        label={t(`status.${status}`, { date: checkedOn ? dateWithYear(checkedOn) : '' })}
+      />
       {!!rejectionReason && <Text>{rejectionReason}</Text>}
-      {hidden && <Text variant="small" color="muted">{t('hidden')}</Text>}
+      {hidden && (
+        <Text variant="small" color="muted">
+          {t('hidden')}
+        </Text>
+      )}
       {!hidden && lapsesSoon && !!expiry && <Notice tone="waiting" message={t('lapsesSoon', expiry)} />}
     </Card>
   );

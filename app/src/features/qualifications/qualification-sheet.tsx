@@ -1,11 +1,29 @@
-import { QUALIFICATION_KINDS, qualificationInput, qualificationsApi, type Qualification } from '@tradesman/contract/api/qualifications';
-//UI
+import {
+  QUALIFICATION_KINDS,
+  qualificationInput,
+  qualificationsApi,
+  type Qualification,
+} from '@tradesman/contract/api/qualifications';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
+import { useSchemaForm } from '../../data/use-schema-form';
+import { FormChoiceChips, FormTextField } from '../../ui/form-fields';
+import { Notice } from '../../ui/notice';
 import { SaveSheet } from '../editing/save-sheet';
 import { RemoveButton } from '../editing/remove-button';
 import { PhotoField } from '../photos/photo-field';
 import { FormExpiryField } from './expiry-field';
 
-const BLANK = { kind: 'certificate', title: '', issuer: '', number: '', expiresOn: '', photoUrl: '' } as const;
+const BLANK = {
+  kind: 'certificate',
+  title: '',
+  issuer: '',
+  number: '',
+  expiresOn: '',
+  photoUrl: '',
+} as const;
 
 interface QualificationSheetProps {
   /** Left out to add one. */
@@ -31,16 +49,50 @@ export function QualificationSheet({ saved, onClose }: QualificationSheetProps):
   });
 
   return (
-    <SaveSheet title={t(saved ? 'edit' : 'add')} onSave={submit} onClose={onClose}
-      formState={{ errors: formState.errors, isDirty: formState.isDirty, isSubmitting: formState.isSubmitting || uploading }}>
+    <SaveSheet
+      title={t(saved ? 'edit' : 'add')}
+      onSave={submit}
+      onClose={onClose}
+      formState={{
+        errors: formState.errors,
+        isDirty: formState.isDirty,
+        isSubmitting: formState.isSubmitting || uploading,
+      }}
+    >
       <Notice tone="waiting" message={checked && t('editClearsCheck')} />
-      <FormChoiceChips control={control} name="kind" label={t('kind')} options={QUALIFICATION_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))} />
+      <FormChoiceChips
+        control={control}
+        name="kind"
+        label={t('kind')}
+        options={QUALIFICATION_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+      />
       <FormTextField control={control} name="title" label={t('name')} placeholder={t('namePlaceholder')} />
       <FormTextField control={control} name="issuer" label={t('issuer')} autoCapitalize="words" />
-      <FormTextField control={control} name="number" label={t('number')} hint={t('private')} autoCapitalize="characters" autoCorrect={false} />
+      <FormTextField
+        control={control}
+        name="number"
+        label={t('number')}
+        hint={t('private')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <FormExpiryField control={control} name="expiresOn" />
-      <PhotoField label={t('photo')} max={1} value={photo.value ? [photo.value] : []} onChange={([url = '']) => photo.onChange(url)} onBusyChange={setUploading} error={photoState.error?.message} />
-      {saved && <RemoveButton question={t('removeTitle', { title: saved.title })} consequence={t('removeHint')} removal={removal} onConfirm={() => removal.mutate({ params: { id: saved.id } })} />}
+      <PhotoField
+        label={t('photo')}
+        max={1}
+        value={photo.value ? [photo.value] : []}
+        onChange={([url = '']) => photo.onChange(url)}
+        onBusyChange={setUploading}
+        error={photoState.error?.message}
+      />
+      {saved && (
+        <RemoveButton
+          question={t('removeTitle', { title: saved.title })}
+          consequence={t('removeHint')}
+          removal={removal}
+          onConfirm={() => removal.mutate({ params: { id: saved.id } })}
+        />
+      )}
     </SaveSheet>
   );
 }

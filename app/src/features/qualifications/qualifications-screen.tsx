@@ -1,6 +1,13 @@
 import { qualificationsApi, type Qualification } from '@tradesman/contract/api/qualifications';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-//UI
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KEPT_OFFLINE, useRead } from '../../data/use-endpoint';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Plus } from '../../ui/icons';
+import { Loaded } from '../../ui/loaded';
+import { Screen } from '../../ui/screen';
 import { QualificationCard } from './qualification-card';
 import { QualificationSheet } from './qualification-sheet';
 
@@ -9,13 +16,20 @@ export function QualificationsScreen(): ReactNode {
   const query = useRead(qualificationsApi.list, {}, KEPT_OFFLINE);
   const [editing, setEditing] = useState<{ saved?: Qualification }>();
   return (
-    <Screen back title={t('title')} onRefresh={query.refetch} footer={<Button icon={Plus} label={t('add')} onPress={() => setEditing({})} />}>
+    <Screen
+      back
+      title={t('title')}
+      onRefresh={query.refetch}
+      footer={<Button icon={Plus} label={t('add')} onPress={() => setEditing({})} />}
+    >
       <Loaded query={query}>
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState icon={BadgeCheck} title={t('none')} message={t('noneHint')} />
           ) : (
-            items.map((saved) => <QualificationCard key={saved.id} qualification={saved} onPress={() => setEditing({ saved })} />)
+            items.map((saved) => (
+              <QualificationCard key={saved.id} qualification={saved} onPress={() => setEditing({ saved })} />
+            ))
           )
         }
       </Loaded>

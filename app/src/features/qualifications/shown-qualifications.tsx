@@ -1,7 +1,11 @@
 import type { ShownQualification } from '@tradesman/contract/api/qualifications';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import FileText from 'lucide-react-native/icons/file-text';
-//UI
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats, dotted } from '../../text/formats';
+import { Notice } from '../../ui/notice';
+import { Stack } from '../../ui/stack';
 
 export function ShownQualifications({ qualifications }: { qualifications: ShownQualification[] }): ReactNode {
   const { t } = useTranslation('qualifications');
@@ -10,9 +14,21 @@ export function ShownQualifications({ qualifications }: { qualifications: ShownQ
   return (
     <Stack gap={2}>
       {qualifications.map(({ id, kind, title, issuer, expiresOn, checkedOn }) => (
-        <Notice key={id} tone={checkedOn ? 'primary' : 'muted'} icon={checkedOn ? BadgeCheck : FileText}
-          title={checkedOn ? t('shownChecked', { title, date: dateWithYear(checkedOn) }) : t('shownDeclared', { title })}
-          message={dotted(t(`kinds.${kind}`), issuer, expiresOn && t('validUntil', { date: dateWithYear(expiresOn) }))} />
+        <Notice
+          key={id}
+          tone={checkedOn ? 'primary' : 'muted'}
+          icon={checkedOn ? BadgeCheck : FileText}
+          title={
+            checkedOn
+              ? t('shownChecked', { title, date: dateWithYear(checkedOn) })
+              : t('shownDeclared', { title })
+          }
+          message={dotted(
+            t(`kinds.${kind}`),
+            issuer,
+            expiresOn && t('validUntil', { date: dateWithYear(expiresOn) }),
+          )}
+        />
       ))}
     </Stack>
   );

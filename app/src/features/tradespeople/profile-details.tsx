@@ -1,6 +1,13 @@
 import type { Service, Tradesperson } from '@tradesman/contract/api/tradespeople';
 import { haversineKm, roundKm, type Position } from '@tradesman/contract/rules/distance';
-//UI
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats, dotted } from '../../text/formats';
+import { Badge } from '../../ui/badge';
+import { Row } from '../../ui/row';
+import { Section } from '../../ui/section';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
 import { PastWork } from '../photos/past-work';
 import { PersonAvatar } from '../photos/person-avatar';
 import { ShownQualifications } from '../qualifications/shown-qualifications';
@@ -26,7 +33,9 @@ export function ProfileDetails({ tradesperson, from, onBook }: ProfileDetailsPro
         <PersonAvatar name={displayName} photoUrl={photoUrl} size="large" />
         <Stack gap={0} grow>
           <Text variant="title">{displayName}</Text>
-          <Text variant="small" color="muted">{dotted(formats.trades(trades), distance, t('travels', { km }))}</Text>
+          <Text variant="small" color="muted">
+            {dotted(formats.trades(trades), distance, t('travels', { km }))}
+          </Text>
         </Stack>
       </Row>
       <ProfileFigures tradesperson={tradesperson} />
@@ -34,7 +43,9 @@ export function ProfileDetails({ tradesperson, from, onBook }: ProfileDetailsPro
       {bio.trim() !== '' && <Text>{bio.trim()}</Text>}
       {skills.length > 0 && (
         <Row wrap role="group" aria-label={t('skills')}>
-          {skills.map((skill) => <Badge key={skill} label={skill} />)}
+          {skills.map((skill) => (
+            <Badge key={skill} label={skill} />
+          ))}
         </Row>
       )}
       {services.length > 0 && (

@@ -1,5 +1,10 @@
 import type { Service } from '@tradesman/contract/api/tradespeople';
-//UI
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../text/formats';
+import { Card } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { Text } from '../../ui/text';
 
 interface ServiceRowsProps {
   services: Service[];
@@ -12,7 +17,11 @@ export function ServiceRows({ services, onPress }: ServiceRowsProps): ReactNode 
   return (
     <Card divided>
       {services.map((service) => (
-        <ListRow key={service.id} title={service.name} detail={formats.duration(service.durationMinutes)} onPress={onPress && (() => onPress(service))}
+        <ListRow
+          key={service.id}
+          title={service.name}
+          detail={formats.duration(service.durationMinutes)}
+          onPress={onPress && (() => onPress(service))}
           trailing={
             service.priceFrom === null ? (
               <Text color="muted">{t('onQuote')}</Text>
@@ -21,7 +30,8 @@ export function ServiceRows({ services, onPress }: ServiceRowsProps): ReactNode 
                 {t('from')} <Text variant="strong">{formats.money(service.priceFrom, service.currency)}</Text>
               </Text>
             )
-          } />
+          }
+        />
       ))}
     </Card>
   );

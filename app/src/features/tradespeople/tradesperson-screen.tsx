@@ -1,7 +1,19 @@
 import { latitude, longitude, queryNumber } from '@tradesman/contract/api/fields';
 import type { Service } from '@tradesman/contract/api/tradespeople';
 import UserX from 'lucide-react-native/icons/user-x';
-//UI
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { failedWith } from '../../data/client';
+import { useUser } from '../../data/session';
+import { useTradesperson } from '../../data/tradespeople';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Loaded } from '../../ui/loaded';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Skeleton } from '../../ui/skeleton';
 import { ReviewList } from '../reviews/review-list';
 import { ProfileDetails } from './profile-details';
 
@@ -20,15 +32,29 @@ export function TradespersonScreen(): ReactNode {
   if (failedWith(query.error, 'not_found')) {
     return (
       <Screen back>
-        <EmptyState icon={UserX} title={t('gone')} action={{ label: t('common:goHome'), onPress: () => router.dismissTo('/') }} />
+        <EmptyState
+          icon={UserX}
+          title={t('gone')}
+          action={{ label: t('common:goHome'), onPress: () => router.dismissTo('/') }}
+        />
       </Screen>
     );
   }
 
-  const footer = canBook ? <Button label={t('book')} onPress={() => book()} /> : query.data?.bookable === false && <Notice tone="muted" message={t('notBookable')} />;
+  const footer = canBook ? (
+    <Button label={t('book')} onPress={() => book()} />
+  ) : (
+    query.data?.bookable === false && <Notice tone="muted" message={t('notBookable')} />
+  );
   const details = (
     <Loaded query={query} skeleton={<Skeleton avatar />}>
-      {(tradesperson) => <ProfileDetails tradesperson={tradesperson} from={searchPoint.safeParse(params).data} onBook={canBook ? book : undefined} />}
+      {(tradesperson) => (
+        <ProfileDetails
+          tradesperson={tradesperson}
+          from={searchPoint.safeParse(params).data}
+          onBook={canBook ? book : undefined}
+        />
+      )}
     </Loaded>
   );
   return (

@@ -43,18 +43,23 @@ export function addQualification(call: Call<Api['add']>): Promise<Qualification>
 export function editQualification(call: Call<Api['edit']>): Promise<Qualification> {
   const { db, caller, params, now } = call;
   return changeDiary(db, caller.id, now, async (trx) => {
+    const { version } = await trx
+      .selectFrom('qualifications')
+      .select('version')
+      .where('id', '=', params.id)
+      .where('tradespersonId', '=', caller.id)
+      .executeTakeFirstOrThrow(notFound);
     const edited = await trx
       .updateTable('qualifications')
       .set({
         ...(await declared(trx, call)),
-        version: sql`version + 1`,
+        version: version + 1,
         checkedOn: null,
         rejectionReason: null,
       })
       .where('id', '=', params.id)
-      .where('tradespersonId', '=', caller.id)
       .returningAll()
-      .executeTakeFirstOrThrow(notFound);
+      .executeTakeFirstOrThrow();
     await refreshBadge(trx, caller.id);
     await removeUnusedPhotos(trx, caller.id);
     return toQualification(edited, now);

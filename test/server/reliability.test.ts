@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { MONDAY_TEN, newBooking, newCustomer, newTradesperson, THURSDAY_NOON } from '../support/people';
+import { useServer } from './use-server';
+
+const server = useServer();
+
+const MINUTE = 60_000;
+const mondayAt = (hour: number) => new Date(Date.parse(MONDAY_TEN) + (hour - 10) * 60 * MINUTE);
+
+/** Requests for each hour of Monday from 09:00. */
+async function requests(count: number) {
+  const [customer, plumber] = [await newCustomer(server), await newTradesperson(server)];
+  const ids: string[] = [];
+  for (let index = 0; index < count; index++) {
+    ids.push((await newBooking(customer, plumber, { slotStart: mondayAt(9 + index) })).id);
+  }
+  const move = (who, index, status) => who.patch(`/bookings/${ids[index]}/status`, { status });
+  const figures = async () => (await customer.get(`/tradespeople/${plumber.id}`)).reliability;
+  return { customer, plumber, move, figures };
+}
+
+test('a job counts once its time has passed, and a customer’s cancellation never does', async () => {
+  const { customer, plumber, move, figures } = await requests(8);
+  await move(plumber, 0, 'declined');
+  for (let index = 1; index < 8; index++) await move(plumber, index, 'confirmed');
+  await move(customer, 1, 'cancelled');
+  await move(plumber, 2, 'cancelled');
+  await move(plumber, 3, 'in_progress');
+  await move(plumber, 3, 'completed');
+  await move(plumber, 7, 'cancelled');
+  expect((await figures()).jobsKept).toBeNull();
+
+  server.clock.stopAt(mondayAt(15.99));
+  expect((await figures()).jobsKept).toBeNull();
+  server.clock.stopAt(mondayAt(16));
+  expect((await figures()).jobsKept).toEqual({ share: 4 / 5, sampleSize: 5 });
+  server.clock.stopAt(mondayAt(17));
+  expect((await figures()).jobsKept).toEqual({ share: 4 / 6, sampleSize: 6 });
+});
+
+test('the time to answer is the median wait, in which an ignored request counts and a withdrawn one does not', async () => {
+  const { customer, plumber, move, figures } = await requests(8);
+  await move(customer, 5, 'cancelled');
+  for (const [index, wait] of [2, 5, 12, 40, 900].entries()) {
+    expect((await figures()).timeToAnswer).toBeNull();
+    server.clock.stopAt(new Date(Date.parse(THURSDAY_NOON) + wait * MINUTE));
+    await move(plumber, index, index % 2 ? 'declined' : 'confirmed');
+  }
+  expect((await figures()).timeToAnswer).toEqual({ medianMinutes: 12, sampleSize: 5 });
+
+  await server.travelTo(mondayAt(17));
+  expect((await figures()).timeToAnswer).toEqual({ medianMinutes: 40, sampleSize: 7 });
+});
