@@ -13,12 +13,7 @@ const TIMES_OF_DAY = Array.from({ length: MINUTES_IN_A_DAY }, (_, minute) => tim
 const dates = new Map<number, string>();
 
 export function dateOfDay(day: number): string {
-  let date = dates.get(day);
-  if (date === undefined) {
-    date = new Date(day * DAY).toISOString().slice(0, 10);
-    dates.set(day, date);
-  }
-  return date;
+  return dates.get(day) ?? remember(dates, day, new Date(day * DAY).toISOString().slice(0, 10));
 }
 
 /** What a clock on UTC shows, to the minute: `2030-01-31T08:00`. */
@@ -34,19 +29,22 @@ export function weekdayOf(day: number): number {
 const zones = new Map<string, Zone>();
 
 export function zoneNamed(name: string): Zone {
-  const zone = zones.get(name) ?? new Zone(name);
-  zones.set(name, zone);
-  return zone;
+  return zones.get(name) ?? remember(zones, name, new Zone(name));
 }
 
 /** A time zone in integers. It remembers each day's offset, since asking Temporal is hundreds of times slower. */
 export class Zone {
   readonly #offsetByUtcDay = new Map<number, number>();
+  readonly #startByDay = new Map<number, number>();
 
   constructor(readonly name: string) {}
 
   dayOf(instant: number): number {
     return Math.floor((instant + this.offsetAt(instant)) / DAY);
+  }
+
+  startOf(day: number): number {
+    return this.#startByDay.get(day) ?? remember(this.#startByDay, day, this.instantOf(day, 0));
   }
 
   /** A time that a clock change repeats is the earlier instant; one that it skips moves forward by the gap. */
@@ -71,12 +69,10 @@ export class Zone {
   }
 
   #offsetAtStartOf(utcDay: number): number {
-    let offset = this.#offsetByUtcDay.get(utcDay);
-    if (offset === undefined) {
-      offset = this.#askTemporal(utcDay * DAY);
-      this.#offsetByUtcDay.set(utcDay, offset);
-    }
-    return offset;
+    return (
+      this.#offsetByUtcDay.get(utcDay) ??
+      remember(this.#offsetByUtcDay, utcDay, this.#askTemporal(utcDay * DAY))
+    );
   }
 
   #askTemporal(instant: number): number {
@@ -84,4 +80,9 @@ export class Zone {
       Temporal.Instant.fromEpochMilliseconds(instant).toZonedDateTimeISO(this.name).offsetNanoseconds / 1e6
     );
   }
+}
+
+function remember<Key, Value>(known: Map<Key, Value>, key: Key, value: Value): Value {
+  known.set(key, value);
+  return value;
 }

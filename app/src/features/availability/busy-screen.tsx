@@ -1,4 +1,4 @@
-import { busyTimeApi, type BusyTime } from '@tradesman/contract/api/busy-time';
+import { busyTimeApi } from '@tradesman/contract/api/busy-time';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -35,7 +35,7 @@ export function BusyScreen(): ReactNode {
         )
       }
     >
-      <PagedList<BusyTime>
+      <PagedList
         query={busyTimes}
         header={<ClashList />}
         renderItem={(busy) => <BusyCard busy={busy} />}

@@ -14,6 +14,7 @@ export interface SavingState {
 interface SaveButtonProps {
   formState: SavingState;
   label?: string;
+  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -21,7 +22,7 @@ interface SaveButtonProps {
 export function SaveButton({
   formState: { errors, isSubmitting },
   label,
-  onPress,
+  ...button
 }: SaveButtonProps): ReactNode {
   const { t } = useTranslation('tradespeople');
   const { language } = useFormats();
@@ -29,7 +30,7 @@ export function SaveButton({
   return (
     <>
       <Notice tone="danger" message={faulty && (errors.root?.message ?? ERROR_MESSAGES.invalid[language])} />
-      <Button label={label ?? t('save')} busy={isSubmitting} onPress={onPress} />
+      <Button label={label ?? t('save')} busy={isSubmitting} {...button} />
     </>
   );
 }

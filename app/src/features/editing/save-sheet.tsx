@@ -6,17 +6,18 @@ interface SaveSheetProps {
   title: string;
   formState: SavingState;
   saveLabel?: string;
+  disabled?: boolean;
   onSave: () => void;
   onClose: () => void;
   children: ReactNode;
 }
 
-export function SaveSheet({ formState, saveLabel, onSave, ...sheet }: SaveSheetProps): ReactNode {
+export function SaveSheet({ formState, saveLabel, disabled, onSave, ...sheet }: SaveSheetProps): ReactNode {
   return (
     <FormSheet
       visible
       unsaved={formState.isDirty}
-      footer={<SaveButton formState={formState} label={saveLabel} onPress={onSave} />}
+      footer={<SaveButton formState={formState} label={saveLabel} disabled={disabled} onPress={onSave} />}
       {...sheet}
     />
   );

@@ -53,11 +53,8 @@ export function QualificationSheet({ saved, onClose }: QualificationSheetProps):
       title={t(saved ? 'edit' : 'add')}
       onSave={submit}
       onClose={onClose}
-      formState={{
-        errors: formState.errors,
-        isDirty: formState.isDirty,
-        isSubmitting: formState.isSubmitting || uploading,
-      }}
+      formState={formState}
+      disabled={uploading}
     >
       <Notice tone="waiting" message={checked && t('editClearsCheck')} />
       <FormChoiceChips

@@ -1,5 +1,5 @@
 import { travelMinutes, type Position } from '@tradesman/contract/rules/distance';
-import { MINUTE } from '@tradesman/contract/rules/durations';
+import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
 import { BOOKABLE_DAYS_AHEAD, MINIMUM_NOTICE } from '@tradesman/contract/rules/booking-horizon';
 import { mergeIntervals, type Interval } from '@tradesman/contract/rules/working-hours';
 import { weekdayOf, type Zone } from '../../time/zone';
@@ -72,8 +72,15 @@ export function whyNotFree(
 /** A day's working windows, as instants. */
 export function windowsOn({ zone, windows, blockedDays }: Diary, day: number): Interval[] {
   const hours = blockedDays.has(day) ? [] : (windows[weekdayOf(day)] ?? []);
-  const midnight = zone.instantOf(day + 1, 0);
-  // A skipped hour can push a closing time past midnight, or bring two windows together.
+  const dayStart = zone.startOf(day);
+  const midnight = zone.startOf(day + 1);
+  if (midnight - dayStart === DAY) {
+    return hours.map(({ start, end }) => ({
+      start: dayStart + start * MINUTE,
+      end: dayStart + end * MINUTE,
+    }));
+  }
+  // The clocks change. A skipped hour can push a closing time past midnight, or bring two windows together.
   return mergeIntervals(
     hours.map(({ start, end }) => ({
       start: zone.instantOf(day, start),

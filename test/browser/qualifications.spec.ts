@@ -1,0 +1,84 @@
+import { newBooking, newCustomer, newTradesperson, PARIS, THURSDAY_NOON } from '../support/people';
+import { documentPhoto, judge, newOperator, newQualification } from '../support/qualifications';
+import { expect, expectAccessible, shown, test } from './fixtures';
+
+test('a tradesperson adds a qualification, loses its check by editing it, and sees it lapse', async ({
+  server,
+  openApp,
+}) => {
+  const plumber = await newTradesperson(server);
+  const page = await openApp(plumber, '/pro/qualifications');
+
+  await page.getByRole('button', { name: 'Add a qualification' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Gas certificate');
+  await page.getByRole('textbox', { name: 'Issued by' }).fill('Example Gas Board');
+  await page.getByRole('textbox', { name: 'Number' }).fill('GB-20417');
+  await page.getByRole('button', { name: 'Expiry date' }).click();
+  await page.getByRole('button', { name: 'Month and year' }).click();
+  await page.getByRole('radio', { name: 'February 2027' }).click();
+  await page.getByRole('button', { name: /Sunday,? 28 February/ }).click();
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /Add.* photo/ }).click();
+  await (
+    await chooser
+  ).setFiles({ name: 'certificate.jpg', mimeType: 'image/jpeg', buffer: await documentPhoto() });
+  await expect(page.getByRole('button', { name: /Remove photo/ })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(shown(page, 'Self-declared, awaiting a check')).toBeVisible();
+
+  await judge(await newOperator(server), (await plumber.get('/me/qualifications')).items[0]);
+  await shown(page, 'Checked on 7 Jan 2027').click();
+  await expect(shown(page, 'Saving a change clears the check')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Number' }).fill('GB-20418');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(shown(page, 'Self-declared, awaiting a check')).toBeVisible();
+
+  await server.travelTo('2027-02-10T12:00Z');
+  await expect(shown(page, 'It leaves your profile after 28 Feb 2027')).toBeVisible();
+  await server.travelTo('2027-03-01T12:00Z');
+  await expect(shown(page, 'Customers no longer see it')).toBeVisible();
+});
+
+test('a profile shows qualifications and measured reliability, and a service leads to its calendar', async ({
+  server,
+  openApp,
+}) => {
+  const customer = await newCustomer(server);
+  const plumber = await newTradesperson(server, { profile: { skills: ['Boilers', 'Lead pipes'] } });
+  const boiler = await plumber.post('/me/services', {
+    name: 'Boiler service',
+    priceFrom: 120,
+    currency: 'EUR',
+    durationMinutes: 90,
+  });
+  await newQualification(plumber, { kind: 'insurance', title: 'Public liability', issuer: 'Example Mutual' });
+  await judge(await newOperator(server), await newQualification(plumber));
+  for (const day of [11, 12, 13, 14, 15]) {
+    server.clock.stopAt(new Date(THURSDAY_NOON));
+    const { id } = await newBooking(customer, plumber, { slotStart: `2027-01-${day}T09:00Z` });
+    server.clock.stopAt(new Date('2027-01-07T11:12Z'));
+    for (const status of day === 15
+      ? ['confirmed', 'cancelled']
+      : ['confirmed', 'in_progress', 'completed']) {
+      await plumber.patch(`/bookings/${id}/status`, { status });
+    }
+    if (day === 11)
+      await customer.post('/reviews', { bookingId: id, stars: 5, comment: 'On time and tidy.' });
+  }
+  await server.travelTo('2027-01-16T12:00Z');
+
+  const page = await openApp(
+    customer,
+    `/tradesperson/${plumber.id}?lat=${PARIS.lat + 0.0072}&lon=${PARIS.lon}`,
+  );
+  await expect(shown(page, 'Plumber · 0.8 km · travels 25 km')).toBeVisible();
+  await expect(shown(page, /80%\s*of 5 kept/)).toBeVisible();
+  await expect(shown(page, /12 min\s*to answer\s*5 requests/)).toBeVisible();
+  await expect(shown(page, 'Gas certificate, checked on 7 Jan 2027')).toBeVisible();
+  await expect(shown(page, 'Public liability, self-declared')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Boiler service' }).click();
+  await expect(page).toHaveURL(new RegExp(`/book/${plumber.id}\\?serviceId=${boiler.id}`));
+});
