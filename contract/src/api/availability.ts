@@ -45,7 +45,7 @@ export const availability = z.object({
   slotMinutes: z.literal(SLOT_LENGTHS),
   rules: z.array(rule).max(MAX_RULES),
   blockedDates: z.array(date).max(MAX_BLOCKED_DATES).default([]),
-  bufferMinutes: z.int().min(0).max(720).default(0),
+  bufferMinutes: z.int().min(0).max(720),
   travelKmh: z.number().min(1).max(130).nullable().default(null),
 });
 export type Availability = z.infer<typeof availability>;
@@ -130,7 +130,7 @@ export const availabilityApi = {
     path: '/me/availability',
     summary: 'Replace your hours, leaving your bookings as they are',
     access: 'tradesperson',
-    body: availability,
+    body: availability.extend({ bufferMinutes: availability.shape.bufferMinutes.nullish() }),
     response: availability,
   },
   clashes: {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
+import { useNow } from '../../data/session';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { dotted } from '../../text/formats';
 import { Field } from '../../ui/field';
@@ -21,8 +22,9 @@ import { useZoneNote } from './use-zone-note';
 export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('availability', { keyPrefix: 'busy' });
   const plannable = usePlannableDates();
+  const now = useNow();
   const zoneNote = useZoneNote();
-  const { control, formState, submitTo } = useSchemaForm(busyForm, {
+  const { control, formState, setError, submitTo } = useSchemaForm(busyForm, {
     length: 'part',
     dates: [plannable.min],
     start: '13:00',
@@ -35,7 +37,9 @@ export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
   const add = useSend(busyTimeApi.add, SHOWS_OWN_ERRORS);
 
   const submit = submitTo(async (body) => {
-    await add.mutateAsync({ body });
+    const added = await add.mutateAsync({ body });
+    // Only the server can turn the time at the door into an instant.
+    if (new Date(added.end) <= now) return setError('end', { message: t('passed') });
     showToast('success', t('added'));
     onClose();
   });

@@ -4,14 +4,15 @@ import { Screen } from '../../ui/screen';
 
 interface EditorLoaderProps<Data> {
   title: string;
-  query: QueryState<Data> & { isFetchedAfterMount: boolean };
+  query: QueryState<Data> & { isFetchedAfterMount: boolean; isFetching: boolean };
   children: (data: Data) => ReactNode;
 }
 
 /** Waits for fresh data, since a form that began from the cache would save over what another device had changed. */
 export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps<Data>): ReactNode {
   const [opened, setOpened] = useState(false);
-  const data = opened || query.isFetchedAfterMount || query.isPaused ? query.data : undefined;
+  const isFresh = query.isFetchedAfterMount && !query.isFetching;
+  const data = opened || isFresh || query.isPaused ? query.data : undefined;
   if (data === undefined) {
     return (
       <Screen back title={title}>

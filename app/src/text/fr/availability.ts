@@ -54,6 +54,7 @@ export const availability: Translation<typeof english> = {
     part: 'Quelques heures',
     days: 'Journées entières',
     daysHint: 'Touchez le premier jour, puis le dernier.',
+    passed: 'Cette heure est déjà passée.',
     note: 'Note',
     notePlaceholder: 'Visible de vous seul',
     block: 'Bloquer cette période',

@@ -27,7 +27,8 @@ export async function saveHours({
   body,
   now,
 }: Call<typeof availabilityApi.save>): Promise<Availability> {
-  const hours = { ...body, rules: JSON.stringify(body.rules) };
+  const saved = { ...body, bufferMinutes: body.bufferMinutes ?? 0 };
+  const hours = { ...saved, rules: JSON.stringify(body.rules) };
   await changeDiary(db, caller.id, now, (trx) =>
     trx
       .insertInto('availability')
@@ -35,5 +36,5 @@ export async function saveHours({
       .onConflict((conflict) => conflict.column('tradespersonId').doUpdateSet(hours))
       .execute(),
   );
-  return body;
+  return saved;
 }
