@@ -8,6 +8,7 @@ import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { ServiceAreaMap } from '../map/service-area-map';
 import { PastWork } from '../photos/past-work';
 import { PersonAvatar } from '../photos/person-avatar';
 import { ShownQualifications } from '../qualifications/shown-qualifications';
@@ -54,7 +55,9 @@ export function ProfileDetails({ tradesperson, from, onBook }: ProfileDetailsPro
         </Section>
       )}
       <PastWork tradespersonId={id} />
-      <Section title={t('serviceArea')} hint={t('within', { km })} />
+      <Section title={t('serviceArea')} hint={t('within', { km })}>
+        <ServiceAreaMap base={base} radiusKm={km} />
+      </Section>
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { SaveSheet as FormSheet } from './save-sheet';
