@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooking } from '../../data/bookings';
 import { useSavedAddresses } from '../../data/saved-addresses';
+import { useSearchPoint } from '../../data/search-point';
 import { useTradesperson } from '../../data/tradespeople';
 import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
@@ -20,6 +21,7 @@ export function BookingCalendarScreen(): ReactNode {
   const profile = useTradesperson(id);
   const addresses = useSavedAddresses();
   const earlier = useBooking(from);
+  const { point: searched } = useSearchPoint();
 
   const awaited = [profile, addresses, ...(from ? [earlier] : [])].find((query) => !query.data);
   const tradesperson = profile.data;
@@ -33,10 +35,12 @@ export function BookingCalendarScreen(): ReactNode {
       </Screen>
     );
   }
+  if (searched === undefined) return null;
   const values = firstValues(tradesperson, {
     serviceId,
     start,
     earlier: earlier.data,
+    searched,
     home: addresses.data?.items[0],
   });
   return <BookingForm tradesperson={tradesperson} firstValues={values} />;

@@ -1,5 +1,6 @@
 import { bookingsApi, type Booking } from '@tradesman/contract/api/bookings';
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
+import { serves } from '@tradesman/contract/rules/service-area';
 import * as z from 'zod';
 import type { BookingRequest } from '../../data/bookings';
 import { addressText, type Address } from '../places/address';
@@ -15,18 +16,22 @@ interface Wishes {
   start?: string;
   earlier?: Booking;
   home?: Address;
+  /** The place that Home searched near. */
+  searched: Address | null;
 }
 
 /** An earlier booking lends its service and address and, unless its job was done, its description and photos. */
 export function firstValues(
-  { id, services }: Tradesperson,
-  { serviceId, start, earlier, home }: Wishes,
+  tradesperson: Tradesperson,
+  { serviceId, start, earlier, home, searched }: Wishes,
 ): Partial<BookingValues> {
+  const { id, services } = tradesperson;
   const service =
     services.find((offered) => offered.id === (serviceId ?? earlier?.serviceId)) ??
     services.find((offered) => offered.name === earlier?.serviceName) ??
     services[0];
-  const address = (earlier && addressOfJob(earlier)) ?? home;
+  const served = [home, searched].find((place) => place && !place.isTown && serves(tradesperson, place));
+  const address = (earlier && addressOfJob(earlier)) ?? served ?? home;
   const undone = earlier?.status === 'completed' ? undefined : earlier;
   return {
     tradespersonId: id,

@@ -81,5 +81,5 @@ export function TimelineStep({
 const styles = StyleSheet.create({
   line: { flex: 1, width: space(0.5) },
   dot: { width: space(6), height: space(6), borderWidth: space(0.5), borderRadius: RADIUS.round },
-  time: { maxWidth: '50%' },
+  time: { maxWidth: '55%' },
 });

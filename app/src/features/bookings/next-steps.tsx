@@ -35,7 +35,7 @@ export function NextSteps({ booking, inList }: { booking: Booking; inList?: bool
       {elsewhere && (
         <Button
           {...first}
-          label={t('sendElsewhere')}
+          label={t(inList ? 'tryAnother' : 'sendElsewhere')}
           disabled={!online}
           onPress={() => router.push(`/resend/${id}`)}
         />

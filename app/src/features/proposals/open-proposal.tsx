@@ -27,6 +27,8 @@ export function OpenProposal({ booking }: { booking: Booking }): ReactNode {
     localStart && formats.zoneNote(localStart, booking.timezone),
     price !== null && formats.money(price, booking.currency),
   );
+  // Not Decline, which a request shows on the same screen.
+  const labels = { accepted: t('accept'), declined: t('turnDown') };
   return (
     <Card>
       <Stack gap={1}>
@@ -49,8 +51,8 @@ export function OpenProposal({ booking }: { booking: Booking }): ReactNode {
               key={status}
               grow
               variant={status === 'accepted' ? 'primary' : 'secondary'}
-              label={t(`answer.${status}`)}
-              spokenLabel={`${t(`answer.${status}`)}, ${terms}`}
+              label={labels[status]}
+              spokenLabel={`${labels[status]}, ${terms}`}
               busy={answer.isPending && answer.variables.body.status === status}
               disabled={!online}
               onPress={() => answer.mutate({ params: { id: booking.id, proposalId }, body: { status } })}

@@ -13,7 +13,7 @@ import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { SlotPicker } from '../booking-calendar/slot-picker';
 import { useBookingWords } from '../bookings/use-booking-words';
-import { FormSheet } from '../editing/form-sheet';
+import { SaveSheet } from '../editing/save-sheet';
 
 interface ProposalSheetProps {
   booking: Booking;
@@ -40,7 +40,7 @@ export function TimeSheet(props: ProposalSheetProps): ReactNode {
   const { control, formState, submitTo } = useSchemaForm(timeForm, { slotStart: '' });
   const propose = submitTo(usePropose(props));
   return (
-    <FormSheet
+    <SaveSheet
       title={t('proposeTime')}
       formState={formState}
       saveLabel={t('send')}
@@ -54,7 +54,7 @@ export function TimeSheet(props: ProposalSheetProps): ReactNode {
           <FormSlotPicker control={control} name="slotStart" slots={slots} timezone={booking.timezone} />
         )}
       </Loaded>
-    </FormSheet>
+    </SaveSheet>
   );
 }
 
@@ -64,7 +64,7 @@ export function PriceSheet(props: ProposalSheetProps): ReactNode {
   const { control, formState, submitTo } = useSchemaForm(priceForm, { price: '' });
   const propose = submitTo(usePropose(props));
   return (
-    <FormSheet
+    <SaveSheet
       title={t('proposePrice')}
       formState={formState}
       saveLabel={t('send')}
@@ -81,6 +81,6 @@ export function PriceSheet(props: ProposalSheetProps): ReactNode {
         autoFocus
         onSubmitEditing={propose}
       />
-    </FormSheet>
+    </SaveSheet>
   );
 }

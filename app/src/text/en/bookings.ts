@@ -14,6 +14,7 @@ export const bookings = {
   bookAgain: 'Book again',
   leaveReview: 'Leave review',
   sendElsewhere: 'Send to someone else',
+  tryAnother: 'Try someone else',
   awaiting: {
     claim: 'Missed appointment reported',
     proposal: 'Proposal to answer',

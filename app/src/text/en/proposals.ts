@@ -9,7 +9,8 @@ export const proposals = {
   theirs: '{{name}} proposes',
   yours: 'You proposed',
   waiting: 'Waiting for {{name}} to answer.',
-  answer: { accepted: 'Accept', declined: 'Decline' },
+  accept: 'Accept',
+  turnDown: 'Turn down',
   moved: 'Moved to {{when}}',
   priced: 'Price agreed: {{price}}',
   noShow: {

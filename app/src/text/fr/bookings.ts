@@ -17,6 +17,7 @@ export const bookings: Translation<typeof english> = {
   bookAgain: 'Réserver à nouveau',
   leaveReview: 'Laisser un avis',
   sendElsewhere: 'Confier à un autre artisan',
+  tryAnother: 'Changer d’artisan',
   awaiting: {
     claim: 'Absence signalée',
     proposal: 'Proposition en attente',

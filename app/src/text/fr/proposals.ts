@@ -12,7 +12,8 @@ export const proposals: Translation<typeof english> = {
   theirs: '{{name}} propose',
   yours: 'Vous avez proposé',
   waiting: 'En attente de la réponse de {{name}}.',
-  answer: { accepted: 'Accepter', declined: 'Refuser' },
+  accept: 'Accepter',
+  turnDown: 'Décliner',
   moved: 'Déplacée au {{when}}',
   priced: 'Prix convenu : {{price}}',
   noShow: {

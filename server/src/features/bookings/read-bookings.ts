@@ -2,10 +2,9 @@ import type { Proposal } from '@tradesman/contract/api/bookings';
 import type { Role } from '@tradesman/contract/rules/roles';
 import type { Language } from '@tradesman/contract/text/language';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
-import type { Db, Tables, Trx } from '../../db/schema';
+import type { Db, Tables } from '../../db/schema';
 import type { Caller } from '../../http/access';
 import { notFound } from '../../http/api-error';
-import { lockDiaries } from '../availability/diary-lock';
 import { blockedBetween } from '../blocks/blocked-between';
 
 export interface StoredParty {
@@ -28,7 +27,10 @@ export interface StoredProposal extends Pick<
 }
 
 /** All that is known of a booking. Only `showBooking` decides how much of it leaves the server. */
-export interface StoredBooking extends Selectable<Tables['bookings']> {
+export interface StoredBooking extends Omit<
+  Selectable<Tables['bookings']>,
+  'idempotencyKey' | 'nextReminderAt'
+> {
   customer: StoredParty;
   tradesperson: StoredParty;
   baseLat: number | null;
@@ -46,8 +48,14 @@ const party = (userId: RawBuilder<unknown>): RawBuilder<StoredParty> => sql`(
       select count(*) from messages where booking_id = booking.id and recipient_id = users.id and not read))
   from users where id = ${userId})`;
 
+// Named one by one: a prepared `select *` fails on running servers once a migration adds a column.
 const WITH_PARTIES = sql`
-  select booking.*,
+  select id, seq, customer_id, tradesperson_id,
+    service_id, service_name, price_from, agreed_price, booking.currency, duration_minutes, booking.trades,
+    booking.timezone, slot_start, slot_end, slot_agreed_at,
+    address_line, flat, access_notes, area, lat, lon, description, booking.photo_ids,
+    status, booking.active, status_history, cancel_reason, cancel_cause, cancel_side,
+    no_show_side, no_show_deadline, reviewed, closed_at, booking.created_at, booking.updated_at,
     ${party(sql`booking.customer_id`)} as customer,
     ${party(sql`booking.tradesperson_id`)} as tradesperson,
     profiles.base_lat, profiles.base_lon,
@@ -78,10 +86,4 @@ export function readOwnBooking(db: Db, bookingId: string, caller: Caller): Promi
     db,
     sql`select * from bookings where id = ${bookingId} and ${caller.id} in (customer_id, tradesperson_id)`,
   );
-}
-
-/** Reads the caller's booking under its diary's lock, so that it stays as read until the transaction ends. */
-export async function lockOwnBooking(trx: Trx, bookingId: string, caller: Caller): Promise<StoredBooking> {
-  await lockDiaries(trx, [(await readOwnBooking(trx, bookingId, caller)).tradespersonId]);
-  return readOwnBooking(trx, bookingId, caller);
 }

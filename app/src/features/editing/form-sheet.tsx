@@ -1,1 +1,0 @@
-export { SaveSheet as FormSheet } from './save-sheet';
