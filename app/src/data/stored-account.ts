@@ -22,6 +22,8 @@ export async function loadAccount(device: Device): Promise<StoredAccount | null>
   if (token && user) return open(device, { token, user: JSON.parse(user) as User });
   // On iOS a token can outlive an uninstall, and a backup restores everything but the token.
   if (token || user) await removeStored(device);
+  // Android cannot drop its push token offline, so the last sign-out may have left it.
+  device.alerts.forget().catch(() => {});
   return null;
 }
 

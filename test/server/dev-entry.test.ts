@@ -1,0 +1,75 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { dropDatabase } from '@tradesman/dev/postgres';
+import { expect, onTestFinished, test } from 'vitest';
+import { client } from '../support/client';
+import { newCustomer } from '../support/people';
+import { copyTemplate } from '../support/template-database';
+import { useServer } from './use-server';
+
+const server = useServer();
+
+/** Runs `dev:server` until it is ready or has given up. */
+async function startDev(env: object) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/start.ts', '--no-app'], {
+    cwd: new URL('../..', import.meta.url),
+    env: { ...process.env, PORT: '0', DEMO: '1', ...env },
+  });
+  const closed = once(child, 'close');
+  let output = '';
+  const url = await new Promise<string>((resolve) => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', (text) => {
+        const ready = /API: (\S+)\n/.exec((output += text));
+        if (ready) resolve(ready[1]);
+      });
+    }
+    void closed.then(() => resolve(''));
+  });
+  const stop = async () => void (child.kill('SIGINT') && (await closed));
+  onTestFinished(stop);
+  return { url, output, exitCode: child.exitCode, stop };
+}
+
+test('loads the demo, offers the clock and the mailbox, and keeps its data over a restart', async () => {
+  const DATABASE_URL = await copyTemplate();
+  onTestFinished(() => dropDatabase(DATABASE_URL));
+  const first = await startDev({ DATABASE_URL });
+  const anonymous = client(first.url);
+  const [, email, password] = /Customer: +(\S+) \/ (\S+)/.exec(first.output)!;
+  const { token } = await anonymous.post('/auth/signin', { email, password });
+
+  await anonymous.post('/auth/reset', { email });
+  await expect
+    .poll(async () => (await anonymous.get('/dev/mail')).items)
+    .toContainEqual({ to: email, subject: expect.any(String), text: expect.stringMatching(/\d{8}/) });
+  const [throughTunnel] = await once(
+    get(`${first.url}/dev/mail`, { headers: { host: 'tunnel.example.com' } }),
+    'response',
+  );
+  expect(throughTunnel.statusCode).toBe(404);
+
+  await anonymous.put('/dev/clock', { now: new Date(Date.now() + 10 * 86_400_000) });
+  await first.stop();
+
+  const customer = client((await startDev({ DATABASE_URL })).url, token);
+  const history = await customer.get('/bookings?tab=history');
+  expect(history.items.map((booking) => booking.status)).toEqual(['expired', 'completed']);
+  const masons = await customer.get('/tradespeople?trade=mason&lat=51.5074&lon=-0.1278&radiusKm=50');
+  expect(masons.items).toHaveLength(14);
+});
+
+test('says in one line what to do about a busy port, no PostgreSQL, or a database with real users', async () => {
+  await newCustomer(server);
+  const refusals = await Promise.all([
+    startDev({ PORT: new URL(server.url).port }),
+    startDev({ DATABASE_URL: 'postgres://127.0.0.1:1/nothing' }),
+    startDev({ DATABASE_URL: server.databaseUrl }),
+  ]);
+  expect(refusals.map(({ exitCode, output }) => [exitCode, output])).toEqual([
+    [1, expect.stringMatching(/^Port \d+ is in use.*set PORT.*\n$/)],
+    [1, expect.stringMatching(/^Could not connect to PostgreSQL.*DATABASE_URL.*README.*\n$/)],
+    [1, expect.stringMatching(/^This database has users.*DATABASE_URL.*\n$/)],
+  ]);
+});
