@@ -6,6 +6,7 @@ import type { Settings } from '@tradesman/server/context';
 import { createServer, type Server } from '@tradesman/server/server';
 import { addDevRoutes } from './dev-routes';
 import { Mailbox } from './stand-ins/mailbox';
+import { mapStyle } from './stand-ins/map-style';
 import { MovableClock } from './stand-ins/movable-clock';
 import { noPush } from './stand-ins/no-push';
 
@@ -29,6 +30,7 @@ export async function createDevServer(settings: Settings, appUrl: string | undef
     exposedHeaders: SERVER_TIME_HEADER,
     maxAge: 7200,
   });
+  server.http.register(mapStyle, { db: server.context.db });
   if (appUrl)
     server.http.get('/app/*', ({ url }, reply) => reply.redirect(appUrl + url.slice('/app'.length)));
   return server;

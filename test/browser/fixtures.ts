@@ -7,6 +7,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { mapStyle } from '@tradesman/dev/stand-ins/map-style';
 import { serveWebApp } from '@tradesman/server/http/web-app';
 import type { Person } from '../support/people';
 import { startTestServer, type TestServer } from '../support/test-server';
@@ -29,7 +30,10 @@ export const test = base.extend<Fixtures>({
   async server({ serverSettings }, provide) {
     const server = await startTestServer({
       settings: serverSettings,
-      prepare: ({ http }) => serveWebApp(http, BUILT_APP),
+      prepare({ http, context }) {
+        serveWebApp(http, BUILT_APP);
+        http.register(mapStyle, { db: context.db });
+      },
     });
     await provide(server);
     await server.stop();

@@ -27,7 +27,10 @@ async function startDev(env: object) {
     }
     void closed.then(() => resolve(''));
   });
-  const stop = async () => void (child.kill('SIGINT') && (await closed));
+  async function stop() {
+    child.kill('SIGINT');
+    await closed;
+  }
   onTestFinished(stop);
   return { url, output, exitCode: child.exitCode, stop };
 }

@@ -56,7 +56,8 @@ function open(device: Device, signedIn: SignedIn): StoredAccount {
       // Another browser tab may have signed in again since, and what is stored is then that account's.
       const storedToken = await device.secrets.getItem(TOKEN_KEY);
       if (storedToken && storedToken !== signedIn.token) return;
-      await Promise.allSettled([removeStored(device), device.alerts.forget(), device.photos.forget()]);
+      const { alerts, photos, files } = device;
+      await Promise.allSettled([removeStored(device), alerts.forget(), photos.forget(), files.forget()]);
     },
   };
 }

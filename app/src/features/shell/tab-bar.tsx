@@ -10,9 +10,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUnreadCount } from '../../data/notifications';
 import { useUser } from '../../data/session';
+import { CountDot } from '../../ui/count-dot';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { RADIUS, SIZE, space, useColors } from '../../ui/tokens';
+import { SIZE, space, useColors } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -60,7 +61,6 @@ interface TabProps {
 
 function Tab({ label, icon, unread = 0, selected, onPress }: TabProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const color = selected ? 'primary' : 'muted';
   return (
     <Touchable
@@ -71,13 +71,7 @@ function Tab({ label, icon, unread = 0, selected, onPress }: TabProps): ReactNod
       style={styles.tab}
     >
       <Icon icon={icon} size="large" color={color} />
-      {unread > 0 && (
-        <View aria-hidden style={[styles.count, { backgroundColor: colors.danger }]}>
-          <Text variant="smallStrong" color="onPrimary" align="center" maxFontSizeMultiplier={1.3}>
-            {unread > 99 ? '99+' : unread}
-          </Text>
-        </View>
-      )}
+      <CountDot count={unread} style={styles.count} />
       <Text variant={selected ? 'smallStrong' : 'small'} color={color} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
@@ -89,12 +83,5 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, alignItems: 'center' },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZE.column },
   tab: { flex: 1, alignItems: 'center', gap: space(0.5), paddingVertical: space(2) },
-  count: {
-    position: 'absolute',
-    top: space(1),
-    left: '52%',
-    minWidth: space(4.5),
-    paddingHorizontal: space(1),
-    borderRadius: RADIUS.round,
-  },
+  count: { top: space(1), left: '52%' },
 });
