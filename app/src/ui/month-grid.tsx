@@ -47,7 +47,8 @@ export function MonthGrid({
   const anchor = typeof selected === 'string' ? selected : min;
   // Where the user has moved to since the selection last changed.
   const [moved, setMoved] = useState({ from: anchor, to: anchor, byKey: false });
-  const cursor = moved.from === anchor ? moved.to : anchor;
+  if (moved.from !== anchor) setMoved({ from: anchor, to: anchor, byKey: false });
+  const cursor = moved.to;
   const month = monthOf(cursor);
   const weeks = weeksOf(month, formats.firstWeekday);
   const canPick = (date: string): boolean => date >= min && date <= max && !isDisabled?.(date);

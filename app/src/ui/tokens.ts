@@ -27,7 +27,7 @@ const light = {
   onPhoto: '#FFFFFF',
 };
 
-export type Colors = typeof light;
+type Colors = typeof light;
 export type ColorName = keyof Colors;
 
 const dark: Colors = {

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Platform, RefreshControl, type RefreshControlProps } from 'react-native';
 import { BrowserRefreshControl } from './browser-refresh-control';
@@ -11,7 +12,8 @@ export function usePullToRefresh(
   refresh: (() => unknown) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const colors = useColors();
-  const [refreshing, onRefresh] = useBusy(refresh);
+  // Offline, a fetch waits for the connection, and so would the spinner.
+  const [refreshing, onRefresh] = useBusy(() => onlineManager.isOnline() && refresh?.());
   if (!refresh) return undefined;
   return (
     <Control

@@ -13,7 +13,7 @@ export const photos: Translation<typeof english> = {
   sending: 'Envoi de la photo',
   retry: 'Réessayer d’envoyer cette photo',
   drop: 'Ne pas envoyer cette photo',
-  notSent: 'Une photo n’a pas été envoyée : réessayez ou retirez-la. {{cause}}',
+  notSent: 'Une photo n’a pas été envoyée : réessayez ou retirez-la. {{cause}}',
   leftOut_one: 'Faute de place, {{count}} photo n’a pas été ajoutée.',
   leftOut_other: 'Faute de place, {{count}} photos n’ont pas été ajoutées.',
   sources: { camera: 'Prendre une photo', library: 'Choisir parmi vos photos' },
@@ -25,7 +25,7 @@ export const photos: Translation<typeof english> = {
     noCamera: 'Impossible d’ouvrir l’appareil photo. Choisissez plutôt parmi vos photos.',
   },
   removal: {
-    title: 'Retirer cette photo ?',
+    title: 'Retirer cette photo ?',
     message: 'Elle sera supprimée de votre profil.',
     confirm: 'Retirer la photo',
   },

@@ -19,7 +19,7 @@ export const ui: Translation<typeof english> = {
   stars_one: '{{count}} étoile',
   stars_other: '{{count}} étoiles',
   unsaved: {
-    title: 'Abandonner vos modifications ?',
+    title: 'Abandonner vos modifications ?',
     message: 'Votre saisie n’a pas été enregistrée.',
     discard: 'Abandonner',
     keep: 'Continuer la saisie',
