@@ -8,8 +8,8 @@ const HOUSE_REACH_KM = 0.15;
 /** From a row's `position`, on a map that is flat around `from`: exact enough to tell what is nearer. */
 export function kmFrom({ lat, lon }: Position): RawBuilder<number> {
   const narrowing = Math.cos(lat * RADIANS_PER_DEGREE);
-  return sql`(${sql.lit(KM_PER_DEGREE)} * (point(0, ${lat}) <->
-    point((180 - abs(180 - abs(position[0] - ${lon}))) * ${narrowing}, position[1])))`;
+  return sql`(${sql.lit(KM_PER_DEGREE)} * (point(0, 0) <->
+    point((180 - abs(180 - abs(position[0] - ${lon}))) * ${narrowing}, position[1] - ${lat})))`;
 }
 
 // The index measures in degrees, which are narrower from east to west, so its first few are measured again.

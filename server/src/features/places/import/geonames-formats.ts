@@ -14,6 +14,12 @@ const COUNTRY_CODE = /^[A-Z]{2}$/;
 const UNINHABITED = ['PPLH', 'PPLQ', 'PPLW'];
 const MAX_OTHER_NAMES_LENGTH = 20_000;
 
+// Over half of the other names are typed by nobody: a machine's transcriptions, which begin in lower case, and the
+// names of small towns in every script.
+const WRITTEN_NAME = /(?<=^|,)[^a-z,][^,]*/g;
+const LATIN_NAME = /(?<=^|,)['A-Z\u00c0-\u024f][^,]*/g;
+const SMALL_TOWN = 15_000;
+
 function countryCode(cell = ''): string {
   if (!COUNTRY_CODE.test(cell)) throw new BadRow('the country code is not two capital letters');
   return cell;
@@ -53,7 +59,10 @@ function town(cells: string[], regionNames: Map<string, string>): NewPlace {
     kind: 'town',
     key: `town ${requiredText(id, 'id')}`,
     name,
-    otherNames: [asciiName, ...otherNames.split(',')],
+    otherNames: [
+      asciiName,
+      ...(otherNames.match(Number(population) < SMALL_TOWN ? LATIN_NAME : WRITTEN_NAME) ?? []),
+    ],
     city: name,
     postcode: null,
     county: regionNames.get(`${country}.${state}.${county}`) ?? null,

@@ -37,6 +37,7 @@ const MAX_TEXT_LENGTH = 200;
 export function optionalText(cell: string | undefined): string | null {
   if (!cell) return null;
   if (cell.length > MAX_TEXT_LENGTH) throw new BadRow(`a value is over ${MAX_TEXT_LENGTH} characters long`);
+  if (!/[^ -~]|^ | $| {2}/.test(cell)) return cell;
   return (
     cell
       .normalize()

@@ -1,9 +1,9 @@
-import type { Position } from '@tradesman/contract/rules/distance';
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/schema';
 import { isNarrow } from '../text/postcodes';
 import { cellTerm } from '../text/terms';
 import { wordsOf } from '../text/words';
+import { asTable } from './as-table';
 import type { NewAddress, NewPlace } from './rows';
 import { storePlaces } from './store-places';
 
@@ -20,16 +20,13 @@ function localityOf(address: NewAddress): string {
 
 /** For each locality, the nearby town of its name, or else the nearest. */
 async function findTowns(trx: Trx, addresses: NewAddress[]): Promise<Map<string, Town>> {
-  const localities = new Map<string, Position & { locality: string; words: string | null }>();
-  for (const address of addresses) {
-    const locality = localityOf(address);
-    const words = wordsOf(address.city ?? '').join(' & ') || null;
-    localities.set(locality, { locality, words, lat: address.lat, lon: address.lon });
-  }
+  const localities = Array.from(
+    new Map(addresses.map((address) => [localityOf(address), address])),
+    ([locality, { city, lat, lon }]) => [locality, wordsOf(city ?? '').join('&'), lat, lon],
+  );
   const { rows } = await sql<Town & { locality: string }>`
     select locality, city, county, state, state_code, country_code, population
-    from json_to_recordset(${JSON.stringify([...localities.values()])})
-      as (locality text, words tsquery, lat float8, lon float8),
+    from ${asTable({ locality: 'text', words: 'tsquery', lat: 'float8', lon: 'float8' }, localities)} as sent,
     lateral (
       with named as materialized (select * from places where terms @@ words)
       select * from (
@@ -67,7 +64,7 @@ function placesOf(key: string, address: NewAddress, town: Town): NewPlace[] {
   const places: NewPlace[] = [
     { ...shared, kind: 'street', key, name: street, otherNames: [umlautsSpelledOut] },
   ];
-  if (postcode && !isNarrow(postcode)) {
+  if (postcode && shared.city && !isNarrow(postcode)) {
     places.push({
       ...shared,
       kind: 'postcode',
@@ -84,13 +81,13 @@ async function storeHouses(trx: Trx, streets: Map<string, NewAddress[]>): Promis
     // A file with a row for each flat repeats the house.
     const byLabel = new Map(addresses.map((address) => [address.houseNumber, address]));
     return [...byLabel].flatMap(([label, { lat, lon }]) =>
-      label ? { key, number: Number(/\d{1,9}/.exec(label)), label, lat, lon } : [],
+      label ? [[key, Number(/\d{1,9}/.exec(label)), label, lat, lon]] : [],
     );
   });
   await sql`
     insert into houses (street_id, position, number, label)
     select hashtextextended(key, 0), point(lon, lat), number, label
-    from json_to_recordset(${JSON.stringify(houses)}) as (key text, number integer, label text, lat float8, lon float8)
+    from ${asTable({ key: 'text', number: 'integer', label: 'text', lat: 'float8', lon: 'float8' }, houses)} as sent
     on conflict (street_id, number, label) do update set position = excluded.position
     where houses.position <> excluded.position`.execute(trx);
 }

@@ -1,4 +1,5 @@
 import { countryName } from '../text/countries';
+import { roleOf } from '../text/vocabulary';
 import { wordsOf } from '../text/words';
 import type { Candidate, House } from './find-candidates';
 import { matchWords, type PlaceWord } from './match-words';
@@ -52,7 +53,9 @@ function surroundingsOf({
   return [
     ...wordsOf(kind === 'street' ? city : '').map((text) => ({ text, part: 'city' as const })),
     ...wordsOf(postcode ?? '').map((text) => ({ text, part: 'postcode' as const })),
-    ...wordsOf(region).map((text) => ({ text, part: 'region' as const })),
+    ...wordsOf(region)
+      .filter((text) => text === stateCode?.toLowerCase() || roleOf(text) !== 'link')
+      .map((text) => ({ text, part: 'region' as const })),
   ];
 }
 

@@ -6,6 +6,7 @@ import { namesStreet, type QueryWord } from './read-query';
 
 // Some village's name is within a typo of almost any short word.
 const LARGE_TOWN = 20_000;
+const METROPOLIS = 800_000;
 const SHORTEST_MISSPELLED_VILLAGE = 5;
 
 const isKey = ({ text }: PlaceWord): boolean => isKeyWord(text);
@@ -34,11 +35,20 @@ function isPlausibleStreet(query: QueryWord[], explanation: Explanation): boolea
 }
 
 function isPlausibleTown(query: QueryWord[], explanation: Explanation): boolean {
-  const { name, place, likenesses } = explanation;
+  const { name, place, likenesses, isOtherName } = explanation;
   const positions = name.flatMap(({ match }) => match?.at ?? []);
   if (positions.length === 0) return false;
   const [first, last] = [Math.min(...positions), Math.max(...positions)];
   if (!likenesses[last + 1] && namesStreet(query, first, last)) return false;
+
+  // Other names this short are mostly airports' codes.
+  if (
+    isOtherName &&
+    name.length === 1 &&
+    /^[a-z]{1,3}$/.test(name[0]?.text ?? '') &&
+    place.population < METROPOLIS
+  )
+    return false;
 
   const isLarge = place.population >= LARGE_TOWN;
   const hasStreet = query.some(({ role }, at) => (role === 'number' || role === 'common') && !likenesses[at]);

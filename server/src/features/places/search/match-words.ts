@@ -17,13 +17,14 @@ export interface PlaceWord {
 /** How far `text` may be what was meant by a word that is not the same. */
 function roughLikeness({ text: typed, isOpen }: QueryWord, { text, part }: PlaceWord): number {
   const hasDigits = /\d/.test(typed + text);
+  if (part === 'region' && typed.length < 2) return 0;
   if (isOpen && text.startsWith(typed)) {
     // A short number at the end is more often a house's than the start of a postcode.
     if (hasDigits) return part === 'postcode' && typed.length > 2 ? 0.7 : 0;
     return 0.7 + (0.15 * typed.length) / text.length;
   }
   if (hasDigits) return 0;
-  const isLongEnough = Math.max(typed.length, text.length) > 3 || typed.length < text.length;
+  const isLongEnough = Math.max(typed.length, text.length) > 2 || typed.length < text.length;
   if (isLongEnough && isWithinTypos(typed, text, 1))
     return typed.length < text.length ? ONE_TYPO : ONE_TYPO - 0.05;
   return typed.length >= SHORTEST_WITH_TWO_TYPOS && isWithinTypos(typed, text, 2) ? TWO_TYPOS : 0;

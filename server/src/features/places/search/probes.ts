@@ -1,4 +1,4 @@
-import { bareTerm, countryTerm, LONGEST_STORED_PREFIX, prefixTerm, withinTerm } from '../text/terms';
+import { bareTerm, countryTerm, prefixTerm, STORED_PREFIX_LENGTHS, withinTerm } from '../text/terms';
 import { isKeyWord } from '../text/vocabulary';
 import type { QueryWord } from './read-query';
 import type { Respellings } from './respell';
@@ -16,7 +16,7 @@ interface Reading {
 }
 
 const isShortBeginning = ({ text, isOpen }: QueryWord): boolean =>
-  isOpen && text.length <= LONGEST_STORED_PREFIX;
+  isOpen && text.length <= Math.max(...STORED_PREFIX_LENGTHS);
 
 function asTyped(word: QueryWord): Reading {
   const { text, synonyms, isOpen, countryCode } = word;
@@ -44,7 +44,11 @@ function asRespelled(word: QueryWord, respellings: Respellings): Reading {
 
 const anywhere = ({ name, surroundings }: Reading): string => anyOf([...name, ...surroundings]);
 
-export const wordProbe = (word: QueryWord): string => anywhere(asTyped(word));
+/** Tested on a place already found, not looked up, so even one letter can be a beginning. */
+export function wordTest(word: QueryWord): string {
+  const whole = anywhere(asTyped({ ...word, isOpen: false }));
+  return word.isOpen ? anyOf([whole, `${word.text}:*`, `${withinTerm(word.text)}:*`]) : whole;
+}
 
 /** Every reading is found somewhere. One is in the name, unless that is made of the query's minor words alone. */
 function together(readings: Reading[], query: QueryWord[] = []): string {
@@ -65,6 +69,22 @@ function soughtWords(query: QueryWord[]): QueryWord[] {
   return [];
 }
 
+/** Whether so little is typed that a good part of the world fits: "saint", "12 rue de ri". */
+export function isBroad(query: QueryWord[]): boolean {
+  return soughtWords(query).every(
+    ({ role, text, isOpen }) => role === 'common' || (isOpen && text.length < 3),
+  );
+}
+
+/** For the few places that a broad query may name in full: "Grande Rue", or the town of Eu. */
+export function wholeWordsProbe(query: QueryWord[]): string {
+  return allOf(
+    soughtWords(query).map(({ role, text, synonyms }) =>
+      role === 'common' ? anyOf(synonyms.map(bareTerm)) : text,
+    ),
+  );
+}
+
 /** For places that have every word as it was typed. */
 export function exactProbes(query: QueryWord[]): string[] {
   const words = soughtWords(query);
@@ -73,9 +93,13 @@ export function exactProbes(query: QueryWord[]): string[] {
   const probe = together(words.map(asTyped), query);
   if (!isShortBeginning(last)) return [probe];
   // The index has short beginnings only of names, and this may be that of a town.
-  if (words.length > 1) return [probe, together(words.slice(0, -1).map(asTyped), query)];
+  if (last.role === 'key' && words.length > 1)
+    return [probe, together(words.slice(0, -1).map(asTyped), query)];
   // In "boulevard a", the boulevard tells more than the letter.
-  return [allOf([probe, ...query.filter(({ role }) => role === 'common').map(wordProbe)])];
+  const commonWords = query
+    .filter((word) => word.role === 'common' && word !== last)
+    .map((word) => anyOf(word.synonyms));
+  return [allOf(last.text.length === 1 && commonWords.length > 0 ? commonWords : [probe, ...commonWords])];
 }
 
 /** For places that have every word once typos are mended, and for those with a word that was typed in two. */
@@ -98,7 +122,10 @@ export function respelledProbes(query: QueryWord[], respellings: Respellings): s
       query,
     ),
   );
-  return joined.length > 0 ? [...probes, anyOf(joined)] : probes;
+  // The last word may be a half-typed country.
+  if (words.length > 2) probes.push(together(words.slice(0, -1).map(asTyped), query));
+  if (joined.length > 0) probes.push(anyOf(joined));
+  return probes;
 }
 
 /** For places that have one or two of the words: the rest may be a person's name, or a street that we do not hold. */

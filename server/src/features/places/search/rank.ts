@@ -15,13 +15,13 @@ const PER_OMITTED_WORD = 0.4;
 const PER_WORD_STILL_TO_TYPE = 0.2;
 const PER_WORD_OUT_OF_ORDER = 0.08;
 const OTHER_NAME = 0.22;
-const KIND_HANDICAP = { town: 0, postcode: 0.1, street: 0.35 };
+
 const TOWN_BEFORE_STRAY_WORDS = 0.8;
 const SAME_TOWN_KM = 25;
 
 function scoreOf(query: QueryWord[], explanation: Explanation): number {
   const { place, name, words, likenesses, isOtherName } = explanation;
-  let score = place.prominence - KIND_HANDICAP[place.kind] - (isOtherName ? OTHER_NAME : 0);
+  let score = place.prominence - (isOtherName ? OTHER_NAME : 0);
   query.forEach(({ role }, at) => (score += WEIGHTS[role] * (likenesses[at] ?? 0)));
 
   const typingAt = name.findIndex(({ match }) => match?.at === query.length - 1);
@@ -61,10 +61,10 @@ function putNamedTownFirst(query: QueryWord[], suggestions: Suggestion[]): void 
         match && (part === 'postcode' || (part === 'city' && query[match.at]?.role === 'key')),
     );
     if (street.place.kind !== 'street' || isPlaced || street.score < town.score) continue;
-    const strays = strayWords(query, street);
-    if (town.name.some(({ match }) => strays.some((stray) => stray === query[match?.at ?? -1]))) {
-      street.score = town.score - 0.01;
-    }
+    // The town comes before or after the whole street line.
+    const lineEnd = Math.max(...street.name.map(({ match }) => match?.at ?? 0));
+    const isOutsideLine = (at: number): boolean => (at === 0 || at > lineEnd) && !street.likenesses[at];
+    if (town.name.some(({ match }) => match && isOutsideLine(match.at))) street.score = town.score - 0.01;
   }
 }
 

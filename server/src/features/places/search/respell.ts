@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../../db/schema';
 import { earlyTyposOf, isWithinTypos, SHORTEST_WITH_TWO_TYPOS } from '../text/typos';
 import { isKeyWord } from '../text/vocabulary';
+import { hidden } from './hidden';
 import type { QueryWord } from './read-query';
 
 /** What each typed word may have been meant as: another word, or several that were run together. */
@@ -54,9 +55,12 @@ export async function respell(db: Db, query: QueryWord[]): Promise<Respellings> 
     .slice(0, MAX_RESPELLED_WORDS);
   const guesses = new Set(words.flatMap((word) => [...earlyTyposOf(word, HEAD), ...piecesOf(word)]));
   const { rows } = await sql<{ word: string }>`
-    select word from place_words where word = any(string_to_array(${[...guesses].join()}, ','))
+    select word from place_words where word = any(${hidden(`{${[...guesses].filter(Boolean).join()}}`, 'text[]')})
     union all
-    select word from unnest(${words.filter((word) => word.length >= HEAD)}::text[]) as typed, lateral (
+    select word from unnest(${hidden(
+      words.filter((word) => word.length >= HEAD),
+      'text[]',
+    )}) as typed, lateral (
       select word from place_words
       where word between left(typed, ${sql.lit(HEAD)}) and left(typed, ${sql.lit(HEAD)}) || '~'
         and abs(length(word) - length(typed)) <= 1 + (length(typed) >= ${sql.lit(SHORTEST_WITH_TWO_TYPOS)})::integer

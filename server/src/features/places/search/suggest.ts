@@ -1,28 +1,41 @@
 import type { Db } from '../../../db/schema';
+import { isKeyWord } from '../text/vocabulary';
 import { findCandidates, type Candidate, type Search } from './find-candidates';
-import { exactProbes, looseProbes, respelledProbes } from './probes';
+import { isSure } from './match-words';
+import { exactProbes, isBroad, looseProbes, respelledProbes } from './probes';
 import { rank, type Suggestion } from './rank';
+import type { QueryWord } from './read-query';
 import { respell } from './respell';
+
+function accountsFor(query: QueryWord[], { likenesses, name, place }: Suggestion): boolean {
+  const isStillTyping = name.some(({ match }) => match?.at === query.length - 1);
+  const typedInPart =
+    name.some(({ match }) => match) && name.some(({ text, match }) => !match && isKeyWord(text));
+  if (typedInPart && !isStillTyping) return false;
+  // A number that a street lacks casts doubt on it only if its name was not typed exactly.
+  const forgivesNumbers = place.kind === 'street' && (isStillTyping || name.every(isSure));
+  return query.every(
+    ({ role }, at) =>
+      likenesses[at] || role === 'link' || role === 'suffix' || (role === 'number' && forgivesNumbers),
+  );
+}
 
 /** Looks in three ever more lenient ways, and stops at the first whose best place accounts for what was typed. */
 export async function suggest(db: Db, search: Search): Promise<Suggestion[]> {
   const { query, limit } = search;
-  const candidates: Candidate[] = [];
+  const candidates = new Map<string, Candidate>();
   let suggestions: Suggestion[] = [];
 
   async function isSettledBy(probes: string[]): Promise<boolean> {
-    candidates.push(...(await findCandidates(db, search, probes)));
-    suggestions = rank(query, candidates, limit);
-    const [best] = suggestions;
-    return (
-      best !== undefined &&
-      query.every(({ role }, at) => best.likenesses[at] || (role !== 'key' && role !== 'common'))
-    );
+    for (const found of await findCandidates(db, search, probes)) candidates.set(found.id, found);
+    suggestions = rank(query, [...candidates.values()], limit);
+    return suggestions[0] !== undefined && accountsFor(query, suggestions[0]);
   }
 
-  if (await isSettledBy(exactProbes(query))) return suggestions;
+  if (query.length === 0 || (await isSettledBy(exactProbes(query)))) return suggestions;
+  if (isBroad(query) && suggestions.length > 0) return suggestions;
   const respellings = await respell(db, query);
-  if (await isSettledBy(respelledProbes(query, respellings))) return suggestions;
-  await isSettledBy(looseProbes(query, respellings));
+  if (!(await isSettledBy(respelledProbes(query, respellings))))
+    await isSettledBy(looseProbes(query, respellings));
   return suggestions;
 }

@@ -1,0 +1,37 @@
+import { isNarrow } from '../text/postcodes';
+import {
+  bareTerm,
+  cellTerm,
+  countryTerm,
+  POPULATION_TIERS,
+  populationTerm,
+  prefixTerm,
+  STORED_PREFIX_LENGTHS,
+  STREET_CELLS,
+  TOWN_CELLS,
+  withinTerm,
+} from '../text/terms';
+import { isKeyWord, roleOf } from '../text/vocabulary';
+import { wordsOf } from '../text/words';
+import type { NewPlace } from './rows';
+
+/** Every term by which a place can be found. Some may come twice. */
+export function termsOf(place: NewPlace, nameWords: string[], otherWords: string[]): string[] {
+  const { kind, city, postcode, state, stateCode, countryCode, population } = place;
+  const postcodeWords = postcode ? wordsOf(postcode) : [];
+  const ownWords = kind === 'postcode' || isNarrow(postcode) ? nameWords.concat(postcodeWords) : nameWords;
+  const terms = ownWords.concat(otherWords, postcodeWords.map(withinTerm));
+
+  ownWords.forEach((word, index) => {
+    if (index > 0 && roleOf(word) === 'link') return;
+    for (const length of STORED_PREFIX_LENGTHS) terms.push(prefixTerm(word.slice(0, length)));
+  });
+  if (!nameWords.some(isKeyWord)) terms.push(...nameWords.map(bareTerm));
+  if (kind === 'street') terms.push(...wordsOf(city).map(withinTerm));
+  if (stateCode) terms.push(...wordsOf(`${stateCode} ${state ?? ''}`).map(withinTerm));
+  if (countryCode) terms.push(countryTerm(countryCode));
+  for (const size of kind === 'street' ? STREET_CELLS : TOWN_CELLS) terms.push(cellTerm(place, size));
+  const tier = POPULATION_TIERS.find((least) => population >= least);
+  if (tier) terms.push(populationTerm(tier, kind === 'town'));
+  return terms;
+}
