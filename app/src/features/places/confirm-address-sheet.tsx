@@ -2,8 +2,10 @@ import { MAX_ADDRESS_QUERY_LENGTH } from '@tradesman/contract/api/places';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
+import { Section } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
+import { PinMap } from '../map/pin-map';
 import type { Address } from './address';
 
 interface ConfirmAddressSheetProps {
@@ -42,6 +44,12 @@ export function ConfirmAddressSheet({ draft, onConfirm, onClose }: ConfirmAddres
         autoCorrect={false}
         autoComplete="address-line1"
       />
+      <Section title={t('confirm.pin')} hint={t('confirm.pinHint')}>
+        <PinMap
+          position={address}
+          onChange={(position) => setAddress((current) => ({ ...current, ...position }))}
+        />
+      </Section>
     </Sheet>
   );
 }

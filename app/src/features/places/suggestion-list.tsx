@@ -1,9 +1,10 @@
 import type { Position } from '@tradesman/contract/rules/distance';
 import Building from 'lucide-react-native/icons/building';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSuggestions } from '../../data/places';
+import { useDebounced } from '../../data/use-debounced';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ErrorState } from '../../ui/error-state';
@@ -11,8 +12,6 @@ import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Skeleton } from '../../ui/skeleton';
 import type { AddressChoice } from './use-address-choice';
-
-const DEBOUNCE_MS = 300;
 
 interface SuggestionListProps {
   typed: string;
@@ -22,12 +21,8 @@ interface SuggestionListProps {
 
 export function SuggestionList({ typed, near, choice }: SuggestionListProps): ReactNode {
   const { t } = useTranslation('places');
-  const [sought, setSought] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setSought(typed), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
-  const { data, error, refetch } = useSuggestions(sought, near);
+
+  const { data, error, refetch } = useSuggestions(useDebounced(typed), near);
 
   if (!data && !error) return <Skeleton count={1} />;
   return (

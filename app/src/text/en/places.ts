@@ -19,6 +19,8 @@ export const places = {
     title: 'Check the address',
     line: 'Number and street',
     lineNeeded: 'Enter the number and street.',
+    pin: 'Where is the door?',
+    pinHint: 'Move the map until the pin is on it.',
     use: 'Use this address',
   },
 } as const;

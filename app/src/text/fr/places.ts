@@ -12,7 +12,7 @@ export const places: Translation<typeof english> = {
   saved: 'Adresses enregistrées',
   noSuggestions: 'Aucune suggestion pour l’instant. Essayez d’ajouter la ville.',
   useTyped: 'Utiliser l’adresse telle que saisie',
-  credits: 'Données d’adresses :',
+  credits: 'Données d’adresses :',
   problems: {
     denied: {
       title: 'La localisation est désactivée pour cette application',
@@ -28,6 +28,8 @@ export const places: Translation<typeof english> = {
     title: 'Vérifiez l’adresse',
     line: 'Numéro et rue',
     lineNeeded: 'Saisissez le numéro et la rue.',
+    pin: 'Où est la porte ?',
+    pinHint: 'Déplacez la carte pour y placer le repère.',
     use: 'Utiliser cette adresse',
   },
 };

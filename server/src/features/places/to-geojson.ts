@@ -14,7 +14,7 @@ export interface FoundPlace
 function toFeature(place: FoundPlace, needsCounty: boolean, language: Language): PlaceFeature {
   const { kind, houseNumber, city, postcode, county, state, countryCode } = place;
   const name = houseNumber ? streetLine(houseNumber, place.name, countryCode) : place.name;
-  const country = countryCode ? countryName(countryCode, language) : undefined;
+  const country = countryName(countryCode, language);
   const locality = [postcode, kind === 'street' && city].filter(Boolean).join(' ');
   const context = [locality, needsCounty && county, !postcode && state, country].filter(Boolean).join(', ');
   return {

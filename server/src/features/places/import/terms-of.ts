@@ -15,6 +15,15 @@ import { isKeyWord, roleOf } from '../text/vocabulary';
 import { wordsOf } from '../text/words';
 import type { NewPlace } from './rows';
 
+function prefixesOf(words: string[]): string[] {
+  const terms: string[] = [];
+  for (const word of words) {
+    if (word !== words[0] && roleOf(word) === 'link') continue;
+    for (const length of STORED_PREFIX_LENGTHS) terms.push(prefixTerm(word.slice(0, length)));
+  }
+  return terms;
+}
+
 /** Every term by which a place can be found. Some may come twice. */
 export function termsOf(place: NewPlace, nameWords: string[], otherWords: string[]): string[] {
   const { kind, city, postcode, state, stateCode, countryCode, population } = place;
@@ -22,12 +31,12 @@ export function termsOf(place: NewPlace, nameWords: string[], otherWords: string
   const ownWords = kind === 'postcode' || isNarrow(postcode) ? nameWords.concat(postcodeWords) : nameWords;
   const terms = ownWords.concat(otherWords, postcodeWords.map(withinTerm));
 
-  ownWords.forEach((word, index) => {
-    if (index > 0 && roleOf(word) === 'link') return;
-    for (const length of STORED_PREFIX_LENGTHS) terms.push(prefixTerm(word.slice(0, length)));
-  });
+  terms.push(...prefixesOf(ownWords));
   if (!nameWords.some(isKeyWord)) terms.push(...nameWords.map(bareTerm));
-  if (kind === 'street') terms.push(...wordsOf(city).map(withinTerm));
+  if (kind === 'street') {
+    const townWords = wordsOf(city);
+    terms.push(...townWords.concat(prefixesOf(townWords)).map(withinTerm));
+  }
   if (stateCode) terms.push(...wordsOf(`${stateCode} ${state ?? ''}`).map(withinTerm));
   if (countryCode) terms.push(countryTerm(countryCode));
   for (const size of kind === 'street' ? STREET_CELLS : TOWN_CELLS) terms.push(cellTerm(place, size));

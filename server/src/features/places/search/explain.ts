@@ -1,6 +1,7 @@
 import { countryName } from '../text/countries';
 import { roleOf } from '../text/vocabulary';
 import { wordsOf } from '../text/words';
+import { claimDistrict, claimHouse } from './claim-numbers';
 import type { Candidate, House } from './find-candidates';
 import { matchWords, type PlaceWord } from './match-words';
 import type { QueryWord } from './read-query';
@@ -16,30 +17,6 @@ export interface Explanation {
   house: House | undefined;
 }
 
-const SPELLED_SUFFIX = /^(bis|ter|quater)$/;
-
-/** The house whose whole number is among the words left over, which it then accounts for. */
-function claimHouse(query: QueryWord[], likenesses: number[], houses: House[]): House | undefined {
-  const longestFirst = houses
-    .map((house) => ({ house, parts: wordsOf(house.label) }))
-    .sort((a, b) => b.parts.length - a.parts.length);
-  for (let at = 0; at < query.length; at++) {
-    const fitting = longestFirst.filter(({ parts }) =>
-      parts.every((part, more) => !likenesses[at + more] && query[at + more]?.synonyms.includes(part)),
-    );
-    const found = fitting.find(({ parts }) => parts[1] === query[at + 1]?.text) ?? fitting[0];
-    if (!found || query[at]?.role !== 'number') continue;
-    const end = at + found.parts.length;
-    const next = likenesses[end] ? undefined : query[end];
-    // 8 ter is another door than 8.
-    if (next?.role === 'suffix' && (next.text.length === 1 || SPELLED_SUFFIX.test(next.text)))
-      return undefined;
-    likenesses.fill(1, at, end);
-    return found.house;
-  }
-  return undefined;
-}
-
 function surroundingsOf({
   kind,
   postcode,
@@ -49,7 +26,7 @@ function surroundingsOf({
   county,
   countryCode,
 }: Candidate): PlaceWord[] {
-  const region = [stateCode, state, county, countryCode && countryName(countryCode, 'en')].join(' ');
+  const region = [stateCode, state, county, countryName(countryCode, 'en')].join(' ');
   return [
     ...wordsOf(kind === 'street' ? city : '').map((text) => ({ text, part: 'city' as const })),
     ...wordsOf(postcode ?? '').map((text) => ({ text, part: 'postcode' as const })),
@@ -72,7 +49,8 @@ export function explain(query: QueryWord[], place: Candidate): Explanation[] {
     query.forEach(({ countryCode }, at) => {
       if (countryCode === place.countryCode) likenesses[at] = 1;
     });
-    const house = place.houses ? claimHouse(query, likenesses, place.houses) : undefined;
+    claimDistrict(query, likenesses, words);
+    const house = claimHouse(query, likenesses, place.houses ?? []);
     return { place, isOtherName: index > 0, words, name, likenesses, house };
   });
 }

@@ -21,13 +21,22 @@ export function strayWords(query: QueryWord[], { likenesses }: Explanation): Que
 }
 
 function isPlausibleStreet(query: QueryWord[], explanation: Explanation): boolean {
-  const { name, place } = explanation;
+  const { name, place, likenesses } = explanation;
   if (isNarrow(place.postcode) && hasPostcode(explanation) && strayWords(query, explanation).length === 0)
     return true;
   const telling = name.some(isKey) ? name.filter(isKey) : name.filter(({ text }) => roleOf(text) !== 'link');
   // "Rue Victor Inconnu" is not Rue Victor Hugo, though "Rue Victor" may be.
-  if (strayWords(query, explanation).length > 0)
-    return telling.every(({ match }) => match) && name.some(isSure);
+  if (strayWords(query, explanation).length > 0) {
+    // Nor is "Chemin des Lilas, Ossun" the Chemin d'Ossun, or "London Road, Bath" a Bath Street.
+    const positions = name.flatMap(({ match }) => match?.at ?? []);
+    const isUnbroken = query.every(
+      ({ role }, at) =>
+        role !== 'key' || likenesses[at] || at < Math.min(...positions) || at > Math.max(...positions),
+    );
+    const hasOtherType =
+      query.some(({ role }, at) => role === 'common' && !likenesses[at]) && !name.every(({ match }) => match);
+    return isUnbroken && !hasOtherType && telling.every(({ match }) => match) && name.some(isSure);
+  }
   const named = query.some(({ role }) => role === 'key')
     ? name.filter((word) => telling.includes(word) || query[word.match?.at ?? -1]?.role === 'key')
     : name;

@@ -23,7 +23,7 @@ function roughLikeness({ text: typed, isOpen }: QueryWord, { text, part }: Place
     if (hasDigits) return part === 'postcode' && typed.length > 2 ? 0.7 : 0;
     return 0.7 + (0.15 * typed.length) / text.length;
   }
-  if (hasDigits) return 0;
+  if (hasDigits || (part !== 'name' && typed.length < 4)) return 0;
   const isLongEnough = Math.max(typed.length, text.length) > 2 || typed.length < text.length;
   if (isLongEnough && isWithinTypos(typed, text, 1))
     return typed.length < text.length ? ONE_TYPO : ONE_TYPO - 0.05;

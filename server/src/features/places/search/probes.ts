@@ -8,6 +8,7 @@ export const anyOf = (parts: readonly string[]): string => `(${parts.join('|')})
 const allOf = (parts: readonly string[]): string => `(${parts.join('&')})`;
 
 const MAX_LOOSE_WORDS = 6;
+const LONGEST_STORED_PREFIX = Math.max(...STORED_PREFIX_LENGTHS);
 
 /** The terms by which one typed word may be found in a place's name, and in its town, postcode, state or country. */
 interface Reading {
@@ -16,15 +17,14 @@ interface Reading {
 }
 
 const isShortBeginning = ({ text, isOpen }: QueryWord): boolean =>
-  isOpen && text.length <= Math.max(...STORED_PREFIX_LENGTHS);
+  isOpen && text.length <= LONGEST_STORED_PREFIX;
 
 function asTyped(word: QueryWord): Reading {
   const { text, synonyms, isOpen, countryCode } = word;
-  const term = isOpen && !isShortBeginning(word) ? `${text}:*` : text;
-  return {
-    name: isOpen ? [...synonyms, isShortBeginning(word) ? prefixTerm(text) : term] : synonyms,
-    surroundings: countryCode ? [withinTerm(term), countryTerm(countryCode)] : [withinTerm(term)],
-  };
+  const beginning = isShortBeginning(word) ? prefixTerm(text) : `${text}:*`;
+  const name = isOpen ? [...synonyms, beginning] : synonyms;
+  const surroundings = (isOpen ? [text, beginning] : [text]).map(withinTerm);
+  return { name, surroundings: countryCode ? [...surroundings, countryTerm(countryCode)] : surroundings };
 }
 
 function asRespelled(word: QueryWord, respellings: Respellings): Reading {
@@ -63,7 +63,7 @@ function together(readings: Reading[], query: QueryWord[] = []): string {
 /** The words to look up: those that tell names apart, or failing these the best there are ("Grande Rue", "75004"). */
 function soughtWords(query: QueryWord[]): QueryWord[] {
   for (const sought of ['key', 'common', 'number']) {
-    const words = query.filter(({ role }) => role === sought);
+    const words = query.filter(({ role, text }) => role === sought && !/^[a-z]$/.test(text));
     if (words.length > 0) return words;
   }
   return [];
@@ -76,30 +76,27 @@ export function isBroad(query: QueryWord[]): boolean {
   );
 }
 
-/** For the few places that a broad query may name in full: "Grande Rue", or the town of Eu. */
-export function wholeWordsProbe(query: QueryWord[]): string {
-  return allOf(
-    soughtWords(query).map(({ role, text, synonyms }) =>
-      role === 'common' ? anyOf(synonyms.map(bareTerm)) : text,
-    ),
+/** Listing the words that begin "jean" takes as long for a small area as for the world. Looking up "jea" does not. */
+export function withStoredPrefixes(probe: string): string {
+  return probe.replace(/([^(|&]+):\*/g, (_, term: string) =>
+    term.startsWith(withinTerm('')) ? term : prefixTerm(term.slice(0, LONGEST_STORED_PREFIX)),
   );
 }
 
 /** For places that have every word as it was typed. */
 export function exactProbes(query: QueryWord[]): string[] {
   const words = soughtWords(query);
-  const last = words.at(-1);
-  if (!last) return [];
-  const probe = together(words.map(asTyped), query);
-  if (!isShortBeginning(last)) return [probe];
-  // The index has short beginnings only of names, and this may be that of a town.
-  if (last.role === 'key' && words.length > 1)
-    return [probe, together(words.slice(0, -1).map(asTyped), query)];
-  // In "boulevard a", the boulevard tells more than the letter.
-  const commonWords = query
-    .filter((word) => word.role === 'common' && word !== last)
-    .map((word) => anyOf(word.synonyms));
-  return [allOf(last.text.length === 1 && commonWords.length > 0 ? commonWords : [probe, ...commonWords])];
+  return words.length > 0 ? [together(words.map(asTyped), query)] : [];
+}
+
+/** What else the places must have: in "boulevard a", both the boulevard and the letter. */
+export function exactFilters(query: QueryWord[]): string[] {
+  const last = query.at(-1);
+  if (!last || last.role === 'number' || !isShortBeginning(last)) return [];
+  const isAllThereIs = query.every((word) => word === last || word.role !== 'key');
+  return isAllThereIs
+    ? query.filter((word) => word === last || (word.role === 'common' && word.text.length > 1)).map(wordTest)
+    : [];
 }
 
 /** For places that have every word once typos are mended, and for those with a word that was typed in two. */
@@ -122,10 +119,10 @@ export function respelledProbes(query: QueryWord[], respellings: Respellings): s
       query,
     ),
   );
-  // The last word may be a half-typed country.
-  if (words.length > 2) probes.push(together(words.slice(0, -1).map(asTyped), query));
+  // The last word may be a region, or half of a country.
+  if (words.length > 1) probes.push(together(words.slice(0, -1).map(asTyped), query));
   if (joined.length > 0) probes.push(anyOf(joined));
-  return probes;
+  return [...new Set(probes)];
 }
 
 /** For places that have one or two of the words: the rest may be a person's name, or a street that we do not hold. */

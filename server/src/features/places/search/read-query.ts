@@ -69,3 +69,12 @@ export function namesStreet(query: QueryWord[], first: number, last: number): bo
     (opensStreetName(typeBefore) && !isTaken) || (closesStreetName(typeAfter) && !opensStreetName(typeAfter))
   );
 }
+
+/** False while only a street has been typed: "12 rue de rivo". */
+export function mayNameTown(query: QueryWord[]): boolean {
+  const hasHouseNumber = query[0]?.role === 'number' && query.length > 1;
+  return query.some(({ role, text }, at) => {
+    if (role === 'key') return !namesStreet(query, at, at);
+    return !hasHouseNumber || (role === 'number' && text.length > 3);
+  });
+}

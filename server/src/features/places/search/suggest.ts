@@ -2,7 +2,7 @@ import type { Db } from '../../../db/schema';
 import { isKeyWord } from '../text/vocabulary';
 import { findCandidates, type Candidate, type Search } from './find-candidates';
 import { isSure } from './match-words';
-import { exactProbes, isBroad, looseProbes, respelledProbes } from './probes';
+import { exactFilters, exactProbes, isBroad, looseProbes, respelledProbes } from './probes';
 import { rank, type Suggestion } from './rank';
 import type { QueryWord } from './read-query';
 import { respell } from './respell';
@@ -26,13 +26,13 @@ export async function suggest(db: Db, search: Search): Promise<Suggestion[]> {
   const candidates = new Map<string, Candidate>();
   let suggestions: Suggestion[] = [];
 
-  async function isSettledBy(probes: string[]): Promise<boolean> {
-    for (const found of await findCandidates(db, search, probes)) candidates.set(found.id, found);
+  async function isSettledBy(probes: string[], filters?: string[]): Promise<boolean> {
+    for (const found of await findCandidates(db, search, probes, filters)) candidates.set(found.id, found);
     suggestions = rank(query, [...candidates.values()], limit);
     return suggestions[0] !== undefined && accountsFor(query, suggestions[0]);
   }
 
-  if (query.length === 0 || (await isSettledBy(exactProbes(query)))) return suggestions;
+  if (query.length === 0 || (await isSettledBy(exactProbes(query), exactFilters(query)))) return suggestions;
   if (isBroad(query) && suggestions.length > 0) return suggestions;
   const respellings = await respell(db, query);
   if (!(await isSettledBy(respelledProbes(query, respellings))))

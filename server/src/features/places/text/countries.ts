@@ -3,21 +3,22 @@ import countries from 'i18n-iso-countries';
 import { wordsOf } from './words';
 
 const TYPED_LANGUAGES = [...LANGUAGES, 'de'];
-const DISPLAY_NAMES = new Map(
-  TYPED_LANGUAGES.map((language) => [language, new Intl.DisplayNames(language, { type: 'region' })]),
-);
 
-export function countryName(countryCode: string, language: Language): string | undefined {
-  return DISPLAY_NAMES.get(language)?.of(countryCode);
+const USUAL_NAMES = new Map<string, string>();
+const CODE_BY_NAME = new Map<string, string>();
+for (const language of TYPED_LANGUAGES) {
+  const displayNames = new Intl.DisplayNames(language, { type: 'region' });
+  for (const [code, threeLetters] of Object.entries(countries.getAlpha2Codes())) {
+    const usual = displayNames.of(code) ?? code;
+    const others = countries.getName(code, language, { select: 'all' }) ?? [];
+    USUAL_NAMES.set(`${language} ${code}`, usual);
+    for (const name of [code, threeLetters, usual, ...others])
+      CODE_BY_NAME.set(wordsOf(name).join(' '), code);
+  }
 }
 
-const CODE_BY_NAME = new Map<string, string>();
-for (const [code, threeLetters] of Object.entries(countries.getAlpha2Codes())) {
-  const names = [...DISPLAY_NAMES].flatMap(([language, usual]) => [
-    usual.of(code) ?? code,
-    ...(countries.getName(code, language, { select: 'all' }) ?? []),
-  ]);
-  for (const name of [code, threeLetters, ...names]) CODE_BY_NAME.set(wordsOf(name).join(' '), code);
+export function countryName(countryCode: string | null, language: Language): string | undefined {
+  return USUAL_NAMES.get(`${language} ${countryCode}`);
 }
 
 /** The code of the country that these words name or abbreviate. */
