@@ -126,6 +126,6 @@ export const notificationsApi = {
     method: 'POST',
     summary: 'Turn alerts off for the recipient of an alert mail',
     // Mail programs post either kind of form (RFC 8058), and nothing in it matters.
-    upload: { type: '*', maxBytes: 1024 },
+    upload: { type: '*/*', maxBytes: 1024 },
   },
 } satisfies Endpoints;

@@ -26,7 +26,7 @@ export interface Alert {
  */
 export async function claimAlerts(db: Db, ids: number[], now: Date): Promise<Alert[]> {
   const { rows } = await sql<Alert & { status: BookingStatus; slotStart: Date }>`
-    update alerts a set claimed_until = clock_timestamp() + interval '5 minutes'
+    update alerts a set claimed_until = clock_timestamp() + interval '2 minutes'
     from notifications n join users u on u.id = n.user_id left join bookings b on b.id = n.booking_id
     where a.id = any(${ids}) and n.id = a.notification_id and a.ticket_id is null
       and (a.claimed_until is null or a.claimed_until < clock_timestamp())

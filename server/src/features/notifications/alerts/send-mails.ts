@@ -1,3 +1,4 @@
+import { SECOND } from '@tradesman/contract/rules/durations';
 import type { Translated } from '@tradesman/contract/text/language';
 import * as z from 'zod';
 import type { Mail } from '../../../adapters/mailer';
@@ -17,12 +18,17 @@ const WORDS: Translated<{ openBooking: string; openInbox: string; unsubscribe: s
   },
 };
 
+// A slow mail server must not keep a batch going until its claim lapses. The retry sends the rest.
+const TIME_FOR_A_BATCH = 30 * SECOND;
+
 // How nodemailer reports that the mail server works, and turns this one address or mail down.
 const refusedMail = z.object({ command: z.literal(['RCPT TO', 'DATA']), responseCode: z.number() });
 
 export async function sendMails({ db, mailer, settings, log }: Context, alerts: Alert[]): Promise<void> {
   let refusedForNow: unknown;
+  const timeUp = AbortSignal.timeout(TIME_FOR_A_BATCH);
   for (const alert of alerts) {
+    timeUp.throwIfAborted();
     try {
       await mailer.send(toMail(alert, settings.publicUrl));
     } catch (err) {

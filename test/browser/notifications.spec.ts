@@ -1,0 +1,133 @@
+import { HOUR } from '@tradesman/contract/rules/durations';
+import type { Page } from '@playwright/test';
+import {
+  MONDAY_TEN,
+  newBooking,
+  newCustomer,
+  newTradesperson,
+  PASSWORD,
+  type Person,
+} from '../support/people';
+import type { TestServer } from '../support/test-server';
+import { expectStatus } from './booking-screens';
+import { expect, expectAccessible, shown, test } from './fixtures';
+
+const newParties = (server: TestServer) => Promise.all([newCustomer(server), newTradesperson(server)]);
+const alertOn = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text });
+
+function expectOpenChannels(server: TestServer, person: Person, count: number) {
+  const channels = server.db
+    .selectFrom('channels')
+    .innerJoin('sessions', 'sessions.id', 'sessionId')
+    .select('sessionId')
+    .where('userId', '=', person.id);
+  return expect.poll(() => channels.execute()).toHaveLength(count);
+}
+
+test('acceptance check 6: Confirm shows on the customer’s open screen, and a notification arrives', async ({
+  server,
+  openApp,
+}) => {
+  const [customer, plumber] = await newParties(server);
+  const { id } = await newBooking(customer, plumber);
+  const [home, van] = await Promise.all([openApp(customer, `/booking/${id}`), openApp(plumber)]);
+  await expectStatus(home, 'Requested');
+  await expectOpenChannels(server, customer, 1);
+
+  const acknowledged = home.waitForResponse(/\/alerted$/);
+  await van.getByRole('button', { name: /^Confirm/ }).click();
+  await expect(alertOn(home, 'Booking confirmed')).toBeVisible();
+  await expectStatus(home, 'Confirmed');
+  expect((await acknowledged).ok()).toBe(true);
+
+  await home.getByRole('button', { name: 'Back' }).click();
+  await home.getByRole('tab', { name: 'Inbox, 1 unread' }).click();
+  await expect(home.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
+  await expectAccessible(home);
+  await home.getByRole('button', { name: /Booking confirmed New/ }).press('Enter');
+  await expect(home).toHaveURL(`${server.url}/app/booking/${id}`);
+});
+
+test('acceptance check 7: the customer is reminded when the clock passes 24 hours before the slot', async ({
+  server,
+  openApp,
+}) => {
+  server.clock.stopAt(new Date(Date.parse(MONDAY_TEN) - 25 * HOUR));
+  const [customer, plumber] = await newParties(server);
+  const { id } = await newBooking(customer, plumber, { status: 'confirmed' });
+  const page = await openApp(customer, '/inbox');
+  await expectOpenChannels(server, customer, 1);
+
+  await server.travelTo(Date.parse(MONDAY_TEN) - 24 * HOUR);
+  await alertOn(page, 'Your appointment is tomorrow at 10:00.').getByRole('button').click();
+  await expect(page).toHaveURL(`${server.url}/app/booking/${id}`);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: /^Reminder/ })).toHaveCount(1);
+});
+
+test('the parties write to each other live, and nothing is lost offline or after a lost reply', async ({
+  server,
+  openApp,
+}) => {
+  const [customer, plumber] = await newParties(server);
+  const { id } = await newBooking(customer, plumber, { status: 'confirmed' });
+  const [home, van] = await Promise.all([
+    openApp(customer, `/booking/${id}`),
+    openApp(plumber, `/messages/${id}`),
+  ]);
+  const field = (page: Page) => page.getByRole('textbox', { name: 'Write a message' });
+  const send = (page: Page) => page.getByRole('button', { name: 'Send', exact: true });
+
+  await field(van).fill('Which floor?');
+  await send(van).click();
+  await home.getByRole('button', { name: 'Messages, 1 unread' }).click();
+  await expect(shown(home, 'Which floor?')).toBeVisible();
+  await expectAccessible(van);
+
+  await field(home).fill('Third, on the left.');
+  await home.context().setOffline(true);
+  await expect(send(home)).toBeDisabled();
+  await expectOpenChannels(server, customer, 0);
+  await plumber.post(`/bookings/${id}/messages`, { text: 'And the door code?' });
+  await home.context().setOffline(false);
+  await expect(shown(home, 'And the door code?')).toBeVisible();
+
+  await home.route('**/messages', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await send(home).click();
+  await expect(alertOn(home, 'We can’t reach the server')).toBeVisible();
+  await send(home).click();
+  await expect(field(home)).toHaveValue('');
+  await expect(shown(van, 'Third, on the left.')).toBeVisible();
+  expect((await plumber.get(`/bookings/${id}/messages`)).items).toHaveLength(3);
+
+  await field(home).fill('The code is');
+  await home.getByRole('button', { name: 'Back' }).click();
+  await home.getByRole('button', { name: 'Messages', exact: true }).click();
+  await expect(field(home)).toHaveValue('The code is');
+
+  await customer.delete('/me');
+  await expect(shown(van, 'Messages are closed for this booking.')).toBeVisible();
+});
+
+test('alert mail opens its booking after signing in, and its other link unsubscribes', async ({
+  server,
+  openApp,
+}) => {
+  const [customer, plumber] = await newParties(server);
+  const { description } = await newBooking(customer, plumber);
+  await expect.poll(() => server.mailbox.items).toHaveLength(1);
+  const [bookingUrl, unsubscribeUrl] = server.mailbox.items[0]!.text.match(/http\S+/g)!;
+
+  const page = await openApp(null, bookingUrl.replace(`${server.url}/app`, ''));
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(plumber.email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(shown(page, description)).toBeVisible();
+  await expect(page).toHaveURL(bookingUrl);
+
+  await page.goto(unsubscribeUrl!);
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Unsubscribe' }).click();
+  await expect(page.getByRole('heading', { name: 'You are unsubscribed' })).toBeVisible();
+  expect((await plumber.get('/me')).notificationsOn).toBe(false);
+});
