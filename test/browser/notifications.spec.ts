@@ -10,6 +10,7 @@ import {
 } from '../support/people';
 import type { TestServer } from '../support/test-server';
 import { expectStatus } from './booking-screens';
+import { field, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 const newParties = (server: TestServer) => Promise.all([newCustomer(server), newTradesperson(server)]);
@@ -40,7 +41,7 @@ test('acceptance check 6: Confirm shows on the customer’s open screen, and a n
   await expectStatus(home, 'Confirmed');
   expect((await acknowledged).ok()).toBe(true);
 
-  await home.getByRole('button', { name: 'Back' }).click();
+  await press(home, 'Back');
   await home.getByRole('tab', { name: 'Inbox, 1 unread' }).click();
   await expect(home.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
   await expectAccessible(home);
@@ -61,8 +62,8 @@ test('acceptance check 7: the customer is reminded when the clock passes 24 hour
   await server.travelTo(Date.parse(MONDAY_TEN) - 24 * HOUR);
   await alertOn(page, 'Your appointment is tomorrow at 10:00.').getByRole('button').click();
   await expect(page).toHaveURL(`${server.url}/app/booking/${id}`);
-  await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('button', { name: /^Reminder/ })).toHaveCount(1);
+  await press(page, 'Back');
+  await expect(page.getByRole('button', { name: /^Appointment reminder/ })).toHaveCount(1);
 });
 
 test('the parties write to each other live, and nothing is lost offline or after a lost reply', async ({
@@ -75,16 +76,16 @@ test('the parties write to each other live, and nothing is lost offline or after
     openApp(customer, `/booking/${id}`),
     openApp(plumber, `/messages/${id}`),
   ]);
-  const field = (page: Page) => page.getByRole('textbox', { name: 'Write a message' });
+  const draft = (page: Page) => field(page, 'Write a message');
   const send = (page: Page) => page.getByRole('button', { name: 'Send', exact: true });
 
-  await field(van).fill('Which floor?');
+  await draft(van).fill('Which floor?');
   await send(van).click();
-  await home.getByRole('button', { name: 'Messages, 1 unread' }).click();
+  await press(home, 'Messages, 1 unread');
   await expect(shown(home, 'Which floor?')).toBeVisible();
   await expectAccessible(van);
 
-  await field(home).fill('Third, on the left.');
+  await draft(home).fill('Third, on the left.');
   await home.context().setOffline(true);
   await expect(send(home)).toBeDisabled();
   await expectOpenChannels(server, customer, 0);
@@ -96,14 +97,14 @@ test('the parties write to each other live, and nothing is lost offline or after
   await send(home).click();
   await expect(alertOn(home, 'We can’t reach the server')).toBeVisible();
   await send(home).click();
-  await expect(field(home)).toHaveValue('');
+  await expect(draft(home)).toHaveValue('');
   await expect(shown(van, 'Third, on the left.')).toBeVisible();
   expect((await plumber.get(`/bookings/${id}/messages`)).items).toHaveLength(3);
 
-  await field(home).fill('The code is');
-  await home.getByRole('button', { name: 'Back' }).click();
-  await home.getByRole('button', { name: 'Messages', exact: true }).click();
-  await expect(field(home)).toHaveValue('The code is');
+  await draft(home).fill('The code is');
+  await press(home, 'Back');
+  await press(home, 'Messages');
+  await expect(draft(home)).toHaveValue('The code is');
 
   await customer.delete('/me');
   await expect(shown(van, 'Messages are closed for this booking.')).toBeVisible();
@@ -119,15 +120,16 @@ test('alert mail opens its booking after signing in, and its other link unsubscr
   const [bookingUrl, unsubscribeUrl] = server.mailbox.items[0]!.text.match(/http\S+/g)!;
 
   const page = await openApp(null, bookingUrl.replace(`${server.url}/app`, ''));
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(plumber.email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await press(page, 'Sign in');
+  await field(page, 'E-mail').fill(plumber.email);
+  await field(page, 'Password').fill(PASSWORD);
+  await press(page, 'Sign in');
   await expect(shown(page, description)).toBeVisible();
   await expect(page).toHaveURL(bookingUrl);
 
   await page.goto(unsubscribeUrl!);
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Unsubscribe' }).click();
+  await press(page, 'Unsubscribe');
   await expect(page.getByRole('heading', { name: 'You are unsubscribed' })).toBeVisible();
   expect((await plumber.get('/me')).notificationsOn).toBe(false);
 });

@@ -3,7 +3,7 @@ import { createSmtpMailer } from '@tradesman/server/adapters/smtp-mailer';
 import { notify } from '@tradesman/server/features/notifications/notify';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { anotherDevice } from '../support/another-device';
+import { signInAgain } from '../support/sign-in';
 import { startExpoPushService } from '../support/expo-push-service';
 import {
   MONDAY_TEN,
@@ -96,7 +96,7 @@ test('without a phone, mail says only what happened and when, and its unsubscrib
 });
 
 test('each registered phone gets one push and no mail, and its receipt is read after 15 minutes', async () => {
-  const phones = [await expo.phoneOf(plumber), await expo.phoneOf(await anotherDevice(server, plumber))];
+  const phones = [await expo.phoneOf(plumber), await expo.phoneOf(await signInAgain(server, plumber))];
   const booking = await newBooking(customer, plumber);
   await queueRunsDry();
   const timesAsked = () =>
@@ -120,7 +120,7 @@ test('each registered phone gets one push and no mail, and its receipt is read a
 
 test('a device that alerted from its stream gets no push, and does not silence another', async () => {
   const inHand = await expo.phoneOf(plumber);
-  const inTheVan = await expo.phoneOf(await anotherDevice(server, plumber));
+  const inTheVan = await expo.phoneOf(await signInAgain(server, plumber));
   const streams = [await openStream(server, plumber), await openStream(server, customer)];
   await newBooking(customer, plumber, { status: 'confirmed' });
   for (const [index, person] of [plumber, customer].entries()) {

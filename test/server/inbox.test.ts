@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { anotherDevice } from '../support/another-device';
+import { signInAgain } from '../support/sign-in';
 import { newBooking, newCustomer, newTradesperson, THURSDAY_NOON } from '../support/people';
 import { openStream } from '../support/stream';
 import { useServer } from './use-server';
@@ -43,7 +43,7 @@ test('the inbox pages newest first, counts the unread, and marks them read up to
 
 test('every device of the recipient hears, nobody else does, and a sign-out ends only its own stream', async () => {
   const [customer, plumber] = await newParties();
-  const tablet = await anotherDevice(server, plumber);
+  const tablet = await signInAgain(server, plumber);
   const onPhone = await openStream(server, plumber);
   const onTablet = await openStream(server, tablet);
   const customers = await openStream(server, customer);

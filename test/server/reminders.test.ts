@@ -2,7 +2,7 @@ import { HOUR } from '@tradesman/contract/rules/durations';
 import { firstReminderAt } from '@tradesman/server/features/notifications/reminder-times';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
-import { anotherDevice } from '../support/another-device';
+import { signInAgain } from '../support/sign-in';
 import {
   MONDAY_TEN,
   newBooking,
@@ -112,7 +112,7 @@ test.each([
 
 test('a device schedules just what the server will send, unless it is registered for push', async () => {
   await confirmedBooking();
-  const phone = await anotherDevice(server, customer);
+  const phone = await signInAgain(server, customer);
   await phone.put('/me/push-token', { token: 'ExponentPushToken[abc]' });
   expect((await phone.get('/notifications/reminders')).items).toEqual([]);
 

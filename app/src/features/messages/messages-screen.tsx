@@ -24,7 +24,7 @@ export function MessagesScreen(): ReactNode {
   const query = useMessages(id);
   const messages = itemsOf(query.data);
   const canSend = query.data?.pages[0]?.canSend;
-  const otherName = booking?.[otherParty(user.role)].displayName || t(otherParty(user.role));
+  const otherName = booking?.[otherParty(user.role)].displayName ?? '';
 
   const { mutate: markRead } = useMarkMessagesRead();
   const upTo = messages.find(({ read, senderId }) => !read && senderId !== user.id)?.id;
@@ -38,7 +38,7 @@ export function MessagesScreen(): ReactNode {
     <Screen
       back
       scroll={false}
-      title={booking ? otherName : t('title')}
+      title={otherName || t('title')}
       overline={
         booking &&
         dotted(

@@ -58,10 +58,8 @@ export function NotificationCard({
           <Icon icon={ICONS[notification.kind] ?? Bell} color={tone} />
         </Stack>
         <Stack gap={0.5} grow>
-          <Row align="baseline">
-            <Text variant="strong" grow>
-              {notification.title}
-            </Text>
+          <Row align="baseline" justify="between" gap={1} wrap>
+            <Text variant="strong">{notification.title}</Text>
             <Text variant={isNew ? 'smallStrong' : 'small'} color={tone}>
               {dotted(isNew && t('new'), formats.time(onDeviceClock(notification.createdAt)))}
             </Text>

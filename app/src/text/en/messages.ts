@@ -2,8 +2,6 @@ export const messages = {
   title: 'Messages',
   unread_one: 'Messages, {{count}} unread',
   unread_other: 'Messages, {{count}} unread',
-  customer: 'Customer',
-  tradesperson: 'Tradesperson',
   you: 'You',
   openBooking: 'Open the booking',
   write: 'Write a message',

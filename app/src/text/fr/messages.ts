@@ -5,8 +5,6 @@ export const messages: Translation<typeof english> = {
   title: 'Messages',
   unread_one: 'Messages, {{count}} non lu',
   unread_other: 'Messages, {{count}} non lus',
-  customer: 'Client',
-  tradesperson: 'Artisan',
   you: 'Vous',
   openBooking: 'Ouvrir la réservation',
   write: 'Écrire un message',

@@ -17,16 +17,16 @@ type Words = Record<ReminderKind, string> & Record<'appointment' | 'request', (w
 
 const WORDS: Translated<Words> = {
   en: {
-    reminder_24h: 'Reminder: your appointment is coming up',
-    reminder_2h: 'Reminder: your appointment is soon',
-    request_reminder: 'A request is waiting for your answer',
+    reminder_24h: 'Appointment reminder',
+    reminder_2h: 'Reminder: starting soon',
+    request_reminder: 'Request still waiting',
     appointment: (when) => `Your appointment is ${when}.`,
     request: (when) => `Confirm or decline the job ${when} before the request expires.`,
   },
   fr: {
-    reminder_24h: 'Rappel : votre rendez-vous approche',
-    reminder_2h: 'Rappel : votre rendez-vous a lieu bientôt',
-    request_reminder: 'Une demande attend votre réponse',
+    reminder_24h: 'Rappel de rendez-vous',
+    reminder_2h: 'Rappel : c’est bientôt l’heure',
+    request_reminder: 'Demande en attente',
     appointment: (when) => `Votre rendez-vous a lieu ${when}.`,
     request: (when) => `Confirmez ou refusez l’intervention prévue ${when} avant que la demande n’expire.`,
   },

@@ -13,7 +13,7 @@ const WORDS: Translated<{ openBooking: string; openInbox: string; unsubscribe: s
   },
   fr: {
     openBooking: 'Ouvrir la réservation :',
-    openInbox: 'Ouvrir vos notifications :',
+    openInbox: 'Ouvrir vos alertes :',
     unsubscribe: 'Se désabonner des alertes :',
   },
 };

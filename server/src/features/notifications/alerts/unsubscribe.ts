@@ -1,5 +1,7 @@
 import type { notificationsApi } from '@tradesman/contract/api/notifications';
 import type { Language, Translated } from '@tradesman/contract/text/language';
+import type { FastifyReply } from 'fastify';
+import { sha256 } from '../../../http/access';
 import { notFound } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
 
@@ -22,12 +24,26 @@ const WORDS: Translated<Record<'question' | 'effect' | 'button' | 'done' | 'undo
   },
 };
 
+const STYLE = `
+  main { max-width: 28rem; margin: 4rem auto; padding: 0 1rem; font: 1.0625rem/1.4 system-ui, sans-serif }
+  h1 { font-size: 1.625rem; line-height: 1.2 }
+  button { padding: 0.75rem 1.5rem; border: 0; border-radius: 12px; background: #0b5d57; color: #fff; font: inherit }
+`;
+
+const POLICY = `default-src 'none'; frame-ancestors 'none'; style-src 'sha256-${sha256(STYLE).toString('base64')}'`;
+
 /** Only asks, because mail scanners open every link. */
 export async function showUnsubscribePage({
   language,
+  reply,
 }: Call<typeof notificationsApi.unsubscribePage>): Promise<string> {
   const { question, effect, button } = WORDS[language];
-  return page(language, question, `<p>${effect}</p><form method="post"><button>${button}</button></form>`);
+  return page(
+    reply,
+    language,
+    question,
+    `<p>${effect}</p><form method="post"><button>${button}</button></form>`,
+  );
 }
 
 /** The link holds the id of the mail's notification, which nobody but its recipient is ever sent. */
@@ -35,6 +51,7 @@ export async function unsubscribe({
   db,
   params,
   language,
+  reply,
 }: Call<typeof notificationsApi.unsubscribe>): Promise<string> {
   await db
     .updateTable('users')
@@ -43,20 +60,17 @@ export async function unsubscribe({
     .returning('id')
     .executeTakeFirstOrThrow(notFound);
   const { done, undo } = WORDS[language];
-  return page(language, done, `<p>${undo}</p>`);
+  return page(reply, language, done, `<p>${undo}</p>`);
 }
 
-function page(language: Language, title: string, content: string): string {
+function page(reply: FastifyReply, language: Language, title: string, content: string): string {
+  reply.header('content-security-policy', POLICY);
   return `<!doctype html>
 <html lang="${language}">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="color-scheme" content="light dark">
 <title>${title}</title>
-<style>
-  main { max-width: 28rem; margin: 4rem auto; padding: 0 1rem; font: 1.0625rem/1.4 system-ui, sans-serif }
-  h1 { font-size: 1.625rem; line-height: 1.2 }
-  button { padding: 0.75rem 1.5rem; border: 0; border-radius: 12px; background: #0b5d57; color: #fff; font: inherit }
-</style>
+<style>${STYLE}</style>
 <main><h1>${title}</h1>${content}</main>
 </html>`;
 }
