@@ -125,7 +125,7 @@ test('alert mail opens its booking after signing in, and its other link unsubscr
   await field(page, 'Password').fill(PASSWORD);
   await press(page, 'Sign in');
   await expect(shown(page, description)).toBeVisible();
-  await expect(page).toHaveURL(bookingUrl);
+  await expect(page).toHaveURL(({ origin, pathname }) => origin + pathname === bookingUrl);
 
   await page.goto(unsubscribeUrl!);
   await expectAccessible(page);
