@@ -35,13 +35,18 @@ create table listings (
   shortest_minutes integer not null
 ) with (autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0.002);
 
--- A search reads one of these alone, since they keep neighbours together while the table scatters them.
--- That only works on vacuumed pages, hence the eager settings above.
+-- A search reads one of these alone, since they keep neighbours together while the table scatters them. That only
+-- works on vacuumed pages, hence the eager settings above. The narrowest that will do is much the fastest, which
+-- the planner cannot tell: so the wider two have a condition that always holds, and a query names it to get them.
 create index listings_brief on listings (band, lon)
   include (trade_bits, rating_count, rating_avg, checked_until, lat, reach, tradesperson_id, place);
-create index listings_full on listings (band, lon)
+create index listings_with_words on listings (band, lon)
+  include (trade_bits, rating_count, rating_avg, checked_until, lat, reach, tradesperson_id, place, short_words)
+  where words <> '';
+create index listings_with_starts on listings (band, lon)
   include (trade_bits, rating_count, rating_avg, checked_until, lat, reach, tradesperson_id,
-    listed_from, refresh_from, later_start, place, starts, certain, short_words);
+    listed_from, refresh_from, later_start, place, starts, certain, short_words)
+  where listed_from >= 0;
 
 -- A new booking only removes starts, so the stored ones remain a lower bound and it is enough to note the doubt.
 -- This blind insert, unlike an update of the listing, cannot make SERIALIZABLE bookings conflict.

@@ -16,7 +16,7 @@ export async function mapTradespeople(db: Db, search: Search): Promise<MapCells>
     from ${asked(search)}, ${rings(search)}, lateral (
       select lat, lon from listings
       where ${mayMatch(search)} and tradesperson_id not in (select unnest(${leftOut}::uuid[])) offset 0) matches
-    group by floor(lat / ${cellDegrees}), floor(lon / ${cellDegrees})`.execute(db);
+    group by (floor(lat / ${cellDegrees})::bigint << 32) + floor(lon / ${cellDegrees})::bigint`.execute(db);
   return { cellDegrees, cells: rows };
 }
 
@@ -24,10 +24,11 @@ export async function mapTradespeople(db: Db, search: Search): Promise<MapCells>
 async function notFreeAfterAll(db: Db, search: Search): Promise<string[]> {
   const last = lastMinute(search);
   const { rows } = await sql<{ id: string; shortestMinutes: number; diary: StoredDiary | null }>`
-    select tradesperson_id as id, shortest_minutes,
+    select tradesperson_id as id,
+      (select shortest_minutes from listings where tradesperson_id = doubtful.tradesperson_id),
       ${storedDiary(sql.ref('doubtful.tradesperson_id'), search.now)} as diary
     from ${asked(search)}, ${rings(search)}, lateral (
-      select tradesperson_id, shortest_minutes from listings
+      select tradesperson_id from listings
       where ${mayMatch(search)} and not ${sql.raw(surelyFreeBefore('asked.last_minute + 1'))} offset 0
     ) doubtful`.execute(db);
   return rows

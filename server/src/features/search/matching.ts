@@ -1,4 +1,4 @@
-import type { SearchFilters } from '@tradesman/contract/api/search';
+import type { SearchFilters, SearchSort } from '@tradesman/contract/api/search';
 import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
 import type { Box } from '@tradesman/contract/rules/map-grid';
 import { TRADES } from '@tradesman/contract/rules/trades';
@@ -36,12 +36,12 @@ export function asked(search: Search, cursorMinute = 0): RawBuilder<unknown> {
 }
 
 /** Every filter, on the listings of a `ring`. All are exact but "available this week", which diaries have to settle. */
-export function mayMatch(search: Search): RawBuilder<boolean> {
+export function mayMatch(search: Search, sort?: SearchSort): RawBuilder<boolean> {
   const { trade, minRating, callerId } = search;
   const hasBox = (search.west ?? search.south ?? search.east ?? search.north) !== undefined;
   return sql`
     band = any(array(select generate_series(ring.first_band, ring.last_band)))
-    and lon between ring.west and ring.east
+    and lon between ring.west and ring.east and ${indexCondition(search, sort)}
     and trade_bits & ${tradeBits(trade ? [trade] : TRADES)} <> 0
     and rating_avg >= ${minRating === undefined ? 0 : Math.max(1, minRating)}
     and checked_until > ${search.checkedOnly ? search.now : '-infinity'}
@@ -52,6 +52,12 @@ export function mayMatch(search: Search): RawBuilder<boolean> {
     and tradesperson_id <> all(array(
       select blocked_id from blocks where blocker_id = ${callerId}
       union all select blocker_id from blocks where blocked_id = ${callerId}))`;
+}
+
+/** Always true. It picks the narrowest index that holds what the query reads: see the table's migration. */
+function indexCondition({ availableThisWeek, q }: Search, sort?: SearchSort): RawBuilder<boolean> {
+  if (availableThisWeek || sort === 'earliest') return sql`listed_from >= 0`;
+  return q ? sql`words <> ''` : sql`true`;
 }
 
 function inside({ west, south, east, north }: Box): RawBuilder<boolean> {

@@ -39,7 +39,7 @@ export interface Stretch {
 }
 
 // Nearest first needs only the middle of a dense town: rings are read in turn, until the page is full.
-const RING_WIDTHS_KM = [0.4, 3, 10];
+const RING_WIDTHS_KM = [0.4, 6];
 // Keeps PostgreSQL from copying a subquery's expressions into each place that uses them.
 const RANK_EACH_ROW_ONCE = 'offset 0';
 
@@ -47,6 +47,8 @@ const RANK_EACH_ROW_ONCE = 'offset 0';
 export async function readCandidates(db: Db, search: Search, stretch: Stretch): Promise<Candidate[]> {
   const { sort, cursor, after, count } = stretch;
   const cuts = sort === 'distance' ? RING_WIDTHS_KM.map((km) => km + (after?.[2] ?? 0)) : [];
+  // Most are free this week, so testing every listing for that only pays once a first stretch has fallen short.
+  const availableThisWeek = search.availableThisWeek && after !== cursor;
   const { rows } = await sql<Candidate>`
     select rank, subrank, chord, id, display_name, photo_id, lat, lon, trades, rating_avg, rating_count,
       checked_until > ${search.now} as checked, timezone, shortest_service_id, shortest_minutes, bound,
@@ -57,7 +59,7 @@ export async function readCandidates(db: Db, search: Search, stretch: Stretch): 
         select * from (
           select ${rankOf(stretch)} as rank, ${sql.raw(sort === 'rating' ? '-rating_count' : '0')} as subrank,
             ${sql.raw(CHORD)} as chord, tradesperson_id
-          from listings where ${mayMatch(search)} ${sql.raw(after ? RANK_EACH_ROW_ONCE : '')}
+          from listings where ${mayMatch({ ...search, availableThisWeek }, sort)} ${sql.raw(after ? RANK_EACH_ROW_ONCE : '')}
         ) ranked
         where (ring.beyond < 0 or chord > ring.beyond)
           and ${after ? sql`rank <= asked.last_minute and (rank::float8, subrank, chord, tradesperson_id) > (${sql.join(after)})` : sql`true`}

@@ -1,0 +1,51 @@
+import { expect, expectAccessible, shown, test } from './fixtures';
+import { customerInParis, resultsOn, tradespersonNorthOfParis } from './search-scene';
+
+test('the map clusters pins, parts them on a tap, and shows who is at one', async ({ server, openApp }) => {
+  await Promise.all(
+    [-7, 3, 3, 4.5].map((km, index) =>
+      tradespersonNorthOfParis(server, km, { displayName: `Plumber ${index}` }),
+    ),
+  );
+  const page = await openApp(await customerInParis(server));
+  // Only the map's worker asks for tiles, so this shows that it runs under the content security policy.
+  const tile = page.waitForResponse(/\/dev\/map\/towns\//);
+  await page.getByRole('tab', { name: 'Map' }).click();
+  expect((await tile).ok()).toBe(true);
+  await expect(shown(page, 'GeoNames')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Show the tradesperson here' }).click();
+  await expect(resultsOn(page)).toHaveText([/Plumber 0.*7\.0 km/]);
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+
+  await page.getByRole('button', { name: '3 tradespeople, look closer' }).tap();
+  await page.getByRole('button', { name: 'Show the 2 tradespeople here' }).tap();
+  await expect(resultsOn(page)).toHaveText([/3\.0 km/, /3\.0 km/]);
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect(resultsOn(page)).toHaveCount(4);
+  await expect(page.getByRole('region', { name: 'Map of the results' })).toBeVisible();
+});
+
+test('the list shows when the map’s code, style or WebGL fails', async ({ server, openApp }) => {
+  await tradespersonNorthOfParis(server, 1);
+  const page = await openApp(await customerInParis(server));
+
+  async function expectFallback(failure: Promise<unknown>) {
+    await page.getByRole('tab', { name: 'Map' }).click();
+    await failure;
+    await expect(shown(page, 'The map couldn’t load, so here is the list.')).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'List', selected: true })).toBeVisible();
+    await expect(resultsOn(page)).toHaveCount(1);
+  }
+
+  for (const part of [/gl-map.*\.js/, /style\.json/]) {
+    await page.route(part, (route) => route.abort(), { times: 1 });
+    await expectFallback(page.waitForRequest(part));
+  }
+
+  await page.evaluate('HTMLCanvasElement.prototype.getContext = () => (window.refused = true) && null; 0');
+  await expectFallback(expect.poll(() => page.evaluate('window.refused')).toBe(true));
+});

@@ -1,0 +1,112 @@
+import type { Page } from '@playwright/test';
+import { newBooking, newCustomer, PARIS } from '../support/people';
+import { loadTestPlaces } from '../support/places';
+import { expect, expectAccessible, shown, test } from './fixtures';
+import { customerInParis, resultsOn, tradespersonNorthOfParis } from './search-scene';
+
+const EMPTY = 'No tradespeople found. Widen the radius or change trade.';
+
+async function filter(page: Page, role: 'radio' | 'switch' | 'button', name: string | RegExp) {
+  await page.getByRole('button', { name: /^Filters/ }).click();
+  await page.getByRole('dialog').getByRole(role, { name, exact: true }).click();
+  await page.getByRole('button', { name: 'Show results' }).click();
+}
+
+async function sortBy(page: Page, name: string) {
+  await page.getByRole('button', { name: /^Sort by/ }).click();
+  await page.getByRole('radio', { name }).click();
+}
+
+test('acceptance check 2: a plumber 8 km away shows within 10 km and not within 5', async ({
+  server,
+  openApp,
+}) => {
+  await tradespersonNorthOfParis(server, 8);
+  const page = await openApp(await customerInParis(server));
+
+  await page.getByRole('checkbox', { name: 'Plumber' }).click();
+  await filter(page, 'radio', '5 km');
+  await expect(shown(page, EMPTY)).toBeVisible();
+
+  await filter(page, 'radio', '10 km');
+  await expect(resultsOn(page)).toHaveText([/Marais Plumbing.*8\.0 km/]);
+  await expect(page.getByText(EMPTY)).toBeHidden();
+});
+
+test('a new customer is asked for a location, which outlives a restart', async ({ server, openApp }) => {
+  await Promise.all([loadTestPlaces(server.databaseUrl), tradespersonNorthOfParis(server, 1)]);
+  const page = await openApp(await newCustomer(server));
+  await expect(page.getByRole('button', { name: 'Set up your profile' })).toBeVisible();
+  await page.getByRole('button', { name: 'Not now' }).click();
+
+  await page.getByRole('button', { name: 'Choose a location' }).click();
+  await page.getByRole('textbox', { name: 'Search for an address' }).fill('12 rue exemple paris');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /12 Rue Exemple/ })
+    .first()
+    .click();
+  await expect(resultsOn(page)).toHaveCount(1);
+
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Near: 12 Rue Exemple, Paris' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Set up your profile' })).toBeHidden();
+  await page.getByRole('button', { name: 'Next free today, 14:00' }).click();
+  await expect(page.getByRole('radio', { name: '14:00' })).toBeChecked();
+});
+
+test('trades, words, filters and sorts narrow and order the results', async ({ server, openApp }) => {
+  const [customer, away, rated] = await Promise.all([
+    customerInParis(server),
+    tradespersonNorthOfParis(server, 1, { displayName: 'Away' }),
+    tradespersonNorthOfParis(server, 2, {
+      displayName: 'Praised',
+      availability: { blockedDates: ['2027-01-07'] },
+    }),
+    tradespersonNorthOfParis(server, 3, { displayName: 'Sparks', profile: { trades: ['electrician'] } }),
+  ]);
+  await server.db
+    .updateTable('profiles')
+    .set({ checkedUntil: new Date('2030-01-01') })
+    .where('userId', '=', away.id)
+    .execute();
+  await away.post('/me/busy', { start: '2027-01-07T11:00Z', end: '2027-01-18T00:00Z' });
+  const { id: bookingId } = await newBooking(customer, rated, { status: 'completed' });
+  await customer.post('/reviews', { bookingId, stars: 4 });
+
+  const page = await openApp(customer);
+  await expect(resultsOn(page)).toHaveText([
+    /Away.*Plumber.*New · 1\.0 km/,
+    /Praised.*4\.0 \(1\) · 2\.0 km/,
+    /Sparks/,
+  ]);
+  await expect(resultsOn(page).first()).toHaveAccessibleName(/Checked qualification/);
+  await expect(page.getByRole('button', { name: /^Next free/ })).toHaveText([
+    /Mon 18 Jan, 09:00/,
+    /tomorrow, 09:00/,
+    /today, 14:00/,
+  ]);
+  await expectAccessible(page);
+
+  await sortBy(page, 'Top rated');
+  await expect(resultsOn(page)).toHaveText([/Praised/, /Away/, /Sparks/]);
+  await sortBy(page, 'Earliest');
+  await expect(resultsOn(page)).toHaveText([/Sparks/, /Praised/, /Away/]);
+
+  await filter(page, 'switch', /Available this week/);
+  await expect(resultsOn(page)).toHaveText([/Sparks/, /Praised/]);
+  await filter(page, 'radio', '4.0+');
+  await expect(resultsOn(page)).toHaveText([/Praised/]);
+  await filter(page, 'button', 'Clear filters');
+
+  await page.getByRole('textbox').fill('new socket');
+  await expect(resultsOn(page)).toHaveText([/Sparks/]);
+  await page.getByRole('button', { name: 'Clear the search' }).click();
+  await page.getByRole('checkbox', { name: 'Plumber' }).click();
+  await expect(resultsOn(page)).toHaveText([/Praised/, /Away/]);
+  await filter(page, 'switch', /Checked only/);
+  await expect(resultsOn(page)).toHaveText([/Away/]);
+
+  await resultsOn(page).click();
+  await expect(page).toHaveURL(new RegExp(`/tradesperson/${away.id}\\?lat=${PARIS.lat}&lon=${PARIS.lon}`));
+});
