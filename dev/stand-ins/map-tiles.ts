@@ -15,12 +15,13 @@ interface Tile {
 }
 
 const TOWNS_A_TILE = 40;
+const FORMAT = { version: 2, extent: 4096 };
 
 let land: GeoJSONVT | undefined;
 
 export function landTile({ zoom, x, y }: Tile): Uint8Array {
   land ??= new GeoJSONVT(readLand());
-  return fromGeojsonVt({ land: land.getTile(zoom, x, y) ?? { features: [] } });
+  return fromGeojsonVt({ land: land.getTile(zoom, x, y) ?? { features: [] } }, FORMAT);
 }
 
 /** The tile's largest towns. */
@@ -37,7 +38,7 @@ export async function townTile(db: Db, { zoom, x, y }: Tile): Promise<Uint8Array
     geometry: { type: 'Point', coordinates },
     properties,
   }));
-  return fromGeojsonVt({ towns: geoJSONToTile({ type: 'FeatureCollection', features }, zoom, x, y) });
+  return fromGeojsonVt({ towns: geoJSONToTile({ type: 'FeatureCollection', features }, zoom, x, y) }, FORMAT);
 }
 
 function readLand(): MultiPolygon {

@@ -1,17 +1,20 @@
-import type { Position } from '@tradesman/contract/rules/distance';
+import { haversineKm, type Position } from '@tradesman/contract/rules/distance';
+import type { Box } from '@tradesman/contract/rules/map-grid';
 import { useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { Camera } from '../../device/maps';
-import { cameraOver, withinZoomLimits, type Circle, type MapSize } from './map-geometry';
+import { boxSeenBy, cameraOver, withinZoomLimits, type Circle, type MapSize } from './map-geometry';
 
 /** Where a map looks. The first three are undefined until it has been laid out. */
 export interface Viewport {
-  size: MapSize | undefined;
   /** Where the map was last sent. */
   target: Camera | undefined;
   /** Where it last came to rest. */
   seen: Camera | undefined;
+  inView: Box | undefined;
   goTo: (position: Position, zoomLevelsIn?: number) => void;
+  /** Shows all of the box, from at least a level closer. */
+  closeInOn: (box: Box) => void;
   onLayout: (event: LayoutChangeEvent) => void;
   onMove: (camera: Camera) => void;
 }
@@ -27,13 +30,22 @@ export function useViewport({ lat, lon, radiusKm }: Circle): Viewport {
   const [moves, setMoves] = useState({ home, target: home, seen: home });
   if (moves.home !== home) setMoves({ home, target: home, seen: home });
 
+  const { target, seen } = moves;
+
+  function goTo({ lat, lon }: Position, zoomLevelsIn = 0): void {
+    if (seen) setMoves({ ...moves, target: { lat, lon, zoom: withinZoomLimits(seen.zoom + zoomLevelsIn) } });
+  }
+
   return {
-    size: sizes?.latest,
-    target: moves.target,
-    seen: moves.seen,
-    goTo(position, zoomLevelsIn = 0) {
-      const zoom = withinZoomLimits((moves.seen?.zoom ?? 0) + zoomLevelsIn);
-      setMoves({ ...moves, target: { lat: position.lat, lon: position.lon, zoom } });
+    target,
+    seen,
+    inView: seen && sizes && boxSeenBy(seen, sizes.latest),
+    goTo,
+    closeInOn({ west, south, east, north }) {
+      if (!seen || !sizes) return;
+      const middle = { lat: (south + north) / 2, lon: (west + east) / 2 };
+      const radiusKm = haversineKm(middle, { lat: north, lon: east });
+      goTo(middle, Math.max(1, cameraOver({ ...middle, radiusKm }, sizes.latest).zoom - seen.zoom));
     },
     onLayout({ nativeEvent: { layout } }) {
       // A screen behind the one in front has no size in a browser.

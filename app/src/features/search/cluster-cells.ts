@@ -15,18 +15,21 @@ export interface Cluster extends Position {
 type Cell = MapCells['cells'][number];
 
 // In points. Clusters settle between their members, so this leaves room for a touch target each.
-const CLUSTER_RADIUS = 60;
+const CLUSTER_RADIUS = 64;
 
 /** Joins the server's cells whose pins would touch at this zoom. */
 export function clusterCells({ cells, cellDegrees }: MapCells, zoom: number): Cluster[] {
-  const index = new Supercluster<Cell>({ radius: CLUSTER_RADIUS, minZoom: zoom, maxZoom: zoom }).load(
+  // supercluster knows only whole zoom levels.
+  const level = Math.floor(zoom);
+  const radius = CLUSTER_RADIUS / 2 ** (zoom - level);
+  const index = new Supercluster<Cell>({ radius, minZoom: level, maxZoom: level }).load(
     cells.map((cell) => ({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: [cell.lon, cell.lat] },
       properties: cell,
     })),
   );
-  return index.getClusters([-180, -90, 180, 90], zoom).map(({ geometry, properties }) => {
+  return index.getClusters([-180, -90, 180, 90], level).map(({ geometry, properties }) => {
     const [lon = 0, lat = 0] = geometry.coordinates;
     const members =
       'cluster' in properties

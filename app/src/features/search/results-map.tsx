@@ -12,14 +12,12 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { SIZE, space } from '../../ui/tokens';
 import { MapFrame } from '../map/map-frame';
-import { boxSeenBy } from '../map/map-geometry';
 import { Pin } from '../map/pin';
 import { useViewport } from '../map/use-viewport';
 import { clusterCells, type Cluster } from './cluster-cells';
 import { PinCards } from './pin-cards';
 import { TRADE_ICONS } from './trade-chips';
 
-const ZOOM_LEVELS_A_TAP = 2;
 // The box asked for moves in steps of this many cells, so that a small pan needs no request.
 const CELLS_A_STEP = 4;
 
@@ -34,10 +32,9 @@ interface ResultsMapProps {
 export function ResultsMap({ filters, saysEmpty, onFail }: ResultsMapProps): ReactNode {
   const { t } = useTranslation('search');
   const viewport = useViewport(filters);
-  const { seen, size } = viewport;
-  const inView = seen && size && boxSeenBy(seen, size);
+  const { seen, inView } = viewport;
   const cells = useMapCells(filters, inView && wholeCells(inView, cellDegreesFor(inView) * CELLS_A_STEP));
-  const zoom = Math.floor(seen?.zoom ?? 0);
+  const zoom = seen?.zoom ?? 0;
   const clusters = useMemo(() => (cells.data ? clusterCells(cells.data, zoom) : []), [cells.data, zoom]);
 
   const search = JSON.stringify(filters);
@@ -46,7 +43,7 @@ export function ResultsMap({ filters, saysEmpty, onFail }: ResultsMapProps): Rea
 
   function toMarker(cluster: Cluster): MapMarker {
     const { key, lat, lon, count } = cluster;
-    const opens = cluster.samePlace || zoom >= ZOOM.max;
+    const opens = cluster.samePlace || zoom > ZOOM.max - 1;
     return {
       key,
       lat,
@@ -64,7 +61,7 @@ export function ResultsMap({ filters, saysEmpty, onFail }: ResultsMapProps): Rea
       ),
       button: {
         label: t(opens ? 'map.open' : 'map.cluster', { count }),
-        onPress: () => (opens ? setTapped({ cluster, search }) : viewport.goTo(cluster, ZOOM_LEVELS_A_TAP)),
+        onPress: () => (opens ? setTapped({ cluster, search }) : viewport.closeInOn(cluster.box)),
       },
     };
   }

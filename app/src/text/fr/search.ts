@@ -5,7 +5,7 @@ export const search: Translation<typeof english> = {
   title: 'Que faut-il réparer ?',
   box: {
     label: 'Rechercher des travaux, une compétence ou un nom',
-    placeholder: 'Fuite, chaudière, nouvelle prise…',
+    placeholder: 'Fuite, chaudière, prise…',
     clear: 'Effacer la recherche',
   },
   trade: 'Métier',
