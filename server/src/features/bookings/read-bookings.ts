@@ -7,7 +7,7 @@ import type { Caller } from '../../http/access';
 import { notFound } from '../../http/api-error';
 import { blockedBetween } from '../blocks/blocked-between';
 
-export interface StoredParty {
+interface StoredParty {
   id: string;
   displayName: string;
   photoId: string | null;
