@@ -135,3 +135,36 @@ test('busy time blocks part of a day or a run of days, until it is removed', asy
   await expect(shown(page, /12 Jan –/)).toBeHidden();
   expect(await freeTimes(plumber, '2027-01-14')).toContain('09:00');
 });
+
+test('pausing a profile leaves its base where it was, and a service can be repriced and removed', async ({
+  server,
+  openApp,
+}) => {
+  const plumber = await newTradesperson(server, { profile: { serviceRadiusKm: 17 } });
+  const before = await plumber.get('/me/profile');
+  const page = await openApp(plumber, '/pro/profile');
+
+  await page.getByRole('switch', { name: 'Taking bookings' }).click();
+  await tap(page, /^Time zone/);
+  await page.getByRole('textbox', { name: 'Search' }).fill('new york');
+  await tap(page, /^New York/, 'radio');
+  await tap(page, 'Save');
+  await shown(page, 'Profile saved').click();
+  expect(await plumber.get('/me/profile')).toEqual({
+    ...before,
+    active: false,
+    timezone: 'America/New_York',
+  });
+
+  await tap(page, 'Services', 'tab');
+  await tap(page, /^Fix a leak/);
+  await page.getByRole('textbox', { name: 'Price from' }).fill('');
+  await tap(page, 'Save');
+  await tap(page, /On quote/);
+  await tap(page, 'Remove');
+  await page
+    .getByRole('dialog', { name: 'Remove Fix a leak?' })
+    .getByRole('button', { name: 'Remove' })
+    .click();
+  await expect(shown(page, 'No services yet')).toBeVisible();
+});

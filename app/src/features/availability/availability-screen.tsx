@@ -107,7 +107,7 @@ function AvailabilityEditor({ saved }: { saved: Availability }): ReactNode {
           />
         </Card>
       </Section>
-      <Section title={t('betweenJobs')}>
+      <Section title={t('betweenJobs')} hint={t('travel.hint')}>
         <FormSelectField
           control={control}
           name="bufferMinutes"

@@ -12,7 +12,6 @@ import { MonthGrid } from '../../ui/month-grid';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { showToast } from '../../ui/toast';
 import { SaveSheet } from '../editing/save-sheet';
 import { busyForm, runAfterTap } from './busy-form';
 import { FormTimeField } from './time-field';
@@ -40,7 +39,6 @@ export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
     const added = await add.mutateAsync({ body });
     // Only the server can turn the time at the door into an instant.
     if (new Date(added.end) <= now) return setError('end', { message: t('passed') });
-    showToast('success', t('added'));
     onClose();
   });
 
@@ -64,7 +62,7 @@ export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
       <Field
         label={t(length.value)}
         hideLabel
-        hint={dotted(wholeDays && t('daysHint'), zoneNote)}
+        hint={dotted(zoneNote, wholeDays && t('daysHint'))}
         error={fieldState.error && t('daysHint')}
       >
         <MonthGrid

@@ -12,10 +12,10 @@ import { FormMultiChoiceChips } from '../../ui/form-fields';
 import { IconButton } from '../../ui/icon-button';
 import { X } from '../../ui/icons';
 import { Row } from '../../ui/row';
-import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { SwitchRow } from '../../ui/switch-row';
 import { space } from '../../ui/tokens';
+import { SaveSheet } from '../editing/save-sheet';
 import { sayPeriod, USUAL_DAY, weekOf, withBreak, type Period } from './periods';
 import { FormTimeField } from './time-field';
 
@@ -31,17 +31,21 @@ interface DaySheetProps {
 export function DaySheet({ weekday, periods: saved, onDone, onClose }: DaySheetProps): ReactNode {
   const { t } = useTranslation('availability');
   const formats = useFormats();
-  const { control, handleSubmit } = useSchemaForm(dayForm, { periods: saved, weekdays: [weekday] });
+  const { control, formState, handleSubmit } = useSchemaForm(dayForm, {
+    periods: saved,
+    weekdays: [weekday],
+  });
   const { fields, replace, remove } = useFieldArray({ control, name: 'periods' });
   const periods = useWatch({ control, name: 'periods' });
   const split = withBreak(periods);
 
   return (
-    <Sheet
-      visible
+    <SaveSheet
       title={formats.weekdayName(weekday, 'long')}
       onClose={onClose}
-      footer={<Button label={t('done')} onPress={handleSubmit((day) => onDone(day.weekdays, day.periods))} />}
+      formState={formState}
+      saveLabel={t('done')}
+      onSave={handleSubmit((day) => onDone(day.weekdays, day.periods))}
     >
       <Card divided>
         <SwitchRow
@@ -81,6 +85,6 @@ export function DaySheet({ weekday, periods: saved, onDone, onClose }: DaySheetP
         layout="grid"
         options={weekOf(formats).map((day) => ({ value: day, label: formats.weekdayName(day, 'short') }))}
       />
-    </Sheet>
+    </SaveSheet>
   );
 }

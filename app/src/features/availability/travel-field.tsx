@@ -34,7 +34,7 @@ function TravelField(field: TravelFieldProps): ReactNode {
   if (field.value && !WAYS.some(({ kmh }) => kmh === field.value)) {
     options.push({ value: field.value, label: t('own'), hint: t('speed', { kmh: field.value }) });
   }
-  return <RadioGroup label={t('label')} hint={t('hint')} options={options} {...field} />;
+  return <RadioGroup label={t('label')} options={options} {...field} />;
 }
 
 export const FormTravelField = bindToForm(TravelField);

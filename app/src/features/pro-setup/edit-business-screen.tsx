@@ -40,8 +40,8 @@ function BusinessEditor({ saved }: { saved: Profile | null }): ReactNode {
   const [editing, setEditing] = useState<{ saved?: Service }>();
   const needsService = useOwnServices().data?.items.length === 0;
   const { form, submit } = useProfileForm(saved, () => {
-    showToast('success', t('edit.saved'));
     if (needsService) setTab('services');
+    else showToast('success', t('edit.saved'));
   });
 
   const footers = {

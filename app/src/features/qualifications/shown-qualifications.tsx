@@ -13,7 +13,7 @@ export function ShownQualifications({ qualifications }: { qualifications: ShownQ
   if (qualifications.length === 0) return null;
   return (
     <Stack gap={2}>
-      {qualifications.map(({ id, kind, title, issuer, expiresOn, checkedOn }) => (
+      {qualifications.map(({ id, kind, title, issuer, checkedOn }) => (
         <Notice
           key={id}
           tone={checkedOn ? 'primary' : 'muted'}
@@ -23,11 +23,7 @@ export function ShownQualifications({ qualifications }: { qualifications: ShownQ
               ? t('shownChecked', { title, date: dateWithYear(checkedOn) })
               : t('shownDeclared', { title })
           }
-          message={dotted(
-            t(`kinds.${kind}`),
-            issuer,
-            expiresOn && t('validUntil', { date: dateWithYear(expiresOn) }),
-          )}
+          message={dotted(t(`kinds.${kind}`), issuer)}
         />
       ))}
     </Stack>

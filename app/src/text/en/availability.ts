@@ -46,7 +46,6 @@ export const availability = {
     hint: 'Block a job taken by phone, an appointment or a holiday.',
     none: 'No busy time ahead',
     add: 'Add busy time',
-    added: 'Busy time added',
     length: 'How long',
     part: 'Part of a day',
     days: 'Whole days',

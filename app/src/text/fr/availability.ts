@@ -49,7 +49,6 @@ export const availability: Translation<typeof english> = {
     hint: 'Bloquez un chantier pris par téléphone, un rendez-vous ou des congés.',
     none: 'Aucune indisponibilité à venir',
     add: 'Ajouter une indisponibilité',
-    added: 'Indisponibilité ajoutée',
     length: 'Durée',
     part: 'Quelques heures',
     days: 'Journées entières',

@@ -48,7 +48,7 @@ export const tradespeople: Translation<typeof english> = {
     savedBase: 'Votre adresse enregistrée',
     baseKind: 'S’agit-il d’un local professionnel ou d’un domicile ?',
     premises: 'Un local professionnel',
-    premisesHint: 'Les clients voient l’emplacement exact sur la carte.',
+    premisesHint: 'Les clients voient son emplacement exact.',
     home: 'Un domicile',
     homeHint: 'Les clients ne voient que le centre d’un carré de 500 m qui le contient.',
     radius: 'Rayon d’intervention',

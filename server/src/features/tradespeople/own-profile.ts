@@ -37,7 +37,7 @@ export async function saveProfile({
 }: Call<typeof tradespeopleApi.saveProfile>): Promise<Profile> {
   const timezone = knownZoneName(body.timezone);
   if (!timezone) throw invalidField('timezone', UNKNOWN_ZONE);
-  const profile = { ...body, timezone, baseLabel: body.baseLabel ?? null };
+  const profile = { ...body, timezone, baseLabel: body.baseLabel || null };
   return changeDiary(db, caller.id, now, async (trx) => {
     await trx
       .insertInto('profiles')
