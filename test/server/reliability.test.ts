@@ -16,7 +16,7 @@ async function requests(count: number) {
   }
   const move = (who, index, status) => who.patch(`/bookings/${ids[index]}/status`, { status });
   const figures = async () => (await customer.get(`/tradespeople/${plumber.id}`)).reliability;
-  return { customer, plumber, move, figures };
+  return { customer, plumber, ids, move, figures };
 }
 
 test('a job counts once its time has passed, and a customer’s cancellation never does', async () => {
@@ -36,6 +36,20 @@ test('a job counts once its time has passed, and a customer’s cancellation nev
   expect((await figures()).jobsKept).toEqual({ share: 4 / 5, sampleSize: 5 });
   server.clock.stopAt(mondayAt(17));
   expect((await figures()).jobsKept).toEqual({ share: 4 / 6, sampleSize: 6 });
+});
+
+test('a no-show counts against the tradesperson only if it was theirs and went undisputed', async () => {
+  const { customer, plumber, ids, move, figures } = await requests(7);
+  for (const index of ids.keys()) await move(plumber, index, 'confirmed');
+  server.clock.stopAt(mondayAt(17));
+  await customer.post(`/bookings/${ids[0]}/no-show`);
+  await plumber.post(`/bookings/${ids[1]}/no-show`);
+  await customer.post(`/bookings/${ids[2]}/no-show`);
+  await plumber.post(`/bookings/${ids[2]}/no-show/dispute`);
+  await plumber.patch(`/bookings/${ids[2]}/status`, { status: 'cancelled', reason: 'We missed each other.' });
+
+  await server.travelTo(mondayAt(17 + 48));
+  expect((await figures()).jobsKept).toEqual({ share: 4 / 5, sampleSize: 5 });
 });
 
 test('the time to answer is the median wait, in which an ignored request counts and a withdrawn one does not', async () => {

@@ -45,7 +45,9 @@ export function ProfileDetails({ tradesperson, from, onBook }: ProfileDetailsPro
       {skills.length > 0 && (
         <Row wrap role="group" aria-label={t('skills')}>
           {skills.map((skill) => (
-            <Badge key={skill} label={skill} />
+            <Stack key={skill} style={{ maxWidth: '100%' }}>
+              <Badge label={skill} />
+            </Stack>
           ))}
         </Row>
       )}

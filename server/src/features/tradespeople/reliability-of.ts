@@ -5,15 +5,14 @@ const SMALLEST_SAMPLE = sql.lit(5);
 // Recent conduct tells more than old, and a bounded sample costs the same after ten years as after one.
 const LARGEST_SAMPLE = sql.lit(200);
 
-/** A job that fell through on the customer's side counts neither way. */
+/** Which bookings count, and how, is decided by the generated columns `kept` and `minutes_to_answer`. */
 export function reliabilityOf(tradespersonId: string, now: Date): RawBuilder<Reliability> {
   return sql`json_build_object(
     'jobsKept', (
-      select json_build_object('share', avg((status <> 'cancelled')::int), 'sampleSize', count(*))
+      select json_build_object('share', avg(kept::int), 'sampleSize', count(*))
       from (
-        select status from bookings
-        where tradesperson_id = ${tradespersonId} and slot_end <= ${now}
-          and status_history -> 1 ->> 'status' = 'confirmed' and cancel_side is distinct from 'customer'
+        select kept from bookings
+        where tradesperson_id = ${tradespersonId} and slot_end <= ${now} and kept is not null
         order by slot_end desc limit ${LARGEST_SAMPLE}) promised
       having count(*) >= ${SMALLEST_SAMPLE}),
     'timeToAnswer', (
