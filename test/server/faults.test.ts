@@ -22,6 +22,7 @@ test(
       callers: 12,
       tradespeople: 3,
       faultMs: 0,
+      changesBetweenFaults: 20,
       hourMs: 20,
       drainQueue: false,
     };

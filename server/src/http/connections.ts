@@ -38,9 +38,19 @@ function refuseBrokenHttp(error: ConnectionError, socket: Socket): void {
 
 /** Closing waits for open requests, but neither for their kept-alive connections nor for ever. */
 export function closePromptly(http: FastifyInstance): void {
+  const { server } = http;
+  const sockets = new Set<Socket>();
+  for (const event of ['connection', 'secureConnection'])
+    server.on(event, (socket: Socket) => sockets.add(socket.once('close', () => sockets.delete(socket))));
+
+  function closeIdle(): void {
+    server.closeIdleConnections();
+    // Browsers connect ahead of need, and Node counts such a connection as busy.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+
   http.addHook('preClose', async () => {
-    const { server } = http;
-    const sweep = setInterval(() => server.closeIdleConnections(), 50).unref();
+    const sweep = setInterval(closeIdle, 50).unref();
     const deadline = setTimeout(() => server.closeAllConnections(), CLOSING_GRACE).unref();
     server.once('close', () => {
       clearInterval(sweep);

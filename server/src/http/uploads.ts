@@ -1,5 +1,5 @@
 import type { Endpoint } from '@tradesman/contract/api/endpoint';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import { ApiError } from './api-error';
 
 const MAX_BYTES_PER_SERVER = 400 * 2 ** 20;
@@ -25,6 +25,18 @@ export function acceptUploads(
     if (bytesOf(all) > MAX_BYTES_PER_SERVER || request.socket.destroyed) throw new ApiError('unavailable');
     underWay.add(request);
     reply.raw.once('close', () => underWay.delete(request));
+  });
+  scope.setErrorHandler<FastifyError>((error) => {
+    const megabytes = Number((maxBytes / 2 ** 20).toPrecision(2));
+    if (error.statusCode === 413)
+      throw new ApiError('too_large', {
+        message: { en: `This file is over ${megabytes} MB.`, fr: `Ce fichier dépasse ${megabytes} Mo.` },
+      });
+    if (error.statusCode === 415)
+      throw new ApiError('unsupported_type', {
+        message: { en: `Send it as ${type}.`, fr: `Envoyez-le au format ${type}.` },
+      });
+    throw error;
   });
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser(type === '*/*' ? '*' : type, { parseAs: 'buffer' }, (_request, bytes, done) =>

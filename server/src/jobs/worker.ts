@@ -50,11 +50,12 @@ async function workUntilFault(
     const fault = once(runner.events, 'worker:getJob:error', { signal }).then(([{ error }]) =>
       Promise.reject(error),
     );
+    // After a fault, stopping may never finish. A task that this cuts short is freed and run again.
     await Promise.race([runner.promise, fault]).finally(() =>
-      Promise.allSettled([runner.stop(), runner.promise]),
+      Promise.race([runner.stop().catch(() => {}), sleep(5 * SECOND, undefined, { ref: false })]),
     );
   } finally {
-    await pgPool.end();
+    void pgPool.end();
   }
 }
 

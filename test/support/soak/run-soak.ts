@@ -18,6 +18,8 @@ export interface SoakPlan {
   tradespeople: number;
   /** Each outage lasts this long, and until a caller has met it. As long a calm follows. */
   faultMs: number;
+  /** The calm also lasts until this many bookings and status changes have been acknowledged. */
+  changesBetweenFaults: number;
   /** How often the servers' clock moves on an hour. */
   hourMs: number;
   /** Waits at the end for queued mail, whose retries can be minutes apart. */
@@ -45,7 +47,8 @@ export async function runSoak(cluster: Cluster, db: Db, plan: SoakPlan) {
     const goal = count() + more;
     await Promise.all([sleep(plan.faultMs), until(what, () => count() >= goal)]);
   }
-  const whileBookingsSucceed = () => holdUntil('bookings succeed', () => ledger.statuses.length, 40);
+  const whileBookingsSucceed = () =>
+    holdUntil('bookings succeed', () => ledger.statuses.length, plan.changesBetweenFaults);
 
   async function inflictFaults() {
     for (let round = 0; round === 0 || ledger.attempts < plan.attempts; round++) {

@@ -69,7 +69,7 @@ export function createTraffic(cluster: Cluster, { customers, tradespeople }: Tow
   async function attemptBooking() {
     const [plan] = fc.sample(plans, { seed: seed * 1e6 + ledger.attempts++, numRuns: 1, unbiased: true });
     const { customer, tradesperson, halfHoursAhead, life, stars, reading } = plan!;
-    await send(customer, 'GET', reading);
+    if (ledger.attempts % 4 === 0) await send(customer, 'GET', reading);
 
     const slotStart = new Date(cluster.now() + 3 * HOUR + halfHoursAhead * 30 * MINUTE);
     const booking = await send(customer, 'POST', '/bookings', bookingRequest(tradesperson, { slotStart }));
