@@ -48,8 +48,8 @@ function AddressRow({ address }: { address: SavedAddress }): ReactNode {
   return (
     <ListRow
       icon={MapPin}
-      title={address.label || address.line}
-      detail={addressText(address)}
+      title={address.label || addressText(address)}
+      detail={address.label && addressText(address)}
       trailing={address.isDefault ? <Badge tone="primary" label={t('addresses.default')} /> : undefined}
       onPress={() => router.push(`/account/address?id=${address.id}`)}
     />

@@ -18,6 +18,8 @@ export function StreetPicture(): ReactNode {
         <Circle cx={304} cy={46} r={22} fill={colors.star} />
         <Path d="M250 72a11 11 0 0 1 4-21a16 16 0 0 1 30 1a10 10 0 0 1 4 20z" fill={colors.card} />
         <Path d="M30 56a9 9 0 0 1 3-18a14 14 0 0 1 26 1a9 9 0 0 1 4 17z" fill={colors.card} />
+        {/* Above the drawing, so it shows only on a tall screen. */}
+        <Path d="M186-44a10 10 0 0 1 4-19a15 15 0 0 1 28 1a9 9 0 0 1 4 18z" fill={colors.card} />
         <House x={14} floors={1} tone="waiting" />
         <House x={102} floors={2} tone="primary" />
         <House x={190} floors={1} tone="indigo" />
@@ -101,7 +103,8 @@ const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
     minHeight: space(40),
-    maxHeight: space(100),
+    maxHeight: space(110),
+    marginTop: space(2),
     borderRadius: RADIUS.sheet,
     overflow: 'hidden',
   },
