@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession, useUser } from '../../data/session';
 import { useSchemaForm } from '../../data/use-schema-form';
-import { FormTextField } from '../../ui/form-fields';
 import { goBack } from '../../ui/go-back';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
-import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT, LEADS_ON } from '../auth/credential-inputs';
 import { FormScreen } from './form-screen';
+import { EmailField, PasswordField } from './identity-fields';
 
 export function ChangeEmailScreen(): ReactNode {
   const { t } = useTranslation('account');
@@ -23,21 +22,8 @@ export function ChangeEmailScreen(): ReactNode {
   return (
     <FormScreen title={t('email.change')} form={form} submitLabel={t('save')} onSubmit={submit}>
       <Text color="muted">{t('email.use')}</Text>
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t('fields.email')}
-        {...EMAIL_INPUT}
-        {...LEADS_ON}
-        onSubmitEditing={() => form.setFocus('currentPassword')}
-      />
-      <FormTextField
-        control={form.control}
-        name="currentPassword"
-        label={t('fields.currentPassword')}
-        {...CURRENT_PASSWORD_INPUT}
-        onSubmitEditing={submit}
-      />
+      <EmailField next="currentPassword" />
+      <PasswordField name="currentPassword" next={submit} />
     </FormScreen>
   );
 }

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../data/session';
 import { useSchemaForm } from '../../data/use-schema-form';
-import { FormTextField } from '../../ui/form-fields';
 import { goBack } from '../../ui/go-back';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
-import { CURRENT_PASSWORD_INPUT, LEADS_ON, NEW_PASSWORD_INPUT } from '../auth/credential-inputs';
 import { FormScreen } from './form-screen';
+import { NewPasswordField, PasswordField } from './identity-fields';
 
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation('account');
@@ -23,22 +22,8 @@ export function ChangePasswordScreen(): ReactNode {
   return (
     <FormScreen title={t('password.change')} form={form} submitLabel={t('save')} onSubmit={submit}>
       <Text color="muted">{t('password.effect')}</Text>
-      <FormTextField
-        control={form.control}
-        name="currentPassword"
-        label={t('fields.currentPassword')}
-        {...CURRENT_PASSWORD_INPUT}
-        {...LEADS_ON}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t('fields.newPassword')}
-        hint={t('fields.newPasswordHint')}
-        {...NEW_PASSWORD_INPUT}
-        onSubmitEditing={submit}
-      />
+      <PasswordField name="currentPassword" next="password" />
+      <NewPasswordField next={submit} />
     </FormScreen>
   );
 }

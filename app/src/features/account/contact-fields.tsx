@@ -7,7 +7,7 @@ import type * as z from 'zod';
 import { useUser } from '../../data/session';
 import { useDevice } from '../../device/device';
 import { FormTextField } from '../../ui/form-fields';
-import { LEADS_ON } from '../auth/credential-inputs';
+import { NameField } from './identity-fields';
 
 export const contactSchema = accountApi.update.body.pick({ displayName: true, phone: true, region: true });
 type Contact = z.input<typeof contactSchema>;
@@ -23,19 +23,10 @@ export function useStoredContact(): Contact {
 export function ContactFields(): ReactNode {
   const { t } = useTranslation('account');
   const { role } = useUser();
-  const { control, setFocus } = useFormContext<Contact>();
+  const { control } = useFormContext<Contact>();
   return (
     <>
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('fields.name')}
-        hint={t(`fields.nameHint.${role}`)}
-        autoComplete="name"
-        autoCapitalize="words"
-        {...LEADS_ON}
-        onSubmitEditing={() => setFocus('phone')}
-      />
+      <NameField role={role} next="phone" />
       <FormTextField
         control={control}
         name="phone"

@@ -9,7 +9,7 @@ import { FormTextField } from '../../ui/form-fields';
 import { Notice } from '../../ui/notice';
 import { showToast } from '../../ui/toast';
 import { FormScreen } from '../account/form-screen';
-import { NEW_PASSWORD_INPUT } from './credential-inputs';
+import { NewPasswordField } from '../account/identity-fields';
 
 interface Props {
   email: string;
@@ -50,14 +50,7 @@ export function NewPasswordStep({ email, onChanged, onBack }: Props): ReactNode 
         autoComplete="one-time-code"
         autoFocus
       />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t('fields.newPassword')}
-        hint={t('fields.newPasswordHint')}
-        {...NEW_PASSWORD_INPUT}
-        onSubmitEditing={submit}
-      />
+      <NewPasswordField next={submit} />
     </FormScreen>
   );
 }

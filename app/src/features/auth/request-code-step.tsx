@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../data/session';
 import { useSchemaForm } from '../../data/use-schema-form';
-import { FormTextField } from '../../ui/form-fields';
 import { Text } from '../../ui/text';
 import { FormScreen } from '../account/form-screen';
-import { EMAIL_INPUT } from './credential-inputs';
+import { EmailField } from '../account/identity-fields';
 
 interface Props {
   email: string;
@@ -32,14 +31,7 @@ export function RequestCodeStep({ email, onSent, onBack }: Props): ReactNode {
       onSubmit={submit}
     >
       <Text color="muted">{t('reset.intro')}</Text>
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t('fields.email')}
-        {...EMAIL_INPUT}
-        autoFocus
-        onSubmitEditing={submit}
-      />
+      <EmailField autoFocus next={submit} />
     </FormScreen>
   );
 }

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useEnter } from '../../data/auth';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { Button } from '../../ui/button';
-import { FormTextField } from '../../ui/form-fields';
 import { Notice } from '../../ui/notice';
 import { FormScreen } from '../account/form-screen';
-import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT, LEADS_ON } from './credential-inputs';
+import { EmailField, PasswordField } from '../account/identity-fields';
 import { NewPasswordStep } from './new-password-step';
 import { RequestCodeStep } from './request-code-step';
 
@@ -47,21 +46,8 @@ export function SignInScreen({ reason }: { reason?: string }): ReactNode {
   return (
     <FormScreen title={t('signIn.title')} form={form} submitLabel={t('signIn.title')} onSubmit={submit}>
       <Notice message={reason} />
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t('fields.email')}
-        {...EMAIL_INPUT}
-        {...LEADS_ON}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t('fields.password')}
-        {...CURRENT_PASSWORD_INPUT}
-        onSubmitEditing={submit}
-      />
+      <EmailField next="password" />
+      <PasswordField name="password" next={submit} />
       <Button variant="quiet" label={t('signIn.forgot')} onPress={() => setStep('requestCode')} />
     </FormScreen>
   );

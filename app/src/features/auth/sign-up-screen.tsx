@@ -9,13 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { useEnter } from '../../data/auth';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { Button } from '../../ui/button';
-import { FormRadioGroup, FormTextField } from '../../ui/form-fields';
+import { FormRadioGroup } from '../../ui/form-fields';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { FormScreen } from '../account/form-screen';
+import { EmailField, NameField, NewPasswordField } from '../account/identity-fields';
 import { useServiceLinks } from '../account/use-service-links';
-import { EMAIL_INPUT, LEADS_ON, NEW_PASSWORD_INPUT } from './credential-inputs';
 
 const ROLE_ICONS = { customer: House, tradesperson: Wrench };
 
@@ -28,7 +28,7 @@ const schema = authApi.signUp.body.refine(
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation('account');
   const form = useSchemaForm(schema, { role: 'customer', displayName: '', email: '', password: '' });
-  const { control, setFocus } = form;
+  const { control } = form;
   const role = useWatch({ control, name: 'role' });
   const signUp = useEnter(authApi.signUp);
   const submit = form.submitTo((body) => signUp({ body }));
@@ -46,32 +46,9 @@ export function SignUpScreen(): ReactNode {
           icon: ROLE_ICONS[value],
         }))}
       />
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('fields.name')}
-        hint={t(`fields.nameHint.${role}`)}
-        autoComplete="name"
-        autoCapitalize="words"
-        {...LEADS_ON}
-        onSubmitEditing={() => setFocus('email')}
-      />
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('fields.email')}
-        {...EMAIL_INPUT}
-        {...LEADS_ON}
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <FormTextField
-        control={control}
-        name="password"
-        label={t('fields.password')}
-        hint={t('fields.newPasswordHint')}
-        {...NEW_PASSWORD_INPUT}
-        onSubmitEditing={submit}
-      />
+      <NameField role={role} next="email" />
+      <EmailField next="password" />
+      <NewPasswordField label={t('fields.password')} next={submit} />
       <SmallPrint />
     </FormScreen>
   );
