@@ -14,7 +14,7 @@ export function RadioRow({ option, checked, onPress }: RadioRowProps): ReactNode
   const colors = useColors();
   const ring = checked
     ? { borderWidth: 7, borderColor: colors.primary }
-    : { borderColor: colors.fieldOutline };
+    : { borderColor: colors.strongOutline };
   return (
     <ListRow
       role="radio"

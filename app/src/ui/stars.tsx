@@ -8,7 +8,12 @@ export const ONE_TO_FIVE = [1, 2, 3, 4, 5] as const;
 
 export function StarIcon({ lit = true, size = 'small' }: { lit?: boolean; size?: IconSize }): ReactNode {
   return (
-    <Icon icon={Star} size={size} color={lit ? 'starEdge' : 'fieldOutline'} fill={lit ? 'star' : undefined} />
+    <Icon
+      icon={Star}
+      size={size}
+      color={lit ? 'starEdge' : 'strongOutline'}
+      fill={lit ? 'star' : undefined}
+    />
   );
 }
 

@@ -24,7 +24,7 @@ export function SwitchRow({ label, hint, value, onChange, icon, disabled }: Swit
       detail={hint}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, { backgroundColor: value ? colors.primary : colors.fieldOutline }]}>
+        <View style={[styles.track, { backgroundColor: value ? colors.primary : colors.strongOutline }]}>
           <View style={[styles.thumb, value && styles.on, { backgroundColor: colors.card }]} />
         </View>
       }

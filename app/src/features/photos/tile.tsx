@@ -24,7 +24,7 @@ export function Tile({ action, removal, vacant, children }: TileProps): ReactNod
   const colors = useColors();
   const face = [
     styles.face,
-    vacant ? [styles.vacant, { borderColor: colors.fieldOutline }] : { backgroundColor: colors.mutedTint },
+    vacant ? [styles.vacant, { borderColor: colors.strongOutline }] : { backgroundColor: colors.mutedTint },
   ];
   return (
     <View>
