@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { OutgoingHttpHeaders } from 'node:http';
 import { finished } from 'node:stream';
 import type { notificationsApi } from '@tradesman/contract/api/notifications';
-import { sql } from 'kysely';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
+import { clearChannel, recordChannel } from './channels';
 
 export async function openStream({
   db,
@@ -13,23 +12,11 @@ export async function openStream({
   reply,
 }: Call<typeof notificationsApi.stream>): Promise<void> {
   const { sessionId } = caller;
-  const channelId = randomUUID();
-  const { numAffectedRows } = await sql`
-    insert into channels (session_id, id)
-    select id, ${channelId} from sessions where id = ${sessionId} for key share
-    on conflict (session_id) do update set id = excluded.id`.execute(db);
-  if (!numAffectedRows) throw new ApiError('unauthenticated');
-  if (!streams.listening) throw new ApiError('unavailable');
-
+  const channel = await recordChannel(db, sessionId);
+  if (!channel) throw new ApiError('unauthenticated');
   const response = reply.raw;
-  finished(response, () => {
-    // When the server drops every stream at once, the devices are about to reconnect and replace their channels.
-    // A channel left behind costs no more than a minute's wait for its alerts.
-    if (!streams.listening) return;
-    sql`delete from channels where session_id = ${sessionId} and id = ${channelId}`
-      .execute(db)
-      .catch(() => {});
-  });
+  finished(response, () => void clearChannel(db, channel));
+  if (!streams.listening) throw new ApiError('unavailable');
 
   // The second header stops nginx from holding events back.
   reply
