@@ -3,7 +3,7 @@ import { button } from './booking-screens';
 import { field, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
-test('check 8: after 4 stars the profile shows the review, and Leave review is gone from the booking', async ({
+test('acceptance check 8: after 4 stars the profile shows the review, and Leave review is gone from the booking', async ({
   server,
   openApp,
 }) => {

@@ -1,5 +1,8 @@
 import type { KeyboardEvent } from 'react';
-import type { Role } from 'react-native';
+import { Platform, type Role } from 'react-native';
+
+/** Lets the keyboard reach a scroller that holds no control. */
+export const SCROLLER_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
 const ARROW_STEPS: Partial<Record<string, number>> = {
   ArrowLeft: -1,

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { SCROLLER_TAB_INDEX } from './browser-keys';
 import { ErrorState } from './error-state';
 import { Loaded, type QueryState } from './loaded';
 import { Skeleton } from './skeleton';
@@ -45,6 +46,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   return (
     <FlatList
       data={items}
+      tabIndex={SCROLLER_TAB_INDEX}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
         <Stack style={{ paddingBottom: space(gap) }}>{renderItem(item, index, items)}</Stack>

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCROLLER_TAB_INDEX } from './browser-keys';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { Stack } from './stack';
 import { SIZE, space, useColors } from './tokens';
@@ -44,6 +45,7 @@ export function Screen(props: ScreenProps): ReactNode {
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          tabIndex={SCROLLER_TAB_INDEX}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
