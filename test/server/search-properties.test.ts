@@ -6,6 +6,7 @@ import {
   newCustomer,
   newTradesperson,
   PARIS,
+  THURSDAY_NOON,
   type Person,
   type Tradesperson,
 } from '../support/people';
@@ -97,6 +98,12 @@ type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
 
 const iso = (ahead: number) => new Date(server.clock.now().getTime() + ahead).toISOString();
 
+/** Round and round 85 days, which hold a clock change and are too few for a token to lapse. */
+function moveClock(span: number) {
+  const [first, lap] = [Date.parse(THURSDAY_NOON), 85 * DAY];
+  server.clock.stopAt(new Date(first + ((Date.parse(iso(span)) - first + lap) % lap)));
+}
+
 /** Refusals, such as of a door outside the area, are part of life here: search must be right either way. */
 async function play({ action, nth, door, span, ...rest }: Step, pro: Tradesperson, customer: Person) {
   const days = { from: iso(-DAY).slice(0, 10), to: iso(9 * DAY).slice(0, 10) };
@@ -106,7 +113,7 @@ async function play({ action, nth, door, span, ...rest }: Step, pro: Tradesperso
   const setStatus = (id: string, status: string) =>
     pro.send('PATCH', `/bookings/${id}/status`, { status, reason: 'The van broke down.' });
 
-  if (action === 'wait') server.clock.stopAt(new Date(iso(rest.backwards ? -span : span)));
+  if (action === 'wait') moveClock(rest.backwards ? -span : span);
   else if (action === 'hours') await pro.put('/me/availability', rest.availability);
   else if (action === 'busy')
     await pro.post('/me/busy', { start: iso(nth * HOUR), end: iso(2 * HOUR + span) });

@@ -7,6 +7,10 @@ import { GlMarker } from './gl-marker';
 setWorkerUrl('/app/map/maplibre-gl-worker.mjs');
 const STYLESHEET = '/app/map/maplibre-gl.css';
 
+const LEGIBLE_CREDIT = `
+  .maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib { background: white; color: black; font-size: 11px }
+  .maplibregl-map .maplibregl-ctrl-attrib a { text-decoration: underline }`;
+
 export function GlMap(props: MapViewProps): ReactNode {
   const { styleUrl, label, camera, interactive, markers, area, areaColor } = props;
   const container = useRef<HTMLDivElement>(null);
@@ -72,9 +76,9 @@ export function GlMap(props: MapViewProps): ReactNode {
     <>
       <link rel="stylesheet" href={STYLESHEET} precedence="map" />
       <style href="map-credit" precedence="map">
-        {'.maplibregl-ctrl.maplibregl-ctrl-attrib a { text-decoration: underline }'}
+        {LEGIBLE_CREDIT}
       </style>
-      <div ref={container} style={{ position: 'absolute', inset: 0, color: 'black' }} />
+      <div ref={container} style={{ position: 'absolute', inset: 0 }} />
       {map && markers.map((marker) => <GlMarker key={marker.key} map={map} marker={marker} />)}
     </>
   );

@@ -31,6 +31,7 @@ export function useViewport({ lat, lon, radiusKm }: Circle): Viewport {
   if (moves.home !== home) setMoves({ home, target: home, seen: home });
 
   const { target, seen } = moves;
+  const inView = useMemo(() => seen && sizes && boxSeenBy(seen, sizes.latest), [seen, sizes]);
 
   function goTo({ lat, lon }: Position, zoomLevelsIn = 0): void {
     if (seen) setMoves({ ...moves, target: { lat, lon, zoom: withinZoomLimits(seen.zoom + zoomLevelsIn) } });
@@ -39,7 +40,7 @@ export function useViewport({ lat, lon, radiusKm }: Circle): Viewport {
   return {
     target,
     seen,
-    inView: seen && sizes && boxSeenBy(seen, sizes.latest),
+    inView,
     goTo,
     closeInOn({ west, south, east, north }) {
       if (!seen || !sizes) return;

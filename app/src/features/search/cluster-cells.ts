@@ -18,7 +18,7 @@ type Cell = MapCells['cells'][number];
 const CLUSTER_RADIUS = 64;
 
 /** Joins the server's cells whose pins would touch at this zoom. */
-export function clusterCells({ cells, cellDegrees }: MapCells, zoom: number): Cluster[] {
+export function clusterCells({ cells, cellDegrees }: MapCells, zoom: number, inView: Box): Cluster[] {
   // supercluster knows only whole zoom levels.
   const level = Math.floor(zoom);
   const radius = CLUSTER_RADIUS / 2 ** (zoom - level);
@@ -29,7 +29,8 @@ export function clusterCells({ cells, cellDegrees }: MapCells, zoom: number): Cl
       properties: cell,
     })),
   );
-  return index.getClusters([-180, -90, 180, 90], level).map(({ geometry, properties }) => {
+  const shown = index.getClusters([inView.west, inView.south, inView.east, inView.north], level);
+  return shown.map(({ geometry, properties }) => {
     const [lon = 0, lat = 0] = geometry.coordinates;
     const members =
       'cluster' in properties

@@ -35,11 +35,20 @@ export function ResultsMap({ filters, saysEmpty, onFail }: ResultsMapProps): Rea
   const { seen, inView } = viewport;
   const cells = useMapCells(filters, inView && wholeCells(inView, cellDegreesFor(inView) * CELLS_A_STEP));
   const zoom = seen?.zoom ?? 0;
-  const clusters = useMemo(() => (cells.data ? clusterCells(cells.data, zoom) : []), [cells.data, zoom]);
+  const clusters = useMemo(
+    () => (cells.data && inView ? clusterCells(cells.data, zoom, inView) : []),
+    [cells.data, zoom, inView],
+  );
 
   const search = JSON.stringify(filters);
   const [tapped, setTapped] = useState<{ cluster: Cluster; search: string }>();
   const opened = tapped?.search === search ? tapped.cluster : undefined;
+
+  function open(cluster: Cluster): void {
+    setTapped({ cluster, search });
+    // Otherwise its card could cover it.
+    viewport.goTo(cluster);
+  }
 
   function toMarker(cluster: Cluster): MapMarker {
     const { key, lat, lon, count } = cluster;
@@ -61,7 +70,7 @@ export function ResultsMap({ filters, saysEmpty, onFail }: ResultsMapProps): Rea
       ),
       button: {
         label: t(opens ? 'map.open' : 'map.cluster', { count }),
-        onPress: () => (opens ? setTapped({ cluster, search }) : viewport.closeInOn(cluster.box)),
+        onPress: () => (opens ? open(cluster) : viewport.closeInOn(cluster.box)),
       },
     };
   }
