@@ -128,6 +128,21 @@ it('allows for the journey to the search point, and counts exactly 7 × 24 hours
   );
 });
 
+it('finds a slot in a full diary once midnight opens another day, with or without the minute job', async () => {
+  const here = { lat: 60, lon: 0, sort: 'earliest' };
+  const full = await newTradesperson(server, at(60, 0));
+  await full.post('/me/busy', { start: '2027-01-07T11:00Z', end: '2027-03-09T00:00Z' });
+
+  await server.travelTo('2027-01-07T22:59:59Z');
+  expect(await search(here)).toMatchObject([{ nextFreeSlot: null }]);
+  server.clock.stopAt(new Date('2027-01-07T23:00:00Z'));
+  expect(await search(here)).toMatchObject([{ nextFreeSlot: '2027-03-09T08:00:00.000Z' }]);
+  await server.travelTo('2027-01-07T23:00:00Z');
+  expect(await search(here)).toMatchObject([{ nextFreeSlot: '2027-03-09T08:00:00.000Z' }]);
+  server.clock.stopAt(new Date('2027-01-07T22:59:59Z'));
+  expect(await search(here)).toMatchObject([{ nextFreeSlot: null }]);
+});
+
 it('counts neighbours in one cell of the map, and parts them as the box shrinks', async () => {
   for (const lat of [50.0001, 50.0001, 50.002]) await newTradesperson(server, at(lat, 0.001));
   const cells = async (box = {}) =>
