@@ -5,6 +5,7 @@ import { phoneAlerts } from './src/device/phone/alerts';
 import { phoneFiles } from './src/device/phone/files';
 import { phoneLocation } from './src/device/phone/location';
 import { phoneMaps } from './src/device/phone/maps';
+import { createPhoneMonitoring } from './src/device/phone/monitoring';
 import { createPhoneNetwork } from './src/device/phone/network';
 import { phonePhotos } from './src/device/phone/photos';
 import { phoneSecrets } from './src/device/phone/secrets';
@@ -26,4 +27,5 @@ start({
   maps: phoneMaps,
   alerts: phoneAlerts,
   createPushChannel: createEventStreamChannel,
+  monitoring: createPhoneMonitoring({ trackRejections: !__DEV__ }),
 });

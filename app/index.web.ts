@@ -7,6 +7,7 @@ import { browserAlerts } from './src/device/browser/alerts';
 import { browserFiles } from './src/device/browser/files';
 import { browserLocation } from './src/device/browser/location';
 import { browserMaps } from './src/device/browser/maps';
+import { browserMonitoring } from './src/device/browser/monitoring';
 import { browserNetwork } from './src/device/browser/network';
 import { browserPhotos } from './src/device/browser/photos';
 import { createEventStreamChannel } from './src/device/event-stream-channel';
@@ -32,6 +33,7 @@ start({
   maps: browserMaps,
   alerts: browserAlerts,
   createPushChannel: createEventStreamChannel,
+  monitoring: browserMonitoring,
 });
 
 // The build adds a service worker, so that the app loads with no network.

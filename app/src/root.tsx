@@ -2,6 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { SessionProvider } from './data/session-provider';
 import { DeviceContext, type Device } from './device/device';
+import { ErrorReporting } from './features/monitoring/error-reporting';
 import { TextProvider } from './text/text-provider';
 
 interface Props {
@@ -14,7 +15,7 @@ export function Root({ device, routes }: Props): ReactNode {
     <DeviceContext value={device}>
       <TextProvider locale={device.locale}>
         <SessionProvider>
-          <ExpoRoot context={routes} />
+          <ExpoRoot context={routes} wrapper={ErrorReporting} />
         </SessionProvider>
       </TextProvider>
     </DeviceContext>

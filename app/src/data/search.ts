@@ -8,11 +8,12 @@ import {
 } from '@tradesman/contract/api/search';
 import type { Box } from '@tradesman/contract/rules/map-grid';
 import { useOnline } from './connection';
+import { useCountUsage } from './monitoring';
 import { KEPT_OFFLINE, usePages, useRead, type Pages } from './use-endpoint';
 
 export function useSearch(query: SearchFilters & { sort?: SearchSort }): Pages<SearchResult> {
   const online = useOnline();
-  return usePages(
+  const results = usePages(
     searchApi.list,
     { query },
     {
@@ -22,6 +23,10 @@ export function useSearch(query: SearchFilters & { sort?: SearchSort }): Pages<S
       ...(online && { placeholderData: keepPreviousData }),
     },
   );
+  const answered = results.isSuccess && results.fetchStatus === 'idle' && results.isFetchedAfterMount;
+  const outcome = results.data?.pages[0]?.items.length ? 'search_with_results' : 'search_without_result';
+  useCountUsage(answered ? outcome : undefined, JSON.stringify({ ...query, sort: undefined }));
+  return results;
 }
 
 export function useMatchesIn(box: Box, filters: SearchFilters): Pages<SearchResult> {

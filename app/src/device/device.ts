@@ -4,6 +4,7 @@ import type { Files } from './files';
 import type { DeviceLocale } from './locale';
 import type { Locator } from './location';
 import type { Maps } from './maps';
+import type { Monitoring } from './monitoring';
 import type { Network } from './network';
 import type { Photos } from './photos';
 import type { CreatePushChannel } from './push-channel';
@@ -24,6 +25,7 @@ export interface Device {
   maps: Maps;
   alerts: Alerts;
   createPushChannel: CreatePushChannel;
+  monitoring: Monitoring;
 }
 
 export const DeviceContext = createContext<Device>(null as never);

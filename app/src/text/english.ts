@@ -5,6 +5,7 @@ import { common } from './en/common';
 import { day } from './en/day';
 import { messages } from './en/messages';
 import { moderation } from './en/moderation';
+import { monitoring } from './en/monitoring';
 import { notifications } from './en/notifications';
 import { photos } from './en/photos';
 import { places } from './en/places';
@@ -23,6 +24,7 @@ export const english = {
   day,
   messages,
   moderation,
+  monitoring,
   notifications,
   photos,
   places,

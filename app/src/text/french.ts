@@ -5,6 +5,7 @@ import { common } from './fr/common';
 import { day } from './fr/day';
 import { messages } from './fr/messages';
 import { moderation } from './fr/moderation';
+import { monitoring } from './fr/monitoring';
 import { notifications } from './fr/notifications';
 import { photos } from './fr/photos';
 import { places } from './fr/places';
@@ -23,6 +24,7 @@ export const french = {
   day,
   messages,
   moderation,
+  monitoring,
   notifications,
   photos,
   places,

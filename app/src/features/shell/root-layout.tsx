@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { DefaultTheme, Slot, ThemeProvider } from 'expo-router';
+import { DefaultTheme, Slot, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { createQueryClient } from '../../data/query-client';
 import { Toasts } from '../../ui/toast';
 import { useColors } from '../../ui/tokens';
@@ -14,6 +14,7 @@ export function RootLayout(): ReactNode {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page],
   );
+  useEffect(() => SplashScreen.hide(), []);
   return (
     <QueryClientProvider client={signedOutQueries}>
       <ThemeProvider value={theme}>

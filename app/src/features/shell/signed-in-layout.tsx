@@ -1,6 +1,7 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { Redirect, Stack, usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useCountUsage } from '../../data/monitoring';
 import { offlineCacheOf } from '../../data/offline-cache';
 import { createQueryClient } from '../../data/query-client';
 import { useAccount, useSession } from '../../data/session';
@@ -38,6 +39,7 @@ function AccountQueries({ children }: { children: ReactNode }): ReactNode {
 
 function Screens(): ReactNode {
   useKeepUserInStep();
+  useCountUsage('app_opened');
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
