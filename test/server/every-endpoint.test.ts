@@ -17,8 +17,8 @@ const OPEN_TO_ANYONE = [
   'POST /unsubscribe/:id',
 ];
 
-/** These name only what every account may see, such as a tradesperson. */
-const TAKE_PUBLIC_IDS = /^(GET \/tradespeople\/|POST \/bookings$)/;
+/** These name only what every account may see, such as a tradesperson, or may block. */
+const TAKE_PUBLIC_IDS = /^(GET \/tradespeople\/|POST \/bookings$|\w+ \/me\/blocks\/)/;
 
 const server = useServer();
 let owners: Scene;

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { newBooking, newCustomer, newTradesperson, type Person } from './people';
+import { newOperator } from './qualifications';
 import type { TestServer } from './test-server';
 
 async function upload(person: Person): Promise<string> {
@@ -63,8 +64,20 @@ export async function livedInPair(server: TestServer) {
     status: 'confirmed',
     slotStart: '2027-01-13T09:00Z',
   });
-  for (const person of [customer, pro]) {
-    await person.post(`/bookings/${upcoming.id}/messages`, { text: names });
+  const operator = await newOperator(server);
+  await operator.post('/reports', { kind: 'reply', targetId: review.id, reason: 'privacy' });
+  await operator.put(`/operator/reviews/${review.id}/hidden`, { reason: names });
+  await operator.delete(`/operator/reviews/${review.id}/hidden`);
+  for (const [person, other] of [
+    [customer, pro],
+    [pro, customer],
+  ] as const) {
+    const message = await person.post(`/bookings/${upcoming.id}/messages`, { text: names });
+    const upheld = await other.post('/reports', { kind: 'message', targetId: message.id, reason: 'spam' });
+    await operator.put(`/operator/reports/${upheld.id}/outcome`, { outcome: 'upheld' });
+    const note = `${names}, ${person.user.role}-complaint${n}x`;
+    await person.post('/reports', { kind: 'profile', targetId: other.id, reason: 'other', note });
+    await person.put(`/me/blocks/${operator.id}`);
     await server.anonymous.post('/auth/reset', { email: person.email });
   }
 
@@ -77,6 +90,7 @@ export async function livedInPair(server: TestServer) {
       shown: [`Ottoline${n}`, `Vasseur${n}`, job.description, idOf(portrait), idOf(jobPhoto)],
       withheld: [
         customer.email,
+        `customer-complaint${n}x`,
         `63998100${n}`,
         `label${n}x`,
         job.addressLine,
@@ -96,7 +110,14 @@ export async function livedInPair(server: TestServer) {
         ...Object.values(base).map(digits),
         idOf(proPortrait),
       ],
-      withheld: [pro.email, `63998200${n}`, `dentist${n}x`, licence.number, idOf(licencePhoto)],
+      withheld: [
+        pro.email,
+        `tradesperson-complaint${n}x`,
+        `63998200${n}`,
+        `dentist${n}x`,
+        licence.number,
+        idOf(licencePhoto),
+      ],
     },
   };
 }

@@ -35,9 +35,15 @@ export async function setScene(server: Stage) {
     status: 'completed',
     slotStart: '2027-01-12T09:00:00Z',
   });
+  const message = await tradesperson.post(`/bookings/${confirmed.id}/messages`, { text: 'See you then.' });
 
   const examples: Examples = {
-    ids: { tradespeople: tradesperson.id, bookings: confirmed.id },
+    ids: {
+      tradespeople: tradesperson.id,
+      bookings: confirmed.id,
+      blocks: tradesperson.id,
+      accounts: customer.id,
+    },
     fields: {
       date: '2027-01-20',
       'date-time': '2027-01-13T09:00:00Z',
@@ -59,6 +65,7 @@ export async function setScene(server: Stage) {
       serviceId: tradesperson.serviceId,
       slotStart: '2027-01-13T09:00:00Z',
       bookingId: completed.id,
+      targetId: message.id,
       'PUT /me/push-token token': `ExponentPushToken[${customer.id}]`,
       'PATCH /bookings/:id/status status': 'in_progress',
     },

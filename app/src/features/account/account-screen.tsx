@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import AtSign from 'lucide-react-native/icons/at-sign';
+import Ban from 'lucide-react-native/icons/ban';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSavedAddresses } from '../../data/saved-addresses';
@@ -22,9 +24,9 @@ import { DeleteAccountButton } from './delete-account-button';
 import { NotificationsSwitch } from './notifications-switch';
 
 export function AccountScreen(): ReactNode {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'moderation']);
   const { signOut } = useSession();
-  const { role, displayName, photoUrl, email, suspensionReason } = useUser();
+  const { role, displayName, photoUrl, email, isOperator, suspensionReason } = useUser();
   const defaultAddress = useSavedAddresses().data?.items[0];
 
   return (
@@ -47,6 +49,20 @@ export function AccountScreen(): ReactNode {
           />
         )}
         <NotificationsSwitch />
+        <ListRow
+          strong
+          icon={Ban}
+          title={t('moderation:blocked.title')}
+          onPress={() => router.push('/account/blocked')}
+        />
+        {isOperator && (
+          <ListRow
+            strong
+            icon={ShieldCheck}
+            title={t('moderation:operator.title')}
+            onPress={() => router.push('/operator')}
+          />
+        )}
       </Card>
       {role === 'tradesperson' && <BusinessSection />}
       <Section title={t('signingIn')}>

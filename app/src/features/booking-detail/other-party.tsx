@@ -13,6 +13,7 @@ import { Stack } from '../../ui/stack';
 import { showToast } from '../../ui/toast';
 import { useBookingWords } from '../bookings/use-booking-words';
 import { MessagesButton } from '../messages/messages-button';
+import { PersonMenu } from '../moderation/person-menu';
 import { PersonAvatar } from '../photos/person-avatar';
 
 export function OtherParty({ booking }: { booking: Booking }): ReactNode {
@@ -43,6 +44,7 @@ export function OtherParty({ booking }: { booking: Booking }): ReactNode {
             onPress={() => Linking.openURL(`tel:${phone}`).catch(() => showToast('info', phone))}
           />
         )}
+        <PersonMenu person={{ id, displayName, deleted }} />
       </Row>
     </Card>
   );

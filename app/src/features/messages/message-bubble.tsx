@@ -45,6 +45,6 @@ export function MessageBubble({ message, own, otherName }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   bubble: { maxWidth: '82%', borderRadius: RADIUS.card },
-  own: { alignSelf: 'flex-end', borderBottomEndRadius: space(1) },
-  theirs: { alignSelf: 'flex-start', borderBottomStartRadius: space(1), borderWidth: 1 },
+  own: { marginStart: 'auto', borderBottomEndRadius: space(1) },
+  theirs: { borderBottomStartRadius: space(1), borderWidth: 1 },
 });

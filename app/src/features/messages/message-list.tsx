@@ -1,4 +1,5 @@
 import type { Message } from '@tradesman/contract/api/messages';
+import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,9 @@ import { FlatList } from 'react-native';
 import type { MessagePages } from '../../data/messages';
 import { useUser } from '../../data/session';
 import { EmptyState } from '../../ui/empty-state';
+import { IconButton } from '../../ui/icon-button';
 import { Loaded } from '../../ui/loaded';
+import { Row } from '../../ui/row';
 import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
 import { space } from '../../ui/tokens';
@@ -20,11 +23,13 @@ interface Props {
   messages: Message[];
   otherName: string;
   emptyHint: string | undefined;
+  /** Puts a flag beside each of the other party's messages. */
+  onReport?: (messageId: string) => void;
 }
 
 /** Starts at the bottom with the newest, and pages upwards. */
-export function MessageList({ query, messages, otherName, emptyHint }: Props): ReactNode {
-  const { t } = useTranslation('messages');
+export function MessageList({ query, messages, otherName, emptyHint, onReport }: Props): ReactNode {
+  const { t } = useTranslation(['messages', 'moderation']);
   const userId = useUser().id;
   const list = useRef<FlatList<Message>>(null);
 
@@ -52,7 +57,17 @@ export function MessageList({ query, messages, otherName, emptyHint }: Props): R
         renderItem={({ item, index }) => (
           <Stack padX={4} padY={1}>
             <DayHeading of={item} after={messages[index + 1]} align="center" />
-            <MessageBubble message={item} own={item.senderId === userId} otherName={otherName} />
+            <Row gap={1}>
+              <MessageBubble message={item} own={item.senderId === userId} otherName={otherName} />
+              {onReport && item.senderId !== userId && (
+                <IconButton
+                  variant="danger"
+                  icon={Flag}
+                  label={t('moderation:report.message')}
+                  onPress={() => onReport(item.id)}
+                />
+              )}
+            </Row>
           </Stack>
         )}
         initialNumToRender={20}

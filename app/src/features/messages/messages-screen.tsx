@@ -1,22 +1,25 @@
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooking } from '../../data/bookings';
 import { useOnline } from '../../data/connection';
 import { useMarkMessagesRead, useMessages } from '../../data/messages';
 import { useUser } from '../../data/session';
 import { dotted, useFormats } from '../../text/formats';
+import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Notice } from '../../ui/notice';
 import { itemsOf } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
+import { PersonMenu } from '../moderation/person-menu';
+import { ReportSheet } from '../moderation/report-sheet';
 import { Composer } from './composer';
 import { MessageList } from './message-list';
 
 export function MessagesScreen(): ReactNode {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation(['messages', 'moderation', 'ui']);
   const formats = useFormats();
   const { id } = useLocalSearchParams<{ id: string }>();
   const user = useUser();
@@ -24,7 +27,11 @@ export function MessagesScreen(): ReactNode {
   const query = useMessages(id);
   const messages = itemsOf(query.data);
   const canSend = query.data?.pages[0]?.canSend;
-  const otherName = booking?.[otherParty(user.role)].displayName ?? '';
+  const other = booking?.[otherParty(user.role)];
+  const otherName = other?.displayName ?? '';
+  const hasReceived = messages.some(({ senderId }) => senderId !== user.id);
+  const [reporting, setReporting] = useState<{ messageId?: string }>();
+  const stopReporting = (): void => setReporting(undefined);
 
   const { mutate: markRead } = useMarkMessagesRead();
   const upTo = messages.find(({ read, senderId }) => !read && senderId !== user.id)?.id;
@@ -48,11 +55,16 @@ export function MessagesScreen(): ReactNode {
         )
       }
       action={
-        <IconButton
-          icon={CalendarDays}
-          label={t('openBooking')}
-          onPress={() => router.dismissTo(`/booking/${id}`)}
-        />
+        <>
+          <IconButton
+            icon={CalendarDays}
+            label={t('openBooking')}
+            onPress={() => router.dismissTo(`/booking/${id}`)}
+          />
+          {other && (
+            <PersonMenu person={other} onReportMessage={hasReceived ? () => setReporting({}) : undefined} />
+          )}
+        </>
       }
       footer={
         query.data &&
@@ -63,12 +75,21 @@ export function MessagesScreen(): ReactNode {
         ))
       }
     >
+      <Notice
+        banner
+        message={reporting && t('moderation:report.pickMessage')}
+        trailing={<Button small variant="quiet" label={t('ui:notNow')} onPress={stopReporting} />}
+      />
       <MessageList
         query={query}
         messages={messages}
         otherName={otherName}
         emptyHint={canSend ? t(`empty.${user.role}`) : undefined}
+        onReport={reporting && ((messageId) => setReporting({ messageId }))}
       />
+      {!!reporting?.messageId && (
+        <ReportSheet target={{ kind: 'message', targetId: reporting.messageId }} onClose={stopReporting} />
+      )}
     </Screen>
   );
 }

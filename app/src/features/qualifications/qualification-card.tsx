@@ -3,13 +3,13 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormats, dotted } from '../../text/formats';
+import { useFormats } from '../../text/formats';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { CircleAlert } from '../../ui/icons';
 import { Notice } from '../../ui/notice';
-import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { QualificationFacts } from './qualification-facts';
 
 const LOOKS = {
   self_declared: { tone: 'muted', icon: Clock },
@@ -27,21 +27,12 @@ export function QualificationCard({
 }): ReactNode {
   const { t } = useTranslation('qualifications');
   const { dateWithYear } = useFormats();
-  const { kind, title, issuer, number, status, checkedOn, expiresOn, lapsesSoon, rejectionReason } =
-    qualification;
+  const { status, checkedOn, expiresOn, lapsesSoon, rejectionReason } = qualification;
   const hidden = status === 'rejected' || status === 'lapsed';
   const expiry = expiresOn && { date: dateWithYear(expiresOn) };
   return (
     <Card gap={2} onPress={onPress}>
-      <Stack gap={0}>
-        <Text variant="strong">{title}</Text>
-        <Text variant="small" color="muted">
-          {dotted(t(`kinds.${kind}`), issuer, number)}
-        </Text>
-        <Text variant="small" color="muted">
-          {expiry ? t('validUntil', expiry) : t('neverExpires')}
-        </Text>
-      </Stack>
+      <QualificationFacts qualification={qualification} />
       <Badge
         {...LOOKS[status]}
         label={t(`status.${status}`, { date: checkedOn ? dateWithYear(checkedOn) : '' })}

@@ -13,6 +13,7 @@ import { Stack } from '../../ui/stack';
 import { Stars } from '../../ui/stars';
 import { Text } from '../../ui/text';
 import { RADIUS, useColors } from '../../ui/tokens';
+import { ReviewMenu } from '../moderation/review-menu';
 import { ReplySheet } from './reply-sheet';
 
 export function ReviewCard({
@@ -31,17 +32,16 @@ export function ReviewCard({
 
   return (
     <Card gap={2} label={t('by', { name: review.authorName })}>
-      <Stack gap={0}>
-        <Row>
-          <Text variant="strong" grow>
-            {review.authorName}
+      <Row gap={0}>
+        <Stack gap={0} grow>
+          <Text variant="strong">{review.authorName}</Text>
+          <Text variant="small" color="muted">
+            {dotted(review.serviceName, formats.monthTitle(onDeviceClock(review.createdAt)))}
           </Text>
-          <Stars value={review.stars} />
-        </Row>
-        <Text variant="small" color="muted">
-          {dotted(review.serviceName, formats.monthTitle(onDeviceClock(review.createdAt)))}
-        </Text>
-      </Stack>
+        </Stack>
+        <Stars value={review.stars} />
+        <ReviewMenu review={review} ofOwnWork={ofOwnWork} />
+      </Row>
       {!!review.comment && <Text>{review.comment.trim()}</Text>}
       {!!review.reply && (
         <Stack

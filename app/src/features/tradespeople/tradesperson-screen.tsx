@@ -14,6 +14,7 @@ import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Skeleton } from '../../ui/skeleton';
+import { PersonMenu } from '../moderation/person-menu';
 import { ReviewList } from '../reviews/review-list';
 import { ProfileDetails } from './profile-details';
 
@@ -58,7 +59,7 @@ export function TradespersonScreen(): ReactNode {
     </Loaded>
   );
   return (
-    <Screen back scroll={false} footer={footer}>
+    <Screen back scroll={false} footer={footer} action={query.data && <PersonMenu person={query.data} />}>
       <ReviewList tradespersonId={params.id} header={details} />
     </Screen>
   );

@@ -1,4 +1,5 @@
 create table blocks (
+  seq bigint generated always as identity,
   blocker_id uuid not null references users,
   blocked_id uuid not null references users,
   created_at timestamptz not null,

@@ -1,3 +1,5 @@
+import type { GeneratedAlways } from 'kysely';
+
 export interface BlockTables {
-  blocks: { blockerId: string; blockedId: string; createdAt: Date };
+  blocks: { seq: GeneratedAlways<number>; blockerId: string; blockedId: string; createdAt: Date };
 }

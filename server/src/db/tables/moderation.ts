@@ -1,1 +1,28 @@
-export interface ModerationTables {}
+import type { OperatorAction } from '@tradesman/contract/api/moderation';
+import type { ReportKind, ReportReason } from '@tradesman/contract/api/reports';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+interface AboutSomeone {
+  id: Generated<string>;
+  seq: GeneratedAlways<number>;
+  subjectId: string;
+  otherPartyId: string | null;
+  createdAt: Date;
+}
+
+export interface ModerationTables {
+  reports: AboutSomeone & {
+    reporterId: string;
+    kind: ReportKind;
+    targetId: string;
+    excerpt: string;
+    reason: ReportReason;
+    note: string | null;
+  };
+  operatorActions: AboutSomeone & {
+    operatorId: string | null;
+    action: OperatorAction;
+    targetId: string | null;
+    detail: string | null;
+  };
+}

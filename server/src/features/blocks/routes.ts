@@ -1,3 +1,43 @@
+import { blocksApi } from '@tradesman/contract/api/blocks';
 import type { Feature } from '../../feature';
+import { route } from '../../http/route';
+import { blockUser } from './block-user';
+import { listBlocks } from './list-blocks';
 
-export const blocks: Feature = { routes: [] };
+// Nothing here, the export included, tells anyone who has blocked them.
+export const blocks: Feature = {
+  routes: [
+    route(blocksApi.list, listBlocks),
+    route(blocksApi.get, async ({ db, caller, params }) => {
+      const block = await db
+        .selectFrom('blocks')
+        .select('seq')
+        .where((where) => where.and({ blockerId: caller.id, blockedId: params.userId }))
+        .executeTakeFirst();
+      return { blocked: !!block };
+    }),
+    route(blocksApi.block, blockUser),
+    route(blocksApi.unblock, async ({ db, caller, params }) => {
+      await db
+        .deleteFrom('blocks')
+        .where((where) => where.and({ blockerId: caller.id, blockedId: params.userId }))
+        .execute();
+    }),
+  ],
+  personalData: {
+    blocks: {
+      export: (db, userId) =>
+        db
+          .selectFrom('blocks')
+          .select(['blockedId', 'createdAt'])
+          .where('blockerId', '=', userId)
+          .orderBy('seq')
+          .execute(),
+      erase: (trx, userId) =>
+        trx
+          .deleteFrom('blocks')
+          .where((where) => where.or({ blockerId: userId, blockedId: userId }))
+          .execute(),
+    },
+  },
+};

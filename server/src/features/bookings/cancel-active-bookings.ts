@@ -36,8 +36,9 @@ export async function cancelActiveBookings(
     .where(own, '=', userId)
     .where('active', '=', true);
   if (otherId) query = query.where(others, '=', otherId);
-  if (cause !== 'deletion') query = query.where('slotStart', '>', now).where('status', '!=', 'in_progress');
-  const bookings = await query.execute();
+  // Asked again below, since a job may be started before its diary is locked.
+  const unspared = sql<boolean>`(${cause === 'deletion'} or slot_start > ${now} and status <> 'in_progress')`;
+  const bookings = await query.where(unspared).execute();
   await lockDiaries(
     trx,
     bookings.map((booking) => booking.tradespersonId),
@@ -50,6 +51,7 @@ export async function cancelActiveBookings(
   };
   const ids = bookings.map((booking) => booking.id);
   while (ids.length > 0) {
-    await applyTransition(trx, sql`id = any(${ids.splice(0, BOOKINGS_PER_STATEMENT)})`, change, now);
+    const batch = ids.splice(0, BOOKINGS_PER_STATEMENT);
+    await applyTransition(trx, sql`id = any(${batch}) and ${unspared}`, change, now);
   }
 }

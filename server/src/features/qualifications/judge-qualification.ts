@@ -4,6 +4,7 @@ import { ApiError, notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { dateOfDay, zoneNamed } from '../../time/zone';
 import { changeDiary } from '../availability/change-diary';
+import { recordAction } from '../moderation/action-log';
 import { notify } from '../notifications/notify';
 import { zoneNameOf } from '../tradespeople/zone-of';
 import { qualificationNotice } from './qualification-news';
@@ -49,6 +50,16 @@ export async function judgeQualification({
       .returningAll()
       .executeTakeFirstOrThrow(() => new ApiError('wrong_status', { message: CHANGED_SINCE }));
     await refreshBadge(trx, owner.id);
+    await recordAction(
+      trx,
+      { caller, now },
+      {
+        action: `qualification_${body.status}`,
+        subjectId: owner.id,
+        targetId: judged.id,
+        detail: [judged.title, judged.issuer, judged.rejectionReason].filter(Boolean).join(' · '),
+      },
+    );
     await notify(trx, [qualificationNotice(body.status, { ...judged, language: owner.language })], now);
     return toQualification(judged, now);
   });

@@ -1,0 +1,1 @@
+export { BlockedPeopleScreen as default } from '../../../features/moderation/blocked-people-screen';

@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFoundAccounts } from '../../data/operator';
+import { useDebounced } from '../../data/use-debounced';
+import { Card } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { Search } from '../../ui/icons';
+import { PagedList } from '../../ui/paged-list';
+import { Screen } from '../../ui/screen';
+import { TextField } from '../../ui/text-field';
+import { AccountSummary } from './account-summary';
+import { SuspensionButton } from './suspension-button';
+
+export function AccountsScreen(): ReactNode {
+  const { t } = useTranslation('moderation');
+  const [typed, setTyped] = useState('');
+  const sought = useDebounced(typed).trim();
+  return (
+    <Screen back scroll={false} title={t('accounts.title')}>
+      <PagedList
+        query={useFoundAccounts(sought)}
+        header={
+          <TextField
+            label={t('accounts.search')}
+            hint={t('accounts.searchHint')}
+            icon={Search}
+            value={typed}
+            onChangeText={setTyped}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="search"
+          />
+        }
+        renderItem={(account) => (
+          <Card gap={2} label={account.displayName}>
+            <AccountSummary account={account} />
+            <SuspensionButton account={account} />
+          </Card>
+        )}
+        empty={
+          <EmptyState icon={Search} title={t(sought ? 'accounts.noneFound' : 'accounts.noneSuspended')} />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Translated } from '@tradesman/contract/text/language';
+import type { Trx } from '../../db/schema';
+import { notify } from '../notifications/notify';
+
+const WORDS = {
+  account_suspended: {
+    en: [
+      'Your account is suspended',
+      'Your future bookings are cancelled, and you cannot make or take new ones.',
+    ],
+    fr: [
+      'Votre compte est suspendu',
+      'Vos réservations à venir sont annulées, et aucune autre n’est possible.',
+    ],
+  },
+  account_restored: {
+    en: ['Your account is restored', 'You can use it as before.'],
+    fr: ['Votre compte est rétabli', 'Vous pouvez l’utiliser comme avant.'],
+  },
+  review_hidden: {
+    en: ['Your review was hidden', 'It no longer shows or counts towards the rating.'],
+    fr: ['Votre avis a été masqué', 'Il n’est plus affiché et ne compte plus dans la note.'],
+  },
+  review_restored: {
+    en: ['Your review is back', 'It shows and counts towards the rating again.'],
+    fr: ['Votre avis est rétabli', 'Il est de nouveau affiché et compte dans la note.'],
+  },
+  reply_removed: {
+    en: ['Your reply was removed', 'The review now shows without it.'],
+    fr: ['Votre réponse a été retirée', 'L’avis est désormais affiché sans elle.'],
+  },
+  report_upheld: {
+    en: ['We looked into your report', 'We agree that it broke the rules. Thank you for telling us.'],
+    fr: [
+      'Votre signalement a été examiné',
+      'Les règles ont bien été enfreintes. Merci de nous avoir prévenus.',
+    ],
+  },
+  report_dismissed: {
+    en: ['We looked into your report', 'We found nothing against the rules. Thank you for telling us.'],
+    fr: ['Votre signalement a été examiné', 'Rien n’est contraire aux règles. Merci de nous avoir prévenus.'],
+  },
+} satisfies Record<string, Translated<[title: string, sentence: string]>>;
+
+const REASON: Translated = { en: 'Reason:', fr: 'Motif :' };
+
+interface Decision {
+  action: keyof typeof WORDS;
+  reason?: string;
+  bookingId?: string;
+}
+
+/** It never says which operator decided. */
+export async function tellDecision(
+  trx: Trx,
+  userId: string,
+  { action, reason, bookingId }: Decision,
+  now: Date,
+): Promise<void> {
+  const { language } = await trx
+    .selectFrom('users')
+    .select('language')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const [title, plainBody] = WORDS[action][language];
+  const body = reason ? `${plainBody} ${REASON[language]} ${reason}` : plainBody;
+  await notify(trx, [{ userId, bookingId: bookingId ?? null, kind: 'account', title, body, plainBody }], now);
+}

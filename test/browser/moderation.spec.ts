@@ -1,0 +1,136 @@
+import type { Page } from '@playwright/test';
+import { newBooking, newCustomer, newTradesperson } from '../support/people';
+import { newOperator, newQualification } from '../support/qualifications';
+import { field, press } from './controls';
+import { expect, expectAccessible, shown, test } from './fixtures';
+
+const sheet = (page: Page) => page.getByRole('dialog');
+
+async function sendReport(page: Page, reason: string) {
+  await page.getByRole('radio', { name: reason }).click();
+  await press(page, 'Send report');
+  await expect(sheet(page)).toBeHidden();
+}
+
+async function decide(page: Page, decision: string, reason: string) {
+  await press(page, decision);
+  await field(page, 'Reason').fill(reason);
+  await press(sheet(page), decision);
+  await expect(sheet(page)).toBeHidden();
+}
+
+async function reviewedJob(server, pro) {
+  const author = await newCustomer(server, 'Hugo Lefèvre');
+  const { id } = await newBooking(author, pro, { status: 'completed', slotStart: '2027-01-12T09:00Z' });
+  return {
+    author,
+    review: await author.post('/reviews', { bookingId: id, stars: 1, comment: 'Buy my pills.' }),
+  };
+}
+
+test('a customer reports a message, a review and a profile, then blocks and unblocks', async ({
+  server,
+  openApp,
+}) => {
+  const [customer, pro, operator] = await Promise.all([
+    newCustomer(server),
+    newTradesperson(server),
+    newOperator(server),
+  ]);
+  await reviewedJob(server, pro);
+  const booking = await newBooking(customer, pro, { status: 'confirmed' });
+  await pro.post(`/bookings/${booking.id}/messages`, { text: 'Pay me first, or else.' });
+
+  const page = await openApp(customer, `/messages/${booking.id}`);
+  await expect(shown(page, 'Pay me first')).toBeVisible();
+  await press(page, 'Report or block');
+  await press(page, 'Report a message');
+  await press(page, 'Report this message');
+  await field(page, 'Details (optional)').fill('He rang twice as well.');
+  await expectAccessible(page);
+  await sendReport(page, 'Abusive or threatening');
+
+  await press(page, /booking/i);
+  await press(page, /^Marais Plumbing/);
+  await press(page, 'Review options');
+  await press(page, 'Report this review');
+  await sendReport(page, 'Spam');
+  await press(page, 'Report or block');
+  await press(page, 'Report this profile');
+  await sendReport(page, 'False or fraudulent');
+  expect((await operator.get('/operator/reports')).items).toMatchObject([
+    { excerpt: 'Pay me first, or else.', reason: 'abuse', note: 'He rang twice as well.' },
+    { kind: 'review', reason: 'spam' },
+    { kind: 'profile', reason: 'fraud' },
+  ]);
+
+  await press(page, 'Report or block');
+  await press(page, 'Block');
+  await expect(shown(page, 'Your future bookings together are cancelled')).toBeVisible();
+  await press(page, 'Block');
+  await expect(shown(page, 'Blocked. You can undo this')).toBeVisible();
+  expect((await pro.get(`/bookings/${booking.id}`)).status).toBe('cancelled');
+
+  await page.goto(`${server.url}/app/account`);
+  await press(page, 'Blocked people');
+  await press(page, 'Unblock Marais Plumbing');
+  await expect(shown(page, 'You have blocked nobody')).toBeVisible();
+});
+
+test('an operator checks qualifications, settles a report, undoes it, and finds it all in the log', async ({
+  server,
+  openApp,
+}) => {
+  const [pro, operator] = await Promise.all([newTradesperson(server), newOperator(server)]);
+  const { author, review } = await reviewedJob(server, pro);
+  await newQualification(pro);
+  await newQualification(pro, { kind: 'insurance', title: 'Public liability' });
+  await pro.post('/reports', { kind: 'review', targetId: review.id, reason: 'spam', note: 'An advert.' });
+  const profile = () => pro.get(`/tradespeople/${pro.id}`);
+  const [page, authorsPhone] = await Promise.all([
+    openApp(operator, '/account'),
+    openApp(author, '/account'),
+  ]);
+
+  await press(page, 'Operator');
+  await press(page, /Qualifications to check.*2 waiting/);
+  await press(field(page, 'Gas certificate'), 'Mark as checked');
+  await expect(shown(page, 'Gas certificate')).toBeHidden();
+  await decide(page, 'Reject', 'The photo is unreadable.');
+  await expect(shown(page, 'Nothing to check')).toBeVisible();
+  expect((await profile()).qualifications).toMatchObject([{ checkedOn: '2027-01-07' }]);
+
+  await press(page, 'Back');
+  await press(page, /^Reports/);
+  await expect(shown(page, '1/5 · Buy my pills.')).toBeVisible();
+  await expectAccessible(page);
+  await decide(page, 'Hide review', 'It is an advert.');
+  expect((await profile()).ratingCount).toBe(0);
+  await decide(page, 'Suspend account', 'Repeated adverts.');
+  await expect(shown(authorsPhone, /^Repeated adverts/)).toBeVisible();
+  await expect(authorsPhone.getByRole('button', { name: 'Operator' })).toBeHidden();
+  await press(page, 'Uphold');
+  await press(sheet(page), 'Uphold');
+  await expect(shown(page, 'No open reports')).toBeVisible();
+
+  await press(page, 'Back');
+  await press(page, 'Accounts');
+  await field(page, 'Name or whole e-mail address').fill(pro.email);
+  await expect(shown(page, 'Marais Plumbing')).toBeVisible();
+  await field(page, 'Name or whole e-mail address').fill('lefev');
+  await expect(shown(page, 'Customer · 1 report upheld')).toBeVisible();
+  await decide(page, 'Restore account', 'The account had been stolen.');
+  await expect(page.getByRole('button', { name: 'Suspend account' })).toBeVisible();
+  await expect(shown(authorsPhone, /^Repeated adverts/)).toBeHidden();
+
+  await press(page, 'Back');
+  await press(page, 'Hidden reviews');
+  await press(page, 'Show again');
+  await expect(shown(page, 'No review is hidden')).toBeVisible();
+  expect((await profile()).ratingCount).toBe(1);
+
+  await press(page, 'Back');
+  await press(page, 'Log of actions');
+  await expect(shown(page, 'Qualification checked · Marais Plumbing')).toBeVisible();
+  await expect(page.getByText('By Odile Operator · 7 Jan 2027 · 12:00')).toHaveCount(7);
+});
