@@ -4,6 +4,9 @@ import { dropDatabase } from '@tradesman/dev/postgres';
 import { migrate } from '@tradesman/server/db/migrate';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createEmptyDatabase } from '../support/empty-database';
+import { call, endpoints, nameOf } from '../support/every-endpoint/endpoints';
+import { setScene } from '../support/every-endpoint/scene';
+import { validRequest } from '../support/every-endpoint/valid-request';
 import { newCustomer } from '../support/people';
 import { startServerProcess, type ServerProcess } from '../support/server-process';
 import { openStream } from '../support/stream';
@@ -53,6 +56,33 @@ test.each([
     expect((await reset(first, address)).status).toBe(202);
   },
 );
+
+test('every declared rate limit holds across servers', async () => {
+  const limited = endpoints.filter(({ rateLimit }) => rateLimit);
+  const required = [
+    'POST /auth/signup',
+    'POST /auth/reset',
+    'POST /photos',
+    'POST /bookings/:id/messages',
+    'GET /tradespeople',
+  ];
+  expect(limited.map(nameOf)).toEqual(expect.arrayContaining(required));
+
+  const scene = await setScene(first);
+  onTestFinished(() => first.db.deleteFrom('rateLimits').execute());
+  // A request counts whether or not it is valid.
+  const callOn = (server, endpoint) =>
+    call(
+      server,
+      endpoint,
+      { params: validRequest(endpoint, scene).params },
+      scene.callersOf(endpoint)[0]?.token,
+    );
+  for (const endpoint of limited) await callOn(first, endpoint);
+  await first.db.updateTable('rateLimits').set({ hits: 1e6 }).execute();
+  for (const endpoint of limited)
+    expect.soft((await callOn(second, endpoint)).status, nameOf(endpoint)).toBe(429);
+});
 
 test('servers that start together on an empty database all get through the migrations', async () => {
   const url = await createEmptyDatabase();

@@ -51,7 +51,7 @@ async function workUntilFault(
       Promise.reject(error),
     );
     // After a fault, stopping may never finish. A task that this cuts short is freed and run again.
-    await Promise.race([runner.promise, fault]).finally(() =>
+    await Promise.race([fault, once(runner.events, 'pool:gracefulShutdown')]).finally(() =>
       Promise.race([runner.stop().catch(() => {}), sleep(5 * SECOND, undefined, { ref: false })]),
     );
   } finally {

@@ -65,12 +65,14 @@ export async function runSoak(cluster: Cluster, db: Db, plan: SoakPlan) {
 
   const callers = Array.from({ length: plan.callers }, () => repeat(attemptBooking));
   await Promise.all([inflictFaults().finally(() => (running = false)), repeat(tick), ...callers]);
-  if (plan.drainQueue)
+  if (plan.drainQueue) {
     await until(
       'the queue is empty',
       () => tick().then(async () => (await countQueuedTasks(db)) === 0),
       10 * MINUTE,
     );
+    await checkEachWorker(cluster);
+  }
 
   return {
     ledger,
@@ -99,6 +101,20 @@ async function areServing({ members }: Cluster, { customers }: Town) {
     members.map(async ({ server }) => (await openStream(server, customers[0]!)).close()),
   );
   return tries.every(({ status }) => status === 'fulfilled');
+}
+
+// One live worker would empty the queue for both, so each must send a mail while the other is cut off.
+async function checkEachWorker({ members: [one, two], smtp }: Cluster) {
+  for (const [{ server }, { proxy }] of [
+    [one, two],
+    [two, one],
+  ] as const) {
+    const { email } = await newCustomer(server);
+    proxy.cut();
+    await server.anonymous.post('/auth/reset', { email });
+    await until('each worker sends mail', () => smtp.items.some(({ to }) => to === email));
+    proxy.restore();
+  }
 }
 
 /** Gives how long it took. */
