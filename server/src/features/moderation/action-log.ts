@@ -1,9 +1,8 @@
 import type { LogEntry, moderationApi } from '@tradesman/contract/api/moderation';
 import type { Page } from '@tradesman/contract/api/paging';
 import type { Insertable } from 'kysely';
-import * as z from 'zod';
 import type { Tables, Trx } from '../../db/schema';
-import { readCursor, toPage } from '../../http/paging';
+import { pageBySeq } from '../../http/page-by-seq';
 import type { Call } from '../../http/route';
 import { accountIn, showAccount } from './moderated-account';
 
@@ -23,23 +22,14 @@ export async function recordAction(
 
 export async function listActions(call: Call<typeof moderationApi.log>): Promise<Page<LogEntry>> {
   const { db, query, language } = call;
-  const rows = await db
+  const entries = db
     .selectFrom('operatorActions as entry')
     .selectAll()
-    .select([accountIn('entry.operatorId').as('operator'), accountIn('entry.subjectId').as('subject')])
-    .where('seq', '<', readCursor(query.cursor, z.int()) ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('seq', 'desc')
-    .limit(query.limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    query.limit,
-    (row) => row.seq,
-    (row) => ({
-      ...row,
-      operator: row.operatorId ? showAccount(row.operator, language) : null,
-      subject: showAccount(row.subject, language),
-      createdAt: row.createdAt.toISOString(),
-    }),
-  );
+    .select([accountIn('entry.operatorId').as('operator'), accountIn('entry.subjectId').as('subject')]);
+  return pageBySeq(entries, 'desc', query, (row) => ({
+    ...row,
+    operator: row.operatorId ? showAccount(row.operator, language) : null,
+    subject: showAccount(row.subject, language),
+    createdAt: row.createdAt.toISOString(),
+  }));
 }

@@ -1,7 +1,6 @@
 import type { HiddenReview, moderationApi } from '@tradesman/contract/api/moderation';
 import type { Page } from '@tradesman/contract/api/paging';
-import * as z from 'zod';
-import { readCursor, toPage } from '../../http/paging';
+import { pageBySeq } from '../../http/page-by-seq';
 import type { Call } from '../../http/route';
 import { accountIn, showAccount } from './moderated-account';
 
@@ -10,24 +9,15 @@ export async function listHiddenReviews({
   query,
   language,
 }: Call<typeof moderationApi.listHiddenReviews>): Promise<Page<HiddenReview>> {
-  const rows = await db
+  const hidden = db
     .selectFrom('reviews')
     .select(['id', 'seq', 'stars', 'comment'])
     .select(accountIn('reviews.customerId').as('author'))
     .select(accountIn('reviews.tradespersonId').as('tradesperson'))
-    .where('hidden', 'is', true)
-    .where('seq', '<', readCursor(query.cursor, z.int()) ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('seq', 'desc')
-    .limit(query.limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    query.limit,
-    (row) => row.seq,
-    (row) => ({
-      ...row,
-      author: showAccount(row.author, language),
-      tradesperson: showAccount(row.tradesperson, language),
-    }),
-  );
+    .where('hidden', 'is', true);
+  return pageBySeq(hidden, 'desc', query, (row) => ({
+    ...row,
+    author: showAccount(row.author, language),
+    tradesperson: showAccount(row.tradesperson, language),
+  }));
 }

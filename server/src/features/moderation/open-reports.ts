@@ -2,9 +2,8 @@ import type { Page } from '@tradesman/contract/api/paging';
 import type { Report, reportsApi } from '@tradesman/contract/api/reports';
 import type { Translated } from '@tradesman/contract/text/language';
 import { sql } from 'kysely';
-import * as z from 'zod';
 import { ApiError } from '../../http/api-error';
-import { readCursor, toPage } from '../../http/paging';
+import { pageBySeq } from '../../http/page-by-seq';
 import type { Call } from '../../http/route';
 import { recordAction } from './action-log';
 import { accountIn, showAccount } from './moderated-account';
@@ -21,27 +20,18 @@ const REMOVABLE = sql<boolean>`coalesce((
 
 export async function listReports(call: Call<typeof reportsApi.list>): Promise<Page<Report>> {
   const { db, caller, query, language } = call;
-  const rows = await db
+  const open = db
     .selectFrom('reports')
     .selectAll()
     .select([accountIn('reports.reporterId').as('reporter'), accountIn('reports.subjectId').as('subject')])
     .select(REMOVABLE.as('removable'))
-    .where('subjectId', '!=', caller.id)
-    .where('seq', '>', readCursor(query.cursor, z.int()) ?? 0)
-    .orderBy('seq')
-    .limit(query.limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    query.limit,
-    (row) => row.seq,
-    (row) => ({
-      ...row,
-      reporter: showAccount(row.reporter, language),
-      subject: showAccount(row.subject, language),
-      createdAt: row.createdAt.toISOString(),
-    }),
-  );
+    .where('subjectId', '!=', caller.id);
+  return pageBySeq(open, 'asc', query, (row) => ({
+    ...row,
+    reporter: showAccount(row.reporter, language),
+    subject: showAccount(row.subject, language),
+    createdAt: row.createdAt.toISOString(),
+  }));
 }
 
 export function settleReport(call: Call<typeof reportsApi.settle>): Promise<void> {

@@ -1,7 +1,6 @@
 import type { Page } from '@tradesman/contract/api/paging';
 import type { qualificationsApi, QualificationToCheck } from '@tradesman/contract/api/qualifications';
-import * as z from 'zod';
-import { readCursor, toPage } from '../../http/paging';
+import { pageBySeq } from '../../http/page-by-seq';
 import type { Call } from '../../http/route';
 import { toQualification } from './read-qualifications';
 
@@ -11,7 +10,7 @@ export async function listToCheck({
   query,
   now,
 }: Call<typeof qualificationsApi.listToCheck>): Promise<Page<QualificationToCheck>> {
-  const rows = await db
+  const waiting = db
     .selectFrom('qualifications')
     .innerJoin('users', 'users.id', 'tradespersonId')
     .selectAll('qualifications')
@@ -20,15 +19,9 @@ export async function listToCheck({
     .where('rejectionReason', 'is', null)
     .where('lapsesAt', '>', now)
     .where('deletionRequestedAt', 'is', null)
-    .where('tradespersonId', '!=', caller.id)
-    .where('seq', '>', readCursor(query.cursor, z.int()) ?? 0)
-    .orderBy('seq')
-    .limit(query.limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    query.limit,
-    (row) => row.seq,
-    (row) => ({ ...toQualification(row, now), tradespersonName: row.displayName }),
-  );
+    .where('tradespersonId', '!=', caller.id);
+  return pageBySeq(waiting, 'asc', query, (row) => ({
+    ...toQualification(row, now),
+    tradespersonName: row.displayName,
+  }));
 }
