@@ -1,3 +1,4 @@
+import { otherParty } from '@tradesman/contract/rules/transitions';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { NextSteps } from '../bookings/next-steps';
 import { StatusButton } from '../bookings/status-button';
+import { PersonMenu } from '../moderation/person-menu';
 import { OpenProposal } from '../proposals/open-proposal';
 import { ProposeButtons } from '../proposals/propose-buttons';
 import { BookingReview } from '../reviews/booking-review';
@@ -25,8 +27,9 @@ export function BookingDetailScreen(): ReactNode {
   const now = useNow();
   const query = useBooking(useLocalSearchParams<{ id: string }>().id);
   const footer = query.data && hasMainAction(query.data, role, now) && <MainAction booking={query.data} />;
+  const menu = query.data && <PersonMenu person={query.data[otherParty(role)]} />;
   return (
-    <Screen back title={t('detail.title')} onRefresh={query.refetch} footer={footer}>
+    <Screen back title={t('detail.title')} onRefresh={query.refetch} footer={footer} action={menu}>
       <Loaded query={query}>
         {(booking) => (
           <>

@@ -13,7 +13,6 @@ import { Stack } from '../../ui/stack';
 import { showToast } from '../../ui/toast';
 import { useBookingWords } from '../bookings/use-booking-words';
 import { MessagesButton } from '../messages/messages-button';
-import { PersonMenu } from '../moderation/person-menu';
 import { PersonAvatar } from '../photos/person-avatar';
 
 export function OtherParty({ booking }: { booking: Booking }): ReactNode {
@@ -44,7 +43,6 @@ export function OtherParty({ booking }: { booking: Booking }): ReactNode {
             onPress={() => Linking.openURL(`tel:${phone}`).catch(() => showToast('info', phone))}
           />
         )}
-        <PersonMenu person={{ id, displayName, deleted }} />
       </Row>
     </Card>
   );
