@@ -143,6 +143,21 @@ it('finds a slot in a full diary once midnight opens another day, with or withou
   expect(await search(here)).toMatchObject([{ nextFreeSlot: null }]);
 });
 
+it('has the minute job rewrite listings that are newly booked, used up or from the future', async () => {
+  const busy = await newTradesperson(server, at(70, 0));
+  const listing = server.db.selectFrom('listings').selectAll().where('tradespersonId', '=', busy.id);
+  async function firstListedAt(now: string) {
+    await server.travelTo(now);
+    const { listedFrom, starts } = await listing.executeTakeFirstOrThrow();
+    return new Date((listedFrom + starts[0]!) * 60_000);
+  }
+
+  await newBooking(customer, busy, { lat: 70, lon: 0, slotStart: '2027-01-07T13:00Z' });
+  expect(await firstListedAt('2027-01-07T11:00Z')).toEqual(new Date('2027-01-07T14:00Z'));
+  expect(await firstListedAt('2027-02-01T00:00Z')).toEqual(new Date('2027-02-01T08:00Z'));
+  expect(await firstListedAt('2027-01-11T00:00Z')).toEqual(new Date('2027-01-11T08:00Z'));
+});
+
 it('counts neighbours in one cell of the map, and parts them as the box shrinks', async () => {
   for (const lat of [50.0001, 50.0001, 50.002]) await newTradesperson(server, at(lat, 0.001));
   const cells = async (box = {}) =>

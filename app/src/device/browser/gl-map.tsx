@@ -65,7 +65,7 @@ export function GlMap(props: MapViewProps): ReactNode {
     if (!map || !area) return;
     const source = map.getSource<GeoJSONSource>('area');
     if (source) void source.setData(area);
-    else map.addSource('area', { type: 'geojson', data: area });
+    else map.addSource('area', { type: 'geojson', data: area, tolerance: 0 });
     for (const layer of areaLayers(areaColor)) {
       if (map.getLayer(layer.id)) map.removeLayer(layer.id);
       map.addLayer({ ...layer, source: 'area' });

@@ -46,7 +46,7 @@ function MapView(props: MapViewProps): ReactNode {
         maxZoom={ZOOM.max}
       />
       {area && (
-        <GeoJSONSource id="area" data={area}>
+        <GeoJSONSource id="area" data={area} tolerance={0}>
           {areaLayers(areaColor).map((layer) => (
             <Layer key={layer.id} {...layer} />
           ))}

@@ -36,7 +36,7 @@ export function PinMap({ position, onChange }: PinMapProps): ReactNode {
     <MapFrame
       label={t('map.pin')}
       viewport={{ ...viewport, onMove }}
-      height={space(60)}
+      height={space(80)}
       onPress={viewport.goTo}
       onFail={() => setFailed(true)}
     >

@@ -37,14 +37,12 @@ export function asked(search: Search, cursorMinute = 0): RawBuilder<unknown> {
 
 /** Every filter, on the listings of a `ring`. All are exact but "available this week", which diaries have to settle. */
 export function mayMatch(search: Search, sort?: SearchSort): RawBuilder<boolean> {
-  const { trade, minRating, callerId } = search;
+  const { callerId } = search;
   const hasBox = (search.west ?? search.south ?? search.east ?? search.north) !== undefined;
   return sql`
     band = any(array(select generate_series(ring.first_band, ring.last_band)))
     and lon between ring.west and ring.east and ${indexCondition(search, sort)}
-    and trade_bits & ${tradeBits(trade ? [trade] : TRADES)} <> 0
-    and rating_avg >= ${minRating === undefined ? 0 : Math.max(1, minRating)}
-    and checked_until > ${search.checkedOnly ? search.now : '-infinity'}
+    and ${hasTradeAndStanding(search)}
     and ${sql.raw(CHORD)} <= least(reach, ring.up_to)
     and ${hasBox ? inside(boxOf(search)) : sql`true`}
     and ${hasEveryWord(search)}
@@ -58,6 +56,15 @@ export function mayMatch(search: Search, sort?: SearchSort): RawBuilder<boolean>
 function indexCondition({ availableThisWeek, q }: Search, sort?: SearchSort): RawBuilder<boolean> {
   if (availableThisWeek || sort === 'earliest') return sql`listed_from >= 0`;
   return q ? sql`words <> ''` : sql`true`;
+}
+
+// All three or none, to keep the number of prepared statements down.
+function hasTradeAndStanding({ trade, minRating, checkedOnly, now }: Search): RawBuilder<boolean> {
+  if (!trade && minRating === undefined && !checkedOnly) return sql`true`;
+  return sql`
+    trade_bits & ${tradeBits(trade ? [trade] : TRADES)} <> 0
+    and rating_avg >= ${minRating === undefined ? 0 : Math.max(1, minRating)}
+    and checked_until > ${checkedOnly ? now : '-infinity'}`;
 }
 
 function inside({ west, south, east, north }: Box): RawBuilder<boolean> {

@@ -61,7 +61,7 @@ export async function readCandidates(db: Db, search: Search, stretch: Stretch): 
             ${sql.raw(CHORD)} as chord, tradesperson_id
           from listings where ${mayMatch({ ...search, availableThisWeek }, sort)} ${sql.raw(after ? RANK_EACH_ROW_ONCE : '')}
         ) ranked
-        where (ring.beyond < 0 or chord > ring.beyond)
+        where ${sql.raw(cuts.length > 0 ? 'chord > ring.beyond' : 'true')}
           and ${after ? sql`rank <= asked.last_minute and (rank::float8, subrank, chord, tradesperson_id) > (${sql.join(after)})` : sql`true`}
         order by rank, subrank, chord, tradesperson_id limit ${count}
       ) best limit ${count}

@@ -3,7 +3,7 @@ import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
 import { LONGEST_LIST, NEVER } from './listed-starts';
 
 // SQL for what a listing's stored starts prove, however long ago or ahead they were written. It only looks them
-// up: the slot rules stay in the slot function. Arguments are SQL too, and name columns of `asked`.
+// up: the slot rules stay in the slot function. Arguments are SQL of ours too, never a caller's values.
 
 const MINUTES_SURELY_COVERED = ((BOOKABLE_DAYS_AHEAD - 1) * DAY) / MINUTE;
 
