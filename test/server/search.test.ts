@@ -175,7 +175,7 @@ it('counts neighbours in one cell of the map, and parts them as the box shrinks'
 });
 
 it('refuses a broken cursor and a missing position', async () => {
-  const forged = Buffer.from('[1e99,0,0,"x"]').toString('base64url');
+  const forged = Buffer.from(JSON.stringify([0, 0, -1e99, customer.id])).toString('base64url');
   for (const [query, field] of [
     [{ lat: 0, lon: 0, cursor: forged }, 'cursor'],
     [{ lat: 0 }, 'lon'],

@@ -76,11 +76,13 @@ function hasEveryWord({ q = '', language }: Search): RawBuilder<boolean> {
   const [rarest, ...others] = wantedWords(q, language);
   if (!rarest) return sql`true`;
   // The first word is tested in line, which is several times faster, and leaves few rows for the others.
-  return sql`${hasWord(rarest.beginning, tradeBits(rarest.trades))} and (${others.length === 0} or not exists (
+  const hasRarest = hasWord(rarest.beginning, tradeBits(rarest.trades));
+  if (others.length === 0) return hasRarest;
+  return sql`${hasRarest} and not exists (
     select from unnest(
       ${others.map(({ beginning }) => beginning)}::text[], ${others.map(({ trades }) => tradeBits(trades))}::int[]
     ) as other (beginning, bits)
-    where not ${hasWord(sql`other.beginning`, sql`other.bits`)}))`;
+    where not ${hasWord(sql`other.beginning`, sql`other.bits`)})`;
 }
 
 function hasWord(beginning: unknown, bits: unknown): RawBuilder<boolean> {

@@ -47,30 +47,40 @@ const RANK_EACH_ROW_ONCE = 'offset 0';
 export async function readCandidates(db: Db, search: Search, stretch: Stretch): Promise<Candidate[]> {
   const { sort, cursor, after, count } = stretch;
   const cuts = sort === 'distance' ? RING_WIDTHS_KM.map((km) => km + (after?.[2] ?? 0)) : [];
-  // Most are free this week, so testing every listing for that only pays once a first stretch has fallen short.
-  const availableThisWeek = search.availableThisWeek && after !== cursor;
   const { rows } = await sql<Candidate>`
     select rank, subrank, chord, id, display_name, photo_id, lat, lon, trades, rating_avg, rating_count,
       checked_until > ${search.now} as checked, timezone, shortest_service_id, shortest_minutes, bound,
       case when ${sql.raw(`bound < ${NEVER} and not ${surelyFreeBefore('bound + 1')}`)}
         then ${storedDiary(sql.ref('users.id'), search.now)} end as diary
     from ${asked(search, Math.floor(cursor?.[0] ?? 0))}, lateral (
-      select best.* from ${rings(search, cuts)}, lateral (
-        select * from (
-          select ${rankOf(stretch)} as rank, ${sql.raw(sort === 'rating' ? '-rating_count' : '0')} as subrank,
-            ${sql.raw(CHORD)} as chord, tradesperson_id
-          from listings where ${mayMatch({ ...search, availableThisWeek }, sort)} ${sql.raw(after ? RANK_EACH_ROW_ONCE : '')}
-        ) ranked
-        where ${sql.raw(cuts.length > 0 ? 'chord > ring.beyond' : 'true')}
-          and ${after ? sql`rank <= asked.last_minute and (rank::float8, subrank, chord, tradesperson_id) > (${sql.join(after)})` : sql`true`}
-        order by rank, subrank, chord, tradesperson_id limit ${count}
-      ) best limit ${count}
+      select best.* from ${rings(search, cuts)}, lateral (${bestOfRing(search, stretch)}) best limit ${count}
     ) picked
     join listings using (tradesperson_id)
     join users on id = tradesperson_id,
       lateral (select ${sql.raw(NEXT_START_BOUND)} as bound) next
     order by rank, subrank, chord, id`.execute(db);
   return rows;
+}
+
+function bestOfRing(search: Search, stretch: Stretch): RawBuilder<unknown> {
+  const { sort, cursor, after, count } = stretch;
+  // Most are free this week, so testing every listing for that only pays once a first stretch has fallen short.
+  const matches = mayMatch(
+    { ...search, availableThisWeek: search.availableThisWeek && after !== cursor },
+    sort,
+  );
+  const subrank = sort === 'rating' ? sql`-rating_count` : sql`0`;
+  const outsideInnerRings = sort === 'distance' ? sql`chord > ring.beyond` : sql`true`;
+  const unread = after
+    ? sql`rank <= asked.last_minute and (rank::float8, subrank, chord, tradesperson_id) > (${sql.join(after)})`
+    : sql`true`;
+  return sql`
+    select * from (
+      select ${rankOf(stretch)} as rank, ${subrank} as subrank, ${sql.raw(CHORD)} as chord, tradesperson_id
+      from listings where ${matches} ${sql.raw(after ? RANK_EACH_ROW_ONCE : '')}
+    ) ranked
+    where ${outsideInnerRings} and ${unread}
+    order by rank, subrank, chord, tradesperson_id limit ${count}`;
 }
 
 function rankOf({ sort, cursor, after }: Stretch): RawBuilder<number | null> {
