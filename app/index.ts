@@ -2,6 +2,7 @@ import 'intl-pluralrules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createEventStreamChannel } from './src/device/event-stream-channel';
 import { phoneAlerts } from './src/device/phone/alerts';
+import { phoneCalendar } from './src/device/phone/calendar';
 import { phoneFiles } from './src/device/phone/files';
 import { phoneLocation } from './src/device/phone/location';
 import { phoneMaps } from './src/device/phone/maps';
@@ -23,6 +24,7 @@ start({
   secrets: phoneSecrets,
   location: phoneLocation,
   files: phoneFiles,
+  calendar: phoneCalendar,
   photos: phonePhotos,
   maps: phoneMaps,
   alerts: phoneAlerts,

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { pickLanguage } from '@tradesman/contract/text/language';
 import { enableScreens } from 'react-native-screens';
 import { browserAlerts } from './src/device/browser/alerts';
+import { browserCalendar } from './src/device/browser/calendar';
 import { browserFiles } from './src/device/browser/files';
 import { browserLocation } from './src/device/browser/location';
 import { browserMaps } from './src/device/browser/maps';
@@ -29,6 +30,7 @@ start({
   secrets: AsyncStorage,
   location: browserLocation,
   files: browserFiles,
+  calendar: browserCalendar,
   photos: browserPhotos,
   maps: browserMaps,
   alerts: browserAlerts,

@@ -13,6 +13,7 @@ const OPEN_TO_ANYONE = [
   'POST /auth/signin',
   'POST /auth/reset',
   'POST /auth/reset/confirm',
+  'GET /calendars/:token/bookings.ics',
   'GET /unsubscribe/:id',
   'POST /unsubscribe/:id',
 ];

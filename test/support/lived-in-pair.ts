@@ -78,6 +78,7 @@ export async function livedInPair(server: TestServer) {
     const note = `${names}, ${person.user.role}-complaint${n}x`;
     await person.post('/reports', { kind: 'profile', targetId: other.id, reason: 'other', note });
     await person.put(`/me/blocks/${operator.id}`);
+    await person.post('/me/calendar-feed');
     await server.anonymous.post('/auth/reset', { email: person.email });
   }
 

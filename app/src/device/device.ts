@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import type { Alerts } from './alerts';
+import type { Calendar } from './calendar';
 import type { Files } from './files';
 import type { DeviceLocale } from './locale';
 import type { Locator } from './location';
@@ -21,6 +22,7 @@ export interface Device {
   secrets: KeyValueStore;
   location: Locator;
   files: Files;
+  calendar: Calendar;
   photos: Photos;
   maps: Maps;
   alerts: Alerts;

@@ -10,6 +10,11 @@ export function addDays(date: string, days: number): string {
   return dateOf(new Date(Date.parse(date) + days * DAY).toISOString());
 }
 
+/** What the same clock shows that much later, as `2030-01-31T09:30`. */
+export function addMinutes(localTime: string, minutes: number): string {
+  return new Date(Date.parse(localTime) + offsetOf(localTime) + minutes * MINUTE).toISOString().slice(0, 16);
+}
+
 /** Today's date at the place whose time this is. */
 export function todayAt(localTime: string, now: Date): string {
   return dateOf(new Date(now.getTime() + offsetOf(localTime)).toISOString());

@@ -67,6 +67,9 @@ export const booking = z.object({
   localStart: localTimeOut,
   localEnd: localTimeOut,
   slotAgreedAt: instantOut.nullable().describe('When it was confirmed or, after that, last moved.'),
+  delayMinutes: z.number().describe('How late the tradesperson expects to be, until the job starts.'),
+  localExpected: localTimeOut.nullable().describe('The start plus that delay, if there is one.'),
+  localSetOff: localTimeOut.nullable().describe('When they said that they were on their way.'),
   addressLine: z
     .string()
     .nullable()
@@ -88,6 +91,7 @@ export const booking = z.object({
   ),
   cancelReason: z.string().nullable().describe('Why it was cancelled or declined.'),
   cancelSide: z.enum(ROLES).nullable().describe('The party that a cancellation is put down to.'),
+  frozen: z.boolean().describe('It takes no proposal or news of arrival, after a block or a suspension.'),
   openProposal: proposal.nullable(),
   acceptedProposals: z.array(proposal),
   noShow: noShow.nullable().describe('Null once the booking has closed.'),

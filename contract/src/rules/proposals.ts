@@ -1,6 +1,6 @@
 import { isActive } from './booking-status';
 import type { Role } from './roles';
-import { isOpen, TRANSITIONS, type TimedBooking } from './transitions';
+import { isOpen, TRANSITIONS, type BookingState } from './transitions';
 
 interface Terms {
   slotStart?: Date | string | null;
@@ -8,18 +8,18 @@ interface Terms {
 }
 
 /** Whether the booking can still take these terms: a time until the job starts, and a price until it ends. */
-export function isOpenTo(terms: Terms, booking: TimedBooking, now: Date): boolean {
+export function isOpenTo(terms: Terms, booking: BookingState, now: Date): boolean {
   return terms.slotStart ? canMove(booking, now) : isLive(booking, now);
 }
 
-export function canMove(booking: TimedBooking, now: Date): boolean {
+export function canMove(booking: BookingState, now: Date): boolean {
   return isLive(booking, now) && booking.status !== 'in_progress';
 }
 
-export function canPrice(booking: TimedBooking, role: Role, now: Date): boolean {
+export function canPrice(booking: BookingState, role: Role, now: Date): boolean {
   return role === 'tradesperson' && isLive(booking, now);
 }
 
-function isLive(booking: TimedBooking, now: Date): boolean {
-  return isActive(booking.status) && !isOpen(TRANSITIONS.expire, booking, now);
+function isLive(booking: BookingState, now: Date): boolean {
+  return isActive(booking.status) && !booking.frozen && !isOpen(TRANSITIONS.expire, booking, now);
 }

@@ -9,6 +9,10 @@ export interface TimedBooking {
   slotEnd: Date | string;
 }
 
+export interface BookingState extends TimedBooking {
+  frozen: boolean;
+}
+
 type Condition = (booking: TimedBooking, now: Date) => boolean;
 
 export interface Transition {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Ban from 'lucide-react-native/icons/ban';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -24,7 +25,7 @@ import { DeleteAccountButton } from './delete-account-button';
 import { NotificationsSwitch } from './notifications-switch';
 
 export function AccountScreen(): ReactNode {
-  const { t } = useTranslation(['account', 'moderation']);
+  const { t } = useTranslation(['account', 'day', 'moderation']);
   const { signOut } = useSession();
   const { role, displayName, photoUrl, email, isOperator, suspensionReason } = useUser();
   const defaultAddress = useSavedAddresses().data?.items[0];
@@ -49,6 +50,12 @@ export function AccountScreen(): ReactNode {
           />
         )}
         <NotificationsSwitch />
+        <ListRow
+          icon={CalendarSync}
+          title={t('day:feed.title')}
+          detail={t('day:feed.purpose')}
+          onPress={() => router.push('/account/calendar')}
+        />
         <ListRow
           strong
           icon={Ban}

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
-import { bindToForm, FormTextField } from '../../ui/form-fields';
+import { bindToForm } from '../../ui/form-fields';
+import { AccessFields } from '../places/access-fields';
 import { AddressField } from '../places/address-field';
 
 const FormAddressField = bindToForm(AddressField);
@@ -22,24 +23,7 @@ export function AddressFields(): ReactNode {
   return (
     <>
       <FormAddressField control={control} name="place" offersSaved={false} label={t('addresses.address')} />
-      {place && (
-        <>
-          <FormTextField
-            control={control}
-            name="flat"
-            label={t('addresses.flat')}
-            autoComplete="address-line2"
-          />
-          <FormTextField
-            control={control}
-            name="accessNotes"
-            label={t('addresses.accessNotes')}
-            hint={t('addresses.accessNotesHint')}
-            multiline
-            lines={2}
-          />
-        </>
-      )}
+      {place && <AccessFields control={control} />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form-fields';
 import { Row } from '../../ui/row';
 import { PhotoField } from '../photos/photo-field';
+import { AccessFields } from '../places/access-fields';
 import { AddressField } from '../places/address-field';
 import type { BookingValues } from './booking-values';
 
@@ -62,23 +63,7 @@ export function JobFields({ control, serviceArea, onUploading }: JobFieldsProps)
         error={photos.fieldState.error?.message}
       />
       {editingAccess ? (
-        <>
-          <FormTextField
-            control={control}
-            name="flat"
-            label={t('address.flat')}
-            autoComplete="address-line2"
-            autoFocus
-          />
-          <FormTextField
-            control={control}
-            name="accessNotes"
-            label={t('address.accessNotes')}
-            hint={t('address.privacy')}
-            multiline
-            lines={2}
-          />
-        </>
+        <AccessFields control={control} autoFocus />
       ) : (
         <Row>
           <Button

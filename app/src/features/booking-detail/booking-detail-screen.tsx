@@ -10,10 +10,13 @@ import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { NextSteps } from '../bookings/next-steps';
 import { StatusButton } from '../bookings/status-button';
+import { AddToCalendarButton } from '../calendars/add-to-calendar-button';
 import { PersonMenu } from '../moderation/person-menu';
 import { OpenProposal } from '../proposals/open-proposal';
 import { ProposeButtons } from '../proposals/propose-buttons';
 import { BookingReview } from '../reviews/booking-review';
+import { ArrivalNotices } from '../working-day/arrival';
+import { OnMyWayButton } from '../working-day/on-my-way-button';
 import { Headline } from './headline';
 import { JobFacts } from './job-facts';
 import { hasMainAction, MainAction } from './main-action';
@@ -35,6 +38,7 @@ export function BookingDetailScreen(): ReactNode {
           <>
             <Headline booking={booking} />
             <Notice tone="muted" title={t('detail.reason')} message={booking.cancelReason} />
+            <ArrivalNotices booking={booking} />
             <NoShowClaim booking={booking} />
             <OpenProposal booking={booking} />
             <Timeline booking={booking} />
@@ -43,6 +47,8 @@ export function BookingDetailScreen(): ReactNode {
             <BookingReview booking={booking} />
             <Stack gap={2}>
               <NextSteps booking={booking} />
+              <OnMyWayButton booking={booking} />
+              <AddToCalendarButton booking={booking} />
               <ProposeButtons booking={booking} />
               <ClaimNoShowButton booking={booking} />
               <StatusButton booking={booking} to="cancelled" variant="quietDanger" />

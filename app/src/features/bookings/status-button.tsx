@@ -24,7 +24,7 @@ export function StatusButton({ booking, to, inList, ...look }: StatusButtonProps
   const { role } = useUser();
   const now = useNow();
   const online = useOnline();
-  const { when } = useBookingWords(booking);
+  const { spokenInList } = useBookingWords(booking);
   const change = useBookingChange(bookingsApi.changeStatus);
   const [asked, setAsked] = useState<AskedStatus>();
 
@@ -45,7 +45,7 @@ export function StatusButton({ booking, to, inList, ...look }: StatusButtonProps
       <Button
         {...look}
         label={label}
-        spokenLabel={inList ? `${label}, ${booking.serviceName}, ${when}` : undefined}
+        spokenLabel={inList ? spokenInList(label) : undefined}
         busy={change.isPending}
         disabled={!online}
         onPress={press}

@@ -10,6 +10,8 @@ interface BookingWords {
   zoneNote: string | undefined;
   /** The start with its zone note. */
   when: string;
+  /** A button's label with its job, for screen readers. */
+  spokenInList: (label: string) => string;
 }
 
 export function useBookingWords(booking: Booking): BookingWords {
@@ -20,5 +22,12 @@ export function useBookingWords(booking: Booking): BookingWords {
     ? `${formats.dateWithYear(localStart)}, ${formats.time(localStart)}`
     : formats.dateAndTime(localStart);
   const zoneNote = formats.zoneNote(localStart, timezone);
-  return { other: booking[otherParty(useUser().role)], start, zoneNote, when: dotted(start, zoneNote) };
+  const when = dotted(start, zoneNote);
+  return {
+    other: booking[otherParty(useUser().role)],
+    start,
+    zoneNote,
+    when,
+    spokenInList: (label) => `${label}, ${booking.serviceName}, ${when}`,
+  };
 }

@@ -2,23 +2,38 @@ import type { Booking } from '@tradesman/contract/api/bookings';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { dotted, useFormats } from '../../text/formats';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { AwaitingYou } from '../bookings/awaiting-you';
 import { StatusButton } from '../bookings/status-button';
 import { useBookingWords } from '../bookings/use-booking-words';
+import { ArrivalBadges } from '../working-day/arrival';
+import { OnMyWayButton } from '../working-day/on-my-way-button';
 
-export function JobCard({ job, isToday }: { job: Booking; isToday: boolean }): ReactNode {
+// Below this, in points at normal text size, a button beside the job would squeeze its name.
+const SIDE_BY_SIDE_FROM = 360;
+
+export function JobCard({ job, isToday }: { job: Booking; isToday?: boolean }): ReactNode {
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const { zoneNote } = useBookingWords(job);
   const day = dotted(!isToday && formats.shortDate(job.localStart), zoneNote);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < SIDE_BY_SIDE_FROM;
+  const forward = (
+    <>
+      <StatusButton booking={job} to="in_progress" variant="secondary" inList />
+      <StatusButton booking={job} to="completed" inList />
+    </>
+  );
   return (
-    <Card>
+    <Card gap={2}>
       <Row gap={3}>
         <Stack grow>
           <Touchable onPress={() => router.push(`/booking/${job.id}`)}>
@@ -45,22 +60,28 @@ export function JobCard({ job, isToday }: { job: Booking; isToday: boolean }): R
             </Stack>
           </Touchable>
         </Stack>
-        <Stack gap={0}>
-          <StatusButton booking={job} to="in_progress" variant="secondary" inList />
-          <StatusButton booking={job} to="completed" inList />
-          {!isToday && (
-            <StatusButton
-              booking={job}
-              to="cancelled"
-              label={t('change.cancel')}
-              variant="quietDanger"
-              small
-              inList
-            />
-          )}
-        </Stack>
+        {!isNarrow && forward}
       </Row>
+      <ArrivalBadges booking={job} />
       <AwaitingYou booking={job} />
+      {isNarrow && forward}
+      <Row wrap gap={0} style={styles.lesserActions}>
+        {isToday && <OnMyWayButton booking={job} inList />}
+        <Stack grow />
+        <StatusButton
+          booking={job}
+          to="cancelled"
+          label={t('change.cancel')}
+          variant="quietDanger"
+          small
+          inList
+        />
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Their touch areas reach into the card's padding, so that their labels line up with the rest.
+  lesserActions: { marginHorizontal: -space(2), marginTop: -space(1), marginBottom: -space(3) },
+});

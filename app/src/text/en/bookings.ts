@@ -57,9 +57,6 @@ export const bookings = {
     needed: 'Add the job’s address.',
     outside: 'This address is outside their {{radius}} km service area.',
     addAccess: 'Add a flat number or access notes',
-    flat: 'Flat or floor (optional)',
-    accessNotes: 'Access notes (optional)',
-    privacy: 'The tradesperson sees only the area until they confirm.',
   },
   detail: {
     title: 'Booking',

@@ -9,4 +9,63 @@ export const day = {
   emptyHint: 'Requests arrive here, and you confirm each with one tap.',
   editProfile: 'Edit profile & services',
   availability: 'Availability',
+  travel: 'About {{way}} to the next job',
+  onMyWay: {
+    action: 'On my way',
+    earlyTitle: 'Setting off already?',
+    earlyMessage: 'This job is booked for {{when}}. {{name}} will be told that you are on your way now.',
+    confirm: 'Tell the customer',
+  },
+  late: {
+    action: 'I’m running late',
+    title: 'Running late',
+    explanation:
+      'Each customer that the delay reaches is told their own time, allowing for travel and packing up.',
+    job: 'Late for',
+    arrival: 'I expect to arrive at',
+    onTime: 'On time',
+    whoIsTold: 'Who will be told',
+    chooseTime: 'Choose a time',
+    tell_one: 'Tell {{count}} customer',
+    tell_other: 'Tell {{count}} customers',
+    told_one: '{{count}} customer has been told.',
+    told_other: '{{count}} customers have been told.',
+  },
+  arrival: {
+    expected: 'Expected at {{time}}',
+    onTheWay: 'On the way',
+    customer: {
+      late: '{{name}} is running late, and expects to arrive at {{time}}.',
+      setOff: '{{name}} is on the way, and set off at {{time}}.',
+    },
+    tradesperson: {
+      late: '{{name}} has been told to expect you at {{time}}.',
+      setOff: 'At {{time}}, {{name}} was told that you are on your way.',
+    },
+  },
+  calendar: {
+    add: 'Add to calendar',
+    cannotAdd: 'Your calendar could not be opened. Check that you have one, and that this app may use it.',
+  },
+  feed: {
+    title: 'Calendar feed',
+    purpose: 'Your bookings in your own calendar',
+    explanation:
+      'Subscribe to a private link, and your bookings appear in your own calendar. Some calendars take up to a day to show a change.',
+    caution:
+      'Anyone who has the link can read your bookings’ times, names, addresses and descriptions. Changing your password turns it off.',
+    create: 'Create my link',
+    link: 'Your private link',
+    linkHint:
+      'It is shown only now. In Google Calendar or Outlook, add a calendar from a URL and paste it there.',
+    copy: 'Copy link',
+    copied: 'Link copied.',
+    cannotCopy: 'The link could not be copied. Select it and copy it yourself.',
+    subscribe: 'Open in my calendar',
+    cannotSubscribe: 'No app on this device subscribes to calendars. Copy the link instead.',
+    on: 'Your feed is on, with a link made on {{date}}. If you have lost or shared it, replace it.',
+    consequence: 'The present link stops working at once, and calendars that use it stop updating.',
+    replace: { action: 'Replace the link', title: 'Replace the link?', confirm: 'Replace it' },
+    turnOff: { action: 'Turn the feed off', title: 'Turn the feed off?', confirm: 'Turn it off' },
+  },
 } as const;

@@ -60,9 +60,6 @@ export const bookings: Translation<typeof english> = {
     needed: 'Ajoutez l’adresse de l’intervention.',
     outside: 'Cette adresse est hors de sa zone d’intervention de {{radius}} km.',
     addAccess: 'Ajouter un étage ou des consignes d’accès',
-    flat: 'Appartement ou étage (facultatif)',
-    accessNotes: 'Consignes d’accès (facultatif)',
-    privacy: 'L’artisan ne voit que le secteur avant de confirmer.',
   },
   detail: {
     title: 'Réservation',

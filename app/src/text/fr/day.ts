@@ -12,4 +12,64 @@ export const day: Translation<typeof english> = {
   emptyHint: 'Les demandes arrivent ici, et se confirment d’un geste.',
   editProfile: 'Profil et prestations',
   availability: 'Disponibilités',
+  travel: 'Environ {{way}} jusqu’à la suivante',
+  onMyWay: {
+    action: 'Je suis en route',
+    earlyTitle: 'Vous partez déjà ?',
+    earlyMessage: 'Cette intervention est prévue le {{when}}. {{name}} saura que vous êtes déjà en route.',
+    confirm: 'Prévenir le client',
+  },
+  late: {
+    action: 'Je suis en retard',
+    title: 'Annoncer un retard',
+    explanation: 'Chaque client touché par le retard reçoit sa propre heure, trajets et rangement compris.',
+    job: 'En retard pour',
+    arrival: 'Je pense arriver à',
+    onTime: 'À l’heure',
+    whoIsTold: 'Clients à prévenir',
+    chooseTime: 'Choisissez une heure',
+    tell_one: 'Prévenir {{count}} client',
+    tell_other: 'Prévenir {{count}} clients',
+    told_one: '{{count}} client a été prévenu.',
+    told_other: '{{count}} clients ont été prévenus.',
+  },
+  arrival: {
+    expected: 'Arrivée prévue à {{time}}',
+    onTheWay: 'En route',
+    customer: {
+      late: '{{name}} a du retard et pense arriver à {{time}}.',
+      setOff: '{{name}} est en route depuis {{time}}.',
+    },
+    tradesperson: {
+      late: '{{name}} vous attend désormais à {{time}}.',
+      setOff: '{{name}} sait depuis {{time}} que vous êtes en route.',
+    },
+  },
+  calendar: {
+    add: 'Ajouter à mon agenda',
+    cannotAdd:
+      'Impossible d’ouvrir votre agenda. Vérifiez que vous en avez un et que cette application y a accès.',
+  },
+  feed: {
+    title: 'Abonnement d’agenda',
+    purpose: 'Vos réservations dans votre agenda',
+    explanation:
+      'Abonnez-vous à un lien privé pour voir vos réservations dans votre agenda. Certains agendas mettent jusqu’à un jour à afficher un changement.',
+    caution:
+      'Quiconque a ce lien peut lire les horaires, noms, adresses et descriptions de vos réservations. Changer de mot de passe le désactive.',
+    create: 'Créer mon lien',
+    link: 'Votre lien privé',
+    linkHint:
+      'Il ne sera plus affiché. Dans Google Agenda ou Outlook, ajoutez un agenda à partir d’une URL et collez-le.',
+    copy: 'Copier le lien',
+    copied: 'Lien copié.',
+    cannotCopy: 'Impossible de copier le lien. Sélectionnez-le pour le copier.',
+    subscribe: 'Ouvrir dans mon agenda',
+    cannotSubscribe: 'Aucune application de cet appareil ne gère les abonnements. Copiez plutôt le lien.',
+    on: 'Votre abonnement est actif, avec un lien créé le {{date}}. Si vous l’avez perdu ou partagé, remplacez-le.',
+    consequence:
+      'Le lien actuel cesse aussitôt de fonctionner, et les agendas abonnés ne sont plus mis à jour.',
+    replace: { action: 'Remplacer le lien', title: 'Remplacer le lien ?', confirm: 'Remplacer' },
+    turnOff: { action: 'Désactiver l’abonnement', title: 'Désactiver l’abonnement ?', confirm: 'Désactiver' },
+  },
 };

@@ -20,6 +20,9 @@ create table bookings (
   -- When it was confirmed or, after that, last moved.
   slot_agreed_at timestamptz,
   next_reminder_at timestamptz,
+  -- What the tradesperson has said of their arrival. A move clears both.
+  delay_minutes integer not null default 0 check (delay_minutes >= 0),
+  set_off_at timestamptz,
   -- The job's place and description are emptied when the customer's data is purged.
   address_line text,
   flat text,

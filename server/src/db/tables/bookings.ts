@@ -25,6 +25,8 @@ export interface BookingTables {
     slotEnd: Date;
     slotAgreedAt: Date | null;
     nextReminderAt: Date | null;
+    delayMinutes: Generated<number>;
+    setOffAt: Date | null;
     addressLine: string | null;
     flat: string | null;
     accessNotes: string | null;

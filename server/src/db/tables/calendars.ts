@@ -1,1 +1,3 @@
-export interface CalendarTables {}
+export interface CalendarTables {
+  calendarFeeds: { userId: string; tokenHash: Buffer; createdAt: Date };
+}

@@ -5,7 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import { readCursor, toPage } from '../../http/paging';
 import type { Call } from '../../http/route';
-import { readBookings } from './read-bookings';
+import { hasParty, readBookings } from './read-bookings';
 import { showBooking } from './show-booking';
 
 const SORT_KEY = z.tuple([instant, z.int()]);
@@ -32,7 +32,7 @@ export async function listBookings({
     db,
     sql`
       select * from bookings
-      where ${caller.role === 'customer' ? sql`customer_id` : sql`tradesperson_id`} = ${caller.id} and ${ON_TAB[tab]}
+      where ${hasParty(caller)} and ${ON_TAB[tab]}
         ${trade ? sql`and ${trade} = any(trades)` : sql``}
         ${last ? sql`and (slot_start, seq) ${beyond} (${new Date(last[0])}, ${last[1]})` : sql``}
       order by slot_start ${direction}, seq ${direction}

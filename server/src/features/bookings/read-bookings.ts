@@ -36,6 +36,8 @@ export interface StoredBooking extends Omit<
   baseLat: number | null;
   baseLon: number | null;
   blocked: boolean;
+  /** A job that a block or suspension spared can be finished, but not moved or repriced. */
+  frozen: boolean;
   /** The accepted ones and the open one, oldest first. */
   proposals: StoredProposal[];
 }
@@ -52,7 +54,7 @@ const party = (userId: RawBuilder<unknown>): RawBuilder<StoredParty> => sql`(
 const WITH_PARTIES = sql`
   select id, seq, customer_id, tradesperson_id,
     service_id, service_name, price_from, agreed_price, booking.currency, duration_minutes, booking.trades,
-    booking.timezone, slot_start, slot_end, slot_agreed_at,
+    booking.timezone, slot_start, slot_end, slot_agreed_at, delay_minutes, set_off_at,
     address_line, flat, access_notes, area, lat, lon, description, booking.photo_ids,
     status, booking.active, status_history, cancel_reason, cancel_cause, cancel_side,
     no_show_side, no_show_deadline, reviewed, closed_at, booking.created_at, booking.updated_at,
@@ -71,8 +73,14 @@ const WITH_PARTIES = sql`
 
 /** Runs a statement that selects or returns whole rows of `bookings`, and gives them soonest first. */
 export async function readBookings(db: Db, statement: RawBuilder<unknown>): Promise<StoredBooking[]> {
-  const { rows } = await sql<StoredBooking>`with booking as (${statement}) ${WITH_PARTIES}`.execute(db);
-  return rows;
+  const query = sql<Omit<StoredBooking, 'frozen'>>`with booking as (${statement}) ${WITH_PARTIES}`;
+  return (await query.execute(db)).rows.map((row) =>
+    Object.assign(row, { frozen: row.blocked || row.customer.suspended || row.tradesperson.suspended }),
+  );
+}
+
+export function hasParty({ id, role }: Pick<Caller, 'id' | 'role'>): RawBuilder<boolean> {
+  return role === 'customer' ? sql`customer_id = ${id}` : sql`tradesperson_id = ${id}`;
 }
 
 export async function readBooking(db: Db, statement: RawBuilder<unknown>): Promise<StoredBooking> {

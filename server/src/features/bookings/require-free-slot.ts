@@ -1,17 +1,15 @@
+import { positionOf, type JobPlace } from '@tradesman/contract/rules/job-position';
 import { ApiError } from '../../http/api-error';
 import { whyNotFree, type JobToFit } from '../availability/free-starts';
 import { toDiary, type StoredDiary } from '../availability/read-diary';
 
-interface Job {
+interface Job extends JobPlace {
   slotStart: Date | string;
   durationMinutes: number;
-  lat: number | null;
-  lon: number | null;
 }
 
-export function jobToFit({ durationMinutes, lat, lon }: Job, now: Date): JobToFit {
-  const position = lat === null || lon === null ? undefined : { lat, lon };
-  return { now: now.getTime(), durationMinutes, position };
+export function jobToFit(job: Job, now: Date): JobToFit {
+  return { now: now.getTime(), durationMinutes: job.durationMinutes, position: positionOf(job) };
 }
 
 /** Refuses every start that the calendar would not list for a job at this position. */

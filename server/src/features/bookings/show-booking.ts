@@ -8,6 +8,7 @@ import { zoneNamed } from '../../time/zone';
 import { NO_SHOW_REASON } from '../no-shows/no-show-wording';
 import { photoUrl } from '../photos/photo-url';
 import { showProposal } from '../proposals/show-proposal';
+import { showArrival } from '../working-day/show-arrival';
 import type { StoredBooking } from './read-bookings';
 
 const SHARED_AFTER_COMPLETION = 30 * DAY;
@@ -49,6 +50,7 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
     })),
     cancelReason: absentee ? NO_SHOW_REASON[absentee][booking[viewer].language] : booking.cancelReason,
     cancelSide: booking.cancelSide,
+    frozen: booking.frozen,
     openProposal:
       proposals.find((proposal) => proposal.status === 'open' && isOpenTo(proposal, booking, now)) ?? null,
     acceptedProposals: proposals.filter((proposal) => proposal.status === 'accepted'),
@@ -57,6 +59,7 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
     unreadMessages: booking[viewer].unreadMessages,
     createdAt: booking.createdAt.toISOString(),
     updatedAt: booking.updatedAt.toISOString(),
+    ...showArrival(booking, now),
     ...showPlace(booking, inTouch || viewer === 'customer'),
   };
 }

@@ -1,3 +1,15 @@
+import { calendarsApi } from '@tradesman/contract/api/calendars';
 import type { Feature } from '../../feature';
+import { route } from '../../http/route';
+import { createFeed, readFeedState, removeFeed } from './own-feed';
+import { serveFeed } from './serve-feed';
 
-export const calendars: Feature = { routes: [] };
+export const calendars: Feature = {
+  routes: [
+    route(calendarsApi.feedState, ({ db, caller }) => readFeedState(db, caller.id)),
+    route(calendarsApi.createFeed, createFeed),
+    route(calendarsApi.removeFeed, ({ db, caller }) => removeFeed(db, caller.id)),
+    route(calendarsApi.feed, serveFeed),
+  ],
+  personalData: { calendarFeeds: { export: readFeedState, erase: removeFeed } },
+};

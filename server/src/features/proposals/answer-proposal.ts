@@ -70,6 +70,8 @@ async function accept(
     slotEnd: shift(slotStart, booking.durationMinutes * MINUTE),
     slotAgreedAt: booking.slotAgreedAt && now,
     nextReminderAt: firstReminderAt({ status: booking.status, slotStart }, now),
+    delayMinutes: 0,
+    setOffAt: null,
   };
   // Agreeing on a new time settles any claim about the old one.
   const moved = await updateBooking(trx, booking.id, { agreedPrice, ...move, ...NO_CLAIM }, now);

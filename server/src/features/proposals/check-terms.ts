@@ -18,15 +18,10 @@ export async function checkTerms(
   terms: Pick<StoredProposal, 'slotStart' | 'price'>,
   now: Date,
 ): Promise<void> {
+  if (booking.frozen) throw new ApiError('wrong_status', { message: FROZEN });
   if (!isOpenTo(terms, booking, now)) throw new ApiError('wrong_status');
-  if (isFrozen(booking)) throw new ApiError('wrong_status', { message: FROZEN });
   const { slotStart } = terms;
   if (slotStart) requireFreeSlot(await diaryWithout(trx, booking, now), { ...booking, slotStart }, now);
-}
-
-/** A job that a block or suspension spared must not be moved into the future. */
-export function isFrozen({ blocked, customer, tradesperson }: StoredBooking): boolean {
-  return blocked || customer.suspended || tradesperson.suspended;
 }
 
 export async function diaryWithout(db: Db, booking: StoredBooking, now: Date): Promise<StoredDiary | null> {

@@ -8,7 +8,7 @@ import { toDiary } from '../availability/read-diary';
 import { toSlot } from '../availability/to-slot';
 import { readOwnBooking } from '../bookings/read-bookings';
 import { jobToFit } from '../bookings/require-free-slot';
-import { diaryWithout, isFrozen } from './check-terms';
+import { diaryWithout } from './check-terms';
 
 export async function listOtherTimes({
   db,
@@ -17,7 +17,7 @@ export async function listOtherTimes({
   now,
 }: Call<typeof proposalsApi.otherTimes>): Promise<{ slots: Slot[] }> {
   const booking = await readOwnBooking(db, params.id, caller);
-  const stored = canMove(booking, now) && !isFrozen(booking) && (await diaryWithout(db, booking, now));
+  const stored = canMove(booking, now) && (await diaryWithout(db, booking, now));
   if (!stored) return { slots: [] };
 
   const diary = toDiary(stored);

@@ -1,0 +1,43 @@
+import type { Translated } from '@tradesman/contract/text/language';
+import type { News } from '../bookings/booking-notice';
+import type { StoredBooking } from '../bookings/read-bookings';
+import { localExpected } from './show-arrival';
+
+export const NOT_AWAITED: Translated = {
+  en: 'This is only for a confirmed job that is due within a day and has not started.',
+  fr: 'Cela ne vaut que pour une intervention confirmée, prévue à moins d’un jour et pas encore commencée.',
+};
+
+export const TIME_HAS_PASSED: Translated = {
+  en: 'That time has passed. Choose a later one.',
+  fr: 'Cette heure est passée. Choisissez-en une plus tardive.',
+};
+
+export const ON_MY_WAY: News = {
+  kind: 'on_my_way',
+  wording: {
+    en: ['On the way', ({ who, job, when }) => `${who} is on the way for ${job} ${when}.`],
+    fr: ['En route', ({ who, job, when }) => `${who} est en route pour ${job} prévue ${when}.`],
+  },
+};
+
+const BACK_ON_TIME: News['wording'] = {
+  en: ['Back on time', ({ who, job, when }) => `${who} now expects to be on time for ${job} ${when}.`],
+  fr: [
+    'Retard rattrapé',
+    ({ who, job, when }) => `${who} pense finalement être à l’heure pour ${job} prévue ${when}.`,
+  ],
+};
+
+const expectedAt = (time: string): News['wording'] => ({
+  en: ['Running late', ({ who, job, when }) => `${who} now expects to arrive at ${time} for ${job} ${when}.`],
+  fr: [
+    'Retard annoncé',
+    ({ who, job, when }) => `${who} pense arriver à ${time} pour ${job} prévue ${when}.`,
+  ],
+});
+
+export function delayNews(booking: StoredBooking): News {
+  const wording = booking.delayMinutes > 0 ? expectedAt(localExpected(booking).slice(11, 16)) : BACK_ON_TIME;
+  return { kind: 'running_late', wording };
+}
