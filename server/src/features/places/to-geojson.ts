@@ -41,7 +41,7 @@ export function toGeoJson(places: FoundPlace[], language: Language): PlaceCollec
   const hasNamesakeInState = (place: FoundPlace): boolean =>
     places.some(
       (other) =>
-        other !== place &&
+        other.county !== place.county &&
         other.name === place.name &&
         other.postcode === place.postcode &&
         other.state === place.state,

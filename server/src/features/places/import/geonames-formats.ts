@@ -10,8 +10,7 @@ import {
 } from './rows';
 
 const COUNTRY_CODE = /^[A-Z]{2}$/;
-// Historical, abandoned and destroyed places.
-const UNINHABITED = ['PPLH', 'PPLQ', 'PPLW'];
+
 const MAX_OTHER_NAMES_LENGTH = 20_000;
 
 // Over half of the other names are typed by nobody: a machine's transcriptions, which begin in lower case, and the
@@ -42,15 +41,14 @@ function town(cells: string[], regionNames: Map<string, string>): NewPlace {
     lat,
     lon,
     featureClass,
-    featureCode = '',
+    ,
     country,
     ,
     state = '',
     county,
   ] = cells;
   if (cells.length < 15) throw new BadRow(`it has only ${cells.length} of the 19 columns`);
-  if (featureClass !== 'P' || UNINHABITED.includes(featureCode))
-    throw new BadRow('it is not an inhabited place');
+  if (featureClass !== 'P') throw new BadRow('it is not a town or village');
   if (otherNames.length > MAX_OTHER_NAMES_LENGTH) throw new BadRow('its other names are too long');
   const population = (cells[14] ?? '').replace(/[.,]0{1,2}$|[\s,.'’]/g, '');
   if (!/^\d{0,9}$/.test(population)) throw new BadRow('the population is not a whole number');

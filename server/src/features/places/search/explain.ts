@@ -1,10 +1,10 @@
 import { countryName } from '../text/countries';
-import { roleOf } from '../text/vocabulary';
+import { isKeyWord, roleOf } from '../text/vocabulary';
 import { wordsOf } from '../text/words';
 import { claimDistrict, claimHouse } from './claim-numbers';
 import type { Candidate, House } from './find-candidates';
 import { matchWords, type PlaceWord } from './match-words';
-import type { QueryWord } from './read-query';
+import { namesStreet, type QueryWord } from './read-query';
 
 /** How one place, under one of its names, accounts for the words of a query. */
 export interface Explanation {
@@ -36,6 +36,19 @@ function surroundingsOf({
   ];
 }
 
+/** "Rue de Paris, Lyon" is not the Rue de Lyon in Paris, nor "Bath Road, London" the London Road in Bath. */
+function releaseTownInStreetName(query: QueryWord[], likenesses: number[], words: PlaceWord[]): void {
+  const town = words.find(({ part, match }) => part === 'city' && match);
+  if (!town?.match) return;
+  const { at } = town.match;
+  const keys = words.filter(({ part, text }) => part === 'name' && isKeyWord(text));
+  const comesFirst = keys.length > 0 && keys.every(({ match }) => !match || match.at > at);
+  if (comesFirst && namesStreet(query, at, at) && query[at - 1]?.role !== 'common') {
+    town.match = undefined;
+    likenesses[at] = 0;
+  }
+}
+
 /** One explanation for the place's own name, and one for each of its other names that the query may hold. */
 export function explain(query: QueryWord[], place: Candidate): Explanation[] {
   const beginnings = new Set(query.flatMap(({ synonyms }) => synonyms.map((text) => text.slice(0, 2))));
@@ -46,6 +59,7 @@ export function explain(query: QueryWord[], place: Candidate): Explanation[] {
     const name = texts.map((text): PlaceWord => ({ text, part: 'name' }));
     const words = [...name, ...surroundings.map((word) => ({ ...word }))];
     const likenesses = matchWords(query, words);
+    releaseTownInStreetName(query, likenesses, words);
     query.forEach(({ countryCode }, at) => {
       if (countryCode === place.countryCode) likenesses[at] = 1;
     });

@@ -4,14 +4,16 @@ import type { Db, Tables } from '../../../db/schema';
 import { kmFrom } from '../nearest';
 
 import { hidden } from './hidden';
-import { isBroad, withStoredPrefixes, wordTest } from './probes';
-import { mayNameTown, WEIGHTS, type QueryWord } from './read-query';
+import { isBroad, scoredTests, withStoredPrefixes } from './probes';
+import { mayNameTown, type QueryWord } from './read-query';
+import type { Respellings } from './respell';
 import { scopesOf } from './scopes';
 
 export interface Search {
   query: QueryWord[];
   near: Position | undefined;
   limit: number;
+  respellings?: Respellings;
 }
 
 export interface House extends Position {
@@ -40,7 +42,7 @@ export async function findCandidates(
   filters: string[] = [],
 ): Promise<Candidate[]> {
   if (probes.length === 0) return [];
-  const { query, near, limit } = search;
+  const { query, near, limit, respellings } = search;
   const unscoped = hidden(near && isBroad(query) ? 0 : ENOUGH, 'integer');
   const passes = sql`terms @@ probe and terms @@ all(${hidden(filters, 'tsquery[]')})`;
   const remoteness = near ? sql`0.2 * log(1 + least(${kmFrom(near)}, 1000))` : sql`0`;
@@ -48,7 +50,8 @@ export async function findCandidates(
     .filter(({ role, text }) => role === 'number' && text.length < 10)
     .map(({ text }) => text);
   const isTypedHouse = sql`kind = 'street' and street_id = id and number = any(${hidden(numbers, 'integer[]')})`;
-  const weights = query.map(({ role }) => WEIGHTS[role]);
+  const wantsTowns = respellings !== undefined || mayNameTown(query);
+  const tests = scoredTests(query, respellings);
 
   const { rows } = await sql<Candidate>`
     with found as (
@@ -61,7 +64,7 @@ export async function findCandidates(
         select distinct on (id) * from (
           select * from anywhere
           union all
-          select scoped.* from unnest(${hidden(scopesOf(query, near).map(String), 'text[]')}) as scopes, lateral (
+          select scoped.* from unnest(${hidden(scopesOf(query, near, wantsTowns).map(String), 'text[]')}) as scopes, lateral (
             select within.* from string_to_table(scopes, ',') as scope,
               lateral (select * from places where terms @@ (quick_probe && scope::tsquery) offset 0) as within
             where ${passes} limit ${sql.lit(ENOUGH)}
@@ -69,14 +72,20 @@ export async function findCandidates(
           where (select count(*) from anywhere) = ${unscoped}
         ) as either
       ) as fitting
-      where kind = 'street' or ${hidden(mayNameTown(query), 'boolean')}
+      where kind = 'street' or ${hidden(wantsTowns, 'boolean')}
     ), ranked as (
       select *, row_number() over (
         partition by turn, kind = 'street'
         order by prominence - 0.15 * word_count + coalesce((select 0.6 from houses where ${isTypedHouse} limit 1), 0) + (
-          select coalesce(sum(weight), 0)
-          from unnest(${hidden(query.map(wordTest), 'tsquery[]')}, ${hidden(weights, 'float8[]')}) as typed (word, weight)
-          where terms @@ word
+          select coalesce(sum(worth), 0)
+          from unnest(${hidden(
+            tests.map(({ test }) => test),
+            'tsquery[]',
+          )}, ${hidden(
+            tests.map(({ worth }) => worth),
+            'float8[]',
+          )}) as tests (test, worth)
+          where terms @@ test
         ) desc, id
       ) from found
     )

@@ -1,5 +1,5 @@
 import { isNarrow } from '../text/postcodes';
-import { roleOf, isKeyWord } from '../text/vocabulary';
+import { closesStreetName, isKeyWord, opensStreetName, roleOf, type Role } from '../text/vocabulary';
 import type { Explanation } from './explain';
 import { isSure, type PlaceWord } from './match-words';
 import { namesStreet, type QueryWord } from './read-query';
@@ -15,39 +15,63 @@ export function hasPostcode({ words }: Explanation): boolean {
   return Boolean(words.find(({ part }) => part === 'postcode')?.match);
 }
 
+/** Whether the street's own town or postcode was typed. */
+export function isPlaced(explanation: Explanation): boolean {
+  return (
+    hasPostcode(explanation) ||
+    explanation.words.some((word) => word.part === 'city' && word.match && isKey(word))
+  );
+}
+
+function hasOtherType(query: QueryWord[], { likenesses }: Explanation): boolean {
+  return query.some(({ role, text }, at) => role === 'common' && text.length > 1 && !likenesses[at]);
+}
+
 /** The words of the query that matter and that the place does not account for. */
 export function strayWords(query: QueryWord[], { likenesses }: Explanation): QueryWord[] {
   return query.filter(({ role }, at) => role === 'key' && !likenesses[at]);
 }
 
+const isTyped = ({ match }: PlaceWord): boolean => match !== undefined;
+
+/** The first and the last word of the query that are part of the name. */
+function spanOf(name: PlaceWord[]): [number, number] {
+  const positions = name.flatMap(({ match }) => match?.at ?? []);
+  return [Math.min(...positions), Math.max(...positions)];
+}
+
+/** "Rue Victor Inconnu" is not Rue Victor Hugo, nor is "Chemin des Lilas, Ossun" the Chemin d'Ossun. */
+function standsOutAmongStrays(query: QueryWord[], explanation: Explanation): boolean {
+  const { name, likenesses } = explanation;
+  const [first, last] = spanOf(name);
+  if (query.some(({ role }, at) => at > first && at < last && role === 'key' && !likenesses[at]))
+    return false;
+  const mayLackType = isPlaced(explanation) && !hasOtherType(query, explanation);
+  const isOptional = ({ text }: PlaceWord): boolean =>
+    roleOf(text) === 'link' || (mayLackType && (opensStreetName(text) || closesStreetName(text)));
+  return name.every((word) => isTyped(word) || isOptional(word)) && name.some(isSure);
+}
+
 function isPlausibleStreet(query: QueryWord[], explanation: Explanation): boolean {
-  const { name, place, likenesses } = explanation;
-  if (isNarrow(place.postcode) && hasPostcode(explanation) && strayWords(query, explanation).length === 0)
-    return true;
-  const telling = name.some(isKey) ? name.filter(isKey) : name.filter(({ text }) => roleOf(text) !== 'link');
-  // "Rue Victor Inconnu" is not Rue Victor Hugo, though "Rue Victor" may be.
-  if (strayWords(query, explanation).length > 0) {
-    // Nor is "Chemin des Lilas, Ossun" the Chemin d'Ossun, or "London Road, Bath" a Bath Street.
-    const positions = name.flatMap(({ match }) => match?.at ?? []);
-    const isUnbroken = query.every(
-      ({ role }, at) =>
-        role !== 'key' || likenesses[at] || at < Math.min(...positions) || at > Math.max(...positions),
-    );
-    const hasOtherType =
-      query.some(({ role }, at) => role === 'common' && !likenesses[at]) && !name.every(({ match }) => match);
-    return isUnbroken && !hasOtherType && telling.every(({ match }) => match) && name.some(isSure);
-  }
-  const named = query.some(({ role }) => role === 'key')
-    ? name.filter((word) => telling.includes(word) || query[word.match?.at ?? -1]?.role === 'key')
-    : name;
-  return named.some(({ match }) => match);
+  const { name, place } = explanation;
+  if (strayWords(query, explanation).length > 0 && !standsOutAmongStrays(query, explanation)) return false;
+  // One slip may be forgiven, but "Main Street" is not Rue Manin.
+  if (hasOtherType(query, explanation) && !name.filter(isKey).every(isPlaced(explanation) ? isTyped : isSure))
+    return false;
+  if (isNarrow(place.postcode) && hasPostcode(explanation)) return true;
+  if (!query.some(({ role }) => role === 'key')) return name.some(isTyped);
+  // A street that shares only "rue" and its town with the query is not the one meant.
+  const isTelling = (word: PlaceWord): boolean => isKey(word) || query[word.match?.at ?? -1]?.role === 'key';
+  return (
+    name.some((word) => isTyped(word) && isTelling(word)) ||
+    name.every((word) => isTyped(word) || roleOf(word.text) === 'link')
+  );
 }
 
 function isPlausibleTown(query: QueryWord[], explanation: Explanation): boolean {
   const { name, place, likenesses, isOtherName } = explanation;
-  const positions = name.flatMap(({ match }) => match?.at ?? []);
-  if (positions.length === 0) return false;
-  const [first, last] = [Math.min(...positions), Math.max(...positions)];
+  if (!name.some(isTyped)) return false;
+  const [first, last] = spanOf(name);
   if (!likenesses[last + 1] && namesStreet(query, first, last)) return false;
 
   // Other names this short are mostly airports' codes.
@@ -61,7 +85,7 @@ function isPlausibleTown(query: QueryWord[], explanation: Explanation): boolean 
 
   const isLarge = place.population >= LARGE_TOWN;
   const hasStreet = query.some(({ role }, at) => (role === 'number' || role === 'common') && !likenesses[at]);
-  if (strayWords(query, explanation).length === 0) {
+  if (strayWords(query, explanation).length === 0 && !hasOtherType(query, explanation)) {
     const [{ text } = { text: '' }] = query;
     const isShortSlip =
       query.length === 1 &&
@@ -69,9 +93,9 @@ function isPlausibleTown(query: QueryWord[], explanation: Explanation): boolean 
       !name.some((word) => word.text.startsWith(text));
     return isLarge || !isShortSlip;
   }
-  const isWhole =
-    name.filter(isKey).every(({ match }) => match) && name.some((word) => word.match && isKey(word));
-  return isWhole && (name.filter(isKey).every(isSure) ? isLarge || hasStreet : isLarge && hasStreet);
+  const keys = name.filter(isKey);
+  if (keys.length === 0 || !keys.every(isTyped)) return false;
+  return keys.every(isSure) ? isLarge || hasStreet : isLarge && hasStreet;
 }
 
 /** Whether someone who typed this could have meant the place. Nonsense should find nothing. */

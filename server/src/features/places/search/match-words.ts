@@ -2,6 +2,7 @@ import { isWithinTypos, SHORTEST_WITH_TWO_TYPOS } from '../text/typos';
 import { roleOf } from '../text/vocabulary';
 import { WEIGHTS, type QueryWord } from './read-query';
 
+const ABBREVIATED = 0.97;
 const REGROUPED = 0.9;
 const ONE_TYPO = 0.65;
 const TWO_TYPOS = 0.45;
@@ -15,29 +16,36 @@ export interface PlaceWord {
 }
 
 /** How far `text` may be what was meant by a word that is not the same. */
-function roughLikeness({ text: typed, isOpen }: QueryWord, { text, part }: PlaceWord): number {
+function roughLikeness({ text: typed, isOpen, role }: QueryWord, { text, part }: PlaceWord): number {
   const hasDigits = /\d/.test(typed + text);
-  if (part === 'region' && typed.length < 2) return 0;
+  if (part === 'region' && role === 'suffix') return 0;
   if (isOpen && text.startsWith(typed)) {
     // A short number at the end is more often a house's than the start of a postcode.
     if (hasDigits) return part === 'postcode' && typed.length > 2 ? 0.7 : 0;
     return 0.7 + (0.15 * typed.length) / text.length;
   }
   if (hasDigits || (part !== 'name' && typed.length < 4)) return 0;
-  const isLongEnough = Math.max(typed.length, text.length) > 2 || typed.length < text.length;
+  const isLongEnough =
+    text.length > 2 ||
+    typed.length !== text.length ||
+    (text.length === 2 && roleOf(text) === 'link' && role === 'key');
   if (isLongEnough && isWithinTypos(typed, text, 1))
     return typed.length < text.length ? ONE_TYPO : ONE_TYPO - 0.05;
   return typed.length >= SHORTEST_WITH_TWO_TYPOS && isWithinTypos(typed, text, 2) ? TWO_TYPOS : 0;
 }
 
+type Spelling = Pick<QueryWord, 'text'> & Partial<QueryWord>;
+
 /** How many of `parts`, from `from` on, spell `whole` when run together. 0 if they do not. */
-function countRunTogether(whole: string, parts: { text: string }[], from: number): number {
-  let spelled = 0;
-  for (let to = from; ; to++) {
-    const part = parts[to];
-    if (!part || !whole.startsWith(part.text, spelled)) return 0;
-    spelled += part.text.length;
-    if (spelled === whole.length) return to + 1 - from;
+function countRunTogether(whole: Spelling, parts: Spelling[], from: number): number {
+  let rest = whole.text;
+  for (let count = 1; ; count++) {
+    const part = parts[from + count - 1];
+    if (!part) return 0;
+    const isBeingTyped = whole.isOpen && rest.length > 2 && part.text.startsWith(rest);
+    if (count > 1 && (rest === part.text || isBeingTyped || part.synonyms?.includes(rest))) return count;
+    if (!rest.startsWith(part.text)) return 0;
+    rest = rest.slice(part.text.length);
   }
 }
 
@@ -65,16 +73,16 @@ export function matchWords(query: QueryWord[], words: PlaceWord[]): number[] {
     });
   }
 
-  pairBest((typed, { text }) => (typed.text === text ? 1 : typed.synonyms.includes(text) ? 0.97 : 0));
+  pairBest((typed, { text }) => Number(typed.text === text));
   words.forEach((word, index) => {
     query.forEach((typed, at) => {
       if (word.match || likenesses[at] || word.text[0] !== typed.text[0]) return;
-      for (const part of words.slice(index, index + countRunTogether(typed.text, words, index)))
+      for (const part of words.slice(index, index + countRunTogether(typed, words, index)))
         pair(part, at, REGROUPED);
-      for (let more = 0; more < countRunTogether(word.text, query, at); more++)
-        pair(word, at + more, REGROUPED);
+      for (let more = 0; more < countRunTogether(word, query, at); more++) pair(word, at + more, REGROUPED);
     });
   });
+  pairBest(({ synonyms }, { text }) => (synonyms.includes(text) ? ABBREVIATED : 0));
   pairBest(roughLikeness);
   return likenesses;
 }

@@ -1,6 +1,6 @@
 import { bareTerm, countryTerm, prefixTerm, STORED_PREFIX_LENGTHS, withinTerm } from '../text/terms';
 import { isKeyWord } from '../text/vocabulary';
-import type { QueryWord } from './read-query';
+import { WEIGHTS, type QueryWord } from './read-query';
 import type { Respellings } from './respell';
 
 // A probe is the text of a tsquery. Words hold only letters and digits, so nothing typed can act as an operator.
@@ -8,6 +8,7 @@ export const anyOf = (parts: readonly string[]): string => `(${parts.join('|')})
 const allOf = (parts: readonly string[]): string => `(${parts.join('&')})`;
 
 const MAX_LOOSE_WORDS = 6;
+const IN_NAME = 0.25;
 const LONGEST_STORED_PREFIX = Math.max(...STORED_PREFIX_LENGTHS);
 
 /** The terms by which one typed word may be found in a place's name, and in its town, postcode, state or country. */
@@ -48,6 +49,20 @@ const anywhere = ({ name, surroundings }: Reading): string => anyOf([...name, ..
 export function wordTest(word: QueryWord): string {
   const whole = anywhere(asTyped({ ...word, isOpen: false }));
   return word.isOpen ? anyOf([whole, `${word.text}:*`, `${withinTerm(word.text)}:*`]) : whole;
+}
+
+/** The tests that add up to a rough score, with what each is worth. A word counts for more in the name. */
+export function scoredTests(
+  query: QueryWord[],
+  respellings?: Respellings,
+): { test: string; worth: number }[] {
+  return query.flatMap((word) => {
+    const tests = [{ test: wordTest(word), worth: WEIGHTS[word.role] }];
+    if (word.role === 'key') tests.push({ test: word.isOpen ? `${word.text}:*` : word.text, worth: IN_NAME });
+    const meanings = respellings?.get(word.text)?.filter(([first]) => first !== word.text);
+    if (meanings?.length) tests.push({ test: anyOf(meanings.map(allOf)), worth: WEIGHTS.key });
+    return tests;
+  });
 }
 
 /** Every reading is found somewhere. One is in the name, unless that is made of the query's minor words alone. */

@@ -1,8 +1,9 @@
 import { haversineKm } from '@tradesman/contract/rules/distance';
+import { closesStreetName, opensStreetName } from '../text/vocabulary';
 import { fold } from '../text/words';
 import { explain, type Explanation } from './explain';
 import type { Candidate } from './find-candidates';
-import { hasPostcode, isPlausible, strayWords } from './is-plausible';
+import { hasPostcode, isPlaced, isPlausible, strayWords } from './is-plausible';
 import { isSure, weightOf } from './match-words';
 import { WEIGHTS, type QueryWord } from './read-query';
 
@@ -14,9 +15,11 @@ export interface Suggestion extends Explanation {
 const PER_OMITTED_WORD = 0.4;
 const PER_WORD_STILL_TO_TYPE = 0.2;
 const PER_WORD_OUT_OF_ORDER = 0.08;
-const OTHER_NAME = 0.22;
+const OTHER_NAME = 0.17;
 
 const TOWN_BEFORE_STRAY_WORDS = 0.8;
+const POSTCODE = 0.1;
+const HOPELESSLY_BEHIND = 1.5;
 const SAME_TOWN_KM = 25;
 
 function scoreOf(query: QueryWord[], explanation: Explanation): number {
@@ -36,8 +39,13 @@ function scoreOf(query: QueryWord[], explanation: Explanation): number {
         weightOf(word) * (typingAt >= 0 && index > typingAt ? PER_WORD_STILL_TO_TYPE : PER_OMITTED_WORD);
     }
   });
+  if (hasPostcode(explanation)) score += POSTCODE;
   // A region is typed less often than a town of the same name.
   for (const word of words) if (word.part === 'region' && word.match) score -= 0.2 * weightOf(word);
+
+  // In "5th Avenue New York" the avenue ends a street that we do not hold. It does not open Avenue de New York.
+  const before = query[(name[0]?.match?.at ?? 0) - 1]?.text ?? '';
+  if (place.kind !== 'street' && closesStreetName(before) && opensStreetName(before)) score += WEIGHTS.common;
 
   // An address ends with its town, so one that comes earlier is more likely part of the street's name.
   const lastStray = strayWords(query, explanation).at(-1);
@@ -56,11 +64,7 @@ function putNamedTownFirst(query: QueryWord[], suggestions: Suggestion[]): void 
   const town = suggestions.find(({ place, name }) => place.kind !== 'street' && name.every(isSure));
   if (!town) return;
   for (const street of suggestions) {
-    const isPlaced = street.words.some(
-      ({ part, match }) =>
-        match && (part === 'postcode' || (part === 'city' && query[match.at]?.role === 'key')),
-    );
-    if (street.place.kind !== 'street' || isPlaced || street.score < town.score) continue;
+    if (street.place.kind !== 'street' || isPlaced(street) || street.score < town.score) continue;
     // The town comes before or after the whole street line.
     const lineEnd = Math.max(...street.name.map(({ match }) => match?.at ?? 0));
     const isOutsideLine = (at: number): boolean => (at === 0 || at > lineEnd) && !street.likenesses[at];
@@ -96,8 +100,9 @@ export function rank(query: QueryWord[], candidates: Candidate[], limit: number)
 
   const distinct: Suggestion[] = [];
   for (const suggestion of suggestions.sort(bestFirst)) {
-    if (distinct.length < limit && !distinct.some((earlier) => repeats(suggestion, earlier)))
-      distinct.push(suggestion);
+    if (distinct.length === limit || suggestion.score < (distinct[0]?.score ?? -Infinity) - HOPELESSLY_BEHIND)
+      break;
+    if (!distinct.some((earlier) => repeats(suggestion, earlier))) distinct.push(suggestion);
   }
   return distinct;
 }

@@ -8,7 +8,7 @@ import {
   TOWN_CELLS,
 } from '../text/terms';
 import { anyOf, isBroad, wordTest } from './probes';
-import { mayNameTown, type QueryWord } from './read-query';
+import type { QueryWord } from './read-query';
 
 const TOWN_TIERS = POPULATION_TIERS.map((tier) => populationTerm(tier, true));
 const STREET_TIERS = POPULATION_TIERS.map((tier) => populationTerm(tier, false));
@@ -25,7 +25,7 @@ function ringsAround({ lat, lon }: Position, sizes: number[]): string[] {
 }
 
 /** Where to look again when a probe fits too many places. Each list is followed only until it has given enough. */
-export function scopesOf(query: QueryWord[], near: Position | undefined): string[][] {
+export function scopesOf(query: QueryWord[], near: Position | undefined, wantsTowns: boolean): string[][] {
   // A number may be a postcode, or part of a name.
   const numbers = query.filter(({ role, text }, at) => role === 'number' && (at > 0 || text.length > 3));
   const scopes = [
@@ -38,6 +38,6 @@ export function scopesOf(query: QueryWord[], near: Position | undefined): string
       query.map(({ text, role }) => (query.length === 1 && role === 'key' ? text : bareTerm(text))),
     );
 
-  if (mayNameTown(query)) scopes.push(...(near ? [ringsAround(near, TOWN_CELLS), [CITIES]] : [TOWN_TIERS]));
+  if (wantsTowns) scopes.push(...(near ? [ringsAround(near, TOWN_CELLS), [CITIES]] : [TOWN_TIERS]));
   return scopes;
 }

@@ -25,6 +25,7 @@ export function fold(text: string): string {
 }
 
 const POSSESSIVE = /'s\b/g;
+const GERMAN_STREET = /(?<=[a-z]{3})str(?=[^a-z])/g;
 const TWO_PART_POSTCODE = /\b([a-z]{1,2}\d[a-z\d]?)(\d[a-z][a-z\d])\b/g;
 const ORDINAL_ENDING = /(?<=\d)(?:st|nd|rd|th|er|ere|eme|ieme)\b/g;
 // Digits and letters part ("8bis"), except in the first half of a postcode ("sw1a").
@@ -32,7 +33,7 @@ const WORD = /\b[a-z]{1,2}\d{1,2}[a-z]?\b|\d+|\p{L}+/gu;
 
 /** The plain words of a name or a query. Stored terms are made of these, so a change here needs a new import. */
 export function wordsOf(text: string): string[] {
-  const plain = fold(text).replace(POSSESSIVE, 's');
+  const plain = fold(text).replace(POSSESSIVE, 's').replace(GERMAN_STREET, 'strasse');
   const parted = /\d/.test(plain)
     ? plain.replace(TWO_PART_POSTCODE, '$1 $2').replace(ORDINAL_ENDING, '')
     : plain;
