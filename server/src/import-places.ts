@@ -12,7 +12,7 @@ function onProgress({ name, taken }: Report): void {
 }
 
 function onRead({ name, format, taken, skipped, reasons }: Report): void {
-  console.log(`${name}: ${format?.title}, ${taken} rows taken, ${skipped} skipped`);
+  console.log(`${name}: ${format?.title}, ${taken} taken, ${skipped} skipped`);
   for (const [reason, { count, lines }] of reasons) {
     for (const line of lines) console.log(`  line ${line}: ${reason}`);
     if (count > lines.length) console.log(`  and ${count - lines.length} more: ${reason}`);

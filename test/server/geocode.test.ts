@@ -2,13 +2,12 @@ import { areaOf } from '@tradesman/server/features/places/area-of';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { newCustomer, type Person } from '../support/people';
-import { loadTestPlaces } from '../support/places';
+
 import { useServer } from './use-server';
 
 const server = useServer();
 let customer: Person;
 beforeAll(async () => {
-  await loadTestPlaces(server.databaseUrl);
   customer = await newCustomer(server);
 });
 

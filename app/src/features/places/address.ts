@@ -29,23 +29,30 @@ const plain = (text: string): string =>
 export function addressText({ line, city, postcode }: Pick<Address, 'line' | 'city' | 'postcode'>): string {
   if (line === city) return [postcode, city].filter(Boolean).join(' ');
   const [, ...afterStreet] = line.split(',');
-  const typedTown =
-    plain(afterStreet.join()).includes(plain(city)) || (!postcode && plain(line).endsWith(plain(city)));
   const typedPostcode = plain(line).includes(plain(postcode ?? ''));
+  const typedTown =
+    plain(afterStreet.join()).includes(plain(city)) || (typedPostcode && plain(line).endsWith(plain(city)));
   const locality = [!typedPostcode && postcode, !typedTown && city].filter(Boolean).join(' ');
   return locality ? `${line}, ${locality}` : line;
 }
 
-const HOUSE_NUMBER = /^\d{1,5}(?: ?(?:bis|ter|quater)|[a-z])?\b|\b\d{1,3}(?: ?(?:bis|ter|quater)|[a-z])?\b/gi;
+const HOUSE_NUMBER = '\\d{1,5}(?: ?(?:bis|ter|quater)|[a-z])?\\b';
+// With whatever comes before a comma, as in "Flat 2, 8".
+const LEADING_NUMBER = new RegExp(`^(?:[^,\\d]{1,12}\\d*[a-z]?, *)?${HOUSE_NUMBER}`, 'i');
+const ANY_NUMBER = new RegExp(`\\b${HOUSE_NUMBER}`, 'gi');
 
 /** The line to offer for a suggestion that is less exact than what was typed, so that nothing typed is lost. */
 export function lineToKeep(typed: string, { properties }: PlaceFeature): string {
-  const { street, label } = properties;
-  if (street) {
-    const houseNumber = typed.match(HOUSE_NUMBER)?.find((number) => !street.split(' ').includes(number));
-    if (!houseNumber) return street;
-    return typed.startsWith(houseNumber) ? `${houseNumber} ${street}` : `${street} ${houseNumber}`;
+  const { street, postcode, label } = properties;
+  if (!street) {
+    const words = typed.split(/[\s,]+/);
+    const isOnlyTheTown = words.length === 1 || words.every((word) => plain(label).includes(plain(word)));
+    return isOnlyTheTown ? '' : typed;
   }
-  const isOnlyTheTown = typed.split(/[\s,]+/).every((word) => plain(label).includes(plain(word)));
-  return isOnlyTheTown ? '' : typed;
+  const [leading] = LEADING_NUMBER.exec(typed) ?? [];
+  if (leading && leading !== postcode) return `${leading} ${street}`;
+  const trailing = typed
+    .match(ANY_NUMBER)
+    ?.find((number) => number !== postcode && !street.split(' ').includes(number));
+  return trailing ? `${street} ${trailing}` : street;
 }

@@ -32,6 +32,8 @@ function causeOf(error: unknown): string {
   if (code === 'ERR_ENCODING_INVALID_ENCODED_DATA')
     return 'it is not UTF-8 text: save it again with the UTF-8 encoding';
   if (code?.startsWith('Z_')) return `it is damaged or cut short (${message})`;
+  if (message === 'maximum buffer reached')
+    return 'a line is too long: GeoJSON must have one address on each line';
   return message;
 }
 

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import type { SourceName } from '../sources';
 import { banCsv, openAddressesCsv, readGeoJsonLine } from './address-formats';
 import { geonamesPlaces, geonamesPostcodes } from './geonames-formats';
-import type { Row } from './rows';
+import { BadRow, type Row } from './rows';
 
 export interface Format {
   title: string;
@@ -19,11 +19,17 @@ export const EXPECTED_FORMATS =
   'header (LON, LAT, NUMBER, STREET), one GeoJSON address on each line, or the columns of GeoNames places or postcodes';
 
 // No value in these formats holds a line break, so a stray quote costs one row, not the rest of the file.
-function cellsOf(line: string, delimiter: string): string[] {
-  const { data, errors }: Papa.ParseResult<string[]> = new Papa.Parser({ delimiter }).parse(line, 0, false);
+function cellsOf(line: string, delimiter: string): string[] | undefined {
+  if (!line.includes('"')) return line.split(delimiter);
+  const { data, errors } = Papa.parse<string[]>(line, { delimiter });
+  if (errors.length === 0) return data[0];
   // GeoNames quotes nothing, and some of its names open with a quotation mark.
-  const cells = errors.length > 0 && delimiter === '\t' ? line.split(delimiter) : data[0];
-  return cells?.map((cell) => cell.trim()) ?? [];
+  return delimiter === '\t' ? line.split(delimiter) : undefined;
+}
+
+function trimmed(cells: string[] | undefined): string[] {
+  if (!cells) throw new BadRow('a quotation mark is not closed');
+  return cells.map((cell) => cell.trim());
 }
 
 /** The format that begins at this line, if any does. */
@@ -37,10 +43,10 @@ export function recogniseFormat(line: string): Format | undefined {
     };
   }
   for (const separator of SEPARATORS) {
-    const firstCells = cellsOf(line, separator);
+    const firstCells = trimmed(cellsOf(line, separator) ?? []);
     for (const format of TABLE_FORMATS) {
       const readCells = format.readerFor(firstCells);
-      if (readCells) return { ...format, read: (next) => readCells(cellsOf(next, separator)) };
+      if (readCells) return { ...format, read: (next) => readCells(trimmed(cellsOf(next, separator))) };
     }
   }
   return undefined;

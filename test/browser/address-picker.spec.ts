@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+import { newCustomer, PARIS } from '../support/people';
+import { field, press } from './controls';
+import { expect, expectAccessible, shown, test } from './fixtures';
+
+const searchBox = (page: Page) => field(page, 'Search for an address');
+
+test('a street that we do not hold is kept as typed, with a pin moved from its town', async ({
+  server,
+  openApp,
+}) => {
+  const customer = await newCustomer(server);
+  const page = await openApp(customer, '/profile-setup', { permissions: [] });
+  await press(page, /^Address/);
+  await press(page, 'Use my location');
+  await expect(shown(page, 'Type an address instead.')).toBeVisible();
+
+  await searchBox(page).fill('xqzt wvvkj');
+  await press(page, 'Use the address as I typed it');
+  await expect(shown(page, 'Address not found')).toBeVisible();
+  await expect(searchBox(page)).toHaveValue('xqzt wvvkj');
+
+  await searchBox(page).fill('3 Mill Lane, Oxford');
+  await press(page, /^Oxford/);
+  await expect(field(page, 'Number and street')).toHaveValue('3 Mill Lane, Oxford');
+  await page.locator('canvas').click({ position: { x: 40, y: 40 } });
+  await expectAccessible(page);
+  await press(page, 'Use this address');
+  await press(page, /^Save/);
+
+  const saved = async () => (await customer.get('/me/addresses')).items[0];
+  await expect.poll(saved).toMatchObject({ line: '3 Mill Lane, Oxford', city: 'Oxford' });
+  const { lat, lon } = await saved();
+  expect([lat > 51.75 && lat < 51.77, lon < -1.26 && lon > -1.3]).toEqual([true, true]);
+});
+
+test('Home searches near the device, a saved address or a town, asking once typing pauses', async ({
+  server,
+  openApp,
+}) => {
+  const customer = await newCustomer(server);
+  await customer.post('/me/addresses', { label: 'Office', line: '3 Quai Exemple', city: 'Paris', ...PARIS });
+  const page = await openApp(customer, '/', {
+    permissions: ['geolocation'],
+    geolocation: { latitude: 51.5074, longitude: -0.1278 },
+  });
+  const near = page.getByRole('button', { name: /^Near:/ });
+
+  await near.click();
+  await press(page, 'Use my location');
+  await expect(near).toContainText('8 Example Road');
+
+  await near.click();
+  await press(page, /^Office/);
+  await expect(near).toContainText('3 Quai Exemple');
+
+  await near.click();
+  await page.clock.install({ time: 0 });
+  await page.clock.pauseAt(Date.now());
+  const asked = page.waitForRequest(/geocode\?/);
+  await searchBox(page).pressSequentially('springf');
+  await page.clock.resume();
+  expect((await asked).url()).toContain('q=springf&');
+  await expect(page.getByRole('link', { name: 'GeoNames (CC BY 4.0)' })).toBeVisible();
+  await expect(shown(page, 'Massachusetts, United States')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, /^Springfield.*Illinois/);
+  await expect(near).toContainText('Springfield');
+});

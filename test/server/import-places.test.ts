@@ -1,0 +1,178 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { gzipSync } from 'node:zlib';
+import { changePlaces, importFile, importFiles } from '@tradesman/server/features/places/import/import-files';
+import { zipSync } from 'fflate';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { newCustomer, type Person } from '../support/people';
+import { loadTestPlaces } from '../support/places';
+import { useServer } from './use-server';
+
+const server = useServer();
+let customer: Person;
+let folder: string;
+beforeAll(async () => {
+  customer = await newCustomer(server);
+  folder = await mkdtemp(join(tmpdir(), 'places-'));
+});
+afterAll(() => rm(folder, { recursive: true }));
+
+async function saved(name: string, content: string | Uint8Array) {
+  await writeFile(join(folder, name), content);
+  return join(folder, name);
+}
+
+const load = async (name: string, content: string | Uint8Array) =>
+  importFiles(server.databaseUrl, [await saved(name, content)]);
+const first = async (text: string) =>
+  (await customer.get(`/geocode?q=${encodeURIComponent(text)}`)).features[0];
+
+async function everything() {
+  const { rows } = await sql`
+    select places::text from places union all select houses::text from houses
+    union all select word from place_words union all select name from place_sources order by 1`.execute(
+    server.db,
+  );
+  return rows;
+}
+
+// All made up.
+const BAN = `id;numero;rep;nom_voie;code_postal;nom_commune;lon;lat
+a;7;t;Rue Fictive;75004;Paris 4e Arrondissement;2.361;48.851
+b;35;p1;35P1 Rue Fictive;75004;Paris 4e Arrondissement;2.362;48.852
+c;2;;Allée des Écrous;01400;Boulonville;4.95;46.12
+d;99999;;Le Clos Perdu;01400;Boulonville;4.96;46.13
+`;
+const OPEN_ADDRESSES =
+  'LON,LAT,NUMBER,STREET,UNIT,CITY,POSTCODE\n-89.6,39.8,40,N GASKET AVE,1,,\n-89.6,39.8,40,N GASKET AVE,2,,\n';
+const GEOJSON = JSON.stringify({
+  type: 'Feature',
+  properties: { number: '3', street: 'Dübelweg', city: 'München', postcode: '80999' },
+  geometry: { type: 'Point', coordinates: [11.5, 48.2] },
+});
+const TOWN =
+  '99\t"Old" Spanner\tOld Spanner\tVieille Clé\t51.7\t-1.2\tP\tPPL\tGB\t\tENG\tK2\t\t\t800\t\t9\tEurope/London\t2026-01-01\n';
+const POSTCODE = 'BE\t9876\tMoerdorp\tVlaanderen\tVLG\t\t\t\t\t51.05\t3.7\t4\n';
+
+test.each([
+  ['ban.csv.gz', gzipSync(BAN), '7 ter rue fictive', '7T Rue Fictive, 75004 Paris, France'],
+  ['ban.csv', BAN, '35p1 rue fictive', '35P1 Rue Fictive, 75004 Paris, France'],
+  ['ban.csv', BAN, 'clos perdu boulonville', 'Le Clos Perdu, 01400 Boulonville, France'],
+  [
+    'county.csv',
+    OPEN_ADDRESSES,
+    '40 north gasket avenue',
+    '40 N GASKET AVE, Springfield, Illinois, United States',
+  ],
+  ['city.geojson', GEOJSON, 'duebelweg 3', 'Dübelweg 3, 80999 München, Germany'],
+  [
+    'GB.zip',
+    zipSync({ 'readme.txt': Buffer.from('Notes'), 'GB.txt': Buffer.from(TOWN) }),
+    'vieille cle',
+    '"Old" Spanner, England, United Kingdom',
+  ],
+  ['BE.txt', POSTCODE, '9876', 'Moerdorp, 9876, Belgium'],
+])(
+  '%s is found by a running server, and adds nothing the second time',
+  async (name, content, text, label) => {
+    await load(name, content);
+    expect((await first(text)).properties.label).toBe(label);
+    const before = await everything();
+    await load(name, content);
+    expect(await everything()).toEqual(before);
+  },
+);
+
+test('servers that start together load the towns once', async () => {
+  const before = await everything();
+  await sql`delete from place_sources where name = 'bundled towns'; delete from places where name = 'Rennes'`.execute(
+    server.db,
+  );
+  await Promise.all([loadTestPlaces(server.databaseUrl), loadTestPlaces(server.databaseUrl)]);
+  expect(await everything()).toEqual(before);
+});
+
+test('a newer file moves its houses, keeps all others, and is credited', async () => {
+  const header = 'numero;rep;nom_voie;code_postal;nom_commune;lon;lat';
+  await load('old.csv', `${header}\n1;;Rue Mobile;69001;Lyon;4.8;45.7\n2;;Rue Mobile;69001;Lyon;4.81;45.7`);
+  await load('new.csv', `${header}\n1;;Rue Mobile;69001;Lyon;4.82;45.72`);
+  expect((await first('1 rue mobile')).geometry.coordinates).toEqual([4.82, 45.72]);
+  expect((await first('2 rue mobile')).geometry.coordinates).toEqual([4.81, 45.7]);
+  expect((await customer.get('/geocode/sources')).sources.map(({ name }) => name)).toEqual([
+    'GeoNames',
+    'Base Adresse Nationale',
+    'OpenAddresses',
+  ]);
+});
+
+test.each(
+  Object.entries({
+    commas: BAN.replaceAll(';', ','),
+    tabs: BAN.replaceAll(';', '\t'),
+    'decimal commas': BAN.replaceAll('.', ','),
+    'quotes and decimal commas': BAN.replaceAll('.', ',')
+      .replace(/[^;\n]+/g, '"$&"')
+      .replaceAll(';', ','),
+    'a byte-order mark and Windows line ends': `\ufeff${BAN.replace(/^\w+;/gm, '').replaceAll('\n', '\r\n')}`,
+    'a header in capitals': BAN.replace(/.*/, (header) => header.toUpperCase()),
+    'a title and empty rows': `Adresses de Paris;;;\n\n${BAN.replaceAll('\n', '\n;;;;;;;\n')}`,
+    'no leading zeros': BAN.replaceAll('01400', '1400'),
+    'accents apart from their letters': BAN.normalize('NFD'),
+  }),
+)('a file saved again with %s gives the same rows', async (_, content) => {
+  await load('clean.csv', BAN);
+  const clean = await everything();
+  await sql`delete from houses where label in ('7T', '35P1'); delete from places where postcode = '01400'`.execute(
+    server.db,
+  );
+  await load('saved-again.csv', content);
+  expect(await everything()).toEqual(clean);
+});
+
+describe('a failed import names its cause and changes nothing', () => {
+  const long = `LON,LAT,NUMBER,STREET\n${Array.from({ length: 12_000 }, (_, n) => `2.3,48.8,${n},Rue Longue\n`).join('')}`;
+  test.each([
+    ['cut-short.csv.gz', /cut short/, gzipSync(long).subarray(0, -100)],
+    ['latin.csv', /not UTF-8/, Buffer.from(BAN, 'latin1')],
+    ['prices.csv', /format is not recognised/, 'item,price\ntap,20\n'],
+    ['ambiguous.csv', /no row that can be used/, BAN.replace(/[.;]/g, ',')],
+    ['one-line.geojson', /a line is too long/, 'x'.repeat(1_100_000)],
+  ])('%s', async (name, cause, content) => {
+    const before = await everything();
+    const good = await saved('good.csv', 'LON,LAT,NUMBER,STREET\n2.3,48.8,1,Rue Annulée');
+    await expect(importFiles(server.databaseUrl, [good, await saved(name, content)])).rejects.toThrow(cause);
+    expect(await everything()).toEqual(before);
+  });
+});
+
+test('while an import runs, a server answers from what it had', async () => {
+  const path = await saved('slow.csv', 'LON,LAT,NUMBER,STREET\n4.8,45.7,1,Rue Tardive');
+  await changePlaces(server.databaseUrl, async (trx) => {
+    await importFile(trx, path);
+    expect((await first('1 rue tardive lyon')).properties.name).toBe('Lyon');
+  });
+  expect((await first('1 rue tardive lyon')).properties.name).toBe('1 Rue Tardive');
+});
+
+test('the command reports the rows that it took and skipped, with line and reason', async () => {
+  const path = await saved(
+    'mixed.csv',
+    'LON,LAT,NUMBER,STREET\n2.3,48.8,1,Rue Mixte\n\n2.3,98.8,2,Rue Mixte\n2.3,48.8,3,\n2.3,48.8,4,"Rue Mixte\n',
+  );
+  const command = fileURLToPath(new URL('../../server/src/import-places.ts', import.meta.url));
+  const { stdout } = await promisify(execFile)(process.execPath, ['--import', 'tsx', command, path], {
+    env: { ...process.env, DATABASE_URL: server.databaseUrl },
+  });
+  expect(stdout.trim().split('\n')).toEqual([
+    `${path}: OpenAddresses CSV, 1 taken, 3 skipped`,
+    '  line 4: the latitude "98.8" is not a number from -90 to 90',
+    '  line 5: the street is missing',
+    '  line 6: a quotation mark is not closed',
+    'Imported.',
+  ]);
+});
