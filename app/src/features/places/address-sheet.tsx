@@ -9,7 +9,7 @@ import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
 import type { Address } from './address';
-import { ConfirmAddressSheet } from './confirm-address-sheet';
+import { DraftFields } from './draft-fields';
 import { SavedAddressList } from './saved-address-list';
 import { SourceCredits } from './source-credits';
 import { SuggestionList } from './suggestion-list';
@@ -47,6 +47,20 @@ function OpenAddressSheet(props: AddressSheetProps): ReactNode {
     onClose();
   }
   const choice = useAddressChoice(pick, acceptsTown, near);
+
+  if (choice.draft) {
+    const footer = (
+      <>
+        <Button label={t('confirm.use')} onPress={choice.confirmDraft} />
+        <Button variant="quiet" label={t('confirm.back')} onPress={choice.startOver} />
+      </>
+    );
+    return (
+      <Sheet visible tall title={t('confirm.title')} footer={footer} onClose={choice.startOver}>
+        <DraftFields draft={choice.draft} lacksLine={choice.lacksLine} onChange={choice.changeDraft} />
+      </Sheet>
+    );
+  }
 
   return (
     <Sheet visible tall title={title} onClose={onClose}>
@@ -89,9 +103,6 @@ function OpenAddressSheet(props: AddressSheetProps): ReactNode {
         </>
       )}
       <SourceCredits />
-      {choice.draft && (
-        <ConfirmAddressSheet draft={choice.draft} onConfirm={pick} onClose={choice.startOver} />
-      )}
     </Sheet>
   );
 }

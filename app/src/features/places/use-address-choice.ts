@@ -6,7 +6,7 @@ import { usePlaceLookUp } from '../../data/places';
 import { useDevice } from '../../device/device';
 import { addressOf, addressText, lineToKeep, type Address } from './address';
 
-export type Problem = 'denied' | 'unavailable' | 'notFound';
+type Problem = 'denied' | 'unavailable' | 'notFound';
 type Way = 'location' | 'suggestion' | 'typed';
 
 /** A `draft` still needs the user to check its line and its pin. */
@@ -16,9 +16,12 @@ export interface AddressChoice {
   busy?: Way;
   draft?: Address;
   problem?: Problem;
+  lacksLine?: boolean;
   fromLocation: () => void;
   fromSuggestion: (place: PlaceFeature, typed: string) => void;
   fromTyped: (typed: string) => void;
+  changeDraft: (changes: Partial<Address>) => void;
+  confirmDraft: () => void;
   startOver: () => void;
 }
 
@@ -34,7 +37,7 @@ export function useAddressChoice(
   const { t } = useTranslation('places');
   const { location } = useDevice();
   const lookUp = usePlaceLookUp();
-  const [state, setState] = useState<Pick<AddressChoice, 'busy' | 'draft' | 'problem'>>({});
+  const [state, setState] = useState<Pick<AddressChoice, 'busy' | 'draft' | 'problem' | 'lacksLine'>>({});
   // An answer that comes after the user has typed on, chosen otherwise or closed the sheet is dropped.
   const awaited = useRef<Promise<Outcome>>(undefined);
   useEffect(() => () => (awaited.current = undefined), []);
@@ -88,6 +91,12 @@ export function useAddressChoice(
     fromLocation: () => void follow('location', locate()),
     fromSuggestion: (place, typed) => void follow('suggestion', refine(place, typed)),
     fromTyped: (typed) => void follow('typed', keepTyped(typed)),
+    changeDraft: (changes) => setState(({ draft }) => ({ draft: draft && { ...draft, ...changes } })),
+    confirmDraft() {
+      const line = state.draft?.line.trim();
+      if (state.draft && line) onPick({ ...state.draft, line });
+      else setState({ ...state, lacksLine: true });
+    },
     startOver() {
       awaited.current = undefined;
       setState({});

@@ -21,6 +21,7 @@ export const places = {
     lineNeeded: 'Enter the number and street.',
     pin: 'Where is the door?',
     pinHint: 'Move the map until the pin is on it.',
+    back: 'Search again',
     use: 'Use this address',
   },
 } as const;

@@ -30,6 +30,7 @@ export const places: Translation<typeof english> = {
     lineNeeded: 'Saisissez le numéro et la rue.',
     pin: 'Où est la porte ?',
     pinHint: 'Déplacez la carte pour y placer le repère.',
+    back: 'Chercher à nouveau',
     use: 'Utiliser cette adresse',
   },
 };

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
+import { sql } from 'kysely';
 import { withPatientDatabase } from '../../db/database';
 import type { Db } from '../../db/schema';
 import { changePlaces, importFile } from './import/import-files';
@@ -23,6 +24,8 @@ export async function loadBundledTowns(databaseUrl: string, path = bundledFile()
   if (await withPatientDatabase(databaseUrl, isLoaded)) return;
   await changePlaces(databaseUrl, async (trx) => {
     if (await isLoaded(trx)) return;
+    // Nobody searches yet, so terms can be gathered in bulk.
+    await sql`set local gin_pending_list_limit = '8MB'`.execute(trx);
     await importFile(trx, path);
     await trx.insertInto('placeSources').values({ name: MARK }).execute();
   });

@@ -5,6 +5,7 @@ import {
   optionalText,
   position,
   requiredText,
+  unformatted,
   type NewAddress,
   type TableFormat,
 } from './rows';
@@ -15,7 +16,7 @@ function houseNumber(written: string): string | null {
   if (!text || !/[1-9]/.test(text)) return null;
   return text
     .toUpperCase()
-    .replace(/^0+(?=\d)|[.,]0+$/g, '')
+    .replace(/^0+(?=\d)/, '')
     .replace(/(?<=\d) (?=[A-Z])/, '')
     .replace(/(?<=\d)[A-Z]{3,}/, (word) => ` ${word.toLowerCase()}`);
 }
@@ -25,17 +26,16 @@ const ARRONDISSEMENT = / \d+(?:er|e) Arrondissement$/i;
 
 function banAddress(cell: (name: string) => string): NewAddress {
   const street = requiredText(cell('nomvoie'), 'street');
+  const number = unformatted(cell('numero'));
   // Some rows repeat their number in the street's name: "35P1 Rue du Charolais".
-  const repeated = `${cell('numero')}${cell('rep')} `.toUpperCase();
+  const repeated = `${number}${cell('rep')} `.toUpperCase();
   return {
     kind: 'address',
-    houseNumber: BAN_NO_NUMBER.includes(cell('numero'))
-      ? null
-      : houseNumber(`${cell('numero')} ${cell('rep')}`),
+    houseNumber: BAN_NO_NUMBER.includes(number) ? null : houseNumber(`${number} ${cell('rep')}`),
     street: cell('rep') && street.toUpperCase().startsWith(repeated) ? street.slice(repeated.length) : street,
     city: requiredText(cell('nomcommune'), 'town').replace(ARRONDISSEMENT, ''),
     // A spreadsheet drops the leading zero.
-    postcode: optionalText(cell('codepostal'))?.padStart(5, '0') ?? null,
+    postcode: optionalText(unformatted(cell('codepostal')))?.padStart(5, '0') ?? null,
     countryCode: 'FR',
     ...position(cell('lat'), cell('lon')),
   };
@@ -44,10 +44,10 @@ function banAddress(cell: (name: string) => string): NewAddress {
 function openAddress(cell: (name: string) => string): NewAddress {
   return {
     kind: 'address',
-    houseNumber: houseNumber(cell('number')),
+    houseNumber: houseNumber(unformatted(cell('number'))),
     street: requiredText(cell('street'), 'street'),
     city: optionalText(cell('city')),
-    postcode: optionalText(cell('postcode'))?.toUpperCase() ?? null,
+    postcode: optionalText(unformatted(cell('postcode')))?.toUpperCase() ?? null,
     countryCode: null,
     ...position(cell('lat'), cell('lon')),
   };
@@ -70,7 +70,7 @@ export const openAddressesCsv: TableFormat = {
 
 const pointFeature = z.object({
   properties: z.record(z.string().toLowerCase(), z.unknown()).refine((properties) => 'street' in properties),
-  geometry: z.object({ coordinates: z.array(z.number()) }),
+  geometry: z.object({ coordinates: z.array(z.number().or(z.string())) }),
 });
 
 export function readGeoJsonLine(line: string): NewAddress {

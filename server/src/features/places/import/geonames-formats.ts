@@ -5,6 +5,7 @@ import {
   optionalText,
   position,
   requiredText,
+  unformatted,
   type NewPlace,
   type TableFormat,
 } from './rows';
@@ -23,6 +24,9 @@ function countryCode(cell = ''): string {
   if (!COUNTRY_CODE.test(cell)) throw new BadRow('the country code is not two capital letters');
   return cell;
 }
+
+/** Codes of digits are GeoNames' own, and nobody writes them. */
+const writtenStateCode = (code: string): string | null => (/^[A-Z]{2,3}$/.test(code) ? code : null);
 
 /** By codes such as `US.IL` and `US.IL.167`. Read on demand, since a running server has no use for them. */
 function readRegionNames(): Map<string, string> {
@@ -50,12 +54,12 @@ function town(cells: string[], regionNames: Map<string, string>): NewPlace {
   if (cells.length < 15) throw new BadRow(`it has only ${cells.length} of the 19 columns`);
   if (featureClass !== 'P') throw new BadRow('it is not a town or village');
   if (otherNames.length > MAX_OTHER_NAMES_LENGTH) throw new BadRow('its other names are too long');
-  const population = (cells[14] ?? '').replace(/[.,]0{1,2}$|[\s,.'’]/g, '');
+  const population = unformatted(cells[14]);
   if (!/^\d{0,9}$/.test(population)) throw new BadRow('the population is not a whole number');
   const name = requiredText(written, 'name');
   return {
     kind: 'town',
-    key: `town ${requiredText(id, 'id')}`,
+    key: `town ${requiredText(unformatted(id), 'id')}`,
     name,
     otherNames: [
       asciiName,
@@ -65,7 +69,7 @@ function town(cells: string[], regionNames: Map<string, string>): NewPlace {
     postcode: null,
     county: regionNames.get(`${country}.${state}.${county}`) ?? null,
     state: regionNames.get(`${country}.${state}`) ?? null,
-    stateCode: /^[A-Z]{2,3}$/.test(state) ? state : null,
+    stateCode: writtenStateCode(state),
     countryCode: countryCode(country),
     population: Number(population),
     ...position(lat, lon),
@@ -73,7 +77,8 @@ function town(cells: string[], regionNames: Map<string, string>): NewPlace {
 }
 
 function postcode(cells: string[]): NewPlace {
-  const [country, code, place, state, stateCode = '', county, , , , lat, lon] = cells;
+  const [country, written, place, state, stateCode = '', county, , , , lat, lon] = cells;
+  const code = requiredText(unformatted(written), 'postcode');
   const name = requiredText(place, 'place name');
   return {
     kind: 'postcode',
@@ -81,10 +86,10 @@ function postcode(cells: string[]): NewPlace {
     name,
     otherNames: [],
     city: name,
-    postcode: requiredText(code, 'postcode'),
+    postcode: code,
     county: optionalText(county),
     state: optionalText(state),
-    stateCode: /^[A-Z]{2,3}$/.test(stateCode) ? stateCode : null,
+    stateCode: writtenStateCode(stateCode),
     countryCode: countryCode(country),
     population: 0,
     ...position(lat, lon),
@@ -96,7 +101,11 @@ export const geonamesPlaces: TableFormat = {
   source: 'geonames',
   hasHeader: false,
   readerFor([id, , , , lat, lon, featureClass = '', , country = '']) {
-    if (![id, lat, lon].every(isDecimal) || featureClass.length !== 1 || !COUNTRY_CODE.test(country))
+    if (
+      ![unformatted(id), lat, lon].every(isDecimal) ||
+      featureClass.length !== 1 ||
+      !COUNTRY_CODE.test(country)
+    )
       return undefined;
     const regionNames = readRegionNames();
     return (cells) => town(cells, regionNames);

@@ -13,10 +13,14 @@ export async function changePlaces(databaseUrl: string, change: (trx: Trx) => Pr
   await withPatientDatabase(databaseUrl, (db) =>
     db.transaction().execute(async (trx) => {
       await sql`select pg_advisory_xact_lock(hashtext('places'))`.execute(trx);
-      await sql`set local work_mem = '64MB'; set local jit = off`.execute(trx);
+      // New terms wait in a list that every search reads through, so it is kept short, and emptied at the end.
+      await sql`set local gin_pending_list_limit = '256kB'; set local work_mem = '64MB'; set local jit = off`.execute(
+        trx,
+      );
       await change(trx);
-      // New terms wait in a list that every search would otherwise read through.
       await sql`select gin_clean_pending_list('places_by_term')`.execute(trx);
+      // This also makes running servers drop the plans that they chose for smaller tables.
+      await sql`analyze places (kind), houses (street_id, number), place_words`.execute(trx);
     }),
   );
 }

@@ -38,7 +38,7 @@ export async function* readRows(text: Text, report: Report): AsyncGenerator<Row[
     if (!format) {
       report.format = format = recogniseFormat(line);
       if (!format && report.skipped === MAX_LINES_ABOVE_DATA) return;
-      if (!format) skip(report, lineNumber, 'it is neither a header nor a row of data');
+      if (!format) skip(report, lineNumber, 'it is neither a header nor a valid row');
       if (!format || format.hasHeader) continue;
     }
     try {

@@ -52,6 +52,12 @@ export function requiredText(cell: string | undefined, what: string): string {
   return text;
 }
 
+/** Undoes what a spreadsheet does to a code or a count that it takes for a quantity: "75,004" or "12.0". */
+export function unformatted(cell = ''): string {
+  const [, whole] = /^(\d{1,3}(?:[\s,.'’]\d{3})+|\d+)(?:[.,]00?)?$/.exec(cell) ?? [];
+  return whole?.replace(/\D/g, '') ?? cell;
+}
+
 export function isDecimal(cell = ''): boolean {
   return /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i.test(cell);
 }
