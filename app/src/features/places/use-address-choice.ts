@@ -65,8 +65,9 @@ export function useAddressChoice(
   }
 
   async function refine(place: PlaceFeature, typed: string): Promise<Outcome> {
-    if (acceptsTown || place.properties.housenumber) return { picked: addressOf(place) };
-    const address = { ...addressOf(place), line: lineToKeep(typed, place) };
+    const address = { ...addressOf(place), line: lineToKeep(typed, place), isTown: false };
+    const isExactEnough = place.properties.housenumber || (acceptsTown && !/\d/.test(address.line));
+    if (isExactEnough) return { picked: addressOf(place) };
     const door = address.line ? await location.geocode(addressText(address)) : undefined;
     return settle({ ...address, ...(door && haversineKm(door, address) < SAME_TOWN_KM && door) });
   }

@@ -152,5 +152,5 @@ export function looseProbes(query: QueryWord[], respellings: Respellings): strin
       : asRespelled(word, respellings);
   });
   const pairs = readings.slice(1).map((_, index) => together(readings.slice(index, index + 2)));
-  return [...readings.map((reading) => together([reading], query)), ...pairs];
+  return [...new Set([...readings.map((reading) => together([reading], query)), ...pairs])];
 }

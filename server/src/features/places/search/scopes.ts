@@ -29,7 +29,10 @@ export function scopesOf(query: QueryWord[], near: Position | undefined, wantsTo
   // A number may be a postcode, or part of a name.
   const numbers = query.filter(({ role, text }, at) => role === 'number' && (at > 0 || text.length > 3));
   const scopes = [
-    numbers.toReversed().map((word) => wordTest({ ...word, isOpen: false })),
+    numbers
+      .slice(-2)
+      .toReversed()
+      .map((word) => wordTest({ ...word, isOpen: false })),
     near ? ringsAround(near, STREET_CELLS) : STREET_TIERS,
   ];
   // Even a broad query may be a whole name: Grande Rue, or the town of Eu.
