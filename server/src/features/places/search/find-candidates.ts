@@ -4,8 +4,9 @@ import type { Db, Tables } from '../../../db/schema';
 import { kmFrom } from '../nearest';
 
 import { hidden } from './hidden';
-import { isBroad, scoredTests, withStoredPrefixes } from './probes';
+import { isBroad } from './probes';
 import { mayNameTown, type QueryWord } from './read-query';
+import { scoredTests, withStoredPrefixes } from './readings';
 import type { Respellings } from './respell';
 import { scopesOf } from './scopes';
 

@@ -1,5 +1,5 @@
 import { isNarrow } from '../text/postcodes';
-import { closesStreetName, isKeyWord, opensStreetName, roleOf, type Role } from '../text/vocabulary';
+import { closesStreetName, isKeyWord, opensStreetName, roleOf } from '../text/vocabulary';
 import type { Explanation } from './explain';
 import { isSure, type PlaceWord } from './match-words';
 import { namesStreet, type QueryWord } from './read-query';
@@ -74,24 +74,22 @@ function isPlausibleTown(query: QueryWord[], explanation: Explanation): boolean 
   const [first, last] = spanOf(name);
   if (!likenesses[last + 1] && namesStreet(query, first, last)) return false;
 
-  // Other names this short are mostly airports' codes.
-  if (
-    isOtherName &&
-    name.length === 1 &&
-    /^[a-z]{1,3}$/.test(name[0]?.text ?? '') &&
-    place.population < METROPOLIS
-  )
-    return false;
+  // Other names of up to three letters are mostly airports' codes.
+  const isCode = isOtherName && /^[a-z]{1,3}$/.test(name.map(({ text }) => text).join());
+  if (isCode && place.population < METROPOLIS) return false;
 
   const isLarge = place.population >= LARGE_TOWN;
   const hasStreet = query.some(({ role }, at) => (role === 'number' || role === 'common') && !likenesses[at]);
   if (strayWords(query, explanation).length === 0 && !hasOtherType(query, explanation)) {
-    const [{ text } = { text: '' }] = query;
-    const isShortSlip =
-      query.length === 1 &&
-      text.length < SHORTEST_MISSPELLED_VILLAGE &&
-      !name.some((word) => word.text.startsWith(text));
-    return isLarge || !isShortSlip;
+    const typed = query.map(({ text }) => text).join('');
+    return (
+      isLarge ||
+      typed.length >= SHORTEST_MISSPELLED_VILLAGE ||
+      name
+        .map(({ text }) => text)
+        .join('')
+        .includes(typed)
+    );
   }
   const keys = name.filter(isKey);
   if (keys.length === 0 || !keys.every(isTyped)) return false;

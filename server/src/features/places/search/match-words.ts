@@ -4,7 +4,8 @@ import { WEIGHTS, type QueryWord } from './read-query';
 
 const ABBREVIATED = 0.97;
 const REGROUPED = 0.9;
-const ONE_TYPO = 0.65;
+const LETTER_DROPPED = 0.65;
+const ONE_TYPO = 0.6;
 const TWO_TYPOS = 0.45;
 
 /** One word of what is known about a place. */
@@ -24,13 +25,15 @@ function roughLikeness({ text: typed, isOpen, role }: QueryWord, { text, part }:
     if (hasDigits) return part === 'postcode' && typed.length > 2 ? 0.7 : 0;
     return 0.7 + (0.15 * typed.length) / text.length;
   }
-  if (hasDigits || (part !== 'name' && typed.length < 4)) return 0;
+  if (hasDigits || (part === 'region' && typed.length < 4) || (part === 'city' && role !== 'key')) return 0;
+  // One letter changed in two makes another word, unless it spoils a mere "de".
   const isLongEnough =
     text.length > 2 ||
     typed.length !== text.length ||
-    (text.length === 2 && roleOf(text) === 'link' && role === 'key');
-  if (isLongEnough && isWithinTypos(typed, text, 1))
-    return typed.length < text.length ? ONE_TYPO : ONE_TYPO - 0.05;
+    (roleOf(text) === 'link' && role === 'key' && text.length === 2);
+  if (isLongEnough && isWithinTypos(typed, text, 1)) {
+    return typed.length < text.length ? LETTER_DROPPED : ONE_TYPO;
+  }
   return typed.length >= SHORTEST_WITH_TWO_TYPOS && isWithinTypos(typed, text, 2) ? TWO_TYPOS : 0;
 }
 

@@ -7,8 +7,9 @@ import {
   STREET_CELLS,
   TOWN_CELLS,
 } from '../text/terms';
-import { anyOf, isBroad, wordTest } from './probes';
+import { isBroad } from './probes';
 import type { QueryWord } from './read-query';
+import { anyOf, wordTest } from './readings';
 
 const TOWN_TIERS = POPULATION_TIERS.map((tier) => populationTerm(tier, true));
 const STREET_TIERS = POPULATION_TIERS.map((tier) => populationTerm(tier, false));

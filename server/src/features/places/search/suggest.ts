@@ -5,7 +5,7 @@ import { isSure } from './match-words';
 import { exactFilters, exactProbes, isBroad, looseProbes, respelledProbes } from './probes';
 import { rank, type Suggestion } from './rank';
 import type { QueryWord } from './read-query';
-import { respell, type Respellings } from './respell';
+import { respell } from './respell';
 
 function accountsFor(query: QueryWord[], { likenesses, name, place }: Suggestion): boolean {
   const isStillTyping = name.some(({ match }) => match?.at === query.length - 1);
@@ -24,20 +24,24 @@ function accountsFor(query: QueryWord[], { likenesses, name, place }: Suggestion
 export async function suggest(db: Db, search: Search): Promise<Suggestion[]> {
   const { query, limit } = search;
   const candidates = new Map<string, Candidate>();
-  let respellings: Respellings | undefined;
+
   let suggestions: Suggestion[] = [];
 
-  async function isSettledBy(probes: string[], filters?: string[]): Promise<boolean> {
-    for (const found of await findCandidates(db, { ...search, respellings }, probes, filters))
-      candidates.set(found.id, found);
+  async function isSettledBy(finding: Promise<Candidate[]>): Promise<boolean> {
+    for (const found of await finding) candidates.set(found.id, found);
     suggestions = rank(query, [...candidates.values()], limit);
     return suggestions[0] !== undefined && accountsFor(query, suggestions[0]);
   }
 
-  if (query.length === 0 || (await isSettledBy(exactProbes(query), exactFilters(query)))) return suggestions;
+  if (query.length === 0) return [];
+  if (await isSettledBy(findCandidates(db, search, exactProbes(query), exactFilters(query))))
+    return suggestions;
   if (isBroad(query) && suggestions.length > 0) return suggestions;
-  respellings = await respell(db, query);
-  if (!(await isSettledBy(respelledProbes(query, respellings))))
-    await isSettledBy(looseProbes(query, respellings));
+
+  const respellings = await respell(db, query);
+  for (const probesOf of [respelledProbes, looseProbes]) {
+    if (await isSettledBy(findCandidates(db, { ...search, respellings }, probesOf(query, respellings))))
+      break;
+  }
   return suggestions;
 }
