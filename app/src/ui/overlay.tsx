@@ -1,6 +1,7 @@
-import { type ReactNode, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 interface OverlayProps {
   label: string;
@@ -8,31 +9,31 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** iOS ignores a modal presented while another is leaving, which takes a few frames even unanimated. */
-const IOS_HANDOVER_MS = 80;
-
-/**
- * Covers the app for as long as it is mounted, holds the focus, and closes on Escape or Android's back.
- * iOS shows one modal per parent, so an overlay that opens over another must be rendered inside it.
- */
+/** Covers the app for as long as it is mounted, holds the focus, and closes on Escape or Android's back. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
-  const [ready, setReady] = useState(Platform.OS !== 'ios');
-  useLayoutEffect(() => {
-    if (Platform.OS !== 'web') Keyboard.dismiss();
-    const timer = setTimeout(() => setReady(true), IOS_HANDOVER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const content = (
+    <>
+      {Platform.OS !== 'web' && <KeyboardDismissal />}
+      <SafeAreaProvider onAccessibilityEscape={onClose}>{children}</SafeAreaProvider>
+    </>
+  );
+  // On iOS, a Modal stays frozen on screen if it closes along with one inside it, and ignores one opened as it leaves.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
     <Modal
-      visible={ready}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
       onRequestClose={onClose}
     >
-      <SafeAreaProvider onAccessibilityEscape={onClose}>{children}</SafeAreaProvider>
+      {content}
     </Modal>
   );
+}
+
+/** Comes before the content, so that its effect runs before a field in there takes the focus. */
+function KeyboardDismissal(): null {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return null;
 }

@@ -1,7 +1,8 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCROLLER_TAB_INDEX } from './browser-keys';
+import { FormScroll } from './form-scroll';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { Stack } from './stack';
 import { SIZE, space, useColors } from './tokens';
@@ -23,12 +24,15 @@ export function Screen(props: ScreenProps): ReactNode {
   const { footer, scroll = true, wide, onRefresh, scrollRef, children, ...header } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // The view knows its place only within the navigator. A footer's room for the home bar can go under the keyboard.
+  const keyboardOffset = useSafeAreaFrame().y - (footer ? insets.bottom : 0);
   const refreshControl = usePullToRefresh(onRefresh);
   const column = [styles.column, { maxWidth: wide ? SIZE.wideColumn : SIZE.column }];
   return (
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
       style={[
         styles.fill,
         {
@@ -43,11 +47,10 @@ export function Screen(props: ScreenProps): ReactNode {
         <ScreenHeader {...header} />
       </View>
       {scroll ? (
-        <ScrollView
+        <FormScroll
           ref={scrollRef}
           tabIndex={SCROLLER_TAB_INDEX}
           refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             column,
             styles.content,
@@ -55,7 +58,7 @@ export function Screen(props: ScreenProps): ReactNode {
           ]}
         >
           {children}
-        </ScrollView>
+        </FormScroll>
       ) : (
         <View style={[column, styles.fill]}>{children}</View>
       )}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScroll } from './form-scroll';
 import { IconButton } from './icon-button';
 import { X } from './icons';
 import { Overlay } from './overlay';
@@ -25,7 +26,6 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** A sheet that opens over another must be rendered among that one's children. */
 export function Sheet({ visible, ...panel }: SheetProps): ReactNode {
   if (!visible) return null;
   return (
@@ -74,13 +74,7 @@ function Panel({
             </Text>
             <IconButton icon={X} label={t('close')} onPress={onClose} />
           </Row>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
+          {scroll ? <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll> : children}
           {footer && (
             <Stack gap={2} style={styles.footer}>
               {footer}

@@ -27,12 +27,11 @@ export function usePhotoPicker(room: number, onPicked: (jpegs: string[]) => void
   const [problem, setProblem] = useState<string>();
 
   async function pickFrom(source: PhotoSource): Promise<void> {
+    setAsking(false);
     setProblem(undefined);
     setPicking(true);
     const picked = await photos.pick(source, room);
     setPicking(false);
-    // Only now, because on iOS the picker stands on the sheet and would close with it.
-    setAsking(false);
     if (picked.problem) setProblem(t(`problems.${picked.problem}`));
     else if (picked.jpegs.length > room) setProblem(t('leftOut', { count: picked.jpegs.length - room }));
     onPicked(picked.jpegs.slice(0, room));
@@ -50,7 +49,6 @@ export function usePhotoPicker(room: number, onPicked: (jpegs: string[]) => void
               key={source}
               icon={ICONS[source]}
               title={t(`sources.${source}`)}
-              disabled={picking}
               onPress={() => pickFrom(source)}
             />
           ))}

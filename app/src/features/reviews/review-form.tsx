@@ -33,7 +33,7 @@ export function ReviewForm({ booking, onDone }: { booking: Booking; onDone: () =
     stars: 0,
     comment: '',
   });
-  const { dirtyFields, isSubmitting, errors } = formState;
+  const { dirtyFields, isSubmitting, isSubmitSuccessful, errors } = formState;
   const { displayName, photoUrl } = booking.tradesperson;
 
   const submit = submitTo(async (body) => {
@@ -79,7 +79,7 @@ export function ReviewForm({ booking, onDone }: { booking: Booking; onDone: () =
         icon={Eye}
         message={t('form.shownAs', { name: authorName(booking.customer.displayName, formats.language) })}
       />
-      <LeaveGuard when={!!dirtyFields.comment && !isSubmitting} />
+      <LeaveGuard when={!!dirtyFields.comment && !isSubmitting && !isSubmitSuccessful} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { Redirect, Stack, usePathname } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { Redirect, router, Stack, useGlobalSearchParams, usePathname } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useCountUsage } from '../../data/monitoring';
 import { offlineCacheOf } from '../../data/offline-cache';
 import { createQueryClient } from '../../data/query-client';
@@ -37,6 +37,15 @@ function AccountQueries({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** The redirect after signing in asks for the tabs behind its screen, and the router leaves that in the address. */
+function DropAnchorFlag(): null {
+  const flagged = useGlobalSearchParams().initial !== undefined;
+  useEffect(() => {
+    if (flagged) router.setParams({ initial: undefined });
+  }, [flagged]);
+  return null;
+}
+
 function Screens(): ReactNode {
   useKeepUserInStep();
   useCountUsage('app_opened');
@@ -44,6 +53,7 @@ function Screens(): ReactNode {
     <>
       <Stack screenOptions={{ headerShown: false }} />
       <LiveUpdates />
+      <DropAnchorFlag />
     </>
   );
 }

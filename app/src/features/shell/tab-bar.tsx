@@ -82,6 +82,14 @@ function Tab({ label, icon, unread = 0, selected, onPress }: TabProps): ReactNod
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, alignItems: 'center' },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZE.column },
-  tab: { flex: 1, alignItems: 'center', gap: space(0.5), paddingVertical: space(2) },
+  // Equal widths would cut a long label on a narrow phone.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '22%',
+    alignItems: 'center',
+    gap: space(0.5),
+    paddingVertical: space(2),
+  },
   count: { top: space(1), left: '52%' },
 });
