@@ -7,7 +7,7 @@ import Search from 'lucide-react-native/icons/search';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useUnreadCount } from '../../data/notifications';
 import { useUser } from '../../data/session';
 import { CountDot } from '../../ui/count-dot';
@@ -15,6 +15,9 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { SIZE, space, useColors } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+
+// With less, equal widths would cut a long label.
+const ROOM_FOR_EQUAL_TABS = space(90);
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -61,6 +64,8 @@ interface TabProps {
 
 function Tab({ label, icon, unread = 0, selected, onPress }: TabProps): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < ROOM_FOR_EQUAL_TABS ? 'auto' : 0;
   const color = selected ? 'primary' : 'muted';
   return (
     <Touchable
@@ -68,7 +73,7 @@ function Tab({ label, icon, unread = 0, selected, onPress }: TabProps): ReactNod
       aria-selected={selected}
       aria-label={unread > 0 ? t('tabs.unread', { tab: label, count: unread }) : label}
       onPress={onPress}
-      style={styles.tab}
+      style={[styles.tab, { flexBasis }]}
     >
       <Icon icon={icon} size="large" color={color} />
       <CountDot count={unread} style={styles.count} />
@@ -82,11 +87,9 @@ function Tab({ label, icon, unread = 0, selected, onPress }: TabProps): ReactNod
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, alignItems: 'center' },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: SIZE.column },
-  // Equal widths would cut a long label on a narrow phone.
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '22%',
     alignItems: 'center',
     gap: space(0.5),
     paddingVertical: space(2),

@@ -1,0 +1,93 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { screen, waitFor } from '@testing-library/react-native';
+import { localPushChannel } from '../support/local-push-channel';
+import { newBooking, newCustomer, newTradesperson, PASSWORD } from '../support/people';
+import { press, see, type } from './controls';
+import { newPhone, nodeFetch } from './phone';
+
+const server = { url: '' };
+let serverProcess: ChildProcess;
+beforeAll(async () => {
+  // A real server answers when it will, so no update can be wrapped in `act`.
+  Object.assign(globalThis, { fetch: nodeFetch, IS_REACT_ACT_ENVIRONMENT: false });
+  serverProcess = fork(join(__dirname, 'server-entry.ts'), { execArgv: ['--import', 'tsx'] });
+  [server.url] = await once(serverProcess, 'message');
+});
+afterAll(async () => {
+  serverProcess.disconnect();
+  expect((await once(serverProcess, 'exit'))[0]).toBe(0);
+});
+
+test('a customer signs up, searches, books, follows the job offline and by its alerts, and reviews it', async () => {
+  const plumber = await newTradesperson(server);
+  const phone = newPhone(server.url);
+  phone.startApp();
+  await press('Create an account');
+  await press(/Customer/, 'radio');
+  await type('E-mail', 'camille@example.com');
+  await type('Password', PASSWORD);
+  await press('Sign up');
+
+  await press('Choose a location');
+  await type('Search for an address', '12 rue exemple paris');
+  await press(/12 Rue Exemple/);
+  await press(/^Marais Plumbing/);
+  await press('Book');
+  await press(/Monday,? 11 January/);
+  await press('10:00', 'radio');
+  await type('Describe the job', 'The pipe under the kitchen sink drips.');
+  await press('Request booking');
+  await see('Requested');
+
+  const [booking] = (await plumber.get('/bookings?tab=upcoming')).items;
+  const moveTo = (status: string) => plumber.patch(`/bookings/${booking.id}/status`, { status });
+  await moveTo('confirmed');
+  await waitFor(() => expect(phone.shownAlerts).toMatchObject([{ data: { bookingId: booking.id } }]));
+  await waitFor(() => expect(phone.alarms.size).toBe(2));
+  await waitFor(() => expect([...phone.storage.items.values()].join()).toContain('"status":"confirmed"'));
+  expect([...phone.storage.items.values()].join()).not.toContain(phone.secrets.items.get('token'));
+
+  screen.unmount();
+  phone.setOnline(false);
+  phone.startApp({ byAlert: phone.shownAlerts[0] });
+  await see('Offline');
+  await see('The pipe under the kitchen sink drips.');
+  expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeDisabled();
+
+  await moveTo('in_progress');
+  await moveTo('completed');
+  phone.setOnline(true);
+  await press('Leave review');
+  await press('4 stars', 'radio');
+  await type('Comment (optional)', 'On time and tidy.');
+  await press('Submit review');
+  await screen.findByLabelText(/^Review by/);
+  expect(await plumber.get(`/tradespeople/${plumber.id}`)).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
+});
+
+test('a tradesperson signs in, hears of a request, confirms it, and leaves nothing by signing out offline', async () => {
+  const LYON = { lat: 45.76, lon: 4.84 };
+  const plumber = await newTradesperson(server, { profile: { baseLat: LYON.lat, baseLon: LYON.lon } });
+  const phone = newPhone(server.url);
+  const channel = localPushChannel();
+  phone.startApp({ createPushChannel: channel.create });
+  await press('Sign in');
+  await type('E-mail', plumber.email);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+  await see('Your day');
+
+  const { id: bookingId } = await newBooking(await newCustomer(server), plumber, LYON);
+  channel.raise({ title: 'New request', body: 'Fix a leak', data: { bookingId } });
+  await press(/^Confirm, Fix a leak/);
+  await waitFor(() => expect(screen.queryByText('1 request')).toBeNull());
+  expect((await plumber.get(`/bookings/${bookingId}`)).status).toBe('confirmed');
+
+  phone.setOnline(false);
+  await press('Account', 'tab');
+  await press('Sign out');
+  await see('Create an account');
+  await waitFor(() => expect([phone.storage.items.size, phone.secrets.items.size]).toEqual([0, 0]));
+});

@@ -1,0 +1,76 @@
+import { findInDatabase } from '../support/dump';
+import { newBooking, newTradesperson } from '../support/people';
+import { newOperator } from '../support/qualifications';
+import { press } from './controls';
+import { expect, expectAccessible, shown, test } from './fixtures';
+import { customerInParis, resultsOn } from './search-scene';
+
+test('a crashed screen offers a way back, and operators see the app’s errors without personal data', async ({
+  server,
+  openApp,
+}) => {
+  const operator = await newOperator(server);
+  const booking = await newBooking(operator, await newTradesperson(server));
+  const page = await openApp(operator, '/bookings');
+  const brokenAnswer = `**/bookings/${booking.id}`;
+  await page.route(brokenAnswer, (route) => route.fulfill({ json: { ...booking, statusHistory: null } }));
+  await page.route('**/monitoring/*', (route) => route.abort());
+  await press(page, /Fix a leak/);
+  await expect(shown(page, 'This screen stopped working')).toBeVisible();
+  await expectAccessible(page);
+  await expect(page.getByRole('alert')).toHaveCount(1);
+
+  await page.unroute(brokenAnswer);
+  await press(page, 'Back to the start');
+  await expect(page.getByRole('tab', { name: 'Search', selected: true })).toBeVisible();
+  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await press(page, /Fix a leak/);
+  await expect(shown(page, booking.description)).toBeVisible();
+
+  // The report that could not be sent outlives a restart.
+  await page.unrouteAll();
+  await page.goto(`${server.url}/app/account`);
+  await expect(page.getByRole('tab', { name: 'Account', selected: true })).toBeVisible();
+  const reports = async () => (await operator.get('/operator/client-errors')).items;
+  await expect.poll(reports).toHaveLength(1);
+  await page.evaluate(() =>
+    dispatchEvent(new ErrorEvent('error', { error: new RangeError('Ysolde is out') })),
+  );
+  await expect.poll(reports).toHaveLength(2);
+  expect(await findInDatabase(server.db, ['Ysolde'])).toEqual([]);
+
+  await page.goto(`${server.url}/app/operator/errors`);
+  await expect(page.getByRole('button', { name: /Error/ })).toHaveText([
+    /^Uncaught errorOnceRangeError\/account · Browser 1\.0\.0/,
+    /^Crashed screenOnceTypeError.*\/booking\/\[id\] · Browser/,
+  ]);
+  await press(page, /TypeError/);
+  await expect(page.getByRole('dialog')).toContainText(/at \w+ \([\w-]+\.js:\d+:\d+\)/);
+  await expectAccessible(page);
+});
+
+test('operators see charts of searches with no result, requests and the share confirmed', async ({
+  server,
+  openApp,
+}) => {
+  const operator = await newOperator(server, await customerInParis(server));
+  const plumber = await newTradesperson(server);
+  const declined = await newBooking(operator, plumber);
+  await plumber.patch(`/bookings/${declined.id}/status`, { status: 'declined' });
+  await newBooking(operator, plumber, { status: 'confirmed' });
+
+  const page = await openApp(operator);
+  await expect(resultsOn(page)).toHaveCount(1);
+  await page.getByRole('checkbox', { name: 'Mason' }).click();
+  await expect
+    .poll(async () => (await operator.get('/operator/daily-figures')).days.at(-1))
+    .toMatchObject({ appOpenings: 1, searches: 2 });
+
+  await page.goto(`${server.url}/app/operator/charts`);
+  const chart = (name: string) => page.getByRole('group', { name, exact: true });
+  await expect(chart('Searches with no result')).toContainText('1Out of 2');
+  await expect(chart('Share confirmed')).toContainText('50%');
+  await press(chart('Requests'), 'Show each day');
+  await expect(chart('Requests').getByRole('listitem').first()).toHaveText('Thu 7 Jan2');
+  await expectAccessible(page);
+});

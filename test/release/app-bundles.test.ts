@@ -1,0 +1,48 @@
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { APP_FOLDER, expo } from './expo';
+
+const SERVER_URL = 'https://booking.example';
+const HERMES_MAGIC = 'c61fbc03c103191f';
+
+let folder: string;
+beforeAll(async () => {
+  folder = await mkdtemp(join(tmpdir(), 'tradesman-'));
+  await expo(APP_FOLDER, ['export', '--source-maps', '--output-dir', folder], {
+    EXPO_PUBLIC_API_URL: SERVER_URL,
+  });
+}, 900_000);
+afterAll(() => rm(folder, { recursive: true }));
+
+async function filesOf(platform: string, extension: string) {
+  const scripts = join(folder, '_expo/static/js', platform);
+  const names = (await readdir(scripts)).filter((name) => name.endsWith(extension));
+  return Promise.all(names.map((name) => readFile(join(scripts, name))));
+}
+
+test.each(['ios', 'android'])(
+  'the %s bundle is Hermes bytecode, with the server’s address',
+  async (platform) => {
+    const [bundle] = await filesOf(platform, '.hbc');
+    expect(bundle.subarray(0, 8).toString('hex')).toBe(HERMES_MAGIC);
+    expect(bundle.includes(SERVER_URL)).toBe(true);
+  },
+);
+
+test.each([
+  ['ios', 'phone', 'browser'],
+  ['android', 'phone', 'browser'],
+  ['web', 'browser', 'phone'],
+])(
+  'the %s bundle holds the app, the contract and the %s’s adapters, and nothing else of ours',
+  async (platform, own, other) => {
+    const ours = (await filesOf(platform, '.map'))
+      .flatMap((map): string[] => JSON.parse(String(map)).sources)
+      .filter((path) => path.startsWith('/') && !path.includes('/node_modules/'));
+    expect(ours).toContain(`/app/src/device/${own}/network.ts`);
+    expect(ours.filter((path) => !/^\/(app\/index|app\/src\/|contract\/src\/)/.test(path))).toEqual([]);
+    expect(ours.filter((path) => path.includes(`/device/${other}/`))).toEqual([]);
+  },
+);

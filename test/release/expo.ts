@@ -1,0 +1,23 @@
+import { execFile } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+
+export const ROOT = fileURLToPath(new URL('../../', import.meta.url));
+export const APP_FOLDER = fileURLToPath(new URL('../../app/', import.meta.url));
+
+/** Runs the Expo CLI as a release build would, with no call to an outside host. */
+export function expo(cwd: string, args: string[], settings = {}) {
+  return promisify(execFile)(process.execPath, [createRequire(APP_FOLDER).resolve('expo/bin/cli'), ...args], {
+    cwd,
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      CI: '1',
+      EXPO_NO_DOTENV: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+      ...settings,
+    },
+  });
+}

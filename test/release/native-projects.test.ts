@@ -1,0 +1,75 @@
+import { cp, mkdtemp, readdir, readFile, rm, symlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { APP_FOLDER, expo, ROOT } from './expo';
+
+let folder: string;
+const read = (path: string) => readFile(join(folder, path), 'utf8');
+const MANIFEST = 'src/main/AndroidManifest.xml';
+
+beforeAll(async () => {
+  folder = await mkdtemp(join(tmpdir(), 'tradesman-'));
+  for (const file of ['package.json', 'app.json', 'app.config.ts', 'assets'])
+    await cp(join(APP_FOLDER, file), join(folder, file), { recursive: true });
+  await symlink(join(ROOT, 'node_modules'), join(folder, 'node_modules'), 'junction');
+  await expo(folder, ['prebuild', '--no-install']);
+}, 300_000);
+afterAll(() => rm(folder, { recursive: true }));
+
+test('Android asks for no unneeded permission, in its own manifest or in a library’s', async () => {
+  const own = await read(`android/app/${MANIFEST}`);
+  const { dependencies } = JSON.parse(await read('package.json'));
+  const libraries = await Promise.all(
+    Object.keys(dependencies).map((name) => read(`node_modules/${name}/android/${MANIFEST}`).catch(() => '')),
+  );
+  const tags = [own, ...libraries].join().match(/<uses-permission[^>]+>/g)!;
+  const nameIn = (tag: string) => /name="(?:android\.permission\.)?(.+?)"/.exec(tag)![1];
+  const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameIn);
+
+  expect([...new Set(tags.map(nameIn))].filter((name) => !removed.includes(name)).sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'CAMERA',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+  expect(own).toMatch(/WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="29" tools:replace/);
+});
+
+test('an Android release allows no plain HTTP and no backup, and has its links and pictures', async () => {
+  const manifest = await read(`android/app/${MANIFEST}`);
+  expect(manifest).not.toMatch(/usesCleartextTraffic="true"|networkSecurityConfig|debuggable/);
+  expect(manifest).toContain('android:allowBackup="false"');
+  expect(manifest).toContain('android:scheme="tradesman"');
+  expect(await read('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain('<monochrome');
+  expect(await readdir(join(folder, 'android/app/src/main/res/drawable-xxhdpi'))).toEqual([
+    'notification_icon.png',
+    'splashscreen_logo.png',
+  ]);
+});
+
+// Expo writes no iOS project on Windows.
+test.skipIf(process.platform === 'win32')(
+  'iOS explains each permission in English and French, and requires TLS',
+  async () => {
+    const plist = (await read('ios/TradesmanBooking/Info.plist')).replaceAll(/>\s+</g, '><');
+    const french = await read('ios/TradesmanBooking/Supporting/fr.lproj/InfoPlist.strings');
+    for (const texts of [plist, french])
+      expect(texts.match(/(?<=NS)\w+(?=UsageDescription)/g)).toEqual([
+        'Calendars',
+        'Camera',
+        'LocationWhenInUse',
+        'PhotoLibrary',
+      ]);
+    expect(plist).not.toMatch(/Allow \$\(PRODUCT_NAME\)|UIBackgroundModes/);
+    expect(plist).toContain('<string>tradesman</string>');
+    expect(/<key>NSAppTransportSecurity<\/key><dict>(.*?)<\/dict>/.exec(plist)![1]).toBe(
+      '<key>NSAllowsArbitraryLoads</key><false/><key>NSAllowsLocalNetworking</key><true/>',
+    );
+  },
+);
