@@ -1,8 +1,7 @@
 import { json } from 'node:stream/consumers';
 import { newBooking, newCustomer, newTradesperson, PARIS, PASSWORD } from '../support/people';
-import { loadTestPlaces } from '../support/places';
 import { statusOfMe } from '../support/sign-in';
-import { field, press } from './controls';
+import { chooseRueExemple, field, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 test('acceptance check 12: deletion signs the customer out, and the tradesperson sees Cancelled', async ({
@@ -49,18 +48,13 @@ test('profile setup saves a name, a phone number as typed and a default address'
   server,
   openApp,
 }) => {
-  await loadTestPlaces(server.databaseUrl);
   const customer = await newCustomer(server, '');
   await customer.post('/me/addresses', { label: 'Office', line: '3 Quai Exemple', city: 'Paris', ...PARIS });
   const page = await openApp(customer, '/profile-setup');
   await field(page, 'Name').fill('Camille Durand');
   await field(page, 'Phone number').fill('020 79');
   await press(page, /^Address/);
-  await page.getByRole('textbox', { name: 'Search for an address' }).fill('12 rue exemple');
-  await page
-    .getByRole('button', { name: /^12 Rue Exemple/ })
-    .first()
-    .click();
+  await chooseRueExemple(page);
   await field(page, 'Flat or floor').fill('3B');
   await field(page, 'Access notes').fill('Door code 4721');
   await press(page, 'Save');

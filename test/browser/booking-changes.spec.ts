@@ -1,6 +1,6 @@
 import { newBooking, newCustomer, newTradesperson } from '../support/people';
 import { uploadPhoto } from '../support/photos';
-import { button, expectStatus } from './booking-screens';
+import { button, expectStatus } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 async function confirmedJob(server: { url: string }) {

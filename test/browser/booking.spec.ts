@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { MONDAY_TEN, newBooking, newCustomer, newTradesperson, PARIS } from '../support/people';
-import { button, expectStatus, timesOffered } from './booking-screens';
+import { button, expectStatus, timesOffered } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 const MONDAY_MORNINGS = { availability: { rules: [{ weekday: 1, startTime: '09:00', endTime: '12:00' }] } };

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { eventsIn } from '../support/calendar';
 import { newBooking, newCustomer, newTradesperson } from '../support/people';
-import { button, expectStatus } from './booking-screens';
+import { button, expectStatus } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 test('the customer saves a booking to a calendar, and the tradesperson follows it in a feed', async ({

@@ -1,6 +1,32 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
-export const press = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true }).click();
+type Within = Page | Locator;
+type Name = string | RegExp;
 
-export const field = (within: Page | Locator, label: string) => within.getByLabel(label, { exact: true });
+export const button = (within: Within, name: Name) => within.getByRole('button', { name, exact: true });
+
+/** Where a sheet repeats a button of the screen behind it, this is the sheet's. */
+export const press = (within: Within, name: Name) => button(within, name).last().click();
+
+export const pick = (within: Within, role: 'radio' | 'checkbox' | 'tab' | 'switch', name: Name) =>
+  within.getByRole(role, { name, exact: true }).click();
+
+export const field = (within: Within, label: string) => within.getByLabel(label, { exact: true });
+
+/** In the open address sheet. */
+export async function chooseRueExemple(page: Page) {
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('textbox').fill('12 rue exemple');
+  await button(sheet, /^12 Rue Exemple/)
+    .first()
+    .click();
+}
+
+export function timesOffered(page: Page) {
+  return page.getByRole('radiogroup', { name: 'Time' }).getByRole('radio');
+}
+
+/** On Booking Detail, where screen readers hear it change. */
+export function expectStatus(page: Page, status: string) {
+  return expect(page.getByRole('status').getByText(status, { exact: true })).toBeVisible();
+}

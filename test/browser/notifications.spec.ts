@@ -9,8 +9,7 @@ import {
   type Person,
 } from '../support/people';
 import type { TestServer } from '../support/test-server';
-import { expectStatus } from './booking-screens';
-import { field, press } from './controls';
+import { expectStatus, field, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 const newParties = (server: TestServer) => Promise.all([newCustomer(server), newTradesperson(server)]);

@@ -1,8 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { newCustomer, newTradesperson, PARIS } from '../support/people';
 import { picture } from '../support/photos';
-import { button, expectStatus, timesOffered } from './booking-screens';
-import { field, press } from './controls';
+import { button, expectStatus, field, press, timesOffered } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 async function choose(page: Page, opener: string, files: Record<string, Buffer>) {

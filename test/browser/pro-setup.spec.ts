@@ -1,11 +1,7 @@
-import type { Page } from '@playwright/test';
 import { haversineKm } from '@tradesman/contract/rules/distance';
 import { newBooking, newCustomer, newTradesperson, signUp } from '../support/people';
-import { loadTestPlaces } from '../support/places';
+import { chooseRueExemple, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
-
-const tap = (page: Page, name: string | RegExp, role: 'button' | 'radio' | 'checkbox' | 'tab' = 'button') =>
-  page.getByRole(role, { name, exact: true }).last().click();
 
 async function freeTimes(tradesperson, date: string) {
   const { slots } = await tradesperson.get(`/tradespeople/${tradesperson.id}/slots?from=${date}&to=${date}`);
@@ -13,52 +9,46 @@ async function freeTimes(tradesperson, date: string) {
 }
 
 test('the checklist leads from an empty account to being bookable', async ({ server, openApp }) => {
-  await loadTestPlaces(server.databaseUrl);
   const mason = await signUp(server, 'tradesperson', '');
   const page = await openApp(mason);
   await expect(shown(page, '0 of 3 steps done')).toBeVisible();
 
-  await tap(page, /^Create your profile/);
+  await press(page, /^Create your profile/);
   await page.getByRole('textbox', { name: 'Name' }).fill('Pierre Masonry');
   await page.getByRole('textbox', { name: 'Phone' }).fill('020 7946 0123');
-  await tap(page, 'Mason', 'checkbox');
+  await pick(page, 'checkbox', 'Mason');
   await page.getByRole('textbox', { name: 'Skills' }).fill('Lime mortar,  dry stone;');
-  await tap(page, /^Base address/);
-  await page.getByRole('textbox', { name: 'Search for an address' }).fill('12 rue exemple');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /12 Rue Exemple/ })
-    .first()
-    .click();
-  await tap(page, 'Save');
+  await press(page, /^Base address/);
+  await chooseRueExemple(page);
+  await press(page, 'Save');
   await expect(shown(page, 'This is required.')).toBeVisible();
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
   await expectAccessible(page);
-  await tap(page, /^A home/, 'radio');
-  await tap(page, 'Save');
+  await pick(page, 'radio', /^A home/);
+  await press(page, 'Save');
 
-  await tap(page, 'Add a service');
+  await press(page, 'Add a service');
   await page.getByRole('textbox', { name: 'Service name' }).fill('Repoint a wall');
   await page.getByRole('textbox', { name: 'Price from' }).fill('70,50');
-  await tap(page, 'Save');
+  await press(page, 'Save');
   await expect(shown(page, '£70.50')).toBeVisible();
 
-  await tap(page, 'Set your hours');
-  await tap(page, /^Monday/);
-  await tap(page, 'Add a break');
-  await tap(page, 'Tue', 'checkbox');
+  await press(page, 'Set your hours');
+  await press(page, /^Monday/);
+  await press(page, 'Add a break');
+  await pick(page, 'checkbox', 'Tue');
   await expectAccessible(page);
-  await tap(page, 'Done');
-  await tap(page, 'Block dates');
-  await tap(page, /Wednesday,? 13 January/);
-  await tap(page, 'Done');
-  await tap(page, 'Save');
+  await press(page, 'Done');
+  await press(page, 'Block dates');
+  await press(page, /Wednesday,? 13 January/);
+  await press(page, 'Done');
+  await press(page, 'Save');
   await expect(shown(page, 'This is required.')).toBeInViewport();
-  await tap(page, /^By bike/, 'radio');
-  await tap(page, 'Save');
+  await pick(page, 'radio', /^By bike/);
+  await press(page, 'Save');
   await expect(shown(page, 'Availability saved')).toBeVisible();
   await expectAccessible(page);
-  await tap(page, 'Back');
+  await press(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
   await expect(shown(page, 'steps done')).toBeHidden();
 
@@ -91,15 +81,15 @@ test('new hours warn of a service that no longer fits, and list the bookings tha
   await newBooking(await newCustomer(server), plumber, { status: 'confirmed' });
   const page = await openApp(plumber, '/pro/availability');
 
-  await tap(page, /^Monday/);
-  await tap(page, 'Add a break');
-  for (const day of ['Tue', 'Wed', 'Thu', 'Fri']) await tap(page, day, 'checkbox');
-  await tap(page, 'Done');
+  await press(page, /^Monday/);
+  await press(page, 'Add a break');
+  for (const day of ['Tue', 'Wed', 'Thu', 'Fri']) await pick(page, 'checkbox', day);
+  await press(page, 'Done');
   await expect(shown(page, 'Fit a boiler is longer than any stretch of your hours')).toBeVisible();
 
-  await tap(page, 'Back');
-  await tap(page, 'Keep editing');
-  await tap(page, 'Save');
+  await press(page, 'Back');
+  await press(page, 'Keep editing');
+  await press(page, 'Save');
   await expect(shown(page, 'Outside your hours · Fit a boiler · Camille Durand')).toBeInViewport();
 });
 
@@ -108,30 +98,30 @@ test('busy time blocks part of a day or a run of days, until it is removed', asy
   const page = await openApp(plumber, '/pro/busy', { timezoneId: 'America/New_York' });
   await expect(shown(page, 'Paris time')).toBeVisible();
 
-  await tap(page, 'Add busy time');
-  await tap(page, /Monday,? 11 January/);
-  await tap(page, /^To,/);
-  await tap(page, '12:00', 'radio');
+  await press(page, 'Add busy time');
+  await press(page, /Monday,? 11 January/);
+  await press(page, /^To,/);
+  await pick(page, 'radio', '12:00');
   await page.getByRole('textbox', { name: 'Note' }).fill('Boiler for Mrs Petit');
-  await tap(page, 'Block this time');
+  await press(page, 'Block this time');
   await expect(shown(page, 'The end must come after the start.')).toBeVisible();
   await expectAccessible(page);
-  await tap(page, /^From,/);
-  await tap(page, '10:00', 'radio');
-  await tap(page, 'Block this time');
+  await press(page, /^From,/);
+  await pick(page, 'radio', '10:00');
+  await press(page, 'Block this time');
   await expect(shown(page, /Mon,? 11 Jan, 10:00–12:00/)).toBeVisible();
   expect(await freeTimes(plumber, '2027-01-11')).toBe('09:00 12:00 13:00 14:00 15:00 16:00');
 
-  await tap(page, 'Add busy time');
-  await tap(page, 'Whole days', 'tab');
-  await tap(page, /Tuesday,? 12 January/);
-  await tap(page, /Thursday,? 14 January/);
-  await tap(page, 'Block this time');
+  await press(page, 'Add busy time');
+  await pick(page, 'tab', 'Whole days');
+  await press(page, /Tuesday,? 12 January/);
+  await press(page, /Thursday,? 14 January/);
+  await press(page, 'Block this time');
   await expect(shown(page, /Tue,? 12 Jan – Thu,? 14 Jan/)).toBeVisible();
   expect(await freeTimes(plumber, '2027-01-14')).toBe('');
 
-  await tap(page, /^Remove Tue/);
-  await tap(page, 'Remove');
+  await press(page, /^Remove Tue/);
+  await press(page, 'Remove');
   await expect(shown(page, /12 Jan –/)).toBeHidden();
   expect(await freeTimes(plumber, '2027-01-14')).toContain('09:00');
 });
@@ -145,10 +135,10 @@ test('pausing a profile leaves its base where it was, and a service can be repri
   const page = await openApp(plumber, '/pro/profile');
 
   await page.getByRole('switch', { name: 'Taking bookings' }).click();
-  await tap(page, /^Time zone/);
+  await press(page, /^Time zone/);
   await page.getByRole('textbox', { name: 'Search' }).fill('new york');
-  await tap(page, /^New York/, 'radio');
-  await tap(page, 'Save');
+  await pick(page, 'radio', /^New York/);
+  await press(page, 'Save');
   await shown(page, 'Profile saved').click();
   expect(await plumber.get('/me/profile')).toEqual({
     ...before,
@@ -156,12 +146,12 @@ test('pausing a profile leaves its base where it was, and a service can be repri
     timezone: 'America/New_York',
   });
 
-  await tap(page, 'Services', 'tab');
-  await tap(page, /^Fix a leak/);
+  await pick(page, 'tab', 'Services');
+  await press(page, /^Fix a leak/);
   await page.getByRole('textbox', { name: 'Price from' }).fill('');
-  await tap(page, 'Save');
-  await tap(page, /On quote/);
-  await tap(page, 'Remove');
+  await press(page, 'Save');
+  await press(page, /On quote/);
+  await press(page, 'Remove');
   await page
     .getByRole('dialog', { name: 'Remove Fix a leak?' })
     .getByRole('button', { name: 'Remove' })

@@ -1,6 +1,5 @@
 import { newBooking, newCustomer, newTradesperson } from '../support/people';
-import { button } from './booking-screens';
-import { field, press } from './controls';
+import { button, field, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 test('acceptance check 8: after 4 stars the profile shows the review, and Leave review is gone from the booking', async ({

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { newBooking, newCustomer, PARIS } from '../support/people';
-import { loadTestPlaces } from '../support/places';
+import { chooseRueExemple } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis, resultsOn, tradespersonNorthOfParis } from './search-scene';
 
@@ -34,18 +34,13 @@ test('acceptance check 2: a plumber 8 km away shows within 10 km and not within 
 });
 
 test('a new customer is asked for a location, which outlives a restart', async ({ server, openApp }) => {
-  await Promise.all([loadTestPlaces(server.databaseUrl), tradespersonNorthOfParis(server, 1)]);
+  await tradespersonNorthOfParis(server, 1);
   const page = await openApp(await newCustomer(server));
   await expect(page.getByRole('button', { name: 'Set up your profile' })).toBeVisible();
   await page.getByRole('button', { name: 'Not now' }).click();
 
   await page.getByRole('button', { name: 'Choose a location' }).click();
-  await page.getByRole('textbox', { name: 'Search for an address' }).fill('12 rue exemple paris');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /12 Rue Exemple/ })
-    .first()
-    .click();
+  await chooseRueExemple(page);
   await expect(resultsOn(page)).toHaveCount(1);
 
   await page.reload();

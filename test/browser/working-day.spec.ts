@@ -1,5 +1,5 @@
 import { busyMonday } from '../support/busy-monday';
-import { button, expectStatus } from './booking-screens';
+import { button, expectStatus } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 test('a tradesperson runs late, sets off and cancels from the dashboard, and reads the day offline', async ({
