@@ -22,7 +22,8 @@ document.documentElement.lang = pickLanguage(locale.languageTags);
 enableScreens();
 
 start({
-  serverUrl: process.env.EXPO_PUBLIC_API_URL || location.origin,
+  // The built app talks to the server that serves it, whatever address is set for phones.
+  serverUrl: (__DEV__ && process.env.EXPO_PUBLIC_API_URL) || location.origin,
   locale,
   network: browserNetwork,
   storage: AsyncStorage,
