@@ -150,6 +150,19 @@ describe('a failed import names its cause and changes nothing', () => {
   });
 });
 
+test('among hundreds of namesakes, the nearest or the one in the typed postcode comes first', async () => {
+  const rows = Array.from(
+    { length: 600 },
+    (_, n) => `${(n % 30) / 10},${44 + Math.floor(n / 30) / 10},1,Rue de la Gare,Ville,${20_000 + n}`,
+  );
+  await load('many.csv', ['LON,LAT,NUMBER,STREET,CITY,POSTCODE', ...rows].join('\n'));
+  for (const text of ['1 rue de la gare', '1 rue de la ga', 'rue de la g']) {
+    const { features } = await customer.get(`/geocode?q=${text}&lat=45.9&lon=2.9`);
+    expect(features[0].properties.postcode).toBe('20599');
+  }
+  expect((await first('1 rue de la gare 20345')).properties.postcode).toBe('20345');
+});
+
 test('while an import runs, a server answers from what it had', async () => {
   const path = await saved('slow.csv', 'LON,LAT,NUMBER,STREET\n4.8,45.7,1,Rue Tardive');
   await changePlaces(server.databaseUrl, async (trx) => {

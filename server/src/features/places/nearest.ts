@@ -27,8 +27,11 @@ export function nearestTown(to: Position): RawBuilder<unknown> {
 
 /** A subquery of one house with its street's details, or of none when no house is close. */
 export function nearestHouse(to: Position): RawBuilder<unknown> {
+  // Without the box, the index would search far and wide where we hold no streets.
+  const reach = HOUSE_REACH_KM / KM_PER_DEGREE / Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const around = sql`box(point(${to.lon - reach}, ${to.lat - reach}), point(${to.lon + reach}, ${to.lat + reach}))`;
   return sql`(
     select label, house.position, kind, name, city, postcode, county, state, country_code
-    from ${nearest(sql`select * from houses`, to)} as house join places on places.id = house.street_id
+    from ${nearest(sql`select * from houses where position <@ ${around}`, to)} as house join places on places.id = house.street_id
     where km < ${sql.lit(HOUSE_REACH_KM)})`;
 }

@@ -34,12 +34,14 @@ export function termsOf(place: NewPlace, nameWords: string[], otherWords: string
   terms.push(...prefixesOf(ownWords));
   if (!nameWords.some(isKeyWord)) terms.push(...nameWords.map(bareTerm));
   if (kind === 'street') {
+    const telling = ownWords.filter((word) => roleOf(word) !== 'link');
+    for (const size of STREET_CELLS) terms.push(...telling.map((word) => cellTerm(place, size, word)));
     const townWords = wordsOf(city);
     terms.push(...townWords.concat(prefixesOf(townWords)).map(withinTerm));
   }
   if (stateCode) terms.push(...wordsOf(`${stateCode} ${state ?? ''}`).map(withinTerm));
   if (countryCode) terms.push(countryTerm(countryCode));
-  for (const size of kind === 'street' ? STREET_CELLS : TOWN_CELLS) terms.push(cellTerm(place, size));
+  if (kind !== 'street') terms.push(...TOWN_CELLS.map((size) => cellTerm(place, size)));
   const tier = POPULATION_TIERS.find((least) => population >= least);
   if (tier) terms.push(populationTerm(tier, kind === 'town'));
   return terms;

@@ -1,11 +1,11 @@
 import type { Position } from '@tradesman/contract/rules/distance';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db, Tables } from '../../../db/schema';
 import { kmFrom } from '../nearest';
 
 import { hidden } from './hidden';
 import { isBroad } from './probes';
-import { mayNameTown, type QueryWord } from './read-query';
+import { mayNameTown, WEIGHTS, type QueryWord } from './read-query';
 import { scoredTests, withStoredPrefixes } from './readings';
 import type { Respellings } from './respell';
 import { scopesOf } from './scopes';
@@ -29,8 +29,43 @@ export interface Candidate extends Position, Readonly<Tables['places']> {
   houses: House[] | null;
 }
 
-const ENOUGH = 60;
+const ENOUGH = 50;
+const MOST_READ_IN_A_SCOPE = 400;
 const SHORTLIST_MARGIN = 8;
+
+/** Ten times the people are worth as much as a third of the distance. Beyond 1,000 km, all is equally far. */
+function prominenceFrom(near: Position | undefined): RawBuilder<number> {
+  const remoteness = near ? sql`0.2 * log(1 + least(${kmFrom(near)}, 1000))` : sql`0`;
+  const handicap = sql`case kind when 'street' then 0.35 when 'postcode' then 0.25 else 0::float8 end`;
+  return sql`0.1 * log(population + 10) - ${remoteness} - ${handicap}`;
+}
+
+/** The places that fit `probe`: all of them if they are few, or else also the most prominent in each scope. */
+function fittingPlaces({ query, near, respellings }: Search, filters: string[]): RawBuilder<unknown> {
+  const wantsTowns = respellings !== undefined || mayNameTown(query);
+  const scopeLists = scopesOf(query, near, wantsTowns).map((scopes) => scopes.join());
+  const unscoped = hidden(near && isBroad(query) ? 0 : ENOUGH, 'integer');
+  const fits = sql`terms @@ probe and terms @@ all(${hidden(filters, 'tsquery[]')})`;
+  const columns = sql`*, ${prominenceFrom(near)} as prominence`;
+  return sql`(
+    with anywhere as materialized (select ${columns} from places where ${fits} limit ${unscoped})
+    select distinct on (id) * from (
+      select * from anywhere
+      union all
+      select scoped.* from unnest(${hidden(scopeLists, 'text[]')}) as scopes, lateral (
+        select best.* from string_to_table(scopes, ',') as scope, lateral (
+          select ${columns} from (
+            select * from places where terms @@ (quick_probe && scope::tsquery)
+            limit ${hidden(MOST_READ_IN_A_SCOPE, 'integer')}
+          ) as within
+          where ${fits} order by prominence desc
+        ) as best
+        limit ${sql.lit(ENOUGH)}
+      ) as scoped
+      where (select count(*) from anywhere) = ${unscoped}
+    ) as either
+    where kind = 'street' or ${hidden(wantsTowns, 'boolean')})`;
+}
 
 /**
  * For each probe, the best few streets and the best few other places that fit it, by a rough score. They must also
@@ -43,52 +78,28 @@ export async function findCandidates(
   filters: string[] = [],
 ): Promise<Candidate[]> {
   if (probes.length === 0) return [];
-  const { query, near, limit, respellings } = search;
-  const unscoped = hidden(near && isBroad(query) ? 0 : ENOUGH, 'integer');
-  const passes = sql`terms @@ probe and terms @@ all(${hidden(filters, 'tsquery[]')})`;
-  const remoteness = near ? sql`0.2 * log(1 + least(${kmFrom(near)}, 1000))` : sql`0`;
+  const { query, limit, respellings } = search;
   const numbers = query
     .filter(({ role, text }) => role === 'number' && text.length < 10)
     .map(({ text }) => text);
   const isTypedHouse = sql`kind = 'street' and street_id = id and number = any(${hidden(numbers, 'integer[]')})`;
-  const wantsTowns = respellings !== undefined || mayNameTown(query);
-  const tests = scoredTests(query, respellings);
+  const scored = scoredTests(query, respellings);
+  const [tests, worths] = [scored.map(({ test }) => test), scored.map(({ worth }) => worth)];
 
   const { rows } = await sql<Candidate>`
-    with found as (
-      select turn, fitting.*, 0.1 * log(population + 10) - ${remoteness}
-        - case kind when 'street' then 0.35 when 'postcode' then 0.25 else 0 end::float8 as prominence
+    with ranked as (
+      select fitting.*, row_number() over (
+        partition by turn, kind = 'street'
+        order by prominence - 0.15 * word_count
+          + coalesce((select ${sql.lit(WEIGHTS.number)} from houses where ${isTypedHouse} limit 1), 0)
+          + (select coalesce(sum(worth), 0)
+             from unnest(${hidden(tests, 'tsquery[]')}, ${hidden(worths, 'float8[]')}) as tests (test, worth)
+             where terms @@ test) desc,
+          id
+      )
       from unnest(${hidden(probes, 'tsquery[]')}, ${hidden(probes.map(withStoredPrefixes), 'tsquery[]')})
         with ordinality as probes (probe, quick_probe, turn),
-      lateral (
-        with anywhere as materialized (select * from places where ${passes} limit ${unscoped})
-        select distinct on (id) * from (
-          select * from anywhere
-          union all
-          select scoped.* from unnest(${hidden(scopesOf(query, near, wantsTowns).map(String), 'text[]')}) as scopes, lateral (
-            select within.* from string_to_table(scopes, ',') as scope,
-              lateral (select * from places where terms @@ (quick_probe && scope::tsquery) offset 0) as within
-            where ${passes} limit ${sql.lit(ENOUGH)}
-          ) as scoped
-          where (select count(*) from anywhere) = ${unscoped}
-        ) as either
-      ) as fitting
-      where kind = 'street' or ${hidden(wantsTowns, 'boolean')}
-    ), ranked as (
-      select *, row_number() over (
-        partition by turn, kind = 'street'
-        order by prominence - 0.15 * word_count + coalesce((select 0.6 from houses where ${isTypedHouse} limit 1), 0) + (
-          select coalesce(sum(worth), 0)
-          from unnest(${hidden(
-            tests.map(({ test }) => test),
-            'tsquery[]',
-          )}, ${hidden(
-            tests.map(({ worth }) => worth),
-            'float8[]',
-          )}) as tests (test, worth)
-          where terms @@ test
-        ) desc, id
-      ) from found
+      lateral ${fittingPlaces(search, filters)} as fitting
     )
     select id::text, kind, name, city, postcode, county, state, state_code, country_code, population, other_names,
       prominence, position[1] as lat, position[0] as lon,

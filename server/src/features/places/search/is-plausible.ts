@@ -92,7 +92,11 @@ function isPlausibleTown(query: QueryWord[], explanation: Explanation): boolean 
     );
   }
   const keys = name.filter(isKey);
-  if (keys.length === 0 || !keys.every(isTyped)) return false;
+  // Among other words, a town's name must be whole: "Park Avenue, Stuart" is not the town of Stuart Park.
+  const isBroken = query
+    .slice(first, last)
+    .some(({ role }, more) => role !== 'link' && !likenesses[first + more]);
+  if (isBroken || keys.length === 0 || !keys.every(isTyped)) return false;
   return keys.every(isSure) ? isLarge || hasStreet : isLarge && hasStreet;
 }
 

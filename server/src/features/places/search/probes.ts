@@ -28,7 +28,7 @@ function together(readings: Reading[], query: QueryWord[] = []): string {
 }
 
 /** The words to look up: those that tell names apart, or failing these the best there are ("Grande Rue", "75004"). */
-function soughtWords(query: QueryWord[]): QueryWord[] {
+export function soughtWords(query: QueryWord[]): QueryWord[] {
   for (const sought of ['key', 'common', 'number']) {
     const words = query.filter(({ role, text }) => role === sought && !/^[a-z]$/.test(text));
     if (words.length > 0) return words;

@@ -7,21 +7,22 @@ import {
   STREET_CELLS,
   TOWN_CELLS,
 } from '../text/terms';
-import { isBroad } from './probes';
+import { isBroad, soughtWords } from './probes';
 import type { QueryWord } from './read-query';
-import { anyOf, wordTest } from './readings';
+import { allOf, anyOf, wordTest } from './readings';
 
 const TOWN_TIERS = POPULATION_TIERS.map((tier) => populationTerm(tier, true));
 const STREET_TIERS = POPULATION_TIERS.map((tier) => populationTerm(tier, false));
 const CITIES = anyOf(TOWN_TIERS.slice(0, 2));
 
 /** For each size of cell, the four that lie closest around the position. */
-function ringsAround({ lat, lon }: Position, sizes: number[]): string[] {
+function ringsAround({ lat, lon }: Position, sizes: number[], words = ['']): string[] {
   return sizes.map((size) => {
     const shifts = [-size / 2, size / 2];
-    return anyOf(
-      shifts.flatMap((north) => shifts.map((east) => cellTerm({ lat: lat + north, lon: lon + east }, size))),
-    );
+    const corners = shifts.flatMap((north) => shifts.map((east) => ({ lat: lat + north, lon: lon + east })));
+    return anyOf([
+      ...new Set(words.flatMap((word) => corners.map((corner) => cellTerm(corner, size, word)))),
+    ]);
   });
 }
 
@@ -29,18 +30,20 @@ function ringsAround({ lat, lon }: Position, sizes: number[]): string[] {
 export function scopesOf(query: QueryWord[], near: Position | undefined, wantsTowns: boolean): string[][] {
   // A number may be a postcode, or part of a name.
   const numbers = query.filter(({ role, text }, at) => role === 'number' && (at > 0 || text.length > 3));
+  const words = soughtWords(query).flatMap(({ synonyms }) => synonyms);
   const scopes = [
     numbers
       .slice(-2)
       .toReversed()
       .map((word) => wordTest({ ...word, isOpen: false })),
-    near ? ringsAround(near, STREET_CELLS) : STREET_TIERS,
+    near && words.length > 0 ? ringsAround(near, STREET_CELLS, words) : STREET_TIERS,
   ];
-  // Even a broad query may be a whole name: Grande Rue, or the town of Eu.
-  if (isBroad(query))
-    scopes.push(
-      query.map(({ text, role }) => (query.length === 1 && role === 'key' ? text : bareTerm(text))),
-    );
+  // Common words or two letters may be a whole name: Grande Rue, or the town of Eu.
+  const bareTerms = query
+    .filter(({ role }) => role === 'common')
+    .map(({ synonyms }) => anyOf(synonyms.map(bareTerm)));
+  if (bareTerms.length > 0) scopes.push([allOf(bareTerms)]);
+  else if (query.length === 1 && isBroad(query)) scopes.push(words);
 
   if (wantsTowns) scopes.push(...(near ? [ringsAround(near, TOWN_CELLS), [CITIES]] : [TOWN_TIERS]));
   return scopes;

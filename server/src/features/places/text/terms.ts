@@ -21,6 +21,7 @@ export const bareTerm = (word: string): string => `=${word}`;
 export const countryTerm = (countryCode: string): string => `#${countryCode}`;
 export const populationTerm = (tier: number, isTown: boolean): string => `${isTown ? '+' : '%'}${tier}`;
 
-export function cellTerm({ lat, lon }: Position, size: number): string {
-  return `~${size}/${Math.floor(lat / size)}/${Math.floor(((lon + 360) % 360) / size)}`;
+/** A city's cells hold too many streets to read through, so a street's are parted by how its `word`s begin. */
+export function cellTerm({ lat, lon }: Position, size: number, word = ''): string {
+  return `${word.slice(0, 2)}~${size}/${Math.floor(lat / size)}/${Math.floor(((lon + 360) % 360) / size)}`;
 }
