@@ -65,18 +65,20 @@ export function JobCard({ job, isToday }: { job: Booking; isToday?: boolean }): 
       <ArrivalBadges booking={job} />
       <AwaitingYou booking={job} />
       {isNarrow && forward}
-      <Row wrap gap={0} style={styles.lesserActions}>
-        {isToday && <OnMyWayButton booking={job} inList />}
-        <Stack grow />
-        <StatusButton
-          booking={job}
-          to="cancelled"
-          label={t('change.cancel')}
-          variant="quietDanger"
-          small
-          inList
-        />
-      </Row>
+      {job.status === 'confirmed' && (
+        <Row wrap gap={0} style={styles.lesserActions}>
+          {isToday && <OnMyWayButton booking={job} inList />}
+          <Stack grow />
+          <StatusButton
+            booking={job}
+            to="cancelled"
+            label={t('change.cancel')}
+            variant="quietDanger"
+            small
+            inList
+          />
+        </Row>
+      )}
     </Card>
   );
 }

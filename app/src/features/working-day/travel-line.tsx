@@ -1,5 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
-import { haversineKm, travelMinutes } from '@tradesman/contract/rules/distance';
+import { haversineKm, roundKm, travelMinutes } from '@tradesman/contract/rules/distance';
 import { positionOf } from '@tradesman/contract/rules/job-position';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
@@ -23,12 +23,13 @@ export function TravelLine({ job, next, travelKmh }: TravelLineProps): ReactNode
   if (!from || !to) return null;
 
   const minutes = travelMinutes(from, to, travelKmh);
-  const way = minutes > 0 ? formats.duration(minutes) : formats.distance(haversineKm(from, to));
+  const km = roundKm(haversineKm(from, to));
+  const way = minutes > 0 ? formats.duration(minutes) : formats.distance(km);
   return (
     <Row padX={4}>
       <Icon icon={Route} />
       <Text variant="small" color="muted">
-        {t('travel', { way })}
+        {km === 0 ? t('nextDoor') : t('travel', { way })}
       </Text>
     </Row>
   );

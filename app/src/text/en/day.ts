@@ -10,6 +10,7 @@ export const day = {
   editProfile: 'Edit profile & services',
   availability: 'Availability',
   travel: 'About {{way}} to the next job',
+  nextDoor: 'The next job is a few steps away',
   onMyWay: {
     action: 'On my way',
     earlyTitle: 'Setting off already?',

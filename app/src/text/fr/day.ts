@@ -13,6 +13,7 @@ export const day: Translation<typeof english> = {
   editProfile: 'Profil et prestations',
   availability: 'Disponibilités',
   travel: 'Environ {{way}} jusqu’à la suivante',
+  nextDoor: 'La suivante est à deux pas',
   onMyWay: {
     action: 'Je suis en route',
     earlyTitle: 'Vous partez déjà ?',
