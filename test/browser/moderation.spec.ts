@@ -50,7 +50,7 @@ test('a customer reports a message, a review and a profile, then blocks and unbl
   await expectAccessible(page);
   await sendReport(page, 'Abusive or threatening');
 
-  await press(page, /booking/i);
+  await press(page, 'Open the booking');
   await press(page, /^Marais Plumbing/);
   await press(page, 'Review options');
   await press(page, 'Report this review');
@@ -89,7 +89,7 @@ test('an operator checks qualifications, settles a report, undoes it, and finds 
   const profile = () => pro.get(`/tradespeople/${pro.id}`);
   const [page, authorsPhone] = await Promise.all([
     openApp(operator, '/account'),
-    openApp(author, '/account'),
+    openApp(author, '/bookings'),
   ]);
 
   await press(page, 'Operator');
@@ -107,6 +107,7 @@ test('an operator checks qualifications, settles a report, undoes it, and finds 
   await decide(page, 'Hide review', 'It is an advert.');
   expect((await profile()).ratingCount).toBe(0);
   await decide(page, 'Suspend account', 'Repeated adverts.');
+  await press(authorsPhone, 'See why');
   await expect(shown(authorsPhone, /^Repeated adverts/)).toBeVisible();
   await expect(authorsPhone.getByRole('button', { name: 'Operator' })).toBeHidden();
   await press(page, 'Uphold');

@@ -6,6 +6,7 @@ import { offlineCacheOf } from '../../data/offline-cache';
 import { createQueryClient } from '../../data/query-client';
 import { useAccount, useSession } from '../../data/session';
 import { useKeepUserInStep } from '../../data/use-keep-user-in-step';
+import { SuspensionFrame } from '../moderation/suspension-frame';
 import { LiveUpdates } from '../notifications/live-updates';
 
 export function SignedInLayout(): ReactNode {
@@ -51,7 +52,9 @@ function Screens(): ReactNode {
   useCountUsage('app_opened');
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      <SuspensionFrame>
+        <Stack screenOptions={{ headerShown: false }} />
+      </SuspensionFrame>
       <LiveUpdates />
       <DropAnchorFlag />
     </>

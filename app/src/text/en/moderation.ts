@@ -36,6 +36,7 @@ export const moderation = {
     none: 'You have blocked nobody',
     noneHint: 'To block someone, open the menu on their profile, a booking or your messages.',
   },
+  seeWhy: 'See why',
   operator: {
     title: 'Operator',
     waiting: '{{total}} waiting',

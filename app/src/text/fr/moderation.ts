@@ -39,6 +39,7 @@ export const moderation: Translation<typeof english> = {
     none: 'Vous n’avez bloqué personne',
     noneHint: 'Pour bloquer quelqu’un, ouvrez le menu de son profil, d’une réservation ou de vos messages.',
   },
+  seeWhy: 'Voir le motif',
   operator: {
     title: 'Opérateur',
     waiting: '{{total}} en attente',
