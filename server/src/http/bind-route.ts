@@ -55,10 +55,9 @@ async function guard(
   request: FastifyRequest,
 ): Promise<void> {
   const now = clock.now();
+  const limit = settings.limitRequestRates ? endpoint.rateLimit : undefined;
   if (endpoint.access !== 'anyone')
-    request.caller = await admit(db, endpoint, request.headers.authorization, now);
-  if (endpoint.rateLimit && settings.limitRequestRates) {
-    const key = `${endpoint.method} ${endpoint.path} ${request.caller?.id ?? callerNetwork(request)}`;
-    await countAgainstLimit(db, key, endpoint.rateLimit, now);
-  }
+    request.caller = await admit(db, endpoint, request.headers.authorization, now, limit);
+  else if (limit)
+    await countAgainstLimit(db, `${endpoint.method} ${endpoint.path} ${callerNetwork(request)}`, limit, now);
 }
