@@ -91,3 +91,26 @@ test('a tradesperson signs in, hears of a request, confirms it, and leaves nothi
   await see('Create an account');
   await waitFor(() => expect([phone.storage.items.size, phone.secrets.items.size]).toEqual([0, 0]));
 });
+
+test('a crash outside every screen offers a way back, and its report waits for a connection', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  const phone = newPhone(server.url);
+  const createPushChannel = jest.fn(localPushChannel().create).mockImplementationOnce(() => {
+    throw new RangeError('Camille Durand');
+  });
+  const { token, user } = await newCustomer(server);
+  phone.secrets.items.set('token', token);
+  phone.storage.items.set('account.user', JSON.stringify(user));
+  const network = {
+    fetch: () => Promise.reject(new Error('No answer.')),
+    watchOnline: (tell) => (tell(true), () => {}),
+  };
+  phone.startApp({ createPushChannel, network });
+
+  await see('This screen stopped working');
+  await press('Back to the start');
+  await see('What needs fixing?');
+  const unsent = phone.storage.items.get('unsentErrors')!;
+  expect(JSON.parse(unsent)).toMatchObject([{ kind: 'crashed_screen', type: 'RangeError' }]);
+  expect(unsent).not.toContain('Camille');
+});
