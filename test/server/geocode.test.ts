@@ -70,6 +70,7 @@ const TYPED = {
   ],
   'West 4th Sample Street, 10001 New York, United States': ['w 4 sample st'],
   '2 North Street, ZZ9 9ZZ Bath, United Kingdom': ['2 north street', '2 north st bath'],
+  '2 Rue Neuve, 79000 Niort, France': ['2 rue neuve niort', '2 rue neuve deux-sèvres'],
   // An unknown number gives its street.
   'Rue Exemple, 75004 Paris, France': ['999 rue exemple', '999 rue exemple paris 12', '12 ter rue exemple'],
   // An unknown street gives its town.

@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE, type Position } from '@tradesman/contract/rules/distance';
 import { sql, type RawBuilder } from 'kysely';
 
-export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 const HOUSE_REACH_KM = 0.15;
 

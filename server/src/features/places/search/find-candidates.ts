@@ -45,7 +45,8 @@ function fittingPlaces({ query, near, respellings }: Search, filters: string[]):
   const wantsTowns = respellings !== undefined || mayNameTown(query);
   const scopeLists = scopesOf(query, near, wantsTowns).map((scopes) => scopes.join());
   const unscoped = hidden(near && isBroad(query) ? 0 : ENOUGH, 'integer');
-  const fits = sql`terms @@ probe and terms @@ all(${hidden(filters, 'tsquery[]')})`;
+  const fits = sql`(kind = 'street' or ${hidden(wantsTowns, 'boolean')})
+    and terms @@ probe and terms @@ all(${hidden(filters, 'tsquery[]')})`;
   const columns = sql`*, ${prominenceFrom(near)} as prominence`;
   return sql`(
     with anywhere as materialized (select ${columns} from places where ${fits} limit ${unscoped})
@@ -60,11 +61,10 @@ function fittingPlaces({ query, near, respellings }: Search, filters: string[]):
           ) as within
           where ${fits} order by prominence desc
         ) as best
-        limit ${sql.lit(ENOUGH)}
+        limit ${hidden(isBroad(query) ? ENOUGH : ENOUGH / 2, 'integer')}
       ) as scoped
       where (select count(*) from anywhere) = ${unscoped}
-    ) as either
-    where kind = 'street' or ${hidden(wantsTowns, 'boolean')})`;
+    ) as either)`;
 }
 
 /**

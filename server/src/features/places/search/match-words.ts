@@ -85,7 +85,10 @@ export function matchWords(query: QueryWord[], words: PlaceWord[]): number[] {
       for (let more = 0; more < countRunTogether(word, query, at); more++) pair(word, at + more, REGROUPED);
     });
   });
-  pairBest(({ synonyms }, { text }) => (synonyms.includes(text) ? ABBREVIATED : 0));
+  // An 8 may be the "Huit" of a street's name, but a 2 is a house, not the département of Deux-Sèvres.
+  pairBest(({ synonyms, role }, { text, part }) =>
+    synonyms.includes(text) && (part === 'name' || role !== 'number') ? ABBREVIATED : 0,
+  );
   pairBest(roughLikeness);
   return likenesses;
 }

@@ -53,10 +53,11 @@ export function exactProbes(query: QueryWord[]): string[] {
 export function exactFilters(query: QueryWord[]): string[] {
   const last = query.at(-1);
   if (!last || last.role === 'number' || !isShortBeginning(last)) return [];
+  // A lone letter may be the suffix of a house number.
+  const isSpelledOut = ({ role, text }: QueryWord): boolean =>
+    (role === 'common' || role === 'link') && text.length > 1;
   const isAllThereIs = query.every((word) => word === last || word.role !== 'key');
-  return isAllThereIs
-    ? query.filter((word) => word === last || (word.role === 'common' && word.text.length > 1)).map(wordTest)
-    : [];
+  return isAllThereIs ? query.filter((word) => word === last || isSpelledOut(word)).map(wordTest) : [];
 }
 
 /** For places that have every word once typos are mended, and for those with a word that was typed in two. */
