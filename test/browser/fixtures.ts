@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import {
   test as base,
@@ -9,12 +8,11 @@ import {
 } from '@playwright/test';
 import { mapStyle } from '@tradesman/dev/stand-ins/map-style';
 import { serveWebApp } from '@tradesman/server/http/web-app';
+import { BUILT_APP } from '../support/built-app';
 import type { Person } from '../support/people';
 import { startTestServer, type TestServer } from '../support/test-server';
 
 export { expect };
-
-const BUILT_APP = fileURLToPath(new URL('../../app/dist', import.meta.url));
 
 interface Fixtures {
   /** The real server with the built app, on an empty database of the test's own. */

@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '../features/account/delete-account-screen';
+import { later } from '../features/shell/later';
+
+export default later('DeleteAccountScreen');

@@ -1,4 +1,4 @@
-import { ProfileSetupScreen } from '../../features/account/profile-setup-screen';
+import { later } from '../../features/shell/later';
 import { onlyFor } from '../../features/shell/only-for';
 
-export default onlyFor('customer', ProfileSetupScreen);
+export default onlyFor('customer', later('ProfileSetupScreen'));

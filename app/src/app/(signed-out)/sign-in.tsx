@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '../../features/auth/sign-in-screen';
+import { later } from '../../features/shell/later';
+
+export default later('SignInScreen');

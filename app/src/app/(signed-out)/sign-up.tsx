@@ -1,1 +1,3 @@
-export { SignUpScreen as default } from '../../features/auth/sign-up-screen';
+import { later } from '../../features/shell/later';
+
+export default later('SignUpScreen');

@@ -5,10 +5,12 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { createQueryClient } from '../../data/query-client';
 import { Toasts } from '../../ui/toast';
 import { useColors } from '../../ui/tokens';
+import { usePrefetchLaterScreens } from './later';
 import { OfflineFrame } from './offline-frame';
 
 export function RootLayout(): ReactNode {
   const [signedOutQueries] = useState(createQueryClient);
+  usePrefetchLaterScreens();
   const { page } = useColors();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),

@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '../../../features/account/account-screen';
+import { later } from '../../../features/shell/later';
+
+export default later('AccountScreen');

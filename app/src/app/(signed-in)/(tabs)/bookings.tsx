@@ -1,1 +1,3 @@
-export { BookingsScreen as default } from '../../../features/bookings/bookings-screen';
+import { later } from '../../../features/shell/later';
+
+export default later('BookingsScreen');

@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '../../../features/notifications/inbox-screen';
+import { later } from '../../../features/shell/later';
+
+export default later('InboxScreen');

@@ -1,4 +1,4 @@
-import { EditAddressScreen } from '../../../features/account/edit-address-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('customer', EditAddressScreen);
+export default onlyFor('customer', later('EditAddressScreen'));

@@ -1,4 +1,4 @@
-import { SavedAddressesScreen } from '../../../features/account/saved-addresses-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('customer', SavedAddressesScreen);
+export default onlyFor('customer', later('SavedAddressesScreen'));

@@ -1,1 +1,3 @@
-export { BlockedPeopleScreen as default } from '../../../features/moderation/blocked-people-screen';
+import { later } from '../../../features/shell/later';
+
+export default later('BlockedPeopleScreen');

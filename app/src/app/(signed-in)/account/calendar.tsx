@@ -1,1 +1,3 @@
-export { CalendarFeedScreen as default } from '../../../features/calendars/calendar-feed-screen';
+import { later } from '../../../features/shell/later';
+
+export default later('CalendarFeedScreen');

@@ -1,1 +1,3 @@
-export { ChangeEmailScreen as default } from '../../../features/account/change-email-screen';
+import { later } from '../../../features/shell/later';
+
+export default later('ChangeEmailScreen');

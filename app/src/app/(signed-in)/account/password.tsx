@@ -1,1 +1,3 @@
-export { ChangePasswordScreen as default } from '../../../features/account/change-password-screen';
+import { later } from '../../../features/shell/later';
+
+export default later('ChangePasswordScreen');

@@ -1,1 +1,3 @@
-export { EditProfileScreen as default } from '../../../features/account/edit-profile-screen';
+import { later } from '../../../features/shell/later';
+
+export default later('EditProfileScreen');

@@ -1,4 +1,4 @@
-import { BookingCalendarScreen } from '../../../features/booking-calendar/booking-calendar-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('customer', BookingCalendarScreen);
+export default onlyFor('customer', later('BookingCalendarScreen'));

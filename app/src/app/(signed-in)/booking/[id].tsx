@@ -1,1 +1,3 @@
-export { BookingDetailScreen as default } from '../../../features/booking-detail/booking-detail-screen';
+import { later } from '../../../features/shell/later';
+
+export default later('BookingDetailScreen');

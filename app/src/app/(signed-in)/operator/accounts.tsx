@@ -1,4 +1,4 @@
-import { AccountsScreen } from '../../../features/operator/accounts-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('operator', AccountsScreen);
+export default onlyFor('operator', later('AccountsScreen'));

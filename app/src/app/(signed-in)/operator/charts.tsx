@@ -1,4 +1,4 @@
-import { ChartsScreen } from '../../../features/operator/monitoring-screens';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('operator', ChartsScreen);
+export default onlyFor('operator', later('ChartsScreen'));

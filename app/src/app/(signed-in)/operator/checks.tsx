@@ -1,4 +1,4 @@
-import { ChecksScreen } from '../../../features/operator/checks-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('operator', ChecksScreen);
+export default onlyFor('operator', later('ChecksScreen'));

@@ -1,4 +1,4 @@
-import { HiddenReviewsScreen } from '../../../features/operator/hidden-reviews-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('operator', HiddenReviewsScreen);
+export default onlyFor('operator', later('HiddenReviewsScreen'));

@@ -1,4 +1,4 @@
-import { OperatorScreen } from '../../../features/operator/operator-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('operator', OperatorScreen);
+export default onlyFor('operator', later('OperatorScreen'));

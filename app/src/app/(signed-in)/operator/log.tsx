@@ -1,4 +1,4 @@
-import { LogScreen } from '../../../features/operator/log-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('operator', LogScreen);
+export default onlyFor('operator', later('LogScreen'));

@@ -1,4 +1,4 @@
-import { ReportsScreen } from '../../../features/operator/reports-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('operator', ReportsScreen);
+export default onlyFor('operator', later('ReportsScreen'));

@@ -1,4 +1,4 @@
-import { AvailabilityScreen } from '../../../features/availability/availability-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('tradesperson', AvailabilityScreen);
+export default onlyFor('tradesperson', later('AvailabilityScreen'));

@@ -1,4 +1,4 @@
-import { BusyScreen } from '../../../features/availability/busy-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('tradesperson', BusyScreen);
+export default onlyFor('tradesperson', later('BusyScreen'));

@@ -1,4 +1,4 @@
-import { EditBusinessScreen } from '../../../features/pro-setup/edit-business-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('tradesperson', EditBusinessScreen);
+export default onlyFor('tradesperson', later('EditBusinessScreen'));

@@ -1,4 +1,4 @@
-import { QualificationsScreen } from '../../../features/qualifications/qualifications-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('tradesperson', QualificationsScreen);
+export default onlyFor('tradesperson', later('QualificationsScreen'));

@@ -1,4 +1,4 @@
-import { ResendScreen } from '../../../features/bookings/resend-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('customer', ResendScreen);
+export default onlyFor('customer', later('ResendScreen'));

@@ -1,4 +1,4 @@
-import { ReviewScreen } from '../../../features/reviews/review-screen';
+import { later } from '../../../features/shell/later';
 import { onlyFor } from '../../../features/shell/only-for';
 
-export default onlyFor('customer', ReviewScreen);
+export default onlyFor('customer', later('ReviewScreen'));

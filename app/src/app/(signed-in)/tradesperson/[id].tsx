@@ -1,1 +1,3 @@
-export { TradespersonScreen as default } from '../../../features/tradespeople/tradesperson-screen';
+import { later } from '../../../features/shell/later';
+
+export default later('TradespersonScreen');

@@ -1,0 +1,34 @@
+// Every screen but Welcome, Home and the Dashboard. They are one download, since Metro would move
+// whatever two downloads shared, such as the form library, back into the first.
+export { AccountScreen } from '../account/account-screen';
+export { ChangeEmailScreen } from '../account/change-email-screen';
+export { ChangePasswordScreen } from '../account/change-password-screen';
+export { DeleteAccountScreen } from '../account/delete-account-screen';
+export { EditAddressScreen } from '../account/edit-address-screen';
+export { EditProfileScreen } from '../account/edit-profile-screen';
+export { ProfileSetupScreen } from '../account/profile-setup-screen';
+export { SavedAddressesScreen } from '../account/saved-addresses-screen';
+export { SignInScreen } from '../auth/sign-in-screen';
+export { SignUpScreen } from '../auth/sign-up-screen';
+export { AvailabilityScreen } from '../availability/availability-screen';
+export { BusyScreen } from '../availability/busy-screen';
+export { BookingCalendarScreen } from '../booking-calendar/booking-calendar-screen';
+export { BookingDetailScreen } from '../booking-detail/booking-detail-screen';
+export { BookingsScreen } from '../bookings/bookings-screen';
+export { ResendScreen } from '../bookings/resend-screen';
+export { CalendarFeedScreen } from '../calendars/calendar-feed-screen';
+export { MessagesScreen } from '../messages/messages-screen';
+export { BlockedPeopleScreen } from '../moderation/blocked-people-screen';
+export { InboxScreen } from '../notifications/inbox-screen';
+export { AccountsScreen } from '../operator/accounts-screen';
+export { ChecksScreen } from '../operator/checks-screen';
+export { HiddenReviewsScreen } from '../operator/hidden-reviews-screen';
+export { LogScreen } from '../operator/log-screen';
+export { ChartsScreen } from '../operator/monitoring-screens';
+export { ErrorsScreen } from '../operator/monitoring-screens';
+export { OperatorScreen } from '../operator/operator-screen';
+export { ReportsScreen } from '../operator/reports-screen';
+export { EditBusinessScreen } from '../pro-setup/edit-business-screen';
+export { QualificationsScreen } from '../qualifications/qualifications-screen';
+export { ReviewScreen } from '../reviews/review-screen';
+export { TradespersonScreen } from '../tradespeople/tradesperson-screen';
