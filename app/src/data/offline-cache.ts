@@ -1,5 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  Persister,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
 import type { StoredAccount } from './stored-account';
 
 // Raise this when a stored answer changes shape, so that no screen is handed an old one.
@@ -13,12 +17,9 @@ export function offlineCacheOf({
   user,
 }: StoredAccount): PersistQueryClientProviderProps['persistOptions'] {
   return {
-    persister: createAsyncStoragePersister({
-      storage,
-      key: `cache.${user.id}`,
-      throttleTime: 250,
-      serialize,
-    }),
+    persister: skippingRepeats(
+      createAsyncStoragePersister({ storage, key: `cache.${user.id}`, throttleTime: 250, serialize }),
+    ),
     buster: String(FORMAT),
     // The defaults drop everything after a day, and what no screen shows after five minutes.
     maxAge: Infinity,
@@ -27,6 +28,22 @@ export function offlineCacheOf({
       // The default also drops data whose last refresh failed, just when it is needed.
       shouldDehydrateQuery: ({ meta, state }) => meta?.keptOffline === true && state.data !== undefined,
       shouldDehydrateMutation: () => false,
+    },
+  };
+}
+
+/** The whole cache is offered whenever any fetch starts, which is just when a screen is opening. */
+function skippingRepeats(persister: Persister): Persister {
+  let stored: string | undefined;
+  return {
+    ...persister,
+    async persistClient(client) {
+      const answers = client.clientState.queries
+        .map(({ queryHash, state }) => queryHash + state.dataUpdateCount)
+        .join();
+      if (answers === stored) return;
+      stored = answers;
+      await persister.persistClient(client);
     },
   };
 }

@@ -69,6 +69,10 @@ export function createFormats(language: Language, locale: DeviceLocale, t: TFunc
     const format = dateFormat(options);
     return (date) => format(Date.parse(dateOf(date)));
   }
+  const numberFormats: Record<string, Intl.NumberFormat> = {};
+  function number(value: number, options: Intl.NumberFormatOptions): string {
+    return (numberFormats[JSON.stringify(options)] ??= new Intl.NumberFormat(tag, options)).format(value);
+  }
 
   const weekdays = {
     narrow: dateFormat({ weekday: 'narrow' }),
@@ -77,7 +81,8 @@ export function createFormats(language: Language, locale: DeviceLocale, t: TFunc
   };
   const clock = dateFormat({ hour: '2-digit', minute: '2-digit', hour12: true });
   const shortDate = dayFormat({ weekday: 'short', day: 'numeric', month: 'short' });
-  const oneDecimal = new Intl.NumberFormat(tag, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+  const oneDecimal = (value: number): string =>
+    number(value, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
 
   function time(value: string): string {
     const hoursAndMinutes = value.length > 5 ? value.slice(11, 16) : value;
@@ -103,11 +108,11 @@ export function createFormats(language: Language, locale: DeviceLocale, t: TFunc
     zoneNote: (localTime, timezone) =>
       differsFromDeviceClock(localTime) ? t('zoneTime', { city: cityOf(timezone) }) : undefined,
     duration,
-    distance: (km) => `${oneDecimal.format(km)} km`,
-    rating: (average) => oneDecimal.format(average),
-    percent: (share) => share.toLocaleString(tag, { style: 'percent' }),
+    distance: (km) => `${oneDecimal(km)} km`,
+    rating: oneDecimal,
+    percent: (share) => number(share, { style: 'percent' }),
     money: (amount, currency) =>
-      amount.toLocaleString(tag, {
+      number(amount, {
         style: 'currency',
         currency,
         ...(Number.isInteger(amount) && { minimumFractionDigits: 0 }),

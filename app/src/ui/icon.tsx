@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { type ColorName, useColors } from './tokens';
 
@@ -16,11 +16,17 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ icon: Glyph, size = 'medium', color = 'muted', fill, label }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 'medium',
+  color = 'muted',
+  fill,
+  label,
+}: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}>
       <Glyph size={SIZES[size]} color={colors[color]} fill={fill ? colors[fill] : 'none'} />
     </View>
   );
-}
+});

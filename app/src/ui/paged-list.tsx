@@ -67,7 +67,11 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
         </Stack>
       }
       onEndReached={() => hasNextPage && !isFetchNextPageError && void fetchMore()}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={2}
+      // The defaults draw ten cards before any shows, and keep 21 screens of them.
+      initialNumToRender={5}
+      maxToRenderPerBatch={4}
+      windowSize={9}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { stylePerValue } from './style-per-value';
 import { space } from './tokens';
 
 const ALIGN = {
@@ -10,6 +11,12 @@ const ALIGN = {
   baseline: 'baseline',
 } as const;
 const JUSTIFY = { start: 'flex-start', center: 'center', end: 'flex-end', between: 'space-between' } as const;
+
+const gapOf = stylePerValue((steps: number) => ({ gap: space(steps) }));
+const padXOf = stylePerValue((steps: number) => ({ paddingHorizontal: space(steps) }));
+const padYOf = stylePerValue((steps: number) => ({ paddingVertical: space(steps) }));
+const alignOf = stylePerValue((align: keyof typeof ALIGN) => ({ alignItems: ALIGN[align] }));
+const justifyOf = stylePerValue((justify: keyof typeof JUSTIFY) => ({ justifyContent: JUSTIFY[justify] }));
 
 export interface StackProps extends ViewProps {
   /** In steps of 4 points, like the paddings. */
@@ -34,13 +41,17 @@ export function Stack({
   return (
     <View
       style={[
-        { gap: space(gap), alignItems: ALIGN[align], justifyContent: JUSTIFY[justify] },
-        padX !== undefined && { paddingHorizontal: space(padX) },
-        padY !== undefined && { paddingVertical: space(padY) },
-        grow && { flex: 1 },
+        gapOf(gap),
+        padXOf(padX),
+        padYOf(padY),
+        alignOf(align),
+        justifyOf(justify),
+        grow && styles.grow,
         style,
       ]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({ grow: { flex: 1 } });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { stylePerValue } from './style-per-value';
 import { type ColorName, TYPE, useColors } from './tokens';
 
 interface TextProps extends NativeTextProps {
@@ -13,6 +14,9 @@ interface TextProps extends NativeTextProps {
 }
 
 const LEVELS: Partial<Record<keyof typeof TYPE, 1 | 2>> = { title: 1, heading: 2 };
+
+const colorOf = stylePerValue((color: string) => ({ color }));
+const alignOf = stylePerValue((textAlign: TextProps['align']) => ({ textAlign }));
 
 export function Text({
   variant = 'body',
@@ -28,9 +32,10 @@ export function Text({
     <NativeText
       {...(level !== 'none' && { role: 'heading', 'aria-level': level })}
       style={[
-        TYPE[variant],
+        styles[variant],
         grow ? styles.grow : styles.wrap,
-        { color: colors[color], textAlign: align },
+        colorOf(colors[color]),
+        alignOf(align),
         style,
       ]}
       {...rest}
@@ -39,6 +44,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  ...TYPE,
   wrap: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   grow: { flex: 1, minWidth: 0 },
 });
