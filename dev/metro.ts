@@ -16,6 +16,8 @@ export function startMetro(port: number, serverUrl: string): ChildProcess {
     env: {
       ...process.env,
       EXPO_PUBLIC_API_URL: serverUrl,
+      // Otherwise the first tap past Welcome, and the first map, each wait for a bundle of their own.
+      EXPO_NO_METRO_LAZY: '1',
       // Without these three the Expo CLI calls outside hosts and downloads a debugger.
       EXPO_NO_TELEMETRY: '1',
       EXPO_OFFLINE: '1',

@@ -1,16 +1,10 @@
 import { parseArgs } from 'node:util';
-import { loadBundledTowns } from '@tradesman/server/features/places/bundled-towns';
-import { DEMO_SIGN_INS, loadDemo } from './demo/load-demo';
-import { createDevServer } from './dev-server';
 import { appAnswers, startMetro } from './metro';
 import { freePort } from './ports';
-import { findPostgres } from './postgres';
-import { prepareDatabase } from './prepare-database';
 import { SetupProblem } from './setup-problem';
 
 const USUAL_APP_PORT = 8081;
 const { env } = process;
-const withDemo = env.DEMO !== '0';
 
 async function start(withApp: boolean): Promise<void> {
   const host = env.HOST || '127.0.0.1';
@@ -20,44 +14,19 @@ async function start(withApp: boolean): Promise<void> {
     throw new SetupProblem(`Port ${wantedPort} is in use. Stop what uses it, or set PORT to another.`);
   const serverUrl = `http://${host === '0.0.0.0' ? '127.0.0.1' : host.includes(':') ? `[${host}]` : host}:${port}`;
 
-  const databaseUrl = await findPostgres(env.DATABASE_URL);
-  await prepareDatabase(databaseUrl);
-
-  console.log('Starting. The first time takes longer, as it loads the world’s towns.');
+  // Bundling takes longest, so it starts before the server's code is even loaded.
   const appUrl = withApp ? await startApp(serverUrl) : undefined;
-  await Promise.all([loadData(databaseUrl), ...(appUrl ? [appAnswers(appUrl)] : [])]);
+  const { prepareServer, printHints } = await import('./prepare-server');
+  const [server] = await Promise.all([
+    prepareServer(serverUrl, appUrl),
+    ...(appUrl ? [appAnswers(appUrl)] : []),
+  ]);
 
-  const server = await createDevServer(
-    {
-      databaseUrl,
-      poolSize: 10,
-      publicUrl: env.PUBLIC_URL?.replace(/\/$/, '') || serverUrl,
-      limitRequestRates: false,
-      mapStyleUrl: env.MAP_STYLE_URL || '/dev/map/style.json',
-      termsUrl: env.TERMS_URL || null,
-      privacyUrl: env.PRIVACY_URL || null,
-      contactEmail: env.CONTACT_EMAIL || null,
-    },
-    appUrl,
-  );
   await server.http.listen({ host, port });
   server.startMinuteTimer();
-  if (!env.MAP_STYLE_URL)
-    console.log('For streets on the map, set MAP_STYLE_URL=https://tiles.openfreemap.org/styles/liberty');
-  if (withDemo) printSignIns();
+  printHints();
   console.log(`API: ${serverUrl}`);
   if (appUrl) console.log(`App: ${appUrl}`);
-}
-
-async function loadData(databaseUrl: string): Promise<void> {
-  await loadBundledTowns(databaseUrl);
-  if (withDemo) await loadDemo(databaseUrl, new Date());
-}
-
-function printSignIns({ customer, tradesperson, password } = DEMO_SIGN_INS): void {
-  console.log(`The demo's people, jobs and reviews are made up. Sign in as:
-  Customer:     ${customer} / ${password}
-  Tradesperson: ${tradesperson} / ${password}`);
 }
 
 async function startApp(serverUrl: string): Promise<string> {
