@@ -9,7 +9,7 @@ export function client(baseUrl: string, token?: string) {
         ...(body !== undefined && { 'content-type': isBytes ? 'image/jpeg' : 'application/json' }),
         ...headers,
       },
-      ...(body !== undefined && { body: isBytes ? body : JSON.stringify(body) }),
+      ...(body !== undefined && { body: isBytes ? Buffer.from(body) : JSON.stringify(body) }),
     });
     const isJson = response.headers.get('content-type')?.startsWith('application/json');
     const answer: any = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());

@@ -49,7 +49,7 @@ export async function call(
         ]),
       ),
     },
-    ...(body !== undefined && { body: Buffer.isBuffer(body) ? body : JSON.stringify(body) }),
+    ...(body !== undefined && { body: Buffer.isBuffer(body) ? Buffer.from(body) : JSON.stringify(body) }),
   });
   const type = response.headers.get('content-type') ?? '';
   if (type.startsWith('application/json'))
