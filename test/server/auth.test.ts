@@ -42,7 +42,7 @@ describe('signing up', () => {
 
   test('a password has 8 to 128 characters of any kind, and all of them count', async () => {
     const longest = `${'a long phrase, '.repeat(8)}the end!`;
-    for (const password of ['zqjxkvbw', '40718265', 'clé à molette 🔧', longest]) {
+    for (const password of ['zqjxkvbw', '40718265', 'clé à molette 🔧', 'x'.repeat(128), longest]) {
       expect((await signUp({ password })).status).toBe(201);
     }
     for (const password of ['zqjxkvb', `${longest}!`]) {

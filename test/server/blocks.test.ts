@@ -44,7 +44,11 @@ test.each(['customer', 'tradesperson'])(
     expect((await customer.send('POST', '/reviews', { bookingId: begun.id, stars: 1 })).status).toBe(201);
 
     await blocker.delete(`/me/blocks/${blocked.id}`);
-    expect([await finds(customer), (await bookAgain()).status]).toEqual([true, 201]);
+    const again = await bookAgain();
+    expect([await finds(customer), again.status]).toEqual([true, 201]);
+    const confirmed = await pro.patch(`/bookings/${again.body.id}/status`, { status: 'confirmed' });
+    expect(confirmed.addressLine).toBe(again.body.addressLine);
+    expect((await pro.get(`/bookings/${begun.id}`)).addressLine).toBeNull();
   },
 );
 

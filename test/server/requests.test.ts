@@ -1,5 +1,8 @@
+import { once } from 'node:events';
+import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
-import { newCustomer, PASSWORD, THURSDAY_NOON } from '../support/people';
+import { newCustomer, newTradesperson, PASSWORD, THURSDAY_NOON } from '../support/people';
+import { startRequest } from '../support/raw-request';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -26,6 +29,31 @@ test('names every faulty field at once, in the caller’s language', async () =>
   expect(french.body.error.fields.role).toBe('Ce champ est obligatoire.');
 });
 
+test('names the faults that only the server can find together with the others', async () => {
+  const pro = await newTradesperson(server);
+  const faultsOf = async (method, path, body) =>
+    Object.keys((await pro.send(method, path, body)).body.error.fields);
+  const profile = { ...(await pro.get('/me/profile')), trades: ['wizard'], timezone: 'Mars/Olympus' };
+
+  expect(await faultsOf('POST', '/auth/signup', { ...valid, role: 5, password: 'password' })).toEqual([
+    'role',
+    'password',
+  ]);
+  expect(await faultsOf('PATCH', '/me', { displayName: 5, phone: 'call me' })).toEqual([
+    'displayName',
+    'phone',
+  ]);
+  expect(await faultsOf('PUT', '/me/profile', profile)).toEqual(['trades', 'trades.0', 'timezone']);
+});
+
+test('an empty query parameter is one that was not sent', async () => {
+  const customer = await newCustomer(server);
+  const search = (lat) =>
+    customer.send('GET', `/tradespeople?lat=${lat}&lon=0&radiusKm=5&trade&minRating=&sort=&limit=`);
+  expect((await search(0)).status).toBe(200);
+  expect((await search('')).body.error.fields).toEqual({ lat: 'This is required.' });
+});
+
 test.each(['a\0b', 'half \ud83d pair'])(
   'refuses text that PostgreSQL cannot store: %j',
   async (displayName) => {
@@ -46,6 +74,18 @@ test('refuses bodies that are broken, huge or not JSON', async () => {
   expect((await signUp(valid, { 'content-type': 'text/plain' })).code).toBe('unsupported_type');
 });
 
+test.each(['keep-alive', 'close'])(
+  'a client that sends all of a huge body before it reads gets the refusal (%s)',
+  async (connection) => {
+    const body = Buffer.alloc(20 * 2 ** 20);
+    const headers = { connection, 'content-type': 'application/json', 'content-length': body.length };
+    const socket = startRequest(server, 'POST /auth/signup', headers);
+    await promisify(socket.write.bind(socket))(body);
+    expect(String(await once(socket, 'data'))).toMatch(/^HTTP\/1.1 413/);
+    socket.destroy();
+  },
+);
+
 test('takes an empty body that is declared as JSON', async () => {
   const customer = await newCustomer(server);
   const reply = await customer.send('POST', '/auth/signout', undefined, {
@@ -55,6 +95,7 @@ test('takes an empty body that is declared as JSON', async () => {
   expect((await customer.send('GET', '/me')).code).toBe('unauthenticated');
 });
 
-test.each(['/nowhere', '/%zz'])('answers %s with not_found', async (path) => {
-  expect(await server.anonymous.send('GET', path)).toMatchObject({ status: 404, code: 'not_found' });
+test.each(['/nowhere', '/%zz'])('answers %s with not_found, under the usual headers', async (path) => {
+  const { status, code, headers } = await server.anonymous.send('GET', path);
+  expect([status, code, headers.get('x-content-type-options')]).toEqual([404, 'not_found', 'nosniff']);
 });

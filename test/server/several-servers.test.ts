@@ -29,6 +29,8 @@ test('a sign-out on one server ends the token and its stream on the other', asyn
 test.each([
   ['192.0.2.1', '::ffff:192.0.2.1', '192.0.2.2'],
   ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', '2001:db8:0:2::1'],
+  ['192.0.2.5:5000', '192.0.2.5', '192.0.2.6:5000'],
+  ['[2001:db8:0:3::1]:5000', '2001:db8:0:3::1', '[2001:db8:0:4::1]:5000'],
   // Only the address that our own proxy added is believed.
   ['192.0.2.3', '192.0.2.4, 192.0.2.3', '192.0.2.3, 192.0.2.4'],
 ])(

@@ -143,6 +143,7 @@ describe('hours', () => {
     expect(body.error.fields['rules.0.endTime']).toContain('split the hours at midnight');
     expect(Object.keys(body.error.fields)).toEqual([
       'slotMinutes',
+      'rules',
       'rules.0.endTime',
       'rules.1.startTime',
       'rules.1.endTime',

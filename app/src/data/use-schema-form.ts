@@ -33,7 +33,11 @@ export function useSchemaForm<Typed extends FieldValues, Checked extends FieldVa
   });
 
   function showRefusal({ fields, message }: ApiFailure): void {
-    const faults = Object.entries(fields);
+    const names = Object.keys(fields);
+    // The server names a list as well as the item at fault, and the message belongs beside the item.
+    const faults = Object.entries(fields).filter(
+      ([field]) => !names.some((name) => name.startsWith(`${field}.`)),
+    );
     const onForm = faults.filter(([field]) => get(form.getValues(), field) !== undefined);
     for (const [field, fault] of onForm)
       form.setError(field as Path<Typed>, { message: fault }, { shouldFocus: true });

@@ -1,5 +1,6 @@
 import { STATUS_CODES, type ServerOptions } from 'node:http';
 import type { Socket } from 'node:net';
+import { finished } from 'node:stream/promises';
 import { ERROR_STATUS } from '@tradesman/contract/api/errors';
 import { MINUTE, SECOND } from '@tradesman/contract/rules/durations';
 import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
@@ -34,6 +35,19 @@ function refuseBrokenHttp(error: ConnectionError, socket: Socket): void {
     socket.write(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${headers}\r\n\r\n${body}`);
   }
   socket.destroy();
+}
+
+/**
+ * Hanging up on a client that is still sending gives it a broken pipe in place of our refusal.
+ * So the rest of a refused body is read and dropped, within the time that any request has.
+ */
+export function hearOutRefusedBodies(http: FastifyInstance): void {
+  http.addHook('onError', async ({ raw }, reply) => {
+    reply.removeHeader('connection');
+    if (raw.complete || reply.raw.shouldKeepAlive) return;
+    // This client asked us to hang up after answering.
+    await finished(raw.resume(), { signal: AbortSignal.timeout(SECOND) }).catch(() => {});
+  });
 }
 
 /** Closing waits for open requests, but neither for their kept-alive connections nor for ever. */

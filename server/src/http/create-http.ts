@@ -1,9 +1,14 @@
 import { SERVER_TIME_HEADER } from '@tradesman/contract/api/endpoint';
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+} from 'fastify';
 import type { Context, Settings } from '../context';
 import { notFound } from './api-error';
 import { bindRoute } from './bind-route';
-import { closePromptly, connectionOptions } from './connections';
+import { closePromptly, connectionOptions, hearOutRefusedBodies } from './connections';
 import { openApiDocument } from './openapi';
 import type { Route } from './route';
 import { sendError } from './send-error';
@@ -11,24 +16,28 @@ import { sendError } from './send-error';
 const MAX_JSON_BYTES = 64 * 1024;
 
 export function createHttp(context: Context, routes: Route[]): FastifyInstance {
+  const headers = standingHeaders(context.settings);
+  const addHeaders = (reply: FastifyReply): FastifyReply =>
+    reply.header(SERVER_TIME_HEADER, context.clock.now().toISOString()).headers(headers);
+
   const http = Fastify({
     ...connectionOptions(context.settings),
     loggerInstance: context.log as FastifyBaseLogger,
     // Fastify's own lines hold whole URLs, and ours carry addresses and positions.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
-    frameworkErrors: sendError,
+    // These come before any hook.
+    frameworkErrors: (error, request, reply) => sendError(error, request, addHeaders(reply)),
   });
   http.decorateRequest('caller', null);
   http.setErrorHandler(sendError);
   http.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
   acceptOnlyJson(http);
+  hearOutRefusedBodies(http);
   closePromptly(http);
 
-  const headers = standingHeaders(context.settings);
   http.addHook('onRequest', (_request, reply, done) => {
-    reply.header(SERVER_TIME_HEADER, context.clock.now().toISOString());
-    reply.headers(headers);
+    addHeaders(reply);
     done();
   });
   http.addHook('onResponse', ({ method, routeOptions, log }, reply, done) => {

@@ -20,17 +20,26 @@ export function readRequest(
   const received: Partial<Record<RequestPart, unknown>> = {};
   const fields = new Map<string, string>();
   for (const part of PARTS) {
-    const result = endpoint[part]?.safeParse(request[part] ?? {}, { error: faultsIn(language) });
+    const result = endpoint[part]?.safeParse(sentIn(request, part), { error: faultsIn(language) });
     if (!result) continue;
     // A malformed id names nothing, just as an unknown one does.
     if (result.error && part === 'params') throw notFound();
     received[part] = result.data;
     for (const { path, message } of result.error?.issues.slice(0, MAX_FAULTS_NAMED) ?? []) {
-      const field = path.join('.') || part;
-      if (!fields.has(field)) fields.set(field, message);
+      // A fault inside a list is named twice: by the list's field, and by its own path.
+      const names = [String(path[0] ?? part), path.join('.') || part];
+      for (const name of names.filter((name) => !fields.has(name))) fields.set(name, message);
     }
   }
   if (fields.size > 0) throw new ApiError('invalid', { fields: Object.fromEntries(fields) });
   if (endpoint.upload) received.body = request.body ?? Buffer.alloc(0);
   return received;
+}
+
+function sentIn(request: FastifyRequest, part: RequestPart): unknown {
+  const sent = request[part] ?? {};
+  // A query string has no null, so a filter that is not set often comes as `trade=`.
+  return part === 'query'
+    ? Object.fromEntries(Object.entries(sent).filter(([, value]) => value !== ''))
+    : sent;
 }

@@ -46,6 +46,8 @@ create table bookings (
   no_show_deadline timestamptz,
   closed_at timestamptz,
   reviewed boolean not null default false,
+  -- A block that has since been lifted came between the parties. What it hid of this job stays hidden.
+  was_blocked boolean not null default false,
   created_at timestamptz not null,
   updated_at timestamptz not null,
   constraint no_double_booking

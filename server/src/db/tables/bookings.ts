@@ -45,6 +45,7 @@ export interface BookingTables {
     noShowDeadline: Date | null;
     closedAt: Date | null;
     reviewed: Generated<boolean>;
+    wasBlocked: Generated<boolean>;
     createdAt: Date;
     updatedAt: Date;
   };

@@ -13,7 +13,7 @@ export async function updateAccount({
 }: Call<typeof accountApi.update>): Promise<User> {
   const { region, ...changes } = body;
   if (Object.keys(changes).length === 0) return readUser(db, caller.id);
-  if ('phone' in changes) changes.phone = changes.phone ? readPhoneNumber(changes.phone, region ?? '') : null;
+  if ('phone' in changes) changes.phone = readPhoneNumber({ phone: changes.phone, region });
   const showsInSearch = caller.role === 'tradesperson' && 'displayName' in changes;
 
   return db.transaction().execute(async (trx) => {

@@ -1,14 +1,12 @@
 import type { authApi } from '@tradesman/contract/api/auth';
 import type { Call } from '../../http/route';
 import { requireCurrentPassword, wrongCurrentPassword } from './check-password';
-import { refuseCommonPassword } from './common-passwords';
 import { endSessions } from './end-sessions';
 import { dropResetCode } from './reset-codes';
 import { slowHash } from './slow-hash';
 
 export async function changePassword(call: Call<typeof authApi.changePassword>): Promise<void> {
   const { db, caller, body } = call;
-  refuseCommonPassword(body.password);
   const current = await requireCurrentPassword(call, body.currentPassword);
   const passwordHash = await slowHash(body.password);
 

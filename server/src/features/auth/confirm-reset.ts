@@ -3,7 +3,6 @@ import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
 import { ApiError } from '../../http/api-error';
 import { callerNetwork } from '../../http/caller-network';
 import type { Call } from '../../http/route';
-import { refuseCommonPassword } from './common-passwords';
 import { endSessions } from './end-sessions';
 import { forgiveGuesses } from './guess-throttle';
 import { tryResetCode } from './reset-codes';
@@ -17,7 +16,6 @@ export async function confirmReset({
   body,
   now,
 }: Call<typeof authApi.confirmReset>): Promise<void> {
-  refuseCommonPassword(body.password);
   const code = await tryResetCode(db, body.email, body.code, now);
   if (!code) throw badCode();
   const passwordHash = await slowHash(body.password);

@@ -1,8 +1,10 @@
 import { authApi } from '@tradesman/contract/api/auth';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
+import { withCheck } from '../../http/with-check';
 import { changeEmail } from './change-email';
 import { changePassword } from './change-password';
+import { uncommonPassword } from './common-passwords';
 import { confirmReset } from './confirm-reset';
 import { endIdleSessions, endSessions } from './end-sessions';
 import { mailResetCode, requestReset } from './request-reset';
@@ -12,14 +14,14 @@ import { signUp } from './sign-up';
 
 export const auth: Feature = {
   routes: [
-    route(authApi.signUp, signUp),
+    route(withCheck(authApi.signUp, uncommonPassword), signUp),
     route(authApi.signIn, signIn),
     route(authApi.signOut, async ({ db, caller }) => {
       await db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
     }),
     route(authApi.requestReset, requestReset),
-    route(authApi.confirmReset, confirmReset),
-    route(authApi.changePassword, changePassword),
+    route(withCheck(authApi.confirmReset, uncommonPassword), confirmReset),
+    route(withCheck(authApi.changePassword, uncommonPassword), changePassword),
     route(authApi.changeEmail, changeEmail),
   ],
   everyMinute: [endIdleSessions],

@@ -3,7 +3,6 @@ import { UNNAMED } from '@tradesman/contract/text/account-names';
 import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { refuseCommonPassword } from './common-passwords';
 import { openSession } from './open-session';
 import { slowHash } from './slow-hash';
 
@@ -12,7 +11,6 @@ export const emailTaken = (): ApiError =>
 
 export async function signUp({ db, body, language, now }: Call<typeof authApi.signUp>): Promise<SignedIn> {
   const { email, role, password } = body;
-  refuseCommonPassword(password);
   const displayName = body.displayName || UNNAMED[role][language];
   const passwordHash = await slowHash(password);
 

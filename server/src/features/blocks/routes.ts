@@ -3,6 +3,7 @@ import type { Feature } from '../../feature';
 import { route } from '../../http/route';
 import { blockUser } from './block-user';
 import { listBlocks } from './list-blocks';
+import { unblockUser } from './unblock-user';
 
 // Nothing here, the export included, tells anyone who has blocked them.
 export const blocks: Feature = {
@@ -17,12 +18,7 @@ export const blocks: Feature = {
       return { blocked: !!block };
     }),
     route(blocksApi.block, blockUser),
-    route(blocksApi.unblock, async ({ db, caller, params }) => {
-      await db
-        .deleteFrom('blocks')
-        .where((where) => where.and({ blockerId: caller.id, blockedId: params.userId }))
-        .execute();
-    }),
+    route(blocksApi.unblock, unblockUser),
   ],
   personalData: {
     blocks: {

@@ -57,7 +57,7 @@ const WITH_PARTIES = sql`
     booking.timezone, slot_start, slot_end, slot_agreed_at, delay_minutes, set_off_at,
     address_line, flat, access_notes, area, lat, lon, description, booking.photo_ids,
     status, booking.active, status_history, cancel_reason, cancel_cause, cancel_side,
-    no_show_side, no_show_deadline, reviewed, closed_at, booking.created_at, booking.updated_at,
+    no_show_side, no_show_deadline, reviewed, was_blocked, closed_at, booking.created_at, booking.updated_at,
     ${party(sql`booking.customer_id`)} as customer,
     ${party(sql`booking.tradesperson_id`)} as tradesperson,
     profiles.base_lat, profiles.base_lon,

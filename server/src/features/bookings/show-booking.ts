@@ -66,10 +66,10 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
 
 /** Whether the two see each other's phone number, and the tradesperson the door. */
 function areInTouch(
-  { status, closedAt, blocked, customer, tradesperson }: StoredBooking,
+  { status, closedAt, blocked, wasBlocked, customer, tradesperson }: StoredBooking,
   now: Date,
 ): boolean {
-  if (blocked || customer.deleted || tradesperson.deleted) return false;
+  if (blocked || wasBlocked || customer.deleted || tradesperson.deleted) return false;
   if (status === 'completed' && closedAt)
     return now.getTime() - closedAt.getTime() <= SHARED_AFTER_COMPLETION;
   return status === 'confirmed' || status === 'in_progress';

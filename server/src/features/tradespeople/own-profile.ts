@@ -1,17 +1,21 @@
 import type { Profile, tradespeopleApi } from '@tradesman/contract/api/tradespeople';
 import { DEFAULT_SLOT_MINUTES } from '@tradesman/contract/rules/working-hours';
-import type { Translated } from '@tradesman/contract/text/language';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
-import { invalidField, notFound } from '../../http/api-error';
+import { notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
+import type { BodyCheck } from '../../http/with-check';
 import { knownZoneName } from '../../time/zone-name';
 import { changeDiary } from '../availability/change-diary';
 import { refreshBadge } from '../qualifications/refresh-badge';
 
-const UNKNOWN_ZONE: Translated = {
-  en: 'Use a time zone’s name, such as Europe/Paris.',
-  fr: 'Indiquez le nom d’un fuseau horaire, comme Europe/Paris.',
+export const knownZone: BodyCheck<{ timezone: string }> = {
+  fields: ['timezone'],
+  holds: ({ timezone }) => knownZoneName(timezone) !== undefined,
+  message: {
+    en: 'Use a time zone’s name, such as Europe/Paris.',
+    fr: 'Indiquez le nom d’un fuseau horaire, comme Europe/Paris.',
+  },
 };
 
 export const PROFILE_COLUMNS = sql`
@@ -35,8 +39,7 @@ export async function saveProfile({
   body,
   now,
 }: Call<typeof tradespeopleApi.saveProfile>): Promise<Profile> {
-  const timezone = knownZoneName(body.timezone);
-  if (!timezone) throw invalidField('timezone', UNKNOWN_ZONE);
+  const timezone = knownZoneName(body.timezone) ?? body.timezone;
   const profile = { ...body, timezone, baseLabel: body.baseLabel || null };
   return changeDiary(db, caller.id, now, async (trx) => {
     await trx

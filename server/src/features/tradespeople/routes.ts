@@ -1,8 +1,9 @@
 import { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
+import { withCheck } from '../../http/with-check';
 import { ZONE_NAMES } from '../../time/zone-name';
-import { readOwnProfile, saveProfile } from './own-profile';
+import { knownZone, readOwnProfile, saveProfile } from './own-profile';
 import { readTradesperson } from './read-tradesperson';
 import { addService, editService, listServices, removeService } from './services';
 
@@ -10,7 +11,7 @@ export const tradespeople: Feature = {
   routes: [
     route(tradespeopleApi.get, readTradesperson),
     route(tradespeopleApi.getProfile, ({ db, caller }) => readOwnProfile(db, caller.id)),
-    route(tradespeopleApi.saveProfile, saveProfile),
+    route(withCheck(tradespeopleApi.saveProfile, knownZone), saveProfile),
     route(tradespeopleApi.timezones, async () => ({ names: ZONE_NAMES })),
     route(tradespeopleApi.listServices, async ({ db, caller }) => ({
       items: await listServices(db, caller.id),
