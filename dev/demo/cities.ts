@@ -2,7 +2,7 @@ import type { Faker } from '@faker-js/faker';
 import { faker as british } from '@faker-js/faker/locale/en_GB';
 import { faker as american } from '@faker-js/faker/locale/en_US';
 import { faker as french } from '@faker-js/faker/locale/fr';
-import type { Position } from '@tradesman/contract/rules/distance';
+import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE, type Position } from '@tradesman/contract/rules/distance';
 
 export interface City {
   name: string;
@@ -48,11 +48,13 @@ export const CITIES: City[] = [
   },
 ];
 
+const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+
 export function somewhereNear({ faker }: City, { lat, lon }: Position, withinKm: number): Position {
-  const [nearLat, nearLon] = faker.location.nearbyGPSCoordinate({
-    origin: [lat, lon],
-    radius: withinKm,
-    isMetric: true,
-  });
-  return { lat: nearLat, lon: nearLon };
+  const degrees = faker.number.float({ min: 0.5, max: withinKm }) / KM_PER_DEGREE;
+  const bearing = faker.number.float(2 * Math.PI);
+  return {
+    lat: lat + degrees * Math.cos(bearing),
+    lon: lon + (degrees * Math.sin(bearing)) / Math.cos(lat * RADIANS_PER_DEGREE),
+  };
 }

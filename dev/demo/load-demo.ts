@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import { loadDemoAddresses } from './addresses';
 import { CITIES, PARIS } from './cities';
 import { insertRows, noRows } from './demo-rows';
+import { fillInboxes } from './inboxes';
 import { addInsurance } from './insurance';
 import { addJob } from './jobs';
 import { addCustomer, addTradesperson, type DemoTradesperson, type Scene } from './people';
@@ -30,6 +31,7 @@ export async function loadDemo(databaseUrl: string, now: Date): Promise<void> {
       if (!numAffectedRows) return;
       await loadDemoAddresses(databaseUrl);
       await loadPeople(trx, now);
+      await fillInboxes(trx, DEMO_SIGN_INS.customer);
     }),
   );
 }
