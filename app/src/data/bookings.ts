@@ -32,8 +32,18 @@ import {
 // Behind the event stream, which can die unnoticed.
 const POLL_EVERY = 15 * SECOND;
 
-export function useBookings(tab: BookingTab, trade?: Trade): Pages<Booking> {
-  return usePages(bookingsApi.list, { query: { tab, trade } }, KEPT_OFFLINE);
+export function useBookings(tab: BookingTab): Pages<Booking> {
+  return usePages(bookingsApi.list, { query: { tab } }, KEPT_OFFLINE);
+}
+
+/** Until the server answers, and offline, it shows those that the whole list holds. */
+export function useBookingsOfTrade(tab: BookingTab, trade?: Trade): Pages<Booking> {
+  const all = useBookings(tab).data;
+  const items = all?.pages
+    .flatMap((page) => page.items)
+    .filter(({ trades }) => !trade || trades.includes(trade));
+  const placeholderData = items && { pages: [{ items, nextCursor: null }], pageParams: [null] };
+  return usePages(bookingsApi.list, { query: { tab, trade } }, { ...KEPT_OFFLINE, placeholderData });
 }
 
 export function useUsedTradespeople(trade?: Trade): Pages<UsedTradesperson> {

@@ -1,7 +1,7 @@
 import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBookings } from '../../data/bookings';
+import { useBookingsOfTrade } from '../../data/bookings';
 import { useUser } from '../../data/session';
 import { useFormats } from '../../text/formats';
 import { ChoiceChips } from '../../ui/choice-chips';
@@ -20,8 +20,7 @@ export function BookingsScreen(): ReactNode {
   const isCustomer = useUser().role === 'customer';
   const [tab, setTab] = useState<(typeof TABS)[number]>('upcoming');
   const [trade, setTrade] = useState<Trade>();
-  // Both load, so that the other tab opens at once and is there offline.
-  const lists = { upcoming: useBookings('upcoming', trade), history: useBookings('history', trade) };
+  const bookings = useBookingsOfTrade(tab, trade);
 
   const header = (
     <>
@@ -50,7 +49,7 @@ export function BookingsScreen(): ReactNode {
   return (
     <Screen title={t('list.title')} scroll={false}>
       <PagedList
-        query={lists[tab]}
+        query={bookings}
         header={header}
         renderItem={(booking) => <BookingCard booking={booking} />}
         empty={<NoBookings onShowAll={trade && (() => setTrade(undefined))} />}

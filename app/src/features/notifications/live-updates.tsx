@@ -3,6 +3,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { usePushChannel } from '../../data/notifications';
 import { useAccount, useSession } from '../../data/session';
+import { useReadyForOffline } from '../../data/use-ready-for-offline';
 import { useDevice } from '../../device/device';
 import { showToast } from '../../ui/toast';
 import { LocalAlerts } from './local-alerts';
@@ -28,6 +29,7 @@ export function LiveUpdates(): null {
   // Unless it is acknowledged, the server follows up by push or e-mail, so a failure here loses nothing.
   usePushChannel((message) => void alertTo(message).catch(() => {}));
   useAlertsWhileClosed(localAlerts);
+  useReadyForOffline();
   useEffect(() => alerts.onTap(open), [alerts]);
   return null;
 }

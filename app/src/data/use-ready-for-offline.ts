@@ -1,0 +1,9 @@
+import { useBookings } from './bookings';
+import { useNotifications } from './notifications';
+
+/** Keeps these lists current while other screens are in front, since the network may be gone when they are opened. */
+export function useReadyForOffline(): void {
+  useBookings('upcoming');
+  useBookings('history');
+  useNotifications();
+}
