@@ -45,6 +45,7 @@ export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value
           onLayout={(event) => isSelected(value) && bringIntoView(event)}
           style={[
             layout === 'wrap' && styles.wrapped,
+            layout === 'scroll' && { maxWidth: width - space(16) },
             layout === 'grid' && { width: `${100 / columns}%`, padding: space(1) },
           ]}
         >

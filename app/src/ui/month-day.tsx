@@ -30,11 +30,17 @@ export function MonthDay({ date, selected, marked, ...control }: MonthDayProps):
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, alignItems: 'center', borderRadius: RADIUS.round },
+  cell: {
+    flex: 1,
+    height: SIZE.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
   disc: {
     width: '100%',
     maxWidth: SIZE.touch,
-    height: SIZE.touch,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

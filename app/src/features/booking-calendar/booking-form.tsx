@@ -2,9 +2,10 @@ import { keepPreviousData } from '@tanstack/react-query';
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
 import { BOOKABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { useSlots } from '../../data/availability';
 import { useRequestBooking } from '../../data/bookings';
 import { failedWith } from '../../data/client';
@@ -34,8 +35,9 @@ export function BookingForm({ tradesperson, firstValues }: BookingFormProps): Re
   const formats = useFormats();
   const online = useOnline();
   const request = useRequestBooking();
+  const scroller = useRef<ScrollView>(null);
   const [uploading, setUploading] = useState(false);
-  const { control, formState, submitTo, setValue } = useSchemaForm(bookingForm, firstValues);
+  const { control, formState, submitTo, getValues, setValue } = useSchemaForm(bookingForm, firstValues);
   const { errors, dirtyFields } = formState;
   const [serviceId, address] = useWatch({ control, name: ['serviceId', 'address'] });
   const { field: start } = useController({ control, name: 'slotStart' });
@@ -61,10 +63,14 @@ export function BookingForm({ tradesperson, firstValues }: BookingFormProps): Re
       onError: (error) => failedWith(error, 'slot_taken', 'slot_not_offered') && setValue('slotStart', ''),
     }),
   );
-  const problem =
-    errors.root?.message ??
-    (errors.slotStart && t('calendar.chooseTime')) ??
-    (errors.address && t('address.needed'));
+  function chooseTime(chosen: string): void {
+    start.onChange(chosen);
+    // A day's times can push what is left to fill in out of sight.
+    if (chosen && !getValues('description')) scroller.current?.scrollToEnd();
+  }
+
+  const noTime = errors.slotStart && t('calendar.chooseTime');
+  const problem = errors.root?.message ?? noTime ?? (errors.address && t('address.needed'));
   const footer = (
     <>
       <Notice tone="danger" message={problem} />
@@ -78,7 +84,13 @@ export function BookingForm({ tradesperson, firstValues }: BookingFormProps): Re
     </>
   );
   return (
-    <Screen back title={tradesperson.displayName} footer={footer} onRefresh={free.refetch}>
+    <Screen
+      back
+      title={tradesperson.displayName}
+      scrollRef={scroller}
+      footer={footer}
+      onRefresh={free.refetch}
+    >
       <FormChoiceChips
         control={control}
         name="serviceId"
@@ -96,10 +108,8 @@ export function BookingForm({ tradesperson, firstValues }: BookingFormProps): Re
             slots={slots}
             timezone={timezone}
             value={start.value}
-            onChange={start.onChange}
-            error={
-              start.value && !slot && request.isIdle ? t('calendar.timeGone') : errors.slotStart?.message
-            }
+            onChange={chooseTime}
+            error={start.value && !slot && request.isIdle ? t('calendar.timeGone') : noTime}
           />
         )}
       </Loaded>

@@ -11,9 +11,13 @@ import { ListRow } from '../../ui/list-row';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { showToast } from '../../ui/toast';
+import { space } from '../../ui/tokens';
 import { useBookingWords } from '../bookings/use-booking-words';
 import { MessagesButton } from '../messages/messages-button';
 import { PersonAvatar } from '../photos/person-avatar';
+
+// On a narrow phone, the buttons move below a name that needs this much.
+const ROOM_FOR_A_LONG_NAME = space(48);
 
 export function OtherParty({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('bookings');
@@ -22,8 +26,8 @@ export function OtherParty({ booking }: { booking: Booking }): ReactNode {
   const isTradesperson = id === booking.tradespersonId;
   return (
     <Card divided>
-      <Row>
-        <Stack grow>
+      <Row gap={0} wrap>
+        <Stack grow style={{ minWidth: Math.min(displayName.length * space(2), ROOM_FOR_A_LONG_NAME) }}>
           <ListRow
             strong
             leading={<PersonAvatar name={displayName} photoUrl={photoUrl} size="small" />}
@@ -33,16 +37,18 @@ export function OtherParty({ booking }: { booking: Booking }): ReactNode {
             onPress={isTradesperson && !deleted ? () => router.push(`/tradesperson/${id}`) : undefined}
           />
         </Stack>
-        {!deleted && <MessagesButton booking={booking} />}
-        {!!phone && (
-          <IconButton
-            variant="tinted"
-            icon={Phone}
-            label={t('detail.call', { name: displayName })}
-            // A tablet cannot call, so it shows the number.
-            onPress={() => Linking.openURL(`tel:${phone}`).catch(() => showToast('info', phone))}
-          />
-        )}
+        <Row padY={3}>
+          {!deleted && <MessagesButton booking={booking} />}
+          {!!phone && (
+            <IconButton
+              variant="tinted"
+              icon={Phone}
+              label={t('detail.call', { name: displayName })}
+              // A tablet cannot call, so it shows the number.
+              onPress={() => Linking.openURL(`tel:${phone}`).catch(() => showToast('info', phone))}
+            />
+          )}
+        </Row>
       </Row>
     </Card>
   );

@@ -39,6 +39,8 @@ export function StatusButton({ booking, to, inList, ...look }: StatusButtonProps
     }
   }
 
+  // A list still shows the old status until it has been fetched again.
+  const isDone = change.data?.id === booking.id && change.data.status === to;
   const label = look.label ?? t(`change.${to}.action`);
   return (
     <>
@@ -46,7 +48,7 @@ export function StatusButton({ booking, to, inList, ...look }: StatusButtonProps
         {...look}
         label={label}
         spokenLabel={inList ? spokenInList(label) : undefined}
-        busy={change.isPending}
+        busy={change.isPending || isDone}
         disabled={!online}
         onPress={press}
       />

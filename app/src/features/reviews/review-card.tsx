@@ -32,14 +32,16 @@ export function ReviewCard({
 
   return (
     <Card gap={2} label={t('by', { name: review.authorName })}>
-      <Row gap={0}>
-        <Stack gap={0} grow>
-          <Text variant="strong">{review.authorName}</Text>
+      <Row gap={0} align="start">
+        <Stack gap={0.5} grow>
+          <Row gap={1} justify="between" wrap>
+            <Text variant="strong">{review.authorName}</Text>
+            <Stars value={review.stars} />
+          </Row>
           <Text variant="small" color="muted">
             {dotted(review.serviceName, formats.monthTitle(onDeviceClock(review.createdAt)))}
           </Text>
         </Stack>
-        <Stars value={review.stars} />
         <ReviewMenu review={review} ofOwnWork={ofOwnWork} />
       </Row>
       {!!review.comment && <Text>{review.comment.trim()}</Text>}

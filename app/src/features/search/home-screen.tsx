@@ -39,15 +39,18 @@ export function HomeScreen(): ReactNode {
     onChange: (changes: Partial<Criteria>) => setCriteria({ ...criteria, ...changes }),
   };
 
+  const heading = (
+    <Stack gap={0}>
+      <LocationLine point={point} onPress={() => setChoosingPlace(true)} />
+      {(wide || view !== 'map') && <Text variant="title">{t('title')}</Text>}
+    </Stack>
+  );
   const controls = (
     <Stack>
-      <Stack gap={0}>
-        <LocationLine point={point} onPress={() => setChoosingPlace(true)} />
-        <Text variant="title">{t('title')}</Text>
-      </Stack>
+      {heading}
       <SearchBox text={text} onChange={setText} />
       <TradeChips {...picks} />
-      <Row gap={2} justify="between" wrap>
+      <Row gap={1} justify="between" wrap>
         <Row gap={2} wrap>
           <FilterButton {...picks} />
           <SortButton {...picks} />
@@ -83,7 +86,7 @@ export function HomeScreen(): ReactNode {
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
           <Stack padX={4} padY={2}>
-            {point === null && controls}
+            {point === null ? controls : heading}
             {point === null ? <LocationPrompt onPress={() => setChoosingPlace(true)} /> : <Skeleton avatar />}
             <SetupOffer />
           </Stack>

@@ -24,7 +24,8 @@ export function LocationLine({ point, onPress }: LocationLineProps): ReactNode {
         <Text variant="small" color="muted" numberOfLines={1}>
           {t('location.near')}{' '}
           <Text variant="smallStrong">
-            {point ? addressText({ line: point.line, city: point.city }) : t('location.none')}
+            {point && addressText({ line: point.line, city: point.city })}
+            {point === null && t('location.none')}
           </Text>
         </Text>
         <Icon icon={ChevronDown} />

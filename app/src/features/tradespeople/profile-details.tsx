@@ -15,6 +15,8 @@ import { ShownQualifications } from '../qualifications/shown-qualifications';
 import { ProfileFigures } from './profile-figures';
 import { ServiceRows } from './service-rows';
 
+const LONGEST_TITLE = 28;
+
 interface ProfileDetailsProps {
   tradesperson: Tradesperson;
   /** Where the customer was searching. */
@@ -33,7 +35,9 @@ export function ProfileDetails({ tradesperson, from, onBook }: ProfileDetailsPro
       <Row gap={3}>
         <PersonAvatar name={displayName} photoUrl={photoUrl} size="large" />
         <Stack gap={0} grow>
-          <Text variant="title">{displayName}</Text>
+          <Text variant={displayName.length > LONGEST_TITLE ? 'heading' : 'title'} level={1}>
+            {displayName}
+          </Text>
           <Text variant="small" color="muted">
             {dotted(formats.trades(trades), distance, t('travels', { km }))}
           </Text>

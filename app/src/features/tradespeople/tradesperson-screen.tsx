@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { failedWith } from '../../data/client';
+import { useOnline } from '../../data/connection';
 import { useUser } from '../../data/session';
 import { useTradesperson } from '../../data/tradespeople';
 import { Button } from '../../ui/button';
@@ -24,6 +25,7 @@ export function TradespersonScreen(): ReactNode {
   const { t } = useTranslation(['tradespeople', 'common']);
   const params = useLocalSearchParams<{ id: string }>();
   const query = useTradesperson(params.id);
+  const online = useOnline();
   const canBook = useUser().role === 'customer' && query.data?.bookable;
 
   function book(service?: Service): void {
@@ -43,7 +45,7 @@ export function TradespersonScreen(): ReactNode {
   }
 
   const footer = canBook ? (
-    <Button label={t('book')} onPress={() => book()} />
+    <Button label={t('book')} disabled={!online} onPress={() => book()} />
   ) : (
     query.data?.bookable === false && <Notice tone="muted" message={t('notBookable')} />
   );
@@ -53,11 +55,13 @@ export function TradespersonScreen(): ReactNode {
         <ProfileDetails
           tradesperson={tradesperson}
           from={searchPoint.safeParse(params).data}
-          onBook={canBook ? book : undefined}
+          onBook={canBook && online ? book : undefined}
         />
       )}
     </Loaded>
   );
+  // The reviews would fail in the same way, and say so a second time.
+  if (!query.data && (query.isError || query.isPaused)) return <Screen back>{details}</Screen>;
   return (
     <Screen back scroll={false} footer={footer} action={query.data && <PersonMenu person={query.data} />}>
       <ReviewList tradespersonId={params.id} header={details} />
