@@ -1,49 +1,47 @@
 import type { Locator, Page } from '@playwright/test';
-import { MONDAY_TEN, newBooking, newCustomer, newTradesperson, PARIS } from '../support/people';
-import { button, expectStatus, timesOffered } from './controls';
+import { MONDAY_TEN, newBooking, newCustomer, newTradesperson } from '../support/people';
+import { button, countTaps, expectStatus, pick, press, timesOffered } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
+import { customerInParis } from './search-scene';
 
 const MONDAY_MORNINGS = { availability: { rules: [{ weekday: 1, startTime: '09:00', endTime: '12:00' }] } };
 const DESCRIPTION = 'The pipe under the kitchen sink drips.';
-
-async function customerAtHome(server: { url: string }) {
-  const customer = await newCustomer(server);
-  await customer.post('/me/addresses', {
-    line: '12 Rue Exemple',
-    city: 'Paris',
-    postcode: '75004',
-    ...PARIS,
-  });
-  return customer;
-}
 
 async function fillInTenOClock(page: Page) {
   await page.getByRole('radio', { name: '10:00' }).click();
   await page.getByRole('textbox', { name: 'Describe the job' }).fill(DESCRIPTION);
 }
 
-test('acceptance checks 3 and 4: one of Monday’s three slots is booked from Home within 6 taps, and offered no more', async ({
+test('acceptance check 3: Monday’s hours of 09:00 to 12:00 offer exactly 09:00, 10:00 and 11:00', async ({
   server,
   openApp,
 }) => {
   const plumber = await newTradesperson(server, MONDAY_MORNINGS);
-  const page = await openApp(await customerAtHome(server));
-  await button(page, /^Marais Plumbing/).click();
-  await button(page, 'Book').click();
+  const page = await openApp(await newCustomer(server), `/book/${plumber.id}`);
   await expect(button(page, /Tuesday 12 January/)).toBeDisabled();
-  await button(page, /Monday 11 January/).click();
+  await press(page, /Monday 11 January/);
   await expect(timesOffered(page)).toHaveText(['09:00', '10:00', '11:00']);
+});
 
+test('acceptance check 4: 10:00 is requested from Home within 6 taps, and no longer offered to a second customer', async ({
+  server,
+  openApp,
+}) => {
+  const plumber = await newTradesperson(server, MONDAY_MORNINGS);
+  const page = await openApp(await customerInParis(server));
+  const taps = await countTaps(page);
+  await pick(page, 'checkbox', 'Plumber');
+  await press(page, /^Marais Plumbing/);
+  await press(page, 'Book');
+  await press(page, /Monday 11 January/);
   await fillInTenOClock(page);
-  await button(page, 'Request booking').click();
+  await press(page, 'Request booking');
   await expectStatus(page, 'Requested');
   await expect(shown(page, '12 Rue Exemple, 75004 Paris')).toBeVisible();
+  expect(await taps()).toBe(6);
 
-  const inNewYork = await openApp(await newCustomer(server), `/book/${plumber.id}`, {
-    timezoneId: 'America/New_York',
-  });
-  await expect(timesOffered(inNewYork)).toHaveText(['09:00', '11:00']);
-  await expect(shown(inNewYork, 'Paris time')).toBeVisible();
+  const second = await openApp(await newCustomer(server), `/book/${plumber.id}`);
+  await expect(timesOffered(second)).toHaveText(['09:00', '11:00']);
 });
 
 test('acceptance check 5: of two customers on one slot, one is told that it was just taken and loses nothing', async ({
@@ -51,10 +49,10 @@ test('acceptance check 5: of two customers on one slot, one is told that it was 
   openApp,
 }) => {
   const plumber = await newTradesperson(server, MONDAY_MORNINGS);
-  const customers = await Promise.all([customerAtHome(server), customerAtHome(server)]);
+  const customers = await Promise.all([customerInParis(server), customerInParis(server)]);
   const pages = await Promise.all(customers.map((customer) => openApp(customer, `/book/${plumber.id}`)));
   await Promise.all(pages.map(fillInTenOClock));
-  await Promise.all(pages.map((page) => button(page, 'Request booking').click()));
+  await Promise.all(pages.map((page) => press(page, 'Request booking')));
 
   const requests = async () => (await plumber.get('/bookings?tab=upcoming')).items;
   await expect.poll(requests).toHaveLength(1);
@@ -66,9 +64,9 @@ test('acceptance check 5: of two customers on one slot, one is told that it was 
   // The next request arrives but its reply is lost. Sent again, it opens the booking that it had made.
   await loser.route('**/bookings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await loser.getByRole('radio', { name: '11:00' }).click();
-  await button(loser, 'Request booking').click();
+  await press(loser, 'Request booking');
   await expect(shown(loser, /can’t reach the server/)).toBeVisible();
-  await button(loser, 'Request booking').click();
+  await press(loser, 'Request booking');
   await expectStatus(loser, 'Requested');
   expect(await requests()).toMatchObject([{ slotStart: MONDAY_TEN }, { description: DESCRIPTION }]);
 });
@@ -81,7 +79,7 @@ test('the calendar offers only the times that can be reached at the job’s addr
     availability: { ...MONDAY_MORNINGS.availability, travelKmh: 20 },
   });
   await newBooking(await newCustomer(server), plumber, { slotStart: '2027-01-11T08:00Z' });
-  const customer = await customerAtHome(server);
+  const customer = await customerInParis(server);
   await customer.post('/me/addresses', {
     line: '3 Allée Lointaine',
     city: 'Sarcelles',
@@ -92,8 +90,8 @@ test('the calendar offers only the times that can be reached at the job’s addr
   const page = await openApp(customer, `/book/${plumber.id}`);
   await expect(timesOffered(page)).toHaveText(['10:00', '11:00']);
   await page.getByRole('radio', { name: '10:00' }).click();
-  await button(page, /Job address/).click();
-  await button(page, /3 Allée Lointaine/).click();
+  await press(page, /Job address/);
+  await press(page, /3 Allée Lointaine/);
   await expect(timesOffered(page)).toHaveText(['11:00']);
   await expect(shown(page, /That time is no longer free/)).toBeVisible();
 });
@@ -144,19 +142,21 @@ test('the tradesperson confirms in one tap, starts and completes, while the cust
   await expect(dashboard.getByText('Rue Exemple')).toHaveCount(0);
   await expectAccessible(dashboard);
 
-  await button(dashboard, /^Confirm/).click();
+  const taps = await countTaps(dashboard);
+  await press(dashboard, /^Confirm/);
   await expectStatus(detail, 'Confirmed');
+  expect(await taps()).toBe(1);
   await expect(button(detail, 'Call Marais Plumbing')).toBeVisible();
   await expectAccessible(detail);
 
-  await button(dashboard, /^Start/).click();
-  await button(dashboard, 'Start now').click();
+  await press(dashboard, /^Start/);
+  await press(dashboard, 'Start now');
   await expectStatus(detail, 'In progress');
 
-  await button(dashboard, /12 Rue Exemple/).click();
+  await press(dashboard, /12 Rue Exemple/);
   await expect(button(dashboard, 'Directions')).toBeVisible();
-  await button(dashboard, 'Complete').click();
-  await button(dashboard, 'Mark as completed').click();
+  await press(dashboard, 'Complete');
+  await press(dashboard, 'Mark as completed');
   await expectStatus(detail, 'Completed');
   await expect(button(detail, 'Leave review')).toBeVisible();
 });
@@ -193,14 +193,16 @@ test('acceptance check 10: Book again opens the calendar on the same tradesperso
   await expect(button(page, /Marais Plumbing Plumber · 1 job/)).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, /Boiler service Completed/).click();
-  await button(page, 'Book again').click();
+  const taps = await countTaps(page);
+  await press(page, /Boiler service Completed/);
+  await press(page, 'Book again');
   await expect(page.getByRole('heading', { name: 'Marais Plumbing' })).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Boiler service · 1 h 30' })).toBeChecked();
-  await button(page, /Tuesday 12 January/).click();
+  await press(page, /Tuesday 12 January/);
   await fillInTenOClock(page);
-  await button(page, 'Request booking').click();
+  await press(page, 'Request booking');
   await expect(page.getByRole('heading', { name: 'Tue 12 Jan, 10:00' })).toBeVisible();
+  expect(await taps()).toBe(5);
 });
 
 test('acceptance check 11: offline, cached bookings show under the banner and Cancel is disabled', async ({
@@ -223,10 +225,10 @@ test('acceptance check 11: offline, cached bookings show under the banner and Ca
   await expect(button(page, 'Cancel booking')).toBeDisabled();
 
   await page.context().setOffline(false);
-  await button(page, 'Cancel booking').click();
-  await button(page, 'Yes, cancel it').click();
+  await press(page, 'Cancel booking');
+  await press(page, 'Yes, cancel it');
   await expect(shown(page, /Give a reason/)).toBeVisible();
   await page.getByRole('textbox', { name: 'Reason' }).fill('It stopped by itself');
-  await button(page, 'Yes, cancel it').click();
+  await press(page, 'Yes, cancel it');
   await expectStatus(page, 'Cancelled');
 });

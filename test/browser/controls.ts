@@ -30,3 +30,13 @@ export function timesOffered(page: Page) {
 export function expectStatus(page: Page, status: string) {
   return expect(page.getByRole('status').getByText(status, { exact: true })).toBeVisible();
 }
+
+/** Gives a way to read how many taps there have been since. Typing counts for none. */
+export async function countTaps(page: Page) {
+  const taps = await page.locator('html').evaluateHandle((html) => {
+    const counter = { count: 0 };
+    html.addEventListener('pointerdown', () => counter.count++, { capture: true });
+    return counter;
+  });
+  return () => taps.evaluate(({ count }) => count);
+}

@@ -4,7 +4,13 @@ import type { TestServer } from '../support/test-server';
 
 export async function customerInParis(server: TestServer) {
   const customer = await newCustomer(server);
-  await customer.post('/me/addresses', { label: 'Home', line: '12 Rue Exemple', city: 'Paris', ...PARIS });
+  await customer.post('/me/addresses', {
+    label: 'Home',
+    line: '12 Rue Exemple',
+    city: 'Paris',
+    postcode: '75004',
+    ...PARIS,
+  });
   return customer;
 }
 
