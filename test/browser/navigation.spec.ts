@@ -42,7 +42,7 @@ test('no tab’s French name is cut on a narrow phone', async ({ server, openApp
     locale: 'fr-FR',
     viewport: { width: 320, height: 568 },
   });
-  for (const name of ['Recherche', 'Réservations', 'Alertes', 'Compte']) {
+  for (const name of ['Recherche', 'Réservations', 'Notifications', 'Compte']) {
     const label = page.getByRole('tab', { name }).getByText(name);
     expect(await label.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
   }

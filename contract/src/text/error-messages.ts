@@ -41,7 +41,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, Translated> = {
   },
   review_closed: {
     en: 'Reviews close 90 days after the job.',
-    fr: 'Les avis sont clos 90 jours après l’intervention.',
+    fr: 'Un avis se laisse dans les 90 jours qui suivent l’intervention.',
   },
   too_many_open_requests: {
     en: 'You have 10 unanswered requests. Cancel one, or wait for an answer.',

@@ -48,7 +48,7 @@ function describe(issue: Issue): Translated {
       const choices = issue.values.join(', ');
       return isBlank(issue.input)
         ? REQUIRED
-        : { en: `Choose one of: ${choices}.`, fr: `Choisissez parmi : ${choices}.` };
+        : { en: `Choose one of: ${choices}.`, fr: `Choisissez parmi : ${choices}.` };
     }
     case 'too_small':
       return tooSmall(issue.origin, Number(issue.minimum));

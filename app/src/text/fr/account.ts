@@ -44,11 +44,11 @@ export const account: Translation<typeof english> = {
     title: 'Réinitialiser le mot de passe',
     intro: 'Nous vous enverrons un code par e-mail pour choisir un nouveau mot de passe.',
     send: 'Envoyer le code',
-    sent: 'Si un compte existe pour {{email}}, un code est en route. Il est valable {{minutes}} minutes.',
+    sent: 'Si un compte existe pour {{email}}, un code vient d’y être envoyé. Il est valable {{minutes}} minutes.',
     code: 'Code à 8 chiffres',
     submit: 'Valider et se connecter',
     sendAgain: 'Envoyer un nouveau code',
-    sentAgain: 'Un nouveau code est en route. Il remplace le précédent.',
+    sentAgain: 'Un nouveau code vient d’être envoyé. Il remplace le précédent.',
   },
   profile: {
     setupTitle: 'Complétez votre profil',
@@ -64,10 +64,10 @@ export const account: Translation<typeof english> = {
     edit: 'Modifier l’adresse',
     address: 'Adresse',
     label: 'Libellé',
-    labelHint: 'Facultatif, comme Domicile ou Bureau.',
+    labelHint: 'Facultatif. Par exemple Domicile ou Bureau.',
     home: 'Domicile',
     flat: 'Appartement ou étage',
-    accessNotes: 'Indications d’accès',
+    accessNotes: 'Consignes d’accès',
     accessNotesHint:
       'Digicode, sonnette ou stationnement. L’artisan les voit une fois la réservation confirmée.',
     default: 'Par défaut',
@@ -84,8 +84,8 @@ export const account: Translation<typeof english> = {
     preview: 'Voir votre profil public',
   },
   notifications: {
-    label: 'Notifications',
-    hint: 'Rappels et alertes. Le suivi de vos réservations reste visible dans l’application.',
+    label: 'Alertes et rappels',
+    hint: 'Le suivi de vos réservations arrive toujours dans Notifications.',
   },
   signingIn: 'Connexion',
   password: {

@@ -7,7 +7,7 @@ export const common: Translation<typeof english> = {
     search: 'Recherche',
     dashboard: 'Journée',
     bookings: 'Réservations',
-    inbox: 'Alertes',
+    inbox: 'Notifications',
     account: 'Compte',
     unread_one: '{{tab}}, {{count}} non lue',
     unread_other: '{{tab}}, {{count}} non lues',

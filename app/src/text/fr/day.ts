@@ -9,11 +9,11 @@ export const day: Translation<typeof english> = {
   moreRequests: 'Afficher plus de demandes',
   sections: { earlier: 'À clôturer', today: 'Aujourd’hui', later: 'À venir' },
   empty: 'Aucune intervention confirmée.',
-  emptyHint: 'Les demandes arrivent ici, et se confirment d’un geste.',
+  emptyHint: 'Les demandes arrivent ici et se confirment d’un geste.',
   editProfile: 'Profil et prestations',
   availability: 'Disponibilités',
-  travel: 'Environ {{way}} jusqu’à la suivante',
-  nextDoor: 'La suivante est à deux pas',
+  travel: 'Environ {{way}} de trajet',
+  nextDoor: 'L’intervention suivante est à deux pas',
   onMyWay: {
     action: 'Je suis en route',
     earlyTitle: 'Vous partez déjà ?',
@@ -23,7 +23,8 @@ export const day: Translation<typeof english> = {
   late: {
     action: 'Je suis en retard',
     title: 'Annoncer un retard',
-    explanation: 'Chaque client touché par le retard reçoit sa propre heure, trajets et rangement compris.',
+    explanation:
+      'Chaque client concerné reçoit votre heure d’arrivée chez lui, trajets et rangement compris.',
     job: 'En retard pour',
     arrival: 'Je pense arriver à',
     onTime: 'À l’heure',
@@ -52,7 +53,7 @@ export const day: Translation<typeof english> = {
       'Impossible d’ouvrir votre agenda. Vérifiez que vous en avez un et que cette application y a accès.',
   },
   feed: {
-    title: 'Abonnement d’agenda',
+    title: 'Abonnement à l’agenda',
     purpose: 'Vos réservations dans votre agenda',
     explanation:
       'Abonnez-vous à un lien privé pour voir vos réservations dans votre agenda. Certains agendas mettent jusqu’à un jour à afficher un changement.',

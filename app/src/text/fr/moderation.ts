@@ -12,7 +12,7 @@ export const moderation: Translation<typeof english> = {
     pickMessage: 'Touchez le drapeau à côté du message.',
     why: 'Quel est le problème ?',
     note: 'Précisions (facultatif)',
-    hint: 'Un opérateur les lira. La personne ne saura pas qui l’a signalée.',
+    hint: 'Un opérateur lira ce signalement. La personne ne saura pas qui l’a signalée.',
     send: 'Envoyer le signalement',
     sent: 'Merci. Un opérateur va l’examiner.',
   },
@@ -49,9 +49,9 @@ export const moderation: Translation<typeof english> = {
   },
   checks: {
     title: 'Qualifications à vérifier',
-    accept: 'Valider',
+    accept: 'Marquer vérifiée',
     reject: 'Refuser',
-    consequence: 'Elle quitte son profil jusqu’à ce que l’artisan la modifie.',
+    consequence: 'Elle disparaît du profil jusqu’à ce que l’artisan la modifie.',
     none: 'Rien à vérifier',
     noneHint: 'Les qualifications nouvelles ou modifiées arrivent ici, sauf les vôtres.',
   },
@@ -62,26 +62,27 @@ export const moderation: Translation<typeof english> = {
     upheld: {
       action: 'Retenir',
       consequence:
-        'Il est retenu contre le compte, et son auteur en est informé. Cela ne masque rien et ne suspend personne : faites-le d’abord si nécessaire.',
+        'Il est retenu contre le compte, et l’auteur du signalement en est informé. Cela ne masque rien et ne suspend personne : faites-le d’abord si nécessaire.',
     },
     dismissed: {
       action: 'Écarter',
       consequence: 'Son auteur est informé que rien n’est contraire aux règles.',
     },
-    none: 'Aucun signalement ouvert',
+    none: 'Aucun signalement en attente',
     noneHint: 'Les nouveaux signalements arrivent ici, sauf ceux qui vous visent.',
   },
   takeDown: {
     review: 'Masquer l’avis',
     reply: 'Retirer la réponse',
     consequence: {
-      review: 'Il quitte le profil et la note, avec sa réponse. Vous pourrez le rétablir dans Avis masqués.',
+      review:
+        'Il disparaît du profil, avec sa réponse, et ne compte plus dans la note. Vous pourrez le rétablir dans Avis masqués.',
       reply: 'La réponse est effacée définitivement. L’avis reste.',
     },
   },
   hidden: {
     title: 'Avis masqués',
-    parties: '{{author}}, à propos de {{tradesperson}}',
+    parties: 'Avis laissé par {{author}} sur {{tradesperson}}',
     restore: 'Rétablir l’avis',
     none: 'Aucun avis masqué',
     noneHint: 'Masquez un avis depuis son menu sur un profil, ou depuis un signalement.',
@@ -96,7 +97,7 @@ export const moderation: Translation<typeof english> = {
     suspend: {
       action: 'Suspendre le compte',
       consequence:
-        'Ses réservations à venir sont annulées définitivement, avec notification. Le compte quitte la recherche et ne peut plus réserver, écrire ni donner d’avis.',
+        'Ses réservations à venir sont annulées définitivement, et les personnes concernées sont prévenues. Le compte disparaît des recherches et ne peut plus réserver, écrire ni donner d’avis.',
     },
     restore: {
       action: 'Rétablir le compte',
@@ -105,7 +106,7 @@ export const moderation: Translation<typeof english> = {
     noneFound: 'Aucun compte ne correspond',
     noneSuspended: 'Aucun compte suspendu',
   },
-  charts: { title: 'Chiffres par jour' },
+  charts: { title: 'Statistiques quotidiennes' },
   errors: { title: 'Erreurs de l’application' },
   log: {
     title: 'Journal des actions',

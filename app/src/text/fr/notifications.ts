@@ -2,12 +2,12 @@ import type { notifications as english } from '../en/notifications';
 import type { Translation } from '../translation';
 
 export const notifications: Translation<typeof english> = {
-  title: 'Alertes',
+  title: 'Notifications',
   today: 'Aujourd’hui',
   yesterday: 'Hier',
   new: 'Nouveau',
   empty: {
-    title: 'Aucune alerte pour le moment',
+    title: 'Aucune notification pour le moment',
     body: 'Le suivi de vos réservations, vos messages et vos rappels s’afficheront ici.',
     action: 'Voir vos réservations',
   },

@@ -28,10 +28,10 @@ export const qualifications: Translation<typeof english> = {
     rejected: 'Refusée',
     lapsed: 'Expirée',
   },
-  lapsesSoon: 'Elle quittera votre profil après le {{date}}. Ajoutez son renouvellement d’ici là.',
+  lapsesSoon: 'Elle disparaîtra de votre profil après le {{date}}. Ajoutez son renouvellement d’ici là.',
   hidden: 'Les clients ne la voient plus. Modifiez-la pour la faire vérifier de nouveau.',
-  shownChecked: '{{title}}, vérification du {{date}}',
+  shownChecked: '{{title}}, document vérifié le {{date}}',
   shownDeclared: '{{title}}, sur déclaration de l’artisan',
-  removeTitle: 'Retirer {{title}} ?',
+  removeTitle: 'Retirer {{title}} ?',
   removeHint: 'Sa photo et sa vérification seront supprimées.',
 };

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const reviews: Translation<typeof english> = {
   title: 'Avis',
   one: 'Avis',
-  by: 'Avis de {{name}}',
+  by: 'Avis laissé par {{name}}',
   outOfFive: 'sur 5',
   spread_one: '{{stars}} : {{count}} avis',
   spread_other: '{{stars}} : {{count}} avis',
@@ -27,7 +27,7 @@ export const reviews: Translation<typeof english> = {
   refusals: {
     wrong_status: 'Vous pourrez donner votre avis une fois l’intervention terminée.',
     already_reviewed: 'Vous avez déjà donné votre avis sur cette intervention.',
-    review_closed: 'Les avis sont clos 90 jours après l’intervention.',
+    review_closed: 'Un avis se laisse dans les 90 jours qui suivent l’intervention.',
   },
   reply: {
     theirs: 'Réponse de l’artisan',

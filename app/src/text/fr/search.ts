@@ -58,7 +58,7 @@ export const search: Translation<typeof english> = {
     rated_other: 'Note de {{rating}} pour {{count}} avis',
     nextFree: 'Libre',
     noSlot: 'Aucun créneau libre pour le moment',
-    book: 'Ouvre le calendrier de {{name}}',
+    book: 'Choisir un créneau avec {{name}}',
   },
   map: {
     results: 'Carte des résultats',

@@ -26,7 +26,7 @@ const UNNAMED: Translated<Record<Role | 'job', string>> = {
 
 const NAMED_JOB: Translated<(service: string) => string> = {
   en: (service) => `“${service}”`,
-  fr: (service) => `l’intervention « ${service} »`,
+  fr: (service) => `l’intervention « ${service} »`,
 };
 
 /** Words news of a booking for one of its parties: once with names, and once without. */

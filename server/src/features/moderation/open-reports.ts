@@ -11,7 +11,7 @@ import { tellDecision } from './tell-decision';
 
 const NOT_OPEN: Translated = {
   en: 'This report is no longer open.',
-  fr: 'Ce signalement n’est plus ouvert.',
+  fr: 'Ce signalement a déjà été traité.',
 };
 
 const REMOVABLE = sql<boolean>`coalesce((

@@ -42,7 +42,7 @@ const WORDS = {
   },
 } satisfies Record<string, Translated<[title: string, sentence: string]>>;
 
-const REASON: Translated = { en: 'Reason:', fr: 'Motif :' };
+const REASON: Translated = { en: 'Reason:', fr: 'Motif :' };
 
 interface Decision {
   action: keyof typeof WORDS;

@@ -18,7 +18,7 @@ export const CLAIMED: News['wording'] = {
 export const WITHDRAWN: News['wording'] = {
   en: ['Report withdrawn', ({ who, job, when }) => `${who} no longer says that you missed ${job} ${when}.`],
   fr: [
-    'Signalement retiré',
+    'Signalement d’absence retiré',
     ({ who, job, when }) => `${who} ne signale plus votre absence à ${job} prévue ${when}.`,
   ],
 };
@@ -29,7 +29,7 @@ export const DISPUTED: News['wording'] = {
     ({ who, job, when }) => `${who} disputes having missed ${job} ${when}. It counts against nobody.`,
   ],
   fr: [
-    'Signalement contesté',
+    'Absence contestée',
     ({ who, job, when }) =>
       `${who} conteste son absence à ${job} prévue ${when}. Elle n’est retenue contre personne.`,
   ],

@@ -25,7 +25,7 @@ const WORDS: Translated<Words> = {
   },
   fr: {
     reminder_24h: 'Rappel de rendez-vous',
-    reminder_2h: 'Rappel : c’est bientôt l’heure',
+    reminder_2h: 'Rappel : c’est bientôt l’heure',
     request_reminder: 'Demande en attente',
     appointment: (when) => `Votre rendez-vous a lieu ${when}.`,
     request: (when) => `Confirmez ou refusez l’intervention prévue ${when} avant que la demande n’expire.`,

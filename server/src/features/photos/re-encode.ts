@@ -22,7 +22,7 @@ const NOT_JPEG: Translated = {
 };
 const DAMAGED: Translated = {
   en: 'This photo is damaged or cut short, so it cannot be read.',
-  fr: 'Cette photo est endommagée ou incomplète : impossible de la lire.',
+  fr: 'Cette photo est endommagée ou incomplète : impossible de la lire.',
 };
 const tooManyPixels = (most: number): Translated => ({
   en: `This photo has over ${most} megapixels. Send a smaller copy.`,

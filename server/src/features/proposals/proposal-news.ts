@@ -11,7 +11,7 @@ const TERMS: Translated<{ time: string; price: string; and: string }> = {
 const OUTCOMES: Record<'proposed' | 'accepted' | 'declined', Translated<[title: string, verb: string]>> = {
   proposed: { en: ['New proposal', 'proposes'], fr: ['Nouvelle proposition', 'propose'] },
   accepted: { en: ['Proposal accepted', 'accepted'], fr: ['Proposition acceptée', 'a accepté'] },
-  declined: { en: ['Proposal declined', 'declined'], fr: ['Proposition refusée', 'a refusé'] },
+  declined: { en: ['Proposal declined', 'declined'], fr: ['Proposition déclinée', 'a décliné'] },
 };
 
 export function proposalNews(

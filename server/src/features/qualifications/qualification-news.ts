@@ -21,7 +21,7 @@ const WORDS: Translated<Record<News, { title: string; sentence: string }>> = {
     rejected: { title: 'Qualification refusée', sentence: 'Modifiez-la pour la faire vérifier de nouveau.' },
     lapsing: {
       title: 'Une qualification expire bientôt',
-      sentence: 'Ajoutez son renouvellement, sinon elle quittera votre profil à son expiration.',
+      sentence: 'Ajoutez son renouvellement, sinon elle disparaîtra de votre profil à son expiration.',
     },
     lapsed: {
       title: 'Une qualification a expiré',

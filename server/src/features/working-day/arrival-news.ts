@@ -5,7 +5,7 @@ import { localExpected } from './show-arrival';
 
 export const NOT_AWAITED: Translated = {
   en: 'This is only for a confirmed job that is due within a day and has not started.',
-  fr: 'Cela ne vaut que pour une intervention confirmée, prévue à moins d’un jour et pas encore commencée.',
+  fr: 'Ce n’est possible que pour une intervention confirmée, non commencée et prévue dans les 24 heures.',
 };
 
 export const TIME_HAS_PASSED: Translated = {

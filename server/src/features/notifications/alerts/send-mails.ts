@@ -12,8 +12,8 @@ const WORDS: Translated<{ openBooking: string; openInbox: string; unsubscribe: s
     unsubscribe: 'Unsubscribe from alerts:',
   },
   fr: {
-    openBooking: 'Ouvrir la réservation :',
-    openInbox: 'Ouvrir vos alertes :',
+    openBooking: 'Ouvrir la réservation :',
+    openInbox: 'Ouvrir vos alertes :',
     unsubscribe: 'Se désabonner des alertes :',
   },
 };

@@ -15,12 +15,12 @@ const WORDS: Translated<Record<'question' | 'effect' | 'button' | 'done' | 'undo
     undo: 'You can turn notifications back on under Account in the app.',
   },
   fr: {
-    question: 'Arrêter les alertes de Tradesman Booking ?',
+    question: 'Ne plus recevoir les alertes de Tradesman Booking ?',
     effect:
       'Vous ne recevrez plus d’alertes ni de rappels. Le suivi de vos réservations restera dans l’application.',
     button: 'Se désabonner',
     done: 'Votre désabonnement est enregistré',
-    undo: 'Vous pouvez réactiver les notifications dans l’application, sous Compte.',
+    undo: 'Vous pouvez réactiver les alertes dans l’onglet Compte de l’application.',
   },
 };
 
