@@ -30,7 +30,9 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
   const http = createHttp(context, routes);
   await streams.start(settings.databaseUrl, log);
   const stopWorker = startWorker(context, tasks);
-  const minuteJob = (): Promise<void> => runMinuteJob(context, minuteSteps);
+  // One run at a time: a second would skip the rows that the first holds, and end before their work is done.
+  let lastRun = Promise.resolve();
+  const minuteJob = (): Promise<void> => (lastRun = lastRun.then(() => runMinuteJob(context, minuteSteps)));
   let stopMinuteTimer: (() => Promise<void>) | undefined;
 
   // Streams never finish by themselves, so they end before the wait for open requests.

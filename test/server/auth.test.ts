@@ -1,3 +1,4 @@
+import { createHook } from 'node:async_hooks';
 import { createHash, randomUUID } from 'node:crypto';
 import { DAY } from '@tradesman/contract/rules/durations';
 import { describe, expect, test } from 'vitest';
@@ -87,6 +88,20 @@ describe('tokens', () => {
     expect(wrong).toMatchObject({ status: 401, code: 'wrong_credentials' });
     expect(await signIn('nobody@example.com')).toMatchObject({ status: 401, body: wrong.body });
   });
+
+  // Hashing is nearly all of an answer's time, so this shows that they take about as long, without timing them.
+  test.each(['/auth/signin', '/auth/reset/confirm'])(
+    '%s hashes once, whether or not it knows the address',
+    async (path) => {
+      for (const email of [(await newCustomer(server)).email, 'nobody@example.com']) {
+        const started: string[] = [];
+        const hook = createHook({ init: (_id, type) => void started.push(type) }).enable();
+        await server.anonymous.send('POST', path, { email, password: NEW_PASSWORD, code: '12345678' });
+        hook.disable();
+        expect(started.filter((type) => type.startsWith('argon2'))).toHaveLength(1);
+      }
+    },
+  );
 
   test('signing out ends only that device’s token', async () => {
     const phone = await newCustomer(server);

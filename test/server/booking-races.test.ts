@@ -4,7 +4,14 @@ import { sha256 } from '@tradesman/server/http/access';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { client } from '../support/client';
-import { bookingRequest, newTradesperson, THURSDAY_NOON, type Tradesperson } from '../support/people';
+import {
+  bookingRequest,
+  newBooking,
+  newCustomer,
+  newTradesperson,
+  THURSDAY_NOON,
+  type Tradesperson,
+} from '../support/people';
 import { startServerProcess, type ServerProcess } from '../support/server-process';
 import { useServer } from './use-server';
 
@@ -148,4 +155,12 @@ test('two servers expire each request once, however many fall due', async () => 
     .where('kind', '=', 'status_change')
     .execute();
   expect(notices).toHaveLength(256);
+});
+
+test('of two runs of the minute job on one server, neither ends before the work is done', async () => {
+  const customer = await newCustomer(first);
+  const { id, slotStart } = await newBooking(customer, await newTradesperson(first));
+  const statusAfterRun = () =>
+    first.travelTo(slotStart).then(async () => (await customer.get(`/bookings/${id}`)).status);
+  expect(await Promise.all([statusAfterRun(), statusAfterRun()])).toEqual(['expired', 'expired']);
 });

@@ -84,6 +84,10 @@ test.each(['customer', 'tradesperson'])(
       newOperator(server),
     ]);
     const [suspended, other] = role === 'customer' ? [customer, pro] : [pro, customer];
+    await other.patch('/me', { phone: '+33639981234' });
+    const past = await newBooking(customer, pro, { status: 'completed' });
+    const seesPhone = async () =>
+      JSON.stringify(await suspended.get(`/bookings/${past.id}`)).includes('+336');
     const booking = await newBooking(customer, pro, { status: 'confirmed' });
     const account = `/operator/accounts/${suspended.id}`;
     const isListed = async () =>
@@ -100,9 +104,13 @@ test.each(['customer', 'tradesperson'])(
       title: 'Booking cancelled',
     });
     expect([await isListed(), await book()]).toEqual(role === 'customer' ? [true, 403] : [false, 404]);
+    expect(await seesPhone()).toBe(false);
+    expect((await pro.get(`/bookings/${past.id}`)).addressLine).toBe(
+      role === 'customer' ? past.addressLine : null,
+    );
 
     await operator.post(`${account}/restoration`, { reason: 'A mistake' });
-    expect([await isListed(), await book()]).toEqual([true, 201]);
+    expect([await isListed(), await book(), await seesPhone()]).toEqual([true, 201, true]);
     const logged = (await operator.get('/operator/log')).items.filter(
       ({ subject }) => subject.id === suspended.id,
     );

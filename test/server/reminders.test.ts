@@ -127,6 +127,16 @@ test('a device schedules just what the server will send, unless it is registered
   expect(items[0].message.data.alertKey.length).toBeLessThanOrEqual(64);
 });
 
+test('a device is given the soonest 64 reminders, which is all that iOS keeps', async () => {
+  const starts = Array.from({ length: 33 }, (_, n) => hoursBefore(-24 * (n % 5) - Math.floor(n / 5)));
+  for (const slotStart of starts) await newBooking(customer, plumber, { status: 'confirmed', slotStart });
+  const due = starts.flatMap((start) =>
+    [24, 2].map((hours) => new Date(+start - hours * HOUR).toISOString()),
+  );
+  const { items } = await customer.get('/notifications/reminders');
+  expect(items.map(({ at }: any) => at)).toEqual(due.sort().slice(0, 64));
+});
+
 test('two servers share out many reminders that fall due at once, and double none', async ({
   onTestFinished,
 }) => {

@@ -86,14 +86,15 @@ test.each(['keep-alive', 'close'])(
   },
 );
 
-test('takes an empty body that is declared as JSON', async () => {
-  const customer = await newCustomer(server);
-  const reply = await customer.send('POST', '/auth/signout', undefined, {
-    'content-type': 'application/json',
-  });
-  expect(reply.status).toBe(204);
-  expect((await customer.send('GET', '/me')).code).toBe('unauthenticated');
-});
+test.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'takes an empty body that is declared as %s',
+  async (type) => {
+    const customer = await newCustomer(server);
+    const reply = await customer.send('POST', '/auth/signout', undefined, { 'content-type': type });
+    expect(reply.status).toBe(204);
+    expect((await customer.send('GET', '/me')).code).toBe('unauthenticated');
+  },
+);
 
 test.each(['/nowhere', '/%zz'])('answers %s with not_found, under the usual headers', async (path) => {
   const { status, code, headers } = await server.anonymous.send('GET', path);

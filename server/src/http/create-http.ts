@@ -6,7 +6,7 @@ import Fastify, {
   type FastifyReply,
 } from 'fastify';
 import type { Context, Settings } from '../context';
-import { notFound } from './api-error';
+import { ApiError, notFound } from './api-error';
 import { bindRoute } from './bind-route';
 import { closePromptly, connectionOptions, hearOutRefusedBodies } from './connections';
 import { openApiDocument } from './openapi';
@@ -69,9 +69,12 @@ function standingHeaders({ tls, trustedProxies }: Settings): Record<string, stri
 function acceptOnlyJson(http: FastifyInstance): void {
   const parseJson = http.getDefaultJsonParser('error', 'error');
   http.removeAllContentTypeParsers();
+  // Many clients declare a type on every request, even one with nothing to send.
   http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
-    // Many clients declare JSON on every request, even one with nothing to send.
     if (body === '') done(null, undefined);
     else void parseJson(request, body, done);
   });
+  http.addContentTypeParser<string>('*', { parseAs: 'string' }, ({ is404 }, body, done) =>
+    done(body === '' || is404 ? null : new ApiError('unsupported_type')),
+  );
 }

@@ -17,7 +17,7 @@ type Place = Pick<Booking, 'addressLine' | 'flat' | 'accessNotes' | 'lat' | 'lon
 
 /** Who sees what. Whatever shows a booking to one of its parties goes through here. */
 export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Booking {
-  const inTouch = areInTouch(booking, now);
+  const inTouch = areInTouch(booking, now) && !booking[viewer].suspended;
   const zone = zoneNamed(booking.timezone);
   const absentee = booking.cancelCause === 'no_show' && booking.cancelSide;
   const proposals = booking.proposals.map((proposal) => showProposal(proposal, booking));
