@@ -1,9 +1,7 @@
-import { SECOND } from '@tradesman/contract/rules/durations';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { sha256 } from '../../http/access';
-import { ApiError } from '../../http/api-error';
-import { countAgainstLimit } from '../../http/rate-limit';
+import { countAgainstLimit, refusePastLimit, type Count } from '../../http/rate-limit';
 
 // How many wrong passwords are heard in one window.
 const WINDOW_SECONDS = 15 * 60;
@@ -38,14 +36,12 @@ export async function refuseIfThrottled(db: Db, guesser: Guesser, now: Date): Pr
     .execute();
   const [pair, account, network] = hashes.map((hash) => counts.find(({ keyHash }) => keyHash.equals(hash)));
 
-  const refuseFrom = (allowed: number, count: typeof pair): void => {
-    if (!count || count.hits < allowed) return;
-    const retryAfterSeconds = Math.ceil((count.endsAt.getTime() - now.getTime()) / SECOND);
-    throw new ApiError('rate_limited', { retryAfterSeconds });
+  const refuseOneMore = (max: number, count: Count | undefined): void => {
+    if (count) refusePastLimit({ ...count, hits: count.hits + 1 }, { max, seconds: WINDOW_SECONDS }, now);
   };
   const isUnderAttack = (account?.hits ?? 0) >= UNDER_ATTACK_FROM;
-  refuseFrom(isUnderAttack ? FOR_AN_ATTACKED_ACCOUNT : FOR_ONE_ACCOUNT, pair);
-  refuseFrom(FOR_ALL_ACCOUNTS, network);
+  refuseOneMore(isUnderAttack ? FOR_AN_ATTACKED_ACCOUNT : FOR_ONE_ACCOUNT, pair);
+  refuseOneMore(FOR_ALL_ACCOUNTS, network);
 }
 
 export async function countWrongGuess(db: Db, guesser: Guesser, now: Date): Promise<void> {

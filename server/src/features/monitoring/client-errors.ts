@@ -3,10 +3,9 @@ import type { Page } from '@tradesman/contract/api/paging';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
 import { withoutPersonalData } from '@tradesman/contract/rules/error-reports';
 import { sql } from 'kysely';
-import * as z from 'zod';
 import type { Context } from '../../context';
 import { sha256 } from '../../http/access';
-import { readCursor, toPage } from '../../http/paging';
+import { pageBySeq } from '../../http/page-by-seq';
 import type { Call } from '../../http/route';
 
 const MAX_DISTINCT_ERRORS = 1000;
@@ -28,21 +27,11 @@ export async function recordError({ db, body, now }: Call<typeof monitoringApi.r
     .execute();
 }
 
-export async function listErrors({
+export function listErrors({
   db,
   query,
 }: Call<typeof monitoringApi.listErrors>): Promise<Page<ClientError>> {
-  const rows = await db
-    .selectFrom('clientErrors')
-    .selectAll()
-    .where('seq', '<', readCursor(query.cursor, z.int()) ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('seq', 'desc')
-    .limit(query.limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    query.limit,
-    (row) => row.seq,
+  return pageBySeq(db.selectFrom('clientErrors').selectAll(), 'desc', query,
     (row) => ({
       ...row.report,
       id: row.fingerprint.toString('hex'),

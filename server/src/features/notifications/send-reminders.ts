@@ -2,16 +2,15 @@ import type { BookingStatus } from '@tradesman/contract/rules/booking-status';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Trx } from '../../db/schema';
+import { inBatches } from '../../jobs/in-batches';
 import { notify, type Notice } from './notify';
 import { dueReminder } from './reminder-times';
 import { wordReminder, type RemindedBooking } from './word-reminder';
 
-const BATCH = 500;
+const BATCH_SIZE = 500;
 
-export async function sendReminders({ db }: Context, now: Date): Promise<void> {
-  for (let taken = BATCH; taken === BATCH;) {
-    taken = await db.transaction().execute((trx) => remindBatch(trx, now));
-  }
+export function sendReminders({ db }: Context, now: Date): Promise<void> {
+  return inBatches(BATCH_SIZE, () => db.transaction().execute((trx) => remindBatch(trx, now)));
 }
 
 // The row lock keeps other servers off these bookings, and makes a cancellation or a move wait its turn.
@@ -21,7 +20,7 @@ async function remindBatch(trx: Trx, now: Date): Promise<number> {
       select id, status, service_name, slot_start, timezone,
              case when status = 'requested' then tradesperson_id else customer_id end as user_id
       from bookings where next_reminder_at <= ${now}
-      order by next_reminder_at limit ${BATCH} for no key update skip locked
+      order by next_reminder_at limit ${BATCH_SIZE} for no key update skip locked
     )
     select due.*, u.language, u.notifications_on from due join users u on u.id = due.user_id`.execute(trx);
   if (rows.length === 0) return 0;

@@ -1,14 +1,18 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import type { Trx } from '../../db/schema';
+import { inBatches } from '../../jobs/in-batches';
 import { notify } from '../notifications/notify';
 import { qualificationNotice } from './qualification-news';
 
 const BATCH_SIZE = 250;
 
 /** Tells owners of a coming lapse, and then of the lapse. After downtime, only the later of the two goes out. */
-export async function announceLapses({ db }: Context, now: Date): Promise<void> {
-  for (let claimed = BATCH_SIZE; claimed === BATCH_SIZE;) {
-    claimed = await db.transaction().execute(async (trx) => {
+export function announceLapses({ db }: Context, now: Date): Promise<void> {
+  return inBatches(BATCH_SIZE, () => db.transaction().execute((trx) => announceBatch(trx, now)));
+}
+
+async function announceBatch(trx: Trx, now: Date): Promise<number> {
       const due = await trx
         .updateTable('qualifications')
         .from('users')
@@ -25,14 +29,11 @@ export async function announceLapses({ db }: Context, now: Date): Promise<void> 
           'rejectionReason',
           'lapsesAt',
           'language',
-          'deletionRequestedAt',
         ])
         .execute();
       const notices = due
-        .filter((row) => !row.rejectionReason && !row.deletionRequestedAt)
+        .filter((row) => !row.rejectionReason)
         .map((row) => qualificationNotice(row.lapsesAt > now ? 'lapsing' : 'lapsed', row));
       await notify(trx, notices, now);
       return due.length;
-    });
-  }
 }

@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, shift } from '@tradesman/contract/rules/durations';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../../context';
+import { inBatches } from '../../../jobs/in-batches';
 
 export const SEND_ALERTS = 'send_alerts';
 export const READ_RECEIPTS = 'read_receipts';
@@ -14,7 +15,7 @@ export const TIME_TO_ACKNOWLEDGE = MINUTE;
 
 // The most that Expo takes in one request.
 const ALERTS_PER_JOB = 100;
-const ALERTS_PER_STATEMENT = 2000;
+const BATCH_SIZE = 2000;
 const ROUND = 5 * MINUTE;
 // Expo forgets a receipt after 24 hours, and by then an alert is no longer news.
 const MAX_ROUNDS = (23 * HOUR) / ROUND;
@@ -37,12 +38,12 @@ export function queueAlerts(task: string, source: RawBuilder<unknown>): RawBuild
 }
 
 /** Queues what was held back, what a long outage or a killed server left behind, and receipts that are ready. */
-export async function queueDueAlerts({ db }: Context, now: Date): Promise<void> {
-  for (let taken = ALERTS_PER_STATEMENT; taken === ALERTS_PER_STATEMENT;) {
+export function queueDueAlerts({ db }: Context, now: Date): Promise<void> {
+  return inBatches(BATCH_SIZE, async () => {
     const { rows } = await sql<{ taken: number }>`
       with due as (
         select id, rounds from alerts where due_at <= ${now}
-        order by due_at limit ${ALERTS_PER_STATEMENT} for update skip locked
+        order by due_at limit ${BATCH_SIZE} for update skip locked
       ), given_up as (
         delete from alerts where id = any(array(select id from due where rounds >= ${MAX_ROUNDS}))
       ), kept as (
@@ -53,6 +54,6 @@ export async function queueDueAlerts({ db }: Context, now: Date): Promise<void> 
       select (select count(*) from due) as taken,
         ${queueAlerts(SEND_ALERTS, sql`kept where ticket_id is null`)} as sends,
         ${queueAlerts(READ_RECEIPTS, sql`kept where ticket_id is not null`)} as receipts`.execute(db);
-    taken = rows[0]?.taken ?? 0;
-  }
+    return rows[0]?.taken ?? 0;
+  });
 }
