@@ -53,7 +53,7 @@ export async function applyTransition(
   }
   const notices = changed.flatMap((booking) =>
     told
-      .filter((role) => booking[role].id !== by && !booking[role].deleted)
+      .filter((role) => booking[role].id !== by)
       .map((role) => bookingNotice(booking, role, statusNews(booking))),
   );
   await notify(trx, notices, now);

@@ -2,8 +2,9 @@ import type { NotificationKind } from '@tradesman/contract/api/notifications';
 import type { Role } from '@tradesman/contract/rules/roles';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import type { Translated } from '@tradesman/contract/text/language';
+import type { Trx } from '../../db/schema';
 import { sayWhen } from '../../time/say-when';
-import type { Notice } from '../notifications/notify';
+import { notify, type Notice } from '../notifications/notify';
 import type { StoredBooking } from './read-bookings';
 
 interface Facts {
@@ -19,7 +20,7 @@ export interface News {
   wording: Translated<[title: string, body: (facts: Facts) => string]>;
 }
 
-const UNNAMED: Translated<Record<Role | 'job', string>> = {
+const WITHOUT_NAMES: Translated<Record<Role | 'job', string>> = {
   en: { customer: 'The customer', tradesperson: 'The tradesperson', job: 'the job' },
   fr: { customer: 'Le client', tradesperson: 'L’artisan', job: 'l’intervention' },
 };
@@ -34,7 +35,7 @@ export function bookingNotice(booking: StoredBooking, recipient: Role, { kind, w
   const { id: userId, language } = booking[recipient];
   const other = otherParty(recipient);
   const [title, say] = wording[language];
-  const unnamed = UNNAMED[language];
+  const unnamed = WITHOUT_NAMES[language];
   const when = sayWhen(booking.slotStart, booking.timezone, language);
   return {
     userId,
@@ -48,4 +49,14 @@ export function bookingNotice(booking: StoredBooking, recipient: Role, { kind, w
     }),
     plainBody: say({ who: unnamed[other], job: unnamed.job, when }),
   };
+}
+
+export function tellParty(
+  trx: Trx,
+  booking: StoredBooking,
+  recipient: Role,
+  news: News,
+  now: Date,
+): Promise<void> {
+  return notify(trx, [bookingNotice(booking, recipient, news)], now);
 }

@@ -5,7 +5,7 @@ import { changeStatus } from './change-status';
 import { expireRequests } from './expire-requests';
 import { listBookings } from './list-bookings';
 import { listUsedTradespeople } from './list-used-tradespeople';
-import { personalBookings } from './personal-data';
+import { personalData } from './personal-data';
 import { readOwnBooking } from './read-bookings';
 import { requestBooking } from './request-booking';
 import { showBooking } from './show-booking';
@@ -21,5 +21,5 @@ export const bookings: Feature = {
     route(bookingsApi.usedTradespeople, listUsedTradespeople),
   ],
   everyMinute: [expireRequests],
-  personalData: { bookings: personalBookings },
+  personalData,
 };

@@ -5,8 +5,8 @@ import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError, invalidField } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { changeOwnBooking } from '../bookings/change-own-booking';
-import { announceMessage } from './announce-message';
 import { conversationIsOpen, toMessage } from './conversation';
+import { announceMessage } from './message-news';
 
 // The same for every cause, so that it does not reveal a block.
 const CLOSED: Translated = {

@@ -5,7 +5,7 @@ import type { Call } from '../../http/route';
 import { lockDiaries } from '../availability/diary-lock';
 import { setReviewHidden } from '../reviews/set-review-hidden';
 import { recordAction } from './action-log';
-import { tellDecision } from './tell-decision';
+import { tellDecision } from './decision-news';
 
 const ONES_OWN: Translated = {
   en: 'Another operator must judge a review that you wrote or received.',

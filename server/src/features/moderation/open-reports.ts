@@ -6,8 +6,8 @@ import { ApiError } from '../../http/api-error';
 import { pageBySeq } from '../../http/page-by-seq';
 import type { Call } from '../../http/route';
 import { recordAction } from './action-log';
+import { tellDecision } from './decision-news';
 import { accountIn, showAccount } from './moderated-account';
-import { tellDecision } from './tell-decision';
 
 const NOT_OPEN: Translated = {
   en: 'This report is no longer open.',

@@ -6,7 +6,7 @@ import { lockDiaries } from '../availability/diary-lock';
 import { cancelActiveBookings } from '../bookings/cancel-active-bookings';
 import { refreshListings } from '../search/refresh-listings';
 import { recordAction } from './action-log';
-import { tellDecision } from './tell-decision';
+import { tellDecision } from './decision-news';
 
 // Otherwise one operator could lock out all the others.
 const IS_OPERATOR: Translated = {

@@ -27,19 +27,14 @@ export async function recordError({ db, body, now }: Call<typeof monitoringApi.r
     .execute();
 }
 
-export function listErrors({
-  db,
-  query,
-}: Call<typeof monitoringApi.listErrors>): Promise<Page<ClientError>> {
-  return pageBySeq(db.selectFrom('clientErrors').selectAll(), 'desc', query,
-    (row) => ({
-      ...row.report,
-      id: row.fingerprint.toString('hex'),
-      count: row.count,
-      firstSeenAt: row.firstSeenAt.toISOString(),
-      lastSeenAt: row.lastSeenAt.toISOString(),
-    }),
-  );
+export function listErrors({ db, query }: Call<typeof monitoringApi.listErrors>): Promise<Page<ClientError>> {
+  return pageBySeq(db.selectFrom('clientErrors').selectAll(), 'desc', query, (row) => ({
+    ...row.report,
+    id: row.fingerprint.toString('hex'),
+    count: row.count,
+    firstSeenAt: row.firstSeenAt.toISOString(),
+    lastSeenAt: row.lastSeenAt.toISOString(),
+  }));
 }
 
 export async function forgetOldErrors({ db }: Context, now: Date): Promise<void> {

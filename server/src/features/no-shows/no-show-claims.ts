@@ -6,12 +6,11 @@ import type { Role } from '@tradesman/contract/rules/roles';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { bookingNotice, type News } from '../bookings/booking-notice';
+import { tellParty, type News } from '../bookings/booking-notice';
 import { changeOwnBooking } from '../bookings/change-own-booking';
 import type { StoredBooking } from '../bookings/read-bookings';
 import { showBooking } from '../bookings/show-booking';
 import { updateBooking } from '../bookings/update-booking';
-import { notify } from '../notifications/notify';
 import { CLAIMED, DISPUTED, WITHDRAWN } from './no-show-wording';
 
 type NoShowCall = Call<typeof noShowsApi.claim>;
@@ -63,7 +62,7 @@ function changeClaim(call: NoShowCall, { isAllowed, claim, wording }: Step): Pro
   return changeOwnBooking(call, async (trx, booking) => {
     if (!isAllowed(booking)) throw new ApiError('wrong_status');
     const changed = await updateBooking(trx, booking.id, claim, now);
-    await notify(trx, [bookingNotice(changed, otherParty(caller.role), { kind: 'no_show', wording })], now);
+    await tellParty(trx, changed, otherParty(caller.role), { kind: 'no_show', wording }, now);
     return showBooking(changed, caller.role, now);
   });
 }

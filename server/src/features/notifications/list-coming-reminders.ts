@@ -1,8 +1,8 @@
 import type { ComingReminder, notificationsApi } from '@tradesman/contract/api/notifications';
 import { sql } from 'kysely';
 import type { Call } from '../../http/route';
+import { reminderNotice, type RemindedBooking } from './reminder-news';
 import { remindersBefore } from './reminder-times';
-import { wordReminder, type RemindedBooking } from './word-reminder';
 
 // iOS keeps only this many scheduled notifications.
 const MAX_ON_DEVICE = 64;
@@ -25,7 +25,7 @@ export async function listComingReminders({
     remindersBefore(booking.slotStart)
       .filter(({ at }) => at > now)
       .map((reminder): ComingReminder => {
-        const { title, body, bookingId, kind, onceKey } = wordReminder(booking, reminder);
+        const { title, body, bookingId, kind, onceKey } = reminderNotice(booking, reminder);
         const data = { bookingId, kind, notificationId: null, alertKey: onceKey };
         return { at: reminder.at.toISOString(), message: { title, body, data } };
       }),

@@ -25,7 +25,7 @@ export interface Notice extends Wording {
 
 /**
  * Writes to the inboxes and queues a push for each registered phone, or else a mail. Once the transaction commits,
- * open streams hear of it. All in one statement, since every booking waits for it.
+ * open streams hear of it. Deleted accounts are passed over. All in one statement, since every booking waits for it.
  */
 export async function notify(trx: Trx, notices: Notice[], now: Date): Promise<void> {
   if (notices.length === 0) return;

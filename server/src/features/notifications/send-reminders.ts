@@ -4,8 +4,8 @@ import type { Context } from '../../context';
 import type { Trx } from '../../db/schema';
 import { inBatches } from '../../jobs/in-batches';
 import { notify, type Notice } from './notify';
+import { reminderNotice, type RemindedBooking } from './reminder-news';
 import { dueReminder } from './reminder-times';
-import { wordReminder, type RemindedBooking } from './word-reminder';
 
 const BATCH_SIZE = 500;
 
@@ -29,7 +29,7 @@ async function remindBatch(trx: Trx, now: Date): Promise<number> {
   const nextTimes: (Date | null)[] = [];
   for (const booking of rows) {
     const { kind, nextAt } = dueReminder(booking, now);
-    if (kind && booking.notificationsOn) notices.push(wordReminder(booking, { kind, at: now }));
+    if (kind && booking.notificationsOn) notices.push(reminderNotice(booking, { kind, at: now }));
     nextTimes.push(nextAt ?? null);
   }
   await sql`

@@ -5,13 +5,12 @@ import type { Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../db/schema';
 import { ApiError, notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { bookingNotice } from '../bookings/booking-notice';
+import { tellParty } from '../bookings/booking-notice';
 import { changeOwnBooking } from '../bookings/change-own-booking';
 import type { StoredBooking, StoredProposal } from '../bookings/read-bookings';
 import { showBooking } from '../bookings/show-booking';
 import { updateBooking } from '../bookings/update-booking';
 import { NO_CLAIM } from '../no-shows/no-show-claims';
-import { notify } from '../notifications/notify';
 import { firstReminderAt } from '../notifications/reminder-times';
 import { refreshListings } from '../search/refresh-listings';
 import { checkTerms } from './check-terms';
@@ -45,11 +44,7 @@ export function answerProposal(call: Call<typeof proposalsApi.answer>): Promise<
       body.status === 'accepted'
         ? await accept(trx, booking, proposal, now)
         : await updateBooking(trx, booking.id, {}, now);
-    await notify(
-      trx,
-      [bookingNotice(booking, proposal.proposer, proposalNews(body.status, proposal, booking))],
-      now,
-    );
+    await tellParty(trx, booking, proposal.proposer, proposalNews(body.status, proposal, booking), now);
     return showBooking(answered, caller.role, now);
   });
 }

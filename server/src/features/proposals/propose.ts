@@ -5,10 +5,9 @@ import { otherParty } from '@tradesman/contract/rules/transitions';
 import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError, invalidField } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { bookingNotice } from '../bookings/booking-notice';
+import { tellParty } from '../bookings/booking-notice';
 import { changeOwnBooking } from '../bookings/change-own-booking';
 import type { StoredProposal } from '../bookings/read-bookings';
-import { notify } from '../notifications/notify';
 import { checkTerms } from './check-terms';
 import { proposalNews } from './proposal-news';
 import { showProposal } from './show-proposal';
@@ -49,11 +48,7 @@ export function propose(call: Call<typeof proposalsApi.propose>): Promise<Propos
       .insertInto('proposals')
       .values({ ...proposal, bookingId: booking.id, slotStart: newStart, updatedAt: now })
       .execute();
-    await notify(
-      trx,
-      [bookingNotice(booking, otherParty(caller.role), proposalNews('proposed', proposal, booking))],
-      now,
-    );
+    await tellParty(trx, booking, otherParty(caller.role), proposalNews('proposed', proposal, booking), now);
     return showProposal(proposal, booking);
   });
 }

@@ -13,27 +13,21 @@ export function announceLapses({ db }: Context, now: Date): Promise<void> {
 }
 
 async function announceBatch(trx: Trx, now: Date): Promise<number> {
-      const due = await trx
-        .updateTable('qualifications')
-        .from('users')
-        .set({ nextNoticeAt: sql`case when lapses_at > ${now} then lapses_at end` })
-        .whereRef('users.id', '=', 'tradespersonId')
-        .where(
-          sql<boolean>`qualifications.id = any(array(
+  const due = await trx
+    .updateTable('qualifications')
+    .from('users')
+    .set({ nextNoticeAt: sql`case when lapses_at > ${now} then lapses_at end` })
+    .whereRef('users.id', '=', 'tradespersonId')
+    .where(
+      sql<boolean>`qualifications.id = any(array(
             select id from qualifications where next_notice_at <= ${now}
             limit ${sql.lit(BATCH_SIZE)} for update skip locked))`,
-        )
-        .returning([
-          'tradespersonId',
-          'title',
-          'rejectionReason',
-          'lapsesAt',
-          'language',
-        ])
-        .execute();
-      const notices = due
-        .filter((row) => !row.rejectionReason)
-        .map((row) => qualificationNotice(row.lapsesAt > now ? 'lapsing' : 'lapsed', row));
-      await notify(trx, notices, now);
-      return due.length;
+    )
+    .returning(['tradespersonId', 'title', 'rejectionReason', 'lapsesAt', 'language'])
+    .execute();
+  const notices = due
+    .filter((row) => !row.rejectionReason)
+    .map((row) => qualificationNotice(row.lapsesAt > now ? 'lapsing' : 'lapsed', row));
+  await notify(trx, notices, now);
+  return due.length;
 }

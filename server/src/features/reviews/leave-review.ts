@@ -4,9 +4,9 @@ import { whyNotReviewable } from '@tradesman/contract/rules/reviews';
 import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { bookingNotice } from '../bookings/booking-notice';
+import { tellParty } from '../bookings/booking-notice';
 import { changeOwnBooking } from '../bookings/change-own-booking';
-import { notify } from '../notifications/notify';
+import { updateBooking } from '../bookings/update-booking';
 import { recountRatings } from './recount-ratings';
 import { REVIEWED } from './review-news';
 import { showReview } from './show-review';
@@ -31,13 +31,9 @@ export function leaveReview({ db, caller, body, now, language }: Call<Create>): 
       .values({ ...job, serviceName: booking.serviceName, stars: body.stars, comment, createdAt: now })
       .returningAll()
       .executeTakeFirstOrThrow();
-    await trx
-      .updateTable('bookings')
-      .set({ reviewed: true, updatedAt: now })
-      .where('id', '=', booking.id)
-      .execute();
+    await updateBooking(trx, booking.id, { reviewed: true }, now);
     await recountRatings(trx, [booking.tradespersonId], now);
-    await notify(trx, [bookingNotice(booking, 'tradesperson', REVIEWED)], now);
+    await tellParty(trx, booking, 'tradesperson', REVIEWED, now);
     return { ...job, ...showReview({ ...review, customerName: booking.customer.displayName }, language) };
   });
 }

@@ -1,9 +1,8 @@
 import type { reviewsApi } from '@tradesman/contract/api/reviews';
 import { notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { bookingNotice } from '../bookings/booking-notice';
+import { tellParty } from '../bookings/booking-notice';
 import { readOwnBooking } from '../bookings/read-bookings';
-import { notify } from '../notifications/notify';
 import { REPLIED } from './review-news';
 
 export function replyToReview({
@@ -26,7 +25,6 @@ export function replyToReview({
 
     await review.set({ firstRepliedAt: now }).execute();
     const booking = await readOwnBooking(trx, bookingId, caller);
-    if (!booking.blocked && !booking.customer.deleted)
-      await notify(trx, [bookingNotice(booking, 'customer', REPLIED)], now);
+    if (!booking.blocked) await tellParty(trx, booking, 'customer', REPLIED, now);
   });
 }

@@ -2,7 +2,7 @@ import { reviewsApi } from '@tradesman/contract/api/reviews';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
 import { leaveReview } from './leave-review';
-import { personalReviews, personalStarCounts } from './personal-data';
+import { personalData } from './personal-data';
 import { listReviews, readBookingReview, readSpread } from './read-reviews';
 import { replyToReview } from './reply-to-review';
 
@@ -14,5 +14,5 @@ export const reviews: Feature = {
     route(reviewsApi.spread, readSpread),
     route(reviewsApi.reply, replyToReview),
   ],
-  personalData: { reviews: personalReviews, starCounts: personalStarCounts },
+  personalData,
 };

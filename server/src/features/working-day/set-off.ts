@@ -3,11 +3,10 @@ import type { workingDayApi } from '@tradesman/contract/api/working-day';
 import { isAwaited } from '@tradesman/contract/rules/working-day';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { bookingNotice } from '../bookings/booking-notice';
+import { tellParty } from '../bookings/booking-notice';
 import { changeOwnBooking } from '../bookings/change-own-booking';
 import { showBooking } from '../bookings/show-booking';
 import { updateBooking } from '../bookings/update-booking';
-import { notify } from '../notifications/notify';
 import { NOT_AWAITED, ON_MY_WAY } from './arrival-news';
 
 export function setOff(call: Call<typeof workingDayApi.setOff>): Promise<Booking> {
@@ -17,7 +16,7 @@ export function setOff(call: Call<typeof workingDayApi.setOff>): Promise<Booking
     if (booking.setOffAt) return showBooking(booking, caller.role, now);
 
     const changed = await updateBooking(trx, booking.id, { setOffAt: now }, now);
-    await notify(trx, [bookingNotice(changed, 'customer', ON_MY_WAY)], now);
+    await tellParty(trx, changed, 'customer', ON_MY_WAY, now);
     return showBooking(changed, caller.role, now);
   });
 }

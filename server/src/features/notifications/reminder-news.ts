@@ -32,7 +32,7 @@ const WORDS: Translated<Words> = {
   },
 };
 
-export function wordReminder(booking: RemindedBooking, { kind, at }: Reminder): Required<Notice> {
+export function reminderNotice(booking: RemindedBooking, { kind, at }: Reminder): Required<Notice> {
   const { id, serviceName, slotStart, timezone, userId, language } = booking;
   const words = WORDS[language];
   const say = kind === 'request_reminder' ? words.request : words.appointment;
