@@ -15,8 +15,14 @@ export function useWatchConnection(): void {
   }, []);
 }
 
-const subscribe = (onChange: () => void): (() => void) => onlineManager.subscribe(onChange);
+const watchOnline = (onChange: () => void): (() => void) => onlineManager.subscribe(onChange);
 
 export function useOnline(): boolean {
-  return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
+  return useSyncExternalStore(watchOnline, () => onlineManager.isOnline());
+}
+
+const watchFocus = (onChange: () => void): (() => void) => focusManager.subscribe(onChange);
+
+export function useAppInFront(): boolean {
+  return useSyncExternalStore(watchFocus, () => focusManager.isFocused());
 }

@@ -7,7 +7,7 @@ const MAX_WAITING = 10;
 const MAX_PER_RUN = 20;
 
 /** Reports wait on the device, since a fault may end the app, or come offline or before sign-in. Neither step fails. */
-export interface ErrorOutbox {
+interface ErrorOutbox {
   keep: (report: ErrorReport) => Promise<void>;
   send: (api: Api) => Promise<void>;
 }

@@ -4,7 +4,7 @@ import type { ImageSource } from 'expo-image';
 import { useMemo } from 'react';
 import { useDevice } from '../device/device';
 import { useAccount, useSession } from './session';
-import { KEPT_OFFLINE, SHOWS_OWN_ERRORS, useRead, useSend, type Sender } from './use-endpoint';
+import { KEPT_OFFLINE, useRead } from './use-endpoint';
 
 /** For profile photos and past work, which need no token. */
 export function usePublicPhoto(url: string | null | undefined, size: PhotoSize): ImageSource | null {
@@ -38,19 +38,6 @@ export function useUploadPhoto(): Upload {
   };
 }
 
-export function useSetProfilePhoto(): Sender<typeof photosApi.setProfilePhoto> {
-  const { updateUser } = useSession();
-  return useSend(photosApi.setProfilePhoto, { ...SHOWS_OWN_ERRORS, onSuccess: (user) => updateUser(user) });
-}
-
 export function usePastWork(tradespersonId: string): UseQueryResult<PastWork> {
   return useRead(photosApi.pastWork, { params: { id: tradespersonId } }, KEPT_OFFLINE);
-}
-
-export function useAddPastWork(): Sender<typeof photosApi.addPastWork> {
-  return useSend(photosApi.addPastWork, SHOWS_OWN_ERRORS);
-}
-
-export function useRemovePastWork(): Sender<typeof photosApi.removePastWork> {
-  return useSend(photosApi.removePastWork, SHOWS_OWN_ERRORS);
 }

@@ -1,15 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { reviewsApi, type Review } from '@tradesman/contract/api/reviews';
-import {
-  KEPT_OFFLINE,
-  SHOWS_OWN_ERRORS,
-  usePages,
-  useRead,
-  useSend,
-  type Pages,
-  type Sender,
-} from './use-endpoint';
+import { KEPT_OFFLINE, usePages, useRead, type Pages } from './use-endpoint';
 
 export function useReviews(tradespersonId: string): Pages<Review> {
   return usePages(reviewsApi.list, { params: { id: tradespersonId }, query: {} }, KEPT_OFFLINE);
@@ -21,12 +13,4 @@ export function useStarSpread(tradespersonId: string): UseQueryResult<{ counts: 
 
 export function useBookingReview({ id, reviewed }: Booking): UseQueryResult<{ review: Review | null }> {
   return useRead(reviewsApi.ofBooking, { params: { id } }, { ...KEPT_OFFLINE, enabled: reviewed });
-}
-
-export function useLeaveReview(): Sender<typeof reviewsApi.create> {
-  return useSend(reviewsApi.create, SHOWS_OWN_ERRORS);
-}
-
-export function useReply(): Sender<typeof reviewsApi.reply> {
-  return useSend(reviewsApi.reply, SHOWS_OWN_ERRORS);
 }

@@ -1,7 +1,9 @@
 import { authApi } from '@tradesman/contract/api/auth';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession, useUser } from '../../data/session';
+import { useUserChange } from '../../data/account';
+import { useUser } from '../../data/session';
+import { SHOWS_OWN_ERRORS } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { goBack } from '../../ui/go-back';
 import { Text } from '../../ui/text';
@@ -11,10 +13,10 @@ import { EmailField, PasswordField } from './identity-fields';
 
 export function ChangeEmailScreen(): ReactNode {
   const { t } = useTranslation('account');
-  const { api, updateUser } = useSession();
+  const change = useUserChange(authApi.changeEmail, SHOWS_OWN_ERRORS);
   const form = useSchemaForm(authApi.changeEmail.body, { email: useUser().email, currentPassword: '' });
   const submit = form.submitTo(async (body) => {
-    updateUser(await api(authApi.changeEmail, { body }));
+    await change.mutateAsync({ body });
     showToast('success', t('saved'));
     goBack();
   });

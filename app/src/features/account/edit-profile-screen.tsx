@@ -1,8 +1,8 @@
 import { accountApi } from '@tradesman/contract/api/account';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../data/session';
-import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
+import { useUserChange } from '../../data/account';
+import { SHOWS_OWN_ERRORS } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { goBack } from '../../ui/go-back';
 import { showToast } from '../../ui/toast';
@@ -13,7 +13,7 @@ import { FormScreen } from './form-screen';
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation('account');
   const form = useSchemaForm(contactSchema, useStoredContact());
-  const update = useSend(accountApi.update, { ...SHOWS_OWN_ERRORS, onSuccess: useSession().updateUser });
+  const update = useUserChange(accountApi.update, SHOWS_OWN_ERRORS);
   const submit = form.submitTo(async (body) => {
     await update.mutateAsync({ body });
     showToast('success', t('saved'));

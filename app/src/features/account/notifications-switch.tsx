@@ -2,19 +2,16 @@ import { accountApi } from '@tradesman/contract/api/account';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUserChange } from '../../data/account';
 import { useOnline } from '../../data/connection';
-import { useSession, useUser } from '../../data/session';
-import { useSend } from '../../data/use-endpoint';
+import { useUser } from '../../data/session';
 import { SwitchRow } from '../../ui/switch-row';
 
 export function NotificationsSwitch(): ReactNode {
   const { t } = useTranslation('account');
   const user = useUser();
-  const update = useSend(accountApi.update, {
-    onSuccess: useSession().updateUser,
-    // Quick taps reach the server one after another, so the last one wins.
-    scope: { id: 'notificationsOn' },
-  });
+  // Quick taps reach the server one after another, so the last one wins.
+  const update = useUserChange(accountApi.update, { scope: { id: 'notificationsOn' } });
   return (
     <SwitchRow
       icon={Bell}

@@ -2,7 +2,7 @@ import { accountApi } from '@tradesman/contract/api/account';
 import { savedAddressesApi } from '@tradesman/contract/api/saved-addresses';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../data/session';
+import { useUserChange } from '../../data/account';
 import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { goBack } from '../../ui/go-back';
@@ -22,7 +22,7 @@ export function ProfileSetupScreen(): ReactNode {
     accessNotes: '',
     isDefault: true,
   });
-  const update = useSend(accountApi.update, { ...SHOWS_OWN_ERRORS, onSuccess: useSession().updateUser });
+  const update = useUserChange(accountApi.update, SHOWS_OWN_ERRORS);
   const addAddress = useSend(savedAddressesApi.add, SHOWS_OWN_ERRORS);
   const submit = form.submitTo(async ({ displayName, phone, region, place, ...details }) => {
     await update.mutateAsync({ body: { displayName, phone, region } });

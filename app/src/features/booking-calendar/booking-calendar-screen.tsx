@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooking } from '../../data/bookings';
 import { useSavedAddresses } from '../../data/saved-addresses';
-import { useSearchPoint } from '../../data/search-point';
 import { useTradesperson } from '../../data/tradespeople';
 import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
+import { useSearchPoint } from '../search/use-search-point';
 import { BookingForm } from './booking-form';
 import { firstValues } from './booking-values';
 

@@ -1,8 +1,9 @@
-import type { BlockedPerson } from '@tradesman/contract/api/blocks';
+import { blocksApi, type BlockedPerson } from '@tradesman/contract/api/blocks';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlockedPeople, useUnblock } from '../../data/moderation';
+import { useBlockedPeople } from '../../data/moderation';
+import { useSend } from '../../data/use-endpoint';
 import { useFormats } from '../../text/formats';
 import { onDeviceClock } from '../../text/local-time';
 import { Button } from '../../ui/button';
@@ -27,7 +28,7 @@ export function BlockedPeopleScreen(): ReactNode {
 
 function BlockedCard({ person }: { person: BlockedPerson }): ReactNode {
   const { t } = useTranslation('moderation');
-  const unblock = useUnblock();
+  const unblock = useSend(blocksApi.unblock);
   const date = useFormats().dateWithYear(onDeviceClock(person.blockedAt));
   return (
     <Card divided>

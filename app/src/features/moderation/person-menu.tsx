@@ -1,10 +1,12 @@
+import { blocksApi } from '@tradesman/contract/api/blocks';
 import Ban from 'lucide-react-native/icons/ban';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlock, useHasBlocked, useUnblock } from '../../data/moderation';
+import { useHasBlocked } from '../../data/moderation';
 import { useUser } from '../../data/session';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { Card } from '../../ui/card';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { IconButton } from '../../ui/icon-button';
@@ -65,7 +67,7 @@ interface BlockProps {
 
 function BlockRow({ person, onBlock, onClose }: BlockProps & { onBlock: () => void }): ReactNode {
   const { t } = useTranslation('moderation');
-  const unblock = useUnblock();
+  const unblock = useSend(blocksApi.unblock);
   const blocked = useHasBlocked(person.id).data?.blocked;
   if (!blocked) return <ListRow danger icon={Ban} title={t('block.action')} onPress={onBlock} />;
 
@@ -85,7 +87,7 @@ function BlockRow({ person, onBlock, onClose }: BlockProps & { onBlock: () => vo
 
 function BlockSheet({ person, onClose }: BlockProps): ReactNode {
   const { t } = useTranslation('moderation');
-  const block = useBlock();
+  const block = useSend(blocksApi.block, SHOWS_OWN_ERRORS);
 
   function onSuccess(): void {
     onClose();

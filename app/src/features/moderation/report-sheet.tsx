@@ -1,7 +1,7 @@
-import { complaint, REPORT_REASONS, type ReportTarget } from '@tradesman/contract/api/reports';
+import { complaint, REPORT_REASONS, reportsApi, type ReportTarget } from '@tradesman/contract/api/reports';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReport } from '../../data/moderation';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { FormRadioGroup, FormTextField } from '../../ui/form-fields';
 import { showToast } from '../../ui/toast';
@@ -9,7 +9,7 @@ import { SaveSheet } from '../editing/save-sheet';
 
 export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose: () => void }): ReactNode {
   const { t } = useTranslation('moderation');
-  const report = useReport();
+  const report = useSend(reportsApi.create, SHOWS_OWN_ERRORS);
   const { control, formState, submitTo } = useSchemaForm(complaint, { note: '' });
   const send = submitTo(async (body) => {
     await report.mutateAsync({ body: { ...target, ...body } });

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAlertPermission } from '../../data/notifications';
 import { useUser } from '../../data/session';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Stack } from '../../ui/stack';
+import { useAlertPermission } from './use-alert-permission';
 
 /** Says why this device does not alert, where the user can change that from here. */
 export function AlertsNotice(): ReactNode {

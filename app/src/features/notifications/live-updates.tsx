@@ -1,7 +1,6 @@
 import { notificationsApi, type PushMessage } from '@tradesman/contract/api/notifications';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { usePushChannel } from '../../data/notifications';
 import { useAccount, useSession } from '../../data/session';
 import { useReadyForOffline } from '../../data/use-ready-for-offline';
 import { useDevice } from '../../device/device';
@@ -9,6 +8,7 @@ import { showToast } from '../../ui/toast';
 import { LocalAlerts } from './local-alerts';
 import { pathOfNews } from './path-of-news';
 import { useAlertsWhileClosed } from './use-alerts-while-closed';
+import { usePushChannel } from './use-push-channel';
 
 /** Mounted once for each sign-in: it keeps the screens current, raises alerts, and follows a tap on one. */
 export function LiveUpdates(): null {
@@ -30,6 +30,7 @@ export function LiveUpdates(): null {
   usePushChannel((message) => void alertTo(message).catch(() => {}));
   useAlertsWhileClosed(localAlerts);
   useReadyForOffline();
+
   useEffect(() => alerts.onTap(open), [alerts]);
   return null;
 }

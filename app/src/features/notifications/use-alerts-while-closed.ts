@@ -1,10 +1,11 @@
 import { notificationsApi } from '@tradesman/contract/api/notifications';
 import { useEffect, useEffectEvent } from 'react';
 import { useOnline } from '../../data/connection';
-import { useAlertPermission, useComingReminders } from '../../data/notifications';
+import { useComingReminders } from '../../data/notifications';
 import { useAccount, useSession } from '../../data/session';
 import { useDevice } from '../../device/device';
 import type { LocalAlerts } from './local-alerts';
+import { useAlertPermission } from './use-alert-permission';
 
 const ASKED_KEY = 'askedForAlerts';
 

@@ -1,8 +1,9 @@
-import { MAX_PAST_WORK_PHOTOS } from '@tradesman/contract/api/photos';
+import { MAX_PAST_WORK_PHOTOS, photosApi } from '@tradesman/contract/api/photos';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAddPastWork, usePastWork, useRemovePastWork } from '../../data/photos';
+import { usePastWork } from '../../data/photos';
 import { useUser } from '../../data/session';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { Loaded } from '../../ui/loaded';
 import { Section } from '../../ui/section';
 import { Skeleton } from '../../ui/skeleton';
@@ -12,8 +13,8 @@ import { RemovePhotoSheet } from './remove-photo-sheet';
 export function PastWorkEditor(): ReactNode {
   const { t } = useTranslation('photos');
   const pastWork = usePastWork(useUser().id);
-  const addition = useAddPastWork();
-  const removal = useRemovePastWork();
+  const addition = useSend(photosApi.addPastWork, SHOWS_OWN_ERRORS);
+  const removal = useSend(photosApi.removePastWork, SHOWS_OWN_ERRORS);
   const [removingId, setRemovingId] = useState<string>();
   const close = (): void => setRemovingId(undefined);
 

@@ -1,8 +1,10 @@
+import { photosApi } from '@tradesman/contract/api/photos';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSetProfilePhoto } from '../../data/photos';
+import { useUserChange } from '../../data/account';
 import { useUser } from '../../data/session';
+import { SHOWS_OWN_ERRORS } from '../../data/use-endpoint';
 import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { Row } from '../../ui/row';
@@ -16,8 +18,8 @@ import { useUploads } from './use-uploads';
 export function ProfilePhotoField(): ReactNode {
   const { t } = useTranslation('photos');
   const { displayName, photoUrl } = useUser();
-  const change = useSetProfilePhoto();
-  const removal = useSetProfilePhoto();
+  const change = useUserChange(photosApi.setProfilePhoto, SHOWS_OWN_ERRORS);
+  const removal = useUserChange(photosApi.setProfilePhoto, SHOWS_OWN_ERRORS);
   const { uploads, add, retry, drop } = useUploads((url) => change.mutateAsync({ body: { photoUrl: url } }));
   const [upload] = uploads;
   const picker = usePhotoPicker(1, add);

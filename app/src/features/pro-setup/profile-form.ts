@@ -11,7 +11,7 @@ import { homeCell } from '@tradesman/contract/rules/home-cell';
 import { fault } from '@tradesman/contract/text/field-faults';
 import type { DefaultValues } from 'react-hook-form';
 import * as z from 'zod';
-import { useSession } from '../../data/session';
+import { useUserChange } from '../../data/account';
 import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useSchemaForm, type SchemaForm } from '../../data/use-schema-form';
 import { useDevice } from '../../device/device';
@@ -81,7 +81,7 @@ export function useProfileForm(
     active: true,
   };
   const form = useSchemaForm(profileForm, { ...useStoredContact(), ...(saved ? typedFrom(saved) : blank) });
-  const saveContact = useSend(accountApi.update, { ...SHOWS_OWN_ERRORS, onSuccess: useSession().updateUser });
+  const saveContact = useUserChange(accountApi.update, SHOWS_OWN_ERRORS);
   const saveProfile = useSend(tradespeopleApi.saveProfile, SHOWS_OWN_ERRORS);
 
   const submit = form.submitTo(async (checked) => {

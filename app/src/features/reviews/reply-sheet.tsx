@@ -1,7 +1,7 @@
 import { reviewsApi, type Review } from '@tradesman/contract/api/reviews';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReply } from '../../data/reviews';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
@@ -11,8 +11,8 @@ import { Notice } from '../../ui/notice';
 
 export function ReplySheet({ review, onClose }: { review: Review; onClose: () => void }): ReactNode {
   const { t } = useTranslation('reviews');
-  const reply = useReply();
-  const removal = useReply();
+  const reply = useSend(reviewsApi.reply, SHOWS_OWN_ERRORS);
+  const removal = useSend(reviewsApi.reply, SHOWS_OWN_ERRORS);
   const [removing, setRemoving] = useState(false);
   const { control, formState, submitTo } = useSchemaForm(reviewsApi.reply.body, { text: review.reply ?? '' });
   const params = { id: review.id };

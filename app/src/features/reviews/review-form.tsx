@@ -4,7 +4,7 @@ import { authorName } from '@tradesman/contract/rules/reviews';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
-import { useLeaveReview } from '../../data/reviews';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { dotted, useFormats } from '../../text/formats';
 import { Button } from '../../ui/button';
@@ -27,7 +27,7 @@ export function ReviewForm({ booking, onDone }: { booking: Booking; onDone: () =
   const { t } = useTranslation('reviews');
   const formats = useFormats();
   const online = useOnline();
-  const leaveReview = useLeaveReview();
+  const leaveReview = useSend(reviewsApi.create, SHOWS_OWN_ERRORS);
   const { control, formState, submitTo } = useSchemaForm(reviewsApi.create.body, {
     bookingId: booking.id,
     stars: 0,

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useSearchPoint } from '../../data/search-point';
 import { useDebounced } from '../../data/use-debounced';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
@@ -21,6 +20,7 @@ import { SearchBox } from './search-box';
 import { SetupOffer } from './setup-offer';
 import { SortButton } from './sort-button';
 import { TradeChips } from './trade-chips';
+import { useSearchPoint } from './use-search-point';
 
 const VIEWS = ['list', 'map'] as const;
 

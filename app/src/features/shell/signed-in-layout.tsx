@@ -1,11 +1,11 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { Redirect, router, Stack, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useKeepUserInStep } from '../../data/account';
 import { useCountUsage } from '../../data/monitoring';
 import { offlineCacheOf } from '../../data/offline-cache';
 import { createQueryClient } from '../../data/query-client';
 import { useAccount, useSession } from '../../data/session';
-import { useKeepUserInStep } from '../../data/use-keep-user-in-step';
 import { SuspensionFrame } from '../moderation/suspension-frame';
 import { LiveUpdates } from '../notifications/live-updates';
 

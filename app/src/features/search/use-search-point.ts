@@ -1,6 +1,6 @@
-import type { Address } from '../features/places/address';
-import { useSavedAddresses } from './saved-addresses';
-import { useStored } from './use-stored';
+import { useSavedAddresses } from '../../data/saved-addresses';
+import { useStored } from '../../data/use-stored';
+import type { Address } from '../places/address';
 
 interface SearchPoint {
   /** Undefined while it is being found out, and null if the user has yet to say. */
