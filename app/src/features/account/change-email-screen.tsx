@@ -8,7 +8,7 @@ import { useSchemaForm } from '../../data/use-schema-form';
 import { goBack } from '../../ui/go-back';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
-import { FormScreen } from './form-screen';
+import { FormScreen } from '../editing/form-screen';
 import { EmailField, PasswordField } from './identity-fields';
 
 export function ChangeEmailScreen(): ReactNode {

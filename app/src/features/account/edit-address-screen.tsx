@@ -8,9 +8,9 @@ import { useSchemaForm } from '../../data/use-schema-form';
 import { FormSwitchRow, FormTextField } from '../../ui/form-fields';
 import { goBack } from '../../ui/go-back';
 import { EditorLoader } from '../editing/editor-loader';
+import { FormScreen } from '../editing/form-screen';
 import { RemoveButton } from '../editing/remove-button';
 import { AddressFields, addressSchema } from './address-fields';
-import { FormScreen } from './form-screen';
 
 /** Edits the saved address that `id` names, or adds one. */
 export function EditAddressScreen(): ReactNode {

@@ -6,9 +6,9 @@ import { SHOWS_OWN_ERRORS } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { goBack } from '../../ui/go-back';
 import { showToast } from '../../ui/toast';
+import { FormScreen } from '../editing/form-screen';
 import { ProfilePhotoField } from '../photos/profile-photo-field';
 import { ContactFields, contactSchema, useStoredContact } from './contact-fields';
-import { FormScreen } from './form-screen';
 
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation('account');

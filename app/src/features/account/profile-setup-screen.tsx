@@ -7,9 +7,9 @@ import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { goBack } from '../../ui/go-back';
 import { Text } from '../../ui/text';
+import { FormScreen } from '../editing/form-screen';
 import { AddressFields, addressSchema } from './address-fields';
 import { ContactFields, contactSchema, useStoredContact } from './contact-fields';
-import { FormScreen } from './form-screen';
 
 const schema = contactSchema.extend(addressSchema.partial({ place: true }).shape);
 

@@ -8,8 +8,8 @@ import { useSchemaForm } from '../../data/use-schema-form';
 import { FormTextField } from '../../ui/form-fields';
 import { Notice } from '../../ui/notice';
 import { showToast } from '../../ui/toast';
-import { FormScreen } from '../account/form-screen';
 import { NewPasswordField } from '../account/identity-fields';
+import { FormScreen } from '../editing/form-screen';
 
 interface Props {
   email: string;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../data/session';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { Text } from '../../ui/text';
-import { FormScreen } from '../account/form-screen';
 import { EmailField } from '../account/identity-fields';
+import { FormScreen } from '../editing/form-screen';
 
 interface Props {
   email: string;

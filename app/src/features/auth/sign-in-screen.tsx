@@ -5,8 +5,8 @@ import { useEnter } from '../../data/auth';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-import { FormScreen } from '../account/form-screen';
 import { EmailField, PasswordField } from '../account/identity-fields';
+import { FormScreen } from '../editing/form-screen';
 import { NewPasswordStep } from './new-password-step';
 import { RequestCodeStep } from './request-code-step';
 

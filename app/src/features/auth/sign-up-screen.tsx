@@ -13,9 +13,9 @@ import { FormRadioGroup } from '../../ui/form-fields';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { FormScreen } from '../account/form-screen';
 import { EmailField, NameField, NewPasswordField } from '../account/identity-fields';
 import { useServiceLinks } from '../account/use-service-links';
+import { FormScreen } from '../editing/form-screen';
 
 const ROLE_ICONS = { customer: House, tradesperson: Wrench };
 

@@ -10,18 +10,22 @@ import { EmptyState } from '../../ui/empty-state';
 import { CircleAlert, CircleCheck } from '../../ui/icons';
 import { PagedList } from '../../ui/paged-list';
 import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 
-/** Fills a `<Screen scroll={false}>`. */
-export function ClientErrors(): ReactNode {
-  const { t } = useTranslation('monitoring');
+export function ErrorsScreen(): ReactNode {
+  const { t } = useTranslation(['monitoring', 'moderation']);
   return (
-    <PagedList
-      query={useClientErrors()}
-      empty={<EmptyState icon={CircleCheck} tone="good" title={t('errors.none', { days: MONITORED_DAYS })} />}
-      renderItem={(error) => <ErrorCard error={error} />}
-    />
+    <Screen back scroll={false} title={t('moderation:errors.title')}>
+      <PagedList
+        query={useClientErrors()}
+        empty={
+          <EmptyState icon={CircleCheck} tone="good" title={t('errors.none', { days: MONITORED_DAYS })} />
+        }
+        renderItem={(error) => <ErrorCard error={error} />}
+      />
+    </Screen>
   );
 }
 

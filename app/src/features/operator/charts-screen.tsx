@@ -4,14 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { useDailyFigures } from '../../data/monitoring';
 import { useFormats } from '../../text/formats';
 import { Loaded } from '../../ui/loaded';
+import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { DayChart } from './day-chart';
 
 type Count = Exclude<keyof DayFigures, 'date'>;
 
-/** Goes in a screen that scrolls. */
-export function DailyCharts(): ReactNode {
-  return <Loaded query={useDailyFigures()}>{({ days }) => <Charts days={days} />}</Loaded>;
+export function ChartsScreen(): ReactNode {
+  const { t } = useTranslation('moderation');
+  const figures = useDailyFigures();
+  return (
+    <Screen back title={t('charts.title')} onRefresh={figures.refetch}>
+      <Loaded query={figures}>{({ days }) => <Charts days={days} />}</Loaded>
+    </Screen>
+  );
 }
 
 function Charts({ days }: { days: DayFigures[] }): ReactNode {
