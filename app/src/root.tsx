@@ -5,12 +5,12 @@ import { DeviceContext, type Device } from './device/device';
 import { ErrorReporting } from './features/monitoring/error-reporting';
 import { TextProvider } from './text/text-provider';
 
-interface Props {
+interface RootProps {
   device: Device;
   routes: ComponentProps<typeof ExpoRoot>['context'];
 }
 
-export function Root({ device, routes }: Props): ReactNode {
+export function Root({ device, routes }: RootProps): ReactNode {
   return (
     <DeviceContext value={device}>
       <TextProvider locale={device.locale}>

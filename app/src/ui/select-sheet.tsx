@@ -1,14 +1,15 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { fold } from '../text/fold';
 import type { ChoiceValue, OneChoiceProps } from './choice';
 import { Divider } from './divider';
 import { EmptyState } from './empty-state';
 import { Search } from './icons';
 import { RadioRow } from './radio-row';
+import { SearchField } from './search-field';
 import { Sheet } from './sheet';
 import { Stack } from './stack';
-import { TextField } from './text-field';
 import { SIZE } from './tokens';
 
 const SEARCHABLE_FROM = 16;
@@ -66,12 +67,10 @@ function Options<Value extends ChoiceValue>(
     <>
       {searchable && (
         <Stack padX={4} padY={1}>
-          <TextField
+          <SearchField
             label={t('search')}
             hideLabel
             placeholder={t('search')}
-            icon={Search}
-            autoCorrect={false}
             value={query}
             onChangeText={search}
           />
@@ -94,12 +93,4 @@ function Options<Value extends ChoiceValue>(
       </ScrollView>
     </>
   );
-}
-
-/** Drops case, accents and separators, so that "sao paulo" finds "São_Paulo". */
-function fold(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s_/:.,'’-]/g, '')
-    .toLowerCase();
 }

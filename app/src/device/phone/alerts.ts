@@ -73,6 +73,7 @@ export const phoneAlerts: Alerts = {
   },
 
   async forget() {
+    presentedKeys.clear();
     await Promise.all([
       Notifications.cancelAllScheduledNotificationsAsync(),
       Notifications.dismissAllNotificationsAsync(),

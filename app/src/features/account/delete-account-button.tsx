@@ -8,13 +8,13 @@ import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { SwitchRow } from '../../ui/switch-row';
 
-interface Props {
+interface DeleteAccountButtonProps {
   variant: 'danger' | 'quietDanger';
   onDeleted: () => void;
 }
 
 /** Asks first, then deletes the account and signs this device out. */
-export function DeleteAccountButton({ variant, onDeleted }: Props): ReactNode {
+export function DeleteAccountButton({ variant, onDeleted }: DeleteAccountButtonProps): ReactNode {
   const { t } = useTranslation('account');
   const { signOut } = useSession();
   const { role } = useUser();

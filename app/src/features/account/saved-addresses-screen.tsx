@@ -1,4 +1,3 @@
-import type { SavedAddress } from '@tradesman/contract/api/saved-addresses';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,10 +8,9 @@ import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
-import { ListRow } from '../../ui/list-row';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
-import { addressText } from '../places/address';
+import { SavedAddressRow } from '../places/saved-address-row';
 
 export function SavedAddressesScreen(): ReactNode {
   const { t } = useTranslation('account');
@@ -33,25 +31,20 @@ export function SavedAddressesScreen(): ReactNode {
           ) : (
             <Card divided>
               {items.map((address) => (
-                <AddressRow key={address.id} address={address} />
+                <SavedAddressRow
+                  key={address.id}
+                  address={address}
+                  icon={MapPin}
+                  trailing={
+                    address.isDefault ? <Badge tone="primary" label={t('addresses.default')} /> : undefined
+                  }
+                  onPress={() => router.push(`/account/address?id=${address.id}`)}
+                />
               ))}
             </Card>
           )
         }
       </Loaded>
     </Screen>
-  );
-}
-
-function AddressRow({ address }: { address: SavedAddress }): ReactNode {
-  const { t } = useTranslation('account');
-  return (
-    <ListRow
-      icon={MapPin}
-      title={address.label || addressText(address)}
-      detail={address.label && addressText(address)}
-      trailing={address.isDefault ? <Badge tone="primary" label={t('addresses.default')} /> : undefined}
-      onPress={() => router.push(`/account/address?id=${address.id}`)}
-    />
   );
 }

@@ -11,13 +11,13 @@ import { showToast } from '../../ui/toast';
 import { NewPasswordField } from '../account/identity-fields';
 import { FormScreen } from '../editing/form-screen';
 
-interface Props {
+interface NewPasswordStepProps {
   email: string;
   onChanged: (password: string) => void;
   onBack: () => void;
 }
 
-export function NewPasswordStep({ email, onChanged, onBack }: Props): ReactNode {
+export function NewPasswordStep({ email, onChanged, onBack }: NewPasswordStepProps): ReactNode {
   const { t } = useTranslation('account');
   const { api } = useSession();
   const form = useSchemaForm(authApi.confirmReset.body, { email, code: '', password: '' });

@@ -7,13 +7,13 @@ import { Text } from '../../ui/text';
 import { EmailField } from '../account/identity-fields';
 import { FormScreen } from '../editing/form-screen';
 
-interface Props {
+interface RequestCodeStepProps {
   email: string;
   onSent: (email: string) => void;
   onBack: () => void;
 }
 
-export function RequestCodeStep({ email, onSent, onBack }: Props): ReactNode {
+export function RequestCodeStep({ email, onSent, onBack }: RequestCodeStepProps): ReactNode {
   const { t } = useTranslation('account');
   const { api } = useSession();
   const form = useSchemaForm(authApi.requestReset.body, { email });

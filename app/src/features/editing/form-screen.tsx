@@ -5,7 +5,7 @@ import { LeaveGuard } from '../../ui/leave-guard';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 
-interface Props<Typed extends FieldValues, Checked> {
+interface FormScreenProps<Typed extends FieldValues, Checked> {
   title: string;
   form: UseFormReturn<Typed, unknown, Checked>;
   submitLabel: string;
@@ -17,7 +17,9 @@ interface Props<Typed extends FieldValues, Checked> {
 }
 
 /** A screen that is one form. A refusal that names no field shows above the button. */
-export function FormScreen<Typed extends FieldValues, Checked>(props: Props<Typed, Checked>): ReactNode {
+export function FormScreen<Typed extends FieldValues, Checked>(
+  props: FormScreenProps<Typed, Checked>,
+): ReactNode {
   const { title, form, submitLabel, onSubmit, back = true, otherAction, asksBeforeLeaving, children } = props;
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   return (

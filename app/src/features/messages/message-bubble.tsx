@@ -8,13 +8,13 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { RADIUS, space, useColors } from '../../ui/tokens';
 
-interface Props {
+interface MessageBubbleProps {
   message: Message;
   own: boolean;
   otherName: string;
 }
 
-export function MessageBubble({ message, own, otherName }: Props): ReactNode {
+export function MessageBubble({ message, own, otherName }: MessageBubbleProps): ReactNode {
   const { t } = useTranslation('messages');
   const colors = useColors();
   const time = useFormats().time(onDeviceClock(message.createdAt));

@@ -17,7 +17,7 @@ import { useAnnouncement } from '../../ui/use-announcement';
 import { DayHeading } from '../notifications/day-heading';
 import { MessageBubble } from './message-bubble';
 
-interface Props {
+interface MessageListProps {
   query: MessagePages;
   /** Newest first. */
   messages: Message[];
@@ -28,7 +28,13 @@ interface Props {
 }
 
 /** Starts at the bottom with the newest, and pages upwards. */
-export function MessageList({ query, messages, otherName, emptyHint, onReport }: Props): ReactNode {
+export function MessageList({
+  query,
+  messages,
+  otherName,
+  emptyHint,
+  onReport,
+}: MessageListProps): ReactNode {
   const { t } = useTranslation(['messages', 'moderation']);
   const userId = useUser().id;
   const list = useRef<FlatList<Message>>(null);

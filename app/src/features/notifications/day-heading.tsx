@@ -6,7 +6,7 @@ import { addDays, dateOf, onDeviceClock } from '../../text/local-time';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 
-interface Props {
+interface DayHeadingProps {
   of: { createdAt: string };
   /** The item above it. */
   after: { createdAt: string } | undefined;
@@ -16,7 +16,7 @@ interface Props {
 const dayOf = (instant: string | Date): string => dateOf(onDeviceClock(instant));
 
 /** Names the day above the first item of each day in a list. */
-export function DayHeading({ of, after, align }: Props): ReactNode {
+export function DayHeading({ of, after, align }: DayHeadingProps): ReactNode {
   const { t } = useTranslation('notifications');
   const formats = useFormats();
   const today = dayOf(useNow());

@@ -7,7 +7,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Search } from '../../ui/icons';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
-import { TextField } from '../../ui/text-field';
+import { SearchField } from '../../ui/search-field';
 import { AccountSummary } from './account-summary';
 import { SuspensionButton } from './suspension-button';
 
@@ -20,16 +20,11 @@ export function AccountsScreen(): ReactNode {
       <PagedList
         query={useFoundAccounts(sought)}
         header={
-          <TextField
+          <SearchField
             label={t('accounts.search')}
             hint={t('accounts.searchHint')}
-            icon={Search}
             value={typed}
             onChangeText={setTyped}
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            returnKeyType="search"
           />
         }
         renderItem={(account) => (

@@ -1,13 +1,12 @@
 import { MAX_ADDRESS_QUERY_LENGTH } from '@tradesman/contract/api/places';
 import type { Position } from '@tradesman/contract/rules/distance';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { SearchField } from '../../ui/search-field';
 import { Sheet } from '../../ui/sheet';
-import { TextField } from '../../ui/text-field';
 import type { Address } from './address';
 import { DraftFields } from './draft-fields';
 import { SavedAddressList } from './saved-address-list';
@@ -64,10 +63,9 @@ function OpenAddressSheet(props: AddressSheetProps): ReactNode {
 
   return (
     <Sheet visible tall title={title} onClose={onClose}>
-      <TextField
+      <SearchField
         label={t('search')}
         hideLabel
-        icon={Search}
         placeholder={t(acceptsTown ? 'townOrAddress' : 'fullAddress')}
         value={text}
         onChangeText={(next) => {
@@ -76,9 +74,8 @@ function OpenAddressSheet(props: AddressSheetProps): ReactNode {
         }}
         maxLength={MAX_ADDRESS_QUERY_LENGTH}
         autoFocus
-        autoCorrect={false}
+        autoCapitalize="words"
         autoComplete="street-address"
-        returnKeyType="search"
       />
       {choice.problem && (
         <Notice

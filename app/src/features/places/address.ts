@@ -1,5 +1,6 @@
 import type { PlaceFeature } from '@tradesman/contract/api/places';
 import type { Position } from '@tradesman/contract/rules/distance';
+import { fold } from '../../text/fold';
 
 export interface Address extends Position {
   /** The number and street, or whatever the user typed. For a bare town, its name. */
@@ -19,19 +20,13 @@ export function addressOf({ geometry, properties }: PlaceFeature): Address {
   return { line: name, city, postcode, lat, lon, isTown: !street };
 }
 
-const plain = (text: string): string =>
-  text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f\s,.'’-]/g, '');
-
 /** "12 Rue Exemple, 75004 Paris". A typed line may already end with its town or hold its postcode. */
 export function addressText({ line, city, postcode }: Pick<Address, 'line' | 'city' | 'postcode'>): string {
   if (line === city) return [postcode, city].filter(Boolean).join(' ');
   const [, ...afterStreet] = line.split(',');
-  const typedPostcode = plain(line).includes(plain(postcode ?? ''));
+  const typedPostcode = fold(line).includes(fold(postcode ?? ''));
   const typedTown =
-    plain(afterStreet.join()).includes(plain(city)) || (typedPostcode && plain(line).endsWith(plain(city)));
+    fold(afterStreet.join()).includes(fold(city)) || (typedPostcode && fold(line).endsWith(fold(city)));
   const locality = [!typedPostcode && postcode, !typedTown && city].filter(Boolean).join(' ');
   return locality ? `${line}, ${locality}` : line;
 }
@@ -46,7 +41,7 @@ export function lineToKeep(typed: string, { properties }: PlaceFeature): string 
   const { street, postcode, label } = properties;
   if (!street) {
     const words = typed.split(/[\s,]+/);
-    const isOnlyTheTown = words.length === 1 || words.every((word) => plain(label).includes(plain(word)));
+    const isOnlyTheTown = words.length === 1 || words.every((word) => fold(label).includes(fold(word)));
     return isOnlyTheTown ? '' : typed;
   }
   const [leading] = LEADING_NUMBER.exec(typed) ?? [];

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSavedAddresses } from '../../data/saved-addresses';
 import { Card } from '../../ui/card';
-import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { addressText, type Address } from './address';
+import type { Address } from './address';
+import { SavedAddressRow } from './saved-address-row';
 
 export function SavedAddressList({ onPick }: { onPick: (address: Address) => void }): ReactNode {
   const { t } = useTranslation('places');
@@ -15,11 +15,10 @@ export function SavedAddressList({ onPick }: { onPick: (address: Address) => voi
     <Section title={t('saved')}>
       <Card divided>
         {saved.map(({ id, label, isDefault, ...address }) => (
-          <ListRow
+          <SavedAddressRow
             key={id}
+            address={{ ...address, label }}
             icon={House}
-            title={label || addressText(address)}
-            detail={label && addressText(address)}
             onPress={() => onPick(address)}
           />
         ))}

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { Search } from './icons';
+import { TextField, type TextFieldProps } from './text-field';
+
+export function SearchField(props: TextFieldProps): ReactNode {
+  return (
+    <TextField
+      icon={Search}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      returnKeyType="search"
+      {...props}
+    />
+  );
+}
