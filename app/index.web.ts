@@ -5,6 +5,7 @@ import { pickLanguage } from '@tradesman/contract/text/language';
 import { enableScreens } from 'react-native-screens';
 import { browserAlerts } from './src/device/browser/alerts';
 import { browserCalendar } from './src/device/browser/calendar';
+import { tameDoubleClicks } from './src/device/browser/double-clicks';
 import { browserFiles } from './src/device/browser/files';
 import { browserLocation } from './src/device/browser/location';
 import { browserMaps } from './src/device/browser/maps';
@@ -20,6 +21,7 @@ document.documentElement.lang = pickLanguage(locale.languageTags);
 
 // Without this, the tabs behind the one in front stay within the keyboard's reach.
 enableScreens();
+tameDoubleClicks();
 
 start({
   // The built app talks to the server that serves it, whatever address is set for phones.
