@@ -54,6 +54,8 @@ test('a pull brings in a new review, and the tradesperson replies to it', async 
   await press(job, 'Reply');
   await field(job, 'Your reply').fill('We will put it right.');
   await job.touchscreen.tap(20, 30);
+  await expect(button(job, 'Keep editing')).toBeVisible();
+  await expectAccessible(job);
   await press(job, 'Keep editing');
   await expectAccessible(job);
   await press(job, 'Publish reply');

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
-import { CircleAlert } from './icons';
+import { CircleAlert, WifiOff } from './icons';
 import { Notice } from './notice';
 import { useBusy } from './use-busy';
 
@@ -22,6 +22,12 @@ export function ErrorState({ error, onRetry, compact }: ErrorStateProps): ReactN
   return compact ? (
     <Notice tone="danger" message={message} trailing={<Button variant="quietDanger" small {...retry} />} />
   ) : (
-    <EmptyState icon={CircleAlert} tone="danger" title={t('notLoaded')} message={message} action={retry} />
+    <EmptyState
+      icon={error ? CircleAlert : WifiOff}
+      tone={error ? 'danger' : 'waiting'}
+      title={t('notLoaded')}
+      message={message}
+      action={retry}
+    />
   );
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useLayoutEffect } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useIsTopmost } from './use-is-topmost';
 
 interface OverlayProps {
   label: string;
@@ -11,6 +12,7 @@ interface OverlayProps {
 
 /** Covers the app for as long as it is mounted, holds the focus, and closes on Escape or Android's back. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+  const isTopmost = useIsTopmost();
   const content = (
     <>
       {Platform.OS !== 'web' && <KeyboardDismissal />}
@@ -25,6 +27,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={!isTopmost}
       onRequestClose={onClose}
     >
       {content}

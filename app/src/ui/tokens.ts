@@ -25,6 +25,8 @@ const light = {
   scrim: 'rgba(10, 18, 17, 0.5)',
   photoGround: '#000000',
   onPhoto: '#FFFFFF',
+  // The map's style stays light in the dark theme.
+  onMap: '#0B5D57',
 };
 
 type Colors = typeof light;

@@ -48,8 +48,8 @@ export function BookingDetailScreen(): ReactNode {
             <Stack gap={2}>
               <NextSteps booking={booking} />
               <OnMyWayButton booking={booking} />
-              <AddToCalendarButton booking={booking} />
               <ProposeButtons booking={booking} />
+              <AddToCalendarButton booking={booking} />
               <ClaimNoShowButton booking={booking} />
               <StatusButton booking={booking} to="cancelled" variant="quietDanger" />
             </Stack>

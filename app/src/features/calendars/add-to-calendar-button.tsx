@@ -3,7 +3,7 @@ import { bookingEvent } from '@tradesman/contract/text/booking-event';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../data/session';
+import { useNow, useUser } from '../../data/session';
 import { useDevice } from '../../device/device';
 import { useFormats } from '../../text/formats';
 import { Button } from '../../ui/button';
@@ -15,11 +15,12 @@ export function AddToCalendarButton({ booking }: { booking: Booking }): ReactNod
   const { calendar, serverUrl } = useDevice();
   const { language } = useFormats();
   const { role } = useUser();
-  if (booking.status !== 'confirmed') return null;
+  const now = useNow();
+  if (booking.status !== 'confirmed' || new Date(booking.slotEnd) <= now) return null;
 
   const offer = (): Promise<void> =>
     calendar
       .offer(bookingEvent(booking, { role, language }, serverUrl))
       .catch(() => showToast('error', t('cannotAdd')));
-  return <Button variant="secondary" icon={CalendarPlus} label={t('add')} onPress={offer} />;
+  return <Button variant="quiet" icon={CalendarPlus} label={t('add')} onPress={offer} />;
 }

@@ -65,7 +65,7 @@ export function MapFrame(props: MapFrameProps): ReactNode {
           interactive={interactive}
           markers={markers}
           area={area}
-          areaColor={colors.primary}
+          areaColor={colors.onMap}
           onMove={viewport.onMove}
           onPress={(position) => onPress?.(position)}
           onFail={onFail}
