@@ -27,7 +27,7 @@ export function ScreenHeader({ title, overline, back, action }: ScreenHeaderProp
       {back && <IconButton icon={ChevronLeft} label={t('back')} onPress={back === true ? goBack : back} />}
       <Stack gap={0} grow>
         {!!overline && (
-          <Text variant="small" color="muted">
+          <Text variant="small" color="muted" numberOfLines={1}>
             {overline}
           </Text>
         )}

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
   face: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space(3),
+    paddingHorizontal: space(2.5),
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: 'transparent',
     borderRadius: RADIUS.control - INSET,
