@@ -3,13 +3,24 @@ import type { Maps, MapViewProps } from '../maps';
 
 export const browserMaps: Maps = { MapView };
 
-/** maplibre-gl is half the size of the rest of the app, so it is fetched when a map first shows. */
+/** maplibre-gl is half the size of the rest of the app and slow to start, so a map waits until its place is in view. */
 function MapView(props: MapViewProps): ReactNode {
   // Not React's `lazy`, which would remember a failed download for good.
   const [loaded, setLoaded] = useState<typeof import('./gl-map')>();
+  const [place, setPlace] = useState<Element | null>(null);
   const fail = useEffectEvent(props.onFail);
   useEffect(() => {
-    import('./gl-map').then(setLoaded, () => fail());
-  }, []);
-  return loaded && <loaded.GlMap {...props} />;
+    if (!place) return;
+    const watcher = new IntersectionObserver((sightings) => {
+      if (sightings.some((sighting) => sighting.isIntersecting))
+        import('./gl-map').then(setLoaded, () => fail());
+    });
+    watcher.observe(place);
+    return () => watcher.disconnect();
+  }, [place]);
+  return loaded ? (
+    <loaded.GlMap {...props} />
+  ) : (
+    <div ref={setPlace} style={{ position: 'absolute', inset: 0 }} />
+  );
 }
