@@ -13,8 +13,8 @@ import {
 } from '@tanstack/react-query';
 import type { Answer, Endpoint, Sent } from '@tradesman/contract/api/endpoint';
 import type { Page } from '@tradesman/contract/api/paging';
-import { useIsFocused } from 'expo-router';
 import { useSession } from './session';
+import { useInFront } from './use-in-front';
 
 /** Spread into a query's options. Only such queries are stored on the device. */
 export const KEPT_OFFLINE = { meta: { keptOffline: true }, gcTime: Infinity };
@@ -37,7 +37,7 @@ export function useRead<E extends Endpoint>(
     queryKey: keyOf(endpoint, sent),
     queryFn: () => api(endpoint, sent),
     // Screens stay mounted behind the one in front. They rest there, and refetch on return.
-    subscribed: useIsFocused(),
+    subscribed: useInFront(),
     ...options,
   });
 }
@@ -57,7 +57,7 @@ export function usePages<E extends Endpoint>(
     queryFn: ({ pageParam }) => api(endpoint, { ...sent, query: { ...sent.query, cursor: pageParam } }),
     initialPageParam: null,
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
-    subscribed: useIsFocused(),
+    subscribed: useInFront(),
     ...options,
   });
 }
