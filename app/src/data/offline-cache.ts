@@ -1,10 +1,13 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
 import type {
   PersistedClient,
   Persister,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import type { StoredAccount } from './stored-account';
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
 
 // Raise this when a stored answer changes shape, so that no screen is handed an old one.
 const FORMAT = 1;
@@ -50,16 +53,25 @@ function skippingRepeats(persister: Persister): Persister {
 
 /** Keeps the most recently fetched answers that fit. */
 function serialize({ clientState, ...stamp }: PersistedClient): string {
-  const queries: PersistedClient['clientState']['queries'] = [];
+  const queries: StoredQuery[] = [];
   let room = MAX_CHARACTERS;
-  for (const query of clientState.queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
+  for (const query of clientState.queries
+    .map(toStore)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
     const size = JSON.stringify(query).length;
     if (size > room) continue;
     room -= size;
-    queries.push({
-      ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
-    });
+    queries.push(query);
   }
   return JSON.stringify({ ...stamp, clientState: { ...clientState, queries } });
+}
+
+function toStore({ state, ...query }: StoredQuery): StoredQuery {
+  const keptPages = query.meta?.keptPages;
+  const data = keptPages ? firstPages(state.data as InfiniteData<unknown>, keptPages) : state.data;
+  return { ...query, state: { ...state, data, status: 'success', error: null, fetchFailureReason: null } };
+}
+
+function firstPages({ pages, pageParams }: InfiniteData<unknown>, count: number): InfiniteData<unknown> {
+  return { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) };
 }

@@ -4,7 +4,7 @@ import { failedWith } from './client';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { keptOffline?: boolean };
+    queryMeta: { keptOffline?: boolean; keptPages?: number };
     mutationMeta: { showsOwnErrors?: boolean; changesNothingShown?: boolean };
   }
 }

@@ -11,6 +11,9 @@ import { useOnline } from './connection';
 import { useCountUsage } from './monitoring';
 import { KEPT_OFFLINE, usePages, useRead, type Pages } from './use-endpoint';
 
+// Every stored page is fetched again, one after another, each time the app opens.
+const START_KEPT_OFFLINE = { ...KEPT_OFFLINE, meta: { ...KEPT_OFFLINE.meta, keptPages: 3 } };
+
 export function useSearch(query: SearchFilters & { sort?: SearchSort }): Pages<SearchResult> {
   const online = useOnline();
   const results = usePages(
@@ -18,7 +21,7 @@ export function useSearch(query: SearchFilters & { sort?: SearchSort }): Pages<S
     { query },
     {
       // Each half-typed word would crowd the bookings out of the device's store.
-      ...(!query.q && KEPT_OFFLINE),
+      ...(!query.q && START_KEPT_OFFLINE),
       // Offline, the last search's results would stand for this one's for good.
       ...(online && { placeholderData: keepPreviousData }),
     },
