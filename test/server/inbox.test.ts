@@ -62,6 +62,22 @@ test('every device of the recipient hears, nobody else does, and a sign-out ends
   await expect.poll(() => onPhone.messages).toHaveLength(2);
 });
 
+test('a stream ends even if news of its sign-out arrives while it is still opening', async () => {
+  const customer = await newCustomer(server);
+  const earlier = await openStream(server, customer);
+  // The session is put back, so the next stream passes its checks as one that began before the sign-out would.
+  const session = await server.db
+    .deleteFrom('sessions')
+    .where('userId', '=', customer.id)
+    .returningAll()
+    .execute();
+  await server.db.insertInto('sessions').values(session).execute();
+  await expect.poll(() => earlier.ended).toBe(true);
+
+  const overtaken = await openStream(server, customer);
+  await expect.poll(() => overtaken.ended).toBe(true);
+});
+
 test('with notifications off, news still reaches the inbox and the screen, but asks for no alert', async () => {
   const [customer, plumber] = await newParties();
   await customer.patch('/me', { notificationsOn: false });

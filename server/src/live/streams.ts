@@ -1,6 +1,6 @@
 import type { ServerResponse } from 'node:http';
 import { HEARTBEAT_SECONDS, type PushMessage } from '@tradesman/contract/api/notifications';
-import { SECOND } from '@tradesman/contract/rules/durations';
+import { MINUTE, SECOND } from '@tradesman/contract/rules/durations';
 import type { Logger } from 'pino';
 import { listen } from './listener';
 
@@ -20,6 +20,8 @@ const MAX_UNREAD_BYTES = 64 * 1024;
 /** The event streams open on this server. A message is only a hint, so closing a stream is always safe. */
 export class Streams {
   readonly #byUser = new Map<string, Set<Stream>>();
+  /** News of a sign-out comes on its own connection, so it can overtake a stream that is still opening. */
+  readonly #justEnded = new Set<string>();
   readonly #stop = new AbortController();
   readonly #heartbeat = setInterval(
     () => this.#each((stream) => write(stream, ':\n\n')),
@@ -57,6 +59,7 @@ export class Streams {
   }
 
   add(userId: string, stream: Stream): void {
+    if (this.#justEnded.has(stream.sessionId)) return void stream.response.end();
     const streams = this.#byUser.get(userId) ?? new Set();
     const [oldest] = streams;
     if (oldest && streams.size >= MAX_STREAMS_PER_USER) {
@@ -76,6 +79,10 @@ export class Streams {
   }
 
   #deliver(event: LiveEvent): void {
+    if ('endedSessionId' in event) {
+      this.#justEnded.add(event.endedSessionId);
+      setTimeout(() => this.#justEnded.delete(event.endedSessionId), MINUTE).unref();
+    }
     for (const stream of this.#byUser.get(event.userId) ?? []) {
       if ('message' in event) write(stream, `data: ${JSON.stringify(event.message)}\n\n`);
       else if (event.endedSessionId === stream.sessionId) stream.response.end();
