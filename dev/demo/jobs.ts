@@ -8,7 +8,7 @@ import type { DemoTradesperson, Scene } from './people';
 
 const STEPS = ['requested', 'confirmed', 'in_progress', 'completed'] as const;
 
-export interface DemoJob {
+interface DemoJob {
   customerId: string;
   tradesperson: DemoTradesperson;
   /** Weekdays from today, and never 0. */

@@ -22,7 +22,7 @@ export interface DemoTradesperson {
 }
 
 /** Those without one cannot sign in. */
-export interface SignIn {
+interface SignIn {
   displayName: string;
   email: string;
   passwordHash: string;

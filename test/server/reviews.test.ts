@@ -1,5 +1,4 @@
 import { DAY, HOUR, shift } from '@tradesman/contract/rules/durations';
-import { setReviewHidden } from '@tradesman/server/features/reviews/set-review-hidden';
 import { beforeEach, expect, test } from 'vitest';
 import {
   MONDAY_TEN,
@@ -11,6 +10,7 @@ import {
   type Person,
   type Tradesperson,
 } from '../support/people';
+import { newOperator } from '../support/qualifications';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -129,17 +129,17 @@ test('a review has one reply, by its tradesperson alone, and its author is told 
 test('the rating follows a review that is hidden and shown again', async () => {
   await review(5);
   const { id, bookingId } = await review(1);
-  const setHidden = (hidden: boolean) =>
-    server.db.transaction().execute((trx) => setReviewHidden(trx, id, hidden, after(0)));
+  const operator = await newOperator(server);
+  const hidden = `/operator/reviews/${id}/hidden`;
 
-  await setHidden(true);
-  await setHidden(true);
+  await operator.put(hidden, { reason: 'Insults' });
+  await operator.put(hidden, { reason: 'Insults' });
   await expectRating(5, [0, 0, 0, 0, 1]);
   expect((await profile('/reviews')).items).toMatchObject([{ stars: 5 }]);
   expect(await plumber.get(`/bookings/${bookingId}/review`)).toEqual({ review: null });
   expect((await customer.send('POST', '/reviews', { bookingId, stars: 1 })).code).toBe('already_reviewed');
 
-  await setHidden(false);
+  await operator.delete(hidden);
   await expectRating(3, [1, 0, 0, 0, 1]);
 });
 

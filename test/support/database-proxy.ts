@@ -1,8 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
-export type DatabaseProxy = Awaited<ReturnType<typeof startDatabaseProxy>>;
-
 /** A stretch of network on loopback between a server and its database, which can be made to fail. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const url = new URL(databaseUrl);

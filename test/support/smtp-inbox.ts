@@ -2,8 +2,6 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export type SmtpInbox = Awaited<ReturnType<typeof startSmtpInbox>>;
-
 interface ReceivedMail {
   to: string;
   subject: string;

@@ -14,7 +14,7 @@ export const calendarsApi = {
   createFeed: {
     ...ownFeed,
     method: 'POST',
-    summary: 'Make a private address for a feed of your bookings. It replaces the earlier one.',
+    summary: 'Make a private address for a feed of your bookings. It replaces the earlier one',
     rateLimit: { max: 30, seconds: 3600 },
     status: 201,
     response: z.object({ url: z.string().describe('Absolute, and given only this once.') }),

@@ -19,7 +19,7 @@ export const photosApi = {
     method: 'POST',
     path: '/photos',
     summary:
-      'Upload a photo. It is stored upright and without metadata, and removed after a day unless it is used.',
+      'Upload a photo. It is stored upright and without metadata, and removed after a day unless it is used',
     access: 'signed_in',
     upload: { type: 'image/jpeg', maxBytes: 5 * 1024 * 1024 },
     rateLimit: { max: 120, seconds: 3600 },
@@ -31,7 +31,7 @@ export const photosApi = {
     path: '/photos/:id',
     summary:
       'Get a photo. Those of profiles and past work need no token. A job’s are for its two parties, and a ' +
-      'qualification’s for its owner and operators.',
+      'qualification’s for its owner and operators',
     access: 'anyone',
     params: idParam,
     query: z.object({ size: photoSize.default('full') }),
@@ -40,7 +40,7 @@ export const photosApi = {
   setProfilePhoto: {
     method: 'PUT',
     path: '/me/photo',
-    summary: 'Set your profile photo, or remove it with null.',
+    summary: 'Set your profile photo, or remove it with null',
     access: 'signed_in',
     body: z.object({ photoUrl: uploadedPhoto.nullable() }),
     response: user,
@@ -48,7 +48,7 @@ export const photosApi = {
   pastWork: {
     method: 'GET',
     path: '/tradespeople/:id/past-work',
-    summary: 'List a tradesperson’s photos of past work.',
+    summary: 'List a tradesperson’s photos of past work',
     access: 'signed_in',
     params: idParam,
     response: pastWork,
@@ -56,7 +56,7 @@ export const photosApi = {
   addPastWork: {
     method: 'POST',
     path: '/me/past-work',
-    summary: `Show a photo of past work on your profile, which holds up to ${MAX_PAST_WORK_PHOTOS}.`,
+    summary: `Show a photo of past work on your profile, which holds up to ${MAX_PAST_WORK_PHOTOS}`,
     access: 'tradesperson',
     body: z.object({ photoUrl: uploadedPhoto }),
     status: 201,
@@ -65,7 +65,7 @@ export const photosApi = {
   removePastWork: {
     method: 'DELETE',
     path: '/me/past-work/:id',
-    summary: 'Delete one of your photos of past work, by the id that ends its URL.',
+    summary: 'Delete one of your photos of past work, by the id that ends its URL',
     access: 'tradesperson',
     params: idParam,
   },

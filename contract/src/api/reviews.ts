@@ -29,7 +29,7 @@ export const reviewsApi = {
   create: {
     method: 'POST',
     path: '/reviews',
-    summary: 'Review a job: once, and within 90 days of its completion.',
+    summary: 'Review a job: once, and within 90 days of its completion',
     access: 'customer',
     body: z.object({
       bookingId: id,
@@ -42,7 +42,7 @@ export const reviewsApi = {
   list: {
     method: 'GET',
     path: '/tradespeople/:id/reviews',
-    summary: 'List a tradesperson’s reviews, newest first.',
+    summary: 'List a tradesperson’s reviews, newest first',
     access: 'signed_in',
     params: idParam,
     query: pageQuery,
@@ -51,7 +51,7 @@ export const reviewsApi = {
   ofBooking: {
     method: 'GET',
     path: '/bookings/:id/review',
-    summary: 'Get the review of one of your bookings, if one is on show.',
+    summary: 'Get the review of one of your bookings, if one is on show',
     access: 'signed_in',
     params: idParam,
     response: z.object({ review: review.nullable() }),
@@ -59,7 +59,7 @@ export const reviewsApi = {
   spread: {
     method: 'GET',
     path: '/tradespeople/:id/stars',
-    summary: 'Count a tradesperson’s reviews by their stars.',
+    summary: 'Count a tradesperson’s reviews by their stars',
     access: 'signed_in',
     params: idParam,
     response: z.object({ counts: z.array(z.number()).describe('From one star to five.') }),
@@ -67,7 +67,7 @@ export const reviewsApi = {
   reply: {
     method: 'PUT',
     path: '/reviews/:id/reply',
-    summary: 'Write or reword your one public reply to a review of your work, or remove it with null.',
+    summary: 'Write or reword your one public reply to a review of your work, or remove it with null',
     access: 'tradesperson',
     params: idParam,
     body: z.object({ text: paragraph(1, MAX_REVIEW_LENGTH).nullable() }),

@@ -1,7 +1,7 @@
 // An error's text can quote whatever the code was handling. So a report keeps only the parts known to name code alone.
 // The app does this before it stores a report, and the server again, since it cannot know what sent one.
 
-export interface ErrorDetails {
+interface ErrorDetails {
   type: string;
   message: string;
   stack: string;

@@ -12,7 +12,7 @@ export interface Interval {
 }
 
 export const MINUTES_IN_A_DAY = 24 * 60;
-export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 
 export const SLOT_LENGTHS = [30, 60, 90, 120] as const;
 export type SlotLength = (typeof SLOT_LENGTHS)[number];

@@ -6,7 +6,7 @@ const TIMEOUT_MS = 4000;
 const PING_EVERY_MS = 5000;
 const RETRY_AFTER_MS = 500;
 
-export interface Subscriber {
+interface Subscriber {
   onListening(): void;
   onPayload(payload: string): void;
   /** Whatever is sent from now until `onListening` is lost. */

@@ -1,10 +1,7 @@
 import * as z from 'zod';
 import { databaseUrl } from './database-url';
 
-export type Environment = Record<string, string | undefined>;
-
-/** Its message has a line for each fault, and quotes no value, since several are secrets. */
-export class BadSettings extends Error {}
+type Environment = Record<string, string | undefined>;
 
 /** Each variable's schema describes what it must be. An empty variable counts as not set. */
 export function readVariables<Schema extends z.ZodObject>(
@@ -22,7 +19,7 @@ export function readVariables<Schema extends z.ZodObject>(
     const { description } = schema.shape[name] as z.ZodType;
     return given[name] ? `${name} must be ${description}.` : `${name} is not set. It must be ${description}.`;
   });
-  throw new BadSettings([...new Set(faults)].join('\n'));
+  throw new Error([...new Set(faults)].join('\n'));
 }
 
 /** For the commands, which need no other setting. */

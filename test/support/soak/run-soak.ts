@@ -9,7 +9,7 @@ import type { Cluster } from './cluster';
 import { nuisances, type Fault } from './faults';
 import { createTraffic, type Town } from './traffic';
 
-export interface SoakPlan {
+interface SoakPlan {
   seed: number;
   outages: Record<string, Fault>;
   /** Rounds of every fault go on until there have been this many booking attempts. */

@@ -1,7 +1,7 @@
 import type { accountApi, User } from '@tradesman/contract/api/account';
+import type { Db } from '../../db/schema';
 import type { Call } from '../../http/route';
-import { lockDiaries } from '../availability/diary-lock';
-import { refreshListings } from '../search/refresh-listings';
+import { changeDiary } from '../availability/change-diary';
 import { readPhoneNumber } from './read-phone-number';
 import { readUser } from './read-user';
 
@@ -16,15 +16,13 @@ export async function updateAccount({
   if ('phone' in changes) changes.phone = readPhoneNumber({ phone: changes.phone, region });
   const showsInSearch = caller.role === 'tradesperson' && 'displayName' in changes;
 
-  return db.transaction().execute(async (trx) => {
-    if (showsInSearch) await lockDiaries(trx, [caller.id]);
-    await trx
+  const save = (on: Db): Promise<unknown> =>
+    on
       .updateTable('users')
       .set(changes)
       .where('id', '=', caller.id)
       .where('deletionRequestedAt', 'is', null)
       .execute();
-    if (showsInSearch) await refreshListings(trx, [caller.id], now);
-    return readUser(trx, caller.id);
-  });
+  await (showsInSearch ? changeDiary(db, caller.id, now, save) : save(db));
+  return readUser(db, caller.id);
 }

@@ -12,7 +12,7 @@ const UNDER_ATTACK_FROM = 50;
 const FOR_AN_ATTACKED_ACCOUNT = 2;
 
 /** Who is trying a password, and for which account. The account need not exist. */
-export interface Guesser {
+interface Guesser {
   network: string;
   email: string;
 }

@@ -7,7 +7,7 @@ import { matchesSlowHash, slowHash } from './slow-hash';
 
 const TRIES = 5;
 
-export interface ResetCode {
+interface ResetCode {
   userId: string;
   codeHash: string;
 }

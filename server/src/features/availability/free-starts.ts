@@ -25,7 +25,7 @@ export interface JobToFit {
   position?: Position;
 }
 
-export interface SlotRange {
+interface SlotRange {
   fromDay?: number;
   toDay?: number;
   limit?: number;

@@ -15,7 +15,7 @@ export async function listBlocks(call: Call<typeof blocksApi.list>): Promise<Pag
     .where('deletionRequestedAt', 'is', null);
   return pageBySeq(blocked, 'desc', query, ({ id, role, displayName, known, createdAt }) => ({
     id,
-    displayName: (known && displayName) || UNNAMED[role][language],
+    displayName: known ? displayName : UNNAMED[role][language],
     blockedAt: createdAt.toISOString(),
   }));
 }

@@ -43,7 +43,7 @@ export function bookingNotice(booking: StoredBooking, recipient: Role, { kind, w
     kind,
     title,
     body: say({
-      who: booking[other].displayName || unnamed[other],
+      who: booking[other].displayName,
       job: NAMED_JOB[language](booking.serviceName),
       when,
     }),

@@ -1,6 +1,5 @@
 import type { bookingsApi, UsedTradesperson } from '@tradesman/contract/api/bookings';
 import type { Page } from '@tradesman/contract/api/paging';
-import { UNNAMED } from '@tradesman/contract/text/account-names';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import { readCursor, toPage } from '../../http/paging';
@@ -15,7 +14,6 @@ export async function listUsedTradespeople({
   db,
   caller,
   query,
-  language,
 }: Call<typeof bookingsApi.usedTradespeople>): Promise<Page<UsedTradesperson>> {
   const before = readCursor(query.cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
   const { rows } = await sql<Row>`
@@ -39,7 +37,6 @@ export async function listUsedTradespeople({
     (row) => row.lastSeq,
     ({ photoId, ...row }) => ({
       ...row,
-      displayName: row.displayName || UNNAMED.tradesperson[language],
       photoUrl: photoId && photoUrl(photoId),
     }),
   );

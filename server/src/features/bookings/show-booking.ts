@@ -3,9 +3,9 @@ import { blur, haversineKm, roundKm } from '@tradesman/contract/rules/distance';
 import { DAY } from '@tradesman/contract/rules/durations';
 import { isOpenTo } from '@tradesman/contract/rules/proposals';
 import type { Role } from '@tradesman/contract/rules/roles';
-import { FORMER_NAME, UNNAMED } from '@tradesman/contract/text/account-names';
+import { FORMER_NAME } from '@tradesman/contract/text/account-names';
 import { zoneNamed } from '../../time/zone';
-import { NO_SHOW_REASON } from '../no-shows/no-show-wording';
+import { NO_SHOW_REASON } from '../no-shows/no-show-news';
 import { photoUrl } from '../photos/photo-url';
 import { showProposal } from '../proposals/show-proposal';
 import { showArrival } from '../working-day/show-arrival';
@@ -81,7 +81,7 @@ function showParty(booking: StoredBooking, role: Role, viewer: Role, inTouch: bo
   if (deleted) return { id, displayName: FORMER_NAME[role][language], photoUrl: null, phone: null, deleted };
   return {
     id,
-    displayName: displayName || UNNAMED[role][language],
+    displayName,
     photoUrl: photoId && photoUrl(photoId),
     phone: inTouch ? phone : null,
     deleted,

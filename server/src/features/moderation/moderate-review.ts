@@ -3,7 +3,7 @@ import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError, notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { lockDiaries } from '../availability/diary-lock';
-import { setReviewHidden } from '../reviews/set-review-hidden';
+import { recountRatings } from '../reviews/recount-ratings';
 import { recordAction } from './action-log';
 import { tellDecision } from './decision-news';
 
@@ -31,8 +31,9 @@ export function moderateReview(
     if (doneAlready[action]) return;
 
     const ofReply = action === 'reply_removed';
-    if (ofReply) await trx.updateTable('reviews').set({ reply: null }).where('id', '=', id).execute();
-    else await setReviewHidden(trx, id, !hidden, now);
+    const change = ofReply ? { reply: null } : { hidden: !hidden };
+    await trx.updateTable('reviews').set(change).where('id', '=', id).execute();
+    if (!ofReply) await recountRatings(trx, [tradespersonId], now);
 
     const [subjectId, otherPartyId] = ofReply ? [tradespersonId, customerId] : [customerId, tradespersonId];
     await recordAction(trx, call, { action, subjectId, otherPartyId, targetId: id, detail: reason });

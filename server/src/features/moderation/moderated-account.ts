@@ -1,5 +1,5 @@
 import type { ModeratedAccount } from '@tradesman/contract/api/moderation';
-import { FORMER_NAME, UNNAMED } from '@tradesman/contract/text/account-names';
+import { FORMER_NAME } from '@tradesman/contract/text/account-names';
 import type { Language } from '@tradesman/contract/text/language';
 import { sql, type RawBuilder } from 'kysely';
 import { photoUrl } from '../photos/photo-url';
@@ -21,7 +21,7 @@ export function showAccount({ photoId, ...account }: StoredAccount, language: La
   const { deleted, role, displayName } = account;
   return {
     ...account,
-    displayName: deleted ? FORMER_NAME[role][language] : displayName || UNNAMED[role][language],
+    displayName: deleted ? FORMER_NAME[role][language] : displayName,
     photoUrl: photoId && photoUrl(photoId),
   };
 }

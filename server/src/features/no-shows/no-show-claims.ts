@@ -11,7 +11,7 @@ import { changeOwnBooking } from '../bookings/change-own-booking';
 import type { StoredBooking } from '../bookings/read-bookings';
 import { showBooking } from '../bookings/show-booking';
 import { updateBooking } from '../bookings/update-booking';
-import { CLAIMED, DISPUTED, WITHDRAWN } from './no-show-wording';
+import { CLAIMED, DISPUTED, WITHDRAWN } from './no-show-news';
 
 type NoShowCall = Call<typeof noShowsApi.claim>;
 type Claim = Pick<StoredBooking, 'noShowSide' | 'noShowDeadline'>;

@@ -7,7 +7,7 @@ import { queueAlerts, SEND_ALERTS, TIME_TO_ACKNOWLEDGE } from './alerts/queue-al
 import { PUSH_MESSAGE } from './push-message';
 
 /** In the recipient's language. No part holds a street address. */
-export interface Wording {
+interface Wording {
   /** Without names or users' text, since it is also the subject of alert mail. */
   title: string;
   body: string;
