@@ -31,7 +31,7 @@ async function start(withApp: boolean): Promise<void> {
 
 async function startApp(serverUrl: string): Promise<string> {
   const port =
-    (await freePort('localhost', USUAL_APP_PORT)) ?? (await freePort('localhost', 0)) ?? USUAL_APP_PORT;
+    (await freePort('localhost', USUAL_APP_PORT)) ?? (await freePort('localhost')) ?? USUAL_APP_PORT;
   const metro = startMetro(port, serverUrl);
   process.once('exit', () => metro.kill());
   metro.once('exit', (code) => process.exit(code));

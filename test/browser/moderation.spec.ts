@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { newBooking, newCustomer, newTradesperson } from '../support/people';
-import { newOperator, newQualification } from '../support/qualifications';
+import { newBooking, newCustomer, newOperator, newTradesperson } from '../support/people';
+import { newQualification } from '../support/qualifications';
 import { field, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 

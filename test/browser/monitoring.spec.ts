@@ -1,6 +1,5 @@
 import { findInDatabase } from '../support/dump';
-import { newBooking, newTradesperson } from '../support/people';
-import { newOperator } from '../support/qualifications';
+import { newBooking, newOperator, newTradesperson } from '../support/people';
 import { press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis, resultsOn } from './search-scene';

@@ -1,5 +1,12 @@
-import { newBooking, newCustomer, newTradesperson, PARIS, THURSDAY_NOON } from '../support/people';
-import { documentPhoto, judge, newOperator, newQualification } from '../support/qualifications';
+import {
+  newBooking,
+  newCustomer,
+  newOperator,
+  newTradesperson,
+  PARIS,
+  THURSDAY_NOON,
+} from '../support/people';
+import { documentPhoto, judge, newQualification } from '../support/qualifications';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 test('a tradesperson adds a qualification, loses its check by editing it, and sees it lapse', async ({

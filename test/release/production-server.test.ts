@@ -3,11 +3,11 @@ import { readdir, readFile } from 'node:fs/promises';
 import { request as httpsRequest } from 'node:https';
 import { join } from 'node:path';
 import { connect } from 'node:tls';
+import { freePort } from '@tradesman/dev/ports';
 import { Agent, fetch } from 'undici';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { PASSWORD } from '../support/people';
 import {
-  freePort,
   prepareSite,
   runProductionServer,
   SERVER_FOLDER,
@@ -61,7 +61,7 @@ describe('refuses to start', () => {
   });
 
   test('without its database', async () => {
-    const DATABASE_URL = `postgres://user@127.0.0.1:${await freePort()}/db`;
+    const DATABASE_URL = `postgres://user@127.0.0.1:${await freePort('127.0.0.1')}/db`;
     expect(await refusal({ ...site.settings, DATABASE_URL })).toMatch(/Check DATABASE_URL.*ECONNREFUSED/);
   });
 });
@@ -81,7 +81,9 @@ describe('two servers started together on an empty database, one with TLS and on
   });
 
   beforeAll(async () => {
-    const [PORT, METRICS_PORT] = (await Promise.all([freePort(), freePort()])).map(String);
+    const [PORT, METRICS_PORT] = (await Promise.all([freePort('127.0.0.1'), freePort('127.0.0.1')])).map(
+      String,
+    );
     const { TLS_CERT_FILE, TLS_KEY_FILE, ...plain } = site.settings;
     direct = runProductionServer({ ...site.settings, METRICS_PORT });
     proxied = runProductionServer({ ...plain, PORT, TRUSTED_PROXIES: '127.0.0.1' });

@@ -1,3 +1,4 @@
+import { MINUTE } from '@tradesman/contract/rules/durations';
 import { freeStarts, whyNotFree } from '@tradesman/server/features/availability/free-starts';
 import { toDiary } from '@tradesman/server/features/availability/read-diary';
 import { dayOfDate, zoneNamed } from '@tradesman/server/time/zone';
@@ -6,7 +7,6 @@ import { Temporal } from 'temporal-polyfill';
 import { expect, test } from 'vitest';
 import { bruteForceStarts, scenes, wallClock, ZONES_AND_CHANGES } from './slot-model';
 
-const MINUTE = 60_000;
 const seed = 20270107;
 
 test('the free starts are those that brute force finds', () => {

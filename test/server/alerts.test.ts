@@ -6,10 +6,11 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { signInAgain } from '../support/sign-in';
 import { startExpoPushService } from '../support/expo-push-service';
 import {
+  inboxOf,
   MONDAY_TEN,
   newBooking,
   newCustomer,
-  newTradesperson,
+  newParties,
   THURSDAY_NOON,
   type Person,
   type Tradesperson,
@@ -33,7 +34,7 @@ const server = useServer({ push: expo.push, mailer: createSmtpMailer(smtp.url, '
 let customer: Person;
 let plumber: Tradesperson;
 beforeEach(async () => {
-  [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  [customer, plumber] = await newParties(server);
 });
 
 const mailTo = ({ email }: Person) => smtp.items.filter(({ to }) => to === email);
@@ -60,7 +61,7 @@ test('a reminder is mailed with its date, unless it was held up until after the 
   await queueRunsDry();
   await minutesPass(2 * 60);
   await queueRunsDry();
-  expect((await customer.get('/notifications')).items[0].kind).toBe('reminder_2h');
+  expect((await inboxOf(customer))[0].kind).toBe('reminder_2h');
   expect(mailTo(customer)).toHaveLength(2);
 });
 
@@ -92,7 +93,7 @@ test('without a phone, mail says only what happened and when, and its unsubscrib
   await customer.patch(`/bookings/${booking.id}/status`, { status: 'cancelled' });
   await queueRunsDry();
   expect(mailTo(plumber)).toHaveLength(1);
-  expect((await plumber.get('/notifications')).items).toHaveLength(2);
+  expect(await inboxOf(plumber)).toHaveLength(2);
 });
 
 test('each registered phone gets one push and no mail, and its receipt is read after 15 minutes', async () => {

@@ -2,7 +2,7 @@ import { createHook } from 'node:async_hooks';
 import { createHash, randomUUID } from 'node:crypto';
 import { DAY } from '@tradesman/contract/rules/durations';
 import { describe, expect, test } from 'vitest';
-import { newCustomer, PASSWORD, THURSDAY_NOON } from '../support/people';
+import { afterNoon, newCustomer, PASSWORD } from '../support/people';
 import { signInAgain, statusOfMe } from '../support/sign-in';
 import { openStream } from '../support/stream';
 import { useServer } from './use-server';
@@ -113,9 +113,9 @@ describe('tokens', () => {
   test('a token ends after 90 idle days, and is swept away', async () => {
     const idle = await newCustomer(server);
     const used = await signInAgain(server, idle);
-    await server.travelTo(Date.parse(THURSDAY_NOON) + 89 * DAY);
+    await server.travelTo(afterNoon(89 * DAY));
     await used.get('/me');
-    await server.travelTo(Date.parse(THURSDAY_NOON) + 90 * DAY);
+    await server.travelTo(afterNoon(90 * DAY));
     expect([await statusOfMe(idle), await statusOfMe(used)]).toEqual([401, 200]);
     expect((await used.get('/me/export')).sessions).toHaveLength(1);
   });

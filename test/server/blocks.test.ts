@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { bookingRequest, newBooking, newCustomer, newTradesperson, PARIS } from '../support/people';
+import { bookingRequest, inboxOf, newBooking, newCustomer, newTradesperson, PARIS } from '../support/people';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -29,7 +29,7 @@ test.each(['customer', 'tradesperson'])(
     expect([await finds(customer), await finds(neighbour)]).toEqual([false, true]);
     expect((await blocked.get(`/bookings/${future.id}`)).status).toBe('cancelled');
     expect((await neighbour.get(`/bookings/${unrelated.id}`)).status).toBe('requested');
-    expect((await blocked.get('/notifications')).items[0]).toMatchObject({
+    expect((await inboxOf(blocked))[0]).toMatchObject({
       bookingId: future.id,
       title: 'Booking cancelled',
     });

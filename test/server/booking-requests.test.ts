@@ -4,6 +4,7 @@ import {
   MONDAY_TEN,
   newBooking,
   newCustomer,
+  newParties,
   newTradesperson,
   PARIS,
   THURSDAY_NOON,
@@ -11,10 +12,9 @@ import {
 import { useServer } from './use-server';
 
 const server = useServer();
-const cast = (options = {}) => Promise.all([newCustomer(server), newTradesperson(server, options)]);
 
 test('a request keeps what was typed and its own copy of the service, and takes the slot', async () => {
-  const [customer, plumber] = await cast();
+  const [customer, plumber] = await newParties(server);
   const description = `  Fuite à l’évier ${'🚿'.repeat(482)}`;
   const reply = await customer.send(
     'POST',
@@ -42,7 +42,7 @@ test('a request keeps what was typed and its own copy of the service, and takes 
 });
 
 test('a request that cannot be met says why', async () => {
-  const [customer, plumber] = await cast({ availability: { bufferMinutes: 0, travelKmh: 20 } });
+  const [customer, plumber] = await newParties(server, { availability: { bufferMinutes: 0, travelKmh: 20 } });
   const other = await newTradesperson(server, { profile: { active: false } });
   await newBooking(customer, plumber);
   await plumber.post('/me/busy', { start: '2027-01-12T08:00:00Z', end: '2027-01-12T08:30:00Z' });
@@ -69,7 +69,7 @@ test('a request that cannot be met says why', async () => {
 });
 
 test('a repeated idempotency key gives the first booking, to that customer alone', async () => {
-  const [customer, plumber] = await cast();
+  const [customer, plumber] = await newParties(server);
   const send = (sender = customer) =>
     sender.send('POST', '/bookings', bookingRequest(plumber), { 'Idempotency-Key': 'once' });
 
@@ -97,7 +97,7 @@ test('a customer holds at most 10 unanswered requests, even when they race', asy
 });
 
 test('lists are paged by tab and trade, and name the tradespeople used', async () => {
-  const [customer, plumber] = await cast();
+  const [customer, plumber] = await newParties(server);
   const mason = await newTradesperson(server, { displayName: 'Pierre', profile: { trades: ['mason'] } });
   const book = async (who: typeof mason, hour: number, status: string) =>
     (await newBooking(customer, who, { slotStart: `2027-01-12T${hour}:00Z`, status })).id;

@@ -1,9 +1,11 @@
 import { cancelActiveBookings } from '@tradesman/server/features/bookings/cancel-active-bookings';
 import { expect, test } from 'vitest';
 import {
+  inboxOf,
   MONDAY_TEN,
   newBooking,
   newCustomer,
+  newParties,
   newTradesperson,
   PARIS,
   THURSDAY_NOON,
@@ -12,9 +14,7 @@ import {
 import { useServer } from './use-server';
 
 const server = useServer();
-const cast = () => Promise.all([newCustomer(server), newTradesperson(server)]);
 const stopClockAt = (instant: string) => server.clock.stopAt(new Date(instant));
-const inboxOf = async (person: Person) => (await person.get('/notifications?limit=100')).items;
 
 /** The status reached, or the code of the refusal. */
 async function outcome(person: Person, { id }: { id: string }, status: string, reason?: string) {
@@ -36,7 +36,7 @@ test.each([
 ])(
   'from %s, each party has its own moves and no other, and the other is told',
   async (from, allowed: Record<string, string[]>) => {
-    const [customer, tradesperson] = await cast();
+    const [customer, tradesperson] = await newParties(server);
     let hour = 10;
     const another = () =>
       newBooking(customer, tradesperson, { status: from, slotStart: `2027-01-12T${hour++}:00Z` });
@@ -66,7 +66,7 @@ test.each([
 );
 
 test('cancelling needs a reason only when a confirmed job is less than 24 hours away', async () => {
-  const [customer, plumber] = await cast();
+  const [customer, plumber] = await newParties(server);
   const aDayAway = await newBooking(customer, plumber, {
     status: 'confirmed',
     slotStart: '2027-01-11T10:00Z',
@@ -87,7 +87,7 @@ test('cancelling needs a reason only when a confirmed job is less than 24 hours 
 });
 
 test('a request cannot be confirmed from its start, and expires once, with both parties told', async () => {
-  const [customer, plumber] = await cast();
+  const [customer, plumber] = await newParties(server);
   const booking = await newBooking(customer, plumber);
   stopClockAt(MONDAY_TEN);
   expect(await outcome(plumber, booking, 'confirmed')).toBe('wrong_status');
@@ -107,7 +107,7 @@ test('a request cannot be confirmed from its start, and expires once, with both 
 });
 
 test('the customer can complete a job from a day after its end', async () => {
-  const [customer, plumber] = await cast();
+  const [customer, plumber] = await newParties(server);
   const booking = await newBooking(customer, plumber, { status: 'confirmed' });
   stopClockAt('2027-01-12T09:59:59Z');
   expect(await outcome(customer, booking, 'completed')).toBe('wrong_status');
@@ -116,7 +116,7 @@ test('the customer can complete a job from a day after its end', async () => {
 });
 
 test('the door and the phone numbers are shared only from confirmation until 30 days after completion', async () => {
-  const [customer, plumber] = await cast();
+  const [customer, plumber] = await newParties(server);
   await customer.patch('/me', { phone: '+33639981234' });
   await plumber.patch('/me', { phone: '+33639984321' });
   const booking = await newBooking(customer, plumber, { flat: '2B', accessNotes: 'Code 1234' });
@@ -159,7 +159,7 @@ test('the door and the phone numbers are shared only from confirmation until 30 
 });
 
 test('a block or suspension cancels future bookings, and a deletion every active one', async () => {
-  const [customer, plumber] = await cast();
+  const [customer, plumber] = await newParties(server);
   const mason = await newTradesperson(server);
   await newBooking(customer, plumber, { status: 'confirmed', slotStart: '2027-01-08T09:00Z' });
   await newBooking(customer, plumber, { status: 'confirmed' });

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { eventsIn } from '../support/calendar';
 import { findInDatabase } from '../support/dump';
 import { watchLog } from '../support/log-watch';
-import { newBooking, newCustomer, newTradesperson, PASSWORD, type Person } from '../support/people';
+import { newBooking, newCustomer, newParties, PASSWORD, type Person } from '../support/people';
 import { useServer } from './use-server';
 
 const watch = watchLog();
@@ -15,7 +15,7 @@ const eventsOf = async (url: string) => eventsIn(await textOf(url));
 const statusOf = async (url: string) => (await fetch(url)).status;
 
 async function job(status: string) {
-  const [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const [customer, plumber] = await newParties(server);
   const { id } = await newBooking(customer, plumber, {
     status,
     addressLine: ADDRESS,

@@ -3,7 +3,15 @@ import { features } from '@tradesman/server/features/all-features';
 import { expect, test } from 'vitest';
 import { findInDatabase, tableNames } from '../support/dump';
 import { livedInPair } from '../support/lived-in-pair';
-import { newBooking, newCustomer, newTradesperson, PASSWORD, THURSDAY_NOON } from '../support/people';
+import {
+  afterNoon,
+  inboxOf,
+  newBooking,
+  newCustomer,
+  newParties,
+  newTradesperson,
+  PASSWORD,
+} from '../support/people';
 import { signInAgain, statusOfMe } from '../support/sign-in';
 import { openStream } from '../support/stream';
 import { useServer } from './use-server';
@@ -33,10 +41,10 @@ test.each([
 
   expect([await statusOfMe(leaver), await statusOfMe(tablet)]).toEqual([401, 401]);
   await expect.poll(() => stream.ended).toBe(true);
-  const [notice] = (await other.get('/notifications')).items;
+  const [notice] = await inboxOf(other);
   expect(notice).toMatchObject({ bookingId: upcoming.id, title: expect.stringMatching(/cancelled/i) });
 
-  await server.travelTo(Date.parse(THURSDAY_NOON) + 30 * DAY);
+  await server.travelTo(afterNoon(30 * DAY));
   expect(await findInDatabase(server.db, traces)).toEqual([]);
   expect(await other.get(`/bookings/${upcoming.id}`)).toMatchObject({
     status: 'cancelled',
@@ -58,7 +66,7 @@ test('a deleted tradesperson leaves search at once, and the address can sign up 
   expect((await server.anonymous.send('POST', '/auth/signin', credentials)).status).toBe(401);
 
   const again = await server.anonymous.post('/auth/signup', { ...credentials, role: 'customer' });
-  await server.travelTo(Date.parse(THURSDAY_NOON) + 30 * DAY);
+  await server.travelTo(afterNoon(30 * DAY));
   expect((await server.anonymous.post('/auth/signin', credentials)).user).toEqual(again.user);
 });
 
@@ -68,7 +76,7 @@ test.each([
 ])(
   'after DELETE $path a review reads "Former customer", with the text $comment',
   async ({ path, comment }) => {
-    const [customer, pro] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+    const [customer, pro] = await newParties(server);
     const { id: bookingId } = await newBooking(customer, pro, { status: 'completed' });
     await customer.post('/reviews', { bookingId, stars: 4, comment: 'Tidy work.' });
     await customer.delete(path);
@@ -81,7 +89,7 @@ test('an export holds all of one’s own data, no secret, and nothing that the a
   const { customer, tradesperson, upcoming } = await livedInPair(server);
   // With no job open or completed lately, neither may see the other's phone number, nor the tradesperson the door.
   await customer.patch(`/bookings/${upcoming.id}/status`, { status: 'cancelled' });
-  await server.travelTo(Date.parse(THURSDAY_NOON) + 31 * DAY);
+  await server.travelTo(afterNoon(31 * DAY));
 
   for (const [person, other] of [
     [customer, tradesperson],

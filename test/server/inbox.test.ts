@@ -1,14 +1,13 @@
 import { expect, test } from 'vitest';
 import { signInAgain } from '../support/sign-in';
-import { newBooking, newCustomer, newTradesperson, THURSDAY_NOON } from '../support/people';
+import { inboxOf, newBooking, newCustomer, newParties, THURSDAY_NOON } from '../support/people';
 import { openStream } from '../support/stream';
 import { useServer } from './use-server';
 
 const server = useServer();
-const newParties = () => Promise.all([newCustomer(server), newTradesperson(server)]);
 
 test('the inbox pages newest first, counts the unread, and marks them read up to the one seen', async () => {
-  const [customer, plumber] = await newParties();
+  const [customer, plumber] = await newParties(server);
   const booking = await newBooking(customer, plumber, { status: 'completed' });
 
   const first = await customer.get('/notifications?limit=2');
@@ -33,16 +32,12 @@ test('the inbox pages newest first, counts the unread, and marks them read up to
   expect(await customer.get('/notifications/unread')).toEqual({ count: 3 });
   await customer.post('/notifications/read', { upTo });
   expect(await customer.get('/notifications/unread')).toEqual({ count: 1 });
-  expect((await customer.get('/notifications')).items.map(({ read }: any) => read)).toEqual([
-    false,
-    true,
-    true,
-  ]);
+  expect((await inboxOf(customer)).map(({ read }: any) => read)).toEqual([false, true, true]);
   expect(await plumber.get('/notifications/unread')).toEqual({ count: 1 });
 });
 
 test('every device of the recipient hears, nobody else does, and a sign-out ends only its own stream', async () => {
-  const [customer, plumber] = await newParties();
+  const [customer, plumber] = await newParties(server);
   const tablet = await signInAgain(server, plumber);
   const onPhone = await openStream(server, plumber);
   const onTablet = await openStream(server, tablet);
@@ -79,11 +74,11 @@ test('a stream ends even if news of its sign-out arrives while it is still openi
 });
 
 test('with notifications off, news still reaches the inbox and the screen, but asks for no alert', async () => {
-  const [customer, plumber] = await newParties();
+  const [customer, plumber] = await newParties(server);
   await customer.patch('/me', { notificationsOn: false });
   const stream = await openStream(server, customer);
   await newBooking(customer, plumber, { status: 'confirmed' });
 
   await expect.poll(() => stream.messages).toMatchObject([{ data: { alertKey: null } }]);
-  expect((await customer.get('/notifications')).items).toHaveLength(1);
+  expect(await inboxOf(customer)).toHaveLength(1);
 });

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
 import { beforeEach, expect, test } from 'vitest';
 import {
+  afterNoon,
   newBooking,
   newCustomer,
-  newTradesperson,
+  newParties,
   THURSDAY_NOON,
   type Person,
   type Tradesperson,
@@ -19,12 +20,11 @@ let plumber: Tradesperson;
 let booking: string;
 let messages: string;
 beforeEach(async () => {
-  [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  [customer, plumber] = await newParties(server);
   booking = `/bookings/${(await newBooking(customer, plumber)).id}`;
   messages = `${booking}/messages`;
 });
 
-const after = (milliseconds: number) => new Date(Date.parse(THURSDAY_NOON) + milliseconds);
 const textsOf = ({ items }: any) => items.map(({ text }: any) => text);
 
 async function expectClosedTo(person: Person) {
@@ -87,7 +87,7 @@ test('each message is live and counted, and a run of unread ones alerts once', a
   expect(await unread()).toEqual([0, 0]);
 
   await write();
-  server.clock.stopAt(after(10 * MINUTE));
+  server.clock.stopAt(afterNoon(10 * MINUTE));
   await write();
   await expect
     .poll(() => stream.messages.map(({ data }) => data.alertKey !== null))
@@ -99,7 +99,7 @@ test('a block stops both parties from writing, and keeps what was written', asyn
   await customer.post(messages, { text: 'Hello' });
   await server.db
     .insertInto('blocks')
-    .values({ blockerId: plumber.id, blockedId: customer.id, createdAt: after(0) })
+    .values({ blockerId: plumber.id, blockedId: customer.id, createdAt: afterNoon(0) })
     .execute();
   await expectClosedTo(customer);
   await expectClosedTo(plumber);
@@ -108,9 +108,9 @@ test('a block stops both parties from writing, and keeps what was written', asyn
 
 test('messages stay open for 30 days after the booking closes', async () => {
   await plumber.patch(`${booking}/status`, { status: 'declined' });
-  server.clock.stopAt(after(30 * DAY - 1));
+  server.clock.stopAt(afterNoon(30 * DAY - 1));
   expect((await customer.send('POST', messages, { text: 'Another day?' })).status).toBe(201);
-  server.clock.stopAt(after(30 * DAY));
+  server.clock.stopAt(afterNoon(30 * DAY));
   await expectClosedTo(customer);
 });
 
@@ -120,7 +120,7 @@ test('a deletion stops messages at once, and the purge takes them and the name i
   await customer.delete('/me');
   await expectClosedTo(plumber);
 
-  await server.travelTo(after(30 * DAY));
+  await server.travelTo(afterNoon(30 * DAY));
   await expect.poll(async () => textsOf(await plumber.get(messages))).toEqual([]);
   const inbox = JSON.stringify(await plumber.get('/notifications'));
   expect(inbox).toContain('The customer wrote to you');

@@ -2,12 +2,17 @@ import { DAY } from '@tradesman/contract/rules/durations';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { findInDatabase } from '../support/dump';
-import { newBooking, newCustomer, newTradesperson, THURSDAY_NOON } from '../support/people';
-import { newOperator } from '../support/qualifications';
+import {
+  afterNoon,
+  newBooking,
+  newCustomer,
+  newOperator,
+  newTradesperson,
+  THURSDAY_NOON,
+} from '../support/people';
 import { useServer } from './use-server';
 
 const server = useServer();
-const daysLater = (days: number) => Date.parse(THURSDAY_NOON) + days * DAY;
 beforeEach(() => sql`truncate client_errors, usage_counts`.execute(server.db));
 
 const REPORT = {
@@ -24,7 +29,7 @@ test('reports of one fault are counted together, the latest first, until 28 days
   const operator = await newOperator(server);
   await operator.post('/monitoring/errors', REPORT);
   await operator.post('/monitoring/errors', { ...REPORT, platform: 'ios' });
-  await server.travelTo(daysLater(1));
+  await server.travelTo(afterNoon(DAY));
   await operator.post('/monitoring/errors', REPORT);
 
   const first = await operator.get('/operator/client-errors?limit=1');
@@ -35,7 +40,7 @@ test('reports of one fault are counted together, the latest first, until 28 days
     nextCursor: null,
   });
 
-  await server.travelTo(daysLater(28));
+  await server.travelTo(afterNoon(28 * DAY));
   expect((await operator.get('/operator/client-errors')).items).toEqual(first.items);
 });
 
@@ -104,12 +109,12 @@ test('each day has its usage, its requests and what became of them', async () =>
     { date: '2027-01-08', ...quiet, requests: 1 },
   ]);
 
-  await server.travelTo(daysLater(27));
+  await server.travelTo(afterNoon(27 * DAY));
   expect((await operator.get('/operator/daily-figures')).days[0]).toMatchObject({
     searches: 3,
     settled: 4,
     confirmed: 2,
   });
-  await server.travelTo(daysLater(28));
+  await server.travelTo(afterNoon(28 * DAY));
   expect(await server.db.selectFrom('usageCounts').selectAll().execute()).toEqual([]);
 });

@@ -6,13 +6,15 @@ import { setScene } from '../support/every-endpoint/scene';
 import { validRequest } from '../support/every-endpoint/valid-request';
 import {
   bookingRequest,
+  inboxOf,
   newBooking,
   newCustomer,
+  newOperator,
   newTradesperson,
   PARIS,
   THURSDAY_NOON,
 } from '../support/people';
-import { judge, newOperator, newQualification } from '../support/qualifications';
+import { judge, newQualification } from '../support/qualifications';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -98,8 +100,8 @@ test.each(['customer', 'tradesperson'])(
 
     await Promise.all([1, 2].map(() => operator.put(`${account}/suspension`, { reason: 'Threats' })));
     expect((await suspended.get('/me')).suspensionReason).toBe('Threats');
-    expect((await suspended.get('/notifications')).items[0].body).toContain('Reason: Threats');
-    expect((await other.get('/notifications')).items[0]).toMatchObject({
+    expect((await inboxOf(suspended))[0].body).toContain('Reason: Threats');
+    expect((await inboxOf(other))[0]).toMatchObject({
       bookingId: booking.id,
       title: 'Booking cancelled',
     });

@@ -1,7 +1,7 @@
 import { MINUTE } from '@tradesman/contract/rules/durations';
 import { countWrongGuess } from '@tradesman/server/features/auth/guess-throttle';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { newCustomer, PASSWORD, THURSDAY_NOON } from '../support/people';
+import { afterNoon, newCustomer, PASSWORD } from '../support/people';
 import { startTestServer } from '../support/test-server';
 import { useServer } from './use-server';
 
@@ -29,7 +29,7 @@ test('ten wrong passwords over two servers stop that address for a while, but no
   expect((await signIn('192.0.2.2', email, PASSWORD)).status).toBe(200);
   expect((await signIn('192.0.2.1', 'neighbour@example.com', PASSWORD)).status).toBe(401);
 
-  server.clock.stopAt(new Date(Date.parse(THURSDAY_NOON) + 15 * MINUTE));
+  server.clock.stopAt(afterNoon(15 * MINUTE));
   expect((await signIn('192.0.2.1', email, PASSWORD)).status).toBe(200);
 });
 

@@ -2,7 +2,7 @@ import { MINUTE } from '@tradesman/contract/rules/durations';
 import { createSmtpMailer } from '@tradesman/server/adapters/smtp-mailer';
 import { afterAll, expect, test, vi } from 'vitest';
 import { findInDatabase } from '../support/dump';
-import { newCustomer, PASSWORD, THURSDAY_NOON } from '../support/people';
+import { afterNoon, newCustomer, PASSWORD } from '../support/people';
 import { statusOfMe } from '../support/sign-in';
 import { startSmtpInbox } from '../support/smtp-inbox';
 import { openStream } from '../support/stream';
@@ -73,9 +73,9 @@ test('a code lasts 10 minutes, and a new one replaces it', async () => {
   const { email } = await newCustomer(server);
   const [first, second] = [await codeFor(email), await codeFor(email)];
   expect((await confirm(email, first)).code).toBe('bad_code');
-  server.clock.stopAt(new Date(Date.parse(THURSDAY_NOON) + 10 * MINUTE));
+  server.clock.stopAt(afterNoon(10 * MINUTE));
   expect((await confirm(email, second)).code).toBe('bad_code');
-  server.clock.stopAt(new Date(Date.parse(THURSDAY_NOON) + 10 * MINUTE - 1));
+  server.clock.stopAt(afterNoon(10 * MINUTE - 1));
   expect((await confirm(email, second)).status).toBe(204);
 });
 

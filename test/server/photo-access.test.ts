@@ -1,6 +1,13 @@
 import { claimPhotos } from '@tradesman/server/features/photos/claim-photos';
 import { beforeAll, expect, test } from 'vitest';
-import { bookingRequest, newBooking, newCustomer, newTradesperson, type Person } from '../support/people';
+import {
+  bookingRequest,
+  newBooking,
+  newCustomer,
+  newOperator,
+  newTradesperson,
+  type Person,
+} from '../support/people';
 import { uploadPhoto } from '../support/photos';
 import { useServer } from './use-server';
 
@@ -9,8 +16,7 @@ let stranger: Person;
 let operator: Person;
 
 beforeAll(async () => {
-  [stranger, operator] = await Promise.all([newCustomer(server), newCustomer(server)]);
-  await server.db.updateTable('users').set({ isOperator: true }).where('id', '=', operator.id).execute();
+  [stranger, operator] = await Promise.all([newCustomer(server), newOperator(server)]);
 });
 
 function statusesOf(url: string, ...readers: Pick<Person, 'send'>[]) {

@@ -1,5 +1,12 @@
 import { expect, test } from 'vitest';
-import { MONDAY_TEN, newBooking, newCustomer, newTradesperson, type Person } from '../support/people';
+import {
+  inboxOf,
+  MONDAY_TEN,
+  newBooking,
+  newCustomer,
+  newTradesperson,
+  type Person,
+} from '../support/people';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -78,7 +85,7 @@ test('the tradesperson proposes prices until the job is completed, each replacin
     agreedPrice: null,
   });
   expect((await answer(customer, await propose(plumber, { price: 85.5 }))).body.agreedPrice).toBe(85.5);
-  expect((await plumber.get('/notifications')).items[0].body).toBe(
+  expect((await inboxOf(plumber))[0].body).toBe(
     'Camille Durand accepted a price of €85.50 for “Fix a leak”.',
   );
 
@@ -107,7 +114,7 @@ test('a no-show claim that is undisputed for 48 hours cancels the booking with t
   expect((await customer.send('POST', `${path}/no-show`)).code).toBe('wrong_status');
   await server.travelTo('2027-01-11T11:00Z');
   await customer.post(`${path}/no-show`);
-  expect((await plumber.get('/notifications')).items[0].kind).toBe('no_show');
+  expect((await inboxOf(plumber))[0].kind).toBe('no_show');
   expect((await plumber.send('DELETE', `${path}/no-show`)).code).toBe('wrong_status');
   expect((await customer.send('POST', `${path}/no-show/dispute`)).code).toBe('wrong_status');
 

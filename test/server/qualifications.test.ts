@@ -1,6 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
-import { newCustomer, newTradesperson, PARIS, type Person } from '../support/people';
-import { documentPhoto, judge, newOperator, newQualification } from '../support/qualifications';
+import { inboxOf, newCustomer, newOperator, newTradesperson, PARIS, type Person } from '../support/people';
+import { documentPhoto, judge, newQualification } from '../support/qualifications';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -12,7 +12,7 @@ beforeAll(async () => {
 });
 
 const shownOn = async (plumber) => (await customer.get(`/tradespeople/${plumber.id}`)).qualifications;
-const inboxOf = async (plumber) => (await plumber.get('/notifications')).items.reverse();
+const noticesInOrder = async (plumber) => (await inboxOf(plumber)).reverse();
 const idsToCheck = async (asker) =>
   (await asker.get('/operator/qualifications?limit=100')).items.map(({ id }) => id);
 
@@ -41,7 +41,9 @@ test('it is self-declared until an operator checks it, and again once edited', a
   expect(await shownOn(plumber)).toEqual([{ ...shown, checkedOn: '2027-01-07' }]);
   expect(await hasBadge(plumber)).toBe(true);
   expect(await idsToCheck(operator)).not.toContain(added.id);
-  expect(await inboxOf(plumber)).toMatchObject([{ kind: 'qualification', title: 'Qualification checked' }]);
+  expect(await noticesInOrder(plumber)).toMatchObject([
+    { kind: 'qualification', title: 'Qualification checked' },
+  ]);
 
   await plumber.put(`/me/qualifications/${added.id}`, { ...added, number: 'GB-99999' });
   expect(await shownOn(plumber)).toEqual([{ ...shown, checkedOn: null }]);
@@ -78,14 +80,14 @@ test('a rejected one leaves the profile, and its owner is told why', async () =>
 
   expect(await shownOn(plumber)).toEqual([]);
   expect(await hasBadge(plumber)).toBe(false);
-  expect((await inboxOf(plumber)).at(-1).body).toContain('The issuer has withdrawn it.');
+  expect((await noticesInOrder(plumber)).at(-1).body).toContain('The issuer has withdrawn it.');
   expect((await plumber.get('/me/qualifications')).items).toMatchObject([{ status: 'rejected' }]);
 });
 
 test('it lapses at the end of its last day, after one warning', async () => {
   const plumber = await newTradesperson(server);
   await judge(operator, await newQualification(plumber));
-  const newsSinceCheck = async () => (await inboxOf(plumber)).slice(1).map(({ title }) => title);
+  const newsSinceCheck = async () => (await noticesInOrder(plumber)).slice(1).map(({ title }) => title);
 
   await server.travelTo('2027-01-29T22:59Z');
   expect(await newsSinceCheck()).toEqual([]);

@@ -1,10 +1,10 @@
+import { MINUTE } from '@tradesman/contract/rules/durations';
 import { expect, test } from 'vitest';
-import { MONDAY_TEN, newBooking, newCustomer, newTradesperson, THURSDAY_NOON } from '../support/people';
+import { afterNoon, MONDAY_TEN, newBooking, newCustomer, newTradesperson } from '../support/people';
 import { useServer } from './use-server';
 
 const server = useServer();
 
-const MINUTE = 60_000;
 const mondayAt = (hour: number) => new Date(Date.parse(MONDAY_TEN) + (hour - 10) * 60 * MINUTE);
 
 /** Requests for each hour of Monday from 09:00. */
@@ -57,7 +57,7 @@ test('the time to answer is the median wait, in which an ignored request counts 
   await move(customer, 5, 'cancelled');
   for (const [index, wait] of [2, 5, 12, 40, 900].entries()) {
     expect((await figures()).timeToAnswer).toBeNull();
-    server.clock.stopAt(new Date(Date.parse(THURSDAY_NOON) + wait * MINUTE));
+    server.clock.stopAt(afterNoon(wait * MINUTE));
     await move(plumber, index, index % 2 ? 'declined' : 'confirmed');
   }
   expect((await figures()).timeToAnswer).toEqual({ medianMinutes: 12, sampleSize: 5 });

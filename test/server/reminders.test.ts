@@ -3,14 +3,7 @@ import { firstReminderAt } from '@tradesman/server/features/notifications/remind
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { signInAgain } from '../support/sign-in';
-import {
-  MONDAY_TEN,
-  newBooking,
-  newCustomer,
-  newTradesperson,
-  type Person,
-  type Tradesperson,
-} from '../support/people';
+import { MONDAY_TEN, newBooking, newParties, type Person, type Tradesperson } from '../support/people';
 import { openStream } from '../support/stream';
 import { startTestServer } from '../support/test-server';
 import { useServer } from './use-server';
@@ -20,7 +13,7 @@ const server = useServer();
 let customer: Person;
 let plumber: Tradesperson;
 beforeEach(async () => {
-  [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  [customer, plumber] = await newParties(server);
 });
 
 const hoursBefore = (hours: number) => new Date(Date.parse(MONDAY_TEN) - hours * HOUR);

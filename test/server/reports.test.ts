@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
-import { newBooking, newCustomer, newTradesperson } from '../support/people';
-import { newOperator } from '../support/qualifications';
+import { inboxOf, newBooking, newCustomer, newOperator, newTradesperson } from '../support/people';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -9,7 +8,7 @@ const report = (person, kind, { id }) =>
   person.send('POST', '/reports', { kind, targetId: id, reason: 'abuse' });
 const queueOf = async (operator, reporter) =>
   (await operator.get('/operator/reports')).items.filter((item) => item.reporter.id === reporter.id);
-const lastNotice = async (person) => (await person.get('/notifications')).items[0];
+const lastNotice = async (person) => (await inboxOf(person))[0];
 
 async function quarrel() {
   const [customer, pro, stranger, operator] = await Promise.all([

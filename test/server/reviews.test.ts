@@ -1,25 +1,27 @@
 import { DAY, HOUR, shift } from '@tradesman/contract/rules/durations';
 import { beforeEach, expect, test } from 'vitest';
 import {
+  afterNoon,
+  inboxOf,
   MONDAY_TEN,
   newBooking,
   newCustomer,
+  newOperator,
+  newParties,
   newTradesperson,
   PARIS,
   THURSDAY_NOON,
   type Person,
   type Tradesperson,
 } from '../support/people';
-import { newOperator } from '../support/qualifications';
 import { useServer } from './use-server';
 
 const server = useServer();
-const after = (time: number) => shift(new Date(THURSDAY_NOON), time);
 let customer: Person;
 let plumber: Tradesperson;
 
 beforeEach(async () => {
-  [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  [customer, plumber] = await newParties(server);
 });
 
 async function completedJob(hour = 0) {
@@ -31,7 +33,7 @@ async function review(stars: number, comment?: string) {
 }
 const profile = (part = '') => plumber.get(`/tradespeople/${plumber.id}${part}`);
 const reviewNews = async (person: Person) =>
-  (await person.get('/notifications')).items.filter((item: any) => item.kind === 'review');
+  (await inboxOf(person)).filter((item: any) => item.kind === 'review');
 
 async function expectRating(ratingAvg: number | null, counts: number[]) {
   const rating = { ratingAvg, ratingCount: counts.reduce((sum, count) => sum + count) };
@@ -79,11 +81,11 @@ test('only its customer reviews a job, with 1 to 5 stars, once it is completed a
     expect(await attempt(customer, inTime, fault)).toBe('invalid');
 
   // A token would not outlast 90 idle days.
-  server.clock.stopAt(after(45 * DAY));
+  server.clock.stopAt(afterNoon(45 * DAY));
   await customer.get('/me');
-  server.clock.stopAt(after(90 * DAY));
+  server.clock.stopAt(afterNoon(90 * DAY));
   expect(await attempt(customer, inTime, { comment: '👍'.repeat(1000) })).toBeUndefined();
-  server.clock.stopAt(after(90 * DAY + 1));
+  server.clock.stopAt(afterNoon(90 * DAY + 1));
   expect(await attempt(customer, tooLate)).toBe('review_closed');
 });
 
@@ -99,9 +101,9 @@ test('reviews sent twice and all at once count once each, and the rating is thei
 });
 
 test('the list pages newest first, through reviews written at the same instant', async () => {
-  server.clock.stopAt(after(HOUR));
+  server.clock.stopAt(afterNoon(HOUR));
   await review(5, '  ');
-  server.clock.stopAt(after(0));
+  server.clock.stopAt(afterNoon(0));
   for (const stars of [1, 2, 3]) await review(stars);
 
   const first = await profile('/reviews?limit=2');
@@ -147,7 +149,7 @@ test('a block does not prevent a review', async () => {
   const bookingId = await completedJob();
   await server.db
     .insertInto('blocks')
-    .values({ blockerId: plumber.id, blockedId: customer.id, createdAt: after(0) })
+    .values({ blockerId: plumber.id, blockedId: customer.id, createdAt: afterNoon(0) })
     .execute();
   expect(await customer.post('/reviews', { bookingId, stars: 1 })).toMatchObject({ stars: 1 });
 });
@@ -160,6 +162,6 @@ test.each([
   await customer.delete(`/me${query}`);
   const left = { authorName: 'Former customer', stars: 4, comment };
   expect((await profile('/reviews')).items).toMatchObject([left]);
-  await server.travelTo(after(30 * DAY));
+  await server.travelTo(afterNoon(30 * DAY));
   expect((await profile('/reviews')).items).toMatchObject([{ ...left, reply: null }]);
 });

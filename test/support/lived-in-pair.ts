@@ -1,14 +1,6 @@
-import sharp from 'sharp';
-import { newBooking, newCustomer, newTradesperson, type Person } from './people';
-import { newOperator } from './qualifications';
+import { newBooking, newCustomer, newOperator, newTradesperson } from './people';
+import { uploadPhoto } from './photos';
 import type { TestServer } from './test-server';
-
-async function upload(person: Person): Promise<string> {
-  const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-  return (await person.post('/photos', jpeg)).url;
-}
 
 let pairs = 0;
 
@@ -26,8 +18,8 @@ export async function livedInPair(server: TestServer) {
   });
   await customer.patch('/me', { phone: `+3363998100${n}` });
   await pro.patch('/me', { phone: `+3363998200${n}` });
-  const [portrait, jobPhoto] = [await upload(customer), await upload(customer)];
-  const [proPortrait, licencePhoto] = [await upload(pro), await upload(pro)];
+  const [portrait, jobPhoto] = [await uploadPhoto(customer), await uploadPhoto(customer)];
+  const [proPortrait, licencePhoto] = [await uploadPhoto(pro), await uploadPhoto(pro)];
   await customer.put('/me/photo', { photoUrl: portrait });
   await pro.put('/me/photo', { photoUrl: proPortrait });
   const licence = {

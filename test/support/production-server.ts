@@ -2,10 +2,10 @@ import { execSync, spawn } from 'node:child_process';
 import { createHash, randomBytes, X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { freePort } from '@tradesman/dev/ports';
 import { databaseName, dropDatabase, withDatabaseName } from '@tradesman/dev/postgres';
 import { withPatientDatabase } from '@tradesman/server/db/database';
 import { sql } from 'kysely';
@@ -25,7 +25,7 @@ export async function prepareSite() {
     writeCertificate(folder, 'site'),
     createOwnedDatabase(),
     startSmtpInbox(),
-    freePort(),
+    freePort('127.0.0.1'),
   ]);
   const url = `https://127.0.0.1:${port}`;
   const publicKey = new X509Certificate(certificate.pem).publicKey.export({ type: 'spki', format: 'der' });
@@ -90,14 +90,6 @@ export async function writeCertificate(folder: string, name: string) {
   const settings = { TLS_CERT_FILE: join(folder, `${name}.crt`), TLS_KEY_FILE: join(folder, `${name}.key`) };
   await Promise.all([writeFile(settings.TLS_CERT_FILE, cert), writeFile(settings.TLS_KEY_FILE, key)]);
   return { pem: cert, settings };
-}
-
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
 }
 
 async function createOwnedDatabase() {

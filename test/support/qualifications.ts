@@ -1,6 +1,5 @@
 import sharp from 'sharp';
-import { newCustomer, type Person } from './people';
-import type { TestServer } from './test-server';
+import type { Person } from './people';
 
 export const documentPhoto = () =>
   sharp({ create: { width: 60, height: 80, channels: 3, background: 'ivory' } })
@@ -19,12 +18,6 @@ export async function newQualification(owner: Person, changes = {}) {
     photoUrl: url,
     ...changes,
   });
-}
-
-export async function newOperator(server: TestServer, person?: Person) {
-  const operator = person ?? (await newCustomer(server, 'Odile Operator'));
-  await server.db.updateTable('users').set({ isOperator: true }).where('id', '=', operator.id).execute();
-  return operator;
 }
 
 export function judge(operator: Person, { id, version }, verdict: object = { status: 'checked' }) {

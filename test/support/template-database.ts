@@ -1,20 +1,11 @@
-import { randomBytes } from 'node:crypto';
-import {
-  createDatabase,
-  databaseName,
-  dropDatabase,
-  findPostgres,
-  withDatabaseName,
-} from '@tradesman/dev/postgres';
+import { createDatabase, databaseName, dropDatabase, withDatabaseName } from '@tradesman/dev/postgres';
 import { migrate } from '@tradesman/server/db/migrate';
+import { createEmptyDatabase, scratchName } from './empty-database';
 import { loadTestPlaces } from './places';
-
-const uniqueName = () => `tradesman_test_${randomBytes(6).toString('hex')}`;
 
 /** Migrates one database for the whole run. Each test server works on a copy of it. */
 export default async function createTemplate() {
-  const url = withDatabaseName(await findPostgres(process.env.DATABASE_URL), uniqueName());
-  await createDatabase(url);
+  const url = await createEmptyDatabase();
   try {
     await migrate(url);
     await loadTestPlaces(url);
@@ -28,7 +19,7 @@ export default async function createTemplate() {
 
 export async function copyTemplate() {
   const template = process.env.TEMPLATE_DATABASE_URL!;
-  const url = withDatabaseName(template, uniqueName());
+  const url = withDatabaseName(template, scratchName());
   await createDatabase(url, databaseName(template));
   return url;
 }

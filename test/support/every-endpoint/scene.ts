@@ -1,6 +1,14 @@
 import type { Endpoint } from '@tradesman/contract/api/endpoint';
 import type { Db } from '@tradesman/server/db/schema';
-import { newBooking, newCustomer, newTradesperson, PARIS, PASSWORD, type Person } from '../people';
+import {
+  newBooking,
+  newCustomer,
+  newOperator,
+  newTradesperson,
+  PARIS,
+  PASSWORD,
+  type Person,
+} from '../people';
 import { ANY_ID, call, endpoints, inputSchema, nameOf } from './endpoints';
 import { JPEG, validRequest, type Examples } from './valid-request';
 
@@ -27,9 +35,8 @@ export async function setScene(server: Stage) {
   const [customer, tradesperson, operator] = await Promise.all([
     newCustomer(server),
     newTradesperson(server),
-    newCustomer(server),
+    newOperator(server),
   ]);
-  await server.db.updateTable('users').set({ isOperator: true }).where('id', '=', operator.id).execute();
   const confirmed = await newBooking(customer, tradesperson, { status: 'confirmed' });
   const completed = await newBooking(customer, tradesperson, {
     status: 'completed',
