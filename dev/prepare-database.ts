@@ -11,13 +11,15 @@ const NO_SUCH_DATABASE = '3D000';
 /** Creates the database if it is missing, marks it as one for development, and migrates it. */
 export async function prepareDatabase(url: string): Promise<void> {
   if (!(await exists(url))) {
-    await createDatabase(url).catch(() => {
+    await createDatabase(url).catch(async () => {
+      // Another server, started at the same moment, may have got there first.
+      if (await exists(url)) return;
       throw new SetupProblem(
         `This PostgreSQL user could not create the database "${databaseName(url)}". Create it, or set DATABASE_URL to another (see README.md).`,
       );
     });
   }
-  await withPatientDatabase(url, mark);
+  await withPatientDatabase(url, (db) => db.transaction().execute(mark));
   await migrate(url);
 }
 
@@ -36,6 +38,7 @@ async function exists(url: string): Promise<boolean> {
 
 // The dev routes move the clock and show reset codes, so they must never serve real users' data.
 async function mark(db: Db): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('dev mark'))`.execute(db);
   const tables = (await db.introspection.getTables()).map((table) => table.name);
   if (tables.includes('dev_mark')) return;
   if (tables.includes('users') && (await sql`select from users limit 1`.execute(db)).rows.length > 0) {

@@ -1,7 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { get } from 'node:http';
-import { dropDatabase } from '@tradesman/dev/postgres';
+import { databaseName, dropDatabase, withDatabaseName } from '@tradesman/dev/postgres';
+import { prepareDatabase } from '@tradesman/dev/prepare-database';
 import { expect, onTestFinished, test } from 'vitest';
 import { client } from '../support/client';
 import { newCustomer } from '../support/people';
@@ -61,6 +62,13 @@ test('loads the demo, offers the clock and the mailbox, and keeps its data over 
   expect(history.items.map((booking) => booking.status)).toEqual(['expired', 'completed']);
   const masons = await customer.get('/tradespeople?trade=mason&lat=51.5074&lon=-0.1278&radiusKm=50');
   expect(masons.items).toHaveLength(14);
+});
+
+test('servers that start together all get a database that did not exist', async () => {
+  const url = withDatabaseName(server.databaseUrl, `${databaseName(server.databaseUrl)}_new`);
+  onTestFinished(() => dropDatabase(url));
+  const starts = await Promise.allSettled([url, url, url].map(prepareDatabase));
+  expect(starts.filter(({ status }) => status === 'rejected')).toEqual([]);
 });
 
 test('says in one line what to do about a busy port, no PostgreSQL, or a database with real users', async () => {
