@@ -37,7 +37,19 @@ const TYPED = {
     '12 rue exemple, 16e étage, Paris cedex 14, FR',
     'chez Mme Durand 12 rue exemple paris',
     '12 avenue exemple 75004',
+    'appartement n°14, 12 rue exemple',
+    'porte 14, 12 rue exemple',
+    '12 rue exemple chez Bath',
+    'rue exemple 12 c/o Oxford',
   ],
+  '5 Rue Jean-Pierre Modèle, 75017 Paris, France': [
+    '5 rue jp modele',
+    '5 rue J.-P. Modèle Paris',
+    '5 r j modele',
+  ],
+  '5 Rue des Saints-Témoins, 75017 Paris, France': ['5 rue des sts temoins'],
+  '5 Rue Gaspard Ier, 75017 Paris, France': ['5 rue gaspard 1er', '5 rue gaspard premier'],
+  '3 Rue de Lyon, 75017 Paris, France': ['rue de lyon 3'],
   "Rue de l'Église, 75015 Paris, France": [
     'rue de l eglise',
     'rue de l’eglise',
@@ -72,12 +84,20 @@ const TYPED = {
   '2 North Street, ZZ9 9ZZ Bath, United Kingdom': ['2 north street', '2 north st bath'],
   '2 Rue Neuve, 79000 Niort, France': ['2 rue neuve niort', '2 rue neuve deux-sèvres'],
   // An unknown number gives its street.
-  'Rue Exemple, 75004 Paris, France': ['999 rue exemple', '999 rue exemple paris 12', '12 ter rue exemple'],
+  'Rue Exemple, 75004 Paris, France': [
+    '999 rue exemple',
+    '999 rue exemple paris 12',
+    '12 ter rue exemple',
+    'rue exemple 12 ter',
+  ],
   // An unknown street gives its town.
   [PARIS]: ['paris', 'pari', 'prais', 'parigi', '5 rue inconnue paris', '5 rue de rennes, paris'],
-  [LYON]: ['12 rue exemple, lyon', 'lyon 12 rue exemple'],
+  [LYON]: ['12 rue exemple, lyon', 'lyon 12 rue exemple', 'lyon 3e'],
+  'Rennes, Brittany, France': ['27 grande rue rennes', '2 vieux chemin, Rennes'],
   'Bath, England, United Kingdom': ['12 Oxford Street, Bath', 'london road bath'],
-  'Paris, 75004, France': ['75004', '5 rue inconnue 75004 paris'],
+  'Paris, 75004, France': ['75004', '5 rue inconnue 75004 paris', 'F-75004', 'paris 4e'],
+  'Frankfurt am Main, Hesse, Germany': ['frankfurt', 'Zeil 5 Frankfurt', 'frankfurt a.M.'],
+  'Frankfurt (Oder), Brandenburg, Germany': ['frankfurt oder'],
   'Paris, Texas, United States': ['paris tx', 'paris texas', 'paris usa'],
   'Munich, Bavaria, Germany': ['München', 'Мюнхен', 'munich allemagne'],
   'New York, New York, United States': ['new york', 'newyork', 'nyc', '350 5th avenue new york'],
@@ -91,12 +111,18 @@ describe('suggestions', () => {
     },
   );
 
-  test.each(['xqzt wvvkj', 'zzzzzz', '999999999999', 'rue de rennes', '(', '&', "':*|!"])(
-    '“%s” is nothing',
-    async (text) => {
-      expect(await suggest(text)).toEqual([]);
-    },
-  );
+  test.each([
+    'xqzt wvvkj',
+    'zzzzzz',
+    '999999999999',
+    'rue de rennes',
+    'my bath keeps leaking',
+    '(',
+    '&',
+    "':*|!",
+  ])('“%s” is nothing', async (text) => {
+    expect(await suggest(text)).toEqual([]);
+  });
 
   test('a house is a GeoJSON point, in the caller’s language', async () => {
     expect(

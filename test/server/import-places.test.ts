@@ -71,6 +71,12 @@ test.each([
   ],
   ['city.geojson', GEOJSON, 'duebelweg 3', 'Dübelweg 3, 80999 München, Germany'],
   [
+    'collection.geojson',
+    `{"type": "FeatureCollection", "features": [\n${GEOJSON.replace('Dübel', 'Nagel')},\n${GEOJSON}\n]}`,
+    'nagelweg 3',
+    'Nagelweg 3, 80999 München, Germany',
+  ],
+  [
     'GB.zip',
     zipSync({ 'readme.txt': Buffer.from('Notes'), 'GB.txt': Buffer.from(TOWN) }),
     'vieille cle',
@@ -132,6 +138,45 @@ test.each(
   );
   await load('saved-again.csv', content);
   expect(await everything()).toEqual(clean);
+});
+
+const SPREADSHEET_HABITS = {
+  'drops leading zeros': (digits) => String(Number(digits)),
+  'adds a decimal': (digits) => `${Number(digits)}.0`,
+  'groups thousands in English': (digits) => Number(digits).toLocaleString('en'),
+  'groups thousands in French': (digits) => Number(digits).toLocaleString('fr', { minimumFractionDigits: 2 }),
+};
+const TABLES_WITH_CODES = [
+  'numero;rep;nom_voie;code_postal;nom_commune;lon;lat\n1204;;Route du Tableur;01500;Tabulon;5.35;45.95',
+  'LON;LAT;NUMBER;STREET;CITY;POSTCODE\n-72.58;42.11;1204;Ledger Road;Tabulon;01103',
+  '1234567;Tabulon;Tabulon;;48.3;11.7;P;PPL;DE;;02;091;;;1200;;9;Europe/Berlin;2026-01-01',
+  'DE;01999;Tabulon;Sachsen;SN;;;;;51.05;13.7;4',
+];
+
+test.each(Object.entries(SPREADSHEET_HABITS))(
+  'numbers, postcodes, ids and regions survive a spreadsheet that %s',
+  async (_, format) => {
+    const loadAll = async (tables: string[]) =>
+      importFiles(server.databaseUrl, await Promise.all(tables.map((table, n) => saved(`${n}.csv`, table))));
+    const forget = () =>
+      sql`delete from houses where number = 1204; delete from places where city = 'Tabulon'`.execute(
+        server.db,
+      );
+    await loadAll(TABLES_WITH_CODES);
+    const clean = await everything();
+    await forget();
+    await loadAll(TABLES_WITH_CODES.map((table) => table.replace(/(?<=^|;)\d+(?=;|$)/gm, format)));
+    expect(await everything()).toEqual(clean);
+    await forget();
+  },
+);
+
+test('villages with two spellings do not crowd out the city of that name', async () => {
+  const town = (id: number, names: string, population: number) =>
+    `${id};${names};${id / 10};9.5;P;PPL;GB;;ENG;C${id};;;${population}`;
+  const villages = Array.from({ length: 20 }, (_, n) => town(500 + n, 'Old Bridge;;Oldbridge', 900));
+  await load('towns.csv', [...villages, town(540, 'Oldbridge upon Wrench;;', 200_000)].join('\n'));
+  expect((await first('12 grey street oldbridge')).properties.name).toBe('Oldbridge upon Wrench');
 });
 
 describe('a failed import names its cause and changes nothing', () => {

@@ -34,8 +34,7 @@ function banAddress(cell: (name: string) => string): NewAddress {
     houseNumber: BAN_NO_NUMBER.includes(number) ? null : houseNumber(`${number} ${cell('rep')}`),
     street: cell('rep') && street.toUpperCase().startsWith(repeated) ? street.slice(repeated.length) : street,
     city: requiredText(cell('nomcommune'), 'town').replace(ARRONDISSEMENT, ''),
-    // A spreadsheet drops the leading zero.
-    postcode: optionalText(unformatted(cell('codepostal')))?.padStart(5, '0') ?? null,
+    postcode: optionalText(unformatted(cell('codepostal'))),
     countryCode: 'FR',
     ...position(cell('lat'), cell('lon')),
   };
@@ -76,7 +75,8 @@ const pointFeature = z.object({
 export function readGeoJsonLine(line: string): NewAddress {
   let feature: z.infer<typeof pointFeature>;
   try {
-    feature = pointFeature.parse(JSON.parse(line));
+    // Map tools save a collection with a feature and a comma on each line.
+    feature = pointFeature.parse(JSON.parse(line.trimEnd().replace(/,$/, '')));
   } catch {
     throw new BadRow('it is not a GeoJSON point with a street');
   }

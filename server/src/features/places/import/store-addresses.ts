@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/schema';
-import { isNarrow } from '../text/postcodes';
+import { isNarrow, withLeadingZeros } from '../text/postcodes';
 import { cellTerm } from '../text/terms';
 import { wordsOf } from '../text/words';
 import { asTable } from './as-table';
@@ -13,20 +13,25 @@ const TOWN_REACH_DEGREES = 1;
 
 /** What tells a street from its namesakes. The less a row says of its town, the more its position has to. */
 function localityOf(address: NewAddress): string {
-  const { city, postcode } = address;
+  const { city } = address;
+  // The same whether or not a spreadsheet has dropped the zeros.
+  const postcode = address.postcode?.replace(/^0+/, '');
   if (city && postcode) return `${postcode} ${city}`.toLowerCase();
   return `${postcode ?? city ?? ''} ${cellTerm(address, (postcode ?? city) ? 1 : 0.05)}`.toLowerCase();
 }
 
 /** For each locality, the nearby town of its name, or else the nearest. */
 async function findTowns(trx: Trx, addresses: NewAddress[]): Promise<Map<string, Town>> {
-  const localities = Array.from(
-    new Map(addresses.map((address) => [localityOf(address), address])),
-    ([locality, { city, lat, lon }]) => [locality, wordsOf(city ?? '').join('&'), lat, lon],
-  );
+  const byLocality = new Map(addresses.map((address) => [localityOf(address), address]));
+  const localities = asTable([...byLocality.values()], {
+    locality: ['text', localityOf],
+    words: ['tsquery', ({ city }) => wordsOf(city ?? '').join('&')],
+    lat: ['float8', ({ lat }) => lat],
+    lon: ['float8', ({ lon }) => lon],
+  });
   const { rows } = await sql<Town & { locality: string }>`
     select locality, city, county, state, state_code, country_code, population
-    from ${asTable({ locality: 'text', words: 'tsquery', lat: 'float8', lon: 'float8' }, localities)} as sent,
+    from ${localities} as sent,
     lateral (
       with named as materialized (select * from places where terms @@ words)
       select * from (
@@ -51,15 +56,10 @@ const NO_TOWN: Town = {
 
 /** The street of this address, and its postcode unless that is only a few doors. */
 function placesOf(key: string, address: NewAddress, town: Town): NewPlace[] {
-  const { street, postcode, lat, lon } = address;
-  const shared = {
-    ...town,
-    city: address.city ?? town.city,
-    countryCode: address.countryCode ?? town.countryCode,
-    postcode,
-    lat,
-    lon,
-  };
+  const { street, lat, lon } = address;
+  const countryCode = address.countryCode ?? town.countryCode;
+  const postcode = address.postcode && withLeadingZeros(address.postcode, countryCode);
+  const shared = { ...town, city: address.city ?? town.city, countryCode, postcode, lat, lon };
   const umlautsSpelledOut = street.normalize('NFD').replace(/(?<=[aou])\u0308/gi, 'e');
   const places: NewPlace[] = [
     { ...shared, kind: 'street', key, name: street, otherNames: [umlautsSpelledOut] },
@@ -80,14 +80,19 @@ async function storeHouses(trx: Trx, streets: Map<string, NewAddress[]>): Promis
   const houses = [...streets].flatMap(([key, addresses]) => {
     // A file with a row for each flat repeats the house.
     const byLabel = new Map(addresses.map((address) => [address.houseNumber, address]));
-    return [...byLabel].flatMap(([label, { lat, lon }]) =>
-      label ? [[key, Number(/\d{1,9}/.exec(label)), label, lat, lon]] : [],
-    );
+    return [...byLabel].flatMap(([label, { lat, lon }]) => (label ? { key, label, lat, lon } : []));
+  });
+  const sent = asTable(houses, {
+    key: ['text', ({ key }) => key],
+    number: ['integer', ({ label }) => Number(/\d{1,9}/.exec(label))],
+    label: ['text', ({ label }) => label],
+    lat: ['float8', ({ lat }) => lat],
+    lon: ['float8', ({ lon }) => lon],
   });
   await sql`
     insert into houses (street_id, position, number, label)
     select hashtextextended(key, 0), point(lon, lat), number, label
-    from ${asTable({ key: 'text', number: 'integer', label: 'text', lat: 'float8', lon: 'float8' }, houses)} as sent
+    from ${sent} as sent
     on conflict (street_id, number, label) do update set position = excluded.position
     where houses.position <> excluded.position`.execute(trx);
 }

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/schema';
+import { shortNameOf } from '../text/short-name';
 import { wordsOf } from '../text/words';
-import { asTable } from './as-table';
+import { asTable, type Column } from './as-table';
 import type { NewPlace } from './rows';
 import { termsOf } from './terms-of';
 
@@ -9,24 +10,41 @@ const MAX_NAME_LENGTH = 100;
 // A small town's other names are found when spelled right. Correcting towards them all would find one for any typo.
 const WELL_KNOWN_POPULATION = 200_000;
 
-const SENT_COLUMNS = {
-  key: 'text',
-  lat: 'float8',
-  lon: 'float8',
-  population: 'integer',
-  word_count: 'smallint',
-  kind: 'text',
-  name: 'text',
-  city: 'text',
-  postcode: 'text',
-  county: 'text',
-  state: 'text',
-  state_code: 'text',
-  country_code: 'text',
-  terms: 'text',
-  other_names: 'text',
+interface WordedPlace {
+  place: NewPlace;
+  nameWords: string[];
+  /** In plain words, parted by commas. */
+  otherNames: string;
+  otherWords: string[];
+}
+
+/** How many words must be typed to name it. */
+function wordCount({ place, nameWords }: WordedPlace): number {
+  return ((place.kind !== 'street' && shortNameOf(place.name)) || nameWords).length;
+}
+
+/** The columns that are stored under the same name. */
+const DETAIL_COLUMNS: Record<string, Column<WordedPlace>> = {
+  population: ['integer', ({ place }) => place.population],
+  word_count: ['smallint', wordCount],
+  kind: ['text', ({ place }) => place.kind],
+  name: ['text', ({ place }) => place.name],
+  city: ['text', ({ place }) => place.city],
+  postcode: ['text', ({ place }) => place.postcode],
+  county: ['text', ({ place }) => place.county],
+  state: ['text', ({ place }) => place.state],
+  state_code: ['text', ({ place }) => place.stateCode],
+  country_code: ['text', ({ place }) => place.countryCode],
+  terms: ['text', ({ place, nameWords, otherWords }) => termsOf(place, nameWords, otherWords).join(' ')],
+  other_names: ['text', ({ otherNames }) => otherNames],
 };
-const DETAILS = Object.keys(SENT_COLUMNS).slice(3);
+const SENT_COLUMNS: Record<string, Column<WordedPlace>> = {
+  key: ['text', ({ place }) => place.key],
+  lat: ['float8', ({ place }) => place.lat],
+  lon: ['float8', ({ place }) => place.lon],
+  ...DETAIL_COLUMNS,
+};
+const DETAILS = Object.keys(DETAIL_COLUMNS);
 const detailsOf = (table: string): string => DETAILS.map((column) => `${table}.${column}`).join();
 
 const WHEN_HELD = {
@@ -44,54 +62,39 @@ function plainOtherNames({ name, otherNames }: NewPlace, nameWords: string[]): s
   return [...plain];
 }
 
+function withWords(place: NewPlace): WordedPlace {
+  const nameWords = wordsOf(place.name);
+  const otherNames = plainOtherNames(place, nameWords).join();
+  return { place, nameWords, otherNames, otherWords: otherNames.match(/[^ ,]+/g) ?? [] };
+}
+
+/** The words towards which typos are mended. */
+function spellingsOf(places: WordedPlace[]): string[] {
+  const spellings = new Set<string>();
+  for (const { place, nameWords, otherWords } of places) {
+    for (const word of nameWords) spellings.add(word);
+    if (place.kind === 'street') for (const word of wordsOf(place.city)) spellings.add(word);
+    if (place.population >= WELL_KNOWN_POPULATION) for (const word of otherWords) spellings.add(word);
+  }
+  return [...spellings].filter((word) => /^[a-z]+$/.test(word)).sort();
+}
+
 export async function storePlaces(
   trx: Trx,
   places: NewPlace[],
   whenHeld: keyof typeof WHEN_HELD,
 ): Promise<void> {
-  const spellings = new Set<string>();
   const distinct = new Map(places.map((place) => [place.key, place]));
-  const rows = Array.from(distinct.values(), (place) => {
-    const { key, lat, lon, population, kind, name, city, postcode, county, state, stateCode, countryCode } =
-      place;
-    const nameWords = wordsOf(name);
-    const otherNames = plainOtherNames(place, nameWords).join();
-    const otherWords = otherNames.match(/[^ ,]+/g) ?? [];
-
-    for (const word of kind === 'street' ? nameWords.concat(wordsOf(city)) : nameWords) spellings.add(word);
-    if (population >= WELL_KNOWN_POPULATION) for (const word of otherWords) spellings.add(word);
-    const terms = termsOf(place, nameWords, otherWords).join(' ');
-    return [
-      key,
-      lat,
-      lon,
-      population,
-      nameWords.length,
-      kind,
-      name,
-      city,
-      postcode,
-      county,
-      state,
-      stateCode,
-      countryCode,
-      terms,
-      otherNames,
-    ];
-  });
-
+  const rows = Array.from(distinct.values(), withWords);
   await sql`
     with spellings as (
       insert into place_words
-      select string_to_table(${[...spellings]
-        .filter((word) => /^[a-z]+$/.test(word))
-        .sort()
-        .join()}, ',')
+      select string_to_table(${spellingsOf(rows).join()}, ',')
       on conflict do nothing
     )
     insert into places (id, position, ${sql.raw(DETAILS.join())})
     select hashtextextended(key, 0), point(lon, lat), population, word_count, kind, name, coalesce(city, ''), postcode,
       county, state, state_code, country_code, array_to_tsvector(string_to_array(terms, ' ')), coalesce(other_names, '')
-    from ${asTable(SENT_COLUMNS, rows)} as sent
+    from ${asTable(rows, SENT_COLUMNS)} as sent
     on conflict (id) ${sql.raw(WHEN_HELD[whenHeld])}`.execute(trx);
 }

@@ -1,4 +1,4 @@
-import { isNarrow } from '../text/postcodes';
+import { districtOf, isNarrow } from '../text/postcodes';
 import {
   bareTerm,
   cellTerm,
@@ -39,6 +39,8 @@ export function termsOf(place: NewPlace, nameWords: string[], otherWords: string
     const townWords = wordsOf(city);
     terms.push(...townWords.concat(prefixesOf(townWords)).map(withinTerm));
   }
+  const district = kind === 'postcode' && districtOf(postcode ?? '');
+  if (district) terms.push(withinTerm(String(district)));
   if (stateCode) terms.push(...wordsOf(`${stateCode} ${state ?? ''}`).map(withinTerm));
   if (countryCode) terms.push(countryTerm(countryCode));
   if (kind !== 'street') terms.push(...TOWN_CELLS.map((size) => cellTerm(place, size)));

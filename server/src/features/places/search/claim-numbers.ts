@@ -1,23 +1,39 @@
+import { districtOf } from '../text/postcodes';
 import { wordsOf } from '../text/words';
-import type { House } from './find-candidates';
+import type { Candidate, House } from './find-candidates';
 import type { PlaceWord } from './match-words';
-import type { QueryWord } from './read-query';
+import { namesStreet, type QueryWord } from './read-query';
 
 // Both of these look among the words that are left over, and mark in `likenesses` those that they account for.
 
 const DOOR_SUFFIX = /^(bis|ter|quater|[a-z])$/;
+const SMALLEST_WITH_DISTRICTS = 400_000;
+const MOST_DISTRICTS = 24;
+const ANY_DISTRICT = 0.5;
 
-/** "Paris 11e" stands for 75011. */
-export function claimDistrict(query: QueryWord[], likenesses: number[], words: PlaceWord[]): void {
-  const index = words.findIndex(({ part }) => part === 'postcode');
-  const [town, postcode] = [words[index - 1], words[index]];
-  if (!town?.match || !postcode || postcode.match) return;
+/** "Paris 11e" stands for 75011. Where we hold no such postcode, it is still Paris, not 11 Rue de Paris. */
+export function claimDistrict(
+  query: QueryWord[],
+  likenesses: number[],
+  words: PlaceWord[],
+  place: Candidate,
+): void {
+  const town = words.findLast(({ part }) => part === (place.kind === 'street' ? 'city' : 'name'));
+  if (!town?.match || namesStreet(query, town.match.at, town.match.at)) return;
   const at = town.match.at + 1;
-  if (likenesses[at] || query[at]?.text.padStart(3, '0') !== postcode.text.slice(2)) return;
+  const district = Number(query[at]?.text);
+  if (likenesses[at] || !(district <= MOST_DISTRICTS)) return;
   // A number that a street follows is that of a house.
   if (query.slice(at + 1).some(({ text, countryCode }) => text !== 'e' && !countryCode)) return;
-  postcode.match = { at, likeness: 1 };
-  likenesses.fill(1, at);
+
+  const postcode = words.find(({ part }) => part === 'postcode');
+  if (!postcode) {
+    if (place.kind === 'town' && place.population >= SMALLEST_WITH_DISTRICTS)
+      likenesses.fill(ANY_DISTRICT, at);
+  } else if (!postcode.match && districtOf(postcode.text) === district) {
+    postcode.match = { at, likeness: 1 };
+    likenesses.fill(1, at);
+  }
 }
 
 /** The house whose whole number, with its suffix, was typed. */
@@ -35,7 +51,7 @@ export function claimHouse(query: QueryWord[], likenesses: number[], houses: Hou
       const end = at + found.parts.length;
       const next = likenesses[end] ? undefined : query[end];
       // 8 ter is another door than 8.
-      if (next && !next.isOpen && next.role !== 'common' && DOOR_SUFFIX.test(next.text)) return undefined;
+      if (next && next.role !== 'common' && DOOR_SUFFIX.test(next.text)) return undefined;
       likenesses.fill(1, at, end);
       return found.house;
     }

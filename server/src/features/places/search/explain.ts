@@ -1,4 +1,5 @@
 import { countryName } from '../text/countries';
+import { shortNameOf } from '../text/short-name';
 import { isKeyWord, roleOf } from '../text/vocabulary';
 import { wordsOf } from '../text/words';
 import { claimDistrict, claimHouse } from './claim-numbers';
@@ -6,10 +7,13 @@ import type { Candidate, House } from './find-candidates';
 import { matchWords, type PlaceWord } from './match-words';
 import { namesStreet, type QueryWord } from './read-query';
 
+export type NameKind = 'own' | 'short' | 'other';
+
 /** How one place, under one of its names, accounts for the words of a query. */
 export interface Explanation {
   place: Candidate;
-  isOtherName: boolean;
+  nameKind: NameKind;
+  /** Those of its name, town, postcode and region. */
   words: PlaceWord[];
   name: PlaceWord[];
   /** For each word of the query, from 0 to 1. */
@@ -49,13 +53,22 @@ function releaseTownInStreetName(query: QueryWord[], likenesses: number[], words
   }
 }
 
-/** One explanation for the place's own name, and one for each of its other names that the query may hold. */
-export function explain(query: QueryWord[], place: Candidate): Explanation[] {
+/** The place's own name, its short one, and each of its other names that the query may hold. */
+function namesOf(place: Candidate, query: QueryWord[]): { nameKind: NameKind; texts: string[] }[] {
   const beginnings = new Set(query.flatMap(({ synonyms }) => synonyms.map((text) => text.slice(0, 2))));
-  const otherNames = place.otherNames.split(',').filter((name) => beginnings.has(name.slice(0, 2)));
-  const surroundings = surroundingsOf(place);
+  const others = place.otherNames.split(',').filter((name) => beginnings.has(name.slice(0, 2)));
+  const short = place.kind === 'street' ? undefined : shortNameOf(place.name);
+  return [
+    { nameKind: 'own', texts: wordsOf(place.name) },
+    ...(short ? [{ nameKind: 'short' as const, texts: short }] : []),
+    ...others.map((name) => ({ nameKind: 'other' as const, texts: name.split(' ') })),
+  ];
+}
 
-  return [wordsOf(place.name), ...otherNames.map((name) => name.split(' '))].map((texts, index) => {
+/** One explanation for each of the place's names. */
+export function explain(query: QueryWord[], place: Candidate): Explanation[] {
+  const surroundings = surroundingsOf(place);
+  return namesOf(place, query).map(({ nameKind, texts }) => {
     const name = texts.map((text): PlaceWord => ({ text, part: 'name' }));
     const words = [...name, ...surroundings.map((word) => ({ ...word }))];
     const likenesses = matchWords(query, words);
@@ -63,8 +76,8 @@ export function explain(query: QueryWord[], place: Candidate): Explanation[] {
     query.forEach(({ countryCode }, at) => {
       if (countryCode === place.countryCode) likenesses[at] = 1;
     });
-    claimDistrict(query, likenesses, words);
+    claimDistrict(query, likenesses, words, place);
     const house = claimHouse(query, likenesses, place.houses ?? []);
-    return { place, isOtherName: index > 0, words, name, likenesses, house };
+    return { place, nameKind, words, name, likenesses, house };
   });
 }

@@ -1,15 +1,17 @@
 import { isNarrow } from '../text/postcodes';
-import { closesStreetName, isKeyWord, opensStreetName, roleOf } from '../text/vocabulary';
+import { closesStreetName, introducesPerson, isKeyWord, opensStreetName, roleOf } from '../text/vocabulary';
 import type { Explanation } from './explain';
 import { isSure, type PlaceWord } from './match-words';
 import { namesStreet, type QueryWord } from './read-query';
 
 // Some village's name is within a typo of almost any short word.
 const LARGE_TOWN = 20_000;
+const CITY = 100_000;
 const METROPOLIS = 800_000;
 const SHORTEST_MISSPELLED_VILLAGE = 5;
 
 const isKey = ({ text }: PlaceWord): boolean => isKeyWord(text);
+const lettersOf = (words: { text: string }[]): string => words.map(({ text }) => text).join('');
 
 export function hasPostcode({ words }: Explanation): boolean {
   return Boolean(words.find(({ part }) => part === 'postcode')?.match);
@@ -46,6 +48,8 @@ function standsOutAmongStrays(query: QueryWord[], explanation: Explanation): boo
   const [first, last] = spanOf(name);
   if (query.some(({ role }, at) => at > first && at < last && role === 'key' && !likenesses[at]))
     return false;
+  // Nor is "Lyon, 12 rue Inconnue" the Rue de Lyon.
+  if (name[0]?.match && opensStreetName(name[0].text) && name[0].match.at > first) return false;
   const mayLackType = isPlaced(explanation) && !hasOtherType(query, explanation);
   const isOptional = ({ text }: PlaceWord): boolean =>
     roleOf(text) === 'link' || (mayLackType && (opensStreetName(text) || closesStreetName(text)));
@@ -68,36 +72,49 @@ function isPlausibleStreet(query: QueryWord[], explanation: Explanation): boolea
   );
 }
 
-function isPlausibleTown(query: QueryWord[], explanation: Explanation): boolean {
-  const { name, place, likenesses, isOtherName } = explanation;
-  if (!name.some(isTyped)) return false;
+/** The rest of the query may be a street that we do not hold, or a sentence with some town's name in it by chance. */
+function isTownAmongOtherWords(query: QueryWord[], explanation: Explanation): boolean {
+  const { name, nameKind, place, likenesses } = explanation;
   const [first, last] = spanOf(name);
-  if (!likenesses[last + 1] && namesStreet(query, first, last)) return false;
-
-  // Other names of up to three letters are mostly airports' codes.
-  const isCode = isOtherName && /^[a-z]{1,3}$/.test(name.map(({ text }) => text).join());
-  if (isCode && place.population < METROPOLIS) return false;
-
-  const isLarge = place.population >= LARGE_TOWN;
-  const hasStreet = query.some(({ role }, at) => (role === 'number' || role === 'common') && !likenesses[at]);
-  if (strayWords(query, explanation).length === 0 && !hasOtherType(query, explanation)) {
-    const typed = query.map(({ text }) => text).join('');
-    return (
-      isLarge ||
-      typed.length >= SHORTEST_MISSPELLED_VILLAGE ||
-      name
-        .map(({ text }) => text)
-        .join('')
-        .includes(typed)
-    );
-  }
   const keys = name.filter(isKey);
-  // Among other words, a town's name must be whole: "Park Avenue, Stuart" is not the town of Stuart Park.
+  // Its name must be whole: "Park Avenue, Stuart" is not the town of Stuart Park.
   const isBroken = query
     .slice(first, last)
     .some(({ role }, more) => role !== 'link' && !likenesses[first + more]);
   if (isBroken || keys.length === 0 || !keys.every(isTyped)) return false;
-  return keys.every(isSure) ? isLarge || hasStreet : isLarge && hasStreet;
+
+  const isExact = keys.every(isSure);
+  const strays = strayWords(query, explanation);
+  const hasStreet = query.some(({ role }, at) => (role === 'number' || role === 'common') && !likenesses[at]);
+  // An address ends with its town. Earlier on, a lesser one needs its own name, and few other words or a street.
+  if (place.population < CITY && strays.some((word) => query.indexOf(word) > last)) {
+    if (!isExact || nameKind === 'other' || (!hasStreet && strays.length > 1)) return false;
+  }
+  const isLarge = place.population >= LARGE_TOWN;
+  return isExact ? isLarge || hasStreet : isLarge && hasStreet;
+}
+
+function isPlausibleTown(query: QueryWord[], explanation: Explanation): boolean {
+  const { name, nameKind, place, likenesses } = explanation;
+  if (!name.some(isTyped)) return false;
+  const [first, last] = spanOf(name);
+  if (!likenesses[last + 1] && namesStreet(query, first, last)) return false;
+  // In "rue Madame, Paris" the title is a street's name, but "chez Martin" is not in Slovakia.
+  if (introducesPerson(query[first - 1]?.text ?? '') && !namesStreet(query, first - 1, first - 1))
+    return false;
+
+  // Other names of up to three letters are mostly airports' codes.
+  const isCode = nameKind === 'other' && name.length === 1 && /^[a-z]{1,3}$/.test(lettersOf(name));
+  if (isCode && place.population < METROPOLIS) return false;
+
+  if (strayWords(query, explanation).length > 0 || hasOtherType(query, explanation))
+    return isTownAmongOtherWords(query, explanation);
+  const typed = lettersOf(query);
+  return (
+    place.population >= LARGE_TOWN ||
+    typed.length >= SHORTEST_MISSPELLED_VILLAGE ||
+    lettersOf(name).includes(typed)
+  );
 }
 
 /** Whether someone who typed this could have meant the place. Nonsense should find nothing. */

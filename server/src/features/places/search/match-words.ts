@@ -1,11 +1,12 @@
 import { isWithinTypos, SHORTEST_WITH_TWO_TYPOS } from '../text/typos';
 import { roleOf } from '../text/vocabulary';
-import { WEIGHTS, type QueryWord } from './read-query';
+import { mayBeShortened, WEIGHTS, type QueryWord } from './read-query';
 
 const ABBREVIATED = 0.97;
 const REGROUPED = 0.9;
 const LETTER_DROPPED = 0.65;
 const ONE_TYPO = 0.6;
+const SHORTENED = 0.55;
 const TWO_TYPOS = 0.45;
 
 /** One word of what is known about a place. */
@@ -52,6 +53,15 @@ function countRunTogether(whole: Spelling, parts: Spelling[], from: number): num
   }
 }
 
+/** The unpaired words of a name that `letters` stand for: "jp" for Jean-Pierre, or "sts" for Saints. */
+function wordsShortenedTo(letters: string, name: PlaceWord[]): PlaceWord[] {
+  const initials = name.map(({ text, match }) => (match ? ' ' : text[0])).join('');
+  const from = initials.indexOf(letters);
+  if (from >= 0) return name.slice(from, from + letters.length);
+  const inOrder = new RegExp(`^${letters.split('').join('.*')}`);
+  return name.filter(({ text, match }) => !match && inOrder.test(text)).slice(0, 1);
+}
+
 /**
  * Pairs a place's words with the query's, surest pairs first, and sets each one's `match`.
  * Gives the likeness found for each word of the query, with 0 for those that the place does not account for.
@@ -90,6 +100,13 @@ export function matchWords(query: QueryWord[], words: PlaceWord[]): number[] {
     synonyms.includes(text) && (part === 'name' || role !== 'number') ? ABBREVIATED : 0,
   );
   pairBest(roughLikeness);
+  query.forEach((typed, at) => {
+    if (likenesses[at] || !mayBeShortened(typed)) return;
+    const name = words.filter(({ part }) => part === 'name');
+    // Only the words before a surname are shortened.
+    if (!name.some(({ match }) => match && match.at > at)) return;
+    for (const word of wordsShortenedTo(typed.text, name)) pair(word, at, SHORTENED);
+  });
   return likenesses;
 }
 

@@ -1,6 +1,6 @@
 import { bareTerm } from '../text/terms';
 import { isKeyWord } from '../text/vocabulary';
-import type { QueryWord } from './read-query';
+import { mayBeShortened, type QueryWord } from './read-query';
 import {
   allOf,
   anyOf,
@@ -63,10 +63,10 @@ export function exactFilters(query: QueryWord[]): string[] {
 /** For places that have every word once typos are mended, and for those with a word that was typed in two. */
 export function respelledProbes(query: QueryWord[], respellings: Respellings): string[] {
   const words = soughtWords(query);
-  // "ue" and "avene" need not be found if they are slips for "rue" and "avenue".
-  const certain = words.filter(
-    ({ text }) => respellings.get(text)?.every((parts) => parts.some(isKeyWord)) ?? true,
-  );
+  // Initials need not be found, nor "ue" and "avene" if they are slips for "rue" and "avenue".
+  const mayBeMinor = ({ text }: QueryWord): boolean =>
+    (respellings.get(text) ?? []).some((parts) => !parts.some(isKeyWord));
+  const certain = words.filter((word) => !mayBeShortened(word) && !mayBeMinor(word));
   const groups = [words, certain].filter((group) => group.length > 0);
   const joined = query.slice(1).flatMap((word, index) => {
     const join = (text: string): string => `${query[index]?.text}${text}`;

@@ -1,7 +1,7 @@
 import { haversineKm } from '@tradesman/contract/rules/distance';
 import { closesStreetName, opensStreetName } from '../text/vocabulary';
 import { fold } from '../text/words';
-import { explain, type Explanation } from './explain';
+import { explain, type Explanation, type NameKind } from './explain';
 import type { Candidate } from './find-candidates';
 import { hasPostcode, isPlaced, isPlausible, strayWords } from './is-plausible';
 import { isSure, weightOf } from './match-words';
@@ -15,15 +15,16 @@ export interface Suggestion extends Explanation {
 const PER_OMITTED_WORD = 0.4;
 const PER_WORD_STILL_TO_TYPE = 0.2;
 const PER_WORD_OUT_OF_ORDER = 0.08;
-const OTHER_NAME = 0.17;
+const PER_REGION_WORD = 0.2;
+const NAME_HANDICAPS: Record<NameKind, number> = { own: 0, short: 0.03, other: 0.17 };
 const TOWN_BEFORE_STRAY_WORDS = 0.8;
-const POSTCODE = 0.1;
+const POSTCODE = 0.25;
 const HOPELESSLY_BEHIND = 1.5;
 const SAME_TOWN_KM = 25;
 
 function scoreOf(query: QueryWord[], explanation: Explanation): number {
-  const { place, name, words, likenesses, isOtherName } = explanation;
-  let score = place.prominence - (isOtherName ? OTHER_NAME : 0);
+  const { place, name, words, likenesses, nameKind } = explanation;
+  let score = place.prominence - NAME_HANDICAPS[nameKind];
   query.forEach(({ role }, at) => (score += WEIGHTS[role] * (likenesses[at] ?? 0)));
 
   const typingAt = name.findIndex(({ match }) => match?.at === query.length - 1);
@@ -40,7 +41,8 @@ function scoreOf(query: QueryWord[], explanation: Explanation): number {
   });
   if (hasPostcode(explanation)) score += POSTCODE;
   // A region is typed less often than a town of the same name.
-  for (const word of words) if (word.part === 'region' && word.match) score -= 0.2 * weightOf(word);
+  for (const word of words)
+    if (word.part === 'region' && word.match) score -= PER_REGION_WORD * weightOf(word);
 
   // In "5th Avenue New York" the avenue ends a street that we do not hold. It does not open Avenue de New York.
   const before = query[(name[0]?.match?.at ?? 0) - 1]?.text ?? '';

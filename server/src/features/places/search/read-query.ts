@@ -1,6 +1,14 @@
 import { countryNamed } from '../text/countries';
-import { closesStreetName, opensStreetName, roleOf, synonymsOf, type Role } from '../text/vocabulary';
-import { fold, isNumber, wordsOf } from '../text/words';
+import {
+  closesStreetName,
+  completesStreetName,
+  opensStreetName,
+  roleOf,
+  synonymsOf,
+  type Role,
+} from '../text/vocabulary';
+import { isNumber, wordsOf } from '../text/words';
+import { withoutExtras } from './without-extras';
 
 export const WEIGHTS: Record<Role, number> = { key: 1, number: 0.6, common: 0.5, link: 0.15, suffix: 0.15 };
 
@@ -17,17 +25,25 @@ export interface QueryWord {
 const MAX_WORDS = 16;
 const LONGEST_COUNTRY_NAME = 5;
 
-const FLAT =
-  /(\b(flat|apt|apartment|unit|suite|floor|room|app|appt|appart|appartement|bat|batiment|esc|escalier|etage|whg|wohnung|bp|cs)\b\.?|#) ?([a-z]?\d{1,5}[a-z]?|[a-z])\b/g;
-const FLOOR = /\b(\d{1,2}(st|nd|rd|th|er|e|eme|\.)|ground|first|second|third|top) ?(floor|etage|og|stock)\b/g;
-const POSTAL_JARGON = /\bcedex( \d\d?\b)?|\barr(ondissement|dt)?\b|\b(n°|no\.?|nr\.?) ?(?=\d)/g;
 const NUMBER_SUFFIX = /^(bis|ter|quater|[a-z]{1,2}\d{0,2})$/;
 
+/** A country is named at the start or the end. */
+function markCountries(words: QueryWord[]): void {
+  for (let length = 1; length <= Math.min(words.length, LONGEST_COUNTRY_NAME); length++) {
+    // "De", "la" and "st" are countries' codes only at the very end.
+    if (length > 1 || words[0]?.role === 'key') markCountry(words.slice(0, length));
+  }
+  for (let length = Math.min(words.length - 1, LONGEST_COUNTRY_NAME); length > 0; length--)
+    markCountry(words.slice(-length));
+}
+
+function markCountry(words: QueryWord[]): void {
+  const countryCode = countryNamed(words.map(({ text }) => text));
+  for (const word of words) word.countryCode ??= countryCode;
+}
+
 export function readQuery(typed: string): QueryWord[] {
-  const texts = wordsOf(fold(typed).replace(FLOOR, ' ').replace(FLAT, ' ').replace(POSTAL_JARGON, ' ')).slice(
-    0,
-    MAX_WORDS,
-  );
+  const texts = wordsOf(withoutExtras(typed)).slice(0, MAX_WORDS);
   const words = texts.map((text, index): QueryWord => {
     const role = roleOf(text);
     const isSuffix = role === 'key' && isNumber(texts[index - 1] ?? '') && NUMBER_SUFFIX.test(text);
@@ -44,26 +60,23 @@ export function readQuery(typed: string): QueryWord[] {
   if (last && (last.role === 'suffix' || last.role === 'link') && !words.some(({ role }) => role === 'key'))
     last.role = 'key';
 
-  for (let from = 0; from < words.length; from++) {
-    for (let to = from + 1; to <= Math.min(words.length, from + LONGEST_COUNTRY_NAME); to++) {
-      const countryCode = from === 0 || to === words.length ? countryNamed(texts.slice(from, to)) : undefined;
-      // "De", "la" and "st" are countries' codes only at the very end.
-      const isPlainWord = to === 1 && words[0]?.role !== 'key';
-      if (countryCode && !isPlainWord)
-        for (const word of words.slice(from, to)) word.countryCode ??= countryCode;
-    }
-  }
+  markCountries(words);
   return words;
+}
+
+/** Whether it may be initials or a word without its vowels: "v hugo", "jp timbaud", "sts peres". */
+export function mayBeShortened({ text, role, isOpen }: QueryWord): boolean {
+  return role === 'key' && !isOpen && /^([a-z]|[b-df-hj-np-tv-xz]{2,4})$/.test(text);
 }
 
 /** Whether the words from `first` to `last` follow "rue de" or precede "road", and so name a street. */
 export function namesStreet(query: QueryWord[], first: number, last: number): boolean {
   const before = query.slice(0, first).findLastIndex(({ role }) => role !== 'link');
   const typeBefore = query[before]?.text ?? '';
-  // In "Park Avenue, London" the avenue already has its name.
-  const isTaken =
-    closesStreetName(typeBefore) &&
-    query.slice(0, before).some(({ role }, index) => (index > 0 ? role !== 'suffix' : role !== 'number'));
+  // In "Park Avenue, London" and "Grande Rue, Sèvres" the street already has its name.
+  const isTaken = closesStreetName(typeBefore)
+    ? query.slice(0, before).some(({ role }, index) => (index > 0 ? role !== 'suffix' : role !== 'number'))
+    : before === first - 1 && completesStreetName(query[before - 1]?.text ?? '');
   const typeAfter = query[last + 1]?.text ?? '';
   return (
     (opensStreetName(typeBefore) && !isTaken) || (closesStreetName(typeAfter) && !opensStreetName(typeAfter))

@@ -1,6 +1,6 @@
 import { countryTerm, prefixTerm, STORED_PREFIX_LENGTHS, withinTerm } from '../text/terms';
 import { isKeyWord } from '../text/vocabulary';
-import { WEIGHTS, type QueryWord } from './read-query';
+import { mayBeShortened, WEIGHTS, type QueryWord } from './read-query';
 import type { Respellings } from './respell';
 
 // These build the text of a tsquery. Words hold only letters and digits, so nothing typed can act as an operator.
@@ -8,6 +8,7 @@ export const anyOf = (parts: readonly string[]): string => `(${parts.join('|')})
 export const allOf = (parts: readonly string[]): string => `(${parts.join('&')})`;
 
 const IN_NAME = 0.25;
+const SAME_INITIAL = 0.5;
 const LONGEST_STORED_PREFIX = Math.max(...STORED_PREFIX_LENGTHS);
 
 /** The terms by which one typed word may be found in a place's name, and in its town, postcode, state or country. */
@@ -58,8 +59,11 @@ export function scoredTests(
   return query.flatMap((word) => {
     const tests = [{ test: wordTest(word), worth: WEIGHTS[word.role] }];
     if (word.role === 'key') tests.push({ test: word.isOpen ? `${word.text}:*` : word.text, worth: IN_NAME });
-    const meanings = respellings?.get(word.text)?.filter(([first]) => first !== word.text);
-    if (meanings?.length) tests.push({ test: anyOf(meanings.map(allOf)), worth: WEIGHTS.key });
+    if (mayBeShortened(word)) tests.push({ test: `${word.text[0]}:*`, worth: SAME_INITIAL });
+    const meanings = respellings?.get(word.text)?.map(allOf) ?? [];
+    // A word counts once, even for a town that is called both Newcastle and New Castle.
+    if (meanings.length > 0)
+      tests.push({ test: allOf([`!${wordTest(word)}`, anyOf(meanings)]), worth: WEIGHTS.key });
     return tests;
   });
 }

@@ -17,13 +17,17 @@ const QUALIFIERS =
   petit pt, petite pte, porte pte, point pt, general gal gen, marechal mal, docteur dr, doktor dr,
   president pdt pres, professeur pr prof, commandant cdt, capitaine cne, lieutenant lt, colonel col`);
 const NUMBERS =
-  groups(`1 first premier i, 2 second deux ii, 3 third trois iii, 4 fourth quatre iv, 5 fifth cinq v,
+  groups(`1 first premier i ier, 2 second deux ii, 3 third trois iii, 4 fourth quatre iv, 5 fifth cinq v,
   6 sixth six vi, 7 seventh sept vii, 8 eighth huit viii, 9 ninth ix, 10 tenth dix x, 11 eleventh onze xi,
   12 twelfth douze xii, 13 treize xiii, 14 quatorze xiv, 15 quinze xv, 16 seize xvi, 23 xxiii`);
 const SUFFIXES = groups('bis b, ter t, quater q');
 
 const LINKING_WORDS = new Set(
   'a am an and au aux d de dem den der des du en et im in l la le les of on sur the und zum zur'.split(' '),
+);
+const BEFORE_TYPE = new Set('ancienne basse gde grand grande haute petite pte vieille vieux'.split(' '));
+const BEFORE_PERSON = new Set(
+  'buzzer chez familie famille frau herr interphone klingel madame mme monsieur mr mrs sonnette'.split(' '),
 );
 const BEFORE_NAME = new Set([...TYPES_BEFORE_NAME, ...TYPES_ON_EITHER_SIDE].flat());
 const AFTER_NAME = new Set([...TYPES_AFTER_NAME, ...TYPES_ON_EITHER_SIDE].flat());
@@ -60,4 +64,7 @@ export function roleOf(word: string): Role {
 
 export const isKeyWord = (word: string): boolean => roleOf(word) === 'key';
 export const opensStreetName = (word: string): boolean => BEFORE_NAME.has(word);
+/** With a type after it, it is a street's whole name: Grande Rue, Vieux Chemin. */
+export const completesStreetName = (word: string): boolean => BEFORE_TYPE.has(word);
+export const introducesPerson = (word: string): boolean => BEFORE_PERSON.has(word);
 export const closesStreetName = (word: string): boolean => AFTER_NAME.has(word);
