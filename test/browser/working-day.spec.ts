@@ -32,6 +32,7 @@ test('a tradesperson runs late, sets off and cancels from the dashboard, and rea
   await expect(shown(hugo, 'Marais Plumbing is running late, and expects to arrive at 10:54.')).toBeVisible();
   await expect(shown(day, 'Expected at 10:54')).toBeVisible();
 
+  await button(day, 'Start, Fix a leak, Mon 11 Jan, 09:00').click();
   await button(day, 'On my way, Fix a leak, Mon 11 Jan, 10:30').click();
   await button(day, 'Tell the customer').click();
   await expect(shown(hugo, 'Marais Plumbing is on the way, and set off at 08:30.')).toBeVisible();

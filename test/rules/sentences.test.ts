@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { FORMER_NAME } from '@tradesman/contract/text/account-names';
 import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
+import { sayWhen } from '@tradesman/server/time/say-when';
 import { expect, test } from 'vitest';
 import { english } from '../../app/src/text/english';
 import { french } from '../../app/src/text/french';
@@ -48,6 +49,11 @@ test('every French sentence has the placeholders of its English one', () => {
 
 test('French punctuation keeps to its word with a no-break space', () => {
   expect(inFrench.filter(([, sentence]) => /[^\u00A0][?!:;»]|«[^\u00A0]|'/.test(sentence))).toEqual([]);
+});
+
+test('French writes the first of the month as 1er', () => {
+  const said = ['01', '11'].map((day) => sayWhen(new Date(`2027-02-${day}T09:00Z`), 'Europe/Paris', 'fr'));
+  expect(said).toEqual(['le lundi 1er février à 10:00', 'le jeudi 11 février à 10:00']);
 });
 
 test('every sentence is shown somewhere', () => {

@@ -12,8 +12,8 @@ export function useQualificationsToCheck(): Pages<QualificationToCheck> {
   return usePages(qualificationsApi.listToCheck, { query: {} });
 }
 
-export function useCheckQualification(): Sender<typeof qualificationsApi.judge> {
-  return useSend(qualificationsApi.judge);
+export function useCheckQualification(onSuccess: () => void): Sender<typeof qualificationsApi.judge> {
+  return useSend(qualificationsApi.judge, { onSuccess });
 }
 
 export function useRejectQualification(): Sender<typeof qualificationsApi.judge> {
@@ -24,8 +24,8 @@ export function useOpenReports(): Pages<Report> {
   return usePages(reportsApi.list, { query: {} });
 }
 
-export function useSettleReport(): Sender<typeof reportsApi.settle> {
-  return useSend(reportsApi.settle);
+export function useSettleReport(onSuccess: () => void): Sender<typeof reportsApi.settle> {
+  return useSend(reportsApi.settle, { onSuccess });
 }
 
 export function useFoundAccounts(q: string): Pages<ModeratedAccount> {
@@ -50,8 +50,8 @@ export function useTakeDown(
   return useSend(part === 'review' ? moderationApi.hideReview : moderationApi.removeReply, SHOWS_OWN_ERRORS);
 }
 
-export function useRestoreReview(): Sender<typeof moderationApi.restoreReview> {
-  return useSend(moderationApi.restoreReview);
+export function useRestoreReview(onSuccess: () => void): Sender<typeof moderationApi.restoreReview> {
+  return useSend(moderationApi.restoreReview, { onSuccess });
 }
 
 export function useActionLog(): Pages<LogEntry> {

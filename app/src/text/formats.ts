@@ -1,5 +1,6 @@
 import { DAY } from '@tradesman/contract/rules/durations';
 import type { Trade } from '@tradesman/contract/rules/trades';
+import { withFirstOfMonth } from '@tradesman/contract/text/first-of-month';
 import type { Language } from '@tradesman/contract/text/language';
 import type { TFunction } from 'i18next';
 import { createContext, use } from 'react';
@@ -67,7 +68,7 @@ export function createFormats(language: Language, locale: DeviceLocale, t: TFunc
   }
   function dayFormat(options: Intl.DateTimeFormatOptions): (date: string) => string {
     const format = dateFormat(options);
-    return (date) => format(Date.parse(dateOf(date)));
+    return (date) => withFirstOfMonth(format(Date.parse(dateOf(date))), language);
   }
   const numberFormats: Record<string, Intl.NumberFormat> = {};
   function number(value: number, options: Intl.NumberFormatOptions): string {
@@ -80,6 +81,8 @@ export function createFormats(language: Language, locale: DeviceLocale, t: TFunc
     long: dateFormat({ weekday: 'long' }),
   };
   const clock = dateFormat({ hour: '2-digit', minute: '2-digit', hour12: true });
+  const monthTitle = dayFormat({ month: 'long', year: 'numeric' });
+  const longDate = dayFormat({ weekday: 'long', day: 'numeric', month: 'long' });
   const shortDate = dayFormat({ weekday: 'short', day: 'numeric', month: 'short' });
   const oneDecimal = (value: number): string =>
     number(value, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
@@ -98,9 +101,9 @@ export function createFormats(language: Language, locale: DeviceLocale, t: TFunc
   return {
     language,
     firstWeekday: firstWeekdayIn(locale.region),
-    weekdayName: (weekday, width) => weekdays[width](A_SUNDAY + weekday * DAY),
-    monthTitle: dayFormat({ month: 'long', year: 'numeric' }),
-    longDate: dayFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
+    weekdayName: (weekday, width) => capitalised(weekdays[width](A_SUNDAY + weekday * DAY)),
+    monthTitle: (date) => capitalised(monthTitle(date)),
+    longDate: (date) => capitalised(longDate(date)),
     shortDate,
     dateWithYear: dayFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     time,
@@ -124,6 +127,11 @@ export function createFormats(language: Language, locale: DeviceLocale, t: TFunc
 /** New York, from `America/New_York`. */
 export function cityOf(timezone: string): string {
   return timezone.replace(/.*\//, '').replaceAll('_', ' ');
+}
+
+/** For days and months that stand as headings: French gives them no capital of their own. */
+function capitalised(words: string): string {
+  return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
 function duration(minutes: number): string {

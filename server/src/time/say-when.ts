@@ -1,3 +1,4 @@
+import { withFirstOfMonth } from '@tradesman/contract/text/first-of-month';
 import type { Language, Translated } from '@tradesman/contract/text/language';
 import { zoneNamed } from './zone';
 
@@ -32,5 +33,6 @@ export function sayWhen(instant: Date, timezone: string, language: Language, now
   const { nearDays, on, at, days } = WORDS[language];
   const local = zone.localTime(instant.getTime());
   const nearDay = now && nearDays[zone.dayOf(instant.getTime()) - zone.dayOf(now.getTime())];
-  return `${nearDay ?? `${on} ${days.format(Date.parse(local.slice(0, 10)))}`} ${at} ${local.slice(11, 16)}`;
+  const date = withFirstOfMonth(days.format(Date.parse(local.slice(0, 10))), language);
+  return `${nearDay ?? `${on} ${date}`} ${at} ${local.slice(11, 16)}`;
 }

@@ -73,6 +73,8 @@ function AvailabilityEditor({ saved }: { saved: Availability }): ReactNode {
   const submit = form.submitTo(async (body) => {
     form.reset(await save.mutateAsync({ body }));
     showToast('success', t('saved'));
+    // The first hours end the set-up, and the dashboard says where that leaves things.
+    if (saved.rules.length === 0) router.dismissTo('/');
   });
 
   return (
@@ -119,7 +121,7 @@ function AvailabilityEditor({ saved }: { saved: Availability }): ReactNode {
         />
         <FormTravelField control={control} name="travelKmh" />
       </Section>
-      <LeaveGuard when={form.formState.isDirty} />
+      <LeaveGuard when={form.formState.isDirty && !form.formState.isSubmitting} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { busyTimeApi } from '@tradesman/contract/api/busy-time';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../data/tradespeople';
@@ -19,7 +19,7 @@ export function BusyScreen(): ReactNode {
   const { t } = useTranslation(['availability', 'tradespeople']);
   const busyTimes = usePages(busyTimeApi.list, { query: {} }, KEPT_OFFLINE);
   const needsProfile = useOwnProfile().data === null;
-  const [adding, setAdding] = useState(false);
+  const [adding, setAdding] = useState('add' in useLocalSearchParams());
 
   return (
     <Screen
@@ -37,7 +37,7 @@ export function BusyScreen(): ReactNode {
     >
       <PagedList
         query={busyTimes}
-        header={<ClashList />}
+        header={busyTimes.data && <ClashList />}
         renderItem={(busy) => <BusyCard busy={busy} />}
         empty={
           <EmptyState
@@ -47,7 +47,7 @@ export function BusyScreen(): ReactNode {
           />
         }
       />
-      {adding && <BusySheet onClose={() => setAdding(false)} />}
+      {adding && !needsProfile && <BusySheet onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

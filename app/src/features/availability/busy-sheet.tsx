@@ -6,6 +6,7 @@ import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useNow } from '../../data/session';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { dotted } from '../../text/formats';
+import { addDays, onDeviceClock } from '../../text/local-time';
 import { Field } from '../../ui/field';
 import { FormTextField } from '../../ui/form-fields';
 import { MonthGrid } from '../../ui/month-grid';
@@ -14,24 +15,27 @@ import { Row } from '../../ui/row';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { SaveSheet } from '../editing/save-sheet';
 import { busyForm, runAfterTap } from './busy-form';
-import { FormTimeField } from './time-field';
+import { endAfter } from './periods';
+import { FormTimeField, TimeField } from './time-field';
 import { usePlannableDates } from './use-plannable-dates';
 import { useZoneNote } from './use-zone-note';
+
+const AFTERNOON = { start: '13:00', end: '17:00' };
 
 export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('availability', { keyPrefix: 'busy' });
   const plannable = usePlannableDates();
   const now = useNow();
   const zoneNote = useZoneNote();
-  const { control, formState, setError, submitTo } = useSchemaForm(busyForm, {
+  const { control, formState, getValues, setError, setValue, submitTo } = useSchemaForm(busyForm, {
     length: 'part',
-    dates: [plannable.min],
-    start: '13:00',
-    end: '17:00',
+    dates: [addDays(plannable.min, onDeviceClock(now) < `${plannable.min}T${AFTERNOON.end}` ? 0 : 1)],
+    ...AFTERNOON,
     note: '',
   });
   const { field: length } = useController({ control, name: 'length' });
   const { field: dates, fieldState } = useController({ control, name: 'dates' });
+  const { field: start } = useController({ control, name: 'start' });
   const wholeDays = length.value === 'days';
   const add = useSend(busyTimeApi.add, SHOWS_OWN_ERRORS);
 
@@ -75,7 +79,15 @@ export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
         <Notice tone="danger" message={formState.errors.start?.message ?? formState.errors.end?.message} />
       ) : (
         <Row align="start">
-          <FormTimeField control={control} name="start" edge="from" />
+          <TimeField
+            edge="from"
+            value={start.value}
+            error={formState.errors.start?.message}
+            onChange={(time) => {
+              start.onChange(time);
+              setValue('end', endAfter(time, getValues('end')));
+            }}
+          />
           <FormTimeField control={control} name="end" edge="to" />
         </Row>
       )}

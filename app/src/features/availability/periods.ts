@@ -1,5 +1,6 @@
 import {
   minuteOfDay,
+  MINUTES_IN_A_DAY,
   timeOfDay,
   weeklyWindows,
   type AvailabilityRule,
@@ -49,6 +50,11 @@ export function withBreak(periods: Period[]): Period[] | undefined {
         ]
       : period,
   );
+}
+
+/** A start that is moved past the end pushes it along, to an hour later. */
+export function endAfter(startTime: string, endTime: string): string {
+  return endTime > startTime ? endTime : timeOfDay(Math.min(minuteOfDay(startTime) + 60, MINUTES_IN_A_DAY));
 }
 
 export function sayPeriod({ startTime, endTime }: Period, formats: Formats): string {

@@ -17,7 +17,7 @@ interface TimeFieldProps {
   error?: string;
 }
 
-function TimeField({ edge, ...field }: TimeFieldProps): ReactNode {
+export function TimeField({ edge, ...field }: TimeFieldProps): ReactNode {
   const { t } = useTranslation('availability');
   const formats = useFormats();
   const times = new Set([...(edge === 'from' ? TIMES.slice(0, -1) : TIMES.slice(1)), field.value]);

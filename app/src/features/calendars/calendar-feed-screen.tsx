@@ -1,4 +1,6 @@
 import { calendarsApi } from '@tradesman/contract/api/calendars';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
@@ -7,11 +9,12 @@ import { useFormats } from '../../text/formats';
 import { onDeviceClock } from '../../text/local-time';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
-import { Text } from '../../ui/text';
 import { FeedLink } from './feed-link';
 
 export function CalendarFeedScreen(): ReactNode {
@@ -37,36 +40,39 @@ export function CalendarFeedScreen(): ReactNode {
   );
   return (
     <Screen back title={t('title')} footer={footer}>
-      <Text>{t('explanation')}</Text>
-      <Text variant="small" color="muted">
-        {t('caution')}
-      </Text>
-      {!!url && <FeedLink url={url} />}
-      <Loaded query={state}>
-        {({ createdAt }) =>
-          createdAt !== null && (
-            <Stack gap={2}>
-              {!url && (
-                <Notice
-                  tone="good"
-                  message={t('on', { date: formats.dateWithYear(onDeviceClock(createdAt)) })}
+      <Loaded query={state} skeleton={<Skeleton count={1} />}>
+        {({ createdAt }) => (
+          <>
+            {url ? (
+              <FeedLink url={url} />
+            ) : (
+              <EmptyState icon={CalendarSync} title={t('purpose')} message={t('explanation')} />
+            )}
+            <Notice tone="muted" icon={KeyRound} message={t('caution')} />
+            {createdAt !== null && (
+              <Stack gap={2}>
+                {!url && (
+                  <Notice
+                    tone="good"
+                    message={t('on', { date: formats.dateWithYear(onDeviceClock(createdAt)) })}
+                  />
+                )}
+                <Button
+                  variant="quiet"
+                  label={t('replace.action')}
+                  disabled={!online}
+                  onPress={() => setAsked('replace')}
                 />
-              )}
-              <Button
-                variant="quiet"
-                label={t('replace.action')}
-                disabled={!online}
-                onPress={() => setAsked('replace')}
-              />
-              <Button
-                variant="quietDanger"
-                label={t('turnOff.action')}
-                disabled={!online}
-                onPress={() => setAsked('turnOff')}
-              />
-            </Stack>
-          )
-        }
+                <Button
+                  variant="quietDanger"
+                  label={t('turnOff.action')}
+                  disabled={!online}
+                  onPress={() => setAsked('turnOff')}
+                />
+              </Stack>
+            )}
+          </>
+        )}
       </Loaded>
       {asked && (
         <ConfirmSheet

@@ -1,5 +1,6 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookings } from '../../data/bookings';
@@ -7,21 +8,24 @@ import { useNow } from '../../data/session';
 import { useFormats } from '../../text/formats';
 import { onDeviceClock } from '../../text/local-time';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
+import { Divider } from '../../ui/divider';
+import { IconButton } from '../../ui/icon-button';
 import { itemsOf, PagedList } from '../../ui/paged-list';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { SetupChecklist } from '../pro-setup/setup-checklist';
 import { JobCard } from './job-card';
+import { NoJobs } from './no-jobs';
 import { Requests } from './requests';
 import { Today } from './today';
 import { sectionOf, useJobs } from './use-jobs';
 
 export function DashboardScreen(): ReactNode {
-  const { t } = useTranslation('day');
+  const { t } = useTranslation(['day', 'availability']);
   const formats = useFormats();
   const now = useNow();
+  const queries = useQueryClient();
   const requests = useBookings('requests');
   const jobs = useJobs();
   const all = itemsOf(jobs.data);
@@ -30,11 +34,23 @@ export function DashboardScreen(): ReactNode {
     ...jobs,
     data: jobs.data && { pages: [{ items: all.filter((job) => !today.includes(job)) }] },
     error: jobs.error ?? requests.error,
-    refetch: () => Promise.all([jobs.refetch(), requests.refetch()]),
+    refetch: () => queries.invalidateQueries(),
   };
 
   return (
-    <Screen title={t('title')} overline={formats.longDate(onDeviceClock(now))} scroll={false}>
+    <Screen
+      title={t('title')}
+      overline={formats.longDate(onDeviceClock(now))}
+      scroll={false}
+      action={
+        <IconButton
+          variant="tinted"
+          icon={CalendarPlus}
+          label={t('availability:busy.add')}
+          onPress={() => router.push('/pro/busy?add=1')}
+        />
+      }
+    >
       <PagedList
         query={otherDays}
         header={
@@ -56,22 +72,14 @@ export function DashboardScreen(): ReactNode {
             </>
           );
         }}
-        empty={
-          today.length === 0 && <EmptyState icon={CalendarDays} title={t('empty')} message={t('emptyHint')} />
-        }
+        empty={today.length === 0 && itemsOf(requests.data).length === 0 && <NoJobs />}
       />
       {/* Outside the list, whose end a full diary would put many pages away. */}
-      <Row wrap justify="center" gap={0} padX={4}>
+      <Divider />
+      <Row wrap gap={0} padX={4} style={{ justifyContent: 'space-around' }}>
+        <Button small variant="quiet" label={t('editProfile')} onPress={() => router.push('/pro/profile')} />
         <Button
           small
-          grow
-          variant="quiet"
-          label={t('editProfile')}
-          onPress={() => router.push('/pro/profile')}
-        />
-        <Button
-          small
-          grow
           variant="quiet"
           label={t('availability')}
           onPress={() => router.push('/pro/availability')}

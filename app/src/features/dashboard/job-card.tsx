@@ -8,18 +8,23 @@ import { Card } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/tokens';
+import { SIZE, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { AwaitingYou } from '../bookings/awaiting-you';
 import { StatusButton } from '../bookings/status-button';
 import { useBookingWords } from '../bookings/use-booking-words';
 import { ArrivalBadges } from '../working-day/arrival';
-import { OnMyWayButton } from '../working-day/on-my-way-button';
 
 // Below this, in points at normal text size, a button beside the job would squeeze its name.
 const SIDE_BY_SIDE_FROM = 360;
 
-export function JobCard({ job, isToday }: { job: Booking; isToday?: boolean }): ReactNode {
+interface JobCardProps {
+  job: Booking;
+  isToday?: boolean;
+  children?: ReactNode;
+}
+
+export function JobCard({ job, isToday, children }: JobCardProps): ReactNode {
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const { zoneNote } = useBookingWords(job);
@@ -62,28 +67,21 @@ export function JobCard({ job, isToday }: { job: Booking; isToday?: boolean }): 
         </Stack>
         {!isNarrow && forward}
       </Row>
+      <Row style={styles.customer}>
+        <Text grow variant="small" color="muted" numberOfLines={1}>
+          {job.customer.displayName}
+        </Text>
+        <StatusButton booking={job} to="cancelled" label={t('change.cancel')} variant="quiet" small inList />
+      </Row>
       <ArrivalBadges booking={job} />
       <AwaitingYou booking={job} />
       {isNarrow && forward}
-      {job.status === 'confirmed' && (
-        <Row wrap gap={0} style={styles.lesserActions}>
-          {isToday && <OnMyWayButton booking={job} inList />}
-          <Stack grow />
-          <StatusButton
-            booking={job}
-            to="cancelled"
-            label={t('change.cancel')}
-            variant="quietDanger"
-            small
-            inList
-          />
-        </Row>
-      )}
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  // Their touch areas reach into the card's padding, so that their labels line up with the rest.
-  lesserActions: { marginHorizontal: -space(2), marginTop: -space(1), marginBottom: -space(3) },
+  // Cancel's touch area reaches into the gaps around it, so that its label lines up with the rest.
+  customer: { minHeight: SIZE.touch, marginEnd: -space(2), marginVertical: -space(2) },
 });

@@ -1,6 +1,7 @@
 import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../data/connection';
 import { useFormats } from '../../text/formats';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
@@ -14,6 +15,7 @@ export interface SavingState {
 interface SaveButtonProps {
   formState: SavingState;
   label?: string;
+  danger?: boolean;
   disabled?: boolean;
   onPress: () => void;
 }
@@ -22,15 +24,24 @@ interface SaveButtonProps {
 export function SaveButton({
   formState: { errors, isSubmitting },
   label,
-  ...button
+  danger,
+  disabled,
+  onPress,
 }: SaveButtonProps): ReactNode {
   const { t } = useTranslation('tradespeople');
   const { language } = useFormats();
+  const online = useOnline();
   const faulty = Object.keys(errors).length > 0;
   return (
     <>
       <Notice tone="danger" message={faulty && (errors.root?.message ?? ERROR_MESSAGES.invalid[language])} />
-      <Button label={label ?? t('save')} busy={isSubmitting} {...button} />
+      <Button
+        label={label ?? t('save')}
+        busy={isSubmitting}
+        variant={danger ? 'danger' : 'primary'}
+        disabled={disabled || !online}
+        onPress={onPress}
+      />
     </>
   );
 }

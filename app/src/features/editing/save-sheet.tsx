@@ -6,18 +6,28 @@ interface SaveSheetProps {
   title: string;
   formState: SavingState;
   saveLabel?: string;
+  danger?: boolean;
   disabled?: boolean;
   onSave: () => void;
   onClose: () => void;
   children: ReactNode;
 }
 
-export function SaveSheet({ formState, saveLabel, disabled, onSave, ...sheet }: SaveSheetProps): ReactNode {
+export function SaveSheet(props: SaveSheetProps): ReactNode {
+  const { formState, saveLabel, danger, disabled, onSave, ...sheet } = props;
   return (
     <FormSheet
       visible
       unsaved={formState.isDirty}
-      footer={<SaveButton formState={formState} label={saveLabel} disabled={disabled} onPress={onSave} />}
+      footer={
+        <SaveButton
+          formState={formState}
+          label={saveLabel}
+          danger={danger}
+          disabled={disabled}
+          onPress={onSave}
+        />
+      }
       {...sheet}
     />
   );

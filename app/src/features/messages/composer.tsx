@@ -6,6 +6,7 @@ import { failedWith } from '../../data/client';
 import { useOnline } from '../../data/connection';
 import { useSendMessage } from '../../data/messages';
 import { IconButton } from '../../ui/icon-button';
+import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { TextField } from '../../ui/text-field';
 import { useDraft } from './use-draft';
@@ -27,25 +28,27 @@ export function Composer({ bookingId }: { bookingId: string }): ReactNode {
   }
 
   return (
-    <Row align="start">
-      <TextField
-        grow
-        multiline
-        lines={2}
-        hideLabel
-        label={t('write')}
-        placeholder={t('write')}
-        value={draft.text}
-        onChangeText={draft.change}
-        error={(failedWith(error, 'invalid') && error.fields.text) || error?.message}
-      />
-      <IconButton
-        icon={SendHorizontal}
-        variant="primary"
-        label={t('send')}
-        disabled={!text || !online || isPending}
-        onPress={send}
-      />
-    </Row>
+    <>
+      <Notice tone="danger" message={(failedWith(error, 'invalid') && error.fields.text) || error?.message} />
+      <Row align="end">
+        <TextField
+          grow
+          multiline
+          lines={1}
+          hideLabel
+          label={t('write')}
+          placeholder={t('write')}
+          value={draft.text}
+          onChangeText={draft.change}
+        />
+        <IconButton
+          icon={SendHorizontal}
+          variant="primary"
+          label={t('send')}
+          disabled={!text || !online || isPending}
+          onPress={send}
+        />
+      </Row>
+    </>
   );
 }

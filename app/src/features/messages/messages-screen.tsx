@@ -49,9 +49,9 @@ export function MessagesScreen(): ReactNode {
       overline={
         booking &&
         dotted(
-          booking.serviceName,
           formats.dateAndTime(booking.localStart),
           formats.zoneNote(booking.localStart, booking.timezone),
+          booking.serviceName,
         )
       }
       action={

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../data/connection';
 import { useCheckQualification, useQualificationsToCheck, useRejectQualification } from '../../data/operator';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -15,6 +16,7 @@ import { Stack } from '../../ui/stack';
 import { PhotoStrip } from '../photos/photo-strip';
 import { QualificationFacts } from '../qualifications/qualification-facts';
 import { ReasonSheet } from './reason-sheet';
+import { useSayDone } from './use-say-done';
 
 export function ChecksScreen(): ReactNode {
   const { t } = useTranslation('moderation');
@@ -31,7 +33,8 @@ export function ChecksScreen(): ReactNode {
 
 function CheckCard({ qualification }: { qualification: QualificationToCheck }): ReactNode {
   const { t } = useTranslation('moderation');
-  const check = useCheckQualification();
+  const online = useOnline();
+  const check = useCheckQualification(useSayDone('qualification_checked'));
   const reject = useRejectQualification();
   const [rejecting, setRejecting] = useState(false);
   const { id, version, title, tradespersonId, tradespersonName } = qualification;
@@ -61,11 +64,13 @@ function CheckCard({ qualification }: { qualification: QualificationToCheck }): 
           grow
           label={t('checks.accept')}
           busy={check.isPending}
+          disabled={!online}
           onPress={() => check.mutate({ params: { id }, body: { status: 'checked', version } })}
         />
       </Row>
       {rejecting && (
         <ReasonSheet
+          action="qualification_rejected"
           title={title}
           consequence={t('checks.consequence')}
           saveLabel={t('checks.reject')}

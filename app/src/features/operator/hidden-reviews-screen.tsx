@@ -1,6 +1,7 @@
 import type { HiddenReview } from '@tradesman/contract/api/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../data/connection';
 import { useHiddenReviews, useRestoreReview } from '../../data/operator';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -10,6 +11,7 @@ import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { Stars } from '../../ui/stars';
 import { Text } from '../../ui/text';
+import { useSayDone } from './use-say-done';
 
 export function HiddenReviewsScreen(): ReactNode {
   const { t } = useTranslation('moderation');
@@ -26,7 +28,8 @@ export function HiddenReviewsScreen(): ReactNode {
 
 function HiddenReviewCard({ review }: { review: HiddenReview }): ReactNode {
   const { t } = useTranslation('moderation');
-  const restore = useRestoreReview();
+  const online = useOnline();
+  const restore = useRestoreReview(useSayDone('review_restored'));
   const title = t('hidden.parties', {
     author: review.author.displayName,
     tradesperson: review.tradesperson.displayName,
@@ -41,6 +44,7 @@ function HiddenReviewCard({ review }: { review: HiddenReview }): ReactNode {
         variant="secondary"
         label={t('hidden.restore')}
         busy={restore.isPending}
+        disabled={!online}
         onPress={() => restore.mutate({ params: { id: review.id } })}
       />
     </Card>

@@ -15,6 +15,9 @@ import { EyeOff } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { itemsOf } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+
+const GROUPS = ['queues', 'records', 'health'] as const;
 
 export function OperatorScreen(): ReactNode {
   const { t } = useTranslation('moderation');
@@ -26,28 +29,35 @@ export function OperatorScreen(): ReactNode {
       : null;
   }
   const links = [
-    { key: 'checks', icon: BadgeCheck, detail: waiting(useQualificationsToCheck()) },
-    { key: 'reports', icon: Flag, detail: waiting(useOpenReports()) },
-    { key: 'accounts', icon: Users },
-    { key: 'hidden', icon: EyeOff },
-    { key: 'log', icon: ScrollText },
-    { key: 'charts', icon: ChartColumn },
-    { key: 'errors', icon: Bug },
+    { group: 'queues', key: 'checks', icon: BadgeCheck, detail: waiting(useQualificationsToCheck()) },
+    { group: 'queues', key: 'reports', icon: Flag, detail: waiting(useOpenReports()) },
+    { group: 'records', key: 'accounts', icon: Users },
+    { group: 'records', key: 'hidden', icon: EyeOff },
+    { group: 'records', key: 'log', icon: ScrollText },
+    { group: 'health', key: 'charts', icon: ChartColumn },
+    { group: 'health', key: 'errors', icon: Bug },
   ] as const;
 
   return (
     <Screen back title={t('operator.title')} onRefresh={() => queries.invalidateQueries()}>
-      <Card divided>
-        {links.map(({ key, ...row }) => (
-          <ListRow
-            key={key}
-            strong
-            {...row}
-            title={t(`${key}.title`)}
-            onPress={() => router.push(`/operator/${key}`)}
-          />
-        ))}
-      </Card>
+      {GROUPS.map((group) => (
+        <Section key={group} title={t(`operator.groups.${group}`)}>
+          <Card divided>
+            {links
+              .filter((link) => link.group === group)
+              .map((link) => (
+                <ListRow
+                  key={link.key}
+                  strong
+                  icon={link.icon}
+                  title={t(`${link.key}.title`)}
+                  detail={'detail' in link ? link.detail : null}
+                  onPress={() => router.push(`/operator/${link.key}`)}
+                />
+              ))}
+          </Card>
+        </Section>
+      ))}
     </Screen>
   );
 }

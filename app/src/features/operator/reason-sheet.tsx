@@ -1,12 +1,14 @@
-import { givenReason } from '@tradesman/contract/api/moderation';
+import { givenReason, type LogEntry } from '@tradesman/contract/api/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { FormTextField } from '../../ui/form-fields';
 import { Text } from '../../ui/text';
 import { SaveSheet } from '../editing/save-sheet';
+import { useSayDone } from './use-say-done';
 
 interface ReasonSheetProps {
+  action: LogEntry['action'];
   title: string;
   consequence: string;
   saveLabel: string;
@@ -14,11 +16,13 @@ interface ReasonSheetProps {
   onClose: () => void;
 }
 
-export function ReasonSheet({ consequence, send, ...sheet }: ReasonSheetProps): ReactNode {
+export function ReasonSheet({ action, consequence, send, ...sheet }: ReasonSheetProps): ReactNode {
   const { t } = useTranslation('moderation');
   const { control, formState, submitTo } = useSchemaForm(givenReason, { reason: '' });
+  const sayDone = useSayDone(action);
+  const submit = submitTo((body) => send(body).then(sayDone).then(sheet.onClose));
   return (
-    <SaveSheet {...sheet} formState={formState} onSave={submitTo((body) => send(body).then(sheet.onClose))}>
+    <SaveSheet {...sheet} formState={formState} danger={action !== 'account_restored'} onSave={submit}>
       <Text color="muted">{consequence}</Text>
       <FormTextField
         control={control}

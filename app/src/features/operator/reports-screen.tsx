@@ -3,6 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Quote from 'lucide-react-native/icons/quote';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../data/connection';
 import { useOpenReports, useSettleReport } from '../../data/operator';
 import { dotted, useFormats } from '../../text/formats';
 import { onDeviceClock } from '../../text/local-time';
@@ -19,6 +20,7 @@ import { Text } from '../../ui/text';
 import { AccountSummary } from './account-summary';
 import { SuspensionButton } from './suspension-button';
 import { TakeDownSheet } from './take-down-sheet';
+import { useSayDone } from './use-say-done';
 
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation('moderation');
@@ -78,7 +80,8 @@ function SettleButton({
   outcome: 'upheld' | 'dismissed';
 }): ReactNode {
   const { t } = useTranslation('moderation');
-  const settle = useSettleReport();
+  const online = useOnline();
+  const settle = useSettleReport(useSayDone(`report_${outcome}`));
   const [asking, setAsking] = useState(false);
   const label = t(`reports.${outcome}.action`);
   const close = (): void => setAsking(false);
@@ -97,6 +100,7 @@ function SettleButton({
         message={t(`reports.${outcome}.consequence`)}
         confirmLabel={label}
         busy={settle.isPending}
+        disabled={!online}
         onConfirm={() => settle.mutate({ params: { id: reportId }, body: { outcome } }, { onSettled: close })}
         onClose={close}
       />

@@ -24,6 +24,7 @@ export function SuspensionButton({ account }: { account: ModeratedAccount }): Re
       />
       {asked && (
         <ReasonSheet
+          action={asked === 'suspend' ? 'account_suspended' : 'account_restored'}
           title={account.displayName}
           consequence={t(`accounts.${asked}.consequence`)}
           saveLabel={t(`accounts.${asked}.action`)}

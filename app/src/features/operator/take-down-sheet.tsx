@@ -14,6 +14,7 @@ export function TakeDownSheet({ part, reviewId, onClose }: TakeDownSheetProps): 
   const takeDown = useTakeDown(part);
   return (
     <ReasonSheet
+      action={part === 'review' ? 'review_hidden' : 'reply_removed'}
       title={t(`takeDown.${part}`)}
       consequence={t(`takeDown.consequence.${part}`)}
       saveLabel={t(`takeDown.${part}`)}

@@ -4,6 +4,7 @@ import { FormProvider } from 'react-hook-form';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOwnAvailability } from '../../data/availability';
 import { useOwnProfile, useOwnServices } from '../../data/tradespeople';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -39,6 +40,7 @@ function BusinessEditor({ saved }: { saved: Profile | null }): ReactNode {
   const [tab, setTab] = useState(TABS.find((name) => name === params.tab) ?? 'profile');
   const [editing, setEditing] = useState<{ saved?: Service }>();
   const needsService = useOwnServices().data?.items.length === 0;
+  const hoursComeNext = useOwnAvailability().data?.rules.length === 0 && !needsService;
   const { form, submit } = useProfileForm(saved, () => {
     if (needsService) setTab('services');
     else showToast('success', t('edit.saved'));
@@ -46,7 +48,19 @@ function BusinessEditor({ saved }: { saved: Profile | null }): ReactNode {
 
   const footers = {
     profile: <SaveButton formState={form.formState} onPress={submit} />,
-    services: <Button icon={Plus} label={t('service.add')} onPress={() => setEditing({})} />,
+    services: (
+      <>
+        <Button
+          icon={Plus}
+          variant={hoursComeNext ? 'secondary' : 'primary'}
+          label={t('service.add')}
+          onPress={() => setEditing({})}
+        />
+        {hoursComeNext && (
+          <Button label={t('checklist.hours')} onPress={() => router.replace('/pro/availability')} />
+        )}
+      </>
+    ),
     work: undefined,
   };
   const preview = saved && (

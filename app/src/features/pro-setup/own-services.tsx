@@ -1,11 +1,9 @@
 import type { Service } from '@tradesman/contract/api/tradespeople';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnAvailability } from '../../data/availability';
 import { useOwnServices } from '../../data/tradespeople';
-import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
@@ -25,17 +23,7 @@ export function OwnServices({ onEdit }: { onEdit: (service: Service) => void }):
           <>
             <ServiceRows services={items} onPress={onEdit} />
             <UnfitServices rules={rules ?? []} />
-            <Notice
-              message={rules?.length === 0 && t('service.noHours')}
-              trailing={
-                <Button
-                  small
-                  variant="quiet"
-                  label={t('checklist.hours')}
-                  onPress={() => router.replace('/pro/availability')}
-                />
-              }
-            />
+            <Notice message={rules?.length === 0 && t('service.noHours')} />
           </>
         )
       }

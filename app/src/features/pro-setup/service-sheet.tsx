@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOwnAvailability } from '../../data/availability';
-import { useOwnServices } from '../../data/tradespeople';
+import { useOwnProfile, useOwnServices } from '../../data/tradespeople';
 import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { useDevice } from '../../device/device';
@@ -33,6 +33,7 @@ export function ServiceSheet({ saved, onClose }: ServiceSheetProps): ReactNode {
   const formats = useFormats();
   const { locale } = useDevice();
   const hours = useOwnAvailability().data;
+  const trade = useOwnProfile().data?.trades[0] ?? 'other';
   const latest = useOwnServices().data?.items.at(-1);
   const start = {
     name: saved?.name ?? '',
@@ -58,7 +59,7 @@ export function ServiceSheet({ saved, onClose }: ServiceSheetProps): ReactNode {
 
   return (
     <SaveSheet title={t(saved ? 'edit' : 'add')} formState={formState} onSave={submit} onClose={onClose}>
-      <FormTextField control={control} name="name" label={t('name')} placeholder={t('namePlaceholder')} />
+      <FormTextField control={control} name="name" label={t('name')} placeholder={t(`examples.${trade}`)} />
       <Row align="start">
         <FormTextField
           grow

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnAvailability } from '../../data/availability';
-import { useOwnProfile, useOwnServices } from '../../data/tradespeople';
+import { useOwnProfile } from '../../data/tradespeople';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
@@ -12,20 +12,14 @@ import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { UnfitServices } from '../availability/unfit-services';
+import { useSetupSteps } from './use-setup-steps';
 
 /** Whatever stands between a tradesperson and their next booking. Draws nothing once nothing does. */
 export function SetupChecklist(): ReactNode {
   const { t } = useTranslation('tradespeople', { keyPrefix: 'checklist' });
   const profile = useOwnProfile().data;
-  const services = useOwnServices().data;
   const hours = useOwnAvailability().data;
-  if (profile === undefined || !services || !hours) return null;
-
-  const steps = [
-    { name: 'profile', path: '/pro/profile', done: !!profile },
-    { name: 'service', path: '/pro/profile?tab=services', done: services.items.length > 0 },
-    { name: 'hours', path: '/pro/availability', done: hours.rules.length > 0 },
-  ] as const;
+  const steps = useSetupSteps();
   const stepsDone = steps.filter((step) => step.done).length;
 
   if (stepsDone < steps.length) {
@@ -47,7 +41,7 @@ export function SetupChecklist(): ReactNode {
       </Section>
     );
   }
-  if (!profile?.active) {
+  if (profile?.active === false) {
     return (
       <Notice
         tone="waiting"
@@ -58,5 +52,5 @@ export function SetupChecklist(): ReactNode {
       />
     );
   }
-  return <UnfitServices rules={hours.rules} />;
+  return hours && <UnfitServices rules={hours.rules} />;
 }

@@ -23,7 +23,7 @@ interface ExpiryFieldProps {
 
 /** An expiry can be years away, so its month is picked from a list before its day. */
 function ExpiryField({ value, onChange, error }: ExpiryFieldProps): ReactNode {
-  const { t } = useTranslation('qualifications');
+  const { t } = useTranslation(['qualifications', 'ui']);
   const formats = useFormats();
   const today = usePlannableDates().min;
   const [picking, setPicking] = useState(false);
@@ -42,6 +42,7 @@ function ExpiryField({ value, onChange, error }: ExpiryFieldProps): ReactNode {
       <PickerField
         label={t('expiry')}
         icon={Calendar}
+        placeholder={t('ui:choose')}
         error={error}
         text={value === null ? t('neverExpires') : value && formats.dateWithYear(value)}
         onPress={() => setPicking(true)}

@@ -12,7 +12,13 @@ import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { useBookingWords } from '../bookings/use-booking-words';
 
-export function OnMyWayButton({ booking, inList }: { booking: Booking; inList?: boolean }): ReactNode {
+interface OnMyWayButtonProps {
+  booking: Booking;
+  grow?: boolean;
+  inList?: boolean;
+}
+
+export function OnMyWayButton({ booking, grow, inList }: OnMyWayButtonProps): ReactNode {
   const { t } = useTranslation('day', { keyPrefix: 'onMyWay' });
   const { role } = useUser();
   const now = useNow();
@@ -28,8 +34,9 @@ export function OnMyWayButton({ booking, inList }: { booking: Booking; inList?: 
     <>
       <Button
         small={inList}
-        variant={inList ? 'quiet' : 'secondary'}
-        icon={Navigation}
+        grow={grow}
+        variant="secondary"
+        icon={inList ? undefined : Navigation}
         label={t('action')}
         spokenLabel={inList ? spokenInList(t('action')) : undefined}
         busy={setOff.isPending}

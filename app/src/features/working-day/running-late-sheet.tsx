@@ -13,6 +13,7 @@ import { Card } from '../../ui/card';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { ListRow } from '../../ui/list-row';
+import { SelectField } from '../../ui/select-field';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 
@@ -41,7 +42,7 @@ export function RunningLateSheet({ jobs, next, pace, onClose }: RunningLateSheet
   const job = jobs.find((candidate) => candidate.id === id) ?? next;
   const delays = minutes === undefined ? [] : reviseDelays(jobs.slice(jobs.indexOf(job)), minutes, pace);
   const timeAt = ({ localStart }: Booking, delay = 0): string => formats.time(addMinutes(localStart, delay));
-  const name = (booking: Booking): string => dotted(timeAt(booking), booking.serviceName);
+  const name = (booking: Booking): string => dotted(timeAt(booking), booking.customer.displayName);
   return (
     <ConfirmSheet
       visible
@@ -54,7 +55,8 @@ export function RunningLateSheet({ jobs, next, pace, onClose }: RunningLateSheet
       onConfirm={() => minutes !== undefined && report.mutate({ params: { id }, body: { minutes } })}
       onClose={onClose}
     >
-      <ChoiceChips
+      <SelectField
+        searchable={false}
         label={t('job')}
         options={jobs.map((candidate) => ({ value: candidate.id, label: name(candidate) }))}
         value={job.id}
@@ -76,7 +78,7 @@ export function RunningLateSheet({ jobs, next, pace, onClose }: RunningLateSheet
             <ListRow
               key={delay.job.id}
               title={delay.job.customer.displayName}
-              detail={name(delay.job)}
+              detail={dotted(timeAt(delay.job), delay.job.serviceName)}
               trailing={
                 <Text variant="strong" color={delay.minutes === 0 ? 'good' : 'waiting'}>
                   {delay.minutes === 0 ? t('onTime') : timeAt(delay.job, delay.minutes)}

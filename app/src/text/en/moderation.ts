@@ -39,6 +39,7 @@ export const moderation = {
   seeWhy: 'See why',
   operator: {
     title: 'Operator',
+    groups: { queues: 'To decide', records: 'Records', health: 'How the service is doing' },
     waiting: '{{total}} waiting',
     moreWaiting: 'More than {{total}} waiting',
     reason: 'Reason',

@@ -77,7 +77,7 @@ export const account: Translation<typeof english> = {
   },
   business: {
     title: 'Votre activité',
-    profile: 'Modifier le profil et les prestations',
+    profile: 'Profil et prestations',
     availability: 'Disponibilités',
     busy: 'Indisponibilités',
     qualifications: 'Qualifications',

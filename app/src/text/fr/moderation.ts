@@ -42,6 +42,7 @@ export const moderation: Translation<typeof english> = {
   seeWhy: 'Voir le motif',
   operator: {
     title: 'Opérateur',
+    groups: { queues: 'À traiter', records: 'À consulter', health: 'État du service' },
     waiting: '{{total}} en attente',
     moreWaiting: 'Plus de {{total}} en attente',
     reason: 'Motif',

@@ -1,0 +1,118 @@
+import { readdirSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import { crowdedScene, type CrowdedScene } from './crowded-scene';
+import { expect, expectAccessible, shown, test } from './fixtures';
+
+/** A route, text that shows that its data has arrived, and what to put for its `[id]`. */
+type Visit = [route: string, text: string, id?: keyof CrowdedScene['ids']];
+
+const VISITS: Record<string, Visit[]> = {
+  visitor: [
+    ['/welcome', 'A good tradesperson'],
+    ['/sign-in', 'Forgot your password?'],
+    ['/sign-up', 'I want to take bookings'],
+    ['/delete-account', 'first sign in'],
+    ['/+not-found', 'Page not found'],
+  ],
+  customer: [
+    ['/', 'Next free'],
+    ['/bookings', 'Proposal to answer'],
+    ['/inbox', 'New proposal'],
+    ['/account', 'Marie-Charlotte'],
+    ['/account/address', 'Choose an address'],
+    ['/account/addresses', 'Boulevard'],
+    ['/account/blocked', 'Cowboy & Co'],
+    ['/account/email', 'No other user sees it'],
+    ['/account/password', 'New password'],
+    ['/account/profile', 'Phone number'],
+    ['/profile-setup', 'Skip for now'],
+    ['/tradesperson/[id]', 'sorry for the wait', 'tradesperson'],
+    ['/book/[id]', 'January 2027', 'tradesperson'],
+    ['/booking/[id]', '€1,380.50', 'confirmed'],
+    ['/resend/[id]', 'Canal Repairs', 'declined'],
+    ['/review/[id]', 'How did it go?', 'completed'],
+  ],
+  tradesperson: [
+    ['/', 'to the next job'],
+    ['/account/calendar', 'Create my link'],
+    ['/booking/[id]', '€1,380.50', 'confirmed'],
+    ['/messages/[id]', 'in the van', 'confirmed'],
+    ['/pro/availability', 'Weekly hours'],
+    ['/pro/busy', 'Dentist'],
+    ['/pro/profile', 'About you'],
+    ['/pro/qualifications', 'Gas certificate'],
+  ],
+  operator: [
+    ['/operator', '1 waiting'],
+    ['/operator/accounts', 'Took deposits'],
+    ['/operator/charts', 'Share confirmed'],
+    ['/operator/checks', 'liability insurance'],
+    ['/operator/errors', 'undefined is not a function'],
+    ['/operator/hidden', 'Buy my pills.'],
+    ['/operator/log', 'Review hidden'],
+    ['/operator/reports', 'I was on time.'],
+  ],
+};
+
+/** As the browser's own Back does, which saves loading the app again. */
+function navigate(page: Page, path: string) {
+  return page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/app${path}`);
+}
+
+/** Screens clip what sticks out, so the page's own width would not tell. Rows that scroll sideways are meant to. */
+function stickingOut(page: Page) {
+  return page.evaluate(() => {
+    const scrollsSideways = (node: Element | null): boolean =>
+      !!node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
+    return [...document.querySelectorAll('#root [dir], #root [role], input, textarea')]
+      .filter((node) => {
+        const { left, right } = node.getBoundingClientRect();
+        return (left < -1 || right > innerWidth + 1) && !scrollsSideways(node.parentElement);
+      })
+      .map((node) => node.ariaLabel ?? node.textContent);
+  });
+}
+
+async function useTheme(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  const ground = { light: 'rgb(247, 247, 244)', dark: 'rgb(15, 21, 20)' }[colorScheme];
+  await expect(page.getByRole('main')).toHaveCSS('background-color', ground);
+}
+
+test('every route file has a visit', () => {
+  const routes = readdirSync(new URL('../../app/src/app', import.meta.url), {
+    recursive: true,
+    encoding: 'utf8',
+  })
+    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+    .map((file) => `/${file}`.replaceAll('\\', '/').replaceAll(/\/\(.*?\)|(\/index)?\.tsx$/g, '') || '/');
+  const visited = Object.values(VISITS).flatMap((visits) => visits.map(([route]) => route));
+  expect(new Set(visited)).toEqual(new Set(routes));
+});
+
+for (const [role, visits] of Object.entries(VISITS)) {
+  test(`the ${role}’s screens are accessible in both themes, and fit 320 points`, async ({
+    server,
+    openApp,
+  }) => {
+    const scene = role === 'visitor' ? undefined : await crowdedScene(server);
+    const page = await openApp(scene?.people[role] ?? null, '/', { viewport: { width: 320, height: 2000 } });
+    await expect(page.getByRole('heading').first()).toBeVisible();
+
+    for (const [route, text, id] of visits) {
+      await test.step(route, async () => {
+        await navigate(page, id ? route.replace('[id]', scene!.ids[id]) : route);
+        await expect(shown(page, text)).toBeVisible();
+        await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+        expect.soft(await stickingOut(page)).toEqual([]);
+        await useTheme(page, 'light');
+        await expectAccessible(page);
+        await useTheme(page, 'dark');
+        await expectAccessible(page, 'color-contrast');
+      });
+    }
+  });
+}
