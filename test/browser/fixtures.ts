@@ -70,8 +70,10 @@ export function shown(page: Page, text: string | RegExp) {
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 export async function expectAccessible(page: Page, onlyRule?: string) {
+  // Each check would otherwise send the page axe's whole source again, twice.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? 'null' : undefined;
   // Legacy mode saves opening a second page for each check, which only frames need.
-  const axe = new AxeBuilder({ page }).setLegacyMode();
+  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode();
   const { violations } = await (onlyRule ? axe.withRules(onlyRule) : axe.withTags(WCAG_AA)).analyze();
   expect(violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))).toEqual([]);
 }
