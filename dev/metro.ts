@@ -31,9 +31,11 @@ export async function appAnswers(appUrl: string): Promise<void> {
   let page: Response | undefined;
   while (!(page = await fetch(appUrl).catch(() => undefined))) await sleep(200);
 
-  const scriptPath = /<script src="([^"]+)"/.exec(await page.text())?.[1];
-  const script = scriptPath && (await fetch(new URL(scriptPath, appUrl)));
-  if (!script || !script.ok)
-    throw new SetupProblem('The app could not be bundled. The error is printed above.');
+  const html = await page.text();
+  const scriptPath = /<script src="([^"]+)"/.exec(html)?.[1];
+  if (!scriptPath) throw new SetupProblem(`The app's page could not be served:\n${html}`);
+  const script = await fetch(new URL(scriptPath, appUrl));
+  if (!script.ok)
+    throw new SetupProblem(`The app could not be bundled:\n${((await script.json()) as Error).message}`);
   await script.arrayBuffer();
 }
