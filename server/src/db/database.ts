@@ -1,6 +1,7 @@
 import { HOUR, SECOND } from '@tradesman/contract/rules/durations';
-import { CamelCasePlugin, Kysely, PostgresDialect, type Driver } from 'kysely';
+import { Kysely, PostgresDialect, type Driver } from 'kysely';
 import pg from 'pg';
+import { snakeCaseInQueries } from './column-names';
 import { PreparingDriver } from './driver';
 import type { Db, Tables } from './schema';
 
@@ -61,6 +62,6 @@ function overPool(pool: pg.Pool, maxWaitForConnectionMs: number): Db {
   }
   return new Kysely<Tables>({
     dialect: new PreparingDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [snakeCaseInQueries],
   });
 }

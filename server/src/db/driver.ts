@@ -1,5 +1,6 @@
 import { CompiledQuery, PostgresDriver, type DatabaseConnection, type QueryResult } from 'kysely';
 import pg from 'pg';
+import { toObjects } from './column-names';
 import { DatabaseUnavailable } from './unavailable';
 import { WaitingLine } from './waiting-line';
 
@@ -34,14 +35,14 @@ class PreparingConnection implements DatabaseConnection {
   ) {}
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
-    const { rows, rowCount, command } = await this.#send(query);
+    const { fields = [], rows = [], rowCount, command } = await this.#send(query);
     // PostgreSQL reports no error for this, and the caller would take its work for saved.
     if (query.sql === 'commit' && command === 'ROLLBACK')
       throw new Error('An earlier error aborted the transaction.');
-    return { rows: (rows ?? []) as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
+    return { rows: toObjects(fields, rows) as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
   }
 
-  async #send(query: CompiledQuery): Promise<pg.QueryResult> {
+  async #send(query: CompiledQuery): Promise<pg.QueryArrayResult> {
     // A rollback would queue behind the stalled statement. Closing the connection does the same job.
     if (this.#outage) throw this.#outage;
     try {
@@ -49,6 +50,7 @@ class PreparingConnection implements DatabaseConnection {
         name: statementName(query),
         text: query.sql,
         values: [...query.parameters],
+        rowMode: 'array',
       });
     } catch (error) {
       const state = sqlState(error);

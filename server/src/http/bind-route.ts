@@ -1,5 +1,6 @@
 import type { Endpoint } from '@tradesman/contract/api/endpoint';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import * as z from 'zod';
 import type { Context } from '../context';
 import { admit, type Caller } from './access';
 import { callerNetwork } from './caller-network';
@@ -17,6 +18,7 @@ declare module 'fastify' {
 /** A request's way through the server: access, rate limit, schemas, the handler, and the answer's schema. */
 export function bindRoute(http: FastifyInstance, context: Context, { endpoint, handle }: Route): void {
   const status = successStatus(endpoint);
+  let answer: z.ZodType | undefined;
 
   http.register(async (scope) => {
     if (endpoint.upload) acceptUploads(scope, endpoint.upload);
@@ -42,8 +44,9 @@ export function bindRoute(http: FastifyInstance, context: Context, { endpoint, h
         const result = await handle(call as never);
         if (reply.sent) return reply;
         if (endpoint.produces) return reply.type(endpoint.produces).send(result);
+        answer ??= endpoint.response && z.compile(endpoint.response);
         // Parsing drops every field that the schema does not list.
-        return reply.send(endpoint.response?.parse(result));
+        return reply.send(answer?.parse(result));
       },
     });
   });
