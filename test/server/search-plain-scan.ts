@@ -1,4 +1,4 @@
-import { haversineKm } from '@tradesman/contract/rules/distance';
+import { EARTH_RADIUS_KM, haversineKm } from '@tradesman/contract/rules/distance';
 import { DAY } from '@tradesman/contract/rules/durations';
 import type { Db } from '@tradesman/server/db/schema';
 import { freeStarts } from '@tradesman/server/features/availability/free-starts';
@@ -13,7 +13,10 @@ export async function plainScan(db: Db, query: Record<string, any>, now: Date) {
   const { rows } = await sql<any>`
     select *, ${storedDiary(sql.ref('profiles.user_id'), now)} as diary,
       (select min(duration_minutes) from services where tradesperson_id = user_id) as duration_minutes
-    from profiles where active order by user_id`.execute(db);
+    from profiles
+    where active and sind(base_lat) * sind(${lat}) + cosd(base_lat) * cosd(${lat}) * cosd(base_lon - ${lon})
+      > ${Math.cos((radiusKm + 1) / EARTH_RADIUS_KM)}
+    order by user_id`.execute(db);
 
   return rows
     .filter((row) => row.durationMinutes)

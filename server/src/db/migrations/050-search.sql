@@ -38,13 +38,13 @@ create table listings (
 -- A search reads one of these alone, since they keep neighbours together while the table scatters them. That only
 -- works on vacuumed pages, hence the eager settings above. The narrowest that will do is much the fastest, which
 -- the planner cannot tell: so the wider two have a condition that always holds, and a query names it to get them.
-create index listings_brief on listings (band, lon)
-  include (trade_bits, rating_count, rating_avg, checked_until, lat, reach, tradesperson_id, place);
-create index listings_with_words on listings (band, lon)
-  include (trade_bits, rating_count, rating_avg, checked_until, lat, reach, tradesperson_id, place, short_words)
+create index listings_brief on listings (band, lon, rating_avg)
+  include (trade_bits, rating_count, checked_until, lat, reach, tradesperson_id, place);
+create index listings_with_words on listings (band, lon, rating_avg)
+  include (trade_bits, rating_count, checked_until, lat, reach, tradesperson_id, place, short_words)
   where words <> '';
-create index listings_with_starts on listings (band, lon)
-  include (trade_bits, rating_count, rating_avg, checked_until, lat, reach, tradesperson_id,
+create index listings_with_starts on listings (band, lon, rating_avg)
+  include (trade_bits, rating_count, checked_until, lat, reach, tradesperson_id,
     listed_from, refresh_from, later_start, place, starts, certain, short_words)
   where listed_from >= 0;
 

@@ -3,7 +3,7 @@ import { cellDegreesFor } from '@tradesman/contract/rules/map-grid';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { storedDiary, type StoredDiary } from '../availability/read-diary';
-import { asked, lastMinute, mayMatch, nextFreeMinute, type Search } from './matching';
+import { asked, lastMinute, mayMatch, MOST_DIARIES_A_QUERY, nextFreeMinute, type Search } from './matching';
 import { boxOf, rings } from './rings';
 import { surelyFreeBefore } from './start-bounds';
 
@@ -23,15 +23,22 @@ export async function mapTradespeople(db: Db, search: Search): Promise<MapCells>
 /** Those whose listing lets them through "available this week", and whose diary does not. */
 async function notFreeAfterAll(db: Db, search: Search): Promise<string[]> {
   const last = lastMinute(search);
-  const { rows } = await sql<{ id: string; shortestMinutes: number; diary: StoredDiary | null }>`
-    select tradesperson_id as id,
-      (select shortest_minutes from listings where tradesperson_id = doubtful.tradesperson_id),
-      ${storedDiary(sql.ref('doubtful.tradesperson_id'), search.now)} as diary
-    from ${asked(search)}, ${rings(search)}, lateral (
+  const { rows: doubtful } = await sql<{ id: string }>`
+    select tradesperson_id as id from ${asked(search)}, ${rings(search)}, lateral (
       select tradesperson_id from listings
       where ${mayMatch(search)} and not ${sql.raw(surelyFreeBefore('asked.last_minute + 1'))} offset 0
     ) doubtful`.execute(db);
-  return rows
-    .filter(({ diary, shortestMinutes }) => nextFreeMinute(search, diary, shortestMinutes) > last)
-    .map(({ id }) => id);
+
+  const notFree: string[] = [];
+  // After weeks without the minute job everyone is in doubt, and one query for them all would time out.
+  while (doubtful.length > 0) {
+    const ids = doubtful.splice(0, MOST_DIARIES_A_QUERY).map(({ id }) => id);
+    const { rows } = await sql<{ id: string; shortestMinutes: number; diary: StoredDiary | null }>`
+      select tradesperson_id as id, shortest_minutes,
+        ${storedDiary(sql.ref('listings.tradesperson_id'), search.now)} as diary
+      from listings where tradesperson_id = any(${ids})`.execute(db);
+    for (const { id, diary, shortestMinutes } of rows)
+      if (nextFreeMinute(search, diary, shortestMinutes) > last) notFree.push(id);
+  }
+  return notFree;
 }

@@ -39,9 +39,17 @@ export interface Stretch {
 }
 
 // Nearest first needs only the middle of a dense town: rings are read in turn, until the page is full.
-const RING_WIDTHS_KM = [0.4, 6];
+const RING_WIDTHS_KM = [0.4, 1, 2.5, 6];
+// In the same way, best first tries the top ratings, which the index picks out faster than it hands rows over.
+const TOP_TIER_STARS = 0.1;
 // Keeps PostgreSQL from copying a subquery's expressions into each place that uses them.
 const RANK_EACH_ROW_ONCE = 'offset 0';
+
+const NOT_IN_AN_EARLIER_TURN: Record<SearchSort, RawBuilder<boolean>> = {
+  distance: sql`${sql.raw(CHORD)} > ring.beyond`,
+  rating: sql`rating_avg >= tier.at_least and rating_avg < tier.under`,
+  earliest: sql`true`,
+};
 
 /** The next listings that may match, in order. Under "earliest", their rank is a lower bound. */
 export async function readCandidates(db: Db, search: Search, stretch: Stretch): Promise<Candidate[]> {
@@ -53,13 +61,20 @@ export async function readCandidates(db: Db, search: Search, stretch: Stretch): 
       case when ${sql.raw(`bound < ${NEVER} and not ${surelyFreeBefore('bound + 1')}`)}
         then ${storedDiary(sql.ref('users.id'), search.now)} end as diary
     from ${asked(search, Math.floor(cursor?.[0] ?? 0))}, lateral (
-      select best.* from ${rings(search, cuts)}, lateral (${bestOfRing(search, stretch)}) best limit ${count}
+      select best.* from ${rings(search, cuts)}, ${tiers(stretch)}, lateral (${bestOfRing(search, stretch)}) best
+      limit ${count}
     ) picked
     join listings using (tradesperson_id)
     join users on id = tradesperson_id,
       lateral (select ${sql.raw(NEXT_START_BOUND)} as bound) next
     order by rank, subrank, chord, id`.execute(db);
   return rows;
+}
+
+function tiers({ sort, after }: Stretch): RawBuilder<unknown> {
+  if (sort !== 'rating') return sql`(select) tier`;
+  const cut = (after ? -after[0] : 5) - TOP_TIER_STARS;
+  return sql`(values (${cut}::float8, 'infinity'), ('-infinity', ${cut}::float8)) as tier (at_least, under)`;
 }
 
 function bestOfRing(search: Search, stretch: Stretch): RawBuilder<unknown> {
@@ -70,16 +85,15 @@ function bestOfRing(search: Search, stretch: Stretch): RawBuilder<unknown> {
     sort,
   );
   const subrank = sort === 'rating' ? sql`-rating_count` : sql`0`;
-  const outsideInnerRings = sort === 'distance' ? sql`chord > ring.beyond` : sql`true`;
   const unread = after
     ? sql`rank <= asked.last_minute and (rank::float8, subrank, chord, tradesperson_id) > (${sql.join(after)})`
     : sql`true`;
   return sql`
     select * from (
       select ${rankOf(stretch)} as rank, ${subrank} as subrank, ${sql.raw(CHORD)} as chord, tradesperson_id
-      from listings where ${matches} ${sql.raw(after ? RANK_EACH_ROW_ONCE : '')}
+      from listings where ${NOT_IN_AN_EARLIER_TURN[sort]} and ${matches} ${sql.raw(after ? RANK_EACH_ROW_ONCE : '')}
     ) ranked
-    where ${outsideInnerRings} and ${unread}
+    where ${unread}
     order by rank, subrank, chord, tradesperson_id limit ${count}`;
 }
 

@@ -7,11 +7,9 @@ import { readCursor, toPage } from '../../http/paging';
 import { zoneNamed } from '../../time/zone';
 import { photoUrl } from '../photos/photo-url';
 import { NEVER } from './listed-starts';
-import { lastMinute, nextFreeMinute, type Search } from './matching';
+import { lastMinute, MOST_DIARIES_A_QUERY, nextFreeMinute, type Search } from './matching';
 import { readCandidates, type Candidate } from './read-candidates';
 import { compareKeys, sortKey, type SortKey } from './sort-key';
-
-const MOST_CANDIDATES_A_QUERY = 2000;
 
 interface Match {
   candidate: Candidate;
@@ -51,7 +49,7 @@ export async function searchTradespeople(db: Db, search: Search & SearchQuery): 
       );
     }
     after = reached;
-    count = Math.min(count * 4, MOST_CANDIDATES_A_QUERY);
+    count = Math.min(count * 4, MOST_DIARIES_A_QUERY);
   }
 }
 
