@@ -1,17 +1,20 @@
 import { MAX_PHOTO_SIDE } from '@tradesman/contract/api/photos';
 import type { Translated } from '@tradesman/contract/text/language';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 import { ApiError, invalidField } from '../../http/api-error';
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const THUMBNAIL_SIDE = 320;
 
-// A baseline JPEG is shrunk as it is read, while a progressive one must be held whole.
-const MAX_MEGAPIXELS = { baseline: 64, progressive: 25 };
+// A baseline JPEG is shrunk as it is read. A progressive one is held whole, in twice the room or more at full colour.
+const MAX_MEGAPIXELS = { baseline: 64, progressive: 25, progressiveInFullColour: 13 };
+// Optimising would hold the whole picture in memory, to save a few bytes in a hundred.
+const JPEG_AS_IT_COMES = { optimiseCoding: false };
 
 // Two at a time bounds the memory, and leaves half of Node's worker threads for passwords and files.
 const inTurn = pLimit(2);
+const oneAtATime = pLimit(1);
 const MAX_WAITING = 64;
 // No upload is read twice.
 sharp.cache(false);
@@ -45,22 +48,31 @@ export async function reEncode(upload: Buffer): Promise<Encoded> {
     const header = await sharp(upload, { failOn: 'error', limitInputPixels: false })
       .metadata()
       .catch(refuseDamaged);
-    const most = MAX_MEGAPIXELS[header.isProgressive ? 'progressive' : 'baseline'];
+    const most = mostMegapixels(header);
     if (header.width * header.height > most * 1e6)
       throw new ApiError('too_large', { message: tooManyPixels(most) });
 
-    // Some phones write JPEGs that raise harmless warnings, which sharp refuses by default.
-    const image = await sharp(upload, { failOn: 'error', autoOrient: true })
-      .resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
-      .jpeg()
-      .toBuffer()
-      .catch(refuseDamaged);
+    const image = await (header.isProgressive ? oneAtATime(shrink, upload) : shrink(upload));
     const thumbnail = await sharp(image)
       .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { withoutEnlargement: true })
       .jpeg()
       .toBuffer();
     return { image, thumbnail };
   });
+}
+
+function mostMegapixels({ isProgressive, chromaSubsampling }: Metadata): number {
+  if (!isProgressive) return MAX_MEGAPIXELS.baseline;
+  return chromaSubsampling === '4:2:0' ? MAX_MEGAPIXELS.progressive : MAX_MEGAPIXELS.progressiveInFullColour;
+}
+
+function shrink(upload: Buffer): Promise<Buffer> {
+  // Some phones write JPEGs that raise harmless warnings, which sharp refuses by default.
+  return sharp(upload, { failOn: 'error', autoOrient: true })
+    .resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .jpeg(JPEG_AS_IT_COMES)
+    .toBuffer()
+    .catch(refuseDamaged);
 }
 
 function refuseDamaged(): never {
