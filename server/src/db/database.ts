@@ -5,6 +5,9 @@ import { snakeCaseInQueries } from './column-names';
 import { PreparingDriver } from './driver';
 import type { Db, Tables } from './schema';
 
+// The driver reads dates in no other style, whatever the database's own setting.
+const DATE_STYLE = '-c datestyle=ISO';
+
 // Callers get a 503 within 5 seconds. That must cover two timeouts: the statement they waited behind, and their own.
 const REQUEST_TIMEOUTS: pg.PoolConfig = {
   connectionTimeoutMillis: 2300,
@@ -13,7 +16,7 @@ const REQUEST_TIMEOUTS: pg.PoolConfig = {
   idleTimeoutMillis: 30_000,
   // A server that hangs or is cut off must not keep its locks.
   idle_in_transaction_session_timeout: 10_000,
-  options: '-c idle_session_timeout=40s -c jit=off -c timezone=UTC',
+  options: `-c idle_session_timeout=40s -c jit=off -c timezone=UTC ${DATE_STYLE}`,
 };
 
 const DATE_ARRAY = 1182;
@@ -44,7 +47,7 @@ export function openDatabase(url: string, poolSize: number): Db {
 /** For migrations, imports and commands, whose statements may take minutes. */
 export async function withPatientDatabase<T>(url: string, work: (db: Db) => Promise<T>): Promise<T> {
   const db = overPool(
-    createPool({ connectionString: url, max: 3, types, connectionTimeoutMillis: 10_000 }),
+    createPool({ connectionString: url, max: 3, types, connectionTimeoutMillis: 10_000, options: DATE_STYLE }),
     HOUR,
   );
   try {
