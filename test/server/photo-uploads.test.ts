@@ -19,8 +19,8 @@ async function served(upload: Buffer, query = '') {
 }
 
 /** A small file whose header claims a large picture. */
-async function claiming(side: number, progressive: boolean) {
-  const bytes = await picture().jpeg({ progressive }).toBuffer();
+async function claiming(side: number, progressive: boolean, chromaSubsampling = '4:2:0') {
+  const bytes = await picture().jpeg({ progressive, chromaSubsampling }).toBuffer();
   const frame = bytes.indexOf(Buffer.from([0xff, progressive ? 0xc2 : 0xc0]));
   bytes.writeUInt16BE(side, frame + 5);
   bytes.writeUInt16BE(side, frame + 7);
@@ -59,6 +59,7 @@ test.each([
   ['a JPEG cut in its pixels', jpeg.subarray(0, -300), 'invalid', 'cut short'],
   ['a picture of 900 megapixels', await claiming(30_000, false), 'too_large', '64 megapixels'],
   ['a progressive one of 36', await claiming(6000, true), 'too_large', '25 megapixels'],
+  ['one of 16 in full colour', await claiming(4000, true, '4:4:4'), 'too_large', '13 megapixels'],
 ])('%s is refused with its cause', async (_name, upload, code, cause) => {
   const { body } = await customer.send('POST', '/photos', upload);
   expect(body.error).toMatchObject({ code, message: expect.stringContaining(cause) });

@@ -47,7 +47,13 @@ export function openDatabase(url: string, poolSize: number): Db {
 /** For migrations, imports and commands, whose statements may take minutes. */
 export async function withPatientDatabase<T>(url: string, work: (db: Db) => Promise<T>): Promise<T> {
   const db = overPool(
-    createPool({ connectionString: url, max: 3, types, connectionTimeoutMillis: 10_000, options: DATE_STYLE }),
+    createPool({
+      connectionString: url,
+      max: 3,
+      types,
+      connectionTimeoutMillis: 10_000,
+      options: DATE_STYLE,
+    }),
     HOUR,
   );
   try {
