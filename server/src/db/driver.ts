@@ -35,7 +35,10 @@ class PreparingConnection implements DatabaseConnection {
   ) {}
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
-    const { fields = [], rows = [], rowCount, command } = await this.#send(query);
+    const result = await this.#send(query);
+    // A script, such as a migration, has a result for each statement.
+    if (Array.isArray(result)) return { rows: [] };
+    const { fields, rows, rowCount, command } = result;
     // PostgreSQL reports no error for this, and the caller would take its work for saved.
     if (query.sql === 'commit' && command === 'ROLLBACK')
       throw new Error('An earlier error aborted the transaction.');
