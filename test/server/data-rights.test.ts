@@ -102,3 +102,13 @@ test('an export holds all of one’s own data, no secret, and nothing that the a
     expect([...other.withheld, person.token, '$argon2', 'Hash'].filter(isExported)).toEqual([]);
   }
 });
+
+test('busy time and its note go 30 days after its end', async () => {
+  const pro = await newTradesperson(server);
+  await pro.post('/me/busy', { start: afterNoon(0), end: afterNoon(DAY), note: 'chiropodist' });
+
+  await server.travelTo(afterNoon(31 * DAY - 1));
+  expect(await findInDatabase(server.db, ['chiropodist'])).toEqual(['public.busy_times: chiropodist']);
+  await server.travelTo(afterNoon(31 * DAY));
+  expect(await findInDatabase(server.db, ['chiropodist'])).toEqual([]);
+});

@@ -1,7 +1,6 @@
 import type { BusyTime, busyTimeApi } from '@tradesman/contract/api/busy-time';
 import { id } from '@tradesman/contract/api/fields';
 import type { Page } from '@tradesman/contract/api/paging';
-import { DAY, shift } from '@tradesman/contract/rules/durations';
 import { minuteOfDay } from '@tradesman/contract/rules/working-hours';
 import type { Translated } from '@tradesman/contract/text/language';
 import { sql, type Selectable } from 'kysely';
@@ -17,7 +16,6 @@ import { changeDiary } from './change-diary';
 type Api = typeof busyTimeApi;
 
 const MAX_BUSY_TIMES = 1000;
-const KEPT_AFTER_ITS_END = 30 * DAY;
 
 const ENDS_FIRST: Translated = {
   en: 'The end must come after the start.',
@@ -61,7 +59,7 @@ export function addBusyTime({ db, caller, body, now }: Call<Api['add']>): Promis
     const [startsAt, endsAt] = [read(body.start), read(body.end)];
     if (endsAt <= startsAt) throw invalidField('end', ENDS_FIRST);
 
-    await makeRoom(trx, caller.id, now);
+    await requireRoom(trx, caller.id);
     const added = await trx
       .insertInto('busyTimes')
       .values({ tradespersonId: caller.id, startsAt, endsAt, note: body.note || null })
@@ -82,12 +80,10 @@ export async function removeBusyTime({ db, caller, params, now }: Call<Api['remo
   );
 }
 
-async function makeRoom(trx: Trx, tradespersonId: string, now: Date): Promise<void> {
-  const longAgo = shift(now, -KEPT_AFTER_ITS_END);
+async function requireRoom(trx: Trx, tradespersonId: string): Promise<void> {
   const { rows } = await sql<{ full: boolean }>`
-    with forgotten as (delete from busy_times where tradesperson_id = ${tradespersonId} and ends_at <= ${longAgo})
     select count(*) >= ${MAX_BUSY_TIMES} as full
-    from busy_times where tradesperson_id = ${tradespersonId} and ends_at > ${longAgo}`.execute(trx);
+    from busy_times where tradesperson_id = ${tradespersonId}`.execute(trx);
   if (rows[0]?.full) throw invalidField('start', TOO_MANY);
 }
 

@@ -3,6 +3,7 @@ import { busyTimeApi } from '@tradesman/contract/api/busy-time';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
 import { addBusyTime, listBusyTimes, removeBusyTime } from './busy-time';
+import { forgetOldBusyTimes } from './forget-old-busy-times';
 import { readHours, saveHours } from './hours';
 import { listClashes } from './list-clashes';
 import { listSlots } from './list-slots';
@@ -17,6 +18,7 @@ export const availability: Feature = {
     route(busyTimeApi.add, addBusyTime),
     route(busyTimeApi.remove, removeBusyTime),
   ],
+  everyMinute: [forgetOldBusyTimes],
   personalData: {
     availability: {
       export: (db, userId) =>
