@@ -44,3 +44,4 @@ create table busy_times (
   note text
 );
 create index on busy_times (tradesperson_id, ends_at);
+create index on busy_times (ends_at);
