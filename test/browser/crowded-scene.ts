@@ -1,6 +1,6 @@
-import { newBooking, newCustomer, newTradesperson, PARIS } from '../support/people';
+import { newBooking, newCustomer, newOperator, newTradesperson, PARIS } from '../support/people';
 import { uploadPhoto } from '../support/photos';
-import { judge, newOperator, newQualification } from '../support/qualifications';
+import { judge, newQualification } from '../support/qualifications';
 import type { TestServer } from '../support/test-server';
 
 export type CrowdedScene = Awaited<ReturnType<typeof crowdedScene>>;

@@ -7,10 +7,9 @@ import type { Db, Trx } from '../../db/schema';
 import { ApiError, notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { withDiaryLock } from '../availability/diary-lock';
-import { notify } from '../notifications/notify';
 import { firstReminderAt } from '../notifications/reminder-times';
 import { claimPhotos } from '../photos/claim-photos';
-import { bookingNotice } from './booking-notice';
+import { tellParty } from './booking-notice';
 import { readBooking, readOwnBooking, type StoredBooking } from './read-bookings';
 import { readRequestFacts, type Offer } from './read-request-facts';
 import { requireFreeSlot } from './require-free-slot';
@@ -88,6 +87,6 @@ async function insertBooking(
         'requested', ${JSON.stringify([{ status: 'requested', at: now, by: caller.id }])}, ${now}, ${now})
       returning *`,
   );
-  await notify(trx, [bookingNotice(booking, 'tradesperson', statusNews(booking))], now);
+  await tellParty(trx, booking, 'tradesperson', statusNews(booking), now);
   return booking;
 }
