@@ -1,9 +1,19 @@
-import { useQuery, type UseMutationOptions } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationOptions,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { accountApi, type User } from '@tradesman/contract/api/account';
+import { calendarsApi } from '@tradesman/contract/api/calendars';
+import { dataRightsApi } from '@tradesman/contract/api/data-rights';
 import type { Endpoint } from '@tradesman/contract/api/endpoint';
+import { savedAddressesApi, type SavedAddress } from '@tradesman/contract/api/saved-addresses';
+import { useDevice } from '../device/device';
 import { useFormats } from '../text/formats';
 import { useSession, useUser } from './session';
-import { keyOf, useSend, type Sender } from './use-endpoint';
+import { KEPT_OFFLINE, keyOf, useRead, useSend, type Sender } from './use-endpoint';
 
 /** Refreshes the stored user like any query, and tells the server which language to write notifications in. */
 export function useKeepUserInStep(): void {
@@ -29,4 +39,26 @@ export function useUserChange<E extends Endpoint & Pick<typeof accountApi.get, '
 ): Sender<E> {
   const { updateUser } = useSession();
   return useSend(endpoint, { ...options, onSuccess: (user) => updateUser(user as User) });
+}
+
+export function useCalendarFeed(): UseQueryResult<{ createdAt: string | null }> {
+  return useRead(calendarsApi.feedState, {});
+}
+
+export function useExportData(): UseMutationResult<void, Error, void> {
+  const { api } = useSession();
+  const { files } = useDevice();
+  return useMutation({
+    meta: { changesNothingShown: true },
+    async mutationFn() {
+      const data = await api(dataRightsApi.export, {});
+      const text = JSON.stringify(data, null, 2);
+      await files.offer({ name: 'tradesman-booking-data.json', mediaType: 'application/json', text });
+    },
+  });
+}
+
+/** The default comes first. Only customers have any. */
+export function useSavedAddresses(): UseQueryResult<{ items: SavedAddress[] }> {
+  return useRead(savedAddressesApi.list, {}, { ...KEPT_OFFLINE, enabled: useUser().role === 'customer' });
 }

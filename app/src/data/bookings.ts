@@ -14,13 +14,13 @@ import {
 } from '@tradesman/contract/api/bookings';
 import type { Endpoint, Sent } from '@tradesman/contract/api/endpoint';
 import type { Page } from '@tradesman/contract/api/paging';
-import { SECOND } from '@tradesman/contract/rules/durations';
 import type { Trade } from '@tradesman/contract/rules/trades';
 import { useRef } from 'react';
 import { useSession } from './session';
 import {
   KEPT_OFFLINE,
   keyOf,
+  POLLED,
   SHOWS_OWN_ERRORS,
   usePages,
   useRead,
@@ -28,9 +28,6 @@ import {
   type Pages,
   type Sender,
 } from './use-endpoint';
-
-// Behind the event stream, which can die unnoticed.
-const POLL_EVERY = 15 * SECOND;
 
 export function useBookings(tab: BookingTab): Pages<Booking> {
   return usePages(bookingsApi.list, { query: { tab } }, KEPT_OFFLINE);
@@ -57,7 +54,7 @@ export function useBooking(
   const { data, dataUpdatedAt, error, isPaused, refetch } = useRead(
     bookingsApi.get,
     { params: { id } },
-    { ...KEPT_OFFLINE, refetchInterval: POLL_EVERY, enabled: id !== '' },
+    { ...KEPT_OFFLINE, ...POLLED, enabled: id !== '' },
   );
   return { data: listedSince(useQueryClient(), id, dataUpdatedAt) ?? data, error, isPaused, refetch };
 }

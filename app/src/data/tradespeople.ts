@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@tradesman/contract/api/paging';
+import { qualificationsApi, type Qualification } from '@tradesman/contract/api/qualifications';
 import {
   tradespeopleApi,
   type Profile,
@@ -8,7 +9,7 @@ import {
 } from '@tradesman/contract/api/tradespeople';
 import { failedWith } from './client';
 import { useSession } from './session';
-import { keyOf, KEPT_OFFLINE, useRead } from './use-endpoint';
+import { KEPT_OFFLINE, keyOf, useRead } from './use-endpoint';
 
 export function useTradesperson(id: string): UseQueryResult<Tradesperson> {
   return useRead(tradespeopleApi.get, { params: { id } }, KEPT_OFFLINE);
@@ -30,4 +31,12 @@ export function useOwnProfile(): UseQueryResult<Profile | null> {
 
 export function useOwnServices(): UseQueryResult<Page<Service>> {
   return useRead(tradespeopleApi.listServices, {}, KEPT_OFFLINE);
+}
+
+export function useTimezones(): UseQueryResult<{ names: string[] }> {
+  return useRead(tradespeopleApi.timezones, {}, { staleTime: 'static' });
+}
+
+export function useOwnQualifications(): UseQueryResult<{ items: Qualification[] }> {
+  return useRead(qualificationsApi.list, {}, KEPT_OFFLINE);
 }

@@ -13,11 +13,15 @@ import {
 } from '@tanstack/react-query';
 import type { Answer, Endpoint, Sent } from '@tradesman/contract/api/endpoint';
 import type { Page } from '@tradesman/contract/api/paging';
+import { SECOND } from '@tradesman/contract/rules/durations';
 import { useSession } from './session';
 import { useInFront } from './use-in-front';
 
 /** Spread into a query's options. Only such queries are stored on the device. */
 export const KEPT_OFFLINE = { meta: { keptOffline: true }, gcTime: Infinity };
+
+/** For what the other party changes while it is watched, since the event stream can die unnoticed. */
+export const POLLED = { refetchInterval: 15 * SECOND };
 
 /** Spread into a mutation's options where a form shows the error, in place of a toast. */
 export const SHOWS_OWN_ERRORS = { meta: { showsOwnErrors: true } };

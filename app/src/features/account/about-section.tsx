@@ -4,7 +4,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useExportData } from '../../data/data-rights';
+import { useExportData } from '../../data/account';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';

@@ -8,7 +8,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSavedAddresses } from '../../data/saved-addresses';
+import { useSavedAddresses } from '../../data/account';
 import { useSession, useUser } from '../../data/session';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';

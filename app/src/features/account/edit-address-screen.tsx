@@ -2,7 +2,7 @@ import { savedAddressesApi, type SavedAddress } from '@tradesman/contract/api/sa
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSavedAddresses } from '../../data/saved-addresses';
+import { useSavedAddresses } from '../../data/account';
 import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { FormSwitchRow, FormTextField } from '../../ui/form-fields';

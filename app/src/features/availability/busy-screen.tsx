@@ -1,10 +1,9 @@
-import { busyTimeApi } from '@tradesman/contract/api/busy-time';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { router, useLocalSearchParams } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBusyTimes } from '../../data/availability';
 import { useOwnProfile } from '../../data/tradespeople';
-import { KEPT_OFFLINE, usePages } from '../../data/use-endpoint';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Plus } from '../../ui/icons';
@@ -17,7 +16,7 @@ import { useZoneNote } from './use-zone-note';
 
 export function BusyScreen(): ReactNode {
   const { t } = useTranslation(['availability', 'tradespeople']);
-  const busyTimes = usePages(busyTimeApi.list, { query: {} }, KEPT_OFFLINE);
+  const busyTimes = useBusyTimes();
   const needsProfile = useOwnProfile().data === null;
   const [adding, setAdding] = useState('add' in useLocalSearchParams());
 

@@ -1,9 +1,8 @@
-import { availabilityApi } from '@tradesman/contract/api/availability';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePages } from '../../data/use-endpoint';
-import { useFormats, dotted } from '../../text/formats';
+import { useClashes } from '../../data/availability';
+import { dotted, useFormats } from '../../text/formats';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ErrorState } from '../../ui/error-state';
@@ -16,7 +15,7 @@ import { Section } from '../../ui/section';
 export function ClashList(): ReactNode {
   const { t } = useTranslation('availability', { keyPrefix: 'clashes' });
   const formats = useFormats();
-  const query = usePages(availabilityApi.clashes, { query: {} });
+  const query = useClashes();
   const clashes = query.data?.pages.flatMap((page) => page.items) ?? [];
   if (clashes.length === 0)
     return query.error && <ErrorState compact error={query.error} onRetry={query.refetch} />;

@@ -1,19 +1,15 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
-import { BOOKABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { useSlots } from '../../data/availability';
+import { useFreeSlots } from '../../data/availability';
 import { useRequestBooking } from '../../data/bookings';
 import { failedWith } from '../../data/client';
 import { useOnline } from '../../data/connection';
-import { useNow } from '../../data/session';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { dotted, useFormats } from '../../text/formats';
-import { addDays, dateOf } from '../../text/local-time';
 import { Button } from '../../ui/button';
 import { FormChoiceChips } from '../../ui/form-fields';
 import { LeaveGuard } from '../../ui/leave-guard';
@@ -42,14 +38,7 @@ export function BookingForm({ tradesperson, firstValues }: BookingFormProps): Re
   const [serviceId, address] = useWatch({ control, name: ['serviceId', 'address'] });
   const { field: start } = useController({ control, name: 'slotStart' });
 
-  // A day either side, since the tradesperson's date may not be UTC's.
-  const today = dateOf(useNow().toISOString());
-  const days = { from: addDays(today, -1), to: addDays(today, BOOKABLE_DAYS_AHEAD + 1) };
-  const free = useSlots(
-    tradesperson.id,
-    { ...days, serviceId, lat: address?.lat, lon: address?.lon },
-    { placeholderData: keepPreviousData },
-  );
+  const free = useFreeSlots(tradesperson.id, serviceId, address);
   const slot = free.data?.slots.find((offered) => offered.start === start.value);
 
   // After a render, so that the guard below has let go.

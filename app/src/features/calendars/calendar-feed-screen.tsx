@@ -3,8 +3,9 @@ import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCalendarFeed } from '../../data/account';
 import { useOnline } from '../../data/connection';
-import { useRead, useSend } from '../../data/use-endpoint';
+import { useSend } from '../../data/use-endpoint';
 import { useFormats } from '../../text/formats';
 import { onDeviceClock } from '../../text/local-time';
 import { Button } from '../../ui/button';
@@ -21,7 +22,7 @@ export function CalendarFeedScreen(): ReactNode {
   const { t } = useTranslation('day', { keyPrefix: 'feed' });
   const formats = useFormats();
   const online = useOnline();
-  const state = useRead(calendarsApi.feedState, {});
+  const state = useCalendarFeed();
   // The server keeps only a hash, so the link can be shown until this screen closes and never again.
   const [url, setUrl] = useState<string>();
   const create = useSend(calendarsApi.createFeed, { onSuccess: (feed) => setUrl(feed.url) });

@@ -1,10 +1,11 @@
+import { messagesApi } from '@tradesman/contract/api/messages';
 import { randomUUID } from 'expo-crypto';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failedWith } from '../../data/client';
 import { useOnline } from '../../data/connection';
-import { useSendMessage } from '../../data/messages';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { IconButton } from '../../ui/icon-button';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
@@ -15,7 +16,7 @@ export function Composer({ bookingId }: { bookingId: string }): ReactNode {
   const { t } = useTranslation('messages');
   const online = useOnline();
   const draft = useDraft(bookingId);
-  const { mutateAsync, error, isPending, variables } = useSendMessage();
+  const { mutateAsync, error, isPending, variables } = useSend(messagesApi.send, SHOWS_OWN_ERRORS);
   const text = draft.text.trim();
 
   function send(): void {

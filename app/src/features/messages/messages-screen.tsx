@@ -1,3 +1,4 @@
+import { messagesApi } from '@tradesman/contract/api/messages';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -5,8 +6,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooking } from '../../data/bookings';
 import { useOnline } from '../../data/connection';
-import { useMarkMessagesRead, useMessages } from '../../data/messages';
+import { useMessages } from '../../data/messages';
 import { useUser } from '../../data/session';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { dotted, useFormats } from '../../text/formats';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
@@ -33,7 +35,7 @@ export function MessagesScreen(): ReactNode {
   const [reporting, setReporting] = useState<{ messageId?: string }>();
   const stopReporting = (): void => setReporting(undefined);
 
-  const { mutate: markRead } = useMarkMessagesRead();
+  const { mutate: markRead } = useSend(messagesApi.markRead, SHOWS_OWN_ERRORS);
   const upTo = messages.find(({ read, senderId }) => !read && senderId !== user.id)?.id;
   const focused = useIsFocused();
   const online = useOnline();

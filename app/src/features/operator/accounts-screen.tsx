@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFoundAccounts } from '../../data/operator';
-import { useDebounced } from '../../data/use-debounced';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Search } from '../../ui/icons';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
+import { useDebounced } from '../../ui/use-debounced';
 import { AccountSummary } from './account-summary';
 import { SuspensionButton } from './suspension-button';
 

@@ -1,10 +1,11 @@
-import type { QualificationToCheck } from '@tradesman/contract/api/qualifications';
+import { qualificationsApi, type QualificationToCheck } from '@tradesman/contract/api/qualifications';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
-import { useCheckQualification, useQualificationsToCheck, useRejectQualification } from '../../data/operator';
+import { useQualificationsToCheck } from '../../data/operator';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
@@ -34,8 +35,8 @@ export function ChecksScreen(): ReactNode {
 function CheckCard({ qualification }: { qualification: QualificationToCheck }): ReactNode {
   const { t } = useTranslation('moderation');
   const online = useOnline();
-  const check = useCheckQualification(useSayDone('qualification_checked'));
-  const reject = useRejectQualification();
+  const check = useSend(qualificationsApi.judge, { onSuccess: useSayDone('qualification_checked') });
+  const reject = useSend(qualificationsApi.judge, SHOWS_OWN_ERRORS);
   const [rejecting, setRejecting] = useState(false);
   const { id, version, title, tradespersonId, tradespersonName } = qualification;
   return (

@@ -1,8 +1,9 @@
-import type { HiddenReview } from '@tradesman/contract/api/moderation';
+import { moderationApi, type HiddenReview } from '@tradesman/contract/api/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
-import { useHiddenReviews, useRestoreReview } from '../../data/operator';
+import { useHiddenReviews } from '../../data/operator';
+import { useSend } from '../../data/use-endpoint';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
@@ -29,7 +30,7 @@ export function HiddenReviewsScreen(): ReactNode {
 function HiddenReviewCard({ review }: { review: HiddenReview }): ReactNode {
   const { t } = useTranslation('moderation');
   const online = useOnline();
-  const restore = useRestoreReview(useSayDone('review_restored'));
+  const restore = useSend(moderationApi.restoreReview, { onSuccess: useSayDone('review_restored') });
   const title = t('hidden.parties', {
     author: review.author.displayName,
     tradesperson: review.tradesperson.displayName,

@@ -1,10 +1,11 @@
-import type { Report } from '@tradesman/contract/api/reports';
+import { reportsApi, type Report } from '@tradesman/contract/api/reports';
 import Flag from 'lucide-react-native/icons/flag';
 import Quote from 'lucide-react-native/icons/quote';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
-import { useOpenReports, useSettleReport } from '../../data/operator';
+import { useOpenReports } from '../../data/operator';
+import { useSend } from '../../data/use-endpoint';
 import { dotted, useFormats } from '../../text/formats';
 import { onDeviceClock } from '../../text/local-time';
 import { Badge } from '../../ui/badge';
@@ -81,7 +82,7 @@ function SettleButton({
 }): ReactNode {
   const { t } = useTranslation('moderation');
   const online = useOnline();
-  const settle = useSettleReport(useSayDone(`report_${outcome}`));
+  const settle = useSend(reportsApi.settle, { onSuccess: useSayDone(`report_${outcome}`) });
   const [asking, setAsking] = useState(false);
   const label = t(`reports.${outcome}.action`);
   const close = (): void => setAsking(false);

@@ -1,13 +1,16 @@
-import type { ModeratedAccount } from '@tradesman/contract/api/moderation';
+import { moderationApi, type ModeratedAccount } from '@tradesman/contract/api/moderation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRestoreAccount, useSuspend } from '../../data/operator';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { Button } from '../../ui/button';
 import { ReasonSheet } from './reason-sheet';
 
 export function SuspensionButton({ account }: { account: ModeratedAccount }): ReactNode {
   const { t } = useTranslation('moderation');
-  const senders = { suspend: useSuspend(), restore: useRestoreAccount() };
+  const senders = {
+    suspend: useSend(moderationApi.suspend, SHOWS_OWN_ERRORS),
+    restore: useSend(moderationApi.restoreAccount, SHOWS_OWN_ERRORS),
+  };
   // Kept from the press, so that another operator's decision cannot turn an open sheet into its opposite.
   const [asked, setAsked] = useState<keyof typeof senders>();
   if (account.deleted || (account.isOperator && !account.suspensionReason)) return null;

@@ -1,7 +1,13 @@
+import { moderationApi } from '@tradesman/contract/api/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTakeDown } from '../../data/operator';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { ReasonSheet } from './reason-sheet';
+
+const WAYS = {
+  review: { endpoint: moderationApi.hideReview, action: 'review_hidden' },
+  reply: { endpoint: moderationApi.removeReply, action: 'reply_removed' },
+} as const;
 
 interface TakeDownSheetProps {
   part: 'review' | 'reply';
@@ -11,10 +17,11 @@ interface TakeDownSheetProps {
 
 export function TakeDownSheet({ part, reviewId, onClose }: TakeDownSheetProps): ReactNode {
   const { t } = useTranslation('moderation');
-  const takeDown = useTakeDown(part);
+  const { endpoint, action } = WAYS[part];
+  const takeDown = useSend(endpoint, SHOWS_OWN_ERRORS);
   return (
     <ReasonSheet
-      action={part === 'review' ? 'review_hidden' : 'reply_removed'}
+      action={action}
       title={t(`takeDown.${part}`)}
       consequence={t(`takeDown.consequence.${part}`)}
       saveLabel={t(`takeDown.${part}`)}

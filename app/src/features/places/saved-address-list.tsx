@@ -1,7 +1,7 @@
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSavedAddresses } from '../../data/saved-addresses';
+import { useSavedAddresses } from '../../data/account';
 import { Card } from '../../ui/card';
 import { Section } from '../../ui/section';
 import type { Address } from './address';

@@ -4,13 +4,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSuggestions } from '../../data/places';
-import { useDebounced } from '../../data/use-debounced';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ErrorState } from '../../ui/error-state';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Skeleton } from '../../ui/skeleton';
+import { useDebounced } from '../../ui/use-debounced';
 import type { AddressChoice } from './use-address-choice';
 
 interface SuggestionListProps {

@@ -1,8 +1,7 @@
-import { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRead } from '../../data/use-endpoint';
+import { useTimezones } from '../../data/tradespeople';
 import { useDevice } from '../../device/device';
 import { cityOf } from '../../text/formats';
 import { bindToForm } from '../../ui/form-fields';
@@ -17,7 +16,7 @@ interface ZoneFieldProps {
 function ZoneField(field: ZoneFieldProps): ReactNode {
   const { t } = useTranslation('tradespeople', { keyPrefix: 'edit' });
   const { locale } = useDevice();
-  const known = useRead(tradespeopleApi.timezones, {}, { staleTime: 'static' }).data?.names ?? [];
+  const known = useTimezones().data?.names ?? [];
   const options = [...new Set([field.value, locale.timezone, ...known])].map((name) => ({
     value: name,
     label: cityOf(name),

@@ -5,7 +5,8 @@ import { typedPrice } from '@tradesman/contract/text/typed-price';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { SHOWS_OWN_ERRORS, useRead, useSend } from '../../data/use-endpoint';
+import { useOtherTimes } from '../../data/availability';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { bindToForm, FormTextField } from '../../ui/form-fields';
 import { Loaded } from '../../ui/loaded';
@@ -36,7 +37,7 @@ export function TimeSheet(props: ProposalSheetProps): ReactNode {
   const { booking, onClose } = props;
   const { t } = useTranslation('proposals');
   const { other } = useBookingWords(booking);
-  const times = useRead(proposalsApi.otherTimes, { params: { id: booking.id } }, { gcTime: 0 });
+  const times = useOtherTimes(booking.id);
   const { control, formState, submitTo } = useSchemaForm(timeForm, { slotStart: '' });
   const propose = submitTo(usePropose(props));
   return (

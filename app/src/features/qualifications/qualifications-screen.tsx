@@ -1,8 +1,8 @@
-import { qualificationsApi, type Qualification } from '@tradesman/contract/api/qualifications';
+import type { Qualification } from '@tradesman/contract/api/qualifications';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KEPT_OFFLINE, useRead } from '../../data/use-endpoint';
+import { useOwnQualifications } from '../../data/tradespeople';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Plus } from '../../ui/icons';
@@ -13,7 +13,7 @@ import { QualificationSheet } from './qualification-sheet';
 
 export function QualificationsScreen(): ReactNode {
   const { t } = useTranslation('qualifications');
-  const query = useRead(qualificationsApi.list, {}, KEPT_OFFLINE);
+  const query = useOwnQualifications();
   const [editing, setEditing] = useState<{ saved?: Qualification }>();
   return (
     <Screen

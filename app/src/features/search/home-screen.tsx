@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useDebounced } from '../../data/use-debounced';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
@@ -9,6 +8,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { useDebounced } from '../../ui/use-debounced';
 import { useWide } from '../../ui/use-wide';
 import { AddressSheet } from '../places/address-sheet';
 import { FIRST_CRITERIA, type Criteria } from './criteria';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSavedAddresses } from '../../data/saved-addresses';
+import { useSavedAddresses } from '../../data/account';
 import { useStored } from '../../data/use-stored';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';

@@ -1,4 +1,4 @@
-import { useSavedAddresses } from '../../data/saved-addresses';
+import { useSavedAddresses } from '../../data/account';
 import { useStored } from '../../data/use-stored';
 import type { Address } from '../places/address';
 
