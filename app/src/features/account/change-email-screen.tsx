@@ -22,7 +22,7 @@ export function ChangeEmailScreen(): ReactNode {
   });
 
   return (
-    <FormScreen title={t('email.change')} form={form} submitLabel={t('save')} onSubmit={submit}>
+    <FormScreen title={t('email.change')} form={form} onSubmit={submit}>
       <Text color="muted">{t('email.use')}</Text>
       <EmailField next="currentPassword" />
       <PasswordField name="currentPassword" next={submit} />

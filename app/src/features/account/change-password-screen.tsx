@@ -20,7 +20,7 @@ export function ChangePasswordScreen(): ReactNode {
   });
 
   return (
-    <FormScreen title={t('password.change')} form={form} submitLabel={t('save')} onSubmit={submit}>
+    <FormScreen title={t('password.change')} form={form} onSubmit={submit}>
       <Text color="muted">{t('password.effect')}</Text>
       <PasswordField name="currentPassword" next="password" />
       <NewPasswordField next={submit} />

@@ -46,7 +46,6 @@ function AddressForm({ saved }: { saved?: SavedAddress }): ReactNode {
     <FormScreen
       title={t(saved ? 'addresses.edit' : 'addresses.add')}
       form={form}
-      submitLabel={t('save')}
       onSubmit={submit}
       asksBeforeLeaving={!remove.isPending && !remove.isSuccess}
     >

@@ -21,13 +21,7 @@ export function EditProfileScreen(): ReactNode {
   });
 
   return (
-    <FormScreen
-      title={t('profile.edit')}
-      form={form}
-      submitLabel={t('save')}
-      onSubmit={submit}
-      asksBeforeLeaving
-    >
+    <FormScreen title={t('profile.edit')} form={form} onSubmit={submit} asksBeforeLeaving>
       <ProfilePhotoField />
       <ContactFields />
     </FormScreen>

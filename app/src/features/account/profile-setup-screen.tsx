@@ -34,7 +34,6 @@ export function ProfileSetupScreen(): ReactNode {
     <FormScreen
       title={t('profile.setupTitle')}
       form={form}
-      submitLabel={t('save')}
       onSubmit={submit}
       asksBeforeLeaving
       otherAction={{ label: t('profile.skip'), onPress: goBack }}

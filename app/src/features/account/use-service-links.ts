@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { useSettings } from '../../data/settings';
-import { showToast } from '../../ui/toast';
+import { useOpenLink } from '../../ui/use-open-link';
 
 interface ServiceLink {
   kind: 'terms' | 'privacy' | 'contact';
@@ -13,13 +12,14 @@ interface ServiceLink {
 /** Whichever of the terms, the privacy notice and the contact address the operator has supplied. */
 export function useServiceLinks(): ServiceLink[] {
   const { t } = useTranslation('account');
+  const openLink = useOpenLink();
   const { termsUrl, privacyUrl, contactEmail } = useSettings().data ?? {};
 
   const link = (kind: ServiceLink['kind'], url: string, detail?: string): ServiceLink => ({
     kind,
     label: t(`about.${kind}`),
     detail,
-    open: () => Linking.openURL(url).catch(() => showToast('error', t('about.cannotOpen'), { detail })),
+    open: () => openLink(url, detail),
   });
   return [
     ...(termsUrl ? [link('terms', termsUrl)] : []),

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClashes } from '../../data/availability';
 import { dotted, useFormats } from '../../text/formats';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ErrorState } from '../../ui/error-state';
 import { Icon } from '../../ui/icon';
 import { CircleAlert } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
+import { MoreButton } from '../../ui/more-button';
 import { Section } from '../../ui/section';
 
 /** The bookings that saved hours, blocked dates or busy time now run into. Draws nothing when there are none. */
@@ -33,14 +33,7 @@ export function ClashList(): ReactNode {
           />
         ))}
       </Card>
-      {query.hasNextPage && (
-        <Button
-          variant="quiet"
-          label={t('more')}
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <MoreButton query={query} />
     </Section>
   );
 }

@@ -5,13 +5,14 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { useUser } from '../../data/session';
 import { dotted, useFormats } from '../../text/formats';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
 import { Stack } from '../../ui/stack';
+import { useOpenLink } from '../../ui/use-open-link';
 import { PhotoStrip } from '../photos/photo-strip';
 
 // Each opens the phone's own map app if it is installed, and a web page if not.
@@ -43,6 +44,7 @@ function Place({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const { role } = useUser();
+  const openLink = useOpenLink();
   const { addressLine, area, distanceKm, lat, lon, status } = booking;
   if (!addressLine) {
     return (
@@ -59,7 +61,7 @@ function Place({ booking }: { booking: Booking }): ReactNode {
       variant="tinted"
       icon={Navigation}
       label={t('detail.directions')}
-      onPress={() => Linking.openURL(DIRECTIONS_TO + encodeURIComponent(`${lat},${lon}`))}
+      onPress={() => openLink(DIRECTIONS_TO + encodeURIComponent(`${lat},${lon}`))}
     />
   );
   return <ListRow icon={MapPin} title={addressLine} trailing={directions} />;

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUsedTradespeople } from '../../data/bookings';
 import { dotted, useFormats } from '../../text/formats';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
+import { MoreButton } from '../../ui/more-button';
 import { itemsOf } from '../../ui/paged-list';
 import { Section } from '../../ui/section';
 import { PersonAvatar } from '../photos/person-avatar';
@@ -31,16 +31,8 @@ export function UsedTradespeople({ trade }: { trade: Trade | undefined }): React
               onPress={() => router.push(`/tradesperson/${id}`)}
             />
           ))}
-          {used.hasNextPage && (
-            <Button
-              small
-              variant="quiet"
-              label={t('showMore')}
-              busy={used.isFetchingNextPage}
-              onPress={used.fetchNextPage}
-            />
-          )}
         </Card>
+        <MoreButton query={used} />
       </Section>
       <Section title={t('list.past')} />
     </>

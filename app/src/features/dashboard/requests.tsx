@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Pages } from '../../data/use-endpoint';
 import { dotted, useFormats } from '../../text/formats';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { MoreButton } from '../../ui/more-button';
 import { itemsOf } from '../../ui/paged-list';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
@@ -23,14 +23,7 @@ export function Requests({ query }: { query: Pages<Booking> }): ReactNode {
       {requests.map((request) => (
         <RequestCard key={request.id} request={request} />
       ))}
-      {query.hasNextPage && (
-        <Button
-          variant="quiet"
-          label={t('moreRequests')}
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <MoreButton query={query} label={t('moreRequests')} />
     </Section>
   );
 }

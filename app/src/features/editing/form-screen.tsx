@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { LeaveGuard } from '../../ui/leave-guard';
 import { Notice } from '../../ui/notice';
@@ -8,7 +9,7 @@ import { Screen } from '../../ui/screen';
 interface FormScreenProps<Typed extends FieldValues, Checked> {
   title: string;
   form: UseFormReturn<Typed, unknown, Checked>;
-  submitLabel: string;
+  submitLabel?: string;
   onSubmit: () => void;
   back?: true | (() => void);
   otherAction?: { label: string; onPress: () => unknown; busy?: boolean };
@@ -21,6 +22,7 @@ export function FormScreen<Typed extends FieldValues, Checked>(
   props: FormScreenProps<Typed, Checked>,
 ): ReactNode {
   const { title, form, submitLabel, onSubmit, back = true, otherAction, asksBeforeLeaving, children } = props;
+  const { t } = useTranslation('ui');
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   return (
     <Screen
@@ -29,7 +31,7 @@ export function FormScreen<Typed extends FieldValues, Checked>(
       footer={
         <>
           <Notice tone="danger" message={errors.root?.message} />
-          <Button label={submitLabel} busy={isSubmitting} onPress={onSubmit} />
+          <Button label={submitLabel ?? t('save')} busy={isSubmitting} onPress={onSubmit} />
           {otherAction && <Button variant="quiet" {...otherAction} />}
         </>
       }

@@ -18,7 +18,7 @@ export function RemoveButton({
   onConfirm,
   spokenLabel,
 }: RemoveButtonProps): ReactNode {
-  const { t } = useTranslation('tradespeople');
+  const { t } = useTranslation('ui');
   const [asking, setAsking] = useState(false);
   return (
     <>

@@ -28,7 +28,7 @@ export function SaveButton({
   disabled,
   onPress,
 }: SaveButtonProps): ReactNode {
-  const { t } = useTranslation('tradespeople');
+  const { t } = useTranslation('ui');
   const { language } = useFormats();
   const online = useOnline();
   const faulty = Object.keys(errors).length > 0;

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { usePlaceSources } from '../../data/places';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useOpenLink } from '../../ui/use-open-link';
 
 export function SourceCredits(): ReactNode {
   const { t } = useTranslation('places');
+  const openLink = useOpenLink();
   const sources = usePlaceSources().data?.sources;
   if (!sources?.length) return null;
   return (
@@ -20,7 +21,7 @@ export function SourceCredits(): ReactNode {
         <Touchable
           key={name}
           role="link"
-          onPress={() => Linking.openURL(url)}
+          onPress={() => openLink(url)}
           style={{ minHeight: SIZE.touch, justifyContent: 'center' }}
         >
           <Text variant="small" color="primary">

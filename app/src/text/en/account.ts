@@ -1,6 +1,5 @@
 export const account = {
   title: 'Account',
-  save: 'Save',
   saved: 'Saved',
   fields: {
     email: 'E-mail',
@@ -100,7 +99,6 @@ export const account = {
     terms: 'Terms of use',
     privacy: 'Privacy notice',
     contact: 'Contact us',
-    cannotOpen: 'No app on this device can open that link.',
   },
   suspended: 'Your account is suspended',
   signOut: 'Sign out',

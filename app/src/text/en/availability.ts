@@ -36,7 +36,6 @@ export const availability = {
   clashes: {
     title: 'Bookings that clash',
     hint: 'These still stand. Open one to move or cancel it.',
-    more: 'Show more',
     outside_hours: 'Outside your hours',
     blocked_date: 'On a blocked date',
     busy_time: 'During busy time',

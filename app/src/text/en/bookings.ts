@@ -10,7 +10,6 @@ export const bookings = {
   },
   priceFrom: 'from {{price}}',
   priceAgreed: '{{price}} agreed',
-  showMore: 'Show more',
   bookAgain: 'Book again',
   leaveReview: 'Leave review',
   sendElsewhere: 'Send to someone else',

@@ -16,8 +16,6 @@ export const tradespeople = {
   book: 'Book',
   notBookable: 'Not taking bookings at the moment.',
   gone: 'This profile is no longer available',
-  save: 'Save',
-  remove: 'Remove',
   checklist: {
     title: 'Get your first booking',
     progress: '{{done}} of {{all}} steps done',

@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const account: Translation<typeof english> = {
   title: 'Compte',
-  save: 'Enregistrer',
   saved: 'Enregistré',
   fields: {
     email: 'E-mail',
@@ -104,7 +103,6 @@ export const account: Translation<typeof english> = {
     terms: 'Conditions d’utilisation',
     privacy: 'Politique de confidentialité',
     contact: 'Nous contacter',
-    cannotOpen: 'Aucune application de cet appareil ne peut ouvrir ce lien.',
   },
   suspended: 'Votre compte est suspendu',
   signOut: 'Se déconnecter',

@@ -39,7 +39,6 @@ export const availability: Translation<typeof english> = {
   clashes: {
     title: 'Réservations en conflit',
     hint: 'Elles sont maintenues. Ouvrez-en une pour la déplacer ou l’annuler.',
-    more: 'Afficher plus',
     outside_hours: 'Hors de vos horaires',
     blocked_date: 'À une date bloquée',
     busy_time: 'Pendant une indisponibilité',

@@ -13,7 +13,6 @@ export const bookings: Translation<typeof english> = {
   },
   priceFrom: 'dès {{price}}',
   priceAgreed: 'prix convenu : {{price}}',
-  showMore: 'Afficher plus',
   bookAgain: 'Réserver à nouveau',
   leaveReview: 'Laisser un avis',
   sendElsewhere: 'Confier à un autre artisan',

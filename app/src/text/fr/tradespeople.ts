@@ -19,8 +19,6 @@ export const tradespeople: Translation<typeof english> = {
   book: 'Réserver',
   notBookable: 'Ne prend pas de réservation pour le moment.',
   gone: 'Ce profil n’est plus disponible',
-  save: 'Enregistrer',
-  remove: 'Retirer',
   checklist: {
     title: 'Recevez votre première réservation',
     progress: 'Étapes terminées : {{done}} sur {{all}}',
