@@ -229,6 +229,8 @@ test('acceptance check 11: offline, cached bookings show under the banner and Ca
   await press(page, 'Yes, cancel it');
   await expect(shown(page, /Give a reason/)).toBeVisible();
   await page.getByRole('textbox', { name: 'Reason' }).fill('It stopped by itself');
+  await press(page, 'Close');
+  await press(page, 'Keep editing');
   await press(page, 'Yes, cancel it');
   await expectStatus(page, 'Cancelled');
 });

@@ -5,8 +5,8 @@ import { useOnline } from '../../data/connection';
 import { useSession, useUser } from '../../data/session';
 import { useSend } from '../../data/use-endpoint';
 import { Button } from '../../ui/button';
-import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { SwitchRow } from '../../ui/switch-row';
+import { RemoveSheet } from '../editing/remove-sheet';
 
 interface DeleteAccountButtonProps {
   variant: 'danger' | 'quietDanger';
@@ -37,22 +37,21 @@ export function DeleteAccountButton({ variant, onDeleted }: DeleteAccountButtonP
         disabled={!online}
         onPress={() => setAsking(true)}
       />
-      <ConfirmSheet
-        danger
-        visible={asking}
-        title={t('deletion.question')}
-        message={t(`deletion.effect.${role}`)}
-        confirmLabel={t('deletion.confirm')}
-        cancelLabel={t('deletion.keep')}
-        busy={deletion.isPending}
-        error={deletion.error?.message}
-        onConfirm={() => deletion.mutate({ query: { eraseReviews } })}
-        onClose={() => setAsking(false)}
-      >
-        {role === 'customer' && (
-          <SwitchRow label={t('deletion.eraseReviews')} value={eraseReviews} onChange={setEraseReviews} />
-        )}
-      </ConfirmSheet>
+      {asking && (
+        <RemoveSheet
+          title={t('deletion.question')}
+          message={t(`deletion.effect.${role}`)}
+          confirmLabel={t('deletion.confirm')}
+          cancelLabel={t('deletion.keep')}
+          removal={deletion}
+          onConfirm={() => deletion.mutate({ query: { eraseReviews } })}
+          onClose={() => setAsking(false)}
+        >
+          {role === 'customer' && (
+            <SwitchRow label={t('deletion.eraseReviews')} value={eraseReviews} onChange={setEraseReviews} />
+          )}
+        </RemoveSheet>
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { useOnline } from '../../data/connection';
 import { SHOWS_OWN_ERRORS } from '../../data/use-endpoint';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { TextField } from '../../ui/text-field';
+import { useCloseGuard } from '../../ui/use-close-guard';
 import { useBookingWords } from './use-booking-words';
 
 export type AskedStatus = 'declined' | 'cancelled' | 'in_progress' | 'completed';
@@ -25,6 +26,7 @@ export function StatusSheet({ booking, to, needsReason, onClose }: StatusSheetPr
   const { other, when } = useBookingWords(booking);
   const { mutate, isPending, error } = useBookingChange(bookingsApi.changeStatus, SHOWS_OWN_ERRORS);
   const [reason, setReason] = useState('');
+  const guard = useCloseGuard(reason.trim() !== '', onClose);
   const reasonFault = failedWith(error, 'reason_required') ? error.message : null;
   return (
     <ConfirmSheet
@@ -40,7 +42,7 @@ export function StatusSheet({ booking, to, needsReason, onClose }: StatusSheetPr
       onConfirm={() =>
         mutate({ params: { id: booking.id }, body: { status: to, reason } }, { onSuccess: onClose })
       }
-      onClose={onClose}
+      onClose={guard.close}
     >
       {takesReason(to) && (
         <TextField
@@ -54,6 +56,7 @@ export function StatusSheet({ booking, to, needsReason, onClose }: StatusSheetPr
           lines={2}
         />
       )}
+      {guard.question}
     </ConfirmSheet>
   );
 }

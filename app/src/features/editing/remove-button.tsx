@@ -1,45 +1,40 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
-import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { RemoveSheet, type RemoveSheetProps } from './remove-sheet';
 
 interface RemoveButtonProps {
   question: string;
-  consequence: string;
-  removal: { isPending: boolean; error: Error | null };
+  consequence?: string;
+  removal: RemoveSheetProps['removal'];
   onConfirm: () => void;
+  label?: string;
   spokenLabel?: string;
 }
 
-export function RemoveButton({
-  question,
-  consequence,
-  removal,
-  onConfirm,
-  spokenLabel,
-}: RemoveButtonProps): ReactNode {
+export function RemoveButton(props: RemoveButtonProps): ReactNode {
   const { t } = useTranslation('ui');
+  const { question, consequence, removal, onConfirm, label = t('remove'), spokenLabel } = props;
   const [asking, setAsking] = useState(false);
   return (
     <>
       <Button
         small
         variant="quietDanger"
-        label={t('remove')}
+        label={label}
         spokenLabel={spokenLabel}
         onPress={() => setAsking(true)}
       />
-      <ConfirmSheet
-        danger
-        visible={asking}
-        title={question}
-        message={consequence}
-        confirmLabel={t('remove')}
-        busy={removal.isPending}
-        error={removal.error?.message}
-        onConfirm={onConfirm}
-        onClose={() => setAsking(false)}
-      />
+      {asking && (
+        <RemoveSheet
+          title={question}
+          message={consequence}
+          confirmLabel={label}
+          removal={removal}
+          onConfirm={onConfirm}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }

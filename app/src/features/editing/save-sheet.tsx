@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { FormSheet } from '../../ui/form-sheet';
+import { Sheet } from '../../ui/sheet';
+import { useCloseGuard } from '../../ui/use-close-guard';
 import { SaveButton, type SavingState } from './save-button';
 
 interface SaveSheetProps {
@@ -14,11 +15,13 @@ interface SaveSheetProps {
 }
 
 export function SaveSheet(props: SaveSheetProps): ReactNode {
-  const { formState, saveLabel, danger, disabled, onSave, ...sheet } = props;
+  const { title, formState, saveLabel, danger, disabled, onSave, onClose, children } = props;
+  const guard = useCloseGuard(formState.isDirty, onClose);
   return (
-    <FormSheet
+    <Sheet
       visible
-      unsaved={formState.isDirty}
+      title={title}
+      onClose={guard.close}
       footer={
         <SaveButton
           formState={formState}
@@ -28,7 +31,9 @@ export function SaveSheet(props: SaveSheetProps): ReactNode {
           onPress={onSave}
         />
       }
-      {...sheet}
-    />
+    >
+      {children}
+      {guard.question}
+    </Sheet>
   );
 }
