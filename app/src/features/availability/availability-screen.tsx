@@ -1,16 +1,15 @@
-import { availability, availabilityApi, type Availability } from '@tradesman/contract/api/availability';
+import { availabilityApi, type Availability } from '@tradesman/contract/api/availability';
 import { SLOT_LENGTHS } from '@tradesman/contract/rules/working-hours';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import type { ScrollView } from 'react-native';
 import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { useOwnAvailability } from '../../data/availability';
 import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { useFormats } from '../../text/formats';
-import { addDays } from '../../text/local-time';
 import { Card } from '../../ui/card';
 import { FormChoiceChips, FormSelectField } from '../../ui/form-fields';
 import { LeaveGuard } from '../../ui/leave-guard';
@@ -22,9 +21,9 @@ import { showToast } from '../../ui/toast';
 import { EditorLoader } from '../editing/editor-loader';
 import { SaveButton } from '../editing/save-button';
 import { withChosen } from '../editing/with-chosen';
+import { availabilityForm, firstAvailability } from './availability-form';
 import { FormBlockedDates } from './blocked-dates';
 import { ClashList } from './clash-list';
-import { USUAL_DAY, withPeriodsOn } from './periods';
 import { FormTravelField } from './travel-field';
 import { UnfitServices } from './unfit-services';
 import { usePlannableDates } from './use-plannable-dates';
@@ -32,9 +31,6 @@ import { useZoneNote } from './use-zone-note';
 import { FormWeeklyHours } from './weekly-hours';
 
 const BUFFERS = [0, 10, 15, 30, 45, 60];
-
-// Without its default, so that the question is asked.
-const availabilityForm = availability.extend({ travelKmh: availability.shape.travelKmh.unwrap() });
 
 export function AvailabilityScreen(): ReactNode {
   const { t } = useTranslation('availability');
@@ -45,19 +41,11 @@ export function AvailabilityScreen(): ReactNode {
   );
 }
 
-function startingValues(saved: Availability, today: string): Partial<Availability> {
-  // Past dates would use up the allowance. Yesterday stays, as it may be today in the tradesperson's zone.
-  const blockedDates = [...new Set(saved.blockedDates)].filter((date) => date >= addDays(today, -1)).sort();
-  if (saved.rules.length > 0) return { ...saved, blockedDates };
-  const rules = withPeriodsOn([1, 2, 3, 4, 5], [USUAL_DAY], []);
-  return { ...saved, blockedDates, rules, travelKmh: saved.travelKmh ?? undefined };
-}
-
 function AvailabilityEditor({ saved }: { saved: Availability }): ReactNode {
   const { t } = useTranslation('availability');
   const formats = useFormats();
   const scroller = useRef<ScrollView>(null);
-  const form = useSchemaForm(availabilityForm, startingValues(saved, usePlannableDates().min));
+  const form = useSchemaForm(availabilityForm, firstAvailability(saved, usePlannableDates().min));
   const { control } = form;
   const rules = useWatch({ control, name: 'rules' });
   const save = useSend(availabilityApi.save, SHOWS_OWN_ERRORS);

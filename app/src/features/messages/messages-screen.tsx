@@ -1,14 +1,11 @@
-import { messagesApi } from '@tradesman/contract/api/messages';
 import { otherParty } from '@tradesman/contract/rules/transitions';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooking } from '../../data/bookings';
-import { useOnline } from '../../data/connection';
 import { useMessages } from '../../data/messages';
 import { useUser } from '../../data/session';
-import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { dotted, useFormats } from '../../text/formats';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
@@ -19,6 +16,7 @@ import { PersonMenu } from '../moderation/person-menu';
 import { ReportSheet } from '../moderation/report-sheet';
 import { Composer } from './composer';
 import { MessageList } from './message-list';
+import { useMarkRead } from './use-mark-read';
 
 export function MessagesScreen(): ReactNode {
   const { t } = useTranslation(['messages', 'moderation', 'ui']);
@@ -35,13 +33,7 @@ export function MessagesScreen(): ReactNode {
   const [reporting, setReporting] = useState<{ messageId?: string }>();
   const stopReporting = (): void => setReporting(undefined);
 
-  const { mutate: markRead } = useSend(messagesApi.markRead, SHOWS_OWN_ERRORS);
-  const upTo = messages.find(({ read, senderId }) => !read && senderId !== user.id)?.id;
-  const focused = useIsFocused();
-  const online = useOnline();
-  useEffect(() => {
-    if (upTo && focused && online) markRead({ params: { id }, body: { upTo } });
-  }, [focused, id, markRead, online, upTo]);
+  useMarkRead(id, messages);
 
   return (
     <Screen

@@ -1,17 +1,14 @@
-import { reportsApi, type Report } from '@tradesman/contract/api/reports';
+import type { Report } from '@tradesman/contract/api/reports';
 import Flag from 'lucide-react-native/icons/flag';
 import Quote from 'lucide-react-native/icons/quote';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../../data/connection';
 import { useOpenReports } from '../../data/operator';
-import { useSend } from '../../data/use-endpoint';
 import { dotted, useFormats } from '../../text/formats';
 import { onDeviceClock } from '../../text/local-time';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
 import { PagedList } from '../../ui/paged-list';
@@ -19,9 +16,9 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { AccountSummary } from './account-summary';
+import { SettleButton } from './settle-button';
 import { SuspensionButton } from './suspension-button';
 import { TakeDownSheet } from './take-down-sheet';
-import { useSayDone } from './use-say-done';
 
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation('moderation');
@@ -70,41 +67,5 @@ function ReportCard({ report }: { report: Report }): ReactNode {
         <TakeDownSheet part={part} reviewId={report.targetId} onClose={() => setTakingDown(false)} />
       )}
     </Card>
-  );
-}
-
-function SettleButton({
-  reportId,
-  outcome,
-}: {
-  reportId: string;
-  outcome: 'upheld' | 'dismissed';
-}): ReactNode {
-  const { t } = useTranslation('moderation');
-  const online = useOnline();
-  const settle = useSend(reportsApi.settle, { onSuccess: useSayDone(`report_${outcome}`) });
-  const [asking, setAsking] = useState(false);
-  const label = t(`reports.${outcome}.action`);
-  const close = (): void => setAsking(false);
-  return (
-    <>
-      <Button
-        small
-        grow
-        variant={outcome === 'upheld' ? 'primary' : 'secondary'}
-        label={label}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmSheet
-        visible={asking}
-        title={t('reports.close')}
-        message={t(`reports.${outcome}.consequence`)}
-        confirmLabel={label}
-        busy={settle.isPending}
-        disabled={!online}
-        onConfirm={() => settle.mutate({ params: { id: reportId }, body: { outcome } }, { onSettled: close })}
-        onClose={close}
-      />
-    </>
   );
 }

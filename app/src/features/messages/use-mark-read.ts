@@ -1,0 +1,18 @@
+import { messagesApi, type Message } from '@tradesman/contract/api/messages';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { useOnline } from '../../data/connection';
+import { useUser } from '../../data/session';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
+
+/** Marks the other party's messages as read while their screen is in front. `messages` has the newest first. */
+export function useMarkRead(bookingId: string, messages: Message[]): void {
+  const { mutate: markRead } = useSend(messagesApi.markRead, SHOWS_OWN_ERRORS);
+  const userId = useUser().id;
+  const focused = useIsFocused();
+  const online = useOnline();
+  const upTo = messages.find(({ read, senderId }) => !read && senderId !== userId)?.id;
+  useEffect(() => {
+    if (upTo && focused && online) markRead({ params: { id: bookingId }, body: { upTo } });
+  }, [bookingId, focused, markRead, online, upTo]);
+}
