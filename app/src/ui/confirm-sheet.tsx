@@ -6,7 +6,6 @@ import { Sheet } from './sheet';
 import { Text } from './text';
 
 interface ConfirmSheetProps {
-  visible: boolean;
   title: string;
   message?: string;
   confirmLabel: string;

@@ -12,7 +12,6 @@ export function DiscardSheet({ onDiscard, onClose }: DiscardSheetProps): ReactNo
   const { t } = useTranslation('ui');
   return (
     <ConfirmSheet
-      visible
       danger
       title={t('unsaved.title')}
       message={t('unsaved.message')}

@@ -25,15 +25,16 @@ export function SelectField<Value extends ChoiceValue>(props: SelectFieldProps<V
         text={options.find((option) => option.value === value)?.label}
         onPress={() => setOpen(true)}
       />
-      <SelectSheet
-        visible={open}
-        onClose={() => setOpen(false)}
-        label={field.label}
-        options={options}
-        value={value}
-        onChange={onChange}
-        searchable={searchable}
-      />
+      {open && (
+        <SelectSheet
+          onClose={() => setOpen(false)}
+          label={field.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          searchable={searchable}
+        />
+      )}
     </>
   );
 }

@@ -15,26 +15,19 @@ import { SIZE } from './tokens';
 const SEARCHABLE_FROM = 16;
 
 interface SelectSheetProps<Value extends ChoiceValue> extends OneChoiceProps<Value> {
-  visible: boolean;
   onClose: () => void;
   /** By default, a long list is searchable. */
   searchable?: boolean;
 }
 
 export function SelectSheet<Value extends ChoiceValue>(props: SelectSheetProps<Value>): ReactNode {
-  const {
-    visible,
-    onClose,
-    onChange,
-    searchable = props.options.length >= SEARCHABLE_FROM,
-    ...choice
-  } = props;
+  const { onClose, onChange, searchable = props.options.length >= SEARCHABLE_FROM, ...choice } = props;
   function choose(value: Value): void {
     onClose();
     onChange(value);
   }
   return (
-    <Sheet visible={visible} title={choice.label} onClose={onClose} tall={searchable} scroll={false}>
+    <Sheet title={choice.label} onClose={onClose} tall={searchable} scroll={false}>
       <Options {...choice} searchable={searchable} onChange={choose} />
     </Sheet>
   );

@@ -14,7 +14,6 @@ import { RADIUS, SIZE, space, useColors } from './tokens';
 import { useWide } from './use-wide';
 
 export interface SheetProps {
-  visible: boolean;
   title: string;
   onClose: () => void;
   /** Stays in view below the content, for the main action. */
@@ -26,23 +25,15 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-export function Sheet({ visible, ...panel }: SheetProps): ReactNode {
-  if (!visible) return null;
+export function Sheet(props: SheetProps): ReactNode {
   return (
-    <Overlay label={panel.title} onClose={panel.onClose}>
-      <Panel {...panel} />
+    <Overlay label={props.title} onClose={props.onClose}>
+      <Panel {...props} />
     </Overlay>
   );
 }
 
-function Panel({
-  title,
-  onClose,
-  footer,
-  tall,
-  scroll = true,
-  children,
-}: Omit<SheetProps, 'visible'>): ReactNode {
+function Panel({ title, onClose, footer, tall, scroll = true, children }: SheetProps): ReactNode {
   const { t } = useTranslation('ui');
   const colors = useColors();
   const insets = useSafeAreaInsets();

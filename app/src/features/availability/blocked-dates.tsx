@@ -44,14 +44,15 @@ function BlockedDates({ value: dates, onChange, error }: BlockedDatesProps): Rea
         ))}
         <Chip icon={CalendarOff} label={t('blocked.add')} onPress={() => setPicking(true)} />
       </Row>
-      <Sheet
-        visible={picking}
-        title={t('blocked.title')}
-        onClose={close}
-        footer={<Button label={t('done')} onPress={close} />}
-      >
-        <MonthGrid {...plannable} selected={dates} onSelect={toggle} />
-      </Sheet>
+      {picking && (
+        <Sheet
+          title={t('blocked.title')}
+          onClose={close}
+          footer={<Button label={t('done')} onPress={close} />}
+        >
+          <MonthGrid {...plannable} selected={dates} onSelect={toggle} />
+        </Sheet>
+      )}
     </Field>
   );
 }

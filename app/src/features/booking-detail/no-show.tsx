@@ -26,15 +26,16 @@ export function ClaimNoShowButton({ booking }: { booking: Booking }): ReactNode 
   return (
     <>
       <Button variant="secondary" label={t('claim')} disabled={!online} onPress={() => setAsking(true)} />
-      <ConfirmSheet
-        visible={asking}
-        title={t('title')}
-        message={t('message', { name: other.displayName })}
-        confirmLabel={t('confirm')}
-        busy={claim.isPending}
-        onConfirm={() => claim.mutate({ params: { id: booking.id } }, { onSettled: close })}
-        onClose={close}
-      />
+      {asking && (
+        <ConfirmSheet
+          title={t('title')}
+          message={t('message', { name: other.displayName })}
+          confirmLabel={t('confirm')}
+          busy={claim.isPending}
+          onConfirm={() => claim.mutate({ params: { id: booking.id } }, { onSettled: close })}
+          onClose={close}
+        />
+      )}
     </>
   );
 }

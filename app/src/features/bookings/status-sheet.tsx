@@ -30,7 +30,6 @@ export function StatusSheet({ booking, to, needsReason, onClose }: StatusSheetPr
   const reasonFault = failedWith(error, 'reason_required') ? error.message : null;
   return (
     <ConfirmSheet
-      visible
       title={t(`change.${to}.title`)}
       message={t(`change.${to}.message`, { name: other.displayName, when })}
       confirmLabel={t(`change.${to}.confirm`)}

@@ -77,7 +77,6 @@ export function CalendarFeedScreen(): ReactNode {
       </Loaded>
       {asked && (
         <ConfirmSheet
-          visible
           danger
           title={t(`${asked}.title`)}
           message={t('consequence')}

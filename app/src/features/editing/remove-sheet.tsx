@@ -1,10 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 
-export interface RemoveSheetProps extends Omit<
-  ComponentProps<typeof ConfirmSheet>,
-  'visible' | 'busy' | 'error'
-> {
+export interface RemoveSheetProps extends Omit<ComponentProps<typeof ConfirmSheet>, 'busy' | 'error'> {
   removal: { isPending: boolean; error: Error | null; reset: () => void };
 }
 
@@ -15,13 +12,6 @@ export function RemoveSheet({ removal, onClose, ...sheet }: RemoveSheetProps): R
     onClose();
   }
   return (
-    <ConfirmSheet
-      visible
-      danger
-      {...sheet}
-      busy={removal.isPending}
-      error={removal.error?.message}
-      onClose={close}
-    />
+    <ConfirmSheet danger {...sheet} busy={removal.isPending} error={removal.error?.message} onClose={close} />
   );
 }

@@ -19,7 +19,6 @@ export function SaveSheet(props: SaveSheetProps): ReactNode {
   const guard = useCloseGuard(formState.isDirty, onClose);
   return (
     <Sheet
-      visible
       title={title}
       onClose={guard.close}
       footer={

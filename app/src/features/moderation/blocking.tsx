@@ -43,7 +43,6 @@ export function BlockSheet({ person, onClose }: BlockProps): ReactNode {
   }
   return (
     <ConfirmSheet
-      visible
       danger
       title={t('block.question', { name: person.displayName })}
       message={t('block.consequence')}

@@ -31,24 +31,26 @@ export function PersonMenu({
   return (
     <>
       <IconButton icon={EllipsisVertical} label={t('menu.person')} onPress={() => setOpen('menu')} />
-      <Sheet visible={open === 'menu'} title={person.displayName} onClose={close}>
-        <Card divided>
-          {onReportMessage && (
-            <ListRow
-              icon={Flag}
-              title={t('report.aMessage')}
-              onPress={() => {
-                close();
-                onReportMessage();
-              }}
-            />
-          )}
-          {!person.deleted && (
-            <ListRow icon={Flag} title={t('report.profile')} onPress={() => setOpen('report')} />
-          )}
-          {!person.deleted && <BlockRow person={person} onBlock={() => setOpen('block')} onClose={close} />}
-        </Card>
-      </Sheet>
+      {open === 'menu' && (
+        <Sheet title={person.displayName} onClose={close}>
+          <Card divided>
+            {onReportMessage && (
+              <ListRow
+                icon={Flag}
+                title={t('report.aMessage')}
+                onPress={() => {
+                  close();
+                  onReportMessage();
+                }}
+              />
+            )}
+            {!person.deleted && (
+              <ListRow icon={Flag} title={t('report.profile')} onPress={() => setOpen('report')} />
+            )}
+            {!person.deleted && <BlockRow person={person} onBlock={() => setOpen('block')} onClose={close} />}
+          </Card>
+        </Sheet>
+      )}
       {open === 'report' && <ReportSheet target={{ kind: 'profile', targetId: person.id }} onClose={close} />}
       {open === 'block' && <BlockSheet person={person} onClose={close} />}
     </>

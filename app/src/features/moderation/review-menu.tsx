@@ -33,20 +33,22 @@ export function ReviewMenu({ review, ofOwnWork }: { review: Review; ofOwnWork: b
   return (
     <>
       <IconButton icon={EllipsisVertical} label={t('menu.review')} onPress={() => setChoosing(true)} />
-      <Sheet visible={choosing} title={t('reviews:by', { name: review.authorName })} onClose={close}>
-        <Card divided>
-          {verbs.flatMap((verb) =>
-            parts.map((part) => (
-              <ListRow
-                key={verb + part}
-                icon={verb === 'report' ? Flag : EyeOff}
-                title={t(`${verb}.${part}`)}
-                onPress={() => choose({ verb, part })}
-              />
-            )),
-          )}
-        </Card>
-      </Sheet>
+      {choosing && (
+        <Sheet title={t('reviews:by', { name: review.authorName })} onClose={close}>
+          <Card divided>
+            {verbs.flatMap((verb) =>
+              parts.map((part) => (
+                <ListRow
+                  key={verb + part}
+                  icon={verb === 'report' ? Flag : EyeOff}
+                  title={t(`${verb}.${part}`)}
+                  onPress={() => choose({ verb, part })}
+                />
+              )),
+            )}
+          </Card>
+        </Sheet>
+      )}
       {chosen?.verb === 'report' && (
         <ReportSheet target={{ kind: chosen.part, targetId: review.id }} onClose={close} />
       )}

@@ -55,12 +55,14 @@ function ErrorCard({ error }: { error: ClientError }): ReactNode {
           )}
         </Text>
       </Card>
-      <Sheet visible={open} title={title} onClose={() => setOpen(false)}>
-        <Text color="muted">{t('errors.firstSeen', { when: when(error.firstSeenAt) })}</Text>
-        <Text variant="small" selectable>
-          {error.stack}
-        </Text>
-      </Sheet>
+      {open && (
+        <Sheet title={title} onClose={() => setOpen(false)}>
+          <Text color="muted">{t('errors.firstSeen', { when: when(error.firstSeenAt) })}</Text>
+          <Text variant="small" selectable>
+            {error.stack}
+          </Text>
+        </Sheet>
+      )}
     </>
   );
 }

@@ -29,16 +29,19 @@ export function SettleButton({
         label={label}
         onPress={() => setAsking(true)}
       />
-      <ConfirmSheet
-        visible={asking}
-        title={t('reports.close')}
-        message={t(`reports.${outcome}.consequence`)}
-        confirmLabel={label}
-        busy={settle.isPending}
-        disabled={!online}
-        onConfirm={() => settle.mutate({ params: { id: reportId }, body: { outcome } }, { onSettled: close })}
-        onClose={close}
-      />
+      {asking && (
+        <ConfirmSheet
+          title={t('reports.close')}
+          message={t(`reports.${outcome}.consequence`)}
+          confirmLabel={label}
+          busy={settle.isPending}
+          disabled={!online}
+          onConfirm={() =>
+            settle.mutate({ params: { id: reportId }, body: { outcome } }, { onSettled: close })
+          }
+          onClose={close}
+        />
+      )}
     </>
   );
 }

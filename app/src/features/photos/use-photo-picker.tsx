@@ -41,8 +41,8 @@ export function usePhotoPicker(room: number, onPicked: (jpegs: string[]) => void
     open: () => (photos.sources.includes('camera') ? setAsking(true) : void pickFrom('library')),
     picking,
     problem,
-    sheet: (
-      <Sheet visible={asking} title={t('add')} onClose={() => setAsking(false)}>
+    sheet: asking && (
+      <Sheet title={t('add')} onClose={() => setAsking(false)}>
         <Card divided>
           {photos.sources.map((source) => (
             <ListRow

@@ -25,15 +25,16 @@ export function AddressField(props: AddressFieldProps): ReactNode {
         actionLabel={value ? t('change') : undefined}
         onPress={() => setPicking(true)}
       />
-      <AddressSheet
-        visible={picking}
-        title={field.label}
-        acceptsTown={acceptsTown}
-        offersSaved={offersSaved}
-        near={near ?? value ?? undefined}
-        onPick={onChange}
-        onClose={() => setPicking(false)}
-      />
+      {picking && (
+        <AddressSheet
+          title={field.label}
+          acceptsTown={acceptsTown}
+          offersSaved={offersSaved}
+          near={near ?? value ?? undefined}
+          onPick={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </>
   );
 }

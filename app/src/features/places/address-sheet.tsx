@@ -24,7 +24,6 @@ export interface AddressOptions {
 }
 
 interface AddressSheetProps extends AddressOptions {
-  visible: boolean;
   title: string;
   onPick: (address: Address) => void;
   /** Also called after `onPick`. */
@@ -32,10 +31,6 @@ interface AddressSheetProps extends AddressOptions {
 }
 
 export function AddressSheet(props: AddressSheetProps): ReactNode {
-  return props.visible && <OpenAddressSheet {...props} />;
-}
-
-function OpenAddressSheet(props: AddressSheetProps): ReactNode {
   const { title, acceptsTown = false, offersSaved = true, near, onPick, onClose } = props;
   const { t } = useTranslation('places');
   const [text, setText] = useState('');
@@ -55,14 +50,14 @@ function OpenAddressSheet(props: AddressSheetProps): ReactNode {
       </>
     );
     return (
-      <Sheet visible tall title={t('confirm.title')} footer={footer} onClose={choice.startOver}>
+      <Sheet tall title={t('confirm.title')} footer={footer} onClose={choice.startOver}>
         <DraftFields draft={choice.draft} lacksLine={choice.lacksLine} onChange={choice.changeDraft} />
       </Sheet>
     );
   }
 
   return (
-    <Sheet visible tall title={title} onClose={onClose}>
+    <Sheet tall title={title} onClose={onClose}>
       <SearchField
         label={t('search')}
         hideLabel

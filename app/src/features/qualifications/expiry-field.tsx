@@ -47,27 +47,28 @@ function ExpiryField({ value, onChange, error }: ExpiryFieldProps): ReactNode {
         text={value === null ? t('neverExpires') : value && formats.dateWithYear(value)}
         onPress={() => setPicking(true)}
       />
-      <Sheet
-        visible={picking}
-        title={t('expiry')}
-        onClose={() => setPicking(false)}
-        footer={<Button variant="secondary" label={t('neverExpires')} onPress={() => pick(null)} />}
-      >
-        <SelectField
-          label={t('expiryMonth')}
-          value={month}
-          onChange={setMonth}
-          options={months.map((option) => ({ value: option, label: formats.monthTitle(`${option}-01`) }))}
-        />
-        <MonthGrid
-          key={month}
-          min={`${month}-01`}
-          max={addDays(`${addMonths(month, 1)}-01`, -1)}
-          selected={value ? [value] : []}
-          isDisabled={(date) => date < today}
-          onSelect={pick}
-        />
-      </Sheet>
+      {picking && (
+        <Sheet
+          title={t('expiry')}
+          onClose={() => setPicking(false)}
+          footer={<Button variant="secondary" label={t('neverExpires')} onPress={() => pick(null)} />}
+        >
+          <SelectField
+            label={t('expiryMonth')}
+            value={month}
+            onChange={setMonth}
+            options={months.map((option) => ({ value: option, label: formats.monthTitle(`${option}-01`) }))}
+          />
+          <MonthGrid
+            key={month}
+            min={`${month}-01`}
+            max={addDays(`${addMonths(month, 1)}-01`, -1)}
+            selected={value ? [value] : []}
+            isDisabled={(date) => date < today}
+            onSelect={pick}
+          />
+        </Sheet>
+      )}
     </>
   );
 }

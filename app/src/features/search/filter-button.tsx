@@ -29,48 +29,49 @@ export function FilterButton({ criteria, onChange }: CriteriaProps): ReactNode {
         selected={count > 0}
         onPress={() => setOpen(true)}
       />
-      <Sheet
-        visible={open}
-        title={t('filters.title')}
-        onClose={close}
-        footer={
-          <Row>
-            {count > 0 && (
-              <Button variant="secondary" label={t('filters.clear')} onPress={() => onChange(NO_FILTERS)} />
-            )}
-            <Button grow label={t('filters.done')} onPress={close} />
-          </Row>
-        }
-      >
-        <ChoiceChips
-          label={t('filters.radius')}
-          layout="grid"
-          options={RADII_KM.map((value) => ({ value, label: `${value} km` }))}
-          value={criteria.radiusKm}
-          onChange={(radiusKm) => onChange({ radiusKm })}
-        />
-        <ChoiceChips
-          label={t('filters.minRating')}
-          layout="grid"
-          options={[
-            { value: 0, label: t('filters.anyRating') },
-            ...MINIMUM_RATINGS.map((value) => ({ value, label: `${formats.rating(value)}+` })),
-          ]}
-          value={criteria.minRating ?? 0}
-          onChange={(stars) => onChange({ minRating: stars || undefined })}
-        />
-        <Stack gap={0}>
-          {(['availableThisWeek', 'checkedOnly'] as const).map((filter) => (
-            <SwitchRow
-              key={filter}
-              label={t(`filters.${filter}`)}
-              hint={t(`filters.hints.${filter}`)}
-              value={criteria[filter]}
-              onChange={(on) => onChange({ [filter]: on })}
-            />
-          ))}
-        </Stack>
-      </Sheet>
+      {open && (
+        <Sheet
+          title={t('filters.title')}
+          onClose={close}
+          footer={
+            <Row>
+              {count > 0 && (
+                <Button variant="secondary" label={t('filters.clear')} onPress={() => onChange(NO_FILTERS)} />
+              )}
+              <Button grow label={t('filters.done')} onPress={close} />
+            </Row>
+          }
+        >
+          <ChoiceChips
+            label={t('filters.radius')}
+            layout="grid"
+            options={RADII_KM.map((value) => ({ value, label: `${value} km` }))}
+            value={criteria.radiusKm}
+            onChange={(radiusKm) => onChange({ radiusKm })}
+          />
+          <ChoiceChips
+            label={t('filters.minRating')}
+            layout="grid"
+            options={[
+              { value: 0, label: t('filters.anyRating') },
+              ...MINIMUM_RATINGS.map((value) => ({ value, label: `${formats.rating(value)}+` })),
+            ]}
+            value={criteria.minRating ?? 0}
+            onChange={(stars) => onChange({ minRating: stars || undefined })}
+          />
+          <Stack gap={0}>
+            {(['availableThisWeek', 'checkedOnly'] as const).map((filter) => (
+              <SwitchRow
+                key={filter}
+                label={t(`filters.${filter}`)}
+                hint={t(`filters.hints.${filter}`)}
+                value={criteria[filter]}
+                onChange={(on) => onChange({ [filter]: on })}
+              />
+            ))}
+          </Stack>
+        </Sheet>
+      )}
     </>
   );
 }

@@ -92,14 +92,15 @@ export function HomeScreen(): ReactNode {
           </Stack>
         </ScrollView>
       )}
-      <AddressSheet
-        visible={choosingPlace}
-        title={t('location.title')}
-        acceptsTown
-        near={point ?? undefined}
-        onPick={choose}
-        onClose={() => setChoosingPlace(false)}
-      />
+      {choosingPlace && (
+        <AddressSheet
+          title={t('location.title')}
+          acceptsTown
+          near={point ?? undefined}
+          onPick={choose}
+          onClose={() => setChoosingPlace(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -24,18 +24,19 @@ export function SortButton({ criteria, onChange }: CriteriaProps): ReactNode {
         aria-label={`${t('sort.title')}, ${label}`}
         onPress={() => setOpen(true)}
       />
-      <SelectSheet
-        visible={open}
-        label={t('sort.title')}
-        options={SEARCH_SORTS.map((value) => ({
-          value,
-          label: t(`sort.${value}`),
-          hint: t(`sort.hints.${value}`),
-        }))}
-        value={criteria.sort}
-        onChange={(sort) => onChange({ sort })}
-        onClose={() => setOpen(false)}
-      />
+      {open && (
+        <SelectSheet
+          label={t('sort.title')}
+          options={SEARCH_SORTS.map((value) => ({
+            value,
+            label: t(`sort.${value}`),
+            hint: t(`sort.hints.${value}`),
+          }))}
+          value={criteria.sort}
+          onChange={(sort) => onChange({ sort })}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -43,15 +43,16 @@ export function OnMyWayButton({ booking, grow, inList }: OnMyWayButtonProps): Re
         disabled={!online}
         onPress={isEarlyToStart(booking, now) ? () => setAsking(true) : send}
       />
-      <ConfirmSheet
-        visible={asking}
-        title={t('earlyTitle')}
-        message={t('earlyMessage', { when, name: other.displayName })}
-        confirmLabel={t('confirm')}
-        busy={setOff.isPending}
-        onConfirm={send}
-        onClose={close}
-      />
+      {asking && (
+        <ConfirmSheet
+          title={t('earlyTitle')}
+          message={t('earlyMessage', { when, name: other.displayName })}
+          confirmLabel={t('confirm')}
+          busy={setOff.isPending}
+          onConfirm={send}
+          onClose={close}
+        />
+      )}
     </>
   );
 }

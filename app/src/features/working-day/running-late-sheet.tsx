@@ -45,7 +45,6 @@ export function RunningLateSheet({ jobs, next, pace, onClose }: RunningLateSheet
   const name = (booking: Booking): string => dotted(timeAt(booking), booking.customer.displayName);
   return (
     <ConfirmSheet
-      visible
       title={t('title')}
       message={t('explanation')}
       confirmLabel={delays.length > 0 ? t('tell', { count: delays.length }) : t('chooseTime')}
