@@ -1,8 +1,9 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
-import { CircleAlert, WifiOff } from './icons';
 import { Notice } from './notice';
 import { useBusy } from './use-busy';
 

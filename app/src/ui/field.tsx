@@ -1,6 +1,6 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { Icon } from './icon';
-import { CircleAlert } from './icons';
 import { Row } from './row';
 import { Stack } from './stack';
 import { Text } from './text';

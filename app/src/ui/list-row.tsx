@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
-import { ChevronRight } from './icons';
 import { Stack } from './stack';
 import { Text } from './text';
 import { SIZE, space } from './tokens';

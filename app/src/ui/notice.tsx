@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { Icon } from './icon';
-import { CircleAlert, CircleCheck, Info } from './icons';
 import { Row } from './row';
 import { Stack } from './stack';
 import { Text } from './text';

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { Field, type FieldProps } from './field';
 import { Icon } from './icon';
-import { ChevronDown } from './icons';
 import { Text } from './text';
 import { space } from './tokens';
 import { Touchable } from './touchable';

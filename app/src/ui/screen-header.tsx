@@ -1,9 +1,9 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { goBack } from './go-back';
 import { IconButton } from './icon-button';
-import { ChevronLeft } from './icons';
 import { Row } from './row';
 import { Stack } from './stack';
 import { Text } from './text';

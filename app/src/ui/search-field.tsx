@@ -1,5 +1,5 @@
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { Search } from './icons';
 import { TextField, type TextFieldProps } from './text-field';
 
 export function SearchField(props: TextFieldProps): ReactNode {

@@ -1,3 +1,4 @@
+import Search from 'lucide-react-native/icons/search';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
@@ -5,7 +6,6 @@ import { fold } from '../text/fold';
 import type { ChoiceValue, OneChoiceProps } from './choice';
 import { Divider } from './divider';
 import { EmptyState } from './empty-state';
-import { Search } from './icons';
 import { RadioRow } from './radio-row';
 import { SearchField } from './search-field';
 import { Sheet } from './sheet';

@@ -1,10 +1,10 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScroll } from './form-scroll';
 import { IconButton } from './icon-button';
-import { X } from './icons';
 import { Overlay } from './overlay';
 import { RiseIn } from './rise-in';
 import { Row } from './row';

@@ -1,7 +1,7 @@
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, type IconSize } from './icon';
-import { Star } from './icons';
 import { Row } from './row';
 
 export const ONE_TO_FIVE = [1, 2, 3, 4, 5] as const;

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Field, type FieldProps } from './field';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-import { Eye, EyeOff } from './icons';
 import { SIZE, space, useColors } from './tokens';
 import { useFieldBox } from './use-field-box';
 

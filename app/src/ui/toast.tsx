@@ -1,9 +1,11 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from './icon';
-import { CircleAlert, CircleCheck, Info } from './icons';
 import { Stack } from './stack';
 import { Text } from './text';
 import { RADIUS, SIZE, space, useColors } from './tokens';

@@ -1,4 +1,5 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../text/formats';
@@ -6,7 +7,6 @@ import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { Field } from '../../ui/field';
 import { bindToForm } from '../../ui/form-fields';
-import { X } from '../../ui/icons';
 import { MonthGrid } from '../../ui/month-grid';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';

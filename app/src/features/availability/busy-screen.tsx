@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBusyTimes } from '../../data/availability';
 import { useOwnProfile } from '../../data/tradespeople';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Plus } from '../../ui/icons';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { BusyCard } from './busy-card';

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClashes } from '../../data/availability';
@@ -6,7 +7,6 @@ import { dotted, useFormats } from '../../text/formats';
 import { Card } from '../../ui/card';
 import { ErrorState } from '../../ui/error-state';
 import { Icon } from '../../ui/icon';
-import { CircleAlert } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { MoreButton } from '../../ui/more-button';
 import { Section } from '../../ui/section';

@@ -1,5 +1,6 @@
 import { workingPeriod } from '@tradesman/contract/api/availability';
 import Coffee from 'lucide-react-native/icons/coffee';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { FormMultiChoiceChips } from '../../ui/form-fields';
 import { IconButton } from '../../ui/icon-button';
-import { X } from '../../ui/icons';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { SwitchRow } from '../../ui/switch-row';

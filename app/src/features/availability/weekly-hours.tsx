@@ -1,4 +1,5 @@
 import type { AvailabilityRule } from '@tradesman/contract/rules/working-hours';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../text/formats';
@@ -6,7 +7,6 @@ import { Card } from '../../ui/card';
 import { Field } from '../../ui/field';
 import { bindToForm } from '../../ui/form-fields';
 import { Icon } from '../../ui/icon';
-import { ChevronRight } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { DaySheet } from './day-sheet';

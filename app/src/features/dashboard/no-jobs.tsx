@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../data/session';
 import { useOwnProfile } from '../../data/tradespeople';
 import { EmptyState } from '../../ui/empty-state';
-import { CircleCheck } from '../../ui/icons';
 import { useSetupSteps } from '../pro-setup/use-setup-steps';
 
 export function NoJobs(): ReactNode {

@@ -1,12 +1,12 @@
 import type { Review } from '@tradesman/contract/api/reviews';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../data/session';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
-import { EyeOff } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { TakeDownSheet } from '../operator/take-down-sheet';

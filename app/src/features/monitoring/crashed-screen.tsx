@@ -1,10 +1,10 @@
 import { onlineManager, QueryClientContext } from '@tanstack/react-query';
 import { router, type ErrorBoundaryProps } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { CircleAlert } from '../../ui/icons';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { ReportErrorContext } from './error-reporting';

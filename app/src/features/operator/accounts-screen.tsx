@@ -1,9 +1,9 @@
+import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFoundAccounts } from '../../data/operator';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
-import { Search } from '../../ui/icons';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';

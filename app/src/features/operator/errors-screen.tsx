@@ -1,4 +1,6 @@
 import { MONITORED_DAYS, type ClientError } from '@tradesman/contract/api/monitoring';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClientErrors } from '../../data/monitoring';
@@ -7,7 +9,6 @@ import { onDeviceClock } from '../../text/local-time';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
-import { CircleAlert, CircleCheck } from '../../ui/icons';
 import { PagedList } from '../../ui/paged-list';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';

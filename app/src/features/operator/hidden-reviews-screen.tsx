@@ -1,4 +1,5 @@
 import { moderationApi, type HiddenReview } from '@tradesman/contract/api/moderation';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
@@ -7,7 +8,6 @@ import { useSend } from '../../data/use-endpoint';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
-import { EyeOff } from '../../ui/icons';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { Stars } from '../../ui/stars';

@@ -1,9 +1,11 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/icon-button';
-import { ChevronLeft, ChevronRight, X } from '../../ui/icons';
 import { Overlay } from '../../ui/overlay';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';

@@ -1,7 +1,7 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/icon';
-import { X } from '../../ui/icons';
 import { RADIUS, SIZE, space, useColors } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 

@@ -1,5 +1,7 @@
 import type { Profile, Service } from '@tradesman/contract/api/tradespeople';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Eye from 'lucide-react-native/icons/eye';
+import Plus from 'lucide-react-native/icons/plus';
 import { FormProvider } from 'react-hook-form';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -9,7 +11,6 @@ import { useOwnProfile, useOwnServices } from '../../data/tradespeople';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
-import { Eye, Plus } from '../../ui/icons';
 import { LeaveGuard } from '../../ui/leave-guard';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';

@@ -1,5 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnAvailability } from '../../data/availability';
@@ -7,7 +8,6 @@ import { useOwnProfile } from '../../data/tradespeople';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
-import { CircleCheck } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';

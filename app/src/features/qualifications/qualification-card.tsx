@@ -1,12 +1,12 @@
 import type { Qualification } from '@tradesman/contract/api/qualifications';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../text/formats';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
-import { CircleAlert } from '../../ui/icons';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { QualificationFacts } from './qualification-facts';

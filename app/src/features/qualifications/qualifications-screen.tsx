@@ -1,11 +1,11 @@
 import type { Qualification } from '@tradesman/contract/api/qualifications';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnQualifications } from '../../data/tradespeople';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Plus } from '../../ui/icons';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { QualificationCard } from './qualification-card';

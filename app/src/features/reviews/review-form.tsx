@@ -1,6 +1,7 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { MAX_REVIEW_LENGTH, reviewsApi } from '@tradesman/contract/api/reviews';
 import { authorName } from '@tradesman/contract/rules/reviews';
+import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
@@ -10,7 +11,6 @@ import { dotted, useFormats } from '../../text/formats';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { bindToForm, FormTextField } from '../../ui/form-fields';
-import { Eye } from '../../ui/icons';
 import { LeaveGuard } from '../../ui/leave-guard';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';

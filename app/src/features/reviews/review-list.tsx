@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReviews } from '../../data/reviews';
 import { Card } from '../../ui/card';
-import { Star } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { PagedList } from '../../ui/paged-list';
 import { Section } from '../../ui/section';

@@ -1,11 +1,11 @@
 import { whyNotReviewable } from '@tradesman/contract/rules/reviews';
 import { router, useLocalSearchParams } from 'expo-router';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooking } from '../../data/bookings';
 import { useNow } from '../../data/session';
 import { EmptyState } from '../../ui/empty-state';
-import { Star } from '../../ui/icons';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { ReviewForm } from './review-form';

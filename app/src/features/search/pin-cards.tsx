@@ -1,11 +1,11 @@
 import type { SearchFilters } from '@tradesman/contract/api/search';
 import type { Box } from '@tradesman/contract/rules/map-grid';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMatchesIn } from '../../data/search';
 import { IconButton } from '../../ui/icon-button';
-import { X } from '../../ui/icons';
 import { Notice } from '../../ui/notice';
 import { PagedList } from '../../ui/paged-list';
 import { Skeleton } from '../../ui/skeleton';

@@ -1,8 +1,8 @@
 import { MAX_SEARCH_TEXT } from '@tradesman/contract/api/search';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../ui/icon-button';
-import { X } from '../../ui/icons';
 import { SearchField } from '../../ui/search-field';
 
 export function SearchBox({ text, onChange }: { text: string; onChange: (text: string) => void }): ReactNode {
