@@ -17,11 +17,11 @@ export interface AvatarProps {
   name: string;
   /** The initials show until it has loaded, and stay if it fails. */
   source?: ImageSource | null;
-  size?: keyof typeof SIZES;
+  size: keyof typeof SIZES;
 }
 
 /** Hidden from screen readers, as the name always stands beside it. */
-export function Avatar({ name, source, size = 'medium' }: AvatarProps): ReactNode {
+export function Avatar({ name, source, size }: AvatarProps): ReactNode {
   const colors = useColors();
   const { side, variant } = SIZES[size];
   const tone = toneOf(name);

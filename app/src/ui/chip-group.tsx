@@ -39,7 +39,7 @@ export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value
       aria-label={field.label}
       style={styles[layout]}
     >
-      {options.map(({ value, label, icon, disabled }) => (
+      {options.map(({ value, label, icon }) => (
         <View
           key={String(value)}
           onLayout={(event) => isSelected(value) && bringIntoView(event)}
@@ -53,7 +53,7 @@ export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value
             role={chipRole}
             label={label}
             icon={icon}
-            disabled={disabled}
+
             square={layout === 'grid'}
             selected={isSelected(value)}
             onPress={() => onPress(value)}

@@ -7,7 +7,6 @@ export interface Choice<Value extends ChoiceValue> {
   label: string;
   hint?: string;
   icon?: LucideIcon;
-  disabled?: boolean;
 }
 
 export interface OneChoiceProps<Value extends ChoiceValue> {

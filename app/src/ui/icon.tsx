@@ -12,8 +12,6 @@ interface IconProps {
   size?: IconSize;
   color?: ColorName;
   fill?: ColorName;
-  /** Only for an icon that says something which no text beside it does. */
-  label?: string;
 }
 
 export const Icon = memo(function Icon({
@@ -21,11 +19,10 @@ export const Icon = memo(function Icon({
   size = 'medium',
   color = 'muted',
   fill,
-  label,
 }: IconProps): ReactNode {
   const colors = useColors();
   return (
-    <View {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}>
+    <View aria-hidden>
       <Glyph size={SIZES[size]} color={colors[color]} fill={fill ? colors[fill] : 'none'} />
     </View>
   );

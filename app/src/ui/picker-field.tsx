@@ -15,20 +15,19 @@ interface PickerFieldProps extends FieldProps {
   icon?: LucideIcon;
   /** A word such as "Change", in place of the chevron. */
   actionLabel?: string;
-  disabled?: boolean;
   onPress: () => unknown;
 }
 
 /** Looks like a field, and opens whatever picks its value. */
 export function PickerField(props: PickerFieldProps): ReactNode {
-  const { text, placeholder, icon, actionLabel, disabled, onPress, ...field } = props;
+  const { text, placeholder, icon, actionLabel, onPress, ...field } = props;
   const box = useFieldBox({ faulty: !!field.error });
   const shown = text || placeholder;
   return (
     <Field {...field}>
       <Touchable
         aria-label={[field.label, shown, actionLabel].filter(Boolean).join(', ')}
-        disabled={disabled}
+
         onPress={onPress}
         style={[box, { paddingEnd: space(3), paddingVertical: space(2) }]}
       >

@@ -22,7 +22,7 @@ export function RadioRow({ option, checked, onPress }: RadioRowProps): ReactNode
       title={option.label}
       detail={option.hint}
       icon={option.icon}
-      disabled={option.disabled}
+
       onPress={onPress}
       trailing={<View style={[styles.ring, ring]} />}
     />

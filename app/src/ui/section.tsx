@@ -1,29 +1,24 @@
 import type { ReactNode } from 'react';
-import { Row } from './row';
 import { Stack } from './stack';
 import { Text } from './text';
 
 interface SectionProps {
   title: string;
   hint?: string;
-  action?: ReactNode;
   children?: ReactNode;
 }
 
-export function Section({ title, hint, action, children }: SectionProps): ReactNode {
+export function Section({ title, hint, children }: SectionProps): ReactNode {
   return (
     <Stack>
-      <Row>
-        <Stack gap={1} grow>
-          <Text variant="heading">{title}</Text>
-          {!!hint && (
-            <Text variant="small" color="muted">
-              {hint}
-            </Text>
-          )}
-        </Stack>
-        {action}
-      </Row>
+      <Stack gap={1}>
+        <Text variant="heading">{title}</Text>
+        {!!hint && (
+          <Text variant="small" color="muted">
+            {hint}
+          </Text>
+        )}
+      </Stack>
       {children}
     </Stack>
   );

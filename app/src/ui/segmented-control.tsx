@@ -17,7 +17,7 @@ export function SegmentedControl<Value extends ChoiceValue>(props: OneChoiceProp
             key={String(option.value)}
             role="tab"
             aria-selected={selected}
-            disabled={option.disabled}
+
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >

@@ -7,10 +7,8 @@ import { PickerField } from './picker-field';
 import { SelectSheet } from './select-sheet';
 
 export interface SelectFieldProps<Value extends ChoiceValue> extends FieldProps, OneChoiceProps<Value> {
-  placeholder?: string;
   icon?: LucideIcon;
   searchable?: boolean;
-  disabled?: boolean;
 }
 
 export function SelectField<Value extends ChoiceValue>(props: SelectFieldProps<Value>): ReactNode {

@@ -50,7 +50,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           }}
           style={[
             styles.input,
-            { color: input.editable === false ? colors.muted : colors.text },
+            { color: colors.text },
             input.multiline && [styles.multiline, { minHeight: lines * LINE_HEIGHT + space(6) }],
           ]}
         />

@@ -69,7 +69,7 @@ export function space(steps: number): number {
   return steps * 4;
 }
 
-export const RADIUS = { sheet: 24, card: 16, control: 12, small: 8, round: 999 } as const;
+export const RADIUS = { sheet: 24, card: 16, control: 12, round: 999 } as const;
 
 export const SIZE = { touch: 44, control: 48, thumbnail: 96, column: 640, wideColumn: 1200 } as const;
 
