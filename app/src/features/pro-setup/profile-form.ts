@@ -1,14 +1,12 @@
 import { accountApi } from '@tradesman/contract/api/account';
 import {
   DEFAULT_SERVICE_RADIUS_KM,
-  MAX_SKILL_LENGTH,
-  MAX_SKILLS,
   profileInput,
   tradespeopleApi,
   type Profile,
 } from '@tradesman/contract/api/tradespeople';
 import { homeCell } from '@tradesman/contract/rules/home-cell';
-import { fault } from '@tradesman/contract/text/field-faults';
+import { typedSkills } from '@tradesman/contract/text/typed-skills';
 import type { DefaultValues } from 'react-hook-form';
 import * as z from 'zod';
 import { useUserChange } from '../../data/account';
@@ -17,22 +15,6 @@ import { useSchemaForm, type SchemaForm } from '../../data/use-schema-form';
 import { useDevice } from '../../device/device';
 import { contactSchema, useStoredContact } from '../account/contact-fields';
 import { addressText } from '../places/address';
-
-const typedSkills = z
-  .string()
-  .transform((typed) =>
-    typed
-      .split(/[,;\n]/)
-      .map((skill) => skill.trim())
-      .filter(Boolean),
-  )
-  .refine(
-    (skills) => profileInput.shape.skills.safeParse(skills).success,
-    fault({
-      en: `List up to ${MAX_SKILLS} skills of up to ${MAX_SKILL_LENGTH} characters, with commas between them.`,
-      fr: `Indiquez jusqu’à ${MAX_SKILLS} compétences de ${MAX_SKILL_LENGTH} caractères au plus, séparées par des virgules.`,
-    }),
-  );
 
 const profileForm = profileInput.omit({ baseLat: true, baseLon: true, baseLabel: true }).extend({
   ...contactSchema.shape,
