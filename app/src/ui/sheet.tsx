@@ -13,7 +13,7 @@ import { Text } from './text';
 import { RADIUS, SIZE, space, useColors } from './tokens';
 import { useWide } from './use-wide';
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   onClose: () => void;
   /** Stays in view below the content, for the main action. */

@@ -25,15 +25,13 @@ const DOTS: Record<Step['kind'], { edge: ColorName; ground: ColorName; icon?: Lu
     toCome: { edge: 'outline', ground: 'card' },
   };
 
-export function TimelineStep({
-  step,
-  isFirst,
-  next,
-}: {
+interface TimelineStepProps {
   step: Step;
   isFirst: boolean;
   next?: Step;
-}): ReactNode {
+}
+
+export function TimelineStep({ step, isFirst, next }: TimelineStepProps): ReactNode {
   const { t } = useTranslation('bookings');
   const colors = useColors();
   const { kind, label, time } = step;

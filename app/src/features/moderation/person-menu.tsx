@@ -16,13 +16,12 @@ interface Person {
   deleted?: boolean;
 }
 
-export function PersonMenu({
-  person,
-  onReportMessage,
-}: {
+interface PersonMenuProps {
   person: Person;
   onReportMessage?: () => void;
-}): ReactNode {
+}
+
+export function PersonMenu({ person, onReportMessage }: PersonMenuProps): ReactNode {
   const { t } = useTranslation('moderation');
   const [open, setOpen] = useState<'menu' | 'report' | 'block'>();
   const close = (): void => setOpen(undefined);

@@ -36,13 +36,12 @@ const ICONS: Partial<Record<NotificationKind, LucideIcon>> = {
   qualification: BadgeCheck,
 };
 
-export function NotificationCard({
-  notification,
-  isNew,
-}: {
+interface NotificationCardProps {
   notification: Notification;
   isNew: boolean;
-}): ReactNode {
+}
+
+export function NotificationCard({ notification, isNew }: NotificationCardProps): ReactNode {
   const { t } = useTranslation('notifications');
   const formats = useFormats();
   const colors = useColors();

@@ -7,13 +7,12 @@ import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { useSayDone } from './use-say-done';
 
-export function SettleButton({
-  reportId,
-  outcome,
-}: {
+interface SettleButtonProps {
   reportId: string;
   outcome: 'upheld' | 'dismissed';
-}): ReactNode {
+}
+
+export function SettleButton({ reportId, outcome }: SettleButtonProps): ReactNode {
   const { t } = useTranslation('moderation');
   const online = useOnline();
   const settle = useSend(reportsApi.settle, { onSuccess: useSayDone(`report_${outcome}`) });

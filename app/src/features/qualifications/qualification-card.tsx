@@ -18,13 +18,12 @@ const LOOKS = {
   lapsed: { tone: 'danger', icon: CircleAlert },
 } as const;
 
-export function QualificationCard({
-  qualification,
-  onPress,
-}: {
+interface QualificationCardProps {
   qualification: Qualification;
   onPress: () => void;
-}): ReactNode {
+}
+
+export function QualificationCard({ qualification, onPress }: QualificationCardProps): ReactNode {
   const { t } = useTranslation('qualifications');
   const { dateWithYear } = useFormats();
   const { status, checkedOn, expiresOn, lapsesSoon, rejectionReason } = qualification;

@@ -16,13 +16,12 @@ import { RADIUS, useColors } from '../../ui/tokens';
 import { ReviewMenu } from '../moderation/review-menu';
 import { ReplySheet } from './reply-sheet';
 
-export function ReviewCard({
-  review,
-  tradespersonId,
-}: {
+interface ReviewCardProps {
   review: Review;
   tradespersonId: string;
-}): ReactNode {
+}
+
+export function ReviewCard({ review, tradespersonId }: ReviewCardProps): ReactNode {
   const { t } = useTranslation('reviews');
   const formats = useFormats();
   const colors = useColors();

@@ -12,14 +12,13 @@ import { Stack } from '../../ui/stack';
 import { ReviewCard } from './review-card';
 import { StarSpread } from './star-spread';
 
-/** Scrolls a whole profile: `header` is everything above the reviews, and a pull refreshes that too. */
-export function ReviewList({
-  tradespersonId,
-  header,
-}: {
+interface ReviewListProps {
   tradespersonId: string;
   header: ReactNode;
-}): ReactNode {
+}
+
+/** Scrolls a whole profile: `header` is everything above the reviews, and a pull refreshes that too. */
+export function ReviewList({ tradespersonId, header }: ReviewListProps): ReactNode {
   const { t } = useTranslation('reviews');
   const queries = useQueryClient();
   const reviews = useReviews(tradespersonId);
