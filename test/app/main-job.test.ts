@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
 import { localPushChannel } from '../support/local-push-channel';
-import { newBooking, newCustomer, newTradesperson, PASSWORD } from '../support/people';
+import { newBooking, newCustomer, newTradesperson, PARIS, PASSWORD } from '../support/people';
 import { press, see, type } from './controls';
 import { newPhone, nodeFetch } from './phone';
 
@@ -19,6 +19,13 @@ afterAll(async () => {
   serverProcess.disconnect();
   expect((await once(serverProcess, 'exit'))[0]).toBe(0);
 });
+
+async function signIn(email: string) {
+  await press('Sign in');
+  await type('E-mail', email);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+}
 
 test('a customer signs up, searches, books, follows the job offline and by its alerts, and reviews it', async () => {
   const plumber = await newTradesperson(server);
@@ -73,10 +80,7 @@ test('a tradesperson signs in, hears of a request, confirms it, and leaves nothi
   const phone = newPhone(server.url);
   const channel = localPushChannel();
   phone.startApp({ createPushChannel: channel.create });
-  await press('Sign in');
-  await type('E-mail', plumber.email);
-  await type('Password', PASSWORD);
-  await press('Sign in');
+  await signIn(plumber.email);
   await see('Your day');
 
   const { id: bookingId } = await newBooking(await newCustomer(server), plumber, LYON);
@@ -90,6 +94,23 @@ test('a tradesperson signs in, hears of a request, confirms it, and leaves nothi
   await press('Sign out');
   await see('Create an account');
   await waitFor(() => expect([phone.storage.items.size, phone.secrets.items.size]).toEqual([0, 0]));
+});
+
+test('a token that outlived an uninstall is dropped, and the location is asked for only when chosen', async () => {
+  const { token, email } = await newCustomer(server);
+  const phone = newPhone(server.url);
+  phone.secrets.items.set('token', token);
+  const locate = jest.fn(async () => PARIS);
+  phone.startApp({ location: { locate, geocode: async () => undefined } });
+  await see('Create an account');
+  expect(phone.secrets.items.size).toBe(0);
+
+  await signIn(email);
+  await press('Choose a location');
+  await see('Use my location');
+  expect(locate).not.toHaveBeenCalled();
+  await press('Use my location');
+  await see(/12 Rue Exemple/);
 });
 
 test('a crash outside every screen offers a way back, and its report waits for a connection', async () => {
