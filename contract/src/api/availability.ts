@@ -4,6 +4,7 @@ import { SLOT_LENGTHS } from '../rules/working-hours';
 import { fault } from '../text/field-faults';
 import type { Endpoints } from './endpoint';
 import {
+  bothCoordinatesOrNeither,
   date,
   dateOut,
   id,
@@ -75,14 +76,7 @@ const slotsQuery = z
       ['to'],
     ),
   )
-  .refine(
-    ({ lat, lon }) => lat === undefined || lon !== undefined,
-    fault({ en: 'Give a longitude with the latitude.', fr: 'Indiquez aussi la longitude.' }, ['lon']),
-  )
-  .refine(
-    ({ lat, lon }) => lon === undefined || lat !== undefined,
-    fault({ en: 'Give a latitude with the longitude.', fr: 'Indiquez aussi la latitude.' }, ['lat']),
-  );
+  .check(...bothCoordinatesOrNeither);
 
 const slot = z.object({
   start: instantOut,

@@ -4,6 +4,7 @@ import { ROLES } from '../rules/roles';
 import { TRADES } from '../rules/trades';
 import type { Endpoints } from './endpoint';
 import {
+  doorDetails,
   id,
   idParam,
   instant,
@@ -131,8 +132,7 @@ export const bookingsApi = {
       serviceId: id,
       slotStart: instant,
       addressLine: line(1, 450),
-      flat: line(0, 80).nullish(),
-      accessNotes: paragraph(0, 500).nullish(),
+      ...doorDetails,
       lat: latitude,
       lon: longitude,
       description: paragraph(10, 500),

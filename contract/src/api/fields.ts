@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Position } from '../rules/distance';
 import { fault, tooSmall } from '../text/field-faults';
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
@@ -31,6 +32,20 @@ export const idParam = z.object({ id });
 
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
+
+export const bothCoordinatesOrNeither = [
+  z.refine<Partial<Position>>(
+    ({ lat, lon }) => lat === undefined || lon !== undefined,
+    fault({ en: 'Give a longitude with the latitude.', fr: 'Indiquez aussi la longitude.' }, ['lon']),
+  ),
+  z.refine<Partial<Position>>(
+    ({ lat, lon }) => lon === undefined || lat !== undefined,
+    fault({ en: 'Give a latitude with the longitude.', fr: 'Indiquez aussi la latitude.' }, ['lat']),
+  ),
+];
+
+/** How to find the door, on a saved address and on a booking. */
+export const doorDetails = { flat: line(0, 80).nullish(), accessNotes: paragraph(0, 500).nullish() };
 
 const inOurCentury = z.refine<string>(
   (value) => value.startsWith('20'),

@@ -1,7 +1,6 @@
 import * as z from 'zod';
-import { fault } from '../text/field-faults';
 import type { Endpoints } from './endpoint';
-import { latitude, line, longitude, queryNumber } from './fields';
+import { bothCoordinatesOrNeither, latitude, line, longitude, queryNumber } from './fields';
 
 export const MAX_ADDRESS_QUERY_LENGTH = 200;
 
@@ -34,10 +33,6 @@ export type PlaceCollection = z.infer<typeof placeCollection>;
 const placeSource = z.object({ name: z.string(), licence: z.string().nullable(), url: z.string() });
 export type PlaceSource = z.infer<typeof placeSource>;
 
-const NEEDS_BOTH = {
-  en: 'Give both lat and lon, or neither.',
-  fr: 'Indiquez lat et lon, ou aucun des deux.',
-};
 const rateLimit = { max: 600, seconds: 60 };
 
 export const placesApi = {
@@ -54,8 +49,7 @@ export const placesApi = {
         lat: queryNumber(latitude).optional(),
         lon: queryNumber(longitude).optional(),
       })
-      .refine(({ lat, lon }) => lat !== undefined || lon === undefined, fault(NEEDS_BOTH, ['lat']))
-      .refine(({ lat, lon }) => lon !== undefined || lat === undefined, fault(NEEDS_BOTH, ['lon'])),
+      .check(...bothCoordinatesOrNeither),
     response: placeCollection,
   },
   reverseGeocode: {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
-import { idParam, latitude, line, longitude } from './fields';
+import { doorDetails, idParam, latitude, line, longitude } from './fields';
 
 export const MAX_SAVED_ADDRESSES = 20;
 
@@ -11,8 +11,7 @@ const addressIn = z.object({
   postcode: line(0, 20).nullish(),
   lat: latitude,
   lon: longitude,
-  flat: line(0, 60).nullish(),
-  accessNotes: line(0, 300).nullish(),
+  ...doorDetails,
   isDefault: z.boolean().optional().describe('True makes it the default. The first address always is.'),
 });
 

@@ -25,7 +25,7 @@ export async function changePlaces(databaseUrl: string, change: (trx: Trx) => Pr
   );
 }
 
-export interface Listeners {
+interface Listeners {
   onProgress?: (report: Report) => void;
   onRead?: (report: Report) => void;
 }
