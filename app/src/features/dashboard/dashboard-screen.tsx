@@ -44,7 +44,6 @@ export function DashboardScreen(): ReactNode {
       scroll={false}
       action={
         <IconButton
-          variant="tinted"
           icon={CalendarPlus}
           label={t('availability:busy.add')}
           onPress={() => router.push('/pro/busy?add=1')}
