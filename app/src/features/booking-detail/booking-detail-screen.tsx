@@ -16,7 +16,6 @@ import { OpenProposal } from '../proposals/open-proposal';
 import { ProposeButtons } from '../proposals/propose-buttons';
 import { BookingReview } from '../reviews/booking-review';
 import { ArrivalNotices } from '../working-day/arrival';
-import { OnMyWayButton } from '../working-day/on-my-way-button';
 import { Headline } from './headline';
 import { JobFacts } from './job-facts';
 import { hasMainAction, MainAction } from './main-action';
@@ -47,7 +46,6 @@ export function BookingDetailScreen(): ReactNode {
             <BookingReview booking={booking} />
             <Stack gap={2}>
               <NextSteps booking={booking} />
-              <OnMyWayButton booking={booking} />
               <ProposeButtons booking={booking} />
               <AddToCalendarButton booking={booking} />
               <ClaimNoShowButton booking={booking} />

@@ -4,6 +4,7 @@ import { openTransitions } from '@tradesman/contract/rules/transitions';
 import type { ReactNode } from 'react';
 import { Row } from '../../ui/row';
 import { StatusButton } from '../bookings/status-button';
+import { OnMyWayButton } from '../working-day/on-my-way-button';
 
 export function hasMainAction(booking: Booking, role: Role, now: Date): boolean {
   return openTransitions(booking, role, now).some(({ to }) => to !== 'cancelled');
@@ -15,6 +16,7 @@ export function MainAction({ booking }: { booking: Booking }): ReactNode {
     <Row gap={3}>
       <StatusButton booking={booking} to="declined" variant="secondary" grow />
       <StatusButton booking={booking} to="confirmed" grow />
+      <OnMyWayButton booking={booking} />
       <StatusButton booking={booking} to="in_progress" grow />
       <StatusButton booking={booking} to="completed" grow />
     </Row>

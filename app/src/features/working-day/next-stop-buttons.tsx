@@ -11,7 +11,7 @@ export function NextStopButtons({ job, onLate }: { job: Booking; onLate: () => v
   const online = useOnline();
   return (
     <Row align="stretch">
-      <OnMyWayButton booking={job} grow inList />
+      <OnMyWayButton booking={job} inList />
       <Button small grow variant="secondary" label={t('late.action')} disabled={!online} onPress={onLate} />
     </Row>
   );

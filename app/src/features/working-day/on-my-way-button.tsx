@@ -2,7 +2,6 @@ import type { Booking } from '@tradesman/contract/api/bookings';
 import { workingDayApi } from '@tradesman/contract/api/working-day';
 import { isEarlyToStart } from '@tradesman/contract/rules/transitions';
 import { isAwaited } from '@tradesman/contract/rules/working-day';
-import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingChange } from '../../data/bookings';
@@ -12,13 +11,7 @@ import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { useBookingWords } from '../bookings/use-booking-words';
 
-interface OnMyWayButtonProps {
-  booking: Booking;
-  grow?: boolean;
-  inList?: boolean;
-}
-
-export function OnMyWayButton({ booking, grow, inList }: OnMyWayButtonProps): ReactNode {
+export function OnMyWayButton({ booking, inList }: { booking: Booking; inList?: boolean }): ReactNode {
   const { t } = useTranslation('day', { keyPrefix: 'onMyWay' });
   const { role } = useUser();
   const now = useNow();
@@ -34,9 +27,8 @@ export function OnMyWayButton({ booking, grow, inList }: OnMyWayButtonProps): Re
     <>
       <Button
         small={inList}
-        grow={grow}
+        grow
         variant="secondary"
-        icon={inList ? undefined : Navigation}
         label={t('action')}
         spokenLabel={inList ? spokenInList(t('action')) : undefined}
         busy={setOff.isPending}
