@@ -18,7 +18,7 @@ const NAME = 'Tradesman Booking';
 const MAX_LINE_OCTETS = 75;
 
 export function toICalendar(events: CalendarEvent[], kind: 'feed' | 'file'): string {
-  const lines = [
+  const head = [
     'BEGIN:VCALENDAR',
     'VERSION:2.0',
     `PRODID:-//${NAME}//EN`,
@@ -31,10 +31,10 @@ export function toICalendar(events: CalendarEvent[], kind: 'feed' | 'file'): str
           'X-PUBLISHED-TTL:PT1H',
         ]
       : []),
-    ...events.flatMap(linesOf),
-    'END:VCALENDAR',
   ];
-  return `${lines.map(fold).join('\r\n')}\r\n`;
+  return [head, ...events.map(linesOf), ['END:VCALENDAR']]
+    .map((lines) => `${lines.map(fold).join('\r\n')}\r\n`)
+    .join('');
 }
 
 function linesOf(event: CalendarEvent): string[] {
@@ -69,6 +69,7 @@ function asText(text: string): string {
 
 /** Counts in octets of UTF-8, and never splits a character. */
 function fold(line: string): string {
+  if (line.length <= MAX_LINE_OCTETS && !/[^ -~]/.test(line)) return line;
   let folded = '';
   let from = 0;
   let octets = 0;

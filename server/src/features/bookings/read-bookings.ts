@@ -43,12 +43,12 @@ export interface StoredBooking extends Omit<
 }
 
 const party = (userId: RawBuilder<unknown>): RawBuilder<StoredParty> => sql`(
-  select json_build_object(
-    'id', id, 'displayName', display_name, 'photoId', photo_id, 'phone', phone, 'language', language,
-    'deleted', deletion_requested_at is not null, 'suspended', suspension_reason is not null,
-    'unreadMessages', (
-      select count(*) from messages where booking_id = booking.id and recipient_id = users.id and not read))
-  from users where id = ${userId})`;
+  select row_to_json(party) from (
+    select id, display_name as "displayName", photo_id as "photoId", phone, language,
+      deletion_requested_at is not null as deleted, suspension_reason is not null as suspended,
+      (select count(*) from messages
+       where booking_id = booking.id and recipient_id = users.id and not read) as "unreadMessages"
+    from users where id = ${userId}) party)`;
 
 // Named one by one: a prepared `select *` fails on running servers once a migration adds a column.
 const WITH_PARTIES = sql`

@@ -13,14 +13,16 @@ import type { StoredBooking } from './read-bookings';
 
 const SHARED_AFTER_COMPLETION = 30 * DAY;
 
-type Place = Pick<Booking, 'addressLine' | 'flat' | 'accessNotes' | 'lat' | 'lon' | 'distanceKm'>;
-
 /** Who sees what. Whatever shows a booking to one of its parties goes through here. */
 export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Booking {
   const inTouch = areInTouch(booking, now) && !booking[viewer].suspended;
   const zone = zoneNamed(booking.timezone);
   const absentee = booking.cancelCause === 'no_show' && booking.cancelSide;
   const proposals = booking.proposals.map((proposal) => showProposal(proposal, booking));
+  const seesDoor = inTouch || viewer === 'customer';
+  const { lat, lon, distanceKm } = showPosition(booking, seesDoor);
+  const { delayMinutes, localExpected, localSetOff } = showArrival(booking, now);
+  // Every field is named, since spreading objects would take most of this function's time.
   return {
     id: booking.id,
     customerId: booking.customerId,
@@ -44,9 +46,11 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
     description: booking.customer.deleted ? '' : booking.description,
     photoUrls: booking.customer.deleted ? [] : booking.photoIds.map((id) => photoUrl(id)),
     status: booking.status,
-    statusHistory: booking.statusHistory.map((step) => ({
-      ...step,
-      localAt: zone.localTime(Date.parse(step.at)),
+    statusHistory: booking.statusHistory.map(({ status, at, by }) => ({
+      status,
+      at,
+      by,
+      localAt: zone.localTime(Date.parse(at)),
     })),
     cancelReason: absentee ? NO_SHOW_REASON[absentee][booking[viewer].language] : booking.cancelReason,
     cancelSide: booking.cancelSide,
@@ -59,8 +63,15 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
     unreadMessages: booking[viewer].unreadMessages,
     createdAt: booking.createdAt.toISOString(),
     updatedAt: booking.updatedAt.toISOString(),
-    ...showArrival(booking, now),
-    ...showPlace(booking, inTouch || viewer === 'customer'),
+    delayMinutes,
+    localExpected,
+    localSetOff,
+    addressLine: seesDoor ? booking.addressLine : null,
+    flat: seesDoor ? booking.flat : null,
+    accessNotes: seesDoor ? booking.accessNotes : null,
+    lat,
+    lon,
+    distanceKm,
   };
 }
 
@@ -88,14 +99,11 @@ function showParty(booking: StoredBooking, role: Role, viewer: Role, inTouch: bo
   };
 }
 
-function showPlace(
-  { addressLine, flat, accessNotes, lat, lon, baseLat, baseLon }: StoredBooking,
+function showPosition(
+  { lat, lon, baseLat, baseLon }: StoredBooking,
   exactly: boolean,
-): Place {
-  const door = exactly
-    ? { addressLine, flat, accessNotes }
-    : { addressLine: null, flat: null, accessNotes: null };
-  if (lat === null || lon === null) return { ...door, lat, lon, distanceKm: null };
+): Pick<Booking, 'lat' | 'lon' | 'distanceKm'> {
+  if (lat === null || lon === null) return { lat, lon, distanceKm: null };
 
   const position = exactly ? { lat, lon } : blur({ lat, lon });
   // To the position shown: exact distances from three bases would find the door.
@@ -103,7 +111,7 @@ function showPlace(
     baseLat === null || baseLon === null
       ? null
       : roundKm(haversineKm({ lat: baseLat, lon: baseLon }, position));
-  return { ...door, ...position, distanceKm };
+  return { lat: position.lat, lon: position.lon, distanceKm };
 }
 
 function showNoShow({ active, noShowSide, noShowDeadline, timezone }: StoredBooking): Booking['noShow'] {
