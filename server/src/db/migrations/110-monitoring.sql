@@ -17,6 +17,7 @@ create table usage_counts (
 );
 
 -- The daily charts count bookings from these three alone.
-create index bookings_made on bookings (created_at);
+create index bookings_made_and_unconfirmed on bookings (created_at)
+  where status_history -> 1 ->> 'status' is distinct from 'confirmed';
 create index bookings_made_and_confirmed on bookings (created_at) where status_history -> 1 ->> 'status' = 'confirmed';
 create index bookings_made_and_lost on bookings (created_at) where status in ('declined', 'expired');

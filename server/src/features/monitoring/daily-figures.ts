@@ -5,6 +5,8 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/schema';
 import type { Call } from '../../http/route';
 
+const FIRST_ANSWER = sql`status_history -> 1 ->> 'status'`;
+
 const utcDate = (instant: Date): string => instant.toISOString().slice(0, 10);
 const firstDay = (now: Date): string => utcDate(shift(now, (1 - MONITORED_DAYS) * DAY));
 
@@ -23,11 +25,11 @@ export async function readDailyFigures(db: Db, now: Date): Promise<DayFigures[]>
     where created_at >= date::timestamp at time zone 'UTC' and created_at < (date + 1)::timestamp at time zone 'UTC'`;
   const { rows } = await sql<DayFigures>`
     select date, used.*,
-      (${countOfDay}) as requests,
+      (${countOfDay} and ${FIRST_ANSWER} is distinct from 'confirmed') + won.count as requests,
       (${countOfDay} and status in ('declined', 'expired')) + won.count as settled,
       won.count as confirmed
     from (select ${firstDay(now)}::date + n as date from generate_series(0, ${sql.lit(MONITORED_DAYS - 1)}) n) days,
-      lateral (${countOfDay} and status_history -> 1 ->> 'status' = 'confirmed') won,
+      lateral (${countOfDay} and ${FIRST_ANSWER} = 'confirmed') won,
       lateral (
         select coalesce(sum(count) filter (where event = 'app_opened'), 0) as app_openings,
           coalesce(sum(count) filter (where event in ('search_with_results', 'search_without_result')), 0) as searches,
