@@ -1,5 +1,7 @@
+import { randomBytes } from 'node:crypto';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
 import { claimPhotos } from '@tradesman/server/features/photos/claim-photos';
+import { reEncode } from '@tradesman/server/features/photos/re-encode';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
@@ -49,6 +51,18 @@ test('a large progressive CMYK photo is served smaller and in sRGB, and has a sq
     width: 320,
     height: 320,
   });
+});
+
+test('a photo of many kilobytes is served byte for byte as it was stored', async () => {
+  const raw = { width: 600, height: 600, channels: 3 } as const;
+  const upload = await sharp(randomBytes(600 * 600 * 3), { raw })
+    .jpeg()
+    .toBuffer();
+  const { image } = await reEncode(upload);
+  expect(image.length).toBeGreaterThan(100_000);
+
+  const { url } = await customer.post('/photos', upload);
+  expect(image.equals(await customer.get(url))).toBe(true);
 });
 
 test.each([
