@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import type { ChoiceValue } from './choice';
 import { ChoiceChips, type ChoiceChipsProps } from './choice-chips';
@@ -19,7 +19,7 @@ type BoundField<Props> = <Values extends FieldValues, Output>(
 
 /** Gives a control its `value`, `onChange` and `error` from a react-hook-form field. */
 export function bindToForm<Props>(Input: (props: Props) => ReactNode): BoundField<Props> {
-  return function FormField({ control, name, ...rest }) {
+  const FormField: BoundField<Props> = ({ control, name, ...rest }) => {
     const { field, fieldState } = useController({ control, name });
     const props: object = {
       ...rest,
@@ -29,6 +29,8 @@ export function bindToForm<Props>(Input: (props: Props) => ReactNode): BoundFiel
     };
     return <Input {...(props as Props & object)} />;
   };
+  // react-hook-form renders a form a second time before it first shows.
+  return memo(FormField) as BoundField<Props>;
 }
 
 export const FormChoiceChips = bindToForm<ChoiceChipsProps<ChoiceValue>>(ChoiceChips);

@@ -1,6 +1,6 @@
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
 import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -52,11 +52,15 @@ export function BookingForm({ tradesperson, firstValues }: BookingFormProps): Re
       onError: (error) => failedWith(error, 'slot_taken', 'slot_not_offered') && setValue('slotStart', ''),
     }),
   );
-  function chooseTime(chosen: string): void {
-    start.onChange(chosen);
-    // A day's times can push what is left to fill in out of sight.
-    if (chosen && !getValues('description')) scroller.current?.scrollToEnd();
-  }
+  const setStart = start.onChange;
+  const chooseTime = useCallback(
+    (chosen: string): void => {
+      setStart(chosen);
+      // A day's times can push what is left to fill in out of sight.
+      if (chosen && !getValues('description')) scroller.current?.scrollToEnd();
+    },
+    [setStart, getValues],
+  );
 
   const noTime = errors.slotStart && t('calendar.chooseTime');
   const problem = errors.root?.message ?? noTime ?? (errors.address && t('address.needed'));

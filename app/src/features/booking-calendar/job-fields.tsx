@@ -1,7 +1,7 @@
 import { MAX_JOB_PHOTOS } from '@tradesman/contract/api/bookings';
 import { serves, type ServiceArea } from '@tradesman/contract/rules/service-area';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { dotted } from '../../text/formats';
@@ -19,7 +19,11 @@ interface JobFieldsProps {
   onUploading: (uploading: boolean) => void;
 }
 
-export function JobFields({ control, serviceArea, onUploading }: JobFieldsProps): ReactNode {
+export const JobFields = memo(function JobFields({
+  control,
+  serviceArea,
+  onUploading,
+}: JobFieldsProps): ReactNode {
   const { t } = useTranslation('bookings');
   const address = useController({ control, name: 'address' });
   const photos = useController({ control, name: 'photoUrls' });
@@ -77,4 +81,4 @@ export function JobFields({ control, serviceArea, onUploading }: JobFieldsProps)
       )}
     </>
   );
-}
+});

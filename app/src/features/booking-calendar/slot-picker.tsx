@@ -1,7 +1,7 @@
 import type { Slot } from '@tradesman/contract/api/availability';
 import { BOOKABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../text/formats';
 import { dateOf } from '../../text/local-time';
@@ -20,7 +20,13 @@ interface SlotPickerProps {
 }
 
 /** A month with its free days marked, above the times of one day. It opens on the first free day. */
-export function SlotPicker({ slots, timezone, value, onChange, error }: SlotPickerProps): ReactNode {
+export const SlotPicker = memo(function SlotPicker({
+  slots,
+  timezone,
+  value,
+  onChange,
+  error,
+}: SlotPickerProps): ReactNode {
   const { t } = useTranslation('bookings', { keyPrefix: 'calendar' });
   const formats = useFormats();
   const days = useMemo(() => [...new Set(slots.map((slot) => dateOf(slot.localStart)))], [slots]);
@@ -60,4 +66,4 @@ export function SlotPicker({ slots, timezone, value, onChange, error }: SlotPick
       </Section>
     </>
   );
-}
+});

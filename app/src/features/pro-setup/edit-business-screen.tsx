@@ -82,7 +82,7 @@ function BusinessEditor({ saved }: { saved: Profile | null }): ReactNode {
       />
       {tab === 'profile' && (
         <FormProvider {...form}>
-          <ProfileFields />
+          <ProfileFields control={form.control} getValues={form.getValues} />
           <Card divided>
             <ListRow
               icon={BadgeCheck}

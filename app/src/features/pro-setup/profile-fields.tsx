@@ -1,7 +1,7 @@
 import { DEFAULT_SERVICE_RADIUS_KM } from '@tradesman/contract/api/tradespeople';
 import { TRADES } from '@tradesman/contract/rules/trades';
-import { useFormContext } from 'react-hook-form';
-import type { ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../text/formats';
 import { Card } from '../../ui/card';
@@ -16,10 +16,14 @@ import { FormZoneField } from './zone-field';
 
 const RADII_KM = [1, 2, 5, 10, 15, 20, 25, 30, 40, 50, 75, 100];
 
-export function ProfileFields(): ReactNode {
+type ProfileFieldsProps = Pick<UseFormReturn<TypedProfile, unknown, unknown>, 'control' | 'getValues'>;
+
+export const ProfileFields = memo(function ProfileFields({
+  control,
+  getValues,
+}: ProfileFieldsProps): ReactNode {
   const { t } = useTranslation('tradespeople');
   const formats = useFormats();
-  const { control, getValues } = useFormContext<TypedProfile>();
   const radii = withChosen(RADII_KM, getValues('serviceRadiusKm') ?? DEFAULT_SERVICE_RADIUS_KM);
   return (
     <>
@@ -62,4 +66,4 @@ export function ProfileFields(): ReactNode {
       </Card>
     </>
   );
-}
+});
