@@ -10,13 +10,15 @@ import { surelyFreeBefore } from './start-bounds';
 export async function mapTradespeople(db: Db, search: Search): Promise<MapCells> {
   const cellDegrees = cellDegreesFor(boxOf(search));
   const leftOut = search.availableThisWeek ? await notFreeAfterAll(db, search) : [];
+  const isKept =
+    leftOut.length > 0 ? sql`tradesperson_id not in (select unnest(${leftOut}::uuid[]))` : sql`true`;
   const { rows } = await sql<MapCells['cells'][number]>`
-    select sum(lat) / count(*) as lat, sum(lon) / count(*) as lon, count(*),
-      min(lat) = max(lat) and min(lon) = max(lon) as same_place
-    from ${asked(search)}, ${rings(search)}, lateral (
-      select lat, lon from listings
-      where ${mayMatch(search)} and tradesperson_id not in (select unnest(${leftOut}::uuid[])) offset 0) matches
-    group by (floor(lat / ${cellDegrees})::bigint << 32) + floor(lon / ${cellDegrees})::bigint`.execute(db);
+    select cells.* from ${asked(search)}, ${rings(search)}, lateral (
+      select sum(lat) / count(*) as lat, sum(lon) / count(*) as lon, count(*),
+        min(lat) = max(lat) and min(lon) = max(lon) as same_place
+      from listings where ${mayMatch(search)} and ${isKept}
+      group by (floor(lat / ${cellDegrees})::bigint << 32) + floor(lon / ${cellDegrees})::bigint
+    ) cells`.execute(db);
   return { cellDegrees, cells: rows };
 }
 

@@ -38,20 +38,28 @@ export function asked(search: Search, cursorMinute = 0): RawBuilder<unknown> {
 }
 
 /** Every filter, on the listings of a `ring`. All are exact but "available this week", which diaries have to settle. */
-export function mayMatch(search: Search, sort?: SearchSort): RawBuilder<boolean> {
+export function mayMatch(
+  search: Search,
+  sort?: SearchSort,
+  contends = sql<boolean>`true`,
+): RawBuilder<boolean> {
   const { callerId } = search;
   const hasBox = (search.west ?? search.south ?? search.east ?? search.north) !== undefined;
+  // "Is true" keeps the tests in our order, with those that drop most rows first. The planner's is cheapest first.
   return sql`
     band = any(array(select generate_series(ring.first_band, ring.last_band)))
     and lon between ring.west and ring.east and ${indexCondition(search, sort)}
-    and ${hasTradeAndStanding(search)}
-    and ${sql.raw(CHORD)} <= least(reach, ring.up_to)
-    and ${hasBox ? inside(boxOf(search)) : sql`true`}
-    and ${hasEveryWord(search)}
-    and ${sql.raw(search.availableThisWeek ? `${NEXT_START_BOUND} <= asked.last_minute` : 'true')}
-    and tradesperson_id <> all(array(
-      select blocked_id from blocks where blocker_id = ${callerId}
-      union all select blocker_id from blocks where blocked_id = ${callerId}))`;
+    and (
+      ${hasTradeAndStanding(search)}
+      and ${hasEveryWord(search)}
+      and ${contends}
+      and ${sql.raw(CHORD)} <= least(reach, ring.up_to)
+      and ${hasBox ? inside(boxOf(search)) : sql`true`}
+      and ${sql.raw(search.availableThisWeek ? `${NEXT_START_BOUND} <= asked.last_minute` : 'true')}
+      and tradesperson_id <> all(array(
+        select blocked_id from blocks where blocker_id = ${callerId}
+        union all select blocker_id from blocks where blocked_id = ${callerId}))
+    ) is true`;
 }
 
 /** Always true. It picks the narrowest index that holds what the query reads: see the table's migration. */

@@ -42,14 +42,10 @@ export interface Stretch {
 const RING_WIDTHS_KM = [0.4, 1, 2.5, 6];
 // In the same way, best first tries the top ratings, which the index picks out faster than it hands rows over.
 const TOP_TIER_STARS = 0.1;
+// Earliest first has to look at everyone, but the neighbours set a bar that spares measuring and sorting most of them.
+const NEIGHBOURS_KM = 1.5;
 // Keeps PostgreSQL from copying a subquery's expressions into each place that uses them.
 const RANK_EACH_ROW_ONCE = 'offset 0';
-
-const NOT_IN_AN_EARLIER_TURN: Record<SearchSort, RawBuilder<boolean>> = {
-  distance: sql`${sql.raw(CHORD)} > ring.beyond`,
-  rating: sql`rating_avg >= tier.at_least and rating_avg < tier.under`,
-  earliest: sql`true`,
-};
 
 /** The next listings that may match, in order. Under "earliest", their rank is a lower bound. */
 export async function readCandidates(db: Db, search: Search, stretch: Stretch): Promise<Candidate[]> {
@@ -61,7 +57,8 @@ export async function readCandidates(db: Db, search: Search, stretch: Stretch): 
       case when ${sql.raw(`bound < ${NEVER} and not ${surelyFreeBefore('bound + 1')}`)}
         then ${storedDiary(sql.ref('users.id'), search.now)} end as diary
     from ${asked(search, Math.floor(cursor?.[0] ?? 0))}, lateral (
-      select best.* from ${rings(search, cuts)}, ${tiers(stretch)}, lateral (${bestOfRing(search, stretch)}) best
+      select best.* from ${rings(search, cuts)}, ${tiers(stretch)},
+        lateral (${bestOfRing(search, stretch, contends(search, stretch))}) best
       limit ${count}
     ) picked
     join listings using (tradesperson_id)
@@ -77,13 +74,26 @@ function tiers({ sort, after }: Stretch): RawBuilder<unknown> {
   return sql`(values (${cut}::float8, 'infinity'), ('-infinity', ${cut}::float8)) as tier (at_least, under)`;
 }
 
-function bestOfRing(search: Search, stretch: Stretch): RawBuilder<unknown> {
+/** A quick test that leaves out those of an earlier ring, or those whom enough neighbours beat. */
+function contends(search: Search, stretch: Stretch): RawBuilder<boolean> {
+  if (stretch.sort === 'distance') return sql`${sql.raw(CHORD)} > ring.beyond`;
+  if (stretch.sort === 'rating') return sql`true`;
+  const neighbourhood = rings({ ...search, radiusKm: Math.min(search.radiusKm, NEIGHBOURS_KM) });
+  return sql`(${rankOf(stretch)}, ${sql.raw(CHORD)}) <= (
+    select coalesce(min(rank), ${sql.lit(NEVER)}), coalesce(min(chord), 'infinity') from (
+      select rank, chord from ${neighbourhood}, lateral (${bestOfRing(search, stretch)}) best
+      order by rank, chord offset ${stretch.count - 1}) last_of_them)`;
+}
+
+function bestOfRing(search: Search, stretch: Stretch, only?: RawBuilder<boolean>): RawBuilder<unknown> {
   const { sort, cursor, after, count } = stretch;
   // Most are free this week, so testing every listing for that only pays once a first stretch has fallen short.
   const matches = mayMatch(
     { ...search, availableThisWeek: search.availableThisWeek && after !== cursor },
     sort,
+    only,
   );
+  const inTier = sort === 'rating' ? sql`rating_avg >= tier.at_least and rating_avg < tier.under` : sql`true`;
   const subrank = sort === 'rating' ? sql`-rating_count` : sql`0`;
   const unread = after
     ? sql`rank <= asked.last_minute and (rank::float8, subrank, chord, tradesperson_id) > (${sql.join(after)})`
@@ -91,7 +101,7 @@ function bestOfRing(search: Search, stretch: Stretch): RawBuilder<unknown> {
   return sql`
     select * from (
       select ${rankOf(stretch)} as rank, ${subrank} as subrank, ${sql.raw(CHORD)} as chord, tradesperson_id
-      from listings where ${NOT_IN_AN_EARLIER_TURN[sort]} and ${matches} ${sql.raw(after ? RANK_EACH_ROW_ONCE : '')}
+      from listings where ${inTier} and ${matches} ${sql.raw(after ? RANK_EACH_ROW_ONCE : '')}
     ) ranked
     where ${unread}
     order by rank, subrank, chord, tradesperson_id limit ${count}`;
