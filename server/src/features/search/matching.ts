@@ -20,7 +20,7 @@ export interface Search extends SearchFilters {
   now: Date;
 }
 
-export const MOST_DIARIES_A_QUERY = 2000;
+export const MOST_DIARIES_A_QUERY = 1000;
 
 export const CHORD = '(place <-> asked.point)';
 export const NEXT_START_BOUND = startBound('asked.first_minute');
