@@ -42,7 +42,6 @@ test('loads the demo, offers the clock and the mailbox, and keeps its data over 
   const first = await startDev({ DATABASE_URL });
   const anonymous = client(first.url);
   const [, email, password] = /Customer: +(\S+) \/ (\S+)/.exec(first.output)!;
-  const { token } = await anonymous.post('/auth/signin', { email, password });
 
   await anonymous.post('/auth/reset', { email });
   await expect
@@ -54,7 +53,12 @@ test('loads the demo, offers the clock and the mailbox, and keeps its data over 
   );
   expect(throughTunnel.statusCode).toBe(404);
 
-  await anonymous.put('/dev/clock', { now: new Date(Date.now() + 10 * 86_400_000) });
+  await anonymous.put('/dev/clock', { now: new Date(Date.now() + 400 * 86_400_000) });
+  // A hundred made-up people's insurance has lapsed too, and they have no address to write to.
+  const lapses = async () =>
+    (await anonymous.get('/dev/mail')).items.filter(({ subject }) => subject.includes('qualification'));
+  await expect.poll(lapses).toMatchObject([{ to: 'plumber@example.com' }]);
+  const { token } = await anonymous.post('/auth/signin', { email, password });
   await first.stop();
 
   const customer = client((await startDev({ DATABASE_URL })).url, token);

@@ -9,7 +9,7 @@ import { isOvertakenReminder } from '../reminder-times';
 export interface Alert {
   id: number;
   notificationId: string;
-  /** False once the notification is read or overtaken, alerts are turned off or the account is deleted. */
+  /** False if the notification is read or overtaken, alerts are off, or the account has no address (deleted or demo). */
   wanted: boolean;
   byMail: boolean;
   /** Null for mail, and for a phone that has signed out since. */
@@ -34,7 +34,7 @@ export async function claimAlerts(db: Db, ids: number[], now: Date): Promise<Ale
         select from sessions s join channels c on c.session_id = s.id
         where s.user_id = n.user_id and (a.session_id is null or a.session_id = s.id)))
     returning a.id, a.notification_id, a.session_id is null as by_mail, u.email, u.language, n.plain_body,
-      not n.read and u.notifications_on and u.deletion_requested_at is null as wanted,
+      not n.read and u.notifications_on and u.email is not null as wanted,
       (select token from push_tokens where session_id = a.session_id),
       b.status, b.slot_start, ${PUSH_MESSAGE} as message`.execute(db);
   return rows.map((row) => ({
