@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+import { newCustomer, newTradesperson } from '../support/people';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis, resultsOn, tradespersonNorthOfParis } from './search-scene';
 
@@ -48,4 +50,15 @@ test('the list shows when the map’s code, style or WebGL fails', async ({ serv
 
   await page.evaluate('HTMLCanvasElement.prototype.getContext = () => (window.refused = true) && null; 0');
   await expectFallback(expect.poll(() => page.evaluate('window.refused')).toBe(true));
+});
+
+test('a profile stays on screen while its map’s stylesheet is on its way', async ({ server, openApp }) => {
+  const plumber = await newTradesperson(server);
+  const page = await openApp(await newCustomer(server));
+  const heldBack = new Promise<Route>((resolve) => void page.route('**/*.css', resolve));
+  await page.goto(`${server.url}/app/tradesperson/${plumber.id}`, { waitUntil: 'commit' });
+  const stylesheet = await heldBack;
+  await expect(page.getByRole('button', { name: 'Book', exact: true })).toBeVisible();
+  await stylesheet.continue();
+  await expect(page.locator('canvas')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Suspense, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import type { Maps, MapViewProps } from '../maps';
 
 export const browserMaps: Maps = { MapView };
@@ -19,7 +19,10 @@ function MapView(props: MapViewProps): ReactNode {
     return () => watcher.disconnect();
   }, [place]);
   return loaded ? (
-    <loaded.GlMap {...props} />
+    // The map suspends for its stylesheet, which would otherwise hide the whole screen meanwhile.
+    <Suspense>
+      <loaded.GlMap {...props} />
+    </Suspense>
   ) : (
     <div ref={setPlace} style={{ position: 'absolute', inset: 0 }} />
   );
