@@ -12,14 +12,15 @@ import { copyTemplate } from './template-database';
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type Overrides = Partial<Omit<Dependencies, 'settings'>> & {
   settings?: Partial<Settings>;
+  now?: string;
   /** Called before it listens, to add routes. */
   prepare?: (server: Server) => void;
 };
 
-/** The real server on a free port and a database of its own, with its clock stopped at `THURSDAY_NOON`. */
-export async function startTestServer({ prepare, ...overrides }: Overrides = {}) {
+/** The real server on a free port and a database of its own, with its clock stopped at `now`. */
+export async function startTestServer({ prepare, now = THURSDAY_NOON, ...overrides }: Overrides = {}) {
   const clock = new MovableClock();
-  clock.stopAt(new Date(THURSDAY_NOON));
+  clock.stopAt(new Date(now));
   const mailbox = new Mailbox();
   const settings = {
     databaseUrl: overrides.settings?.databaseUrl ?? (await copyTemplate()),

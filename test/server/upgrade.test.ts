@@ -1,0 +1,112 @@
+import { dropDatabase } from '@tradesman/dev/postgres';
+import { withPatientDatabase } from '@tradesman/server/db/database';
+import { migrate } from '@tradesman/server/db/migrate';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { readRelease, restoreRelease } from '../releases/open-release';
+import { client } from '../support/client';
+import { tableNames } from '../support/dump';
+import { inboxOf, PASSWORD } from '../support/people';
+import { startTestServer, type TestServer } from '../support/test-server';
+
+// Its tests follow one another on one database, with the clock moving on.
+describe('database 1, filled by commit 74f0b73', () => {
+  const release = readRelease(1);
+  const ids = release.bookingIds;
+  const people: Record<string, any> = {};
+  const emptyTables: string[] = [];
+  let server: TestServer;
+
+  beforeAll(async () => {
+    const databaseUrl = await restoreRelease(release);
+    await withPatientDatabase(databaseUrl, async (db) => {
+      for (const table of (await tableNames(db)).filter((name) => name.startsWith('public.'))) {
+        const { rows } = await sql`select from ${sql.table(table)} limit 1`.execute(db);
+        if (rows.length === 0) emptyTables.push(table);
+      }
+    });
+    await migrate(databaseUrl);
+    server = await startTestServer({
+      now: release.now,
+      settings: { databaseUrl, publicUrl: 'https://booking.example.org' },
+    });
+    for (const [who, person] of Object.entries<any>(release.people))
+      people[who] = { ...person, ...client(server.url, person.token) };
+  });
+  afterAll(async () => {
+    await server.stop();
+    await dropDatabase(server.databaseUrl);
+  });
+
+  test('has rows in every table', () => {
+    expect(emptyTables).toEqual([]);
+  });
+
+  test('gives the same answers to the same tokens, with at most new fields', async () => {
+    expect(release.answers.length).toBeGreaterThan(50);
+    for (const { who, path, body } of release.answers)
+      expect(await people[who].get(path), `${who} ${path}`).toMatchObject(body);
+  });
+
+  test('keeps passwords, feed links, photos and idempotency keys', async () => {
+    const { customer, plumber } = people;
+    const { user } = await server.anonymous.post('/auth/signin', {
+      email: plumber.email,
+      password: PASSWORD,
+    });
+    expect(user.id).toBe(plumber.id);
+    expect(String(await server.anonymous.get(release.feed.path))).toBe(release.feed.text);
+
+    const { photoUrls } = await plumber.get(`/bookings/${ids.completed}`);
+    expect((await plumber.send('GET', photoUrls[0])).headers.get('content-type')).toBe('image/jpeg');
+
+    const requested = await customer.get(`/bookings/${ids.requested}`);
+    const again = await customer.post('/bookings', requested, { 'idempotency-key': 'kitchen-sink' });
+    expect(again.id).toBe(ids.requested);
+  });
+
+  test('sends the alerts that were queued', async () => {
+    await server.travelTo('2027-01-11T12:40Z');
+    await expect
+      .poll(() => server.mailbox.items.map(({ to, subject }) => [to, subject]))
+      .toEqual(
+        expect.arrayContaining([
+          [people.customer.email, 'New proposal'],
+          [people.plumber.email, 'New request'],
+        ]),
+      );
+  });
+
+  test('carries on with the open proposal, the request and the job in progress', async () => {
+    const { customer, plumber } = people;
+    const { openProposal } = await customer.get(`/bookings/${ids.proposed}`);
+    expect(
+      await customer.patch(`/bookings/${ids.proposed}/proposals/${openProposal.id}`, { status: 'accepted' }),
+    ).toMatchObject({ slotStart: '2027-01-13T10:00:00.000Z', agreedPrice: 150 });
+
+    const confirmed = await plumber.patch(`/bookings/${ids.requested}/status`, { status: 'confirmed' });
+    expect(confirmed.statusHistory.map(({ status }) => status)).toEqual(['requested', 'confirmed']);
+
+    await plumber.patch(`/bookings/${ids.inProgress}/status`, { status: 'completed' });
+    await customer.post('/reviews', { bookingId: ids.inProgress, stars: 4 });
+    expect(await customer.get(`/tradespeople/${plumber.id}`)).toMatchObject({ ratingAvg: 4, ratingCount: 3 });
+    const twice = await customer.send('POST', '/reviews', { bookingId: ids.completed, stars: 1 });
+    expect(twice.code).toBe('already_reviewed');
+  });
+
+  test('still reminds, and upholds the pending no-show at its deadline', async () => {
+    const { customer, plumber } = people;
+    await server.travelTo('2027-01-13T10:00Z');
+    expect(await customer.get(`/bookings/${ids.pendingNoShow}`)).toMatchObject({
+      status: 'cancelled',
+      cancelSide: 'tradesperson',
+    });
+    const late = await plumber.send('POST', `/bookings/${ids.pendingNoShow}/no-show/dispute`);
+    expect(late.code).toBe('wrong_status');
+
+    await server.travelTo('2027-01-17T09:00Z');
+    expect(await inboxOf(customer)).toContainEqual(
+      expect.objectContaining({ kind: 'reminder_24h', bookingId: ids.oddPrice }),
+    );
+  });
+});
