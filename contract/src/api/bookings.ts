@@ -83,6 +83,7 @@ export const booking = z.object({
   area: z.string().nullable(),
   lat: z.number().nullable(),
   lon: z.number().nullable(),
+  exactPosition: z.boolean().describe('Unless this is true, find the door by its address.'),
   distanceKm: z.number().nullable().describe('From the tradesperson’s base to the position given here.'),
   description: z.string(),
   photoUrls: z.array(z.string()),

@@ -45,7 +45,14 @@ export const bothCoordinatesOrNeither = [
 ];
 
 /** How to find the door, on a saved address and on a booking. */
-export const doorDetails = { flat: line(0, 80).nullish(), accessNotes: paragraph(0, 500).nullish() };
+export const doorDetails = {
+  flat: line(0, 80).nullish(),
+  accessNotes: paragraph(0, 500).nullish(),
+  exactPosition: z
+    .boolean()
+    .optional()
+    .describe('True if the position is the door itself, and not just its street or town.'),
+};
 
 const inOurCentury = z.refine<string>(
   (value) => value.startsWith('20'),

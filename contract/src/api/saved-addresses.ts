@@ -23,6 +23,7 @@ const savedAddress = z.object({
   postcode: z.string().nullable(),
   lat: z.number(),
   lon: z.number(),
+  exactPosition: z.boolean(),
   flat: z.string().nullable(),
   accessNotes: z.string().nullable(),
   isDefault: z.boolean(),

@@ -31,6 +31,7 @@ export interface AccountTables {
     postcode: string | null;
     lat: number;
     lon: number;
+    exactPosition: Generated<boolean>;
     flat: string | null;
     accessNotes: string | null;
     preferred: Generated<boolean>;

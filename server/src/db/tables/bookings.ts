@@ -33,6 +33,7 @@ export interface BookingTables {
     area: string | null;
     lat: number | null;
     lon: number | null;
+    exactPosition: Generated<boolean>;
     description: string;
     photoIds: Generated<string[]>;
     status: BookingStatus;

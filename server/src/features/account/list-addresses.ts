@@ -4,7 +4,7 @@ import type { Db } from '../../db/schema';
 export async function listAddresses(db: Db, userId: string): Promise<SavedAddress[]> {
   const addresses = await db
     .selectFrom('savedAddresses')
-    .select(['id', 'label', 'line', 'city', 'postcode', 'lat', 'lon', 'flat', 'accessNotes'])
+    .select(['id', 'label', 'line', 'city', 'postcode', 'lat', 'lon', 'exactPosition', 'flat', 'accessNotes'])
     .where('userId', '=', userId)
     .orderBy('preferred', 'desc')
     .orderBy('seq')

@@ -25,6 +25,7 @@ export function saveAddress(
     userId: caller.id,
     label: label ?? '',
     postcode: postcode || null,
+    exactPosition: place.exactPosition ?? false,
     flat: flat || null,
     accessNotes: accessNotes || null,
   };

@@ -55,7 +55,7 @@ const WITH_PARTIES = sql`
   select id, seq, customer_id, tradesperson_id,
     service_id, service_name, price_from, agreed_price, booking.currency, duration_minutes, booking.trades,
     booking.timezone, slot_start, slot_end, slot_agreed_at, delay_minutes, set_off_at,
-    address_line, flat, access_notes, area, lat, lon, description, booking.photo_ids,
+    address_line, flat, access_notes, area, lat, lon, exact_position, description, booking.photo_ids,
     status, booking.active, status_history, cancel_reason, cancel_cause, cancel_side,
     no_show_side, no_show_deadline, reviewed, was_blocked, closed_at, booking.created_at, booking.updated_at,
     ${party(sql`booking.customer_id`)} as customer,

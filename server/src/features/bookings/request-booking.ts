@@ -76,14 +76,15 @@ async function insertBooking(
         service_id, service_name, price_from, currency, duration_minutes,
         trades, timezone, slot_start, slot_end,
         address_line, flat, access_notes, area, lat, lon,
-        description, photo_ids, next_reminder_at,
+        exact_position, description, photo_ids, next_reminder_at,
         status, status_history, created_at, updated_at)
       values (
         ${headers['idempotency-key'] ?? null}, ${caller.id}, ${body.tradespersonId},
         ${body.serviceId}, ${offer.name}, ${offer.priceFrom}, ${offer.currency}, ${offer.durationMinutes},
         ${offer.trades}, ${offer.timezone}, ${slotStart}, ${shift(slotStart, offer.durationMinutes * MINUTE)},
         ${body.addressLine}, ${body.flat || null}, ${body.accessNotes || null}, ${area}, ${body.lat}, ${body.lon},
-        ${body.description}, ${photoIds}, ${firstReminderAt({ status: 'requested', slotStart }, now)},
+        ${body.exactPosition ?? false}, ${body.description}, ${photoIds},
+        ${firstReminderAt({ status: 'requested', slotStart }, now)},
         'requested', ${JSON.stringify([{ status: 'requested', at: now, by: caller.id }])}, ${now}, ${now})
       returning *`,
   );

@@ -71,6 +71,7 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
     accessNotes: seesDoor ? booking.accessNotes : null,
     lat,
     lon,
+    exactPosition: booking.exactPosition && seesDoor && lat !== null,
     distanceKm,
   };
 }
