@@ -1,5 +1,6 @@
 import type { Booking } from '../api/bookings';
 import type { BookingStatus } from '../rules/booking-status';
+import { directionsUrl } from '../rules/directions';
 import type { Role } from '../rules/roles';
 import { otherParty } from '../rules/transitions';
 import type { CalendarEvent } from './icalendar';
@@ -21,6 +22,8 @@ const TITLE_PREFIX: Translated<Partial<Record<BookingStatus, string>>> = {
   fr: { requested: 'Demandée : ', declined: 'Refusée : ', cancelled: 'Annulée : ', expired: 'Expirée : ' },
 };
 
+const DIRECTIONS: Translated<string> = { en: 'Directions: ', fr: 'Itinéraire : ' };
+
 /** Calendars are shared and kept by other companies, so door codes and phone numbers stay in the app. */
 export function bookingEvent(
   booking: Booking,
@@ -31,6 +34,11 @@ export function bookingEvent(
   const moves = booking.acceptedProposals.filter((proposal) => proposal.slotStart);
   const prefix = TITLE_PREFIX[viewer.language][status] ?? '';
   const url = `${serverUrl}/app/booking/${id}`;
+  // A calendar leads to the location's text, which misses a door that only its pin can find.
+  const directions =
+    viewer.role === 'tradesperson' &&
+    booking.exactPosition &&
+    DIRECTIONS[viewer.language] + directionsUrl(booking, 'google');
   return {
     uid: id,
     sequence: booking.statusHistory.length - 1 + moves.length,
@@ -40,7 +48,7 @@ export function bookingEvent(
     revisedAt: booking.updatedAt,
     title: `${prefix}${serviceName} · ${booking[otherParty(viewer.role)].displayName}`,
     location: [flat, addressLine ?? area].filter(Boolean).join(', '),
-    notes: [description, url].filter(Boolean).join('\n\n'),
+    notes: [description, directions, url].filter(Boolean).join('\n\n'),
     url,
   };
 }

@@ -1,11 +1,11 @@
 import { MINUTE, SECOND } from '@tradesman/contract/rules/durations';
-import type { Locator } from '../location';
+import { fromCoordinates, type Locator } from '../location';
 
 export const browserLocation: Locator = {
   locate: () =>
     new Promise((resolve) => {
       navigator.geolocation.getCurrentPosition(
-        ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
+        ({ coords }) => resolve(fromCoordinates(coords)),
         (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'),
         { enableHighAccuracy: true, timeout: 15 * SECOND, maximumAge: MINUTE },
       );

@@ -1,6 +1,7 @@
 import { SECOND } from '@tradesman/contract/rules/durations';
 import * as Location from 'expo-location';
-import type { Locator } from '../location';
+import { fold } from '../../text/fold';
+import { fromCoordinates, type Locator } from '../location';
 
 // The library sets no limit, and indoors a fix may never come.
 const FIX_LIMIT = 20 * SECOND;
@@ -14,7 +15,7 @@ export const phoneLocation: Locator = {
         Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
         new Promise<never>((_resolve, reject) => setTimeout(reject, FIX_LIMIT)),
       ]);
-      return { lat: coords.latitude, lon: coords.longitude };
+      return fromCoordinates(coords);
     } catch {
       return 'unavailable';
     }
@@ -22,6 +23,16 @@ export const phoneLocation: Locator = {
   async geocode(address) {
     // Android refuses without the location permission, which we do not ask for just for this.
     const [found] = await Location.geocodeAsync(address).catch(() => []);
-    return found && { lat: found.latitude, lon: found.longitude };
+    if (!found) return undefined;
+    // An unknown house is answered with its street or town, and nothing says so. So we ask what stands there.
+    const { latitude, longitude } = found;
+    const [there] = await Location.reverseGeocodeAsync({ latitude, longitude }).catch(() => []);
+    return { lat: latitude, lon: longitude, exactPosition: !!there && isNamedIn(address, there) };
   },
 };
+
+function isNamedIn(address: string, { street, streetNumber }: Location.LocationGeocodedAddress): boolean {
+  if (!street || !streetNumber) return false;
+  const words = address.split(/[\s,]+/).map(fold);
+  return words.includes(fold(streetNumber)) && words.join('').includes(fold(street));
+}

@@ -9,7 +9,14 @@ import { AddressField } from '../places/address-field';
 
 const FormAddressField = bindToForm(AddressField);
 
-const PICKED_TOGETHER = { line: true, city: true, postcode: true, lat: true, lon: true } as const;
+const PICKED_TOGETHER = {
+  line: true,
+  city: true,
+  postcode: true,
+  lat: true,
+  lon: true,
+  exactPosition: true,
+} as const;
 const { body } = savedAddressesApi.add;
 
 /** A saved address, with the parts that the picker gives as one field. */

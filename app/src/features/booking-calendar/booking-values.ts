@@ -46,11 +46,13 @@ export function firstValues(
 }
 
 export function toRequest({ address, ...job }: BookingValues): BookingRequest {
-  return { ...job, addressLine: addressText(address), lat: address.lat, lon: address.lon };
+  const { lat, lon, exactPosition } = address;
+  return { ...job, addressLine: addressText(address), lat, lon, exactPosition };
 }
 
-function addressOfJob({ addressLine: line, lat, lon, flat, accessNotes }: Booking): Address | undefined {
+function addressOfJob(job: Booking): Address | undefined {
+  const { addressLine: line, lat, lon, exactPosition, flat, accessNotes } = job;
   return line === null || lat === null || lon === null
     ? undefined
-    : { line, city: '', lat, lon, flat, accessNotes };
+    : { line, city: '', lat, lon, exactPosition, flat, accessNotes };
 }

@@ -10,7 +10,9 @@ import { FormTextField } from '../../ui/form-fields';
 import { Row } from '../../ui/row';
 import { PhotoField } from '../photos/photo-field';
 import { AccessFields } from '../places/access-fields';
+import { accessAfterChange } from '../places/address';
 import { AddressField } from '../places/address-field';
+import { PinOffer } from '../places/pin-offer';
 import type { BookingValues } from './booking-values';
 
 interface JobFieldsProps {
@@ -39,11 +41,11 @@ export const JobFields = memo(function JobFields({
         value={address.field.value}
         near={{ lat: serviceArea.baseLat, lon: serviceArea.baseLon }}
         onChange={(picked) => {
+          const typed = { flat: flat.value, accessNotes: accessNotes.value };
+          const access = accessAfterChange(typed, address.field.value, picked);
           address.field.onChange(picked);
-          // One door's code must not travel to another's.
-          if (!address.field.value && editingAccess) return;
-          flat.onChange(picked.flat ?? '');
-          accessNotes.onChange(picked.accessNotes ?? '');
+          flat.onChange(access.flat);
+          accessNotes.onChange(access.accessNotes);
         }}
         error={
           isOutside
@@ -51,6 +53,7 @@ export const JobFields = memo(function JobFields({
             : address.fieldState.error && t('address.needed')
         }
       />
+      {!isOutside && <PinOffer address={address.field.value} onChange={address.field.onChange} />}
       <FormTextField
         control={control}
         name="description"

@@ -1,4 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
+import { directionsUrl } from '@tradesman/contract/rules/directions';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -14,12 +15,6 @@ import { ListRow } from '../../ui/list-row';
 import { Stack } from '../../ui/stack';
 import { useOpenLink } from '../../ui/use-open-link';
 import { PhotoStrip } from '../photos/photo-strip';
-
-// Each opens the phone's own map app if it is installed, and a web page if not.
-const DIRECTIONS_TO = Platform.select({
-  ios: 'https://maps.apple.com/?daddr=',
-  default: 'https://www.google.com/maps/dir/?api=1&destination=',
-});
 
 export function JobFacts({ booking }: { booking: Booking }): ReactNode {
   const { lat, flat, accessNotes, description, photoUrls } = booking;
@@ -45,7 +40,7 @@ function Place({ booking }: { booking: Booking }): ReactNode {
   const formats = useFormats();
   const { role } = useUser();
   const openLink = useOpenLink();
-  const { addressLine, area, distanceKm, lat, lon, status } = booking;
+  const { addressLine, area, distanceKm, status } = booking;
   if (!addressLine) {
     return (
       <ListRow
@@ -61,7 +56,7 @@ function Place({ booking }: { booking: Booking }): ReactNode {
       variant="tinted"
       icon={Navigation}
       label={t('detail.directions')}
-      onPress={() => openLink(DIRECTIONS_TO + encodeURIComponent(`${lat},${lon}`))}
+      onPress={() => openLink(directionsUrl(booking, Platform.OS === 'ios' ? 'apple' : 'google'))}
     />
   );
   return <ListRow icon={MapPin} title={addressLine} trailing={directions} />;

@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { FoundPosition } from '../../device/location';
 import type { Camera } from '../../device/maps';
 import { Icon } from '../../ui/icon';
 import { Notice } from '../../ui/notice';
@@ -12,23 +13,23 @@ import { useViewport } from './use-viewport';
 
 const FIRST_RADIUS_KM = 1;
 const SMALLEST_MOVE_KM = 0.001;
+const STREETS_SHOW_FROM_ZOOM = 12;
 
 interface PinMapProps {
-  /** Where the pin starts. */
-  position: Position;
-  onChange: (position: Position) => void;
+  start: Position;
+  onChange: (position: FoundPosition) => void;
 }
 
 /** The pin stays in the middle, and the map moves under it: by a drag, a tap or the arrow keys. */
-export function PinMap({ position, onChange }: PinMapProps): ReactNode {
+export function PinMap({ start, onChange }: PinMapProps): ReactNode {
   const { t } = useTranslation('search');
-  const [start] = useState(position);
   const viewport = useViewport({ ...start, radiusKm: FIRST_RADIUS_KM });
   const [failed, setFailed] = useState(false);
 
   function onMove(camera: Camera): void {
     viewport.onMove(camera);
-    if (haversineKm(camera, position) > SMALLEST_MOVE_KM) onChange({ lat: camera.lat, lon: camera.lon });
+    if (haversineKm(camera, viewport.seen ?? start) < SMALLEST_MOVE_KM) return;
+    onChange({ lat: camera.lat, lon: camera.lon, exactPosition: camera.zoom >= STREETS_SHOW_FROM_ZOOM });
   }
 
   if (failed) return <Notice tone="waiting" announce message={t('map.pinFailed')} />;

@@ -2,18 +2,13 @@ import type { ReactNode } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../ui/form-fields';
-
-interface Access {
-  flat?: string | null;
-  accessNotes?: string | null;
-}
+import type { Access } from './address';
 
 interface AccessFieldsProps<Values extends Access, Output> {
   control: Control<Values, unknown, Output>;
   autoFocus?: boolean;
 }
 
-/** How to get from the street to the door. */
 export function AccessFields<Values extends Access, Output>({
   control,
   autoFocus,

@@ -8,7 +8,7 @@ import { Notice } from '../../ui/notice';
 import { SearchField } from '../../ui/search-field';
 import { Sheet } from '../../ui/sheet';
 import type { Address } from './address';
-import { DraftFields } from './draft-fields';
+import { CheckSheet } from './check-sheet';
 import { SavedAddressList } from './saved-address-list';
 import { SourceCredits } from './source-credits';
 import { SuggestionList } from './suggestion-list';
@@ -43,16 +43,13 @@ export function AddressSheet(props: AddressSheetProps): ReactNode {
   const choice = useAddressChoice(pick, acceptsTown, near);
 
   if (choice.draft) {
-    const footer = (
-      <>
-        <Button label={t('confirm.use')} onPress={choice.confirmDraft} />
-        <Button variant="quiet" label={t('confirm.back')} onPress={choice.startOver} />
-      </>
-    );
     return (
-      <Sheet tall title={t('confirm.title')} footer={footer} onClose={choice.startOver}>
-        <DraftFields draft={choice.draft} lacksLine={choice.lacksLine} onChange={choice.changeDraft} />
-      </Sheet>
+      <CheckSheet
+        address={choice.draft}
+        backLabel={t('confirm.back')}
+        onConfirm={pick}
+        onClose={choice.startOver}
+      />
     );
   }
 

@@ -2,22 +2,44 @@ import type { PlaceFeature } from '@tradesman/contract/api/places';
 import type { Position } from '@tradesman/contract/rules/distance';
 import { fold } from '../../text/fold';
 
-export interface Address extends Position {
+/** How to get from the street to the door. */
+export interface Access {
+  flat?: string | null;
+  accessNotes?: string | null;
+}
+
+export interface Address extends Position, Access {
   /** The number and street, or whatever the user typed. For a bare town, its name. */
   line: string;
   city: string;
   postcode?: string | null;
   /** Enough to search around, too little to send someone to. */
   isTown?: boolean;
+  /** True if the position is the door itself, and not just its street or town. */
+  exactPosition?: boolean;
   /** These two come only with a saved address. */
-  flat?: string | null;
-  accessNotes?: string | null;
+  id?: string;
+  label?: string;
 }
 
 export function addressOf({ geometry, properties }: PlaceFeature): Address {
   const [lon, lat] = geometry.coordinates;
-  const { name, city, postcode = null, street } = properties;
-  return { line: name, city, postcode, lat, lon, isTown: !street };
+  const { name, city, postcode = null, street, type } = properties;
+  return { line: name, city, postcode, lat, lon, isTown: !street, exactPosition: type === 'house' };
+}
+
+/**
+ * What a form's flat and access notes become when its address changes. What the user typed in those fields stays.
+ * What came with the earlier address goes, so that one door's code is not sent for another.
+ */
+export function accessAfterChange(
+  fields: Access,
+  earlier: Access | null | undefined,
+  picked: Access,
+): Record<keyof Access, string> {
+  const next = (name: keyof Access): string =>
+    picked[name] || (fields[name] === earlier?.[name] ? '' : (fields[name] ?? ''));
+  return { flat: next('flat'), accessNotes: next('accessNotes') };
 }
 
 /** "12 Rue Exemple, 75004 Paris". A typed line may already end with its town or hold its postcode. */

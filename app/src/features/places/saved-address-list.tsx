@@ -14,13 +14,8 @@ export function SavedAddressList({ onPick }: { onPick: (address: Address) => voi
   return (
     <Section title={t('saved')}>
       <Card divided>
-        {saved.map(({ id, label, isDefault, ...address }) => (
-          <SavedAddressRow
-            key={id}
-            address={{ ...address, label }}
-            icon={House}
-            onPress={() => onPick(address)}
-          />
+        {saved.map((address) => (
+          <SavedAddressRow key={address.id} address={address} icon={House} onPress={() => onPick(address)} />
         ))}
       </Card>
     </Section>

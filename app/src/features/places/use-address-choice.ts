@@ -16,12 +16,9 @@ export interface AddressChoice {
   busy?: Way;
   draft?: Address;
   problem?: Problem;
-  lacksLine?: boolean;
   fromLocation: () => void;
   fromSuggestion: (place: PlaceFeature, typed: string) => void;
   fromTyped: (typed: string) => void;
-  changeDraft: (changes: Partial<Address>) => void;
-  confirmDraft: () => void;
   startOver: () => void;
 }
 
@@ -37,7 +34,7 @@ export function useAddressChoice(
   const { t } = useTranslation('places');
   const { location } = useDevice();
   const lookUp = usePlaceLookUp();
-  const [state, setState] = useState<Pick<AddressChoice, 'busy' | 'draft' | 'problem' | 'lacksLine'>>({});
+  const [state, setState] = useState<Pick<AddressChoice, 'busy' | 'draft' | 'problem'>>({});
   // An answer that comes after the user has typed on, chosen otherwise or closed the sheet is dropped.
   const awaited = useRef<Promise<Outcome>>(undefined);
   useEffect(() => () => (awaited.current = undefined), []);
@@ -83,6 +80,7 @@ export function useAddressChoice(
       postcode: null,
       lat: position.lat,
       lon: position.lon,
+      exactPosition: position.exactPosition,
       isTown: false,
     });
   }
@@ -92,12 +90,6 @@ export function useAddressChoice(
     fromLocation: () => void follow('location', locate()),
     fromSuggestion: (place, typed) => void follow('suggestion', refine(place, typed)),
     fromTyped: (typed) => void follow('typed', keepTyped(typed)),
-    changeDraft: (changes) => setState(({ draft }) => ({ draft: draft && { ...draft, ...changes } })),
-    confirmDraft() {
-      const line = state.draft?.line.trim();
-      if (state.draft && line) onPick({ ...state.draft, line });
-      else setState({ ...state, lacksLine: true });
-    },
     startOver() {
       awaited.current = undefined;
       setState({});

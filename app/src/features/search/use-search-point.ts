@@ -17,5 +17,7 @@ export function useSearchPoint(): SearchPoint {
 
   if (chosen === undefined || saved.isLoading) return { point: undefined, choose };
   if (home && home.id !== chosen?.defaultId) return { point: home, choose };
-  return { point: chosen?.address ?? null, choose };
+  if (!chosen?.address.id || !saved.data) return { point: chosen?.address ?? null, choose };
+  // A saved address may have been edited or removed since it was chosen.
+  return { point: saved.data.items.find(({ id }) => id === chosen.address.id) ?? home ?? null, choose };
 }

@@ -20,8 +20,10 @@ export const places = {
     line: 'Number and street',
     lineNeeded: 'Enter the number and street.',
     pin: 'Where is the door?',
-    pinHint: 'Move the map until the pin is on it.',
+    pinHint: 'Zoom in, and move the map until the pin is on it. If you leave it, directions use the address.',
+    pinPlaced: 'Directions will lead to this pin. Zoom in to check that it is on the door.',
     back: 'Search again',
     use: 'Use this address',
   },
+  pinOffer: { message: 'This door isn’t on the map yet.', action: 'Place the pin' },
 } as const;

@@ -29,8 +29,10 @@ export const places: Translation<typeof english> = {
     line: 'Numéro et rue',
     lineNeeded: 'Saisissez le numéro et la rue.',
     pin: 'Où est la porte ?',
-    pinHint: 'Déplacez la carte pour y placer le repère.',
+    pinHint: 'Zoomez et déplacez la carte pour y placer le repère. Sinon, l’itinéraire suivra l’adresse.',
+    pinPlaced: 'L’itinéraire mènera à ce repère. Zoomez pour vérifier qu’il est bien sur la porte.',
     back: 'Chercher à nouveau',
     use: 'Utiliser cette adresse',
   },
+  pinOffer: { message: 'Cette porte n’est pas encore sur la carte.', action: 'La placer' },
 };
