@@ -28,6 +28,13 @@ export function usePlaceSources(): UseQueryResult<{ sources: PlaceSource[] }> {
   return useRead(placesApi.listPlaceSources, {}, { staleTime: HOUR });
 }
 
+/** The code of the nearest town's country, once the server has answered. */
+export function useCountryAt(position: Position | null | undefined): string | undefined {
+  const query = position ? blur(position) : { lat: NaN, lon: NaN };
+  const nearest = useRead(placesApi.reverseGeocode, { query }, { enabled: !!position, staleTime: Infinity });
+  return nearest.data?.features[0]?.properties.countryCode;
+}
+
 interface PlaceLookUp {
   bestFor: (text: string, near: Position | undefined) => Promise<PlaceFeature | undefined>;
   at: (position: Position) => Promise<PlaceFeature | undefined>;

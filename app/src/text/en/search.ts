@@ -6,6 +6,23 @@ export const search = {
     clear: 'Clear the search',
   },
   trade: 'Trade',
+  safety: {
+    gas: {
+      title: 'If you smell gas or suspect a leak',
+      advice: 'Touch no switch and light no flame. Leave the building now, and call from outside.',
+    },
+    carbon_monoxide: {
+      title: 'If you suspect carbon monoxide',
+      advice: 'Get everyone outside into fresh air now, and call from there. Don’t go back in.',
+    },
+    electrical: {
+      title: 'If electrics are burning, sparking, wet or live',
+      advice:
+        'Turn off the main switch only if it and you are dry. Otherwise, or if there is fire, leave and call from outside.',
+    },
+    call: 'Call {{number}}',
+    callLocalNumber: 'Call your local emergency number. From most mobile phones, 112 or 911 reaches it.',
+  },
   location: {
     near: 'Near:',
     none: 'not set',

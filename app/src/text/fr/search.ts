@@ -9,6 +9,25 @@ export const search: Translation<typeof english> = {
     clear: 'Effacer la recherche',
   },
   trade: 'Métier',
+  safety: {
+    gas: {
+      title: 'En cas d’odeur ou de fuite de gaz',
+      advice:
+        'Ne touchez à aucun interrupteur et n’allumez aucune flamme. Sortez tout de suite, et appelez de l’extérieur.',
+    },
+    carbon_monoxide: {
+      title: 'Si vous soupçonnez du monoxyde de carbone',
+      advice: 'Faites sortir tout le monde à l’air libre, et appelez de l’extérieur. Ne rentrez pas.',
+    },
+    electrical: {
+      title: 'En cas d’odeur de brûlé, d’étincelles ou de danger électrique',
+      advice:
+        'Ne coupez le disjoncteur général que s’il est sec, et vous aussi. Sinon, ou en cas de feu, sortez et appelez de l’extérieur.',
+    },
+    call: 'Appeler le {{number}}',
+    callLocalNumber:
+      'Appelez le numéro d’urgence local. Depuis la plupart des mobiles, le 112 ou le 911 permet de le joindre.',
+  },
   location: {
     near: 'Près de :',
     none: 'à choisir',
