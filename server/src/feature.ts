@@ -1,4 +1,5 @@
-import type { Db, Tables, Trx } from './db/schema';
+import type { EraseStep } from './db/erase-rows';
+import type { Db, Tables } from './db/schema';
 import type { Route } from './http/route';
 import type { MinuteStep } from './jobs/minute-job';
 import type { Task } from './jobs/queue';
@@ -9,12 +10,23 @@ export interface Feature {
   everyMinute?: MinuteStep[];
   tasks?: Task<never>[];
   /** How export and deletion treat each of the feature's tables. A test fails for a table that no feature lists. */
-  personalData?: Partial<Record<keyof Tables, PersonalData | 'none'>>;
+  personalData?: { [Table in keyof Tables]?: PersonalData<keyof Tables[Table] & string> | 'none' };
 }
 
-export interface PersonalData {
-  /** The person's rows as JSON, with no secret and no more of other people than the app shows them. */
-  export(db: Db, userId: string, now: Date): Promise<unknown>;
-  /** Removes or empties whatever tells of the person. It may run in any order with the others. */
-  erase(trx: Trx, userId: string): Promise<unknown>;
-}
+/**
+ * The usual table names the columns that hold its owner's id, and those to export. The purge deletes these rows.
+ * Any other table says how it is exported, and gives the steps that erase it. Those run in order, but tables do not.
+ */
+export type PersonalData<Column extends string = string> =
+  | ({ ownedBy: Column[]; export: Column[] } & PagedBy<Column>)
+  | { ownedBy: Column[]; export: Exporter }
+  | { export: Exporter; erase: EraseStep[] };
+
+/** The unique column in whose order the rows are exported: `seq`, unless another is named. */
+type PagedBy<Column> = 'seq' extends Column ? { key?: Column } : { key: Column };
+
+/**
+ * Gives the person's data as JSON, with no secret and no more of other people than the app shows them.
+ * A list with no small limit on its length comes from `db/in-pages.ts`, alone or as a field of the answer.
+ */
+export type Exporter = (db: Db, userId: string, now: Date) => Promise<unknown> | AsyncIterable<unknown>;

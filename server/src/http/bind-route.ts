@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { Endpoint } from '@tradesman/contract/api/endpoint';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
@@ -44,6 +45,7 @@ export function bindRoute(http: FastifyInstance, context: Context, { endpoint, h
         const result = await handle(call as never);
         if (reply.sent) return reply;
         if (endpoint.produces) return reply.type(endpoint.produces).send(result);
+        if (result instanceof Readable) return reply.type('application/json; charset=utf-8').send(result);
         answer ??= endpoint.response && z.compile(endpoint.response);
         // Parsing drops every field that the schema does not list.
         return reply.send(answer?.parse(result));

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { Answer, Endpoint, Received } from '@tradesman/contract/api/endpoint';
 import type { Language } from '@tradesman/contract/text/language';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -15,7 +16,9 @@ export type Call<E extends Endpoint> = Context &
     reply: FastifyReply;
   };
 
-type Result<E extends Endpoint> = E extends { produces: string } ? string | Buffer | void : Answer<E>;
+/** A stream is sent as it comes, unchecked. */
+type Result<E extends Endpoint> =
+  Readable | (E extends { produces: string } ? string | Buffer | void : Answer<E>);
 
 export interface Route {
   endpoint: Endpoint;

@@ -28,10 +28,7 @@ export const account: Feature = {
     }),
   ],
   personalData: {
-    users: { export: readUser, erase: emptyUser },
-    savedAddresses: {
-      export: listAddresses,
-      erase: (trx, userId) => trx.deleteFrom('savedAddresses').where('userId', '=', userId).execute(),
-    },
+    users: { export: readUser, erase: [emptyUser] },
+    savedAddresses: { ownedBy: ['userId'], export: listAddresses },
   },
 };

@@ -6,10 +6,9 @@ import { changeEmail } from './change-email';
 import { changePassword } from './change-password';
 import { uncommonPassword } from './common-passwords';
 import { confirmReset } from './confirm-reset';
-import { endIdleSessions, endSessions } from './end-sessions';
+import { endIdleSessions } from './end-sessions';
 import { mailResetCode } from './mail-reset-code';
 import { requestReset } from './request-reset';
-import { dropResetCode } from './reset-codes';
 import { signIn } from './sign-in';
 import { signUp } from './sign-up';
 
@@ -28,15 +27,7 @@ export const auth: Feature = {
   everyMinute: [endIdleSessions],
   tasks: [mailResetCode],
   personalData: {
-    sessions: {
-      export: (db, userId) =>
-        db.selectFrom('sessions').select(['createdAt', 'lastUsedAt']).where('userId', '=', userId).execute(),
-      erase: endSessions,
-    },
-    resetCodes: {
-      export: (db, userId) =>
-        db.selectFrom('resetCodes').select('expiresAt').where('userId', '=', userId).execute(),
-      erase: dropResetCode,
-    },
+    sessions: { ownedBy: ['userId'], key: 'id', export: ['createdAt', 'lastUsedAt'] },
+    resetCodes: { ownedBy: ['userId'], key: 'userId', export: ['expiresAt'] },
   },
 };

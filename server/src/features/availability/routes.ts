@@ -21,14 +21,14 @@ export const availability: Feature = {
   everyMinute: [forgetOldBusyTimes],
   personalData: {
     availability: {
+      ownedBy: ['tradespersonId'],
       export: (db, userId) =>
         db.selectFrom('availability').selectAll().where('tradespersonId', '=', userId).execute(),
-      erase: (trx, userId) => trx.deleteFrom('availability').where('tradespersonId', '=', userId).execute(),
     },
     busyTimes: {
+      ownedBy: ['tradespersonId'],
       export: (db, userId) =>
         db.selectFrom('busyTimes').selectAll().where('tradespersonId', '=', userId).execute(),
-      erase: (trx, userId) => trx.deleteFrom('busyTimes').where('tradespersonId', '=', userId).execute(),
     },
   },
 };

@@ -1,4 +1,6 @@
 import { blocksApi } from '@tradesman/contract/api/blocks';
+import { deleteRows } from '../../db/erase-rows';
+import { rowsInPages } from '../../db/in-pages';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
 import { blockUser } from './block-user';
@@ -23,17 +25,10 @@ export const blocks: Feature = {
   personalData: {
     blocks: {
       export: (db, userId) =>
-        db
-          .selectFrom('blocks')
-          .select(['blockedId', 'createdAt'])
-          .where('blockerId', '=', userId)
-          .orderBy('seq')
-          .execute(),
-      erase: (trx, userId) =>
-        trx
-          .deleteFrom('blocks')
-          .where((where) => where.or({ blockerId: userId, blockedId: userId }))
-          .execute(),
+        rowsInPages([
+          db.selectFrom('blocks').select(['blockedId', 'createdAt']).where('blockerId', '=', userId),
+        ]),
+      erase: [deleteRows('blocks', ['blockerId', 'blockedId'])],
     },
   },
 };

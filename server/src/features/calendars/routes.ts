@@ -11,5 +11,5 @@ export const calendars: Feature = {
     route(calendarsApi.removeFeed, ({ db, caller }) => removeFeed(db, caller.id)),
     route(calendarsApi.feed, serveFeed),
   ],
-  personalData: { calendarFeeds: { export: readFeedState, erase: removeFeed } },
+  personalData: { calendarFeeds: { ownedBy: ['userId'], export: readFeedState } },
 };

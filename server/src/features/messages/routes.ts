@@ -12,20 +12,10 @@ export const messages: Feature = {
     route(messagesApi.markRead, markMessagesRead),
   ],
   personalData: {
+    // Both sides go: the replies name the person and repeat their address.
     messages: {
-      export: (db, userId) =>
-        db
-          .selectFrom('messages')
-          .select(['id', 'bookingId', 'senderId', 'text', 'createdAt'])
-          .where((where) => where.or({ senderId: userId, recipientId: userId }))
-          .orderBy('seq')
-          .execute(),
-      // Both sides go: the replies name the person and repeat their address.
-      erase: (trx, userId) =>
-        trx
-          .deleteFrom('messages')
-          .where((where) => where.or({ senderId: userId, recipientId: userId }))
-          .execute(),
+      ownedBy: ['senderId', 'recipientId'],
+      export: ['id', 'bookingId', 'senderId', 'text', 'createdAt'],
     },
   },
 };

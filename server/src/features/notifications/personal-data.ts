@@ -1,40 +1,46 @@
 import { sql } from 'kysely';
+import { deleteRows, emptyRows } from '../../db/erase-rows';
+import { rowsInPages } from '../../db/in-pages';
 import type { Feature } from '../../feature';
 
 export const personalData: Feature['personalData'] = {
   notifications: {
     export: (db, userId) =>
-      db
-        .selectFrom('notifications')
-        .select(['id', 'bookingId', 'kind', 'title', 'body', 'read', 'createdAt'])
-        .where('userId', '=', userId)
-        .orderBy('seq')
-        .execute(),
-    async erase(trx, userId) {
-      await sql`
-        with erased as (delete from notifications where user_id = ${userId} returning id)
-        delete from alerts where notification_id in (select id from erased)`.execute(trx);
+      rowsInPages([
+        db
+          .selectFrom('notifications')
+          .select(['id', 'bookingId', 'kind', 'title', 'body', 'read', 'createdAt'])
+          .where('userId', '=', userId),
+      ]),
+    erase: [
+      deleteRows(
+        'alerts',
+        (userId) => sql`notification_id in (select id from notifications where user_id = ${userId})`,
+      ),
+      deleteRows('notifications', ['userId']),
       // What the other parties were told names the person, and may quote them.
-      await sql`
-        update notifications set body = plain_body
-        where body <> plain_body and booking_id = any(array(
-          select id from bookings where customer_id = ${userId} or tradesperson_id = ${userId}))`.execute(
-        trx,
-      );
-    },
+      emptyRows(
+        'notifications',
+        (userId) => sql`booking_id = any(array(
+          select id from bookings where customer_id = ${userId} or tradesperson_id = ${userId}))`,
+        { body: sql.ref('plainBody') },
+      ),
+    ],
   },
   pushTokens: {
     export: (db, userId) =>
-      db
-        .selectFrom('pushTokens')
-        .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
-        .select('sessions.createdAt as signedInAt')
-        .where('sessions.userId', '=', userId)
-        .execute(),
-    erase: (trx, userId) =>
-      sql`delete from push_tokens where session_id in (select id from sessions where user_id = ${userId})`.execute(
-        trx,
+      rowsInPages(
+        [
+          db
+            .selectFrom('pushTokens')
+            .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
+            .select('sessions.createdAt as signedInAt')
+            .where('sessions.userId', '=', userId),
+        ],
+        { key: 'sessionId' },
       ),
+    // They go with their sessions.
+    erase: [],
   },
   // Ids alone, which go with their session or notification.
   channels: 'none',

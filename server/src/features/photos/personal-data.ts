@@ -1,16 +1,17 @@
-import type { PersonalData } from '../../feature';
+import { deleteRows } from '../../db/erase-rows';
+import { rowsInPages } from '../../db/in-pages';
+import type { Feature } from '../../feature';
 import { photoUrl } from './photo-url';
 
-export const personalPhotos: PersonalData = {
-  async export(db, userId) {
-    const photos = await db
-      .selectFrom('photos')
-      .select(['id', 'use', 'createdAt'])
-      .where('ownerId', '=', userId)
-      .orderBy('seq')
-      .execute();
-    return photos.map(({ id, ...photo }) => ({ url: photoUrl(id), ...photo }));
-  },
+// PostgreSQL keeps a photo in hundreds of pieces, and deletes each.
+const PHOTOS_PER_BATCH = 20;
 
-  erase: (trx, userId) => trx.deleteFrom('photos').where('ownerId', '=', userId).execute(),
+export const personalData: Feature['personalData'] = {
+  photos: {
+    export(db, userId) {
+      const photos = db.selectFrom('photos').select(['id', 'use', 'createdAt']).where('ownerId', '=', userId);
+      return rowsInPages([photos], { show: ({ id, ...photo }) => ({ url: photoUrl(id), ...photo }) });
+    },
+    erase: [deleteRows('photos', ['ownerId'], PHOTOS_PER_BATCH)],
+  },
 };

@@ -2,7 +2,7 @@ import { photosApi } from '@tradesman/contract/api/photos';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
 import { addPastWork, readPastWork, removePastWork } from './past-work';
-import { personalPhotos } from './personal-data';
+import { personalData } from './personal-data';
 import { removeUnattachedPhotos } from './remove-unattached';
 import { servePhoto } from './serve-photo';
 import { setProfilePhoto } from './set-profile-photo';
@@ -18,5 +18,5 @@ export const photos: Feature = {
     route(photosApi.removePastWork, removePastWork),
   ],
   everyMinute: [removeUnattachedPhotos],
-  personalData: { photos: personalPhotos },
+  personalData,
 };

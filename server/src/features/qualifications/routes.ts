@@ -21,9 +21,6 @@ export const qualifications: Feature = {
   ],
   everyMinute: [announceLapses],
   personalData: {
-    qualifications: {
-      export: listOwnQualifications,
-      erase: (trx, userId) => trx.deleteFrom('qualifications').where('tradespersonId', '=', userId).execute(),
-    },
+    qualifications: { ownedBy: ['tradespersonId'], export: listOwnQualifications },
   },
 };

@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import { deleteRows, emptyRows } from '../../db/erase-rows';
+import { inPages, rowsInPages } from '../../db/in-pages';
 import type { Feature } from '../../feature';
 import { REVIEWS_ON_SHOW } from './read-reviews';
 import { showReview, type StoredReview } from './show-review';
@@ -6,35 +8,31 @@ import { showReview, type StoredReview } from './show-review';
 export const personalData: Feature['personalData'] = {
   reviews: {
     async export(db, userId) {
-      const written = await db
+      const written = db
         .selectFrom('reviews')
-        .select([
-          'id',
-          'bookingId',
-          'tradespersonId',
-          'serviceName',
-          'stars',
-          'comment',
-          'hidden',
-          'createdAt',
-        ])
-        .where('customerId', '=', userId)
-        .orderBy('seq')
-        .execute();
-      const received =
-        await sql<StoredReview>`${REVIEWS_ON_SHOW} and tradesperson_id = ${userId} order by seq`.execute(db);
-      return { written, received: received.rows.map((review) => showReview(review, 'en')) };
+        .select(['id', 'bookingId', 'tradespersonId', 'serviceName', 'stars', 'comment'])
+        .select(['hidden', 'createdAt'])
+        .where('customerId', '=', userId);
+      const received = inPages<StoredReview & { seq: number }>(
+        async (limit, after) => {
+          const { rows } = await sql<StoredReview & { seq: number }>`
+            ${REVIEWS_ON_SHOW} and tradesperson_id = ${userId} and seq > ${after?.seq ?? 0}
+            order by seq limit ${limit}`.execute(db);
+          return rows;
+        },
+        (review) => showReview(review, 'en'),
+      );
+      return { written: rowsInPages([written]), received };
     },
-
-    async erase(trx, userId) {
-      await trx.deleteFrom('reviews').where('tradespersonId', '=', userId).execute();
+    erase: [
+      deleteRows('reviews', ['tradespersonId']),
       // A customer's reviews stay, but a reply often greets them by name.
-      await trx.updateTable('reviews').set({ reply: null }).where('customerId', '=', userId).execute();
-    },
+      emptyRows('reviews', ['customerId'], { reply: null }),
+    ],
   },
   starCounts: {
+    ownedBy: ['tradespersonId'],
     export: (db, userId) =>
       db.selectFrom('starCounts').select('counts').where('tradespersonId', '=', userId).executeTakeFirst(),
-    erase: (trx, userId) => trx.deleteFrom('starCounts').where('tradespersonId', '=', userId).execute(),
   },
 };

@@ -16,15 +16,11 @@ export const search: Feature = {
   ],
   everyMinute: [refreshDueListings],
   personalData: {
+    // The rest of a listing is worked out from the profile, services and diary, which are exported themselves.
     listings: {
-      // The rest of a listing is worked out from the profile, services and diary, which are exported themselves.
-      export: (db, userId) =>
-        db
-          .selectFrom('listings')
-          .select(['lat', 'lon', 'trades', 'words'])
-          .where('tradespersonId', '=', userId)
-          .execute(),
-      erase: (trx, userId) => trx.deleteFrom('listings').where('tradespersonId', '=', userId).execute(),
+      ownedBy: ['tradespersonId'],
+      key: 'tradespersonId',
+      export: ['lat', 'lon', 'trades', 'words'],
     },
     newlyBooked: 'none',
   },

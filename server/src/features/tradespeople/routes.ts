@@ -23,12 +23,9 @@ export const tradespeople: Feature = {
   ],
   personalData: {
     profiles: {
+      ownedBy: ['userId'],
       export: (db, userId) => db.selectFrom('profiles').selectAll().where('userId', '=', userId).execute(),
-      erase: (trx, userId) => trx.deleteFrom('profiles').where('userId', '=', userId).execute(),
     },
-    services: {
-      export: listServices,
-      erase: (trx, userId) => trx.deleteFrom('services').where('tradespersonId', '=', userId).execute(),
-    },
+    services: { ownedBy: ['tradespersonId'], export: listServices },
   },
 };
