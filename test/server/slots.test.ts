@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { newBooking, newCustomer, newTradesperson, PARIS, type Person } from '../support/people';
+import { newBooking, newCustomer, newTradesperson, PARIS, signUp, type Person } from '../support/people';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -95,6 +95,52 @@ describe('the list of slots', () => {
     expect(await timesOnMonday(paused)).toEqual([]);
     expect(await timesOnMonday(blocker)).toEqual([]);
     expect(await timesOnMonday(blocker, '', await newCustomer(server))).toHaveLength(8);
+  });
+
+  test('stops after the first few when asked to', async () => {
+    expect(await timesOnMonday(await newTradesperson(server), '&first=2')).toEqual(['09:00', '10:00']);
+  });
+
+  describe('says why it is empty', () => {
+    const whyNone = async (plumber, more = '') => {
+      const answer = await customer.get(
+        `/tradespeople/${plumber.id}/slots?${MONDAY}&serviceId=${plumber.serviceId}${more}`,
+      );
+      expect(answer.slots.length === 0).toBe('whyNone' in answer);
+      return answer.whyNone;
+    };
+    const north = (degrees: number) => `&lat=${PARIS.lat + degrees}&lon=${PARIS.lon}`;
+
+    test.each([
+      ['not_bookable', { profile: { active: false }, availability: { rules: [] } }],
+      ['no_hours', { availability: { rules: [] } }],
+      ['service_too_long', { service: { durationMinutes: 181 }, availability: { rules: MONDAY_MORNING } }],
+      [undefined, { service: { durationMinutes: 180 }, availability: { rules: MONDAY_MORNING } }],
+      ['no_free_time', { availability: { blockedDates: ['2027-01-11'] } }],
+    ])('%s', async (reason, setup) => {
+      expect(await whyNone(await newTradesperson(server, setup))).toBe(reason);
+    });
+
+    test('before any hours have been saved', async () => {
+      const profile = await (await newTradesperson(server)).get('/me/profile');
+      const beginner = await signUp(server, 'tradesperson', 'Canal Repairs');
+      await beginner.put('/me/profile', profile);
+      const service = await beginner.post('/me/services', { name: 'Fix a leak', currency: 'EUR' });
+      expect(await whyNone({ ...beginner, serviceId: service.id })).toBe('no_hours');
+    });
+
+    test('blaming the address only when another address would have a slot', async () => {
+      const plumber = await newTradesperson(server, {
+        availability: { travelKmh: 20, rules: MONDAY_MORNING },
+      });
+      await newBooking(customer, plumber, { status: 'confirmed' });
+      expect(await whyNone(plumber, north(0))).toBeUndefined();
+      expect(await whyNone(plumber, north(0.1))).toBe('too_far_between_jobs');
+      expect(await whyNone(plumber, north(0.3))).toBe('outside_area');
+
+      await plumber.post('/me/busy', { start: '2027-01-11T00:00Z', end: '2027-01-12T00:00Z' });
+      expect(await whyNone(plumber, north(0.1))).toBe('no_free_time');
+    });
   });
 
   test('refuses a question that makes no sense', async () => {

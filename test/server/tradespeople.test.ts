@@ -46,6 +46,7 @@ describe('setting up', () => {
       ratingCount: 0,
       slotMinutes: 90,
       services: [SERVICE],
+      hours: HOURS.rules,
       bookable: true,
     });
     const { slots } = await mason.get(`/tradespeople/${mason.id}/slots?from=2027-01-11&to=2027-01-11`);

@@ -58,6 +58,7 @@ const slotsQuery = z
     serviceId: id.optional(),
     lat: queryNumber(latitude).optional(),
     lon: queryNumber(longitude).optional(),
+    first: queryNumber(z.int().min(1).max(100)).optional().describe('Stops after this many slots.'),
   })
   .refine(
     ({ from, to }) => !(Date.parse(to) < Date.parse(from)),
@@ -86,11 +87,22 @@ const slot = z.object({
 });
 export type Slot = z.infer<typeof slot>;
 
+const whyNone = z.enum([
+  'not_bookable',
+  'outside_area',
+  'no_hours',
+  'service_too_long',
+  'too_far_between_jobs',
+  'no_free_time',
+]);
+export type WhyNoSlots = z.infer<typeof whyNone>;
+
 const freeSlots = z.object({
   timezone: z.string(),
   today: dateOut.describe('In the tradesperson’s zone.'),
   lastBookableDate: dateOut,
   slots: z.array(slot),
+  whyNone: whyNone.optional().describe('Given only when there is no slot.'),
 });
 export type FreeSlots = z.infer<typeof freeSlots>;
 

@@ -77,6 +77,9 @@ const tradesperson = publicProfile.extend({
   displayName: z.string(),
   photoUrl: z.string().nullable(),
   services: z.array(service),
+  hours: z
+    .array(z.object({ weekday: z.number(), startTime: z.string(), endTime: z.string() }))
+    .describe('Their usual week, in their zone. Weekday 0 is Sunday.'),
   qualifications: z.array(shownQualification),
   reliability,
   bookable: z.boolean().describe('False while they are hidden from the caller’s search.'),

@@ -23,6 +23,7 @@ export async function readTradesperson({
       ${isBookableBy(params.id, caller.id)} as bookable,
       ${shownQualifications(params.id, now)} as qualifications,
       ${reliabilityOf(params.id, now)} as reliability,
+      coalesce((select rules from availability where tradesperson_id = user_id), '[]') as hours,
       to_json(array(
         select json_build_object(
           'id', id, 'tradespersonId', tradesperson_id, 'name', name,
