@@ -30,6 +30,9 @@ describe('PATCH /me', () => {
       ['(202) 555-0143', 'US', '+12025550143'],
       ['+44 7700 900123', undefined, '+447700900123'],
       ['+33 6 39 98 12 34', '419', '+33639981234'],
+      ['020 7946\ufe0d 0123', 'GB', '+442079460123'],
+      ['\u202a+33\u202f6\u00a039\u201198\u200b12 34\u202c', 'GB', '+33639981234'],
+      ['tel:+1-202-555-0143', 'GB', '+12025550143'],
       [null, undefined, null],
     ]) {
       expect((await customer.patch('/me', { phone, region })).phone, `${phone} in ${region}`).toBe(stored);
@@ -59,7 +62,7 @@ describe('saved addresses', () => {
     const [owner, stranger] = await Promise.all([newCustomer(server), newCustomer(server)]);
     const details = { flat: '3B', accessNotes: 'Door code 4721, then left.' };
     const saved = await owner.post('/me/addresses', { ...HOME, ...details });
-    expect(saved).toEqual({ id: saved.id, ...HOME, ...details, isDefault: true });
+    expect(saved).toEqual({ id: saved.id, ...HOME, ...details, exactPosition: false, isDefault: true });
 
     expect((await stranger.send('PUT', `/me/addresses/${saved.id}`, HOME)).status).toBe(404);
     expect((await stranger.send('DELETE', `/me/addresses/${saved.id}`)).status).toBe(404);

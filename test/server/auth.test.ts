@@ -30,6 +30,22 @@ describe('signing up', () => {
     });
   });
 
+  test('a pasted address is read as the bare one', async () => {
+    const { body } = await signUp({ email: 'Ann <Pasted@example.com>' });
+    expect(body.user.email).toBe('pasted@example.com');
+    for (const pasted of [
+      '\u200bpasted@example.com',
+      '\u202apasted@example.com\u202c\n',
+      'mailto:pasted@example.com',
+      'MAILTO:pasted@example.com?subject=Hello',
+      '"Smith, Ann" <mailto:pasted@example.com> ',
+    ]) {
+      expect((await signIn(pasted)).body.user?.id, pasted).toBe(body.user.id);
+    }
+    for (const two of ['Ann <a@example.com>, Bo <b@example.com>', 'a@example.com\r\nBcc: <b@example.com>'])
+      expect((await signUp({ email: two })).body.error.fields).toHaveProperty('email');
+  });
+
   test('unusual addresses are accepted, and a plus address is its own account', async () => {
     const emails = [
       "o'hare@example.com",

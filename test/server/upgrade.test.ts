@@ -2,10 +2,10 @@ import { dropDatabase } from '@tradesman/dev/postgres';
 import { withPatientDatabase } from '@tradesman/server/db/database';
 import { migrate } from '@tradesman/server/db/migrate';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { readRelease, restoreRelease } from '../releases/open-release';
 import { client } from '../support/client';
-import { tableNames } from '../support/dump';
+import { findInDatabase, tableNames } from '../support/dump';
 import { inboxOf, PASSWORD } from '../support/people';
 import { startTestServer, type TestServer } from '../support/test-server';
 
@@ -107,6 +107,33 @@ describe('database 1, filled by commit 74f0b73', () => {
     await server.travelTo('2027-01-17T09:00Z');
     expect(await inboxOf(customer)).toContainEqual(
       expect.objectContaining({ kind: 'reminder_24h', bookingId: ids.oddPrice }),
+    );
+  });
+});
+
+test('names that database 1 let in become one visible line, and real ones stay', async () => {
+  const { sql: dump, people } = readRelease(1);
+  const names = [
+    [people.customer.id, 'Camille\r\n\u202eDurand', 'Camille Durand'],
+    [people.plumber.id, '\u200b\u200d', 'Tradesperson'],
+    [people.mason.id, 'علی\u200cرضا 👩\u200d🔧', 'علی\u200cرضا 👩\u200d🔧'],
+  ];
+  const databaseUrl = await restoreRelease({
+    sql: `${dump}; set search_path = public;
+      ${names.map(([id, name]) => `update users set display_name = '${name}' where id = '${id}';`).join('')}
+      update profiles set skills = '{\u202eGas,\u202e}';
+      update services set name = '\u202e' || name;
+      update qualifications set title = '\u202e', issuer = '\u202e' || issuer;
+      update bookings set service_name = '\u202e' || service_name, flat = '\u202e' || flat;
+      update notifications set body = '\u202e' || body;`,
+  });
+  onTestFinished(() => dropDatabase(databaseUrl));
+  await migrate(databaseUrl);
+
+  await withPatientDatabase(databaseUrl, async (db) => {
+    expect(await findInDatabase(db, ['\u202e'])).toEqual([]);
+    expect(await db.selectFrom('users').select(['id', 'displayName']).execute()).toEqual(
+      expect.arrayContaining(names.map(([id, , displayName]) => ({ id, displayName }))),
     );
   });
 });

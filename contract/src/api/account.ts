@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { ROLES } from '../rules/roles';
 import { LANGUAGES } from '../text/language';
 import type { Endpoints } from './endpoint';
-import { instantOut, line } from './fields';
+import { instantOut, line, name, typedPhone } from './fields';
 
 export const MAX_NAME_LENGTH = 80;
 
@@ -30,8 +30,8 @@ export const accountApi = {
     access: 'signed_in',
     openToSuspended: true,
     body: z.object({
-      displayName: line(1, MAX_NAME_LENGTH).optional(),
-      phone: line(0, 40).nullish().describe('As people type it. Empty or null removes it.'),
+      displayName: name(1, MAX_NAME_LENGTH).optional(),
+      phone: typedPhone.nullish().describe('As people type it. Empty or null removes it.'),
       region: line(0, 3)
         .toUpperCase()
         .nullish()

@@ -3,11 +3,10 @@ import { ROLES } from '../rules/roles';
 import { fault } from '../text/field-faults';
 import { MAX_NAME_LENGTH, user } from './account';
 import type { Endpoints } from './endpoint';
-import { line } from './fields';
+import { emailAddress as email, name } from './fields';
 
 export const RESET_CODE_MINUTES = 10;
 
-const email = z.string().trim().toLowerCase().max(254).check(z.email());
 const newPassword = z.string().min(8).max(128).describe('A common password is refused.');
 const currentPassword = z.string().min(1).max(128);
 
@@ -34,7 +33,7 @@ export const authApi = {
       email,
       password: newPassword,
       role: z.enum(ROLES),
-      displayName: line(0, MAX_NAME_LENGTH)
+      displayName: name(0, MAX_NAME_LENGTH)
         .nullish()
         .describe('Without one, the account is named after its role.'),
     }),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { Position } from '../rules/distance';
 import { fault, tooSmall } from '../text/field-faults';
+import { hasControls, toOneLine, withoutInvisibles } from '../text/one-line';
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const LONE_SURROGATE = /[\ud800-\udfff]/u;
@@ -13,9 +14,25 @@ const storableText = z.string().refine(
   }),
 );
 
-/** A name or other short text, without the spaces around it. Lengths count code points. */
+/** Short text, tidied into one visible line. Lengths count code points. */
 export function line(min: number, max: number): z.ZodString {
-  return storableText.trim().min(min).max(max);
+  return storableText.overwrite(toOneLine).min(min).max(max);
+}
+
+/** A line that someone or something is known by. It is refused where tidying could change how it reads. */
+export function name(min: number, max: number): z.ZodString {
+  return storableText
+    .trim()
+    .refine(
+      (value) => value === '' || (!hasControls(value) && toOneLine(value) !== ''),
+      fault({
+        en: 'This holds a line break or a hidden character. Clear it and type it again.',
+        fr: 'Ce texte contient un saut de ligne ou un caractère invisible. Effacez-le et saisissez-le de nouveau.',
+      }),
+    )
+    .overwrite(toOneLine)
+    .min(min)
+    .max(max);
 }
 
 /** Free text, kept exactly as typed. Spaces around it do not count towards `min`. */
@@ -26,6 +43,23 @@ export function paragraph(min: number, max: number): z.ZodString {
     .refine((value) => trimmed.safeParse(value).success, fault(tooSmall('string', min)))
     .meta({ minLength: min });
 }
+
+/** As people type or paste it. The server reads the number out of it. */
+export const typedPhone = storableText.overwrite(withoutInvisibles).trim().max(40);
+
+/** Also as it is copied from a link or a mail's header: `mailto:a@example.com` or `Ann <a@example.com>`. */
+export const emailAddress = z
+  .string()
+  .overwrite((pasted) =>
+    withoutInvisibles(pasted)
+      .trim()
+      .replace(/^[^<>\r\n]*<([^<>]*)>$/, '$1')
+      .replace(/^mailto:([^?]*)(\?.*)?$/is, '$1'),
+  )
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .check(z.email());
 
 export const id = z.guid().toLowerCase();
 export const idParam = z.object({ id });
