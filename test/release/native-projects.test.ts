@@ -1,7 +1,7 @@
 import { cp, mkdtemp, readdir, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { APP_FOLDER, expo, ROOT } from './expo';
 
 let folder: string;
@@ -53,23 +53,48 @@ test('an Android release allows no plain HTTP and no backup, and has its links a
   ]);
 });
 
+test('Android draws from edge to edge and reports the keyboard’s size, as the keyboard controller needs', async () => {
+  expect(await read('android/gradle.properties')).toMatch(/^edgeToEdgeEnabled=true$/m);
+  expect(await read(`android/app/${MANIFEST}`)).toContain('android:windowSoftInputMode="adjustResize"');
+});
+
 // Expo writes no iOS project on Windows.
-test.skipIf(process.platform === 'win32')(
-  'iOS explains each permission in English and French, and requires TLS',
-  async () => {
-    const plist = (await read('ios/TradesmanBooking/Info.plist')).replaceAll(/>\s+</g, '><');
+describe.skipIf(process.platform === 'win32')('iOS', () => {
+  let plist: string;
+  beforeAll(async () => {
+    plist = (await read('ios/TradesmanBooking/Info.plist')).replaceAll(/>\s+</g, '><');
+  });
+
+  test('starts from a scene, without which a build from Xcode 27 crashes', async () => {
+    expect(plist).toMatch(/<key>UIApplicationSceneManifest<\/key>.*<string>EXExpoAppSceneDelegate</);
+    const appDelegate = await read('ios/TradesmanBooking/AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
+  test('explains, in English and French, each permission that a library’s code could ask for', async () => {
     const french = await read('ios/TradesmanBooking/Supporting/fr.lproj/InfoPlist.strings');
     for (const texts of [plist, french])
-      expect(texts.match(/(?<=NS)\w+(?=UsageDescription)/g)).toEqual([
+      expect(texts.match(/(?<=NS)\w+(?=UsageDescription)/g)!.sort()).toEqual([
         'Calendars',
+        'CalendarsFullAccess',
+        'CalendarsWriteOnlyAccess',
         'Camera',
+        'LocationAlwaysAndWhenInUse',
         'LocationWhenInUse',
+        'Motion',
         'PhotoLibrary',
+        'Reminders',
+        'RemindersFullAccess',
       ]);
-    expect(plist).not.toMatch(/Allow \$\(PRODUCT_NAME\)|UIBackgroundModes/);
+    expect(plist).not.toContain('Allow $(PRODUCT_NAME)');
+  });
+
+  test('requires TLS, has its links, and does nothing in the background', () => {
+    expect(plist).not.toContain('UIBackgroundModes');
     expect(plist).toContain('<string>tradesman</string>');
     expect(/<key>NSAppTransportSecurity<\/key><dict>(.*?)<\/dict>/.exec(plist)![1]).toBe(
       '<key>NSAllowsArbitraryLoads</key><false/><key>NSAllowsLocalNetworking</key><true/>',
     );
-  },
-);
+  });
+});
