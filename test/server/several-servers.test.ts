@@ -7,7 +7,7 @@ import { createEmptyDatabase } from '../support/empty-database';
 import { call, endpoints, nameOf } from '../support/every-endpoint/endpoints';
 import { setScene } from '../support/every-endpoint/scene';
 import { validRequest } from '../support/every-endpoint/valid-request';
-import { newCustomer } from '../support/people';
+import { newCustomer, PASSWORD } from '../support/people';
 import { startServerProcess, type ServerProcess } from '../support/server-process';
 import { openStream } from '../support/stream';
 import { useServer } from './use-server';
@@ -59,6 +59,24 @@ test.each([
   },
 );
 
+test('invalid sign-ups use none of their network’s allowance', async () => {
+  const signUp = async (changes = {}) => {
+    const body = { email: `${randomUUID()}@example.com`, password: PASSWORD, role: 'customer', ...changes };
+    return (await first.anonymous.send('POST', '/auth/signup', body, { 'x-forwarded-for': '192.0.2.9' }))
+      .status;
+  };
+  await signUp();
+  onTestFinished(() => first.db.deleteFrom('rateLimits').execute());
+  await first.db
+    .updateTable('rateLimits')
+    .set({ hits: authApi.signUp.rateLimit.max - 1 })
+    .execute();
+
+  expect([await signUp({ email: 'ann@' }), await signUp({ password: 'password' })]).toEqual([400, 400]);
+  expect(await signUp({ displayName: 'a'.repeat(70_000) })).toBe(413);
+  expect([await signUp(), await signUp()]).toEqual([201, 429]);
+});
+
 test('every declared rate limit holds across servers', async () => {
   const limited = endpoints.filter(({ rateLimit }) => rateLimit);
   const required = [
@@ -72,14 +90,12 @@ test('every declared rate limit holds across servers', async () => {
 
   const scene = await setScene(first);
   onTestFinished(() => first.db.deleteFrom('rateLimits').execute());
-  // A request counts whether or not it is valid.
-  const callOn = (server, endpoint) =>
-    call(
-      server,
-      endpoint,
-      { params: validRequest(endpoint, scene).params },
-      scene.callersOf(endpoint)[0]?.token,
-    );
+  // An account's request counts even if it is not valid, and then leaves the scene as it is.
+  const callOn = (server, endpoint) => {
+    const valid = validRequest(endpoint, scene);
+    const request = endpoint.access === 'anyone' ? valid : { params: valid.params };
+    return call(server, endpoint, request, scene.callersOf(endpoint)[0]?.token);
+  };
   for (const endpoint of limited) await callOn(first, endpoint);
   await first.db.updateTable('rateLimits').set({ hits: 1e6 }).execute();
   for (const endpoint of limited)

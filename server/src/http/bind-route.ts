@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream';
-import type { Endpoint } from '@tradesman/contract/api/endpoint';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context';
 import { admit, type Caller } from './access';
@@ -18,6 +17,8 @@ declare module 'fastify' {
 
 /** A request's way through the server: access, rate limit, schemas, the handler, and the answer's schema. */
 export function bindRoute(http: FastifyInstance, context: Context, { endpoint, handle }: Route): void {
+  const { db, clock, settings } = context;
+  const limit = settings.limitRequestRates ? endpoint.rateLimit : undefined;
   const status = successStatus(endpoint);
   let answer: z.ZodType | undefined;
 
@@ -28,19 +29,24 @@ export function bindRoute(http: FastifyInstance, context: Context, { endpoint, h
       url: endpoint.path,
       bodyLimit: endpoint.upload?.maxBytes,
       // Before the body is read, so that a stranger cannot make us hold one.
-      onRequest: (request) => guard(context, endpoint, request),
+      async onRequest(request) {
+        if (endpoint.access !== 'anyone')
+          request.caller = await admit(db, endpoint, request.headers.authorization, clock.now(), limit);
+      },
       async handler(request, reply) {
         const language = languageOf(request);
         const received = readRequest(endpoint, request, language);
-        const call = {
-          ...context,
-          ...received,
-          caller: request.caller,
-          now: context.clock.now(),
-          language,
-          request,
-          reply,
-        };
+        const now = clock.now();
+        // Many people share a network's allowance, so a request that the schemas refuse uses none of it.
+        if (limit && !request.caller)
+          await countAgainstLimit(
+            db,
+            `${endpoint.method} ${endpoint.path} ${callerNetwork(request)}`,
+            limit,
+            now,
+          );
+
+        const call = { ...context, ...received, caller: request.caller, now, language, request, reply };
         reply.status(status);
         const result = await handle(call as never);
         if (reply.sent) return reply;
@@ -52,17 +58,4 @@ export function bindRoute(http: FastifyInstance, context: Context, { endpoint, h
       },
     });
   });
-}
-
-async function guard(
-  { db, clock, settings }: Context,
-  endpoint: Endpoint,
-  request: FastifyRequest,
-): Promise<void> {
-  const now = clock.now();
-  const limit = settings.limitRequestRates ? endpoint.rateLimit : undefined;
-  if (endpoint.access !== 'anyone')
-    request.caller = await admit(db, endpoint, request.headers.authorization, now, limit);
-  else if (limit)
-    await countAgainstLimit(db, `${endpoint.method} ${endpoint.path} ${callerNetwork(request)}`, limit, now);
 }

@@ -73,6 +73,7 @@ export async function setScene(server: Stage) {
       slotStart: '2027-01-13T09:00:00Z',
       bookingId: completed.id,
       targetId: message.id,
+      'POST /auth/reset/confirm code': '00000000',
       'PUT /me/push-token token': `ExponentPushToken[${customer.id}]`,
       'PATCH /bookings/:id/status status': 'in_progress',
     },

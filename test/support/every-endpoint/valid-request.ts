@@ -9,6 +9,8 @@ export interface Examples {
   fields: Record<string, unknown>;
 }
 
+const NO_SUCH_ID = '00000000-0000-4000-8000-000000000000';
+
 export const JPEG = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
   .jpeg()
   .toBuffer();
@@ -47,7 +49,7 @@ export function validRequest(endpoint: Endpoint, { ids, fields }: Examples): Raw
 
   const params = [...endpoint.path.matchAll(/([\w-]+)\/:(\w+)/g)].map(([, segment = '', name = '']) => [
     name,
-    example(name) ?? ids[segment] ?? 'missing-from-the-scene',
+    example(name) ?? ids[segment] ?? NO_SUCH_ID,
   ]);
   return {
     params: Object.fromEntries(params),
