@@ -19,6 +19,7 @@ test('acceptance check 12: deletion signs the customer out, and the tradesperson
   await expect(shown(proPage, 'Confirmed')).toBeVisible();
 
   await press(page, 'Delete account');
+  await expect(page.getByText('and so will any job that has already started')).toBeVisible();
   await page.getByRole('switch', { name: 'Also erase the text of my reviews' }).click();
   await press(page, 'Delete my account');
 

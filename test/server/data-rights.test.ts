@@ -1,5 +1,7 @@
 import { DAY } from '@tradesman/contract/rules/durations';
 import { features } from '@tradesman/server/features/all-features';
+import { lockDiaries } from '@tradesman/server/features/availability/diary-lock';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { findInDatabase, tableNames } from '../support/dump';
 import { livedInPair } from '../support/lived-in-pair';
@@ -17,6 +19,14 @@ import { openStream } from '../support/stream';
 import { useServer } from './use-server';
 
 const server = useServer();
+
+async function countLockWaits() {
+  const { rows } = await sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`.execute(
+    server.db,
+  );
+  return rows.length;
+}
 
 test('every table says how it is exported and erased', async () => {
   const declared = features
@@ -84,6 +94,60 @@ test.each([
     expect(items).toMatchObject([{ authorName: 'Former customer', stars: 4, comment }]);
   },
 );
+
+test('a review that is on its way while its author erases their reviews leaves no text', async () => {
+  const [customer, pro] = await newParties(server);
+  const { id: bookingId } = await newBooking(customer, pro, { status: 'completed' });
+
+  const { sending } = await server.db.transaction().execute(async (trx) => {
+    await lockDiaries(trx, [pro.id]);
+    const sending = customer.send('POST', '/reviews', { bookingId, stars: 4, comment: 'Overtaken text' });
+    await expect.poll(countLockWaits).toBe(1);
+    await customer.delete('/me?eraseReviews=true');
+    return { sending };
+  });
+  expect((await sending).status).toBe(401);
+  expect(await findInDatabase(server.db, ['Overtaken text'])).toEqual([]);
+});
+
+test('a deletion waits for a review that is being written, and erases its text', async () => {
+  const [customer, pro] = await newParties(server);
+  const { id: bookingId } = await newBooking(customer, pro, { status: 'completed' });
+
+  const requests = await server.db.transaction().execute(async (trx) => {
+    // The review is in its table by the time that it waits to change the rating.
+    await trx.selectFrom('profiles').select('userId').where('userId', '=', pro.id).forUpdate().execute();
+    const review = customer.post('/reviews', { bookingId, stars: 4, comment: 'Half-written text' });
+    await expect.poll(countLockWaits).toBe(1);
+    const deletion = customer.delete('/me?eraseReviews=true');
+    await expect.poll(countLockWaits).toBe(2);
+    return [review, deletion];
+  });
+  await Promise.all(requests);
+  expect((await pro.get(`/tradespeople/${pro.id}/reviews`)).items).toMatchObject([
+    { stars: 4, comment: null },
+  ]);
+});
+
+test('a reply to a deleted customer goes at once, and cannot be written again', async () => {
+  const [customer, pro] = await newParties(server);
+  const { id: bookingId } = await newBooking(customer, pro, { status: 'completed' });
+  const review = await customer.post('/reviews', { bookingId, stars: 4, comment: 'Tidy work.' });
+  const reply = () => pro.send('PUT', `/reviews/${review.id}/reply`, { text: 'Thank you, Camille Durand' });
+  expect((await reply()).status).toBe(204);
+
+  await customer.delete('/me');
+  expect((await reply()).code).toBe('review_closed');
+  const { items } = await pro.get(`/tradespeople/${pro.id}/reviews`);
+  expect(items).toMatchObject([{ comment: 'Tidy work.', reply: null }]);
+});
+
+test('a deletion cancels a job that has started', async () => {
+  const [customer, pro] = await newParties(server);
+  const { id } = await newBooking(customer, pro, { status: 'in_progress' });
+  await customer.delete('/me');
+  expect((await pro.get(`/bookings/${id}`)).status).toBe('cancelled');
+});
 
 test('an export holds all of one’s own data, no secret, and nothing that the app withholds', async () => {
   const { customer, tradesperson, upcoming } = await livedInPair(server);

@@ -107,9 +107,9 @@ export const account = {
     question: 'Delete your account?',
     effect: {
       customer:
-        'Your upcoming bookings will be cancelled, you will be signed out everywhere, and your reviews will read “Former customer”. Your personal data will be erased within 30 days. This cannot be undone.',
+        'Your upcoming bookings will be cancelled, and so will any job that has already started. You will be signed out everywhere, and your reviews will read “Former customer”. Your personal data will be erased within 30 days. This cannot be undone.',
       tradesperson:
-        'Your upcoming bookings will be cancelled, you will be signed out everywhere, and your profile will leave search. Your personal data will be erased within 30 days. This cannot be undone.',
+        'Your upcoming bookings will be cancelled, and so will any job that has already started. You will be signed out everywhere, and your profile will leave search. Your personal data will be erased within 30 days. This cannot be undone.',
     },
     eraseReviews: 'Also erase the text of my reviews',
     confirm: 'Delete my account',

@@ -111,9 +111,9 @@ export const account: Translation<typeof english> = {
     question: 'Supprimer votre compte ?',
     effect: {
       customer:
-        'Vos réservations à venir seront annulées, tous vos appareils seront déconnectés et vos avis seront signés « Ancien client ». Vos données personnelles seront effacées sous 30 jours. Cette action est définitive.',
+        'Vos réservations à venir seront annulées, ainsi que toute intervention déjà commencée. Tous vos appareils seront déconnectés et vos avis seront signés « Ancien client ». Vos données personnelles seront effacées sous 30 jours. Cette action est définitive.',
       tradesperson:
-        'Vos réservations à venir seront annulées, tous vos appareils seront déconnectés et votre profil disparaîtra des recherches. Vos données personnelles seront effacées sous 30 jours. Cette action est définitive.',
+        'Vos réservations à venir seront annulées, ainsi que toute intervention déjà commencée. Tous vos appareils seront déconnectés et votre profil disparaîtra des recherches. Vos données personnelles seront effacées sous 30 jours. Cette action est définitive.',
     },
     eraseReviews: 'Effacer aussi le texte de mes avis',
     confirm: 'Supprimer mon compte',

@@ -20,7 +20,7 @@ export function deleteAccount({
     await emptyUser(trx, caller.id);
     await dropResetCode(trx, caller.id);
     await endSessions(trx, caller.id);
-    if (query.eraseReviews) await eraseReviewTexts(trx, caller.id);
+    await eraseReviewTexts(trx, caller.id, { commentsToo: query.eraseReviews });
     if (caller.role === 'tradesperson') await refreshListings(trx, [caller.id], now);
   });
 }

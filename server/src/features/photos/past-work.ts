@@ -4,10 +4,10 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import type { Caller } from '../../http/access';
 import { invalidField, notFound } from '../../http/api-error';
+import { lockCaller } from '../../http/lock-caller';
 import type { Call } from '../../http/route';
 import { readableTradesperson } from '../tradespeople/readable-tradesperson';
 import { claimPhotos } from './claim-photos';
-import { lockOwner } from './lock-owner';
 import { photoUrl } from './photo-url';
 
 const FULL: Translated = {
@@ -30,7 +30,7 @@ export function addPastWork({
   now,
 }: Call<typeof photosApi.addPastWork>): Promise<PastWork> {
   return db.transaction().execute(async (trx) => {
-    await lockOwner(trx, caller.id);
+    await lockCaller(trx, caller);
     await claimPhotos(
       trx,
       { ownerId: caller.id, urls: [body.photoUrl], use: 'past_work', field: 'photoUrl' },

@@ -1,9 +1,9 @@
 import type { User } from '@tradesman/contract/api/account';
 import type { photosApi } from '@tradesman/contract/api/photos';
+import { lockCaller } from '../../http/lock-caller';
 import type { Call } from '../../http/route';
 import { readUser } from '../account/read-user';
 import { claimPhotos } from './claim-photos';
-import { lockOwner } from './lock-owner';
 
 export function setProfilePhoto({
   db,
@@ -12,7 +12,7 @@ export function setProfilePhoto({
   now,
 }: Call<typeof photosApi.setProfilePhoto>): Promise<User> {
   return db.transaction().execute(async (trx) => {
-    await lockOwner(trx, caller.id);
+    await lockCaller(trx, caller);
     const urls = body.photoUrl ? [body.photoUrl] : [];
     const [photoId = null] = await claimPhotos(
       trx,

@@ -3,8 +3,8 @@ import { SECOND } from '@tradesman/contract/rules/durations';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../db/schema';
 import { ApiError } from '../../http/api-error';
+import { lockCaller } from '../../http/lock-caller';
 import type { Call } from '../../http/route';
-import { lockOwner } from './lock-owner';
 import { photoUrl } from './photo-url';
 import { reEncode } from './re-encode';
 import { expiryFrom } from './remove-unattached';
@@ -29,7 +29,7 @@ export async function uploadPhoto({
 }: Call<typeof photosApi.upload>): Promise<{ url: string }> {
   const encoded = await reEncode(body);
   const { id } = await db.transaction().execute(async (trx) => {
-    await lockOwner(trx, caller.id);
+    await lockCaller(trx, caller);
     await requireRoom(trx, caller.id, now);
     return trx
       .insertInto('photos')

@@ -1,10 +1,14 @@
 import type { Trx } from '../../db/schema';
 
-/** The stars stay, so no rating changes. The replies go too, since they may quote what was erased. */
-export async function eraseReviewTexts(trx: Trx, customerId: string): Promise<void> {
+/** The replies always go, since they often greet the customer by name. The stars stay, so no rating changes. */
+export async function eraseReviewTexts(
+  trx: Trx,
+  customerId: string,
+  { commentsToo }: { commentsToo: boolean },
+): Promise<void> {
   await trx
     .updateTable('reviews')
-    .set({ comment: null, reply: null })
+    .set({ reply: null, ...(commentsToo && { comment: null }) })
     .where('customerId', '=', customerId)
     .execute();
 }

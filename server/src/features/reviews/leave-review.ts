@@ -3,6 +3,7 @@ import type { reviewsApi } from '@tradesman/contract/api/reviews';
 import { whyNotReviewable } from '@tradesman/contract/rules/reviews';
 import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError } from '../../http/api-error';
+import { lockCaller } from '../../http/lock-caller';
 import type { Call } from '../../http/route';
 import { tellParty } from '../bookings/booking-notice';
 import { changeOwnBooking } from '../bookings/change-own-booking';
@@ -20,6 +21,7 @@ const GONE: Translated = {
 
 export function leaveReview({ db, caller, body, now, language }: Call<Create>): Promise<Answer<Create>> {
   return changeOwnBooking({ db, caller, params: { id: body.bookingId } }, async (trx, booking) => {
+    await lockCaller(trx, caller);
     const refusal = whyNotReviewable(booking, now);
     if (refusal) throw new ApiError(refusal);
     if (booking.tradesperson.deleted) throw new ApiError('review_closed', { message: GONE });

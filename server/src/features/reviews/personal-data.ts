@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { deleteRows, emptyRows } from '../../db/erase-rows';
+import { deleteRows } from '../../db/erase-rows';
 import { inPages, rowsInPages } from '../../db/in-pages';
 import type { Feature } from '../../feature';
 import { REVIEWS_ON_SHOW } from './read-reviews';
@@ -24,11 +24,8 @@ export const personalData: Feature['personalData'] = {
       );
       return { written: rowsInPages([written]), received };
     },
-    erase: [
-      deleteRows('reviews', ['tradespersonId']),
-      // A customer's reviews stay, but a reply often greets them by name.
-      emptyRows('reviews', ['customerId'], { reply: null }),
-    ],
+    // A customer's reviews stay. The replies to them went at the deletion itself.
+    erase: [deleteRows('reviews', ['tradespersonId'])],
   },
   starCounts: {
     ownedBy: ['tradespersonId'],

@@ -1,9 +1,15 @@
 import type { reviewsApi } from '@tradesman/contract/api/reviews';
-import { notFound } from '../../http/api-error';
+import type { Translated } from '@tradesman/contract/text/language';
+import { ApiError, notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { tellParty } from '../bookings/booking-notice';
 import { readOwnBooking } from '../bookings/read-bookings';
 import { REPLIED } from './review-news';
+
+const AUTHOR_GONE: Translated = {
+  en: 'This customer has deleted their account, so their review takes no reply.',
+  fr: 'Ce client a supprimé son compte : il n’est plus possible de répondre à son avis.',
+};
 
 export function replyToReview({
   db,
@@ -20,11 +26,13 @@ export function replyToReview({
       .where('hidden', '=', false)
       .returning(['bookingId', 'firstRepliedAt'])
       .executeTakeFirstOrThrow(notFound);
+    // Read with the review locked: a deletion has either ended by now, or will erase this reply.
+    const booking = await readOwnBooking(trx, bookingId, caller);
+    if (booking.customer.deleted && body.text) throw new ApiError('review_closed', { message: AUTHOR_GONE });
     // The customer is told once, so that rewording is no way to pester them.
     if (firstRepliedAt || body.text === null) return;
 
     await review.set({ firstRepliedAt: now }).execute();
-    const booking = await readOwnBooking(trx, bookingId, caller);
     if (!booking.blocked) await tellParty(trx, booking, 'customer', REPLIED, now);
   });
 }
