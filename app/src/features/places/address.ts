@@ -30,16 +30,16 @@ export function addressOf({ geometry, properties }: PlaceFeature): Address {
 
 /**
  * What a form's flat and access notes become when its address changes. What the user typed in those fields stays.
- * What came with the earlier address goes, so that one door's code is not sent for another.
+ * What came with the earlier address goes, and its notes even if edited, so that its code is not sent for another door.
  */
 export function accessAfterChange(
   fields: Access,
   earlier: Access | null | undefined,
   picked: Access,
 ): Record<keyof Access, string> {
-  const next = (name: keyof Access): string =>
-    picked[name] || (fields[name] === earlier?.[name] ? '' : (fields[name] ?? ''));
-  return { flat: next('flat'), accessNotes: next('accessNotes') };
+  const typedFlat = fields.flat !== earlier?.flat && fields.flat;
+  const typedNotes = !earlier?.accessNotes && fields.accessNotes;
+  return { flat: picked.flat || typedFlat || '', accessNotes: picked.accessNotes || typedNotes || '' };
 }
 
 /** "12 Rue Exemple, 75004 Paris". A typed line may already end with its town or hold its postcode. */
