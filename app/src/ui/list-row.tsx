@@ -8,7 +8,7 @@ import { Text } from './text';
 import { SIZE, space } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
-interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
+interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'disabled'> {
   title: string;
   detail?: string | null;
   icon?: LucideIcon;

@@ -1,8 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
 import { Field, type FieldProps } from '../../ui/field';
 import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { PhotoStrip } from './photo-strip';
 import { Tile } from './tile';
@@ -13,6 +15,8 @@ import { useUploads } from './use-uploads';
 export interface PhotoEditorProps extends Partial<FieldProps> {
   urls: readonly string[];
   max: number;
+  /** For a form in which photos are an extra: until there is one, it is only a button. */
+  compact?: boolean;
   onAdd: (url: string) => unknown;
   onRemove: (url: string) => void;
   /** True while a chosen photo is not yet among `urls`, a failed one included, so that no form is sent without it. */
@@ -22,6 +26,7 @@ export interface PhotoEditorProps extends Partial<FieldProps> {
 export function PhotoEditor({
   urls,
   max,
+  compact,
   onAdd,
   onRemove,
   onBusyChange,
@@ -42,21 +47,31 @@ export function PhotoEditor({
 
   const failure = uploads.find((upload) => upload.error)?.error;
   const error = failure ? t('notSent', { cause: failure }) : (picker.problem ?? field.error);
+  const isButton = compact && room === max;
   return (
-    <Field label={t('photos')} {...field} error={error}>
-      <PhotoStrip urls={urls} onRemove={onRemove}>
-        {uploads.map((upload) => (
-          <UploadTile key={upload.key} upload={upload} onRetry={retry} onDrop={drop} />
-        ))}
-        {room > 0 && (
-          <Tile vacant action={{ label: t('add'), onPress: picker.open }}>
-            <Icon icon={Camera} size="large" color="primary" />
-            <Text variant="smallStrong" color="primary">
-              {t('addShort')}
-            </Text>
-          </Tile>
-        )}
-      </PhotoStrip>
+    <Field label={t('photos')} hideLabel={isButton} {...field} error={error}>
+      {isButton ? (
+        <Row gap={3}>
+          <Button small variant="secondary" icon={Camera} label={t('add')} onPress={picker.open} />
+          <Text variant="small" color="muted">
+            {t('upTo', { max })}
+          </Text>
+        </Row>
+      ) : (
+        <PhotoStrip urls={urls} onRemove={onRemove}>
+          {uploads.map((upload) => (
+            <UploadTile key={upload.key} upload={upload} onRetry={retry} onDrop={drop} />
+          ))}
+          {room > 0 && (
+            <Tile vacant action={{ label: t('add'), onPress: picker.open }}>
+              <Icon icon={Camera} size="large" color="primary" />
+              <Text variant="smallStrong" color="primary">
+                {t('addShort')}
+              </Text>
+            </Tile>
+          )}
+        </PhotoStrip>
+      )}
       {picker.sheet}
     </Field>
   );

@@ -2,6 +2,7 @@ export const photos = {
   photos: 'Photos',
   add: 'Add photo',
   addShort: 'Add photo',
+  upTo: 'Up to {{max}}',
   nth: 'Photo {{number}} of {{total}}',
   removeNth: 'Remove photo {{number}}',
   previous: 'Previous photo',

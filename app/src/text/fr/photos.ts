@@ -5,6 +5,7 @@ export const photos: Translation<typeof english> = {
   photos: 'Photos',
   add: 'Ajouter une photo',
   addShort: 'Ajouter',
+  upTo: '{{max}} au plus',
   nth: 'Photo {{number}} sur {{total}}',
   removeNth: 'Retirer la photo {{number}}',
   previous: 'Photo précédente',
