@@ -145,6 +145,17 @@ test('the rating follows a review that is hidden and shown again', async () => {
   await expectRating(3, [1, 0, 0, 0, 1]);
 });
 
+test('a profile says how many customers its reviews on show come from', async () => {
+  expect(await profile()).toMatchObject({ reviewerCount: 0 });
+  for (const stars of [5, 4]) await review(stars);
+  customer = await newCustomer(server);
+  const { id } = await review(3);
+  expect(await profile()).toMatchObject({ ratingAvg: 4, ratingCount: 3, reviewerCount: 2 });
+
+  await (await newOperator(server)).put(`/operator/reviews/${id}/hidden`, { reason: 'Insults' });
+  expect(await profile()).toMatchObject({ ratingCount: 2, reviewerCount: 1 });
+});
+
 test('a block does not prevent a review', async () => {
   const bookingId = await completedJob();
   await server.db

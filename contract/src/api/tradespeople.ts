@@ -76,6 +76,7 @@ const tradesperson = publicProfile.extend({
   id: z.string(),
   displayName: z.string(),
   photoUrl: z.string().nullable(),
+  reviewerCount: z.number().describe('How many customers the reviews come from.'),
   services: z.array(service),
   hours: z
     .array(z.object({ weekday: z.number(), startTime: z.string(), endTime: z.string() }))

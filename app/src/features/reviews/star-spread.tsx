@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStarSpread } from '../../data/reviews';
+import { useTradesperson } from '../../data/tradespeople';
 import { useFormats } from '../../text/formats';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/row';
@@ -16,6 +17,7 @@ export function StarSpread({ tradespersonId }: { tradespersonId: string }): Reac
   const { t } = useTranslation(['reviews', 'ui']);
   const formats = useFormats();
   const counts = useStarSpread(tradespersonId).data?.counts ?? [];
+  const reviewerCount = useTradesperson(tradespersonId).data?.reviewerCount;
   const bars = counts.map((count, index) => ({ stars: index + 1, count })).reverse();
   const total = counts.reduce((sum, count) => sum + count, 0);
   if (total === 0) return null;
@@ -23,7 +25,7 @@ export function StarSpread({ tradespersonId }: { tradespersonId: string }): Reac
   const average = bars.reduce((sum, { stars, count }) => sum + stars * count, 0) / total;
   const digits = String(Math.max(...counts)).length;
   return (
-    <Card>
+    <Card gap={2}>
       <Row gap={5}>
         <Stack gap={0} align="center">
           <Row gap={1}>
@@ -53,6 +55,11 @@ export function StarSpread({ tradespersonId }: { tradespersonId: string }): Reac
           ))}
         </Stack>
       </Row>
+      {!!reviewerCount && (
+        <Text variant="small" color="muted">
+          {t('fromCustomers', { reviews: t('total', { count: total }), count: reviewerCount })}
+        </Text>
+      )}
     </Card>
   );
 }

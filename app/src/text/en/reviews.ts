@@ -5,6 +5,10 @@ export const reviews = {
   outOfFive: 'out of 5',
   spread_one: '{{stars}}: {{count}} review',
   spread_other: '{{stars}}: {{count}} reviews',
+  total_one: '{{count}} review',
+  total_other: '{{count}} reviews',
+  fromCustomers_one: '{{reviews}} from {{count}} customer',
+  fromCustomers_other: '{{reviews}} from {{count}} customers',
   none: { title: 'No reviews yet', detail: 'Only a customer whose job was completed can leave one.' },
   form: {
     title: 'Your review',

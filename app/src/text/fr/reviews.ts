@@ -8,6 +8,10 @@ export const reviews: Translation<typeof english> = {
   outOfFive: 'sur 5',
   spread_one: '{{stars}} : {{count}} avis',
   spread_other: '{{stars}} : {{count}} avis',
+  total_one: '{{count}} avis',
+  total_other: '{{count}} avis',
+  fromCustomers_one: '{{reviews}} de {{count}} client',
+  fromCustomers_other: '{{reviews}} de {{count}} clients',
   none: {
     title: 'Pas encore d’avis',
     detail: 'Seul un client dont l’intervention est terminée peut en laisser un.',

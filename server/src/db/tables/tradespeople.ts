@@ -18,6 +18,7 @@ export interface TradespersonTables {
     checkedUntil: Date | null;
     ratingSum: Generated<number>;
     ratingCount: Generated<number>;
+    reviewerCount: Generated<number>;
   };
   services: {
     id: Generated<string>;

@@ -11,14 +11,14 @@ export async function recountRatings(trx: Trx, tradespersonIds: string[], now: D
   await sql`
     with counted as (
       select rated.id, shown.* from unnest(${tradespersonIds}::uuid[]) as rated (id), lateral (
-        select count(*) as reviews, coalesce(sum(stars), 0) as stars, array[${sql.join(byStars)}] as counts
+        select count(*) as reviews, count(distinct customer_id) as reviewers,
+          coalesce(sum(stars), 0) as stars, array[${sql.join(byStars)}] as counts
         from reviews where tradesperson_id = rated.id and not hidden) shown
     ), spread as (
       insert into star_counts select id, counts from counted
       on conflict (tradesperson_id) do update set counts = excluded.counts
     )
-    update profiles set rating_sum = stars, rating_count = reviews from counted where user_id = counted.id`.execute(
-    trx,
-  );
+    update profiles set rating_sum = stars, rating_count = reviews, reviewer_count = reviewers
+    from counted where user_id = counted.id`.execute(trx);
   await refreshListings(trx, tradespersonIds, now);
 }

@@ -19,7 +19,7 @@ export async function readTradesperson({
   now,
 }: Call<typeof tradespeopleApi.get>): Promise<Tradesperson> {
   const { rows } = await sql<Found>`
-    select account.id, display_name, photo_id, ${PROFILE_COLUMNS},
+    select account.id, display_name, photo_id, reviewer_count, ${PROFILE_COLUMNS},
       ${isBookableBy(params.id, caller.id)} as bookable,
       ${shownQualifications(params.id, now)} as qualifications,
       ${reliabilityOf(params.id, now)} as reliability,
