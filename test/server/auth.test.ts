@@ -2,7 +2,8 @@ import { createHook } from 'node:async_hooks';
 import { createHash, randomUUID } from 'node:crypto';
 import { DAY } from '@tradesman/contract/rules/durations';
 import { describe, expect, test } from 'vitest';
-import { afterNoon, newCustomer, PASSWORD } from '../support/people';
+import { client } from '../support/client';
+import { afterNoon, inboxOf, newCustomer, PASSWORD } from '../support/people';
 import { signInAgain, statusOfMe } from '../support/sign-in';
 import { openStream } from '../support/stream';
 import { useServer } from './use-server';
@@ -126,6 +127,15 @@ describe('tokens', () => {
     expect([await statusOfMe(phone), await statusOfMe(tablet)]).toEqual([401, 200]);
   });
 
+  test('a token’s hash can end it later, and opens nothing', async () => {
+    const phone = await newCustomer(server);
+    const tablet = await signInAgain(server, phone);
+    const tokenHash = createHash('sha256').update(phone.token).digest('hex');
+    expect((await client(server.url, tokenHash).send('GET', '/me')).status).toBe(401);
+    await server.anonymous.post('/auth/signout/finish', { tokenHash });
+    expect([await statusOfMe(phone), await statusOfMe(tablet)]).toEqual([401, 200]);
+  });
+
   test('a token ends after 90 idle days, and is swept away', async () => {
     const idle = await newCustomer(server);
     const used = await signInAgain(server, idle);
@@ -153,6 +163,15 @@ describe('changing credentials', () => {
     await expect.poll(() => stream.ended).toBe(true);
     expect((await signIn(phone.email)).status).toBe(401);
     expect((await signIn(phone.email, NEW_PASSWORD)).status).toBe(200);
+  });
+
+  test('a new password ends the calendar feed, and tells only someone who had one', async () => {
+    const customer = await newCustomer(server);
+    const { url } = await customer.post('/me/calendar-feed');
+    await customer.put('/me/password', { currentPassword: PASSWORD, password: NEW_PASSWORD });
+    await customer.put('/me/password', { currentPassword: NEW_PASSWORD, password: PASSWORD });
+    expect((await fetch(url)).status).toBe(404);
+    expect(await inboxOf(customer)).toMatchObject([{ title: 'Your calendar feed is off' }]);
   });
 
   test('a corrected address needs the password, and must be free', async () => {

@@ -11,6 +11,7 @@ const OPEN_TO_ANYONE = [
   'GET /settings',
   'POST /auth/signup',
   'POST /auth/signin',
+  'POST /auth/signout/finish',
   'POST /auth/reset',
   'POST /auth/reset/confirm',
   'GET /calendars/:token/bookings.ics',

@@ -12,13 +12,25 @@ const inbox = await startSmtpInbox();
 afterAll(() => inbox.stop());
 const server = useServer({
   mailer: createSmtpMailer(inbox.url, 'Tradesman Booking <hello@example.com>'),
-  settings: { limitRequestRates: true },
+  // The tests play the proxy that names each caller's network.
+  settings: { limitRequestRates: true, trustedProxies: ['127.0.0.1'] },
 });
 const NEW_PASSWORD = 'brass tap in the yard';
 
 const post = (path: string, body: object) => server.anonymous.send('POST', path, body);
 const confirm = (email: string, code: string, password = NEW_PASSWORD) =>
   post('/auth/reset/confirm', { email, code, password });
+const askFrom = (network: string, email: string) =>
+  server.anonymous.send('POST', '/auth/reset', { email }, { 'x-forwarded-for': network });
+const confirmFrom = (network: string, email: string, code: string) =>
+  server.anonymous.send(
+    'POST',
+    '/auth/reset/confirm',
+    { email, code, password: NEW_PASSWORD },
+    { 'x-forwarded-for': network },
+  );
+const times = <T>(count: number, work: (index: number) => Promise<T>) =>
+  Promise.all(Array.from({ length: count }, (_, index) => work(index)));
 const anotherCode = (code: string) => code.slice(0, 7) + (code.endsWith('0') ? '1' : '0');
 
 async function nextMail(email: string) {
@@ -65,7 +77,7 @@ test.each([
 ])('after $wrongTries wrong tries the right code gets $status', async ({ wrongTries, status }) => {
   const { email } = await newCustomer(server);
   const code = await codeFor(email);
-  await Promise.all(Array.from({ length: wrongTries }, () => confirm(email, anotherCode(code))));
+  await times(wrongTries, () => confirm(email, anotherCode(code)));
   expect((await confirm(email, code)).status).toBe(status);
 });
 
@@ -100,6 +112,36 @@ test('an unknown address gets the same answers and no mail', async () => {
 test('nobody can flood an address with reset mail', async () => {
   const flood = Array.from({ length: 11 }, () => post('/auth/reset', { email: 'flooded@example.com' }));
   expect((await Promise.all(flood)).filter(({ status }) => status === 429)).toHaveLength(1);
+});
+
+test('after 50 requests from elsewhere the owner can still ask, and a whole IPv6 site gets three more', async () => {
+  const email = 'besieged@example.com';
+  const flood = await times(55, (index) => askFrom(`2001:db8:0:${index}::1`, email));
+  expect(flood.filter(({ status }) => status === 202)).toHaveLength(53);
+
+  // The account comes only now, to spare hashing 53 codes.
+  await post('/auth/signup', { email, password: PASSWORD, role: 'customer' });
+  expect((await confirm(email, await codeFor(email))).status).toBe(204);
+});
+
+test('strangers’ requests and wrong codes leave the owner’s code whole, and close it to other networks', async () => {
+  const { email } = await newCustomer(server);
+  const code = await codeFor(email);
+  await askFrom('192.0.2.1', email);
+  await nextMail(email);
+  await times(20, (index) => confirmFrom(`192.0.2.${index % 4}`, email, anotherCode(code)));
+  expect((await confirmFrom('192.0.2.9', email, code)).code).toBe('bad_code');
+  expect((await confirm(email, code)).status).toBe(204);
+});
+
+test('a code works on another network, whatever one stranger tries, and using it ends the others', async () => {
+  const { email } = await newCustomer(server);
+  const first = await codeFor(email);
+  await askFrom('192.0.2.1', email);
+  const { code } = await nextMail(email);
+  await times(21, () => confirmFrom('198.51.100.1', email, anotherCode(code)));
+  expect((await confirmFrom('192.0.2.2', email, code)).status).toBe(204);
+  expect((await confirm(email, first)).code).toBe('bad_code');
 });
 
 test('the answer does not wait for the mail server, and the mail follows once that is back', async () => {

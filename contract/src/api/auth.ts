@@ -56,6 +56,16 @@ export const authApi = {
     access: 'signed_in',
     openToSuspended: true,
   },
+  finishSignOut: {
+    method: 'POST',
+    path: '/auth/signout/finish',
+    summary: 'End a token that its device no longer holds',
+    access: 'anyone',
+    rateLimit: { max: 3000, seconds: 3600 },
+    body: z.object({
+      tokenHash: z.hex().length(64).describe('The token’s SHA-256, which is good for nothing else.'),
+    }),
+  },
   requestReset: {
     method: 'POST',
     path: '/auth/reset',

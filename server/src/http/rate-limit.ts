@@ -16,14 +16,42 @@ export async function countAgainstLimit(db: Db, key: string, limit: RateLimit, n
   for (const count of rows) refusePastLimit(count, limit, now);
 }
 
+/** Counts one use if the limit has room for it, and says whether it had. */
+export async function takeUse(db: Db, key: string, limit: RateLimit, now: Date): Promise<boolean> {
+  const hasRoom = sql`counted.hits < ${limit.max} or counted.ends_at <= ${now}`;
+  const { rows } = await countUse(sql`select ${key}::text`, limit, now, hasRoom).execute(db);
+  return rows.length > 0;
+}
+
+export async function giveUseBack(db: Db, key: string): Promise<void> {
+  await db
+    .updateTable('rateLimits')
+    .set((eb) => ({ hits: eb('hits', '-', 1) }))
+    .where('keyHash', '=', hashOf(key))
+    .where('hits', '>', 0)
+    .execute();
+}
+
+export async function forgetCount(db: Db, key: string): Promise<void> {
+  await db.deleteFrom('rateLimits').where('keyHash', '=', hashOf(key)).execute();
+}
+
+const hashOf = (key: string): RawBuilder<Buffer> => sql`sha256(convert_to(${key}, 'UTF8'))`;
+
 /** The statement that counts, for the key that a query selects. It can ride along in another, and save a round trip. */
-export function countUse(keyQuery: RawBuilder<unknown>, limit: RateLimit, now: Date): RawBuilder<Count> {
+export function countUse(
+  keyQuery: RawBuilder<unknown>,
+  limit: RateLimit,
+  now: Date,
+  condition = sql`true`,
+): RawBuilder<Count> {
   return sql`
     insert into rate_limits as counted (key_hash, hits, ends_at)
     select sha256(convert_to(key, 'UTF8')), 1, ${shift(now, limit.seconds * SECOND)} from (${keyQuery}) as used (key)
     on conflict (key_hash) do update set
       hits = case when counted.ends_at > ${now} then counted.hits + 1 else 1 end,
       ends_at = case when counted.ends_at > ${now} then counted.ends_at else excluded.ends_at end
+    where ${condition}
     returning hits, ends_at`;
 }
 

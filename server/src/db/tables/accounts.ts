@@ -20,7 +20,13 @@ export interface AccountTables {
     purgedAt: Date | null;
   };
   sessions: { id: Generated<string>; tokenHash: Buffer; userId: string; createdAt: Date; lastUsedAt: Date };
-  resetCodes: { userId: string; codeHash: string; triesLeft: number; expiresAt: Date };
+  resetCodes: {
+    userId: string;
+    asker: Generated<string>;
+    codeHash: string;
+    triesForOthers: number;
+    expiresAt: Date;
+  };
   savedAddresses: {
     id: Generated<string>;
     seq: Generated<number>;

@@ -4,7 +4,7 @@ import { sqlState } from '../../db/driver';
 import type { Call } from '../../http/route';
 import { readUser } from '../account/read-user';
 import { requireCurrentPassword, wrongCurrentPassword } from './check-password';
-import { dropResetCode } from './reset-codes';
+import { dropResetCodes } from './reset-codes';
 import { emailTaken } from './sign-up';
 
 const UNIQUE_VIOLATION = '23505';
@@ -22,7 +22,7 @@ export async function changeEmail(call: Call<typeof authApi.changeEmail>): Promi
         .returning('id')
         .executeTakeFirstOrThrow(wrongCurrentPassword);
       // A mistyped address may be a stranger's, who must not keep a way in.
-      await dropResetCode(trx, caller.id);
+      await dropResetCodes(trx, caller.id);
       return readUser(trx, caller.id);
     });
   } catch (error) {

@@ -1,12 +1,11 @@
 import type { authApi } from '@tradesman/contract/api/auth';
 import type { Call } from '../../http/route';
 import { requireCurrentPassword, wrongCurrentPassword } from './check-password';
-import { endSessions } from './end-sessions';
-import { dropResetCode } from './reset-codes';
+import { afterNewPassword } from './new-password';
 import { slowHash } from './slow-hash';
 
 export async function changePassword(call: Call<typeof authApi.changePassword>): Promise<void> {
-  const { db, caller, body } = call;
+  const { db, caller, body, now } = call;
   const current = await requireCurrentPassword(call, body.currentPassword);
   const passwordHash = await slowHash(body.password);
 
@@ -17,7 +16,6 @@ export async function changePassword(call: Call<typeof authApi.changePassword>):
       .where((eb) => eb.and(current))
       .returning('id')
       .executeTakeFirstOrThrow(wrongCurrentPassword);
-    await dropResetCode(trx, caller.id);
-    await endSessions(trx, caller.id, caller.sessionId);
+    await afterNewPassword(trx, caller.id, now, caller.sessionId);
   });
 }

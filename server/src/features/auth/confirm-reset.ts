@@ -3,9 +3,9 @@ import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
 import { ApiError } from '../../http/api-error';
 import { callerNetwork } from '../../http/caller-network';
 import type { Call } from '../../http/route';
-import { endSessions } from './end-sessions';
 import { forgiveGuesses } from './guess-throttle';
-import { tryResetCode } from './reset-codes';
+import { afterNewPassword } from './new-password';
+import { askerOf, tryResetCode } from './reset-codes';
 import { slowHash } from './slow-hash';
 
 const badCode = (): ApiError => new ApiError('bad_code', { fields: { code: ERROR_MESSAGES.bad_code } });
@@ -16,7 +16,8 @@ export async function confirmReset({
   body,
   now,
 }: Call<typeof authApi.confirmReset>): Promise<void> {
-  const code = await tryResetCode(db, body.email, body.code, now);
+  const asker = askerOf(request, body.email);
+  const code = await tryResetCode(db, body, asker, now);
   if (!code) throw badCode();
   const passwordHash = await slowHash(body.password);
 
@@ -28,7 +29,7 @@ export async function confirmReset({
       .where((eb) => eb.and(code))
       .returning('userId')
       .executeTakeFirstOrThrow(badCode);
-    await endSessions(trx, code.userId);
+    await afterNewPassword(trx, code.userId, now);
     // People reset a password after failing to remember it, and then want to sign in.
     await forgiveGuesses(trx, { network: callerNetwork(request), email: body.email });
   });

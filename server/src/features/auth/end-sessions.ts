@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../db/schema';
 import { SESSION_IDLE_LIMIT } from '../../http/access';
-import { removeFeed } from '../calendars/own-feed';
 
 /** Signs every device out, or all but one. Their streams and push tokens go with them. */
 export async function endSessions(
@@ -16,8 +15,6 @@ export async function endSessions(
     .where('userId', '=', userId)
     .where('id', 'is distinct from', keptSessionId)
     .execute();
-  // Whoever held one of those devices could have made themselves a link.
-  await removeFeed(db, userId);
 }
 
 /** An idle token is refused in any case. Removing it also stops alerts to its device. */

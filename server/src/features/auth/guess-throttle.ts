@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { sha256 } from '../../http/access';
-import { countAgainstLimit, refusePastLimit, type Count } from '../../http/rate-limit';
+import { countAgainstLimit, forgetCount, refusePastLimit, type Count } from '../../http/rate-limit';
 
 // How many wrong passwords are heard in one window.
 const WINDOW_SECONDS = 15 * 60;
@@ -50,7 +50,6 @@ export async function countWrongGuess(db: Db, guesser: Guesser, now: Date): Prom
   }
 }
 
-export async function forgiveGuesses(db: Db, guesser: Guesser): Promise<void> {
-  const keyHash = sha256(keysOf(guesser).pair);
-  await db.deleteFrom('rateLimits').where('keyHash', '=', keyHash).execute();
+export function forgiveGuesses(db: Db, guesser: Guesser): Promise<void> {
+  return forgetCount(db, keysOf(guesser).pair);
 }

@@ -4,9 +4,9 @@ import type { Task } from '../../jobs/queue';
 import { issueResetCode } from './reset-codes';
 
 /** The code is made here, as it is sent, so that the queue never holds it. */
-export const mailResetCode: Task<{ userId: string | null }> = {
+export const mailResetCode: Task<{ userId: string | null; asker: string }> = {
   name: 'mail_reset_code',
-  async run({ db, clock, mailer }, { userId }) {
+  async run({ db, clock, mailer }, { userId, asker }) {
     if (!userId) return;
     const user = await db
       .selectFrom('users')
@@ -14,7 +14,7 @@ export const mailResetCode: Task<{ userId: string | null }> = {
       .where('id', '=', userId)
       .executeTakeFirstOrThrow();
     if (!user.email) return;
-    const code = await issueResetCode(db, user.email, clock.now());
+    const code = await issueResetCode(db, user.email, asker, clock.now());
     await mailer.send({ to: user.email, ...resetMail(code)[user.language] });
   },
 };

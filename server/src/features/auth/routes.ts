@@ -9,6 +9,7 @@ import { confirmReset } from './confirm-reset';
 import { endIdleSessions } from './end-sessions';
 import { mailResetCode } from './mail-reset-code';
 import { requestReset } from './request-reset';
+import { dropExpiredResetCodes } from './reset-codes';
 import { signIn } from './sign-in';
 import { signUp } from './sign-up';
 
@@ -19,15 +20,18 @@ export const auth: Feature = {
     route(authApi.signOut, async ({ db, caller }) => {
       await db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
     }),
+    route(authApi.finishSignOut, async ({ db, body }) => {
+      await db.deleteFrom('sessions').where('tokenHash', '=', Buffer.from(body.tokenHash, 'hex')).execute();
+    }),
     route(authApi.requestReset, requestReset),
     route(withCheck(authApi.confirmReset, uncommonPassword), confirmReset),
     route(withCheck(authApi.changePassword, uncommonPassword), changePassword),
     route(authApi.changeEmail, changeEmail),
   ],
-  everyMinute: [endIdleSessions],
+  everyMinute: [endIdleSessions, dropExpiredResetCodes],
   tasks: [mailResetCode],
   personalData: {
     sessions: { ownedBy: ['userId'], key: 'id', export: ['createdAt', 'lastUsedAt'] },
-    resetCodes: { ownedBy: ['userId'], key: 'userId', export: ['expiresAt'] },
+    resetCodes: { ownedBy: ['userId'], key: 'asker', export: ['expiresAt'] },
   },
 };

@@ -1,0 +1,19 @@
+import type { Translated } from '@tradesman/contract/text/language';
+import type { Trx } from '../../db/schema';
+import { notify } from './notify';
+
+/** Tells someone, in their language, of a change to their own account. The wording holds no user's text. */
+export async function notifyOfAccount(
+  trx: Trx,
+  userId: string,
+  wording: Translated<[title: string, body: string]>,
+  now: Date,
+): Promise<void> {
+  const { language } = await trx
+    .selectFrom('users')
+    .select('language')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const [title, body] = wording[language];
+  await notify(trx, [{ userId, bookingId: null, kind: 'account', title, body, plainBody: body }], now);
+}
