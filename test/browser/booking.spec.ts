@@ -66,6 +66,7 @@ test('acceptance check 5: of two customers on one slot, one is told that it was 
   await loser.getByRole('radio', { name: '11:00' }).click();
   await press(loser, 'Request booking');
   await expect(shown(loser, /can’t reach the server/)).toBeVisible();
+  await expect(shown(loser, 'Mon 11 Jan, 11:00–12:00')).toBeVisible();
   await press(loser, 'Request booking');
   await expectStatus(loser, 'Requested');
   expect(await requests()).toMatchObject([{ slotStart: MONDAY_TEN }, { description: DESCRIPTION }]);

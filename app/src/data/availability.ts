@@ -14,18 +14,19 @@ import { addDays, dateOf } from '../text/local-time';
 import { useNow } from './session';
 import { KEPT_OFFLINE, usePages, useRead, type Pages } from './use-endpoint';
 
-/** Every slot that can be booked from now on, for this service at this door. */
+/** Every slot that can be booked from now on, or the `first` few, for this service at this door. */
 export function useFreeSlots(
   tradespersonId: string,
   serviceId: string | undefined,
   door: Position | undefined,
+  first?: number,
 ): UseQueryResult<FreeSlots> {
   // A day either side, since the tradesperson's date may not be UTC's.
   const today = dateOf(useNow().toISOString());
   const days = { from: addDays(today, -1), to: addDays(today, BOOKABLE_DAYS_AHEAD + 1) };
   return useRead(
     availabilityApi.slots,
-    { params: { id: tradespersonId }, query: { ...days, serviceId, lat: door?.lat, lon: door?.lon } },
+    { params: { id: tradespersonId }, query: { ...days, serviceId, lat: door?.lat, lon: door?.lon, first } },
     { placeholderData: keepPreviousData },
   );
 }

@@ -20,6 +20,8 @@ export interface Formats {
   longDate: (date: string) => string;
   /** Mon 11 Jan */
   shortDate: (date: string) => string;
+  /** Today, Tomorrow or Mon 11 Jan, to start a line. */
+  nearDate: (localTime: string, now: Date) => string;
   /** 11 Jan 2027 */
   dateWithYear: (date: string) => string;
   /** 09:00, from a local time or from `HH:mm`. */
@@ -105,6 +107,7 @@ export function createFormats(language: Language, locale: DeviceLocale, t: TFunc
     monthTitle: (date) => capitalised(monthTitle(date)),
     longDate: (date) => capitalised(longDate(date)),
     shortDate,
+    nearDate: (localTime, now) => capitalised(day(localTime, now)),
     dateWithYear: dayFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     time,
     dateAndTime: (localTime, now) => `${day(localTime, now)}, ${time(localTime)}`,

@@ -1,47 +1,48 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 import { useSavedAddresses } from '../../data/account';
 import { useBooking } from '../../data/bookings';
 import { useTradesperson } from '../../data/tradespeople';
-import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 import { useSearchPoint } from '../search/use-search-point';
+import type { BookingWishes } from '../tradespeople/booking-wishes';
 import { BookingForm } from './booking-form';
-import { firstValues } from './booking-values';
+import { firstValues, type JobValues } from './booking-values';
 
 /** `from` is an earlier booking to start from. */
-type Params = { id: string; serviceId?: string; start?: string; from?: string };
+type Params = BookingWishes & { id: string; from?: string };
 
 export function BookingCalendarScreen(): ReactNode {
-  const { t } = useTranslation('bookings', { keyPrefix: 'calendar' });
-  const { id, serviceId, start, from } = useLocalSearchParams<Params>();
+  const { id, from, ...wishes } = useLocalSearchParams<Params>();
   const profile = useTradesperson(id);
   const addresses = useSavedAddresses();
   const earlier = useBooking(from);
   const { point: searched } = useSearchPoint();
+  const [carried, setCarried] = useState<JobValues>();
+
+  function turnTo(otherId: string, job: JobValues): void {
+    setCarried(job);
+    router.setParams({ id: otherId, serviceId: undefined, start: undefined });
+  }
 
   const awaited = [profile, addresses, ...(from ? [earlier] : [])].find((query) => !query.data);
   const tradesperson = profile.data;
-  if (awaited || !tradesperson?.bookable) {
-    const action = { label: t('findAnother'), onPress: () => router.dismissTo('/') };
+  if (awaited || !tradesperson || searched === undefined) {
     return (
       <Screen back title={tradesperson?.displayName}>
-        <Loaded<unknown> query={awaited ?? profile}>
-          {() => <EmptyState icon={CalendarX} title={t('notBookable')} action={action} />}
-        </Loaded>
+        {awaited && <Loaded<unknown> query={awaited}>{() => null}</Loaded>}
       </Screen>
     );
   }
-  if (searched === undefined) return null;
-  const values = firstValues(tradesperson, {
-    serviceId,
-    start,
-    earlier: earlier.data,
-    searched,
-    home: addresses.data?.items[0],
-  });
-  return <BookingForm tradesperson={tradesperson} firstValues={values} />;
+  const saved = addresses.data?.items ?? [];
+  return (
+    <BookingForm
+      key={id}
+      tradesperson={tradesperson}
+      firstValues={firstValues(tradesperson, { ...wishes, earlier: earlier.data, saved, searched })}
+      carried={carried}
+      onTurnTo={turnTo}
+    />
+  );
 }

@@ -1,10 +1,9 @@
 import type { Slot } from '@tradesman/contract/api/availability';
-import { BOOKABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../text/formats';
-import { dateOf } from '../../text/local-time';
+import { dateOf, todayAt } from '../../text/local-time';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { EmptyState } from '../../ui/empty-state';
 import { MonthGrid } from '../../ui/month-grid';
@@ -19,7 +18,7 @@ interface SlotPickerProps {
   error?: string;
 }
 
-/** A month with its free days marked, above the times of one day. It opens on the first free day. */
+/** A month with its free days marked, above the times of one day. It opens on the chosen or first free day. */
 export const SlotPicker = memo(function SlotPicker({
   slots,
   timezone,
@@ -27,17 +26,14 @@ export const SlotPicker = memo(function SlotPicker({
   onChange,
   error,
 }: SlotPickerProps): ReactNode {
-  const { t } = useTranslation('bookings', { keyPrefix: 'calendar' });
+  const { t } = useTranslation('bookings');
   const formats = useFormats();
   const days = useMemo(() => [...new Set(slots.map((slot) => dateOf(slot.localStart)))], [slots]);
-  const [wantedDay, setWantedDay] = useState(() =>
-    dateOf(slots.find((slot) => slot.start === value)?.localStart ?? ''),
-  );
+  const [wantedDay, setWantedDay] = useState(() => dayOf(value, slots));
 
   const day = days.includes(wantedDay) ? wantedDay : days[0];
   const times = slots.filter((slot) => dateOf(slot.localStart) === day);
-  if (!day || !times[0])
-    return <EmptyState icon={CalendarX} title={t('noSlots', { days: BOOKABLE_DAYS_AHEAD })} />;
+  if (!day || !times[0]) return <EmptyState icon={CalendarX} title={t('noSlots.title')} />;
   return (
     <>
       <MonthGrid
@@ -51,11 +47,11 @@ export const SlotPicker = memo(function SlotPicker({
         }}
         isMarked={(date) => days.includes(date)}
         isDisabled={(date) => !days.includes(date)}
-        markLabel={t('freeSlots')}
+        markLabel={t('calendar.freeSlots')}
       />
       <Section title={formats.longDate(day)} hint={formats.zoneNote(times[0].localStart, timezone)}>
         <ChoiceChips
-          label={t('time')}
+          label={t('calendar.time')}
           hideLabel
           layout="grid"
           options={times.map((slot) => ({ value: slot.start, label: formats.time(slot.localStart) }))}
@@ -67,3 +63,9 @@ export const SlotPicker = memo(function SlotPicker({
     </>
   );
 });
+
+/** The date at the door of a start, which may no longer be among the slots. */
+function dayOf(start: string | null | undefined, slots: Slot[]): string {
+  const neighbour = start && (slots.find((slot) => slot.start >= start) ?? slots.at(-1));
+  return neighbour ? todayAt(neighbour.localStart, new Date(start)) : '';
+}

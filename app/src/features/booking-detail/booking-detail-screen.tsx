@@ -1,3 +1,4 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -15,6 +16,7 @@ import { PersonMenu } from '../moderation/person-menu';
 import { OpenProposal } from '../proposals/open-proposal';
 import { ProposeButtons } from '../proposals/propose-buttons';
 import { BookingReview } from '../reviews/booking-review';
+import { SafetyAdvice } from '../safety/safety-advice';
 import { ArrivalNotices } from '../working-day/arrival';
 import { Headline } from './headline';
 import { JobFacts } from './job-facts';
@@ -40,6 +42,7 @@ export function BookingDetailScreen(): ReactNode {
             <ArrivalNotices booking={booking} />
             <NoShowClaim booking={booking} />
             <OpenProposal booking={booking} />
+            <WhatNext booking={booking} />
             <Timeline booking={booking} />
             <OtherParty booking={booking} />
             <JobFacts booking={booking} />
@@ -55,5 +58,21 @@ export function BookingDetailScreen(): ReactNode {
         )}
       </Loaded>
     </Screen>
+  );
+}
+
+/** For a customer who can only wait for the answer. On the form, the keyboard may have hidden the safety advice. */
+function WhatNext({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation('bookings', { keyPrefix: 'next' });
+  const { status, openProposal, tradesperson, description, lat, lon } = booking;
+  if (useUser().role !== 'customer' || status !== 'requested' || openProposal) return null;
+  return (
+    <>
+      <SafetyAdvice text={description} position={lat === null || lon === null ? null : { lat, lon }} />
+      <Notice
+        title={t('title')}
+        message={`${t('answer', { name: tradesperson.displayName })} ${t('otherwise')}`}
+      />
+    </>
   );
 }

@@ -1,46 +1,43 @@
-import { useQueryClient } from '@tanstack/react-query';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReviews } from '../../data/reviews';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
-import { PagedList } from '../../ui/paged-list';
+import { Loaded } from '../../ui/loaded';
+import { MoreButton } from '../../ui/more-button';
+import { itemsOf } from '../../ui/paged-list';
 import { Section } from '../../ui/section';
 import { Skeleton } from '../../ui/skeleton';
-import { Stack } from '../../ui/stack';
 import { ReviewCard } from './review-card';
 import { StarSpread } from './star-spread';
 
-interface ReviewListProps {
-  tradespersonId: string;
-  header: ReactNode;
-}
+// Few enough to leave the rest of the profile within reach.
+const SHOWN_AT_FIRST = 3;
 
-/** Scrolls a whole profile: `header` is everything above the reviews, and a pull refreshes that too. */
-export function ReviewList({ tradespersonId, header }: ReviewListProps): ReactNode {
+export function ReviewList({ tradespersonId }: { tradespersonId: string }): ReactNode {
   const { t } = useTranslation('reviews');
-  const queries = useQueryClient();
-  const reviews = useReviews(tradespersonId);
+  const query = useReviews(tradespersonId);
+  const [unfolded, setUnfolded] = useState(false);
+  const reviews = itemsOf(query.data);
+  const shown = unfolded ? reviews : reviews.slice(0, SHOWN_AT_FIRST);
+  const rest = { hasNextPage: true, isFetchingNextPage: false, fetchNextPage: () => setUnfolded(true) };
   return (
-    <PagedList
-      query={reviews}
-      onRefresh={() => queries.invalidateQueries()}
-      header={
-        <Stack gap={4}>
-          {header}
-          <Section title={t('title')}>
-            <StarSpread tradespersonId={tradespersonId} />
-          </Section>
-        </Stack>
-      }
-      skeleton={<Skeleton count={2} />}
-      empty={
-        <Card divided>
-          <ListRow icon={Star} title={t('none.title')} detail={t('none.detail')} />
-        </Card>
-      }
-      renderItem={(review) => <ReviewCard review={review} tradespersonId={tradespersonId} />}
-    />
+    <Section title={t('title')}>
+      <StarSpread tradespersonId={tradespersonId} />
+      {shown.map((review) => (
+        <ReviewCard key={review.id} review={review} tradespersonId={tradespersonId} />
+      ))}
+      <Loaded query={query} skeleton={<Skeleton count={2} />}>
+        {() =>
+          reviews.length === 0 && (
+            <Card divided>
+              <ListRow icon={Star} title={t('none.title')} detail={t('none.detail')} />
+            </Card>
+          )
+        }
+      </Loaded>
+      <MoreButton query={shown.length < reviews.length ? rest : query} />
+    </Section>
   );
 }

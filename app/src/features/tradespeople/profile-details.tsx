@@ -1,4 +1,4 @@
-import type { Service, Tradesperson } from '@tradesman/contract/api/tradespeople';
+import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
 import { haversineKm, roundKm, type Position } from '@tradesman/contract/rules/distance';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +12,12 @@ import { ServiceAreaMap } from '../map/service-area-map';
 import { PastWork } from '../photos/past-work';
 import { PersonAvatar } from '../photos/person-avatar';
 import { ShownQualifications } from '../qualifications/shown-qualifications';
+import { ReviewList } from '../reviews/review-list';
+import { serviceToBook, type BookingWishes } from './booking-wishes';
+import { NextFreeTimes } from './next-free-times';
 import { ProfileFigures } from './profile-figures';
 import { ServiceRows } from './service-rows';
+import { WorkingHours } from './working-hours';
 
 const LONGEST_TITLE = 28;
 
@@ -21,15 +25,18 @@ interface ProfileDetailsProps {
   tradesperson: Tradesperson;
   /** Where the customer was searching. */
   from?: Position;
-  onBook?: (service: Service) => void;
+  /** The service that the search showed. */
+  serviceId?: string;
+  onBook?: (wishes: BookingWishes) => void;
 }
 
-export function ProfileDetails({ tradesperson, from, onBook }: ProfileDetailsProps): ReactNode {
+export function ProfileDetails({ tradesperson, from, serviceId, onBook }: ProfileDetailsProps): ReactNode {
   const { t } = useTranslation('tradespeople');
   const formats = useFormats();
   const { id, displayName, photoUrl, trades, bio, skills, services, serviceRadiusKm: km } = tradesperson;
   const base = { lat: tradesperson.baseLat, lon: tradesperson.baseLon };
   const distance = from && formats.distance(roundKm(haversineKm(from, base)));
+  const service = serviceToBook(services, serviceId);
   return (
     <>
       <Row gap={3}>
@@ -45,6 +52,13 @@ export function ProfileDetails({ tradesperson, from, onBook }: ProfileDetailsPro
       </Row>
       <ProfileFigures tradesperson={tradesperson} />
       <ShownQualifications qualifications={tradesperson.qualifications} />
+      {onBook && service && (
+        <NextFreeTimes
+          service={service}
+          near={from}
+          onPress={({ start }) => onBook({ serviceId: service.id, start })}
+        />
+      )}
       {bio.trim() !== '' && <Text>{bio.trim()}</Text>}
       {skills.length > 0 && (
         <Row wrap role="group" aria-label={t('skills')}>
@@ -57,10 +71,12 @@ export function ProfileDetails({ tradesperson, from, onBook }: ProfileDetailsPro
       )}
       {services.length > 0 && (
         <Section title={t('services')}>
-          <ServiceRows services={services} onPress={onBook} />
+          <ServiceRows services={services} onPress={onBook && (({ id }) => onBook({ serviceId: id }))} />
         </Section>
       )}
+      <WorkingHours tradesperson={tradesperson} />
       <PastWork tradespersonId={id} />
+      <ReviewList tradespersonId={id} />
       <Section title={t('serviceArea')} hint={t('within', { km })}>
         <ServiceAreaMap base={base} radiusKm={km} />
       </Section>

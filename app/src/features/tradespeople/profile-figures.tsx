@@ -57,7 +57,8 @@ function neverRoundedToAll(share: number): number {
   return share < 1 ? Math.min(share, 0.99) : 1;
 }
 
-function roughly(minutes: number): number {
+/** A time to answer, as it is worth saying. */
+export function roughly(minutes: number): number {
   return minutes > 120 ? Math.round(minutes / 60) * 60 : Math.max(minutes, 1);
 }
 

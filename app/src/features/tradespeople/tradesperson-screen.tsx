@@ -1,5 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { latitude, longitude, queryNumber } from '@tradesman/contract/api/fields';
-import type { Service } from '@tradesman/contract/api/tradespeople';
 import UserX from 'lucide-react-native/icons/user-x';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -16,20 +16,22 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Skeleton } from '../../ui/skeleton';
 import { PersonMenu } from '../moderation/person-menu';
-import { ReviewList } from '../reviews/review-list';
+import type { BookingWishes } from './booking-wishes';
 import { ProfileDetails } from './profile-details';
 
 const searchPoint = z.object({ lat: queryNumber(latitude), lon: queryNumber(longitude) });
 
 export function TradespersonScreen(): ReactNode {
   const { t } = useTranslation(['tradespeople', 'common']);
-  const params = useLocalSearchParams<{ id: string }>();
-  const query = useTradesperson(params.id);
+  const params = useLocalSearchParams<BookingWishes & { id: string }>();
+  const { id, serviceId, description } = params;
+  const queries = useQueryClient();
+  const query = useTradesperson(id);
   const online = useOnline();
   const canBook = useUser().role === 'customer' && query.data?.bookable;
 
-  function book(service?: Service): void {
-    router.push(`/book/${params.id}${service ? `?serviceId=${service.id}` : ''}`);
+  function book(wishes?: BookingWishes): void {
+    router.push({ pathname: '/book/[id]', params: { id, serviceId, description, ...wishes } });
   }
 
   if (failedWith(query.error, 'not_found')) {
@@ -49,22 +51,23 @@ export function TradespersonScreen(): ReactNode {
   ) : (
     query.data?.bookable === false && <Notice tone="muted" message={t('notBookable')} />
   );
-  const details = (
-    <Loaded query={query} skeleton={<Skeleton avatar />}>
-      {(tradesperson) => (
-        <ProfileDetails
-          tradesperson={tradesperson}
-          from={searchPoint.safeParse(params).data}
-          onBook={canBook && online ? book : undefined}
-        />
-      )}
-    </Loaded>
-  );
-  // The reviews would fail in the same way, and say so a second time.
-  if (!query.data && (query.isError || query.isPaused)) return <Screen back>{details}</Screen>;
   return (
-    <Screen back scroll={false} footer={footer} action={query.data && <PersonMenu person={query.data} />}>
-      <ReviewList tradespersonId={params.id} header={details} />
+    <Screen
+      back
+      footer={footer}
+      action={query.data && <PersonMenu person={query.data} />}
+      onRefresh={() => queries.invalidateQueries()}
+    >
+      <Loaded query={query} skeleton={<Skeleton avatar />}>
+        {(tradesperson) => (
+          <ProfileDetails
+            tradesperson={tradesperson}
+            from={searchPoint.safeParse(params).data}
+            serviceId={serviceId}
+            onBook={canBook && online ? book : undefined}
+          />
+        )}
+      </Loaded>
     </Screen>
   );
 }

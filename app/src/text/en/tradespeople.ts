@@ -11,6 +11,8 @@ export const tradespeople = {
   from: 'from',
   onQuote: 'On quote',
   skills: 'Skills',
+  nextFree: 'Next free times',
+  hours: 'Working hours',
   serviceArea: 'Service area',
   within: 'Within {{km}} km of their base.',
   book: 'Book',

@@ -47,17 +47,44 @@ export const bookings: Translation<typeof english> = {
     time: 'Heure',
     chooseTime: 'Choisissez un créneau.',
     timeGone: 'Ce créneau n’est plus libre pour cette intervention. Choisissez-en un autre.',
-    noSlots: 'Aucun créneau libre dans les {{days}} prochains jours.',
-    notBookable: 'Cet artisan ne prend pas de réservation.',
-    findAnother: 'Trouver un autre artisan',
+    change: 'Modifier',
     describe: 'Décrivez l’intervention',
     photos: 'Photos',
+    phone: 'Numéro de téléphone (facultatif)',
+    phoneHint:
+      'Pour vous joindre en arrivant. Il est enregistré sur votre compte et communiqué après confirmation.',
+    answersWithin: 'Répond en général sous {{duration}}.',
+    nothingToPay: 'Rien à payer maintenant.',
     request: 'Demander la réservation',
+  },
+  noSlots: {
+    title: 'Aucun créneau libre',
+    why: {
+      not_bookable: 'Cet artisan ne prend pas de réservation.',
+      outside_area: 'Cet artisan ne se déplace pas jusqu’à cette adresse.',
+      no_hours: 'Cet artisan n’a pas encore indiqué ses horaires.',
+      service_too_long: 'Cette prestation ne tient dans aucune de ses plages horaires.',
+      too_far_between_jobs:
+        'Cet artisan n’a pas le temps de rejoindre cette adresse entre ses autres interventions.',
+      no_free_time: 'Cet artisan est complet ou absent pendant les {{days}} prochains jours.',
+    },
+  },
+  others: {
+    find: 'Trouver un autre artisan',
+    hint: 'Votre adresse, votre description et vos photos sont reprises. Voici qui peut venir au plus tôt.',
+    empty: 'Aucun autre artisan de ce métier ne dessert encore cette adresse.',
+    search: 'Ouvrir la recherche',
+  },
+  next: {
+    title: 'La suite',
+    answer: 'Ce créneau vous est réservé. Nous vous prévenons dès que {{name}} confirme ou refuse.',
+    otherwise: 'En cas de refus, vous pourrez envoyer la demande à un autre artisan.',
   },
   address: {
     label: 'Adresse de l’intervention',
     needed: 'Ajoutez l’adresse de l’intervention.',
     outside: 'Cette adresse est hors de sa zone d’intervention de {{radius}} km.',
+    access: 'Étage et consignes d’accès',
     addAccess: 'Ajouter un étage ou des consignes d’accès',
   },
   detail: {
@@ -101,10 +128,5 @@ export const bookings: Translation<typeof english> = {
     reason: 'Motif',
     optionalReason: 'Motif (facultatif)',
     reasonNeeded: 'Obligatoire, car l’intervention a lieu dans moins de 24 heures.',
-  },
-  resend: {
-    hint: 'Votre adresse, votre description et vos photos sont reprises. Voici qui peut venir au plus tôt.',
-    empty: 'Aucun autre artisan de ce métier ne dessert encore cette adresse.',
-    search: 'Ouvrir la recherche',
   },
 };

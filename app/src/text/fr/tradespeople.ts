@@ -14,6 +14,8 @@ export const tradespeople: Translation<typeof english> = {
   from: 'dès',
   onQuote: 'Sur devis',
   skills: 'Compétences',
+  nextFree: 'Prochains créneaux libres',
+  hours: 'Horaires',
   serviceArea: 'Zone d’intervention',
   within: 'Jusqu’à {{km}} km de son point de départ.',
   book: 'Réserver',
