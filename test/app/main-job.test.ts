@@ -2,6 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
+import { client } from '../support/client';
 import { localPushChannel } from '../support/local-push-channel';
 import { newBooking, newCustomer, newTradesperson, PARIS, PASSWORD } from '../support/people';
 import { press, see, type } from './controls';
@@ -74,7 +75,7 @@ test('a customer signs up, searches, books, follows the job offline and by its a
   expect(await plumber.get(`/tradespeople/${plumber.id}`)).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
 });
 
-test('a tradesperson signs in, hears of a request, confirms it, and leaves nothing by signing out offline', async () => {
+test('a tradesperson signs in, hears of a request, confirms it, and signs out offline, which the server hears of later', async () => {
   const LYON = { lat: 45.76, lon: 4.84 };
   const plumber = await newTradesperson(server, { profile: { baseLat: LYON.lat, baseLon: LYON.lon } });
   const phone = newPhone(server.url);
@@ -89,11 +90,20 @@ test('a tradesperson signs in, hears of a request, confirms it, and leaves nothi
   await waitFor(() => expect(screen.queryByText('1 request')).toBeNull());
   expect((await plumber.get(`/bookings/${bookingId}`)).status).toBe('confirmed');
 
+  const token = phone.secrets.items.get('token');
   phone.setOnline(false);
   await press('Account', 'tab');
   await press('Sign out');
   await see('Create an account');
-  await waitFor(() => expect([phone.storage.items.size, phone.secrets.items.size]).toEqual([0, 0]));
+  const kept = () => [...phone.storage.items.keys(), ...phone.secrets.items.keys()];
+  await waitFor(() => expect(kept()).toEqual([expect.stringMatching(/^signedOut\.[\da-f]{64}$/)]));
+
+  screen.unmount();
+  phone.startApp();
+  await see('Create an account');
+  phone.setOnline(true);
+  await waitFor(() => expect(kept()).toEqual([]));
+  expect((await client(server.url, token).send('GET', '/me')).status).toBe(401);
 });
 
 test('a token that outlived an uninstall is dropped, and the location is asked for only when chosen', async () => {

@@ -12,6 +12,13 @@ const routes = getMockContext(join(__dirname, '../../app/src/app'));
 /** The fetch that jest-expo installs never reaches a network. */
 export const nodeFetch: typeof fetch = runInThisContext('fetch');
 
+// Expo's own stand-in for the native module hashes everything to ''.
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  digestStringAsync: async (algorithm: string, text: string) =>
+    jest.requireActual('node:crypto').hash(algorithm, text),
+}));
+
 // The query cache's five-minute timers would keep Jest from ending.
 timeoutManager.setTimeoutProvider({
   setTimeout: (action: () => void, delay) => setTimeout(action, delay).unref(),

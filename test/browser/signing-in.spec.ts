@@ -57,7 +57,7 @@ test('sign-up shows each fault beside its field, and keeps what was typed', asyn
   await expect(page.getByRole('tab', { name: 'Dashboard', selected: true })).toBeVisible();
 });
 
-test('after an unreachable server and a wrong password, a reset by e-mail signs in', async ({
+test('after an unreachable server and a wrong password, a reset by e-mail outlives a restart and signs in', async ({
   server,
   openApp,
 }) => {
@@ -74,6 +74,11 @@ test('after an unreachable server and a wrong password, a reset by e-mail signs 
   await press(page, 'Forgot your password?');
   await expect(field(page, 'E-mail')).toHaveValue(email);
   await press(page, 'Send the code');
+  await expect(field(page, '8-digit code')).toBeVisible();
+  await page.reload();
+  await press(page, 'Enter the code');
+  await press(page, 'Back');
+  await press(page, 'I already have a code');
   await expect.poll(() => server.mailbox.items).toHaveLength(1);
   await field(page, '8-digit code').fill(/\d{8}/.exec(server.mailbox.items[0]!.text)![0]);
   await field(page, 'New password').fill('brass tap in the yard');

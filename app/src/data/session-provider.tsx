@@ -8,6 +8,7 @@ import { useWatchConnection } from './connection';
 import { ServerClock } from './server-clock';
 import { SessionContext, type Session } from './session';
 import { loadAccount, saveAccount, saveUser, type StoredAccount } from './stored-account';
+import { noteSignOut, useFinishSignOuts } from './unfinished-sign-outs';
 
 /** Renders nothing until it knows who is signed in, so that no screen flashes by. */
 export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
@@ -45,9 +46,11 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
       api,
       clock,
       signIn: async (signedIn) => setAccount(await saveAccount(device, signedIn)),
-      signOut() {
+      async signOut() {
         api(authApi.signOut, {}).catch(() => {});
-        return leave();
+        // That request may never arrive, and the app may be closed before it is known to have failed.
+        if (account) await noteSignOut(device.storage, account.token).catch(() => {});
+        await leave();
       },
       updateUser(user) {
         if (!account) return;
@@ -56,6 +59,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
       },
     };
   }, [account, clock, device, language, t]);
+  useFinishSignOuts(session.api);
 
   return account !== undefined && <SessionContext value={session}>{children}</SessionContext>;
 }

@@ -12,7 +12,7 @@ export interface Session {
   clock: ServerClock;
   /** Takes the answer to a sign-in or sign-up. The layouts then move on by themselves. */
   signIn: (signedIn: SignedIn) => Promise<void>;
-  /** Wipes the device with or without a connection, and tells the server if it can. */
+  /** Wipes the device with or without a connection, and tells the server as soon as it can. */
   signOut: () => Promise<void>;
   updateUser: (user: User) => void;
 }

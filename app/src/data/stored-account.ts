@@ -4,7 +4,8 @@ import type { Device } from '../device/device';
 import type { KeyValueStore } from '../device/storage';
 
 const TOKEN_KEY = 'token';
-const ACCOUNT_PREFIX = 'account.';
+/** Whatever is stored under it goes at the next sign-in or sign-out. */
+export const ACCOUNT_PREFIX = 'account.';
 const USER_KEY = 'user';
 
 /** What this device keeps of the account that is signed in. */

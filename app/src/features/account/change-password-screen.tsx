@@ -1,9 +1,11 @@
 import { authApi } from '@tradesman/contract/api/auth';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../data/session';
+import { useCalendarFeed } from '../../data/account';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { goBack } from '../../ui/go-back';
+import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { FormScreen } from '../editing/form-screen';
@@ -11,10 +13,11 @@ import { NewPasswordField, PasswordField } from './identity-fields';
 
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation('account');
-  const { api } = useSession();
+  const hasFeed = !!useCalendarFeed().data?.createdAt;
+  const change = useSend(authApi.changePassword, SHOWS_OWN_ERRORS);
   const form = useSchemaForm(authApi.changePassword.body, { currentPassword: '', password: '' });
   const submit = form.submitTo(async (body) => {
-    await api(authApi.changePassword, { body });
+    await change.mutateAsync({ body });
     showToast('success', t('password.changed'));
     goBack();
   });
@@ -24,6 +27,7 @@ export function ChangePasswordScreen(): ReactNode {
       <Text color="muted">{t('password.effect')}</Text>
       <PasswordField name="currentPassword" next="password" />
       <NewPasswordField next={submit} />
+      <Notice tone="waiting" message={hasFeed && t('password.endsFeed')} />
     </FormScreen>
   );
 }

@@ -1,9 +1,10 @@
+import { useMutation } from '@tanstack/react-query';
 import { authApi, RESET_CODE_MINUTES } from '@tradesman/contract/api/auth';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRequestResetCode } from '../../data/auth';
 import { useSession } from '../../data/session';
-import { useSend } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { FormTextField } from '../../ui/form-fields';
 import { Notice } from '../../ui/notice';
@@ -21,7 +22,10 @@ export function NewPasswordStep({ email, onChanged, onBack }: NewPasswordStepPro
   const { t } = useTranslation('account');
   const { api } = useSession();
   const form = useSchemaForm(authApi.confirmReset.body, { email, code: '', password: '' });
-  const resend = useSend(authApi.requestReset, { onSuccess: () => showToast('info', t('reset.sentAgain')) });
+  const resend = useMutation({
+    mutationFn: useRequestResetCode(),
+    onSuccess: () => showToast('info', t('reset.sentAgain')),
+  });
   const submit = form.submitTo(async (body) => {
     await api(authApi.confirmReset, { body });
     showToast('success', t('password.changed'));
@@ -38,7 +42,7 @@ export function NewPasswordStep({ email, onChanged, onBack }: NewPasswordStepPro
       otherAction={{
         label: t('reset.sendAgain'),
         busy: resend.isPending,
-        onPress: () => resend.mutate({ body: { email } }),
+        onPress: () => resend.mutate(email),
       }}
     >
       <Notice announce icon={Mail} message={t('reset.sent', { email, minutes: RESET_CODE_MINUTES })} />

@@ -1,7 +1,7 @@
 import { authApi } from '@tradesman/contract/api/auth';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../data/session';
+import { useRequestResetCode } from '../../data/auth';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { Text } from '../../ui/text';
 import { EmailField } from '../account/identity-fields';
@@ -15,10 +15,10 @@ interface RequestCodeStepProps {
 
 export function RequestCodeStep({ email, onSent, onBack }: RequestCodeStepProps): ReactNode {
   const { t } = useTranslation('account');
-  const { api } = useSession();
+  const requestCode = useRequestResetCode();
   const form = useSchemaForm(authApi.requestReset.body, { email });
   const submit = form.submitTo(async (body) => {
-    await api(authApi.requestReset, { body });
+    await requestCode(body.email);
     onSent(body.email);
   });
 
@@ -29,6 +29,10 @@ export function RequestCodeStep({ email, onSent, onBack }: RequestCodeStepProps)
       form={form}
       submitLabel={t('reset.send')}
       onSubmit={submit}
+      otherAction={{
+        label: t('reset.haveCode'),
+        onPress: () => form.handleSubmit((body) => onSent(body.email))(),
+      }}
     >
       <Text color="muted">{t('reset.intro')}</Text>
       <EmailField autoFocus next={submit} />

@@ -1,7 +1,8 @@
 import { authApi } from '@tradesman/contract/api/auth';
+import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEnter } from '../../data/auth';
+import { useEnter, useResetUnderWay } from '../../data/auth';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
@@ -18,15 +19,17 @@ export function SignInScreen({ reason }: { reason?: string }): ReactNode {
   const signIn = useEnter(authApi.signIn);
   const submit = form.submitTo((body) => signIn({ body }));
 
+  function showCodeField(email: string): void {
+    form.setValue('email', email);
+    setStep('newPassword');
+  }
+
   if (step === 'requestCode') {
     return (
       <RequestCodeStep
         email={form.getValues('email')}
         onBack={() => setStep('signIn')}
-        onSent={(email) => {
-          form.setValue('email', email);
-          setStep('newPassword');
-        }}
+        onSent={showCodeField}
       />
     );
   }
@@ -46,9 +49,23 @@ export function SignInScreen({ reason }: { reason?: string }): ReactNode {
   return (
     <FormScreen title={t('signIn.title')} form={form} submitLabel={t('signIn.title')} onSubmit={submit}>
       <Notice message={reason} />
+      <ResetUnderWay onResume={showCodeField} />
       <EmailField next="password" />
       <PasswordField name="password" next={submit} />
       <Button variant="quiet" label={t('signIn.forgot')} onPress={() => setStep('requestCode')} />
     </FormScreen>
+  );
+}
+
+function ResetUnderWay({ onResume }: { onResume: (email: string) => void }): ReactNode {
+  const { t } = useTranslation('account');
+  const email = useResetUnderWay();
+  if (!email) return null;
+  return (
+    <Notice
+      icon={Mail}
+      message={t('reset.underWay', { email })}
+      trailing={<Button small variant="quiet" label={t('reset.enterCode')} onPress={() => onResume(email)} />}
+    />
   );
 }

@@ -40,6 +40,9 @@ export const account = {
     title: 'Reset your password',
     intro: 'We will e-mail you a code, so that you can choose a new password.',
     send: 'Send the code',
+    haveCode: 'I already have a code',
+    underWay: 'You asked for a code for {{email}}.',
+    enterCode: 'Enter the code',
     sent: 'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes.',
     code: '8-digit code',
     submit: 'Set password and sign in',
@@ -86,6 +89,8 @@ export const account = {
   password: {
     change: 'Change password',
     effect: 'Your other devices will be signed out.',
+    endsFeed:
+      'Your calendar feed will stop too. Make a new link afterwards to keep your calendar up to date.',
     changed: 'Password changed',
   },
   email: {

@@ -43,6 +43,9 @@ export const account: Translation<typeof english> = {
     title: 'Réinitialiser le mot de passe',
     intro: 'Nous vous enverrons un code par e-mail pour choisir un nouveau mot de passe.',
     send: 'Envoyer le code',
+    haveCode: 'J’ai déjà un code',
+    underWay: 'Vous avez demandé un code pour {{email}}.',
+    enterCode: 'Saisir le code',
     sent: 'Si un compte existe pour {{email}}, un code vient d’y être envoyé. Il est valable {{minutes}} minutes.',
     code: 'Code à 8 chiffres',
     submit: 'Valider et se connecter',
@@ -90,6 +93,8 @@ export const account: Translation<typeof english> = {
   password: {
     change: 'Changer de mot de passe',
     effect: 'Vos autres appareils seront déconnectés.',
+    endsFeed:
+      'Votre abonnement à l’agenda s’arrêtera aussi. Créez ensuite un autre lien pour garder votre agenda à jour.',
     changed: 'Mot de passe modifié',
   },
   email: {
