@@ -12,7 +12,7 @@ export async function fillInboxes(trx: Trx, customerEmail: string): Promise<void
     sql`select * from bookings where customer_id = (select id from users where email = ${customerEmail})`,
   );
   for (const booking of bookings.sort((a, b) => a.updatedAt.getTime() - b.updatedAt.getTime())) {
-    const notice = bookingNotice(
+    const { supersedes, ...notice } = bookingNotice(
       booking,
       booking.status === 'requested' ? 'tradesperson' : 'customer',
       statusNews(booking),

@@ -22,6 +22,7 @@ async function start(): Promise<void> {
 
   await migrate(env.DATABASE_URL);
   await loadBundledTowns(env.DATABASE_URL);
+  const log = createLogger(env.LOG_LEVEL);
   const { http, context, startMinuteTimer } = await createServer({
     settings: {
       databaseUrl: env.DATABASE_URL,
@@ -36,9 +37,9 @@ async function start(): Promise<void> {
       contactEmail: env.CONTACT_EMAIL ?? null,
     },
     clock: systemClock,
-    mailer: createSmtpMailer(env.SMTP_URL, env.MAIL_FROM),
+    mailer: createSmtpMailer({ smtpUrl: env.SMTP_URL, from: env.MAIL_FROM, publicUrl: env.PUBLIC_URL }, log),
     push: createExpoPush(env.EXPO_ACCESS_TOKEN),
-    log: createLogger(env.LOG_LEVEL),
+    log,
   });
   serveWebApp(http, WEB_APP, [new URL(env.MAP_STYLE_URL).origin, ...env.MAP_ORIGINS]);
   handleEndings(http);

@@ -4,7 +4,7 @@ import { openDatabase } from './db/database';
 import { features } from './features/all-features';
 import { createHttp } from './http/create-http';
 import { everyMinute, runMinuteJob } from './jobs/minute-job';
-import { startWorker } from './jobs/worker';
+import { startWorkers } from './jobs/worker';
 import { Streams } from './live/streams';
 
 export interface Server {
@@ -29,7 +29,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
 
   const http = createHttp(context, routes);
   await streams.start(settings.databaseUrl, log);
-  const stopWorker = startWorker(context, tasks);
+  const stopWorkers = startWorkers(context, tasks);
   // One run at a time: a second would skip the rows that the first holds, and end before their work is done.
   let lastRun = Promise.resolve();
   const minuteJob = (): Promise<void> => (lastRun = lastRun.then(() => runMinuteJob(context, minuteSteps)));
@@ -38,7 +38,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
   // Streams never finish by themselves, so they end before the wait for open requests.
   http.addHook('preClose', async () => streams.stop());
   http.addHook('onClose', async () => {
-    await Promise.all([stopMinuteTimer?.(), stopWorker()]);
+    await Promise.all([stopMinuteTimer?.(), stopWorkers()]);
     await db.destroy();
   });
   return {

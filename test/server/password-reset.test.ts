@@ -1,17 +1,16 @@
 import { MINUTE } from '@tradesman/contract/rules/durations';
-import { createSmtpMailer } from '@tradesman/server/adapters/smtp-mailer';
 import { afterAll, expect, test, vi } from 'vitest';
 import { findInDatabase } from '../support/dump';
 import { afterNoon, newCustomer, PASSWORD } from '../support/people';
 import { statusOfMe } from '../support/sign-in';
-import { startSmtpInbox } from '../support/smtp-inbox';
+import { mailerFor, startSmtpInbox } from '../support/smtp-inbox';
 import { openStream } from '../support/stream';
 import { useServer } from './use-server';
 
 const inbox = await startSmtpInbox();
 afterAll(() => inbox.stop());
 const server = useServer({
-  mailer: createSmtpMailer(inbox.url, 'Tradesman Booking <hello@example.com>'),
+  mailer: mailerFor(inbox.url, { from: 'Tradesman Booking <hello@example.com>' }),
   // The tests play the proxy that names each caller's network.
   settings: { limitRequestRates: true, trustedProxies: ['127.0.0.1'] },
 });

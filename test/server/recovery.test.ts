@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { JPEG } from '../support/every-endpoint/valid-request';
-import { newCustomer, THURSDAY_NOON } from '../support/people';
+import { newCustomer } from '../support/people';
 import { startRequest } from '../support/raw-request';
 import { useServer } from './use-server';
 
@@ -22,21 +22,6 @@ test('uploads that never finish use up only their own account’s share, and giv
 
   for (const socket of sockets) socket.destroy();
   await expect.poll(async () => (await hog.send('POST', '/photos', JPEG)).status).toBe(201);
-});
-
-test('a task that a dead server held is done by another', async () => {
-  const { email } = await newCustomer(server);
-  await sql`create function hold() returns trigger language plpgsql as
-    $$ begin new.locked_by = 'dead'; new.locked_at = now() - interval '61 seconds'; return new; end $$;
-    create trigger hold before insert on graphile_worker._private_jobs for each row execute function hold()`.execute(
-    server.db,
-  );
-  await server.anonymous.post('/auth/reset', { email });
-  await sql`drop function hold cascade`.execute(server.db);
-  expect(server.mailbox.items).toEqual([]);
-
-  await server.travelTo(THURSDAY_NOON);
-  await expect.poll(() => server.mailbox.items).toMatchObject([{ to: email }]);
 });
 
 test('a transaction that swallowed an error does not pass for saved', async () => {

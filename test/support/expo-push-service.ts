@@ -23,7 +23,7 @@ const refusal = (status: number, code: string) => [status, { errors: [{ code, me
 export async function startExpoPushService() {
   const phones = new Map<string, Phone>();
   const receipts = new Map<string, object>();
-  const state = { down: false, accessToken: 'secret', receiptsAskedFor: [] as string[] };
+  const state = { down: false, receiptsReady: true, accessToken: 'secret', receiptsAskedFor: [] as string[] };
 
   function send(messages: any[]) {
     if (messages.length > 100) return refusal(400, 'PUSH_TOO_MANY_NOTIFICATIONS');
@@ -50,7 +50,8 @@ export async function startExpoPushService() {
   function getReceipts({ ids }: { ids: string[] }) {
     if (ids.length > 1000) return refusal(400, 'PUSH_TOO_MANY_RECEIPTS');
     state.receiptsAskedFor.push(...ids);
-    return [200, { data: Object.fromEntries(ids.map((id) => [id, receipts.get(id)])) }] as const;
+    const ready = state.receiptsReady ? ids : [];
+    return [200, { data: Object.fromEntries(ready.map((id) => [id, receipts.get(id)])) }] as const;
   }
 
   function answer(path: string, authorization: string | undefined, body: any) {

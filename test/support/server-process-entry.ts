@@ -1,10 +1,10 @@
-import { createSmtpMailer } from '@tradesman/server/adapters/smtp-mailer';
+import { mailerFor } from './smtp-inbox';
 import { startTestServer } from './test-server';
 
 const { settings, now, smtpUrl } = JSON.parse(process.argv[2]);
 const server = await startTestServer({
   settings,
-  ...(smtpUrl && { mailer: createSmtpMailer(smtpUrl, 'bookings@example.com') }),
+  ...(smtpUrl && { mailer: mailerFor(smtpUrl) }),
 });
 server.clock.stopAt(new Date(now));
 

@@ -1,4 +1,6 @@
 import { once } from 'node:events';
+import { createLogger } from '@tradesman/server/adapters/logger';
+import { createSmtpMailer } from '@tradesman/server/adapters/smtp-mailer';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -51,4 +53,10 @@ export async function startSmtpInbox(options = {}) {
     start,
     stop: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
+}
+
+/** The real mailer, sending to `smtpUrl`. */
+export function mailerFor(smtpUrl: string, settings = {}) {
+  const defaults = { from: 'bookings@example.com', publicUrl: 'https://booking.example.org' };
+  return createSmtpMailer({ smtpUrl, ...defaults, ...settings }, createLogger('error'));
 }

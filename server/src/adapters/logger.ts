@@ -4,6 +4,8 @@ import { sqlState } from '../db/driver';
 interface LoggedError {
   type: string;
   code?: unknown;
+  /** A mail server's. */
+  responseCode?: unknown;
   message?: string;
   stack?: string[];
   cause?: LoggedError;
@@ -34,6 +36,7 @@ function withoutPersonalData(error: unknown): LoggedError {
   return {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
+    responseCode: 'responseCode' in error ? error.responseCode : undefined,
     message: namesOnlyCode(error) ? error.message : undefined,
     stack: error.stack?.replace(error.message, '').match(/(?<=^ {4}at ).*/gm) ?? undefined,
     cause: error.cause === undefined ? undefined : withoutPersonalData(error.cause),

@@ -6,5 +6,6 @@ export interface Mail {
 }
 
 export interface Mailer {
+  /** Fails when trying again could help. Mail that its address can never get is dropped, as a bounce would be. */
   send(mail: Mail): Promise<void>;
 }

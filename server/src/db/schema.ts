@@ -11,6 +11,7 @@ import type { PhotoTables } from './tables/photos';
 import type { PlaceTables } from './tables/places';
 import type { ProposalTables } from './tables/proposals';
 import type { QualificationTables } from './tables/qualifications';
+import type { QueueTables } from './tables/queue';
 import type { RateLimitTables } from './tables/rate-limits';
 import type { ReviewTables } from './tables/reviews';
 import type { SearchTables } from './tables/search';
@@ -30,6 +31,7 @@ export interface Tables
     PlaceTables,
     ProposalTables,
     QualificationTables,
+    QueueTables,
     RateLimitTables,
     ReviewTables,
     SearchTables,

@@ -5,19 +5,13 @@ import { Logger, run, type TaskList } from 'graphile-worker';
 import type { Context } from '../context';
 import { createPool } from '../db/database';
 import type { Task } from './queue';
+import { HEARTBEAT_EVERY, recordHeartbeat } from './queue-upkeep';
 
-/** Works through the queue until the returned function is called. */
-export function startWorker(context: Context, tasks: Task<never>[]): () => Promise<void> {
-  const taskList = toTaskList(context, tasks);
+/** Works through the queue until the returned function is called. That waits for the tasks under way. */
+export function startWorkers(context: Context, tasks: Task<never>[]): () => Promise<unknown> {
   const stop = new AbortController();
-  const stopped = (async (): Promise<void> => {
-    while (!stop.signal.aborted) {
-      await workUntilFault(context.settings.databaseUrl, taskList, stop.signal).catch((err: unknown) => {
-        if (!stop.signal.aborted) context.log.warn({ err }, 'the queue’s worker lost the database');
-      });
-      await sleep(SECOND, undefined, { signal: stop.signal }).catch(() => {});
-    }
-  })();
+  const groups = [tasks.filter(({ urgent }) => urgent), tasks.filter(({ urgent }) => !urgent)];
+  const stopped = Promise.all(groups.map((group) => keepWorking(context, group, stop.signal)));
   return () => {
     stop.abort();
     return stopped;
@@ -25,21 +19,27 @@ export function startWorker(context: Context, tasks: Task<never>[]): () => Promi
 }
 
 // graphile-worker reuses a stalled connection and ends itself after some failures, so each fault gets a new one.
-async function workUntilFault(
-  connectionString: string,
-  taskList: TaskList,
-  signal: AbortSignal,
-): Promise<void> {
+async function keepWorking(context: Context, tasks: Task<never>[], signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    await workUntilFault(context, tasks, signal).catch((err: unknown) => {
+      if (!signal.aborted) context.log.warn({ err }, 'the queue’s worker lost the database');
+    });
+    await sleep(SECOND, undefined, { signal }).catch(() => {});
+  }
+}
+
+async function workUntilFault(context: Context, tasks: Task<never>[], signal: AbortSignal): Promise<void> {
   const pgPool = createPool({
-    connectionString,
+    connectionString: context.settings.databaseUrl,
     max: 2,
     connectionTimeoutMillis: 5 * SECOND,
     query_timeout: 5 * SECOND,
   });
+  const underWay = new Set<Promise<void>>();
   try {
     const runner = await run({
       pgPool,
-      taskList,
+      taskList: toTaskList(context, tasks, underWay),
       concurrency: 4,
       noHandleSignals: true,
       parsedCronItems: [],
@@ -50,25 +50,37 @@ async function workUntilFault(
     const fault = once(runner.events, 'worker:getJob:error', { signal }).then(([{ error }]) =>
       Promise.reject(error),
     );
-    // After a fault, stopping may never finish. A task that this cuts short is freed and run again.
-    await Promise.race([fault, once(runner.events, 'pool:gracefulShutdown')]).finally(() =>
-      Promise.race([runner.stop().catch(() => {}), sleep(5 * SECOND, undefined, { ref: false })]),
-    );
+    await Promise.race([fault, once(runner.events, 'pool:gracefulShutdown')]).finally(async () => {
+      const stopped = runner.stop().catch(() => {});
+      await Promise.allSettled(underWay);
+      // Stopping records those tasks' outcomes. After a fault, it may never finish.
+      await Promise.race([stopped, sleep(5 * SECOND, undefined, { ref: false })]);
+    });
   } finally {
     void pgPool.end();
   }
 }
 
-function toTaskList(context: Context, tasks: Task<never>[]): TaskList {
+function toTaskList(context: Context, tasks: Task<never>[], underWay: Set<Promise<void>>): TaskList {
   const taskList: TaskList = {};
   for (const task of tasks) {
-    taskList[task.name] = async (payload): Promise<void> => {
+    taskList[task.name] = async (payload, { job }): Promise<void> => {
+      const work = task.run(context, payload as never);
+      underWay.add(work);
+      // It tells the other servers that this task is slow, not abandoned.
+      const heartbeat = setInterval(
+        () => void recordHeartbeat(context.db, String(job.locked_by)).catch(() => {}),
+        HEARTBEAT_EVERY,
+      );
       try {
-        await task.run(context, payload as never);
+        await work;
       } catch (err) {
         context.log.warn({ err, task: task.name }, 'task failed');
         // The queue stores the message, and a mail server's can quote an address.
         throw new Error('See the server log.');
+      } finally {
+        clearInterval(heartbeat);
+        underWay.delete(work);
       }
     };
   }

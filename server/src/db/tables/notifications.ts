@@ -14,17 +14,11 @@ export interface NotificationTables {
     onceKey: string | null;
     read: Generated<boolean>;
     alerted: Generated<boolean>;
+    alertUntil: Date | null;
+    topic: string | null;
+    pushTo: Generated<string[]>;
     createdAt: Date;
   };
   channels: { sessionId: string; id: string };
   pushTokens: { sessionId: string; token: string };
-  alerts: {
-    id: GeneratedAlways<number>;
-    notificationId: string;
-    sessionId: string | null;
-    ticketId: string | null;
-    dueAt: Date;
-    rounds: Generated<number>;
-    claimedUntil: Date | null;
-  };
 }

@@ -4,7 +4,7 @@ import { otherParty } from '@tradesman/contract/rules/transitions';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../db/schema';
 import { sayWhen } from '../../time/say-when';
-import { notify, type Notice } from '../notifications/notify';
+import { notify, type AlertTerms, type Notice } from '../notifications/notify';
 import type { StoredBooking } from './read-bookings';
 
 interface Facts {
@@ -15,7 +15,10 @@ interface Facts {
   when: string;
 }
 
-export interface News {
+/** The topics of the alerts that take a visit's time and status for granted. */
+export const VISIT_TOPICS = ['status', 'reminder', 'on_my_way', 'running_late', 'no_show'];
+
+export interface News extends AlertTerms {
   kind: NotificationKind;
   wording: Translated<[title: string, body: (facts: Facts) => string]>;
 }
@@ -31,16 +34,16 @@ const NAMED_JOB: Translated<(service: string) => string> = {
 };
 
 /** Words news of a booking for one of its parties: once with names, and once without. */
-export function bookingNotice(booking: StoredBooking, recipient: Role, { kind, wording }: News): Notice {
+export function bookingNotice(booking: StoredBooking, recipient: Role, { wording, ...news }: News): Notice {
   const { id: userId, language } = booking[recipient];
   const other = otherParty(recipient);
   const [title, say] = wording[language];
   const unnamed = WITHOUT_NAMES[language];
   const when = sayWhen(booking.slotStart, booking.timezone, language);
   return {
+    ...news,
     userId,
     bookingId: booking.id,
-    kind,
     title,
     body: say({
       who: booking[other].displayName,

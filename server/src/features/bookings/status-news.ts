@@ -1,5 +1,7 @@
 import type { BookingStatus } from '@tradesman/contract/rules/booking-status';
-import type { News } from './booking-notice';
+import { MINUTE, shift } from '@tradesman/contract/rules/durations';
+import type { AlertTerms } from '../notifications/notify';
+import { VISIT_TOPICS, type News } from './booking-notice';
 import type { StoredBooking } from './read-bookings';
 
 const WORDING: Record<BookingStatus | 'called_off' | 'no_show', News['wording']> = {
@@ -64,9 +66,25 @@ const WORDING: Record<BookingStatus | 'called_off' | 'no_show', News['wording']>
 };
 
 /** What to say of a booking that has just reached its status. */
-export function statusNews({ status, cancelCause }: StoredBooking): News {
+export function statusNews(booking: StoredBooking): News {
+  const { status, cancelCause } = booking;
+  const kind = status === 'requested' ? 'new_request' : 'status_change';
+  const news = { kind, topic: 'status', ...alertTerms(booking) } as const;
   if (cancelCause && cancelCause !== 'choice') {
-    return { kind: 'status_change', wording: WORDING[cancelCause === 'no_show' ? 'no_show' : 'called_off'] };
+    return { ...news, wording: WORDING[cancelCause === 'no_show' ? 'no_show' : 'called_off'] };
   }
-  return { kind: status === 'requested' ? 'new_request' : 'status_change', wording: WORDING[status] };
+  return { ...news, wording: WORDING[status] };
+}
+
+function alertTerms({ status, slotStart, slotEnd, durationMinutes, updatedAt }: StoredBooking): AlertTerms {
+  switch (status) {
+    case 'requested':
+      return { alertUntil: slotStart };
+    case 'confirmed':
+      return { alertUntil: slotEnd, supersedes: VISIT_TOPICS };
+    case 'in_progress':
+      return { alertUntil: shift(updatedAt, durationMinutes * MINUTE), supersedes: VISIT_TOPICS };
+    default:
+      return { supersedes: [...VISIT_TOPICS, 'proposal'] };
+  }
 }

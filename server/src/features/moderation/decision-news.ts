@@ -42,6 +42,13 @@ const WORDS = {
   },
 } satisfies Record<string, Translated<[title: string, sentence: string]>>;
 
+const UNDOES: Partial<Record<keyof typeof WORDS, (keyof typeof WORDS)[]>> = {
+  account_suspended: ['account_restored'],
+  account_restored: ['account_suspended'],
+  review_hidden: ['review_restored'],
+  review_restored: ['review_hidden'],
+};
+
 const REASON: Translated = { en: 'Reason:', fr: 'Motif :' };
 
 interface Decision {
@@ -64,5 +71,10 @@ export async function tellDecision(
     .executeTakeFirstOrThrow();
   const [title, plainBody] = WORDS[action][language];
   const body = reason ? `${plainBody} ${REASON[language]} ${reason}` : plainBody;
-  await notify(trx, [{ userId, bookingId: bookingId ?? null, kind: 'account', title, body, plainBody }], now);
+  const terms = { topic: action, supersedes: UNDOES[action] };
+  await notify(
+    trx,
+    [{ userId, bookingId: bookingId ?? null, kind: 'account', title, body, plainBody, ...terms }],
+    now,
+  );
 }

@@ -62,7 +62,8 @@ function changeClaim(call: NoShowCall, { isAllowed, claim, wording }: Step): Pro
   return changeOwnBooking(call, async (trx, booking) => {
     if (!isAllowed(booking)) throw new ApiError('wrong_status');
     const changed = await updateBooking(trx, booking.id, claim, now);
-    await tellParty(trx, changed, otherParty(caller.role), { kind: 'no_show', wording }, now);
+    const terms = { alertUntil: claim.noShowDeadline, topic: 'no_show', supersedes: ['no_show'] };
+    await tellParty(trx, changed, otherParty(caller.role), { kind: 'no_show', wording, ...terms }, now);
     return showBooking(changed, caller.role, now);
   });
 }

@@ -1,9 +1,9 @@
 import type { NotificationKind, PushMessage } from '@tradesman/contract/api/notifications';
-import { shift } from '@tradesman/contract/rules/durations';
+import { DAY, shift } from '@tradesman/contract/rules/durations';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/schema';
 import { LIVE_CHANNEL, type LiveEvent } from '../../live/streams';
-import { queueAlerts, SEND_ALERTS, TIME_TO_ACKNOWLEDGE } from './alerts/queue-alerts';
+import { queueAlerts, STREAMING_SESSIONS, type Destinations } from './alerts/queue-alerts';
 import { PUSH_MESSAGE } from './push-message';
 
 /** In the recipient's language. No part holds a street address. */
@@ -15,7 +15,17 @@ interface Wording {
   plainBody: string;
 }
 
-export interface Notice extends Wording {
+/** How long a notification is worth a push or a mail. It stays in the inbox in any case. */
+export interface AlertTerms {
+  /** A week from now at the latest, which is also the default. */
+  alertUntil?: Date | null;
+  /** What it tells of, such as `status`. Each booking has its own topics, and so has each user outside bookings. */
+  topic?: string;
+  /** The topics whose earlier alerts it makes untrue, whichever party they were for. */
+  supersedes?: string[];
+}
+
+export interface Notice extends Wording, AlertTerms {
   userId: string;
   bookingId: string | null;
   kind: NotificationKind;
@@ -23,34 +33,56 @@ export interface Notice extends Wording {
   onceKey?: string;
 }
 
+const LONGEST_ALERT = 7 * DAY;
+
 /**
- * Writes to the inboxes and queues a push for each registered phone, or else a mail. Once the transaction commits,
- * open streams hear of it. Deleted accounts are passed over. All in one statement, since every booking waits for it.
+ * Writes to the inboxes and queues the alerts. Once the transaction commits, open streams hear of it.
+ * Deleted accounts are passed over.
  */
 export async function notify(trx: Trx, notices: Notice[], now: Date): Promise<void> {
   if (notices.length === 0) return;
-  await sql`
+  await dropSupersededAlerts(trx, notices);
+
+  const records = notices.map((notice) => ({
+    ...notice,
+    topic: notice.topic && fullTopic(notice, notice.topic),
+  }));
+  const { rows } = await sql<Destinations & { notificationsOn: boolean }>`
     with written as (
-      insert into notifications (id, user_id, booking_id, kind, title, body, plain_body, once_key, created_at)
-      select gen_random_uuid(), *, ${now}::timestamptz from json_to_recordset(${JSON.stringify(notices)})
-        as notice ("userId" uuid, "bookingId" uuid, kind text, title text, body text, "plainBody" text, "onceKey" text)
-      where (select deletion_requested_at is null from users where id = notice."userId")
+      insert into notifications (
+        id, user_id, booking_id, kind, title, body, plain_body, once_key, topic, created_at, alert_until, push_to)
+      select gen_random_uuid(), "userId", "bookingId", kind, title, body, "plainBody", "onceKey", topic,
+        ${now}::timestamptz, least("alertUntil", ${shift(now, LONGEST_ALERT)}),
+        array(select s.id from sessions s join push_tokens t on t.session_id = s.id where s.user_id = "userId")
+      from json_to_recordset(${JSON.stringify(records)}) as notice (
+        "userId" uuid, "bookingId" uuid, kind text, title text, body text, "plainBody" text, "onceKey" text,
+        topic text, "alertUntil" timestamptz)
+      where (select deletion_requested_at is null from users where id = "userId")
       on conflict (once_key) where once_key is not null do nothing
       returning *
-    ), announced as (
-      select n.id, n.user_id, u.notifications_on,
-             pg_notify(${LIVE_CHANNEL}, json_build_object('userId', n.user_id, 'message', ${PUSH_MESSAGE})::text)
-      from written n, lateral (select notifications_on from users where id = n.user_id limit 1) u
-    ), added as (
-      insert into alerts (notification_id, session_id, due_at)
-      select n.id, phone, ${shift(now, TIME_TO_ACKNOWLEDGE)}::timestamptz
-      from announced n left join lateral unnest(array(
-        select s.id from sessions s join push_tokens t on t.session_id = s.id where s.user_id = n.user_id
-      )) phone on true
-      where n.notifications_on
-      returning id
     )
-    select ${queueAlerts(SEND_ALERTS, sql`added`)}`.execute(trx);
+    select n.id, n.push_to, ${STREAMING_SESSIONS} as streaming, u.notifications_on,
+      pg_notify(${LIVE_CHANNEL}, json_build_object('userId', n.user_id, 'message', ${PUSH_MESSAGE})::text)
+    from written n, lateral (select notifications_on from users where id = n.user_id limit 1) u`.execute(trx);
+  const wanted = rows.filter(({ notificationsOn }) => notificationsOn);
+  await queueAlerts(trx, wanted);
+}
+
+function fullTopic({ bookingId, userId }: Notice, topic: string): string {
+  return `${bookingId ?? userId}:${topic}`;
+}
+
+async function dropSupersededAlerts(trx: Trx, notices: Notice[]): Promise<void> {
+  const topics = notices.flatMap(
+    (notice) => notice.supersedes?.map((topic) => fullTopic(notice, topic)) ?? [],
+  );
+  // A new request supersedes nothing. Reading this table would make SERIALIZABLE bookings abort each other.
+  if (topics.length === 0) return;
+  await trx
+    .updateTable('notifications')
+    .set({ alertUntil: null, topic: null })
+    .where('topic', '=', (eb) => eb.fn.any(eb.val(topics)))
+    .execute();
 }
 
 /** Brings a user's open screens up to date, with no alert and nothing added to their inbox. */

@@ -13,10 +13,6 @@ export const personalData: Feature['personalData'] = {
           .where('userId', '=', userId),
       ]),
     erase: [
-      deleteRows(
-        'alerts',
-        (userId) => sql`notification_id in (select id from notifications where user_id = ${userId})`,
-      ),
       deleteRows('notifications', ['userId']),
       // What the other parties were told names the person, and may quote them.
       emptyRows(
@@ -42,7 +38,6 @@ export const personalData: Feature['personalData'] = {
     // They go with their sessions.
     erase: [],
   },
-  // Ids alone, which go with their session or notification.
+  // Ids alone, which go with their session.
   channels: 'none',
-  alerts: 'none',
 };

@@ -1,5 +1,6 @@
 import type { Language, Translated } from '@tradesman/contract/text/language';
 import { sayWhen } from '../../time/say-when';
+import { zoneNamed } from '../../time/zone';
 import type { Notice } from './notify';
 import { reminderKey, type Reminder, type ReminderKind } from './reminder-times';
 
@@ -36,6 +37,8 @@ export function reminderNotice(booking: RemindedBooking, { kind, at }: Reminder)
   const { id, serviceName, slotStart, timezone, userId, language } = booking;
   const words = WORDS[language];
   const say = kind === 'request_reminder' ? words.request : words.appointment;
+  const zone = zoneNamed(timezone);
+  const dayOfVisit = new Date(zone.startOf(zone.dayOf(slotStart.getTime())));
   return {
     userId,
     bookingId: id,
@@ -45,5 +48,9 @@ export function reminderNotice(booking: RemindedBooking, { kind, at }: Reminder)
     // Mail may be read days later, so it gives the date.
     plainBody: say(sayWhen(slotStart, timezone, language)),
     onceKey: reminderKey(kind, id, slotStart),
+    // "Tomorrow" stops being true at midnight.
+    alertUntil: at < dayOfVisit ? dayOfVisit : slotStart,
+    topic: 'reminder',
+    supersedes: ['reminder'],
   };
 }

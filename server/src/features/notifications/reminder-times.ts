@@ -1,15 +1,7 @@
-import type { PushMessage } from '@tradesman/contract/api/notifications';
 import type { BookingStatus } from '@tradesman/contract/rules/booking-status';
 import { HOUR, MINUTE, shift } from '@tradesman/contract/rules/durations';
 
-/** Each kind of reminder, and the status of the bookings that it is for. */
-const REMINDED_WHILE = {
-  reminder_24h: 'confirmed',
-  reminder_2h: 'confirmed',
-  request_reminder: 'requested',
-} as const;
-
-export type ReminderKind = keyof typeof REMINDED_WHILE;
+export type ReminderKind = 'reminder_24h' | 'reminder_2h' | 'request_reminder';
 
 export interface Reminder {
   kind: ReminderKind;
@@ -57,17 +49,4 @@ export function dueReminder(
     kind: reminders.findLast(({ at }) => at <= now)?.kind,
     nextAt: reminders.find(({ at }) => at > now)?.at,
   };
-}
-
-const isReminder = (kind: string): kind is ReminderKind => kind in REMINDED_WHILE;
-
-/** Whether a reminder that an outage held up would now mislead. */
-export function isOvertakenReminder(
-  { kind, bookingId, alertKey }: PushMessage['data'],
-  booking: Booking,
-  now: Date,
-): boolean {
-  if (!bookingId || !isReminder(kind)) return false;
-  const moved = alertKey !== reminderKey(kind, bookingId, booking.slotStart);
-  return moved || booking.status !== REMINDED_WHILE[kind] || now >= booking.slotStart;
 }

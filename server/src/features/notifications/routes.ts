@@ -2,10 +2,10 @@ import { notificationsApi } from '@tradesman/contract/api/notifications';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
 import { acknowledge } from './alerts/acknowledge';
-import { queueDueAlerts } from './alerts/queue-alerts';
+import { mailAlert } from './alerts/mail-alert';
+import { pushAlerts } from './alerts/push-alerts';
 import { readReceipts } from './alerts/read-receipts';
 import { registerPhone } from './alerts/register-phone';
-import { sendAlerts } from './alerts/send-alerts';
 import { showUnsubscribePage, unsubscribe } from './alerts/unsubscribe';
 import { countUnread, listNotifications, markNotificationsRead } from './inbox';
 import { listComingReminders } from './list-coming-reminders';
@@ -25,7 +25,7 @@ export const notifications: Feature = {
     route(notificationsApi.unsubscribePage, showUnsubscribePage),
     route(notificationsApi.unsubscribe, unsubscribe),
   ],
-  everyMinute: [sendReminders, queueDueAlerts],
-  tasks: [sendAlerts, readReceipts],
+  everyMinute: [sendReminders],
+  tasks: [mailAlert, pushAlerts, readReceipts],
   personalData,
 };

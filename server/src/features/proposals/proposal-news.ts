@@ -1,7 +1,8 @@
 import type { Language, Translated } from '@tradesman/contract/text/language';
 import { sayWhen } from '../../time/say-when';
-import type { News } from '../bookings/booking-notice';
+import { VISIT_TOPICS, type News } from '../bookings/booking-notice';
 import type { StoredBooking, StoredProposal } from '../bookings/read-bookings';
+import type { AlertTerms } from '../notifications/notify';
 
 const TERMS: Translated<{ time: string; price: string; and: string }> = {
   en: { time: 'a visit', price: 'a price of', and: ' and ' },
@@ -31,9 +32,16 @@ export function proposalNews(
   const { en, fr } = OUTCOMES[outcome];
   return {
     kind: 'proposal',
+    ...alertTerms(outcome, slotStart ? new Date(slotStart) : null),
     wording: {
       en: [en[0], ({ who, job }) => `${who} ${en[1]} ${terms('en')} for ${job}.`],
       fr: [fr[0], ({ who, job }) => `${who} ${fr[1]} ${terms('fr')} pour ${job}.`],
     },
   };
+}
+
+function alertTerms(outcome: keyof typeof OUTCOMES, newStart: Date | null): AlertTerms {
+  if (outcome === 'proposed') return { alertUntil: newStart, topic: 'proposal', supersedes: ['proposal'] };
+  if (outcome === 'declined' || !newStart) return { supersedes: ['proposal'] };
+  return { alertUntil: newStart, topic: 'status', supersedes: [...VISIT_TOPICS, 'proposal'] };
 }

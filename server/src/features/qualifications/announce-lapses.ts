@@ -23,7 +23,7 @@ async function announceBatch(trx: Trx, now: Date): Promise<number> {
             select id from qualifications where next_notice_at <= ${now}
             limit ${sql.lit(BATCH_SIZE)} for update skip locked))`,
     )
-    .returning(['tradespersonId', 'title', 'rejectionReason', 'lapsesAt', 'language'])
+    .returning(['qualifications.id', 'tradespersonId', 'title', 'rejectionReason', 'lapsesAt', 'language'])
     .execute();
   const notices = due
     .filter((row) => !row.rejectionReason)

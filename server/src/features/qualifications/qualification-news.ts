@@ -31,6 +31,7 @@ const WORDS: Translated<Record<News, { title: string; sentence: string }>> = {
 };
 
 interface Subject {
+  id: string;
   tradespersonId: string;
   title: string;
   rejectionReason: string | null;
@@ -46,5 +47,7 @@ export function qualificationNotice(news: News, subject: Subject): Notice {
     title,
     body: [subject.title, subject.rejectionReason, sentence].filter(Boolean).join(' · '),
     plainBody: sentence,
+    topic: subject.id,
+    supersedes: [subject.id],
   };
 }

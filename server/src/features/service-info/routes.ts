@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Feature } from '../../feature';
 import { forgetOldCounts } from '../../http/rate-limit';
 import { route } from '../../http/route';
-import { freeAbandonedTasks } from '../../jobs/queue';
+import { freeAbandonedTasks, hastenRetries } from '../../jobs/queue-upkeep';
 
 export const serviceInfo: Feature = {
   routes: [
@@ -21,7 +21,10 @@ export const serviceInfo: Feature = {
       }),
     ),
   ],
-  everyMinute: [forgetOldCounts, freeAbandonedTasks],
-  // Hashed counters, each gone within a day.
-  personalData: { rateLimits: 'none' },
+  everyMinute: [forgetOldCounts, freeAbandonedTasks, hastenRetries],
+  personalData: {
+    // Hashed counters, each gone within a day.
+    rateLimits: 'none',
+    workerHeartbeats: 'none',
+  },
 };

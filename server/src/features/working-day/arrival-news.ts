@@ -1,3 +1,4 @@
+import { MINUTE, shift } from '@tradesman/contract/rules/durations';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { News } from '../bookings/booking-notice';
 import type { StoredBooking } from '../bookings/read-bookings';
@@ -15,6 +16,7 @@ export const TIME_HAS_PASSED: Translated = {
 
 export const ON_MY_WAY: News = {
   kind: 'on_my_way',
+  topic: 'on_my_way',
   wording: {
     en: ['On the way', ({ who, job, when }) => `${who} is on the way for ${job} ${when}.`],
     fr: ['En route', ({ who, job, when }) => `${who} est en route pour ${job} prévue ${when}.`],
@@ -39,5 +41,6 @@ const expectedAt = (time: string): News['wording'] => ({
 
 export function delayNews(booking: StoredBooking): News {
   const wording = booking.delayMinutes > 0 ? expectedAt(localExpected(booking).slice(11, 16)) : BACK_ON_TIME;
-  return { kind: 'running_late', wording };
+  const alertUntil = shift(booking.slotStart, booking.delayMinutes * MINUTE);
+  return { kind: 'running_late', wording, alertUntil, topic: 'running_late', supersedes: ['running_late'] };
 }

@@ -1,5 +1,6 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import type { workingDayApi } from '@tradesman/contract/api/working-day';
+import { HOUR, shift } from '@tradesman/contract/rules/durations';
 import { isAwaited } from '@tradesman/contract/rules/working-day';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
@@ -16,7 +17,7 @@ export function setOff(call: Call<typeof workingDayApi.setOff>): Promise<Booking
     if (booking.setOffAt) return showBooking(booking, caller.role, now);
 
     const changed = await updateBooking(trx, booking.id, { setOffAt: now }, now);
-    await tellParty(trx, changed, 'customer', ON_MY_WAY, now);
+    await tellParty(trx, changed, 'customer', { ...ON_MY_WAY, alertUntil: shift(now, HOUR) }, now);
     return showBooking(changed, caller.role, now);
   });
 }

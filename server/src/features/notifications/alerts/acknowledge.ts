@@ -9,14 +9,11 @@ export async function acknowledge({
   caller,
   params,
 }: Call<typeof notificationsApi.acknowledge>): Promise<void> {
-  const { rows } = await sql`
-    with own as (
-      update notifications set alerted = true where id = ${params.id} and user_id = ${caller.id} returning id
-    ), needless as (
-      delete from alerts
-      where notification_id = (select id from own) and ticket_id is null
-        and (session_id is null or session_id = ${caller.sessionId})
-    )
-    select id from own`.execute(db);
-  if (rows.length === 0) throw notFound();
+  await db
+    .updateTable('notifications')
+    .set({ alerted: true, pushTo: sql`array_remove(push_to, ${caller.sessionId})` })
+    .where('id', '=', params.id)
+    .where('userId', '=', caller.id)
+    .returning('id')
+    .executeTakeFirstOrThrow(notFound);
 }

@@ -1,32 +1,37 @@
-import { sql } from 'kysely';
-import type { Task } from '../../../jobs/queue';
-import { READ_RECEIPTS, type AlertIds } from './queue-alerts';
+import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
+import type { Db } from '../../../db/schema';
+import { enqueueAll, type Task } from '../../../jobs/queue';
+import type { Push } from './queue-alerts';
 import { settleRefusals } from './settle-refusals';
 
-/** A receipt that Expo does not have yet is asked for again in the minute job's next round. */
-export const readReceipts: Task<AlertIds> = {
-  name: READ_RECEIPTS,
-  async run(context, { ids }) {
-    const { rows } = await sql<{ id: number; ticketId: string; token: string | null }>`
-      select id, ticket_id, token from alerts left join push_tokens using (session_id)
-      where id = any(${ids}) and ticket_id is not null`.execute(context.db);
-    if (rows.length === 0) return;
-    const receipts = await context.push.getPushNotificationReceiptsAsync(
-      rows.map(({ ticketId }) => ticketId),
-    );
+/** A push that Expo has taken. */
+export interface TakenPush extends Push {
+  ticketId: string;
+}
 
-    const delivered = [];
-    const refused = [];
-    for (const { id, ticketId, token } of rows) {
-      const receipt = receipts[ticketId];
-      if (receipt?.status === 'ok') delivered.push(id);
-      else if (receipt) refused.push({ id, token, error: receipt.details?.error });
-    }
-    await sql`
-      with delivered as (delete from alerts where id = any(${delivered}) returning notification_id)
-      update notifications set alerted = true where id in (select notification_id from delivered)`.execute(
-      context.db,
+const READY_AFTER = 15 * MINUTE;
+// Expo forgets a receipt after a day.
+const MAX_ASKS = DAY / READY_AFTER;
+
+export const readReceipts: Task<{ pushes: TakenPush[]; timesAsked?: number }> = {
+  name: 'read_push_receipts',
+  async run(context, { pushes, timesAsked = 0 }) {
+    const receipts = await context.push.getPushNotificationReceiptsAsync(
+      pushes.map(({ ticketId }) => ticketId),
     );
+    const refused = [];
+    const notReady = [];
+    for (const push of pushes) {
+      const receipt = receipts[push.ticketId];
+      if (!receipt) notReady.push(push);
+      else if (receipt.status === 'error') refused.push({ ...push, error: receipt.details?.error });
+    }
     await settleRefusals(context, refused);
+    await queueReceipts(context.db, notReady, timesAsked + 1);
   },
 };
+
+export async function queueReceipts(db: Db, pushes: TakenPush[], timesAsked = 0): Promise<void> {
+  if (pushes.length === 0 || timesAsked >= MAX_ASKS) return;
+  await enqueueAll(db, [{ task: readReceipts.name, payload: { pushes, timesAsked }, delayMs: READY_AFTER }]);
+}

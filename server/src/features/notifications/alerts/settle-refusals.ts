@@ -1,49 +1,40 @@
-import { shift } from '@tradesman/contract/rules/durations';
+import { MINUTE } from '@tradesman/contract/rules/durations';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { idsOf } from './claim-alerts';
-import { queueAlerts, SEND_ALERTS, TIME_TO_ACKNOWLEDGE } from './queue-alerts';
+import type { Db } from '../../../db/schema';
+import { enqueueAll } from '../../../jobs/queue';
+import { pushEntries, queueAlerts, STREAMING_SESSIONS, type Push } from './queue-alerts';
 
 /** A push whose ticket or receipt was an error. */
-interface Refusal {
-  id: number;
-  token: string | null;
+interface Refusal extends Push {
   error: string | undefined;
 }
 
-export async function settleRefusals(context: Context, refusals: Refusal[]): Promise<void> {
+const PAUSE_WHEN_TOO_FREQUENT = 5 * MINUTE;
+
+export async function settleRefusals({ db, log }: Context, refusals: Refusal[]): Promise<void> {
   if (refusals.length === 0) return;
-  const { db, log } = context;
   log.warn({ errors: [...new Set(refusals.map(({ error }) => error))] }, 'Expo could not deliver a push');
 
-  const deadTokens = refusals
-    .filter(({ error }) => error === 'DeviceNotRegistered')
-    .map(({ token }) => token);
-  await sql`delete from push_tokens where token = any(${deadTokens})`.execute(db);
-
-  // Without a ticket, these are sent again in the minute job's next round.
-  const tooFrequent = refusals.filter(({ error }) => error === 'MessageRateExceeded');
-  await sql`update alerts set ticket_id = null, claimed_until = null where id = any(${idsOf(tooFrequent)})`.execute(
-    db,
-  );
-
-  const undeliverable = refusals.filter((refusal) => !tooFrequent.includes(refusal));
-  await mailInstead(context, undeliverable);
+  for (const { error, ...push } of refusals) {
+    if (error === 'DeviceNotRegistered') {
+      await db.deleteFrom('pushTokens').where('sessionId', '=', push.sessionId).execute();
+    }
+    if (error === 'MessageRateExceeded') await enqueueAll(db, pushEntries([push], PAUSE_WHEN_TOO_FREQUENT));
+    else await giveUpPush(db, push);
+  }
 }
 
-/** Gives these pushes up, and mails each notification that no other device has had or may still get. */
-export async function mailInstead({ db, clock }: Context, pushes: { id: number }[]): Promise<void> {
-  if (pushes.length === 0) return;
-  const ids = idsOf(pushes);
-  await sql`
-    with given_up as (
-      delete from alerts where id = any(${ids}) returning notification_id
-    ), added as (
-      insert into alerts (notification_id, due_at)
-      select n.id, ${shift(clock.now(), TIME_TO_ACKNOWLEDGE)}::timestamptz from notifications n
-      where n.id in (select notification_id from given_up) and not n.alerted
-        and not exists (select from alerts where notification_id = n.id and id <> all(${ids}))
-      returning id
-    )
-    select ${queueAlerts(SEND_ALERTS, sql`added`)}`.execute(db);
+/** The notification is mailed instead, unless another phone has had it or may still get it. */
+export function giveUpPush(db: Db, { notificationId, sessionId }: Push): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const left = await trx
+      .updateTable('notifications as n')
+      .set({ pushTo: sql`array_remove(push_to, ${sessionId})` })
+      .where('id', '=', notificationId)
+      .where((eb) => eb(eb.val(sessionId), '=', eb.fn.any('pushTo')))
+      .returning(['id', 'pushTo', STREAMING_SESSIONS.as('streaming')])
+      .executeTakeFirst();
+    if (left?.pushTo.length === 0) await queueAlerts(trx, [left]);
+  });
 }

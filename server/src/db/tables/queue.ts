@@ -1,0 +1,3 @@
+export interface QueueTables {
+  workerHeartbeats: { workerId: string; at: Date };
+}

@@ -1,0 +1,24 @@
+import type { Db } from '@tradesman/server/db/schema';
+import { sql } from 'kysely';
+
+type Server = { db: Db };
+
+async function tasksWhere({ db }: Server, condition) {
+  const { rows } = await sql<any>`
+    select id, task_identifier, run_at from graphile_worker.jobs where ${condition}`.execute(db);
+  return rows;
+}
+
+/** The tasks that are running or ready to. */
+export const dueTasks = (server: Server) => tasksWhere(server, sql`run_at <= now()`);
+
+export const failedTasks = (server: Server) => tasksWhere(server, sql`last_error is not null`);
+
+/** The queue keeps PostgreSQL's time, not the server's clock. This brings each waiting task forward. */
+export async function passQueueTime({ db }: Server, milliseconds: number) {
+  await sql`
+    select graphile_worker.reschedule_jobs(array[id], run_at - ${milliseconds} * interval '1 ms')
+    from graphile_worker.jobs`.execute(db);
+  // Spares the workers' two seconds between polls.
+  await sql`notify "jobs:insert"`.execute(db);
+}
