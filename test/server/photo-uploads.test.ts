@@ -3,6 +3,7 @@ import { DAY, shift } from '@tradesman/contract/rules/durations';
 import { claimPhotos } from '@tradesman/server/features/photos/claim-photos';
 import { reEncode } from '@tradesman/server/features/photos/re-encode';
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { newBooking, newCustomer, newTradesperson, THURSDAY_NOON, type Person } from '../support/people';
@@ -63,6 +64,16 @@ test('a photo of many kilobytes is served byte for byte as it was stored', async
 
   const { url } = await customer.post('/photos', upload);
   expect(image.equals(await customer.get(url))).toBe(true);
+});
+
+test('a photo of noise, which re-encoding would double, is stored in at most 500 kB', async () => {
+  const raw = { width: 2048, height: 1536, channels: 3 } as const;
+  const upload = await sharp(randomBytes(2048 * 1536 * 3), { raw })
+    .jpeg({ quality: 30 })
+    .toBuffer();
+  const { size, width, height } = await (await served(upload)).metadata();
+  expect(size).toBeLessThanOrEqual(500 * 1024);
+  expect([width, height]).toEqual([1040, 780]);
 });
 
 test.each([
@@ -130,4 +141,30 @@ test('an account holds at most 100 unused uploads, even when they arrive togethe
   const replies = await Promise.all([1, 2, 3, 4].map(() => hoarder.send('POST', '/photos', jpeg)));
   expect(replies.filter((reply) => reply.status === 201)).toHaveLength(2);
   expect(replies.find((reply) => reply.code === 'rate_limited')?.headers.get('retry-after')).toBe('86400');
+});
+
+test('an account holds at most 200 MB of photos, even when they arrive together', async () => {
+  const hoarder = await newCustomer(server);
+  const { image, thumbnail } = await reEncode(jpeg);
+  const filled = 200 * 2 ** 20 - 2 * (image.length + thumbnail.length);
+  // Compressed, the filler takes next to no room on the disk.
+  await sql`alter table photos alter image set storage extended`.execute(server.db);
+  for (let left = filled; left > 0; left -= 10e6) {
+    const filler = sql<Buffer>`convert_to(repeat('x', ${Math.min(left, 10e6)}), 'UTF8')`;
+    const row = {
+      ownerId: hoarder.id,
+      use: 'job',
+      thumbnail: Buffer.alloc(0),
+      createdAt: new Date(),
+    } as const;
+    await server.db
+      .insertInto('photos')
+      .values({ ...row, image: filler })
+      .execute();
+  }
+
+  const replies = await Promise.all([1, 2, 3, 4].map(() => hoarder.send('POST', '/photos', jpeg)));
+  expect(replies.map(({ status }) => status).sort((a, b) => a - b)).toEqual([201, 201, 413, 413]);
+  expect(replies.find(({ code }) => code)?.body.error.message).toContain('200 MB');
+  expect((await customer.send('POST', '/photos', jpeg)).status).toBe(201);
 });

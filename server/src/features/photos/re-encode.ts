@@ -7,6 +7,10 @@ import { ApiError, invalidField } from '../../http/api-error';
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const THUMBNAIL_SIDE = 320;
 
+// Most photographs fit at full size. One full of grain or fine detail is made coarser and smaller until it does.
+const MAX_STORED_BYTES = 500 * 1024;
+const SQUEEZE = { quality: 65, firstSide: 1600, step: 0.65 };
+
 // A baseline JPEG is shrunk as it is read. A progressive one is held whole, in twice the room or more at full colour.
 const MAX_MEGAPIXELS = { baseline: 64, progressive: 25, progressiveInFullColour: 13 };
 // Optimising would hold the whole picture in memory, to save a few bytes in a hundred.
@@ -52,7 +56,8 @@ export async function reEncode(upload: Buffer): Promise<Encoded> {
     if (header.width * header.height > most * 1e6)
       throw new ApiError('too_large', { message: tooManyPixels(most) });
 
-    const image = await (header.isProgressive ? oneAtATime(shrink, upload) : shrink(upload));
+    const shrunk = await (header.isProgressive ? oneAtATime(shrink, upload) : shrink(upload));
+    const image = await squeeze(shrunk);
     const thumbnail = await sharp(image)
       .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { withoutEnlargement: true })
       .jpeg()
@@ -73,6 +78,21 @@ function shrink(upload: Buffer): Promise<Buffer> {
     .jpeg(JPEG_AS_IT_COMES)
     .toBuffer()
     .catch(refuseDamaged);
+}
+
+async function squeeze(photo: Buffer): Promise<Buffer> {
+  let squeezed = photo;
+  for (
+    let side = SQUEEZE.firstSide;
+    squeezed.length > MAX_STORED_BYTES;
+    side = Math.round(side * SQUEEZE.step)
+  ) {
+    squeezed = await sharp(photo)
+      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ ...JPEG_AS_IT_COMES, quality: SQUEEZE.quality })
+      .toBuffer();
+  }
+  return squeezed;
 }
 
 function refuseDamaged(): never {
