@@ -157,3 +157,25 @@ test('pausing a profile leaves its base where it was, and a service can be repri
     .click();
   await expect(shown(page, 'No services yet')).toBeVisible();
 });
+
+test('the service form keeps a stored price that it would refuse as a new one', async ({
+  server,
+  openApp,
+}) => {
+  const plumber = await newTradesperson(server);
+  await server.db
+    .updateTable('services')
+    .set({ priceFrom: 19.999 })
+    .where('id', '=', plumber.serviceId)
+    .execute();
+  const page = await openApp(plumber, '/pro/profile');
+  await pick(page, 'tab', 'Services');
+
+  await press(page, /^Fix a leak.*€19\.999/);
+  await page.getByRole('textbox', { name: 'Service name' }).fill('Mend a leak');
+  await press(page, 'Save');
+  await press(page, /^Mend a leak.*€19\.999/);
+  await page.getByRole('textbox', { name: 'Price from' }).fill('29.999');
+  await press(page, 'Save');
+  await expect(page.getByText('EUR has 2 decimals')).toBeVisible();
+});

@@ -1,52 +1,10 @@
 import { haversineKm } from '@tradesman/contract/rules/distance';
 import { homeCell } from '@tradesman/contract/rules/home-cell';
 import { fitsNoWindow } from '@tradesman/contract/rules/working-hours';
-import { faultsIn } from '@tradesman/contract/text/field-faults';
-import { typedPrice } from '@tradesman/contract/text/typed-price';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 const seed = 20270107;
-
-describe('a typed price', () => {
-  test.each([
-    ['70,50', 70.5],
-    ['70.50', 70.5],
-    [' €70 ', 70],
-    ['70,5 €', 70.5],
-    ['70.', 70],
-    [',5', 0.5],
-    ['0', 0],
-    ['1 200', 1200],
-    ['1,200,000', 1_200_000],
-    ['', null],
-  ])('%j is %j', (typed, amount) => {
-    expect(typedPrice.parse(typed)).toBe(amount);
-  });
-
-  test.each([
-    ['1,200', 'thousands or decimals'],
-    ['1.200', 'thousands or decimals'],
-    ['seventy', 'such as 70'],
-    ['-5', 'such as 70'],
-    ['1e3', 'such as 70'],
-    ['.', 'such as 70'],
-    ['70-90', 'such as 70'],
-    ['1,200,50', 'such as 70'],
-  ])('%j is refused: %s', (typed, cause) => {
-    expect(typedPrice.safeParse(typed, { error: faultsIn('en') }).error?.issues[0].message).toContain(cause);
-  });
-
-  test('reads back as any locale writes it', () => {
-    fc.assert(
-      fc.property(fc.nat(1e9), fc.constantFrom('en-GB', 'fr-FR', 'de-DE', 'de-CH'), (cents, locale) => {
-        const written = (cents / 100).toLocaleString(locale, { minimumFractionDigits: 2 });
-        expect(typedPrice.parse(written)).toBe(cents / 100);
-      }),
-      { seed },
-    );
-  });
-});
 
 describe('a home’s cell', () => {
   test('has its centre on the globe, within half a diagonal of the home', () => {

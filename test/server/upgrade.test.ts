@@ -6,7 +6,7 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { readRelease, restoreRelease } from '../releases/open-release';
 import { client } from '../support/client';
 import { findInDatabase, tableNames } from '../support/dump';
-import { inboxOf, PASSWORD } from '../support/people';
+import { inboxOf, newBooking, newCustomer, PASSWORD } from '../support/people';
 import { startTestServer, type TestServer } from '../support/test-server';
 
 // Its tests follow one another on one database, with the clock moving on.
@@ -63,6 +63,30 @@ describe('database 1, filled by commit 74f0b73', () => {
     const requested = await customer.get(`/bookings/${ids.requested}`);
     const again = await customer.post('/bookings', requested, { 'idempotency-key': 'kitchen-sink' });
     expect(again.id).toBe(ids.requested);
+  });
+
+  test('lets a service whose price would now be refused be renamed and booked', async () => {
+    const mason = people.mason;
+    const customer = await newCustomer(server);
+    const { items } = await mason.get('/me/services');
+    expect(items.map(({ priceFrom, currency }) => `${priceFrom} ${currency}`)).toEqual([
+      '19.999 EUR',
+      '10.5 JPY',
+      '80 ABC',
+    ]);
+
+    for (const [index, service] of items.entries()) {
+      const { id: serviceId, priceFrom, currency } = service;
+      const path = `/me/services/${serviceId}`;
+      expect(await mason.patch(path, { name: 'Renamed' })).toEqual({ ...service, name: 'Renamed' });
+      expect(await mason.patch(path, service)).toEqual(service);
+      expect((await mason.send('PATCH', path, { priceFrom: 29.999 })).code).toBe('invalid');
+      const slotStart = `2027-02-0${index + 1}T09:00Z`;
+      expect(await newBooking(customer, mason, { serviceId, slotStart })).toMatchObject({
+        priceFrom,
+        currency,
+      });
+    }
   });
 
   test('sends the alerts that were queued', async () => {

@@ -64,6 +64,12 @@ export const emailAddress = z
 export const id = z.guid().toLowerCase();
 export const idParam = z.object({ id });
 
+export const price = z
+  .number()
+  .min(0)
+  .max(100_000_000)
+  .describe('In the currency’s main unit, with no more decimals than ISO 4217 gives it.');
+
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 

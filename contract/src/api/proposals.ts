@@ -2,10 +2,7 @@ import * as z from 'zod';
 import { availabilityApi } from './availability';
 import { booking, proposal } from './bookings';
 import type { Endpoints } from './endpoint';
-import { id, idParam, instant } from './fields';
-import { tradespeopleApi } from './tradespeople';
-
-const price = tradespeopleApi.addService.body.shape.priceFrom;
+import { id, idParam, instant, price } from './fields';
 
 export const proposalsApi = {
   otherTimes: {
@@ -23,7 +20,7 @@ export const proposalsApi = {
     access: 'signed_in',
     rateLimit: { max: 60, seconds: 3600 },
     params: idParam,
-    body: z.object({ slotStart: instant.nullish(), price }),
+    body: z.object({ slotStart: instant.nullish(), price: price.nullish() }),
     status: 201,
     response: proposal,
   },

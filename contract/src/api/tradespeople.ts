@@ -1,8 +1,9 @@
 import * as z from 'zod';
+import { isCurrency, isExact, NOT_A_CURRENCY, tooManyDecimals } from '../rules/money';
 import { TRADES } from '../rules/trades';
-import { fault } from '../text/field-faults';
+import { faultsFrom, type FieldFaults } from '../text/field-faults';
 import type { Endpoints } from './endpoint';
-import { idParam, latitude, line, longitude, paragraph } from './fields';
+import { idParam, latitude, line, longitude, paragraph, price } from './fields';
 import { pageOf } from './paging';
 import { shownQualification } from './qualifications';
 import { reliability } from './reliability';
@@ -28,21 +29,19 @@ export const profileInput = z.object({
 
 export const serviceInput = z.object({
   name: line(1, 100),
-  priceFrom: z.number().min(0).max(100_000_000).nullish(),
-  currency: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .refine(
-      (code) => /^[A-Z]{3}$/.test(code),
-      fault({
-        en: 'Use a three-letter currency code, such as EUR.',
-        fr: 'Indiquez un code de devise à trois lettres, comme EUR.',
-      }),
-    )
-    .max(3),
+  priceFrom: price.nullish(),
+  currency: z.string().trim().toUpperCase().min(1).max(3).describe('An ISO 4217 code, such as EUR.'),
   durationMinutes: z.int().min(5).max(720).optional().describe('A new service defaults to the slot length.'),
 });
+
+type ServicePrice = Pick<z.output<typeof serviceInput>, 'priceFrom' | 'currency'>;
+
+/** A price that stays as it was `saved` has none, so that the rest of its service can always be changed. */
+export function servicePriceFaults({ priceFrom, currency }: ServicePrice, saved?: ServicePrice): FieldFaults {
+  if (currency === saved?.currency && priceFrom === saved.priceFrom) return {};
+  if (!isCurrency(currency)) return { currency: NOT_A_CURRENCY };
+  return isExact(priceFrom ?? 0, currency) ? {} : { priceFrom: tooManyDecimals(currency) };
+}
 
 const publicProfile = z.object({
   userId: z.string(),
@@ -130,7 +129,7 @@ export const tradespeopleApi = {
     path: '/me/services',
     summary: 'Offer a service',
     access: 'tradesperson',
-    body: serviceInput,
+    body: serviceInput.superRefine(faultsFrom(servicePriceFaults)),
     status: 201,
     response: service,
   },

@@ -11,6 +11,19 @@ export function fault(
   return { params: { message }, ...(path && { path }) };
 }
 
+/** Messages by the field at fault. */
+export type FieldFaults = Record<string, Translated | undefined>;
+
+/** For `superRefine`, where one field's rule or message depends on another field. */
+export function faultsFrom<Value>(
+  find: (value: Value) => FieldFaults,
+): (value: Value, context: z.RefinementCtx) => void {
+  return (value, context) => {
+    for (const [field, message] of Object.entries(find(value)))
+      if (message) context.addIssue({ code: 'custom', ...fault(message, [field]) });
+  };
+}
+
 /** A zod error map, so that the server and the forms word each fault alike. */
 export function faultsIn(language: Language): (issue: Issue) => string {
   return (issue) => describe(issue)[language];

@@ -1,6 +1,6 @@
-import { serviceInput, tradespeopleApi, type Service } from '@tradesman/contract/api/tradespeople';
+import { tradespeopleApi, type Service } from '@tradesman/contract/api/tradespeople';
+import { isCurrency } from '@tradesman/contract/rules/money';
 import { DEFAULT_SLOT_MINUTES, fitsNoWindow } from '@tradesman/contract/rules/working-hours';
-import { typedPrice } from '@tradesman/contract/text/typed-price';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,11 +16,10 @@ import { Row } from '../../ui/row';
 import { SaveSheet } from '../editing/save-sheet';
 import { RemoveButton } from '../editing/remove-button';
 import { withChosen } from '../editing/with-chosen';
+import { priceAsTyped, serviceForm } from './service-form';
 
 const DURATIONS = [15, 30, 45, 60, 90, 120, 150, 180, 210, 240, 300, 360, 420, 480, 600, 720];
 const COMMON_CURRENCIES = ['EUR', 'GBP', 'USD', 'CAD', 'CHF', 'AUD', 'NZD'];
-
-const serviceForm = serviceInput.required().extend({ priceFrom: typedPrice });
 
 interface ServiceSheetProps {
   /** Left out to add one. */
@@ -37,16 +36,11 @@ export function ServiceSheet({ saved, onClose }: ServiceSheetProps): ReactNode {
   const latest = useOwnServices().data?.items.at(-1);
   const start = {
     name: saved?.name ?? '',
-    priceFrom:
-      saved?.priceFrom?.toLocaleString(formats.language, {
-        useGrouping: false,
-        minimumFractionDigits: 2,
-        maximumFractionDigits: 2,
-      }) ?? '',
-    currency: (saved ?? latest ?? locale).currency,
+    priceFrom: priceAsTyped(saved, formats.language),
+    currency: saved?.currency ?? [latest?.currency ?? '', locale.currency].find(isCurrency) ?? 'EUR',
     durationMinutes: saved?.durationMinutes ?? hours?.slotMinutes ?? DEFAULT_SLOT_MINUTES,
   };
-  const { control, formState, submitTo } = useSchemaForm(serviceForm, start);
+  const { control, formState, submitTo } = useSchemaForm(serviceForm(saved, formats.language), start);
   const durationMinutes = useWatch({ control, name: 'durationMinutes' });
 
   const thenClose = { ...SHOWS_OWN_ERRORS, onSuccess: onClose };

@@ -1,13 +1,16 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { instant } from '@tradesman/contract/api/fields';
 import { proposalsApi } from '@tradesman/contract/api/proposals';
-import { typedPrice } from '@tradesman/contract/text/typed-price';
+import { faultsFrom } from '@tradesman/contract/text/field-faults';
+import type { Language } from '@tradesman/contract/text/language';
+import { readPrice } from '@tradesman/contract/text/typed-price';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { useOtherTimes } from '../../data/availability';
 import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
+import { useFormats } from '../../text/formats';
 import { bindToForm, FormTextField } from '../../ui/form-fields';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
@@ -22,8 +25,15 @@ interface ProposalSheetProps {
 }
 
 const timeForm = z.object({ slotStart: instant });
-const priceForm = z.object({ price: typedPrice.pipe(z.number()) });
 const FormSlotPicker = bindToForm(SlotPicker);
+
+function priceForm(currency: string, language: Language): z.ZodType<{ price: number }, { price: string }> {
+  return z
+    .object({ price: z.string() })
+    .superRefine(faultsFrom(({ price }) => ({ price: readPrice(price, currency, language).fault })))
+    .transform(({ price }) => ({ price: readPrice(price, currency, language).amount }))
+    .pipe(z.object({ price: z.number() }));
+}
 
 function usePropose({
   booking,
@@ -62,7 +72,8 @@ export function TimeSheet(props: ProposalSheetProps): ReactNode {
 export function PriceSheet(props: ProposalSheetProps): ReactNode {
   const { booking, onClose } = props;
   const { t } = useTranslation('proposals');
-  const { control, formState, submitTo } = useSchemaForm(priceForm, { price: '' });
+  const schema = priceForm(booking.currency, useFormats().language);
+  const { control, formState, submitTo } = useSchemaForm(schema, { price: '' });
   const propose = submitTo(usePropose(props));
   return (
     <SaveSheet

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Proposal } from '@tradesman/contract/api/bookings';
 import type { proposalsApi } from '@tradesman/contract/api/proposals';
+import { isExact, tooManyDecimals } from '@tradesman/contract/rules/money';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError, invalidField } from '../../http/api-error';
@@ -23,6 +24,8 @@ export function propose(call: Call<typeof proposalsApi.propose>): Promise<Propos
 
   return changeOwnBooking(call, async (trx, booking) => {
     if (price !== null && caller.role !== 'tradesperson') throw new ApiError('forbidden');
+    if (price !== null && !isExact(price, booking.currency))
+      throw invalidField('price', tooManyDecimals(booking.currency));
     const start = new Date(body.slotStart ?? booking.slotStart);
     const newStart = start.getTime() === booking.slotStart.getTime() ? null : start;
     if (!newStart && price === null) throw invalidField('slotStart', NOTHING_NEW);

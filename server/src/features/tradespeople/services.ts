@@ -1,4 +1,9 @@
-import { MAX_SERVICES, type Service, type tradespeopleApi } from '@tradesman/contract/api/tradespeople';
+import {
+  MAX_SERVICES,
+  servicePriceFaults,
+  type Service,
+  type tradespeopleApi,
+} from '@tradesman/contract/api/tradespeople';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { Db } from '../../db/schema';
 import { invalidField, notFound } from '../../http/api-error';
@@ -37,16 +42,20 @@ export function addService({ db, caller, body, now }: Call<Api['addService']>): 
 }
 
 export function editService({ db, caller, params, body, now }: Call<Api['editService']>): Promise<Service> {
-  return changeDiary(db, caller.id, now, (trx) =>
-    trx
+  return changeDiary(db, caller.id, now, async (trx) => {
+    const saved = (await listServices(trx, caller.id)).find(({ id }) => id === params.id);
+    if (!saved) throw notFound();
+    const edited = { ...saved, ...body };
+    for (const [field, message] of Object.entries(servicePriceFaults(edited, saved)))
+      if (message) throw invalidField(field, message);
+
+    return trx
       .updateTable('services')
-      // With the id, an empty body is still a valid statement.
-      .set({ ...body, id: params.id })
-      .where('id', '=', params.id)
-      .where('tradespersonId', '=', caller.id)
+      .set(edited)
+      .where('id', '=', saved.id)
       .returning(COLUMNS)
-      .executeTakeFirstOrThrow(notFound),
-  );
+      .executeTakeFirstOrThrow();
+  });
 }
 
 export async function removeService({ db, caller, params, now }: Call<Api['removeService']>): Promise<void> {
