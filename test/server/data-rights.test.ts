@@ -13,6 +13,7 @@ import {
   newParties,
   newTradesperson,
   PASSWORD,
+  THURSDAY_NOON,
 } from '../support/people';
 import { signInAgain, statusOfMe } from '../support/sign-in';
 import { openStream } from '../support/stream';
@@ -165,6 +166,28 @@ test('an export holds all of one’s own data, no secret, and nothing that the a
     expect(own.filter(isExported)).toEqual(own);
     expect([...other.withheld, person.token, '$argon2', 'Hash'].filter(isExported)).toEqual([]);
   }
+});
+
+test('an export keeps the shape that was released', async () => {
+  const [customer, pro] = await newParties(server);
+  const { id: bookingId } = await newBooking(customer, pro);
+  const { read, ...message } = await customer.post(`/bookings/${bookingId}/messages`, {
+    text: 'Ring twice.',
+  });
+
+  const exported = await customer.get('/me/export');
+  expect(exported.messages).toEqual([{ ...message, bookingId }]);
+  expect(exported).toMatchObject({
+    exportedAt: THURSDAY_NOON,
+    users: await customer.get('/me'),
+    sessions: [{ createdAt: THURSDAY_NOON, lastUsedAt: THURSDAY_NOON }],
+    bookings: [await customer.get(`/bookings/${bookingId}`)],
+    photos: [],
+    calendarFeeds: { createdAt: null },
+    reviews: { written: [], received: [] },
+    starCounts: null,
+    operatorActions: { taken: [], received: [] },
+  });
 });
 
 test('busy time and its note go 30 days after its end', async () => {

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { DAY } from '@tradesman/contract/rules/durations';
+import { createLogger } from '@tradesman/server/adapters/logger';
 import { withPatientDatabase } from '@tradesman/server/db/database';
 import { sql } from 'kysely';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -13,7 +14,7 @@ import { useServer } from './use-server';
 // Over two batches of a purge, and five pages of an export.
 const ROWS = 1100;
 
-const server = useServer();
+const server = useServer({ log: createLogger('silent') });
 let customer: Person;
 let pro: Person;
 

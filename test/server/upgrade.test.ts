@@ -161,3 +161,14 @@ test('names that database 1 let in become one visible line, and real ones stay',
     );
   });
 });
+
+test('a reply to a customer who had just deleted their account in database 1 goes', async () => {
+  const { sql: dump, people, now } = readRelease(1);
+  expect(dump).toContain('Thank you!');
+  const databaseUrl = await restoreRelease({
+    sql: `${dump}; update public.users set deletion_requested_at = '${now}' where id = '${people.customer.id}'`,
+  });
+  onTestFinished(() => dropDatabase(databaseUrl));
+  await migrate(databaseUrl);
+  expect(await withPatientDatabase(databaseUrl, (db) => findInDatabase(db, ['Thank you!']))).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import { DAY } from '@tradesman/contract/rules/durations';
+import { moneyFormat } from '@tradesman/contract/rules/money';
 import type { Trade } from '@tradesman/contract/rules/trades';
 import { withFirstOfMonth } from '@tradesman/contract/text/first-of-month';
 import type { Language } from '@tradesman/contract/text/language';
@@ -119,8 +120,7 @@ export function createFormats(language: Language, locale: DeviceLocale, t: TFunc
     percent: (share) => number(share, { style: 'percent' }),
     money: (amount, currency) =>
       number(amount, {
-        style: 'currency',
-        currency,
+        ...moneyFormat(currency),
         ...(Number.isInteger(amount) && { minimumFractionDigits: 0 }),
       }),
     trades: (trades) => dotted(...trades.map((trade) => t(`trades.${trade}`))),

@@ -1,4 +1,5 @@
 import type { Review } from '@tradesman/contract/api/reviews';
+import { FORMER_NAME } from '@tradesman/contract/text/account-names';
 import Reply from 'lucide-react-native/icons/reply';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +28,7 @@ export function ReviewCard({ review, tradespersonId }: ReviewCardProps): ReactNo
   const colors = useColors();
   const online = useOnline();
   const ofOwnWork = useUser().id === tradespersonId;
+  const authorLeft = Object.values(FORMER_NAME.customer).includes(review.authorName);
   const [replying, setReplying] = useState(false);
 
   return (
@@ -57,7 +59,7 @@ export function ReviewCard({ review, tradespersonId }: ReviewCardProps): ReactNo
           <Text>{review.reply.trim()}</Text>
         </Stack>
       )}
-      {ofOwnWork && (
+      {ofOwnWork && !authorLeft && (
         <Button
           small
           variant="secondary"
