@@ -44,6 +44,10 @@ async function loadPeople(trx: Trx, now: Date): Promise<void> {
   }
   addSignIns({ rows, city: PARIS, now }, await slowHash(DEMO_SIGN_INS.password));
   await insertRows(trx, rows);
+  await sql`
+    insert into email_addresses (user_id, email, status)
+    select id, email, 'confirmed' from users where email in (${DEMO_SIGN_INS.customer}, ${DEMO_SIGN_INS.tradesperson})
+  `.execute(trx);
   for (const { tradespersonId } of rows.qualifications) await refreshBadge(trx, tradespersonId);
   await recountRatings(
     trx,

@@ -1,5 +1,6 @@
 import { HOUR } from '@tradesman/contract/rules/durations';
 import type { Page } from '@playwright/test';
+import { mailedLink } from '../support/mail';
 import {
   MONDAY_TEN,
   newBooking,
@@ -115,8 +116,8 @@ test('alert mail opens its booking after signing in, and its other link unsubscr
 }) => {
   const [customer, plumber] = await newParties(server);
   const { description } = await newBooking(customer, plumber);
-  await expect.poll(() => server.mailbox.items).toHaveLength(1);
-  const [bookingUrl, unsubscribeUrl] = server.mailbox.items[0]!.text.match(/http\S+/g)!;
+  const bookingUrl = await mailedLink(server, plumber.email, '/booking/');
+  const unsubscribeUrl = await mailedLink(server, plumber.email, '/unsubscribe/');
 
   const page = await openApp(null, bookingUrl.replace(`${server.url}/app`, ''));
   await press(page, 'Sign in');
@@ -126,7 +127,7 @@ test('alert mail opens its booking after signing in, and its other link unsubscr
   await expect(shown(page, description)).toBeVisible();
   await expect(page).toHaveURL(({ origin, pathname }) => origin + pathname === bookingUrl);
 
-  await page.goto(unsubscribeUrl!);
+  await page.goto(unsubscribeUrl);
   await expectAccessible(page);
   await press(page, 'Unsubscribe');
   await expect(page.getByRole('heading', { name: 'You are unsubscribed' })).toBeVisible();

@@ -1,4 +1,6 @@
+import { mailedLink, mailedResetCode } from '../support/mail';
 import { newCustomer, PASSWORD } from '../support/people';
+import { statusOfMe } from '../support/sign-in';
 import { field, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
@@ -61,7 +63,8 @@ test('after an unreachable server and a wrong password, a reset by e-mail outliv
   server,
   openApp,
 }) => {
-  const { email } = await newCustomer(server);
+  const { email, patch } = await newCustomer(server);
+  await patch('/me', { phone: '+33639981234' });
   const page = await openApp(null, '/sign-in');
   await field(page, 'E-mail').fill(email);
   await field(page, 'Password').fill('not the one');
@@ -79,10 +82,56 @@ test('after an unreachable server and a wrong password, a reset by e-mail outliv
   await press(page, 'Enter the code');
   await press(page, 'Back');
   await press(page, 'I already have a code');
-  await expect.poll(() => server.mailbox.items).toHaveLength(1);
-  await field(page, '8-digit code').fill(/\d{8}/.exec(server.mailbox.items[0]!.text)![0]);
+  await field(page, '8-digit code').fill(await mailedResetCode(server, email));
   await field(page, 'New password').fill('brass tap in the yard');
+  await press(page, 'Set password and sign in');
+  await field(page, 'Phone number or street address').fill('06 39 98 12 34');
   await expectAccessible(page);
   await press(page, 'Set password and sign in');
   await expect(page.getByRole('tab', { name: 'Search', selected: true })).toBeVisible();
+});
+
+test('a mistyped address is disowned, corrected, and confirmed where someone else was signed in', async ({
+  server,
+  openApp,
+}) => {
+  const [customer, housemate] = await Promise.all([newCustomer(server), newCustomer(server)]);
+  const [phone, laptop] = await Promise.all([openApp(customer), openApp(housemate)]);
+  await expect(shown(phone, customer.email)).toBeVisible();
+  await press(phone, 'Hide this reminder');
+
+  await laptop.goto(await mailedLink(server, customer.email, '/not-me/'));
+  await press(laptop, 'This is not me');
+  await expect(shown(phone, 'Correct your e-mail')).toBeVisible();
+  await press(phone, 'Check');
+  await field(phone, 'E-mail').fill('Camille <camille@example.com>');
+  await field(phone, 'Current password').fill(PASSWORD);
+  await press(phone, 'Save');
+  await expect(shown(phone, 'on its way to camille@example.com')).toBeVisible();
+
+  await laptop.goto(await mailedLink(server, 'camille@example.com', '?token='));
+  await press(laptop, 'Use another account');
+  await field(laptop, 'E-mail').fill('camille@example.com');
+  await field(laptop, 'Password').fill(PASSWORD);
+  await press(laptop, 'Sign in');
+  await expect(shown(laptop, 'Your e-mail is confirmed')).toBeVisible();
+  await expectAccessible(laptop);
+  await press(laptop, 'Go to the app');
+  await expect(shown(laptop, 'What needs fixing?')).toBeVisible();
+  await expect(shown(laptop, 'Confirm your e-mail')).toBeHidden();
+});
+
+test('an offline sign-out keeps no token, and ends the session on the next connection', async ({
+  server,
+  openApp,
+}) => {
+  const customer = await newCustomer(server);
+  const page = await openApp(customer, '/account');
+  await expect(shown(page, 'Sign out')).toBeVisible();
+  await page.context().setOffline(true);
+  await press(page, 'Sign out');
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(customer.token);
+  expect(await statusOfMe(customer)).toBe(200);
+  await page.context().setOffline(false);
+  await expect.poll(() => statusOfMe(customer)).toBe(401);
 });

@@ -37,7 +37,8 @@ beforeEach(async () => {
   [customer, plumber] = await newParties(server);
 });
 
-const mailTo = ({ email }: Person) => smtp.items.filter(({ to }) => to === email);
+const mailTo = ({ email }: Person) =>
+  smtp.items.filter(({ to, subject }) => to === email && subject !== 'Confirm your e-mail address');
 const queueRunsDry = () => expect.poll(() => dueTasks(server)).toEqual([]);
 
 async function minutesPass(minutes: number) {
@@ -78,8 +79,11 @@ test('without a phone, mail says only what happened and when, and its unsubscrib
     'The customer requested the job on Monday 11 January at 10:00.',
     'Open the booking:',
     `${server.url}/app/booking/${booking.id}`,
+    expect.stringContaining('confirm this address'),
     'Unsubscribe from alerts:',
     unsubscribeUrl,
+    expect.stringContaining('This is not me'),
+    expect.stringContaining(`${server.url}/not-me/`),
   ]);
 
   expect(await (await fetch(unsubscribeUrl)).text()).toContain('<form method="post">');

@@ -15,8 +15,10 @@ const OPEN_TO_ANYONE = [
   'POST /auth/reset',
   'POST /auth/reset/confirm',
   'GET /calendars/:token/bookings.ics',
-  'GET /unsubscribe/:id',
-  'POST /unsubscribe/:id',
+  'GET /unsubscribe/:key',
+  'POST /unsubscribe/:key',
+  'GET /not-me/:key',
+  'POST /not-me/:key',
 ];
 
 /** These name only what every account may see, such as a tradesperson, or may block. */

@@ -1,6 +1,7 @@
 import { MINUTE } from '@tradesman/contract/rules/durations';
 import { countWrongGuess } from '@tradesman/server/features/auth/guess-throttle';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { mailedResetCode } from '../support/mail';
 import { afterNoon, newCustomer, PASSWORD } from '../support/people';
 import { startTestServer } from '../support/test-server';
 import { useServer } from './use-server';
@@ -60,8 +61,8 @@ test('guesses with a token count too, and a reset lets the owner in again', asyn
   expect((await signIn('127.0.0.1', email, PASSWORD)).status).toBe(429);
 
   await server.anonymous.post('/auth/reset', { email });
-  const mail = await vi.waitUntil(() => server.mailbox.items.find(({ to }) => to === email), 15_000);
+  const code = await mailedResetCode(server, email);
   const password = 'brass tap in the yard';
-  await server.anonymous.post('/auth/reset/confirm', { email, code: /\d{8}/.exec(mail.text)![0], password });
+  await server.anonymous.post('/auth/reset/confirm', { email, code, password });
   expect((await signIn('127.0.0.1', email, password)).status).toBe(200);
 });

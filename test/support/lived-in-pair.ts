@@ -1,4 +1,4 @@
-import { newBooking, newCustomer, newOperator, newTradesperson } from './people';
+import { newBooking, newCustomer, newOperator, newTradesperson, PASSWORD } from './people';
 import { uploadPhoto } from './photos';
 import type { TestServer } from './test-server';
 
@@ -71,6 +71,8 @@ export async function livedInPair(server: TestServer) {
     await person.post('/reports', { kind: 'profile', targetId: other.id, reason: 'other', note });
     await person.put(`/me/blocks/${operator.id}`);
     await person.post('/me/calendar-feed');
+    for (const email of [`former-${person.user.role}${n}@example.com`, person.email])
+      await person.put('/me/email', { email, currentPassword: PASSWORD });
     await server.anonymous.post('/auth/reset', { email: person.email });
   }
 
@@ -83,6 +85,7 @@ export async function livedInPair(server: TestServer) {
       shown: [`Ottoline${n}`, `Vasseur${n}`, job.description, idOf(portrait), idOf(jobPhoto)],
       withheld: [
         customer.email,
+        `former-customer${n}@`,
         `customer-complaint${n}x`,
         `63998100${n}`,
         `label${n}x`,
@@ -105,6 +108,7 @@ export async function livedInPair(server: TestServer) {
       ],
       withheld: [
         pro.email,
+        `former-tradesperson${n}@`,
         `tradesperson-complaint${n}x`,
         `63998200${n}`,
         `dentist${n}x`,

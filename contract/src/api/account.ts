@@ -11,6 +11,8 @@ export const user = z.object({
   role: z.enum(ROLES),
   displayName: z.string(),
   email: z.string(),
+  emailConfirmed: z.boolean(),
+  emailDisowned: z.boolean().describe('Whoever reads the address said “This is not me”, so it gets no mail.'),
   phone: z.string().nullable(),
   photoUrl: z.string().nullable(),
   language: z.enum(LANGUAGES),

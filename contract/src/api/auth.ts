@@ -3,7 +3,7 @@ import { ROLES } from '../rules/roles';
 import { fault } from '../text/field-faults';
 import { MAX_NAME_LENGTH, user } from './account';
 import type { Endpoints } from './endpoint';
-import { emailAddress as email, name } from './fields';
+import { emailAddress as email, line, name } from './fields';
 
 export const RESET_CODE_MINUTES = 10;
 
@@ -81,7 +81,14 @@ export const authApi = {
     summary: 'Set a new password with the mailed code, and sign every device out',
     access: 'anyone',
     rateLimit: { max: 300, seconds: 3600 },
-    body: z.object({ email, code: resetCode, password: newPassword }),
+    body: z.object({
+      email,
+      code: resetCode,
+      password: newPassword,
+      proof: line(0, 450)
+        .nullish()
+        .describe('After `proof_required`: the account’s phone number, or a saved or booked street line.'),
+    }),
   },
   changePassword: {
     method: 'PUT',
@@ -95,11 +102,29 @@ export const authApi = {
   changeEmail: {
     method: 'PUT',
     path: '/me/email',
-    summary: 'Correct your e-mail address',
+    summary: 'Change your e-mail address, and mail it the link that confirms it',
     access: 'signed_in',
     openToSuspended: true,
     rateLimit: { max: 30, seconds: 3600 },
     body: z.object({ email, currentPassword }),
     response: user,
+  },
+  confirmEmail: {
+    method: 'POST',
+    path: '/auth/email/confirm',
+    summary: 'Confirm your e-mail address',
+    access: 'signed_in',
+    openToSuspended: true,
+    body: z.object({ token: line(1, 100).describe('From the mailed link’s `?token=`.') }),
+    response: user,
+  },
+  resendConfirmingLink: {
+    method: 'POST',
+    path: '/auth/email/resend',
+    summary: 'Mail the link that confirms your e-mail address',
+    access: 'signed_in',
+    openToSuspended: true,
+    rateLimit: { max: 30, seconds: 3600 },
+    status: 202,
   },
 } satisfies Endpoints;

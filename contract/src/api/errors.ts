@@ -19,6 +19,7 @@ export const ERROR_STATUS = {
   review_closed: 422,
   too_many_open_requests: 422,
   bad_code: 422,
+  proof_required: 422,
   rate_limited: 429,
   internal: 500,
   unavailable: 503,

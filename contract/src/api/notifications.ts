@@ -52,14 +52,6 @@ export type Notification = z.infer<typeof notification>;
 const comingReminder = z.object({ at: instantOut, message: pushMessage });
 export type ComingReminder = z.infer<typeof comingReminder>;
 
-const unsubscribeLink = {
-  path: '/unsubscribe/:id',
-  access: 'anyone',
-  params: idParam,
-  rateLimit: { max: 6000, seconds: 3600 },
-  produces: 'text/html; charset=utf-8',
-} as const;
-
 export const notificationsApi = {
   list: {
     method: 'GET',
@@ -119,13 +111,5 @@ export const notificationsApi = {
         .regex(/^Expo(nent)?PushToken\[[!-~]+\]$/)
         .nullable(),
     }),
-  },
-  unsubscribePage: { ...unsubscribeLink, method: 'GET', summary: 'Show the page that alert mail links to' },
-  unsubscribe: {
-    ...unsubscribeLink,
-    method: 'POST',
-    summary: 'Turn alerts off for the recipient of an alert mail',
-    // Mail programs post either kind of form (RFC 8058), and nothing in it matters.
-    upload: { type: '*/*', maxBytes: 1024 },
   },
 } satisfies Endpoints;

@@ -48,6 +48,10 @@ export const ERROR_MESSAGES: Record<ErrorCode, Translated> = {
     fr: 'Vous avez 10 demandes sans réponse. Annulez-en une ou attendez une réponse.',
   },
   bad_code: { en: 'That code is wrong or has expired.', fr: 'Ce code est incorrect ou a expiré.' },
+  proof_required: {
+    en: 'This e-mail address was never confirmed. Also give the account’s phone number, or a street address that it saved or booked.',
+    fr: 'Cette adresse e-mail n’a jamais été confirmée. Indiquez aussi le numéro de téléphone du compte, ou une adresse enregistrée ou réservée.',
+  },
   rate_limited: {
     en: 'Too many tries. Wait a little, then try again.',
     fr: 'Trop de tentatives. Patientez, puis réessayez.',

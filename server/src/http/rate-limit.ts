@@ -32,6 +32,18 @@ export async function giveUseBack(db: Db, key: string): Promise<void> {
     .execute();
 }
 
+/** Zero if the limit has room for one more use. */
+export async function secondsUntilRoom(db: Db, key: string, limit: RateLimit, now: Date): Promise<number> {
+  const full = await db
+    .selectFrom('rateLimits')
+    .select('endsAt')
+    .where('keyHash', '=', hashOf(key))
+    .where('hits', '>=', limit.max)
+    .where('endsAt', '>', now)
+    .executeTakeFirst();
+  return full ? secondsUntil(full.endsAt, now) : 0;
+}
+
 export async function forgetCount(db: Db, key: string): Promise<void> {
   await db.deleteFrom('rateLimits').where('keyHash', '=', hashOf(key)).execute();
 }
@@ -57,10 +69,10 @@ export function countUse(
 
 export function refusePastLimit({ hits, endsAt }: Count, limit: RateLimit, now: Date): void {
   if (hits <= limit.max) return;
-  throw new ApiError('rate_limited', {
-    retryAfterSeconds: Math.ceil((endsAt.getTime() - now.getTime()) / SECOND),
-  });
+  throw new ApiError('rate_limited', { retryAfterSeconds: secondsUntil(endsAt, now) });
 }
+
+const secondsUntil = (end: Date, now: Date): number => Math.ceil((end.getTime() - now.getTime()) / SECOND);
 
 export async function forgetOldCounts({ db }: Context, now: Date): Promise<void> {
   await db.deleteFrom('rateLimits').where('endsAt', '<=', now).execute();

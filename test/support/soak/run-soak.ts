@@ -112,7 +112,9 @@ async function checkEachWorker({ members: [one, two], smtp }: Cluster) {
     const { email } = await newCustomer(server);
     proxy.cut();
     await server.anonymous.post('/auth/reset', { email });
-    await until('each worker sends mail', () => smtp.items.some(({ to }) => to === email));
+    await until('each worker sends mail', () =>
+      smtp.items.some(({ to, subject }) => to === email && subject.includes('code')),
+    );
     proxy.restore();
   }
 }

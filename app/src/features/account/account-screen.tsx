@@ -4,6 +4,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
@@ -22,6 +23,7 @@ import { PersonAvatar } from '../photos/person-avatar';
 import { AboutSection } from './about-section';
 import { BusinessSection } from './business-section';
 import { DeleteAccountButton } from './delete-account-button';
+import { useEmailDoubt } from './email-frame';
 import { NotificationsSwitch } from './notifications-switch';
 
 export function AccountScreen(): ReactNode {
@@ -29,10 +31,21 @@ export function AccountScreen(): ReactNode {
   const { signOut } = useSession();
   const { role, displayName, photoUrl, email, isOperator, suspensionReason } = useUser();
   const defaultAddress = useSavedAddresses().data?.items[0];
+  const emailDoubt = useEmailDoubt();
 
   return (
     <Screen title={t('title')}>
       <Notice tone="danger" title={t('suspended')} message={suspensionReason} />
+      {emailDoubt && (
+        <Card divided>
+          <ListRow
+            icon={MailWarning}
+            title={emailDoubt.title}
+            detail={email}
+            onPress={() => router.push('/account/email')}
+          />
+        </Card>
+      )}
       <Card divided>
         <ListRow
           leading={<PersonAvatar name={displayName} photoUrl={photoUrl} size="medium" />}

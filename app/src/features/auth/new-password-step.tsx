@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { authApi, RESET_CODE_MINUTES } from '@tradesman/contract/api/auth';
 import Mail from 'lucide-react-native/icons/mail';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestResetCode } from '../../data/auth';
+import { failedWith } from '../../data/client';
 import { useSession } from '../../data/session';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { FormTextField } from '../../ui/form-fields';
@@ -21,13 +22,19 @@ interface NewPasswordStepProps {
 export function NewPasswordStep({ email, onChanged, onBack }: NewPasswordStepProps): ReactNode {
   const { t } = useTranslation('account');
   const { api } = useSession();
-  const form = useSchemaForm(authApi.confirmReset.body, { email, code: '', password: '' });
+  const form = useSchemaForm(authApi.confirmReset.body, { email, code: '', password: '', proof: '' });
+  const [needsProof, setNeedsProof] = useState(false);
   const resend = useMutation({
     mutationFn: useRequestResetCode(),
     onSuccess: () => showToast('info', t('reset.sentAgain')),
   });
   const submit = form.submitTo(async (body) => {
-    await api(authApi.confirmReset, { body });
+    try {
+      await api(authApi.confirmReset, { body });
+    } catch (error) {
+      if (needsProof || !failedWith(error, 'proof_required')) throw error;
+      return setNeedsProof(true);
+    }
     showToast('success', t('password.changed'));
     onChanged(body.password);
   });
@@ -55,6 +62,20 @@ export function NewPasswordStep({ email, onChanged, onBack }: NewPasswordStepPro
         autoFocus
       />
       <NewPasswordField next={submit} />
+      {needsProof && (
+        <>
+          <Notice announce tone="waiting" message={t('reset.whyProof')} />
+          <FormTextField
+            control={form.control}
+            name="proof"
+            label={t('reset.proof')}
+            hint={t('reset.proofHint')}
+            autoCorrect={false}
+            autoFocus
+            onSubmitEditing={submit}
+          />
+        </>
+      )}
     </FormScreen>
   );
 }

@@ -8,6 +8,7 @@ export { EditAddressScreen } from '../account/edit-address-screen';
 export { EditProfileScreen } from '../account/edit-profile-screen';
 export { ProfileSetupScreen } from '../account/profile-setup-screen';
 export { SavedAddressesScreen } from '../account/saved-addresses-screen';
+export { ConfirmEmailScreen } from '../auth/confirm-email-screen';
 export { SignInScreen } from '../auth/sign-in-screen';
 export { SignUpScreen } from '../auth/sign-up-screen';
 export { AvailabilityScreen } from '../availability/availability-screen';

@@ -45,6 +45,10 @@ export const account = {
     enterCode: 'Enter the code',
     sent: 'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes.',
     code: '8-digit code',
+    whyProof:
+      'This e-mail address was never confirmed, so we need one more detail to know that the account is yours.',
+    proof: 'Phone number or street address',
+    proofHint: 'The account’s phone number, or the number and street of an address that was saved or booked.',
     submit: 'Set password and sign in',
     sendAgain: 'Send a new code',
     sentAgain: 'A new code is on its way. It replaces the earlier one.',
@@ -96,6 +100,29 @@ export const account = {
   email: {
     change: 'Change e-mail',
     use: 'You sign in with it, and reset codes and alerts go there. No other user sees it.',
+    title: 'Your e-mail address',
+    unconfirmed: 'Confirm your e-mail',
+    disowned: 'Correct your e-mail',
+    check: 'Check',
+    later: 'Hide this reminder',
+    isConfirmed: '{{email}} is confirmed.',
+    isUnconfirmed: '{{email}} is not confirmed yet',
+    isDisowned:
+      'Whoever reads {{email}} says that this account is not theirs. Until you correct it, you get no e-mails and cannot reset your password.',
+    whyConfirm:
+      'Open the link that we mail you, and you will get every alert in full. If the address is mistyped, correct it below.',
+    sendLink: 'Send me the link',
+    linkSent: 'A link to confirm it is on its way to {{email}}.',
+  },
+  confirmation: {
+    signInFirst: 'To confirm your e-mail address, sign in to show that the account is yours.',
+    done: 'Your e-mail is confirmed',
+    doneDetail: 'Your alerts and reset codes go to {{email}}.',
+    refused: 'This link is not for this account',
+    refusedDetail:
+      'You are signed in as {{email}}. The link is for another account, or for an earlier address.',
+    otherAccount: 'Use another account',
+    continue: 'Go to the app',
   },
   about: {
     title: 'Your data and this service',

@@ -48,6 +48,11 @@ export const account: Translation<typeof english> = {
     enterCode: 'Saisir le code',
     sent: 'Si un compte existe pour {{email}}, un code vient d’y être envoyé. Il est valable {{minutes}} minutes.',
     code: 'Code à 8 chiffres',
+    whyProof:
+      'Cette adresse e-mail n’a jamais été confirmée. Il nous faut une autre information pour vérifier que le compte est à vous.',
+    proof: 'Téléphone ou adresse postale',
+    proofHint:
+      'Le numéro de téléphone du compte, ou le numéro et la rue d’une adresse enregistrée ou réservée.',
     submit: 'Valider et se connecter',
     sendAgain: 'Envoyer un nouveau code',
     sentAgain: 'Un nouveau code vient d’être envoyé. Il remplace le précédent.',
@@ -100,6 +105,30 @@ export const account: Translation<typeof english> = {
   email: {
     change: 'Changer d’e-mail',
     use: 'Il sert à vous connecter et à recevoir codes et alertes. Aucun autre utilisateur ne le voit.',
+    title: 'Votre adresse e-mail',
+    unconfirmed: 'Confirmez votre e-mail',
+    disowned: 'Corrigez votre e-mail',
+    check: 'Voir',
+    later: 'Masquer ce rappel',
+    isConfirmed: 'L’adresse {{email}} est confirmée.',
+    isUnconfirmed: 'L’adresse {{email}} n’est pas encore confirmée',
+    isDisowned:
+      'La personne qui lit {{email}} indique que ce compte n’est pas le sien. Sans correction, vous ne recevez aucun e-mail et ne pouvez pas réinitialiser votre mot de passe.',
+    whyConfirm:
+      'Ouvrez le lien envoyé par e-mail pour recevoir toutes vos alertes en détail. En cas de faute de frappe, corrigez l’adresse ci-dessous.',
+    sendLink: 'M’envoyer le lien',
+    linkSent: 'Un lien de confirmation vient d’être envoyé à {{email}}.',
+  },
+  confirmation: {
+    signInFirst:
+      'Pour confirmer votre adresse e-mail, connectez-vous afin de montrer que le compte est à vous.',
+    done: 'Votre e-mail est confirmé',
+    doneDetail: 'Vos alertes et vos codes arrivent à {{email}}.',
+    refused: 'Ce lien ne concerne pas ce compte',
+    refusedDetail:
+      'Vous utilisez le compte {{email}}. Le lien concerne un autre compte, ou une ancienne adresse.',
+    otherAccount: 'Changer de compte',
+    continue: 'Ouvrir l’application',
   },
   about: {
     title: 'Vos données et ce service',

@@ -19,6 +19,14 @@ export interface AccountTables {
     deletionRequestedAt: Date | null;
     purgedAt: Date | null;
   };
+  emailAddresses: {
+    id: Generated<string>;
+    userId: string;
+    email: string;
+    status: Generated<'unconfirmed' | 'confirmed' | 'disowned'>;
+    linkKey: Generated<string>;
+    leftAt: Date | null;
+  };
   sessions: { id: Generated<string>; tokenHash: Buffer; userId: string; createdAt: Date; lastUsedAt: Date };
   resetCodes: {
     userId: string;

@@ -19,4 +19,5 @@ export async function emptyUser(trx: Trx, userId: string): Promise<void> {
     })
     .where('id', '=', userId)
     .execute();
+  await trx.deleteFrom('emailAddresses').where('userId', '=', userId).execute();
 }

@@ -1,11 +1,15 @@
 import { accountApi } from '@tradesman/contract/api/account';
+import { mailLinksApi } from '@tradesman/contract/api/mail-links';
 import { savedAddressesApi } from '@tradesman/contract/api/saved-addresses';
 import type { Feature } from '../../feature';
 import { notFound } from '../../http/api-error';
 import { route } from '../../http/route';
 import { withCheck } from '../../http/with-check';
+import { forgetFormerAddresses } from './email-addresses';
 import { emptyUser } from './empty-user';
 import { listAddresses } from './list-addresses';
+import { mailChange, mailConfirmingLink } from './mail-account-news';
+import { disown, showDisownPage, showUnsubscribePage, unsubscribe } from './mail-links';
 import { readablePhone } from './read-phone-number';
 import { readUser } from './read-user';
 import { saveAddress } from './save-address';
@@ -26,9 +30,16 @@ export const account: Feature = {
         .returning('id')
         .executeTakeFirstOrThrow(notFound);
     }),
+    route(mailLinksApi.unsubscribePage, showUnsubscribePage),
+    route(mailLinksApi.unsubscribe, unsubscribe),
+    route(mailLinksApi.disownPage, showDisownPage),
+    route(mailLinksApi.disown, disown),
   ],
+  everyMinute: [forgetFormerAddresses],
+  tasks: [mailConfirmingLink, mailChange],
   personalData: {
     users: { export: readUser, erase: [emptyUser] },
+    emailAddresses: { ownedBy: ['userId'], key: 'email', export: ['email', 'status', 'leftAt'] },
     savedAddresses: { ownedBy: ['userId'], export: listAddresses },
   },
 };

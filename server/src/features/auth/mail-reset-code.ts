@@ -1,25 +1,22 @@
 import { RESET_CODE_MINUTES } from '@tradesman/contract/api/auth';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { Task } from '../../jobs/queue';
+import { sendMail, type MailWording } from '../notifications/send-mail';
 import { issueResetCode } from './reset-codes';
 
 /** The code is made here, as it is sent, so that the queue never holds it. */
 export const mailResetCode: Task<{ userId: string | null; asker: string }> = {
   name: 'mail_reset_code',
-  async run({ db, clock, mailer }, { userId, asker }) {
+  async run(context, { userId, asker }) {
     if (!userId) return;
-    const user = await db
-      .selectFrom('users')
-      .select(['email', 'language'])
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow();
-    if (!user.email) return;
-    const code = await issueResetCode(db, user.email, asker, clock.now());
-    await mailer.send({ to: user.email, ...resetMail(code)[user.language] });
+    await sendMail(context, 'reset_code', { userId }, async ({ email, language }) => {
+      const code = await issueResetCode(context.db, email, asker, context.clock.now());
+      return resetMail(code)[language];
+    });
   },
 };
 
-function resetMail(code: string): Translated<{ subject: string; text: string }> {
+function resetMail(code: string): Translated<MailWording> {
   return {
     en: {
       subject: 'Your code to reset your password',

@@ -1,4 +1,7 @@
 import type { Trx } from '../../db/schema';
+import { enqueue } from '../../jobs/queue';
+import { presentAddress } from '../account/email-addresses';
+import { mailChange } from '../account/mail-account-news';
 import { endFeedForNewPassword } from '../calendars/own-feed';
 import { endSessions } from './end-sessions';
 import { dropResetCodes } from './reset-codes';
@@ -13,4 +16,6 @@ export async function afterNewPassword(
   await dropResetCodes(trx, userId);
   await endSessions(trx, userId, keptSessionId);
   await endFeedForNewPassword(trx, userId, now);
+  const address = await presentAddress(trx, userId);
+  await enqueue(trx, mailChange, { addressId: address.id, changed: 'password' });
 }

@@ -5,6 +5,7 @@ import { withCheck } from '../../http/with-check';
 import { changeEmail } from './change-email';
 import { changePassword } from './change-password';
 import { uncommonPassword } from './common-passwords';
+import { confirmEmail, resendConfirmingLink } from './confirm-email';
 import { confirmReset } from './confirm-reset';
 import { endIdleSessions } from './end-sessions';
 import { mailResetCode } from './mail-reset-code';
@@ -27,6 +28,8 @@ export const auth: Feature = {
     route(withCheck(authApi.confirmReset, uncommonPassword), confirmReset),
     route(withCheck(authApi.changePassword, uncommonPassword), changePassword),
     route(authApi.changeEmail, changeEmail),
+    route(authApi.confirmEmail, confirmEmail),
+    route(authApi.resendConfirmingLink, resendConfirmingLink),
   ],
   everyMinute: [endIdleSessions, dropExpiredResetCodes],
   tasks: [mailResetCode],

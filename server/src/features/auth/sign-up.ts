@@ -3,6 +3,7 @@ import { UNNAMED } from '@tradesman/contract/text/account-names';
 import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
+import { adoptAddress } from '../account/email-addresses';
 import { openSession } from './open-session';
 import { slowHash } from './slow-hash';
 
@@ -21,6 +22,7 @@ export async function signUp({ db, body, language, now }: Call<typeof authApi.si
       .onConflict((conflict) => conflict.column('email').doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(emailTaken);
+    await adoptAddress(trx, id, email, now);
     return openSession(trx, { id, passwordHash }, now);
   });
 }

@@ -13,7 +13,7 @@ const ENDED_BY_NEW_PASSWORD: Translated<[title: string, body: string]> = {
   ],
   fr: [
     'Votre abonnement à l’agenda est désactivé',
-    'Votre nouveau mot de passe l’a désactivé : votre agenda ne se met plus à jour. Créez un autre lien dans l’onglet Compte.',
+    'Votre nouveau mot de passe l’a désactivé : votre agenda ne se met plus à jour. Créez un autre lien dans l’onglet Compte.',
   ],
 };
 

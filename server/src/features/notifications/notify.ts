@@ -11,7 +11,7 @@ interface Wording {
   /** Without names or users' text, since it is also the subject of alert mail. */
   title: string;
   body: string;
-  /** Only what happened and when: for alert mail, and for after the other party's deletion. */
+  /** Only what happened and when: for an unconfirmed address, and for after the other party's deletion. */
   plainBody: string;
 }
 

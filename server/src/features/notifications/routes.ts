@@ -6,7 +6,6 @@ import { mailAlert } from './alerts/mail-alert';
 import { pushAlerts } from './alerts/push-alerts';
 import { readReceipts } from './alerts/read-receipts';
 import { registerPhone } from './alerts/register-phone';
-import { showUnsubscribePage, unsubscribe } from './alerts/unsubscribe';
 import { countUnread, listNotifications, markNotificationsRead } from './inbox';
 import { listComingReminders } from './list-coming-reminders';
 import { openStream } from './open-stream';
@@ -22,8 +21,6 @@ export const notifications: Feature = {
     route(notificationsApi.acknowledge, acknowledge),
     route(notificationsApi.comingReminders, listComingReminders),
     route(notificationsApi.registerPhone, registerPhone),
-    route(notificationsApi.unsubscribePage, showUnsubscribePage),
-    route(notificationsApi.unsubscribe, unsubscribe),
   ],
   everyMinute: [sendReminders],
   tasks: [mailAlert, pushAlerts, readReceipts],

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useUser } from '../../../data/session';
+import { EmailFrame } from '../../../features/account/email-frame';
 import { DashboardScreen } from '../../../features/dashboard/dashboard-screen';
 import { HomeScreen } from '../../../features/search/home-screen';
 
 export default function FirstTab(): ReactNode {
-  return useUser().role === 'customer' ? <HomeScreen /> : <DashboardScreen />;
+  const { role } = useUser();
+  return <EmailFrame>{role === 'customer' ? <HomeScreen /> : <DashboardScreen />}</EmailFrame>;
 }

@@ -1,5 +1,4 @@
 import type { PushMessage } from '@tradesman/contract/api/notifications';
-import type { Language } from '@tradesman/contract/text/language';
 import type { NotNull } from 'kysely';
 import type { Db } from '../../../db/schema';
 import { PUSH_MESSAGE } from '../push-message';
@@ -12,8 +11,7 @@ export interface Alert {
   /** A device has raised it from its stream, or it has been mailed. */
   alerted: boolean;
   pushTo: string[];
-  email: string;
-  language: Language;
+  userId: string;
 }
 
 /** Those of the notifications that are still worth an alert. Deleted and demo accounts have no address. */
@@ -22,12 +20,12 @@ export function readWantedAlerts(db: Db, notificationIds: string[], now: Date): 
     .selectFrom('notifications as n')
     .innerJoin('users as u', 'u.id', 'n.userId')
     .select(['n.id as notificationId', 'n.plainBody', 'n.alertUntil', 'n.alerted', 'n.pushTo'])
-    .select(['u.email', 'u.language', PUSH_MESSAGE.as('message')])
+    .select(['n.userId', PUSH_MESSAGE.as('message')])
     .where('n.id', '=', (eb) => eb.fn.any(eb.val(notificationIds)))
     .where('n.read', '=', false)
     .where('n.alertUntil', '>', now)
     .where('u.notificationsOn', '=', true)
     .where('u.email', 'is not', null)
-    .$narrowType<{ alertUntil: NotNull; email: NotNull }>()
+    .$narrowType<{ alertUntil: NotNull }>()
     .execute();
 }

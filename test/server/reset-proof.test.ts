@@ -1,0 +1,74 @@
+import { expect, test } from 'vitest';
+import { confirmEmail, mailedResetCode, mailTo } from '../support/mail';
+import { newBooking, newCustomer, newParties, PARIS, type Person } from '../support/people';
+import { statusOfMe } from '../support/sign-in';
+import { useServer } from './use-server';
+
+const server = useServer();
+
+/** Asks for a code, and gives a way to try it. That answers with the error's code, or "done". */
+async function startReset({ email }: Person) {
+  await server.anonymous.post('/auth/reset', { email });
+  const mailed = await mailedResetCode(server, email);
+  return async (proof?: string, code = mailed) => {
+    const body = { email, code, password: 'brass tap in the yard', proof };
+    return (await server.anonymous.send('POST', '/auth/reset/confirm', body)).code ?? 'done';
+  };
+}
+
+test('the stranger behind a mistyped address cannot reset their way to a booking, and has 5 guesses', async () => {
+  const [customer, plumber] = await newParties(server);
+  await newBooking(customer, plumber, { addressLine: 'Flat 2, 8 Example Road' });
+  const reset = await startReset(customer);
+  expect(await reset()).toBe('proof_required');
+  for (const guess of ['Flat 2', 'Example Road', '8', '…', 'Flat 2, 8 Example Road, or 9'])
+    expect(await reset(guess), guess).toBe('bad_code');
+  expect(await reset('Flat 2, 8 Example Road')).toBe('bad_code');
+  expect(await statusOfMe(customer)).toBe(200);
+});
+
+test('a missing proof spends no try, and is named only to someone with the right code', async () => {
+  const customer = await newCustomer(server);
+  await customer.patch('/me', { phone: '+33639981234' });
+  const reset = await startReset(customer);
+  expect(await reset(undefined, '00000000')).toBe('bad_code');
+  for (let count = 0; count < 6; count++) expect(await reset(' ')).toBe('proof_required');
+  expect(await reset('+33639981234')).toBe('done');
+  expect((await mailTo(server, customer.email)).at(-1)!.subject).toBe('Your password was changed');
+});
+
+test('the phone number and the streets count as their owner would type them', async () => {
+  const [customer, plumber] = await newParties(server);
+  await customer.patch('/me', { phone: '+44 7700 900123' });
+  await customer.post('/me/addresses', {
+    line: '3 Rue de l’Église',
+    postcode: '75015',
+    city: 'Paris',
+    ...PARIS,
+  });
+  await newBooking(customer, plumber);
+  for (const proof of [
+    '07700 900123',
+    '0044 7700-900123',
+    '3, RUE DE L EGLISE',
+    "3 rue de l'Eglise, Paris",
+    '12 rue exemple',
+    '12 Rue Exemple 75004 Paris',
+  ])
+    expect(await (await startReset(customer))(proof), proof).toBe('done');
+});
+
+test('a tradesperson’s streets are those of jobs that they confirmed, not of anyone’s request', async () => {
+  const [customer, plumber] = await newParties(server);
+  await newBooking(customer, plumber, { status: 'confirmed' });
+  await newBooking(customer, plumber, { slotStart: '2027-01-12T09:00Z', addressLine: '1 Planted Street' });
+  const reset = await startReset(plumber);
+  expect([await reset('1 Planted Street'), await reset('12 Rue Exemple')]).toEqual(['bad_code', 'done']);
+});
+
+test('no proof is asked through a confirmed address, or of an account that holds none', async () => {
+  const [confirmed, empty] = await Promise.all([newCustomer(server), newCustomer(server)]);
+  await confirmed.patch('/me', { phone: '+33639981234' });
+  await confirmEmail(server, confirmed);
+  for (const person of [confirmed, empty]) expect(await (await startReset(person))()).toBe('done');
+});
