@@ -1,7 +1,6 @@
 import {
   useMutation,
   useQueryClient,
-  type InfiniteData,
   type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -13,9 +12,11 @@ import {
   type UsedTradesperson,
 } from '@tradesman/contract/api/bookings';
 import type { Endpoint, Sent } from '@tradesman/contract/api/endpoint';
-import type { Page } from '@tradesman/contract/api/paging';
 import type { Trade } from '@tradesman/contract/rules/trades';
 import { useRef } from 'react';
+import { listedSince, showInLists } from './booking-lists';
+import { refetch } from './cached-lists';
+import type { Api } from './client';
 import { useSession } from './session';
 import {
   KEPT_OFFLINE,
@@ -25,12 +26,13 @@ import {
   usePages,
   useRead,
   useSend,
+  type ListOptions,
   type Pages,
   type Sender,
 } from './use-endpoint';
 
-export function useBookings(tab: BookingTab): Pages<Booking> {
-  return usePages(bookingsApi.list, { query: { tab } }, KEPT_OFFLINE);
+export function useBookings(tab: BookingTab, options?: ListOptions): Pages<Booking> {
+  return usePages(bookingsApi.list, { query: { tab } }, { ...KEPT_OFFLINE, ...options });
 }
 
 /** Until the server answers, and offline, it shows those that the whole list holds. */
@@ -59,19 +61,25 @@ export function useBooking(
   return { data: listedSince(useQueryClient(), id, dataUpdatedAt) ?? data, error, isPaused, refetch };
 }
 
-function listedSince(client: QueryClient, id: string, since: number): Booking | undefined {
-  return client
-    .getQueryCache()
-    .findAll({ queryKey: keyOf(bookingsApi.list), predicate: ({ state }) => state.dataUpdatedAt > since })
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap(({ state }) => (state.data as Partial<InfiniteData<Page<Booking>>>).pages ?? [])
-    .flatMap((page) => page.items)
-    .find((booking) => booking.id === id);
+/** Whether or not its screen is open, since the lists show it too. */
+export async function readBookingAgain(client: QueryClient, api: Api, id: string): Promise<void> {
+  const sent = { params: { id } };
+  const queryKey = keyOf(bookingsApi.get, sent);
+  // A read that is under way may have started before the change.
+  await client.cancelQueries({ queryKey });
+  await client.prefetchQuery({ ...KEPT_OFFLINE, queryKey, queryFn: () => api(bookingsApi.get, sent) });
+  if (client.getQueryState(queryKey)?.error) await refetch(client, { queryKey: keyOf(bookingsApi.list) });
 }
 
 function useShowAtOnce(): (booking: Booking) => void {
   const client = useQueryClient();
-  return (booking) => client.setQueryData(keyOf(bookingsApi.get, { params: { id: booking.id } }), booking);
+  return (booking) => {
+    const queryKey = keyOf(bookingsApi.get, { params: { id: booking.id } });
+    client.setQueryData(queryKey, booking);
+    showInLists(client, booking);
+    // A read that is under way may be older or newer than this answer, so it starts again.
+    void client.refetchQueries({ queryKey, fetchStatus: 'fetching' });
+  };
 }
 
 /** For every change that answers with its booking. */
@@ -90,7 +98,7 @@ export function useRequestBooking(): UseMutationResult<Booking, Error, BookingRe
   const { api } = useSession();
   const last = useRef({ content: '', key: '' });
   return useMutation({
-    ...SHOWS_OWN_ERRORS,
+    meta: { ...SHOWS_OWN_ERRORS.meta, endpoint: bookingsApi.request },
     onSuccess: useShowAtOnce(),
     mutationFn(body) {
       const content = JSON.stringify(body);

@@ -1,7 +1,8 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { Answer } from '@tradesman/contract/api/endpoint';
 import { messagesApi } from '@tradesman/contract/api/messages';
-import { KEPT_OFFLINE, POLLED, usePages } from './use-endpoint';
+import { showAsRead } from './notifications';
+import { KEPT_OFFLINE, POLLED, SHOWS_OWN_ERRORS, usePages, useSend, type Sender } from './use-endpoint';
 
 export type MessagePages = UseInfiniteQueryResult<InfiniteData<Answer<typeof messagesApi.list>>>;
 
@@ -11,4 +12,14 @@ export function useMessages(bookingId: string): MessagePages {
     { params: { id: bookingId }, query: { limit: 50 } },
     { ...KEPT_OFFLINE, ...POLLED },
   );
+}
+
+/** The server then marks their notifications as read too. */
+export function useMarkMessagesRead(): Sender<typeof messagesApi.markRead> {
+  const client = useQueryClient();
+  return useSend(messagesApi.markRead, {
+    ...SHOWS_OWN_ERRORS,
+    onSuccess: (_answer, { params }) =>
+      showAsRead(client, ({ kind, bookingId }) => kind === 'message' && bookingId === params.id),
+  });
 }

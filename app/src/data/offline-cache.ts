@@ -5,6 +5,7 @@ import type {
   Persister,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
+import { firstPages } from './cached-lists';
 import type { StoredAccount } from './stored-account';
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
@@ -70,8 +71,4 @@ function toStore({ state, ...query }: StoredQuery): StoredQuery {
   const keptPages = query.meta?.keptPages;
   const data = keptPages ? firstPages(state.data as InfiniteData<unknown>, keptPages) : state.data;
   return { ...query, state: { ...state, data, status: 'success', error: null, fetchFailureReason: null } };
-}
-
-function firstPages({ pages, pageParams }: InfiniteData<unknown>, count: number): InfiniteData<unknown> {
-  return { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) };
 }

@@ -1,17 +1,24 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { bookingsApi, type Booking } from '@tradesman/contract/api/bookings';
+import type { Endpoint } from '@tradesman/contract/api/endpoint';
 import { showToast } from '../ui/toast';
+import { showInLists } from './booking-lists';
 import { failedWith } from './client';
+import { refetchAfterChange } from './what-changed';
 
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: { keptOffline?: boolean; keptPages?: number };
-    mutationMeta: { showsOwnErrors?: boolean; changesNothingShown?: boolean };
+    mutationMeta: { endpoint?: Endpoint; showsOwnErrors?: boolean; changesNothingShown?: boolean };
   }
 }
 
 export function createQueryClient(): QueryClient {
   const client: QueryClient = new QueryClient({
     queryCache: new QueryCache({
+      onSuccess(answer, { queryKey: [path] }) {
+        if (path === bookingsApi.get.path) showInLists(client, answer as Booking);
+      },
       onError(error) {
         if (failedWith(error, 'unavailable')) showToast('error', error.message);
       },
@@ -20,11 +27,10 @@ export function createQueryClient(): QueryClient {
       onError(error, _variables, _context, { meta }) {
         if (!meta?.showsOwnErrors) showToast('error', error.message);
       },
-      // Only the screen in front refetches at once, so this is cheap, and no list can miss a change.
-      // A refusal counts too, since it often means that what we show is out of date.
       onSettled(_answer, error, _variables, _context, { meta }) {
         if (meta?.changesNothingShown || failedWith(error, 'invalid', 'unavailable')) return;
-        void client.invalidateQueries();
+        // A refusal often means that what we show is out of date, and does not say which part.
+        refetchAfterChange(client, error ? undefined : meta?.endpoint);
       },
     }),
     defaultOptions: {

@@ -14,6 +14,7 @@ import {
 import type { Answer, Endpoint, Sent } from '@tradesman/contract/api/endpoint';
 import type { Page } from '@tradesman/contract/api/paging';
 import { SECOND } from '@tradesman/contract/rules/durations';
+import { useKeepPlaceIn } from './cached-lists';
 import { useSession } from './session';
 import { useInFront } from './use-in-front';
 
@@ -49,15 +50,23 @@ export function useRead<E extends Endpoint>(
 export type Pages<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 
 type Cursor = string | null;
+type PagesOptions<Page> = UseInfiniteQueryOptions<Page, Error, InfiniteData<Page>, QueryKey, Cursor>;
+
+export interface ListOptions {
+  /** For a list that is only kept current, and that nobody scrolls. */
+  unseen?: boolean;
+}
 
 export function usePages<E extends Endpoint>(
   endpoint: E,
   sent: Sent<E> & { query: object },
-  options?: Partial<UseInfiniteQueryOptions<Answer<E>, Error, InfiniteData<Answer<E>>, QueryKey, Cursor>>,
+  { unseen, ...options }: ListOptions & Partial<PagesOptions<Answer<E>>> = {},
 ): UseInfiniteQueryResult<InfiniteData<Answer<E>>> {
   const { api } = useSession();
+  const queryKey = [...keyOf(endpoint, sent), 'pages'];
+  useKeepPlaceIn(unseen ? undefined : queryKey);
   return useInfiniteQuery({
-    queryKey: [...keyOf(endpoint, sent), 'pages'],
+    queryKey,
     queryFn: ({ pageParam }) => api(endpoint, { ...sent, query: { ...sent.query, cursor: pageParam } }),
     initialPageParam: null,
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
@@ -66,7 +75,7 @@ export function usePages<E extends Endpoint>(
   });
 }
 
-/** Afterwards every query is refetched, and a failure is shown in a toast: see `createQueryClient`. */
+/** Afterwards what it altered is refetched, and a failure is shown in a toast: see `createQueryClient`. */
 export type Sender<E extends Endpoint> = UseMutationResult<Answer<E>, Error, Sent<E>>;
 
 export function useSend<E extends Endpoint>(
@@ -74,5 +83,9 @@ export function useSend<E extends Endpoint>(
   options?: UseMutationOptions<Answer<E>, Error, Sent<E>>,
 ): Sender<E> {
   const { api } = useSession();
-  return useMutation({ mutationFn: (sent) => api(endpoint, sent), ...options });
+  return useMutation({
+    mutationFn: (sent) => api(endpoint, sent),
+    ...options,
+    meta: { ...options?.meta, endpoint },
+  });
 }

@@ -3,7 +3,7 @@ import { useNotifications } from './notifications';
 
 /** Keeps these lists current while other screens are in front, since the network may be gone when they are opened. */
 export function useReadyForOffline(): void {
-  useBookings('upcoming');
-  useBookings('history');
-  useNotifications();
+  useBookings('upcoming', { unseen: true });
+  useBookings('history', { unseen: true });
+  useNotifications({ unseen: true });
 }

@@ -1,8 +1,11 @@
+import { bookingsApi } from '@tradesman/contract/api/bookings';
 import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingsOfTrade } from '../../data/bookings';
+import { useRefetchFromTop } from '../../data/cached-lists';
 import { useUser } from '../../data/session';
+import { keyOf } from '../../data/use-endpoint';
 import { useFormats } from '../../text/formats';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { PagedList } from '../../ui/paged-list';
@@ -21,6 +24,7 @@ export function BookingsScreen(): ReactNode {
   const [tab, setTab] = useState<(typeof TABS)[number]>('upcoming');
   const [trade, setTrade] = useState<Trade>();
   const bookings = useBookingsOfTrade(tab, trade);
+  const refresh = useRefetchFromTop(keyOf(bookingsApi.list, { query: { tab } }));
 
   const header = (
     <>
@@ -50,6 +54,7 @@ export function BookingsScreen(): ReactNode {
     <Screen title={t('list.title')} scroll={false}>
       <PagedList
         query={bookings}
+        onRefresh={refresh}
         header={header}
         renderItem={(booking) => <BookingCard booking={booking} />}
         empty={<NoBookings onShowAll={trade && (() => setTrade(undefined))} />}

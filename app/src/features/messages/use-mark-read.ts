@@ -1,13 +1,13 @@
-import { messagesApi, type Message } from '@tradesman/contract/api/messages';
+import type { Message } from '@tradesman/contract/api/messages';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useOnline } from '../../data/connection';
+import { useMarkMessagesRead } from '../../data/messages';
 import { useUser } from '../../data/session';
-import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 
 /** Marks the other party's messages as read while their screen is in front. `messages` has the newest first. */
 export function useMarkRead(bookingId: string, messages: Message[]): void {
-  const { mutate: markRead } = useSend(messagesApi.markRead, SHOWS_OWN_ERRORS);
+  const { mutate: markRead } = useMarkMessagesRead();
   const userId = useUser().id;
   const focused = useIsFocused();
   const online = useOnline();

@@ -1,13 +1,12 @@
-import { notificationsApi, type Notification } from '@tradesman/contract/api/notifications';
+import type { Notification } from '@tradesman/contract/api/notifications';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useOnline } from '../../data/connection';
-import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
+import { useMarkInboxRead } from '../../data/notifications';
 
 /** Marks what the inbox shows as read. It gives the ids of those that were not, so they stand out for this visit. */
 export function useReadOnSight(notifications: Notification[]): ReadonlySet<string> {
-  // Nobody asked for it, so its failure is not shown. The next visit tries again.
-  const { mutate: markRead } = useSend(notificationsApi.markRead, SHOWS_OWN_ERRORS);
+  const { mutate: markRead } = useMarkInboxRead();
   const focused = useIsFocused();
   const online = useOnline();
   const [newIds, setNewIds] = useState(new Set<string>());

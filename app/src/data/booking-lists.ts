@@ -1,0 +1,53 @@
+import type { Query, QueryClient } from '@tanstack/react-query';
+import { bookingsApi, type Booking, type BookingTab } from '@tradesman/contract/api/bookings';
+import type { Received } from '@tradesman/contract/api/endpoint';
+import { isActive, type BookingStatus } from '@tradesman/contract/rules/booking-status';
+import { editLists, only, pagesOf, refetch } from './cached-lists';
+
+const IS_ON_TAB: Record<BookingTab, (status: BookingStatus) => boolean> = {
+  upcoming: isActive,
+  requests: (status) => status === 'requested',
+  jobs: (status) => isActive(status) && status !== 'requested',
+  history: (status) => !isActive(status),
+};
+
+/** The newest copy of a booking among the lists that were read after `since`. */
+export function listedSince(client: QueryClient, id: string, since: number): Booking | undefined {
+  return cachedLists(client)
+    .filter(({ state }) => state.dataUpdatedAt > since)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(bookingsIn)
+    .find((booking) => booking.id === id);
+}
+
+/** Replaces the booking's card where it stands. Only a list that it joins, leaves or moves in is fetched again. */
+export function showInLists(client: QueryClient, booking: Booking): void {
+  for (const list of cachedLists(client)) {
+    const listed = bookingsIn(list).find(({ id }) => id === booking.id);
+    const belongs = belongsIn(list, booking);
+    const hasMoved = listed ? !belongs || listed.slotStart !== booking.slotStart : belongs;
+    if (hasMoved) {
+      void refetch(client, only(list));
+    } else if (listed && JSON.stringify(listed) !== JSON.stringify(booking)) {
+      editLists<Booking>(client, only(list), (items) =>
+        items.map((item) => (item.id === booking.id ? booking : item)),
+      );
+    }
+  }
+}
+
+/** Whether the server would put it on one of the pages that have been read. */
+function belongsIn(list: Query, { status, trades, slotStart }: Booking): boolean {
+  const { tab, trade } = (list.queryKey[1] as Received<typeof bookingsApi.list>).query;
+  if (!IS_ON_TAB[tab](status) || (trade && !trades.includes(trade))) return false;
+  const readUpTo = pagesOf(list).at(-1)?.nextCursor && bookingsIn(list).at(-1)?.slotStart;
+  return !readUpTo || (tab === 'history' ? slotStart >= readUpTo : slotStart <= readUpTo);
+}
+
+function cachedLists(client: QueryClient): Query[] {
+  return client.getQueryCache().findAll({ queryKey: [bookingsApi.list.path] });
+}
+
+function bookingsIn(list: Query): Booking[] {
+  return pagesOf<Booking>(list).flatMap((page) => page.items);
+}

@@ -1,0 +1,110 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { accountApi } from '@tradesman/contract/api/account';
+import type { availabilityApi } from '@tradesman/contract/api/availability';
+import type { bookingsApi } from '@tradesman/contract/api/bookings';
+import type { busyTimeApi } from '@tradesman/contract/api/busy-time';
+import type { Endpoint, Endpoints } from '@tradesman/contract/api/endpoint';
+import type { messagesApi } from '@tradesman/contract/api/messages';
+import type { noShowsApi } from '@tradesman/contract/api/no-shows';
+import type { NotificationKind, notificationsApi, PushMessage } from '@tradesman/contract/api/notifications';
+import type { proposalsApi } from '@tradesman/contract/api/proposals';
+import type { reviewsApi } from '@tradesman/contract/api/reviews';
+import type { savedAddressesApi } from '@tradesman/contract/api/saved-addresses';
+import type { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
+import type { workingDayApi } from '@tradesman/contract/api/working-day';
+import { readBookingAgain } from './bookings';
+import { refetch } from './cached-lists';
+import type { Api } from './client';
+
+// The compiler checks the paths. Naming the endpoints would pull their schemas into the web app's first download.
+type PathsOf<Group> = Group extends Endpoints ? Group[keyof Group]['path'] : never;
+type Path = PathsOf<
+  | typeof accountApi
+  | typeof availabilityApi
+  | typeof bookingsApi
+  | typeof busyTimeApi
+  | typeof messagesApi
+  | typeof noShowsApi
+  | typeof notificationsApi
+  | typeof proposalsApi
+  | typeof reviewsApi
+  | typeof savedAddressesApi
+  | typeof tradespeopleApi
+  | typeof workingDayApi
+>;
+
+// These tables say which reads a change can alter. A change that they leave out refetches everything.
+// They name no list of bookings, since each booking that is read updates those: see `showInLists`.
+
+const AROUND_A_BOOKING: Path[] = [
+  '/bookings/:id/messages',
+  '/bookings/:id/slots',
+  '/me/clashes',
+  '/me/tradespeople',
+  '/notifications/reminders',
+  '/tradespeople/:id',
+  '/tradespeople/:id/slots',
+];
+const REVIEWS: Path[] = [
+  '/bookings/:id/review',
+  '/tradespeople/:id',
+  '/tradespeople/:id/reviews',
+  '/tradespeople/:id/stars',
+];
+
+const ALTERED_BY_KIND: Partial<Record<NotificationKind, Path[]>> = {
+  new_request: AROUND_A_BOOKING,
+  status_change: AROUND_A_BOOKING,
+  proposal: AROUND_A_BOOKING,
+  no_show: AROUND_A_BOOKING,
+  reminder_24h: ['/notifications/reminders'],
+  reminder_2h: ['/notifications/reminders'],
+  request_reminder: [],
+  on_my_way: ['/notifications/reminders'],
+  running_late: ['/notifications/reminders'],
+  message: ['/bookings/:id/messages'],
+  review: REVIEWS,
+};
+
+// The first six answer with their booking, so it is not read again.
+const ALTERED_BY_OWN_CHANGE: Partial<Record<Path, Path[]>> = {
+  '/bookings': AROUND_A_BOOKING,
+  '/bookings/:id/status': AROUND_A_BOOKING,
+  '/bookings/:id/proposals/:proposalId': AROUND_A_BOOKING,
+  '/bookings/:id/no-show': AROUND_A_BOOKING,
+  '/bookings/:id/no-show/dispute': AROUND_A_BOOKING,
+  '/bookings/:id/on-my-way': [],
+  '/bookings/:id/proposals': ['/bookings/:id'],
+  '/bookings/:id/messages': ['/bookings/:id/messages'],
+  '/bookings/:id/messages/read': ['/bookings/:id', '/notifications/unread'],
+  '/notifications/read': ['/notifications/unread'],
+  '/reviews': ['/bookings/:id', ...REVIEWS],
+  '/reviews/:id/reply': REVIEWS,
+  '/me': ['/me', '/notifications/reminders'],
+  '/me/addresses': ['/me/addresses'],
+  '/me/addresses/:id': ['/me/addresses'],
+  '/me/availability': ['/me/availability', '/me/clashes', '/me/profile'],
+  '/me/busy': ['/me/busy', '/me/clashes'],
+  '/me/busy/:id': ['/me/busy', '/me/clashes'],
+  '/me/services': ['/me/services'],
+  '/me/services/:id': ['/me/services'],
+};
+
+export function refetchAfterChange(client: QueryClient, change: Endpoint | undefined): void {
+  const altered = change && ALTERED_BY_OWN_CHANGE[change.path as Path];
+  if (!altered) return void refetch(client);
+  for (const path of altered) void refetch(client, { queryKey: [path] });
+}
+
+export function refetchAfterPush(client: QueryClient, api: Api, { data }: PushMessage): void {
+  const { kind, bookingId: id, notificationId } = data;
+  const altered = ALTERED_BY_KIND[kind];
+  if (!altered || !id) return void refetch(client);
+
+  void readBookingAgain(client, api, id);
+  const paths: Path[] = notificationId ? [...altered, '/notifications/unread'] : altered;
+  for (const path of paths) {
+    const isOfTheBooking = path.startsWith('/bookings/:id');
+    void refetch(client, { queryKey: isOfTheBooking ? [path, { params: { id } }] : [path] });
+  }
+}

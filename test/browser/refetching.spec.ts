@@ -1,0 +1,92 @@
+import type { Page, Request } from '@playwright/test';
+import { newBooking, newParties } from '../support/people';
+import { button, pick } from './controls';
+import { expect, shown, test } from './fixtures';
+
+/** Gives a way to read what has been asked of the server since it was last read. */
+function watchRequests(page: Page) {
+  const requests: Request[] = [];
+  page.on('request', (request) => request.resourceType() === 'fetch' && requests.push(request));
+  return async () => {
+    const made = requests.splice(0);
+    const sizes = await Promise.all(made.map((request) => request.sizes()));
+    return {
+      paths: made
+        .map((request) =>
+          request
+            .url()
+            .replace(/^.*?\/\/[^/]+/, '')
+            .replaceAll(/[\da-f-]{36}|(?<=cursor=).*/g, '…'),
+        )
+        .toSorted(),
+      bytes: sizes.reduce((sum, size) => sum + size.responseHeadersSize + size.responseBodySize, 0),
+    };
+  };
+}
+
+async function scrollTo(page: Page, text: string | RegExp) {
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(shown(page, text)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
+test('after the lists have been scrolled, a change refetches only what it altered', async ({
+  server,
+  openApp,
+}) => {
+  const [customer, plumber] = await newParties(server);
+  const { slots } = await customer.get(`/tradespeople/${plumber.id}/slots?from=2027-01-11&to=2027-01-29`);
+  const ids: string[] = [];
+  // Two pages of History, from Monday 11 at 09:00, then two of Upcoming, up to Monday 18 at 11:00.
+  for (const [index, { start }] of slots.slice(0, 43).entries()) {
+    const { id } = await newBooking(customer, plumber, { slotStart: start });
+    await plumber.patch(`/bookings/${id}/status`, { status: index < 21 ? 'declined' : 'confirmed' });
+    ids.push(id);
+  }
+  const page = await openApp(customer, '/inbox');
+  await scrollTo(page, /11 January at 09:00/);
+  await expect(page.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
+  await pick(page, 'tab', 'Bookings');
+  await pick(page, 'tab', 'History');
+  await scrollTo(page, 'Mon 11 Jan, 09:00');
+  await pick(page, 'tab', 'Upcoming');
+  await scrollTo(page, 'Mon 18 Jan, 11:00');
+
+  const requestsSince = watchRequests(page);
+  const acknowledged = () => page.waitForResponse('**/alerted');
+  const forAnyNotification = ['/bookings/…', '/notifications/unread', '/notifications/…/alerted'];
+  await Promise.all([
+    acknowledged(),
+    plumber.post(`/bookings/${ids.at(-1)}/messages`, { text: 'Which floor?' }),
+  ]);
+  await expect(button(page, /Mon 18 Jan, 11:00.*1 new message/)).toBeInViewport();
+  await expect(page.getByRole('tab', { name: 'Inbox, 1 unread' })).toBeVisible();
+  const forAMessage = await requestsSince();
+  expect(forAMessage.paths).toEqual(forAnyNotification);
+  expect(forAMessage.bytes).toBeLessThan(5000);
+
+  // The list on screen keeps both its pages. History is out of sight, so it is cut to its first.
+  await Promise.all([
+    acknowledged(),
+    plumber.patch(`/bookings/${ids.at(-2)}/status`, { status: 'cancelled' }),
+  ]);
+  await expect(button(page, /Mon 18 Jan, 10:00/)).toHaveCount(0);
+  await expect(button(page, /Mon 18 Jan, 11:00/)).toBeInViewport();
+  const forAMove = await requestsSince();
+  expect(forAMove.paths).toEqual(
+    [
+      ...forAnyNotification,
+      '/bookings?tab=history',
+      '/bookings?tab=upcoming',
+      '/bookings?tab=upcoming&cursor=…',
+    ].toSorted(),
+  );
+
+  await page.context().setOffline(true);
+  await pick(page, 'tab', 'History');
+  await expect(button(page, /Cancelled.*Mon 18 Jan, 10:00/)).toBeVisible();
+  await pick(page, 'tab', /^Inbox/);
+  await expect(button(page.getByRole('main'), /New message/)).toBeAttached();
+});
