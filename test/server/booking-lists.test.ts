@@ -67,6 +67,7 @@ test('the app’s lists stay equal to the server’s when only the booking that 
     await settled();
     for (const { read, cached } of lists) {
       const { items, nextCursor } = await read();
+      // A list may still offer a next page that has since become empty.
       expect(cached()).toMatchObject(nextCursor ? { items, nextCursor } : { items });
     }
   }
