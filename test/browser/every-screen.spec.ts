@@ -12,6 +12,7 @@ const VISITS: Record<string, Visit[]> = {
     ['/sign-in', 'Forgot your password?'],
     ['/sign-up', 'I want to take bookings'],
     ['/delete-account', 'first sign in'],
+    ['/confirm-email', 'To confirm your e-mail address'],
     ['/+not-found', 'Page not found'],
   ],
   customer: [

@@ -1,3 +1,4 @@
+import { mailedLink } from './mail';
 import { newBooking, newCustomer, newOperator, newTradesperson, PASSWORD } from './people';
 import { uploadPhoto } from './photos';
 import type { TestServer } from './test-server';
@@ -71,8 +72,10 @@ export async function livedInPair(server: TestServer) {
     await person.post('/reports', { kind: 'profile', targetId: other.id, reason: 'other', note });
     await person.put(`/me/blocks/${operator.id}`);
     await person.post('/me/calendar-feed');
-    for (const email of [`former-${person.user.role}${n}@example.com`, person.email])
+    const mistyped = `former-${person.user.role}${n}@example.com`;
+    for (const email of [mistyped, person.email])
       await person.put('/me/email', { email, currentPassword: PASSWORD });
+    await fetch(await mailedLink(server, mistyped, '/not-me/'), { method: 'POST' });
     await server.anonymous.post('/auth/reset', { email: person.email });
   }
 
