@@ -39,16 +39,30 @@ const availability = fc.record({
   travelKmh: fc.constantFrom(null, 1, 5, 25),
 });
 
+const service = fc.record({
+  name: fc.constantFrom('Call-out', 'Fix a leak', 'Boiler repair', 'Repoint a wall'),
+  durationMinutes: fc.constantFrom(45, 60, 120, 240, 600),
+});
+
+const text = fc.constantFrom(
+  ...`tap won't stop dripping; plus d'eau chaude; boiler; boiler; crumbling mortar; a leak and a brick; plummer; leaki;
+    reynolds plumbing; Locke; th; thatch; call; xyzzy`.split(/;\s+/),
+);
+
 const tradesperson = fc.record({
   // Some share a door, so that ties go all the way down.
   base: fc.oneof(fc.constant(PARIS), near(0.02), near(0.15)),
+  displayName: fc.constantFrom('Reynolds Plumbing', 'Reynolds & Locke', 'Marais Plumbing', 'Thea Stone'),
   profile: fc.record({
-    trades: fc.subarray(['plumber', 'mason'], { minLength: 1 }),
+    trades: fc.subarray(['plumber', 'mason', 'locksmith'], { minLength: 1 }),
     skills: fc.subarray(['thatch', 'thermal', 'zinc']),
     serviceRadiusKm: fc.constantFrom(10, 25, 50),
     timezone: fc.constantFrom('Europe/Paris', 'Europe/Paris', 'Asia/Kathmandu'),
   }),
-  service: fc.record({ durationMinutes: fc.constantFrom(45, 60, 120) }),
+  service,
+  moreServices: fc.array(service, { maxLength: 3 }),
+  // Some lie just either side of showing as 4.5.
+  stars: fc.constantFrom([0, 0], [0, 0], [89, 20], [40, 9], [49, 11], [79, 20]),
   availability,
 });
 
@@ -60,15 +74,8 @@ const query = fc
       sort: fc.constantFrom('distance', 'rating', 'earliest', 'earliest'),
       availableThisWeek: fc.boolean(),
     }),
-    fc.constantFrom(
-      {},
-      {},
-      {},
-      { trade: 'mason' },
-      { q: 'th' },
-      { minRating: 4 },
-      { trade: 'plumber', q: 'zinc' },
-    ),
+    fc.constantFrom({}, {}, {}, { trade: 'mason' }, { minRating: 4 }, { minRating: 4.5 }),
+    fc.oneof(fc.constant({}), fc.record({ q: text })),
   )
   .map((parts) => Object.assign({}, ...parts));
 
@@ -150,9 +157,20 @@ it(
     const pros = await Promise.all(
       fc
         .sample(tradesperson, { seed, numRuns: 14, unbiased: true })
-        .map(({ base, profile, ...rest }) =>
-          newTradesperson(server, { ...rest, profile: { ...profile, baseLat: base.lat, baseLon: base.lon } }),
-        ),
+        .map(async ({ base, profile, moreServices, stars: [ratingSum, ratingCount], ...rest }) => {
+          const pro = await newTradesperson(server, {
+            ...rest,
+            profile: { ...profile, baseLat: base.lat, baseLon: base.lon },
+          });
+          for (const more of moreServices) await pro.post('/me/services', { ...more, currency: 'EUR' });
+          await server.db
+            .updateTable('profiles')
+            .set({ ratingSum, ratingCount })
+            .where('userId', '=', pro.id)
+            .execute();
+          await pro.put('/me/availability', rest.availability);
+          return pro;
+        }),
     );
 
     const played = new Set();

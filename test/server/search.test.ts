@@ -13,10 +13,8 @@ const at = (lat: number, lon: number, profile = {}) => ({
 });
 const path = (query: object, base = '/tradespeople') =>
   `${base}?${new URLSearchParams({ radiusKm: 50, ...query } as any)}`;
-const search = async (query: object, headers = {}) =>
-  (await customer.get(path(query), undefined, headers)).items;
-const names = async (query: object, headers = {}) =>
-  (await search(query, headers)).map((item: any) => item.displayName);
+const search = async (query: object) => (await customer.get(path(query))).items;
+const names = async (query: object) => (await search(query)).map((item: any) => item.displayName);
 
 it('finds those within both the filter’s radius and their own, edges included', async () => {
   const plumber = await newTradesperson(server, at(10 + 8 * KM, 0));
@@ -43,6 +41,13 @@ it('finds those within both the filter’s radius and their own, edges included'
       nextFreeSlot: '2027-01-07T13:00:00.000Z',
       localNextFreeSlot: '2027-01-07T14:00+01:00',
       timezone: 'Europe/Paris',
+      service: {
+        id: plumber.serviceId,
+        name: 'Fix a leak',
+        priceFrom: 70,
+        currency: 'EUR',
+        durationMinutes: 60,
+      },
       shortestServiceId: plumber.serviceId,
     },
     expect.objectContaining({ displayName: 'On the edge', distanceKm: 10 }),
@@ -158,6 +163,46 @@ it('has the minute job rewrite listings that are newly booked, used up or from t
   expect(await firstListedAt('2027-01-11T00:00Z')).toEqual(new Date('2027-01-11T08:00Z'));
 });
 
+it('shows the service that fits the text, with a next free slot at which it can be booked', async () => {
+  const here = { lat: 80, lon: 0 };
+  const plumber = await newTradesperson(server, at(80, 0));
+  const offer = (name: string, durationMinutes: number) =>
+    plumber.post('/me/services', { name, durationMinutes, priceFrom: 95.5, currency: 'GBP' });
+  const boiler = await offer('Boiler repair', 240);
+  await offer('Replace a bath', 600);
+
+  const [found] = await search({ ...here, q: 'no hot water' });
+  expect(found).toMatchObject({
+    service: { id: boiler.id, name: 'Boiler repair', priceFrom: 95.5, currency: 'GBP', durationMinutes: 240 },
+    nextFreeSlot: '2027-01-08T08:00:00.000Z',
+    shortestServiceId: plumber.serviceId,
+  });
+  await newBooking(customer, plumber, { ...here, serviceId: boiler.id, slotStart: found.nextFreeSlot });
+
+  const bath = { ...here, q: 'new bath' };
+  expect(await search(bath)).toMatchObject([{ nextFreeSlot: null }]);
+  expect(await search({ ...bath, availableThisWeek: true })).toEqual([]);
+  expect((await customer.get(path({ ...bath, availableThisWeek: true }, '/map/tradespeople'))).cells).toEqual(
+    [],
+  );
+});
+
+it('compares a minimum rating with the rating as it is shown', async () => {
+  for (const [ratingSum, ratingCount] of [
+    [89, 20],
+    [40, 9],
+  ]) {
+    const rated = await newTradesperson(server, at(-20, 0));
+    await server.db
+      .updateTable('profiles')
+      .set({ ratingSum, ratingCount })
+      .where('userId', '=', rated.id)
+      .execute();
+    await rated.patch('/me', { displayName: 'Renamed' });
+  }
+  expect(await search({ lat: -20, lon: 0, minRating: 4.5 })).toMatchObject([{ ratingAvg: 4.45 }]);
+});
+
 it('counts neighbours in one cell of the map, and parts them as the box shrinks', async () => {
   for (const lat of [50.0001, 50.0001, 50.002]) await newTradesperson(server, at(lat, 0.001));
   const cells = async (box = {}) =>
@@ -226,6 +271,11 @@ describe('text', () => {
     ['100%', ['Cœur & Fils']],
     ['a_b', ['Cœur & Fils']],
     ['&', ['Cœur & Fils']],
+    ['serr', ['Keyes 1000']],
+    ['xyzzy', []],
+    ['leak xyzzy', ['Zoë O’Hare']],
+    ['leak 100% a_b', ['Zoë O’Hare']],
+    [`leak ${'㌖'.repeat(190)}`, ['Zoë O’Hare']],
     ['(', []],
     ['\\', []],
     ['  ', ['Zoë O’Hare', 'Cœur & Fils', 'Keyes 1000', 'Oak House']],
@@ -233,8 +283,60 @@ describe('text', () => {
     expect(await names({ ...here, q })).toEqual(expected);
   });
 
-  it('matches the start of a trade’s name in the caller’s language', async () => {
-    expect(await names({ ...here, q: 'serr' }, { 'accept-language': 'fr' })).toEqual(['Keyes 1000']);
-    expect(await names({ ...here, q: 'serr' })).toEqual([]);
+  it.each([
+    ['', [], null, null],
+    ['xyzzy', [], null, null],
+    ['cheap plumber in Paris', ['plumber'], null, 'trade'],
+    ['door', ['carpenter', 'locksmith'], null, 'job'],
+    ['ça sent le gaz', ['plumber'], 'gas', 'job'],
+    ['Keyes', ['locksmith'], null, 'name'],
+  ])('%j is understood as %j', async (q, trades, hazard, readAs) => {
+    expect(await customer.get(path({ ...here, q }))).toMatchObject({
+      understood: { trades, hazard },
+      readAs,
+    });
+  });
+
+  it('lists a chosen trade in place of the one that it understood', async () => {
+    expect(await customer.get(path({ ...here, q: 'dripping tap', trade: 'electrician' }))).toMatchObject({
+      items: [{ displayName: 'Cœur & Fils' }],
+      understood: { trades: ['plumber'] },
+    });
+  });
+});
+
+describe('names', () => {
+  const here = { lat: -30, lon: 0 };
+  beforeAll(async () => {
+    const people = {
+      'Reynolds Joinery': 'carpenter',
+      'Stone Joinery': 'carpenter',
+      'Ann Locke': 'painter',
+      'AB Locks': 'locksmith',
+      'Emergency Locksmith': 'locksmith',
+    };
+    for (const [index, [displayName, trade]] of Object.entries(people).entries())
+      await newTradesperson(server, { displayName, ...at(-30 + index * KM, 0, { trades: [trade] }) });
+  });
+
+  it.each([
+    ['Reynolds Joinery', ['Reynolds Joinery']],
+    ['joinery reyn', ['Reynolds Joinery']],
+    ['stone joinery', ['Stone Joinery']],
+    ['Locke', ['Ann Locke']],
+    ['ab locks', ['AB Locks']],
+    ['joinery', ['Reynolds Joinery', 'Stone Joinery']],
+    ['Nobody Joinery', ['Reynolds Joinery', 'Stone Joinery']],
+    ['locks', ['AB Locks', 'Emergency Locksmith']],
+    ['locksm', ['AB Locks', 'Emergency Locksmith']],
+    ['emergency locksmith', ['AB Locks', 'Emergency Locksmith']],
+  ])('%j finds %j', async (q, expected) => {
+    expect(await names({ ...here, q })).toEqual(expected);
+  });
+
+  it('takes no notice of a namesake outside the radius', async () => {
+    expect(await names({ lat: -30 + 4 * KM, lon: 0, radiusKm: 0.5, q: 'Locke' })).toEqual([
+      'Emergency Locksmith',
+    ]);
   });
 });

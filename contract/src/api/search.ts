@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { HAZARDS } from '../rules/hazards';
 import { TRADES } from '../rules/trades';
 import type { Endpoints } from './endpoint';
 import { instantOut, latitude, line, localTimeOut, longitude, queryFlag, queryNumber } from './fields';
@@ -35,6 +36,15 @@ const searchQuery = searchFilters.extend({
 });
 export type SearchQuery = z.output<typeof searchQuery>;
 
+const shownService = z.object({
+  id: z.string(),
+  name: z.string(),
+  priceFrom: z.number().nullable(),
+  currency: z.string(),
+  durationMinutes: z.int(),
+});
+export type ShownService = z.infer<typeof shownService>;
+
 const searchResult = z.object({
   id: z.string(),
   displayName: z.string(),
@@ -47,9 +57,29 @@ const searchResult = z.object({
   nextFreeSlot: instantOut.nullable(),
   localNextFreeSlot: localTimeOut.nullable(),
   timezone: z.string(),
-  shortestServiceId: z.string().describe('The service that the next free slot is for.'),
+  service: shownService.describe(
+    'The best fit for the text, or else the shortest. The next free slot is for it.',
+  ),
+  shortestServiceId: z.string().describe('This service can be booked at the next free slot too.'),
 });
 export type SearchResult = z.infer<typeof searchResult>;
+
+const understood = z.object({
+  trades: z
+    .array(z.enum(TRADES))
+    .describe('The likeliest trade for the text, and the second if it is close.'),
+  hazard: z.enum(HAZARDS).nullable(),
+});
+export type Understood = z.infer<typeof understood>;
+
+const searchPage = pageOf(searchResult).extend({
+  understood,
+  readAs: z
+    .enum(['job', 'trade', 'name'])
+    .nullable()
+    .describe('What a text that points to a trade was taken for. A name finds only those who have it.'),
+});
+export type SearchPage = z.infer<typeof searchPage>;
 
 const mapCells = z.object({
   cellDegrees: z.number(),
@@ -69,7 +99,7 @@ export const searchApi = {
     access: 'signed_in',
     rateLimit,
     query: searchQuery,
-    response: pageOf(searchResult),
+    response: searchPage,
   },
   map: {
     method: 'GET',

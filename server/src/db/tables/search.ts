@@ -8,7 +8,6 @@ export interface Listing {
   ratingAvg: number;
   checkedUntil: Date;
   ratingCount: number;
-  tradeBits: number;
   band: number;
   refreshFrom: number;
   listedFrom: number;
@@ -16,11 +15,11 @@ export interface Listing {
   place: string;
   starts: number[];
   certain: string;
+  certainForAnyService: string;
   words: string;
+  nameWords: string;
   trades: Trade[];
   timezone: string;
-  shortestServiceId: string;
-  shortestMinutes: number;
 }
 
 export interface SearchTables {

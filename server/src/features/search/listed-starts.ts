@@ -4,7 +4,8 @@ import { MINUTE } from '@tradesman/contract/rules/durations';
 import type { Listing } from '../../db/tables/search';
 import { freeStarts, type Diary } from '../availability/free-starts';
 
-// A listing holds answers of the slot function, in whole minutes.
+// A listing stores the next free starts of the shortest service, so that a search seldom has to read a diary. A longer
+// service can only start at some of the same times. Times are whole minutes since 1970.
 
 /** Stands for "no free slot", and sorts last. */
 export const NEVER = 2 ** 30;
@@ -22,31 +23,45 @@ export function firstBookableMinute(now: Date): number {
 interface Offer extends Position {
   serviceRadiusKm: number;
   shortestMinutes: number;
+  longestMinutes: number;
 }
 
 export function listStarts(
   diary: Diary | null,
   offer: Offer,
   now: Date,
-): Pick<Listing, 'listedFrom' | 'starts' | 'certain' | 'laterStart' | 'refreshFrom'> {
+): Pick<
+  Listing,
+  'listedFrom' | 'starts' | 'certain' | 'certainForAnyService' | 'laterStart' | 'refreshFrom'
+> {
   if (!diary) {
-    return { listedFrom: 0, starts: [], certain: '', laterStart: null, refreshFrom: NEVER };
+    return {
+      listedFrom: 0,
+      starts: [],
+      certain: '',
+      certainForAnyService: '',
+      laterStart: null,
+      refreshFrom: NEVER,
+    };
   }
   const listedFrom = firstBookableMinute(now);
   const job = { now: now.getTime(), durationMinutes: offer.shortestMinutes };
   const free = freeStarts(diary, job, { limit: MOST_STARTS + 1 });
   const listed = free.slice(0, MOST_STARTS).filter((start) => start / MINUTE - listedFrom <= LONGEST_LIST);
   const later = free[listed.length];
-  const certain = new Set(
-    freeStarts(withLongestJourneys(diary, offer), { ...job, position: offer }, { limit: MOST_STARTS }),
-  );
+  const markCertain = (durationMinutes: number): string => {
+    const farJob = { ...job, durationMinutes, position: offer };
+    const certain = new Set(freeStarts(withLongestJourneys(diary, offer), farJob, { limit: MOST_STARTS }));
+    return listed.map((start) => Number(certain.has(start))).join('');
+  };
   // With no later start, the next may come with the day that becomes bookable at midnight.
   const midnight = diary.zone.instantOf(diary.zone.dayOf(job.now) + 1, 0);
   const halfUsed = listed[listed.length >> 1] ?? job.now + (LONGEST_LIST / 2) * MINUTE;
   return {
     listedFrom,
     starts: listed.map((start) => start / MINUTE - listedFrom),
-    certain: listed.map((start) => Number(certain.has(start))).join(''),
+    certain: markCertain(offer.shortestMinutes),
+    certainForAnyService: markCertain(offer.longestMinutes),
     laterStart: later === undefined ? null : later / MINUTE,
     refreshFrom: firstBookableMinute(new Date(later === undefined ? midnight : halfUsed)),
   };

@@ -4,11 +4,21 @@ import type { Trade } from '@tradesman/contract/rules/trades';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/schema';
 import { storedDiary, type StoredDiary } from '../availability/read-diary';
+import type { Services } from './choose-service';
 import { NEVER } from './listed-starts';
-import { asked, CHORD, mayMatch, NEXT_START_BOUND, type Search } from './matching';
+import {
+  asked,
+  CHORD,
+  EARLIEST_POSSIBLE_START,
+  mayMatch,
+  servicesToChooseFrom,
+  type Search,
+} from './matching';
 import { rings } from './rings';
-import { startBound, surelyFreeBefore } from './start-bounds';
-import type { SortKey } from './sort-key';
+import { earliestPossibleStart, surelyFreeBefore } from './start-bounds';
+
+/** Every sort ascends by the same four parts: two of its own, then the distance as a chord, then the id. */
+export type SortKey = [rank: number, subrank: number, chord: number, id: string];
 
 export interface Candidate extends Position {
   rank: number;
@@ -22,14 +32,13 @@ export interface Candidate extends Position {
   ratingCount: number;
   checked: boolean;
   timezone: string;
-  shortestServiceId: string;
-  shortestMinutes: number;
-  /** The next free minute, unless the listing cannot vouch for it: then the diary comes along. */
-  bound: number;
+  services: Services;
+  /** The next free minute, if the listing is sure of it. Otherwise the diary is read with it. */
+  sureStart: number | null;
   diary: StoredDiary | null;
 }
 
-export interface Stretch {
+export interface Batch {
   sort: SearchSort;
   /** Where the page begins. */
   cursor: SortKey | undefined;
@@ -39,85 +48,54 @@ export interface Stretch {
 }
 
 // Nearest first needs only the middle of a dense town: rings are read in turn, until the page is full.
-const RING_WIDTHS_KM = [0.4, 1, 2.5, 6];
-// In the same way, best first tries the top ratings, which the index picks out faster than it hands rows over.
-const TOP_TIER_STARS = 0.1;
-// Earliest first has to look at everyone, but the neighbours set a bar that spares measuring and sorting most of them.
-const NEIGHBOURS_KM = 1.5;
-// Keeps PostgreSQL from copying a subquery's expressions into each place that uses them.
-const RANK_EACH_ROW_ONCE = 'offset 0';
+const RING_WIDTHS_KM = [0.4, 0.8, 1.3, 2, 3, 5, 8];
 
-/** The next listings that may match, in order. Under "earliest", their rank is a lower bound. */
-export async function readCandidates(db: Db, search: Search, stretch: Stretch): Promise<Candidate[]> {
-  const { sort, cursor, after, count } = stretch;
+/** The next listings that may match, in order. Under "earliest", a rank is the earliest that the diary could give. */
+export async function readCandidates(db: Db, search: Search, batch: Batch): Promise<Candidate[]> {
+  const { sort, cursor, after, count } = batch;
   const cuts = sort === 'distance' ? RING_WIDTHS_KM.map((km) => km + (after?.[2] ?? 0)) : [];
   const { rows } = await sql<Candidate>`
     select rank, subrank, chord, id, display_name, photo_id, lat, lon, trades, rating_avg, rating_count,
-      checked_until > ${search.now} as checked, timezone, shortest_service_id, shortest_minutes, bound,
-      case when ${sql.raw(`bound < ${NEVER} and not ${surelyFreeBefore('bound + 1')}`)}
-        then ${storedDiary(sql.ref('users.id'), search.now)} end as diary
+      checked_until > ${search.now} as checked, timezone, ${servicesToChooseFrom(search)} as services, sure_start,
+      case when sure_start is null then ${storedDiary(sql.ref('users.id'), search.now)} end as diary
     from ${asked(search, Math.floor(cursor?.[0] ?? 0))}, lateral (
-      select best.* from ${rings(search, cuts)}, ${tiers(stretch)},
-        lateral (${bestOfRing(search, stretch, contends(search, stretch))}) best
-      limit ${count}
+      select best.* from ${rings(search, cuts)}, lateral (${bestOfRing(search, batch)}) best limit ${count}
     ) picked
     join listings using (tradesperson_id)
     join users on id = tradesperson_id,
-      lateral (select ${sql.raw(NEXT_START_BOUND)} as bound) next
+      lateral (select ${EARLIEST_POSSIBLE_START} as start offset 0) possible,
+      lateral (select case when start = ${sql.lit(NEVER)} or ${surelyFreeBefore('start + 1', search)}
+        then start end as sure_start offset 0) sure
     order by rank, subrank, chord, id`.execute(db);
   return rows;
 }
 
-function tiers({ sort, after }: Stretch): RawBuilder<unknown> {
-  if (sort !== 'rating') return sql`(select) tier`;
-  const cut = (after ? -after[0] : 5) - TOP_TIER_STARS;
-  return sql`(values (${cut}::float8, 'infinity'), ('-infinity', ${cut}::float8)) as tier (at_least, under)`;
-}
-
-/** A quick test that leaves out those of an earlier ring, or those whom enough neighbours beat. */
-function contends(search: Search, stretch: Stretch): RawBuilder<boolean> {
-  if (stretch.sort === 'distance') return sql`${sql.raw(CHORD)} > ring.beyond`;
-  if (stretch.sort === 'rating') return sql`true`;
-  const neighbourhood = rings({ ...search, radiusKm: Math.min(search.radiusKm, NEIGHBOURS_KM) });
-  return sql`(${rankOf(stretch)}, ${sql.raw(CHORD)}) <= (
-    select coalesce(min(rank), ${sql.lit(NEVER)}), coalesce(min(chord), 'infinity') from (
-      select rank, chord from ${neighbourhood}, lateral (${bestOfRing(search, stretch)}) best
-      order by rank, chord offset ${stretch.count - 1}) last_of_them)`;
-}
-
-function bestOfRing(search: Search, stretch: Stretch, only?: RawBuilder<boolean>): RawBuilder<unknown> {
-  const { sort, cursor, after, count } = stretch;
-  // Most are free this week, so testing every listing for that only pays once a first stretch has fallen short.
-  const matches = mayMatch(
-    { ...search, availableThisWeek: search.availableThisWeek && after !== cursor },
-    sort,
-    only,
-  );
-  const inTier = sort === 'rating' ? sql`rating_avg >= tier.at_least and rating_avg < tier.under` : sql`true`;
+// "Offset 0", here and above, keeps PostgreSQL from working a subquery's columns out again wherever they are used.
+function bestOfRing(search: Search, batch: Batch): RawBuilder<unknown> {
+  const { sort, after, count } = batch;
   const subrank = sort === 'rating' ? sql`-rating_count` : sql`0`;
-  const unread = after
+  const isUnread = after
     ? sql`rank <= asked.last_minute and (rank::float8, subrank, chord, tradesperson_id) > (${sql.join(after)})`
     : sql`true`;
   return sql`
     select * from (
-      select ${rankOf(stretch)} as rank, ${subrank} as subrank, ${sql.raw(CHORD)} as chord, tradesperson_id
-      from listings where ${inTier} and ${matches} ${sql.raw(after ? RANK_EACH_ROW_ONCE : '')}
+      select ${rankOf(search, batch)} as rank, ${subrank} as subrank, ${CHORD} as chord, tradesperson_id
+      from listings where ${mayMatch(search)} offset 0
     ) ranked
-    where ${unread}
+    where chord > ring.beyond and ${isUnread}
     order by rank, subrank, chord, tradesperson_id limit ${count}`;
 }
 
-function rankOf({ sort, cursor, after }: Stretch): RawBuilder<number | null> {
+function rankOf(search: Search, { sort, cursor }: Batch): RawBuilder<number | null> {
   if (sort === 'distance') return sql`0`;
   if (sort === 'rating') return sql`-rating_avg`;
-  if (!cursor) return sql.raw(NEXT_START_BOUND);
+  if (!cursor) return EARLIEST_POSSIBLE_START;
 
-  // Whoever is still to be shown is not free before the cursor's minute, nor at it if they would win that tie.
-  const from = (minute: string): RawBuilder<number | null> => {
-    const bound = startBound(`greatest(asked.first_minute, ${minute})`);
-    // Weeding out those of earlier pages only pays when they crowded the first stretch.
-    return sql.raw(after === cursor ? bound : `case when not ${surelyFreeBefore(minute)} then ${bound} end`);
-  };
-  return sql`case when (${sql.raw(CHORD)}, tradesperson_id) > (${cursor[2]}, ${cursor[3]})
-    then ${from('asked.cursor_minute')} else ${from('asked.cursor_minute + 1')} end`;
+  // Earlier pages showed everyone who is free before the cursor's minute, and the nearer of those who are free at it.
+  // They get no rank, which leaves them out.
+  const unlessFreeBefore = (minute: string): RawBuilder<number | null> => sql`
+    case when not ${surelyFreeBefore(minute, search)}
+      then ${earliestPossibleStart(`greatest(asked.first_minute, ${minute})`)} end`;
+  return sql`case when (${CHORD}, tradesperson_id) > (${cursor[2]}, ${cursor[3]})
+    then ${unlessFreeBefore('asked.cursor_minute')} else ${unlessFreeBefore('asked.cursor_minute + 1')} end`;
 }

@@ -4,7 +4,7 @@ import { lockDiaries } from '../availability/diary-lock';
 import { firstBookableMinute } from './listed-starts';
 import { LISTINGS_PER_BATCH, refreshListings } from './refresh-listings';
 
-// Listings written after this step began, or by a server whose clock is a little ahead, are not from the future.
+// A listing dated further ahead than this means that the clock has gone back. Servers' clocks differ by less.
 const CLOCK_SLACK_MINUTES = 5;
 
 /**
@@ -12,7 +12,7 @@ const CLOCK_SLACK_MINUTES = 5;
  * Search is exact without this, but has to read more diaries.
  */
 export async function refreshDueListings({ db }: Context, now: Date): Promise<void> {
-  // Neighbours written together land on the same pages.
+  // Neighbours that are written together share disk pages, so a search reads fewer.
   const { rows } = await sql<{ id: string }>`${dueListings(now)} order by band, lon`.execute(db);
   for (let from = 0; from < rows.length; from += LISTINGS_PER_BATCH) {
     const batch = rows.slice(from, from + LISTINGS_PER_BATCH).map(({ id }) => id);

@@ -6,8 +6,7 @@ import { storedDiary, toDiary, type StoredDiary } from '../availability/read-dia
 import { isVisible } from '../tradespeople/is-visible';
 import { bandOf, chordOfRadius, pointInSpace } from './geometry';
 import { listStarts } from './listed-starts';
-import { listedWords } from './search-words';
-import { tradeBits } from './trade-bits';
+import { indexedForm, listedWords, wordsIn } from './search-words';
 
 export const LISTINGS_PER_BATCH = 250;
 
@@ -20,10 +19,11 @@ interface Source {
   ratingCount: number;
   checkedUntil: Date;
   trades: Trade[];
-  texts: string[];
+  displayName: string;
+  skillsAndServices: string[];
   timezone: string;
-  shortestServiceId: string;
   shortestMinutes: number;
+  longestMinutes: number;
   diary: StoredDiary | null;
 }
 
@@ -46,26 +46,34 @@ async function readSources(trx: Trx, ids: string[], now: Date): Promise<Source[]
     select user_id as tradesperson_id, base_lat as lat, base_lon as lon, service_radius_km, trades, timezone,
       rating_sum::float8 / greatest(rating_count, 1) as rating_avg, rating_count,
       coalesce(checked_until, 'epoch') as checked_until,
-      display_name || skills || array(select name from services where tradesperson_id = user_id) as texts,
-      shortest.id as shortest_service_id, shortest.duration_minutes as shortest_minutes,
+      display_name, skills || service_names as skills_and_services, shortest_minutes, longest_minutes,
       ${storedDiary(id, now)} as diary
     from profiles join users on users.id = user_id,
       lateral (
-        select id, duration_minutes from services where tradesperson_id = user_id
-        order by duration_minutes, seq limit 1) shortest
+        select array_agg(name order by seq) as service_names,
+          min(duration_minutes) as shortest_minutes, max(duration_minutes) as longest_minutes
+        from services where tradesperson_id = user_id) offered
     where user_id = any(${ids}) and ${isVisible(id)}`.execute(trx);
   return rows;
 }
 
 function toListing(source: Source, now: Date): Listing {
-  const { serviceRadiusKm, texts, diary, ...copied } = source;
+  const {
+    serviceRadiusKm,
+    displayName,
+    skillsAndServices,
+    shortestMinutes,
+    longestMinutes,
+    diary,
+    ...copied
+  } = source;
   return {
     ...copied,
     ...listStarts(diary && toDiary(diary), source, now),
     band: bandOf(source.lat),
     place: pointInSpace(source),
     reach: chordOfRadius(serviceRadiusKm),
-    tradeBits: tradeBits(source.trades),
-    words: listedWords(texts),
+    words: listedWords([displayName, ...skillsAndServices]),
+    nameWords: wordsIn(displayName).map(indexedForm).join(' '),
   };
 }

@@ -5,7 +5,7 @@ import { bandOf, chordOfRadius } from './geometry';
 
 const MARGIN_KM = 0.001;
 
-/** The part of the map that the search keeps to. An edge that it leaves out cuts nothing off. */
+/** The part of the map that the search keeps to. An edge that was not given is that of the search's circle. */
 export function boxOf(search: SearchFilters): Box {
   const whole = boxAround(search, search.radiusKm + MARGIN_KM);
   const { west = whole.west, south = whole.south, east = whole.east, north = whole.north } = search;
@@ -18,7 +18,7 @@ export function rings(search: SearchFilters, cutsKm: number[] = []): RawBuilder<
   const kept = boxOf(search);
   const rows = radii.map((km, index) => {
     const around = boxAround(search, km + MARGIN_KM);
-    // A box that crosses the 180th meridian narrows nothing: its bands are read whole.
+    // A box that crosses the 180th meridian is not one range of longitudes, so it sets no limit on them.
     const narrowing = [around, kept].filter(({ west, east }) => west > -180 && east < 180);
     return {
       beyond: chordOfRadius(radii[index - 1] ?? -1),

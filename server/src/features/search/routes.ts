@@ -2,16 +2,17 @@ import { searchApi } from '@tradesman/contract/api/search';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
 import { mapTradespeople } from './map-tradespeople';
+import { readSearchText } from './read-search-text';
 import { refreshDueListings } from './refresh-due-listings';
 import { searchTradespeople } from './search-tradespeople';
 
 export const search: Feature = {
   routes: [
-    route(searchApi.list, ({ db, query, caller, language, now }) =>
-      searchTradespeople(db, { ...query, callerId: caller.id, language, now }),
+    route(searchApi.list, async ({ db, query, caller, now }) =>
+      searchTradespeople(db, await readSearchText(db, { ...query, callerId: caller.id, now })),
     ),
-    route(searchApi.map, ({ db, query, caller, language, now }) =>
-      mapTradespeople(db, { ...query, callerId: caller.id, language, now }),
+    route(searchApi.map, async ({ db, query, caller, now }) =>
+      mapTradespeople(db, await readSearchText(db, { ...query, callerId: caller.id, now })),
     ),
   ],
   everyMinute: [refreshDueListings],
