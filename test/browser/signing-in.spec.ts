@@ -59,13 +59,14 @@ test('sign-up shows each fault beside its field, and keeps what was typed', asyn
   await expect(page.getByRole('tab', { name: 'Dashboard', selected: true })).toBeVisible();
 });
 
-test('after an unreachable server and a wrong password, a reset by e-mail outlives a restart and signs in', async ({
+test('after an unreachable server and a wrong password, a reset by e-mail outlives Back and a restart, and signs in', async ({
   server,
   openApp,
 }) => {
   const { email, patch } = await newCustomer(server);
   await patch('/me', { phone: '+33639981234' });
-  const page = await openApp(null, '/sign-in');
+  const page = await openApp(null);
+  await press(page, 'Sign in');
   await field(page, 'E-mail').fill(email);
   await field(page, 'Password').fill('not the one');
   await page.route('**/auth/signin', (request) => request.abort(), { times: 1 });
@@ -78,8 +79,10 @@ test('after an unreachable server and a wrong password, a reset by e-mail outliv
   await expect(field(page, 'E-mail')).toHaveValue(email);
   await press(page, 'Send the code');
   await expect(field(page, '8-digit code')).toBeVisible();
+  await page.goBack();
   await page.reload();
-  await press(page, 'Enter the code');
+  await press(page, 'Sign in');
+  await press(page, /^Enter your reset code/);
   await press(page, 'Back');
   await press(page, 'I already have a code');
   await field(page, '8-digit code').fill(await mailedResetCode(server, email));

@@ -3,6 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { DAY } from '@tradesman/contract/rules/durations';
 import { describe, expect, test } from 'vitest';
 import { client } from '../support/client';
+import { findInDatabase } from '../support/dump';
 import { afterNoon, inboxOf, newCustomer, PASSWORD } from '../support/people';
 import { signInAgain, statusOfMe } from '../support/sign-in';
 import { openStream } from '../support/stream';
@@ -148,10 +149,11 @@ describe('tokens', () => {
 });
 
 describe('changing credentials', () => {
-  test('a new password needs the current one, and ends the other devices with their streams', async () => {
+  test('a new password needs the current one, and ends the other devices with their streams and pushes', async () => {
     const phone = await newCustomer(server);
     const tablet = await signInAgain(server, phone);
     const stream = await openStream(server, tablet);
+    await tablet.put('/me/push-token', { token: 'ExponentPushToken[tablet]' });
     const change = (currentPassword: string, password: string) =>
       phone.send('PUT', '/me/password', { currentPassword, password });
 
@@ -161,6 +163,7 @@ describe('changing credentials', () => {
 
     expect([await statusOfMe(phone), await statusOfMe(tablet)]).toEqual([200, 401]);
     await expect.poll(() => stream.ended).toBe(true);
+    expect(await findInDatabase(server.db, ['[tablet]'])).toEqual([]);
     expect((await signIn(phone.email)).status).toBe(401);
     expect((await signIn(phone.email, NEW_PASSWORD)).status).toBe(200);
   });

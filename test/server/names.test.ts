@@ -1,7 +1,7 @@
 import { toOneLine } from '@tradesman/contract/text/one-line';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { newBooking, newCustomer, newParties, PASSWORD } from '../support/people';
+import { newBooking, newCustomer, newParties, newTradesperson, PASSWORD } from '../support/people';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -18,6 +18,12 @@ test('a name with a break or a direction control, or with nothing to see, is ref
     ])
       expect(body.error?.fields.displayName, JSON.stringify(displayName)).toMatch(/hidden character/);
   }
+});
+
+test('a service’s name is held to the same rule', async () => {
+  const { send, serviceId } = await newTradesperson(server);
+  const { body } = await send('PATCH', `/me/services/${serviceId}`, { name: 'Fix\na leak' });
+  expect(body.error.fields.name).toMatch(/line break/);
 });
 
 test('real names stay exactly as they are spelt', async () => {

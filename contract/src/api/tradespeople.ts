@@ -3,7 +3,7 @@ import { isCurrency, isExact, NOT_A_CURRENCY, tooManyDecimals } from '../rules/m
 import { TRADES } from '../rules/trades';
 import { faultsFrom, type FieldFaults } from '../text/field-faults';
 import type { Endpoints } from './endpoint';
-import { idParam, latitude, line, longitude, paragraph, price } from './fields';
+import { idParam, latitude, line, longitude, name, paragraph, price } from './fields';
 import { pageOf } from './paging';
 import { shownQualification } from './qualifications';
 import { reliability } from './reliability';
@@ -28,7 +28,7 @@ export const profileInput = z.object({
 });
 
 export const serviceInput = z.object({
-  name: line(1, 100),
+  name: name(1, 100),
   priceFrom: price.nullish(),
   currency: z.string().trim().toUpperCase().min(1).max(3).describe('An ISO 4217 code, such as EUR.'),
   durationMinutes: z.int().min(5).max(720).optional().describe('A new service defaults to the slot length.'),

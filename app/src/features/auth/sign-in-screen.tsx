@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useEnter, useResetUnderWay } from '../../data/auth';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { EmailField, PasswordField } from '../account/identity-fields';
 import { FormScreen } from '../editing/form-screen';
@@ -62,10 +64,8 @@ function ResetUnderWay({ onResume }: { onResume: (email: string) => void }): Rea
   const email = useResetUnderWay();
   if (!email) return null;
   return (
-    <Notice
-      icon={Mail}
-      message={t('reset.underWay', { email })}
-      trailing={<Button small variant="quiet" label={t('reset.enterCode')} onPress={() => onResume(email)} />}
-    />
+    <Card divided>
+      <ListRow icon={Mail} title={t('reset.enterCode')} detail={email} onPress={() => onResume(email)} />
+    </Card>
   );
 }

@@ -41,8 +41,7 @@ export const account = {
     intro: 'We will e-mail you a code, so that you can choose a new password.',
     send: 'Send the code',
     haveCode: 'I already have a code',
-    underWay: 'You asked for a code for {{email}}.',
-    enterCode: 'Enter the code',
+    enterCode: 'Enter your reset code',
     sent: 'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes.',
     code: '8-digit code',
     whyProof:

@@ -44,8 +44,7 @@ export const account: Translation<typeof english> = {
     intro: 'Nous vous enverrons un code par e-mail pour choisir un nouveau mot de passe.',
     send: 'Envoyer le code',
     haveCode: 'J’ai déjà un code',
-    underWay: 'Vous avez demandé un code pour {{email}}.',
-    enterCode: 'Saisir le code',
+    enterCode: 'Saisir le code reçu',
     sent: 'Si un compte existe pour {{email}}, un code vient d’y être envoyé. Il est valable {{minutes}} minutes.',
     code: 'Code à 8 chiffres',
     whyProof:
