@@ -68,6 +68,7 @@ export async function setScene(server: Stage) {
       email: customer.email,
       password: PASSWORD,
       currentPassword: PASSWORD,
+      tokenHash: '0'.repeat(64),
       tradespersonId: tradesperson.id,
       serviceId: tradesperson.serviceId,
       slotStart: '2027-01-13T09:00:00Z',
