@@ -94,7 +94,7 @@ test('an account’s next export waits for the one before, until its reader hang
 
 test('an export that fails halfway is cut off, so that it cannot pass for whole', async () => {
   await run('alter table star_counts rename to lost');
-  onTestFinished(async () => void (await run('alter table lost rename to star_counts')));
+  onTestFinished(() => run('alter table lost rename to star_counts'));
   await expect(json(await openExport(customer))).rejects.toThrow('aborted');
   expect((await (await newCustomer(server, 'Noor Haddad')).send('GET', '/me/export')).code).toBe('internal');
 });

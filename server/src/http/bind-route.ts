@@ -38,13 +38,10 @@ export function bindRoute(http: FastifyInstance, context: Context, { endpoint, h
         const received = readRequest(endpoint, request, language);
         const now = clock.now();
         // Many people share a network's allowance, so a request that the schemas refuse uses none of it.
-        if (limit && !request.caller)
-          await countAgainstLimit(
-            db,
-            `${endpoint.method} ${endpoint.path} ${callerNetwork(request)}`,
-            limit,
-            now,
-          );
+        if (limit && !request.caller) {
+          const key = `${endpoint.method} ${endpoint.path} ${callerNetwork(request)}`;
+          await countAgainstLimit(db, key, limit, now);
+        }
 
         const call = { ...context, ...received, caller: request.caller, now, language, request, reply };
         reply.status(status);
