@@ -1,7 +1,6 @@
 import { HOUR, SECOND } from '@tradesman/contract/rules/durations';
-import { Kysely, PostgresDialect, type Driver } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type Driver } from 'kysely';
 import pg from 'pg';
-import { snakeCaseInQueries } from './column-names';
 import { PreparingDriver } from './driver';
 import type { Db, Tables } from './schema';
 
@@ -71,6 +70,7 @@ function overPool(pool: pg.Pool, maxWaitForConnectionMs: number): Db {
   }
   return new Kysely<Tables>({
     dialect: new PreparingDialect({ pool }),
-    plugins: [snakeCaseInQueries],
+    // Keys inside a JSON value are data, not column names.
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -1,6 +1,5 @@
 import { CompiledQuery, PostgresDriver, type DatabaseConnection, type QueryResult } from 'kysely';
 import pg from 'pg';
-import { toObjects } from './column-names';
 import { DatabaseUnavailable } from './unavailable';
 import { WaitingLine } from './waiting-line';
 
@@ -38,14 +37,14 @@ class PreparingConnection implements DatabaseConnection {
     const result = await this.#send(query);
     // A script, such as a migration, has a result for each statement.
     if (Array.isArray(result)) return { rows: [] };
-    const { fields, rows, rowCount, command } = result;
+    const { rows, rowCount, command } = result;
     // PostgreSQL reports no error for this, and the caller would take its work for saved.
     if (query.sql === 'commit' && command === 'ROLLBACK')
       throw new Error('An earlier error aborted the transaction.');
-    return { rows: toObjects(fields, rows) as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
+    return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
   }
 
-  async #send(query: CompiledQuery): Promise<pg.QueryArrayResult> {
+  async #send(query: CompiledQuery): Promise<pg.QueryResult> {
     // A rollback would queue behind the stalled statement. Closing the connection does the same job.
     if (this.#outage) throw this.#outage;
     try {
@@ -53,7 +52,6 @@ class PreparingConnection implements DatabaseConnection {
         name: statementName(query),
         text: query.sql,
         values: [...query.parameters],
-        rowMode: 'array',
       });
     } catch (error) {
       const state = sqlState(error);
