@@ -1,3 +1,4 @@
+import type { SecureContextOptions } from 'node:tls';
 import type { PublicSettings } from '@tradesman/contract/api/service-info';
 import type { Logger } from 'pino';
 import type { Clock } from './adapters/clock';
@@ -12,7 +13,7 @@ export interface Settings extends PublicSettings {
   /** Where users reach this server, without a closing slash. */
   publicUrl: string;
   limitRequestRates: boolean;
-  tls?: { cert: Buffer; key: Buffer };
+  tls?: SecureContextOptions;
   /** The addresses and ranges whose `X-Forwarded-For` is believed. */
   trustedProxies?: string[];
 }

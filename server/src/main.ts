@@ -1,3 +1,4 @@
+import { Server as TlsServer } from 'node:tls';
 import { fileURLToPath } from 'node:url';
 import { SECOND } from '@tradesman/contract/rules/durations';
 import type { FastifyInstance } from 'fastify';
@@ -8,8 +9,9 @@ import { createSmtpMailer } from './adapters/smtp-mailer';
 import { migrate } from './db/migrate';
 import { loadBundledTowns } from './features/places/bundled-towns';
 import { createMetricsServer } from './http/metrics';
-import { serveWebApp } from './http/web-app';
+import { requireWebApp, serveWebApp } from './http/web-app';
 import { createServer } from './server';
+import { followRenewals, readCertificate } from './settings/certificate';
 import { explainFailure } from './settings/explain-failure';
 import { productionVariables } from './settings/production-variables';
 import { readVariables } from './settings/read-variables';
@@ -18,7 +20,10 @@ const WEB_APP = fileURLToPath(new URL('../../app/dist', import.meta.url));
 
 async function start(): Promise<void> {
   const env = readVariables(productionVariables, process.env);
-  const tls = env.TLS_CERT_FILE && env.TLS_KEY_FILE && { cert: env.TLS_CERT_FILE, key: env.TLS_KEY_FILE };
+  const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = env;
+  const tls = cert && key ? { cert, key } : undefined;
+  // Before the migrations, which an older server could not run on.
+  requireWebApp(WEB_APP);
 
   await migrate(env.DATABASE_URL);
   await loadBundledTowns(env.DATABASE_URL);
@@ -29,7 +34,7 @@ async function start(): Promise<void> {
       poolSize: env.DATABASE_POOL_SIZE,
       publicUrl: env.PUBLIC_URL,
       limitRequestRates: true,
-      tls,
+      tls: tls && readCertificate(tls),
       trustedProxies: env.TRUSTED_PROXIES,
       mapStyleUrl: env.MAP_STYLE_URL,
       termsUrl: env.TERMS_URL ?? null,
@@ -42,6 +47,7 @@ async function start(): Promise<void> {
     log,
   });
   serveWebApp(http, WEB_APP, [new URL(env.MAP_STYLE_URL).origin, ...env.MAP_ORIGINS]);
+  if (tls && http.server instanceof TlsServer) followRenewals(http.server, tls, log);
   handleEndings(http);
 
   if (env.METRICS_PORT !== undefined)

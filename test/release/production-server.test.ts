@@ -1,9 +1,10 @@
 import { once } from 'node:events';
-import { readdir, readFile } from 'node:fs/promises';
+import { copyFile, readdir, readFile } from 'node:fs/promises';
 import { request as httpsRequest } from 'node:https';
 import { join } from 'node:path';
 import { connect } from 'node:tls';
 import { freePort } from '@tradesman/dev/ports';
+import { requireWebApp } from '@tradesman/server/http/web-app';
 import { Agent, fetch } from 'undici';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { PASSWORD } from '../support/people';
@@ -27,6 +28,16 @@ test('the bundle holds the server and the contract, and nothing from dev/ or tes
   expect(sources.filter((path) => !/^\.\.\/(\.\.\/contract\/)?src\//.test(path))).toEqual([]);
   expect(await read('main.js')).not.toMatch(/@tradesman\/|\/dev\/(clock|mail|map)/);
   expect(await readdir(join(SERVER_FOLDER, 'dist'))).toEqual(['main.js', 'main.js.map', 'migrations']);
+});
+
+test('the guide names every extension that the migrations create', async () => {
+  const guide = await readFile(join(SERVER_FOLDER, '../docs/running.md'), 'utf8');
+  const folder = join(SERVER_FOLDER, 'dist/migrations');
+  const scripts = await Promise.all(
+    (await readdir(folder)).map((file) => readFile(join(folder, file), 'utf8')),
+  );
+  const extensions = scripts.join().match(/(?<=create extension if not exists )\w+/g)!;
+  expect(extensions.filter((name) => !guide.includes(`\`${name}\``))).toEqual([]);
 });
 
 describe('refuses to start', () => {
@@ -58,6 +69,10 @@ describe('refuses to start', () => {
     expect(await refusal({ ...site.settings, TLS_KEY_FILE })).toContain(
       'TLS_KEY_FILE is not the key of TLS_CERT_FILE',
     );
+  });
+
+  test('without the web app’s build, saying how to make it', () => {
+    expect(() => requireWebApp(join(site.folder, 'dist'))).toThrow(/not built.*npm run build/);
   });
 
   test('without its database', async () => {
@@ -163,6 +178,28 @@ describe('two servers started together on an empty database, one with TLS and on
       'http_request_duration_seconds_count{method="GET",route="/health",status="200"} 1',
     );
     expect(metrics).toMatch(/^tasks_queued \d+$/m);
+  });
+
+  test('a renewed certificate is served without a restart, once its key is there too', async () => {
+    const { TLS_CERT_FILE, TLS_KEY_FILE } = site.settings;
+    const renewed = await writeCertificate(site.folder, 'renewed');
+    async function servedName() {
+      const ca = [site.certificate, renewed.pem];
+      const socket = connect({ host: '127.0.0.1', port: Number(site.settings.PORT), ca });
+      await once(socket, 'secureConnect');
+      const name = socket.getPeerCertificate().subject.CN;
+      socket.destroy();
+      return name;
+    }
+
+    await copyFile(renewed.settings.TLS_CERT_FILE, TLS_CERT_FILE);
+    await expect.poll(direct.output).toContain('the old one stays');
+    expect(await servedName()).toBe('site');
+    await copyFile(renewed.settings.TLS_KEY_FILE, TLS_KEY_FILE);
+    await expect.poll(servedName).toBe('renewed');
+
+    site.certificate = renewed.pem;
+    dispatcher = new Agent({ connect: { ca: renewed.pem } });
   });
 
   test('SIGTERM ends streams, finishes an open request, and exits cleanly', async () => {

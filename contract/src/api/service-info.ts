@@ -13,7 +13,7 @@ export const serviceInfoApi = {
   health: {
     method: 'GET',
     path: '/health',
-    summary: 'Check that the server is ready and its database answers',
+    summary: 'Check that the server is ready and its database takes writes',
     access: 'anyone',
     response: z.object({ status: z.literal('ok') }),
   },

@@ -13,9 +13,7 @@ const CLOSING_GRACE = 10 * SECOND;
 export function connectionOptions({ tls, trustedProxies }: Settings): FastifyServerOptions {
   const http: ServerOptions = { headersTimeout: 15 * SECOND, connectionsCheckingInterval: 5 * SECOND };
   return {
-    ...(tls
-      ? { https: { ...http, ...tls, minVersion: 'TLSv1.2', handshakeTimeout: 15 * SECOND } }
-      : { http }),
+    ...(tls ? { https: { ...http, ...tls, handshakeTimeout: 15 * SECOND } } : { http }),
     trustProxy: trustedProxies,
     // Enough for a photo over a poor mobile link.
     requestTimeout: 2 * MINUTE,

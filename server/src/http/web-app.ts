@@ -1,11 +1,17 @@
-import { readdirSync } from 'node:fs';
-import { extname, normalize } from 'node:path';
+import { existsSync, readdirSync } from 'node:fs';
+import { extname, join, normalize } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from './api-error';
 
 // The export puts a hash of the content in the name of every script and asset.
 const HASHED_NAME = /[.-][\da-f]{32}[.@]/;
+
+export function requireWebApp(directory: string): void {
+  if (!existsSync(join(directory, 'index.html'))) {
+    throw new Error(`The web app is not built: ${directory} has no index.html. Run "npm run build" first.`);
+  }
+}
 
 /** Serves the app's web export under `/app/`. Its pages may load nothing from elsewhere but the map. */
 export function serveWebApp(http: FastifyInstance, directory: string, mapOrigins: string[] = []): void {

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@tradesman/contract/rules/durations';
 import { Logger, run, type TaskList } from 'graphile-worker';
 import type { Context } from '../context';
-import { createPool } from '../db/database';
+import { BACKGROUND_TIMEOUTS, createPool } from '../db/pool';
 import type { Task } from './queue';
 import { HEARTBEAT_EVERY, recordHeartbeat } from './queue-upkeep';
 
@@ -29,12 +29,7 @@ async function keepWorking(context: Context, tasks: Task<never>[], signal: Abort
 }
 
 async function workUntilFault(context: Context, tasks: Task<never>[], signal: AbortSignal): Promise<void> {
-  const pgPool = createPool({
-    connectionString: context.settings.databaseUrl,
-    max: 2,
-    connectionTimeoutMillis: 5 * SECOND,
-    query_timeout: 5 * SECOND,
-  });
+  const pgPool = createPool(context.settings.databaseUrl, 2, BACKGROUND_TIMEOUTS);
   const underWay = new Set<Promise<void>>();
   try {
     const runner = await run({
@@ -47,9 +42,11 @@ async function workUntilFault(context: Context, tasks: Task<never>[], signal: Ab
       // Unbatched, a failure to record a task's outcome is an unhandled rejection, which ends the process.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
-    const fault = once(runner.events, 'worker:getJob:error', { signal }).then(([{ error }]) =>
-      Promise.reject(error),
-    );
+    const fault = once(runner.events, 'worker:getJob:error', { signal }).then(async ([{ error }]) => {
+      // Its other workers meet the same fault, and would each print a trace if that came while stopping.
+      await sleep(SECOND / 2);
+      throw error;
+    });
     await Promise.race([fault, once(runner.events, 'pool:gracefulShutdown')]).finally(async () => {
       const stopped = runner.stop().catch(() => {});
       await Promise.allSettled(underWay);

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import pg from 'pg';
+import type pg from 'pg';
+import { BACKGROUND_TIMEOUTS, createPool } from '../db/pool';
 
-const TIMEOUT_MS = 4000;
 const PING_EVERY_MS = 5000;
 const RETRY_AFTER_MS = 500;
 
@@ -20,30 +20,29 @@ export async function listen(
   subscriber: Subscriber,
   stop: AbortSignal,
 ): Promise<void> {
+  const pool = createPool(databaseUrl, 1, BACKGROUND_TIMEOUTS);
   while (!stop.aborted) {
-    const client = new pg.Client({
-      connectionString: databaseUrl,
-      connectionTimeoutMillis: TIMEOUT_MS,
-      query_timeout: TIMEOUT_MS,
-    });
-    client.on('error', () => {});
-    client.on('notification', ({ payload }) => payload && subscriber.onPayload(payload));
-    // A stalled connection looks just like a quiet one, until it is asked something.
-    const pings = setInterval(
-      () => void client.query('select').catch((error) => client.emit('error', error)),
-      PING_EVERY_MS,
-    );
+    let client: pg.PoolClient | undefined;
     try {
-      await client.connect();
+      client = await pool.connect();
+      client.on('notification', ({ payload }) => payload && subscriber.onPayload(payload));
       await client.query(`listen ${channel}`);
       subscriber.onListening();
-      const [error] = await once(client, 'error', { signal: stop });
+      const [error] = await Promise.race([once(client, 'error'), pingUntilFailure(client, stop)]);
       throw error;
     } catch (error) {
       if (!stop.aborted) subscriber.onLost(error);
     }
-    clearInterval(pings);
-    void client.end();
+    client?.release(true);
     await sleep(RETRY_AFTER_MS, undefined, { signal: stop }).catch(() => {});
+  }
+  await pool.end();
+}
+
+// A stalled connection looks just like a quiet one, until it is asked something.
+async function pingUntilFailure(client: pg.PoolClient, signal: AbortSignal): Promise<never> {
+  for (;;) {
+    await sleep(PING_EVERY_MS, undefined, { signal });
+    await client.query('select');
   }
 }

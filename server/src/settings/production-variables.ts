@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { createSecureContext, type SecureContextOptions } from 'node:tls';
+import { createSecureContext } from 'node:tls';
 import * as z from 'zod';
+import { readCertificate } from './certificate';
 import { databaseUrl } from './database-url';
 import { isLoopback } from './is-loopback';
 
@@ -26,27 +27,19 @@ const proxy = z
 
 const sender = z.string().refine((from) => z.email().safeParse(/^.*<(.*)>$/.exec(from)?.[1] ?? from).success);
 
-function pemFile(kind: 'cert' | 'key'): z.ZodType<Buffer> {
-  return z.string().transform((path, { issues }) => {
-    try {
-      const pem = readFileSync(path);
-      createSecureContext({ [kind]: pem });
-      return pem;
-    } catch {
-      issues.push({ code: 'custom', input: path });
-      return z.NEVER;
-    }
-  });
-}
-
-function belongTogether(pair: SecureContextOptions): boolean {
+function succeeds(attempt: () => unknown): boolean {
   try {
-    createSecureContext(pair);
+    attempt();
     return true;
   } catch {
     return false;
   }
 }
+
+const holds = (kind: 'cert' | 'key', path: string | undefined): path is string =>
+  path !== undefined && succeeds(() => createSecureContext({ [kind]: readFileSync(path) }));
+
+const pemFile = (kind: 'cert' | 'key'): z.ZodString => z.string().refine((path) => holds(kind, path));
 
 const despiteOtherFaults = { when: (): boolean => true };
 
@@ -99,6 +92,6 @@ export const productionVariables = z
   })
   .refine(
     ({ TLS_CERT_FILE: cert, TLS_KEY_FILE: key }) =>
-      !Buffer.isBuffer(cert) || !Buffer.isBuffer(key) || belongTogether({ cert, key }),
+      !holds('cert', cert) || !holds('key', key) || succeeds(() => readCertificate({ cert, key })),
     { error: 'TLS_KEY_FILE is not the key of TLS_CERT_FILE.', ...despiteOtherFaults },
   );

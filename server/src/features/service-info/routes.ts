@@ -1,5 +1,4 @@
 import { serviceInfoApi } from '@tradesman/contract/api/service-info';
-import { sql } from 'kysely';
 import type { Feature } from '../../feature';
 import { forgetOldCounts } from '../../http/rate-limit';
 import { route } from '../../http/route';
@@ -8,7 +7,11 @@ import { freeAbandonedTasks, hastenRetries } from '../../jobs/queue-upkeep';
 export const serviceInfo: Feature = {
   routes: [
     route(serviceInfoApi.health, async ({ db }) => {
-      await sql`select`.execute(db);
+      // It changes nothing, but a read-only database refuses it.
+      await db
+        .deleteFrom('workerHeartbeats')
+        .where((eb) => eb.lit(false))
+        .execute();
       return { status: 'ok' as const };
     }),
     route(
