@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { minVersion, satisfies } from 'semver';
 import { expect, test } from 'vitest';
 
 const lockfile = JSON.parse(await readFile(new URL('../../package-lock.json', import.meta.url), 'utf8'));
@@ -19,4 +20,11 @@ test('the lockfile lists each native package’s builds for macOS, Windows and L
     expect.arrayContaining(['@img/sharp-darwin-arm64', '@img/sharp-win32-x64']),
   );
   expect(missing.map((build) => build.join('@'))).toEqual([]);
+});
+
+// The overrides of light-my-request and jsonlint-lines-primitives are for this: their later releases need Node 22.
+test('every package runs on the oldest Node that we do, so npm warns of no engine', () => {
+  const oldest = minVersion(lockfile.packages[''].engines.node);
+  const tooNew = packages.filter(({ engines }) => engines?.node && !satisfies(oldest, engines.node));
+  expect(tooNew.map(({ name, engines }) => `${name} needs ${engines.node}`)).toEqual([]);
 });
