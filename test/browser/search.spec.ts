@@ -105,3 +105,52 @@ test('trades, words, filters and sorts narrow and order the results', async ({ s
   await resultsOn(page).click();
   await expect(page).toHaveURL(new RegExp(`/tradesperson/${away.id}\\?lat=${PARIS.lat}&lon=${PARIS.lon}`));
 });
+
+test('a sentence finds its trade and its service, and starts the job’s description', async ({
+  server,
+  openApp,
+}) => {
+  const [customer, plumber] = await Promise.all([
+    customerInParis(server),
+    tradespersonNorthOfParis(server, 1),
+    tradespersonNorthOfParis(server, 2, { displayName: 'Baron Locks', profile: { trades: ['locksmith'] } }),
+  ]);
+  await plumber.post('/me/services', {
+    name: 'Boiler repair',
+    priceFrom: 95,
+    currency: 'EUR',
+    durationMinutes: 240,
+  });
+  const page = await openApp(customer);
+  const box = page.getByRole('textbox', { name: /^Search/ });
+  const locksmith = page.getByRole('checkbox', { name: 'Locksmith' });
+
+  await box.fill('locked myself out');
+  await expect(resultsOn(page)).toHaveText([/Baron Locks/]);
+  await expect(locksmith).toBeChecked();
+  await expect(locksmith).toBeInViewport({ ratio: 0.9 });
+
+  await box.fill('the thingy has gone funny');
+  await expect(shown(page, /We couldn’t tell which trade/)).toBeVisible();
+  await page.getByRole('button', { name: 'Locksmith', exact: true }).click();
+  await expect(resultsOn(page)).toHaveText([/Baron Locks/]);
+
+  await box.fill('smell of gas');
+  await expect(page.getByRole('alert').getByRole('button', { name: 'Call 112' })).toBeVisible();
+  await page.getByRole('button', { name: 'Show plumbers' }).click();
+  await expect(resultsOn(page)).toHaveText([/Marais Plumbing.*Fix a leak/]);
+  await expectAccessible(page);
+
+  const sentence = 'No hot water & the boiler’s 100% dead?';
+  await box.fill(sentence);
+  await expect(resultsOn(page)).toHaveText([/Boiler repair · 4 h.*from €95/]);
+  await page.getByRole('button', { name: 'Next free tomorrow, 09:00' }).click();
+  await expect(page.getByRole('textbox', { name: 'Describe the job' })).toHaveValue(sentence);
+  await expect(shown(page, 'Boiler repair')).toBeVisible();
+
+  await page.goBack();
+  await box.fill('Marais Plumbing');
+  await expect(shown(page, 'Searching by name.')).toBeVisible();
+  await resultsOn(page).click();
+  await expect(page).toHaveURL(new RegExp(`/tradesperson/.*serviceId=${plumber.serviceId}$`));
+});

@@ -1,8 +1,14 @@
-import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import {
   searchApi,
   type MapCells,
   type SearchFilters,
+  type SearchPage,
   type SearchResult,
   type SearchSort,
 } from '@tradesman/contract/api/search';
@@ -14,12 +20,18 @@ import { KEPT_OFFLINE, usePages, useRead, type Pages } from './use-endpoint';
 // Every stored page is fetched again, one after another, each time the app opens.
 const START_KEPT_OFFLINE = { ...KEPT_OFFLINE, meta: { ...KEPT_OFFLINE.meta, keptPages: 3 } };
 
-export function useSearch(query: SearchFilters & { sort?: SearchSort }): Pages<SearchResult> {
+export type SearchPages = UseInfiniteQueryResult<InfiniteData<SearchPage>>;
+
+export function useSearch(
+  query: SearchFilters & { sort?: SearchSort },
+  { enabled = true } = {},
+): SearchPages {
   const online = useOnline();
   const results = usePages(
     searchApi.list,
     { query },
     {
+      enabled,
       // Each half-typed word would crowd the bookings out of the device's store.
       ...(!query.q && START_KEPT_OFFLINE),
       // Offline, the last search's results would stand for this one's for good.

@@ -1,5 +1,5 @@
-import { type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type LayoutRectangle, type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from './chip';
 import type { Choice, ChoiceValue } from './choice';
 import { Field, type FieldProps } from './field';
@@ -27,11 +27,19 @@ export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value
   const longest = Math.max(...options.map((option) => option.label.length)) * fontScale;
   const columns = longest <= 6 ? 4 : longest <= 10 ? 3 : 2;
   const scroller = useRef<ScrollView>(null);
+  const scrolledBy = useRef(0);
+  const places = useRef(new Map<Value, LayoutRectangle>());
+  const selected = options.find(({ value }) => isSelected(value))?.value;
 
-  function bringIntoView({ nativeEvent: { layout: chip } }: LayoutChangeEvent): void {
-    if (chip.x + chip.width > width - space(4))
-      scroller.current?.scrollTo({ x: chip.x - space(8), animated: false });
+  function bringSelectedIntoView(): void {
+    const chip = selected === undefined ? undefined : places.current.get(selected);
+    if (!chip) return;
+    const left = chip.x - scrolledBy.current;
+    if (left < 0 || left + chip.width > width - space(4))
+      scroller.current?.scrollTo({ x: Math.max(0, chip.x - space(8)), animated: false });
   }
+  const onSelect = useEffectEvent(bringSelectedIntoView);
+  useEffect(() => onSelect(), [selected]);
 
   const chips = (
     <View
@@ -42,7 +50,10 @@ export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value
       {options.map(({ value, label, icon }) => (
         <View
           key={String(value)}
-          onLayout={(event) => isSelected(value) && bringIntoView(event)}
+          onLayout={({ nativeEvent }) => {
+            places.current.set(value, nativeEvent.layout);
+            if (value === selected) bringSelectedIntoView();
+          }}
           style={[
             layout === 'wrap' && styles.wrapped,
             layout === 'scroll' && { maxWidth: width - space(16) },
@@ -63,7 +74,18 @@ export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value
     </View>
   );
   return (
-    <Field {...field}>{layout === 'scroll' ? <SideScroll ref={scroller}>{chips}</SideScroll> : chips}</Field>
+    <Field {...field}>
+      {layout === 'scroll' ? (
+        <SideScroll
+          ref={scroller}
+          onScroll={({ nativeEvent }) => (scrolledBy.current = nativeEvent.contentOffset.x)}
+        >
+          {chips}
+        </SideScroll>
+      ) : (
+        chips
+      )}
+    </Field>
   );
 }
 

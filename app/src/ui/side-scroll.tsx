@@ -1,9 +1,11 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { space } from './tokens';
 
 /** Scrolls sideways, through the screen's padding to its edges. */
-export function SideScroll(props: { ref?: Ref<ScrollView>; children: ReactNode }): ReactNode {
+export function SideScroll(
+  props: Pick<ScrollViewProps, 'children' | 'onScroll'> & { ref?: Ref<ScrollView> },
+): ReactNode {
   return (
     <ScrollView
       horizontal

@@ -8,10 +8,9 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { useDebounced } from '../../ui/use-debounced';
 import { useWide } from '../../ui/use-wide';
 import { AddressSheet } from '../places/address-sheet';
-import { FIRST_CRITERIA, type Criteria } from './criteria';
+import { SafetyAdvice } from '../safety/safety-advice';
 import { FilterButton } from './filter-button';
 import { LocationLine, LocationPrompt } from './location-line';
 import { NoResults } from './no-results';
@@ -20,6 +19,7 @@ import { SearchBox } from './search-box';
 import { SetupOffer } from './setup-offer';
 import { SortButton } from './sort-button';
 import { TradeChips } from './trade-chips';
+import { useHomeSearch } from './use-home-search';
 import { useSearchPoint } from './use-search-point';
 
 const VIEWS = ['list', 'map'] as const;
@@ -29,15 +29,10 @@ export function HomeScreen(): ReactNode {
   const wide = useWide();
   const { point, choose } = useSearchPoint();
   const [choosingPlace, setChoosingPlace] = useState(false);
-  const [text, setText] = useState('');
-  const q = useDebounced(text.trim()) || undefined;
-  const [criteria, setCriteria] = useState(FIRST_CRITERIA);
+  const search = useHomeSearch(point);
   const [pickedView, setView] = useState<'list' | 'map' | 'mapFailed'>();
   const view = pickedView ?? (wide ? 'map' : 'list');
-  const picks = {
-    criteria,
-    onChange: (changes: Partial<Criteria>) => setCriteria({ ...criteria, ...changes }),
-  };
+  const picks = { criteria: search.criteria, onChange: search.onChange };
 
   const heading = (
     <Stack gap={0}>
@@ -48,8 +43,8 @@ export function HomeScreen(): ReactNode {
   const controls = (
     <Stack>
       {heading}
-      <SearchBox text={text} onChange={setText} />
-      <TradeChips {...picks} />
+      <SearchBox text={search.text} onChange={search.setText} />
+      <TradeChips search={search} />
       <Row gap={1} justify="between" wrap>
         <Row gap={2} wrap>
           <FilterButton {...picks} />
@@ -70,16 +65,9 @@ export function HomeScreen(): ReactNode {
     <Screen scroll={false} wide={wide && view === 'map' && point !== null}>
       {point ? (
         <Results
-          query={{ ...criteria, q, lat: point.lat, lon: point.lon }}
+          search={search}
           controls={controls}
-          empty={
-            <NoResults
-              {...picks}
-              hasText={!!q}
-              onClearText={() => setText('')}
-              onMove={() => setChoosingPlace(true)}
-            />
-          }
+          empty={<NoResults search={search} onMove={() => setChoosingPlace(true)} />}
           showsMap={view === 'map'}
           onMapFail={() => setView('mapFailed')}
         />
@@ -87,6 +75,7 @@ export function HomeScreen(): ReactNode {
         <ScrollView keyboardShouldPersistTaps="handled">
           <Stack padX={4} padY={2}>
             {point === null ? controls : heading}
+            <SafetyAdvice text={search.typed} position={null} />
             {point === null ? <LocationPrompt onPress={() => setChoosingPlace(true)} /> : <Skeleton avatar />}
             <SetupOffer />
           </Stack>

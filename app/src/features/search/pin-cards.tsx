@@ -15,11 +15,12 @@ import { ResultCard } from './result-card';
 interface PinCardsProps {
   box: Box;
   filters: SearchFilters;
+  description: string | undefined;
   onClose: () => void;
 }
 
 /** Who is at a tapped pin. Several can be, since homes are moved to the centre of their cell. */
-export function PinCards({ box, filters, onClose }: PinCardsProps): ReactNode {
+export function PinCards({ box, filters, description, onClose }: PinCardsProps): ReactNode {
   const { t } = useTranslation(['search', 'ui']);
   const matches = useMatchesIn(box, filters);
   return (
@@ -32,7 +33,9 @@ export function PinCards({ box, filters, onClose }: PinCardsProps): ReactNode {
         gap={1}
         skeleton={<Skeleton avatar count={1} />}
         empty={<Notice message={t('map.gone')} />}
-        renderItem={(result) => <ResultCard result={result} lat={filters.lat} lon={filters.lon} />}
+        renderItem={(result) => (
+          <ResultCard result={result} lat={filters.lat} lon={filters.lon} description={description} />
+        )}
       />
     </View>
   );

@@ -5,7 +5,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormats } from '../../text/formats';
+import { dotted, useFormats } from '../../text/formats';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
@@ -15,11 +15,14 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { PersonAvatar } from '../photos/person-avatar';
+import { ServicePrice } from '../tradespeople/service-rows';
 import { NextFreeStrip } from './next-free-strip';
 
 /** With the position that was searched near, for the profile to measure from. */
 interface ResultCardProps extends Partial<Position> {
   result: SearchResult;
+  /** The start of the job's description. */
+  description?: string;
   /** Takes the place of opening the profile or the calendar. */
   onPress?: () => void;
 }
@@ -28,23 +31,27 @@ export const ResultCard = memo(function ResultCard({
   result,
   lat,
   lon,
+  description,
   onPress,
 }: ResultCardProps): ReactNode {
-  const { id, displayName, photoUrl, ratingAvg, ratingCount, checked } = result;
-  const { t } = useTranslation('search');
+  const { id, displayName, photoUrl, ratingAvg, ratingCount, checked, service } = result;
+  const { t } = useTranslation(['search', 'tradespeople']);
   const formats = useFormats();
   const trades = formats.trades(result.trades);
   const distance = formats.distance(result.distanceKm);
   const rating = ratingAvg === null ? undefined : formats.rating(ratingAvg);
   const spokenRating = rating ? t('result.rated', { rating, count: ratingCount }) : t('result.new');
-  const spoken = [displayName, checked && t('result.checked'), trades, spokenRating, distance];
+  const offer = dotted(service.name, formats.duration(service.durationMinutes));
+  const price =
+    service.priceFrom !== null &&
+    `${t('tradespeople:from')} ${formats.money(service.priceFrom, service.currency)}`;
+  const spoken = [displayName, checked && t('result.checked'), trades, offer, price, spokenRating, distance];
 
-  const openProfile = (): void => router.push({ pathname: '/tradesperson/[id]', params: { id, lat, lon } });
+  const wishes = { id, serviceId: service.id, description };
+  const openProfile = (): void =>
+    router.push({ pathname: '/tradesperson/[id]', params: { lat, lon, ...wishes } });
   const openCalendar = (): void =>
-    router.push({
-      pathname: `/book/${id}`,
-      params: { serviceId: result.shortestServiceId, start: result.nextFreeSlot },
-    });
+    router.push({ pathname: '/book/[id]', params: { ...wishes, start: result.nextFreeSlot } });
 
   return (
     <Card>
@@ -74,6 +81,10 @@ export const ResultCard = memo(function ResultCard({
             </Row>
           </Stack>
         </Row>
+        <Row align="start">
+          <Text grow>{offer}</Text>
+          <ServicePrice service={service} />
+        </Row>
       </Touchable>
       <NextFreeStrip result={result} onPress={onPress ?? openCalendar} />
     </Card>
@@ -81,5 +92,11 @@ export const ResultCard = memo(function ResultCard({
 });
 
 const styles = StyleSheet.create({
-  toCardEdges: { margin: -space(4), marginBottom: -space(3), padding: space(4), paddingBottom: space(3) },
+  toCardEdges: {
+    gap: space(3),
+    margin: -space(4),
+    marginBottom: -space(3),
+    padding: space(4),
+    paddingBottom: space(3),
+  },
 });

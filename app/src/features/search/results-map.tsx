@@ -1,5 +1,6 @@
 import type { SearchFilters } from '@tradesman/contract/api/search';
 import { cellDegreesFor, wholeCells } from '@tradesman/contract/rules/map-grid';
+import type { Trade } from '@tradesman/contract/rules/trades';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,13 +24,16 @@ const CELLS_A_STEP = 4;
 
 interface ResultsMapProps {
   filters: SearchFilters;
+  /** The one trade on show, if there is only one. */
+  trade: Trade | undefined;
+  description: string | undefined;
   /** Whether to say that the search found nobody. */
   saysEmpty: boolean;
   onFail: () => void;
 }
 
 /** Every match of a search. The server counts them in cells that shrink as the map zooms in. */
-export function ResultsMap({ filters, saysEmpty, onFail }: ResultsMapProps): ReactNode {
+export function ResultsMap({ filters, trade, description, saysEmpty, onFail }: ResultsMapProps): ReactNode {
   const { t } = useTranslation('search');
   const viewport = useViewport(filters);
   const { seen, inView } = viewport;
@@ -60,7 +64,7 @@ export function ResultsMap({ filters, saysEmpty, onFail }: ResultsMapProps): Rea
       view: (
         <Pin size={7 + String(count).length} color={key === opened?.key ? 'waiting' : 'primary'}>
           {count === 1 ? (
-            <Icon icon={TRADE_ICONS[filters.trade ?? 'other']} size="small" color="onPrimary" />
+            <Icon icon={TRADE_ICONS[trade ?? 'other']} size="small" color="onPrimary" />
           ) : (
             <Text variant="smallStrong" color="onPrimary">
               {count}
@@ -91,7 +95,14 @@ export function ResultsMap({ filters, saysEmpty, onFail }: ResultsMapProps): Rea
         )}
         <Notice announce message={saysEmpty && t('empty')} />
       </Stack>
-      {opened && <PinCards box={opened.box} filters={filters} onClose={() => setTapped(undefined)} />}
+      {opened && (
+        <PinCards
+          box={opened.box}
+          filters={filters}
+          description={description}
+          onClose={() => setTapped(undefined)}
+        />
+      )}
     </MapFrame>
   );
 }

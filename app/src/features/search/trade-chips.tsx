@@ -9,8 +9,8 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MultiChoiceChips } from '../../ui/multi-choice-chips';
-import type { CriteriaProps } from './criteria';
+import { ChipGroup } from '../../ui/chip-group';
+import type { HomeSearch } from './use-home-search';
 
 export const TRADE_ICONS: Record<Trade, LucideIcon> = {
   plumber: Droplets,
@@ -22,11 +22,13 @@ export const TRADE_ICONS: Record<Trade, LucideIcon> = {
   other: Wrench,
 };
 
-/** At most one is on. They are check boxes all the same, since a radio button cannot be turned off. */
-export function TradeChips({ criteria: { trade }, onChange }: CriteriaProps): ReactNode {
+/** The trades on show: the chosen one, or else those understood. A tap chooses one, and a second tap lets it go. */
+export function TradeChips({ search }: { search: HomeSearch }): ReactNode {
+  const { criteria, understood, isName, chooseTrade } = search;
   const { t } = useTranslation(['search', 'common']);
   return (
-    <MultiChoiceChips
+    <ChipGroup
+      chipRole="checkbox"
       label={t('trade')}
       hideLabel
       layout="scroll"
@@ -35,8 +37,10 @@ export function TradeChips({ criteria: { trade }, onChange }: CriteriaProps): Re
         label: t(`common:trades.${value}`),
         icon: TRADE_ICONS[value],
       }))}
-      value={trade ? [trade] : []}
-      onChange={(trades) => onChange({ trade: trades.find((ticked) => ticked !== trade) })}
+      isSelected={(trade) =>
+        criteria.trade ? trade === criteria.trade : !isName && understood.includes(trade)
+      }
+      onPress={(trade) => chooseTrade(trade === criteria.trade ? undefined : trade)}
     />
   );
 }

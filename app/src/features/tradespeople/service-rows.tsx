@@ -12,7 +12,6 @@ interface ServiceRowsProps {
 }
 
 export function ServiceRows({ services, onPress }: ServiceRowsProps): ReactNode {
-  const { t } = useTranslation('tradespeople');
   const formats = useFormats();
   return (
     <Card divided>
@@ -22,17 +21,20 @@ export function ServiceRows({ services, onPress }: ServiceRowsProps): ReactNode 
           title={service.name}
           detail={formats.duration(service.durationMinutes)}
           onPress={onPress && (() => onPress(service))}
-          trailing={
-            service.priceFrom === null ? (
-              <Text color="muted">{t('onQuote')}</Text>
-            ) : (
-              <Text color="muted">
-                {t('from')} <Text variant="strong">{formats.money(service.priceFrom, service.currency)}</Text>
-              </Text>
-            )
-          }
+          trailing={<ServicePrice service={service} />}
         />
       ))}
     </Card>
+  );
+}
+
+export function ServicePrice({ service }: { service: Pick<Service, 'priceFrom' | 'currency'> }): ReactNode {
+  const { t } = useTranslation('tradespeople');
+  const formats = useFormats();
+  if (service.priceFrom === null) return <Text color="muted">{t('onQuote')}</Text>;
+  return (
+    <Text color="muted">
+      {t('from')} <Text variant="strong">{formats.money(service.priceFrom, service.currency)}</Text>
+    </Text>
   );
 }

@@ -2,10 +2,34 @@ export const search = {
   title: 'What needs fixing?',
   box: {
     label: 'Search by job, skill or name',
-    placeholder: 'Leak, boiler, new socket…',
+    placeholder: 'Dripping tap, no power, locked out…',
     clear: 'Clear the search',
   },
   trade: 'Trade',
+  understood: {
+    oneTrade: 'That sounds like a job for {{first}}.',
+    twoTrades: 'That sounds like a job for {{first}} or {{second}}.',
+    name: 'Searching by name.',
+    nothing: 'We couldn’t tell which trade you need. Choose one:',
+    someone: {
+      plumber: 'a plumber',
+      mason: 'a mason',
+      electrician: 'an electrician',
+      carpenter: 'a carpenter',
+      painter: 'a painter',
+      locksmith: 'a locksmith',
+      other: 'one of the other trades',
+    },
+    show: {
+      plumber: 'Show plumbers',
+      mason: 'Show masons',
+      electrician: 'Show electricians',
+      carpenter: 'Show carpenters',
+      painter: 'Show painters',
+      locksmith: 'Show locksmiths',
+      other: 'Show other trades',
+    },
+  },
   safety: {
     gas: {
       title: 'If you smell gas or suspect a leak',

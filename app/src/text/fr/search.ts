@@ -5,10 +5,34 @@ export const search: Translation<typeof english> = {
   title: 'Que faut-il réparer ?',
   box: {
     label: 'Rechercher des travaux, une compétence ou un nom',
-    placeholder: 'Fuite, chaudière, prise…',
+    placeholder: 'Robinet qui fuit, porte claquée…',
     clear: 'Effacer la recherche',
   },
   trade: 'Métier',
+  understood: {
+    oneTrade: 'C’est sans doute un travail pour {{first}}.',
+    twoTrades: 'C’est sans doute un travail pour {{first}} ou {{second}}.',
+    name: 'Recherche par nom.',
+    nothing: 'Nous n’avons pas reconnu le métier. Choisissez-en un :',
+    someone: {
+      plumber: 'un plombier',
+      mason: 'un maçon',
+      electrician: 'un électricien',
+      carpenter: 'un menuisier',
+      painter: 'un peintre',
+      locksmith: 'un serrurier',
+      other: 'l’un des autres métiers',
+    },
+    show: {
+      plumber: 'Voir les plombiers',
+      mason: 'Voir les maçons',
+      electrician: 'Voir les électriciens',
+      carpenter: 'Voir les menuisiers',
+      painter: 'Voir les peintres',
+      locksmith: 'Voir les serruriers',
+      other: 'Voir les autres métiers',
+    },
+  },
   safety: {
     gas: {
       title: 'En cas d’odeur ou de fuite de gaz',
@@ -20,7 +44,7 @@ export const search: Translation<typeof english> = {
       advice: 'Faites sortir tout le monde à l’air libre, et appelez de l’extérieur. Ne rentrez pas.',
     },
     electrical: {
-      title: 'En cas d’odeur de brûlé, d’étincelles ou de danger électrique',
+      title: 'En cas de danger électrique',
       advice:
         'Ne coupez le disjoncteur général que s’il est sec, et vous aussi. Sinon, ou en cas de feu, sortez et appelez de l’extérieur.',
     },
