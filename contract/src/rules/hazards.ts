@@ -16,7 +16,11 @@ function near(one: string, other: string, wordsBetween: number): string {
   return `${before(one, other, wordsBetween)}|${before(other, one, wordsBetween)}`;
 }
 
-const GAS = 'gas gaz propane butane lpg gpl';
+function unless(sign: string, wordsAnywhere: string): string {
+  return `^(?!.*${anyOf(wordsAnywhere)}).*${sign}`;
+}
+
+const GAS = 'gas gass gaz propane butane lpg gpl';
 const SMELL = 'smel* odor* odour* stink* stench whiff reek* odeur* sent sens senti* sentons sentait pue';
 const LEAK = 'leak* leek* escap* fuit* echapp*';
 const GAS_PIPE = `gas_pipe* gas_line* gas_main* gas_hose gas_meter gas_valve gas_tap gas_bottle gas_cylinder gas_supply
@@ -31,6 +35,7 @@ const WIRING = `socket* outlet* receptacle* plug plugs switch switches dimmer* w
 const LIGHTS = `light lights downlight* spotlight* lamp lamps bulb* ceiling_rose ceiling_fan
   lampe* luminaire* plafonnier* ampoule* lustre lumiere*`;
 const ELECTRICS = `${WIRING} ${LIGHTS} electric electrical electricity electrique* electricite`;
+const APPLIANCES = 'appliance* oven microwave machine dryer dishwasher fridge boiler heater four chaudiere';
 const WATER = `water leak* drip* flood* rain* soak* pouring
   eau fuit* goutt* coule* inond* infiltr* pluie`;
 
@@ -41,7 +46,7 @@ const HARMLESS = new RegExp(
       t_smell_any* pas_d_odeur aucune_odeur sans_odeur sent_pas pas_de_fuite aucune_fuite pas_d_etincelle*`),
     anyOf(`sewer_gas wood_burning log_burning oil_burning coal_burning spark_plug* spark_ignit* not_spark*
       t_spark* smoke_alarm* smoke_detector* smoke_and_carbon smoke_and_co detecteur*_de_fumee* alarme*_de_fumee*
-      flood_light* hot_water hot_tub hot_wire* hot_tap hot_and_cold hot_and_neutral eau_chaude`),
+      flood_light* pilot_light* fire_door* mon_fils notre_fils prise_d_eau hot_tub hot_wire* hot_tap hot_and_cold hot_and_neutral`),
   ].join('|'),
   'g',
 );
@@ -59,15 +64,18 @@ const SIGNS: Record<Hazard, string[]> = {
       GAS_PIPE,
       3,
     ),
-    near(
-      'rotten_egg* eggy sulphur sulfur oeuf*_pourri* soufre',
-      `${GAS} boiler furnace stove cooker hob meter chaudiere gaziniere`,
-      8,
+    // Drains and tap water can smell the same.
+    unless(
+      anyOf('rotten_egg* eggy sulphur sulfur oeuf*_pourri* soufre'),
+      'water tap faucet drain* sink toilet shower bathroom eau robinet canalisation* evier wc toilettes douche',
     ),
   ],
   carbon_monoxide: [
     // Having an alarm fitted is no emergency, unless one is sounding.
-    `^(?!.*${anyOf('install* fit fitt* replac* new buy mount* put where test* pose* remplac* changer achet*')}).*${anyOf(MONOXIDE)}`,
+    unless(
+      anyOf(MONOXIDE),
+      'install* fit fitt* replac* new buy mount* put where test* pose* remplac* changer achet*',
+    ),
     near(
       MONOXIDE,
       'off beep* bleep* sound* ring* trigger* leak* poison* sonn* bip* declench* fuite intox*',
@@ -89,10 +97,14 @@ const SIGNS: Record<Hazard, string[]> = {
   electrical: [
     near(SMELL, 'burning burnt burned melting brule crame fondu roussi', 4),
     anyOf('sparking sparked arcing arced etincel* arc_electrique electrocut* electris*'),
-    near('spark sparks', `${WIRING} ${LIGHTS} oven microwave appliance machine`, 8),
+    near('spark sparks', `${WIRING} ${LIGHTS} ${APPLIANCES}`, 8),
     before('sparks', 'from coming came fly* flew when out', 0),
-    '^sparks$',
-    anyOf('on_fire caught_fire catching_fire electrical_fire en_feu pris_feu prend_feu depart_de_feu'),
+    '^(?:sparks|burning)$',
+    near('smoke smoking fume fumee', APPLIANCES, 5),
+    near('fishy fish_smell of_fish like_fish buzz*', WIRING, 4),
+    anyOf(
+      'something_is_burning something_s_burning something_burning on_fire caught_fire catching_fire electrical_fire en_feu pris_feu prend_feu depart_de_feu',
+    ),
     near(
       'smoke smoking smoulder* smolder* melt* scorch* charred flames fume fument fumee* fondu* flammes',
       ELECTRICS,
@@ -103,7 +115,7 @@ const SIGNS: Record<Hazard, string[]> = {
       WIRING,
       5,
     ),
-    before(WIRING, 'hot chaud chaude chaudes chauffent', 3),
+    before(WIRING, 'hot warm chaud chaude chaudes chauffent', 3),
     before(WIRING, 'chauffe qui_chauffe electrique_chauffe', 0) + '(?! eau)',
     anyOf(
       'electric_shock* electrical_shock* got_a_shock got_shocked me_a_shock shocked_me shock*_from shock*_off coup*_de_jus decharge*_electrique* une_decharge choc_electrique',
@@ -130,6 +142,7 @@ export function hazardIn(text: string): Hazard | null {
     .replaceAll('œ', 'oe')
     .replace(/[^a-z\d]+/g, ' ')
     .trim()
+    .replace(/hot water|eau chaude/g, 'water')
     .replace(HARMLESS, '-');
   return PATTERNS.find(({ pattern }) => pattern.test(words))?.hazard ?? null;
 }

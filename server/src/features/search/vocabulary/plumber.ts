@@ -38,7 +38,7 @@ export const plumber: Vocabulary = {
       1: `copper, brass, galvanized, galvanised, cast iron, pressure, pump, tee, union, gasket, flow, tank, thread`,
     },
     fr: {
-      4: `tuyau, tuyauterie, canalisation, conduite d'eau, arrivée d'eau, alimentation en eau, compteur d'eau,
+      4: `tuyau, tuyauterie, canalisation, conduite d'eau, arrivée d'eau, prise d'eau, alimentation en eau, compteur d'eau,
         robinet d'arrêt, vanne d'arrêt, pression d'eau, réducteur de pression, coup de bélier, clapet anti-retour,
         adoucisseur, osmoseur, surpresseur, multicouche, nourrice, colonne d'eau, coupure d'eau, plus d'eau, pas d'eau,
         filtre à eau, eau marron, sanitaire`,
@@ -106,7 +106,7 @@ export const plumber: Vocabulary = {
   boilers: {
     en: {
       4: `=boiler, combi, hot water, water heater, hot water heater, electric water heater, tankless, hot water tank,
-        hot water cylinder, unvented cylinder, megaflo, geyser, expansion tank, expansion vessel, pilot light, anode,
+        hot water cylinder, unvented cylinder, megaflo, geyser, expansion tank, expansion vessel, pilot light, won't light, anode,
         relief valve, thermocouple, heat exchanger, condensate pipe, no heating, no heat, kettling, boiler lockout`,
       3: `immersion, immersion heater, lukewarm, vaillant, baxi, viessmann, rheem, =heating`,
       2: `furnace, flue, heat pump`,
