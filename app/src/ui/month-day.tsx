@@ -40,6 +40,8 @@ const styles = StyleSheet.create({
   disc: {
     width: '100%',
     maxWidth: SIZE.touch,
+    // Yoga takes the height from the width before that is limited.
+    maxHeight: SIZE.touch,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

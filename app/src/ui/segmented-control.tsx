@@ -5,8 +5,13 @@ import { Text } from './text';
 import { RADIUS, SIZE, space, useColors } from './tokens';
 import { Touchable } from './touchable';
 
-export function SegmentedControl<Value extends ChoiceValue>(props: OneChoiceProps<Value>): ReactNode {
-  const { label, options, value, onChange } = props;
+interface SegmentedControlProps<Value extends ChoiceValue> extends OneChoiceProps<Value> {
+  /** Only as wide as its labels. It needs this in a row, which Yoga would otherwise have it fill. */
+  compact?: boolean;
+}
+
+export function SegmentedControl<Value extends ChoiceValue>(props: SegmentedControlProps<Value>): ReactNode {
+  const { label, options, value, onChange, compact } = props;
   const colors = useColors();
   return (
     <View role="tablist" aria-label={label} style={[styles.track, { backgroundColor: colors.mutedTint }]}>
@@ -17,9 +22,8 @@ export function SegmentedControl<Value extends ChoiceValue>(props: OneChoiceProp
             key={String(option.value)}
             role="tab"
             aria-selected={selected}
-
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !compact && styles.grow]}
           >
             <View
               style={[styles.face, selected && { backgroundColor: colors.card, borderColor: colors.outline }]}
@@ -39,7 +43,8 @@ const INSET = 3;
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADIUS.control },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: SIZE.touch, minWidth: SIZE.touch, padding: INSET },
+  segment: { flexShrink: 1, minHeight: SIZE.touch, minWidth: SIZE.touch, padding: INSET },
+  grow: { flexGrow: 1 },
   face: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -51,6 +51,7 @@ export function HomeScreen(): ReactNode {
           <SortButton {...picks} />
         </Row>
         <SegmentedControl
+          compact
           label={t('view.label')}
           options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
           value={view === 'map' ? 'map' : 'list'}
