@@ -52,6 +52,31 @@ test('the list shows when the map’s code, style or WebGL fails', async ({ serv
   await expectFallback(expect.poll(() => page.evaluate('window.refused')).toBe(true));
 });
 
+test('the list shows when the map’s server hangs, and a map that has loaded stays', async ({
+  server,
+  openApp,
+}) => {
+  await tradespersonNorthOfParis(server, 1);
+  const page = await openApp(await customerInParis(server));
+  await page.clock.install();
+
+  for (const part of [/style\.json/, /\/dev\/map\/(land|towns)\//]) {
+    const asked = new Promise((resolve) => void page.route(part, resolve));
+    await page.getByRole('tab', { name: 'Map' }).click();
+    await asked;
+    await page.clock.fastForward(15_000);
+    await expect(shown(page, 'The map couldn’t load, so here is the list.')).toBeVisible();
+    await expect(resultsOn(page)).toHaveCount(1);
+    await page.unroute(part);
+  }
+
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await page.getByRole('button', { name: 'Show the tradesperson here' }).click();
+  await expect(resultsOn(page)).toHaveCount(1);
+  await page.clock.fastForward(15_000);
+  await expect(page.getByRole('region', { name: 'Map of the results' })).toBeVisible();
+});
+
 test('a profile stays on screen while its map’s stylesheet is on its way', async ({ server, openApp }) => {
   const plumber = await newTradesperson(server);
   const page = await openApp(await newCustomer(server));

@@ -1,6 +1,7 @@
 import type { Position } from '@tradesman/contract/rules/distance';
+import { SECOND } from '@tradesman/contract/rules/durations';
 import type { Polygon } from 'geojson';
-import type { ComponentType, ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ComponentType, type ReactElement } from 'react';
 
 /** At zoom 0 the world is 512 points wide, and each level doubles that. North is always up. */
 export interface Camera extends Position {
@@ -43,6 +44,18 @@ export function areaLayers(
     { id: 'area-inside', type: 'fill', paint: { 'fill-color': color, 'fill-opacity': 0.08 } },
     { id: 'area-edge', type: 'line', paint: { 'line-color': color, 'line-width': 1.5 } },
   ];
+}
+
+const PATIENCE = 15 * SECOND;
+
+/** Fails a map that has waited too long. A server that hangs gives no error. */
+export function useMapDeadline(waiting: boolean, onFail: () => void): void {
+  const fail = useEffectEvent(onFail);
+  useEffect(() => {
+    if (!waiting) return;
+    const timer = setTimeout(() => fail(), PATIENCE);
+    return () => clearTimeout(timer);
+  }, [waiting]);
 }
 
 export interface Maps {

@@ -1,6 +1,6 @@
 import { Map, setWorkerUrl, type GeoJSONSource, type LngLat } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { areaLayers, ZOOM, type MapViewProps } from '../maps';
+import { areaLayers, useMapDeadline, ZOOM, type MapViewProps } from '../maps';
 import { GlMarker } from './gl-marker';
 
 // Metro cannot bundle the worker, and would put the stylesheet on every page. See copy-map-files.mts.
@@ -15,6 +15,8 @@ export function GlMap(props: MapViewProps): ReactNode {
   const { styleUrl, label, camera, interactive, markers, area, areaColor } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
+  const [answered, setAnswered] = useState(false);
+  useMapDeadline(!answered, props.onFail);
 
   const fail = useEffectEvent(props.onFail);
   const moved = useEffectEvent(({ lat, lng }: LngLat, zoom: number) => props.onMove({ lat, lon: lng, zoom }));
@@ -37,6 +39,9 @@ export function GlMap(props: MapViewProps): ReactNode {
     created.touchZoomRotate.disableRotation();
     created.keyboard.disableRotation();
     created.on('style.load', () => setMap(created));
+    // On a slow connection, the first tile comes long before the last.
+    created.on('sourcedata', ({ tile, sourceId }) => tile && sourceId !== 'area' && setAnswered(true));
+    created.on('load', () => setAnswered(true));
     created.on('moveend', () => moved(created.getCenter().wrap(), created.getZoom()));
     created.on('click', ({ lngLat, originalEvent }) => {
       if (originalEvent.target === created.getCanvas()) pressed(lngLat.wrap());

@@ -1,5 +1,5 @@
 import { Suspense, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import type { Maps, MapViewProps } from '../maps';
+import { useMapDeadline, type Maps, type MapViewProps } from '../maps';
 
 export const browserMaps: Maps = { MapView };
 
@@ -8,12 +8,15 @@ function MapView(props: MapViewProps): ReactNode {
   // Not React's `lazy`, which would remember a failed download for good.
   const [loaded, setLoaded] = useState<typeof import('./gl-map')>();
   const [place, setPlace] = useState<Element | null>(null);
+  const [sighted, setSighted] = useState(false);
+  useMapDeadline(sighted && !loaded, props.onFail);
   const fail = useEffectEvent(props.onFail);
   useEffect(() => {
     if (!place) return;
     const watcher = new IntersectionObserver((sightings) => {
-      if (sightings.some((sighting) => sighting.isIntersecting))
-        import('./gl-map').then(setLoaded, () => fail());
+      if (!sightings.some((sighting) => sighting.isIntersecting)) return;
+      setSighted(true);
+      import('./gl-map').then(setLoaded, () => fail());
     });
     watcher.observe(place);
     return () => watcher.disconnect();

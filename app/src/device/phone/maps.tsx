@@ -1,11 +1,32 @@
 import { Camera, GeoJSONSource, Layer, Map, Marker, type CameraRef } from '@maplibre/maplibre-react-native';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { areaLayers, ZOOM, type MapMarker, type Maps, type MapViewProps } from '../maps';
+import { areaLayers, useMapDeadline, ZOOM, type MapMarker, type Maps, type MapViewProps } from '../maps';
+import { MapCredit } from './map-credit';
+import { askMapServer, type CreditPart } from './map-server';
 
 export const phoneMaps: Maps = { MapView };
 
 function MapView(props: MapViewProps): ReactNode {
+  const [credit, setCredit] = useState<CreditPart[]>();
+  useMapDeadline(!credit, props.onFail);
+
+  const fail = useEffectEvent(props.onFail);
+  useEffect(() => {
+    const asking = new AbortController();
+    askMapServer(props.styleUrl, asking.signal).then(setCredit, () => asking.signal.aborted || fail());
+    return () => asking.abort();
+  }, [props.styleUrl]);
+
+  return (
+    <>
+      <NativeMap {...props} />
+      {!!credit?.length && <MapCredit parts={credit} />}
+    </>
+  );
+}
+
+function NativeMap(props: MapViewProps): ReactNode {
   const { styleUrl, label, camera, interactive, markers, area, areaColor, onMove, onPress, onFail } = props;
   const nativeCamera = useRef<CameraRef>(null);
   const [start] = useState(camera);
@@ -23,7 +44,7 @@ function MapView(props: MapViewProps): ReactNode {
       mapStyle={styleUrl}
       // Android cannot clip its default surface to rounded corners, or move it with a sheet.
       androidView="texture"
-      attribution
+      attribution={false}
       logo={false}
       dragPan={interactive}
       touchZoom={interactive}
