@@ -1,9 +1,11 @@
 import 'intl-pluralrules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
 import { createEventStreamChannel } from './src/device/event-stream-channel';
 import { phoneAlerts } from './src/device/phone/alerts';
 import { phoneCalendar } from './src/device/phone/calendar';
 import { phoneFiles } from './src/device/phone/files';
+import { phoneKeyboard } from './src/device/phone/keyboard';
 import { phoneLocation } from './src/device/phone/location';
 import { phoneMaps } from './src/device/phone/maps';
 import { createPhoneMonitoring } from './src/device/phone/monitoring';
@@ -22,12 +24,14 @@ start({
   network: createPhoneNetwork(serverUrl),
   storage: AsyncStorage,
   secrets: phoneSecrets,
+  keyboard: phoneKeyboard,
   location: phoneLocation,
   files: phoneFiles,
   calendar: phoneCalendar,
   photos: phonePhotos,
   maps: phoneMaps,
   alerts: phoneAlerts,
+  openSettings: () => Linking.openSettings(),
   createPushChannel: createEventStreamChannel,
   monitoring: createPhoneMonitoring({ trackRejections: !__DEV__ }),
 });

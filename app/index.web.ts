@@ -7,6 +7,7 @@ import { browserAlerts } from './src/device/browser/alerts';
 import { browserCalendar } from './src/device/browser/calendar';
 import { tameDoubleClicks } from './src/device/browser/double-clicks';
 import { browserFiles } from './src/device/browser/files';
+import { browserKeyboard } from './src/device/browser/keyboard';
 import { browserLocation } from './src/device/browser/location';
 import { browserMaps } from './src/device/browser/maps';
 import { browserMonitoring } from './src/device/browser/monitoring';
@@ -31,12 +32,14 @@ start({
   storage: AsyncStorage,
   // A browser has no secure storage. The content security policy keeps other scripts away from the token.
   secrets: AsyncStorage,
+  keyboard: browserKeyboard,
   location: browserLocation,
   files: browserFiles,
   calendar: browserCalendar,
   photos: browserPhotos,
   maps: browserMaps,
   alerts: browserAlerts,
+  openSettings: null,
   createPushChannel: createEventStreamChannel,
   monitoring: browserMonitoring,
 });

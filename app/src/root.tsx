@@ -15,7 +15,9 @@ export function Root({ device, routes }: RootProps): ReactNode {
     <DeviceContext value={device}>
       <TextProvider locale={device.locale}>
         <SessionProvider>
-          <ExpoRoot context={routes} wrapper={ErrorReporting} />
+          <device.keyboard.Provider>
+            <ExpoRoot context={routes} wrapper={ErrorReporting} />
+          </device.keyboard.Provider>
         </SessionProvider>
       </TextProvider>
     </DeviceContext>

@@ -1,25 +1,12 @@
-import { fork, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import { join } from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
 import { client } from '../support/client';
 import { localPushChannel } from '../support/local-push-channel';
 import { newBooking, newCustomer, newTradesperson, PARIS, PASSWORD } from '../support/people';
 import { press, see, type } from './controls';
-import { newPhone, nodeFetch } from './phone';
+import { newPhone } from './phone';
+import { useServer } from './use-server';
 
-const server = { url: '' };
-let serverProcess: ChildProcess;
-beforeAll(async () => {
-  // A real server answers when it will, so no update can be wrapped in `act`.
-  Object.assign(globalThis, { fetch: nodeFetch, IS_REACT_ACT_ENVIRONMENT: false });
-  serverProcess = fork(join(__dirname, 'server-entry.ts'), { execArgv: ['--import', 'tsx'] });
-  [server.url] = await once(serverProcess, 'message');
-});
-afterAll(async () => {
-  serverProcess.disconnect();
-  expect((await once(serverProcess, 'exit'))[0]).toBe(0);
-});
+const server = useServer();
 
 async function signIn(email: string) {
   await press('Sign in');
@@ -129,9 +116,7 @@ test('a crash outside every screen offers a way back, and its report waits for a
   const createPushChannel = jest.fn(localPushChannel().create).mockImplementationOnce(() => {
     throw new RangeError('Camille Durand');
   });
-  const { token, user } = await newCustomer(server);
-  phone.secrets.items.set('token', token);
-  phone.storage.items.set('account.user', JSON.stringify(user));
+  phone.keepSignedIn(await newCustomer(server));
   const network = {
     fetch: () => Promise.reject(new Error('No answer.')),
     watchOnline: (tell) => (tell(true), () => {}),

@@ -1,16 +1,16 @@
 import { join } from 'node:path';
-import { runInThisContext } from 'node:vm';
 import { timeoutManager } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import type { Device } from '../../app/src/device/device';
 import { createEventStreamChannel } from '../../app/src/device/event-stream-channel';
+import { phoneKeyboard } from '../../app/src/device/phone/keyboard';
 import { Root } from '../../app/src/root';
+import { nodeFetch } from './node-fetch';
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
 const routes = getMockContext(join(__dirname, '../../app/src/app'));
-
-/** The fetch that jest-expo installs never reaches a network. */
-export const nodeFetch: typeof fetch = runInThisContext('fetch');
 
 // Expo's own stand-in for the native module hashes everything to ''.
 jest.mock('expo-crypto', () => ({
@@ -67,6 +67,8 @@ export function newPhone(serverUrl: string) {
       },
     },
     createPushChannel: createEventStreamChannel,
+    keyboard: phoneKeyboard,
+    openSettings: jest.fn(),
     location: { locate: async () => ({ lat: 48.86, lon: 2.35 }), geocode: async () => undefined },
     alerts: {
       permission: async () => 'granted',
@@ -100,10 +102,15 @@ export function newPhone(serverUrl: string) {
   };
 
   return {
+    device,
     storage,
     secrets,
     shownAlerts,
     alarms,
+    keepSignedIn({ token, user }) {
+      secrets.items.set('token', token);
+      storage.items.set('account.user', JSON.stringify(user));
+    },
     /** Starts the app from cold, by its icon or by a tap on an alert. */
     startApp({ byAlert, ...adapters }: Partial<Device> & { byAlert?: object } = {}) {
       tappedAlert = byAlert;

@@ -26,6 +26,10 @@ async function filesOf(platform: string, extension: string) {
   return Promise.all(names.map((name) => readFile(join(scripts, name))));
 }
 
+async function sourcesOf(platform: string): Promise<string[]> {
+  return (await filesOf(platform, '.map')).flatMap((map) => JSON.parse(String(map)).sources);
+}
+
 test.each(['ios', 'android'])(
   'the %s bundle is Hermes bytecode, with the server’s address',
   async (platform) => {
@@ -42,11 +46,20 @@ test.each([
 ])(
   'the %s bundle holds the app, the contract and the %s’s adapters, and nothing else of ours',
   async (platform, own, other) => {
-    const ours = (await filesOf(platform, '.map'))
-      .flatMap((map): string[] => JSON.parse(String(map)).sources)
-      .filter((path) => path.startsWith('/') && !path.includes('/node_modules/'));
+    const ours = (await sourcesOf(platform)).filter(
+      (path) => path.startsWith('/') && !path.includes('/node_modules/'),
+    );
     expect(ours).toContain(`/app/src/device/${own}/network.ts`);
     expect(ours.filter((path) => !/^\/(app\/index|app\/src\/|contract\/src\/)/.test(path))).toEqual([]);
     expect(ours.filter((path) => path.includes(`/device/${other}/`))).toEqual([]);
   },
 );
+
+test('only the phones’ bundles hold the keyboard controller and Reanimated', async () => {
+  const LIBRARY = /node_modules\/(react-native-(?:keyboard-controller|reanimated))\//;
+  async function librariesIn(platform: string) {
+    const sources = await sourcesOf(platform);
+    return new Set(sources.flatMap((path) => LIBRARY.exec(path)?.[1] ?? [])).size;
+  }
+  expect(await Promise.all(['ios', 'android', 'web'].map(librariesIn))).toEqual([2, 2, 0]);
+});

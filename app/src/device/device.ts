@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import type { Alerts } from './alerts';
 import type { Calendar } from './calendar';
 import type { Files } from './files';
+import type { Keyboard } from './keyboard';
 import type { DeviceLocale } from './locale';
 import type { Locator } from './location';
 import type { Maps } from './maps';
@@ -20,12 +21,15 @@ export interface Device {
   storage: Storage;
   /** For the token. */
   secrets: KeyValueStore;
+  keyboard: Keyboard;
   location: Locator;
   files: Files;
   calendar: Calendar;
   photos: Photos;
   maps: Maps;
   alerts: Alerts;
+  /** Opens the app's page in the system's settings. Null where there is none. */
+  openSettings: (() => Promise<void>) | null;
   createPushChannel: CreatePushChannel;
   monitoring: Monitoring;
 }

@@ -11,8 +11,11 @@ export interface Picked {
 
 export interface Photos {
   sources: PhotoSource[];
-  /** Gives none if the user backs out. A browser's chooser takes no limit, so it may give more than `max`. */
-  pick: (source: PhotoSource, max: number) => Promise<Picked>;
+  /**
+   * Gives none if the user backs out. A browser's chooser takes no limit, so it may give more than `max`.
+   * The picker may show `waitText` while it compresses them.
+   */
+  pick: (source: PhotoSource, max: number, waitText: string) => Promise<Picked>;
   /** Like `fetch`, but reports the share of the body that has been sent. */
   send: (url: string, init: RequestInit, onProgress: (share: number) => void) => Promise<Response>;
   /** Removes every picked or cached image from the device. */

@@ -1,8 +1,14 @@
-import { type ReactNode, useLayoutEffect } from 'react';
-import { Keyboard, Modal, Platform } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { createContext, type ReactNode, use, useLayoutEffect } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { useIsTopmost } from './use-is-topmost';
+import { useDevice } from '../device/device';
+import { useLayer } from './layers';
+import { OverlayToasts } from './toast';
+
+/** True around an overlay that must show even while its screen is behind another. */
+export const OverAnyScreen = createContext(false);
 
 interface OverlayProps {
   label: string;
@@ -10,19 +16,32 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** Covers the app for as long as it is mounted, holds the focus, and closes on Escape or Android's back. */
+/** Covers the app while its screen is in front, holds the focus, and closes on Escape or Android's back. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
-  const isTopmost = useIsTopmost();
+  const inFront = useIsFocused() || use(OverAnyScreen);
+  const { isTopmost, isAside } = useLayer(inFront);
   const content = (
-    <>
-      {Platform.OS !== 'web' && <KeyboardDismissal />}
-      <SafeAreaProvider onAccessibilityEscape={onClose}>{children}</SafeAreaProvider>
-    </>
+    <SafeAreaProvider onAccessibilityEscape={onClose}>
+      {children}
+      {isTopmost && <OverlayToasts />}
+    </SafeAreaProvider>
   );
+
   // On iOS, a Modal stays frozen on screen if it closes along with one inside it, and ignores one opened as it leaves.
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  if (Platform.OS === 'ios') {
+    const hidden = !inFront || isAside;
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!hidden}>
+        <KeyboardDismissal key={String(hidden)} />
+        <View collapsable={false} aria-hidden={hidden} style={[styles.fill, hidden && styles.hidden]}>
+          {content}
+        </View>
+      </FullWindowOverlay>
+    );
+  }
   return (
     <Modal
+      visible={inFront}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -30,6 +49,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
       aria-hidden={!isTopmost}
       onRequestClose={onClose}
     >
+      <KeyboardDismissal />
       {content}
     </Modal>
   );
@@ -37,6 +57,9 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
 
 /** Comes before the content, so that its effect runs before a field in there takes the focus. */
 function KeyboardDismissal(): null {
-  useLayoutEffect(() => Keyboard.dismiss(), []);
+  const { keyboard } = useDevice();
+  useLayoutEffect(() => keyboard.dismiss(), [keyboard]);
   return null;
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { opacity: 0, pointerEvents: 'none' } });

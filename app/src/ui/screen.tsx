@@ -1,8 +1,8 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDevice } from '../device/device';
 import { SCROLLER_TAB_INDEX } from './browser-keys';
-import { FormScroll } from './form-scroll';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { Stack } from './stack';
 import { SIZE, space, useColors } from './tokens';
@@ -24,15 +24,26 @@ export function Screen(props: ScreenProps): ReactNode {
   const { footer, scroll = true, wide, onRefresh, scrollRef, children, ...header } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  // The view knows its place only within the navigator. A footer's room for the home bar can go under the keyboard.
-  const keyboardOffset = useSafeAreaFrame().y - (footer ? insets.bottom : 0);
+  const { keyboard } = useDevice();
   const refreshControl = usePullToRefresh(onRefresh);
   const column = [styles.column, { maxWidth: wide ? SIZE.wideColumn : SIZE.column }];
+  const foot = footer && (
+    <View
+      style={[
+        styles.footer,
+        { backgroundColor: colors.card, borderColor: colors.line, paddingBottom: insets.bottom },
+      ]}
+    >
+      <Stack gap={2} padX={4} padY={3} style={column}>
+        {footer}
+      </Stack>
+    </View>
+  );
   return (
-    <KeyboardAvoidingView
+    <keyboard.ShrinkingView
       role="main"
-      behavior="padding"
-      keyboardVerticalOffset={keyboardOffset}
+      enabled={!scroll}
+      spare={footer ? insets.bottom : 0}
       style={[
         styles.fill,
         {
@@ -47,8 +58,9 @@ export function Screen(props: ScreenProps): ReactNode {
         <ScreenHeader {...header} />
       </View>
       {scroll ? (
-        <FormScroll
+        <keyboard.FormScroll
           ref={scrollRef}
+          footer={foot}
           tabIndex={SCROLLER_TAB_INDEX}
           refreshControl={refreshControl}
           contentContainerStyle={[
@@ -58,23 +70,14 @@ export function Screen(props: ScreenProps): ReactNode {
           ]}
         >
           {children}
-        </FormScroll>
+        </keyboard.FormScroll>
       ) : (
-        <View style={[column, styles.fill]}>{children}</View>
+        <>
+          <View style={[column, styles.fill]}>{children}</View>
+          {foot}
+        </>
       )}
-      {footer && (
-        <View
-          style={[
-            styles.footer,
-            { backgroundColor: colors.card, borderColor: colors.line, paddingBottom: insets.bottom },
-          ]}
-        >
-          <Stack gap={2} padX={4} padY={3} style={column}>
-            {footer}
-          </Stack>
-        </View>
-      )}
-    </KeyboardAvoidingView>
+    </keyboard.ShrinkingView>
   );
 }
 

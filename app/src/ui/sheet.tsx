@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FormScroll } from './form-scroll';
+import { useDevice } from '../device/device';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
 import { RiseIn } from './rise-in';
@@ -38,8 +38,22 @@ function Panel({ title, onClose, footer, tall, scroll = true, children }: SheetP
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const wide = useWide();
+  const { keyboard } = useDevice();
+  const foot = (
+    <View style={{ backgroundColor: colors.page, paddingBottom: insets.bottom }}>
+      {footer && (
+        <Stack gap={2} style={styles.footer}>
+          {footer}
+        </Stack>
+      )}
+    </View>
+  );
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
+    <keyboard.ShrinkingView
+      enabled={!scroll}
+      spare={insets.bottom}
+      style={[styles.fill, { backgroundColor: colors.scrim }]}
+    >
       {/* Not a Pressable, which would take the focus that belongs in the sheet. */}
       <View
         style={StyleSheet.absoluteFill}
@@ -56,7 +70,7 @@ function Panel({ title, onClose, footer, tall, scroll = true, children }: SheetP
             styles.panel,
             wide && styles.floating,
             tall && styles.fill,
-            { backgroundColor: colors.page, paddingBottom: insets.bottom },
+            { backgroundColor: colors.page },
           ]}
         >
           <Row style={styles.header}>
@@ -65,15 +79,19 @@ function Panel({ title, onClose, footer, tall, scroll = true, children }: SheetP
             </Text>
             <IconButton icon={X} label={t('close')} onPress={onClose} />
           </Row>
-          {scroll ? <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll> : children}
-          {footer && (
-            <Stack gap={2} style={styles.footer}>
-              {footer}
-            </Stack>
+          {scroll ? (
+            <keyboard.FormScroll footer={foot} contentContainerStyle={styles.content}>
+              {children}
+            </keyboard.FormScroll>
+          ) : (
+            <>
+              {children}
+              {foot}
+            </>
           )}
         </RiseIn>
       </View>
-    </KeyboardAvoidingView>
+    </keyboard.ShrinkingView>
   );
 }
 

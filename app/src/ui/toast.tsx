@@ -1,11 +1,16 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 import { Icon } from './icon';
+import { useHasLayers } from './layers';
 import { Stack } from './stack';
 import { Text } from './text';
 import { RADIUS, SIZE, space, useColors } from './tokens';
@@ -24,8 +29,22 @@ interface ToastExtras {
   onPress?: () => void;
 }
 
+let current: { toast: ToastShowParams; until: number } | undefined;
+
 export function showToast(kind: ToastKind, message: string, extras: ToastExtras = {}): void {
-  Toast.show({ type: kind, text1: message, props: extras, visibilityTime: KINDS[kind].shownMs });
+  const toast: ToastShowParams = {
+    type: kind,
+    text1: message,
+    props: extras,
+    onHide: () => (current = undefined),
+  };
+  current = { toast, until: Date.now() + KINDS[kind].shownMs };
+  showCurrent();
+}
+
+function showCurrent(): void {
+  const visibilityTime = (current?.until ?? 0) - Date.now();
+  if (visibilityTime > 0) Toast.show({ ...current?.toast, visibilityTime });
 }
 
 // The library keeps the last toast mounted off screen, where a screen reader would still find it.
@@ -35,8 +54,19 @@ const config: ToastConfig = { success: draw, error: draw, info: draw };
 
 /** Mounted once, after every screen. */
 export function Toasts(): ReactNode {
+  return !useHasLayers() && <ToastPlace headerHeight={SIZE.touch + space(3)} />;
+}
+
+/** Mounted in the topmost overlay, which would cover the screens' toasts. */
+export function OverlayToasts(): ReactNode {
+  return <ToastPlace headerHeight={SIZE.touch + space(10)} />;
+}
+
+/** There is one at a time. It takes over a toast that is still due, as when a sheet closes after saying "Saved". */
+function ToastPlace({ headerHeight }: { headerHeight: number }): ReactNode {
+  useEffect(showCurrent, []);
   // Below the header, so that the way back stays within reach.
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + SIZE.touch + space(3)} />;
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + headerHeight} />;
 }
 
 function ToastCard({

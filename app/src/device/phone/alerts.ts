@@ -9,10 +9,10 @@ const hasExpoProject = (): boolean => !!Constants.expoConfig?.extra?.eas?.projec
 const presentedKeys = new Set<unknown>();
 
 /** Android needs a channel before it will ask for the permission, or show a push that names one. */
-async function prepare(): Promise<void> {
+async function prepare(): Promise<Notifications.NotificationChannel | null> {
   // Without a handler, nothing shows while the app is in front.
   Notifications.setNotificationHandler({ handleNotification: presentOnce });
-  await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
+  return Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
     name: Constants.expoConfig?.name ?? ALERT_CHANNEL_ID,
     importance: Notifications.AndroidImportance.HIGH,
   });
@@ -40,11 +40,13 @@ async function present(identifier: string, message: PushMessage, date?: Date): P
 
 export const phoneAlerts: Alerts = {
   async permission() {
-    await prepare();
+    const channel = await prepare();
     // On Android, `granted` overlooks the switch in the settings, and the status is "denied" before asking too.
-    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
-    return canAskAgain ? 'askable' : 'refused';
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (status !== Notifications.PermissionStatus.GRANTED)
+      return canAskAgain && !granted ? 'askable' : 'refused';
+    // The channel has a switch of its own.
+    return channel?.importance === Notifications.AndroidImportance.NONE ? 'refused' : 'granted';
   },
   askPermission: () => Notifications.requestPermissionsAsync(),
   show: present,

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { overOpenSheets } from '../../ui/layers';
 import type { Files } from '../files';
 
 // A copy outlives the share sheet, since on Android the chosen app may read it later.
@@ -10,7 +11,7 @@ export const phoneFiles: Files = {
     const file = new File(copies(), name);
     file.create({ intermediates: true, overwrite: true });
     file.write(text);
-    await shareAsync(file.uri, { mimeType: mediaType });
+    await overOpenSheets(() => shareAsync(file.uri, { mimeType: mediaType }));
   },
   async forget() {
     const folder = copies();

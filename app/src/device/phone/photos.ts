@@ -1,6 +1,7 @@
 import { MAX_PHOTO_SIDE } from '@tradesman/contract/api/photos';
 import { Image } from 'expo-image';
 import picker, { type Image as PickedImage } from 'react-native-image-crop-picker';
+import { overOpenSheets } from '../../ui/layers';
 import { JPEG_QUALITY, type Photos, type PhotoSource, type PickProblem } from '../photos';
 import { sendWithProgress } from '../send-with-progress';
 
@@ -26,9 +27,9 @@ const PROBLEMS: Partial<Record<string, PickProblem>> = {
 export const phonePhotos: Photos = {
   sources: ['camera', 'library'],
 
-  async pick(source, max) {
+  async pick(source, max, waitText) {
     try {
-      const images = await open(source, max);
+      const images = await overOpenSheets(() => open(source, max, waitText));
       await removeCopies(images);
       const jpegs = images.flatMap((image) => image.data ?? []);
       return { jpegs, problem: jpegs.length < images.length ? 'unreadable' : undefined };
@@ -48,10 +49,10 @@ export const phonePhotos: Photos = {
   },
 };
 
-async function open(source: PhotoSource, max: number): Promise<PickedImage[]> {
+async function open(source: PhotoSource, max: number, loadingLabelText: string): Promise<PickedImage[]> {
   if (source === 'camera') return [await picker.openCamera(OPTIONS)];
-  if (max === 1) return [await picker.openPicker(OPTIONS)];
-  return picker.openPicker({ ...OPTIONS, multiple: true, maxFiles: max });
+  if (max === 1) return [await picker.openPicker({ ...OPTIONS, loadingLabelText })];
+  return picker.openPicker({ ...OPTIONS, loadingLabelText, multiple: true, maxFiles: max });
 }
 
 /**

@@ -6,20 +6,25 @@ import { useUserChange } from '../../data/account';
 import { useOnline } from '../../data/connection';
 import { useUser } from '../../data/session';
 import { SwitchRow } from '../../ui/switch-row';
+import { PermissionNotice } from '../notifications/permission-notice';
 
 export function NotificationsSwitch(): ReactNode {
   const { t } = useTranslation('account');
   const user = useUser();
   // Quick taps reach the server one after another, so the last one wins.
   const update = useUserChange(accountApi.update, { scope: { id: 'notificationsOn' } });
+  const on = !!(update.isPending ? update.variables.body : user).notificationsOn;
   return (
-    <SwitchRow
-      icon={Bell}
-      label={t('notifications.label')}
-      hint={t('notifications.hint')}
-      value={!!(update.isPending ? update.variables.body : user).notificationsOn}
-      disabled={!useOnline()}
-      onChange={(notificationsOn) => update.mutate({ body: { notificationsOn } })}
-    />
+    <>
+      <SwitchRow
+        icon={Bell}
+        label={t('notifications.label')}
+        hint={t('notifications.hint')}
+        value={on}
+        disabled={!useOnline()}
+        onChange={(notificationsOn) => update.mutate({ body: { notificationsOn } })}
+      />
+      {on && <PermissionNotice />}
+    </>
   );
 }

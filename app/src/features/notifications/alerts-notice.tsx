@@ -6,24 +6,22 @@ import { useUser } from '../../data/session';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Stack } from '../../ui/stack';
-import { useAlertPermission } from './use-alert-permission';
+import { PermissionNotice } from './permission-notice';
 
 /** Says why this device does not alert, where the user can change that from here. */
 export function AlertsNotice(): ReactNode {
   const { t } = useTranslation('notifications');
   const { notificationsOn } = useUser();
-  const { permission, ask } = useAlertPermission();
-  if (notificationsOn && permission !== 'askable') return null;
-
-  const cause = notificationsOn ? 'notAllowed' : 'turnedOff';
-  const remedy = notificationsOn ? ask : (): void => router.navigate('/account');
+  const change = (
+    <Button variant="quiet" small label={t('turnedOff.action')} onPress={() => router.navigate('/account')} />
+  );
   return (
-    <Stack padX={4} padY={1}>
-      <Notice
-        icon={BellOff}
-        message={t(`${cause}.body`)}
-        trailing={<Button variant="quiet" small label={t(`${cause}.action`)} onPress={remedy} />}
-      />
+    <Stack padX={4} padY={notificationsOn ? 0 : 2}>
+      {notificationsOn ? (
+        <PermissionNotice />
+      ) : (
+        <Notice icon={BellOff} message={t('turnedOff.body')} trailing={change} />
+      )}
     </Stack>
   );
 }

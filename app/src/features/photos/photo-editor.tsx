@@ -5,6 +5,7 @@ import { Button } from '../../ui/button';
 import { Field, type FieldProps } from '../../ui/field';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
+import { SettingsButton } from '../../ui/settings-button';
 import { Text } from '../../ui/text';
 import { PhotoStrip } from './photo-strip';
 import { Tile } from './tile';
@@ -72,6 +73,7 @@ export function PhotoEditor({
           )}
         </PhotoStrip>
       )}
+      {picker.refused && <SettingsButton />}
       {picker.sheet}
     </Field>
   );

@@ -8,6 +8,7 @@ import { SHOWS_OWN_ERRORS } from '../../data/use-endpoint';
 import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { Row } from '../../ui/row';
+import { SettingsButton } from '../../ui/settings-button';
 import { PersonAvatar } from './person-avatar';
 import { RemovePhotoSheet } from './remove-photo-sheet';
 import { UploadTile } from './upload-tile';
@@ -53,6 +54,7 @@ export function ProfilePhotoField(): ReactNode {
           </Row>
         )}
       </Row>
+      {picker.refused && <SettingsButton />}
       {picker.sheet}
       {removing && (
         <RemovePhotoSheet

@@ -15,6 +15,8 @@ interface PhotoPicker {
   /** True from the opening of the device's picker until its photos are compressed. */
   picking: boolean;
   problem: string | undefined;
+  /** True when the problem is a refused permission. */
+  refused: boolean;
   /** Render it: it asks "camera or library?" on a device that has both. */
   sheet: ReactNode;
 }
@@ -24,23 +26,26 @@ export function usePhotoPicker(room: number, onPicked: (jpegs: string[]) => void
   const { photos } = useDevice();
   const [asking, setAsking] = useState(false);
   const [picking, setPicking] = useState(false);
-  const [problem, setProblem] = useState<string>();
+  const [problem, setProblem] = useState<{ message: string; refused?: boolean }>();
 
   async function pickFrom(source: PhotoSource): Promise<void> {
     setAsking(false);
     setProblem(undefined);
     setPicking(true);
-    const picked = await photos.pick(source, room);
+    const picked = await photos.pick(source, room, t('preparing'));
     setPicking(false);
-    if (picked.problem) setProblem(t(`problems.${picked.problem}`));
-    else if (picked.jpegs.length > room) setProblem(t('leftOut', { count: picked.jpegs.length - room }));
+    const refused = picked.problem === 'cameraRefused' || picked.problem === 'libraryRefused';
+    if (picked.problem) setProblem({ message: t(`problems.${picked.problem}`), refused });
+    else if (picked.jpegs.length > room)
+      setProblem({ message: t('leftOut', { count: picked.jpegs.length - room }) });
     onPicked(picked.jpegs.slice(0, room));
   }
 
   return {
     open: () => (photos.sources.includes('camera') ? setAsking(true) : void pickFrom('library')),
     picking,
-    problem,
+    problem: problem?.message,
+    refused: !!problem?.refused,
     sheet: asking && (
       <Sheet title={t('add')} onClose={() => setAsking(false)}>
         <Card divided>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { SearchField } from '../../ui/search-field';
+import { SettingsButton } from '../../ui/settings-button';
 import { Sheet } from '../../ui/sheet';
 import type { Address } from './address';
 import { CheckSheet } from './check-sheet';
@@ -75,6 +76,7 @@ export function AddressSheet(props: AddressSheetProps): ReactNode {
           announce
           title={t(`problems.${choice.problem}.title`)}
           message={t(`problems.${choice.problem}.advice`)}
+          trailing={choice.problem === 'denied' && <SettingsButton />}
         />
       )}
       {typed ? (

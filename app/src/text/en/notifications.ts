@@ -9,5 +9,6 @@ export const notifications = {
     action: 'See your bookings',
   },
   notAllowed: { body: 'Get alerts on this device.', action: 'Allow alerts' },
+  refused: 'This phone blocks the app’s alerts.',
   turnedOff: { body: 'Alerts and reminders are turned off.', action: 'Change' },
 } as const;

@@ -8,6 +8,7 @@ export const photos = {
   previous: 'Previous photo',
   next: 'Next photo',
   notLoaded: 'This photo could not be loaded.',
+  preparing: 'Preparing…',
   sending: 'Sending photo',
   retry: 'Retry sending this photo',
   drop: 'Do not send this photo',

@@ -6,6 +6,7 @@ export const ui = {
   remove: 'Remove',
   showMore: 'Show more',
   cannotOpen: 'No app on this device can open that link.',
+  openSettings: 'Open Settings',
   loading: 'Loading',
   retry: 'Retry',
   notLoaded: 'This could not be loaded',

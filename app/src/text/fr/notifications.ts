@@ -12,5 +12,6 @@ export const notifications: Translation<typeof english> = {
     action: 'Voir vos réservations',
   },
   notAllowed: { body: 'Recevez les alertes sur cet appareil.', action: 'Autoriser' },
+  refused: 'Ce téléphone bloque les alertes de l’application.',
   turnedOff: { body: 'Les alertes et les rappels sont désactivés.', action: 'Modifier' },
 };

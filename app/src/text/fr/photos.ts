@@ -11,6 +11,7 @@ export const photos: Translation<typeof english> = {
   previous: 'Photo précédente',
   next: 'Photo suivante',
   notLoaded: 'Impossible de charger cette photo.',
+  preparing: 'Préparation…',
   sending: 'Envoi de la photo',
   retry: 'Réessayer d’envoyer cette photo',
   drop: 'Ne pas envoyer cette photo',

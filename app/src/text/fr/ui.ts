@@ -9,6 +9,7 @@ export const ui: Translation<typeof english> = {
   remove: 'Retirer',
   showMore: 'Afficher plus',
   cannotOpen: 'Aucune application de cet appareil ne peut ouvrir ce lien.',
+  openSettings: 'Réglages',
   loading: 'Chargement',
   retry: 'Réessayer',
   notLoaded: 'Le chargement a échoué',

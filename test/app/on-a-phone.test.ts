@@ -1,0 +1,177 @@
+// Comes first, since it sets up the mocks that the router needs.
+import 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { createEventInCalendarAsync } from 'expo-calendar/legacy';
+import { router } from 'expo-router';
+import { shareAsync } from 'expo-sharing';
+import { Modal, Platform, ScrollView } from 'react-native';
+import picker from 'react-native-image-crop-picker';
+import { FullWindowOverlay } from 'react-native-screens';
+import { phoneCalendar } from '../../app/src/device/phone/calendar';
+import { phoneFiles } from '../../app/src/device/phone/files';
+import { phonePhotos } from '../../app/src/device/phone/photos';
+import { showToast } from '../../app/src/ui/toast';
+import { newBooking, newCustomer, newParties, newTradesperson } from '../support/people';
+import { press, see, type } from './controls';
+import { newPhone } from './phone';
+import { useServer } from './use-server';
+import { sizeOnPhone } from './yoga';
+
+jest.mock('react-native-image-crop-picker', () => ({ openCamera: jest.fn(), openPicker: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-calendar/legacy', () => ({ createEventInCalendarAsync: jest.fn() }));
+
+const server = useServer();
+
+async function openApp(person, path = '/', adapters = (_device) => ({})) {
+  const phone = newPhone(server.url);
+  phone.keepSignedIn(person);
+  phone.startApp(adapters(phone.device));
+  await screen.findAllByRole('tab');
+  act(() => router.navigate(path));
+  return phone;
+}
+
+async function beginQualification() {
+  await openApp(await newTradesperson(server), '/pro/qualifications', () => ({ photos: phonePhotos }));
+  await press('Add a qualification');
+  await type('Name', 'Gas safe');
+}
+
+function closest(element, matches: (element: any) => unknown) {
+  return !element || matches(element) ? element : closest(element.parent, matches);
+}
+
+const measure = (element, height: number) =>
+  fireEvent(element, 'layout', { nativeEvent: { layout: { height } } });
+
+describe('under Yoga', () => {
+  test('the List/Map switch is only as wide as its labels', async () => {
+    await openApp(await newCustomer(server));
+    expect((await sizeOnPhone(await screen.findByLabelText('View'))).width).toBeLessThan(110);
+  });
+
+  test('a day of the month is round', async () => {
+    const [customer, plumber] = await newParties(server);
+    await openApp(customer, `/book/${plumber.id}`);
+    const day = await screen.findByRole('button', { name: /Monday,? 11 January/ });
+    const disc = closest(within(day).getByText('11'), ({ type }) => type === 'View');
+    expect(await sizeOnPhone(disc)).toEqual({ width: 44, height: 44 });
+  });
+});
+
+describe('an open sheet', () => {
+  // A sheet is drawn outside its screen, so only what is inside its own window can hide it.
+  const windows = () => screen.UNSAFE_queryAllByType(Platform.OS === 'ios' ? FullWindowOverlay : Modal);
+  function showsSheet() {
+    const field = screen.queryByDisplayValue('Gas safe', { includeHiddenElements: true });
+    return windows().includes(
+      closest(field, (view) => view.props['aria-hidden'] || windows().includes(view)),
+    );
+  }
+
+  test('waits behind the next screen, and keeps what was typed', async () => {
+    await beginQualification();
+    act(() => router.push('/account/password'));
+    await see('New password');
+    expect(showsSheet()).toBe(false);
+    act(() => router.back());
+    expect(showsSheet()).toBe(true);
+  });
+
+  test('steps aside on iOS for the camera, the picker, the share sheet and the calendar', async () => {
+    await beginQualification();
+    for (const [systemScreen, open] of [
+      [picker.openCamera, () => phonePhotos.pick('camera', 1, '')],
+      [picker.openPicker, () => phonePhotos.pick('library', 3, '')],
+      [shareAsync, () => phoneFiles.offer({ name: 'a.txt', mediaType: 'text/plain', text: 'a' })],
+      [createEventInCalendarAsync, () => phoneCalendar.offer({ title: 'Fix a leak' })],
+    ]) {
+      let cancel;
+      systemScreen.mockReturnValueOnce(new Promise((_resolve, reject) => (cancel = reject)));
+      open().catch(() => {});
+      await waitFor(() => expect(systemScreen).toHaveBeenCalled());
+      await waitFor(() => expect(showsSheet()).toBe(Platform.OS === 'android'));
+      cancel({ code: 'E_PICKER_CANCELLED' });
+      await waitFor(() => expect(showsSheet()).toBe(true));
+    }
+  });
+
+  test('shows a toast above itself, and leaves it behind when it closes', async () => {
+    await openApp(await newTradesperson(server), '/pro/qualifications');
+    await press('Add a qualification');
+    const close = await screen.findByLabelText('Close');
+    const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    act(() => showToast('error', 'The server is busy.'));
+    expect(within(windows()[0]).getByText('The server is busy.')).toBeTruthy();
+    fireEvent.press(close);
+    now.mockRestore();
+    expect(windows()).toHaveLength(0);
+    expect(screen.getByText('The server is busy.')).toBeTruthy();
+  });
+
+  test('asks about unsaved text even from behind another screen', async () => {
+    await openApp(await newCustomer(server), '/account/profile');
+    await type('Name', 'Camille Martin');
+    act(() => router.push('/account/password'));
+    await see('New password');
+    act(() => router.dismissTo('/'));
+    const question = screen.getByText('Discard your changes?', { includeHiddenElements: true });
+    expect(closest(question, (view) => view.props['aria-hidden'] || view === windows()[0])).toBe(
+      windows()[0],
+    );
+  });
+});
+
+describe('the keyboard controller', () => {
+  test.each([
+    ['form', async () => openApp(await newCustomer(server), '/account/profile')],
+    ['sheet', beginQualification],
+  ])('lifts a %s’s button, and keeps its field above that', async (_kind, open) => {
+    await open();
+    const field = await screen.findByLabelText('Name');
+    const footer = closest(screen.getByRole('button', { name: 'Save' }), ({ props }) => props.offset);
+    measure(footer, 130);
+    expect(closest(field, ({ type }) => type === ScrollView).props.bottomOffset).toBe(170);
+  });
+
+  test('shrinks the conversation, and allows for the Offline bar above it', async () => {
+    const [customer, plumber] = await newParties(server);
+    const phone = await openApp(customer, `/messages/${(await newBooking(customer, plumber)).id}`);
+    const send = await screen.findByLabelText('Send');
+    const frame = () => closest(send, ({ props }) => props.behavior).props;
+    expect(frame()).toMatchObject({ enabled: true, behavior: 'padding', keyboardVerticalOffset: 0 });
+    phone.setOnline(false);
+    measure((await see('Offline'))[0], 90);
+    expect(frame().keyboardVerticalOffset).toBe(90);
+  });
+});
+
+test('the picker waits in French, and a refused permission leads to the settings', async () => {
+  const { device } = await openApp(await newCustomer(server), '/account/profile', ({ locale }) => ({
+    photos: phonePhotos,
+    locale: { ...locale, languageTags: ['fr-FR'] },
+  }));
+  picker.openPicker.mockRejectedValueOnce({ code: 'E_NO_LIBRARY_PERMISSION' });
+  await press('Ajouter une photo de profil');
+  await press('Choisir parmi vos photos');
+  await press('Réglages');
+  expect(picker.openPicker.mock.lastCall).toMatchObject([{ loadingLabelText: 'Préparation…' }]);
+  expect(device.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('refused alerts and a refused location lead to the settings', async () => {
+  const { device } = await openApp(await newCustomer(server), '/inbox', ({ alerts, location }) => ({
+    alerts: { ...alerts, permission: async () => 'refused' },
+    location: { ...location, locate: async () => 'denied' },
+  }));
+  await press('Open Settings');
+  await press('Account', 'tab');
+  await see('Sign out');
+  await press('Open Settings');
+  await press('Search', 'tab');
+  await press('Choose a location');
+  await press('Use my location');
+  await press('Open Settings');
+  expect(device.openSettings).toHaveBeenCalledTimes(3);
+});
