@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { phoneMaps } from '../../app/src/device/phone/maps';
 import { TextProvider } from '../../app/src/text/text-provider';
@@ -75,9 +75,9 @@ test.each(['/style', '/planet', '/tiles/0/0/0'])(
     hangsOn = path;
     const onFail = showMap();
     await once(mapServer, 'hang');
-    act(() => jest.advanceTimersByTime(14_000));
+    jest.advanceTimersByTime(14_000);
     expect(onFail).not.toHaveBeenCalled();
-    act(() => jest.advanceTimersByTime(1_000));
+    jest.advanceTimersByTime(1_000);
     expect(onFail).toHaveBeenCalledTimes(1);
   },
 );

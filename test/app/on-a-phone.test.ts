@@ -5,7 +5,7 @@ import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import { Modal, Platform, ScrollView } from 'react-native';
-import picker from 'react-native-image-crop-picker';
+import { openCamera, openPicker } from 'react-native-image-crop-picker';
 import { FullWindowOverlay } from 'react-native-screens';
 import { phoneCalendar } from '../../app/src/device/phone/calendar';
 import { phoneFiles } from '../../app/src/device/phone/files';
@@ -82,8 +82,8 @@ describe('an open sheet', () => {
   test('steps aside on iOS for the camera, the picker, the share sheet and the calendar', async () => {
     await beginQualification();
     for (const [systemScreen, open] of [
-      [picker.openCamera, () => phonePhotos.pick('camera', 1, '')],
-      [picker.openPicker, () => phonePhotos.pick('library', 3, '')],
+      [openCamera, () => phonePhotos.pick('camera', 1, '')],
+      [openPicker, () => phonePhotos.pick('library', 3, '')],
       [shareAsync, () => phoneFiles.offer({ name: 'a.txt', mediaType: 'text/plain', text: 'a' })],
       [createEventInCalendarAsync, () => phoneCalendar.offer({ title: 'Fix a leak' })],
     ]) {
@@ -152,11 +152,11 @@ test('the picker waits in French, and a refused permission leads to the settings
     photos: phonePhotos,
     locale: { ...locale, languageTags: ['fr-FR'] },
   }));
-  picker.openPicker.mockRejectedValueOnce({ code: 'E_NO_LIBRARY_PERMISSION' });
+  openPicker.mockRejectedValueOnce({ code: 'E_NO_LIBRARY_PERMISSION' });
   await press('Ajouter une photo de profil');
   await press('Choisir parmi vos photos');
   await press('Réglages');
-  expect(picker.openPicker.mock.lastCall).toMatchObject([{ loadingLabelText: 'Préparation…' }]);
+  expect(openPicker.mock.lastCall).toMatchObject([{ loadingLabelText: 'Préparation…' }]);
   expect(device.openSettings).toHaveBeenCalledTimes(1);
 });
 

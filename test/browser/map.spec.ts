@@ -70,7 +70,9 @@ test('the list shows when the map’s server hangs, and a map that has loaded st
     await page.unroute(part);
   }
 
+  const tile = page.waitForResponse(/\/dev\/map\/towns\//);
   await page.getByRole('tab', { name: 'Map' }).click();
+  await tile;
   await page.getByRole('button', { name: 'Show the tradesperson here' }).click();
   await expect(resultsOn(page)).toHaveCount(1);
   await page.clock.fastForward(15_000);
