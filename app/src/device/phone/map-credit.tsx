@@ -10,7 +10,10 @@ export function MapCredit({ parts }: { parts: CreditPart[] }): ReactNode {
   return (
     <Text maxFontSizeMultiplier={1.3} style={styles.credit}>
       {parts.map(({ text, url }, index) => (
-        <Text key={index} {...(url && { role: 'link', style: styles.link, onPress: () => openLink(url) })}>
+        <Text
+          key={index}
+          {...(url && { role: 'link', style: styles.link, onPress: () => void openLink(url) })}
+        >
           {text}
         </Text>
       ))}
