@@ -133,3 +133,19 @@ test('alert mail opens its booking after signing in, and its other link unsubscr
   await expect(page.getByRole('heading', { name: 'You are unsubscribed' })).toBeVisible();
   expect((await plumber.get('/me')).notificationsOn).toBe(false);
 });
+
+test('news shows above an open sheet, which waits behind the screen that it leads to', async ({
+  server,
+  openApp,
+}) => {
+  const [customer, plumber] = await newParties(server);
+  const page = await openApp(plumber, '/pro/qualifications');
+  await press(page, 'Add a qualification');
+  await field(page, 'Name').fill('Gas safe');
+  await expectOpenChannels(server, plumber, 1);
+  await newBooking(customer, plumber);
+  await press(page, /^New request/);
+  await expectStatus(page, 'Requested');
+  await press(page, 'Back');
+  await expect(field(page, 'Name')).toHaveValue('Gas safe');
+});

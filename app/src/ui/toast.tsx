@@ -54,19 +54,19 @@ const config: ToastConfig = { success: draw, error: draw, info: draw };
 
 /** Mounted once, after every screen. */
 export function Toasts(): ReactNode {
-  return !useHasLayers() && <ToastPlace headerHeight={SIZE.touch + space(3)} />;
+  // Below the header, so that the way back stays within reach.
+  return !useHasLayers() && <ToastPlace top={SIZE.touch + space(3)} />;
 }
 
 /** Mounted in the topmost overlay, which would cover the screens' toasts. */
 export function OverlayToasts(): ReactNode {
-  return <ToastPlace headerHeight={SIZE.touch + space(10)} />;
+  return <ToastPlace top={space(2)} />;
 }
 
 /** There is one at a time. It takes over a toast that is still due, as when a sheet closes after saying "Saved". */
-function ToastPlace({ headerHeight }: { headerHeight: number }): ReactNode {
+function ToastPlace({ top }: { top: number }): ReactNode {
   useEffect(showCurrent, []);
-  // Below the header, so that the way back stays within reach.
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + headerHeight} />;
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + top} />;
 }
 
 function ToastCard({

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaFrameContext, useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Stack } from '../../ui/stack';
 import { useColors, type Tone } from '../../ui/tokens';
 import { CoveredEdge } from './covered-edge';
 
@@ -33,7 +34,12 @@ export function TopBar({ content, tone, children }: TopBarProps): ReactNode {
         </View>
       )}
       <SafeAreaFrameContext value={below}>
-        <CoveredEdge edge={content ? 'top' : undefined}>{children}</CoveredEdge>
+        <CoveredEdge edge={content ? 'top' : undefined}>
+          {/* A screen adds its place within its parent, which must therefore leave the bar out. */}
+          <Stack grow gap={0}>
+            {children}
+          </Stack>
+        </CoveredEdge>
       </SafeAreaFrameContext>
     </>
   );
