@@ -8,6 +8,7 @@ import { createContext, use } from 'react';
 import type { DeviceLocale } from '../device/locale';
 import { firstWeekdayIn } from './first-weekday';
 import { addDays, dateOf, differsFromDeviceClock, todayAt } from './local-time';
+import { withDeJoined, zoneNameParts } from './zone-names';
 
 /** A `date` is `YYYY-MM-DD` or a local time. For an instant on the device's own clock, use `onDeviceClock` first. */
 export interface Formats {
@@ -29,7 +30,9 @@ export interface Formats {
   time: (time: string) => string;
   /** Mon 11 Jan, 09:00. Given `now`, it says today or tomorrow where it can. */
   dateAndTime: (localTime: string, now?: Date) => string;
-  /** Paris time, or nothing when the device's clock shows the same. */
+  /** Paris time */
+  zoneTime: (timezone: string) => string;
+  /** The same, or nothing when the device's clock shows the same. */
   zoneNote: (localTime: string, timezone: string) => string | undefined;
   /** 1 h 30 */
   duration: (minutes: number) => string;
@@ -101,6 +104,9 @@ export function createFormats(language: Language, locale: DeviceLocale, t: TFunc
     return today && dateOf(localTime) === addDays(today, 1) ? t('tomorrow') : shortDate(localTime);
   }
 
+  const zoneTime = (timezone: string): string =>
+    withDeJoined(t('zoneTime', { city: zoneNameParts(timezone, language).at(-1) ?? timezone }));
+
   return {
     language,
     firstWeekday: firstWeekdayIn(locale.region),
@@ -112,8 +118,8 @@ export function createFormats(language: Language, locale: DeviceLocale, t: TFunc
     dateWithYear: dayFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     time,
     dateAndTime: (localTime, now) => `${day(localTime, now)}, ${time(localTime)}`,
-    zoneNote: (localTime, timezone) =>
-      differsFromDeviceClock(localTime) ? t('zoneTime', { city: cityOf(timezone) }) : undefined,
+    zoneTime,
+    zoneNote: (localTime, timezone) => (differsFromDeviceClock(localTime) ? zoneTime(timezone) : undefined),
     duration,
     distance: (km) => `${oneDecimal(km)} km`,
     rating: oneDecimal,
@@ -125,11 +131,6 @@ export function createFormats(language: Language, locale: DeviceLocale, t: TFunc
       }),
     trades: (trades) => dotted(...trades.map((trade) => t(`trades.${trade}`))),
   };
-}
-
-/** New York, from `America/New_York`. */
-export function cityOf(timezone: string): string {
-  return timezone.replace(/.*\//, '').replaceAll('_', ' ');
 }
 
 /** For days and months that stand as headings: French gives them no capital of their own. */

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTimezones } from '../../data/tradespeople';
 import { useDevice } from '../../device/device';
-import { cityOf } from '../../text/formats';
+import { useFormats } from '../../text/formats';
+import { zoneNameParts } from '../../text/zone-names';
 import { bindToForm } from '../../ui/form-fields';
 import { SelectField } from '../../ui/select-field';
 
@@ -16,12 +17,12 @@ interface ZoneFieldProps {
 function ZoneField(field: ZoneFieldProps): ReactNode {
   const { t } = useTranslation('tradespeople', { keyPrefix: 'edit' });
   const { locale } = useDevice();
+  const { language } = useFormats();
   const known = useTimezones().data?.names ?? [];
-  const options = [...new Set([field.value, locale.timezone, ...known])].map((name) => ({
-    value: name,
-    label: cityOf(name),
-    hint: name.replaceAll('_', ' '),
-  }));
+  const options = [...new Set([field.value, locale.timezone, ...known])].map((name) => {
+    const parts = zoneNameParts(name, language);
+    return { value: name, label: parts.at(-1) ?? name, hint: parts.join('/') };
+  });
   return (
     <SelectField icon={Globe} label={t('timezone')} hint={t('timezoneHint')} options={options} {...field} />
   );

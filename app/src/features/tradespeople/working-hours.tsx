@@ -2,7 +2,7 @@ import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device';
-import { cityOf, useFormats } from '../../text/formats';
+import { useFormats } from '../../text/formats';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
@@ -29,8 +29,7 @@ export function WorkingHours({
     if (run?.times === times) run.last = weekday;
     else runs.push({ first: weekday, last: weekday, times });
   }
-  const zoneNote =
-    timezone === locale.timezone ? undefined : t('common:zoneTime', { city: cityOf(timezone) });
+  const zoneNote = timezone === locale.timezone ? undefined : formats.zoneTime(timezone);
   return (
     <Section title={t('hours')} hint={zoneNote}>
       <Card divided>
