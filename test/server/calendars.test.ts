@@ -100,3 +100,16 @@ test('a link is neither stored nor logged, and ends when replaced or turned off,
   expect(await statusOf(`${third}/mistyped`)).toBe(404);
   watch.assertNothingPersonal();
 });
+
+test('a tradesperson’s entry has directions to the position only when that is the door', async () => {
+  const [customer, plumber] = await newParties(server);
+  const { id } = await newBooking(customer, plumber, { exactPosition: true, lat: 48.8601, lon: 2.3502 });
+  await newBooking(customer, plumber, { status: 'confirmed', slotStart: '2027-01-12T09:00Z' });
+  const feed = await feedOf(plumber);
+  const destinations = async () =>
+    (await eventsOf(feed)).flatMap(({ notes }) => notes.match(/destination=.*/) ?? []);
+
+  expect(await destinations()).toEqual([]);
+  await plumber.patch(`/bookings/${id}/status`, { status: 'confirmed' });
+  expect(await destinations()).toEqual(['destination=48.8601%2C2.3502']);
+});

@@ -1,4 +1,4 @@
-import { areaOf } from '@tradesman/server/features/places/area-of';
+import { areaOf } from '@tradesman/server/features/places/nearest';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { newCustomer, type Person } from '../support/people';
@@ -139,7 +139,7 @@ describe('suggestions', () => {
             housenumber: '8',
             street: 'Example Road',
             postcode: 'ZZ1 2AB',
-            city: 'London',
+            city: 'Londres',
             country: 'Royaume-Uni',
           },
         },

@@ -67,7 +67,7 @@ test.each([
     'county.csv',
     OPEN_ADDRESSES,
     '40 north gasket avenue',
-    '40 N GASKET AVE, Springfield, Illinois, United States',
+    '40 N Gasket Ave, Springfield, Illinois, United States',
   ],
   ['city.geojson', GEOJSON, 'duebelweg 3', 'Dübelweg 3, 80999 München, Germany'],
   [

@@ -21,8 +21,14 @@ const placeFeature = z.object({
     city: z.string(),
     county: z.string().optional(),
     state: z.string().optional(),
-    country: z.string().optional().describe('In the language of Accept-Language.'),
+    country: z.string().optional().describe('Like the town and the region, in the language of Accept-Language.'),
     countryCode: z.string().optional(),
+    flat: z.string().optional().describe('The flat that was typed: its number, or else its description.'),
+    flatLabel: z.string().optional().describe('The same in words, such as “Flat 12” or “Suite 4”.'),
+    line: z
+      .string()
+      .optional()
+      .describe('For a street or town: the address as typed, with this place’s name written out and no flat.'),
   }),
 });
 export type PlaceFeature = z.infer<typeof placeFeature>;
@@ -48,6 +54,7 @@ export const placesApi = {
         limit: queryNumber(z.int().min(1).max(100)).default(5),
         lat: queryNumber(latitude).optional(),
         lon: queryNumber(longitude).optional(),
+        country: line(0, 3).optional().describe('The device’s region, such as GB. Its places come first.'),
       })
       .check(...bothCoordinatesOrNeither),
     response: placeCollection,

@@ -6,7 +6,7 @@ import type { Db } from '../../db/schema';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { storedDiary, type StoredDiary } from '../availability/read-diary';
-import { areaOf } from '../places/area-of';
+import { areaOf } from '../places/nearest';
 import { isBookableBy } from '../tradespeople/is-visible';
 
 /** A service that this customer may book, with what a booking needs of its tradesperson. */

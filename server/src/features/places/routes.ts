@@ -1,8 +1,7 @@
 import { placesApi } from '@tradesman/contract/api/places';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
-import { geocode } from './geocode';
-import { reverseGeocode } from './reverse-geocode';
+import { geocode, reverseGeocode } from './geocode';
 import { listSources } from './sources';
 
 export const places: Feature = {

@@ -2,13 +2,34 @@ import type { PlaceCollection, PlaceFeature } from '@tradesman/contract/api/plac
 import type { Position } from '@tradesman/contract/rules/distance';
 import type { Language } from '@tradesman/contract/text/language';
 import type { Tables } from '../../db/schema';
+import type { Kept } from './search/keep-typed';
+import { inOrdinaryCapitals } from './text/capitals';
 import { countryName, streetLine } from './text/countries';
+import { regionInFrench, townInFrench } from './text/french-names';
 
 export interface FoundPlace
   extends
     Position,
-    Pick<Tables['places'], 'kind' | 'name' | 'city' | 'postcode' | 'county' | 'state' | 'countryCode'> {
+    Pick<Tables['places'], 'kind' | 'name' | 'city' | 'postcode' | 'county' | 'state' | 'countryCode' | 'population'> {
   houseNumber: string | null;
+  /** What is kept of the text that found it. */
+  kept?: Kept;
+}
+
+/** Names are stored as their source wrote them, and put in the caller's language and ordinary capitals here. */
+export function asShown(place: FoundPlace, language: Language): FoundPlace {
+  const { kind, county, state, countryCode, population } = place;
+  const name = inOrdinaryCapitals(place.name, countryCode);
+  const city = inOrdinaryCapitals(place.city, countryCode);
+  if (language !== 'fr') return { ...place, name, city };
+  return {
+    ...place,
+    name: kind === 'street' ? name : townInFrench(name, countryCode, population),
+    city: townInFrench(city, countryCode, population),
+    // A county is shown only to tell namesakes apart, which matters more than its language.
+    county: county && (regionInFrench(county, countryCode) ?? county),
+    state: (state && regionInFrench(state, countryCode)) ?? null,
+  };
 }
 
 function toFeature(place: FoundPlace, needsCounty: boolean, language: Language): PlaceFeature {
@@ -33,6 +54,7 @@ function toFeature(place: FoundPlace, needsCounty: boolean, language: Language):
       state: state ?? undefined,
       country,
       countryCode: countryCode ?? undefined,
+      ...place.kept,
     },
   };
 }

@@ -15,8 +15,8 @@ const COUNTRY_CODE = /^[A-Z]{2}$/;
 
 const MAX_OTHER_NAMES_LENGTH = 20_000;
 
-// Over half of the other names are typed by nobody: a machine's transcriptions, which begin in lower case, and the
-// names of small towns in every script.
+// We skip other names that nobody types: automatic transcriptions, which begin in lower case, and the names of small
+// towns in other scripts. That is over half of them.
 const WRITTEN_NAME = /(?<=^|,)[^a-z,][^,]*/g;
 const LATIN_NAME = /(?<=^|,)['A-Z\u00c0-\u024f][^,]*/g;
 const SMALL_TOWN = 15_000;
@@ -26,10 +26,10 @@ function countryCode(cell = ''): string {
   return cell;
 }
 
-/** Codes of digits are GeoNames' own, and nobody writes them. */
+/** Keeps a code such as IL. Numeric ones are internal to GeoNames. */
 const writtenStateCode = (code: string): string | null => (/^[A-Z]{2,3}$/.test(code) ? code : null);
 
-/** `DE.02.091` as `DE.2.91`, which is all that a spreadsheet leaves of it. */
+/** Drops leading zeros, as a spreadsheet may have done: `DE.02.091` becomes `DE.2.91`. */
 const regionKey = (code: string): string => code.replace(/\.0+(?=\d)/g, '.');
 
 /** By codes such as `US.IL` and `US.IL.167`. Read on demand, since a running server has no use for them. */

@@ -8,7 +8,7 @@ import type { Row } from './rows';
 import { storeAddresses } from './store-addresses';
 import { storePlaces } from './store-places';
 
-/** One transaction, so that servers see all of a change or none. Changes take turns. */
+/** One transaction, so that servers see all of a change or none. A lock lets one run at a time. */
 export async function changePlaces(databaseUrl: string, change: (trx: Trx) => Promise<void>): Promise<void> {
   await withPatientDatabase(databaseUrl, (db) =>
     db.transaction().execute(async (trx) => {
@@ -50,7 +50,7 @@ async function storeBatches(trx: Trx, batches: AsyncIterable<Row[]>, onBatch: ()
       const places = rows.filter((row) => row.kind !== 'address');
       const stored =
         addresses.length > 0 ? storeAddresses(trx, addresses) : storePlaces(trx, places, 'update');
-      // It may fail before its turn to be awaited.
+      // Avoids an unhandled rejection if it fails before it is awaited below.
       stored.catch(() => {});
       if (storing.push(stored) > 1) await storing.shift();
       onBatch();

@@ -11,7 +11,7 @@ type Town = Pick<NewPlace, 'city' | 'county' | 'state' | 'stateCode' | 'countryC
 
 const TOWN_REACH_DEGREES = 1;
 
-/** What tells a street from its namesakes. The less a row says of its town, the more its position has to. */
+/** Tells a street from its namesakes: by postcode and town, or by a map cell where the row lacks them. */
 function localityOf(address: NewAddress): string {
   const { city } = address;
   // The same whether or not a spreadsheet has dropped the zeros.
@@ -54,7 +54,7 @@ const NO_TOWN: Town = {
   population: 0,
 };
 
-/** The street of this address, and its postcode unless that is only a few doors. */
+/** A place for the address's street, and one for its postcode unless that covers only a few doors. */
 function placesOf(key: string, address: NewAddress, town: Town): NewPlace[] {
   const { street, lat, lon } = address;
   const countryCode = address.countryCode ?? town.countryCode;
@@ -103,7 +103,7 @@ export async function storeAddresses(trx: Trx, addresses: NewAddress[]): Promise
     const key = `street ${localityOf(address)}, ${wordsOf(address.street).join(' ')}`;
     if (!streets.get(key)?.push(address)) streets.set(key, [address]);
   }
-  // The middle door lies on the street, which the centre of a curved one does not.
+  // A street is placed at its middle door, since the average position of a curved street lies off it.
   const middles = [...streets].flatMap(([key, doors]) => {
     const address = doors[doors.length >> 1];
     return address ? { key, address } : [];

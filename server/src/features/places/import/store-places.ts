@@ -7,13 +7,13 @@ import type { NewPlace } from './rows';
 import { termsOf } from './terms-of';
 
 const MAX_NAME_LENGTH = 100;
-// A small town's other names are found when spelled right. Correcting towards them all would find one for any typo.
+// Typos are corrected only to the other names of large towns. Small towns have so many that any typo would fit one.
 const WELL_KNOWN_POPULATION = 200_000;
 
 interface WordedPlace {
   place: NewPlace;
   nameWords: string[];
-  /** In plain words, parted by commas. */
+  /** Folded, with a comma between names. */
   otherNames: string;
   otherWords: string[];
 }
@@ -68,7 +68,7 @@ function withWords(place: NewPlace): WordedPlace {
   return { place, nameWords, otherNames, otherWords: otherNames.match(/[^ ,]+/g) ?? [] };
 }
 
-/** The words towards which typos are mended. */
+/** The words that a typo can be corrected to. */
 function spellingsOf(places: WordedPlace[]): string[] {
   const spellings = new Set<string>();
   for (const { place, nameWords, otherWords } of places) {

@@ -1,8 +1,18 @@
-import { isNarrow } from '../text/postcodes';
-import { closesStreetName, introducesPerson, isKeyWord, opensStreetName, roleOf } from '../text/vocabulary';
+import { isNarrow, postalAreaOf } from '../text/postcodes';
+import { isWithinTypos } from '../text/typos';
+import {
+  closesStreetName,
+  introducesPerson,
+  isCompassPoint,
+  isKeyWord,
+  opensStreetName,
+  roleOf,
+} from '../text/vocabulary';
+import { isNumber } from '../text/words';
 import type { Explanation } from './explain';
-import { isSure, type PlaceWord } from './match-words';
-import { namesStreet, type QueryWord } from './read-query';
+import type { Search } from './find-candidates';
+import { isSure, spanOf, type PlaceWord } from './match-words';
+import { namesStreet, postcodeIn, type QueryWord } from './read-query';
 
 // Some village's name is within a typo of almost any short word.
 const LARGE_TOWN = 20_000;
@@ -36,12 +46,6 @@ export function strayWords(query: QueryWord[], { likenesses }: Explanation): Que
 
 const isTyped = ({ match }: PlaceWord): boolean => match !== undefined;
 
-/** The first and the last word of the query that are part of the name. */
-function spanOf(name: PlaceWord[]): [number, number] {
-  const positions = name.flatMap(({ match }) => match?.at ?? []);
-  return [Math.min(...positions), Math.max(...positions)];
-}
-
 /** "Rue Victor Inconnu" is not Rue Victor Hugo, nor is "Chemin des Lilas, Ossun" the Chemin d'Ossun. */
 function standsOutAmongStrays(query: QueryWord[], explanation: Explanation): boolean {
   const { name, likenesses } = explanation;
@@ -56,8 +60,38 @@ function standsOutAmongStrays(query: QueryWord[], explanation: Explanation): boo
   return name.every((word) => isTyped(word) || isOptional(word)) && name.some(isSure);
 }
 
+/** "E 10 St" and "W 9th St" are not slips for E 9th St, but other streets. */
+function namesNearbyStreet(query: QueryWord[], { name, likenesses, door }: Explanation): boolean {
+  const [first, last] = spanOf(name);
+  const isInDoor = (at: number): boolean => door !== undefined && at >= door.first && at <= door.last;
+  const lacksCompassPoint = name.some((word) => !isTyped(word) && isCompassPoint(word.text));
+  return query.some(({ text, joint }, at) => {
+    if (likenesses[at] || isInDoor(at)) return false;
+    return isNumber(text)
+      ? at > first && at < last
+      : lacksCompassPoint && joint !== '' && isCompassPoint(text);
+  });
+}
+
+/** A street of the same name in another part of the country is not the one meant. */
+function liesOutsidePostcode(query: QueryWord[], explanation: Explanation): boolean {
+  const { place, door, name } = explanation;
+  const at = query.findIndex(({ postcode }) => postcode);
+  const typed = query[at]?.postcode?.text;
+  if (!typed || !place.postcode || at === door?.first || name.some(({ match }) => match?.at === at))
+    return false;
+  if (door?.flat?.toLowerCase() === typed || postalAreaOf(typed) === postalAreaOf(place.postcode))
+    return false;
+  if (!query[at]?.postcode?.countries.includes(place.countryCode ?? '')) return false;
+  return (
+    !hasPostcode(explanation) &&
+    !(isPlaced(explanation) && isWithinTypos(typed, place.postcode.toLowerCase(), 1))
+  );
+}
+
 function isPlausibleStreet(query: QueryWord[], explanation: Explanation): boolean {
   const { name, place } = explanation;
+  if (namesNearbyStreet(query, explanation) || liesOutsidePostcode(query, explanation)) return false;
   if (strayWords(query, explanation).length > 0 && !standsOutAmongStrays(query, explanation)) return false;
   // One slip may be forgiven, but "Main Street" is not Rue Manin.
   if (hasOtherType(query, explanation) && !name.filter(isKey).every(isPlaced(explanation) ? isTyped : isSure))
@@ -72,8 +106,36 @@ function isPlausibleStreet(query: QueryWord[], explanation: Explanation): boolea
   );
 }
 
+/** Whether the town's name is only part of a house's or a street's: "Rose Cottage, Church Lane", "5 Mill Street". */
+function isPartOfStreetLine(query: QueryWord[], { name, likenesses }: Explanation): boolean {
+  const [first, last] = spanOf(name);
+  const isLeftOver = (word: QueryWord): boolean => !likenesses[query.indexOf(word)];
+  const isType = ({ text }: QueryWord): boolean => closesStreetName(text) || opensStreetName(text);
+  const before = query.slice(0, first).filter(isLeftOver);
+  const after = query.slice(last + 1).filter(isLeftOver);
+  if (before.some(isType)) return false;
+
+  const type = after.find(isType);
+  if (!type) {
+    const endsLikeStreet = closesStreetName(query[last]?.text ?? '');
+    const followsNumber = before[0]?.role === 'number' && before.every(({ role }) => role !== 'key');
+    const hasMore = after.some(({ role }) => role === 'key');
+    return followsNumber ? endsLikeStreet || hasMore : endsLikeStreet && hasMore;
+  }
+  // A town that comes before its street stands apart from it, and no other town follows the street.
+  const [next = type] = after;
+  const startsApart =
+    before.length === 0 || query[first]?.joint === ',' || before.every(({ text }) => /^\d{4}/.test(text));
+  const endsApart = next.joint === ',' || next.role === 'number' || opensStreetName(next.text);
+  const afterType = after.slice(after.indexOf(type) + 1);
+  const hasLaterTown = afterType.some(
+    ({ role, joint }) => role === 'key' && (joint === ',' || !opensStreetName(type.text)),
+  );
+  return !startsApart || !endsApart || hasLaterTown;
+}
+
 /** The rest of the query may be a street that we do not hold, or a sentence with some town's name in it by chance. */
-function isTownAmongOtherWords(query: QueryWord[], explanation: Explanation): boolean {
+function isTownAmongOtherWords({ query, country }: Search, explanation: Explanation): boolean {
   const { name, nameKind, place, likenesses } = explanation;
   const [first, last] = spanOf(name);
   const keys = name.filter(isKey);
@@ -86,20 +148,35 @@ function isTownAmongOtherWords(query: QueryWord[], explanation: Explanation): bo
   const isExact = keys.every(isSure);
   const strays = strayWords(query, explanation);
   const hasStreet = query.some(({ role }, at) => (role === 'number' || role === 'common') && !likenesses[at]);
-  // An address ends with its town. Earlier on, a lesser one needs its own name, and few other words or a street.
+  // An address ends with its town. A small town that comes earlier must be spelled right, and not be in a sentence.
   if (place.population < CITY && strays.some((word) => query.indexOf(word) > last)) {
     if (!isExact || nameKind === 'other' || (!hasStreet && strays.length > 1)) return false;
   }
   const isLarge = place.population >= LARGE_TOWN;
-  return isExact ? isLarge || hasStreet : isLarge && hasStreet;
+  // "12 rue Victor Hugo" does not end in the village of Hugo, on another continent.
+  const mayEndStreetName =
+    query[first]?.joint !== ',' &&
+    strays.some((word) => word === query[first - 1]) &&
+    query.slice(0, first).some(({ text }) => opensStreetName(text));
+  if (mayEndStreetName && !isLarge && country && country !== place.countryCode) return false;
+  const standsApart = query[first]?.joint === ',' || postcodeIn(query) !== undefined;
+  if (isExact) return isLarge || hasStreet || standsApart;
+  const isBeingTyped = query[last]?.isOpen && lettersOf(name).startsWith(lettersOf(query.slice(first)));
+  return hasStreet && (isLarge || Boolean(standsApart && isBeingTyped));
 }
 
-function isPlausibleTown(query: QueryWord[], explanation: Explanation): boolean {
+function isPlausibleTown(search: Search, explanation: Explanation): boolean {
+  const { query } = search;
   const { name, nameKind, place, likenesses } = explanation;
   if (!name.some(isTyped)) return false;
   const [first, last] = spanOf(name);
-  if (!likenesses[last + 1] && namesStreet(query, first, last)) return false;
-  // In "rue Madame, Paris" the title is a street's name, but "chez Martin" is not in Slovakia.
+  const isFollowedByItsRegion = likenesses[last + 1] && !query[last + 1]?.postcode;
+  if (!isFollowedByItsRegion && namesStreet(query, first, last)) return false;
+  if (isPartOfStreetLine(query, explanation)) return false;
+  // "The Green, Brough" is not Borough Green.
+  const opening = name[0]?.firstAt ?? name[0]?.match?.at ?? first;
+  if (opening > first && query[opening]?.joint === ',') return false;
+  // "Chez Martin" names a person, not the town of Martin. In "rue Madame, Paris" the title is the street's name.
   if (introducesPerson(query[first - 1]?.text ?? '') && !namesStreet(query, first - 1, first - 1))
     return false;
 
@@ -108,7 +185,7 @@ function isPlausibleTown(query: QueryWord[], explanation: Explanation): boolean 
   if (isCode && place.population < METROPOLIS) return false;
 
   if (strayWords(query, explanation).length > 0 || hasOtherType(query, explanation))
-    return isTownAmongOtherWords(query, explanation);
+    return isTownAmongOtherWords(search, explanation);
   const typed = lettersOf(query);
   return (
     place.population >= LARGE_TOWN ||
@@ -118,7 +195,18 @@ function isPlausibleTown(query: QueryWord[], explanation: Explanation): boolean 
 }
 
 /** Whether someone who typed this could have meant the place. Nonsense should find nothing. */
-export function isPlausible(query: QueryWord[], explanation: Explanation): boolean {
+export function isPlausible(search: Search, explanation: Explanation): boolean {
+  const { query } = search;
+  // A postcode that starts with a letter rules out other countries. Half of one may be a door code after the town.
+  const foreign = strayWords(query, explanation).find(({ postcode }) => postcode)?.postcode?.text;
+  if (foreign && !isNumber(foreign) && (foreign.length > 4 || !isPlaced(explanation))) return false;
   if (explanation.place.kind === 'street') return isPlausibleStreet(query, explanation);
-  return hasPostcode(explanation) || isPlausibleTown(query, explanation);
+  // The number that opens "2010 Mill Road" is a house's, though it is a postcode somewhere.
+  const opensStreetLine =
+    explanation.words.some(({ part, match }) => part === 'postcode' && match?.at === 0) &&
+    !query[0]?.postcode &&
+    query.some(
+      ({ text }, at) => closesStreetName(text) && !opensStreetName(text) && !explanation.likenesses[at],
+    );
+  return (hasPostcode(explanation) && !opensStreetLine) || isPlausibleTown(search, explanation);
 }

@@ -1,6 +1,7 @@
 import { isWithinTypos, SHORTEST_WITH_TWO_TYPOS } from '../text/typos';
 import { roleOf } from '../text/vocabulary';
-import { mayBeShortened, WEIGHTS, type QueryWord } from './read-query';
+import { isNumber } from '../text/words';
+import { mayBeShortened, namesStreet, WEIGHTS, type QueryWord } from './read-query';
 
 const ABBREVIATED = 0.97;
 const REGROUPED = 0.9;
@@ -15,9 +16,11 @@ export interface PlaceWord {
   part: 'name' | 'postcode' | 'city' | 'region';
   /** Which word of the query it accounts for, and how surely, from 0 to 1. */
   match?: { at: number; likeness: number };
+  /** Where it starts in the query, if it was typed as several words. */
+  firstAt?: number;
 }
 
-/** How far `text` may be what was meant by a word that is not the same. */
+/** How likely a half-typed or misspelled word is to mean the place's word. */
 function roughLikeness({ text: typed, isOpen, role }: QueryWord, { text, part }: PlaceWord): number {
   const hasDigits = /\d/.test(typed + text);
   if (part === 'region' && role === 'suffix') return 0;
@@ -27,7 +30,7 @@ function roughLikeness({ text: typed, isOpen, role }: QueryWord, { text, part }:
     return 0.7 + (0.15 * typed.length) / text.length;
   }
   if (hasDigits || (part === 'region' && typed.length < 4) || (part === 'city' && role !== 'key')) return 0;
-  // One letter changed in two makes another word, unless it spoils a mere "de".
+  // A two-letter word with one letter changed is another word. Only a linking word such as "de" is forgiven.
   const isLongEnough =
     text.length > 2 ||
     typed.length !== text.length ||
@@ -45,7 +48,7 @@ function countRunTogether(whole: Spelling, parts: Spelling[], from: number): num
   let rest = whole.text;
   for (let count = 1; ; count++) {
     const part = parts[from + count - 1];
-    if (!part) return 0;
+    if (!part || part.isOrdinal) return 0;
     const isBeingTyped = whole.isOpen && rest.length > 2 && part.text.startsWith(rest);
     if (count > 1 && (rest === part.text || isBeingTyped || part.synonyms?.includes(rest))) return count;
     if (!rest.startsWith(part.text)) return 0;
@@ -66,7 +69,7 @@ function wordsShortenedTo(letters: string, name: PlaceWord[]): PlaceWord[] {
  * Pairs a place's words with the query's, surest pairs first, and sets each one's `match`.
  * Gives the likeness found for each word of the query, with 0 for those that the place does not account for.
  */
-export function matchWords(query: QueryWord[], words: PlaceWord[]): number[] {
+export function matchWords(query: QueryWord[], words: PlaceWord[], isTown: boolean): number[] {
   const likenesses = query.map(() => 0);
   function pair(word: PlaceWord, at: number, likeness: number): void {
     word.match = { at, likeness };
@@ -76,29 +79,46 @@ export function matchWords(query: QueryWord[], words: PlaceWord[]): number[] {
     words.forEach((word, index) => {
       if (word.match) return;
       const expectedAt = (words[index - 1]?.match?.at ?? NaN) + 1;
+      const next = words[index + 1];
+      // The 9 of "LS6 9ZZ" counts only in its place. Anywhere else it is a house's number.
+      const mustFollow = word.part === 'postcode' && words[index - 1]?.part === 'postcode';
       let best = { at: 0, likeness: 0, worth: 0 };
       query.forEach((typed, at) => {
-        const likeness = likenesses[at] ? 0 : likenessOf(typed, word);
-        const worth = likeness && likeness + (at === expectedAt ? 0.1 : 0);
+        const likeness = likenesses[at] || (mustFollow && at !== expectedAt) ? 0 : likenessOf(typed, word);
+        if (!likeness) return;
+        // A word may be typed twice: "High St, St Albans". Its neighbours decide which one is meant.
+        const isExpected = at === expectedAt || (word.part === 'postcode' && typed.postcode);
+        const leadsOn = word.part === next?.part && query[at + 1]?.synonyms.includes(next.text);
+        const isMisplaced = isTown && namesStreet(query, at, at);
+        const worth = likeness + (isExpected ? 0.1 : 0) + (leadsOn ? 0.05 : 0) - (isMisplaced ? 0.02 : 0);
         if (worth > best.worth) best = { at, likeness, worth };
       });
       if (best.likeness > 0) pair(word, best.at, best.likeness);
     });
   }
 
-  pairBest((typed, { text }) => Number(typed.text === text));
+  // In "9 Ninth Avenue" and "9 9th Avenue", the plain 9 is left for the house.
+  const isAlsoKeyWord = (number: string): boolean =>
+    query.some(({ role, synonyms }) => role === 'key' && synonyms.includes(number));
+  pairBest((typed, { text }) => Number(typed.text === text && !(typed.role === 'number' && isAlsoKeyWord(text))));
   words.forEach((word, index) => {
     query.forEach((typed, at) => {
       if (word.match || likenesses[at] || word.text[0] !== typed.text[0]) return;
+      // "1 1st Street" is not 11th Street.
+      if (word.part === 'name' && isNumber(word.text)) return;
       for (const part of words.slice(index, index + countRunTogether(typed, words, index)))
         pair(part, at, REGROUPED);
-      for (let more = 0; more < countRunTogether(word, query, at); more++) pair(word, at + more, REGROUPED);
+      for (let more = 0; more < countRunTogether(word, query, at); more++) {
+        word.firstAt = at;
+        pair(word, at + more, REGROUPED);
+      }
     });
   });
   // An 8 may be the "Huit" of a street's name, but a 2 is a house, not the département of Deux-Sèvres.
-  pairBest(({ synonyms, role }, { text, part }) =>
-    synonyms.includes(text) && (part === 'name' || role !== 'number') ? ABBREVIATED : 0,
-  );
+  pairBest((typed, { text, part }) => {
+    if (!typed.synonyms.includes(text)) return 0;
+    return typed.role !== 'number' || (part === 'name' && !isAlsoKeyWord(typed.text)) ? ABBREVIATED : 0;
+  });
   pairBest(roughLikeness);
   query.forEach((typed, at) => {
     if (likenesses[at] || !mayBeShortened(typed)) return;
@@ -116,4 +136,10 @@ export function isSure({ match }: PlaceWord): boolean {
 
 export function weightOf({ text }: PlaceWord): number {
   return WEIGHTS[roleOf(text)];
+}
+
+/** The first and the last word of the query that are part of the name. */
+export function spanOf(name: PlaceWord[]): [number, number] {
+  const positions = name.flatMap(({ match, firstAt }) => (match ? [firstAt ?? match.at, match.at] : []));
+  return [Math.min(...positions), Math.max(...positions)];
 }

@@ -13,11 +13,11 @@ import {
 } from './readings';
 import type { Respellings } from './respell';
 
-// A probe is one question to the index of terms.
+// A probe is one tsquery to look up in the index of terms.
 
 const MAX_LOOSE_WORDS = 6;
 
-/** Every reading is found somewhere. One is in the name, unless that is made of the query's minor words alone. */
+/** A place must have every word, and one of them in its name. Names such as "North Street" use bare terms. */
 function together(readings: Reading[], query: QueryWord[] = []): string {
   const inName = readings.flatMap(({ name }) => name);
   const minorWords = query.filter(({ role }) => role === 'common' || role === 'number');
@@ -27,7 +27,7 @@ function together(readings: Reading[], query: QueryWord[] = []): string {
   return allOf([anyOf([...inName, ...inBareName]), ...readings.map(anywhere)]);
 }
 
-/** The words to look up: those that tell names apart, or failing these the best there are ("Grande Rue", "75004"). */
+/** The words to look up: the key words, or else the common ones ("Grande Rue"), or else the numbers ("75004"). */
 export function soughtWords(query: QueryWord[]): QueryWord[] {
   for (const sought of ['key', 'common', 'number']) {
     const words = query.filter(({ role, text }) => role === sought && !/^[a-z]$/.test(text));
@@ -36,7 +36,7 @@ export function soughtWords(query: QueryWord[]): QueryWord[] {
   return [];
 }
 
-/** Whether so little is typed that a good part of the world fits: "saint", "12 rue de ri". */
+/** Whether so little is typed that very many places fit: "saint", "12 rue de ri". */
 export function isBroad(query: QueryWord[]): boolean {
   return soughtWords(query).every(
     ({ role, text, isOpen }) => role === 'common' || (isOpen && text.length < 3),
@@ -58,6 +58,11 @@ export function exactFilters(query: QueryWord[]): string[] {
     (role === 'common' || role === 'link') && text.length > 1;
   const isAllThereIs = query.every((word) => word === last || word.role !== 'key');
   return isAllThereIs ? query.filter((word) => word === last || isSpelledOut(word)).map(wordTest) : [];
+}
+
+/** For "mlk", that a place has words that begin with m, l and k. */
+export function initialFilters(query: QueryWord[]): string[] {
+  return query.filter(mayBeShortened).flatMap(({ text }) => text.split('').map((letter) => `${letter}:*`));
 }
 
 /** For places that have every word once typos are mended, and for those with a word that was typed in two. */
@@ -93,8 +98,9 @@ export function looseProbes(query: QueryWord[], respellings: Respellings): strin
     .slice(-MAX_LOOSE_WORDS);
   const readings = words.map((word) => {
     const isKnown = respellings.get(word.text)?.some(([first]) => first === word.text);
+    // After a comma, even a short or a known word may be the start of a town's name.
     return isKnown || word.text.length <= 3
-      ? asTyped({ ...word, isOpen: false })
+      ? asTyped({ ...word, isOpen: word.isOpen && word.joint === ',' && word.text.length > 2 })
       : asRespelled(word, respellings);
   });
   const pairs = readings.slice(1).map((_, index) => together(readings.slice(index, index + 2)));

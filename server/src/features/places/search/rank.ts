@@ -2,10 +2,11 @@ import { haversineKm } from '@tradesman/contract/rules/distance';
 import { closesStreetName, opensStreetName } from '../text/vocabulary';
 import { fold } from '../text/words';
 import { explain, type Explanation, type NameKind } from './explain';
-import type { Candidate } from './find-candidates';
+import type { Candidate, Search } from './find-candidates';
 import { hasPostcode, isPlaced, isPlausible, strayWords } from './is-plausible';
 import { isSure, weightOf } from './match-words';
-import { WEIGHTS, type QueryWord } from './read-query';
+import { postcodeIn, WEIGHTS, type QueryWord } from './read-query';
+import { COUNTRY_OF_POSTCODE, NAMESAKE_IN_OWN_COUNTRY } from './scopes';
 
 export interface Suggestion extends Explanation {
   score: number;
@@ -19,8 +20,19 @@ const PER_REGION_WORD = 0.2;
 const NAME_HANDICAPS: Record<NameKind, number> = { own: 0, short: 0.03, other: 0.17 };
 const TOWN_BEFORE_STRAY_WORDS = 0.8;
 const POSTCODE = 0.25;
+const OWN_COUNTRY = 0.1;
 const HOPELESSLY_BEHIND = 1.5;
 const SAME_TOWN_KM = 25;
+
+/** The postcode's shape counts for more than the device's country, and that for more than a town's size. */
+function countryScoreOf({ query, country }: Search, explanation: Explanation): number {
+  const { place, name, nameKind } = explanation;
+  const countries = postcodeIn(query)?.countries;
+  const fits = countries && (countries.includes(place.countryCode ?? '') || hasPostcode(explanation));
+  const byPostcode = fits ? COUNTRY_OF_POSTCODE : 0;
+  if (place.countryCode !== country) return byPostcode;
+  return byPostcode + (nameKind !== 'other' && name.every(isSure) ? NAMESAKE_IN_OWN_COUNTRY : OWN_COUNTRY);
+}
 
 function scoreOf(query: QueryWord[], explanation: Explanation): number {
   const { place, name, words, likenesses, nameKind } = explanation;
@@ -60,9 +72,28 @@ function scoreOf(query: QueryWord[], explanation: Explanation): number {
   return score;
 }
 
+/** The likeliest town whose whole name was typed. */
+export function namedTown(suggestions: Suggestion[]): Suggestion | undefined {
+  return suggestions.find(({ place, name }) => place.kind !== 'street' && name.every(isSure));
+}
+
+/** "5 rue Victor Hugo 93500" means Pantin, even if the only Rue Victor Hugo that we hold is in the next town. */
+function putTownOfPostcodeFirst(suggestions: Suggestion[]): void {
+  const town = suggestions.find((other) => other.place.kind === 'postcode' && hasPostcode(other));
+  if (!town) return;
+  for (const street of suggestions) {
+    if (
+      street.place.kind === 'street' &&
+      !isPlaced(street) &&
+      fold(street.place.city) !== fold(town.place.city)
+    )
+      street.score = Math.min(street.score, town.score - 0.01);
+  }
+}
+
 /** "5 rue Victor Hugo, Lyon" means Lyon, even if the only Rue Victor Hugo that we hold is in Paris. */
 function putNamedTownFirst(query: QueryWord[], suggestions: Suggestion[]): void {
-  const town = suggestions.find(({ place, name }) => place.kind !== 'street' && name.every(isSure));
+  const town = namedTown(suggestions);
   if (!town) return;
   for (const street of suggestions) {
     if (street.place.kind !== 'street' || isPlaced(street) || street.score < town.score) continue;
@@ -87,17 +118,22 @@ function repeats(later: Suggestion, earlier: Suggestion): boolean {
 
 const bestFirst = (a: Suggestion, b: Suggestion): number => b.score - a.score;
 
-export function rank(query: QueryWord[], candidates: Candidate[], limit: number): Suggestion[] {
+export function rank(search: Search, candidates: Candidate[], town?: Explanation): Suggestion[] {
+  const { query, limit } = search;
   const suggestions = candidates
     .flatMap((candidate) =>
-      explain(query, candidate)
-        .filter((explanation) => isPlausible(query, explanation))
-        .map((explanation) => ({ ...explanation, score: scoreOf(query, explanation) }))
+      explain(query, candidate, town)
+        .filter((explanation) => isPlausible(search, explanation))
+        .map((explanation) => ({
+          ...explanation,
+          score: scoreOf(query, explanation) + countryScoreOf(search, explanation),
+        }))
         .sort(bestFirst)
         .slice(0, 1),
     )
     .sort(bestFirst);
   putNamedTownFirst(query, suggestions);
+  if (postcodeIn(query)) putTownOfPostcodeFirst(suggestions);
 
   const distinct: Suggestion[] = [];
   for (const suggestion of suggestions.sort(bestFirst)) {

@@ -2,24 +2,30 @@ import { countryNamed } from '../text/countries';
 import {
   closesStreetName,
   completesStreetName,
+  firstWordOfOrdinal,
   opensStreetName,
   roleOf,
   synonymsOf,
+  withOrdinalsInDigits,
   type Role,
 } from '../text/vocabulary';
-import { isNumber, wordsOf } from '../text/words';
-import { withoutExtras } from './without-extras';
+import { isNumber } from '../text/words';
+import { findPostcode, type TypedPostcode } from './find-postcode';
+import { typedWordsOf, type TypedWord } from './typed-words';
 
 export const WEIGHTS: Record<Role, number> = { key: 1, number: 0.6, common: 0.5, link: 0.15, suffix: 0.15 };
 
-export interface QueryWord {
-  text: string;
+export interface QueryWord extends TypedWord {
   role: Role;
   synonyms: readonly string[];
   /** The last word, which may be half typed. */
   isOpen: boolean;
   /** Set where the word may be part of a country's name. */
   countryCode?: string;
+  /** Set where the word may be part of a postcode. */
+  postcode?: TypedPostcode;
+  /** "9th" or "11ème", which is never a house's number. */
+  isOrdinal: boolean;
 }
 
 const MAX_WORDS = 16;
@@ -42,25 +48,36 @@ function markCountry(words: QueryWord[]): void {
   for (const word of words) word.countryCode ??= countryCode;
 }
 
-export function readQuery(typed: string): QueryWord[] {
-  const texts = wordsOf(withoutExtras(typed)).slice(0, MAX_WORDS);
-  const words = texts.map((text, index): QueryWord => {
+/** Takes the `plain` text that `readExtras` gives. */
+export function readQuery(plain: string): QueryWord[] {
+  const inDigits = withOrdinalsInDigits(plain);
+  const typed = typedWordsOf(inDigits).slice(0, MAX_WORDS);
+  const words = typed.map((word, index): QueryWord => {
+    const { text, from, to } = word;
     const role = roleOf(text);
-    const isSuffix = role === 'key' && isNumber(texts[index - 1] ?? '') && NUMBER_SUFFIX.test(text);
-    return {
-      text,
-      role: isSuffix ? 'suffix' : role,
-      synonyms: synonymsOf(text),
-      isOpen: index === texts.length - 1,
-    };
+    const ending = role === 'number' ? inDigits.slice(from + text.length, to) : '';
+    // The number of "9th Street" is what tells it from other streets.
+    if (/^(st|nd|rd|th)$/.test(ending)) {
+      const spelledOut = firstWordOfOrdinal(Number(text)) ?? [];
+      return { ...word, role: 'key', synonyms: [text].concat(spelledOut), isOpen: false, isOrdinal: true };
+    }
+    const isSuffix = role === 'key' && isNumber(typed[index - 1]?.text ?? '') && NUMBER_SUFFIX.test(text);
+    const isOpen = index === typed.length - 1;
+    return { ...word, role: isSuffix ? 'suffix' : role, synonyms: synonymsOf(text), isOpen, isOrdinal: /[a-z]/.test(ending) };
   });
 
-  // "12 ri" is on its way to Rivoli, and "rue de la" may be on its way to Lancry.
+  // A short last word may be the start of a name: Rivoli in "12 ri", or Lancry in "rue de la".
   const last = words.at(-1);
   if (last && (last.role === 'suffix' || last.role === 'link') && !words.some(({ role }) => role === 'key'))
     last.role = 'key';
 
+  // After a comma, it is a state or the start of a town: "London, ON".
+  if (last?.role === 'link' && last.joint === ',' && last.text.length === 2) last.role = 'key';
+
   markCountries(words);
+  const postcode = findPostcode(inDigits, words);
+  for (const word of words)
+    if (postcode && word.from >= postcode.from && word.from < postcode.to) word.postcode = postcode;
   return words;
 }
 
@@ -90,4 +107,8 @@ export function mayNameTown(query: QueryWord[]): boolean {
     if (role === 'key') return !namesStreet(query, at, at);
     return !hasHouseNumber || (role === 'number' && text.length > 3);
   });
+}
+
+export function postcodeIn(query: QueryWord[]): TypedPostcode | undefined {
+  return query.find(({ postcode }) => postcode)?.postcode;
 }

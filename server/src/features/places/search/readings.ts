@@ -1,3 +1,4 @@
+import { countryOfStateCode } from '../text/countries';
 import { countryTerm, prefixTerm, STORED_PREFIX_LENGTHS, withinTerm } from '../text/terms';
 import { isKeyWord } from '../text/vocabulary';
 import { mayBeShortened, WEIGHTS, type QueryWord } from './read-query';
@@ -25,7 +26,10 @@ export function asTyped(word: QueryWord): Reading {
   const beginning = isShortBeginning(word) ? prefixTerm(text) : `${text}:*`;
   const name = isOpen ? [...synonyms, beginning] : synonyms;
   const surroundings = (isOpen ? [text, beginning] : [text]).map(withinTerm);
-  return { name, surroundings: countryCode ? [...surroundings, countryTerm(countryCode)] : surroundings };
+  const countries = [countryCode, countryOfStateCode(text)].flatMap((code) =>
+    code ? countryTerm(code) : [],
+  );
+  return { name, surroundings: [...surroundings, ...countries] };
 }
 
 export function asRespelled(word: QueryWord, respellings: Respellings): Reading {
@@ -45,17 +49,19 @@ export function asRespelled(word: QueryWord, respellings: Respellings): Reading 
 
 export const anywhere = ({ name, surroundings }: Reading): string => anyOf([...name, ...surroundings]);
 
-/** Tested on a place already found, not looked up, so even one letter can be a beginning. */
+/** A test for places that were already found. It needs no index, so a prefix of one letter will do. */
 export function wordTest(word: QueryWord): string {
   const whole = anywhere(asTyped({ ...word, isOpen: false }));
   return word.isOpen ? anyOf([whole, `${word.text}:*`, `${withinTerm(word.text)}:*`]) : whole;
 }
 
+export interface ScoredTest {
+  test: string;
+  worth: number;
+}
+
 /** The tests that add up to a rough score, with what each is worth. A word counts for more in the name. */
-export function scoredTests(
-  query: QueryWord[],
-  respellings?: Respellings,
-): { test: string; worth: number }[] {
+export function scoredTests(query: QueryWord[], respellings?: Respellings): ScoredTest[] {
   return query.flatMap((word) => {
     const tests = [{ test: wordTest(word), worth: WEIGHTS[word.role] }];
     if (word.role === 'key') tests.push({ test: word.isOpen ? `${word.text}:*` : word.text, worth: IN_NAME });
@@ -68,7 +74,7 @@ export function scoredTests(
   });
 }
 
-/** Listing the words that begin "jean" takes as long for a small area as for the world. Looking up "jea" does not. */
+/** Swaps "jean:*" for the stored prefix "jea". To search by prefix, the index reads that word for the whole world. */
 export function withStoredPrefixes(probe: string): string {
   return probe.replace(/([^(|&]+):\*/g, (_, term: string) =>
     term.startsWith(withinTerm('')) ? term : prefixTerm(term.slice(0, LONGEST_STORED_PREFIX)),

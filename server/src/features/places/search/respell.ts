@@ -8,7 +8,7 @@ import type { QueryWord } from './read-query';
 /** What each typed word may have been meant as: another word, or several that were run together. */
 export type Respellings = Map<string, string[][]>;
 
-// A typo after these letters is found by reading the words that begin with them, one among them by trying each.
+// Within the first three letters, every possible typo is tried. For later ones, we read the words that start alike.
 const HEAD = 3;
 const MAX_RESPELLED_WORDS = 6;
 const MAX_CORRECTIONS = 60;

@@ -2,14 +2,16 @@ import type { Position } from '@tradesman/contract/rules/distance';
 import {
   bareTerm,
   cellTerm,
+  countryTerm,
   POPULATION_TIERS,
   populationTerm,
   STREET_CELLS,
   TOWN_CELLS,
+  withinTerm,
 } from '../text/terms';
 import { isBroad, soughtWords } from './probes';
 import type { QueryWord } from './read-query';
-import { allOf, anyOf, wordTest } from './readings';
+import { allOf, anyOf, wordTest, type ScoredTest } from './readings';
 
 const TOWN_TIERS = POPULATION_TIERS.map((tier) => populationTerm(tier, true));
 const STREET_TIERS = POPULATION_TIERS.map((tier) => populationTerm(tier, false));
@@ -47,4 +49,19 @@ export function scopesOf(query: QueryWord[], near: Position | undefined, wantsTo
 
   if (wantsTowns) scopes.push(...(near ? [ringsAround(near, TOWN_CELLS), [CITIES]] : [TOWN_TIERS]));
   return scopes;
+}
+
+// What each adds to a score, in which a key word is worth 1.
+export const COUNTRY_OF_POSTCODE = 1.2;
+/** With this, a namesake abroad comes first only if it is some 600 times as large. */
+export const NAMESAKE_IN_OWN_COUNTRY = 0.28;
+
+/** Tests for the device's country, and for the countries that use the typed postcode. */
+export function countryTests(query: QueryWord[], country: string | undefined): ScoredTest[] {
+  const tests = country ? [{ test: countryTerm(country), worth: NAMESAKE_IN_OWN_COUNTRY }] : [];
+  const word = query.find(({ postcode }) => postcode);
+  if (!word?.postcode) return tests;
+  // A street far from any town has no country, but it has its postcode.
+  const test = anyOf([...word.postcode.countries.map(countryTerm), withinTerm(word.text)]);
+  return [...tests, { test, worth: COUNTRY_OF_POSTCODE }];
 }

@@ -4,6 +4,8 @@ import { wordsOf } from './words';
 
 const TYPED_LANGUAGES = [...LANGUAGES, 'de'];
 
+export const COUNTRY_CODES = Object.keys(countries.getAlpha2Codes());
+
 const USUAL_NAMES = new Map<string, string>();
 const CODE_BY_NAME = new Map<string, string>();
 for (const language of TYPED_LANGUAGES) {
@@ -32,7 +34,39 @@ const NUMBER_AFTER_STREET = new Set(
   ),
 );
 
+export function putsNumberAfterStreet(countryCode: string | null): boolean {
+  return NUMBER_AFTER_STREET.has(countryCode ?? '');
+}
+
 /** "8 Rue Exemple", but "Hauptstraße 8". */
 export function streetLine(houseNumber: string, street: string, countryCode: string | null): string {
-  return NUMBER_AFTER_STREET.has(countryCode ?? '') ? `${street} ${houseNumber}` : `${houseNumber} ${street}`;
+  return putsNumberAfterStreet(countryCode) ? `${street} ${houseNumber}` : `${houseNumber} ${street}`;
+}
+
+/** The codes that addresses use and GeoNames lacks. */
+const STATE_CODES: Record<string, Record<string, string>> = {
+  AU: {
+    'Australian Capital Territory': 'ACT', 'New South Wales': 'NSW', 'Northern Territory': 'NT', Queensland: 'QLD',
+    'South Australia': 'SA', Tasmania: 'TAS', Victoria: 'VIC', 'Western Australia': 'WA',
+  },
+  CA: {
+    Alberta: 'AB', 'British Columbia': 'BC', Manitoba: 'MB', 'New Brunswick': 'NB', 'Newfoundland and Labrador': 'NL',
+    'Northwest Territories': 'NT', 'Nova Scotia': 'NS', Nunavut: 'NU', Ontario: 'ON', 'Prince Edward Island': 'PE',
+    Quebec: 'QC', Saskatchewan: 'SK', Yukon: 'YT',
+  },
+};
+
+export function stateCodeOf(state: string | null, countryCode: string | null): string | undefined {
+  return STATE_CODES[countryCode ?? '']?.[state ?? ''];
+}
+
+const COUNTRY_BY_STATE_CODE = new Map(
+  Object.entries(STATE_CODES).flatMap(([countryCode, codes]) =>
+    Object.values(codes).map((code) => [code.toLowerCase(), countryCode] as const),
+  ),
+);
+
+/** Australia for "nsw". The index lacks these codes, so their country is looked up in their place. */
+export function countryOfStateCode(word: string): string | undefined {
+  return COUNTRY_BY_STATE_CODE.get(word);
 }

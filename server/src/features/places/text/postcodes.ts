@@ -1,4 +1,7 @@
-/** What narrows a British, Canadian, Dutch, Portuguese or ZIP+4 code to a few doors. PostgreSQL reads it too. */
+import { postcodeValidator, postcodeValidatorExistsForCountry } from 'postcode-validator';
+import { COUNTRY_CODES } from './countries';
+
+/** The end of a British, Canadian, Dutch, Portuguese or ZIP+4 code, which narrows it to a few doors. Also used in SQL. */
 export const NARROW_ENDING = /( [0-9A-Z]*[A-Z][0-9A-Z]*|(?<=[0-9]{3})-[0-9]{3,4}|[0-9][A-Z][A-Z0-9])$/;
 
 export function isNarrow(postcode: string | null): boolean {
@@ -27,4 +30,28 @@ export function withLeadingZeros(postcode: string, countryCode: string | null): 
   return /^\d+$/.test(postcode)
     ? postcode.padStart(LENGTH_BY_COUNTRY.get(countryCode ?? '') ?? 0, '0')
     : postcode;
+}
+
+/** The territories that use another country's postcodes. */
+const ALSO_SERVED: Record<string, string> = {
+  CH: 'LI',
+  FR: 'BL GF GP MC MF MQ NC PF PM RE WF YT',
+  GB: 'GG IM JE',
+  IT: 'SM VA',
+  US: 'AS GU MP PR VI',
+};
+const WITH_KNOWN_SHAPE = COUNTRY_CODES.filter(postcodeValidatorExistsForCountry);
+
+/** The countries whose postcodes have this shape. */
+export function countriesUsing(postcode: string): string[] {
+  const written = postcode.toUpperCase();
+  return WITH_KNOWN_SHAPE.filter((code) => postcodeValidator(written, code)).flatMap((code) => [
+    code,
+    ...(ALSO_SERVED[code]?.split(' ') ?? []),
+  ]);
+}
+
+/** The part that neighbouring postcodes share: "75" for 75004, and "sy" for SY8 1AZ. */
+export function postalAreaOf(postcode: string): string | undefined {
+  return /^(\d\d|[a-z]+)/.exec(postcode.toLowerCase())?.[0];
 }

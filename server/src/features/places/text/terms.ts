@@ -1,9 +1,9 @@
 import type { Position } from '@tradesman/contract/rules/distance';
 
 // One inverted index holds a place's words, where it lies and how large it is, so that one scan can ask for
-// "begins with ri, and lies around here". A word of the name is its own term; a mark sets each other sort apart.
+// "begins with ri, and lies around here". A word of the name is stored as it is. Other terms start with a sign.
 
-/** One letter tells too little, and four fit few enough words for the index to list them when asked. */
+/** Longer prefixes match few enough words to be searched for directly. One letter matches too many to be of use. */
 export const STORED_PREFIX_LENGTHS = [2, 3];
 
 // Sizes in degrees, smallest first. Towns have cells and tiers of their own, so that streets cannot crowd them out.
@@ -21,7 +21,7 @@ export const bareTerm = (word: string): string => `=${word}`;
 export const countryTerm = (countryCode: string): string => `#${countryCode}`;
 export const populationTerm = (tier: number, isTown: boolean): string => `${isTown ? '+' : '%'}${tier}`;
 
-/** A city's cells hold too many streets to read through, so a street's are parted by how its `word`s begin. */
+/** A street's cell terms also hold the first letters of a `word` of its name, since a city's cell has many streets. */
 export function cellTerm({ lat, lon }: Position, size: number, word = ''): string {
   return `${word.slice(0, 2)}~${size}/${Math.floor(lat / size)}/${Math.floor(((lon + 360) % 360) / size)}`;
 }

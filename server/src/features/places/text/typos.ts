@@ -1,6 +1,6 @@
 const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 
-/** Whether so many letters added, dropped, changed or swapped can make one word the other. */
+/** Whether the words differ by at most `typos` letters added, dropped, changed or swapped. */
 export function isWithinTypos(one: string, other: string, typos: number): boolean {
   if (Math.abs(one.length - other.length) > typos) return false;
   if (typos === 0 || one === other) return one === other;

@@ -28,7 +28,7 @@ const POSSESSIVE = /'s\b/g;
 const GERMAN_STREET = /(?<=[a-z]{3})str(?=[^a-z])/g;
 const TWO_PART_POSTCODE = /\b([a-z]{1,2}\d[a-z\d]?)(\d[a-z][a-z\d])\b/g;
 const ORDINAL_ENDING = /(?<=\d)(?:st|nd|rd|th|er|ere|eme|ieme)\b/g;
-// Digits and letters part ("8bis"), except in the first half of a postcode ("sw1a").
+// Digits are split from letters ("8bis"), except in the first half of a postcode ("sw1a").
 const WORD = /\b[a-z]{1,2}\d{1,2}[a-z]?\b|\d+|\p{L}+/gu;
 
 /** The plain words of a name or a query. Stored terms are made of these, so a change here needs a new import. */
