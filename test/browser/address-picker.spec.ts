@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { newCustomer, PARIS } from '../support/people';
-import { field, press } from './controls';
+import { button, field, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 const searchBox = (page: Page) => field(page, 'Search for an address');
@@ -20,7 +20,7 @@ test('a street that we do not hold is kept as typed, with a pin moved from its t
   await expect(shown(page, 'Address not found')).toBeVisible();
   await expect(searchBox(page)).toHaveValue('xqzt wvvkj');
 
-  await searchBox(page).fill('3 Mill Lane, Oxford');
+  await searchBox(page).fill('3 Mill Lane, Oxf');
   await press(page, /^Oxford/);
   await expect(field(page, 'Number and street')).toHaveValue('3 Mill Lane, Oxford');
   await page.locator('canvas').click({ position: { x: 40, y: 40 } });
@@ -29,7 +29,9 @@ test('a street that we do not hold is kept as typed, with a pin moved from its t
   await press(page, /^Save/);
 
   const saved = async () => (await customer.get('/me/addresses')).items[0];
-  await expect.poll(saved).toMatchObject({ line: '3 Mill Lane, Oxford', city: 'Oxford' });
+  await expect
+    .poll(saved)
+    .toMatchObject({ line: '3 Mill Lane, Oxford', city: 'Oxford', exactPosition: true });
   const { lat, lon } = await saved();
   expect([lat > 51.75 && lat < 51.77, lon < -1.26 && lon > -1.3]).toEqual([true, true]);
 });
@@ -66,4 +68,59 @@ test('Home searches near the device, a saved address or a town, asking once typi
   await expectAccessible(page);
   await press(page, /^Springfield.*Illinois/);
   await expect(near).toContainText('Springfield');
+});
+
+test('an address used as typed shows its region and namesakes, or asks for the nearest town', async ({
+  server,
+  openApp,
+}) => {
+  const customer = await newCustomer(server);
+  const page = await openApp(customer, '/account/address');
+  await press(page, /^Address/);
+  await searchBox(page).fill('Rose Cottage, Church Lane, Bibury');
+  await press(page, 'Use the address as I typed it');
+  await press(page, 'Choose the nearest town');
+  await field(page, 'Town or village').fill('oxf');
+  await press(page, /^Oxford/);
+  await expect(shown(page, 'Oxford, England, United Kingdom')).toBeVisible();
+
+  await press(page, 'Search again');
+  await searchBox(page).fill('5 Mill Street, Springfield');
+  await press(page, 'Use the address as I typed it');
+  await expect(button(page, /^Town, Springfield, Massachusetts, United States/)).toBeVisible();
+  await press(page, 'Springfield, Illinois, United States');
+  await expect(button(page, /^Town, Springfield, Illinois/)).toBeVisible();
+  await page.locator('canvas').click({ position: { x: 40, y: 100 } });
+  await press(page, 'Undo the move');
+  await press(page, 'Use this address');
+  await press(page, /^Save/);
+  await expect
+    .poll(async () => (await customer.get('/me/addresses')).items)
+    .toMatchObject([{ line: '5 Mill Street, Springfield', lat: 39.8, exactPosition: false }]);
+});
+
+test('Home follows a saved address that is edited, which keeps the flat typed with it', async ({
+  server,
+  openApp,
+}) => {
+  const customer = await newCustomer(server);
+  for (const label of ['Home', 'Office'])
+    await customer.post('/me/addresses', { label, line: `3 Quai ${label}`, city: 'Paris', ...PARIS });
+  const page = await openApp(customer);
+  await press(page, /^Near:/);
+  await press(page, /^Office/);
+  await expect(button(page, /^Near:/)).toContainText('3 Quai Office');
+
+  await page.goto(`${server.url}/app/account/addresses`);
+  await press(page, /^Office/);
+  await press(page, /^Address/);
+  await searchBox(page).fill('Flat 12, 14 rue exemple');
+  await press(page, /^14 Rue Exemple/);
+  await press(page, /^Save/);
+  await expect
+    .poll(async () => (await customer.get('/me/addresses')).items[1])
+    .toMatchObject({ line: '14 Rue Exemple', flat: 'Flat 12', exactPosition: true });
+  await expect(button(page, /^Office/)).toContainText('14 Rue Exemple');
+  await page.goto(`${server.url}/app/`);
+  await expect(button(page, /^Near:/)).toContainText('14 Rue Exemple');
 });

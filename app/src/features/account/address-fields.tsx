@@ -1,13 +1,11 @@
 import { savedAddressesApi } from '@tradesman/contract/api/saved-addresses';
 import type { ReactNode } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
-import { bindToForm } from '../../ui/form-fields';
 import { AccessFields } from '../places/access-fields';
 import { AddressField } from '../places/address-field';
-
-const FormAddressField = bindToForm(AddressField);
+import { PinOffer } from '../places/pin-offer';
 
 const PICKED_TOGETHER = {
   line: true,
@@ -26,11 +24,23 @@ export const addressSchema = body.omit(PICKED_TOGETHER).extend({ place: body.pic
 export function AddressFields(): ReactNode {
   const { t } = useTranslation('account');
   const { control } = useFormContext<z.input<typeof addressSchema>>();
-  const place = useWatch({ control, name: 'place' });
+  const { field: place, fieldState } = useController({ control, name: 'place' });
+  const { field: flat } = useController({ control, name: 'flat' });
   return (
     <>
-      <FormAddressField control={control} name="place" offersSaved={false} label={t('addresses.address')} />
-      {place && <AccessFields control={control} />}
+      <AddressField
+        label={t('addresses.address')}
+        offersSaved={false}
+        value={place.value}
+        error={fieldState.error?.message}
+        onChange={(picked) => {
+          place.onChange(picked);
+          if (picked.flat) flat.onChange(picked.flat);
+        }}
+      />
+      {/* Without its id, the pin is saved with the rest of the form and not at once. */}
+      <PinOffer address={place.value && { ...place.value, id: undefined }} onChange={place.onChange} />
+      {place.value && <AccessFields control={control} />}
     </>
   );
 }

@@ -10,7 +10,7 @@ import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
-import { SavedAddressRow } from '../places/saved-address-row';
+import { SavedAddressRow } from '../places/saved-address-list';
 
 export function SavedAddressesScreen(): ReactNode {
   const { t } = useTranslation('account');

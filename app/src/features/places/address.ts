@@ -1,5 +1,5 @@
 import type { PlaceFeature } from '@tradesman/contract/api/places';
-import type { Position } from '@tradesman/contract/rules/distance';
+import { haversineKm, type Position } from '@tradesman/contract/rules/distance';
 import { fold } from '../../text/fold';
 
 /** How to get from the street to the door. */
@@ -24,8 +24,20 @@ export interface Address extends Position, Access {
 
 export function addressOf({ geometry, properties }: PlaceFeature): Address {
   const [lon, lat] = geometry.coordinates;
-  const { name, city, postcode = null, street, type } = properties;
-  return { line: name, city, postcode, lat, lon, isTown: !street, exactPosition: type === 'house' };
+  const { name, city, postcode = null, street, type, flatLabel: flat } = properties;
+  return { line: name, city, postcode, lat, lon, flat, isTown: !street, exactPosition: type === 'house' };
+}
+
+/** A line that the user wrote, placed for now at the centre of its town or street. */
+export function lineAt(line: string, place: PlaceFeature): Address {
+  const { city, lat, lon } = addressOf(place);
+  return { line, city, postcode: null, lat, lon, isTown: false, exactPosition: false };
+}
+
+const SAME_TOWN_KM = 40;
+
+export function areInSameTown(one: Position, other: Position): boolean {
+  return haversineKm(one, other) < SAME_TOWN_KM;
 }
 
 /**
@@ -42,34 +54,28 @@ export function accessAfterChange(
   return { flat: picked.flat || typedFlat || '', accessNotes: picked.accessNotes || typedNotes || '' };
 }
 
-/** "12 Rue Exemple, 75004 Paris". A typed line may already end with its town or hold its postcode. */
-export function addressText({ line, city, postcode }: Pick<Address, 'line' | 'city' | 'postcode'>): string {
-  if (line === city) return [postcode, city].filter(Boolean).join(' ');
-  const [, ...afterStreet] = line.split(',');
-  const typedPostcode = fold(line).includes(fold(postcode ?? ''));
-  const typedTown =
-    fold(afterStreet.join()).includes(fold(city)) || (typedPostcode && fold(line).endsWith(fold(city)));
-  const locality = [!typedPostcode && postcode, !typedTown && city].filter(Boolean).join(' ');
-  return locality ? `${line}, ${locality}` : line;
+const wordsIn = (text: string): string =>
+  text
+    .split(/[\s'’-]+/)
+    .map(fold)
+    .filter(Boolean)
+    .join(' ');
+
+/** True for "3 Mill Lane, Bath, UK" and "3 mill lane bath BA1 1AA", but not for "3 Bath Road" or "3 rue de Bath". */
+function namesTown(line: string, city: string): boolean {
+  return line.split(',').some((part) => {
+    const pieces = ` ${wordsIn(part)} `.split(` ${wordsIn(city)} `);
+    const [before, after = ''] = pieces.slice(-2);
+    // Only a postcode and a state's code may follow.
+    const endsThere = /^(\S*\d\S* |(?!(rd|st|ln|dr|av|ave|way|row|end|sq|pl) )[a-z]{2,3} )*$/.test(after);
+    return pieces.length > 1 && endsThere && !/ (de|du|d|rue)$/.test(before ?? '');
+  });
 }
 
-const HOUSE_NUMBER = '\\d{1,5}(?: ?(?:bis|ter|quater)|[a-z])?\\b';
-// With whatever comes before a comma, as in "Flat 2, 8".
-const LEADING_NUMBER = new RegExp(`^(?:[^,\\d]{1,12}\\d*[a-z]?, *)?${HOUSE_NUMBER}`, 'i');
-const ANY_NUMBER = new RegExp(`\\b${HOUSE_NUMBER}`, 'gi');
-
-/** The line to offer for a suggestion that is less exact than what was typed, so that nothing typed is lost. */
-export function lineToKeep(typed: string, { properties }: PlaceFeature): string {
-  const { street, postcode, label } = properties;
-  if (!street) {
-    const words = typed.split(/[\s,]+/);
-    const isOnlyTheTown = words.length === 1 || words.every((word) => fold(label).includes(fold(word)));
-    return isOnlyTheTown ? '' : typed;
-  }
-  const [leading] = LEADING_NUMBER.exec(typed) ?? [];
-  if (leading && leading !== postcode) return `${leading} ${street}`;
-  const trailing = typed
-    .match(ANY_NUMBER)
-    ?.find((number) => number !== postcode && !street.split(' ').includes(number));
-  return trailing ? `${street} ${trailing}` : street;
+/** "12 Rue Exemple, 75004 Paris". A typed line may already hold its town or its postcode. */
+export function addressText({ line, city, postcode }: Pick<Address, 'line' | 'city' | 'postcode'>): string {
+  if (line === city) return [postcode, city].filter(Boolean).join(' ');
+  const hasPostcode = fold(line).includes(fold(postcode ?? ''));
+  const locality = [!hasPostcode && postcode, !namesTown(line, city) && city].filter(Boolean).join(' ');
+  return locality ? `${line}, ${locality}` : line;
 }

@@ -24,11 +24,14 @@ export function PinOffer({ address, onChange }: PinOfferProps): ReactNode {
   if (!address || address.exactPosition) return null;
 
   function confirm(placed: Address): void {
-    const { line, lat, lon, exactPosition } = placed;
+    const { line, city, postcode, lat, lon, exactPosition } = placed;
     const isStillSaved = line === saved?.line;
     // A saved address keeps its pin, so that it is placed only once.
     if (isStillSaved && exactPosition)
-      replace.mutate({ params: { id: saved.id }, body: { ...saved, lat, lon, exactPosition } });
+      replace.mutate({
+        params: { id: saved.id },
+        body: { ...saved, city, postcode, lat, lon, exactPosition },
+      });
     onChange(isStillSaved ? placed : { ...placed, id: undefined, label: undefined });
     setPlacing(false);
   }

@@ -1,11 +1,11 @@
 import House from 'lucide-react-native/icons/house';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSavedAddresses } from '../../data/account';
 import { Card } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import type { Address } from './address';
-import { SavedAddressRow } from './saved-address-row';
+import { addressText, type Address } from './address';
 
 export function SavedAddressList({ onPick }: { onPick: (address: Address) => void }): ReactNode {
   const { t } = useTranslation('places');
@@ -20,4 +20,13 @@ export function SavedAddressList({ onPick }: { onPick: (address: Address) => voi
       </Card>
     </Section>
   );
+}
+
+interface SavedAddressRowProps extends Omit<ComponentProps<typeof ListRow>, 'title' | 'detail'> {
+  address: Address & { label: string };
+}
+
+export function SavedAddressRow({ address, ...row }: SavedAddressRowProps): ReactNode {
+  const text = addressText(address);
+  return <ListRow title={address.label || text} detail={address.label && text} {...row} />;
 }

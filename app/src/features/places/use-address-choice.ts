@@ -1,10 +1,10 @@
 import type { PlaceFeature } from '@tradesman/contract/api/places';
-import { haversineKm, type Position } from '@tradesman/contract/rules/distance';
+import type { Position } from '@tradesman/contract/rules/distance';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlaceLookUp } from '../../data/places';
 import { useDevice } from '../../device/device';
-import { addressOf, addressText, lineToKeep, type Address } from './address';
+import { addressOf, addressText, areInSameTown, lineAt, type Address } from './address';
 
 type Problem = 'denied' | 'unavailable' | 'notFound';
 type Way = 'location' | 'suggestion' | 'typed';
@@ -19,11 +19,13 @@ export interface AddressChoice {
   fromLocation: () => void;
   fromSuggestion: (place: PlaceFeature, typed: string) => void;
   fromTyped: (typed: string) => void;
+  fromTown: (town: PlaceFeature, typed: string) => void;
   startOver: () => void;
 }
 
-// A device's geocoder always answers with something, if need be a namesake in another country.
-const SAME_TOWN_KM = 40;
+const areSame = (one: PlaceFeature, other: PlaceFeature): boolean =>
+  one.properties.name === other.properties.name &&
+  one.geometry.coordinates.join() === other.geometry.coordinates.join();
 
 /** The ways from a device's position, a suggestion or a typed line to an address. */
 export function useAddressChoice(
@@ -61,28 +63,29 @@ export function useAddressChoice(
     return settle({ ...address, ...position, ...(address.isTown && !acceptsTown && { line: '' }) });
   }
 
-  async function refine(place: PlaceFeature, typed: string): Promise<Outcome> {
-    const address = { ...addressOf(place), line: lineToKeep(typed, place), isTown: false };
-    const isExactEnough = place.properties.housenumber || (acceptsTown && !/\d/.test(address.line));
-    if (isExactEnough) return { picked: addressOf(place) };
-    const door = address.line ? await location.geocode(addressText(address)) : undefined;
-    return settle({ ...address, ...(door && haversineKm(door, address) < SAME_TOWN_KM && door) });
+  async function refine(tapped: PlaceFeature, typed: string): Promise<Outcome> {
+    // The list may still be that of an earlier text, which would lose the last letters typed.
+    const current = (await lookUp.suggestionsFor(typed, near)).find((other) => areSame(other, tapped));
+    const place = current ?? tapped;
+    const found = addressOf(place);
+    const line = current || !found.isTown ? (place.properties.line ?? '') : typed;
+    if (found.exactPosition || (acceptsTown && !place.properties.line)) return { picked: found };
+
+    const address = { ...found, line, isTown: false };
+    const door = line ? await location.geocode(addressText(address)) : undefined;
+    // A device's geocoder always answers with something, if need be a namesake in another country.
+    return settle({ ...address, ...(door && areInSameTown(door, address) && door) });
   }
 
+  /** The town is only our guess here, so the user always checks it. */
   async function keepTyped(line: string): Promise<Outcome> {
-    const door = await location.geocode(line);
-    const place = await (door ? lookUp.at(door) : lookUp.bestFor(line, near));
-    const position = door ?? (place && addressOf(place));
-    if (!position) return { problem: 'notFound' };
-    return settle({
-      line,
-      city: place?.properties.city ?? '',
-      postcode: null,
-      lat: position.lat,
-      lon: position.lon,
-      exactPosition: position.exactPosition,
-      isTown: false,
-    });
+    const [[best], door] = await Promise.all([lookUp.suggestionsFor(line, near), location.geocode(line)]);
+    if (best && !best.properties.street && !best.properties.line) return refine(best, line);
+    const guess = best && lineAt(line, best);
+    if (guess && door && areInSameTown(door, guess)) return { draft: { ...guess, ...door } };
+    if (guess && !door?.exactPosition) return { draft: guess };
+    if (!door) return { problem: 'notFound' };
+    return { draft: { line, city: (await lookUp.at(door))?.properties.city ?? '', ...door } };
   }
 
   return {
@@ -90,6 +93,7 @@ export function useAddressChoice(
     fromLocation: () => void follow('location', locate()),
     fromSuggestion: (place, typed) => void follow('suggestion', refine(place, typed)),
     fromTyped: (typed) => void follow('typed', keepTyped(typed)),
+    fromTown: (town, typed) => setState({ draft: lineAt(typed, town) }),
     startOver() {
       awaited.current = undefined;
       setState({});

@@ -13,7 +13,15 @@ export const places = {
   problems: {
     denied: { title: 'Location is turned off for this app', advice: 'Type an address instead.' },
     unavailable: { title: 'We can’t tell where you are', advice: 'Try again, or type an address.' },
-    notFound: { title: 'Address not found', advice: 'Check the spelling, and end with the nearest town.' },
+    notFound: { title: 'Address not found', advice: 'Check the spelling, or choose the nearest town.' },
+  },
+  town: {
+    label: 'Town',
+    namesakes: 'Or the one in',
+    choose: 'Choose the nearest town',
+    title: 'Nearest town',
+    search: 'Town or village',
+    none: 'We don’t know this one. Try a larger town nearby.',
   },
   confirm: {
     title: 'Check the address',
@@ -22,6 +30,7 @@ export const places = {
     pin: 'Where is the door?',
     pinHint: 'Zoom in, and move the map until the pin is on it. If you leave it, directions use the address.',
     pinPlaced: 'Directions will lead to this pin. Zoom in to check that it is on the door.',
+    undo: 'Undo the move',
     back: 'Search again',
     use: 'Use this address',
   },

@@ -21,8 +21,16 @@ export const places: Translation<typeof english> = {
     unavailable: { title: 'Impossible de vous localiser', advice: 'Réessayez, ou saisissez une adresse.' },
     notFound: {
       title: 'Adresse introuvable',
-      advice: 'Vérifiez l’orthographe et terminez par la ville la plus proche.',
+      advice: 'Vérifiez l’orthographe, ou choisissez la ville la plus proche.',
     },
+  },
+  town: {
+    label: 'Ville',
+    namesakes: 'Du même nom',
+    choose: 'Choisir la ville la plus proche',
+    title: 'Ville la plus proche',
+    search: 'Ville ou village',
+    none: 'Nous ne la connaissons pas. Essayez une ville voisine plus grande.',
   },
   confirm: {
     title: 'Vérifiez l’adresse',
@@ -31,6 +39,7 @@ export const places: Translation<typeof english> = {
     pin: 'Où est la porte ?',
     pinHint: 'Zoomez et déplacez la carte pour y placer le repère. Sinon, l’itinéraire suivra l’adresse.',
     pinPlaced: 'L’itinéraire mènera à ce repère. Zoomez pour vérifier qu’il est bien sur la porte.',
+    undo: 'Annuler le déplacement',
     back: 'Chercher à nouveau',
     use: 'Utiliser cette adresse',
   },
