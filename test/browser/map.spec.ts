@@ -81,7 +81,8 @@ test('the list shows when the map’s server hangs, and a map that has loaded st
 
 test('a profile stays on screen while its map’s stylesheet is on its way', async ({ server, openApp }) => {
   const plumber = await newTradesperson(server);
-  const page = await openApp(await newCustomer(server));
+  // Tall enough to show the map, which loads only once it is in view.
+  const page = await openApp(await newCustomer(server), '/', { viewport: { width: 390, height: 2000 } });
   const heldBack = new Promise<Route>((resolve) => void page.route('**/*.css', resolve));
   await page.goto(`${server.url}/app/tradesperson/${plumber.id}`, { waitUntil: 'commit' });
   const stylesheet = await heldBack;
