@@ -84,6 +84,49 @@ test('a rejected one leaves the profile, and its owner is told why', async () =>
   expect((await plumber.get('/me/qualifications')).items).toMatchObject([{ status: 'rejected' }]);
 });
 
+test('saving one unchanged keeps its verdict', async () => {
+  const plumber = await newTradesperson(server);
+  const added = await newQualification(plumber);
+  for (const verdict of [{ status: 'checked' }, { status: 'rejected', reason: 'Forged' }]) {
+    await judge(operator, added, verdict);
+    expect((await plumber.put(`/me/qualifications/${added.id}`, added)).status).toBe(verdict.status);
+  }
+  expect(await shownOn(plumber)).toEqual([]);
+});
+
+test('after a rejection, one that is edited or added again shows only once it is checked', async () => {
+  const plumber = await newTradesperson(server);
+  const rejected = await newQualification(plumber);
+  const path = `/me/qualifications/${rejected.id}`;
+  await judge(operator, rejected, { status: 'rejected', reason: 'Forged' });
+
+  expect(await plumber.put(path, { ...rejected, number: 'GB-1' })).toMatchObject({ withheld: true });
+  expect(await idsToCheck(operator)).toContain(rejected.id);
+  expect(await shownOn(plumber)).toEqual([]);
+  await plumber.delete(path);
+  const again = await newQualification(plumber);
+  expect(await shownOn(plumber)).toEqual([]);
+
+  await judge(operator, again);
+  await newQualification(plumber);
+  expect(await shownOn(plumber)).toMatchObject([{ id: again.id }, { checkedOn: null }]);
+});
+
+test('a new name has to be checked again, unless only its case or accents differ', async () => {
+  const plumber = await newTradesperson(server, { displayName: 'Rene Lefevre' });
+  const [checked, beingChecked] = [await newQualification(plumber), await newQualification(plumber)];
+  await judge(operator, checked);
+  await plumber.patch('/me', { displayName: 'René LEFÈVRE' });
+  expect(await hasBadge(plumber)).toBe(true);
+
+  await plumber.patch('/me', { displayName: 'National Gas Board' });
+  expect(await hasBadge(plumber)).toBe(false);
+  expect(await shownOn(plumber)).toMatchObject([{ checkedOn: null }, { checkedOn: null }]);
+  expect(await idsToCheck(operator)).toContain(checked.id);
+  expect((await noticesInOrder(plumber)).at(-1).title).toBe('Qualification to be checked again');
+  expect((await judge(operator, beingChecked)).code).toBe('wrong_status');
+});
+
 test('it lapses at the end of its last day, after one warning', async () => {
   const plumber = await newTradesperson(server);
   await judge(operator, await newQualification(plumber));

@@ -1,11 +1,12 @@
+import { DAY } from '@tradesman/contract/rules/durations';
 import { expect, test } from 'vitest';
-import { inboxOf, newBooking, newCustomer, newOperator, newTradesperson } from '../support/people';
+import { findInDatabase } from '../support/dump';
+import { afterNoon, inboxOf, newBooking, newCustomer, newOperator, newTradesperson } from '../support/people';
+import { itemsOf, report, uphold } from '../support/reports';
 import { useServer } from './use-server';
 
 const server = useServer();
 
-const report = (person, kind, { id }) =>
-  person.send('POST', '/reports', { kind, targetId: id, reason: 'abuse' });
 const queueOf = async (operator, reporter) =>
   (await operator.get('/operator/reports')).items.filter((item) => item.reporter.id === reporter.id);
 const lastNotice = async (person) => (await inboxOf(person))[0];
@@ -63,6 +64,50 @@ test('nobody reports what they cannot see or wrote themselves, or judges their o
   expect((await pro.send('PUT', `/operator/reviews/${review.id}/hidden`, { reason: 'Unfair' })).status).toBe(
     403,
   );
+  const { body: own } = await report(pro, 'review', review);
+  expect((await uphold(pro, own, await itemsOf(pro, own, 'review'))).status).toBe(403);
+});
+
+test('one person’s repeated report is one report, and counts once', async () => {
+  const { customer, pro, stranger, operator } = await quarrel();
+  await Promise.all([1, 2].map(() => report(customer, 'profile', pro, 'Not a plumber.')));
+  await report(customer, 'profile', pro, 'Nor insured.');
+  const { body: made } = await report(customer, 'profile', pro);
+  expect(await queueOf(operator, customer)).toMatchObject([
+    { id: made.id, note: 'Not a plumber.\nNor insured.' },
+  ]);
+
+  for (const reporter of [customer, customer, stranger])
+    expect((await uphold(operator, (await report(reporter, 'profile', pro)).body)).status).toBe(204);
+  expect((await operator.get(`/operator/accounts?q=${pro.email}`)).items).toMatchObject([
+    { upheldReports: 2 },
+  ]);
+});
+
+test('open reports outlast their subject’s purge, until they are settled or 30 days have passed', async () => {
+  const { customer, pro, operator, review } = await quarrel();
+  await pro.patch('/me', { displayName: 'Fleeing Fitters' });
+  await pro.put(`/reviews/${review.id}/reply`, { text: 'From Fleeing Fitters.' });
+  const { body: made } = await report(customer, 'profile', pro);
+  await report(customer, 'reply', review);
+  await pro.delete('/me');
+
+  await server.travelTo(afterNoon(29 * DAY));
+  expect(await queueOf(operator, customer)).toMatchObject([{}, { excerpt: 'From Fleeing Fitters.' }]);
+  expect((await uphold(operator, made)).status).toBe(204);
+  await server.travelTo(afterNoon(30 * DAY));
+  expect(await findInDatabase(server.db, ['Fleeing'])).toEqual([]);
+});
+
+test('the review of a customer who left long ago can still be reported', async () => {
+  const { customer, pro, operator, review } = await quarrel();
+  await customer.delete('/me');
+  await server.travelTo(afterNoon(31 * DAY));
+  server.clock.stopAt(afterNoon(32 * DAY));
+  const { body: made } = await report(pro, 'review', review);
+  await server.travelTo(afterNoon(33 * DAY));
+
+  expect(await itemsOf(operator, made)).toMatchObject([{ text: '1/5 · A crook.' }]);
 });
 
 test('the rating follows a hidden review, and each author is told why', async () => {

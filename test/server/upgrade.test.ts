@@ -172,3 +172,35 @@ test('a reply to a customer who had just deleted their account in database 1 goe
   await migrate(databaseUrl);
   expect(await withPatientDatabase(databaseUrl, (db) => findInDatabase(db, ['Thank you!']))).toEqual([]);
 });
+
+test('database 1’s repeated reports join, its removed replies stay so, and its runs of reviews are reported', async () => {
+  const { sql: dump, people, bookingIds } = readRelease(1);
+  const databaseUrl = await restoreRelease({
+    sql: `${dump}; set search_path = public;
+      insert into reports (reporter_id, subject_id, kind, target_id, excerpt, reason, note, created_at)
+        select reporter_id, subject_id, kind, target_id, excerpt, reason, added, created_at
+        from reports, unnest('{Again,Still}'::text[]) as added;
+      update reviews set reply = null;
+      insert into operator_actions (action, subject_id, target_id, created_at)
+        select 'reply_removed', tradesperson_id, id, created_at from reviews where booking_id = '${bookingIds.completed}';
+      insert into reviews (booking_id, customer_id, tradesperson_id, service_name, stars, created_at)
+        select id, '${people.suspended.id}', '${people.plumber.id}', service_name, 5, created_at
+        from bookings where not reviewed limit 10;`,
+  });
+  onTestFinished(() => dropDatabase(databaseUrl));
+  await migrate(databaseUrl);
+
+  await withPatientDatabase(databaseUrl, async (db) => {
+    expect(await db.selectFrom('reports').selectAll().orderBy('seq').execute()).toMatchObject([
+      { kind: 'message', note: 'Again\nStill' },
+      { kind: 'review_pattern', subjectId: people.suspended.id, excerpt: '10 × 5/5' },
+    ]);
+    expect(
+      await db.selectFrom('reviews').select('bookingId').where('replyRemoved', '=', true).execute(),
+    ).toEqual([{ bookingId: bookingIds.completed }]);
+    expect(await db.selectFrom('profiles').select(['userId', 'reviewerCount']).execute()).toContainEqual({
+      userId: people.plumber.id,
+      reviewerCount: 3,
+    });
+  });
+});

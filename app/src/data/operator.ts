@@ -1,12 +1,13 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import {
   moderationApi,
+  type FoundAccount,
   type HiddenReview,
   type LogEntry,
-  type ModeratedAccount,
 } from '@tradesman/contract/api/moderation';
 import { qualificationsApi, type QualificationToCheck } from '@tradesman/contract/api/qualifications';
-import { reportsApi, type Report } from '@tradesman/contract/api/reports';
-import { usePages, type Pages } from './use-endpoint';
+import { reportsApi, type Report, type ReportedItem } from '@tradesman/contract/api/reports';
+import { usePages, useRead, type Pages } from './use-endpoint';
 
 export function useQualificationsToCheck(): Pages<QualificationToCheck> {
   return usePages(qualificationsApi.listToCheck, { query: {} });
@@ -16,7 +17,11 @@ export function useOpenReports(): Pages<Report> {
   return usePages(reportsApi.list, { query: {} });
 }
 
-export function useFoundAccounts(q: string): Pages<ModeratedAccount> {
+export function useReportedItems(id: string): UseQueryResult<{ items: ReportedItem[] }> {
+  return useRead(reportsApi.items, { params: { id } }, { gcTime: 0 });
+}
+
+export function useFoundAccounts(q: string): Pages<FoundAccount> {
   return usePages(moderationApi.findAccounts, { query: { q } });
 }
 

@@ -13,7 +13,9 @@ export const OPERATOR_ACTIONS = [
   'report_dismissed',
   'review_hidden',
   'review_restored',
+  'all_reviews_hidden',
   'reply_removed',
+  'content_removed',
   'account_suspended',
   'account_restored',
 ] as const;
@@ -28,9 +30,12 @@ export const moderatedAccount = z.object({
   isOperator: z.boolean(),
   deleted: z.boolean(),
   suspensionReason: z.string().nullable(),
-  upheldReports: z.number(),
+  upheldReports: z.number().describe('One person’s reports of one thing count once.'),
 });
 export type ModeratedAccount = z.infer<typeof moderatedAccount>;
+
+const foundAccount = moderatedAccount.extend({ reviewsOnShow: z.number().describe('Of those they wrote.') });
+export type FoundAccount = z.infer<typeof foundAccount>;
 
 const hiddenReview = z.object({
   id: z.string(),
@@ -46,7 +51,10 @@ const logEntry = z.object({
   action: z.enum(OPERATOR_ACTIONS),
   operator: moderatedAccount.nullable().describe('Null for the command line.'),
   subject: moderatedAccount,
-  targetId: z.string().nullable().describe('The qualification, review, message or profile concerned.'),
+  targetId: z
+    .string()
+    .nullable()
+    .describe('The qualification, review, message, booking, photo or profile concerned.'),
   detail: z.string().nullable(),
   createdAt: instantOut,
 });
@@ -63,7 +71,7 @@ export const moderationApi = {
     summary: 'Find accounts by name or by whole e-mail address, or list the suspended ones',
     access: 'operator',
     query: pageQuery.extend({ q: line(0, 254).optional() }),
-    response: pageOf(moderatedAccount),
+    response: pageOf(foundAccount),
   },
   suspend: {
     ...onOne,
@@ -92,6 +100,13 @@ export const moderationApi = {
     method: 'PUT',
     path: '/operator/reviews/:id/hidden',
     summary: 'Hide a review with its reply, and take it out of the rating',
+    body: givenReason,
+  },
+  hideAllReviews: {
+    ...onOne,
+    method: 'PUT',
+    path: '/operator/accounts/:id/hidden-reviews',
+    summary: 'Hide every review that a customer has written',
     body: givenReason,
   },
   restoreReview: {

@@ -32,9 +32,10 @@ const qualification = shownQualification.extend({
   tradespersonId: z.string(),
   number: z.string(),
   photoUrl: z.string(),
-  version: z.number().describe('Rises with each edit.'),
+  version: z.number().describe('Rises with each edit, and when its owner’s name changes.'),
   status: z.enum(['self_declared', 'checked', 'rejected', 'lapsed']),
   rejectionReason: z.string().nullable(),
+  withheld: z.boolean().describe('It followed a rejection, so customers see it only once it is checked.'),
   lapsesSoon: z.boolean(),
 });
 export type Qualification = z.infer<typeof qualification>;
@@ -64,7 +65,7 @@ export const qualificationsApi = {
   edit: {
     method: 'PUT',
     path: '/me/qualifications/:id',
-    summary: 'Replace a qualification, which clears its check',
+    summary: 'Replace a qualification. Any change clears its check',
     access: 'tradesperson',
     params: idParam,
     body: qualificationInput,

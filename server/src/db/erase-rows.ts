@@ -48,6 +48,11 @@ export function emptyRows<Table extends keyof Tables>(
   };
 }
 
+/** Runs a step to its end within one transaction. */
+export async function eraseAll(trx: Trx, userId: string, step: EraseStep): Promise<void> {
+  if ((await step(trx, userId)) === 'more') await eraseAll(trx, userId, step);
+}
+
 function conditionFor<Table extends keyof Tables>(rows: Rows<Table>, userId: string): Expression<SqlBool> {
   const where = expressionBuilder<Tables, Table>();
   if (typeof rows === 'function') return rows(userId, where);

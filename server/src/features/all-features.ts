@@ -8,6 +8,7 @@ import { calendars } from './calendars/routes';
 import { dataRights } from './data-rights/routes';
 import { messages } from './messages/routes';
 import { moderation } from './moderation/routes';
+import { screenRoutes } from './moderation/screen-routes';
 import { monitoring } from './monitoring/routes';
 import { noShows } from './no-shows/routes';
 import { notifications } from './notifications/routes';
@@ -45,4 +46,4 @@ const product: Feature[] = [
   monitoring,
 ];
 
-export const features: Feature[] = [...product, dataRights(product)];
+export const features: Feature[] = [...product.map(screenRoutes), dataRights(product)];

@@ -1,12 +1,13 @@
 import { accountApi } from '@tradesman/contract/api/account';
 import { UNNAMED } from '@tradesman/contract/text/account-names';
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { useUser } from '../../data/session';
 import { useDevice } from '../../device/device';
 import { FormTextField } from '../../ui/form-fields';
+import { RenameWarning } from '../qualifications/rename-warning';
 import { NameField } from './identity-fields';
 
 export const contactSchema = accountApi.update.body.pick({ displayName: true, phone: true, region: true });
@@ -24,9 +25,11 @@ export function ContactFields(): ReactNode {
   const { t } = useTranslation('account');
   const { role } = useUser();
   const { control } = useFormContext<Contact>();
+  const { dirtyFields } = useFormState({ control, name: 'displayName' });
   return (
     <>
       <NameField role={role} next="phone" />
+      {role === 'tradesperson' && dirtyFields.displayName && <RenameWarning />}
       <FormTextField
         control={control}
         name="phone"

@@ -23,10 +23,12 @@ interface JobAddressProps {
 export const JobAddress = memo(function JobAddress({ control, serviceArea }: JobAddressProps): ReactNode {
   const { t } = useTranslation(['bookings', 'places']);
   const { field, fieldState } = useController({ control, name: 'address' });
-  const { field: flat } = useController({ control, name: 'flat' });
-  const { field: accessNotes } = useController({ control, name: 'accessNotes' });
+  const { field: flat, fieldState: flatState } = useController({ control, name: 'flat' });
+  const { field: accessNotes, fieldState: notesState } = useController({ control, name: 'accessNotes' });
   const [picking, setPicking] = useState(false);
   const [editingAccess, setEditingAccess] = useState(false);
+  // A saved address's notes can be refused without ever having been opened.
+  if (!editingAccess && (flatState.error || notesState.error)) setEditingAccess(true);
   const address: Address | undefined = field.value;
 
   function change(picked: Address): void {

@@ -31,7 +31,7 @@ export function BookingDetailScreen(): ReactNode {
   const now = useNow();
   const query = useBooking(useLocalSearchParams<{ id: string }>().id);
   const footer = query.data && hasMainAction(query.data, role, now) && <MainAction booking={query.data} />;
-  const menu = query.data && <PersonMenu person={query.data[otherParty(role)]} />;
+  const menu = query.data && <PersonMenu person={query.data[otherParty(role)]} bookingId={query.data.id} />;
   return (
     <Screen back title={t('detail.title')} onRefresh={query.refetch} footer={footer} action={menu}>
       <Loaded query={query}>

@@ -27,7 +27,9 @@ export function StatusSheet({ booking, to, needsReason, onClose }: StatusSheetPr
   const { mutate, isPending, error } = useBookingChange(bookingsApi.changeStatus, SHOWS_OWN_ERRORS);
   const [reason, setReason] = useState('');
   const guard = useCloseGuard(reason.trim() !== '', onClose);
-  const reasonFault = failedWith(error, 'reason_required') ? error.message : null;
+  const reasonFault = failedWith(error, 'reason_required', 'invalid')
+    ? (error.fields.reason ?? error.message)
+    : null;
   return (
     <ConfirmSheet
       title={t(`change.${to}.title`)}

@@ -18,14 +18,16 @@ interface Person {
 
 interface PersonMenuProps {
   person: Person;
+  /** A booking with this person, to offer reporting what they put in it. */
+  bookingId?: string;
   onReportMessage?: () => void;
 }
 
-export function PersonMenu({ person, onReportMessage }: PersonMenuProps): ReactNode {
+export function PersonMenu({ person, bookingId, onReportMessage }: PersonMenuProps): ReactNode {
   const { t } = useTranslation('moderation');
-  const [open, setOpen] = useState<'menu' | 'report' | 'block'>();
+  const [open, setOpen] = useState<'menu' | 'report' | 'reportBooking' | 'block'>();
   const close = (): void => setOpen(undefined);
-  if (useUser().id === person.id || (person.deleted && !onReportMessage)) return null;
+  if (useUser().id === person.id || (person.deleted && !bookingId && !onReportMessage)) return null;
 
   return (
     <>
@@ -43,6 +45,9 @@ export function PersonMenu({ person, onReportMessage }: PersonMenuProps): ReactN
                 }}
               />
             )}
+            {!!bookingId && (
+              <ListRow icon={Flag} title={t('report.booking')} onPress={() => setOpen('reportBooking')} />
+            )}
             {!person.deleted && (
               <ListRow icon={Flag} title={t('report.profile')} onPress={() => setOpen('report')} />
             )}
@@ -51,6 +56,9 @@ export function PersonMenu({ person, onReportMessage }: PersonMenuProps): ReactN
         </Sheet>
       )}
       {open === 'report' && <ReportSheet target={{ kind: 'profile', targetId: person.id }} onClose={close} />}
+      {open === 'reportBooking' && !!bookingId && (
+        <ReportSheet target={{ kind: 'booking', targetId: bookingId }} onClose={close} />
+      )}
       {open === 'block' && <BlockSheet person={person} onClose={close} />}
     </>
   );

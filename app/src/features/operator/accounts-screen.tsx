@@ -5,10 +5,12 @@ import { useFoundAccounts } from '../../data/operator';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { PagedList } from '../../ui/paged-list';
+import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { useDebounced } from '../../ui/use-debounced';
 import { AccountSummary } from './account-summary';
+import { HideReviewsButton } from './hide-reviews-button';
 import { SuspensionButton } from './suspension-button';
 
 export function AccountsScreen(): ReactNode {
@@ -30,7 +32,10 @@ export function AccountsScreen(): ReactNode {
         renderItem={(account) => (
           <Card gap={2} label={account.displayName}>
             <AccountSummary account={account} />
-            <SuspensionButton account={account} />
+            <Row wrap>
+              <HideReviewsButton account={account} />
+              <SuspensionButton account={account} />
+            </Row>
           </Card>
         )}
         empty={

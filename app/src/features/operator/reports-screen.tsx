@@ -14,11 +14,13 @@ import { Notice } from '../../ui/notice';
 import { PagedList } from '../../ui/paged-list';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { PhotoStrip } from '../photos/photo-strip';
 import { AccountSummary } from './account-summary';
-import { SettleButton } from './settle-button';
+import { DismissSheet } from './dismiss-sheet';
 import { SuspensionButton } from './suspension-button';
-import { TakeDownSheet } from './take-down-sheet';
+import { UpholdSheet } from './uphold-sheet';
 
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation('moderation');
@@ -35,37 +37,43 @@ export function ReportsScreen(): ReactNode {
 
 function ReportCard({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation('moderation');
-  const [takingDown, setTakingDown] = useState(false);
+  const [asked, setAsked] = useState<'dismiss' | 'uphold'>();
+  const close = (): void => setAsked(undefined);
   const when = useFormats().dateAndTime(onDeviceClock(report.createdAt));
-  const part = report.kind === 'reply' ? 'reply' : 'review';
+  const { kind, reporter, subject, mostReviewed } = report;
   return (
-    <Card gap={2} label={dotted(t(`kinds.${report.kind}`), report.subject.displayName)}>
-      <Badge tone="waiting" icon={Flag} label={t(`reasons.${report.reason}`)} />
-      <AccountSummary account={report.subject} />
-      <Notice tone="muted" icon={Quote} title={t(`kinds.${report.kind}`)} message={report.excerpt} />
+    <Card gap={2} label={dotted(t(`kinds.${kind}`), subject.displayName)}>
+      <Badge
+        tone="waiting"
+        icon={Flag}
+        label={reporter ? t(`reasons.${report.reason}`) : t('reports.pattern')}
+      />
+      <AccountSummary account={subject} />
+      <Notice tone="muted" icon={Quote} title={t(`kinds.${kind}`)} message={report.excerpt} />
+      <PhotoStrip urls={report.photoUrls} />
+      {mostReviewed && (
+        <Stack gap={0}>
+          <Text variant="smallStrong">{t('reports.mostReviewed')}</Text>
+          <AccountSummary account={mostReviewed} />
+        </Stack>
+      )}
       <Text variant="small" color="muted">
-        {dotted(t('reports.by', { name: report.reporter.displayName }), when)}
+        {dotted(reporter ? t('reports.by', { name: reporter.displayName }) : t('reports.byServer'), when)}
       </Text>
       {!!report.note && <Text>{report.note}</Text>}
-      <Row wrap>
-        {report.removable && (
-          <Button
-            small
-            grow
-            variant="quietDanger"
-            label={t(`takeDown.${part}`)}
-            onPress={() => setTakingDown(true)}
-          />
-        )}
-        <SuspensionButton account={report.subject} />
-      </Row>
+      <SuspensionButton account={subject} />
       <Row>
-        <SettleButton reportId={report.id} outcome="dismissed" />
-        <SettleButton reportId={report.id} outcome="upheld" />
+        <Button
+          small
+          grow
+          variant="secondary"
+          label={t('reports.dismiss.action')}
+          onPress={() => setAsked('dismiss')}
+        />
+        <Button small grow label={t('reports.uphold.action')} onPress={() => setAsked('uphold')} />
       </Row>
-      {takingDown && (
-        <TakeDownSheet part={part} reviewId={report.targetId} onClose={() => setTakingDown(false)} />
-      )}
+      {asked === 'dismiss' && <DismissSheet reportId={report.id} onClose={close} />}
+      {asked === 'uphold' && <UpholdSheet report={report} onClose={close} />}
     </Card>
   );
 }

@@ -26,7 +26,7 @@ interface QualificationCardProps {
 export function QualificationCard({ qualification, onPress }: QualificationCardProps): ReactNode {
   const { t } = useTranslation('qualifications');
   const { dateWithYear } = useFormats();
-  const { status, checkedOn, expiresOn, lapsesSoon, rejectionReason } = qualification;
+  const { status, checkedOn, expiresOn, lapsesSoon, rejectionReason, withheld } = qualification;
   const hidden = status === 'rejected' || status === 'lapsed';
   const expiry = expiresOn && { date: dateWithYear(expiresOn) };
   return (
@@ -37,9 +37,9 @@ export function QualificationCard({ qualification, onPress }: QualificationCardP
         label={t(`status.${status}`, { date: checkedOn ? dateWithYear(checkedOn) : '' })}
       />
       {!!rejectionReason && <Text>{rejectionReason}</Text>}
-      {hidden && (
+      {(hidden || withheld) && (
         <Text variant="small" color="muted">
-          {t('hidden')}
+          {t(hidden ? 'hidden' : 'withheld')}
         </Text>
       )}
       {!hidden && lapsesSoon && !!expiry && <Notice tone="waiting" message={t('lapsesSoon', expiry)} />}

@@ -42,11 +42,9 @@ export function QualificationSheet({ saved, onClose }: QualificationSheetProps):
   const removal = useSend(qualificationsApi.remove, thenClose);
   const checked = saved?.status === 'checked';
 
-  const submit = submitTo(async (body) => {
-    // Saving it unchanged would only lose the check.
-    if (checked && !formState.isDirty) return onClose();
-    return saved ? edit.mutateAsync({ params: { id: saved.id }, body }) : add.mutateAsync({ body });
-  });
+  const submit = submitTo((body) =>
+    saved ? edit.mutateAsync({ params: { id: saved.id }, body }) : add.mutateAsync({ body }),
+  );
 
   return (
     <SaveSheet

@@ -18,6 +18,8 @@ export const qualifications = {
   neverExpires: 'It does not expire',
   validUntil: 'Valid until {{date}}',
   editClearsCheck: 'Saving a change clears the check, until we have looked at it again.',
+  renameClearsCheck:
+    'With a new name, your qualifications lose their check until we have looked at them again.',
   status: {
     self_declared: 'Self-declared, awaiting a check',
     checked: 'Checked on {{date}}',
@@ -26,6 +28,7 @@ export const qualifications = {
   },
   lapsesSoon: 'It leaves your profile after {{date}}. Add its renewal before then.',
   hidden: 'Customers no longer see it. Edit it to have it checked again.',
+  withheld: 'Customers will see it once we have checked it.',
   shownChecked: '{{title}}, checked on {{date}}',
   shownDeclared: '{{title}}, self-declared',
   removeTitle: 'Remove {{title}}?',

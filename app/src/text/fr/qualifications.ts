@@ -22,6 +22,8 @@ export const qualifications: Translation<typeof english> = {
   neverExpires: 'Sans date d’expiration',
   validUntil: 'Valable jusqu’au {{date}}',
   editClearsCheck: 'Toute modification annule la vérification, jusqu’à notre prochain examen.',
+  renameClearsCheck:
+    'Changer de nom annule la vérification de vos qualifications, jusqu’à notre prochain examen.',
   status: {
     self_declared: 'Déclarée, en attente de vérification',
     checked: 'Vérifiée le {{date}}',
@@ -30,6 +32,7 @@ export const qualifications: Translation<typeof english> = {
   },
   lapsesSoon: 'Elle disparaîtra de votre profil après le {{date}}. Ajoutez son renouvellement d’ici là.',
   hidden: 'Les clients ne la voient plus. Modifiez-la pour la faire vérifier de nouveau.',
+  withheld: 'Les clients la verront une fois que nous l’aurons vérifiée.',
   shownChecked: '{{title}}, document vérifié le {{date}}',
   shownDeclared: '{{title}}, sur déclaration de l’artisan',
   removeTitle: 'Retirer {{title}} ?',

@@ -7,15 +7,16 @@ interface AboutSomeone {
   seq: GeneratedAlways<number>;
   subjectId: string;
   otherPartyId: string | null;
+  reporterId: string | null;
   createdAt: Date;
 }
 
 export interface ModerationTables {
   reports: AboutSomeone & {
-    reporterId: string;
     kind: ReportKind;
     targetId: string;
     excerpt: string;
+    photoIds: Generated<string[]>;
     reason: ReportReason;
     note: string | null;
   };

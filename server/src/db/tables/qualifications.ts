@@ -17,5 +17,6 @@ export interface QualificationTables {
     nextNoticeAt: Date | null;
     checkedOn: string | null;
     rejectionReason: string | null;
+    withheld: Generated<boolean>;
   };
 }

@@ -12,6 +12,7 @@ export interface ReviewTables {
     comment: string | null;
     reply: string | null;
     firstRepliedAt: Date | null;
+    replyRemoved: Generated<boolean>;
     hidden: Generated<boolean>;
     createdAt: Date;
   };

@@ -1,9 +1,13 @@
 import type { Message } from '@tradesman/contract/api/messages';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
+import type { Language, Translated } from '@tradesman/contract/text/language';
 import { sql, type RawBuilder } from 'kysely';
+import type { RemoveItem } from '../../user-content';
 import { blockedBetween } from '../blocks/blocked-between';
 
 const OPEN_AFTER_CLOSING = 30 * DAY;
+
+const REMOVED: Translated = { en: '[Removed by an operator]', fr: '[Retiré par un opérateur]' };
 
 /** Whether the parties of booking `b` may still write to each other. */
 export function conversationIsOpen(now: Date): RawBuilder<boolean> {
@@ -17,6 +21,10 @@ export function conversationIsOpen(now: Date): RawBuilder<boolean> {
 
 export type MessageRow = Omit<Message, 'createdAt'> & { seq: number; createdAt: Date };
 
-export function toMessage(row: MessageRow): Message {
-  return { ...row, createdAt: row.createdAt.toISOString() };
+export function toMessage(row: MessageRow, language: Language): Message {
+  return { ...row, text: row.text || REMOVED[language], createdAt: row.createdAt.toISOString() };
 }
+
+/** It keeps its place, so that the answers to it still make sense. */
+export const removeMessage: RemoveItem = (trx, { id }) =>
+  trx.updateTable('messages').set({ text: '' }).where('id', '=', id).execute();

@@ -13,6 +13,7 @@ export async function listMessages({
   params,
   query,
   now,
+  language,
 }: Call<typeof messagesApi.list>): Promise<Answer<typeof messagesApi.list>> {
   const before = readCursor(query.cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
   // A booking with no messages gives one row, whose id is null.
@@ -30,7 +31,12 @@ export async function listMessages({
   const [first] = rows;
   if (!first) throw notFound();
   return {
-    ...toPage(first.id ? rows : [], query.limit, (row) => row.seq, toMessage),
+    ...toPage(
+      first.id ? rows : [],
+      query.limit,
+      (row) => row.seq,
+      (row) => toMessage(row, language),
+    ),
     canSend: first.canSend,
   };
 }

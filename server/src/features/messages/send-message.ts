@@ -19,7 +19,7 @@ const ID_TAKEN: Translated = {
 };
 
 export function sendMessage(call: Call<typeof messagesApi.send>): Promise<Message> {
-  const { caller, params, body, now } = call;
+  const { caller, params, body, now, language } = call;
   return changeOwnBooking(call, async (trx, booking) => {
     await trx
       .selectFrom('bookings as b')
@@ -43,13 +43,13 @@ export function sendMessage(call: Call<typeof messagesApi.send>): Promise<Messag
       .executeTakeFirst();
     if (added) {
       await announceMessage(trx, booking, recipient, now);
-      return toMessage(added);
+      return toMessage(added, language);
     }
     const sentBefore = await trx
       .selectFrom('messages')
       .selectAll()
       .where((where) => where.and(identity))
       .executeTakeFirstOrThrow(() => invalidField('id', ID_TAKEN));
-    return toMessage(sentBefore);
+    return toMessage(sentBefore, language);
   });
 }

@@ -14,9 +14,16 @@ export async function recordAction(
   { caller, now }: { caller?: { id: string }; now: Date },
   action: Action,
 ): Promise<void> {
+  // The purge may have passed already, and the detail would then name a deleted person for good.
+  const deleted = await trx
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', [action.subjectId, action.otherPartyId ?? null])
+    .where('deletionRequestedAt', 'is not', null)
+    .executeTakeFirst();
   await trx
     .insertInto('operatorActions')
-    .values({ ...action, operatorId: caller?.id, createdAt: now })
+    .values({ ...action, detail: deleted ? null : action.detail, operatorId: caller?.id, createdAt: now })
     .execute();
 }
 

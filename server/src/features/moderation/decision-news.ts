@@ -1,3 +1,4 @@
+import { CONTENT_KINDS, type ContentKind } from '@tradesman/contract/text/content-kinds';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../db/schema';
 import { notify } from '../notifications/notify';
@@ -25,9 +26,20 @@ const WORDS = {
     en: ['Your review is back', 'It shows and counts towards the rating again.'],
     fr: ['Votre avis est rétabli', 'Il est de nouveau affiché et compte dans la note.'],
   },
+  all_reviews_hidden: {
+    en: ['Your reviews were hidden', 'They no longer show or count towards any rating.'],
+    fr: ['Vos avis ont été masqués', 'Ils ne sont plus affichés et ne comptent plus dans les notes.'],
+  },
+  content_removed: {
+    en: ['Something of yours was removed', 'It broke the rules.'],
+    fr: ['Un de vos contenus a été retiré', 'Il enfreignait les règles.'],
+  },
   reply_removed: {
-    en: ['Your reply was removed', 'The review now shows without it.'],
-    fr: ['Votre réponse a été retirée', 'L’avis est désormais affiché sans elle.'],
+    en: ['Your reply was removed', 'The review now shows without it, and takes no other reply.'],
+    fr: [
+      'Votre réponse a été retirée',
+      'L’avis est désormais affiché sans elle, et vous ne pouvez plus y répondre.',
+    ],
   },
   report_upheld: {
     en: ['We looked into your report', 'We agree that it broke the rules. Thank you for telling us.'],
@@ -49,10 +61,12 @@ const UNDOES: Partial<Record<keyof typeof WORDS, (keyof typeof WORDS)[]>> = {
   review_restored: ['review_hidden'],
 };
 
+const REMOVED: Translated = { en: 'Removed:', fr: 'Contenu retiré :' };
 const REASON: Translated = { en: 'Reason:', fr: 'Motif :' };
 
 interface Decision {
   action: keyof typeof WORDS;
+  removed?: ContentKind[];
   reason?: string;
   bookingId?: string;
 }
@@ -61,7 +75,7 @@ interface Decision {
 export async function tellDecision(
   trx: Trx,
   userId: string,
-  { action, reason, bookingId }: Decision,
+  { action, removed, reason, bookingId }: Decision,
   now: Date,
 ): Promise<void> {
   const { language } = await trx
@@ -70,7 +84,10 @@ export async function tellDecision(
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const [title, plainBody] = WORDS[action][language];
-  const body = reason ? `${plainBody} ${REASON[language]} ${reason}` : plainBody;
+  const what = removed?.map((kind) => CONTENT_KINDS[kind][language].toLowerCase()).join(', ');
+  const body = [plainBody, what && `${REMOVED[language]} ${what}.`, reason && `${REASON[language]} ${reason}`]
+    .filter(Boolean)
+    .join(' ');
   const terms = { topic: action, supersedes: UNDOES[action] };
   await notify(
     trx,

@@ -1,5 +1,5 @@
 import { id } from '@tradesman/contract/api/fields';
-import type { ModeratedAccount, moderationApi } from '@tradesman/contract/api/moderation';
+import type { FoundAccount, moderationApi } from '@tradesman/contract/api/moderation';
 import type { Page } from '@tradesman/contract/api/paging';
 import { sql, type RawBuilder } from 'kysely';
 import { readCursor, toPage } from '../../http/paging';
@@ -10,11 +10,19 @@ export async function findAccounts({
   db,
   query,
   language,
-}: Call<typeof moderationApi.findAccounts>): Promise<Page<ModeratedAccount>> {
+}: Call<typeof moderationApi.findAccounts>): Promise<Page<FoundAccount>> {
   const lastId = readCursor(query.cursor, id);
   const rows = await db
     .selectFrom('users')
     .select(accountIn('users.id').as('account'))
+    .select((eb) =>
+      eb
+        .selectFrom('reviews')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('customerId', '=', 'users.id')
+        .where('hidden', '=', false)
+        .as('reviews'),
+    )
     .where('deletionRequestedAt', 'is', null)
     .where(matching(query.q))
     .$if(!!lastId, (users) =>
@@ -30,7 +38,7 @@ export async function findAccounts({
     rows,
     query.limit,
     ({ account }) => account.id,
-    ({ account }) => showAccount(account, language),
+    ({ account, reviews }) => ({ ...showAccount(account, language), reviewsOnShow: reviews ?? 0 }),
   );
 }
 

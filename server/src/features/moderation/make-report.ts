@@ -1,52 +1,50 @@
-import type { reportsApi, ReportTarget } from '@tradesman/contract/api/reports';
+import type { reportsApi } from '@tradesman/contract/api/reports';
 import type { Translated } from '@tradesman/contract/text/language';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Insertable } from 'kysely';
+import type { Tables } from '../../db/schema';
 import { invalidField, notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { isKnownTo } from '../account/is-known-to';
+import type { Content } from '../../user-content';
+import { READERS } from './kinds';
 
 const ONES_OWN: Translated = {
   en: 'You cannot report what you wrote yourself.',
   fr: 'Vous ne pouvez pas signaler ce que vous avez écrit.',
 };
 
-/** The report keeps a copy of the text, so that rewording it afterwards hides nothing. */
+const MAX_NOTES_LENGTH = sql.lit(5000);
+const BOTH_NOTES = sql<string | null>`case
+  when excluded.note is null or strpos(reports.note, excluded.note) > 0 then reports.note
+  else left(concat_ws(chr(10), reports.note, excluded.note), ${MAX_NOTES_LENGTH}) end`;
+
+/** Reporting the same text again only adds to the open report. */
 export async function makeReport(call: Call<typeof reportsApi.create>): Promise<{ id: string }> {
   const { db, caller, body, now } = call;
-  const { rows } = await sql<{ subjectId: string; otherPartyId: string | null; excerpt: string }>`
-    select * from (${evidence(body, caller.id)}) as evidence (subject_id, other_party_id, excerpt)`.execute(
-    db,
-  );
-  const [found] = rows;
-  if (!found) throw notFound();
-  if (found.subjectId === caller.id) throw invalidField('targetId', ONES_OWN);
+  const content = await READERS[body.kind](db, { targetId: body.targetId, viewerId: caller.id }, now);
+  if (!content?.items.length) throw notFound();
+  if (content.authorId === caller.id) throw invalidField('targetId', ONES_OWN);
+
+  const evidence = evidenceOf(content);
   return db
     .insertInto('reports')
-    .values({ ...body, ...found, note: body.note?.trim() || null, reporterId: caller.id, createdAt: now })
+    .values({ ...body, ...evidence, note: body.note?.trim() || null, reporterId: caller.id, createdAt: now })
+    .onConflict((conflict) =>
+      conflict
+        .expression(sql`kind, target_id, reporter_id, md5(excerpt)`)
+        .doUpdateSet({ reason: body.reason, note: BOTH_NOTES, photoIds: evidence.photoIds }),
+    )
     .returning('id')
     .executeTakeFirstOrThrow();
 }
 
-/** Who wrote it, to or about whom, and what it says. There is no row unless the reporter can see it. */
-function evidence({ kind, targetId }: ReportTarget, reporterId: string): RawBuilder<unknown> {
-  switch (kind) {
-    case 'message':
-      return sql`
-        select sender_id, recipient_id, text from messages where id = ${targetId} and recipient_id = ${reporterId}`;
-    case 'review':
-      return sql`
-        select customer_id, tradesperson_id, concat_ws(' · ', stars || '/5', comment)
-        from reviews where id = ${targetId} and not hidden`;
-    case 'reply':
-      return sql`
-        select tradesperson_id, customer_id, reply
-        from reviews where id = ${targetId} and not hidden and reply is not null`;
-    case 'profile':
-      return sql`
-        select id, null::uuid, concat_ws(
-          chr(10), display_name, nullif(bio, ''), nullif(array_to_string(skills, ', '), ''),
-          (select string_agg(name, ', ' order by seq) from services where tradesperson_id = users.id))
-        from users left join profiles on user_id = id
-        where id = ${targetId} and deletion_requested_at is null and ${isKnownTo(reporterId)}`;
-  }
+type Evidence = Pick<Insertable<Tables['reports']>, 'subjectId' | 'otherPartyId' | 'excerpt' | 'photoIds'>;
+
+/** A report keeps a copy of the text, so that rewording it afterwards hides nothing. */
+export function evidenceOf({ authorId, otherPartyId, items }: Content): Evidence {
+  return {
+    subjectId: authorId,
+    otherPartyId,
+    excerpt: items.flatMap(({ text }) => text ?? []).join('\n'),
+    photoIds: items.filter(({ text }) => text === null).map(({ id }) => id),
+  };
 }

@@ -1,9 +1,10 @@
 import type { moderationApi } from '@tradesman/contract/api/moderation';
 import type { Translated } from '@tradesman/contract/text/language';
+import type { Trx } from '../../db/schema';
+import type { Caller } from '../../http/access';
 import { ApiError, notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { lockDiaries } from '../availability/diary-lock';
-import { recountRatings } from '../reviews/recount-ratings';
+import { removeReply, setReviewsHidden } from '../reviews/remove-content';
 import { recordAction } from './action-log';
 import { tellDecision } from './decision-news';
 
@@ -11,6 +12,19 @@ const ONES_OWN: Translated = {
   en: 'Another operator must judge a review that you wrote or received.',
   fr: 'Un avis que vous avez écrit ou reçu doit être jugé par un autre opérateur.',
 };
+
+/** Refuses an operator who is the author, has reviewed them or has been reviewed by them. */
+export async function requireImpartial(trx: Trx, operator: Caller, authorId: string): Promise<void> {
+  const both = [operator.id, authorId];
+  const between = await trx
+    .selectFrom('reviews')
+    .select('id')
+    .where('customerId', 'in', both)
+    .where('tradespersonId', 'in', both)
+    .limit(1)
+    .executeTakeFirst();
+  if (between || operator.id === authorId) throw new ApiError('forbidden', { message: ONES_OWN });
+}
 
 /** Whoever wrote the text is told. A repeat changes nothing. */
 export function moderateReview(
@@ -20,23 +34,36 @@ export function moderateReview(
 ): Promise<void> {
   const { db, caller, params, now } = call;
   return db.transaction().execute(async (trx) => {
-    const review = trx.selectFrom('reviews').selectAll().where('id', '=', params.id);
-    const { id, bookingId, customerId, tradespersonId } = await review.executeTakeFirstOrThrow(notFound);
-    if ([customerId, tradespersonId].includes(caller.id))
-      throw new ApiError('forbidden', { message: ONES_OWN });
-
-    await lockDiaries(trx, [tradespersonId]);
-    const { hidden, reply } = await review.executeTakeFirstOrThrow(notFound);
-    const doneAlready = { review_hidden: hidden, review_restored: !hidden, reply_removed: !reply };
-    if (doneAlready[action]) return;
-
+    const { id, bookingId, customerId, tradespersonId } = await trx
+      .selectFrom('reviews')
+      .select(['id', 'bookingId', 'customerId', 'tradespersonId'])
+      .where('id', '=', params.id)
+      .executeTakeFirstOrThrow(notFound);
     const ofReply = action === 'reply_removed';
-    const change = ofReply ? { reply: null } : { hidden: !hidden };
-    await trx.updateTable('reviews').set(change).where('id', '=', id).execute();
-    if (!ofReply) await recountRatings(trx, [tradespersonId], now);
-
     const [subjectId, otherPartyId] = ofReply ? [tradespersonId, customerId] : [customerId, tradespersonId];
+    await requireImpartial(trx, caller, subjectId);
+
+    const changed = ofReply
+      ? await removeReply(trx, { id })
+      : await setReviewsHidden(trx, { id }, action === 'review_hidden', now);
+    if (!changed) return;
     await recordAction(trx, call, { action, subjectId, otherPartyId, targetId: id, detail: reason });
     await tellDecision(trx, subjectId, { action, reason, bookingId }, now);
+  });
+}
+
+export function hideAllReviews(call: Call<typeof moderationApi.hideAllReviews>): Promise<void> {
+  const { db, caller, params, now } = call;
+  const { reason } = call.body;
+  return db.transaction().execute(async (trx) => {
+    const { id } = await trx
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', params.id)
+      .executeTakeFirstOrThrow(notFound);
+    await requireImpartial(trx, caller, id);
+    if (!(await setReviewsHidden(trx, { customerId: id }, true, now))) return;
+    await recordAction(trx, call, { action: 'all_reviews_hidden', subjectId: id, detail: reason });
+    await tellDecision(trx, id, { action: 'all_reviews_hidden', reason }, now);
   });
 }

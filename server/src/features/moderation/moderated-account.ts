@@ -4,7 +4,7 @@ import type { Language } from '@tradesman/contract/text/language';
 import { sql, type RawBuilder } from 'kysely';
 import { photoUrl } from '../photos/photo-url';
 
-type StoredAccount = Omit<ModeratedAccount, 'photoUrl'> & { photoId: string | null };
+export type StoredAccount = Omit<ModeratedAccount, 'photoUrl'> & { photoId: string | null };
 
 /** The account that `table.column` refers to, as one column. */
 export function accountIn(column: `${string}.${string}`): RawBuilder<StoredAccount> {
@@ -13,7 +13,8 @@ export function accountIn(column: `${string}.${string}`): RawBuilder<StoredAccou
       'id', id, 'role', role, 'displayName', display_name, 'photoId', photo_id, 'isOperator', is_operator,
       'deleted', deletion_requested_at is not null, 'suspensionReason', suspension_reason,
       'upheldReports', (
-        select count(*) from operator_actions where subject_id = account.id and action = 'report_upheld'))
+        select count(distinct (coalesce(reporter_id, entry.id), target_id)) from operator_actions entry
+        where subject_id = account.id and action = 'report_upheld'))
     from users account where account.id = ${sql.ref(column)})`;
 }
 

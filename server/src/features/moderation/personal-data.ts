@@ -1,4 +1,4 @@
-import { deleteRows, emptyRows } from '../../db/erase-rows';
+import { emptyRows } from '../../db/erase-rows';
 import { rowsInPages } from '../../db/in-pages';
 import type { Feature } from '../../feature';
 
@@ -12,7 +12,8 @@ export const personalData: Feature['personalData'] = {
           .select(['id', 'kind', 'targetId', 'reason', 'note', 'createdAt'])
           .where('reporterId', '=', userId),
       ]),
-    erase: [deleteRows('reports', ['reporterId', 'subjectId', 'otherPartyId'])],
+    // They outlast the purge: see `forgetOverdueReports`.
+    erase: [],
   },
   operatorActions: {
     async export(db, userId) {

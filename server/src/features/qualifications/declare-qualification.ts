@@ -19,6 +19,7 @@ import { refreshBadge } from './refresh-badge';
 type Api = typeof qualificationsApi;
 
 const NEVER = new Date('9999-01-01');
+const JUDGED_DETAILS = ['kind', 'title', 'issuer', 'number', 'expiresOn', 'photoId'] as const;
 
 const EXPIRED: Translated = { en: 'That date has passed.', fr: 'Cette date est passée.' };
 const TOO_MANY: Translated = {
@@ -33,30 +34,30 @@ export function addQualification(call: Call<Api['add']>): Promise<Qualification>
     if (others.length >= MAX_QUALIFICATIONS) throw invalidField('title', TOO_MANY);
     const added = await trx
       .insertInto('qualifications')
-      .values(await declared(trx, call))
+      .values({ ...(await declared(trx, call)), withheld: await lastWasRejected(trx, caller.id) })
       .returningAll()
       .executeTakeFirstOrThrow();
     return toQualification(added, now);
   });
 }
 
+/** Saving it unchanged keeps its verdict. */
 export function editQualification(call: Call<Api['edit']>): Promise<Qualification> {
   const { db, caller, params, now } = call;
   return changeDiary(db, caller.id, now, async (trx) => {
-    const { version } = await trx
+    const stored = await trx
       .selectFrom('qualifications')
-      .select('version')
+      .selectAll()
       .where('id', '=', params.id)
       .where('tradespersonId', '=', caller.id)
       .executeTakeFirstOrThrow(notFound);
+    const details = await declared(trx, call);
+    if (JUDGED_DETAILS.every((name) => details[name] === stored[name])) return toQualification(stored, now);
+
+    const withheld = stored.withheld || !!stored.rejectionReason || (await lastWasRejected(trx, caller.id));
     const edited = await trx
       .updateTable('qualifications')
-      .set({
-        ...(await declared(trx, call)),
-        version: version + 1,
-        checkedOn: null,
-        rejectionReason: null,
-      })
+      .set({ ...details, version: stored.version + 1, checkedOn: null, rejectionReason: null, withheld })
       .where('id', '=', params.id)
       .returningAll()
       .executeTakeFirstOrThrow();
@@ -100,6 +101,19 @@ async function declared(
     lapsesAt,
     nextNoticeAt: shift(lapsesAt, -WARNING_BEFORE_LAPSE),
   };
+}
+
+/** Read from the log, since a rejected one could be removed and then added again. */
+async function lastWasRejected(trx: Trx, tradespersonId: string): Promise<boolean> {
+  const verdict = await trx
+    .selectFrom('operatorActions')
+    .select('action')
+    .where('subjectId', '=', tradespersonId)
+    .where('action', 'in', ['qualification_checked', 'qualification_rejected'])
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return verdict?.action === 'qualification_rejected';
 }
 
 async function removeUnusedPhotos(trx: Trx, ownerId: string): Promise<void> {

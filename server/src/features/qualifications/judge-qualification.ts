@@ -44,7 +44,7 @@ export async function judgeQualification({
   return changeDiary(db, owner.id, now, async (trx) => {
     const judged = await trx
       .updateTable('qualifications')
-      .set(verdict)
+      .set({ ...verdict, withheld: false })
       .where('id', '=', params.id)
       .where('version', '=', body.version)
       .returningAll()

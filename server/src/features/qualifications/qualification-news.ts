@@ -1,12 +1,16 @@
 import type { Language, Translated } from '@tradesman/contract/text/language';
 import type { Notice } from '../notifications/notify';
 
-type News = 'checked' | 'rejected' | 'lapsing' | 'lapsed';
+type News = 'checked' | 'rejected' | 'renamed' | 'lapsing' | 'lapsed';
 
 const WORDS: Translated<Record<News, { title: string; sentence: string }>> = {
   en: {
     checked: { title: 'Qualification checked', sentence: 'Customers now see it as checked.' },
     rejected: { title: 'Qualification not accepted', sentence: 'Edit it to have it checked again.' },
+    renamed: {
+      title: 'Qualification to be checked again',
+      sentence: 'Your name has changed, so it shows as self-declared until we have looked at it again.',
+    },
     lapsing: {
       title: 'A qualification expires soon',
       sentence: 'Add its renewal, or it will leave your profile when it expires.',
@@ -19,6 +23,10 @@ const WORDS: Translated<Record<News, { title: string; sentence: string }>> = {
   fr: {
     checked: { title: 'Qualification vérifiée', sentence: 'Les clients la voient désormais comme vérifiée.' },
     rejected: { title: 'Qualification refusée', sentence: 'Modifiez-la pour la faire vérifier de nouveau.' },
+    renamed: {
+      title: 'Qualification à vérifier de nouveau',
+      sentence: 'Votre nom a changé : elle apparaît comme déclarée jusqu’à notre prochain examen.',
+    },
     lapsing: {
       title: 'Une qualification expire bientôt',
       sentence: 'Ajoutez son renouvellement, sinon elle disparaîtra de votre profil à son expiration.',

@@ -45,6 +45,6 @@ export function shownQualifications(tradespersonId: string, now: Date): RawBuild
     select json_build_object(
       'id', id, 'kind', kind, 'title', title, 'issuer', issuer, 'expiresOn', expires_on, 'checkedOn', checked_on)
     from qualifications
-    where tradesperson_id = ${tradespersonId} and lapses_at > ${now} and rejection_reason is null
+    where tradesperson_id = ${tradespersonId} and lapses_at > ${now} and rejection_reason is null and not withheld
     order by checked_on is null, seq))`;
 }

@@ -2,6 +2,7 @@ import type { reviewsApi } from '@tradesman/contract/api/reviews';
 import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError, notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
+import { hasBlocked } from '../blocks/blocked-between';
 import { tellParty } from '../bookings/booking-notice';
 import { readOwnBooking } from '../bookings/read-bookings';
 import { REPLIED } from './review-news';
@@ -9,6 +10,12 @@ import { REPLIED } from './review-news';
 const AUTHOR_GONE: Translated = {
   en: 'This customer has deleted their account, so their review takes no reply.',
   fr: 'Ce client a supprimé son compte : il n’est plus possible de répondre à son avis.',
+};
+
+// The same for a block as for a removal, so that it does not reveal the block.
+const CLOSED: Translated = {
+  en: 'You can no longer reply to this review.',
+  fr: 'Vous ne pouvez plus répondre à cet avis.',
 };
 
 export function replyToReview({
@@ -20,15 +27,18 @@ export function replyToReview({
 }: Call<typeof reviewsApi.reply>): Promise<void> {
   return db.transaction().execute(async (trx) => {
     const review = trx.updateTable('reviews').where('id', '=', params.id);
-    const { bookingId, firstRepliedAt } = await review
+    const { bookingId, firstRepliedAt, replyRemoved, blockedByAuthor } = await review
       .set({ reply: body.text })
       .where('tradespersonId', '=', caller.id)
       .where('hidden', '=', false)
-      .returning(['bookingId', 'firstRepliedAt'])
+      .returning(['bookingId', 'firstRepliedAt', 'replyRemoved'])
+      .returning((eb) => hasBlocked(eb.ref('customerId'), caller.id).as('blockedByAuthor'))
       .executeTakeFirstOrThrow(notFound);
     // Read with the review locked: a deletion has either ended by now, or will erase this reply.
     const booking = await readOwnBooking(trx, bookingId, caller);
     if (booking.customer.deleted && body.text) throw new ApiError('review_closed', { message: AUTHOR_GONE });
+    if ((replyRemoved || blockedByAuthor) && body.text)
+      throw new ApiError('review_closed', { message: CLOSED });
     // The customer is told once, so that rewording is no way to pester them.
     if (firstRepliedAt || body.text === null) return;
 

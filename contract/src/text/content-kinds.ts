@@ -1,0 +1,24 @@
+import type { Translated } from './language';
+
+/** Every kind of text and photo that one user can put before another. */
+export const CONTENT_KINDS = {
+  name: { en: 'Name', fr: 'Nom' },
+  profile_photo: { en: 'Profile photo', fr: 'Photo de profil' },
+  bio: { en: 'Bio', fr: 'Présentation' },
+  skill: { en: 'Skill', fr: 'Compétence' },
+  service_name: { en: 'Name of a service', fr: 'Nom d’une prestation' },
+  qualification: { en: 'Qualification', fr: 'Qualification' },
+  past_work: { en: 'Photo of past work', fr: 'Photo de réalisation' },
+  review: { en: 'Review', fr: 'Avis' },
+  all_reviews: { en: 'All reviews written', fr: 'Tous les avis publiés' },
+  reply: { en: 'Reply to a review', fr: 'Réponse à un avis' },
+  message: { en: 'Message', fr: 'Message' },
+  description: { en: 'Job description', fr: 'Description des travaux' },
+  job_photo: { en: 'Job photo', fr: 'Photo des travaux' },
+  address: { en: 'Job address', fr: 'Adresse de l’intervention' },
+  access_notes: { en: 'Flat and access notes', fr: 'Appartement et indications d’accès' },
+  cancel_reason: { en: 'Reason for cancelling or declining', fr: 'Motif d’annulation ou de refus' },
+  notifications: { en: 'Names in notifications', fr: 'Noms dans les notifications' },
+} satisfies Record<string, Translated>;
+
+export type ContentKind = keyof typeof CONTENT_KINDS;
