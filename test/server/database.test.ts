@@ -30,7 +30,8 @@ test('options in the database’s URL apply, and replace none of our settings', 
 
   const other = await startTestServer({ settings: { databaseUrl: url.href } });
   const background = createPool(url.href, 1, BACKGROUND_TIMEOUTS);
-  onTestFinished(async () => void (await Promise.all([other.stop(), background.end()])));
+  onTestFinished(() => other.stop());
+  onTestFinished(() => background.end());
   const ask = async (db) => (await sql.raw(SETTINGS).execute(db)).rows;
   expect(await ask(other.db)).toEqual(expected('2100ms', '40s'));
   expect((await background.query(SETTINGS)).rows).toEqual(expected('3800ms', '0'));

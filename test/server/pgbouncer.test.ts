@@ -14,9 +14,9 @@ beforeEach(({ skip }) => skip(!hasPgBouncer));
 async function emptyDatabaseBehind(...settings: string[]) {
   const directUrl = await createEmptyDatabase();
   onTestFinished(() => dropDatabase(directUrl));
-  const { url, stop } = await startPgBouncer(directUrl, settings);
-  onTestFinished(stop);
-  return url;
+  const pgBouncer = await startPgBouncer(directUrl, settings);
+  onTestFinished(() => pgBouncer.stop());
+  return pgBouncer.url;
 }
 
 test('behind session pooling, a server migrates, books, streams and mails, with its timeouts', async () => {
