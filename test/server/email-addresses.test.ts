@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY } from '@tradesman/contract/rules/durations';
+import { DAY, HOUR } from '@tradesman/contract/rules/durations';
 import { describe, expect, test, vi } from 'vitest';
 import { findInDatabase } from '../support/dump';
 import { confirmEmail, mailedLink, mailTo, tokenIn } from '../support/mail';
@@ -93,9 +93,11 @@ describe('an unconfirmed address', () => {
     expect(await mailTo(server, email)).toHaveLength(10);
   });
 
-  test('loses none of its allowance to a mail server that is down', async () => {
+  test('loses none of its allowance to a mail server that is down, and then gets no stale reset code', async () => {
     const send = vi.spyOn(server.mailbox, 'send').mockRejectedValue(new Error('Down'));
     const { email } = await newCustomer(server);
+    await server.anonymous.post('/auth/reset', { email });
+    server.clock.stopAt(afterNoon(HOUR));
     for (let retry = 0; retry <= 10; retry++) {
       expect(await mailTo(server, email)).toEqual([]);
       if (retry === 10) send.mockRestore();

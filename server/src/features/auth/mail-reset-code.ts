@@ -1,14 +1,18 @@
 import { RESET_CODE_MINUTES } from '@tradesman/contract/api/auth';
+import { HOUR } from '@tradesman/contract/rules/durations';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { Task } from '../../jobs/queue';
 import { sendMail, type MailWording } from '../notifications/send-mail';
 import { issueResetCode } from './reset-codes';
 
+// By then nobody is waiting for it, and each retry would only make another code to guess at.
+const GIVE_UP_AFTER = HOUR;
+
 /** The code is made here, as it is sent, so that the queue never holds it. */
-export const mailResetCode: Task<{ userId: string | null; asker: string }> = {
+export const mailResetCode: Task<{ userId: string | null; asker: string; askedAt: number }> = {
   name: 'mail_reset_code',
-  async run(context, { userId, asker }) {
-    if (!userId) return;
+  async run(context, { userId, asker, askedAt }) {
+    if (!userId || context.clock.now().getTime() - askedAt >= GIVE_UP_AFTER) return;
     await sendMail(context, 'reset_code', { userId }, async ({ email, language }) => {
       const code = await issueResetCode(context.db, email, asker, context.clock.now());
       return resetMail(code)[language];

@@ -26,5 +26,9 @@ export async function requestReset(call: Call<typeof authApi.requestReset>): Pro
     }
   }
   const user = await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
-  await enqueue(db, mailResetCode, { userId: user?.id ?? null, asker: askerOf(request, email) });
+  await enqueue(db, mailResetCode, {
+    userId: user?.id ?? null,
+    asker: askerOf(request, email),
+    askedAt: now.getTime(),
+  });
 }
