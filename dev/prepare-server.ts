@@ -1,4 +1,4 @@
-import { loadBundledTowns } from '@tradesman/server/features/places/bundled-towns';
+import { loadBundledTowns } from '@tradesman/server/modules/places/bundled-towns';
 import type { Server } from '@tradesman/server/server';
 import { DEMO_SIGN_INS, loadDemo } from './demo/load-demo';
 import { createDevServer } from './dev-server';

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { changePlaces, importFile } from '@tradesman/server/features/places/import/import-files';
+import { changePlaces, importFile } from '@tradesman/server/modules/places/import/import-files';
 
 /** A few made-up streets in Paris, London and New York. The towns must be loaded first. */
 export async function loadDemoAddresses(databaseUrl: string): Promise<void> {

@@ -1,25 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import type { Trx } from '@tradesman/server/db/schema';
-import { bookingNotice } from '@tradesman/server/features/bookings/booking-notice';
-import { readBookings } from '@tradesman/server/features/bookings/read-bookings';
-import { statusNews } from '@tradesman/server/features/bookings/status-news';
-import { sql } from 'kysely';
+import { notificationFor } from '@tradesman/server/modules/jobs/bookings/notify-party';
+import { selectBookings } from '@tradesman/server/modules/jobs/bookings/read-bookings';
+import { statusNotification } from '@tradesman/server/modules/jobs/bookings/status-notifications';
 
-/** The latest news of each of this customer's bookings. It is old news, so nobody is alerted. */
+/** The latest notification of each of this customer's bookings. They are old, so nobody is alerted. */
 export async function fillInboxes(trx: Trx, customerEmail: string): Promise<void> {
-  const bookings = await readBookings(
-    trx,
-    sql`select * from bookings where customer_id = (select id from users where email = ${customerEmail})`,
-  );
+  const bookings = await selectBookings(trx)
+    .where(
+      'bookings.customerId',
+      '=',
+      trx.selectFrom('users').select('id').where('email', '=', customerEmail),
+    )
+    .execute();
   for (const booking of bookings.sort((a, b) => a.updatedAt.getTime() - b.updatedAt.getTime())) {
-    const { supersedes, ...notice } = bookingNotice(
+    const { supersedes, ...notification } = notificationFor(
       booking,
       booking.status === 'requested' ? 'tradesperson' : 'customer',
-      statusNews(booking),
+      statusNotification(booking),
     );
     await trx
       .insertInto('notifications')
-      .values({ ...notice, id: randomUUID(), createdAt: booking.updatedAt })
+      .values({ ...notification, id: randomUUID(), createdAt: booking.updatedAt })
       .execute();
   }
 }

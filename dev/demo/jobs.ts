@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@tradesman/contract/rules/durations';
-import { firstReminderAt } from '@tradesman/server/features/notifications/reminder-times';
+import { firstReminderAt } from '@tradesman/server/modules/jobs/reminders/reminder-times';
 import { weekdayOf, zoneNamed } from '@tradesman/server/time/zone';
 import { VERDICTS } from './catalogue';
 import { somewhereNear } from './cities';
@@ -23,10 +23,15 @@ export function addJob(scene: Scene, job: DemoJob): void {
   const { rows, city, now } = scene;
   const { helpers, number } = city.faker;
   const { customerId, tradesperson, status, reviewed = false } = job;
-  const { id: serviceId, name: serviceName, ...service } = helpers.arrayElement(tradesperson.services);
+  const {
+    id: serviceId,
+    name: serviceName,
+    durationMinutes,
+    ...service
+  } = helpers.arrayElement(tradesperson.services);
 
   const start = startOf(scene, job);
-  const end = start + service.durationMinutes * MINUTE;
+  const end = start + durationMinutes * MINUTE;
   const requested = Math.min(start - 2 * DAY, now.getTime() - 2 * HOUR);
   const at = {
     requested: new Date(requested),
@@ -34,43 +39,60 @@ export function addJob(scene: Scene, job: DemoJob): void {
     in_progress: new Date(start),
     completed: new Date(end),
   };
-  const history = STEPS.slice(0, STEPS.indexOf(status) + 1).map((step) => ({
-    status: step,
-    at: at[step],
-    by: step === 'requested' ? customerId : tradesperson.id,
-  }));
-
-  const id = randomUUID();
-  const between = { customerId, tradespersonId: tradesperson.id, serviceName };
-  rows.bookings.push({
+  const [jobId, bookingId] = [randomUUID(), randomUUID()];
+  const between = { customerId, tradespersonId: tradesperson.id };
+  const confirmedAt = status === 'requested' ? null : at.confirmed;
+  rows.jobs.push({
     ...between,
     ...service,
     ...somewhereNear(city, tradesperson.base, 4),
-    id,
+    id: jobId,
+    clientId: clientIdFor(scene, job),
     serviceId,
+    serviceName,
     currency: city.currency,
     trades: [tradesperson.trade],
     timezone: city.timezone,
-    slotStart: at.in_progress,
-    slotEnd: at.completed,
-    slotAgreedAt: status === 'requested' ? null : at.confirmed,
-    nextReminderAt: firstReminderAt({ status, slotStart: at.in_progress }, now),
     addressLine: `${number.int({ min: 1, max: 90 })} ${city.street}, ${city.name}`,
     area: city.name,
+    answer: confirmedAt && 'confirmed',
+    answeredAt: confirmedAt,
+    createdAt: at.requested,
+  });
+  rows.bookings.push({
+    ...between,
+    id: bookingId,
+    jobId,
+    slotStart: at.in_progress,
+    slotEnd: at.completed,
+    slotAgreedAt: confirmedAt,
+    dueAt: firstReminderAt({ status, slotStart: at.in_progress }, now),
     status,
-    statusHistory: JSON.stringify(history),
-    closedAt: status === 'completed' ? at.completed : null,
-    reviewed,
     createdAt: at.requested,
     updatedAt: at[status],
   });
+  for (const step of STEPS.slice(0, STEPS.indexOf(status) + 1)) {
+    const actorId = step === 'requested' ? customerId : tradesperson.id;
+    const kind = step === 'in_progress' ? 'started' : step;
+    rows.jobEvents.push({ jobId, bookingId, kind, status: step, at: at[step], actorId });
+  }
   if (reviewed)
     rows.reviews.push({
       ...between,
       ...helpers.weightedArrayElement(VERDICTS),
-      bookingId: id,
+      jobId,
+      serviceName,
       createdAt: at.completed,
     });
+}
+
+function clientIdFor({ rows, now }: Scene, { customerId: userId, tradesperson }: DemoJob): string {
+  const known = rows.clients.find(
+    (client) => client.userId === userId && client.tradespersonId === tradesperson.id,
+  );
+  const id = known?.id ?? randomUUID();
+  if (!known) rows.clients.push({ id, userId, tradespersonId: tradesperson.id, createdAt: now });
+  return id;
 }
 
 function startOf({ city, now }: Scene, { inWeekdays, hour }: DemoJob): number {

@@ -1,9 +1,10 @@
 import { TRADES } from '@tradesman/contract/rules/trades';
 import { withPatientDatabase } from '@tradesman/server/db/database';
 import type { Trx } from '@tradesman/server/db/schema';
-import { slowHash } from '@tradesman/server/features/auth/slow-hash';
-import { refreshBadge } from '@tradesman/server/features/qualifications/refresh-badge';
-import { recountRatings } from '@tradesman/server/features/reviews/recount-ratings';
+import { slowHash } from '@tradesman/server/modules/people/auth/slow-hash';
+import { refreshBadge } from '@tradesman/server/modules/people/qualifications/refresh-badge';
+import { recountRatings } from '@tradesman/server/modules/reviews/recount-ratings';
+import { refreshListings } from '@tradesman/server/modules/search/refresh-listings';
 import { sql } from 'kysely';
 import { loadDemoAddresses } from './addresses';
 import { CITIES, PARIS } from './cities';
@@ -49,11 +50,9 @@ async function loadPeople(trx: Trx, now: Date): Promise<void> {
     select id, email, 'confirmed' from users where email in (${DEMO_SIGN_INS.customer}, ${DEMO_SIGN_INS.tradesperson})
   `.execute(trx);
   for (const { tradespersonId } of rows.qualifications) await refreshBadge(trx, tradespersonId);
-  await recountRatings(
-    trx,
-    rows.profiles.map((profile) => profile.userId),
-    now,
-  );
+  const tradespersonIds = rows.profiles.map((profile) => profile.userId);
+  await recountRatings(trx, tradespersonIds);
+  await refreshListings(trx, tradespersonIds, now);
 }
 
 function populate(scene: Scene): void {

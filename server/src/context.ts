@@ -5,6 +5,7 @@ import type { Clock } from './adapters/clock';
 import type { PushService } from './adapters/expo-push';
 import type { Mailer } from './adapters/mailer';
 import type { Db } from './db/schema';
+import type { Hooks } from './feature';
 import type { Streams } from './live/streams';
 
 export interface Settings extends PublicSettings {
@@ -28,7 +29,7 @@ export interface Dependencies {
 }
 
 /** What every operation works with. */
-export interface Context extends Dependencies {
+export interface Context extends Dependencies, Hooks {
   db: Db;
   streams: Streams;
 }

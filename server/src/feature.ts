@@ -1,11 +1,18 @@
+import type { MinuteStep } from './background/minute-job';
+import type { Task } from './background/queue';
+import type { AfterDiaryChange } from './db/change-diary';
 import type { EraseStep } from './db/erase-rows';
-import type { Db, Tables } from './db/schema';
+import type { Db, Tables, Trx } from './db/schema';
 import type { Route } from './http/route';
-import type { MinuteStep } from './jobs/minute-job';
-import type { Task } from './jobs/queue';
 
-/** Every way into a feature. Each feature's `routes.ts` exports one. */
-export interface Feature {
+/** How a change in a lower module reaches a higher one. Each runs inside the transaction of that change. */
+export interface Hooks {
+  afterDiaryChange: AfterDiaryChange[];
+  afterNewPassword: ((trx: Trx, userId: string, now: Date) => Promise<void>)[];
+}
+
+/** Every way into a module, or into one part of a large module. Each `routes.ts` exports one. */
+export interface Feature extends Partial<Hooks> {
   routes: Route[];
   everyMinute?: MinuteStep[];
   tasks?: Task<never>[];

@@ -1,8 +1,8 @@
 import { resolve } from 'node:path';
 import { migrate } from './db/migrate';
-import { loadBundledTowns } from './features/places/bundled-towns';
-import { importFiles } from './features/places/import/import-files';
-import type { Report } from './features/places/import/read-rows';
+import { loadBundledTowns } from './modules/places/bundled-towns';
+import { importFiles } from './modules/places/import/import-files';
+import type { Report } from './modules/places/import/read-rows';
 import { readDatabaseUrl } from './settings/read-variables';
 
 const PROGRESS_EVERY_ROWS = 50_000;

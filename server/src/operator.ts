@@ -1,6 +1,6 @@
 import { withPatientDatabase } from './db/database';
 import { migrate } from './db/migrate';
-import { setOperator } from './features/moderation/set-operator';
+import { setOperator } from './modules/moderation/set-operator';
 import { explainFailure } from './settings/explain-failure';
 import { readDatabaseUrl } from './settings/read-variables';
 

@@ -1,10 +1,10 @@
 import type { FastifyInstance } from 'fastify';
+import { features } from './all-features';
+import { everyMinute, runMinuteJob } from './background/minute-job';
+import { startWorkers } from './background/worker';
 import type { Context, Dependencies } from './context';
 import { openDatabase } from './db/database';
-import { features } from './features/all-features';
 import { createHttp } from './http/create-http';
-import { everyMinute, runMinuteJob } from './jobs/minute-job';
-import { startWorkers } from './jobs/worker';
 import { Streams } from './live/streams';
 
 export interface Server {
@@ -21,7 +21,13 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
   const { settings, log } = dependencies;
   const db = openDatabase(settings.databaseUrl, settings.poolSize);
   const streams = new Streams();
-  const context: Context = { ...dependencies, db, streams };
+  const context: Context = {
+    ...dependencies,
+    db,
+    streams,
+    afterDiaryChange: features.flatMap((feature) => feature.afterDiaryChange ?? []),
+    afterNewPassword: features.flatMap((feature) => feature.afterNewPassword ?? []),
+  };
 
   const routes = features.flatMap((feature) => feature.routes);
   const tasks = features.flatMap((feature) => feature.tasks ?? []);

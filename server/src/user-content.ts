@@ -1,5 +1,6 @@
 import type { User } from '@tradesman/contract/api/account';
 import type { ContentKind } from '@tradesman/contract/text/content-kinds';
+import type { AlsoChange } from './db/change-diary';
 import type { Db, Trx } from './db/schema';
 
 /** One text or photo that a user has put before another. */
@@ -29,9 +30,10 @@ export type ReadContent = (
 export interface Removal extends Item {
   author: Pick<User, 'id' | 'role' | 'language'>;
   reason: string | undefined;
+  alsoChange: AlsoChange;
 }
 
-/** Runs under the diary lock of the tradesperson concerned, whose listing is refreshed afterwards. */
+/** Runs inside a `changeDiary` of its author, and of the tradesperson concerned. */
 export type RemoveItem = (trx: Trx, removal: Removal, now: Date) => Promise<unknown>;
 
 /** Leaves out the empty ones. */

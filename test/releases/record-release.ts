@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import { Mailbox } from '@tradesman/dev/stand-ins/mailbox';
 import { noPush } from '@tradesman/dev/stand-ins/no-push';
-import { countQueuedTasks } from '@tradesman/server/jobs/queue';
+import { countQueuedTasks } from '@tradesman/server/background/queue';
 import { openStream } from '../support/stream';
 import createTemplate from '../support/template-database';
 import { startTestServer } from '../support/test-server';

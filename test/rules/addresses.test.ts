@@ -1,5 +1,5 @@
-import { inOrdinaryCapitals } from '@tradesman/server/features/places/text/capitals';
-import { earlyTyposOf, isWithinTypos } from '@tradesman/server/features/places/text/typos';
+import { inOrdinaryCapitals } from '@tradesman/server/modules/places/text/capitals';
+import { earlyTyposOf, isWithinTypos } from '@tradesman/server/modules/places/text/typos';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addressText } from '../../app/src/features/places/address';

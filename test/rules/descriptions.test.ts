@@ -1,7 +1,7 @@
 import { TRADES } from '@tradesman/contract/rules/trades';
-import { serviceChooser } from '@tradesman/server/features/search/choose-service';
-import { LEXICONS } from '@tradesman/server/features/search/lexicon';
-import { readDescription } from '@tradesman/server/features/search/read-description';
+import { serviceChooser } from '@tradesman/server/modules/search/choose-service';
+import { LEXICONS } from '@tradesman/server/modules/search/lexicon';
+import { readDescription } from '@tradesman/server/modules/search/read-description';
 import { expect, test } from 'vitest';
 import { common as english } from '../../app/src/text/en/common';
 import { common as french } from '../../app/src/text/fr/common';

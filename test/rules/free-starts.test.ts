@@ -1,6 +1,6 @@
 import { MINUTE } from '@tradesman/contract/rules/durations';
-import { freeStarts, whyNotFree } from '@tradesman/server/features/availability/free-starts';
-import { toDiary } from '@tradesman/server/features/availability/read-diary';
+import { freeStarts, whyNotFree } from '@tradesman/server/modules/diary/free-starts';
+import { toDiary } from '@tradesman/server/modules/diary/read-diary';
 import { dayOfDate, zoneNamed } from '@tradesman/server/time/zone';
 import fc from 'fast-check';
 import { Temporal } from 'temporal-polyfill';

@@ -1,4 +1,4 @@
-import { findOffensiveWord } from '@tradesman/server/features/moderation/offensive-words';
+import { findOffensiveWord } from '@tradesman/server/modules/moderation/offensive-words';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 

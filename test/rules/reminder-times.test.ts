@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@tradesman/contract/rules/durations';
-import { dueReminder, firstReminderAt } from '@tradesman/server/features/notifications/reminder-times';
+import { dueReminder, firstReminderAt } from '@tradesman/server/modules/jobs/reminders/reminder-times';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 

@@ -1,8 +1,7 @@
 import { HOUR, MINUTE } from '@tradesman/contract/rules/durations';
-import { notify } from '@tradesman/server/features/notifications/notify';
+import { notify } from '@tradesman/server/modules/notifications/notify';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { signInAgain } from '../support/sign-in';
 import { startExpoPushService } from '../support/expo-push-service';
 import {
   inboxOf,
@@ -15,6 +14,7 @@ import {
   type Tradesperson,
 } from '../support/people';
 import { dueTasks, failedTasks, passQueueTime } from '../support/queue';
+import { signInAgain } from '../support/sign-in';
 import { mailerFor, startSmtpInbox } from '../support/smtp-inbox';
 import { openStream } from '../support/stream';
 import { useServer } from './use-server';

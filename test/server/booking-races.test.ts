@@ -1,6 +1,7 @@
 import { travelMinutes } from '@tradesman/contract/rules/distance';
 import { MINUTE } from '@tradesman/contract/rules/durations';
 import { sha256 } from '@tradesman/server/http/access';
+import { selectBookings } from '@tradesman/server/modules/jobs/bookings/read-bookings';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { client } from '../support/client';
@@ -115,8 +116,9 @@ test('racing requests and accepted proposals never leave an overlap or a broken 
 
       const jobs = await first.db
         .selectFrom('bookings')
+        .innerJoin('jobs', 'jobs.id', 'jobId')
         .selectAll()
-        .where('tradespersonId', '=', plumber.id)
+        .where('jobs.tradespersonId', '=', plumber.id)
         .where('slotStart', '<', new Date('2027-01-12'))
         .orderBy('slotStart')
         .$castTo<any>()
@@ -140,11 +142,7 @@ test('two servers expire each request once, however many fall due', async () => 
 
   await Promise.all([first.travelTo('2027-03-06'), second.travelTo('2027-03-06')]);
   await second.stopClockAt(THURSDAY_NOON);
-  const bookings = await first.db
-    .selectFrom('bookings')
-    .select('statusHistory')
-    .where('tradespersonId', '=', plumber.id)
-    .execute();
+  const bookings = await selectBookings(first.db).where('jobs.tradespersonId', '=', plumber.id).execute();
   expect(bookings.map(({ statusHistory }) => statusHistory.map((step) => step.status))).toEqual(
     Array(256).fill(['requested', 'expired']),
   );

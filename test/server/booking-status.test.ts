@@ -1,10 +1,10 @@
-import { cancelActiveBookings } from '@tradesman/server/features/bookings/cancel-active-bookings';
 import { expect, test } from 'vitest';
 import {
   inboxOf,
   MONDAY_TEN,
   newBooking,
   newCustomer,
+  newOperator,
   newParties,
   newTradesperson,
   PARIS,
@@ -151,10 +151,7 @@ test('the door and the phone numbers are shared only from confirmation until 30 
   expect(await seenBy(plumber)).toMatchObject(hidden);
   stopClockAt('2027-02-06T11:00Z');
   expect(await seenBy(plumber)).toMatchObject(door);
-  await server.db
-    .insertInto('blocks')
-    .values({ blockerId: customer.id, blockedId: plumber.id, createdAt: new Date() })
-    .execute();
+  await customer.put(`/me/blocks/${plumber.id}`);
   expect(await seenBy(plumber)).toMatchObject(hidden);
 });
 
@@ -164,10 +161,10 @@ test('a block or suspension cancels future bookings, and a deletion every active
   await newBooking(customer, plumber, { status: 'confirmed', slotStart: '2027-01-08T09:00Z' });
   await newBooking(customer, plumber, { status: 'confirmed' });
   await newBooking(customer, mason);
-  async function causesAfter(occasion: Parameters<typeof cancelActiveBookings>[1]) {
-    await server.db
-      .transaction()
-      .execute((trx) => cancelActiveBookings(trx, occasion, new Date('2027-01-09T00:00Z')));
+  const operator = await newOperator(server);
+  stopClockAt('2027-01-09T00:00Z');
+  async function causesAfter(action: Promise<unknown>) {
+    await action;
     const rows = await server.db
       .selectFrom('bookings')
       .selectAll()
@@ -177,17 +174,15 @@ test('a block or suspension cancels future bookings, and a deletion every active
     return rows.map((row) => row.cancelCause && `${row.cancelCause}: ${row.cancelSide}`);
   }
 
-  expect(await causesAfter({ cause: 'block', userId: plumber.id, otherId: customer.id })).toEqual([
+  expect(await causesAfter(plumber.put(`/me/blocks/${customer.id}`))).toEqual([
     null,
     'block: tradesperson',
     null,
   ]);
-  expect(await causesAfter({ cause: 'suspension', userId: customer.id })).toEqual([
-    null,
-    'block: tradesperson',
-    'suspension: customer',
-  ]);
-  expect((await causesAfter({ cause: 'deletion', userId: customer.id }))[0]).toBe('deletion: customer');
+  expect(
+    await causesAfter(operator.put(`/operator/accounts/${customer.id}/suspension`, { reason: 'Spam' })),
+  ).toEqual([null, 'block: tradesperson', 'suspension: customer']);
+  expect((await causesAfter(customer.delete('/me')))[0]).toBe('deletion: customer');
   expect((await inboxOf(plumber))[0].body).toBe(
     'Your booking for “Fix a leak” on Friday 8 January at 10:00 was cancelled.',
   );

@@ -1,6 +1,6 @@
 import { DAY } from '@tradesman/contract/rules/durations';
-import { features } from '@tradesman/server/features/all-features';
-import { lockDiaries } from '@tradesman/server/features/availability/diary-lock';
+import { features } from '@tradesman/server/all-features';
+import { lockDiaries } from '@tradesman/server/db/change-diary';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { findInDatabase, tableNames } from '../support/dump';

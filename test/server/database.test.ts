@@ -9,12 +9,12 @@ import { useServer } from './use-server';
 
 const server = useServer();
 
-test('columns come in camel case, and the keys inside JSON as they were stored', async () => {
+test('columns come in camel case, in nested rows too', async () => {
   const { rows } = await sql`
-    select '{"reminder_24h": 1}'::jsonb as by_kind, '[{"gas_engineer": 2}]'::json as by_trade`.execute(
+    select json_agg(nested) as due_reminders from (select 'reminder_24h' as next_kind) nested`.execute(
     server.db,
   );
-  expect(rows).toEqual([{ byKind: { reminder_24h: 1 }, byTrade: [{ gas_engineer: 2 }] }]);
+  expect(rows).toEqual([{ dueReminders: [{ nextKind: 'reminder_24h' }] }]);
 });
 
 test('options in the database’s URL apply, and replace none of our settings', async () => {

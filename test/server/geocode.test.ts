@@ -1,4 +1,4 @@
-import { areaOf } from '@tradesman/server/features/places/nearest';
+import { areaOf } from '@tradesman/server/modules/places/nearest';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { newCustomer, type Person } from '../support/people';

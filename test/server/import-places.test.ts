@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { gzipSync } from 'node:zlib';
-import { changePlaces, importFile, importFiles } from '@tradesman/server/features/places/import/import-files';
+import { changePlaces, importFile, importFiles } from '@tradesman/server/modules/places/import/import-files';
 import { zipSync } from 'fflate';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';

@@ -42,8 +42,9 @@ beforeAll(async () => {
   await customer.post('/reviews', { bookingId, stars: 5 });
   await uploadPhoto(customer);
 
-  await multiply('bookings');
-  await multiply('reviews', { booking_id: 'md5(n::text)::uuid' });
+  await multiply('jobs');
+  await multiply('bookings', { job_id: 'md5(n::text)::uuid' });
+  await multiply('reviews', { job_id: 'md5(n::text)::uuid' });
   await multiply('notifications');
   await multiply('photos', { image: "''", thumbnail: "''", use: "'past_work'", expires_at: 'null' });
   await multiply('messages', {

@@ -48,6 +48,7 @@ test.each([
   ['EUR', 19.999, 'at most 2 decimals', 19.99, '19.99'],
   ['JPY', 10.5, 'no decimals', 10_000, '10,000'],
   ['KWD', 12.3456, 'at most 3 decimals', 12.345, '12.345'],
+  ['IQD', 12.3456, 'at most 3 decimals', 12.5, '12.500'],
 ])('a proposed price has the decimals of a booking in %s', async (currency, inexact, cause, price, shown) => {
   const [customer, plumber] = await newParties(server, { service: { currency } });
   const path = `/bookings/${(await newBooking(customer, plumber)).id}/proposals`;

@@ -1,5 +1,5 @@
 import { MINUTE } from '@tradesman/contract/rules/durations';
-import { countWrongGuess } from '@tradesman/server/features/auth/guess-throttle';
+import { countWrongGuess } from '@tradesman/server/modules/people/auth/guess-throttle';
 import { expect, onTestFinished, test } from 'vitest';
 import { mailedResetCode } from '../support/mail';
 import { afterNoon, newCustomer, PASSWORD } from '../support/people';

@@ -1,4 +1,4 @@
-import { claimPhotos } from '@tradesman/server/features/photos/claim-photos';
+import { claimPhotos } from '@tradesman/server/modules/photos/claim-photos';
 import { beforeAll, expect, test } from 'vitest';
 import {
   bookingRequest,

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
-import { claimPhotos } from '@tradesman/server/features/photos/claim-photos';
-import { reEncode } from '@tradesman/server/features/photos/re-encode';
+import { claimPhotos } from '@tradesman/server/modules/photos/claim-photos';
+import { reEncode } from '@tradesman/server/modules/photos/re-encode';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import sharp from 'sharp';

@@ -1,5 +1,5 @@
 import { MINUTE } from '@tradesman/contract/rules/durations';
-import { HEARTBEAT_EVERY } from '@tradesman/server/jobs/queue-upkeep';
+import { HEARTBEAT_EVERY } from '@tradesman/server/background/queue-upkeep';
 import { sql } from 'kysely';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { startExpoPushService } from '../support/expo-push-service';

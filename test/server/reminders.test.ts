@@ -1,9 +1,9 @@
 import { HOUR } from '@tradesman/contract/rules/durations';
-import { firstReminderAt } from '@tradesman/server/features/notifications/reminder-times';
+import { firstReminderAt } from '@tradesman/server/modules/jobs/reminders/reminder-times';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
-import { signInAgain } from '../support/sign-in';
 import { MONDAY_TEN, newBooking, newParties, type Person, type Tradesperson } from '../support/people';
+import { signInAgain } from '../support/sign-in';
 import { openStream } from '../support/stream';
 import { startTestServer } from '../support/test-server';
 import { useServer } from './use-server';
@@ -70,10 +70,10 @@ test('reminders follow a move, and a move back repeats none', async () => {
       slotStart: hoursBefore(-hours),
       slotEnd: hoursBefore(-hours - 1),
     } as const;
-    const nextReminderAt = firstReminderAt(moved, server.clock.now());
+    const dueAt = firstReminderAt(moved, server.clock.now());
     await server.db
       .updateTable('bookings')
-      .set({ ...moved, nextReminderAt })
+      .set({ ...moved, dueAt })
       .where('id', '=', id)
       .execute();
   }
@@ -137,8 +137,7 @@ test('two servers share out many reminders that fall due at once, and double non
   const { id } = await confirmedBooking();
   // An open stream holds the mail back, which this test has no need of.
   await openStream(server, customer);
-  const columns = sql`customer_id, service_id, service_name, currency, duration_minutes, trades, timezone,
-    slot_start, slot_end, description, status, status_history, next_reminder_at, created_at, updated_at`;
+  const columns = sql`job_id, customer_id, slot_start, slot_end, status, due_at, created_at, updated_at`;
   await sql`
     with others as (
       insert into users (role, display_name, created_at)

@@ -1,12 +1,12 @@
 import { EARTH_RADIUS_KM, haversineKm } from '@tradesman/contract/rules/distance';
 import { DAY } from '@tradesman/contract/rules/durations';
 import type { Db } from '@tradesman/server/db/schema';
-import { freeStarts } from '@tradesman/server/features/availability/free-starts';
-import { storedDiary, toDiary } from '@tradesman/server/features/availability/read-diary';
-import { serviceChooser } from '@tradesman/server/features/search/choose-service';
-import { isNameOf } from '@tradesman/server/features/search/find-named';
-import { plainWords } from '@tradesman/server/features/search/lexicon';
-import { readDescription } from '@tradesman/server/features/search/read-description';
+import { freeStarts } from '@tradesman/server/modules/diary/free-starts';
+import { storedDiary, toDiary } from '@tradesman/server/modules/diary/read-diary';
+import { serviceChooser } from '@tradesman/server/modules/search/choose-service';
+import { isNameOf } from '@tradesman/server/modules/search/find-named';
+import { plainWords } from '@tradesman/server/modules/search/lexicon';
+import { readDescription } from '@tradesman/server/modules/search/read-description';
 import { sql } from 'kysely';
 
 const LAST = Number.MAX_SAFE_INTEGER;

@@ -1,4 +1,4 @@
-import { importFiles } from '@tradesman/server/features/places/import/import-files';
+import { importFiles } from '@tradesman/server/modules/places/import/import-files';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { newCustomer, type Person } from '../support/people';

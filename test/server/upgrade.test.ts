@@ -195,9 +195,9 @@ test('database 1’s repeated reports join, its removed replies stay so, and its
       { kind: 'message', note: 'Again\nStill' },
       { kind: 'review_pattern', subjectId: people.suspended.id, excerpt: '10 × 5/5' },
     ]);
-    expect(
-      await db.selectFrom('reviews').select('bookingId').where('replyRemoved', '=', true).execute(),
-    ).toEqual([{ bookingId: bookingIds.completed }]);
+    expect(await db.selectFrom('reviews').select('jobId').where('replyRemoved', '=', true).execute()).toEqual(
+      [{ jobId: bookingIds.completed }],
+    );
     expect(await db.selectFrom('profiles').select(['userId', 'reviewerCount']).execute()).toContainEqual({
       userId: people.plumber.id,
       reviewerCount: 3,

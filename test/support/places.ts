@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import { loadBundledTowns } from '@tradesman/server/features/places/bundled-towns';
-import { importFiles } from '@tradesman/server/features/places/import/import-files';
+import { loadBundledTowns } from '@tradesman/server/modules/places/bundled-towns';
+import { importFiles } from '@tradesman/server/modules/places/import/import-files';
 
 export const placesFile = (name: string) => fileURLToPath(new URL(`made-up-places/${name}`, import.meta.url));
 

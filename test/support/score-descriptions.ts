@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { readDescription } from '@tradesman/server/features/search/read-description';
+import { readDescription } from '@tradesman/server/modules/search/read-description';
 
 /** Model-written and model-labelled. */
 export const OUR_DESCRIPTIONS = new URL('../rules/descriptions.jsonl', import.meta.url);

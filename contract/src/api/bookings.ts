@@ -49,8 +49,8 @@ const noShow = z.object({
   localDeadline: localTimeOut.nullable().describe('When the claim cancels the booking. Null once disputed.'),
 });
 
-export const booking = z.object({
-  id: z.string(),
+/** What a job and each of its bookings have in common. */
+export const jobFacts = z.object({
   customerId: z.string(),
   tradespersonId: z.string(),
   customer: party,
@@ -60,17 +60,8 @@ export const booking = z.object({
   priceFrom: z.number().nullable(),
   agreedPrice: z.number().nullable(),
   currency: z.string(),
-  durationMinutes: z.number(),
   trades: z.array(z.enum(TRADES)),
   timezone: z.string(),
-  slotStart: instantOut,
-  slotEnd: instantOut,
-  localStart: localTimeOut,
-  localEnd: localTimeOut,
-  slotAgreedAt: instantOut.nullable().describe('When it was confirmed or, after that, last moved.'),
-  delayMinutes: z.number().describe('How late the tradesperson expects to be, until the job starts.'),
-  localExpected: localTimeOut.nullable().describe('The start plus that delay, if there is one.'),
-  localSetOff: localTimeOut.nullable().describe('When they said that they were on their way.'),
   addressLine: z
     .string()
     .nullable()
@@ -87,17 +78,32 @@ export const booking = z.object({
   distanceKm: z.number().nullable().describe('From the tradesperson’s base to the position given here.'),
   description: z.string(),
   photoUrls: z.array(z.string()),
+  frozen: z.boolean().describe('After a block or a suspension, it takes no proposal, message or delay.'),
+  reviewed: z.boolean(),
+});
+export type JobFacts = z.infer<typeof jobFacts>;
+
+export const booking = jobFacts.extend({
+  id: z.string(),
+  jobId: z.string(),
+  durationMinutes: z.number(),
+  slotStart: instantOut,
+  slotEnd: instantOut,
+  localStart: localTimeOut,
+  localEnd: localTimeOut,
+  slotAgreedAt: instantOut.nullable().describe('When it was confirmed or, after that, last moved.'),
+  delayMinutes: z.number().describe('How late the tradesperson expects to be, until the job starts.'),
+  localExpected: localTimeOut.nullable().describe('The start plus that delay, if there is one.'),
+  localSetOff: localTimeOut.nullable().describe('When they said that they were on their way.'),
   status,
   statusHistory: z.array(
     z.object({ status, at: instantOut, localAt: localTimeOut, by: z.string().nullable() }),
   ),
   cancelReason: z.string().nullable().describe('Why it was cancelled or declined.'),
   cancelSide: z.enum(ROLES).nullable().describe('The party that a cancellation is put down to.'),
-  frozen: z.boolean().describe('It takes no proposal or news of arrival, after a block or a suspension.'),
   openProposal: proposal.nullable(),
   acceptedProposals: z.array(proposal),
   noShow: noShow.nullable().describe('Null once the booking has closed.'),
-  reviewed: z.boolean(),
   unreadMessages: z.number(),
   createdAt: instantOut,
   updatedAt: instantOut,

@@ -2,6 +2,9 @@ import * as z from 'zod';
 import type { Endpoints } from './endpoint';
 import { bothCoordinatesOrNeither, latitude, line, longitude, queryNumber } from './fields';
 
+/** What is found by its name. A house is found through its street. */
+export type PlaceKind = 'town' | 'postcode' | 'street';
+
 export const MAX_ADDRESS_QUERY_LENGTH = 200;
 
 const placeFeature = z.object({
@@ -21,14 +24,19 @@ const placeFeature = z.object({
     city: z.string(),
     county: z.string().optional(),
     state: z.string().optional(),
-    country: z.string().optional().describe('Like the town and the region, in the language of Accept-Language.'),
+    country: z
+      .string()
+      .optional()
+      .describe('Like the town and the region, in the language of Accept-Language.'),
     countryCode: z.string().optional(),
     flat: z.string().optional().describe('The flat that was typed: its number, or else its description.'),
     flatLabel: z.string().optional().describe('The same in words, such as “Flat 12” or “Suite 4”.'),
     line: z
       .string()
       .optional()
-      .describe('For a street or town: the address as typed, with this place’s name written out and no flat.'),
+      .describe(
+        'For a street or town: the address as typed, with this place’s name written out and no flat.',
+      ),
   }),
 });
 export type PlaceFeature = z.infer<typeof placeFeature>;

@@ -6,7 +6,6 @@ import type { Endpoints } from './endpoint';
 import { idParam, latitude, line, longitude, name, paragraph, price } from './fields';
 import { pageOf } from './paging';
 import { shownQualification } from './qualifications';
-import { reliability } from './reliability';
 
 export const DEFAULT_SERVICE_RADIUS_KM = 25;
 export const MAX_SERVICES = 50;
@@ -70,6 +69,14 @@ const service = z.object({
   durationMinutes: z.number(),
 });
 export type Service = z.infer<typeof service>;
+
+const reliability = z
+  .object({
+    jobsKept: z.object({ share: z.number(), sampleSize: z.number() }).nullable(),
+    timeToAnswer: z.object({ medianMinutes: z.number(), sampleSize: z.number() }).nullable(),
+  })
+  .describe('Measured on the latest 200 jobs and requests. Each figure is null under five of them.');
+export type Reliability = z.infer<typeof reliability>;
 
 const tradesperson = publicProfile.extend({
   id: z.string(),

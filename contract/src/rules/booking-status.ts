@@ -7,3 +7,31 @@ export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 export function isActive(status: BookingStatus): boolean {
   return ACTIVE_STATUSES.some((active) => active === status);
 }
+
+/** When it was completed, declined, cancelled or expired. Null while it is active. */
+export function closedAt({
+  status,
+  statusHistory,
+}: {
+  status: BookingStatus;
+  statusHistory: { at: string }[];
+}): Date | null {
+  const last = statusHistory.at(-1);
+  return last && !isActive(status) ? new Date(last.at) : null;
+}
+
+/** The events that end a customer's wait for an answer. */
+export const ANSWERS = ['confirmed', 'declined', 'expired'] as const;
+export type JobAnswer = (typeof ANSWERS)[number];
+
+export const JOB_EVENT_KINDS = [
+  'requested',
+  ...ANSWERS,
+  'started',
+  'completed',
+  'cancelled',
+  'called_off',
+] as const;
+export type JobEventKind = (typeof JOB_EVENT_KINDS)[number];
+
+export type CancelCause = 'choice' | 'deletion' | 'block' | 'suspension' | 'no_show';

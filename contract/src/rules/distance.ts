@@ -23,8 +23,12 @@ export function blur({ lat, lon }: Position): Position {
   return { lat: Math.round(lat * 100) / 100, lon: Math.round(lon * 100) / 100 };
 }
 
-/** Measured between blurred positions, so that probing slots cannot locate another customer. */
-export function travelMinutes(from: Position, to: Position | undefined, travelKmh: number | null): number {
-  if (!to || !travelKmh) return 0;
+/** Measured between blurred positions, so that probing slots cannot locate another customer. 0 if either is unknown. */
+export function travelMinutes(
+  from: Position | undefined,
+  to: Position | undefined,
+  travelKmh: number | null,
+): number {
+  if (!from || !to || !travelKmh) return 0;
   return Math.ceil((haversineKm(blur(from), blur(to)) / travelKmh) * 60);
 }

@@ -7,3 +7,7 @@ export const DAY = 24 * HOUR;
 export function shift(instant: Date, milliseconds: number): Date {
   return new Date(instant.getTime() + milliseconds);
 }
+
+export function minutesBetween(from: Date | string, to: Date | string): number {
+  return (new Date(to).getTime() - new Date(from).getTime()) / MINUTE;
+}

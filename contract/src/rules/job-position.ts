@@ -5,7 +5,7 @@ export interface JobPlace {
   lon: number | null;
 }
 
-/** A job has none once its customer's data has been purged. */
+/** A job's position may be unknown. Always read it through here, since arithmetic would take null for 0. */
 export function positionOf({ lat, lon }: JobPlace): Position | undefined {
   return lat === null || lon === null ? undefined : { lat, lon };
 }

@@ -2,6 +2,8 @@ import { isActive } from './booking-status';
 import type { Role } from './roles';
 import { isOpen, TRANSITIONS, type BookingState } from './transitions';
 
+export type ProposalStatus = 'open' | 'accepted' | 'declined' | 'replaced';
+
 interface Terms {
   slotStart?: Date | string | null;
   price?: number | null;

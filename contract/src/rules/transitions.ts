@@ -1,4 +1,4 @@
-import type { BookingStatus } from './booking-status';
+import type { BookingStatus, JobEventKind } from './booking-status';
 import { DAY, HOUR } from './durations';
 import type { Role } from './roles';
 
@@ -16,6 +16,7 @@ export interface BookingState extends TimedBooking {
 type Condition = (booking: TimedBooking, now: Date) => boolean;
 
 export interface Transition {
+  event: JobEventKind;
   from: readonly BookingStatus[];
   to: BookingStatus;
   actor: Role | 'system';
@@ -26,26 +27,29 @@ export interface Transition {
 
 const since = (instant: Date | string, now: Date): number => now.getTime() - new Date(instant).getTime();
 
-const beforeStart: Condition = ({ slotStart }, now) => since(slotStart, now) < 0;
-const fromStart: Condition = (booking, now) => !beforeStart(booking, now);
+/** A request that nobody has answered by then expires. */
+export const expiresAt = ({ slotStart }: Pick<TimedBooking, 'slotStart'>): Date => new Date(slotStart);
+
+const inTime: Condition = (booking, now) => now < expiresAt(booking);
+const outOfTime: Condition = (booking, now) => !inTime(booking, now);
 const inLastDay: Condition = ({ slotStart }, now) => since(slotStart, now) > -DAY;
 const dayAfterEnd: Condition = ({ slotEnd }, now) => since(slotEnd, now) >= DAY;
 
 /** Every way that a booking's status changes. The server's checks and the app's buttons both read it. */
 // prettier-ignore
 export const TRANSITIONS = {
-  confirm:          { from: ['requested'], to: 'confirmed', actor: 'tradesperson', told: ['customer'], when: beforeStart },
-  decline:          { from: ['requested'], to: 'declined', actor: 'tradesperson', told: ['customer'], when: beforeStart },
-  withdraw:         { from: ['requested'], to: 'cancelled', actor: 'customer', told: ['tradesperson'], when: beforeStart },
-  expire:           { from: ['requested'], to: 'expired', actor: 'system', told: ['customer', 'tradesperson'], when: fromStart },
-  customerCancel:   { from: ['confirmed'], to: 'cancelled', actor: 'customer', told: ['tradesperson'], needsReason: inLastDay },
-  proCancel:        { from: ['confirmed'], to: 'cancelled', actor: 'tradesperson', told: ['customer'], needsReason: inLastDay },
-  start:            { from: ['confirmed'], to: 'in_progress', actor: 'tradesperson', told: ['customer'] },
-  complete:         { from: ['in_progress'], to: 'completed', actor: 'tradesperson', told: ['customer'] },
+  confirm:          { event: 'confirmed', from: ['requested'], to: 'confirmed', actor: 'tradesperson', told: ['customer'], when: inTime },
+  decline:          { event: 'declined', from: ['requested'], to: 'declined', actor: 'tradesperson', told: ['customer'], when: inTime },
+  withdraw:         { event: 'cancelled', from: ['requested'], to: 'cancelled', actor: 'customer', told: ['tradesperson'], when: inTime },
+  expire:           { event: 'expired', from: ['requested'], to: 'expired', actor: 'system', told: ['customer', 'tradesperson'], when: outOfTime },
+  customerCancel:   { event: 'cancelled', from: ['confirmed'], to: 'cancelled', actor: 'customer', told: ['tradesperson'], needsReason: inLastDay },
+  proCancel:        { event: 'cancelled', from: ['confirmed'], to: 'cancelled', actor: 'tradesperson', told: ['customer'], needsReason: inLastDay },
+  start:            { event: 'started', from: ['confirmed'], to: 'in_progress', actor: 'tradesperson', told: ['customer'] },
+  complete:         { event: 'completed', from: ['in_progress'], to: 'completed', actor: 'tradesperson', told: ['customer'] },
   // Otherwise never tapping Complete would dodge a review.
-  customerComplete: { from: ['confirmed', 'in_progress'], to: 'completed', actor: 'customer', told: ['tradesperson'], when: dayAfterEnd },
+  customerComplete: { event: 'completed', from: ['confirmed', 'in_progress'], to: 'completed', actor: 'customer', told: ['tradesperson'], when: dayAfterEnd },
   // After a deletion, a block, a suspension or an undisputed no-show.
-  callOff:          { from: ['requested', 'confirmed', 'in_progress'], to: 'cancelled', actor: 'system', told: ['customer', 'tradesperson'] },
+  callOff:          { event: 'called_off', from: ['requested', 'confirmed', 'in_progress'], to: 'cancelled', actor: 'system', told: ['customer', 'tradesperson'] },
 } as const satisfies Record<string, Transition>;
 
 /** What this role can ever do. */

@@ -1,5 +1,5 @@
 import { travelMinutes } from './distance';
-import { DAY, MINUTE } from './durations';
+import { DAY, MINUTE, minutesBetween } from './durations';
 import { positionOf, type JobPlace } from './job-position';
 import type { BookingState, TimedBooking } from './transitions';
 
@@ -21,10 +21,7 @@ interface Delay<Job> {
   minutes: number;
 }
 
-const minutesBetween = (from: Date | string, to: Date | string): number =>
-  (new Date(to).getTime() - new Date(from).getTime()) / MINUTE;
-
-/** Whether the customer is looking out for the tradesperson, and so wants news of their arrival. */
+/** Whether the customer is looking out for the tradesperson, and so wants to know when they will arrive. */
 export function isAwaited(job: BookingState, now: Date): boolean {
   const isNear = Math.abs(minutesBetween(now, job.slotStart)) * MINUTE < DAY;
   return job.status === 'confirmed' && !job.frozen && isNear;
@@ -71,7 +68,6 @@ export function reviseDelays<Job extends Stop>(jobs: Job[], minutes: number, pac
 /** Never negative: jobs booked before the buffer was raised pass a delay on, but do not add to it. */
 function slackBetween(job: Stop, next: Stop | undefined, { bufferMinutes, travelKmh }: Pace): number {
   if (!next) return 0;
-  const from = positionOf(job);
-  const travel = from ? travelMinutes(from, positionOf(next), travelKmh) : 0;
+  const travel = travelMinutes(positionOf(job), positionOf(next), travelKmh);
   return Math.max(0, minutesBetween(job.slotEnd, next.slotStart) - bufferMinutes - travel);
 }

@@ -23,7 +23,7 @@ function overPool(pool: pg.Pool, maxWaitForConnectionMs: number): Db {
   }
   return new Kysely<Tables>({
     dialect: new PreparingDialect({ pool }),
-    // Keys inside a JSON value are data, not column names.
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    // It also renames the keys inside JSON, which nested rows need. So store no JSON with `_` in a key.
+    plugins: [new CamelCasePlugin()],
   });
 }

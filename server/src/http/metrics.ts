@@ -1,7 +1,7 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { countQueuedTasks } from '../background/queue';
 import type { Context } from '../context';
-import { countQueuedTasks } from '../jobs/queue';
 
 /** Measures `http`, and gives a second server that answers Prometheus, for a port that users cannot reach. */
 export function createMetricsServer(http: FastifyInstance, { db, streams }: Context): FastifyInstance {

@@ -1,5 +1,5 @@
 import type { Endpoint, RequestPart } from '@tradesman/contract/api/endpoint';
-import { features } from '@tradesman/server/features/all-features';
+import { features } from '@tradesman/server/all-features';
 import * as z from 'zod';
 
 export type RawRequest = Partial<Record<RequestPart, any>>;

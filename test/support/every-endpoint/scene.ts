@@ -48,6 +48,7 @@ export async function setScene(server: Stage) {
     ids: {
       tradespeople: tradesperson.id,
       bookings: confirmed.id,
+      jobs: confirmed.jobId,
       blocks: tradesperson.id,
       accounts: customer.id,
     },

@@ -23,8 +23,8 @@ export async function countViolations(db: Db, ledger: Ledger) {
       db,
       sql`
       select from json_to_recordset(${JSON.stringify(ledger.statuses)}) as told (id uuid, status text)
-      left join bookings b using (id)
-      where (b.status_history @> jsonb_build_array(jsonb_build_object('status', told.status))) is not true`,
+      where not exists (
+        select from bookings b join job_events e on e.job_id = b.job_id where b.id = told.id and e.status = told.status)`,
     ),
     'acknowledged reviews lost': await count(
       db,
@@ -34,14 +34,19 @@ export async function countViolations(db: Db, ledger: Ledger) {
     'statuses without their history': await count(
       db,
       sql`
-      select from bookings where status_history -> -1 ->> 'status' is distinct from status`,
+      select from bookings b
+      where status is distinct from (select status from job_events where job_id = b.job_id order by seq desc limit 1)`,
+    ),
+    'bookings without their job and client': await count(
+      db,
+      sql`select job_id from bookings except select jobs.id from jobs join clients on clients.id = client_id`,
     ),
     // An expiry is told to both parties.
     'transitions without exactly their notifications': await count(
       db,
       sql`
       select from bookings b
-      where jsonb_array_length(status_history) + (status = 'expired')::int <> (
+      where (select count(*) from job_events where job_id = b.job_id) + (status = 'expired')::int <> (
         select count(*) from notifications where booking_id = b.id and kind in ('new_request', 'status_change'))`,
     ),
     'doubled reminders': await count(

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@tradesman/contract/rules/durations';
+import { countQueuedTasks } from '@tradesman/server/background/queue';
 import type { Db } from '@tradesman/server/db/schema';
-import { countQueuedTasks } from '@tradesman/server/jobs/queue';
 import { newCustomer, newTradesperson } from '../people';
 import { openStream } from '../stream';
 import { countOverlaps, countViolations, countWorkDone } from './audit';

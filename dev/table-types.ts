@@ -1,0 +1,76 @@
+import { withPatientDatabase } from '@tradesman/server/db/database';
+import { generate, PostgresDialect } from 'kysely-codegen';
+
+export const TABLE_TYPES_FILE = new URL('../server/src/db/tables.ts', import.meta.url);
+
+// As `db/database.ts` has the driver read them.
+const DRIVER_TYPES = { int8: 'number', numeric: 'number', date: 'string', timestamptz: 'Date' };
+
+/** The text and JSON columns that hold something narrower than PostgreSQL knows. */
+const NARROWER_TYPES = {
+  'availability.rules': 'JSONColumnType<AvailabilityRule[]>',
+  'availability.slot_minutes': 'SlotLength',
+  'bookings.cancel_cause': 'CancelCause | null',
+  'bookings.cancel_side': 'Role | null',
+  'bookings.no_show_side': 'Role | null',
+  'bookings.status': 'BookingStatus',
+  'client_errors.report': 'JSONColumnType<ErrorReport>',
+  'email_addresses.status': "Generated<'unconfirmed' | 'confirmed' | 'disowned'>",
+  'job_events.kind': 'JobEventKind',
+  'job_events.status': 'BookingStatus',
+  'jobs.answer': 'JobAnswer | null',
+  'jobs.trades': 'Trade[]',
+  'listings.trades': 'Trade[]',
+  'notifications.kind': 'NotificationKind',
+  'operator_actions.action': 'OperatorAction',
+  'photos.use': 'PhotoUse | null',
+  'places.kind': 'PlaceKind',
+  'profiles.trades': 'Trade[]',
+  'proposals.booking_status': 'BookingStatus',
+  'proposals.proposer': 'Role',
+  'proposals.status': 'Generated<ProposalStatus>',
+  'qualifications.kind': 'QualificationKind',
+  'reports.kind': 'ReportKind',
+  'reports.reason': 'ReportReason',
+  'usage_counts.event': 'UsageEvent',
+  'users.language': 'Generated<Language>',
+  'users.role': 'Role',
+};
+
+const IMPORTED_FROM = {
+  AvailabilityRule: '@tradesman/contract/rules/working-hours',
+  BookingStatus: '@tradesman/contract/rules/booking-status',
+  CancelCause: '@tradesman/contract/rules/booking-status',
+  ErrorReport: '@tradesman/contract/api/monitoring',
+  JobAnswer: '@tradesman/contract/rules/booking-status',
+  JobEventKind: '@tradesman/contract/rules/booking-status',
+  Language: '@tradesman/contract/text/language',
+  NotificationKind: '@tradesman/contract/api/notifications',
+  OperatorAction: '@tradesman/contract/api/moderation',
+  PhotoUse: '@tradesman/contract/api/photos',
+  PlaceKind: '@tradesman/contract/api/places',
+  ProposalStatus: '@tradesman/contract/rules/proposals',
+  QualificationKind: '@tradesman/contract/api/qualifications',
+  ReportKind: '@tradesman/contract/api/reports',
+  ReportReason: '@tradesman/contract/api/reports',
+  Role: '@tradesman/contract/rules/roles',
+  SlotLength: '@tradesman/contract/rules/working-hours',
+  Trade: '@tradesman/contract/rules/trades',
+  UsageEvent: '@tradesman/contract/api/monitoring',
+};
+
+/** The text of `TABLE_TYPES_FILE`, from a database that has just been migrated. */
+export function generateTableTypes(databaseUrl: string): Promise<string> {
+  return withPatientDatabase(databaseUrl, (db) =>
+    generate({
+      db: db.withoutPlugins(),
+      dialect: new PostgresDialect(),
+      includePattern: 'public.*',
+      camelCase: true,
+      typeMapping: DRIVER_TYPES,
+      overrides: { columns: NARROWER_TYPES },
+      customImports: IMPORTED_FROM,
+      outFile: null,
+    }),
+  );
+}

@@ -1,0 +1,9 @@
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+/** A value, or a column of the query around it. */
+export type IdOrColumn = string | Expression<string>;
+
+/** For `= anyOf(ids)`. Unlike `in`, it takes an empty list, and is one prepared statement whatever the length. */
+export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
+  return sql`any(${values})`;
+}

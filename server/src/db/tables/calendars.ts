@@ -1,3 +1,0 @@
-export interface CalendarTables {
-  calendarFeeds: { userId: string; tokenHash: Buffer; createdAt: Date };
-}

@@ -1,3 +1,0 @@
-export interface QueueTables {
-  workerHeartbeats: { workerId: string; at: Date };
-}

@@ -1,3 +1,0 @@
-export interface RateLimitTables {
-  rateLimits: { keyHash: Buffer; hits: number; endsAt: Date };
-}

@@ -1,0 +1,67 @@
+import type { availabilityApi, FreeSlots, WhyNoSlots } from '@tradesman/contract/api/availability';
+import { BOOKABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
+import { MINUTE } from '@tradesman/contract/rules/durations';
+import { serves } from '@tradesman/contract/rules/service-area';
+import { fitsNoWindow } from '@tradesman/contract/rules/working-hours';
+import { notFound } from '../../http/api-error';
+import type { Call } from '../../http/route';
+import { dateOfDay, dayOfDate, zoneNamed } from '../../time/zone';
+import { isBookableBy } from '../people/tradespeople/is-visible';
+import { freeStarts } from './free-starts';
+import { storedDiary, toDiary } from './read-diary';
+import { toSlot } from './to-slot';
+
+export async function listSlots({
+  db,
+  caller,
+  params,
+  query,
+  now,
+}: Call<typeof availabilityApi.slots>): Promise<FreeSlots> {
+  const { serviceId = null, lat, lon } = query;
+  const { timezone, serviceMinutes, bookable, stored, ...area } = await db
+    .selectFrom('profiles')
+    .innerJoin('users', 'users.id', 'userId')
+    .leftJoin('services', (join) =>
+      join.onRef('tradespersonId', '=', 'userId').on('services.id', '=', serviceId),
+    )
+    .select([
+      'timezone',
+      'baseLat',
+      'baseLon',
+      'serviceRadiusKm',
+      'durationMinutes as serviceMinutes',
+      isBookableBy(params.id, caller.id).as('bookable'),
+      storedDiary(params.id, now).as('stored'),
+    ])
+    .where('userId', '=', params.id)
+    .where('deletionRequestedAt', 'is', null)
+    .executeTakeFirstOrThrow(notFound);
+  if (serviceId && !serviceMinutes) throw notFound();
+
+  const zone = zoneNamed(timezone);
+  const today = zone.dayOf(now.getTime());
+  const calendar = {
+    timezone,
+    today: dateOfDay(today),
+    lastBookableDate: dateOfDay(today + BOOKABLE_DAYS_AHEAD),
+  };
+  const none = (whyNone: WhyNoSlots): FreeSlots => ({ ...calendar, slots: [], whyNone });
+
+  const position = lat === undefined || lon === undefined ? undefined : { lat, lon };
+  if (!bookable) return none('not_bookable');
+  if (position && !serves(area, position)) return none('outside_area');
+  if (!stored?.rules.length) return none('no_hours');
+  const durationMinutes = serviceMinutes ?? stored.slotMinutes;
+  if (fitsNoWindow(durationMinutes, stored.rules)) return none('service_too_long');
+
+  const diary = toDiary(stored);
+  const job = { now: now.getTime(), durationMinutes };
+  const days = { fromDay: dayOfDate(query.from), toDay: dayOfDate(query.to) };
+  const starts = freeStarts(diary, { ...job, position }, { ...days, limit: query.first });
+  if (starts.length === 0) {
+    const isFreeWithoutTravel = freeStarts(diary, job, { ...days, limit: 1 }).length > 0;
+    return none(isFreeWithoutTravel ? 'too_far_between_jobs' : 'no_free_time');
+  }
+  return { ...calendar, slots: starts.map((start) => toSlot(zone, start, start + durationMinutes * MINUTE)) };
+}

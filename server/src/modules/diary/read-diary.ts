@@ -1,0 +1,69 @@
+import { DAY, shift } from '@tradesman/contract/rules/durations';
+import { weeklyWindows, type AvailabilityRule } from '@tradesman/contract/rules/working-hours';
+import { sql, type RawBuilder } from 'kysely';
+import type { IdOrColumn } from '../../db/expressions';
+import type { Db } from '../../db/schema';
+import { dayOfDate, zoneNamed } from '../../time/zone';
+import type { Diary } from './free-starts';
+
+// Longer than the widest gap: across a whole service area at the slowest speed.
+const PAST_JOBS_MATTER_FOR = 10 * DAY;
+
+export interface StoredDiary {
+  timezone: string;
+  slotMinutes: number;
+  rules: AvailabilityRule[];
+  blockedDates: string[];
+  bufferMinutes: number;
+  travelKmh: number | null;
+  jobs: [start: number, end: number, lat: number | null, lon: number | null][];
+  busyTimes: [start: number, end: number][];
+}
+
+/**
+ * A tradesperson's diary as one column, so that it can ride along in any query. It is null until they have both
+ * a profile and hours. A booking that is being moved is left out, since it does not clash with itself.
+ */
+export function storedDiary(
+  tradespersonId: IdOrColumn,
+  now: Date,
+  movingBookingId?: string,
+): RawBuilder<StoredDiary | null> {
+  return sql`(
+    select json_build_object(
+      'timezone', keeper.timezone, 'slotMinutes', hours.slot_minutes, 'rules', hours.rules,
+      'blockedDates', hours.blocked_dates, 'bufferMinutes', hours.buffer_minutes, 'travelKmh', hours.travel_kmh,
+      'jobs', array(
+        select array[date_part('epoch', slot_start) * 1000, date_part('epoch', slot_end) * 1000, jobs.lat, jobs.lon]
+        from bookings join jobs on jobs.id = job_id
+        where bookings.tradesperson_id = keeper.user_id and bookings.active
+          and slot_start > ${shift(now, -PAST_JOBS_MATTER_FOR)}
+          and bookings.id is distinct from ${movingBookingId ?? null}),
+      'busyTimes', array(
+        select array[round(date_part('epoch', busy.starts_at) * 1000), round(date_part('epoch', busy.ends_at) * 1000)]
+        from busy_times busy
+        where busy.tradesperson_id = keeper.user_id and busy.ends_at > ${now}))
+    from profiles keeper join availability hours on hours.tradesperson_id = keeper.user_id
+    where keeper.user_id = ${tradespersonId})`;
+}
+
+export async function readDiary(
+  db: Db,
+  tradespersonId: string,
+  now: Date,
+  movingBookingId?: string,
+): Promise<StoredDiary | null> {
+  const column = storedDiary(tradespersonId, now, movingBookingId).as('diary');
+  return (await db.selectNoFrom(column).executeTakeFirstOrThrow()).diary;
+}
+
+export function toDiary({ timezone, rules, blockedDates, jobs, busyTimes, ...pace }: StoredDiary): Diary {
+  return {
+    ...pace,
+    zone: zoneNamed(timezone),
+    windows: weeklyWindows(rules),
+    blockedDays: new Set(blockedDates.map(dayOfDate)),
+    jobs: jobs.map(([start, end, lat, lon]) => ({ start, end, lat, lon })),
+    busyTimes: busyTimes.map(([start, end]) => ({ start, end })),
+  };
+}

@@ -1,0 +1,47 @@
+import { otherParty, TRANSITIONS } from '@tradesman/contract/rules/transitions';
+import type { AlsoChange } from '../../../db/change-diary';
+import { anyOf } from '../../../db/expressions';
+import type { Trx } from '../../../db/schema';
+import type { Caller } from '../../../http/access';
+import { PARTY_COLUMN } from '../read-jobs';
+import { applyTransition } from './apply-transition';
+import { BOOKINGS_PER_STATEMENT, selectBookings, type StoredBooking } from './read-bookings';
+
+type Occasion = { user: Pick<Caller, 'id' | 'role'> } & (
+  | { cause: 'deletion' | 'suspension'; otherId?: never }
+  /** `user` blocked `otherId`. */
+  | { cause: 'block'; otherId: string }
+);
+
+/**
+ * Cancels a user's bookings with notice. It takes more locks, so it comes first in a `changeDiary` of that user.
+ * Every request holds the locks of both its parties, so no new booking can slip past it.
+ */
+export async function cancelActiveBookings(
+  trx: Trx,
+  alsoChange: AlsoChange,
+  { cause, user, otherId }: Occasion,
+  now: Date,
+): Promise<void> {
+  const parties = { [PARTY_COLUMN[user.role]]: user.id, [PARTY_COLUMN[otherParty(user.role)]]: otherId };
+  const active = await trx
+    .selectFrom('bookings')
+    .select(['id', 'tradespersonId'])
+    .where((is) => is.and({ ...parties, active: true }))
+    .execute();
+  await alsoChange(active.map((booking) => booking.tradespersonId));
+
+  // A block or a suspension spares the jobs that have begun: cancelling those would prevent their reviews.
+  const isCancelled = ({ active, status, slotStart }: StoredBooking): boolean =>
+    active && (cause === 'deletion' || (slotStart > now && status !== 'in_progress'));
+  const change = {
+    transition: TRANSITIONS.callOff,
+    by: cause === 'suspension' ? null : user.id,
+    cancellation: { cause, side: user.role },
+  };
+  while (active.length > 0) {
+    const ids = active.splice(0, BOOKINGS_PER_STATEMENT).map(({ id }) => id);
+    const batch = await selectBookings(trx).where('bookings.id', '=', anyOf(ids)).execute();
+    await applyTransition(trx, batch.filter(isCancelled), change, now);
+  }
+}

@@ -1,0 +1,50 @@
+import type { Booking, bookingsApi, BookingTab } from '@tradesman/contract/api/bookings';
+import { instant } from '@tradesman/contract/api/fields';
+import type { Page } from '@tradesman/contract/api/paging';
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import * as z from 'zod';
+import type { Tables } from '../../../db/schema';
+import { readCursor, toPage } from '../../../http/paging';
+import type { Call } from '../../../http/route';
+import { PARTY_COLUMN } from '../read-jobs';
+import { comesAfter, selectBookings } from './read-bookings';
+import { showBooking } from './show-booking';
+
+const SORT_KEY = z
+  .tuple([instant, z.int()])
+  .transform(([start, seq]) => ({ slotStart: new Date(start), seq }));
+
+const is = expressionBuilder<Tables, 'bookings' | 'jobs'>();
+const active = is.ref('active');
+
+const ON_TAB: Record<BookingTab, Expression<SqlBool>> = {
+  upcoming: active,
+  requests: is.and([active, is('status', '=', 'requested')]),
+  jobs: is.and([active, is('status', '!=', 'requested')]),
+  history: is.not(active),
+};
+
+export async function listBookings({
+  db,
+  caller,
+  query,
+  now,
+}: Call<typeof bookingsApi.list>): Promise<Page<Booking>> {
+  const { tab, trade, limit } = query;
+  const order = tab === 'history' ? 'desc' : 'asc';
+  const bookings = await selectBookings(db)
+    .where(`bookings.${PARTY_COLUMN[caller.role]}`, '=', caller.id)
+    .where(ON_TAB[tab])
+    .where('trades', '@>', is.val(trade ? [trade] : []))
+    .where(comesAfter(readCursor(query.cursor, SORT_KEY), order))
+    .orderBy('slotStart', order)
+    .orderBy('bookings.seq', order)
+    .limit(limit + 1)
+    .execute();
+  return toPage(
+    bookings,
+    limit,
+    ({ slotStart, seq }) => [slotStart, seq],
+    (booking) => showBooking(booking, caller.role, now),
+  );
+}

@@ -1,0 +1,69 @@
+import type { NotificationKind } from '@tradesman/contract/api/notifications';
+import type { Role } from '@tradesman/contract/rules/roles';
+import { otherParty } from '@tradesman/contract/rules/transitions';
+import type { Translated } from '@tradesman/contract/text/language';
+import type { Trx } from '../../../db/schema';
+import { sayWhen } from '../../../time/say-when';
+import { notify, type AlertTerms, type NewNotification } from '../../notifications/notify';
+import type { StoredBooking } from './read-bookings';
+
+interface Facts {
+  /** The other party. It must open the sentence. */
+  who: string;
+  job: string;
+  /** "on Monday 11 January at 10:00" */
+  when: string;
+}
+
+/** The topics of the alerts that take a visit's time and status for granted. */
+export const VISIT_TOPICS = ['status', 'reminder', 'on_my_way', 'running_late', 'no_show'];
+
+export interface BookingNotification extends AlertTerms {
+  kind: NotificationKind;
+  wording: Translated<[title: string, body: (facts: Facts) => string]>;
+}
+
+const WITHOUT_NAMES: Translated<Record<Role | 'job', string>> = {
+  en: { customer: 'The customer', tradesperson: 'The tradesperson', job: 'the job' },
+  fr: { customer: 'Le client', tradesperson: 'L’artisan', job: 'l’intervention' },
+};
+
+const NAMED_JOB: Translated<(service: string) => string> = {
+  en: (service) => `“${service}”`,
+  fr: (service) => `l’intervention « ${service} »`,
+};
+
+/** Words a notification for one of a booking's parties: once with names, and once without. */
+export function notificationFor(
+  booking: StoredBooking,
+  recipient: Role,
+  { wording, ...terms }: BookingNotification,
+): NewNotification {
+  const { id: userId, language } = booking[recipient];
+  const other = otherParty(recipient);
+  const [title, say] = wording[language];
+  const unnamed = WITHOUT_NAMES[language];
+  const when = sayWhen(booking.slotStart, booking.timezone, language);
+  return {
+    ...terms,
+    userId,
+    bookingId: booking.id,
+    title,
+    body: say({
+      who: booking[other].displayName,
+      job: NAMED_JOB[language](booking.serviceName),
+      when,
+    }),
+    plainBody: say({ who: unnamed[other], job: unnamed.job, when }),
+  };
+}
+
+export function notifyParty(
+  trx: Trx,
+  booking: StoredBooking,
+  recipient: Role,
+  notification: BookingNotification,
+  now: Date,
+): Promise<void> {
+  return notify(trx, [notificationFor(booking, recipient, notification)], now);
+}

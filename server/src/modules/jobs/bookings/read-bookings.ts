@@ -1,0 +1,106 @@
+import type { Proposal } from '@tradesman/contract/api/bookings';
+import type { Role } from '@tradesman/contract/rules/roles';
+import {
+  expressionBuilder,
+  type AliasableExpression,
+  type Expression,
+  type Selectable,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Db, Tables } from '../../../db/schema';
+import { notFound } from '../../../http/api-error';
+import { STATUS_HISTORY, type JobEvent } from '../job-events';
+import { selectJobs, type StoredJob } from '../read-jobs';
+
+// Few enough to stay well inside the time allowed to one query.
+export const BOOKINGS_PER_STATEMENT = 250;
+
+export interface StoredProposal extends Pick<
+  Proposal,
+  'id' | 'slotStart' | 'price' | 'status' | 'bookingStatus'
+> {
+  proposer: Role;
+  updatedAt: string;
+}
+
+type Visit = Omit<Selectable<Tables['bookings']>, 'customerId' | 'tradespersonId'>;
+
+/** One visit, with all that is known of its job. */
+export interface StoredBooking extends Visit, StoredJob {
+  statusHistory: JobEvent[];
+  /** The accepted ones and the open one, oldest first. */
+  proposals: StoredProposal[];
+  unreadMessages: { recipientId: string; count: number }[];
+}
+
+const booking = expressionBuilder<Tables, 'bookings'>();
+
+const PROPOSALS = booking
+  .selectFrom('proposals')
+  .select([
+    'id',
+    'proposer',
+    'proposals.slotStart',
+    'price',
+    'proposals.status',
+    'updatedAt',
+    'bookingStatus',
+  ])
+  .whereRef('bookingId', '=', 'bookings.id')
+  .where('proposals.status', 'in', ['open', 'accepted'])
+  .$narrowType<{ status: Proposal['status'] }>()
+  .orderBy('proposals.seq');
+
+const UNREAD_MESSAGES = booking
+  .selectFrom('messages')
+  .select(['recipientId', booking.fn.countAll<number>().as('count')])
+  .whereRef('messages.jobId', '=', 'bookings.jobId')
+  .where((is) => is.not(is.ref('read')))
+  .groupBy('recipientId');
+
+export function selectBookings(db: Db): SelectQueryBuilder<Tables, 'jobs' | 'bookings', StoredBooking> {
+  return selectJobs(db)
+    .innerJoin('bookings', 'bookings.jobId', 'jobs.id')
+    .select(['bookings.id', 'bookings.seq', 'bookings.createdAt', 'updatedAt', 'dueAt', 'status', 'active'])
+    .select(['slotStart', 'slotEnd', 'slotAgreedAt', 'delayMinutes', 'setOffAt'])
+    .select(['cancelReason', 'cancelCause', 'cancelSide', 'noShowSide', 'noShowDeadline'])
+    .select([
+      STATUS_HISTORY.as('statusHistory'),
+      jsonArrayFrom(PROPOSALS).as('proposals'),
+      jsonArrayFrom(UNREAD_MESSAGES).as('unreadMessages'),
+    ]);
+}
+
+export function readOwnBooking(db: Db, bookingId: string, caller: { id: string }): Promise<StoredBooking> {
+  return selectBookings(db)
+    .where('bookings.id', '=', bookingId)
+    .where(hasParty(caller.id))
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export function hasParty(userId: string): Expression<SqlBool> {
+  return booking.or({ 'bookings.customerId': userId, 'bookings.tradespersonId': userId });
+}
+
+/** For paging through bookings in the order of their start, then their `seq`. */
+export function comesAfter(
+  last: Pick<Visit, 'slotStart' | 'seq'> | undefined,
+  order: 'asc' | 'desc',
+): Expression<SqlBool> {
+  if (!last) return booking.lit(true);
+  const key = booking.refTuple('slotStart', 'bookings.seq');
+  return booking(key, order === 'asc' ? '>' : '<', booking.tuple(last.slotStart, last.seq));
+}
+
+/** Where the API names a booking for something that belongs to a whole job. */
+export function firstBookingOf(jobId: Expression<string>): AliasableExpression<string> {
+  return booking
+    .selectFrom('bookings')
+    .select('bookings.id')
+    .where('bookings.jobId', '=', jobId)
+    .orderBy('bookings.seq')
+    .limit(1)
+    .$asScalar();
+}

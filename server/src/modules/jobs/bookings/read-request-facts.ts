@@ -1,0 +1,72 @@
+import type { bookingsApi } from '@tradesman/contract/api/bookings';
+import type { ServiceArea } from '@tradesman/contract/rules/service-area';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Db } from '../../../db/schema';
+import type { Call } from '../../../http/route';
+import { storedDiary, type StoredDiary } from '../../diary/read-diary';
+import { isBookableBy } from '../../people/tradespeople/is-visible';
+import { areaOf } from '../../places/nearest';
+import type { Parties } from '../add-job';
+import { storedParty, type JobDetails } from '../read-jobs';
+
+/** A service that this customer may book, with what a job needs of its tradesperson. */
+export interface Offer
+  extends
+    ServiceArea,
+    Pick<JobDetails, 'serviceId' | 'serviceName' | 'priceFrom' | 'currency' | 'trades' | 'timezone'> {
+  durationMinutes: number;
+}
+
+interface RequestFacts extends Omit<Parties, 'base'> {
+  /** The booking that the same idempotency key has already made. */
+  repeatOf: string | null;
+  openRequests: number;
+  offer: Offer | null;
+  diary: StoredDiary | null;
+  area: string | null;
+}
+
+/** All that decides a request, in one round trip. */
+export function readRequestFacts(
+  db: Db,
+  { caller, headers, body, now }: Call<typeof bookingsApi.request>,
+): Promise<RequestFacts> {
+  const { tradespersonId, serviceId } = body;
+  const repeatOf = db
+    .selectFrom('jobs')
+    .innerJoin('bookings', 'jobId', 'jobs.id')
+    .select('bookings.id')
+    .where('jobs.customerId', '=', caller.id)
+    .where('idempotencyKey', '=', headers['idempotency-key'] ?? null);
+  const openRequests = db
+    .selectFrom('bookings')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where((is) =>
+      is.and([is('customerId', '=', caller.id), is.ref('active'), is('status', '=', 'requested')]),
+    )
+    .where('slotStart', '>', now);
+  const offer = db
+    .selectFrom('services')
+    .innerJoin('profiles', 'userId', 'tradespersonId')
+    .select(['id as serviceId', 'name as serviceName', 'priceFrom', 'currency', 'durationMinutes'])
+    .select(['trades', 'timezone', 'serviceRadiusKm', 'baseLat', 'baseLon'])
+    .where((is) => is.and({ id: serviceId, tradespersonId }))
+    .where(isBookableBy(tradespersonId, caller.id));
+  const client = db
+    .selectFrom('clients')
+    .select('id')
+    .where((is) => is.and({ userId: caller.id, tradespersonId }));
+
+  return db
+    .selectNoFrom([
+      repeatOf.as('repeatOf'),
+      openRequests.$asScalar().as('openRequests'),
+      jsonObjectFrom(offer).as('offer'),
+      client.as('clientId'),
+      storedParty(caller.id).as('customer'),
+      storedParty(tradespersonId).as('tradesperson'),
+      storedDiary(tradespersonId, now).as('diary'),
+      areaOf(body).as('area'),
+    ])
+    .executeTakeFirstOrThrow();
+}

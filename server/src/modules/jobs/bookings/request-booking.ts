@@ -1,0 +1,100 @@
+import type { Booking, bookingsApi } from '@tradesman/contract/api/bookings';
+import { MINUTE, shift } from '@tradesman/contract/rules/durations';
+import { serves } from '@tradesman/contract/rules/service-area';
+import { withDiaryLock } from '../../../db/change-diary';
+import { sqlState } from '../../../db/driver';
+import type { Db, Trx } from '../../../db/schema';
+import { ApiError, notFound } from '../../../http/api-error';
+import type { Call } from '../../../http/route';
+import { claimPhotos } from '../../photos/claim-photos';
+import { addJob } from '../add-job';
+import type { JobDetails } from '../read-jobs';
+import { notifyParty } from './notify-party';
+import { readOwnBooking } from './read-bookings';
+import { readRequestFacts, type Offer } from './read-request-facts';
+import { requireFreeSlot } from './require-free-slot';
+import { showBooking } from './show-booking';
+import { statusNotification } from './status-notifications';
+import { addBooking } from './write-bookings';
+
+type Request = Call<typeof bookingsApi.request>;
+
+// Each one blocks a slot for free.
+const MAX_OPEN_REQUESTS = 10;
+const RETRIES = 3;
+const SERIALIZATION_FAILURE = '40001';
+const EXCLUSION_VIOLATION = '23P01';
+
+/**
+ * The tradesperson's lock keeps the slot free, and the customer's keeps their count of requests and their
+ * idempotency key true. All reading comes before BEGIN, where it cannot make SERIALIZABLE refuse a free slot.
+ */
+export async function requestBooking(request: Request): Promise<Booking> {
+  const { db, caller, headers, body, now } = request;
+  const booking = await withDiaryLock(db, [caller.id, body.tradespersonId], async (connection) => {
+    const { repeatOf, openRequests, offer, diary, area, ...parties } = await readRequestFacts(
+      connection,
+      request,
+    );
+    // It may have happened while this request waited for its locks.
+    if (parties.customer.deleted || parties.customer.suspended) throw new ApiError('forbidden');
+    if (repeatOf) return readOwnBooking(connection, repeatOf, caller);
+    if (!offer) throw notFound();
+    if (!serves(offer, body)) throw new ApiError('outside_area');
+    const slotStart = new Date(body.slotStart);
+    const slot = { slotStart, slotEnd: shift(slotStart, offer.durationMinutes * MINUTE) };
+    requireFreeSlot(diary, { ...body, ...slot }, now);
+    if (openRequests >= MAX_OPEN_REQUESTS) throw new ApiError('too_many_open_requests');
+
+    const photos = {
+      ownerId: caller.id,
+      urls: body.photoUrls ?? [],
+      use: 'job',
+      field: 'photoUrls',
+    } as const;
+    const photoIds = await claimPhotos(connection, photos, now);
+    const details = {
+      ...describeJob(offer, body),
+      area,
+      photoIds,
+      idempotencyKey: headers['idempotency-key'],
+    };
+    const base = { lat: offer.baseLat, lon: offer.baseLon };
+
+    return serializably(connection, async (trx) => {
+      const job = await addJob(trx, { ...parties, base }, details, now);
+      const added = await addBooking(trx, job, slot, now);
+      await notifyParty(trx, added, 'tradesperson', statusNotification(added), now);
+      return added;
+    });
+  });
+  return showBooking(booking, 'customer', now);
+}
+
+function describeJob(offer: Offer, body: Request['body']): Omit<JobDetails, 'area' | 'photoIds'> {
+  const { baseLat, baseLon, serviceRadiusKm, durationMinutes, ...service } = offer;
+  return {
+    ...service,
+    agreedPrice: null,
+    addressLine: body.addressLine,
+    flat: body.flat || null,
+    accessNotes: body.accessNotes || null,
+    lat: body.lat,
+    lon: body.lon,
+    exactPosition: body.exactPosition ?? false,
+    description: body.description,
+    contactEnded: false,
+  };
+}
+
+async function serializably<T>(db: Db, work: (trx: Trx) => Promise<T>): Promise<T> {
+  for (let attempt = 0; attempt <= RETRIES; attempt++) {
+    try {
+      return await db.transaction().setIsolationLevel('serializable').execute(work);
+    } catch (error) {
+      if (sqlState(error) === EXCLUSION_VIOLATION) throw new ApiError('slot_taken');
+      if (sqlState(error) !== SERIALIZATION_FAILURE) throw error;
+    }
+  }
+  throw new ApiError('busy');
+}

@@ -1,0 +1,80 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
+import type { proposalsApi } from '@tradesman/contract/api/proposals';
+import type { Translated } from '@tradesman/contract/text/language';
+import type { Trx } from '../../../db/schema';
+import { ApiError, notFound } from '../../../http/api-error';
+import type { Call } from '../../../http/route';
+import { changeOwnBooking } from '../bookings/change-own-booking';
+import { notifyParty } from '../bookings/notify-party';
+import { readOwnBooking, type StoredBooking, type StoredProposal } from '../bookings/read-bookings';
+import { showBooking } from '../bookings/show-booking';
+import { updateBooking } from '../bookings/write-bookings';
+import { NO_CLAIM } from '../no-shows/no-show-claims';
+import { checkTerms, movedTo } from './check-terms';
+import { proposalNotification } from './proposal-notifications';
+
+const NOT_OPEN: Translated = {
+  en: 'This proposal has been answered or replaced.',
+  fr: 'Cette proposition a déjà reçu une réponse ou a été remplacée.',
+};
+
+export function answerProposal(call: Call<typeof proposalsApi.answer>): Promise<Booking> {
+  const { caller, params, body, now } = call;
+
+  return changeOwnBooking(call, call.params.id, async (trx, booking) => {
+    // Any refusal below takes this back.
+    await trx
+      .updateTable('proposals')
+      .set({ status: body.status, updatedAt: now, bookingStatus: booking.status })
+      .where('id', '=', params.proposalId)
+      .where('bookingId', '=', booking.id)
+      .returning('id')
+      .executeTakeFirstOrThrow(notFound);
+    const proposal = booking.proposals.find(
+      ({ id, status }) => id === params.proposalId && status === 'open',
+    );
+    if (!proposal) throw new ApiError('wrong_status', { message: NOT_OPEN });
+    if (proposal.proposer === caller.role) throw new ApiError('forbidden');
+    if (!booking.active) throw new ApiError('wrong_status');
+
+    await updateBooking(
+      trx,
+      booking,
+      body.status === 'accepted' ? await accept(trx, booking, proposal, now) : {},
+      now,
+    );
+    await notifyParty(
+      trx,
+      booking,
+      proposal.proposer,
+      proposalNotification(body.status, proposal, booking),
+      now,
+    );
+    return showBooking(await readOwnBooking(trx, booking.id, caller), caller.role, now);
+  });
+}
+
+/** Saves a price on the job, and gives the changes that a new time makes to the booking. */
+async function accept(
+  trx: Trx,
+  booking: StoredBooking,
+  proposal: StoredProposal,
+  now: Date,
+): Promise<Partial<StoredBooking>> {
+  await checkTerms(trx, booking, proposal, now);
+  if (proposal.price !== null)
+    await trx
+      .updateTable('jobs')
+      .set({ agreedPrice: proposal.price })
+      .where('id', '=', booking.jobId)
+      .execute();
+  if (!proposal.slotStart) return {};
+  return {
+    ...movedTo(booking, proposal.slotStart),
+    // Agreeing on a new time settles any claim about the old one.
+    ...NO_CLAIM,
+    slotAgreedAt: booking.slotAgreedAt && now,
+    delayMinutes: 0,
+    setOffAt: null,
+  };
+}

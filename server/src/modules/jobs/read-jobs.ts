@@ -1,0 +1,87 @@
+import type { Position } from '@tradesman/contract/rules/distance';
+import type { Role } from '@tradesman/contract/rules/roles';
+import type { Language } from '@tradesman/contract/text/language';
+import {
+  expressionBuilder,
+  type Expression,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+} from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Db, Tables } from '../../db/schema';
+import { blockedBetween } from '../people/blocks/blocks';
+
+// Named one by one: a prepared `select *` fails on running servers once a migration adds a column.
+// prettier-ignore
+const JOB_COLUMNS = [
+  'serviceId', 'serviceName', 'priceFrom', 'agreedPrice', 'currency', 'trades', 'timezone', 'addressLine', 'flat',
+  'accessNotes', 'area', 'lat', 'lon', 'exactPosition', 'description', 'photoIds', 'contactEnded',
+] as const;
+
+/** What the job is, where, and at what price. */
+export type JobDetails = Pick<Selectable<Tables['jobs']>, (typeof JOB_COLUMNS)[number]>;
+
+export interface StoredParty {
+  id: string;
+  displayName: string;
+  photoId: string | null;
+  phone: string | null;
+  language: Language;
+  notificationsOn: boolean;
+  deleted: boolean;
+  suspended: boolean;
+}
+
+/** All that is known of a job. Only `show-job.ts` decides how much of it leaves the server. */
+export interface StoredJob extends JobDetails, Record<Role, StoredParty> {
+  jobId: string;
+  base: Position | null;
+  reviewed: boolean;
+  /** After a block or a suspension, what was not cancelled can be finished, but not moved, repriced or discussed. */
+  frozen: boolean;
+}
+
+export const PARTY_COLUMN = { customer: 'customerId', tradesperson: 'tradespersonId' } as const;
+
+export function selectJobs(db: Db): SelectQueryBuilder<Tables, 'jobs', StoredJob> {
+  return db
+    .selectFrom('jobs')
+    .select([...JOB_COLUMNS, 'jobs.id as jobId'])
+    .select(({ exists, or, ref, selectFrom }) => {
+      const [customerId, tradespersonId] = [ref('jobs.customerId').$notNull(), ref('jobs.tradespersonId')];
+      const base = selectFrom('profiles')
+        .select(['baseLat as lat', 'baseLon as lon'])
+        .where('userId', '=', tradespersonId);
+      const review = selectFrom('reviews').select('id').whereRef('reviews.jobId', '=', 'jobs.id');
+      const suspended = selectFrom('users')
+        .select('id')
+        .where('users.id', 'in', [customerId, tradespersonId])
+        .where('suspensionReason', 'is not', null);
+      return [
+        storedParty(customerId).as('customer'),
+        storedParty(tradespersonId).as('tradesperson'),
+        jsonObjectFrom(base).as('base'),
+        exists(review).$castTo<boolean>().as('reviewed'),
+        or([blockedBetween(customerId, tradespersonId), exists(suspended)])
+          .$castTo<boolean>()
+          .as('frozen'),
+      ];
+    });
+}
+
+export function storedParty(userId: string | Expression<string>): RawBuilder<StoredParty> {
+  const party = expressionBuilder<Tables>()
+    .selectFrom('users')
+    .select(['id', 'displayName', 'photoId', 'phone', 'language', 'notificationsOn'])
+    .select((is) => [
+      is('deletionRequestedAt', 'is not', null).$castTo<boolean>().as('deleted'),
+      is('suspensionReason', 'is not', null).$castTo<boolean>().as('suspended'),
+    ])
+    .where('users.id', '=', userId);
+  return jsonObjectFrom(party).$notNull();
+}
+
+export function roleIn(job: StoredJob, userId: string): Role {
+  return job.tradesperson.id === userId ? 'tradesperson' : 'customer';
+}

@@ -1,0 +1,53 @@
+import type { BookingStatus } from '@tradesman/contract/rules/booking-status';
+import { HOUR, MINUTE, shift } from '@tradesman/contract/rules/durations';
+import { expiresAt } from '@tradesman/contract/rules/transitions';
+
+export type ReminderKind = 'reminder_24h' | 'reminder_2h' | 'request_reminder';
+
+export interface Reminder {
+  kind: ReminderKind;
+  at: Date;
+}
+
+interface Booking {
+  status: BookingStatus;
+  slotStart: Date;
+}
+
+const UNANSWERED_FOR = 3 * HOUR;
+
+/** Names one reminder for one start. In minutes, to fit the 64 bytes that Apple allows a push's collapse id. */
+export function reminderKey(kind: ReminderKind, bookingId: string, slotStart: Date): string {
+  return `${kind}:${bookingId}:${Math.floor(slotStart.getTime() / MINUTE)}`;
+}
+
+/** What the customer of a confirmed booking is reminded of, soonest first. */
+export function remindersBefore(slotStart: Date): Reminder[] {
+  return [
+    { kind: 'reminder_24h', at: shift(slotStart, -24 * HOUR) },
+    { kind: 'reminder_2h', at: shift(slotStart, -2 * HOUR) },
+  ];
+}
+
+/** A booking's `dueAt`, from when its status or start changes. Times already past are skipped. */
+export function firstReminderAt({ status, slotStart }: Booking, now: Date): Date | null {
+  if (status === 'confirmed') return remindersBefore(slotStart).find(({ at }) => at >= now)?.at ?? null;
+  if (status !== 'requested') return null;
+  const halfwayToStart = (slotStart.getTime() - now.getTime()) / 2;
+  return shift(now, Math.min(UNANSWERED_FOR, halfwayToStart));
+}
+
+/** Once `dueAt` has come: what to send, and its next value. After downtime, only the latest goes out. */
+export function dueReminder(
+  { status, slotStart }: Booking,
+  now: Date,
+): { kind?: ReminderKind; nextAt?: Date } {
+  if (now >= slotStart) return {};
+  if (status === 'requested') return { kind: 'request_reminder', nextAt: expiresAt({ slotStart }) };
+  if (status !== 'confirmed') return {};
+  const reminders = remindersBefore(slotStart);
+  return {
+    kind: reminders.findLast(({ at }) => at <= now)?.kind,
+    nextAt: reminders.find(({ at }) => at > now)?.at,
+  };
+}

@@ -1,0 +1,56 @@
+import { blocksApi } from '@tradesman/contract/api/blocks';
+import { bookingsApi } from '@tradesman/contract/api/bookings';
+import { jobsApi } from '@tradesman/contract/api/jobs';
+import { noShowsApi } from '@tradesman/contract/api/no-shows';
+import { notificationsApi } from '@tradesman/contract/api/notifications';
+import { proposalsApi } from '@tradesman/contract/api/proposals';
+import { workingDayApi } from '@tradesman/contract/api/working-day';
+import type { Feature } from '../../feature';
+import { route } from '../../http/route';
+import { attendToDueBookings } from './attend-to-due-bookings';
+import { blockUser } from './block-user';
+import { changeStatus } from './bookings/change-status';
+import { listBookings } from './bookings/list-bookings';
+import { listUsedTradespeople } from './bookings/list-used-tradespeople';
+import { readOwnBooking } from './bookings/read-bookings';
+import { requestBooking } from './bookings/request-booking';
+import { showBooking } from './bookings/show-booking';
+import {
+  claimNoShow,
+  disputeNoShow,
+  upholdUndisputedClaims,
+  withdrawNoShow,
+} from './no-shows/no-show-claims';
+import { personalData } from './personal-data';
+import { answerProposal } from './proposals/answer-proposal';
+import { listOtherTimes } from './proposals/list-other-times';
+import { propose } from './proposals/propose';
+import { readOwnJob } from './read-own-job';
+import { listComingReminders } from './reminders/list-coming-reminders';
+import { reportDelay } from './working-day/report-delay';
+import { setOff } from './working-day/set-off';
+
+export const jobs: Feature = {
+  routes: [
+    route(jobsApi.get, readOwnJob),
+    route(bookingsApi.request, requestBooking),
+    route(bookingsApi.list, listBookings),
+    route(bookingsApi.get, async ({ db, caller, params, now }) =>
+      showBooking(await readOwnBooking(db, params.id, caller), caller.role, now),
+    ),
+    route(bookingsApi.changeStatus, changeStatus),
+    route(bookingsApi.usedTradespeople, listUsedTradespeople),
+    route(proposalsApi.otherTimes, listOtherTimes),
+    route(proposalsApi.propose, propose),
+    route(proposalsApi.answer, answerProposal),
+    route(workingDayApi.setOff, setOff),
+    route(workingDayApi.reportDelay, reportDelay),
+    route(noShowsApi.claim, claimNoShow),
+    route(noShowsApi.withdraw, withdrawNoShow),
+    route(noShowsApi.dispute, disputeNoShow),
+    route(notificationsApi.comingReminders, listComingReminders),
+    route(blocksApi.block, blockUser),
+  ],
+  everyMinute: [attendToDueBookings, upholdUndisputedClaims],
+  personalData,
+};

@@ -1,0 +1,63 @@
+import type { JobFacts, Party } from '@tradesman/contract/api/bookings';
+import { closedAt } from '@tradesman/contract/rules/booking-status';
+import { blur, haversineKm, roundKm } from '@tradesman/contract/rules/distance';
+import { DAY, shift } from '@tradesman/contract/rules/durations';
+import { positionOf } from '@tradesman/contract/rules/job-position';
+import type { Role } from '@tradesman/contract/rules/roles';
+import { FORMER_NAME } from '@tradesman/contract/text/account-names';
+import { photoUrl } from '../photos/photo-url';
+import type { StoredBooking } from './bookings/read-bookings';
+import type { StoredJob } from './read-jobs';
+
+const SHARED_AFTER_COMPLETION = 30 * DAY;
+
+/** Who sees what, given these bookings of the job. Whatever shows a job to one of its parties goes through here. */
+export function showJob(job: StoredJob, bookings: StoredBooking[], viewer: Role, now: Date): JobFacts {
+  const { customer, tradesperson, base } = job;
+  const isCutOff = job.contactEnded || customer.deleted || tradesperson.deleted || job[viewer].suspended;
+  const seesPhone = !isCutOff && bookings.some((booking) => putsInTouch(booking, now));
+  const seesDoor = seesPhone || viewer === 'customer';
+  const door = positionOf(job);
+  const position = door && (seesDoor ? door : blur(door));
+
+  function showParty(role: Role): Party {
+    const { id, displayName, photoId, phone, deleted } = job[role];
+    return deleted
+      ? { id, displayName: FORMER_NAME[role][job[viewer].language], photoUrl: null, phone: null, deleted }
+      : { id, displayName, photoUrl: photoId && photoUrl(photoId), phone: seesPhone ? phone : null, deleted };
+  }
+
+  return {
+    customerId: customer.id,
+    tradespersonId: tradesperson.id,
+    customer: showParty('customer'),
+    tradesperson: showParty('tradesperson'),
+    serviceId: job.serviceId,
+    serviceName: job.serviceName,
+    priceFrom: job.priceFrom,
+    agreedPrice: job.agreedPrice,
+    currency: job.currency,
+    trades: job.trades,
+    timezone: job.timezone,
+    addressLine: seesDoor ? job.addressLine : null,
+    flat: seesDoor ? job.flat : null,
+    accessNotes: seesDoor ? job.accessNotes : null,
+    area: job.area,
+    lat: position?.lat ?? null,
+    lon: position?.lon ?? null,
+    exactPosition: !!door && seesDoor && job.exactPosition,
+    // To the position shown: exact distances from three bases would find the door.
+    distanceKm: base && position ? roundKm(haversineKm(base, position)) : null,
+    description: customer.deleted ? '' : job.description,
+    photoUrls: customer.deleted ? [] : job.photoIds.map((id) => photoUrl(id)),
+    frozen: job.frozen,
+    reviewed: job.reviewed,
+  };
+}
+
+/** Whether it lets the two see each other's phone number, and the tradesperson the door. */
+function putsInTouch(booking: StoredBooking, now: Date): boolean {
+  const closed = closedAt(booking);
+  if (!closed) return booking.status !== 'requested';
+  return booking.status === 'completed' && now <= shift(closed, SHARED_AFTER_COMPLETION);
+}

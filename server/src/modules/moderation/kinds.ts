@@ -1,0 +1,70 @@
+import type { OperatorAction } from '@tradesman/contract/api/moderation';
+import type { ReportKind } from '@tradesman/contract/api/reports';
+import type { ContentKind } from '@tradesman/contract/text/content-kinds';
+import type { ReadContent, RemoveItem } from '../../user-content';
+import {
+  detachJobPhoto,
+  removeAccessNotes,
+  removeAddress,
+  removeBookedServiceName,
+  removeCancelReason,
+  removeDescription,
+} from '../jobs/job-content';
+import { removeMessage } from '../messages/conversation';
+import { removeNamesFromNotifications } from '../notifications/personal-data';
+import { removeName, unsetProfilePhoto } from '../people/account/remove-content';
+import { rejectQualification } from '../people/qualifications/verdicts';
+import { removeBio, removeServiceName, removeSkill } from '../people/tradespeople/remove-content';
+import { removePhoto } from '../photos/remove-photos';
+import { removeReply, removeReviewedServiceName, setReviewsHidden } from '../reviews/remove-content';
+import { readAllReviews, readBooking, readMessage, readProfile, readReply, readReview } from './read-content';
+
+/** How to find the texts and photos in whatever can be reported. */
+export const READERS: Record<ReportKind, ReadContent> = {
+  profile: readProfile,
+  booking: readBooking,
+  message: readMessage,
+  review: readReview,
+  reply: readReply,
+  review_pattern: readAllReviews,
+};
+
+interface Kind {
+  /** A step for each table that holds it or a copy. */
+  removal: RemoveItem[];
+  /** In place of `content_removed`, where an operator can do the same without a report. */
+  loggedAs?: OperatorAction;
+}
+
+export const KINDS: Record<ContentKind, Kind> = {
+  name: { removal: [removeName, removeNamesFromNotifications] },
+  profile_photo: { removal: [unsetProfilePhoto, removePhoto] },
+  bio: { removal: [removeBio] },
+  skill: { removal: [removeSkill] },
+  service_name: {
+    removal: [
+      removeServiceName,
+      removeBookedServiceName,
+      removeReviewedServiceName,
+      removeNamesFromNotifications,
+    ],
+  },
+  qualification: { removal: [rejectQualification], loggedAs: 'qualification_rejected' },
+  past_work: { removal: [removePhoto] },
+  review: {
+    removal: [(trx, { id, alsoChange }) => setReviewsHidden(trx, { id }, true, alsoChange)],
+    loggedAs: 'review_hidden',
+  },
+  all_reviews: {
+    removal: [(trx, { id, alsoChange }) => setReviewsHidden(trx, { customerId: id }, true, alsoChange)],
+    loggedAs: 'all_reviews_hidden',
+  },
+  reply: { removal: [removeReply], loggedAs: 'reply_removed' },
+  message: { removal: [removeMessage] },
+  description: { removal: [removeDescription] },
+  job_photo: { removal: [detachJobPhoto, removePhoto] },
+  address: { removal: [removeAddress] },
+  access_notes: { removal: [removeAccessNotes] },
+  cancel_reason: { removal: [removeCancelReason] },
+  notifications: { removal: [removeNamesFromNotifications] },
+};

@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import { deleteRows, emptyRows, eraseAll } from '../../db/erase-rows';
+import { rowsInPages } from '../../db/in-pages';
+import type { Feature } from '../../feature';
+import type { RemoveItem } from '../../user-content';
+
+export const personalData: Feature['personalData'] = {
+  notifications: {
+    export: (db, userId) =>
+      rowsInPages([
+        db
+          .selectFrom('notifications')
+          .select(['id', 'bookingId', 'kind', 'title', 'body', 'read', 'createdAt'])
+          .where('userId', '=', userId),
+      ]),
+    erase: [
+      deleteRows('notifications', ['userId']),
+      // What the other parties were told names the person, and may quote them.
+      emptyRows(
+        'notifications',
+        (userId) => sql`booking_id = any(array(
+          select id from bookings where customer_id = ${userId} or tradesperson_id = ${userId}))`,
+        { body: sql.ref('plainBody') },
+      ),
+    ],
+  },
+  pushTokens: {
+    export: (db, userId) =>
+      rowsInPages(
+        [
+          db
+            .selectFrom('pushTokens')
+            .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
+            .select('sessions.createdAt as signedInAt')
+            .where('sessions.userId', '=', userId),
+        ],
+        { key: 'sessionId' },
+      ),
+    // They go with their sessions.
+    erase: [],
+  },
+  // Ids alone, which go with their session.
+  channels: 'none',
+};
+
+const rewordWithoutNames = emptyRows(
+  'notifications',
+  (authorId) => sql`user_id <> ${authorId} and kind <> 'account' and booking_id = any(array(
+    select id from bookings where customer_id = ${authorId} or tradesperson_id = ${authorId}))`,
+  { body: sql.ref('plainBody') },
+);
+
+/** What others were told of their bookings with someone holds that person's name and their service's. */
+export const removeNamesFromNotifications: RemoveItem = (trx, { author }) =>
+  eraseAll(trx, author.id, rewordWithoutNames);

@@ -1,0 +1,38 @@
+import type { Tradesperson, tradespeopleApi } from '@tradesman/contract/api/tradespeople';
+import { sql } from 'kysely';
+import { notFound } from '../../http/api-error';
+import type { Call } from '../../http/route';
+import { readReliability } from '../jobs/reliability';
+import { shownQualifications } from '../people/qualifications/read-qualifications';
+import { isBookableBy } from '../people/tradespeople/is-visible';
+import { PROFILE_COLUMNS } from '../people/tradespeople/own-profile';
+import { readableTradesperson } from '../people/tradespeople/readable-tradesperson';
+import { photoUrl } from '../photos/photo-url';
+
+type Found = Omit<Tradesperson, 'photoUrl' | 'reliability'> & { photoId: string | null };
+
+/** Someone who is only hidden from search can still be read, since their past customers' bookings lead here. */
+export async function readTradesperson({
+  db,
+  caller,
+  params,
+  now,
+}: Call<typeof tradespeopleApi.get>): Promise<Tradesperson> {
+  const { rows } = await sql<Found>`
+    select account.id, display_name, photo_id, reviewer_count, ${PROFILE_COLUMNS},
+      ${isBookableBy(params.id, caller.id)} as bookable,
+      ${shownQualifications(params.id, now)} as qualifications,
+      coalesce((select rules from availability where tradesperson_id = user_id), '[]') as hours,
+      to_json(array(
+        select json_build_object(
+          'id', id, 'tradespersonId', tradesperson_id, 'name', name,
+          'priceFrom', price_from, 'currency', currency, 'durationMinutes', duration_minutes)
+        from services where tradesperson_id = user_id order by seq)) as services
+    from profiles join ${readableTradesperson(params.id, caller)} account on account.id = user_id`.execute(
+    db,
+  );
+  const [found] = rows;
+  if (!found) throw notFound();
+  const reliability = await readReliability(db, params.id, now);
+  return { ...found, reliability, photoUrl: found.photoId && photoUrl(found.photoId) };
+}

@@ -1,0 +1,48 @@
+import {
+  MAX_SAVED_ADDRESSES,
+  type SavedAddress,
+  type savedAddressesApi,
+} from '@tradesman/contract/api/saved-addresses';
+import type { Translated } from '@tradesman/contract/text/language';
+import { sql } from 'kysely';
+import { invalidField, notFound } from '../../../http/api-error';
+import type { Call } from '../../../http/route';
+import { listAddresses } from './list-addresses';
+
+const TOO_MANY: Translated = {
+  en: `You can save ${MAX_SAVED_ADDRESSES} addresses. Remove one first.`,
+  fr: `Vous pouvez enregistrer ${MAX_SAVED_ADDRESSES} adresses. Supprimez-en d’abord une.`,
+};
+
+/** Adds an address, or replaces the one named. */
+export function saveAddress(
+  { db, caller, body }: Call<typeof savedAddressesApi.add>,
+  replacedId?: string,
+): Promise<SavedAddress> {
+  const { isDefault, label, postcode, flat, accessNotes, ...place } = body;
+  const row = {
+    ...place,
+    userId: caller.id,
+    label: label ?? '',
+    postcode: postcode || null,
+    exactPosition: place.exactPosition ?? false,
+    flat: flat || null,
+    accessNotes: accessNotes || null,
+  };
+
+  return db.transaction().execute(async (trx) => {
+    // One change at a time for each person, so that the cap holds and only one address is preferred.
+    await trx.selectFrom('users').select('id').where('id', '=', caller.id).forNoKeyUpdate().execute();
+
+    const updateOwn = trx.updateTable('savedAddresses').where('userId', '=', caller.id);
+    const write = replacedId
+      ? updateOwn.set(row).where('id', '=', replacedId).returning('id')
+      : trx.insertInto('savedAddresses').values(row).returning('id');
+    const { id } = await write.executeTakeFirstOrThrow(notFound);
+    if (isDefault) await updateOwn.set({ preferred: sql`id = ${id}` }).execute();
+
+    const addresses = await listAddresses(trx, caller.id);
+    if (addresses.length > MAX_SAVED_ADDRESSES) throw invalidField('line', TOO_MANY);
+    return { ...row, id, isDefault: addresses[0]?.id === id };
+  });
+}

@@ -1,0 +1,65 @@
+import type { Profile, tradespeopleApi } from '@tradesman/contract/api/tradespeople';
+import { DEFAULT_SLOT_MINUTES } from '@tradesman/contract/rules/working-hours';
+import { sql, type RawBuilder } from 'kysely';
+import { changeDiary } from '../../../db/change-diary';
+import type { IdOrColumn } from '../../../db/expressions';
+import type { Db, Trx } from '../../../db/schema';
+import { notFound } from '../../../http/api-error';
+import type { Call } from '../../../http/route';
+import type { BodyCheck } from '../../../http/with-check';
+import { knownZoneName } from '../../../time/zone-name';
+import { refreshBadge } from '../qualifications/refresh-badge';
+
+export const knownZone: BodyCheck<{ timezone: string }> = {
+  fields: ['timezone'],
+  holds: ({ timezone }) => knownZoneName(timezone) !== undefined,
+  message: {
+    en: 'Use a time zone’s name, such as Europe/Paris.',
+    fr: 'Indiquez le nom d’un fuseau horaire, comme Europe/Paris.',
+  },
+};
+
+export function slotMinutesOf(tradespersonId: IdOrColumn): RawBuilder<number> {
+  const chosen = sql`select slot_minutes from availability where tradesperson_id = ${tradespersonId}`;
+  return sql`coalesce((${chosen}), ${sql.lit(DEFAULT_SLOT_MINUTES)})`;
+}
+
+export const PROFILE_COLUMNS = sql`
+  user_id, bio, trades, skills, base_lat, base_lon, service_radius_km, timezone, active,
+  rating_sum::float8 / nullif(rating_count, 0) as rating_avg, rating_count,
+  ${slotMinutesOf(sql.ref('user_id'))} as slot_minutes`;
+
+export async function readOwnProfile(db: Db, userId: string): Promise<Profile> {
+  const { rows } = await sql<Profile>`
+    select ${PROFILE_COLUMNS}, base_label from profiles where user_id = ${userId}`.execute(db);
+  const [profile] = rows;
+  if (!profile) throw notFound();
+  return profile;
+}
+
+export async function saveProfile(call: Call<typeof tradespeopleApi.saveProfile>): Promise<Profile> {
+  const { caller, body } = call;
+  const timezone = knownZoneName(body.timezone) ?? body.timezone;
+  const profile = { ...body, timezone, baseLabel: body.baseLabel || null };
+  return changeDiary(call, caller.id, async (trx) => {
+    await trx
+      .insertInto('profiles')
+      .values({ userId: caller.id, ...profile })
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet(profile))
+      .execute();
+    // A qualification may have been checked before there was a profile to carry its badge.
+    await refreshBadge(trx, caller.id);
+    return readOwnProfile(trx, caller.id);
+  });
+}
+
+/** As the reviews module has counted them. */
+export async function saveRatings(
+  trx: Trx,
+  ratings: { id: string; stars: number; reviews: number; reviewers: number }[],
+): Promise<void> {
+  await sql`
+    update profiles set rating_sum = stars, rating_count = reviews, reviewer_count = reviewers
+    from json_to_recordset(${JSON.stringify(ratings)}) as rating (id uuid, stars int, reviews int, reviewers int)
+    where user_id = rating.id`.execute(trx);
+}

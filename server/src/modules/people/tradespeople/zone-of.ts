@@ -1,0 +1,13 @@
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import type { Db } from '../../../db/schema';
+import { zoneNamed, type Zone } from '../../../time/zone';
+
+/** UTC until they have a profile, since set-up can come in any order. */
+export function zoneNameOf(tradespersonId: string | Expression<string>): RawBuilder<string> {
+  return sql`coalesce((select timezone from profiles where user_id = ${tradespersonId}), 'UTC')`;
+}
+
+export async function readZone(db: Db, tradespersonId: string): Promise<Zone> {
+  const { name } = await db.selectNoFrom(zoneNameOf(tradespersonId).as('name')).executeTakeFirstOrThrow();
+  return zoneNamed(name);
+}
