@@ -2,7 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { SessionProvider } from './data/session-provider';
 import { DeviceContext, type Device } from './device/device';
-import { ErrorReporting } from './features/monitoring/error-reporting';
+import { ErrorReporting } from './modules/monitoring/error-reporting';
 import { TextProvider } from './text/text-provider';
 
 interface RootProps {

@@ -2,7 +2,7 @@ import { inOrdinaryCapitals } from '@tradesman/server/modules/places/text/capita
 import { earlyTyposOf, isWithinTypos } from '@tradesman/server/modules/places/text/typos';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addressText } from '../../app/src/features/places/address';
+import { addressText } from '../../app/src/modules/places/address';
 import { withDeJoined, zoneNameParts } from '../../app/src/text/zone-names';
 
 test('a word is within one typo of exactly those that one typo makes of it', () => {

@@ -1,6 +1,6 @@
 import { hazardIn } from '@tradesman/contract/rules/hazards';
 import { expect, test } from 'vitest';
-import { emergencyNumberIn } from '../../app/src/features/safety/emergency-numbers';
+import { emergencyNumberIn } from '../../app/src/modules/places/safety/emergency-numbers';
 
 const CASES = {
   gas: `smell of gas; I can SMELL GAS!; gas leak; the hob is leaking gas; hissing from the gas meter

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { LocalAlerts } from '../../app/src/features/notifications/local-alerts';
+import { LocalAlerts } from '../../app/src/modules/notifications/local-alerts';
 
 const NOW = new Date('2027-01-07T11:00Z');
 const KEYS = ['a', 'b', 'c'];

@@ -1,6 +1,6 @@
-import { CrashedScreen } from '../features/monitoring/crashed-screen';
+import { CrashedScreen } from '../modules/monitoring/crashed-screen';
 
-export { RootLayout as default } from '../features/shell/root-layout';
+export { RootLayout as default } from '../shell/root-layout';
 
 // A screen that crashes leaves the others standing. A layout that crashes takes them all.
 export const unstable_settings = { screenErrorBoundary: CrashedScreen };

@@ -1,7 +1,7 @@
 import type { PushMessage } from '@tradesman/contract/api/notifications';
 import type { Network } from './network';
 
-/** How news reaches the app while it runs. */
+/** How stream events reach the app while it runs. */
 export interface PushChannel {
   /** Opens the channel, and keeps it open until the returned function is called. */
   register: () => () => void;

@@ -1,7 +1,6 @@
 import { Image, type ImageSource } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { initials } from './initials';
 import { Text } from './text';
 import { RADIUS, type Tone, useColors } from './tokens';
 
@@ -53,3 +52,13 @@ function toneOf(name: string): Tone {
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: RADIUS.round },
 });
+/** The first letter or digit of each of a name's first two words. */
+function initials(name: string): string {
+  return name
+    .normalize()
+    .split(/\s+/)
+    .flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? [])
+    .slice(0, 2)
+    .join('')
+    .toUpperCase();
+}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from './banner';
 import { Button } from './button';
-import { Notice } from './notice';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
@@ -29,7 +29,7 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
       {...sheet}
       footer={
         <>
-          <Notice tone="danger" message={error} />
+          <Banner tone="danger" message={error} />
           <Button
             label={confirmLabel}
             variant={danger ? 'danger' : 'primary'}

@@ -2,9 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from './banner';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
-import { Notice } from './notice';
 import { useBusy } from './use-busy';
 
 interface ErrorStateProps {
@@ -21,7 +21,7 @@ export function ErrorState({ error, onRetry, compact }: ErrorStateProps): ReactN
   const retry = { label: t('retry'), busy, onPress };
   const message = error?.message ?? t('needsConnection');
   return compact ? (
-    <Notice tone="danger" message={message} trailing={<Button variant="quietDanger" small {...retry} />} />
+    <Banner tone="danger" message={message} trailing={<Button variant="quietDanger" small {...retry} />} />
   ) : (
     <EmptyState
       icon={error ? CircleAlert : WifiOff}

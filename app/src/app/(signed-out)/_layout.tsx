@@ -1,1 +1,1 @@
-export { SignedOutLayout as default } from '../../features/shell/signed-out-layout';
+export { SignedOutLayout as default } from '../../shell/signed-out-layout';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useUser } from '../../../data/session';
-import { EmailFrame } from '../../../features/account/email-frame';
-import { DashboardScreen } from '../../../features/dashboard/dashboard-screen';
-import { HomeScreen } from '../../../features/search/home-screen';
+import { DashboardScreen } from '../../../modules/pages/dashboard/dashboard-screen';
+import { EmailFrame } from '../../../modules/people/account/email-frame';
+import { HomeScreen } from '../../../modules/search/home-screen';
 
 export default function FirstTab(): ReactNode {
   const { role } = useUser();

@@ -1,4 +1,4 @@
-import { later } from '../../../features/shell/later';
-import { onlyFor } from '../../../features/shell/only-for';
+import { later } from '../../../shell/later';
+import { onlyFor } from '../../../shell/only-for';
 
 export default onlyFor('customer', later('EditAddressScreen'));

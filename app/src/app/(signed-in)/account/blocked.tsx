@@ -1,3 +1,3 @@
-import { later } from '../../../features/shell/later';
+import { later } from '../../../shell/later';
 
 export default later('BlockedPeopleScreen');

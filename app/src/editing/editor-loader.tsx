@@ -1,0 +1,25 @@
+import { useState, type ReactNode } from 'react';
+import { Loaded, type QueryState } from '../ui/loaded';
+import { Screen } from '../ui/screen';
+
+interface EditorLoaderProps<Data> {
+  title: string;
+  query: QueryState<Data> & { isFetchedAfterMount: boolean; isFetching: boolean };
+  children: (data: Data) => ReactNode;
+}
+
+/** Waits for fresh data, since a form that began from the cache would save over what another device had changed. */
+export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps<Data>): ReactNode {
+  const [opened, setOpened] = useState(false);
+  const isFresh = query.isFetchedAfterMount && !query.isFetching;
+  const data = opened || isFresh || query.isPaused ? query.data : undefined;
+  if (data === undefined) {
+    return (
+      <Screen back title={title}>
+        <Loaded query={{ ...query, data }}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
+  if (!opened) setOpened(true);
+  return children(data);
+}

@@ -1,0 +1,47 @@
+import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../data/connection';
+import { useFormats } from '../text/formats';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+
+export interface SavingState {
+  errors: { root?: { message?: string } };
+  isDirty: boolean;
+  isSubmitting: boolean;
+}
+
+interface SaveButtonProps {
+  formState: SavingState;
+  label?: string;
+  danger?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** Says why a save failed, since the faulty field may be scrolled out of sight. */
+export function SaveButton({
+  formState: { errors, isSubmitting },
+  label,
+  danger,
+  disabled,
+  onPress,
+}: SaveButtonProps): ReactNode {
+  const { t } = useTranslation('ui');
+  const { language } = useFormats();
+  const online = useOnline();
+  const faulty = Object.keys(errors).length > 0;
+  return (
+    <>
+      <Banner tone="danger" message={faulty && (errors.root?.message ?? ERROR_MESSAGES.invalid[language])} />
+      <Button
+        label={label ?? t('save')}
+        busy={isSubmitting}
+        variant={danger ? 'danger' : 'primary'}
+        disabled={disabled || !online}
+        onPress={onPress}
+      />
+    </>
+  );
+}

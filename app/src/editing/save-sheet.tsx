@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Sheet } from '../ui/sheet';
+import { useCloseGuard } from '../ui/use-close-guard';
+import { SaveButton, type SavingState } from './save-button';
+
+interface SaveSheetProps {
+  title: string;
+  formState: SavingState;
+  saveLabel?: string;
+  danger?: boolean;
+  disabled?: boolean;
+  onSave: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function SaveSheet(props: SaveSheetProps): ReactNode {
+  const { title, formState, saveLabel, danger, disabled, onSave, onClose, children } = props;
+  const guard = useCloseGuard(formState.isDirty, onClose);
+  return (
+    <Sheet
+      title={title}
+      onClose={guard.close}
+      footer={
+        <SaveButton
+          formState={formState}
+          label={saveLabel}
+          danger={danger}
+          disabled={disabled}
+          onPress={onSave}
+        />
+      }
+    >
+      {children}
+      {guard.question}
+    </Sheet>
+  );
+}

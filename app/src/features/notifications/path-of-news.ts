@@ -1,7 +1,0 @@
-import type { Notification } from '@tradesman/contract/api/notifications';
-
-/** The screen that a notification opens. */
-export function pathOfNews({ bookingId, kind }: Pick<Notification, 'bookingId' | 'kind'>): string {
-  if (bookingId) return `${kind === 'message' ? '/messages' : '/booking'}/${bookingId}`;
-  return kind === 'qualification' ? '/pro/qualifications' : '/account';
-}

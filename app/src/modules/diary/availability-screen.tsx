@@ -1,0 +1,115 @@
+import { availabilityApi, type Availability } from '@tradesman/contract/api/availability';
+import { SLOT_LENGTHS } from '@tradesman/contract/rules/working-hours';
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { useOwnAvailability } from '../../data/availability';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
+import { useSchemaForm } from '../../data/use-schema-form';
+import { EditorLoader } from '../../editing/editor-loader';
+import { SaveButton } from '../../editing/save-button';
+import { withChosen } from '../../editing/with-chosen';
+import { useFormats } from '../../text/formats';
+import { Banner } from '../../ui/banner';
+import { Card } from '../../ui/card';
+import { FormChoiceChips, FormSelectField } from '../../ui/form-fields';
+import { LeaveGuard } from '../../ui/leave-guard';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { showToast } from '../../ui/toast';
+import { UnfitServices } from '../people/pro-setup/unfit-services';
+import { usePlannableDates } from '../people/pro-setup/use-plannable-dates';
+import { availabilityForm, firstAvailability } from './availability-form';
+import { FormBlockedDates } from './blocked-dates';
+import { ClashList } from './clash-list';
+import { FormTravelField } from './travel-field';
+import { useZoneNote } from './use-zone-note';
+import { FormWeeklyHours } from './weekly-hours';
+
+const BUFFERS = [0, 10, 15, 30, 45, 60];
+
+export function AvailabilityScreen(): ReactNode {
+  const { t } = useTranslation('availability');
+  return (
+    <EditorLoader title={t('title')} query={useOwnAvailability()}>
+      {(saved) => <AvailabilityEditor saved={saved} />}
+    </EditorLoader>
+  );
+}
+
+function AvailabilityEditor({ saved }: { saved: Availability }): ReactNode {
+  const { t } = useTranslation('availability');
+  const formats = useFormats();
+  const scroller = useRef<ScrollView>(null);
+  const form = useSchemaForm(availabilityForm, firstAvailability(saved, usePlannableDates().min));
+  const { control } = form;
+  const rules = useWatch({ control, name: 'rules' });
+  const save = useSend(availabilityApi.save, SHOWS_OWN_ERRORS);
+
+  const { errors, submitCount } = form.formState;
+  const travelUnanswered = !!errors.travelKmh;
+  useEffect(() => {
+    if (travelUnanswered) scroller.current?.scrollToEnd();
+    // Any bookings that now clash are listed at the top.
+    else if (save.isSuccess) scroller.current?.scrollTo({ y: 0 });
+  }, [travelUnanswered, submitCount, save.isSuccess]);
+
+  const submit = form.submitTo(async (body) => {
+    form.reset(await save.mutateAsync({ body }));
+    showToast('success', t('saved'));
+    // The first hours end the set-up, and the dashboard says where that leaves things.
+    if (saved.rules.length === 0) router.dismissTo('/');
+  });
+
+  return (
+    <Screen
+      back
+      title={t('title')}
+      scrollRef={scroller}
+      footer={<SaveButton formState={form.formState} onPress={submit} />}
+    >
+      <ClashList />
+      <Section title={t('weeklyHours')} hint={useZoneNote()}>
+        <Banner message={saved.rules.length === 0 && rules.length > 0 && t('suggested')} />
+        <FormWeeklyHours control={control} name="rules" />
+        <UnfitServices rules={rules} />
+      </Section>
+      <FormChoiceChips
+        control={control}
+        name="slotMinutes"
+        label={t('slotLength')}
+        hint={t('slotLengthHint')}
+        layout="grid"
+        options={SLOT_LENGTHS.map((value) => ({ value, label: formats.duration(value) }))}
+      />
+      <Section title={t('blocked.title')} hint={t('blocked.hint')}>
+        <FormBlockedDates control={control} name="blockedDates" />
+        <Card divided>
+          <ListRow
+            icon={CalendarClock}
+            title={t('busy.title')}
+            detail={t('busy.hint')}
+            onPress={() => router.push('/pro/busy')}
+          />
+        </Card>
+      </Section>
+      <Section title={t('betweenJobs')} hint={t('travel.hint')}>
+        <FormSelectField
+          control={control}
+          name="bufferMinutes"
+          label={t('buffer')}
+          options={withChosen(BUFFERS, saved.bufferMinutes).map((value) => ({
+            value,
+            label: value ? formats.duration(value) : t('noBuffer'),
+          }))}
+        />
+        <FormTravelField control={control} name="travelKmh" />
+      </Section>
+      <LeaveGuard when={form.formState.isDirty && !form.formState.isSubmitting} />
+    </Screen>
+  );
+}

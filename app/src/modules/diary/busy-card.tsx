@@ -1,0 +1,47 @@
+import { busyTimeApi, type BusyTime } from '@tradesman/contract/api/busy-time';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
+import { RemoveButton } from '../../editing/remove-button';
+import { useFormats, type Formats } from '../../text/formats';
+import { dateOf, addDays } from '../../text/local-time';
+import { Card } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { sayPeriod } from './periods';
+
+const isMidnight = (localTime: string): boolean => localTime.includes('T00:00');
+
+function sayWhen({ localStart, localEnd }: BusyTime, formats: Formats): string {
+  const firstDay = dateOf(localStart);
+  const lastDay = addDays(dateOf(localEnd), isMidnight(localEnd) ? -1 : 0);
+  if (isMidnight(localStart) && isMidnight(localEnd)) {
+    return [...new Set([firstDay, lastDay])].map(formats.shortDate).join(' – ');
+  }
+  return firstDay === lastDay
+    ? `${formats.shortDate(firstDay)}, ${sayPeriod({ startTime: localStart, endTime: localEnd }, formats)}`
+    : `${formats.dateAndTime(localStart)} – ${formats.dateAndTime(localEnd)}`;
+}
+
+export function BusyCard({ busy }: { busy: BusyTime }): ReactNode {
+  const { t } = useTranslation('availability', { keyPrefix: 'busy' });
+  const when = sayWhen(busy, useFormats());
+  const removal = useSend(busyTimeApi.remove, SHOWS_OWN_ERRORS);
+  return (
+    <Card divided>
+      <ListRow
+        strong
+        title={when}
+        detail={busy.note}
+        trailing={
+          <RemoveButton
+            spokenLabel={t('remove', { when })}
+            question={t('removeTitle')}
+            consequence={t('removeHint')}
+            removal={removal}
+            onConfirm={() => removal.mutate({ params: { id: busy.id } })}
+          />
+        }
+      />
+    </Card>
+  );
+}

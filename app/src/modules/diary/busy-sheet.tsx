@@ -1,0 +1,97 @@
+import { busyTimeApi } from '@tradesman/contract/api/busy-time';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../data/session';
+import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
+import { useSchemaForm } from '../../data/use-schema-form';
+import { SaveSheet } from '../../editing/save-sheet';
+import { dotted } from '../../text/formats';
+import { addDays, onDeviceClock } from '../../text/local-time';
+import { Banner } from '../../ui/banner';
+import { Field } from '../../ui/field';
+import { FormTextField } from '../../ui/form-fields';
+import { MonthGrid } from '../../ui/month-grid';
+import { Row } from '../../ui/row';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { usePlannableDates } from '../people/pro-setup/use-plannable-dates';
+import { busyForm, runAfterTap } from './busy-form';
+import { endAfter } from './periods';
+import { FormTimeField, TimeField } from './time-field';
+import { useZoneNote } from './use-zone-note';
+
+const AFTERNOON = { start: '13:00', end: '17:00' };
+
+export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation('availability', { keyPrefix: 'busy' });
+  const plannable = usePlannableDates();
+  const now = useNow();
+  const zoneNote = useZoneNote();
+  const { control, formState, getValues, setError, setValue, submitTo } = useSchemaForm(busyForm, {
+    length: 'part',
+    dates: [addDays(plannable.min, onDeviceClock(now) < `${plannable.min}T${AFTERNOON.end}` ? 0 : 1)],
+    ...AFTERNOON,
+    note: '',
+  });
+  const { field: length } = useController({ control, name: 'length' });
+  const { field: dates, fieldState } = useController({ control, name: 'dates' });
+  const { field: start } = useController({ control, name: 'start' });
+  const wholeDays = length.value === 'days';
+  const add = useSend(busyTimeApi.add, SHOWS_OWN_ERRORS);
+
+  const submit = submitTo(async (body) => {
+    const added = await add.mutateAsync({ body });
+    // Only the server can turn the time at the door into an instant.
+    if (new Date(added.end) <= now) return setError('end', { message: t('passed') });
+    onClose();
+  });
+
+  return (
+    <SaveSheet
+      title={t('add')}
+      saveLabel={t('block')}
+      formState={formState}
+      onSave={submit}
+      onClose={onClose}
+    >
+      <SegmentedControl
+        label={t('length')}
+        value={length.value}
+        options={(['part', 'days'] as const).map((value) => ({ value, label: t(value) }))}
+        onChange={(value) => {
+          length.onChange(value);
+          dates.onChange(value === 'days' ? [] : [dates.value[0] ?? plannable.min]);
+        }}
+      />
+      <Field
+        label={t(length.value)}
+        hideLabel
+        hint={dotted(zoneNote, wholeDays && t('daysHint'))}
+        error={fieldState.error && t('daysHint')}
+      >
+        <MonthGrid
+          {...plannable}
+          selected={dates.value}
+          onSelect={(date) => dates.onChange(wholeDays ? runAfterTap(dates.value, date) : [date])}
+        />
+      </Field>
+      {wholeDays ? (
+        <Banner tone="danger" message={formState.errors.start?.message ?? formState.errors.end?.message} />
+      ) : (
+        <Row align="start">
+          <TimeField
+            edge="from"
+            value={start.value}
+            error={formState.errors.start?.message}
+            onChange={(time) => {
+              start.onChange(time);
+              setValue('end', endAfter(time, getValues('end')));
+            }}
+          />
+          <FormTimeField control={control} name="end" edge="to" />
+        </Row>
+      )}
+      <FormTextField control={control} name="note" label={t('note')} placeholder={t('notePlaceholder')} />
+    </SaveSheet>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../../data/session';
+import { Badge } from '../../../ui/badge';
+import { Row } from '../../../ui/row';
+
+/** On a booking's card: what the user has yet to read or answer. */
+export function AwaitingYou({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation('bookings');
+  const { id, role } = useUser();
+  const { unreadMessages, openProposal, noShow } = booking;
+  const hasProposal = !!openProposal && openProposal.proposedBy !== id;
+  const hasClaim = noShow?.side === role && !!noShow.localDeadline;
+  if (!hasProposal && !hasClaim && unreadMessages === 0) return null;
+  return (
+    <Row wrap gap={1}>
+      {hasClaim && <Badge tone="danger" icon={CircleAlert} label={t('awaiting.claim')} />}
+      {hasProposal && <Badge tone="waiting" icon={CalendarClock} label={t('awaiting.proposal')} />}
+      {unreadMessages > 0 && (
+        <Badge
+          tone="primary"
+          icon={MessageCircle}
+          label={t('awaiting.messages', { count: unreadMessages })}
+        />
+      )}
+    </Row>
+  );
+}

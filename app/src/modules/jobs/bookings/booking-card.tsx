@@ -1,0 +1,30 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
+import type { ReactNode } from 'react';
+import { Card } from '../../../ui/card';
+import { Row } from '../../../ui/row';
+import { Stack } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+import { PersonAvatar } from '../../photos/person-avatar';
+import { BookingSummary } from './booking-summary';
+import { NextSteps } from './next-steps';
+import { useBookingWords } from './use-booking-words';
+
+export function BookingCard({ booking }: { booking: Booking }): ReactNode {
+  const { other, when } = useBookingWords(booking);
+  return (
+    <Card>
+      <BookingSummary booking={booking}>
+        <Row gap={3}>
+          <PersonAvatar name={other.displayName} photoUrl={other.photoUrl} size="small" />
+          <Stack gap={0} grow>
+            <Text variant="strong">{when}</Text>
+            <Text variant="small" color="muted">
+              {other.displayName}
+            </Text>
+          </Stack>
+        </Row>
+      </BookingSummary>
+      <NextSteps booking={booking} inList />
+    </Card>
+  );
+}

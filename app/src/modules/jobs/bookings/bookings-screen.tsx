@@ -1,0 +1,64 @@
+import { bookingsApi } from '@tradesman/contract/api/bookings';
+import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBookingsOfTrade } from '../../../data/bookings';
+import { useRefetchFromTop } from '../../../data/cached-lists';
+import { useUser } from '../../../data/session';
+import { keyOf } from '../../../data/use-endpoint';
+import { useFormats } from '../../../text/formats';
+import { ChoiceChips } from '../../../ui/choice-chips';
+import { PagedList } from '../../../ui/paged-list';
+import { Screen } from '../../../ui/screen';
+import { SegmentedControl } from '../../../ui/segmented-control';
+import { BookingCard } from './booking-card';
+import { NoBookings } from './no-bookings';
+import { UsedTradespeople } from './used-tradespeople';
+
+const TABS = ['upcoming', 'history'] as const;
+
+export function BookingsScreen(): ReactNode {
+  const { t } = useTranslation('bookings');
+  const formats = useFormats();
+  const isCustomer = useUser().role === 'customer';
+  const [tab, setTab] = useState<(typeof TABS)[number]>('upcoming');
+  const [trade, setTrade] = useState<Trade>();
+  const bookings = useBookingsOfTrade(tab, trade);
+  const refresh = useRefetchFromTop(keyOf(bookingsApi.list, { query: { tab } }));
+
+  const header = (
+    <>
+      <SegmentedControl
+        label={t('list.title')}
+        options={TABS.map((value) => ({ value, label: t(`list.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {isCustomer && (
+        <ChoiceChips
+          label={t('list.trade')}
+          hideLabel
+          layout="scroll"
+          options={[
+            { value: null, label: t('list.allTrades') },
+            ...TRADES.map((value) => ({ value, label: formats.trades([value]) })),
+          ]}
+          value={trade ?? null}
+          onChange={(value) => setTrade(value ?? undefined)}
+        />
+      )}
+      {isCustomer && tab === 'history' && <UsedTradespeople trade={trade} />}
+    </>
+  );
+  return (
+    <Screen title={t('list.title')} scroll={false}>
+      <PagedList
+        query={bookings}
+        onRefresh={refresh}
+        header={header}
+        renderItem={(booking) => <BookingCard booking={booking} />}
+        empty={<NoBookings onShowAll={trade && (() => setTrade(undefined))} />}
+      />
+    </Screen>
+  );
+}

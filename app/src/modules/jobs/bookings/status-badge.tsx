@@ -1,0 +1,27 @@
+import type { BookingStatus } from '@tradesman/contract/rules/booking-status';
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Wrench from 'lucide-react-native/icons/wrench';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../ui/badge';
+import type { Tone } from '../../../ui/tokens';
+
+const LOOKS: Record<BookingStatus, { tone: Tone; icon: LucideIcon }> = {
+  requested: { tone: 'waiting', icon: Clock },
+  confirmed: { tone: 'good', icon: Check },
+  in_progress: { tone: 'indigo', icon: Wrench },
+  completed: { tone: 'primary', icon: CheckCheck },
+  declined: { tone: 'danger', icon: X },
+  cancelled: { tone: 'danger', icon: X },
+  expired: { tone: 'muted', icon: Hourglass },
+};
+
+export function StatusBadge({ status }: { status: BookingStatus }): ReactNode {
+  const { t } = useTranslation('bookings');
+  return <Badge label={t(`status.${status}`)} {...LOOKS[status]} />;
+}

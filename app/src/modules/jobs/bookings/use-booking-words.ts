@@ -1,0 +1,33 @@
+import type { Booking, Party } from '@tradesman/contract/api/bookings';
+import { otherParty } from '@tradesman/contract/rules/transitions';
+import { useNow, useUser } from '../../../data/session';
+import { dotted, useFormats } from '../../../text/formats';
+
+interface BookingWords {
+  other: Party;
+  /** Mon 11 Jan, 10:00, or 11 Jan 2026, 10:00 for an earlier year. */
+  start: string;
+  zoneNote: string | undefined;
+  /** The start with its zone note. */
+  when: string;
+  /** A button's label with its job, for screen readers. */
+  spokenInList: (label: string) => string;
+}
+
+export function useBookingWords(booking: Booking): BookingWords {
+  const formats = useFormats();
+  const { localStart, timezone } = booking;
+  const isOld = Number(localStart.slice(0, 4)) < useNow().getFullYear();
+  const start = isOld
+    ? `${formats.dateWithYear(localStart)}, ${formats.time(localStart)}`
+    : formats.dateAndTime(localStart);
+  const zoneNote = formats.zoneNote(localStart, timezone);
+  const when = dotted(start, zoneNote);
+  return {
+    other: booking[otherParty(useUser().role)],
+    start,
+    zoneNote,
+    when,
+    spokenInList: (label) => `${label}, ${booking.serviceName}, ${when}`,
+  };
+}

@@ -1,0 +1,50 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
+import { workingDayApi } from '@tradesman/contract/api/working-day';
+import { isEarlyToStart } from '@tradesman/contract/rules/transitions';
+import { isAwaited } from '@tradesman/contract/rules/working-day';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBookingChange } from '../../../data/bookings';
+import { useOnline } from '../../../data/connection';
+import { useNow, useUser } from '../../../data/session';
+import { Button } from '../../../ui/button';
+import { ConfirmSheet } from '../../../ui/confirm-sheet';
+import { useBookingWords } from '../bookings/use-booking-words';
+
+export function OnMyWayButton({ booking, inList }: { booking: Booking; inList?: boolean }): ReactNode {
+  const { t } = useTranslation('day', { keyPrefix: 'onMyWay' });
+  const { role } = useUser();
+  const now = useNow();
+  const online = useOnline();
+  const { other, when, spokenInList } = useBookingWords(booking);
+  const setOff = useBookingChange(workingDayApi.setOff);
+  const [asking, setAsking] = useState(false);
+  if (role !== 'tradesperson' || booking.localSetOff || !isAwaited(booking, now)) return null;
+
+  const close = (): void => setAsking(false);
+  const send = (): void => setOff.mutate({ params: { id: booking.id } }, { onSettled: close });
+  return (
+    <>
+      <Button
+        small={inList}
+        grow
+        variant="secondary"
+        label={t('action')}
+        spokenLabel={inList ? spokenInList(t('action')) : undefined}
+        busy={setOff.isPending}
+        disabled={!online}
+        onPress={isEarlyToStart(booking, now) ? () => setAsking(true) : send}
+      />
+      {asking && (
+        <ConfirmSheet
+          title={t('earlyTitle')}
+          message={t('earlyMessage', { when, name: other.displayName })}
+          confirmLabel={t('confirm')}
+          busy={setOff.isPending}
+          onConfirm={send}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

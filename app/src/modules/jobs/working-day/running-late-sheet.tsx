@@ -1,0 +1,92 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
+import { workingDayApi } from '@tradesman/contract/api/working-day';
+import { delayChoices, reviseDelays, type Pace } from '@tradesman/contract/rules/working-day';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { failedWith } from '../../../data/client';
+import { useOnline } from '../../../data/connection';
+import { useNow } from '../../../data/session';
+import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
+import { dotted, useFormats } from '../../../text/formats';
+import { addMinutes } from '../../../text/local-time';
+import { Card } from '../../../ui/card';
+import { ChoiceChips } from '../../../ui/choice-chips';
+import { ConfirmSheet } from '../../../ui/confirm-sheet';
+import { ListRow } from '../../../ui/list-row';
+import { SelectField } from '../../../ui/select-field';
+import { Text } from '../../../ui/text';
+import { showToast } from '../../../ui/toast';
+
+interface RunningLateSheetProps {
+  jobs: Booking[];
+  next: Booking;
+  pace: Pace;
+  onClose: () => void;
+}
+
+export function RunningLateSheet({ jobs, next, pace, onClose }: RunningLateSheetProps): ReactNode {
+  const { t } = useTranslation('day', { keyPrefix: 'late' });
+  const formats = useFormats();
+  const online = useOnline();
+  // The times on offer must not shift under the thumb.
+  const [openedAt] = useState(useNow());
+  const [{ id, minutes }, choose] = useState<{ id: string; minutes?: number }>({ id: next.id });
+  const report = useSend(workingDayApi.reportDelay, {
+    ...SHOWS_OWN_ERRORS,
+    onSuccess({ told }) {
+      showToast('success', t('told', { count: told.length }));
+      onClose();
+    },
+  });
+
+  const job = jobs.find((candidate) => candidate.id === id) ?? next;
+  const delays = minutes === undefined ? [] : reviseDelays(jobs.slice(jobs.indexOf(job)), minutes, pace);
+  const timeAt = ({ localStart }: Booking, delay = 0): string => formats.time(addMinutes(localStart, delay));
+  const name = (booking: Booking): string => dotted(timeAt(booking), booking.customer.displayName);
+  return (
+    <ConfirmSheet
+      title={t('title')}
+      message={t('explanation')}
+      confirmLabel={delays.length > 0 ? t('tell', { count: delays.length }) : t('chooseTime')}
+      busy={report.isPending}
+      disabled={!online || delays.length === 0}
+      error={failedWith(report.error, 'invalid') ? report.error.fields.minutes : report.error?.message}
+      onConfirm={() => minutes !== undefined && report.mutate({ params: { id }, body: { minutes } })}
+      onClose={onClose}
+    >
+      <SelectField
+        searchable={false}
+        label={t('job')}
+        options={jobs.map((candidate) => ({ value: candidate.id, label: name(candidate) }))}
+        value={job.id}
+        onChange={(chosen) => choose({ id: chosen })}
+      />
+      <ChoiceChips
+        layout="grid"
+        label={t('arrival')}
+        options={delayChoices(job, openedAt).map((delay) => ({
+          value: delay,
+          label: delay === 0 ? t('onTime') : timeAt(job, delay),
+        }))}
+        value={minutes}
+        onChange={(chosen) => choose({ id: job.id, minutes: chosen })}
+      />
+      {delays.length > 0 && (
+        <Card divided label={t('whoIsTold')}>
+          {delays.map((delay) => (
+            <ListRow
+              key={delay.job.id}
+              title={delay.job.customer.displayName}
+              detail={dotted(timeAt(delay.job), delay.job.serviceName)}
+              trailing={
+                <Text variant="strong" color={delay.minutes === 0 ? 'good' : 'waiting'}>
+                  {delay.minutes === 0 ? t('onTime') : timeAt(delay.job, delay.minutes)}
+                </Text>
+              }
+            />
+          ))}
+        </Card>
+      )}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ModeratedAccount } from '@tradesman/contract/api/moderation';
+import { UNNAMED } from '@tradesman/contract/text/account-names';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dotted, useFormats } from '../../text/formats';
+import { Banner } from '../../ui/banner';
+import { ListRow } from '../../ui/list-row';
+import { PersonAvatar } from '../photos/person-avatar';
+
+export function AccountSummary({ account }: { account: ModeratedAccount }): ReactNode {
+  const { t } = useTranslation('moderation');
+  const { language } = useFormats();
+  const { id, role, displayName, photoUrl, isOperator, deleted, upheldReports } = account;
+  return (
+    <>
+      <ListRow
+        strong
+        leading={<PersonAvatar name={displayName} photoUrl={photoUrl} size="small" />}
+        title={displayName}
+        detail={dotted(
+          UNNAMED[role][language],
+          isOperator && t('operator.title'),
+          upheldReports > 0 && t('accounts.upheld', { count: upheldReports }),
+        )}
+        onPress={role === 'tradesperson' && !deleted ? () => router.push(`/tradesperson/${id}`) : undefined}
+      />
+      <Banner
+        tone="danger"
+        announce={false}
+        title={t('accounts.suspended')}
+        message={account.suspensionReason}
+      />
+    </>
+  );
+}

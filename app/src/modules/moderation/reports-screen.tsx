@@ -1,0 +1,79 @@
+import type { Report } from '@tradesman/contract/api/reports';
+import Flag from 'lucide-react-native/icons/flag';
+import Quote from 'lucide-react-native/icons/quote';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpenReports } from '../../data/operator';
+import { dotted, useFormats } from '../../text/formats';
+import { onDeviceClock } from '../../text/local-time';
+import { Badge } from '../../ui/badge';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { PagedList } from '../../ui/paged-list';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { PhotoStrip } from '../photos/photo-strip';
+import { AccountSummary } from './account-summary';
+import { DismissSheet } from './dismiss-sheet';
+import { SuspensionButton } from './suspension-button';
+import { UpholdSheet } from './uphold-sheet';
+
+export function ReportsScreen(): ReactNode {
+  const { t } = useTranslation('moderation');
+  return (
+    <Screen back scroll={false} title={t('reports.title')}>
+      <PagedList
+        query={useOpenReports()}
+        renderItem={(report) => <ReportCard report={report} />}
+        empty={<EmptyState icon={Flag} title={t('reports.none')} message={t('reports.noneHint')} />}
+      />
+    </Screen>
+  );
+}
+
+function ReportCard({ report }: { report: Report }): ReactNode {
+  const { t } = useTranslation('moderation');
+  const [asked, setAsked] = useState<'dismiss' | 'uphold'>();
+  const close = (): void => setAsked(undefined);
+  const when = useFormats().dateAndTime(onDeviceClock(report.createdAt));
+  const { kind, reporter, subject, mostReviewed } = report;
+  return (
+    <Card gap={2} label={dotted(t(`kinds.${kind}`), subject.displayName)}>
+      <Badge
+        tone="waiting"
+        icon={Flag}
+        label={reporter ? t(`reasons.${report.reason}`) : t('reports.pattern')}
+      />
+      <AccountSummary account={subject} />
+      <Banner tone="muted" icon={Quote} title={t(`kinds.${kind}`)} message={report.excerpt} />
+      <PhotoStrip urls={report.photoUrls} />
+      {mostReviewed && (
+        <Stack gap={0}>
+          <Text variant="smallStrong">{t('reports.mostReviewed')}</Text>
+          <AccountSummary account={mostReviewed} />
+        </Stack>
+      )}
+      <Text variant="small" color="muted">
+        {dotted(reporter ? t('reports.by', { name: reporter.displayName }) : t('reports.byServer'), when)}
+      </Text>
+      {!!report.note && <Text>{report.note}</Text>}
+      <SuspensionButton account={subject} />
+      <Row>
+        <Button
+          small
+          grow
+          variant="secondary"
+          label={t('reports.dismiss.action')}
+          onPress={() => setAsked('dismiss')}
+        />
+        <Button small grow label={t('reports.uphold.action')} onPress={() => setAsked('uphold')} />
+      </Row>
+      {asked === 'dismiss' && <DismissSheet reportId={report.id} onClose={close} />}
+      {asked === 'uphold' && <UpholdSheet report={report} onClose={close} />}
+    </Card>
+  );
+}

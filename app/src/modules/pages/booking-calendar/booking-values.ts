@@ -1,0 +1,82 @@
+import { accountApi } from '@tradesman/contract/api/account';
+import { bookingsApi, type Booking } from '@tradesman/contract/api/bookings';
+import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
+import { serves } from '@tradesman/contract/rules/service-area';
+import type { Control } from 'react-hook-form';
+import * as z from 'zod';
+import type { BookingRequest } from '../../../data/bookings';
+import { fold } from '../../../text/fold';
+import { addressText, type Address } from '../../places/address';
+import { serviceToBook, type BookingWishes } from '../tradesperson/booking-wishes';
+
+export const bookingForm = bookingsApi.request.body
+  .omit({ addressLine: true, lat: true, lon: true, exactPosition: true })
+  .extend({ address: z.custom<Address>(Boolean), phone: accountApi.update.body.shape.phone });
+
+export type BookingValues = z.output<typeof bookingForm>;
+export type BookingControl = Control<BookingValues, unknown, BookingValues>;
+
+/** What stays the same whoever is booked. */
+export type JobValues = Omit<BookingValues, 'tradespersonId' | 'serviceId' | 'slotStart'>;
+
+interface Known extends BookingWishes {
+  earlier?: Booking;
+  /** The default first. */
+  saved: Address[];
+  /** The place that Home searched near. */
+  searched: Address | null;
+}
+
+/** An earlier booking lends its service and address and, unless its job was done, its description and photos. */
+export function firstValues(tradesperson: Tradesperson, known: Known): Partial<BookingValues> {
+  const { serviceId, start, description, earlier } = known;
+  const service = serviceToBook(tradesperson.services, serviceId ?? earlier?.serviceId, earlier?.serviceName);
+  const address = firstAddress(tradesperson, known);
+  const undone = earlier?.status === 'completed' ? undefined : earlier;
+  return {
+    tradespersonId: tradesperson.id,
+    serviceId: service?.id,
+    slotStart: start ?? '',
+    address,
+    flat: address?.flat ?? '',
+    accessNotes: address?.accessNotes ?? '',
+    description: undone?.description ?? description ?? '',
+    photoUrls: undone?.photoUrls ?? [],
+    phone: '',
+  };
+}
+
+function firstAddress(tradesperson: Tradesperson, { earlier, saved, searched }: Known): Address | undefined {
+  const served = saved.filter((own) => serves(tradesperson, own));
+  // A saved address has its name, its pin and its door code.
+  const asSaved = (door: Address): Address => served.find((own) => isSameDoor(own, door)) ?? door;
+  const earlierDoor = earlier && addressOfJob(earlier);
+  if (earlierDoor) return asSaved(earlierDoor);
+
+  const [home] = saved;
+  // Someone who does not serve the searched place was not found by searching there.
+  if (!searched || !serves(tradesperson, searched)) return home;
+  if (!searched.isTown) return searched.id ? searched : asSaved(searched);
+  return served.find((own) => fold(own.city) === fold(searched.city));
+}
+
+/** Whether `own` is that door, with whatever flat and access notes were given for it. */
+function isSameDoor(own: Address, door: Address): boolean {
+  return (
+    addressText(own) === addressText(door) &&
+    (!door.flat || door.flat === own.flat) &&
+    (!door.accessNotes || door.accessNotes === own.accessNotes)
+  );
+}
+
+function addressOfJob(job: Booking): Address | undefined {
+  const { addressLine: line, lat, lon, exactPosition, flat, accessNotes } = job;
+  return line === null || lat === null || lon === null
+    ? undefined
+    : { line, city: '', lat, lon, exactPosition, flat, accessNotes };
+}
+
+export function toRequest({ address, phone, ...job }: BookingValues): BookingRequest {
+  const { lat, lon, exactPosition } = address;
+  return { ...job, addressLine: addressText(address), lat, lon, exactPosition };
+}

@@ -1,0 +1,51 @@
+import { MAX_JOB_PHOTOS } from '@tradesman/contract/api/bookings';
+import type { ServiceArea } from '@tradesman/contract/rules/service-area';
+import { memo, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../../ui/form-fields';
+import { PhotoField } from '../../photos/photo-field';
+import { SafetyAdvice } from '../../places/safety/safety-advice';
+import type { BookingControl } from './booking-values';
+import { JobAddress } from './job-address';
+
+interface JobFieldsProps {
+  control: BookingControl;
+  serviceArea: ServiceArea;
+  asksForPhone: boolean;
+  onUploading: (uploading: boolean) => void;
+}
+
+export const JobFields = memo(function JobFields(props: JobFieldsProps): ReactNode {
+  const { control, serviceArea, asksForPhone, onUploading } = props;
+  const { t } = useTranslation('bookings', { keyPrefix: 'calendar' });
+  const [address, description] = useWatch({ control, name: ['address', 'description'] });
+  const photos = useController({ control, name: 'photoUrls' });
+  const base = { lat: serviceArea.baseLat, lon: serviceArea.baseLon };
+  return (
+    <>
+      <JobAddress control={control} serviceArea={serviceArea} />
+      <FormTextField control={control} name="description" label={t('describe')} multiline />
+      <SafetyAdvice text={description} position={address ?? base} />
+      <PhotoField
+        compact
+        label={t('photos')}
+        max={MAX_JOB_PHOTOS}
+        value={photos.field.value ?? []}
+        onChange={photos.field.onChange}
+        onBusyChange={onUploading}
+        error={photos.fieldState.error?.message}
+      />
+      {asksForPhone && (
+        <FormTextField
+          control={control}
+          name="phone"
+          label={t('phone')}
+          hint={t('phoneHint')}
+          inputMode="tel"
+          autoComplete="tel"
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,63 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
+import { directionsUrl } from '@tradesman/contract/rules/directions';
+import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useUser } from '../../../data/session';
+import { dotted, useFormats } from '../../../text/formats';
+import { Card } from '../../../ui/card';
+import { IconButton } from '../../../ui/icon-button';
+import { ListRow } from '../../../ui/list-row';
+import { Stack } from '../../../ui/stack';
+import { useOpenLink } from '../../../ui/use-open-link';
+import { PhotoStrip } from '../../photos/photo-strip';
+
+export function JobFacts({ booking }: { booking: Booking }): ReactNode {
+  const { lat, flat, accessNotes, description, photoUrls } = booking;
+  const access = dotted(flat, accessNotes);
+  // Nothing is left of a job whose customer's data has been purged.
+  if (lat === null) return null;
+  return (
+    <Card divided>
+      <Place booking={booking} />
+      {!!access && <ListRow icon={KeyRound} title={access} />}
+      {!!description && <ListRow icon={FileText} title={description} />}
+      {photoUrls.length > 0 && (
+        <Stack padY={3}>
+          <PhotoStrip urls={photoUrls} />
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+function Place({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation('bookings');
+  const formats = useFormats();
+  const { role } = useUser();
+  const openLink = useOpenLink();
+  const { addressLine, area, distanceKm, status } = booking;
+  if (!addressLine) {
+    return (
+      <ListRow
+        icon={MapPin}
+        strong={false}
+        title={dotted(area ?? t('detail.nearby'), distanceKm !== null && formats.distance(distanceKm))}
+        detail={status === 'requested' ? t('detail.addressLater') : null}
+      />
+    );
+  }
+  const directions = role === 'tradesperson' && (
+    <IconButton
+      variant="tinted"
+      icon={Navigation}
+      label={t('detail.directions')}
+      onPress={() => openLink(directionsUrl(booking, Platform.OS === 'ios' ? 'apple' : 'google'))}
+    />
+  );
+  return <ListRow icon={MapPin} title={addressLine} trailing={directions} />;
+}

@@ -1,0 +1,55 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
+import { router } from 'expo-router';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { useFormats } from '../../../text/formats';
+import { Card } from '../../../ui/card';
+import { IconButton } from '../../../ui/icon-button';
+import { ListRow } from '../../../ui/list-row';
+import { Row } from '../../../ui/row';
+import { Stack } from '../../../ui/stack';
+import { showToast } from '../../../ui/toast';
+import { space } from '../../../ui/tokens';
+import { useBookingWords } from '../../jobs/bookings/use-booking-words';
+import { MessagesButton } from '../../messages/messages-button';
+import { PersonAvatar } from '../../photos/person-avatar';
+
+// On a narrow phone, the buttons move below a name that needs this much.
+const ROOM_FOR_A_LONG_NAME = space(48);
+
+export function OtherParty({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation('bookings');
+  const formats = useFormats();
+  const { id, displayName, photoUrl, phone, deleted } = useBookingWords(booking).other;
+  const isTradesperson = id === booking.tradespersonId;
+  return (
+    <Card divided>
+      <Row gap={0} wrap>
+        <Stack grow style={{ minWidth: Math.min(displayName.length * space(2), ROOM_FOR_A_LONG_NAME) }}>
+          <ListRow
+            strong
+            leading={<PersonAvatar name={displayName} photoUrl={photoUrl} size="small" />}
+            title={displayName}
+            detail={isTradesperson ? formats.trades(booking.trades) : phone}
+            trailing={null}
+            onPress={isTradesperson && !deleted ? () => router.push(`/tradesperson/${id}`) : undefined}
+          />
+        </Stack>
+        <Row padY={3}>
+          {!deleted && <MessagesButton booking={booking} />}
+          {!!phone && (
+            <IconButton
+              variant="tinted"
+              icon={Phone}
+              label={t('detail.call', { name: displayName })}
+              // A tablet cannot call, so it shows the number.
+              onPress={() => Linking.openURL(`tel:${phone}`).catch(() => showToast('info', phone))}
+            />
+          )}
+        </Row>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,83 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../ui/icon';
+import { Row } from '../../../ui/row';
+import { Stack } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+import { RADIUS, space, useColors, type ColorName } from '../../../ui/tokens';
+
+export interface Step {
+  kind: 'done' | 'agreed' | 'ended' | 'toCome';
+  label: string;
+  time?: string;
+}
+
+const DOTS: Record<Step['kind'], { edge: ColorName; ground: ColorName; icon?: LucideIcon; ink?: ColorName }> =
+  {
+    done: { edge: 'primary', ground: 'primary', icon: Check, ink: 'onPrimary' },
+    agreed: { edge: 'primary', ground: 'primaryTint', icon: ArrowRight, ink: 'primary' },
+    ended: { edge: 'danger', ground: 'danger', icon: X, ink: 'onPrimary' },
+    toCome: { edge: 'outline', ground: 'card' },
+  };
+
+interface TimelineStepProps {
+  step: Step;
+  isFirst: boolean;
+  next?: Step;
+}
+
+export function TimelineStep({ step, isFirst, next }: TimelineStepProps): ReactNode {
+  const { t } = useTranslation('bookings');
+  const colors = useColors();
+  const { kind, label, time } = step;
+  const { edge, ground, icon, ink } = DOTS[kind];
+  const lineTo = (to: Step | undefined): ReactNode => (
+    <View style={[styles.line, to && { backgroundColor: colors[to.time ? 'primary' : 'outline'] }]} />
+  );
+  return (
+    <Row
+      gap={3}
+      align="stretch"
+      accessible
+      role="listitem"
+      aria-label={time ? undefined : t('detail.toCome', { step: label })}
+    >
+      <Stack gap={0} align="center">
+        {lineTo(isFirst ? undefined : step)}
+        <Stack
+          align="center"
+          justify="center"
+          style={[styles.dot, { borderColor: colors[edge], backgroundColor: colors[ground] }]}
+        >
+          {icon && <Icon icon={icon} size="small" color={ink} />}
+        </Stack>
+        {lineTo(next)}
+      </Stack>
+      <Row grow padY={2.5}>
+        <Text
+          grow
+          variant={kind === 'done' || kind === 'ended' ? 'strong' : 'body'}
+          color={time ? 'text' : 'muted'}
+        >
+          {label}
+        </Text>
+        {!!time && (
+          <Text variant="small" color="muted" align="right" style={styles.time}>
+            {time}
+          </Text>
+        )}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flex: 1, width: space(0.5) },
+  dot: { width: space(6), height: space(6), borderWidth: space(0.5), borderRadius: RADIUS.round },
+  time: { maxWidth: '55%' },
+});

@@ -1,0 +1,73 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { latitude, longitude, queryNumber } from '@tradesman/contract/api/fields';
+import { router, useLocalSearchParams } from 'expo-router';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { failedWith } from '../../../data/client';
+import { useOnline } from '../../../data/connection';
+import { useUser } from '../../../data/session';
+import { useTradesperson } from '../../../data/tradespeople';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { Loaded } from '../../../ui/loaded';
+import { Screen } from '../../../ui/screen';
+import { Skeleton } from '../../../ui/skeleton';
+import { PersonMenu } from '../../people/reporting/person-menu';
+import type { BookingWishes } from './booking-wishes';
+import { ProfileDetails } from './profile-details';
+
+const searchPoint = z.object({ lat: queryNumber(latitude), lon: queryNumber(longitude) });
+
+export function TradespersonScreen(): ReactNode {
+  const { t } = useTranslation(['tradespeople', 'common']);
+  const params = useLocalSearchParams<BookingWishes & { id: string }>();
+  const { id, serviceId, description } = params;
+  const queries = useQueryClient();
+  const query = useTradesperson(id);
+  const online = useOnline();
+  const canBook = useUser().role === 'customer' && query.data?.bookable;
+
+  function book(wishes?: BookingWishes): void {
+    router.push({ pathname: '/book/[id]', params: { id, serviceId, description, ...wishes } });
+  }
+
+  if (failedWith(query.error, 'not_found')) {
+    return (
+      <Screen back>
+        <EmptyState
+          icon={UserX}
+          title={t('gone')}
+          action={{ label: t('common:goHome'), onPress: () => router.dismissTo('/') }}
+        />
+      </Screen>
+    );
+  }
+
+  const footer = canBook ? (
+    <Button label={t('book')} disabled={!online} onPress={() => book()} />
+  ) : (
+    query.data?.bookable === false && <Banner tone="muted" message={t('notBookable')} />
+  );
+  return (
+    <Screen
+      back
+      footer={footer}
+      action={query.data && <PersonMenu person={query.data} />}
+      onRefresh={() => queries.invalidateQueries()}
+    >
+      <Loaded query={query} skeleton={<Skeleton avatar />}>
+        {(tradesperson) => (
+          <ProfileDetails
+            tradesperson={tradesperson}
+            from={searchPoint.safeParse(params).data}
+            serviceId={serviceId}
+            onBook={canBook && online ? book : undefined}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

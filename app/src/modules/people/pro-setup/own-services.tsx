@@ -1,0 +1,32 @@
+import type { Service } from '@tradesman/contract/api/tradespeople';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOwnAvailability } from '../../../data/availability';
+import { useOwnServices } from '../../../data/tradespeople';
+import { Banner } from '../../../ui/banner';
+import { EmptyState } from '../../../ui/empty-state';
+import { Loaded } from '../../../ui/loaded';
+import { ServiceRows } from '../service-rows';
+import { UnfitServices } from './unfit-services';
+
+export function OwnServices({ onEdit }: { onEdit: (service: Service) => void }): ReactNode {
+  const { t } = useTranslation('tradespeople');
+  const services = useOwnServices();
+  const rules = useOwnAvailability().data?.rules;
+  return (
+    <Loaded query={services}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <EmptyState icon={Wrench} title={t('service.none')} message={t('service.noneHint')} />
+        ) : (
+          <>
+            <ServiceRows services={items} onPress={onEdit} />
+            <UnfitServices rules={rules ?? []} />
+            <Banner message={rules?.length === 0 && t('service.noHours')} />
+          </>
+        )
+      }
+    </Loaded>
+  );
+}

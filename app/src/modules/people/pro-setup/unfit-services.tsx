@@ -1,0 +1,21 @@
+import { fitsNoWindow, type AvailabilityRule } from '@tradesman/contract/rules/working-hours';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOwnServices } from '../../../data/tradespeople';
+import { Banner } from '../../../ui/banner';
+
+export function UnfitServices({ rules }: { rules: AvailabilityRule[] }): ReactNode {
+  const { t } = useTranslation('tradespeople');
+  const services = useOwnServices().data?.items ?? [];
+  const names = services
+    .filter((service) => fitsNoWindow(service.durationMinutes, rules))
+    .map(({ name }) => name);
+  if (names.length === 0) return null;
+  return (
+    <Banner
+      announce
+      tone="waiting"
+      message={t('service.unfit', { count: names.length, names: names.join(', ') })}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { blocksApi, type BlockedPerson } from '@tradesman/contract/api/blocks';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBlockedPeople } from '../../../data/moderation';
+import { useSend } from '../../../data/use-endpoint';
+import { useFormats } from '../../../text/formats';
+import { onDeviceClock } from '../../../text/local-time';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { EmptyState } from '../../../ui/empty-state';
+import { ListRow } from '../../../ui/list-row';
+import { PagedList } from '../../../ui/paged-list';
+import { Screen } from '../../../ui/screen';
+
+export function BlockedPeopleScreen(): ReactNode {
+  const { t } = useTranslation('moderation');
+  return (
+    <Screen back scroll={false} title={t('blocked.title')}>
+      <PagedList
+        query={useBlockedPeople()}
+        renderItem={(person) => <BlockedCard person={person} />}
+        empty={<EmptyState icon={Ban} title={t('blocked.none')} message={t('blocked.noneHint')} />}
+      />
+    </Screen>
+  );
+}
+
+function BlockedCard({ person }: { person: BlockedPerson }): ReactNode {
+  const { t } = useTranslation('moderation');
+  const unblock = useSend(blocksApi.unblock);
+  const date = useFormats().dateWithYear(onDeviceClock(person.blockedAt));
+  return (
+    <Card divided>
+      <ListRow
+        strong
+        title={person.displayName}
+        detail={t('blocked.since', { date })}
+        trailing={
+          <Button
+            small
+            variant="secondary"
+            label={t('block.lift')}
+            spokenLabel={`${t('block.lift')} ${person.displayName}`}
+            busy={unblock.isPending}
+            onPress={() => unblock.mutate({ params: { userId: person.id } })}
+          />
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../../data/session';
+import { Card } from '../../../ui/card';
+import { IconButton } from '../../../ui/icon-button';
+import { ListRow } from '../../../ui/list-row';
+import { Sheet } from '../../../ui/sheet';
+import { BlockRow, BlockSheet } from './blocking';
+import { ReportSheet } from './report-sheet';
+
+interface Person {
+  id: string;
+  displayName: string;
+  deleted?: boolean;
+}
+
+interface PersonMenuProps {
+  person: Person;
+  /** A booking with this person, to offer reporting what they put in it. */
+  bookingId?: string;
+  onReportMessage?: () => void;
+}
+
+export function PersonMenu({ person, bookingId, onReportMessage }: PersonMenuProps): ReactNode {
+  const { t } = useTranslation('moderation');
+  const [open, setOpen] = useState<'menu' | 'report' | 'reportBooking' | 'block'>();
+  const close = (): void => setOpen(undefined);
+  if (useUser().id === person.id || (person.deleted && !bookingId && !onReportMessage)) return null;
+
+  return (
+    <>
+      <IconButton icon={EllipsisVertical} label={t('menu.person')} onPress={() => setOpen('menu')} />
+      {open === 'menu' && (
+        <Sheet title={person.displayName} onClose={close}>
+          <Card divided>
+            {onReportMessage && (
+              <ListRow
+                icon={Flag}
+                title={t('report.aMessage')}
+                onPress={() => {
+                  close();
+                  onReportMessage();
+                }}
+              />
+            )}
+            {!!bookingId && (
+              <ListRow icon={Flag} title={t('report.booking')} onPress={() => setOpen('reportBooking')} />
+            )}
+            {!person.deleted && (
+              <ListRow icon={Flag} title={t('report.profile')} onPress={() => setOpen('report')} />
+            )}
+            {!person.deleted && <BlockRow person={person} onBlock={() => setOpen('block')} onClose={close} />}
+          </Card>
+        </Sheet>
+      )}
+      {open === 'report' && <ReportSheet target={{ kind: 'profile', targetId: person.id }} onClose={close} />}
+      {open === 'reportBooking' && !!bookingId && (
+        <ReportSheet target={{ kind: 'booking', targetId: bookingId }} onClose={close} />
+      )}
+      {open === 'block' && <BlockSheet person={person} onClose={close} />}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+// Every screen but Welcome, Home and the Dashboard. They are one download, since Metro would move
+// whatever two downloads shared, such as the form library, back into the first.
+export { AccountScreen } from '../modules/people/account/account-screen';
+export { ChangeEmailScreen } from '../modules/people/account/change-email-screen';
+export { ChangePasswordScreen } from '../modules/people/account/change-password-screen';
+export { DeleteAccountScreen } from '../modules/people/account/delete-account-screen';
+export { EditAddressScreen } from '../modules/people/account/edit-address-screen';
+export { EditProfileScreen } from '../modules/people/account/edit-profile-screen';
+export { ProfileSetupScreen } from '../modules/people/account/profile-setup-screen';
+export { SavedAddressesScreen } from '../modules/people/account/saved-addresses-screen';
+export { ConfirmEmailScreen } from '../modules/people/auth/confirm-email-screen';
+export { SignInScreen } from '../modules/people/auth/sign-in-screen';
+export { SignUpScreen } from '../modules/people/auth/sign-up-screen';
+export { AvailabilityScreen } from '../modules/diary/availability-screen';
+export { BusyScreen } from '../modules/diary/busy-screen';
+export { BookingCalendarScreen } from '../modules/pages/booking-calendar/booking-calendar-screen';
+export { BookingDetailScreen } from '../modules/pages/booking-detail/booking-detail-screen';
+export { BookingsScreen } from '../modules/jobs/bookings/bookings-screen';
+export { ResendScreen } from '../modules/pages/resend-screen';
+export { CalendarFeedScreen } from '../modules/calendars/calendar-feed-screen';
+export { MessagesScreen } from '../modules/messages/messages-screen';
+export { BlockedPeopleScreen } from '../modules/people/reporting/blocked-people-screen';
+export { InboxScreen } from '../modules/notifications/inbox-screen';
+export { AccountsScreen } from '../modules/moderation/accounts-screen';
+export { ChartsScreen } from '../modules/moderation/charts-screen';
+export { ChecksScreen } from '../modules/moderation/checks-screen';
+export { ErrorsScreen } from '../modules/moderation/errors-screen';
+export { HiddenReviewsScreen } from '../modules/moderation/hidden-reviews-screen';
+export { LogScreen } from '../modules/moderation/log-screen';
+export { OperatorScreen } from '../modules/moderation/operator-screen';
+export { ReportsScreen } from '../modules/moderation/reports-screen';
+export { EditBusinessScreen } from '../modules/people/pro-setup/edit-business-screen';
+export { QualificationsScreen } from '../modules/people/qualifications/qualifications-screen';
+export { ReviewScreen } from '../modules/reviews/review-screen';
+export { TradespersonScreen } from '../modules/pages/tradesperson/tradesperson-screen';
