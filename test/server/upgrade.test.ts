@@ -6,6 +6,7 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { readRelease, restoreRelease } from '../releases/open-release';
 import { client } from '../support/client';
 import { findInDatabase, tableNames } from '../support/dump';
+import { confirmEmail } from '../support/mail';
 import { inboxOf, newBooking, newCustomer, PASSWORD } from '../support/people';
 import { startTestServer, type TestServer } from '../support/test-server';
 
@@ -99,6 +100,13 @@ describe('database 1, filled by commit 74f0b73', () => {
           [people.plumber.email, 'New request'],
         ]),
       );
+  });
+
+  test('counts an address as unconfirmed until its owner asks for the link', async () => {
+    const { customer } = people;
+    expect((await customer.get('/me')).emailConfirmed).toBe(false);
+    await customer.post('/auth/email/resend');
+    expect((await confirmEmail(server, customer)).emailConfirmed).toBe(true);
   });
 
   test('carries on with the open proposal, the request and the job in progress', async () => {

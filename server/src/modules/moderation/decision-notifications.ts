@@ -2,6 +2,7 @@ import { CONTENT_KINDS, type ContentKind } from '@tradesman/contract/text/conten
 import type { Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../db/schema';
 import { notify } from '../notifications/notify';
+import { languageOfUser } from '../notifications/notify-of-account';
 
 const WORDS = {
   account_suspended: {
@@ -78,11 +79,7 @@ export async function tellDecision(
   { action, removed, reason, bookingId }: Decision,
   now: Date,
 ): Promise<void> {
-  const { language } = await trx
-    .selectFrom('users')
-    .select('language')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const language = await languageOfUser(trx, userId);
   const [title, plainBody] = WORDS[action][language];
   const what = removed?.map((kind) => CONTENT_KINDS[kind][language].toLowerCase()).join(', ');
   const body = [plainBody, what && `${REMOVED[language]} ${what}.`, reason && `${REASON[language]} ${reason}`]

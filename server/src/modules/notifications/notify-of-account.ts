@@ -1,4 +1,4 @@
-import type { Translated } from '@tradesman/contract/text/language';
+import type { Language, Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../db/schema';
 import { notify } from './notify';
 
@@ -9,11 +9,15 @@ export async function notifyOfAccount(
   wording: Translated<[title: string, body: string]>,
   now: Date,
 ): Promise<void> {
+  const [title, body] = wording[await languageOfUser(trx, userId)];
+  await notify(trx, [{ userId, bookingId: null, kind: 'account', title, body, plainBody: body }], now);
+}
+
+export async function languageOfUser(trx: Trx, userId: string): Promise<Language> {
   const { language } = await trx
     .selectFrom('users')
     .select('language')
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  const [title, body] = wording[language];
-  await notify(trx, [{ userId, bookingId: null, kind: 'account', title, body, plainBody: body }], now);
+  return language;
 }
