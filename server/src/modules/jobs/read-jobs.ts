@@ -48,13 +48,18 @@ export function selectJobs(db: Db): SelectQueryBuilder<Tables, 'jobs', StoredJob
   return db
     .selectFrom('jobs')
     .select([...JOB_COLUMNS, 'jobs.id as jobId'])
-    .select(({ exists, or, ref, selectFrom }) => {
-      const [customerId, tradespersonId] = [ref('jobs.customerId').$notNull(), ref('jobs.tradespersonId')];
-      const base = selectFrom('profiles')
+    .select((eb) => {
+      const [customerId, tradespersonId] = [
+        eb.ref('jobs.customerId').$notNull(),
+        eb.ref('jobs.tradespersonId'),
+      ];
+      const base = eb
+        .selectFrom('profiles')
         .select(['baseLat as lat', 'baseLon as lon'])
         .where('userId', '=', tradespersonId);
-      const review = selectFrom('reviews').select('id').whereRef('reviews.jobId', '=', 'jobs.id');
-      const suspended = selectFrom('users')
+      const review = eb.selectFrom('reviews').select('id').whereRef('reviews.jobId', '=', 'jobs.id');
+      const suspended = eb
+        .selectFrom('users')
         .select('id')
         .where('users.id', 'in', [customerId, tradespersonId])
         .where('suspensionReason', 'is not', null);
@@ -62,8 +67,9 @@ export function selectJobs(db: Db): SelectQueryBuilder<Tables, 'jobs', StoredJob
         storedParty(customerId).as('customer'),
         storedParty(tradespersonId).as('tradesperson'),
         jsonObjectFrom(base).as('base'),
-        exists(review).$castTo<boolean>().as('reviewed'),
-        or([blockedBetween(customerId, tradespersonId), exists(suspended)])
+        eb.exists(review).$castTo<boolean>().as('reviewed'),
+        eb
+          .or([blockedBetween(customerId, tradespersonId), eb.exists(suspended)])
           .$castTo<boolean>()
           .as('frozen'),
       ];

@@ -21,7 +21,7 @@ export const messages: Feature = {
         const all = db
           .selectFrom('messages')
           .select(['id', 'senderId', 'text', 'createdAt'])
-          .select(({ ref }) => firstBookingOf(ref('messages.jobId')).as('bookingId'));
+          .select((eb) => firstBookingOf(eb.ref('messages.jobId')).as('bookingId'));
         return rowsInPages([all.where('senderId', '=', userId), all.where('recipientId', '=', userId)]);
       },
     },

@@ -38,7 +38,7 @@ export async function moderateReview(
   const { id, bookingId, customerId, tradespersonId } = await db
     .selectFrom('reviews')
     .select(['id', 'customerId', 'tradespersonId'])
-    .select(({ ref }) => firstBookingOf(ref('reviews.jobId')).as('bookingId'))
+    .select((eb) => firstBookingOf(eb.ref('reviews.jobId')).as('bookingId'))
     .where('id', '=', params.id)
     .executeTakeFirstOrThrow(notFound);
   return changeDiary(call, tradespersonId, async (trx, alsoChange) => {

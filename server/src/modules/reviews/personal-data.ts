@@ -13,7 +13,7 @@ export const personalData: Feature['personalData'] = {
         .selectFrom('reviews')
         .select(['id', 'tradespersonId', 'serviceName', 'stars', 'comment'])
         .select(['hidden', 'createdAt'])
-        .select(({ ref }) => firstBookingOf(ref('reviews.jobId')).as('bookingId'))
+        .select((eb) => firstBookingOf(eb.ref('reviews.jobId')).as('bookingId'))
         .where('customerId', '=', userId);
       const received = inPages<StoredReview & { seq: number }>(
         async (limit, after) => {

@@ -11,11 +11,11 @@ export async function recountRatings(trx: Trx, tradespersonIds: string[]): Promi
   const ratings = await trx
     .selectFrom('users')
     .leftJoin('reviews', (join) => join.onRef('tradespersonId', '=', 'users.id').on('hidden', '=', false))
-    .select(({ fn, lit }) => [
+    .select(({ fn }) => [
       'users.id',
       fn.count<number>('stars').as('reviews'),
       fn.count<number>('customerId').distinct().as('reviewers'),
-      fn.coalesce(fn.sum<number>('stars'), lit(0)).as('stars'),
+      fn.coalesce(fn.sum<number>('stars'), sql.lit(0)).as('stars'),
       sql<number[]>`array[${sql.join(BY_STARS)}]::int[]`.as('counts'),
     ])
     .where('users.id', '=', anyOf(tradespersonIds))
@@ -26,7 +26,7 @@ export async function recountRatings(trx: Trx, tradespersonIds: string[]): Promi
     .insertInto('starCounts')
     .values(ratings.map(({ id, counts }) => ({ tradespersonId: id, counts })))
     .onConflict((conflict) =>
-      conflict.column('tradespersonId').doUpdateSet(({ ref }) => ({ counts: ref('excluded.counts') })),
+      conflict.column('tradespersonId').doUpdateSet((eb) => ({ counts: eb.ref('excluded.counts') })),
     )
     .execute();
 }

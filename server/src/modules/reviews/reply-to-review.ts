@@ -32,7 +32,7 @@ export function replyToReview({
       .where('tradespersonId', '=', caller.id)
       .where('hidden', '=', false)
       .returning(['firstRepliedAt', 'replyRemoved'])
-      .returning(({ ref }) => firstBookingOf(ref('reviews.jobId')).as('bookingId'))
+      .returning((eb) => firstBookingOf(eb.ref('reviews.jobId')).as('bookingId'))
       .executeTakeFirstOrThrow(notFound);
     // Read with the review locked: a deletion has either ended by now, or will erase this reply.
     const booking = await readOwnBooking(trx, bookingId, caller);

@@ -27,7 +27,7 @@ export function listUsedTradespeople({
     .innerJoin('users', 'users.id', 'used.tradespersonId')
     .innerJoin('profiles', 'userId', 'users.id')
     .select(['id', 'displayName', 'photoId', 'trades', 'completedJobs', 'seq'])
-    .where(({ ref }) => isBookableBy(ref('used.tradespersonId'), caller.id));
+    .where((eb) => isBookableBy(eb.ref('used.tradespersonId'), caller.id));
   return pageBySeq(bookable, 'desc', query, (row) => ({
     ...row,
     photoUrl: row.photoId && photoUrl(row.photoId),

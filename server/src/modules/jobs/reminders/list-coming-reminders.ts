@@ -17,7 +17,7 @@ export async function listComingReminders({
   const coming = await selectBookings(db)
     .where('bookings.customerId', '=', caller.id)
     .where((is) => is.and([is.ref('active'), is('status', '=', 'confirmed'), is('slotStart', '>', now)]))
-    .where(({ not, exists }) => not(exists(pushToken)))
+    .where((is) => is.not(is.exists(pushToken)))
     .orderBy('slotStart')
     .limit(MAX_ON_DEVICE)
     .execute();
