@@ -24,10 +24,11 @@ function watchRequests(page: Page) {
   };
 }
 
+/** Not by the wheel: a run of its events holds back the idle callbacks in which a list draws more cards. */
 async function scrollTo(page: Page, text: string | RegExp) {
-  await page.mouse.move(200, 500);
+  const lastCard = page.getByRole('main').getByRole('button').last();
   await expect(async () => {
-    await page.mouse.wheel(0, 2000);
+    await lastCard.evaluate((card) => card.scrollIntoView());
     await expect(shown(page, text)).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
 }
