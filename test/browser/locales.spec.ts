@@ -11,7 +11,7 @@ test('a small, dark, French phone books in French, and is told in French', async
     viewport: { width: 320, height: 640 },
   });
   await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
-  await press(page, 'Marais Plumbing, Plombier, Nouveau, 8,0 km');
+  await press(page, /^Marais Plumbing, Plombier, Fix a leak · 1 h, dès 70,50\s€, Nouveau, 8,0 km$/);
   await expect(shown(page, '70,50 €')).toBeVisible();
   await press(page, 'Réserver');
   await press(page, /^lundi 11 janvier/i);
