@@ -181,8 +181,12 @@ it(
       const asked = new URLSearchParams(next.query);
       const expected = await plainScan(server.db, next.query, server.clock.now());
       expect(await everyPage(customer, asked), `${iso(0)} ${asked}`).toMatchObject(expected);
-      const { cells } = await customer.get(`/map/tradespeople?${asked}`);
+      const { cells, cellDegrees } = await customer.get(`/map/tradespeople?${asked}`);
       expect(cells.reduce((sum: number, cell: any) => sum + cell.count, 0)).toBe(expected.length);
+      const squares = cells.map(({ lat, lon }) =>
+        [lat, lon].map((at) => Math.floor(at / cellDegrees)).join(),
+      );
+      expect(new Set(squares).size).toBe(cells.length);
     }
     expect([...played]).toEqual(
       expect.arrayContaining(['book', 'move', 'cancel', 'review', 'busy', 'hours', 'wait']),

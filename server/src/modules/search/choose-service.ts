@@ -1,4 +1,5 @@
 import type { ShownService } from '@tradesman/contract/api/search';
+import { LRUCache } from 'lru-cache';
 import { LEXICONS, plainWords } from './lexicon';
 import { cluesIn, type Clue } from './read-description';
 import { allBegin } from './search-words';
@@ -14,34 +15,38 @@ const FOR_THE_KIND_OF_WORK = 1;
 interface Traits {
   words: string[];
   topics: Map<string, number>;
-  /** Of the words that name a thing, unlike "new" or "repair". */
+  /** For each word that names a thing, unlike "new" or "repair": its stem in each language. */
   stems: string[][];
   kindsOfWork: string[];
 }
+
+// A page has some sixty services, and the next search nearby has the same ones.
+const traitsByName = new LRUCache<string, Traits>({
+  max: 10_000,
+  memoMethod(name) {
+    const words = plainWords(name);
+    return traitsOf(words, cluesIn(words, { guess: false }));
+  },
+});
 
 /** Gives a function that picks the service which fits a text best. Of several, or with none, it picks the shortest. */
 export function serviceChooser(text: string, clues: Clue[]): (services: Services) => ShownService {
   const wanted = traitsOf(plainWords(text), clues);
   if (wanted.words.length === 0) return ([shortest]) => shortest;
-
-  const fits = new Map<string, number>();
-  function fitOf({ name }: ShownService): number {
-    const fit = fits.get(name) ?? measureFit(wanted, name);
-    fits.set(name, fit);
-    return fit;
-  }
-  return (services) => services.reduce((best, service) => (fitOf(service) > fitOf(best) ? service : best));
+  return (services) => {
+    const fits = services.map(({ name }) => measureFit(wanted, traitsByName.memo(name)));
+    return services[fits.indexOf(Math.max(...fits))] ?? services[0];
+  };
 }
 
-function measureFit(wanted: Traits, name: string): number {
-  const words = plainWords(name);
-  const offered = traitsOf(words, cluesIn(words, { guess: false }));
-
+function measureFit(wanted: Traits, offered: Traits): number {
+  const { words } = offered;
   // Of "Boiler service" and "Boiler service and flush", the one that was typed in full wins.
   if (allBegin(wanted.words, words)) return FOR_BEING_NAMED + Number(words.length === wanted.words.length);
 
-  const offeredStems = offered.stems.flat();
-  const shared = wanted.stems.filter((stems) => stems.some((stem) => offeredStems.includes(stem)));
+  const shared = wanted.stems.filter((stems) =>
+    offered.stems.some((others) => stems.some((stem) => others.includes(stem))),
+  );
   let fit = shared.length * FOR_A_SHARED_WORD;
   for (const [topic, weight] of wanted.topics) fit += Math.min(weight, offered.topics.get(topic) ?? 0);
   const isSameKind = wanted.kindsOfWork.some((kind) => offered.kindsOfWork.includes(kind));

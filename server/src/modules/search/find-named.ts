@@ -10,7 +10,7 @@ const alsoNames = new Set(plainWords(ALSO_NAMES));
 
 /** The ids of those in the search's radius whose name was typed. */
 export async function findNamed(db: Db, asking: Asking, typed: string[]): Promise<string[]> {
-  const [longest] = properNames(typed).sort((a, b) => b.length - a.length);
+  const [longest] = properNames(typed);
   if (!longest) return [];
 
   // One or two letters begin too many names, so they have to be a whole word, as in "AB Plumbing".

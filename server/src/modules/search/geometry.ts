@@ -4,7 +4,7 @@ import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE, type Position } from '@tradesman/c
 // trigonometry per row, and know nothing of the poles or the 180th meridian.
 
 // A millimetre, so that rounding never drops someone who is exactly on a radius.
-const ROUNDING_KM = 1e-6;
+export const ROUNDING_KM = 1e-6;
 
 /** A position as the text of a PostgreSQL `cube` point. */
 export function pointInSpace({ lat, lon }: Position): string {

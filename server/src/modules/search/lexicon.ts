@@ -92,7 +92,7 @@ export function isListedWord(word: string): boolean {
 }
 
 function buildLexicon(language: Language): Lexicon {
-  // Stemming the names of a page's services afresh would take longer than the search.
+  // Snowball is slow, and a word's stem is asked for several times.
   const stems = new LRUCache<string, string>({ max: 20_000, memoMethod: (word) => STEMMERS[language](word) });
   const stem = (word: string): string => stems.memo(word);
   const articles = new Set(plainWords(ARTICLES[language]));

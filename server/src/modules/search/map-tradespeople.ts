@@ -1,9 +1,11 @@
 import type { MapCells } from '@tradesman/contract/api/search';
+import { haversineKm } from '@tradesman/contract/rules/distance';
 import { cellDegreesFor } from '@tradesman/contract/rules/map-grid';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { storedDiary, type StoredDiary } from '../diary/read-diary';
 import type { Services } from './choose-service';
+import { ROUNDING_KM } from './geometry';
 import {
   asked,
   lastMinute,
@@ -16,40 +18,57 @@ import {
 import { boxOf, rings } from './rings';
 import { surelyFreeBefore } from './start-bounds';
 
+type Cell = MapCells['cells'][number];
+
 export async function mapTradespeople(db: Db, search: Search): Promise<MapCells> {
   const cellDegrees = cellDegreesFor(boxOf(search));
-  const leftOut = search.availableThisWeek ? await notFreeAfterAll(db, search) : [];
-  const isKept =
-    leftOut.length > 0 ? sql`tradesperson_id not in (select unnest(${leftOut}::uuid[]))` : sql`true`;
-  const { rows } = await sql<MapCells['cells'][number]>`
+  const isSure = search.availableThisWeek ? surelyFreeBefore('asked.last_minute + 1', search) : sql`true`;
+  // Someone whose diary has to be read gets a row of their own, which joins their cell if they turn out to be free.
+  const { rows } = await sql<Cell & { key: string; unsureId: string | null }>`
     select cells.* from ${asked(search)}, ${rings(search)}, lateral (
       select sum(lat) / count(*) as lat, sum(lon) / count(*) as lon, count(*),
-        min(lat) = max(lat) and min(lon) = max(lon) as same_place
-      from listings where ${mayMatch(search)} and ${isKept}
-      group by (floor(lat / ${cellDegrees})::bigint << 32) + floor(lon / ${cellDegrees})::bigint
+        min(lat) = max(lat) and min(lon) = max(lon) as same_place, cell::text as key, unsure_id
+      from (
+        select lat, lon, case when not ${isSure} then tradesperson_id end as unsure_id,
+          (floor(lat / ${cellDegrees})::bigint << 32) + floor(lon / ${cellDegrees})::bigint as cell
+        from listings where ${mayMatch(search)}
+      ) matches
+      group by cell, unsure_id
     ) cells`.execute(db);
-  return { cellDegrees, cells: rows };
+
+  const free = await freeThisWeek(
+    db,
+    search,
+    rows.flatMap(({ unsureId }) => unsureId ?? []),
+  );
+  const cells = new Map<string, Cell>();
+  for (const { key, unsureId, ...part } of rows) {
+    const cell = cells.get(key);
+    if (!unsureId || free.has(unsureId)) cells.set(key, cell ? joined(cell, part) : part);
+  }
+  return { cellDegrees, cells: [...cells.values()] };
 }
 
-/** Those who may be free this week by their listing, but are not by their diary. */
-async function notFreeAfterAll(db: Db, search: Search): Promise<string[]> {
-  const last = lastMinute(search);
-  const { rows: doubtful } = await sql<{ id: string }>`
-    select tradesperson_id as id from ${asked(search)}, ${rings(search)}, lateral (
-      select tradesperson_id from listings
-      where ${mayMatch(search)} and not ${surelyFreeBefore('asked.last_minute + 1', search)} offset 0
-    ) doubtful`.execute(db);
+function joined(a: Cell, b: Cell): Cell {
+  const count = a.count + b.count;
+  return {
+    lat: (a.lat * a.count + b.lat * b.count) / count,
+    lon: (a.lon * a.count + b.lon * b.count) / count,
+    count,
+    samePlace: a.samePlace && b.samePlace && haversineKm(a, b) < ROUNDING_KM,
+  };
+}
 
-  const notFree: string[] = [];
+async function freeThisWeek(db: Db, search: Search, ids: string[]): Promise<Set<string>> {
+  const free = new Set<string>();
   // After weeks without the minute job every diary has to be read, and one query for them all would time out.
-  while (doubtful.length > 0) {
-    const ids = doubtful.splice(0, MOST_DIARIES_A_QUERY).map(({ id }) => id);
+  for (let from = 0; from < ids.length; from += MOST_DIARIES_A_QUERY) {
     const { rows } = await sql<{ id: string; services: Services; diary: StoredDiary | null }>`
       select tradesperson_id as id, ${servicesToChooseFrom(search)} as services,
         ${storedDiary(sql.ref('listings.tradesperson_id'), search.now)} as diary
-      from listings where tradesperson_id = any(${ids})`.execute(db);
+      from listings where tradesperson_id = any(${ids.slice(from, from + MOST_DIARIES_A_QUERY)})`.execute(db);
     for (const { id, diary, services } of rows)
-      if (nextFreeMinute(search, diary, search.chooseService(services)) > last) notFree.push(id);
+      if (nextFreeMinute(search, diary, search.chooseService(services)) <= lastMinute(search)) free.add(id);
   }
-  return notFree;
+  return free;
 }

@@ -82,7 +82,9 @@ function hasTradeAndStanding({
 function matchesText({ understood, words, namedIds, trade }: Search): RawBuilder<boolean> | undefined {
   if (words.length === 0) return undefined;
   if (namedIds.length > 0) return sql`tradesperson_id = any(${namedIds})`;
-  const hasEveryWord = sql<boolean>`${OWN_WORDS} like all(${likePatterns(words)})`;
+  // The first test only saves time: it is quicker than the second, and leaves few listings for it.
+  const hasEveryWord = sql<boolean>`
+    strpos(${OWN_WORDS}, ${` ${words[0]}`}) > 0 and ${OWN_WORDS} like all(${likePatterns(words)})`;
   if (understood.trades.length === 0) return hasEveryWord;
   // A trade that was chosen takes the place of those that were understood.
   return trade ? undefined : sql`(trades && ${understood.trades} or ${hasEveryWord})`;

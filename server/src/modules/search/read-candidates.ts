@@ -48,12 +48,14 @@ export interface Batch {
 }
 
 // Nearest first needs only the middle of a dense town: rings are read in turn, until the page is full.
-const RING_WIDTHS_KM = [0.4, 0.8, 1.3, 2, 3, 5, 8];
+// One trade has fewer people, and so wider rings.
+const RING_RADII_KM = { everyone: [0.5, 1.2, 3, 8], oneTrade: [1.3, 2, 4, 8] };
 
 /** The next listings that may match, in order. Under "earliest", a rank is the earliest that the diary could give. */
 export async function readCandidates(db: Db, search: Search, batch: Batch): Promise<Candidate[]> {
   const { sort, cursor, after, count } = batch;
-  const cuts = sort === 'distance' ? RING_WIDTHS_KM.map((km) => km + (after?.[2] ?? 0)) : [];
+  const radii = RING_RADII_KM[search.trade || search.q ? 'oneTrade' : 'everyone'];
+  const cuts = sort === 'distance' ? radii.map((km) => km + (after?.[2] ?? 0)) : [];
   const { rows } = await sql<Candidate>`
     select rank, subrank, chord, id, display_name, photo_id, lat, lon, trades, rating_avg, rating_count,
       checked_until > ${search.now} as checked, timezone, ${servicesToChooseFrom(search)} as services, sure_start,

@@ -30,7 +30,7 @@ export async function searchTradespeople(db: Db, search: Search & SearchQuery): 
   const cursor = readCursor(search.cursor, sortKey);
   const matches = new Map<string, Match>();
   let after = cursor;
-  let count = (limit + 1) * (sort === 'earliest' || search.availableThisWeek ? 2 : 1);
+  let count = (limit + 1) * (sort === 'earliest' ? 2 : 1);
 
   for (;;) {
     const candidates = await readCandidates(db, search, { sort, cursor, after, count });

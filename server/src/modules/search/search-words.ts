@@ -17,10 +17,10 @@ export function wordsIn(text: string): string[] {
   return [folded, folded.replaceAll(/['-]/g, '')].flatMap((form) => form.match(WORD) ?? []);
 }
 
-/** The words of a search, or its signs if it has no words. */
+/** The words of a search, longest first, or its signs if it has no words. */
 export function typedWords(typed: string): string[] {
   const text = fold(typed);
-  return [...new Set(text.match(WORD) ?? text.match(SIGN))];
+  return [...new Set(text.match(WORD) ?? text.match(SIGN))].sort((a, b) => b.length - a.length);
 }
 
 /** For `like all(…)` on `listedWords`. */
