@@ -122,7 +122,8 @@ export function createFormats(language: Language, locale: DeviceLocale, t: TFunc
     zoneNote: (localTime, timezone) => (differsFromDeviceClock(localTime) ? zoneTime(timezone) : undefined),
     duration,
     distance: (km) => `${oneDecimal(km)} km`,
-    rating: oneDecimal,
+    // Rounded here as search's minimum rating is, whichever way the platform rounds a half.
+    rating: (average) => oneDecimal(Math.round(average * 10) / 10),
     percent: (share) => number(share, { style: 'percent' }),
     money: (amount, currency) =>
       number(amount, {
