@@ -21,7 +21,7 @@ export interface Endpoint {
   upload?: { type: string; maxBytes: number };
   /** Counted by account, or by network address where no token is needed. */
   rateLimit?: RateLimit;
-  /** Defaults to 200, or to 204 when there is nothing to answer. */
+  /** Defaults to 200, or to 204 when there is nothing to answer. 201 says that it `creates` something. */
   status?: 201 | 202;
   response?: z.ZodType;
   /** The media type of an answer that is not JSON. */
@@ -37,6 +37,14 @@ export interface RateLimit {
 export type Endpoints = Record<string, Endpoint>;
 
 export type RequestPart = 'params' | 'query' | 'headers' | 'body';
+
+export type Creating = { status: 201; access: Exclude<Access, 'anyone'> };
+export type KeyHeader = { 'idempotency-key'?: string };
+
+/** Whatever creates something for an account takes an `Idempotency-Key`, which makes it safe to repeat. */
+export function creates({ status, access }: Endpoint): boolean {
+  return status === 201 && access !== 'anyone';
+}
 
 /** What a caller sends. */
 export type Sent<E extends Endpoint> = { [Part in keyof E & RequestPart]: z.input<E[Part]> };

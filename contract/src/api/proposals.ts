@@ -22,7 +22,8 @@ export const proposalsApi = {
     params: idParam,
     body: z.object({ slotStart: instant.nullish(), price: price.nullish() }),
     status: 201,
-    response: proposal,
+    // A repeat finds the proposal as it now stands.
+    response: proposal.extend({ status: z.enum(['open', 'accepted', 'declined', 'replaced']) }),
   },
   answer: {
     method: 'PATCH',

@@ -1,9 +1,11 @@
 import { Readable } from 'node:stream';
+import { creates } from '@tradesman/contract/api/endpoint';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context';
 import { admit, type Caller } from './access';
 import { callerNetwork } from './caller-network';
+import { newIdFor } from './create-once';
 import { countAgainstLimit } from './rate-limit';
 import { languageOf, readRequest } from './read-request';
 import { successStatus, type Route } from './route';
@@ -43,7 +45,9 @@ export function bindRoute(http: FastifyInstance, context: Context, { endpoint, h
           await countAgainstLimit(db, key, limit, now);
         }
 
-        const call = { ...context, ...received, caller: request.caller, now, language, request, reply };
+        const { caller } = request;
+        const newId = caller && creates(endpoint) ? newIdFor(caller.id, endpoint.path, received) : undefined;
+        const call = { ...context, ...received, caller, newId, now, language, request, reply };
         reply.status(status);
         const result = await handle(call as never);
         if (reply.sent) return reply;

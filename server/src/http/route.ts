@@ -1,15 +1,17 @@
 import type { Readable } from 'node:stream';
 import type { Answer, Endpoint, Received } from '@tradesman/contract/api/endpoint';
+import { withIdempotencyKey } from '@tradesman/contract/api/idempotency-key';
 import type { Language } from '@tradesman/contract/text/language';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Caller } from './access';
+import type { Creation } from './create-once';
 
 /** What a handler is given: the checked request, who sent it and when, and the server's context. */
 export type Call<E extends Endpoint> = Context &
   Received<E> &
   (E extends { upload: object } ? { body: Buffer } : unknown) &
-  (E extends { access: 'anyone' } ? unknown : { caller: Caller }) & {
+  (E extends { access: 'anyone' } ? unknown : { caller: Caller } & Creation) & {
     now: Date;
     language: Language;
     request: FastifyRequest;
@@ -29,7 +31,7 @@ export function route<E extends Endpoint>(
   endpoint: E,
   handle: (call: Call<NoInfer<E>>) => Promise<Result<NoInfer<E>>>,
 ): Route {
-  return { endpoint, handle };
+  return { endpoint: withIdempotencyKey(endpoint), handle };
 }
 
 export function successStatus({ status, response, produces }: Endpoint): number {

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import { calendarsApi } from '@tradesman/contract/api/calendars';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { Db, Trx } from '../../db/schema';
@@ -18,8 +18,9 @@ const ENDED_BY_NEW_PASSWORD: Translated<[title: string, body: string]> = {
 };
 
 export async function createFeed(call: Call<typeof calendarsApi.createFeed>): Promise<{ url: string }> {
-  const { db, caller, settings, now } = call;
-  const token = randomBytes(32).toString('base64url');
+  const { db, caller, settings, request, newId, now } = call;
+  // A repeat must give the same address, which is not stored. Nobody can work it out without the session's token.
+  const token = createHmac('sha256', newId).update(String(request.headers.authorization)).digest('base64url');
   const feed = { tokenHash: sha256(token), createdAt: now };
   await db
     .insertInto('calendarFeeds')

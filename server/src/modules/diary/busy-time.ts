@@ -10,6 +10,7 @@ import type { Context } from '../../context';
 import { changeDiary } from '../../db/change-diary';
 import type { Tables, Trx } from '../../db/schema';
 import { invalidField, notFound } from '../../http/api-error';
+import { createOnce } from '../../http/create-once';
 import { readCursor, toPage } from '../../http/paging';
 import type { Call } from '../../http/route';
 import { dayOfDate, zoneNamed, type Zone } from '../../time/zone';
@@ -51,7 +52,9 @@ export async function listBusyTimes({ db, caller, query, now }: Call<Api['list']
   );
 }
 
-export function addBusyTime(call: Call<Api['add']>): Promise<BusyTime> {
+export const addBusyTime = createOnce(insertBusyTime, findBusyTime);
+
+function insertBusyTime(call: Call<Api['add']>): Promise<BusyTime> {
   const { caller, body } = call;
   return changeDiary(call, caller.id, async (trx) => {
     const zone = await readZone(trx, caller.id);
@@ -65,11 +68,16 @@ export function addBusyTime(call: Call<Api['add']>): Promise<BusyTime> {
     await requireRoom(trx, caller.id);
     const added = await trx
       .insertInto('busyTimes')
-      .values({ tradespersonId: caller.id, startsAt, endsAt, note: body.note || null })
+      .values({ id: call.newId, tradespersonId: caller.id, startsAt, endsAt, note: body.note || null })
       .returningAll()
       .executeTakeFirstOrThrow();
     return toBusyTime(added, zone);
   });
+}
+
+async function findBusyTime({ db, caller, newId }: Call<Api['add']>): Promise<BusyTime | undefined> {
+  const added = await db.selectFrom('busyTimes').selectAll().where('id', '=', newId).executeTakeFirst();
+  return added && toBusyTime(added, await readZone(db, caller.id));
 }
 
 export async function removeBusyTime(call: Call<Api['remove']>): Promise<void> {

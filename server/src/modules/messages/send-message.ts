@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { Message, messagesApi } from '@tradesman/contract/api/messages';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError, invalidField } from '../../http/api-error';
+import { createOnce } from '../../http/create-once';
 import { lockCaller } from '../../http/lock-caller';
 import type { Call } from '../../http/route';
 import { readOwnBooking } from '../jobs/bookings/read-bookings';
@@ -19,7 +19,9 @@ const ID_TAKEN: Translated = {
   fr: 'Un autre message porte cet identifiant.',
 };
 
-export function sendMessage(call: Call<typeof messagesApi.send>): Promise<Message> {
+export const sendMessage = createOnce(insertMessage, findMessage);
+
+function insertMessage(call: Call<typeof messagesApi.send>): Promise<Message> {
   const { db, caller, params, body, now, language } = call;
   return db.transaction().execute(async (trx) => {
     // One at a time, so that a quick run of messages alerts once.
@@ -29,7 +31,7 @@ export function sendMessage(call: Call<typeof messagesApi.send>): Promise<Messag
 
     const recipient = otherParty(caller.role);
     const identity = {
-      id: body.id ?? randomUUID(),
+      id: body.id ?? call.newId,
       jobId: booking.jobId,
       senderId: caller.id,
       text: body.text,
@@ -51,4 +53,14 @@ export function sendMessage(call: Call<typeof messagesApi.send>): Promise<Messag
       .executeTakeFirstOrThrow(() => invalidField('id', ID_TAKEN));
     return toMessage(sentBefore, language);
   });
+}
+
+async function findMessage(call: Call<typeof messagesApi.send>): Promise<Message | undefined> {
+  const { db, caller, body, newId, language } = call;
+  const sent = await db
+    .selectFrom('messages')
+    .selectAll()
+    .where((where) => where.and({ id: body.id ?? newId, senderId: caller.id }))
+    .executeTakeFirst();
+  return sent && toMessage(sent, language);
 }

@@ -3,6 +3,7 @@ import type { Translated } from '@tradesman/contract/text/language';
 import { sql, type Insertable } from 'kysely';
 import type { Tables } from '../../db/schema';
 import { invalidField, notFound } from '../../http/api-error';
+import { createOnce } from '../../http/create-once';
 import type { Call } from '../../http/route';
 import type { Content } from '../../user-content';
 import { READERS } from './kinds';
@@ -17,17 +18,22 @@ const BOTH_NOTES = sql<string | null>`case
   when excluded.note is null or strpos(reports.note, excluded.note) > 0 then reports.note
   else left(concat_ws(chr(10), reports.note, excluded.note), ${MAX_NOTES_LENGTH}) end`;
 
+export const makeReport = createOnce(insertReport, ({ db, newId }) =>
+  db.selectFrom('reports').select('id').where('id', '=', newId).executeTakeFirst(),
+);
+
 /** Reporting the same text again only adds to the open report. */
-export async function makeReport(call: Call<typeof reportsApi.create>): Promise<{ id: string }> {
+async function insertReport(call: Call<typeof reportsApi.create>): Promise<{ id: string }> {
   const { db, caller, body, now } = call;
   const content = await READERS[body.kind](db, { targetId: body.targetId, viewerId: caller.id }, now);
   if (!content?.items.length) throw notFound();
   if (content.authorId === caller.id) throw invalidField('targetId', ONES_OWN);
 
   const evidence = evidenceOf(content);
+  const note = body.note?.trim() || null;
   return db
     .insertInto('reports')
-    .values({ ...body, ...evidence, note: body.note?.trim() || null, reporterId: caller.id, createdAt: now })
+    .values({ ...body, ...evidence, id: call.newId, note, reporterId: caller.id, createdAt: now })
     .onConflict((conflict) =>
       conflict
         .expression(sql`kind, target_id, reporter_id, md5(excerpt)`)

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { inTurn } from '../../db/in-turn';
 import type { Trx } from '../../db/schema';
 import { ApiError } from '../../http/api-error';
+import { createOnce } from '../../http/create-once';
 import { lockCaller } from '../../http/lock-caller';
 import type { Call } from '../../http/route';
 import { photoUrl } from './photo-url';
@@ -28,23 +29,28 @@ const OUT_OF_ROOM: Translated = {
   fr: `Votre compte a atteint sa limite de ${MAX_MEGABYTES} Mo de photos.`,
 };
 
+export const uploadPhoto = createOnce(insertPhoto, async ({ db, newId }) => {
+  const photo = await db.selectFrom('photos').select('id').where('id', '=', newId).executeTakeFirst();
+  return photo && { url: photoUrl(photo.id) };
+});
+
 /** An account's uploads follow one another, so that a flood of them takes only one place in the queue. */
-export function uploadPhoto({
+function insertPhoto({
   db,
   caller,
   body,
+  newId: id,
   now,
 }: Call<typeof photosApi.upload>): Promise<{ url: string }> {
   return inTurn(`upload ${caller.id}`, async () => {
     const { image, thumbnail } = await reEncode(body);
-    const { id } = await db.transaction().execute(async (trx) => {
+    await db.transaction().execute(async (trx) => {
       await lockCaller(trx, caller);
       await requireRoom(trx, caller.id, image.length + thumbnail.length, now);
-      return trx
+      await trx
         .insertInto('photos')
-        .values({ image, thumbnail, ownerId: caller.id, createdAt: now, expiresAt: expiryFrom(now) })
-        .returning('id')
-        .executeTakeFirstOrThrow();
+        .values({ id, image, thumbnail, ownerId: caller.id, createdAt: now, expiresAt: expiryFrom(now) })
+        .execute();
     });
     return { url: photoUrl(id) };
   });

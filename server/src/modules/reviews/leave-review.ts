@@ -3,10 +3,12 @@ import type { reviewsApi } from '@tradesman/contract/api/reviews';
 import { whyNotReviewable } from '@tradesman/contract/rules/reviews';
 import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError } from '../../http/api-error';
+import { createOnce } from '../../http/create-once';
 import { lockCaller } from '../../http/lock-caller';
 import type { Call } from '../../http/route';
 import { changeOwnBooking } from '../jobs/bookings/change-own-booking';
 import { notifyParty } from '../jobs/bookings/notify-party';
+import { firstBookingOf } from '../jobs/bookings/read-bookings';
 import { recountRatings } from './recount-ratings';
 import { REVIEWED } from './review-notifications';
 import { showReview } from './show-review';
@@ -18,8 +20,10 @@ const GONE: Translated = {
   fr: 'Cet artisan a supprimé son compte.',
 };
 
-export function leaveReview(call: Call<Create>): Promise<Answer<Create>> {
-  const { caller, body, now, language } = call;
+export const leaveReview = createOnce(insertReview, findReview);
+
+function insertReview(call: Call<Create>): Promise<Answer<Create>> {
+  const { caller, body, newId: id, now, language } = call;
   return changeOwnBooking(call, body.bookingId, async (trx, booking) => {
     await lockCaller(trx, caller);
     const refusal = whyNotReviewable(booking, now);
@@ -30,7 +34,7 @@ export function leaveReview(call: Call<Create>): Promise<Answer<Create>> {
     const comment = body.comment?.trim() ? body.comment : null;
     const review = await trx
       .insertInto('reviews')
-      .values({ ...job, serviceName: booking.serviceName, stars: body.stars, comment, createdAt: now })
+      .values({ ...job, id, serviceName: booking.serviceName, stars: body.stars, comment, createdAt: now })
       .returningAll()
       .executeTakeFirstOrThrow();
     await recountRatings(trx, [job.tradespersonId]);
@@ -41,4 +45,21 @@ export function leaveReview(call: Call<Create>): Promise<Answer<Create>> {
       ...showReview({ ...review, customerName: booking.customer.displayName }, language),
     };
   });
+}
+
+/** A review that an operator has hidden is not shown to its author either. */
+async function findReview({
+  db,
+  caller,
+  newId,
+  language,
+}: Call<Create>): Promise<Answer<Create> | undefined> {
+  const review = await db
+    .selectFrom('reviews')
+    .innerJoin('users', 'users.id', 'customerId')
+    .selectAll('reviews')
+    .select((eb) => ['displayName as customerName', firstBookingOf(eb.ref('reviews.jobId')).as('bookingId')])
+    .where((where) => where.and({ 'reviews.id': newId, hidden: false }))
+    .executeTakeFirst();
+  return review && { ...review, ...showReview(review, language), customerId: caller.id };
 }

@@ -1,14 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import type { Proposal } from '@tradesman/contract/api/bookings';
+import type { Answer } from '@tradesman/contract/api/endpoint';
 import type { proposalsApi } from '@tradesman/contract/api/proposals';
 import { isExact, tooManyDecimals } from '@tradesman/contract/rules/money';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError, invalidField } from '../../../http/api-error';
+import { createOnce } from '../../../http/create-once';
 import type { Call } from '../../../http/route';
 import { changeOwnBooking } from '../bookings/change-own-booking';
 import { notifyParty } from '../bookings/notify-party';
-import type { StoredProposal } from '../bookings/read-bookings';
+import { readOwnBooking, type StoredProposal } from '../bookings/read-bookings';
 import { checkTerms } from './check-terms';
 import { proposalNotification } from './proposal-notifications';
 import { showProposal } from './show-proposal';
@@ -18,7 +19,9 @@ const NOTHING_NEW: Translated = {
   fr: 'Proposez un autre créneau ou un prix.',
 };
 
-export function propose(call: Call<typeof proposalsApi.propose>): Promise<Proposal> {
+export const propose = createOnce(insertProposal, findProposal);
+
+function insertProposal(call: Call<typeof proposalsApi.propose>): Promise<Proposal> {
   const { caller, body, now } = call;
   const { price = null } = body;
 
@@ -31,7 +34,7 @@ export function propose(call: Call<typeof proposalsApi.propose>): Promise<Propos
     if (!newStart && price === null) throw invalidField('slotStart', NOTHING_NEW);
 
     const proposal: StoredProposal = {
-      id: randomUUID(),
+      id: call.newId,
       proposer: caller.role,
       slotStart: newStart && newStart.toISOString(),
       price,
@@ -60,4 +63,15 @@ export function propose(call: Call<typeof proposalsApi.propose>): Promise<Propos
     );
     return showProposal(proposal, booking);
   });
+}
+
+async function findProposal(
+  call: Call<typeof proposalsApi.propose>,
+): Promise<Answer<typeof proposalsApi.propose> | undefined> {
+  const { db, caller, params, newId } = call;
+  const made = await db.selectFrom('proposals').selectAll().where('id', '=', newId).executeTakeFirst();
+  if (!made) return undefined;
+  const times = { slotStart: made.slotStart?.toISOString() ?? null, updatedAt: made.updatedAt.toISOString() };
+  const booking = await readOwnBooking(db, params.id, caller);
+  return { ...showProposal({ ...made, ...times, status: 'open' }, booking), status: made.status };
 }

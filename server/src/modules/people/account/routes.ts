@@ -13,7 +13,7 @@ import { listAddresses } from './list-addresses';
 import { disown, showDisownPage, showUnsubscribePage, unsubscribe } from './mail-links';
 import { readablePhone } from './read-phone-number';
 import { readUser } from './read-user';
-import { saveAddress } from './save-address';
+import { addAddress, saveAddress } from './save-address';
 import { setProfilePhoto } from './set-profile-photo';
 import { updateAccount } from './update-account';
 
@@ -23,8 +23,8 @@ export const account: Feature = {
     route(withCheck(accountApi.update, readablePhone), updateAccount),
     route(photosApi.setProfilePhoto, setProfilePhoto),
     route(savedAddressesApi.list, async ({ db, caller }) => ({ items: await listAddresses(db, caller.id) })),
-    route(savedAddressesApi.add, saveAddress),
-    route(savedAddressesApi.replace, (call) => saveAddress(call, call.params.id)),
+    route(savedAddressesApi.add, addAddress),
+    route(savedAddressesApi.replace, saveAddress),
     route(savedAddressesApi.remove, async ({ db, caller, params }) => {
       await db
         .deleteFrom('savedAddresses')

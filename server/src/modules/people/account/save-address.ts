@@ -6,19 +6,25 @@ import {
 import type { Translated } from '@tradesman/contract/text/language';
 import { sql } from 'kysely';
 import { invalidField, notFound } from '../../../http/api-error';
+import { createOnce } from '../../../http/create-once';
 import type { Call } from '../../../http/route';
 import { listAddresses } from './list-addresses';
+
+type Api = typeof savedAddressesApi;
 
 const TOO_MANY: Translated = {
   en: `You can save ${MAX_SAVED_ADDRESSES} addresses. Remove one first.`,
   fr: `Vous pouvez enregistrer ${MAX_SAVED_ADDRESSES} adresses. Supprimez-en d’abord une.`,
 };
 
+export const addAddress = createOnce<Call<Api['add']>, SavedAddress>(
+  saveAddress,
+  async ({ db, caller, newId }) => (await listAddresses(db, caller.id)).find(({ id }) => id === newId),
+);
+
 /** Adds an address, or replaces the one named. */
-export function saveAddress(
-  { db, caller, body }: Call<typeof savedAddressesApi.add>,
-  replacedId?: string,
-): Promise<SavedAddress> {
+export function saveAddress(call: Call<Api['add']> | Call<Api['replace']>): Promise<SavedAddress> {
+  const { db, caller, body } = call;
   const { isDefault, label, postcode, flat, accessNotes, ...place } = body;
   const row = {
     ...place,
@@ -35,9 +41,13 @@ export function saveAddress(
     await trx.selectFrom('users').select('id').where('id', '=', caller.id).forNoKeyUpdate().execute();
 
     const updateOwn = trx.updateTable('savedAddresses').where('userId', '=', caller.id);
-    const write = replacedId
-      ? updateOwn.set(row).where('id', '=', replacedId).returning('id')
-      : trx.insertInto('savedAddresses').values(row).returning('id');
+    const write =
+      'params' in call
+        ? updateOwn.set(row).where('id', '=', call.params.id).returning('id')
+        : trx
+            .insertInto('savedAddresses')
+            .values({ ...row, id: call.newId })
+            .returning('id');
     const { id } = await write.executeTakeFirstOrThrow(notFound);
     if (isDefault) await updateOwn.set({ preferred: sql`id = ${id}` }).execute();
 

@@ -9,6 +9,7 @@ import type { Insertable } from 'kysely';
 import { changeDiary } from '../../../db/change-diary';
 import type { Tables, Trx } from '../../../db/schema';
 import { invalidField, notFound } from '../../../http/api-error';
+import { createOnce } from '../../../http/create-once';
 import type { Call } from '../../../http/route';
 import { dayOfDate } from '../../../time/zone';
 import { claimPhotos } from '../../photos/claim-photos';
@@ -28,14 +29,22 @@ const TOO_MANY: Translated = {
   fr: `Vous pouvez indiquer ${MAX_QUALIFICATIONS} qualifications. Retirez-en une d’abord.`,
 };
 
-export function addQualification(call: Call<Api['add']>): Promise<Qualification> {
+export const addQualification = createOnce(insertQualification, async ({ db, caller, newId, now }) =>
+  (await listOwnQualifications(db, caller.id, now)).find(({ id }) => id === newId),
+);
+
+function insertQualification(call: Call<Api['add']>): Promise<Qualification> {
   const { caller, now } = call;
   return changeDiary(call, caller.id, async (trx) => {
     const others = await listOwnQualifications(trx, caller.id, now);
     if (others.length >= MAX_QUALIFICATIONS) throw invalidField('title', TOO_MANY);
     const added = await trx
       .insertInto('qualifications')
-      .values({ ...(await declared(trx, call)), withheld: await lastWasRejected(trx, caller.id) })
+      .values({
+        ...(await declared(trx, call)),
+        id: call.newId,
+        withheld: await lastWasRejected(trx, caller.id),
+      })
       .returningAll()
       .executeTakeFirstOrThrow();
     return toQualification(added, now);
@@ -84,7 +93,7 @@ export function removeQualification(call: Call<Api['remove']>): Promise<void> {
 
 async function declared(
   trx: Trx,
-  { caller, body, now }: Call<Api['add']>,
+  { caller, body, now }: Call<Api['add']> | Call<Api['edit']>,
 ): Promise<Insertable<Tables['qualifications']>> {
   const { photoUrl, ...details } = body;
   const zone = await readZone(trx, caller.id);

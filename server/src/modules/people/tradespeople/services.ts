@@ -8,6 +8,7 @@ import type { Translated } from '@tradesman/contract/text/language';
 import { changeDiary } from '../../../db/change-diary';
 import type { Db } from '../../../db/schema';
 import { invalidField, notFound } from '../../../http/api-error';
+import { createOnce } from '../../../http/create-once';
 import type { Call } from '../../../http/route';
 import { slotMinutesOf } from './own-profile';
 
@@ -29,14 +30,18 @@ export function listServices(db: Db, tradespersonId: string): Promise<Service[]>
     .execute();
 }
 
-export function addService(call: Call<Api['addService']>): Promise<Service> {
+export const addService = createOnce(insertService, async ({ db, caller, newId }) =>
+  (await listServices(db, caller.id)).find(({ id }) => id === newId),
+);
+
+function insertService(call: Call<Api['addService']>): Promise<Service> {
   const { caller, body } = call;
   return changeDiary(call, caller.id, async (trx) => {
     if ((await listServices(trx, caller.id)).length >= MAX_SERVICES) throw invalidField('name', TOO_MANY);
     const durationMinutes = body.durationMinutes ?? slotMinutesOf(caller.id);
     return trx
       .insertInto('services')
-      .values({ ...body, durationMinutes, tradespersonId: caller.id })
+      .values({ ...body, id: call.newId, durationMinutes, tradespersonId: caller.id })
       .returning(COLUMNS)
       .executeTakeFirstOrThrow();
   });
