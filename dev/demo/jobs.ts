@@ -66,7 +66,7 @@ export function addJob(scene: Scene, job: DemoJob): void {
     slotStart: at.in_progress,
     slotEnd: at.completed,
     slotAgreedAt: confirmedAt,
-    dueAt: firstReminderAt({ status, slotStart: at.in_progress }, now),
+    dueAt: firstReminderAt({ status, slotStart: at.in_progress, slotEnd: at.completed }, now),
     status,
     createdAt: at.requested,
     updatedAt: at[status],

@@ -11,7 +11,11 @@ const instant = fc.integer({ min: -60, max: 4 }).map((step) => START + step * 30
 
 test('whenever the job runs, it sends the latest reminder that has fallen due since confirmation, once', () => {
   const property = fc.property(instant, fc.array(instant), (confirmedAt, instants) => {
-    const booking = { status: 'confirmed', slotStart: new Date(START) } as const;
+    const booking = {
+      status: 'confirmed',
+      slotStart: new Date(START),
+      slotEnd: new Date(START + HOUR),
+    } as const;
     const sent = new Set<string | undefined>();
     let nextAt = firstReminderAt(booking, new Date(confirmedAt));
 

@@ -25,12 +25,12 @@ test('a job counts once its time has passed, and a customer’s cancellation nev
   for (let index = 1; index < 8; index++) await move(plumber, index, 'confirmed');
   await move(customer, 1, 'cancelled');
   await move(plumber, 2, 'cancelled');
-  await move(plumber, 3, 'in_progress');
-  await move(plumber, 3, 'completed');
   await move(plumber, 7, 'cancelled');
   expect((await figures()).jobsKept).toBeNull();
 
   server.clock.stopAt(mondayAt(15.99));
+  await move(plumber, 3, 'in_progress');
+  await move(plumber, 3, 'completed');
   expect((await figures()).jobsKept).toBeNull();
   server.clock.stopAt(mondayAt(16));
   expect((await figures()).jobsKept).toEqual({ share: 4 / 5, sampleSize: 5 });
@@ -46,10 +46,31 @@ test('a no-show counts against the tradesperson only if it was theirs and went u
   await plumber.post(`/bookings/${ids[1]}/no-show`);
   await customer.post(`/bookings/${ids[2]}/no-show`);
   await plumber.post(`/bookings/${ids[2]}/no-show/dispute`);
-  await plumber.patch(`/bookings/${ids[2]}/status`, { status: 'cancelled', reason: 'We missed each other.' });
+  expect((await figures()).jobsKept).toBeNull();
 
   await server.travelTo(mondayAt(17 + 48));
   expect((await figures()).jobsKept).toEqual({ share: 4 / 5, sampleSize: 5 });
+});
+
+test('all that one block cancels counts as one cancellation', async () => {
+  const { customer, plumber, ids, move, figures } = await requests(8);
+  for (const index of ids.keys()) await move(plumber, index, 'confirmed');
+  server.clock.stopAt(mondayAt(12));
+  await plumber.put(`/me/blocks/${customer.id}`);
+  server.clock.stopAt(mondayAt(17));
+  expect((await figures()).jobsKept).toEqual({ share: 4 / 5, sampleSize: 5 });
+});
+
+test('neither a job completed before its slot nor a disputed one counts as kept', async () => {
+  const { customer, plumber, ids, move, figures } = await requests(7);
+  for (const index of ids.keys()) await move(plumber, index, 'confirmed');
+  await move(plumber, 0, 'in_progress');
+  await move(plumber, 0, 'completed');
+  server.clock.stopAt(mondayAt(17));
+  await move(plumber, 1, 'in_progress');
+  await customer.post(`/bookings/${ids[1]}/no-show`);
+  await plumber.post(`/bookings/${ids[1]}/no-show/dispute`);
+  expect((await figures()).jobsKept).toEqual({ share: 1, sampleSize: 5 });
 });
 
 test('the time to answer is the median wait, in which an ignored request counts and a withdrawn one does not', async () => {

@@ -57,6 +57,7 @@ const ALTERED_BY_KIND: Partial<Record<NotificationKind, Path[]>> = {
   status_change: AROUND_A_BOOKING,
   proposal: AROUND_A_BOOKING,
   no_show: AROUND_A_BOOKING,
+  overdue: AROUND_A_BOOKING,
   reminder_24h: ['/notifications/reminders'],
   reminder_2h: ['/notifications/reminders'],
   request_reminder: [],

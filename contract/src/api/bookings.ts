@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { BOOKING_STATUSES } from '../rules/booking-status';
+import { BOOKING_STATUSES, JOB_EVENT_KINDS } from '../rules/booking-status';
 import { ROLES } from '../rules/roles';
 import { TRADES } from '../rules/trades';
 import type { Endpoints } from './endpoint';
@@ -14,6 +14,7 @@ import {
   localTimeOut,
   longitude,
   paragraph,
+  queryFlag,
 } from './fields';
 import { pageOf, pageQuery } from './paging';
 
@@ -46,7 +47,9 @@ export type Proposal = z.infer<typeof proposal>;
 
 const noShow = z.object({
   side: z.enum(ROLES).describe('The party said not to have turned up.'),
-  localDeadline: localTimeOut.nullable().describe('When the claim cancels the booking. Null once disputed.'),
+  localDeadline: localTimeOut
+    .nullable()
+    .describe('Until when the report can be disputed. Null once it has been.'),
 });
 
 /** What a job and each of its bookings have in common. */
@@ -67,7 +70,7 @@ export const jobFacts = z.object({
     .nullable()
     .describe(
       'The tradesperson gets this, the flat, the access notes and the exact position only while the booking is ' +
-        'confirmed, in progress or completed in the last 30 days.',
+        'confirmed, in progress or completed in the last 30 days, and never from 30 days after its slot.',
     ),
   flat: z.string().nullable(),
   accessNotes: z.string().nullable(),
@@ -97,13 +100,20 @@ export const booking = jobFacts.extend({
   localSetOff: localTimeOut.nullable().describe('When they said that they were on their way.'),
   status,
   statusHistory: z.array(
-    z.object({ status, at: instantOut, localAt: localTimeOut, by: z.string().nullable() }),
+    z.object({
+      kind: z.enum(JOB_EVENT_KINDS).describe('What happened. The status is the one that it led to.'),
+      status,
+      at: instantOut,
+      localAt: localTimeOut,
+      by: z.string().nullable(),
+    }),
   ),
   cancelReason: z.string().nullable().describe('Why it was cancelled or declined.'),
   cancelSide: z.enum(ROLES).nullable().describe('The party that a cancellation is put down to.'),
   openProposal: proposal.nullable(),
   acceptedProposals: z.array(proposal),
-  noShow: noShow.nullable().describe('Null once the booking has closed.'),
+  noShow: noShow.nullable().describe('A report that can still be disputed, or that has been.'),
+  disputed: z.boolean().describe('The parties disagree on what happened, so it never counts as kept.'),
   unreadMessages: z.number(),
   createdAt: instantOut,
   updatedAt: instantOut,
@@ -153,7 +163,13 @@ export const bookingsApi = {
     path: '/bookings',
     summary: 'List your bookings: history latest first, the others soonest first',
     access: 'signed_in',
-    query: pageQuery.extend({ tab: bookingTab.default('upcoming'), trade: z.enum(TRADES).optional() }),
+    query: pageQuery.extend({
+      tab: bookingTab.default('upcoming'),
+      trade: z.enum(TRADES).optional(),
+      overdue: queryFlag
+        .optional()
+        .describe('True keeps only those whose slot ended a day ago or more, and false only the others.'),
+    }),
     response: pageOf(booking),
   },
   get: {
@@ -171,6 +187,20 @@ export const bookingsApi = {
     access: 'signed_in',
     params: idParam,
     body: z.object({ status, reason: line(0, MAX_REASON_LENGTH).nullish() }),
+    response: booking,
+  },
+  undo: {
+    method: 'POST',
+    path: '/bookings/:id/undo',
+    summary: 'Undo Start, or Complete within a day and before any review',
+    access: 'tradesperson',
+    rateLimit: { max: 30, seconds: 3600 },
+    params: idParam,
+    body: z.object({
+      from: status
+        .optional()
+        .describe('The status to undo, so that sending it twice goes back only one step.'),
+    }),
     response: booking,
   },
   usedTradespeople: {

@@ -8,7 +8,8 @@ export const noShowsApi = {
   claim: {
     method: 'POST',
     path: '/bookings/:id/no-show',
-    summary: 'Record, from the slot’s end, that the other party did not turn up',
+    summary:
+      'Report that the other party did not turn up, which cancels the booking, or contest a Start or Complete',
     rateLimit: { max: 30, seconds: 3600 },
     status: 201,
     ...onOwnBooking,
@@ -16,13 +17,13 @@ export const noShowsApi = {
   withdraw: {
     method: 'DELETE',
     path: '/bookings/:id/no-show',
-    summary: 'Take back your claim, unless it has been disputed',
+    summary: 'Withdraw your report within 48 hours, unless it has been disputed',
     ...onOwnBooking,
   },
   dispute: {
     method: 'POST',
     path: '/bookings/:id/no-show/dispute',
-    summary: 'Dispute the other party’s claim, within 48 hours',
+    summary: 'Dispute the other party’s report, within 48 hours',
     openToSuspended: true,
     ...onOwnBooking,
   },

@@ -9,6 +9,7 @@ export const NOTIFICATION_KINDS = [
   'reminder_24h',
   'reminder_2h',
   'request_reminder',
+  'overdue',
   'message',
   'proposal',
   'on_my_way',

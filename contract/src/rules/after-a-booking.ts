@@ -14,5 +14,7 @@ export function canBookAgain({ status, tradesperson }: Booking): boolean {
 
 /** The job still wants doing, and it was not the customer who dropped it. */
 export function canSendElsewhere({ status, cancelSide }: Booking): boolean {
-  return status === 'declined' || status === 'expired' || cancelSide === 'tradesperson';
+  return (
+    status === 'declined' || status === 'expired' || (status === 'cancelled' && cancelSide !== 'customer')
+  );
 }

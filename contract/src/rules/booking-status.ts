@@ -24,6 +24,9 @@ export function closedAt({
 export const ANSWERS = ['confirmed', 'declined', 'expired'] as const;
 export type JobAnswer = (typeof ANSWERS)[number];
 
+/** The events in which a party contests what the other has recorded. */
+export const CONTESTS = ['was_there', 'nobody_came', 'nobody_came_yet', 'work_was_done'] as const;
+
 export const JOB_EVENT_KINDS = [
   'requested',
   ...ANSWERS,
@@ -31,6 +34,11 @@ export const JOB_EVENT_KINDS = [
   'completed',
   'cancelled',
   'called_off',
+  'start_undone',
+  'completion_undone',
+  'no_show',
+  'no_show_withdrawn',
+  ...CONTESTS,
 ] as const;
 export type JobEventKind = (typeof JOB_EVENT_KINDS)[number];
 

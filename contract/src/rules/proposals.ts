@@ -1,6 +1,7 @@
+import type { BookingState } from './booking-state';
 import { isActive } from './booking-status';
 import type { Role } from './roles';
-import { isOpen, TRANSITIONS, type BookingState } from './transitions';
+import { isOpen, TRANSITIONS } from './transitions';
 
 export type ProposalStatus = 'open' | 'accepted' | 'declined' | 'replaced';
 

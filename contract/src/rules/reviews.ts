@@ -1,23 +1,24 @@
 import { UNNAMED } from '../text/account-names';
 import type { Language } from '../text/language';
-import type { BookingStatus } from './booking-status';
+import { closedAt, type BookingStatus } from './booking-status';
 import { DAY } from './durations';
 
 const OPEN_FOR = 90 * DAY;
 
 interface Job {
   reviewed: boolean;
-  statusHistory: { status: BookingStatus; at: string }[];
+  status: BookingStatus;
+  statusHistory: { at: string }[];
 }
 
 type ReviewRefusal = 'wrong_status' | 'already_reviewed' | 'review_closed';
 
 /** A job is reviewed once, within 90 days of its completion. Null means that it can be now. */
 export function whyNotReviewable(job: Job, now: Date): ReviewRefusal | null {
-  const completion = job.statusHistory.find((step) => step.status === 'completed');
+  const completion = job.status === 'completed' && closedAt(job);
   if (!completion) return 'wrong_status';
   if (job.reviewed) return 'already_reviewed';
-  return now.getTime() - Date.parse(completion.at) > OPEN_FOR ? 'review_closed' : null;
+  return now.getTime() - completion.getTime() > OPEN_FOR ? 'review_closed' : null;
 }
 
 /** "Camille D.", which is all that a review shows of its author. */

@@ -1,78 +1,116 @@
-import type { BookingStatus, JobEventKind } from './booking-status';
-import { DAY, HOUR } from './durations';
+import { expiresAt, isOverdue, type BookingState, type Condition } from './booking-state';
+import { ACTIVE_STATUSES, type BookingStatus, type JobEventKind } from './booking-status';
+import {
+  canDisputeBackTo,
+  canDisputeReport,
+  canMeet,
+  canReportNoShow,
+  canSayNobodyCame,
+  canSayWorkWasDone,
+  canUndoCompletion,
+  canWithdrawReport,
+} from './disagreements';
+import { DAY, shift } from './durations';
 import type { Role } from './roles';
 
-/** As the database or the API gives it. */
-export interface TimedBooking {
-  status: BookingStatus;
-  slotStart: Date | string;
-  slotEnd: Date | string;
-}
-
-export interface BookingState extends TimedBooking {
-  frozen: boolean;
-}
-
-type Condition = (booking: TimedBooking, now: Date) => boolean;
+/** The endpoint that asks for a transition: a new status, an undo, or one of the three about no-shows. */
+export type Ask = 'status' | 'undo' | 'report' | 'withdraw' | 'dispute';
 
 export interface Transition {
-  event: JobEventKind;
+  ask: Ask;
+  actor: Role | 'system';
   from: readonly BookingStatus[];
   to: BookingStatus;
-  actor: Role | 'system';
-  told: readonly Role[];
+  event: JobEventKind;
+  /** The party whom a cancellation is put down to. */
+  blames?: Role;
   when?: Condition;
   needsReason?: Condition;
 }
 
-const since = (instant: Date | string, now: Date): number => now.getTime() - new Date(instant).getTime();
-
-/** A request that nobody has answered by then expires. */
-export const expiresAt = ({ slotStart }: Pick<TimedBooking, 'slotStart'>): Date => new Date(slotStart);
-
 const inTime: Condition = (booking, now) => now < expiresAt(booking);
 const outOfTime: Condition = (booking, now) => !inTime(booking, now);
-const inLastDay: Condition = ({ slotStart }, now) => since(slotStart, now) > -DAY;
-const dayAfterEnd: Condition = ({ slotEnd }, now) => since(slotEnd, now) >= DAY;
+const owesReason: Condition = ({ slotStart, frozen }, now) =>
+  !frozen && now > shift(new Date(slotStart), -DAY);
+const hasBegun: Condition = ({ slotStart }, now) => now >= new Date(slotStart);
+const nobodyCame: Condition = (booking, now) => canSayNobodyCame(booking, now) && hasBegun(booking, now);
+const nobodyCameYet: Condition = (booking, now) => canSayNobodyCame(booking, now) && !hasBegun(booking, now);
+const canStillCome: Condition = (booking, now) => nobodyCameYet(booking, now) && canMeet(booking);
 
-/** Every way that a booking's status changes. The server's checks and the app's buttons both read it. */
+const AGREED = ['confirmed', 'in_progress'] as const;
+const WORKED = ['in_progress', 'completed'] as const;
+
+/**
+ * Every way that a booking's status changes. The server's checks and the app's buttons both read it.
+ * Where two rows answer one request, the first applies, unless it needs a slot that has gone to someone else.
+ */
 // prettier-ignore
 export const TRANSITIONS = {
-  confirm:          { event: 'confirmed', from: ['requested'], to: 'confirmed', actor: 'tradesperson', told: ['customer'], when: inTime },
-  decline:          { event: 'declined', from: ['requested'], to: 'declined', actor: 'tradesperson', told: ['customer'], when: inTime },
-  withdraw:         { event: 'cancelled', from: ['requested'], to: 'cancelled', actor: 'customer', told: ['tradesperson'], when: inTime },
-  expire:           { event: 'expired', from: ['requested'], to: 'expired', actor: 'system', told: ['customer', 'tradesperson'], when: outOfTime },
-  customerCancel:   { event: 'cancelled', from: ['confirmed'], to: 'cancelled', actor: 'customer', told: ['tradesperson'], needsReason: inLastDay },
-  proCancel:        { event: 'cancelled', from: ['confirmed'], to: 'cancelled', actor: 'tradesperson', told: ['customer'], needsReason: inLastDay },
-  start:            { event: 'started', from: ['confirmed'], to: 'in_progress', actor: 'tradesperson', told: ['customer'] },
-  complete:         { event: 'completed', from: ['in_progress'], to: 'completed', actor: 'tradesperson', told: ['customer'] },
+  confirm:           { ask: 'status',   actor: 'tradesperson', from: ['requested'],   to: 'confirmed',   event: 'confirmed', when: inTime },
+  decline:           { ask: 'status',   actor: 'tradesperson', from: ['requested'],   to: 'declined',    event: 'declined', when: inTime },
+  withdraw:          { ask: 'status',   actor: 'customer',     from: ['requested'],   to: 'cancelled',   event: 'cancelled', blames: 'customer', when: inTime },
+  expire:            { ask: 'status',   actor: 'system',       from: ['requested'],   to: 'expired',     event: 'expired', when: outOfTime },
+  customerCancel:    { ask: 'status',   actor: 'customer',     from: ['confirmed'],   to: 'cancelled',   event: 'cancelled', blames: 'customer', needsReason: owesReason },
+  proCancel:         { ask: 'status',   actor: 'tradesperson', from: ['confirmed'],   to: 'cancelled',   event: 'cancelled', blames: 'tradesperson', needsReason: owesReason },
+  start:             { ask: 'status',   actor: 'tradesperson', from: ['confirmed'],   to: 'in_progress', event: 'started' },
+  complete:          { ask: 'status',   actor: 'tradesperson', from: ['in_progress'], to: 'completed',   event: 'completed' },
   // Otherwise never tapping Complete would dodge a review.
-  customerComplete: { event: 'completed', from: ['confirmed', 'in_progress'], to: 'completed', actor: 'customer', told: ['tradesperson'], when: dayAfterEnd },
-  // After a deletion, a block, a suspension or an undisputed no-show.
-  callOff:          { event: 'called_off', from: ['requested', 'confirmed', 'in_progress'], to: 'cancelled', actor: 'system', told: ['customer', 'tradesperson'] },
+  customerComplete:  { ask: 'status',   actor: 'customer',     from: AGREED,          to: 'completed',   event: 'completed', when: isOverdue },
+  // After a deletion, a block or a suspension.
+  callOff:           { ask: 'status',   actor: 'system',       from: ACTIVE_STATUSES, to: 'cancelled',   event: 'called_off' },
+
+  // Slips.
+  undoStart:         { ask: 'undo',     actor: 'tradesperson', from: ['in_progress'], to: 'confirmed',   event: 'start_undone' },
+  undoComplete:      { ask: 'undo',     actor: 'tradesperson', from: ['completed'],   to: 'in_progress', event: 'completion_undone', when: canUndoCompletion },
+
+  // "Nobody came" contests a Start or a Complete. Otherwise a report is a plain no-show.
+  nobodyCame:        { ask: 'report',   actor: 'customer',     from: WORKED,          to: 'cancelled',   event: 'nobody_came', blames: 'tradesperson', when: nobodyCame },
+  confirmAgain:      { ask: 'report',   actor: 'customer',     from: WORKED,          to: 'confirmed',   event: 'nobody_came_yet', when: canStillCome },
+  slotLost:          { ask: 'report',   actor: 'customer',     from: WORKED,          to: 'cancelled',   event: 'nobody_came_yet', blames: 'tradesperson', when: nobodyCameYet },
+  proAbsent:         { ask: 'report',   actor: 'customer',     from: AGREED,          to: 'cancelled',   event: 'no_show', blames: 'tradesperson', when: canReportNoShow('customer') },
+  customerAbsent:    { ask: 'report',   actor: 'tradesperson', from: AGREED,          to: 'cancelled',   event: 'no_show', blames: 'customer', when: canReportNoShow('tradesperson') },
+
+  // "I was there", and "The work was done".
+  didStart:          { ask: 'dispute',  actor: 'tradesperson', from: ['cancelled'],   to: 'in_progress', event: 'was_there', when: canDisputeBackTo('in_progress') },
+  didComplete:       { ask: 'dispute',  actor: 'tradesperson', from: ['cancelled'],   to: 'completed',   event: 'was_there', when: canDisputeBackTo('completed') },
+  proWasThere:       { ask: 'dispute',  actor: 'tradesperson', from: ['cancelled'],   to: 'cancelled',   event: 'was_there', when: canDisputeReport('tradesperson') },
+  customerWasThere:  { ask: 'dispute',  actor: 'customer',     from: ['cancelled'],   to: 'cancelled',   event: 'was_there', when: canDisputeReport('customer') },
+  workWasDone:       { ask: 'status',   actor: 'customer',     from: ['cancelled'],   to: 'completed',   event: 'work_was_done', when: canSayWorkWasDone },
 } as const satisfies Record<string, Transition>;
 
+/** Withdrawing a report leads back to whichever status it was made from. */
+const withdrawals = (actor: Role, statuses: readonly BookingStatus[]): Transition[] =>
+  statuses.map((to) => ({
+    ask: 'withdraw',
+    actor,
+    from: ['cancelled'],
+    to,
+    event: 'no_show_withdrawn',
+    when: canWithdrawReport(actor, to),
+  }));
+
+const ALL_TRANSITIONS: Transition[] = [
+  ...Object.values(TRANSITIONS),
+  ...withdrawals('customer', [...AGREED, 'completed']),
+  ...withdrawals('tradesperson', AGREED),
+];
+
 /** What this role can ever do. */
-export function transitionsOf(role: Role): Transition[] {
-  return Object.values<Transition>(TRANSITIONS).filter(({ actor }) => actor === role);
+export function transitionsOf(role: Role, ask: Ask = 'status'): Transition[] {
+  return ALL_TRANSITIONS.filter((transition) => transition.actor === role && transition.ask === ask);
 }
 
-export function isOpen({ from, when }: Transition, booking: TimedBooking, now: Date): boolean {
+export function isOpen({ from, when }: Transition, booking: BookingState, now: Date): boolean {
   return from.includes(booking.status) && (when?.(booking, now) ?? true);
 }
 
 /** What this role can do to this booking now. */
-export function openTransitions(booking: TimedBooking, role: Role, now: Date): Transition[] {
-  return transitionsOf(role).filter((transition) => isOpen(transition, booking, now));
+export function openTransitions(booking: BookingState, role: Role, now: Date, ask?: Ask): Transition[] {
+  return transitionsOf(role, ask).filter((transition) => isOpen(transition, booking, now));
 }
 
 export function takesReason(status: BookingStatus): boolean {
   return status === 'cancelled' || status === 'declined';
-}
-
-/** Starting this early is allowed, but is more likely a slip of the thumb. */
-export function isEarlyToStart({ slotStart }: TimedBooking, now: Date): boolean {
-  return since(slotStart, now) < -HOUR;
 }
 
 export function otherParty(role: Role): Role {

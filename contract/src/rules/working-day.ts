@@ -1,7 +1,7 @@
+import type { BookingState, TimedBooking } from './booking-state';
 import { travelMinutes } from './distance';
 import { DAY, MINUTE, minutesBetween } from './durations';
 import { positionOf, type JobPlace } from './job-position';
-import type { BookingState, TimedBooking } from './transitions';
 
 export const MAX_DELAY_MINUTES = 720;
 const DELAY_STEPS = [10, 15, 20, 30, 45, 60, 90, 120];

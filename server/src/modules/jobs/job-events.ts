@@ -1,15 +1,7 @@
-import type { BookingStatus, JobEventKind } from '@tradesman/contract/rules/booking-status';
+import type { JobEvent } from '@tradesman/contract/rules/booking-state';
 import { expressionBuilder, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Tables, Trx } from '../../db/schema';
-
-export interface JobEvent {
-  kind: JobEventKind;
-  /** The booking's status after it. */
-  status: BookingStatus;
-  at: string;
-  by: string | null;
-}
 
 /** The events of the query's row of `bookings`, oldest first. */
 export const STATUS_HISTORY: RawBuilder<JobEvent[]> = jsonArrayFrom(

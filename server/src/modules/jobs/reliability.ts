@@ -1,7 +1,10 @@
 import type { Reliability } from '@tradesman/contract/api/tradespeople';
+import { pendingReport } from '@tradesman/contract/rules/disagreements';
 import { MINUTE } from '@tradesman/contract/rules/durations';
 import type { NotNull } from 'kysely';
 import type { Db } from '../../db/schema';
+import type { StoredBooking } from './bookings/read-bookings';
+import { STATUS_HISTORY } from './job-events';
 
 const SMALLEST_SAMPLE = 5;
 // Recent conduct says more than old, and a bounded sample costs the same after ten years as after one.
@@ -14,23 +17,43 @@ export async function readReliability(db: Db, tradespersonId: string, now: Date)
   };
 }
 
-/** Of the confirmed jobs whose time has passed, unless the customer dropped them or a no-show is disputed. */
+type Visit = Pick<
+  StoredBooking,
+  'jobId' | 'status' | 'slotStart' | 'slotEnd' | 'cancelCause' | 'cancelSide' | 'disputed' | 'statusHistory'
+> & { clientId: string };
+
+/** Of the confirmed visits whose time has passed, apart from those that fell through on the customer's side. */
 async function readJobsKept(db: Db, tradespersonId: string, now: Date): Promise<Reliability['jobsKept']> {
   const promised = await db
     .selectFrom('jobs')
     .innerJoin('bookings', 'jobId', 'jobs.id')
-    .select('status')
+    .select(['jobId', 'clientId', 'status', 'slotStart', 'slotEnd', 'cancelCause', 'cancelSide', 'disputed'])
+    .select(STATUS_HISTORY.as('statusHistory'))
     .where('jobs.tradespersonId', '=', tradespersonId)
     .where('answer', '=', 'confirmed')
     .where('slotEnd', '<=', now)
     .where('cancelSide', 'is distinct from', 'customer')
-    .where((is) => is('noShowSide', 'is', null).or('noShowDeadline', 'is not', null))
     .orderBy('jobs.seq', 'desc')
     .limit(LARGEST_SAMPLE)
     .execute();
-  if (promised.length < SMALLEST_SAMPLE) return null;
-  const kept = promised.filter(({ status }) => status !== 'cancelled');
-  return { share: kept.length / promised.length, sampleSize: promised.length };
+
+  const counted = promised.filter((visit) => hasClearOutcome(visit, now));
+  const sampleSize = new Set(counted.map(countsAs)).size;
+  const broken = new Set(counted.filter(({ status }) => status === 'cancelled').map(countsAs)).size;
+  return sampleSize < SMALLEST_SAMPLE ? null : { share: (sampleSize - broken) / sampleSize, sampleSize };
+}
+
+function hasClearOutcome(visit: Visit, now: Date): boolean {
+  if (visit.status === 'cancelled') return visit.cancelSide === 'tradesperson' && !pendingReport(visit, now);
+  const completion = visit.statusHistory.findLast(({ kind }) => kind === 'completed');
+  const wasCompletedEarly =
+    visit.status === 'completed' && completion && new Date(completion.at) < visit.slotStart;
+  return !visit.disputed && !wasCompletedEarly;
+}
+
+/** A job counts once however many visits it has, and so does all that one block cancelled. */
+function countsAs(visit: Visit): string {
+  return visit.cancelCause === 'block' ? `${visit.clientId} ${visit.statusHistory.at(-1)?.at}` : visit.jobId;
 }
 
 /** A request left to expire counts for as long as it waited, so ignoring requests does not improve the figure. */

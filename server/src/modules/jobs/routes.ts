@@ -15,12 +15,6 @@ import { listUsedTradespeople } from './bookings/list-used-tradespeople';
 import { readOwnBooking } from './bookings/read-bookings';
 import { requestBooking } from './bookings/request-booking';
 import { showBooking } from './bookings/show-booking';
-import {
-  claimNoShow,
-  disputeNoShow,
-  upholdUndisputedClaims,
-  withdrawNoShow,
-} from './no-shows/no-show-claims';
 import { personalData } from './personal-data';
 import { answerProposal } from './proposals/answer-proposal';
 import { listOtherTimes } from './proposals/list-other-times';
@@ -38,19 +32,22 @@ export const jobs: Feature = {
     route(bookingsApi.get, async ({ db, caller, params, now }) =>
       showBooking(await readOwnBooking(db, params.id, caller), caller.role, now),
     ),
-    route(bookingsApi.changeStatus, changeStatus),
+    route(bookingsApi.changeStatus, (call) =>
+      changeStatus(call, { ask: 'status', to: call.body.status, reason: call.body.reason }),
+    ),
+    route(bookingsApi.undo, (call) => changeStatus(call, { ask: 'undo', from: call.body.from })),
     route(bookingsApi.usedTradespeople, listUsedTradespeople),
     route(proposalsApi.otherTimes, listOtherTimes),
     route(proposalsApi.propose, propose),
     route(proposalsApi.answer, answerProposal),
     route(workingDayApi.setOff, setOff),
     route(workingDayApi.reportDelay, reportDelay),
-    route(noShowsApi.claim, claimNoShow),
-    route(noShowsApi.withdraw, withdrawNoShow),
-    route(noShowsApi.dispute, disputeNoShow),
+    route(noShowsApi.claim, (call) => changeStatus(call, { ask: 'report' })),
+    route(noShowsApi.withdraw, (call) => changeStatus(call, { ask: 'withdraw' })),
+    route(noShowsApi.dispute, (call) => changeStatus(call, { ask: 'dispute' })),
     route(notificationsApi.comingReminders, listComingReminders),
     route(blocksApi.block, blockUser),
   ],
-  everyMinute: [attendToDueBookings, upholdUndisputedClaims],
+  everyMinute: [attendToDueBookings],
   personalData,
 };

@@ -9,7 +9,7 @@ import { photoUrl } from '../photos/photo-url';
 import type { StoredBooking } from './bookings/read-bookings';
 import type { StoredJob } from './read-jobs';
 
-const SHARED_AFTER_COMPLETION = 30 * DAY;
+const SHARED_AFTERWARDS = 30 * DAY;
 
 /** Who sees what, given these bookings of the job. Whatever shows a job to one of its parties goes through here. */
 export function showJob(job: StoredJob, bookings: StoredBooking[], viewer: Role, now: Date): JobFacts {
@@ -57,7 +57,8 @@ export function showJob(job: StoredJob, bookings: StoredBooking[], viewer: Role,
 
 /** Whether it lets the two see each other's phone number, and the tradesperson the door. */
 function putsInTouch(booking: StoredBooking, now: Date): boolean {
+  if (now >= shift(booking.slotEnd, SHARED_AFTERWARDS)) return false;
   const closed = closedAt(booking);
   if (!closed) return booking.status !== 'requested';
-  return booking.status === 'completed' && now <= shift(closed, SHARED_AFTER_COMPLETION);
+  return booking.status === 'completed' && now <= shift(closed, SHARED_AFTERWARDS);
 }

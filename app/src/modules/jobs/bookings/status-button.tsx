@@ -1,5 +1,6 @@
 import { bookingsApi, type Booking } from '@tradesman/contract/api/bookings';
-import { isEarlyToStart, openTransitions } from '@tradesman/contract/rules/transitions';
+import { isEarlyToStart } from '@tradesman/contract/rules/booking-state';
+import { openTransitions } from '@tradesman/contract/rules/transitions';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingChange } from '../../../data/bookings';

@@ -1,6 +1,6 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { workingDayApi } from '@tradesman/contract/api/working-day';
-import { isEarlyToStart } from '@tradesman/contract/rules/transitions';
+import { isEarlyToStart } from '@tradesman/contract/rules/booking-state';
 import { isAwaited } from '@tradesman/contract/rules/working-day';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { noShowsApi } from '@tradesman/contract/api/no-shows';
-import { canClaimNoShow } from '@tradesman/contract/rules/no-shows';
+import { openTransitions } from '@tradesman/contract/rules/transitions';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingChange } from '../../../data/bookings';
@@ -20,7 +20,8 @@ export function ClaimNoShowButton({ booking }: { booking: Booking }): ReactNode 
   const { other } = useBookingWords(booking);
   const claim = useBookingChange(noShowsApi.claim);
   const [asking, setAsking] = useState(false);
-  if (booking.noShow || !canClaimNoShow(booking, now)) return null;
+  const { role } = useUser();
+  if (openTransitions(booking, role, now, 'report').length === 0) return null;
 
   const close = (): void => setAsking(false);
   return (

@@ -1,10 +1,12 @@
-import { ANSWERS, type CancelCause } from '@tradesman/contract/rules/booking-status';
-import type { Role } from '@tradesman/contract/rules/roles';
+import type { JobEvent } from '@tradesman/contract/rules/booking-state';
+import { ANSWERS, CONTESTS, type CancelCause } from '@tradesman/contract/rules/booking-status';
+import { REPORTS } from '@tradesman/contract/rules/disagreements';
+import { ROLES, type Role } from '@tradesman/contract/rules/roles';
 import type { Transition } from '@tradesman/contract/rules/transitions';
 import { anyOf } from '../../../db/expressions';
 import type { Trx } from '../../../db/schema';
 import { notify } from '../../notifications/notify';
-import { recordEvent, type JobEvent } from '../job-events';
+import { recordEvent } from '../job-events';
 import { notificationFor } from './notify-party';
 import type { StoredBooking } from './read-bookings';
 import { statusNotification } from './status-notifications';
@@ -14,6 +16,7 @@ export interface Change {
   transition: Transition;
   by: string | null;
   reason?: string | null;
+  /** For a booking that is called off: why, and because of which party. */
   cancellation?: { cause: CancelCause; side: Role };
 }
 
@@ -24,10 +27,11 @@ export interface Change {
 export async function applyTransition(
   trx: Trx,
   bookings: StoredBooking[],
-  { transition, by, reason, cancellation }: Change,
+  change: Change,
   now: Date,
 ): Promise<StoredBooking[]> {
   if (bookings.length === 0) return [];
+  const { transition, by } = change;
   const event: JobEvent = { kind: transition.event, status: transition.to, at: now.toISOString(), by };
   await recordEvent(trx, bookings, event);
   await recordAnswer(trx, bookings, event);
@@ -35,22 +39,32 @@ export async function applyTransition(
   const changed = await updateBookings(
     trx,
     bookings.map((booking) => ({ ...booking, statusHistory: [...booking.statusHistory, event] })),
-    {
-      status: event.status,
-      cancelReason: reason ?? null,
-      cancelCause: cancellation?.cause ?? null,
-      cancelSide: cancellation?.side ?? null,
-      ...(event.kind === 'confirmed' && { slotAgreedAt: now }),
-    },
+    effectsOf(change, now),
     now,
   );
   const notifications = changed.flatMap((booking) =>
-    transition.told
-      .filter((role) => booking[role].id !== by)
-      .map((role) => notificationFor(booking, role, statusNotification(booking))),
+    ROLES.filter((role) => booking[role].id !== by).map((role) =>
+      notificationFor(booking, role, statusNotification(booking)),
+    ),
   );
   await notify(trx, notifications, now);
   return changed;
+}
+
+function effectsOf({ transition, reason, cancellation }: Change, now: Date): Partial<StoredBooking> {
+  const { to, event, blames } = transition;
+  const isReport = REPORTS.includes(event);
+  return {
+    status: to,
+    cancelReason: reason ?? null,
+    cancelCause: cancellation?.cause ?? (blames ? (isReport ? 'no_show' : 'choice') : null),
+    cancelSide: cancellation?.side ?? blames ?? null,
+    ...(event === 'confirmed' && { slotAgreedAt: now }),
+    ...(isReport && { noShowSide: blames }),
+    ...(event === 'no_show_withdrawn' && { noShowSide: null }),
+    // A report is not yet a disagreement: it may be withdrawn, or left to stand.
+    ...(!isReport && CONTESTS.some((contest) => contest === event) && { disputed: true }),
+  };
 }
 
 /** The time to answer and the operators' charts count each job's first answer. */

@@ -1,30 +1,70 @@
 import type { Booking, bookingsApi } from '@tradesman/contract/api/bookings';
-import { openTransitions, takesReason, transitionsOf } from '@tradesman/contract/rules/transitions';
+import { isActive, type BookingStatus } from '@tradesman/contract/rules/booking-status';
+import {
+  isOpen,
+  takesReason,
+  transitionsOf,
+  type Ask,
+  type Transition,
+} from '@tradesman/contract/rules/transitions';
+import type { Translated } from '@tradesman/contract/text/language';
+import type { Trx } from '../../../db/schema';
 import { ApiError } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
-import { applyTransition, type Change } from './apply-transition';
+import { applyTransition } from './apply-transition';
 import { changeOwnBooking } from './change-own-booking';
+import type { StoredBooking } from './read-bookings';
 import { showBooking } from './show-booking';
 
-export function changeStatus(call: Call<typeof bookingsApi.changeStatus>): Promise<Booking> {
-  const { caller, params, now } = call;
-  const { status, reason } = call.body;
+const SLOT_GONE: Translated = {
+  en: 'Another booking has taken this one’s time, so it cannot be opened again.',
+  fr: 'Une autre réservation a pris ce créneau : celle-ci ne peut pas être rouverte.',
+};
 
+interface Wish {
+  ask: Ask;
+  from?: BookingStatus;
+  to?: BookingStatus;
+  reason?: string | null;
+}
+
+/** Every change of status that a party asks for: the transition table decides what it comes to. */
+export function changeStatus(
+  call: Call<typeof bookingsApi.get>,
+  { ask, from, to, reason }: Wish,
+): Promise<Booking> {
+  const { caller, params, now } = call;
   return changeOwnBooking(call, params.id, async (trx, booking) => {
-    const transition = openTransitions(booking, caller.role, now).find(({ to }) => to === status);
-    if (!transition) {
-      const isEverAllowed = transitionsOf(caller.role).some(({ to }) => to === status);
-      throw new ApiError(isEverAllowed ? 'wrong_status' : 'forbidden');
-    }
+    const ofRole = transitionsOf(caller.role, ask).filter((transition) => !to || transition.to === to);
+    if (ofRole.length === 0) throw new ApiError('forbidden');
+    const open = ofRole.filter((transition) => isOpen(transition, booking, now));
+    if (open.length === 0 || (from && from !== booking.status)) throw new ApiError('wrong_status');
+
+    const needsSlotBack = (transition: Transition): boolean => !booking.active && isActive(transition.to);
+    const hasLostSlot = open.some(needsSlotBack) && (await overlapsAnother(trx, booking));
+    const transition = open.find((each) => !(hasLostSlot && needsSlotBack(each)));
+    if (!transition) throw new ApiError('slot_taken', { message: SLOT_GONE });
     if (!reason && transition.needsReason?.(booking, now)) throw new ApiError('reason_required');
 
-    const change: Change = {
-      transition,
-      by: caller.id,
-      reason: reason && takesReason(status) ? reason : null,
-      cancellation: status === 'cancelled' ? { cause: 'choice', side: caller.role } : undefined,
-    };
+    // After a block, a reason would be a way to write to the other party.
+    const keptReason = reason && takesReason(transition.to) && !booking.frozen ? reason : null;
+    const change = { transition, by: caller.id, reason: keptReason };
     const [changed = booking] = await applyTransition(trx, [booking], change, now);
     return showBooking(changed, caller.role, now);
   });
+}
+
+async function overlapsAnother(
+  trx: Trx,
+  { tradesperson, slotStart, slotEnd }: StoredBooking,
+): Promise<boolean> {
+  const other = await trx
+    .selectFrom('bookings')
+    .select('id')
+    .where((is) => is.and({ tradespersonId: tradesperson.id, active: true }))
+    .where('slotStart', '<', slotEnd)
+    .where('slotEnd', '>', slotStart)
+    .limit(1)
+    .executeTakeFirst();
+  return other !== undefined;
 }

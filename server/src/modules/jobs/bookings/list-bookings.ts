@@ -1,6 +1,8 @@
 import type { Booking, bookingsApi, BookingTab } from '@tradesman/contract/api/bookings';
 import { instant } from '@tradesman/contract/api/fields';
 import type { Page } from '@tradesman/contract/api/paging';
+import { OVERDUE_AFTER } from '@tradesman/contract/rules/booking-state';
+import { shift } from '@tradesman/contract/rules/durations';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import * as z from 'zod';
 import type { Tables } from '../../../db/schema';
@@ -30,12 +32,15 @@ export async function listBookings({
   query,
   now,
 }: Call<typeof bookingsApi.list>): Promise<Page<Booking>> {
-  const { tab, trade, limit } = query;
+  const { tab, trade, overdue, limit } = query;
   const order = tab === 'history' ? 'desc' : 'asc';
   const bookings = await selectBookings(db)
     .where(`bookings.${PARTY_COLUMN[caller.role]}`, '=', caller.id)
     .where(ON_TAB[tab])
     .where('trades', '@>', is.val(trade ? [trade] : []))
+    .where(
+      overdue === undefined ? is.lit(true) : is('slotEnd', overdue ? '<=' : '>', shift(now, -OVERDUE_AFTER)),
+    )
     .where(comesAfter(readCursor(query.cursor, SORT_KEY), order))
     .orderBy('slotStart', order)
     .orderBy('bookings.seq', order)

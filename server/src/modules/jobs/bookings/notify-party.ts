@@ -16,7 +16,7 @@ interface Facts {
 }
 
 /** The topics of the alerts that take a visit's time and status for granted. */
-export const VISIT_TOPICS = ['status', 'reminder', 'on_my_way', 'running_late', 'no_show'];
+export const VISIT_TOPICS = ['status', 'reminder', 'on_my_way', 'running_late'];
 
 export interface BookingNotification extends AlertTerms {
   kind: NotificationKind;
@@ -50,7 +50,8 @@ export function notificationFor(
     bookingId: booking.id,
     title,
     body: say({
-      who: booking[other].displayName,
+      // After a block, a change of name would be a way to write to the other party.
+      who: booking.frozen ? unnamed[other] : booking[other].displayName,
       job: NAMED_JOB[language](booking.serviceName),
       when,
     }),

@@ -1,4 +1,5 @@
 import type { Proposal } from '@tradesman/contract/api/bookings';
+import type { JobEvent } from '@tradesman/contract/rules/booking-state';
 import type { Role } from '@tradesman/contract/rules/roles';
 import {
   expressionBuilder,
@@ -11,7 +12,7 @@ import {
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db, Tables } from '../../../db/schema';
 import { notFound } from '../../../http/api-error';
-import { STATUS_HISTORY, type JobEvent } from '../job-events';
+import { STATUS_HISTORY } from '../job-events';
 import { selectJobs, type StoredJob } from '../read-jobs';
 
 // Few enough to stay well inside the time allowed to one query.
@@ -65,7 +66,7 @@ export function selectBookings(db: Db): SelectQueryBuilder<Tables, 'jobs' | 'boo
     .innerJoin('bookings', 'bookings.jobId', 'jobs.id')
     .select(['bookings.id', 'bookings.seq', 'bookings.createdAt', 'updatedAt', 'dueAt', 'status', 'active'])
     .select(['slotStart', 'slotEnd', 'slotAgreedAt', 'delayMinutes', 'setOffAt'])
-    .select(['cancelReason', 'cancelCause', 'cancelSide', 'noShowSide', 'noShowDeadline'])
+    .select(['cancelReason', 'cancelCause', 'cancelSide', 'noShowSide', 'disputed'])
     .select([
       STATUS_HISTORY.as('statusHistory'),
       jsonArrayFrom(PROPOSALS).as('proposals'),

@@ -1,13 +1,20 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
+import { contestDeadline, pendingReport } from '@tradesman/contract/rules/disagreements';
 import { minutesBetween } from '@tradesman/contract/rules/durations';
 import { isOpenTo } from '@tradesman/contract/rules/proposals';
 import type { Role } from '@tradesman/contract/rules/roles';
+import type { Translated } from '@tradesman/contract/text/language';
 import { zoneNamed } from '../../../time/zone';
-import { NO_SHOW_REASON } from '../no-shows/no-show-notifications';
 import { showProposal } from '../proposals/show-proposal';
 import { showJob } from '../show-job';
 import { showArrival } from '../working-day/show-arrival';
 import type { StoredBooking } from './read-bookings';
+
+/** By the party who was absent. */
+const NO_SHOW_REASON: Record<Role, Translated> = {
+  customer: { en: 'The customer did not turn up.', fr: 'Le client était absent.' },
+  tradesperson: { en: 'The tradesperson did not turn up.', fr: 'L’artisan n’est pas venu.' },
+};
 
 export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Booking {
   const zone = zoneNamed(booking.timezone);
@@ -36,17 +43,19 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
     openProposal:
       proposals.find((proposal) => proposal.status === 'open' && isOpenTo(proposal, booking, now)) ?? null,
     acceptedProposals: proposals.filter((proposal) => proposal.status === 'accepted'),
-    noShow: showNoShow(booking),
+    noShow: showNoShow(booking, now),
+    disputed: booking.disputed,
     unreadMessages: booking.unreadMessages.find(({ recipientId }) => recipientId === viewerId)?.count ?? 0,
     createdAt: booking.createdAt.toISOString(),
     updatedAt: booking.updatedAt.toISOString(),
   };
 }
 
-function showNoShow({ active, noShowSide, noShowDeadline, timezone }: StoredBooking): Booking['noShow'] {
-  if (!active || !noShowSide) return null;
-  return {
-    side: noShowSide,
-    localDeadline: noShowDeadline && zoneNamed(timezone).localTime(noShowDeadline.getTime()),
-  };
+function showNoShow(booking: StoredBooking, now: Date): Booking['noShow'] {
+  const { noShowSide: side, disputed, status, timezone } = booking;
+  if (!side) return null;
+  const report = pendingReport(booking, now);
+  if (report)
+    return { side, localDeadline: zoneNamed(timezone).localTime(contestDeadline(report, booking).getTime()) };
+  return disputed && status !== 'completed' ? { side, localDeadline: null } : null;
 }

@@ -1,10 +1,24 @@
-import type { BookingStatus } from '@tradesman/contract/rules/booking-status';
+import type { NotificationKind } from '@tradesman/contract/api/notifications';
+import type { JobEventKind } from '@tradesman/contract/rules/booking-status';
 import { shift } from '@tradesman/contract/rules/durations';
 import type { AlertTerms } from '../../notifications/notify';
 import { VISIT_TOPICS, type BookingNotification } from './notify-party';
 import type { StoredBooking } from './read-bookings';
 
-const WORDING: Record<BookingStatus | 'called_off' | 'no_show', BookingNotification['wording']> = {
+const REPORTED: BookingNotification['wording'] = {
+  en: [
+    'Missed appointment reported',
+    ({ who, job, when }) =>
+      `${who} says that you were not there for ${job} ${when}, so it is cancelled. You have 48 hours to dispute this.`,
+  ],
+  fr: [
+    'Absence signalée',
+    ({ who, job, when }) =>
+      `${who} signale votre absence à ${job} prévue ${when}, qui est donc annulée. Vous avez 48 heures pour contester.`,
+  ],
+};
+
+const WORDING: Record<JobEventKind | 'slot_lost', BookingNotification['wording']> = {
   requested: {
     en: ['New request', ({ who, job, when }) => `${who} requested ${job} ${when}.`],
     fr: ['Nouvelle demande', ({ who, job, when }) => `${who} demande ${job} ${when}.`],
@@ -13,7 +27,7 @@ const WORDING: Record<BookingStatus | 'called_off' | 'no_show', BookingNotificat
     en: ['Booking confirmed', ({ who, job, when }) => `${who} confirmed ${job} ${when}.`],
     fr: ['Réservation confirmée', ({ who, job, when }) => `${who} a confirmé ${job} prévue ${when}.`],
   },
-  in_progress: {
+  started: {
     en: ['Job started', ({ who, job, when }) => `${who} started ${job}, due ${when}.`],
     fr: ['Intervention commencée', ({ who, job, when }) => `${who} a commencé ${job} prévue ${when}.`],
   },
@@ -44,16 +58,77 @@ const WORDING: Record<BookingStatus | 'called_off' | 'no_show', BookingNotificat
     en: ['Booking cancelled', ({ job, when }) => `Your booking for ${job} ${when} was cancelled.`],
     fr: ['Réservation annulée', ({ job, when }) => `La réservation de ${job} prévue ${when} est annulée.`],
   },
-  no_show: {
+  start_undone: {
+    en: [
+      'Job not started yet',
+      ({ who, job, when }) => `${who} has not started ${job} ${when} after all. It is still confirmed.`,
+    ],
+    fr: [
+      'Intervention pas encore commencée',
+      ({ who, job, when }) =>
+        `${who} n’a finalement pas commencé ${job} prévue ${when}. Elle reste confirmée.`,
+    ],
+  },
+  completion_undone: {
+    en: ['Job not finished yet', ({ who, job, when }) => `${who} has not finished ${job} ${when} after all.`],
+    fr: [
+      'Intervention pas encore terminée',
+      ({ who, job, when }) => `${who} n’a finalement pas terminé ${job} prévue ${when}.`,
+    ],
+  },
+  no_show: REPORTED,
+  nobody_came: REPORTED,
+  no_show_withdrawn: {
+    en: ['Report withdrawn', ({ who, job, when }) => `${who} no longer says that you missed ${job} ${when}.`],
+    fr: [
+      'Signalement d’absence retiré',
+      ({ who, job, when }) => `${who} ne signale plus votre absence à ${job} prévue ${when}.`,
+    ],
+  },
+  was_there: {
+    en: [
+      'Report disputed',
+      ({ who, job, when }) => `${who} disputes having missed ${job} ${when}. It counts against nobody.`,
+    ],
+    fr: [
+      'Absence contestée',
+      ({ who, job, when }) =>
+        `${who} conteste son absence à ${job} prévue ${when}. Elle n’est retenue contre personne.`,
+    ],
+  },
+  nobody_came_yet: {
+    en: [
+      'Job still to do',
+      ({ who, job, when }) =>
+        `${who} says that nobody has come yet for ${job} ${when}. It is confirmed again.`,
+    ],
+    fr: [
+      'Intervention encore à faire',
+      ({ who, job, when }) =>
+        `${who} indique que personne n’est encore venu pour ${job} prévue ${when}. Elle est de nouveau confirmée.`,
+    ],
+  },
+  slot_lost: {
     en: [
       'Booking cancelled',
-      ({ job, when }) =>
-        `Your booking for ${job} ${when} was cancelled, as the missed appointment was not disputed.`,
+      ({ who, job, when }) =>
+        `${who} says that nobody has come for ${job} ${when}. It can no longer go ahead, so it is cancelled.`,
     ],
     fr: [
       'Réservation annulée',
-      ({ job, when }) =>
-        `La réservation de ${job} prévue ${when} est annulée, car l’absence n’a pas été contestée.`,
+      ({ who, job, when }) =>
+        `${who} indique que personne n’est venu pour ${job} prévue ${when}. Elle ne peut plus avoir lieu et est donc annulée.`,
+    ],
+  },
+  work_was_done: {
+    en: [
+      'Job marked as done',
+      ({ who, job, when }) => `${who} says that ${job} ${when} was done. It now shows as completed.`,
+    ],
+    fr: [
+      'Intervention indiquée comme faite',
+      ({ who, job, when }) =>
+        `${who} indique que ${job} prévue ${when} a bien été faite. Elle apparaît comme terminée.`,
     ],
   },
   expired: {
@@ -65,15 +140,19 @@ const WORDING: Record<BookingStatus | 'called_off' | 'no_show', BookingNotificat
   },
 };
 
-/** What to say of a booking that has just reached its status. */
+const KINDS: Partial<Record<JobEventKind, NotificationKind>> = {
+  requested: 'new_request',
+  no_show: 'no_show',
+  nobody_came: 'no_show',
+  no_show_withdrawn: 'no_show',
+  was_there: 'no_show',
+};
+
+/** What to say of the last thing that happened to a booking. */
 export function statusNotification(booking: StoredBooking): BookingNotification {
-  const { status, cancelCause } = booking;
-  const kind = status === 'requested' ? 'new_request' : 'status_change';
-  const terms = { kind, topic: 'status', ...alertTerms(booking) } as const;
-  if (cancelCause && cancelCause !== 'choice') {
-    return { ...terms, wording: WORDING[cancelCause === 'no_show' ? 'no_show' : 'called_off'] };
-  }
-  return { ...terms, wording: WORDING[status] };
+  const event = booking.statusHistory.at(-1)?.kind ?? 'requested';
+  const wording = WORDING[event === 'nobody_came_yet' && !booking.active ? 'slot_lost' : event];
+  return { kind: KINDS[event] ?? 'status_change', wording, topic: 'status', ...alertTerms(booking) };
 }
 
 function alertTerms({ status, slotStart, slotEnd, updatedAt }: StoredBooking): AlertTerms {
@@ -81,7 +160,8 @@ function alertTerms({ status, slotStart, slotEnd, updatedAt }: StoredBooking): A
     case 'requested':
       return { alertUntil: slotStart };
     case 'confirmed':
-      return { alertUntil: slotEnd, supersedes: VISIT_TOPICS };
+      // An undo or a withdrawn report can confirm a booking again after its slot.
+      return { alertUntil: slotEnd > updatedAt ? slotEnd : null, supersedes: VISIT_TOPICS };
     case 'in_progress':
       return {
         alertUntil: shift(updatedAt, slotEnd.getTime() - slotStart.getTime()),

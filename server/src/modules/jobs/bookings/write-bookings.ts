@@ -1,8 +1,9 @@
+import type { JobEvent } from '@tradesman/contract/rules/booking-state';
 import { isActive } from '@tradesman/contract/rules/booking-status';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../../db/expressions';
 import type { Trx } from '../../../db/schema';
-import { recordEvent, type JobEvent } from '../job-events';
+import { recordEvent } from '../job-events';
 import type { StoredJob } from '../read-jobs';
 import { firstReminderAt } from '../reminders/reminder-times';
 import type { StoredBooking } from './read-bookings';
@@ -20,7 +21,7 @@ const NOTHING_YET = {
   cancelCause: null,
   cancelSide: null,
   noShowSide: null,
-  noShowDeadline: null,
+  disputed: false,
 };
 
 /** Puts a customer's request in the diary. It reads nothing, so it is safe inside a SERIALIZABLE transaction. */

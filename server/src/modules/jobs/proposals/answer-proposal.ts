@@ -9,7 +9,6 @@ import { notifyParty } from '../bookings/notify-party';
 import { readOwnBooking, type StoredBooking, type StoredProposal } from '../bookings/read-bookings';
 import { showBooking } from '../bookings/show-booking';
 import { updateBooking } from '../bookings/write-bookings';
-import { NO_CLAIM } from '../no-shows/no-show-claims';
 import { checkTerms, movedTo } from './check-terms';
 import { proposalNotification } from './proposal-notifications';
 
@@ -71,8 +70,6 @@ async function accept(
   if (!proposal.slotStart) return {};
   return {
     ...movedTo(booking, proposal.slotStart),
-    // Agreeing on a new time settles any claim about the old one.
-    ...NO_CLAIM,
     slotAgreedAt: booking.slotAgreedAt && now,
     delayMinutes: 0,
     setOffAt: null,

@@ -1,8 +1,10 @@
+import { DAY, shift } from '@tradesman/contract/rules/durations';
 import type { Role } from '@tradesman/contract/rules/roles';
 import type { Translated } from '@tradesman/contract/text/language';
 import { sayWhen } from '../../../time/say-when';
 import { zoneNamed } from '../../../time/zone';
 import type { NewNotification } from '../../notifications/notify';
+import { notificationFor, type BookingNotification } from '../bookings/notify-party';
 import type { StoredBooking } from '../bookings/read-bookings';
 import { reminderKey, type Reminder, type ReminderKind } from './reminder-times';
 
@@ -49,5 +51,26 @@ export function reminderFor(
     alertUntil: at < dayOfVisit ? dayOfVisit : slotStart,
     topic: 'reminder',
     supersedes: ['reminder'],
+  };
+}
+
+const WHAT_HAPPENED: BookingNotification['wording'] = {
+  en: [
+    'What happened?',
+    ({ job, when }) => `Your booking for ${job} ${when} is still open. Say whether the work was done.`,
+  ],
+  fr: [
+    'Que s’est-il passé ?',
+    ({ job, when }) =>
+      `La réservation de ${job} prévue ${when} est toujours ouverte. Indiquez si le travail a été fait.`,
+  ],
+};
+
+export function askWhatHappened(booking: StoredBooking, recipient: Role): NewNotification {
+  // One that has been open for weeks is worth only a line in the inbox.
+  const terms = { alertUntil: shift(booking.slotEnd, 7 * DAY), topic: 'reminder' };
+  return {
+    ...notificationFor(booking, recipient, { kind: 'overdue', wording: WHAT_HAPPENED, ...terms }),
+    onceKey: `${reminderKey('overdue', booking.id, booking.slotStart)}:${recipient.charAt(0)}`,
   };
 }

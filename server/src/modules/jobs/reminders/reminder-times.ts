@@ -1,6 +1,6 @@
-import type { BookingStatus } from '@tradesman/contract/rules/booking-status';
+import { expiresAt, isOverdue, overdueAt, type TimedBooking } from '@tradesman/contract/rules/booking-state';
+import { isActive } from '@tradesman/contract/rules/booking-status';
 import { HOUR, MINUTE, shift } from '@tradesman/contract/rules/durations';
-import { expiresAt } from '@tradesman/contract/rules/transitions';
 
 export type ReminderKind = 'reminder_24h' | 'reminder_2h' | 'request_reminder';
 
@@ -9,15 +9,14 @@ export interface Reminder {
   at: Date;
 }
 
-interface Booking {
-  status: BookingStatus;
+interface Booking extends TimedBooking {
   slotStart: Date;
 }
 
 const UNANSWERED_FOR = 3 * HOUR;
 
 /** Names one reminder for one start. In minutes, to fit the 64 bytes that Apple allows a push's collapse id. */
-export function reminderKey(kind: ReminderKind, bookingId: string, slotStart: Date): string {
+export function reminderKey(kind: ReminderKind | 'overdue', bookingId: string, slotStart: Date): string {
   return `${kind}:${bookingId}:${Math.floor(slotStart.getTime() / MINUTE)}`;
 }
 
@@ -30,24 +29,26 @@ export function remindersBefore(slotStart: Date): Reminder[] {
 }
 
 /** A booking's `dueAt`, from when its status or start changes. Times already past are skipped. */
-export function firstReminderAt({ status, slotStart }: Booking, now: Date): Date | null {
-  if (status === 'confirmed') return remindersBefore(slotStart).find(({ at }) => at >= now)?.at ?? null;
-  if (status !== 'requested') return null;
-  const halfwayToStart = (slotStart.getTime() - now.getTime()) / 2;
+export function firstReminderAt(booking: Booking, now: Date): Date | null {
+  if (!isActive(booking.status)) return null;
+  if (booking.status !== 'requested')
+    return remindersOfVisit(booking, now).find(({ at }) => at >= now)?.at ?? overdueAt(booking);
+  const halfwayToStart = (booking.slotStart.getTime() - now.getTime()) / 2;
   return shift(now, Math.min(UNANSWERED_FOR, halfwayToStart));
 }
 
 /** Once `dueAt` has come: what to send, and its next value. After downtime, only the latest goes out. */
-export function dueReminder(
-  { status, slotStart }: Booking,
-  now: Date,
-): { kind?: ReminderKind; nextAt?: Date } {
-  if (now >= slotStart) return {};
-  if (status === 'requested') return { kind: 'request_reminder', nextAt: expiresAt({ slotStart }) };
-  if (status !== 'confirmed') return {};
-  const reminders = remindersBefore(slotStart);
+export function dueReminder(booking: Booking, now: Date): { kind?: ReminderKind | 'overdue'; nextAt?: Date } {
+  if (!isActive(booking.status)) return {};
+  if (booking.status === 'requested') return { kind: 'request_reminder', nextAt: expiresAt(booking) };
+  if (isOverdue(booking, now)) return { kind: 'overdue' };
+  const reminders = remindersOfVisit(booking, now);
   return {
     kind: reminders.findLast(({ at }) => at <= now)?.kind,
-    nextAt: reminders.find(({ at }) => at > now)?.at,
+    nextAt: reminders.find(({ at }) => at > now)?.at ?? overdueAt(booking),
   };
+}
+
+function remindersOfVisit({ status, slotStart }: Booking, now: Date): Reminder[] {
+  return status === 'confirmed' && now < slotStart ? remindersBefore(slotStart) : [];
 }

@@ -1,0 +1,108 @@
+import type { BookingState, Condition, JobEvent } from './booking-state';
+import { CONTESTS, type BookingStatus, type JobEventKind } from './booking-status';
+import { DAY, HOUR, MINUTE, shift } from './durations';
+import type { Role } from './roles';
+
+// When a slip can be undone, and when what one party records can be contested by the other.
+
+export const TIME_TO_CONTEST = 48 * HOUR;
+const TIME_TO_UNDO_COMPLETION = DAY;
+// A withdrawn report can be made again, but not endlessly.
+const MAX_REPORTS = 2;
+
+export const REPORTS: JobEventKind[] = ['no_show', 'nobody_came'];
+const CLAIMS_OF_WORK: JobEventKind[] = ['started', 'completed', 'completion_undone', 'work_was_done'];
+
+export function actorOf({ by }: JobEvent, { tradesperson }: BookingState): Role | null {
+  if (by === null) return null;
+  return by === tradesperson.id ? 'tradesperson' : 'customer';
+}
+
+export function contestDeadline(record: JobEvent, { slotEnd }: Pick<BookingState, 'slotEnd'>): Date {
+  return new Date(Math.max(Date.parse(record.at), new Date(slotEnd).getTime()) + TIME_TO_CONTEST);
+}
+
+/** The no-show report that cancelled the booking, for as long as it can be disputed. */
+export function pendingReport(
+  booking: Pick<BookingState, 'slotEnd' | 'statusHistory'>,
+  now: Date,
+): JobEvent | undefined {
+  const last = booking.statusHistory.at(-1);
+  return last && REPORTS.includes(last.kind) && now < contestDeadline(last, booking) ? last : undefined;
+}
+
+export const canUndoCompletion: Condition = (booking, now) => {
+  const last = booking.statusHistory.at(-1);
+  if (last?.kind !== 'completed' || actorOf(last, booking) !== 'tradesperson') return false;
+  return bothRemain(booking) && !booking.reviewed && now < shift(new Date(last.at), TIME_TO_UNDO_COMPLETION);
+};
+
+export const canReportNoShow =
+  (reporter: Role): Condition =>
+  (booking, now) =>
+    hasReportLeft(booking, reporter) &&
+    now >= shift(new Date(booking.slotEnd), booking.delayMinutes * MINUTE);
+
+/** Withdrawing a report gives the earlier status back. */
+export const canWithdrawReport =
+  (reporter: Role, backTo: BookingStatus): Condition =>
+  (booking, now) => {
+    const report = pendingReport(booking, now);
+    if (!report || actorOf(report, booking) !== reporter) return false;
+    return canGoBackTo(backTo, booking) && now < shift(new Date(report.at), TIME_TO_CONTEST);
+  };
+
+export const canDisputeReport =
+  (absentee: Role): Condition =>
+  (booking, now) =>
+    canContest(pendingReport(booking, now), absentee, booking, now);
+
+/** Disputing "Nobody came" gives back the Start or Complete that it contested. */
+export const canDisputeBackTo =
+  (status: BookingStatus): Condition =>
+  (booking, now) =>
+    pendingReport(booking, now)?.kind === 'nobody_came' &&
+    canDisputeReport('tradesperson')(booking, now) &&
+    canGoBackTo(status, booking);
+
+export const canSayNobodyCame: Condition = (booking, now) => {
+  const claim = booking.statusHistory.findLast(({ kind }) => CLAIMS_OF_WORK.includes(kind));
+  return hasReportLeft(booking, 'customer') && canContest(claim, 'customer', booking, now);
+};
+
+export const canSayWorkWasDone: Condition = (booking, now) => {
+  const last = booking.statusHistory.at(-1);
+  if (last?.kind !== 'cancelled' && last?.kind !== 'no_show') return false;
+  return new Date(last.at) >= new Date(booking.slotStart) && canContest(last, 'customer', booking, now);
+};
+
+/** A party contests only the other's record, in time, and once for each booking. */
+function canContest(record: JobEvent | undefined, party: Role, booking: BookingState, now: Date): boolean {
+  if (!record || actorOf(record, booking) === party) return false;
+  return now < contestDeadline(record, booking) && countEvents(booking, party, CONTESTS) === 0;
+}
+
+/** A dispute settles who was there for good, since the party who made it could not answer another report. */
+function hasReportLeft(booking: BookingState, reporter: Role): boolean {
+  const wasDisputed = booking.statusHistory.some(({ kind }) => kind === 'was_there');
+  return !wasDisputed && countEvents(booking, reporter, REPORTS) < MAX_REPORTS;
+}
+
+function countEvents(booking: BookingState, party: Role, kinds: readonly JobEventKind[]): number {
+  return booking.statusHistory.filter(
+    (event) => kinds.includes(event.kind) && actorOf(event, booking) === party,
+  ).length;
+}
+
+function canGoBackTo(status: BookingStatus, booking: BookingState): boolean {
+  return bothRemain(booking) && booking.statusHistory.at(-2)?.status === status;
+}
+
+function bothRemain({ customer, tradesperson }: BookingState): boolean {
+  return !customer.deleted && !tradesperson.deleted;
+}
+
+/** Whether a visit that is still to come may go ahead. */
+export function canMeet(booking: BookingState): boolean {
+  return bothRemain(booking) && !booking.frozen;
+}
