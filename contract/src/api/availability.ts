@@ -51,6 +51,11 @@ export const availability = z.object({
 });
 export type Availability = z.infer<typeof availability>;
 
+const ownAvailability = availability.extend({
+  neverSaved: z.literal(true).optional().describe('Tells a new account from one with every day off.'),
+});
+export type OwnAvailability = z.infer<typeof ownAvailability>;
+
 const slotsQuery = z
   .object({
     from: date,
@@ -106,11 +111,18 @@ const freeSlots = z.object({
 });
 export type FreeSlots = z.infer<typeof freeSlots>;
 
+export const clashCause = z
+  .enum(['blocked_date', 'busy_time', 'unreachable', 'outside_hours'])
+  .describe(
+    'The first that applies. `unreachable`: another job leaves too little time to pack up and travel.',
+  );
+export type ClashCause = z.infer<typeof clashCause>;
+
 const clash = slot.extend({
   bookingId: z.string(),
   serviceName: z.string(),
   customerName: z.string(),
-  cause: z.enum(['blocked_date', 'busy_time', 'outside_hours']),
+  cause: clashCause,
 });
 export type Clash = z.infer<typeof clash>;
 
@@ -129,7 +141,7 @@ export const availabilityApi = {
     path: '/me/availability',
     summary: 'Read your hours',
     access: 'tradesperson',
-    response: availability,
+    response: ownAvailability,
   },
   save: {
     method: 'PUT',
@@ -142,7 +154,7 @@ export const availabilityApi = {
   clashes: {
     method: 'GET',
     path: '/me/clashes',
-    summary: 'List your coming bookings that fall outside your hours, on a blocked date or in busy time',
+    summary: 'List your coming bookings that clash with your hours, blocked dates, busy time or other jobs',
     access: 'tradesperson',
     query: pageQuery,
     response: pageOf(clash),

@@ -1,14 +1,17 @@
-import { availability, type Availability } from '@tradesman/contract/api/availability';
+import { availability, type Availability, type OwnAvailability } from '@tradesman/contract/api/availability';
 import { addDays } from '../../text/local-time';
 import { USUAL_DAY, withPeriodsOn } from './periods';
 
 // Without its default, so that the question is asked.
 export const availabilityForm = availability.extend({ travelKmh: availability.shape.travelKmh.unwrap() });
 
-export function firstAvailability(saved: Availability, today: string): Partial<Availability> {
+export function firstAvailability(
+  { neverSaved, ...saved }: OwnAvailability,
+  today: string,
+): Partial<Availability> {
   // Past dates would use up the allowance. Yesterday stays, as it may be today in the tradesperson's zone.
   const blockedDates = [...new Set(saved.blockedDates)].filter((date) => date >= addDays(today, -1)).sort();
-  if (saved.rules.length > 0) return { ...saved, blockedDates };
+  if (!neverSaved) return { ...saved, blockedDates };
   const rules = withPeriodsOn([1, 2, 3, 4, 5], [USUAL_DAY], []);
-  return { ...saved, blockedDates, rules, travelKmh: saved.travelKmh ?? undefined };
+  return { ...saved, blockedDates, rules, travelKmh: undefined };
 }

@@ -1,4 +1,4 @@
-import { availabilityApi, type Availability } from '@tradesman/contract/api/availability';
+import { availabilityApi, type OwnAvailability } from '@tradesman/contract/api/availability';
 import { SLOT_LENGTHS } from '@tradesman/contract/rules/working-hours';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -41,7 +41,7 @@ export function AvailabilityScreen(): ReactNode {
   );
 }
 
-function AvailabilityEditor({ saved }: { saved: Availability }): ReactNode {
+function AvailabilityEditor({ saved }: { saved: OwnAvailability }): ReactNode {
   const { t } = useTranslation('availability');
   const formats = useFormats();
   const scroller = useRef<ScrollView>(null);
@@ -62,7 +62,7 @@ function AvailabilityEditor({ saved }: { saved: Availability }): ReactNode {
     form.reset(await save.mutateAsync({ body }));
     showToast('success', t('saved'));
     // The first hours end the set-up, and the dashboard says where that leaves things.
-    if (saved.rules.length === 0) router.dismissTo('/');
+    if (saved.neverSaved) router.dismissTo('/');
   });
 
   return (
@@ -74,7 +74,7 @@ function AvailabilityEditor({ saved }: { saved: Availability }): ReactNode {
     >
       <ClashList />
       <Section title={t('weeklyHours')} hint={useZoneNote()}>
-        <Banner message={saved.rules.length === 0 && rules.length > 0 && t('suggested')} />
+        <Banner message={saved.neverSaved && rules.length > 0 && t('suggested')} />
         <FormWeeklyHours control={control} name="rules" />
         <UnfitServices rules={rules} />
       </Section>

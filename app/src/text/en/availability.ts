@@ -39,6 +39,15 @@ export const availability = {
     outside_hours: 'Outside your hours',
     blocked_date: 'On a blocked date',
     busy_time: 'During busy time',
+    unreachable: 'Too close to another job',
+    why: {
+      outside_hours: 'It falls outside your working hours.',
+      blocked_date: 'You have blocked that date.',
+      busy_time: 'You have marked that time as busy.',
+      unreachable: 'There is not enough time to pack up and travel between this job and another.',
+    },
+    ask: 'Confirm despite the clash?',
+    confirm: 'Confirm anyway',
   },
   busy: {
     title: 'Busy time',

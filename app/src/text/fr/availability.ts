@@ -42,6 +42,15 @@ export const availability: Translation<typeof english> = {
     outside_hours: 'Hors de vos horaires',
     blocked_date: 'À une date bloquée',
     busy_time: 'Pendant une indisponibilité',
+    unreachable: 'Trop peu de temps entre deux interventions',
+    why: {
+      outside_hours: 'Ce créneau est en dehors de vos horaires de travail.',
+      blocked_date: 'Vous avez bloqué cette date.',
+      busy_time: 'Vous avez indiqué être indisponible à ce moment-là.',
+      unreachable: 'Le temps manque pour ranger et faire le trajet entre cette intervention et une autre.',
+    },
+    ask: 'Confirmer malgré le conflit ?',
+    confirm: 'Confirmer quand même',
   },
   busy: {
     title: 'Indisponibilités',

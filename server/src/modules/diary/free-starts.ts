@@ -5,6 +5,8 @@ import { positionOf, type JobPlace } from '@tradesman/contract/rules/job-positio
 import { mergeIntervals, type Interval } from '@tradesman/contract/rules/working-hours';
 import { weekdayOf, type Zone } from '../../time/zone';
 
+export type Visit = Interval & JobPlace;
+
 /** All that decides when one tradesperson is free. */
 export interface Diary {
   zone: Zone;
@@ -15,7 +17,7 @@ export interface Diary {
   bufferMinutes: number;
   travelKmh: number | null;
   /** The active bookings. */
-  jobs: (Interval & JobPlace)[];
+  jobs: Visit[];
   busyTimes: Interval[];
 }
 
@@ -90,14 +92,16 @@ export function windowsOn({ zone, windows, blockedDays }: Diary, day: number): I
   );
 }
 
-/** Busy time, and each job widened by the gap needed between it and one at `position`. */
-function takenTimes(
-  { jobs, busyTimes, bufferMinutes, travelKmh }: Diary,
-  position: Position | undefined,
-): Interval[] {
-  const withGaps = jobs.map((job) => {
-    const gap = (bufferMinutes + travelMinutes(positionOf(job), position, travelKmh)) * MINUTE;
+/** The milliseconds needed between a job and one at `position`, to pack up and travel. */
+export function gapBeside(diary: Diary, job: JobPlace, position: Position | undefined): number {
+  return (diary.bufferMinutes + travelMinutes(positionOf(job), position, diary.travelKmh)) * MINUTE;
+}
+
+/** Busy time, and each job widened by its gap. */
+function takenTimes(diary: Diary, position: Position | undefined): Interval[] {
+  const withGaps = diary.jobs.map((job) => {
+    const gap = gapBeside(diary, job, position);
     return { start: job.start - gap, end: job.end + gap };
   });
-  return mergeIntervals([...withGaps, ...busyTimes]);
+  return mergeIntervals([...withGaps, ...diary.busyTimes]);
 }

@@ -1,10 +1,11 @@
-import type { Availability, availabilityApi } from '@tradesman/contract/api/availability';
+import type { Availability, availabilityApi, OwnAvailability } from '@tradesman/contract/api/availability';
 import { DEFAULT_SLOT_MINUTES } from '@tradesman/contract/rules/working-hours';
 import { changeDiary } from '../../db/change-diary';
 import type { Db } from '../../db/schema';
 import type { Call } from '../../http/route';
 
-const NO_HOURS: Availability = {
+const NO_HOURS: OwnAvailability = {
+  neverSaved: true,
   slotMinutes: DEFAULT_SLOT_MINUTES,
   rules: [],
   blockedDates: [],
@@ -12,7 +13,7 @@ const NO_HOURS: Availability = {
   travelKmh: null,
 };
 
-export async function readHours(db: Db, tradespersonId: string): Promise<Availability> {
+export async function readHours(db: Db, tradespersonId: string): Promise<OwnAvailability> {
   const saved = await db
     .selectFrom('availability')
     .select(['slotMinutes', 'rules', 'blockedDates', 'bufferMinutes', 'travelKmh'])

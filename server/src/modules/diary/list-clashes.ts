@@ -1,10 +1,9 @@
 import type { availabilityApi, Clash } from '@tradesman/contract/api/availability';
 import type { Page } from '@tradesman/contract/api/paging';
-import type { Interval } from '@tradesman/contract/rules/working-hours';
 import * as z from 'zod';
 import { readCursor, toPage } from '../../http/paging';
 import type { Call } from '../../http/route';
-import { windowsOn, type Diary } from './free-starts';
+import { causeOfClash } from './cause-of-clash';
 import { readDiary, toDiary } from './read-diary';
 import { toSlot } from './to-slot';
 
@@ -28,6 +27,8 @@ export async function listClashes({
       'displayName as customerName',
       'slotStart',
       'slotEnd',
+      'jobs.lat',
+      'jobs.lon',
     ])
     .where((is) => is.and({ 'bookings.tradespersonId': caller.id, active: true }))
     .where('slotEnd', '>', now)
@@ -35,9 +36,9 @@ export async function listClashes({
     .execute();
 
   const diary = toDiary(stored);
-  const clashing = coming.flatMap(({ slotStart, slotEnd, ...booking }) => {
+  const clashing = coming.flatMap(({ slotStart, slotEnd, lat, lon, ...booking }) => {
     const slot = { start: slotStart.getTime(), end: slotEnd.getTime() };
-    const cause = slot.start > after && causeOfClash(diary, slot);
+    const cause = slot.start > after && causeOfClash(diary, { ...slot, lat, lon });
     return cause ? [{ ...booking, ...slot, cause }] : [];
   });
   return toPage(
@@ -46,12 +47,4 @@ export async function listClashes({
     (job) => job.start,
     (job) => ({ ...job, ...toSlot(diary.zone, job.start, job.end) }),
   );
-}
-
-function causeOfClash(diary: Diary, { start, end }: Interval): Clash['cause'] | undefined {
-  const day = diary.zone.dayOf(start);
-  if (diary.blockedDays.has(day)) return 'blocked_date';
-  if (diary.busyTimes.some((busy) => busy.start < end && start < busy.end)) return 'busy_time';
-  const fits = windowsOn(diary, day).some((window) => window.start <= start && end <= window.end);
-  return fits ? undefined : 'outside_hours';
 }
