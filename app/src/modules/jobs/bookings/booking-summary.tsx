@@ -5,6 +5,7 @@ import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
+import { ClashBadge } from '../../diary/request-clash';
 import { ArrivalBadges } from '../working-day/arrival';
 import { AwaitingYou } from './awaiting-you';
 import { StatusBadge } from './status-badge';
@@ -21,6 +22,7 @@ export function BookingSummary({ booking, children }: { booking: Booking; childr
           <StatusBadge status={booking.status} />
         </Row>
         {children}
+        <ClashBadge booking={booking} />
         <ArrivalBadges booking={booking} />
         <AwaitingYou booking={booking} />
       </Stack>

@@ -7,6 +7,7 @@ import { useBookingChange } from '../../../data/bookings';
 import { useOnline } from '../../../data/connection';
 import { useNow, useUser } from '../../../data/session';
 import { Button } from '../../../ui/button';
+import { useClashGuard } from '../../diary/use-clash-guard';
 import { StatusSheet, type AskedStatus } from './status-sheet';
 import { useBookingWords } from './use-booking-words';
 
@@ -28,16 +29,16 @@ export function StatusButton({ booking, to, inList, ...look }: StatusButtonProps
   const { spokenInList } = useBookingWords(booking);
   const change = useBookingChange(bookingsApi.changeStatus);
   const [asked, setAsked] = useState<AskedStatus>();
+  const send = (): void => change.mutate({ params: { id: booking.id }, body: { status: to } });
+  const clash = useClashGuard(booking, send);
 
   const transition = openTransitions(booking, role, now).find((open) => open.to === to);
   if (!transition) return null;
 
   function press(): void {
-    if (to === 'confirmed' || (to === 'in_progress' && !isEarlyToStart(booking, now))) {
-      change.mutate({ params: { id: booking.id }, body: { status: to } });
-    } else {
-      setAsked(to);
-    }
+    if (to === 'confirmed') void clash.confirm();
+    else if (to === 'in_progress' && !isEarlyToStart(booking, now)) send();
+    else setAsked(to);
   }
 
   // A list still shows the old status until it has been fetched again.
@@ -49,10 +50,11 @@ export function StatusButton({ booking, to, inList, ...look }: StatusButtonProps
         {...look}
         label={label}
         spokenLabel={inList ? spokenInList(label) : undefined}
-        busy={change.isPending || isDone}
+        busy={clash.isChecking || change.isPending || isDone}
         disabled={!online}
         onPress={press}
       />
+      {clash.question}
       {asked && (
         <StatusSheet
           booking={booking}

@@ -10,6 +10,7 @@ import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
 import { AddToCalendarButton } from '../../calendars/add-to-calendar-button';
+import { ClashBanner } from '../../diary/request-clash';
 import { NextSteps } from '../../jobs/bookings/next-steps';
 import { StatusButton } from '../../jobs/bookings/status-button';
 import { OpenProposal } from '../../jobs/proposals/open-proposal';
@@ -39,6 +40,7 @@ export function BookingDetailScreen(): ReactNode {
           <>
             <Headline booking={booking} />
             <Banner tone="muted" title={t('detail.reason')} message={booking.cancelReason} />
+            <ClashBanner booking={booking} />
             <ArrivalBanners booking={booking} />
             <NoShowClaim booking={booking} />
             <OpenProposal booking={booking} />
