@@ -276,9 +276,24 @@ describe('busy time', () => {
     expect(body.error.fields).toEqual({ end: 'The end must come after the start.' });
   });
 
+  test('that has passed is refused, and nothing is stored', async () => {
+    const plumber = await newTradesperson(server);
+    const thisMorning = { start: '2027-01-07T09:00Z', end: '2027-01-07T12:00Z', inOwnZone: true };
+    const { body } = await plumber.send('POST', '/me/busy', thisMorning);
+
+    expect(body.error.fields).toEqual({ end: 'That time has already passed.' });
+    const stored = server.db.selectFrom('busyTimes').select('id').where('tradespersonId', '=', plumber.id);
+    expect(await stored.execute()).toEqual([]);
+  });
+
   test('is listed soonest first, in pages, until it ends', async () => {
     const plumber = await newTradesperson(server);
-    for (const day of ['12', '06', '07', '12']) {
+    const yesterday = { startsAt: new Date('2027-01-06T08:00Z'), endsAt: new Date('2027-01-06T16:00Z') };
+    await server.db
+      .insertInto('busyTimes')
+      .values({ tradespersonId: plumber.id, ...yesterday })
+      .execute();
+    for (const day of ['12', '07', '12']) {
       await plumber.post('/me/busy', {
         start: `2027-01-${day}T08:00Z`,
         end: `2027-01-${day}T16:00Z`,

@@ -21,28 +21,28 @@ import { FormTimeField, TimeField } from './time-field';
 import { useZoneNote } from './use-zone-note';
 
 const AFTERNOON = { start: '13:00', end: '17:00' };
+// An end that was refused may be right for another day or start.
+const BEARS_ON_END = { deps: 'end' } as const;
 
 export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('availability', { keyPrefix: 'busy' });
   const plannable = usePlannableDates();
   const now = useNow();
   const zoneNote = useZoneNote();
-  const { control, formState, getValues, setError, setValue, submitTo } = useSchemaForm(busyForm, {
+  const { control, formState, getValues, setValue, submitTo } = useSchemaForm(busyForm, {
     length: 'part',
     dates: [addDays(plannable.min, onDeviceClock(now) < `${plannable.min}T${AFTERNOON.end}` ? 0 : 1)],
     ...AFTERNOON,
     note: '',
   });
-  const { field: length } = useController({ control, name: 'length' });
-  const { field: dates, fieldState } = useController({ control, name: 'dates' });
-  const { field: start } = useController({ control, name: 'start' });
+  const { field: length } = useController({ control, name: 'length', rules: BEARS_ON_END });
+  const { field: dates, fieldState } = useController({ control, name: 'dates', rules: BEARS_ON_END });
+  const { field: start } = useController({ control, name: 'start', rules: BEARS_ON_END });
   const wholeDays = length.value === 'days';
   const add = useSend(busyTimeApi.add, SHOWS_OWN_ERRORS);
 
   const submit = submitTo(async (body) => {
-    const added = await add.mutateAsync({ body });
-    // Only the server can turn the time at the door into an instant.
-    if (new Date(added.end) <= now) return setError('end', { message: t('passed') });
+    await add.mutateAsync({ body });
     onClose();
   });
 

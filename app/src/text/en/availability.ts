@@ -58,7 +58,6 @@ export const availability = {
     part: 'Part of a day',
     days: 'Whole days',
     daysHint: 'Tap the first day, then the last.',
-    passed: 'That time has already passed.',
     note: 'Note',
     notePlaceholder: 'Only you see this',
     block: 'Block this time',

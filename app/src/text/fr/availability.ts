@@ -61,7 +61,6 @@ export const availability: Translation<typeof english> = {
     part: 'Quelques heures',
     days: 'Journées entières',
     daysHint: 'Touchez le premier jour, puis le dernier.',
-    passed: 'Cette heure est déjà passée.',
     note: 'Mémo',
     notePlaceholder: 'Visible par vous uniquement',
     block: 'Bloquer cette période',

@@ -24,6 +24,7 @@ const ENDS_FIRST: Translated = {
   en: 'The end must come after the start.',
   fr: 'La fin doit suivre le début.',
 };
+const HAS_PASSED: Translated = { en: 'That time has already passed.', fr: 'Cette heure est déjà passée.' };
 const TOO_MANY: Translated = {
   en: `You have ${MAX_BUSY_TIMES} busy times. Remove one first.`,
   fr: `Vous avez ${MAX_BUSY_TIMES} indisponibilités. Retirez-en une d’abord.`,
@@ -55,7 +56,7 @@ export async function listBusyTimes({ db, caller, query, now }: Call<Api['list']
 export const addBusyTime = createOnce(insertBusyTime, findBusyTime);
 
 function insertBusyTime(call: Call<Api['add']>): Promise<BusyTime> {
-  const { caller, body } = call;
+  const { caller, body, now } = call;
   return changeDiary(call, caller.id, async (trx) => {
     const zone = await readZone(trx, caller.id);
     const read = (time: string): Date =>
@@ -64,6 +65,7 @@ function insertBusyTime(call: Call<Api['add']>): Promise<BusyTime> {
       );
     const [startsAt, endsAt] = [read(body.start), read(body.end)];
     if (endsAt <= startsAt) throw invalidField('end', ENDS_FIRST);
+    if (endsAt <= now) throw invalidField('end', HAS_PASSED);
 
     await requireRoom(trx, caller.id);
     const added = await trx
