@@ -1,5 +1,5 @@
 import { TRADES } from '@tradesman/contract/rules/trades';
-import { serviceChooser } from '@tradesman/server/modules/search/choose-service';
+import { serviceChooser, serviceMatcher } from '@tradesman/server/modules/search/choose-service';
 import { LEXICONS } from '@tradesman/server/modules/search/lexicon';
 import { readDescription } from '@tradesman/server/modules/search/read-description';
 import { expect, test } from 'vitest';
@@ -76,4 +76,19 @@ test.each([
     'Call-out, Kitchen fitting, Boiler service, Fix a leak, Unblock a drain, Boiler repair, Boiler installation, Zorbing';
   const services = names.split(', ').map((name) => ({ name })) as any;
   expect(serviceChooser(text, readDescription(text).clues)(services).name).toBe(expected);
+});
+
+test.each([
+  ['Fix a leak', 'Leak repair', true],
+  ['Fix a leak', 'Réparation de fuite', true],
+  ['Unblock a drain', 'Débouchage', true],
+  ['Call-out', 'Emergency call-out', true],
+  ['Fix a leak', 'Bathroom refit', false],
+  ['Fix a bathroom leak', 'Bathroom refit', false],
+  ['Boiler repair', 'Boiler installation', false],
+  ['plumber', 'Fix a leak', false],
+  ['?', 'Fix a leak', false],
+])('whether "%s" is the job of "%s": %s', (text, name, expected) => {
+  const service = { id: name, name, priceFrom: null, currency: 'EUR', durationMinutes: 60 };
+  expect(serviceMatcher(text, readDescription(text).clues)(service)).toBe(expected);
 });

@@ -175,6 +175,7 @@ it('shows the service that fits the text, with a next free slot at which it can 
   expect(found).toMatchObject({
     service: { id: boiler.id, name: 'Boiler repair', priceFrom: 95.5, currency: 'GBP', durationMinutes: 240 },
     nextFreeSlot: '2027-01-08T08:00:00.000Z',
+    serviceFits: true,
     shortestServiceId: plumber.serviceId,
   });
   await newBooking(customer, plumber, { ...here, serviceId: boiler.id, slotStart: found.nextFreeSlot });

@@ -60,6 +60,10 @@ const searchResult = z.object({
   service: shownService.describe(
     'The best fit for the text, or else the shortest. The next free slot is for it.',
   ),
+  serviceFits: z
+    .boolean()
+    .optional()
+    .describe('With text: whether that service is the job asked for, and not just the nearest.'),
   shortestServiceId: z.string().describe('This service can be booked at the next free slot too.'),
 });
 export type SearchResult = z.infer<typeof searchResult>;

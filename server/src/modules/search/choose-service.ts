@@ -39,6 +39,25 @@ export function serviceChooser(text: string, clues: Clue[]): (services: Services
   };
 }
 
+/**
+ * Gives a function that tells whether a service is the job that a text asks for, and not just the nearest on offer.
+ * "Bathroom refit" is not "fix a bathroom leak", nor is "Boiler installation" a "boiler repair".
+ */
+export function serviceMatcher(text: string, clues: Clue[]): (service: ShownService) => boolean {
+  const wanted = traitsOf(plainWords(text), clues);
+  const most = Math.max(...wanted.topics.values());
+  const mainTopics = [...wanted.topics.keys()].filter((topic) => wanted.topics.get(topic) === most);
+  return ({ name }) => {
+    const { words, topics, kindsOfWork } = traitsByName.memo(name);
+    if (wanted.words.length > 0 && allBegin(wanted.words, words)) return true;
+    const isOtherWork =
+      kindsOfWork.length > 0 &&
+      wanted.kindsOfWork.length > 0 &&
+      !kindsOfWork.some((kind) => wanted.kindsOfWork.includes(kind));
+    return mainTopics.length > 0 && mainTopics.every((topic) => topics.has(topic)) && !isOtherWork;
+  };
+}
+
 function measureFit(wanted: Traits, offered: Traits): number {
   const { words } = offered;
   // Of "Boiler service" and "Boiler service and flush", the one that was typed in full wins.

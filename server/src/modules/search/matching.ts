@@ -25,6 +25,7 @@ export interface Search extends Asking, Pick<SearchPage, 'understood' | 'readAs'
   /** Those whose name the text is. */
   namedIds: string[];
   chooseService: (services: Services) => ShownService;
+  isAskedFor: (service: ShownService) => boolean;
 }
 
 export const MOST_DIARIES_A_QUERY = 1000;

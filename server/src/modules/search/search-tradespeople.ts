@@ -94,6 +94,7 @@ function toResult({ candidate, service, nextFree }: Match, search: Search): Sear
     localNextFreeSlot: start === null ? null : zoneNamed(timezone).localTime(start),
     timezone,
     service,
+    serviceFits: search.q ? search.isAskedFor(service) : undefined,
     shortestServiceId: candidate.services[0].id,
   };
 }
