@@ -120,6 +120,10 @@ export const booking = jobFacts.extend({
 });
 export type Booking = z.infer<typeof booking>;
 
+const seenTerms = z
+  .object({ priceFrom: z.number().nullable(), durationMinutes: z.int(), currency: line(3, 3).nullish() })
+  .describe('The service as the customer saw it. If it now differs, the answer is `offer_changed`.');
+
 const usedTradesperson = z.object({
   id: z.string(),
   displayName: z.string(),
@@ -154,6 +158,7 @@ export const bookingsApi = {
       lon: longitude,
       description: paragraph(10, 500),
       photoUrls: z.array(line(1, 200)).max(MAX_JOB_PHOTOS).nullish(),
+      seen: seenTerms.nullish(),
     }),
     status: 201,
     response: booking,

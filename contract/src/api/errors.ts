@@ -11,6 +11,7 @@ export const ERROR_STATUS = {
   email_taken: 409,
   wrong_status: 409,
   already_reviewed: 409,
+  offer_changed: 409,
   too_large: 413,
   unsupported_type: 415,
   slot_not_offered: 422,

@@ -22,6 +22,10 @@ export const ERROR_MESSAGES: Record<ErrorCode, Translated> = {
     en: 'You have already reviewed this job.',
     fr: 'Vous avez déjà donné votre avis sur cette intervention.',
   },
+  offer_changed: {
+    en: 'This service’s price or duration has changed. Check it, then send your request again.',
+    fr: 'Le prix ou la durée de cette prestation a changé. Vérifiez-les, puis renvoyez votre demande.',
+  },
   too_large: { en: 'That is too large to send.', fr: 'Cet envoi est trop volumineux.' },
   unsupported_type: {
     en: 'That type of content is not accepted.',

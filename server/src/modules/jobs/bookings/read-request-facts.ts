@@ -9,7 +9,7 @@ import { areaOf } from '../../places/nearest';
 import type { Parties } from '../add-job';
 import { storedParty, type JobDetails } from '../read-jobs';
 
-/** A service that this customer may book, with what a job needs of its tradesperson. */
+/** A service, with what a job needs of its tradesperson. */
 export interface Offer
   extends
     ServiceArea,
@@ -21,6 +21,7 @@ interface RequestFacts extends Omit<Parties, 'base'> {
   /** The booking that the same idempotency key has already made. */
   repeatOf: string | null;
   openRequests: number;
+  bookable: boolean;
   offer: Offer | null;
   diary: StoredDiary | null;
   area: string | null;
@@ -50,8 +51,7 @@ export function readRequestFacts(
     .innerJoin('profiles', 'userId', 'tradespersonId')
     .select(['id as serviceId', 'name as serviceName', 'priceFrom', 'currency', 'durationMinutes'])
     .select(['trades', 'timezone', 'serviceRadiusKm', 'baseLat', 'baseLon'])
-    .where((is) => is.and({ id: serviceId, tradespersonId }))
-    .where(isBookableBy(tradespersonId, caller.id));
+    .where((is) => is.and({ id: serviceId, tradespersonId }));
   const client = db
     .selectFrom('clients')
     .select('id')
@@ -61,6 +61,7 @@ export function readRequestFacts(
     .selectNoFrom([
       repeatOf.as('repeatOf'),
       openRequests.$asScalar().as('openRequests'),
+      isBookableBy(tradespersonId, caller.id).as('bookable'),
       jsonObjectFrom(offer).as('offer'),
       client.as('clientId'),
       storedParty(caller.id).as('customer'),

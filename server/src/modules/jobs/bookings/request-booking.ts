@@ -1,10 +1,12 @@
 import type { Booking, bookingsApi } from '@tradesman/contract/api/bookings';
 import { MINUTE, shift } from '@tradesman/contract/rules/durations';
 import { serves } from '@tradesman/contract/rules/service-area';
+import { termsDiffer } from '@tradesman/contract/rules/service-terms';
+import type { Translated } from '@tradesman/contract/text/language';
 import { withDiaryLock } from '../../../db/change-diary';
 import { sqlState } from '../../../db/driver';
 import type { Db, Trx } from '../../../db/schema';
-import { ApiError, notFound } from '../../../http/api-error';
+import { ApiError } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
 import { claimPhotos } from '../../photos/claim-photos';
 import { addJob } from '../add-job';
@@ -25,6 +27,16 @@ const RETRIES = 3;
 const SERIALIZATION_FAILURE = '40001';
 const EXCLUSION_VIOLATION = '23P01';
 
+// One sentence for a pause, a suspension and a block, so that none can be told from the others.
+const NOT_BOOKABLE: Translated = {
+  en: 'This tradesperson is not taking bookings.',
+  fr: 'Cet artisan ne prend pas de réservation.',
+};
+const SERVICE_GONE: Translated = {
+  en: 'This service is no longer offered.',
+  fr: 'Cette prestation n’est plus proposée.',
+};
+
 /**
  * The tradesperson's lock keeps the slot free, and the customer's keeps their count of requests and their
  * idempotency key true. All reading comes before BEGIN, where it cannot make SERIALIZABLE refuse a free slot.
@@ -32,14 +44,17 @@ const EXCLUSION_VIOLATION = '23P01';
 export async function requestBooking(request: Request): Promise<Booking> {
   const { db, caller, headers, body, now } = request;
   const booking = await withDiaryLock(db, [caller.id, body.tradespersonId], async (connection) => {
-    const { repeatOf, openRequests, offer, diary, area, ...parties } = await readRequestFacts(
+    const { repeatOf, openRequests, bookable, offer, diary, area, ...parties } = await readRequestFacts(
       connection,
       request,
     );
     // It may have happened while this request waited for its locks.
     if (parties.customer.deleted || parties.customer.suspended) throw new ApiError('forbidden');
     if (repeatOf) return readOwnBooking(connection, repeatOf, caller);
-    if (!offer) throw notFound();
+    if (!bookable) throw new ApiError('not_found', { message: NOT_BOOKABLE });
+    if (!offer) throw new ApiError('not_found', { message: SERVICE_GONE });
+    // Before the slot, which a longer duration may be all that spoils.
+    if (body.seen && termsDiffer(body.seen, offer)) throw new ApiError('offer_changed');
     if (!serves(offer, body)) throw new ApiError('outside_area');
     const slotStart = new Date(body.slotStart);
     const slot = { slotStart, slotEnd: shift(slotStart, offer.durationMinutes * MINUTE) };
