@@ -28,7 +28,7 @@ test('a job’s photos are compressed, survive a failed upload, and open upright
 
   const onItsSide = await picture(4096, 1024).withMetadata({ orientation: 6 }).jpeg().toBuffer();
   const png = await picture().png().toBuffer();
-  await page.route('**/photos', (upload) => upload.abort(), { times: 1 });
+  await page.route('**/photos', (upload) => upload.abort(), { times: 3 });
   await choose(page, 'Add photo', {
     'over-5-mb.jpg': Buffer.concat([onItsSide], 6e6),
     'a.png': png,

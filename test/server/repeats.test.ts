@@ -1,9 +1,8 @@
-import { creates } from '@tradesman/contract/api/endpoint';
 import { MAX_SAVED_ADDRESSES } from '@tradesman/contract/api/saved-addresses';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { tableNames } from '../support/dump';
-import { call, endpoints, nameOf } from '../support/every-endpoint/endpoints';
+import { call, creatingEndpoints, nameOf } from '../support/every-endpoint/endpoints';
 import { setScene } from '../support/every-endpoint/scene';
 import { validRequest } from '../support/every-endpoint/valid-request';
 import { newBooking, newCustomer, newTradesperson, PARIS } from '../support/people';
@@ -12,9 +11,6 @@ import { useServer } from './use-server';
 const server = useServer();
 const KEY = { 'idempotency-key': 'only-once' };
 const HOME = { line: '12 Rue Exemple', city: 'Paris', ...PARIS };
-
-// A no-show adds no row of its own, and the transition table refuses a second one.
-const creating = endpoints.filter((endpoint) => creates(endpoint) && !endpoint.path.endsWith('/no-show'));
 
 async function countRows() {
   const counts = {};
@@ -26,7 +22,7 @@ async function countRows() {
   return counts;
 }
 
-test.each(creating.map((endpoint) => [nameOf(endpoint), endpoint] as const))(
+test.each(creatingEndpoints.map((endpoint) => [nameOf(endpoint), endpoint] as const))(
   '%s creates once, whether its repeats come together or later',
   async (_name, endpoint) => {
     const scene = await setScene(server);
@@ -51,7 +47,7 @@ test.each(creating.map((endpoint) => [nameOf(endpoint), endpoint] as const))(
 
 test('OpenAPI shows the key wherever something is created', async () => {
   const { paths } = await server.anonymous.get('/openapi.json');
-  for (const { path } of creating) {
+  for (const { path } of creatingEndpoints) {
     expect(paths[path.replaceAll(/:(\w+)/g, '{$1}')].post.parameters).toContainEqual(
       expect.objectContaining({ name: 'idempotency-key', in: 'header', required: false }),
     );

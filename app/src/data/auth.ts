@@ -1,24 +1,46 @@
 import { useQuery } from '@tanstack/react-query';
-import { authApi, RESET_CODE_MINUTES } from '@tradesman/contract/api/auth';
+import { authApi, RESET_CODE_MINUTES, type SignedIn } from '@tradesman/contract/api/auth';
 import type { Sent } from '@tradesman/contract/api/endpoint';
 import { MINUTE } from '@tradesman/contract/rules/durations';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../device/device';
 import { ApiFailure, failedWith } from './client';
+import { mayHaveArrived, untilAnswered } from './lost-replies';
 import { useSession } from './session';
 import { ACCOUNT_PREFIX } from './stored-account';
 
 const RESET_KEY = `${ACCOUNT_PREFIX}reset`;
 
-/** Signs this device in through either door. The layouts then move on by themselves. */
-export function useEnter<Door extends typeof authApi.signIn | typeof authApi.signUp>(
-  door: Door,
-): (sent: Sent<Door>) => Promise<void> {
-  const { api, signIn } = useSession();
+export function useSignIn(): (sent: Sent<typeof authApi.signIn>) => Promise<void> {
+  const { api } = useSession();
+  return useEnter((sent) => api(authApi.signIn, sent));
+}
+
+/** After a lost reply, the address may be taken by the very account that it made, which its password then opens. */
+export function useSignUp(): (sent: Sent<typeof authApi.signUp>) => Promise<void> {
+  const { api } = useSession();
+  const lostReply = useRef(false);
+  return useEnter((sent) =>
+    untilAnswered(() =>
+      api(authApi.signUp, sent).catch((error: unknown) => {
+        lostReply.current ||= mayHaveArrived(error);
+        if (!lostReply.current || !failedWith(error, 'email_taken')) throw error;
+        return api(authApi.signIn, sent).catch((failure: unknown) => {
+          throw mayHaveArrived(failure) ? failure : error;
+        });
+      }),
+    ),
+  );
+}
+
+/** Signs this device in. The layouts then move on by themselves. */
+function useEnter<Request>(door: (sent: Request) => Promise<SignedIn>): (sent: Request) => Promise<void> {
+  const { signIn } = useSession();
   const { t } = useTranslation('account');
   return async (sent) => {
     try {
-      await signIn(await api(door, sent));
+      await signIn(await door(sent));
     } catch (error) {
       if (!failedWith(error, 'unreachable', 'unavailable', 'internal')) throw error;
       throw new ApiFailure(error.code, t('signIn.unreachable'));

@@ -11,12 +11,15 @@ import {
   type BookingTab,
   type UsedTradesperson,
 } from '@tradesman/contract/api/bookings';
-import type { Endpoint, Sent } from '@tradesman/contract/api/endpoint';
+import type { Answer, Endpoint, Sent } from '@tradesman/contract/api/endpoint';
+import { isActive } from '@tradesman/contract/rules/booking-status';
 import type { Trade } from '@tradesman/contract/rules/trades';
-import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../ui/toast';
 import { listedSince, showInLists } from './booking-lists';
 import { refetch } from './cached-lists';
 import type { Api } from './client';
+import { useSeeThrough } from './lost-replies';
 import { useSession } from './session';
 import {
   KEPT_OFFLINE,
@@ -88,22 +91,39 @@ export function useBookingChange<E extends Endpoint & Pick<typeof bookingsApi.ge
   options?: typeof SHOWS_OWN_ERRORS,
 ): Sender<E> {
   const show = useShowAtOnce();
-  return useSend(endpoint, { ...options, onSuccess: (booking) => show(booking as Booking) });
+  const { api } = useSession();
+  return useSend(endpoint, {
+    ...options,
+    onSuccess: (booking) => show(booking as Booking),
+    async findOut(refusal, sent) {
+      if (refusal.code !== 'wrong_status') throw refusal;
+      const { params, body } = sent as unknown as Sent<typeof bookingsApi.changeStatus>;
+      const booking = await api(bookingsApi.get, { params });
+      // The other party was quicker.
+      if (endpoint.path === bookingsApi.changeStatus.path && booking.status !== body.status) throw refusal;
+      return booking as Answer<E>;
+    },
+  });
 }
 
 export type BookingRequest = Sent<typeof bookingsApi.request>['body'];
 
-/** The same request, sent again after a lost reply, carries the same key and so makes no second booking. */
+/** While a request's fate is unknown, asking for the same job at another time makes no second booking. */
 export function useRequestBooking(): UseMutationResult<Booking, Error, BookingRequest> {
-  const { api } = useSession();
-  const last = useRef({ content: '', key: '' });
+  const { t } = useTranslation();
+  const request = useSeeThrough(bookingsApi.request, {
+    about: ({ body }) => [body.serviceId, body.addressLine],
+  });
   return useMutation({
     meta: { ...SHOWS_OWN_ERRORS.meta, endpoint: bookingsApi.request },
     onSuccess: useShowAtOnce(),
-    mutationFn(body) {
-      const content = JSON.stringify(body);
-      if (content !== last.current.content) last.current = { content, key: `${Date.now()}-${Math.random()}` };
-      return api(bookingsApi.request, { body, headers: { 'idempotency-key': last.current.key } });
+    async mutationFn(body) {
+      const booking = await request({ body, headers: {} });
+      if (Date.parse(booking.slotStart) === Date.parse(body.slotStart)) return booking;
+      // It is the earlier request's. If that has since been cancelled or declined, this one is wanted after all.
+      if (!isActive(booking.status)) return request({ body, headers: {} });
+      showToast('info', t('alreadyRequested'));
+      return booking;
     },
   });
 }

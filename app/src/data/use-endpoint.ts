@@ -15,6 +15,7 @@ import type { Answer, Endpoint, Sent } from '@tradesman/contract/api/endpoint';
 import type { Page } from '@tradesman/contract/api/paging';
 import { SECOND } from '@tradesman/contract/rules/durations';
 import { useKeepPlaceIn } from './cached-lists';
+import { useSeeThrough, type RepeatOptions } from './lost-replies';
 import { useSession } from './session';
 import { useInFront } from './use-in-front';
 
@@ -80,12 +81,14 @@ export type Sender<E extends Endpoint> = UseMutationResult<Answer<E>, Error, Sen
 
 export function useSend<E extends Endpoint>(
   endpoint: E,
-  options?: UseMutationOptions<Answer<E>, Error, Sent<E>>,
+  {
+    findOut,
+    ...options
+  }: UseMutationOptions<Answer<E>, Error, Sent<E>> & Pick<RepeatOptions<E>, 'findOut'> = {},
 ): Sender<E> {
-  const { api } = useSession();
   return useMutation({
-    mutationFn: (sent) => api(endpoint, sent),
+    mutationFn: useSeeThrough(endpoint, { findOut }),
     ...options,
-    meta: { ...options?.meta, endpoint },
+    meta: { ...options.meta, endpoint },
   });
 }

@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import type { Answer, Endpoint, Received } from '@tradesman/contract/api/endpoint';
+import type { Answer, Creating, Endpoint, Received } from '@tradesman/contract/api/endpoint';
 import { withIdempotencyKey } from '@tradesman/contract/api/idempotency-key';
 import type { Language } from '@tradesman/contract/text/language';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -11,7 +11,8 @@ import type { Creation } from './create-once';
 export type Call<E extends Endpoint> = Context &
   Received<E> &
   (E extends { upload: object } ? { body: Buffer } : unknown) &
-  (E extends { access: 'anyone' } ? unknown : { caller: Caller } & Creation) & {
+  (E extends Creating ? Creation : unknown) &
+  (E extends { access: 'anyone' } ? unknown : { caller: Caller }) & {
     now: Date;
     language: Language;
     request: FastifyRequest;

@@ -1,4 +1,4 @@
-import type { Endpoint, RequestPart } from '@tradesman/contract/api/endpoint';
+import { creates, type Endpoint, type RequestPart } from '@tradesman/contract/api/endpoint';
 import { features } from '@tradesman/server/all-features';
 import * as z from 'zod';
 
@@ -13,6 +13,11 @@ const turnOf = ({ method, access }: Endpoint) =>
 export const endpoints = features
   .flatMap(({ routes }) => routes.map(({ endpoint }) => endpoint))
   .sort((a, b) => turnOf(a) - turnOf(b));
+
+// A no-show adds no row of its own, and the transition table refuses a second one.
+export const creatingEndpoints = endpoints.filter(
+  (endpoint) => creates(endpoint) && !endpoint.path.endsWith('/no-show'),
+);
 
 export const nameOf = ({ method, path }: Endpoint) => `${method} ${path}`;
 

@@ -1,5 +1,4 @@
-import { messagesApi } from '@tradesman/contract/api/messages';
-import { randomUUID } from 'expo-crypto';
+import { messagesApi, type Message } from '@tradesman/contract/api/messages';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,21 +11,13 @@ import { Row } from '../../ui/row';
 import { TextField } from '../../ui/text-field';
 import { useDraft } from './use-draft';
 
-export function Composer({ bookingId }: { bookingId: string }): ReactNode {
+export function Composer({ bookingId, messages }: { bookingId: string; messages: Message[] }): ReactNode {
   const { t } = useTranslation('messages');
   const online = useOnline();
-  const draft = useDraft(bookingId);
-  const { mutateAsync, error, isPending, variables } = useSend(messagesApi.send, SHOWS_OWN_ERRORS);
-  const text = draft.text.trim();
-
-  function send(): void {
-    // A try that seemed to fail may have arrived. With the same id, the server keeps one copy.
-    const body = error && variables?.body.text === text ? variables.body : { id: randomUUID(), text };
-    mutateAsync({ params: { id: bookingId }, body }).then(
-      () => draft.removeSent(draft.text),
-      () => {},
-    );
-  }
+  const draft = useDraft(bookingId, messages);
+  const sending = useSend(messagesApi.send, { ...SHOWS_OWN_ERRORS, onSuccess: draft.removeSent });
+  const hasArrived = messages.some(({ id }) => id === sending.variables?.body.id);
+  const error = hasArrived ? null : sending.error;
 
   return (
     <>
@@ -46,8 +37,8 @@ export function Composer({ bookingId }: { bookingId: string }): ReactNode {
           icon={SendHorizontal}
           variant="primary"
           label={t('send')}
-          disabled={!text || !online || isPending}
-          onPress={send}
+          disabled={!draft.text.trim() || !online || (sending.isPending && !hasArrived)}
+          onPress={() => sending.mutate({ params: { id: bookingId }, body: draft.toMessage() })}
         />
       </Row>
     </>

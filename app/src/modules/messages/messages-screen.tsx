@@ -63,7 +63,7 @@ export function MessagesScreen(): ReactNode {
       footer={
         query.data &&
         (canSend ? (
-          <Composer key={id} bookingId={id} />
+          <Composer key={id} bookingId={id} messages={messages} />
         ) : (
           <Banner tone="muted" message={t('closed')} announce />
         ))

@@ -20,6 +20,8 @@ export const common = {
   },
   offline: 'Offline',
   unreachable: 'We can’t reach the server. Check your connection and try again.',
+  stillTrying: 'No answer yet. We’ll keep trying while this is open.',
+  alreadyRequested: 'Your earlier request had arrived, so we didn’t send another.',
   today: 'today',
   tomorrow: 'tomorrow',
   zoneTime: '{{city}} time',

@@ -23,6 +23,8 @@ export const common: Translation<typeof english> = {
   },
   offline: 'Hors ligne',
   unreachable: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
+  stillTrying: 'Pas encore de réponse. Nous réessayons tant que cet écran reste ouvert.',
+  alreadyRequested: 'Votre demande précédente était bien arrivée. Nous n’en avons pas envoyé d’autre.',
   today: 'aujourd’hui',
   tomorrow: 'demain',
   zoneTime: 'heure de {{city}}',

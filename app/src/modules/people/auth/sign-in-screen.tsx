@@ -2,7 +2,7 @@ import { authApi } from '@tradesman/contract/api/auth';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEnter, useResetUnderWay } from '../../../data/auth';
+import { useResetUnderWay, useSignIn } from '../../../data/auth';
 import { useSchemaForm } from '../../../data/use-schema-form';
 import { FormScreen } from '../../../editing/form-screen';
 import { Banner } from '../../../ui/banner';
@@ -18,7 +18,7 @@ export function SignInScreen({ reason }: { reason?: string }): ReactNode {
   const { t } = useTranslation('account');
   const [step, setStep] = useState<'signIn' | 'requestCode' | 'newPassword'>('signIn');
   const form = useSchemaForm(authApi.signIn.body, { email: '', password: '' });
-  const signIn = useEnter(authApi.signIn);
+  const signIn = useSignIn();
   const submit = form.submitTo((body) => signIn({ body }));
 
   function showCodeField(email: string): void {

@@ -6,7 +6,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useEnter } from '../../../data/auth';
+import { useSignUp } from '../../../data/auth';
 import { useSchemaForm } from '../../../data/use-schema-form';
 import { FormScreen } from '../../../editing/form-screen';
 import { Button } from '../../../ui/button';
@@ -30,7 +30,7 @@ export function SignUpScreen(): ReactNode {
   const form = useSchemaForm(schema, { role: 'customer', displayName: '', email: '', password: '' });
   const { control } = form;
   const role = useWatch({ control, name: 'role' });
-  const signUp = useEnter(authApi.signUp);
+  const signUp = useSignUp();
   const submit = form.submitTo((body) => signUp({ body }));
 
   return (
