@@ -5,24 +5,11 @@ import { districtOf } from '../text/postcodes';
 import { shortNameOf } from '../text/short-name';
 import { isKeyWord, roleOf, withOrdinalsInDigits } from '../text/vocabulary';
 import { wordsOf } from '../text/words';
-import { claimDoor, type Door } from './claim-door';
+import { claimDoor } from './claim-door';
+import type { Explanation, NameKind } from './explanation';
 import type { Candidate } from './find-candidates';
 import { matchWords, spanOf, type PlaceWord } from './match-words';
 import { namesStreet, type QueryWord } from './read-query';
-
-export type NameKind = 'own' | 'short' | 'other';
-
-/** How one place, under one of its names, accounts for the words of a query. */
-export interface Explanation {
-  place: Candidate;
-  nameKind: NameKind;
-  /** Those of its name, town, postcode and region. */
-  words: PlaceWord[];
-  name: PlaceWord[];
-  /** For each word of the query, from 0 to 1. */
-  likenesses: number[];
-  door: Door | undefined;
-}
 
 const SMALLEST_WITH_DISTRICTS = 400_000;
 const MOST_DISTRICTS = 24;

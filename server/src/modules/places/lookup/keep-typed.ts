@@ -2,7 +2,7 @@ import type { PlaceFeature } from '@tradesman/contract/api/places';
 import type { Language, Translated } from '@tradesman/contract/text/language';
 import { inOrdinaryCapitals } from '../text/capitals';
 import { fold } from '../text/words';
-import type { Explanation } from './explain';
+import type { Explanation } from './explanation';
 import { spanOf } from './match-words';
 import { blankOut, type Extras } from './read-extras';
 import type { QueryWord } from './read-query';

@@ -1,5 +1,5 @@
 import { isWithinTypos, SHORTEST_WITH_TWO_TYPOS } from '../text/typos';
-import { roleOf } from '../text/vocabulary';
+import { isKeyWord, roleOf } from '../text/vocabulary';
 import { isNumber } from '../text/words';
 import { mayBeShortened, namesStreet, WEIGHTS, type QueryWord } from './read-query';
 
@@ -132,6 +132,9 @@ export function matchWords(query: QueryWord[], words: PlaceWord[], isTown: boole
   return likenesses;
 }
 
+export const isKey = ({ text }: PlaceWord): boolean => isKeyWord(text);
+export const isTyped = ({ match }: PlaceWord): boolean => match !== undefined;
+
 export function isSure({ match }: PlaceWord): boolean {
   return (match?.likeness ?? 0) >= REGROUPED;
 }
@@ -142,6 +145,11 @@ export function weightOf({ text }: PlaceWord): number {
 
 /** The first and the last word of the query that are part of the name. */
 export function spanOf(name: PlaceWord[]): [number, number] {
-  const positions = name.flatMap(({ match, firstAt }) => (match ? [firstAt ?? match.at, match.at] : []));
-  return [Math.min(...positions), Math.max(...positions)];
+  let [first, last] = [Infinity, -Infinity];
+  for (const { match, firstAt } of name) {
+    if (!match) continue;
+    first = Math.min(first, firstAt ?? match.at);
+    last = Math.max(last, match.at);
+  }
+  return [first, last];
 }

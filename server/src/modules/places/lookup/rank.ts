@@ -1,10 +1,12 @@
 import { haversineKm } from '@tradesman/contract/rules/distance';
 import { closesStreetName, opensStreetName } from '../text/vocabulary';
 import { fold } from '../text/words';
-import { explain, type Explanation, type NameKind } from './explain';
+import { explain } from './explain';
+import { hasPostcode, isPlaced, strayWords, type Explanation, type NameKind } from './explanation';
 import type { Candidate, Search } from './find-candidates';
-import { hasPostcode, isPlaced, isPlausible, strayWords } from './is-plausible';
 import { isSure, weightOf } from './match-words';
+import { isPlausibleStreet } from './plausible-street';
+import { isPlausibleTown } from './plausible-town';
 import { postcodeIn, WEIGHTS, type QueryWord } from './read-query';
 import { COUNTRY_OF_POSTCODE, NAMESAKE_IN_OWN_COUNTRY } from './scopes';
 
@@ -114,6 +116,10 @@ function repeats(later: Suggestion, earlier: Suggestion): boolean {
   if (one.kind === 'street') return one.postcode === other.postcode && one.city === other.city;
   // A town's postcodes are listed only for someone who is typing one.
   return !hasPostcode(later) || one.postcode === other.postcode;
+}
+
+function isPlausible(search: Search, explanation: Explanation): boolean {
+  return (explanation.place.kind === 'street' ? isPlausibleStreet : isPlausibleTown)(search, explanation);
 }
 
 const bestFirst = (a: Suggestion, b: Suggestion): number => b.score - a.score;
