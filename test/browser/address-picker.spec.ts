@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { newCustomer, PARIS } from '../support/people';
-import { button, field, press } from './controls';
+import { newCustomer, newParties, PARIS } from '../support/people';
+import { button, expectStatus, field, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 const searchBox = (page: Page) => field(page, 'Search for an address');
@@ -24,6 +24,7 @@ test('a street that we do not hold is kept as typed, with a pin moved from its t
   await press(page, /^Oxford/);
   await expect(field(page, 'Number and street')).toHaveValue('3 Mill Lane, Oxford');
   await page.locator('canvas').click({ position: { x: 40, y: 40 } });
+  await expect(button(page, 'Undo the move')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Use this address');
   await press(page, /^Save/);
@@ -123,4 +124,53 @@ test('Home follows a saved address that is edited, which keeps the flat typed wi
   await expect(button(page, /^Office/)).toContainText('14 Rue Exemple');
   await page.goto(`${server.url}/app/`);
   await expect(button(page, /^Near:/)).toContainText('14 Rue Exemple');
+});
+
+test('a pin placed while booking is saved with the address', async ({ server, openApp }) => {
+  const [customer, plumber] = await newParties(server);
+  await customer.post('/me/addresses', { line: '3 Quai Exemple', city: 'Paris', flat: 'Flat 2', ...PARIS });
+  const page = await openApp(customer, `/book/${plumber.id}`);
+  await pick(page, 'radio', '16:00');
+  await press(page, 'Place the pin');
+  await page.locator('canvas').click({ position: { x: 40, y: 100 } });
+  await expect(shown(page, /^Directions will lead to this pin/)).toBeVisible();
+  await press(page, 'Use this address');
+  await expect(button(page, 'Place the pin')).toBeHidden();
+  await expect
+    .poll(async () => (await customer.get('/me/addresses')).items)
+    .toMatchObject([{ line: '3 Quai Exemple', flat: 'Flat 2', exactPosition: true }]);
+});
+
+test('where we hold no streets, a sentence leads to a booking whose Directions use the typed address', async ({
+  server,
+  openApp,
+}) => {
+  const ADDRESS = '221B Baker Street, London NW1 6XE';
+  const [customer, plumber] = await newParties(server, { profile: { baseLat: 51.51, baseLon: -0.13 } });
+  const page = await openApp(customer);
+  await press(page, /^Near:/);
+  await searchBox(page).fill(ADDRESS);
+  await press(page, /^London/);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const searched = page.waitForResponse(/dripping/);
+  await page.getByRole('textbox').fill('The tap won’t stop dripping');
+  await searched;
+  await press(page, /^Marais Plumbing/);
+  await press(page, 'Book');
+  await pick(page, 'radio', '16:00');
+  await expect(button(page, 'Place the pin')).toBeVisible();
+  await press(page, 'Request booking');
+  await expectStatus(page, 'Requested');
+
+  const [{ id }] = (await plumber.get('/bookings?tab=upcoming')).items;
+  await plumber.patch(`/bookings/${id}/status`, { status: 'confirmed' });
+  const job = await openApp(plumber, `/booking/${id}`);
+  const opened = await job.evaluateHandle(() => {
+    const urls: string[] = [];
+    Object.assign(globalThis, { open: (url: string) => urls.push(url) });
+    return urls;
+  });
+  await press(job, 'Directions');
+  const [url] = await opened.jsonValue();
+  expect(new URL(url).searchParams.get('destination')).toBe(ADDRESS);
 });
