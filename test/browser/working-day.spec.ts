@@ -60,3 +60,26 @@ test('a tradesperson runs late, sets off and cancels from the dashboard, and rea
   await expectStatus(hugo, 'Cancelled');
   await expect(shown(hugo, /is running late, and/)).toBeHidden();
 });
+
+test('starting less late than reported offers to correct the later customers’ times', async ({
+  server,
+  openApp,
+}) => {
+  const { plumber, visits } = await busyMonday(server);
+  const [first, second] = visits;
+  await plumber.put(`${first.path}/delay`, { minutes: 60 });
+  await server.travelTo('2027-01-11T08:05Z');
+  const day = await openApp(plumber);
+
+  await button(day, 'Start, Fix a leak, Mon 11 Jan, 09:00').click();
+  await expect(shown(day, '1 later customer still expects the longer delay.')).toBeVisible();
+  await day.getByText('4 Rue Exemple').click();
+  await expectStatus(day, 'In progress');
+  await button(day, 'Correct their times').click();
+  await expect(day.getByRole('group', { name: 'Who will be told' })).toHaveText(/^Hugo.*On time$/);
+  await day.waitForTimeout(400);
+  await button(day, 'Tell 1 customer').click();
+  await expect(shown(day, '1 customer has been told.')).toBeVisible();
+  await expect(button(day, 'Correct their times')).toBeHidden();
+  expect((await second.customer.get(second.path)).localExpected).toBeNull();
+});

@@ -1,6 +1,11 @@
 import { travelMinutes } from '@tradesman/contract/rules/distance';
 import { MINUTE } from '@tradesman/contract/rules/durations';
-import { delayChoices, nextStop, reviseDelays } from '@tradesman/contract/rules/working-day';
+import {
+  correctionsAfterStart,
+  delayChoices,
+  nextStop,
+  reviseDelays,
+} from '@tradesman/contract/rules/working-day';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -14,6 +19,7 @@ const job = (start: number, length: number, more = {}) => ({
   lat: 48.85,
   lon: 2.35,
   delayMinutes: 0,
+  reportedDelayMinutes: 0,
   ...more,
 });
 type Job = ReturnType<typeof job>;
@@ -42,8 +48,9 @@ const days = fc
 
 function afterReport(jobs: Job[], minutes: number, pace, from = 0) {
   const revised = reviseDelays(jobs.slice(from), minutes, pace);
-  return jobs.map((each) => ({
+  return jobs.map((each, index) => ({
     ...each,
+    ...(index === from && { reportedDelayMinutes: minutes }),
     delayMinutes: revised.find((delay) => delay.job === each)?.minutes ?? each.delayMinutes,
   }));
 }
@@ -83,6 +90,36 @@ test('a delay reported for a later job stands when an earlier one runs late too'
     expect(both.map((each) => each.delayMinutes)).toEqual(lateness(jobs, pace, { 0: early, [later]: late }));
   });
   fc.assert(property, runs);
+});
+
+test('after any run of reports, a last one for the first job leaves only the latest for each', () => {
+  const reports = fc.array(fc.tuple(fc.nat(), delays));
+  const property = fc.property(days, reports, delays, ({ jobs, pace }, earlier, last) => {
+    const all = [...earlier, [0, last]].map(([pick, minutes]) => [pick % jobs.length, minutes]);
+    const after = all.reduce((day, [index, minutes]) => afterReport(day, minutes, pace, index), jobs);
+    expect(after.map((each) => each.delayMinutes)).toEqual(lateness(jobs, pace, Object.fromEntries(all)));
+  });
+  fc.assert(property, runs);
+});
+
+test('a start corrects later times only to earlier ones, and allows for a job that overruns', () => {
+  const pace = { bufferMinutes: 0, travelKmh: null };
+  function corrections(startedAt: number, now: number, lastStatus = 'confirmed') {
+    const statusHistory = [{ kind: 'started', at: at(startedAt).toISOString() }];
+    const day: any[] = [
+      job(480, 60, { status: 'confirmed', delayMinutes: 200 }),
+      job(600, 60, { status: 'in_progress', statusHistory }),
+      job(660, 60, { status: 'confirmed', delayMinutes: 60 }),
+      job(900, 60, { status: lastStatus }),
+    ];
+    return correctionsAfterStart(day[1], day, pace, at(now)).map((delay) => [delay.job.start, delay.minutes]);
+  }
+  expect(corrections(590, 590)).toEqual([[660, 0]]);
+  expect(corrections(605, 640)).toEqual([[660, 5]]);
+  expect(corrections(605, 690)).toEqual([[660, 30]]);
+  expect(corrections(660, 660)).toEqual([]);
+  expect(corrections(680, 680)).toEqual([]);
+  expect(corrections(605, 640, 'in_progress')).toEqual([]);
 });
 
 test('a delay never grows down the day, even if the pace has changed since the jobs were booked', () => {

@@ -85,6 +85,13 @@ test('a move supersedes all that gave the old time', async () => {
   expect(await mailedAt()).toEqual({ customer: ['Proposal accepted'], plumber: [] });
 });
 
+test('a proposed time that is withdrawn is not mailed, and silences no price', async () => {
+  await plumber.post(`${path}/proposals`, { price: 90 });
+  const { id } = await plumber.post(`${path}/proposals`, { slotStart: new Date(START + DAY) });
+  await plumber.patch(`${path}/proposals/${id}`, { status: 'withdrawn' });
+  expect((await mailedAt()).customer).toEqual(['New proposal', 'Proposal withdrawn']);
+});
+
 test('a withdrawn no-show report is not mailed', async () => {
   await confirm();
   await server.travelTo(START + 2 * HOUR);

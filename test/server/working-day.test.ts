@@ -81,3 +81,38 @@ test('only a customer who is waiting gets news, and never of a time that has pas
   const tooSoon = await plumber.send('PUT', `${second.path}/delay`, { minutes: 15 });
   expect(tooSoon.body.error.fields).toEqual({ minutes: 'That time has passed. Choose a later one.' });
 });
+
+test('a delay reported for a later job outlasts a wrong one that is taken back', async () => {
+  const { plumber, visits } = await busyMonday(server);
+  const [, second, third] = visits;
+  await plumber.put(`${third.path}/delay`, { minutes: 20 });
+  await plumber.put(`${second.path}/delay`, { minutes: 120 });
+  await plumber.put(`${second.path}/delay`, { minutes: 0 });
+  expect((await newsFor(third)).map((text) => /arrive at (\S+)/.exec(text)?.[1])).toEqual([
+    '13:20',
+    '13:54',
+    '13:20',
+  ]);
+  expect((await third.customer.get(third.path)).localExpected).toBe('2027-01-11T13:20+01:00');
+});
+
+test('after a start that is less late than reported, the later customers can be told their earlier times', async () => {
+  const { plumber, visits } = await busyMonday(server);
+  const [first, second, third] = visits;
+  const correct = () => plumber.send('PUT', `${first.path}/later-delays`);
+  await plumber.put(`${third.path}/delay`, { minutes: 10 });
+  await plumber.put(`${first.path}/delay`, { minutes: 90 });
+  expect((await correct()).code).toBe('wrong_status');
+
+  await server.travelTo('2027-01-11T08:10Z');
+  await plumber.patch(`${first.path}/status`, { status: 'in_progress' });
+  expect(await newsFor(second)).toHaveLength(1);
+  await server.travelTo('2027-01-11T08:40Z');
+  expect((await correct()).body.told).toMatchObject([
+    { id: second.id, delayMinutes: 4 },
+    { id: third.id, delayMinutes: 10 },
+  ]);
+  expect((await newsFor(second))[0]).toContain('now expects to arrive at 10:34');
+  expect(await newsFor(first)).toHaveLength(1);
+  expect((await correct()).body.told).toEqual([]);
+});

@@ -39,6 +39,7 @@ type Path = PathsOf<
 const AROUND_A_BOOKING: Path[] = [
   '/bookings/:id/messages',
   '/bookings/:id/slots',
+  '/bookings/:id/time-check',
   '/me/clashes',
   '/me/tradespeople',
   '/notifications/reminders',

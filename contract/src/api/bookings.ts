@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { BOOKING_STATUSES, JOB_EVENT_KINDS } from '../rules/booking-status';
+import { LAPSE_CAUSES } from '../rules/proposals';
 import { ROLES } from '../rules/roles';
 import { TRADES } from '../rules/trades';
 import type { Endpoints } from './endpoint';
@@ -96,7 +97,10 @@ export const booking = jobFacts.extend({
   localEnd: localTimeOut,
   slotAgreedAt: instantOut.nullable().describe('When it was confirmed or, after that, last moved.'),
   delayMinutes: z.number().describe('How late the tradesperson expects to be, until the job starts.'),
-  localExpected: localTimeOut.nullable().describe('The start plus that delay, if there is one.'),
+  reportedDelayMinutes: z
+    .number()
+    .describe('The delay reported for this job itself, and not passed on by an earlier one.'),
+  localExpected: localTimeOut.nullable().describe('The start plus `delayMinutes`, if there is a delay.'),
   localSetOff: localTimeOut.nullable().describe('When they said that they were on their way.'),
   status,
   statusHistory: z.array(
@@ -110,7 +114,14 @@ export const booking = jobFacts.extend({
   ),
   cancelReason: z.string().nullable().describe('Why it was cancelled or declined.'),
   cancelSide: z.enum(ROLES).nullable().describe('The party that a cancellation is put down to.'),
-  openProposal: proposal.nullable(),
+  openProposals: z.array(proposal).describe('Those on offer, oldest first: at most one time and one price.'),
+  openProposal: proposal.nullable().describe('The latest of them.'),
+  lapsedProposal: proposal
+    .extend({ cause: z.enum(LAPSE_CAUSES) })
+    .nullable()
+    .describe(
+      'An unanswered time that can no longer be accepted, until it is withdrawn, declined or replaced.',
+    ),
   acceptedProposals: z.array(proposal),
   noShow: noShow.nullable().describe('A report that can still be disputed, or that has been.'),
   disputed: z.boolean().describe('The parties disagree on what happened, so it never counts as kept.'),

@@ -1,8 +1,14 @@
 import * as z from 'zod';
-import { availabilityApi } from './availability';
+import { availabilityApi, clashCause, workingPeriod } from './availability';
 import { booking, proposal } from './bookings';
 import type { Endpoints } from './endpoint';
-import { id, idParam, instant, price } from './fields';
+import { date, id, idParam, instant, price } from './fields';
+
+const timeCheck = availabilityApi.slots.response.shape.slots.element.extend({
+  refusal: z.string().nullable().describe('Why it cannot be proposed.'),
+  clash: clashCause.nullable(),
+});
+export type TimeCheck = z.infer<typeof timeCheck>;
 
 export const proposalsApi = {
   otherTimes: {
@@ -13,25 +19,41 @@ export const proposalsApi = {
     params: idParam,
     response: availabilityApi.slots.response.pick({ slots: true }),
   },
+  checkTime: {
+    method: 'GET',
+    path: '/bookings/:id/time-check',
+    summary: 'See what stands in the way of moving a booking to a date and time at its door',
+    access: 'tradesperson',
+    params: idParam,
+    query: z.object({ date, startTime: workingPeriod.shape.startTime }),
+    response: timeCheck,
+  },
   propose: {
     method: 'POST',
     path: '/bookings/:id/proposals',
-    summary: 'Propose another time or, as the tradesperson, a price. It replaces the open proposal',
+    summary: 'Propose another time or, as the tradesperson, a price. Each replaces the open one of its kind',
     access: 'signed_in',
     rateLimit: { max: 60, seconds: 3600 },
     params: idParam,
-    body: z.object({ slotStart: instant.nullish(), price: price.nullish() }),
+    body: z.object({
+      slotStart: instant
+        .nullish()
+        .describe(
+          'A free slot or, from the tradesperson, any minute of the next year that no other booking holds.',
+        ),
+      price: price.nullish(),
+    }),
     status: 201,
     // A repeat finds the proposal as it now stands.
-    response: proposal.extend({ status: z.enum(['open', 'accepted', 'declined', 'replaced']) }),
+    response: proposal.extend({ status: z.enum(['open', 'accepted', 'declined', 'withdrawn', 'replaced']) }),
   },
   answer: {
     method: 'PATCH',
     path: '/bookings/:id/proposals/:proposalId',
-    summary: 'Accept or decline the other party’s proposal',
+    summary: 'Accept or decline the other party’s proposal, or withdraw your own',
     access: 'signed_in',
     params: z.object({ id, proposalId: id }),
-    body: z.object({ status: z.enum(['accepted', 'declined']) }),
+    body: z.object({ status: z.enum(['accepted', 'declined', 'withdrawn']) }),
     response: booking,
   },
 } satisfies Endpoints;

@@ -4,6 +4,8 @@ import { booking } from './bookings';
 import type { Endpoints } from './endpoint';
 import { idParam } from './fields';
 
+const told = z.object({ told: z.array(booking) });
+
 export const workingDayApi = {
   setOff: {
     method: 'POST',
@@ -24,6 +26,14 @@ export const workingDayApi = {
     body: z.object({
       minutes: z.int().min(0).max(MAX_DELAY_MINUTES).describe('After the booked start. 0 is back on time.'),
     }),
-    response: z.object({ told: z.array(booking) }),
+    response: told,
+  },
+  correctLaterDelays: {
+    method: 'PUT',
+    path: '/bookings/:id/later-delays',
+    summary: 'Having started a job less late than you reported, tell the later customers their earlier times',
+    access: 'tradesperson',
+    params: idParam,
+    response: told,
   },
 } satisfies Endpoints;

@@ -30,6 +30,7 @@ export const CONTESTS = ['was_there', 'nobody_came', 'nobody_came_yet', 'work_wa
 export const JOB_EVENT_KINDS = [
   'requested',
   ...ANSWERS,
+  'proposal_accepted',
   'started',
   'completed',
   'cancelled',

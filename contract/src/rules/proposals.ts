@@ -3,7 +3,10 @@ import { isActive } from './booking-status';
 import type { Role } from './roles';
 import { isOpen, TRANSITIONS } from './transitions';
 
-export type ProposalStatus = 'open' | 'accepted' | 'declined' | 'replaced';
+export type ProposalStatus = 'open' | 'accepted' | 'declined' | 'withdrawn' | 'replaced';
+
+export const LAPSE_CAUSES = ['slot_gone', 'passed'] as const;
+export type LapseCause = (typeof LAPSE_CAUSES)[number];
 
 interface Terms {
   slotStart?: Date | string | null;
@@ -21,6 +24,13 @@ export function canMove(booking: BookingState, now: Date): boolean {
 
 export function canPrice(booking: BookingState, role: Role, now: Date): boolean {
   return role === 'tradesperson' && isLive(booking, now);
+}
+
+/** The tradesperson has already agreed to a time that they propose, so accepting it needs no Confirm from them. */
+export function confirmsRequest(proposal: Terms & { proposedBy: string }, booking: BookingState): boolean {
+  return (
+    booking.status === 'requested' && !!proposal.slotStart && proposal.proposedBy === booking.tradesperson.id
+  );
 }
 
 function isLive(booking: BookingState, now: Date): boolean {

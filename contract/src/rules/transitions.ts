@@ -13,8 +13,8 @@ import {
 import { DAY, shift } from './durations';
 import type { Role } from './roles';
 
-/** The endpoint that asks for a transition: a new status, an undo, or one of the three about no-shows. */
-export type Ask = 'status' | 'undo' | 'report' | 'withdraw' | 'dispute';
+/** The endpoint that asks for a transition: a new status, an accepted proposal, an undo, or one of the three about no-shows. */
+export type Ask = 'status' | 'accept' | 'undo' | 'report' | 'withdraw' | 'dispute';
 
 export interface Transition {
   ask: Ask;
@@ -47,6 +47,7 @@ const WORKED = ['in_progress', 'completed'] as const;
 // prettier-ignore
 export const TRANSITIONS = {
   confirm:           { ask: 'status',   actor: 'tradesperson', from: ['requested'],   to: 'confirmed',   event: 'confirmed', when: inTime },
+  acceptProposal:    { ask: 'accept',   actor: 'customer',     from: ['requested'],   to: 'confirmed',   event: 'proposal_accepted', when: inTime },
   decline:           { ask: 'status',   actor: 'tradesperson', from: ['requested'],   to: 'declined',    event: 'declined', when: inTime },
   withdraw:          { ask: 'status',   actor: 'customer',     from: ['requested'],   to: 'cancelled',   event: 'cancelled', blames: 'customer', when: inTime },
   expire:            { ask: 'status',   actor: 'system',       from: ['requested'],   to: 'expired',     event: 'expired', when: outOfTime },

@@ -9,6 +9,7 @@ const DELAY_STEPS = [10, 15, 20, 30, 45, 60, 90, 120];
 /** As the database or the API gives it. */
 interface Stop extends JobPlace, Pick<TimedBooking, 'slotStart' | 'slotEnd'> {
   delayMinutes: number;
+  reportedDelayMinutes: number;
 }
 
 export interface Pace {
@@ -16,7 +17,7 @@ export interface Pace {
   travelKmh: number | null;
 }
 
-interface Delay<Job> {
+export interface Delay<Job> {
   job: Job;
   minutes: number;
 }
@@ -47,22 +48,39 @@ export function delayChoices(job: Stop, now: Date): number[] {
 
 /**
  * The jobs whose expected time changes when the first of `jobs` is reached `minutes` late.
- * This replaces the first job's earlier delay with all that it caused, but not a longer one reported for a later job.
+ * This replaces the first job's earlier delay with all that it caused, but never one reported for a later job.
  */
 export function reviseDelays<Job extends Stop>(jobs: Job[], minutes: number, pace: Pace): Delay<Job>[] {
   const revised: Delay<Job>[] = [];
   let carried = minutes;
-  let replaced = Infinity;
   for (const [index, job] of jobs.entries()) {
-    const ownDelay = job.delayMinutes > replaced ? job.delayMinutes : 0;
-    const delay = Math.max(carried, ownDelay);
+    const delay = index === 0 ? minutes : Math.max(carried, job.reportedDelayMinutes);
     if (delay !== job.delayMinutes) revised.push({ job, minutes: delay });
-
-    const slack = slackBetween(job, jobs[index + 1], pace);
-    carried = delay - slack;
-    replaced = job.delayMinutes - slack;
+    carried = delay - slackBetween(job, jobs[index + 1], pace);
   }
   return revised;
+}
+
+/** The later jobs of the day that will be reached sooner than their customers were told, given when this one started. */
+export function correctionsAfterStart<Job extends Stop & BookingState>(
+  started: Job,
+  day: Job[],
+  pace: Pace,
+  now: Date,
+): Delay<Job>[] {
+  const start = started.statusHistory.filter(({ kind }) => kind === 'started').at(-1);
+  const later = day.filter((job) => minutesBetween(started.slotStart, job.slotStart) > 0);
+  if (!start || later.some(({ status }) => status === 'in_progress')) return [];
+
+  // A job that is still going after its end is at least that late.
+  const lateness = Math.max(
+    leastDelay(started, new Date(start.at)),
+    Math.ceil(minutesBetween(started.slotEnd, now)),
+  );
+  const jobs = [started, ...later.filter((job) => isAwaited(job, now))];
+  return reviseDelays(jobs, lateness, pace).filter(
+    ({ job, minutes }) => job !== started && minutes < job.delayMinutes,
+  );
 }
 
 /** Never negative: jobs booked before the buffer was raised pass a delay on, but do not add to it. */

@@ -34,6 +34,13 @@ export const day = {
     told_one: '{{count}} customer has been told.',
     told_other: '{{count}} customers have been told.',
   },
+  correct: {
+    title: 'You started sooner than you said',
+    offer_one: '{{count}} later customer still expects the longer delay.',
+    offer_other: '{{count}} later customers still expect the longer delay.',
+    action: 'Correct their times',
+    dismiss: 'Leave their times as they are',
+  },
   arrival: {
     expected: 'Expected at {{time}}',
     onTheWay: 'On the way',

@@ -37,6 +37,13 @@ export const day: Translation<typeof english> = {
     told_one: '{{count}} client a été prévenu.',
     told_other: '{{count}} clients ont été prévenus.',
   },
+  correct: {
+    title: 'Vous avez commencé plus tôt qu’annoncé',
+    offer_one: '{{count}} client suivant compte encore sur le retard annoncé.',
+    offer_other: '{{count}} clients suivants comptent encore sur le retard annoncé.',
+    action: 'Corriger les horaires',
+    dismiss: 'Garder les horaires annoncés',
+  },
   arrival: {
     expected: 'Arrivée prévue à {{time}}',
     onTheWay: 'En route',

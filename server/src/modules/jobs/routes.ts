@@ -17,11 +17,13 @@ import { requestBooking } from './bookings/request-booking';
 import { showBooking } from './bookings/show-booking';
 import { personalData } from './personal-data';
 import { answerProposal } from './proposals/answer-proposal';
+import { checkTime } from './proposals/check-time';
+import { lapseProposals } from './proposals/lapse-proposals';
 import { listOtherTimes } from './proposals/list-other-times';
 import { propose } from './proposals/propose';
 import { readOwnJob } from './read-own-job';
 import { listComingReminders } from './reminders/list-coming-reminders';
-import { reportDelay } from './working-day/report-delay';
+import { correctLaterDelays, reportDelay } from './working-day/report-delay';
 import { setOff } from './working-day/set-off';
 
 export const jobs: Feature = {
@@ -38,16 +40,19 @@ export const jobs: Feature = {
     route(bookingsApi.undo, (call) => changeStatus(call, { ask: 'undo', from: call.body.from })),
     route(bookingsApi.usedTradespeople, listUsedTradespeople),
     route(proposalsApi.otherTimes, listOtherTimes),
+    route(proposalsApi.checkTime, checkTime),
     route(proposalsApi.propose, propose),
     route(proposalsApi.answer, answerProposal),
     route(workingDayApi.setOff, setOff),
     route(workingDayApi.reportDelay, reportDelay),
+    route(workingDayApi.correctLaterDelays, correctLaterDelays),
     route(noShowsApi.claim, (call) => changeStatus(call, { ask: 'report' })),
     route(noShowsApi.withdraw, (call) => changeStatus(call, { ask: 'withdraw' })),
     route(noShowsApi.dispute, (call) => changeStatus(call, { ask: 'dispute' })),
     route(notificationsApi.comingReminders, listComingReminders),
     route(blocksApi.block, blockUser),
   ],
+  afterDiaryChange: [lapseProposals],
   everyMinute: [attendToDueBookings],
   personalData,
 };

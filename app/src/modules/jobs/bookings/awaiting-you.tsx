@@ -12,8 +12,8 @@ import { Row } from '../../../ui/row';
 export function AwaitingYou({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('bookings');
   const { id, role } = useUser();
-  const { unreadMessages, openProposal, noShow } = booking;
-  const hasProposal = !!openProposal && openProposal.proposedBy !== id;
+  const { unreadMessages, openProposals, noShow } = booking;
+  const hasProposal = openProposals.some(({ proposedBy }) => proposedBy !== id);
   const hasClaim = noShow?.side === role && !!noShow.localDeadline;
   if (!hasProposal && !hasClaim && unreadMessages === 0) return null;
   return (

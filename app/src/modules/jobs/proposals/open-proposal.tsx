@@ -1,64 +1,113 @@
-import type { Booking } from '@tradesman/contract/api/bookings';
+import type { Booking, Proposal } from '@tradesman/contract/api/bookings';
 import { proposalsApi } from '@tradesman/contract/api/proposals';
-import type { ReactNode } from 'react';
+import { confirmsRequest, type LapseCause } from '@tradesman/contract/rules/proposals';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingChange } from '../../../data/bookings';
 import { useOnline } from '../../../data/connection';
 import { dotted, useFormats } from '../../../text/formats';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { ConfirmSheet } from '../../../ui/confirm-sheet';
+import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { useBookingWords } from '../bookings/use-booking-words';
 
+/** The time and the price that are on offer, and a time that was until it lapsed. */
 export function OpenProposal({ booking }: { booking: Booking }): ReactNode {
+  const { openProposals, lapsedProposal } = booking;
+  return (
+    <>
+      {openProposals.map((proposal) => (
+        <ProposalCard key={proposal.id} booking={booking} proposal={proposal} />
+      ))}
+      {lapsedProposal && (
+        <ProposalCard booking={booking} proposal={lapsedProposal} lapse={lapsedProposal.cause} />
+      )}
+    </>
+  );
+}
+
+interface ProposalCardProps {
+  booking: Booking;
+  proposal: Proposal;
+  lapse?: LapseCause;
+}
+
+function ProposalCard({ booking, proposal, lapse }: ProposalCardProps): ReactNode {
   const { t } = useTranslation('proposals');
   const formats = useFormats();
   const online = useOnline();
   const { id: otherId, displayName: name } = useBookingWords(booking).other;
   const answer = useBookingChange(proposalsApi.answer);
-  if (!booking.openProposal) return null;
+  const [asking, setAsking] = useState(false);
 
-  const { id: proposalId, proposedBy, localStart, price } = booking.openProposal;
+  const { id: proposalId, proposedBy, localStart, price } = proposal;
   const isTheirs = proposedBy === otherId;
+  const ending = isTheirs ? 'declined' : 'withdrawn';
   const terms = dotted(
     localStart && formats.dateAndTime(localStart),
     localStart && formats.zoneNote(localStart, booking.timezone),
     price !== null && formats.money(price, booking.currency),
   );
-  // Not Decline, which a request shows on the same screen.
-  const labels = { accepted: t('accept'), declined: t('turnDown') };
+  const close = (): void => setAsking(false);
+  const send = (status: 'accepted' | typeof ending): void =>
+    answer.mutate({ params: { id: booking.id, proposalId }, body: { status } }, { onSettled: close });
+
+  function explain(): [overline: string, note?: string] {
+    if (lapse) return [t('lapsed.title'), t(`lapsed.${lapse}`)];
+    if (!isTheirs) return [t('yours'), t('waiting', { name })];
+    return [t('theirs', { name }), confirmsRequest(proposal, booking) ? t('confirms') : undefined];
+  }
+  const [overline, note] = explain();
   return (
     <Card>
-      <Stack gap={1}>
-        <Text variant="smallStrong" color="waiting">
-          {isTheirs ? t('theirs', { name }) : t('yours')}
-        </Text>
-        <Text variant="heading" level="none">
-          {terms}
-        </Text>
-        {!isTheirs && (
-          <Text variant="small" color="muted">
-            {t('waiting', { name })}
+      <Row align="start">
+        <Stack gap={1} grow>
+          <Text variant="smallStrong" color={lapse ? 'muted' : 'waiting'}>
+            {overline}
           </Text>
+          <Text variant="heading" level="none" color={lapse && 'muted'}>
+            {terms}
+          </Text>
+          {!!note && (
+            <Text variant="small" color="muted">
+              {note}
+            </Text>
+          )}
+        </Stack>
+        {/* A lapsed one stays until its proposer, who is waiting for an answer, has seen why none came. */}
+        {!(lapse && isTheirs) && (
+          <IconButton
+            icon={X}
+            label={`${t(`${ending}.action`)}, ${terms}`}
+            disabled={!online || answer.isPending}
+            onPress={() => (lapse ? send(ending) : setAsking(true))}
+          />
         )}
-      </Stack>
-      {isTheirs && (
-        <Row gap={3}>
-          {(['declined', 'accepted'] as const).map((status) => (
-            <Button
-              key={status}
-              grow
-              variant={status === 'accepted' ? 'primary' : 'secondary'}
-              label={labels[status]}
-              spokenLabel={`${labels[status]}, ${terms}`}
-              busy={answer.isPending && answer.variables.body.status === status}
-              disabled={!online}
-              onPress={() => answer.mutate({ params: { id: booking.id, proposalId }, body: { status } })}
-            />
-          ))}
-        </Row>
+      </Row>
+      {isTheirs && !lapse && (
+        <Button
+          label={t('accept')}
+          spokenLabel={`${t('accept')}, ${terms}`}
+          busy={answer.isPending && !asking}
+          disabled={!online}
+          onPress={() => send('accepted')}
+        />
+      )}
+      {asking && (
+        <ConfirmSheet
+          danger
+          title={t(`${ending}.title`)}
+          message={terms}
+          confirmLabel={t(`${ending}.action`)}
+          busy={answer.isPending}
+          onConfirm={() => send(ending)}
+          onClose={close}
+        />
       )}
     </Card>
   );

@@ -1,21 +1,27 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { instant } from '@tradesman/contract/api/fields';
-import { proposalsApi } from '@tradesman/contract/api/proposals';
+import { proposalsApi, type TimeCheck } from '@tradesman/contract/api/proposals';
 import { faultsFrom } from '@tradesman/contract/text/field-faults';
 import type { Language } from '@tradesman/contract/text/language';
 import { readPrice } from '@tradesman/contract/text/typed-price';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { useOtherTimes } from '../../../data/availability';
+import { useOtherTimes, useTimeCheck } from '../../../data/availability';
+import { useNow, useUser } from '../../../data/session';
 import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { useSchemaForm } from '../../../data/use-schema-form';
 import { SaveSheet } from '../../../editing/save-sheet';
-import { useFormats } from '../../../text/formats';
+import { dotted, useFormats } from '../../../text/formats';
+import { dateOf, todayAt } from '../../../text/local-time';
 import { Banner } from '../../../ui/banner';
 import { bindToForm, FormTextField } from '../../../ui/form-fields';
-import { Loaded } from '../../../ui/loaded';
+import { Loaded, type QueryState } from '../../../ui/loaded';
+import { SegmentedControl } from '../../../ui/segmented-control';
+import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
+import { space } from '../../../ui/tokens';
+import { AnyTimePicker, type DateAndTime } from '../../diary/any-time-picker';
 import { SlotPicker } from '../../diary/slot-picker';
 import { useBookingWords } from '../bookings/use-booking-words';
 
@@ -46,26 +52,92 @@ function usePropose({
 export function TimeSheet(props: ProposalSheetProps): ReactNode {
   const { booking, onClose } = props;
   const { t } = useTranslation('proposals');
-  const { other } = useBookingWords(booking);
-  const times = useOtherTimes(booking.id);
-  const { control, formState, submitTo } = useSchemaForm(timeForm, { slotStart: '' });
+  const isTradesperson = useUser().role === 'tradesperson';
+  const today = todayAt(booking.localStart, useNow());
+  const { displayName: name } = useBookingWords(booking).other;
+  const freeSlots = useOtherTimes(booking.id);
+  // Set while the tradesperson picks a time of their own in place of a free slot.
+  const [anyTime, setAnyTime] = useState<DateAndTime>();
+  const check = useTimeCheck(booking.id, anyTime);
+  const { control, formState, reset, setValue, submitTo } = useSchemaForm(timeForm, { slotStart: '' });
   const propose = submitTo(usePropose(props));
+
+  function pick(time: DateAndTime | undefined): void {
+    setAnyTime(time);
+    reset();
+  }
+
+  const bookedDate = dateOf(booking.localStart);
+  const startingPoint = {
+    date: bookedDate < today ? today : bookedDate,
+    startTime: booking.localStart.slice(11, 16),
+  };
+  const checked = anyTime && check.data;
+  const canSendAnyTime = !!checked && !checked.refusal && checked.start !== booking.slotStart;
   return (
     <SaveSheet
       title={t('proposeTime')}
       formState={formState}
-      saveLabel={t('send')}
-      onSave={propose}
+      saveLabel={t(checked?.clash && !checked.refusal ? 'sendAnyway' : 'send')}
+      disabled={!!anyTime && !canSendAnyTime}
+      onSave={() => {
+        if (checked) setValue('slotStart', checked.start);
+        propose();
+      }}
       onClose={onClose}
     >
-      <Text color="muted">{t('timeHint', { name: other.displayName })}</Text>
-      <Banner tone="waiting" message={booking.openProposal && t('replaces')} />
-      <Loaded query={times}>
-        {({ slots }) => (
-          <FormSlotPicker control={control} name="slotStart" slots={slots} timezone={booking.timezone} />
-        )}
-      </Loaded>
+      <Text color="muted">
+        {t(isTradesperson && booking.status === 'requested' ? 'confirmsHint' : 'timeHint', { name })}
+      </Text>
+      <Banner
+        tone="waiting"
+        message={booking.openProposals.some(({ slotStart }) => slotStart) && t('replacesTime')}
+      />
+      {isTradesperson && (
+        <SegmentedControl
+          label={t('chooseFrom')}
+          value={anyTime ? 'any' : 'free'}
+          options={[
+            { value: 'free', label: t('freeSlots') },
+            { value: 'any', label: t('anyTime.title') },
+          ]}
+          onChange={(source) => pick(source === 'any' ? (anyTime ?? startingPoint) : undefined)}
+        />
+      )}
+      {anyTime ? (
+        <>
+          <AnyTimePicker today={today} value={anyTime} onChange={pick} />
+          <TimeVerdict query={check} timezone={booking.timezone} />
+        </>
+      ) : (
+        <Loaded query={freeSlots}>
+          {({ slots }) => (
+            <FormSlotPicker control={control} name="slotStart" slots={slots} timezone={booking.timezone} />
+          )}
+        </Loaded>
+      )}
     </SaveSheet>
+  );
+}
+
+function TimeVerdict({ query, timezone }: { query: QueryState<TimeCheck>; timezone: string }): ReactNode {
+  const { t } = useTranslation('availability', { keyPrefix: 'clashes' });
+  const formats = useFormats();
+  return (
+    // It keeps its room between answers, so that the picker above stays still.
+    <Stack style={{ minHeight: space(18) }}>
+      <Loaded query={query} skeleton={null}>
+        {({ localStart, localEnd, refusal, clash }) => {
+          const when = dotted(
+            `${formats.dateAndTime(localStart)}–${formats.time(localEnd)}`,
+            formats.zoneNote(localStart, timezone),
+          );
+          const trouble = refusal ?? (clash && t(`why.${clash}`));
+          if (!trouble) return <Banner announce tone="good" message={when} />;
+          return <Banner announce tone={refusal ? 'danger' : 'waiting'} title={when} message={trouble} />;
+        }}
+      </Loaded>
+    </Stack>
   );
 }
 
@@ -83,7 +155,10 @@ export function PriceSheet(props: ProposalSheetProps): ReactNode {
       onSave={propose}
       onClose={onClose}
     >
-      <Banner tone="waiting" message={booking.openProposal && t('replaces')} />
+      <Banner
+        tone="waiting"
+        message={booking.openProposals.some(({ price }) => price !== null) && t('replacesPrice')}
+      />
       <FormTextField
         control={control}
         name="price"

@@ -9,13 +9,11 @@ import { useNow } from '../../../data/session';
 import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { dotted, useFormats } from '../../../text/formats';
 import { addMinutes } from '../../../text/local-time';
-import { Card } from '../../../ui/card';
 import { ChoiceChips } from '../../../ui/choice-chips';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
-import { ListRow } from '../../../ui/list-row';
 import { SelectField } from '../../../ui/select-field';
-import { Text } from '../../../ui/text';
 import { showToast } from '../../../ui/toast';
+import { WhoIsTold } from './who-is-told';
 
 interface RunningLateSheetProps {
   jobs: Booking[];
@@ -71,22 +69,7 @@ export function RunningLateSheet({ jobs, next, pace, onClose }: RunningLateSheet
         value={minutes}
         onChange={(chosen) => choose({ id: job.id, minutes: chosen })}
       />
-      {delays.length > 0 && (
-        <Card divided label={t('whoIsTold')}>
-          {delays.map((delay) => (
-            <ListRow
-              key={delay.job.id}
-              title={delay.job.customer.displayName}
-              detail={dotted(timeAt(delay.job), delay.job.serviceName)}
-              trailing={
-                <Text variant="strong" color={delay.minutes === 0 ? 'good' : 'waiting'}>
-                  {delay.minutes === 0 ? t('onTime') : timeAt(delay.job, delay.minutes)}
-                </Text>
-              }
-            />
-          ))}
-        </Card>
-      )}
+      <WhoIsTold delays={delays} />
     </ConfirmSheet>
   );
 }

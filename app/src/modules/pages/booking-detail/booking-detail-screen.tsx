@@ -16,6 +16,7 @@ import { StatusButton } from '../../jobs/bookings/status-button';
 import { OpenProposal } from '../../jobs/proposals/open-proposal';
 import { ProposeButtons } from '../../jobs/proposals/propose-buttons';
 import { ArrivalBanners } from '../../jobs/working-day/arrival';
+import { CorrectTimesOffer } from '../../jobs/working-day/correct-times-offer';
 import { PersonMenu } from '../../people/reporting/person-menu';
 import { SafetyAdvice } from '../../places/safety/safety-advice';
 import { BookingReview } from '../../reviews/booking-review';
@@ -42,6 +43,7 @@ export function BookingDetailScreen(): ReactNode {
             <Banner tone="muted" title={t('detail.reason')} message={booking.cancelReason} />
             <ClashBanner booking={booking} />
             <ArrivalBanners booking={booking} />
+            <CorrectTimesOffer booking={booking} />
             <NoShowClaim booking={booking} />
             <OpenProposal booking={booking} />
             <WhatNext booking={booking} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useOwnAvailability } from '../../../data/availability';
 import { useNow } from '../../../data/session';
 import { Section } from '../../../ui/section';
+import { CorrectTimesOffer } from '../../jobs/working-day/correct-times-offer';
 import { NextStopButtons } from '../../jobs/working-day/next-stop-buttons';
 import { RunningLateSheet } from '../../jobs/working-day/running-late-sheet';
 import { TravelLine } from '../../jobs/working-day/travel-line';
@@ -31,6 +32,7 @@ export function Today({ jobs }: { jobs: Booking[] }): ReactNode {
             <JobCard job={job} isToday>
               {job === stop && <NextStopButtons job={job} onLate={() => setLate(true)} />}
             </JobCard>
+            <CorrectTimesOffer booking={job} />
             {next && <TravelLine job={job} next={next} travelKmh={pace.travelKmh} />}
           </Fragment>
         );

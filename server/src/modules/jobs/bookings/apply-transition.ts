@@ -59,7 +59,7 @@ function effectsOf({ transition, reason, cancellation }: Change, now: Date): Par
     cancelReason: reason ?? null,
     cancelCause: cancellation?.cause ?? (blames ? (isReport ? 'no_show' : 'choice') : null),
     cancelSide: cancellation?.side ?? blames ?? null,
-    ...(event === 'confirmed' && { slotAgreedAt: now }),
+    ...((event === 'confirmed' || event === 'proposal_accepted') && { slotAgreedAt: now }),
     ...(isReport && { noShowSide: blames }),
     ...(event === 'no_show_withdrawn' && { noShowSide: null }),
     // A report is not yet a disagreement: it may be withdrawn, or left to stand.

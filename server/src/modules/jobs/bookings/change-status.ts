@@ -8,12 +8,11 @@ import {
   type Transition,
 } from '@tradesman/contract/rules/transitions';
 import type { Translated } from '@tradesman/contract/text/language';
-import type { Trx } from '../../../db/schema';
 import { ApiError } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
 import { applyTransition } from './apply-transition';
 import { changeOwnBooking } from './change-own-booking';
-import type { StoredBooking } from './read-bookings';
+import { overlapsAnother } from './chosen-times';
 import { showBooking } from './show-booking';
 
 const SLOT_GONE: Translated = {
@@ -52,19 +51,4 @@ export function changeStatus(
     const [changed = booking] = await applyTransition(trx, [booking], change, now);
     return showBooking(changed, caller.role, now);
   });
-}
-
-async function overlapsAnother(
-  trx: Trx,
-  { tradesperson, slotStart, slotEnd }: StoredBooking,
-): Promise<boolean> {
-  const other = await trx
-    .selectFrom('bookings')
-    .select('id')
-    .where((is) => is.and({ tradespersonId: tradesperson.id, active: true }))
-    .where('slotStart', '<', slotEnd)
-    .where('slotEnd', '>', slotStart)
-    .limit(1)
-    .executeTakeFirst();
-  return other !== undefined;
 }

@@ -23,6 +23,7 @@ export interface StoredProposal extends Pick<
   'id' | 'slotStart' | 'price' | 'status' | 'bookingStatus'
 > {
   proposer: Role;
+  slotGone: boolean;
   updatedAt: string;
 }
 
@@ -31,7 +32,7 @@ type Visit = Omit<Selectable<Tables['bookings']>, 'customerId' | 'tradespersonId
 /** One visit, with all that is known of its job. */
 export interface StoredBooking extends Visit, StoredJob {
   statusHistory: JobEvent[];
-  /** The accepted ones and the open one, oldest first. */
+  /** The accepted ones and the open ones, oldest first. */
   proposals: StoredProposal[];
   unreadMessages: { recipientId: string; count: number }[];
 }
@@ -44,6 +45,7 @@ const PROPOSALS = booking
     'id',
     'proposer',
     'proposals.slotStart',
+    'slotGone',
     'price',
     'proposals.status',
     'updatedAt',
@@ -65,7 +67,7 @@ export function selectBookings(db: Db): SelectQueryBuilder<Tables, 'jobs' | 'boo
   return selectJobs(db)
     .innerJoin('bookings', 'bookings.jobId', 'jobs.id')
     .select(['bookings.id', 'bookings.seq', 'bookings.createdAt', 'updatedAt', 'dueAt', 'status', 'active'])
-    .select(['slotStart', 'slotEnd', 'slotAgreedAt', 'delayMinutes', 'setOffAt'])
+    .select(['slotStart', 'slotEnd', 'slotAgreedAt', 'delayMinutes', 'reportedDelayMinutes', 'setOffAt'])
     .select(['cancelReason', 'cancelCause', 'cancelSide', 'noShowSide', 'disputed'])
     .select([
       STATUS_HISTORY.as('statusHistory'),

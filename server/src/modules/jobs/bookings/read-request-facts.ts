@@ -7,6 +7,7 @@ import { storedDiary, type StoredDiary } from '../../diary/read-diary';
 import { isBookableBy } from '../../people/tradespeople/is-visible';
 import { areaOf } from '../../places/nearest';
 import type { Parties } from '../add-job';
+import { selectProposedMoves } from '../proposals/lapse-proposals';
 import { storedParty, type JobDetails } from '../read-jobs';
 
 /** A service, with what a job needs of its tradesperson. */
@@ -24,6 +25,8 @@ interface RequestFacts extends Omit<Parties, 'base'> {
   bookable: boolean;
   offer: Offer | null;
   diary: StoredDiary | null;
+  /** A booking in that diary with a proposed time, which this request may take. */
+  proposedMove: string | null;
   area: string | null;
 }
 
@@ -67,6 +70,7 @@ export function readRequestFacts(
       storedParty(caller.id).as('customer'),
       storedParty(tradespersonId).as('tradesperson'),
       storedDiary(tradespersonId, now).as('diary'),
+      selectProposedMoves(db, [tradespersonId], now).limit(1).as('proposedMove'),
       areaOf(body).as('area'),
     ])
     .executeTakeFirstOrThrow();

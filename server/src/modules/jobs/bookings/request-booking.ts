@@ -10,6 +10,7 @@ import { ApiError } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
 import { claimPhotos } from '../../photos/claim-photos';
 import { addJob } from '../add-job';
+import { lapseProposals } from '../proposals/lapse-proposals';
 import type { JobDetails } from '../read-jobs';
 import { notifyParty } from './notify-party';
 import { readOwnBooking } from './read-bookings';
@@ -44,10 +45,8 @@ const SERVICE_GONE: Translated = {
 export async function requestBooking(request: Request): Promise<Booking> {
   const { db, caller, headers, body, now } = request;
   const booking = await withDiaryLock(db, [caller.id, body.tradespersonId], async (connection) => {
-    const { repeatOf, openRequests, bookable, offer, diary, area, ...parties } = await readRequestFacts(
-      connection,
-      request,
-    );
+    const { repeatOf, openRequests, bookable, offer, diary, proposedMove, area, ...parties } =
+      await readRequestFacts(connection, request);
     // It may have happened while this request waited for its locks.
     if (parties.customer.deleted || parties.customer.suspended) throw new ApiError('forbidden');
     if (repeatOf) return readOwnBooking(connection, repeatOf, caller);
@@ -76,12 +75,16 @@ export async function requestBooking(request: Request): Promise<Booking> {
     };
     const base = { lat: offer.baseLat, lon: offer.baseLon };
 
-    return serializably(connection, async (trx) => {
+    const requested = await serializably(connection, async (trx) => {
       const job = await addJob(trx, { ...parties, base }, details, now);
       const added = await addBooking(trx, job, slot, now);
       await notifyParty(trx, added, 'tradesperson', statusNotification(added), now);
       return added;
     });
+    // Apart from the insert, because it reads.
+    if (proposedMove)
+      await connection.transaction().execute((trx) => lapseProposals(trx, [body.tradespersonId], now));
+    return requested;
   });
   return showBooking(booking, 'customer', now);
 }

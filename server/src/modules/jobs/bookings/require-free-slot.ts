@@ -16,7 +16,12 @@ export function jobToFit(visit: Visit, now: Date): JobToFit {
 
 /** Refuses every start that the calendar would not list for a job at this position. */
 export function requireFreeSlot(diary: StoredDiary | null, visit: Visit, now: Date): void {
-  if (!diary) throw new ApiError('slot_not_offered');
-  const refusal = whyNotFree(toDiary(diary), jobToFit(visit, now), visit.slotStart.getTime());
-  if (refusal) throw new ApiError(refusal);
+  const refusal = refusalOfSlot(diary, visit, now);
+  if (refusal) throw refusal;
+}
+
+export function refusalOfSlot(diary: StoredDiary | null, visit: Visit, now: Date): ApiError | undefined {
+  if (!diary) return new ApiError('slot_not_offered');
+  const code = whyNotFree(toDiary(diary), jobToFit(visit, now), visit.slotStart.getTime());
+  return code && new ApiError(code);
 }

@@ -1,11 +1,10 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { contestDeadline, pendingReport } from '@tradesman/contract/rules/disagreements';
 import { minutesBetween } from '@tradesman/contract/rules/durations';
-import { isOpenTo } from '@tradesman/contract/rules/proposals';
 import type { Role } from '@tradesman/contract/rules/roles';
 import type { Translated } from '@tradesman/contract/text/language';
 import { zoneNamed } from '../../../time/zone';
-import { showProposal } from '../proposals/show-proposal';
+import { showProposals } from '../proposals/show-proposal';
 import { showJob } from '../show-job';
 import { showArrival } from '../working-day/show-arrival';
 import type { StoredBooking } from './read-bookings';
@@ -20,10 +19,10 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
   const zone = zoneNamed(booking.timezone);
   const { id: viewerId, language } = booking[viewer];
   const absentee = booking.cancelCause === 'no_show' && booking.cancelSide;
-  const proposals = booking.proposals.map((proposal) => showProposal(proposal, booking));
   return {
     ...showJob(booking, [booking], viewer, now),
     ...showArrival(booking, now),
+    ...showProposals(booking, now),
     id: booking.id,
     jobId: booking.jobId,
     durationMinutes: minutesBetween(booking.slotStart, booking.slotEnd),
@@ -40,9 +39,6 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
     })),
     cancelReason: absentee ? NO_SHOW_REASON[absentee][language] : booking.cancelReason,
     cancelSide: booking.cancelSide,
-    openProposal:
-      proposals.find((proposal) => proposal.status === 'open' && isOpenTo(proposal, booking, now)) ?? null,
-    acceptedProposals: proposals.filter((proposal) => proposal.status === 'accepted'),
     noShow: showNoShow(booking, now),
     disputed: booking.disputed,
     unreadMessages: booking.unreadMessages.find(({ recipientId }) => recipientId === viewerId)?.count ?? 0,

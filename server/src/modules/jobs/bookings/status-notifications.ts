@@ -27,6 +27,16 @@ const WORDING: Record<JobEventKind | 'slot_lost', BookingNotification['wording']
     en: ['Booking confirmed', ({ who, job, when }) => `${who} confirmed ${job} ${when}.`],
     fr: ['Réservation confirmée', ({ who, job, when }) => `${who} a confirmé ${job} prévue ${when}.`],
   },
+  proposal_accepted: {
+    en: [
+      'Booking confirmed',
+      ({ who, job, when }) => `${who} accepted your proposal, which confirms ${job} ${when}.`,
+    ],
+    fr: [
+      'Réservation confirmée',
+      ({ who, job, when }) => `${who} a accepté votre proposition, ce qui confirme ${job} ${when}.`,
+    ],
+  },
   started: {
     en: ['Job started', ({ who, job, when }) => `${who} started ${job}, due ${when}.`],
     fr: ['Intervention commencée', ({ who, job, when }) => `${who} a commencé ${job} prévue ${when}.`],
@@ -152,10 +162,15 @@ const KINDS: Partial<Record<JobEventKind, NotificationKind>> = {
 export function statusNotification(booking: StoredBooking): BookingNotification {
   const event = booking.statusHistory.at(-1)?.kind ?? 'requested';
   const wording = WORDING[event === 'nobody_came_yet' && !booking.active ? 'slot_lost' : event];
-  return { kind: KINDS[event] ?? 'status_change', wording, topic: 'status', ...alertTerms(booking) };
+  return { kind: KINDS[event] ?? 'status_change', wording, topic: 'status', ...alertTerms(booking, event) };
 }
 
-function alertTerms({ status, slotStart, slotEnd, updatedAt }: StoredBooking): AlertTerms {
+function alertTerms(
+  { status, slotStart, slotEnd, updatedAt }: StoredBooking,
+  event: JobEventKind,
+): AlertTerms {
+  if (event === 'proposal_accepted')
+    return { alertUntil: slotEnd, supersedes: [...VISIT_TOPICS, 'proposed_time'] };
   switch (status) {
     case 'requested':
       return { alertUntil: slotStart };
@@ -168,6 +183,6 @@ function alertTerms({ status, slotStart, slotEnd, updatedAt }: StoredBooking): A
         supersedes: VISIT_TOPICS,
       };
     default:
-      return { supersedes: [...VISIT_TOPICS, 'proposal'] };
+      return { supersedes: [...VISIT_TOPICS, 'proposed_time', 'proposed_price'] };
   }
 }

@@ -16,6 +16,7 @@ type Changes = Partial<Pick<StoredBooking, 'status' | keyof Slot | keyof typeof 
 const NOTHING_YET = {
   slotAgreedAt: null,
   delayMinutes: 0,
+  reportedDelayMinutes: 0,
   setOffAt: null,
   cancelReason: null,
   cancelCause: null,

@@ -1,9 +1,12 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import type { proposalsApi } from '@tradesman/contract/api/proposals';
+import { confirmsRequest } from '@tradesman/contract/rules/proposals';
+import { otherParty, TRANSITIONS } from '@tradesman/contract/rules/transitions';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../../db/schema';
 import { ApiError, notFound } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
+import { applyTransition } from '../bookings/apply-transition';
 import { changeOwnBooking } from '../bookings/change-own-booking';
 import { notifyParty } from '../bookings/notify-party';
 import { readOwnBooking, type StoredBooking, type StoredProposal } from '../bookings/read-bookings';
@@ -11,10 +14,11 @@ import { showBooking } from '../bookings/show-booking';
 import { updateBooking } from '../bookings/write-bookings';
 import { checkTerms, movedTo } from './check-terms';
 import { proposalNotification } from './proposal-notifications';
+import { proposalsOnOffer, showProposal } from './show-proposal';
 
 const NOT_OPEN: Translated = {
-  en: 'This proposal has been answered or replaced.',
-  fr: 'Cette proposition a déjà reçu une réponse ou a été remplacée.',
+  en: 'This proposal has been answered, withdrawn or replaced.',
+  fr: 'Cette proposition a déjà reçu une réponse, ou a été retirée ou remplacée.',
 };
 
 export function answerProposal(call: Call<typeof proposalsApi.answer>): Promise<Booking> {
@@ -33,22 +37,23 @@ export function answerProposal(call: Call<typeof proposalsApi.answer>): Promise<
       ({ id, status }) => id === params.proposalId && status === 'open',
     );
     if (!proposal) throw new ApiError('wrong_status', { message: NOT_OPEN });
-    if (proposal.proposer === caller.role) throw new ApiError('forbidden');
+    const answerer = body.status === 'withdrawn' ? proposal.proposer : otherParty(proposal.proposer);
+    if (caller.role !== answerer) throw new ApiError('forbidden');
     if (!booking.active) throw new ApiError('wrong_status');
 
-    await updateBooking(
+    const isAccepted = body.status === 'accepted';
+    const changed = await updateBooking(
       trx,
       booking,
-      body.status === 'accepted' ? await accept(trx, booking, proposal, now) : {},
+      isAccepted ? await accept(trx, booking, proposal, now) : {},
       now,
     );
-    await notifyParty(
-      trx,
-      booking,
-      proposal.proposer,
-      proposalNotification(body.status, proposal, booking),
-      now,
-    );
+    if (isAccepted && confirmsRequest(showProposal(proposal, booking), booking)) {
+      await confirmRequest(trx, changed, proposal, now);
+    } else if (proposalsOnOffer(booking, now).includes(proposal)) {
+      const news = proposalNotification(body.status, proposal, booking);
+      await notifyParty(trx, booking, otherParty(caller.role), news, now);
+    }
     return showBooking(await readOwnBooking(trx, booking.id, caller), caller.role, now);
   });
 }
@@ -72,6 +77,28 @@ async function accept(
     ...movedTo(booking, proposal.slotStart),
     slotAgreedAt: booking.slotAgreedAt && now,
     delayMinutes: 0,
+    reportedDelayMinutes: 0,
     setOffAt: null,
   };
+}
+
+async function confirmRequest(
+  trx: Trx,
+  booking: StoredBooking,
+  proposal: StoredProposal,
+  now: Date,
+): Promise<void> {
+  // The tradesperson answered when they proposed, however long the customer then took.
+  await trx
+    .updateTable('jobs')
+    .set({ answer: 'confirmed', answeredAt: new Date(proposal.updatedAt) })
+    .where('id', '=', booking.jobId)
+    .where('answer', 'is', null)
+    .execute();
+  await applyTransition(
+    trx,
+    [booking],
+    { transition: TRANSITIONS.acceptProposal, by: booking.customer.id },
+    now,
+  );
 }

@@ -4,8 +4,9 @@ import type { Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../../db/schema';
 import { ApiError } from '../../../http/api-error';
 import { readDiary } from '../../diary/read-diary';
+import { refusalOfChosenTime, TIME_HAS_PASSED } from '../bookings/chosen-times';
 import type { StoredBooking, StoredProposal } from '../bookings/read-bookings';
-import { requireFreeSlot } from '../bookings/require-free-slot';
+import { refusalOfSlot } from '../bookings/require-free-slot';
 
 const FROZEN: Translated = {
   en: 'This booking can no longer be changed.',
@@ -16,17 +17,34 @@ const FROZEN: Translated = {
 export async function checkTerms(
   trx: Trx,
   booking: StoredBooking,
-  terms: Pick<StoredProposal, 'slotStart' | 'price'>,
+  proposal: StoredProposal,
   now: Date,
 ): Promise<void> {
   if (booking.frozen) throw new ApiError('wrong_status', { message: FROZEN });
-  if (!isOpenTo(terms, booking, now)) throw new ApiError('wrong_status');
-  if (!terms.slotStart) return;
-  const diary = await readDiary(trx, booking.tradesperson.id, now, booking.id);
-  requireFreeSlot(diary, { ...booking, ...movedTo(booking, terms.slotStart) }, now);
+  if (!isOpenTo(proposal, booking, now)) throw new ApiError('wrong_status');
+  const refusal = await refusalOfTime(trx, booking, proposal, now);
+  if (refusal) throw refusal;
 }
 
-export function movedTo(booking: StoredBooking, start: string): { slotStart: Date; slotEnd: Date } {
+/** A customer picks from the calendar, and a tradesperson chooses freely. */
+export async function refusalOfTime(
+  trx: Trx,
+  booking: StoredBooking,
+  { proposer, slotStart, slotGone, updatedAt }: StoredProposal,
+  now: Date,
+): Promise<ApiError | undefined> {
+  if (!slotStart) return undefined;
+  if (slotGone) return new ApiError('slot_taken');
+  const moved = { ...booking, ...movedTo(booking, slotStart) };
+  if (proposer === 'tradesperson') return refusalOfChosenTime(trx, moved, now);
+
+  if (moved.slotStart <= now) return new ApiError('slot_not_offered', { message: TIME_HAS_PASSED });
+  const diary = await readDiary(trx, booking.tradesperson.id, now, booking.id);
+  // Notice counts from when it was proposed. It protects the tradesperson, who is the one to accept.
+  return refusalOfSlot(diary, moved, new Date(updatedAt));
+}
+
+export function movedTo(booking: StoredBooking, start: string | number): { slotStart: Date; slotEnd: Date } {
   const slotStart = new Date(start);
   return { slotStart, slotEnd: shift(slotStart, booking.slotEnd.getTime() - booking.slotStart.getTime()) };
 }

@@ -1,18 +1,20 @@
+import { randomUUID } from 'node:crypto';
 import type { Proposal } from '@tradesman/contract/api/bookings';
 import type { Answer } from '@tradesman/contract/api/endpoint';
 import type { proposalsApi } from '@tradesman/contract/api/proposals';
 import { isExact, tooManyDecimals } from '@tradesman/contract/rules/money';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import type { Translated } from '@tradesman/contract/text/language';
+import type { Trx } from '../../../db/schema';
 import { ApiError, invalidField } from '../../../http/api-error';
 import { createOnce } from '../../../http/create-once';
 import type { Call } from '../../../http/route';
 import { changeOwnBooking } from '../bookings/change-own-booking';
 import { notifyParty } from '../bookings/notify-party';
-import { readOwnBooking, type StoredProposal } from '../bookings/read-bookings';
+import { readOwnBooking, type StoredBooking, type StoredProposal } from '../bookings/read-bookings';
 import { checkTerms } from './check-terms';
-import { proposalNotification } from './proposal-notifications';
-import { showProposal } from './show-proposal';
+import { proposalNotification, topicOf } from './proposal-notifications';
+import { proposalsOnOffer, showProposal } from './show-proposal';
 
 const NOTHING_NEW: Translated = {
   en: 'Propose another time or a price.',
@@ -30,6 +32,7 @@ function insertProposal(call: Call<typeof proposalsApi.propose>): Promise<Propos
     if (price !== null && !isExact(price, booking.currency))
       throw invalidField('price', tooManyDecimals(booking.currency));
     const start = new Date(body.slotStart ?? booking.slotStart);
+    if (caller.role === 'tradesperson') start.setUTCSeconds(0, 0);
     const newStart = start.getTime() === booking.slotStart.getTime() ? null : start;
     if (!newStart && price === null) throw invalidField('slotStart', NOTHING_NEW);
 
@@ -39,28 +42,19 @@ function insertProposal(call: Call<typeof proposalsApi.propose>): Promise<Propos
       slotStart: newStart && newStart.toISOString(),
       price,
       status: 'open',
+      slotGone: false,
       updatedAt: now.toISOString(),
       bookingStatus: booking.status,
     };
     await checkTerms(trx, booking, proposal, now);
 
-    await trx
-      .updateTable('proposals')
-      .set({ status: 'replaced', updatedAt: now, bookingStatus: booking.status })
-      .where('bookingId', '=', booking.id)
-      .where('status', '=', 'open')
-      .execute();
-    await trx
-      .insertInto('proposals')
-      .values({ ...proposal, bookingId: booking.id, slotStart: newStart, updatedAt: now })
-      .execute();
-    await notifyParty(
-      trx,
-      booking,
-      otherParty(caller.role),
-      proposalNotification('proposed', proposal, booking),
-      now,
-    );
+    const replaced = await replaceOpenTerms(trx, booking, proposal, now);
+    await addProposal(trx, booking, proposal);
+    const news = {
+      ...proposalNotification('proposed', proposal, booking),
+      supersedes: replaced.map(topicOf),
+    };
+    await notifyParty(trx, booking, otherParty(caller.role), news, now);
     return showProposal(proposal, booking);
   });
 }
@@ -74,4 +68,39 @@ async function findProposal(
   const times = { slotStart: made.slotStart?.toISOString() ?? null, updatedAt: made.updatedAt.toISOString() };
   const booking = await readOwnBooking(db, params.id, caller);
   return { ...showProposal({ ...made, ...times, status: 'open' }, booking), status: made.status };
+}
+
+/** A time replaces the open time, and a price the open price. Of a proposal that held both, the other half stays open. */
+async function replaceOpenTerms(
+  trx: Trx,
+  booking: StoredBooking,
+  proposal: StoredProposal,
+  now: Date,
+): Promise<StoredProposal[]> {
+  const newTerms = (['slotStart', 'price'] as const).filter((term) => proposal[term] !== null);
+  const replaced = booking.proposals.filter(
+    (old) => old.status === 'open' && newTerms.some((term) => old[term] !== null),
+  );
+  for (const old of replaced) {
+    await trx
+      .updateTable('proposals')
+      .set({ status: 'replaced', updatedAt: now, bookingStatus: booking.status })
+      .where('id', '=', old.id)
+      .execute();
+
+    // It takes a new id, so that whoever accepts the old one does not get half of what they saw.
+    const rest = { ...old, id: randomUUID() };
+    for (const term of newTerms) rest[term] = null;
+    const hasTerms = rest.slotStart !== null || rest.price !== null;
+    if (hasTerms && proposalsOnOffer(booking, now).includes(old)) await addProposal(trx, booking, rest);
+  }
+  return replaced;
+}
+
+async function addProposal(trx: Trx, booking: StoredBooking, proposal: StoredProposal): Promise<void> {
+  const slotStart = proposal.slotStart ? new Date(proposal.slotStart) : null;
+  await trx
+    .insertInto('proposals')
+    .values({ ...proposal, bookingId: booking.id, slotStart, updatedAt: new Date(proposal.updatedAt) })
+    .execute();
 }

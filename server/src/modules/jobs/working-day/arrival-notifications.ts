@@ -9,11 +9,6 @@ export const NOT_AWAITED: Translated = {
   fr: 'Ce n’est possible que pour une intervention confirmée, non commencée et prévue dans les 24 heures.',
 };
 
-export const TIME_HAS_PASSED: Translated = {
-  en: 'That time has passed. Choose a later one.',
-  fr: 'Cette heure est passée. Choisissez-en une plus tardive.',
-};
-
 export const ON_MY_WAY: BookingNotification = {
   kind: 'on_my_way',
   topic: 'on_my_way',

@@ -12,11 +12,13 @@ export function localExpected({ slotStart, delayMinutes, timezone }: StoredBooki
 export function showArrival(
   booking: StoredBooking,
   now: Date,
-): Pick<Booking, 'delayMinutes' | 'localExpected' | 'localSetOff'> {
-  if (!isAwaited(booking, now)) return { delayMinutes: 0, localExpected: null, localSetOff: null };
-  const { delayMinutes, setOffAt, timezone } = booking;
+): Pick<Booking, 'delayMinutes' | 'reportedDelayMinutes' | 'localExpected' | 'localSetOff'> {
+  if (!isAwaited(booking, now))
+    return { delayMinutes: 0, reportedDelayMinutes: 0, localExpected: null, localSetOff: null };
+  const { delayMinutes, reportedDelayMinutes, setOffAt, timezone } = booking;
   return {
     delayMinutes,
+    reportedDelayMinutes,
     localExpected: delayMinutes > 0 ? localExpected(booking) : null,
     localSetOff: setOffAt && zoneNamed(timezone).localTime(setOffAt.getTime()),
   };

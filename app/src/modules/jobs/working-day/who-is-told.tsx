@@ -1,0 +1,32 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
+import type { Delay } from '@tradesman/contract/rules/working-day';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dotted, useFormats } from '../../../text/formats';
+import { addMinutes } from '../../../text/local-time';
+import { Card } from '../../../ui/card';
+import { ListRow } from '../../../ui/list-row';
+import { Text } from '../../../ui/text';
+
+/** Each customer whose expected time is about to change, with their new one. */
+export function WhoIsTold({ delays }: { delays: Delay<Booking>[] }): ReactNode {
+  const { t } = useTranslation('day', { keyPrefix: 'late' });
+  const formats = useFormats();
+  if (delays.length === 0) return null;
+  return (
+    <Card divided label={t('whoIsTold')}>
+      {delays.map(({ job, minutes }) => (
+        <ListRow
+          key={job.id}
+          title={job.customer.displayName}
+          detail={dotted(formats.time(job.localStart), job.serviceName)}
+          trailing={
+            <Text variant="strong" color={minutes === 0 ? 'good' : 'waiting'}>
+              {minutes === 0 ? t('onTime') : formats.time(addMinutes(job.localStart, minutes))}
+            </Text>
+          }
+        />
+      ))}
+    </Card>
+  );
+}
