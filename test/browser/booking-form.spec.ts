@@ -116,7 +116,7 @@ test('with no free slot the form says why, and takes what was filled in to someo
   await field(page, 'Describe the job').fill(DESCRIPTION);
   await press(page, /^Job address/);
   await press(page, /^Dad’s/);
-  await expect(shown(page, 'They haven’t set their working hours yet.')).toBeVisible();
+  await expect(shown(page, 'They have no working hours at the moment.')).toBeVisible();
 
   await press(page, 'Find someone else');
   await press(page, /^Canal Repairs/);

@@ -1,10 +1,12 @@
 import {
   keepPreviousData,
+  useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {
+  MAX_SEARCH_TEXT,
   searchApi,
   type MapCells,
   type SearchFilters,
@@ -13,12 +15,16 @@ import {
   type SearchSort,
 } from '@tradesman/contract/api/search';
 import type { Box } from '@tradesman/contract/rules/map-grid';
+import type { Trade } from '@tradesman/contract/rules/trades';
 import { useOnline } from './connection';
 import { useCountUsage } from './monitoring';
-import { KEPT_OFFLINE, usePages, useRead, type Pages } from './use-endpoint';
+import { useSession } from './session';
+import { KEPT_OFFLINE, keyOf, usePages, useRead, type Pages } from './use-endpoint';
 
 // Every stored page is fetched again, one after another, each time the app opens.
 const START_KEPT_OFFLINE = { ...KEPT_OFFLINE, meta: { ...KEPT_OFFLINE.meta, keptPages: 3 } };
+
+const HALF_AN_EMOJI = /[\ud800-\udbff]$/;
 
 export type SearchPages = UseInfiniteQueryResult<InfiniteData<SearchPage>>;
 
@@ -42,6 +48,28 @@ export function useSearch(
   const outcome = results.data?.pages[0]?.items.length ? 'search_with_results' : 'search_without_result';
   useCountUsage(answered ? outcome : undefined, JSON.stringify({ ...query, sort: undefined }));
   return results;
+}
+
+export interface JobReading {
+  text?: string;
+  trades: Trade[];
+}
+
+/** The first of a job's texts that search can tell a trade from. Searching for any other would find nobody. */
+export function useJobReading(texts: string[], area: SearchFilters): UseQueryResult<JobReading> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: [...keyOf(searchApi.list), 'reading', texts, area],
+    staleTime: 'static',
+    async queryFn(): Promise<JobReading> {
+      for (const whole of texts.filter(Boolean)) {
+        const q = whole.slice(0, MAX_SEARCH_TEXT).replace(HALF_AN_EMOJI, '');
+        const { understood, readAs } = await api(searchApi.list, { query: { ...area, q, limit: 1 } });
+        if (readAs === 'job' || readAs === 'trade') return { text: q, trades: understood.trades };
+      }
+      return { trades: [] };
+    },
+  });
 }
 
 export function useMatchesIn(box: Box, filters: SearchFilters): Pages<SearchResult> {

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { faultsIn } from '@tradesman/contract/text/field-faults';
+import { useEffect } from 'react';
 import {
   get,
   useForm,
@@ -31,6 +32,17 @@ export function useSchemaForm<Typed extends FieldValues, Checked extends FieldVa
     resolver: zodResolver(schema, { error: faultsIn(language) }),
     defaultValues: defaultValues as DefaultValues<Typed>,
   });
+
+  // A refusal was of what had been sent, so it goes as soon as the user changes that.
+  const { subscribe, clearErrors } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type, errors }) => type === 'change' && errors?.root && clearErrors('root'),
+      }),
+    [subscribe, clearErrors],
+  );
 
   function showRefusal({ fields, message }: ApiFailure): void {
     const names = Object.keys(fields);

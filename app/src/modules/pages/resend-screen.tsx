@@ -13,13 +13,16 @@ export function ResendScreen(): ReactNode {
   return (
     <Screen back title={t('sendElsewhere')} scroll={!query.data}>
       <Loaded query={query}>
-        {({ id, tradespersonId, trades, lat, lon }) =>
+        {({ id, tradespersonId, trades, serviceName, description, lat, lon }) =>
           lat !== null &&
           lon !== null && (
             <OtherTradespeople
               insteadOf={{ id: tradespersonId, trades }}
+              job={{ serviceName, description }}
               near={{ lat, lon }}
-              onChoose={(otherId) => router.push(`/book/${otherId}?from=${id}`)}
+              onChoose={(otherId, serviceId) =>
+                router.push({ pathname: '/book/[id]', params: { id: otherId, serviceId, from: id } })
+              }
             />
           )
         }

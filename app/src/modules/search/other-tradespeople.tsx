@@ -1,72 +1,103 @@
+import type { SearchFilters } from '@tradesman/contract/api/search';
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
 import type { Position } from '@tradesman/contract/rules/distance';
+import type { Trade } from '@tradesman/contract/rules/trades';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSearch } from '../../data/search';
+import { useJobReading, useSearch, type JobReading } from '../../data/search';
 import { useFormats } from '../../text/formats';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { EmptyState } from '../../ui/empty-state';
+import { Loaded } from '../../ui/loaded';
 import { PagedList } from '../../ui/paged-list';
+import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { ResultCard } from './result-card';
 
-const RADIUS_KM = 50;
+const around = ({ lat, lon }: Position): SearchFilters => ({ lat, lon, radiusKm: 50 });
+
+/** Without a service, none of theirs is the same job. */
+export type ChooseOther = (tradespersonId: string, serviceId: string | undefined) => void;
 
 interface OtherTradespeopleProps {
   insteadOf: Pick<Tradesperson, 'id' | 'trades'>;
+  job: { serviceName?: string; description: string };
   near: Position;
-  onChoose: (tradespersonId: string) => void;
+  onChoose: ChooseOther;
   onOpenSearch?: () => void;
 }
 
-/** Who else of the same trade could take a job, soonest first. */
-export function OtherTradespeople({
-  insteadOf,
-  near,
-  onChoose,
-  onOpenSearch,
-}: OtherTradespeopleProps): ReactNode {
+/** Who else of a job's own trade could take it, soonest first. */
+export function OtherTradespeople({ job, ...props }: OtherTradespeopleProps): ReactNode {
+  const reading = useJobReading([job.serviceName ?? '', job.description], around(props.near));
+  return reading.data ? (
+    <Others {...props} reading={reading.data} />
+  ) : (
+    <Stack padX={4} padY={2}>
+      <Loaded query={reading}>{() => null}</Loaded>
+    </Stack>
+  );
+}
+
+function Others(props: Omit<OtherTradespeopleProps, 'job'> & { reading: JobReading }): ReactNode {
+  const { insteadOf, reading, near, onChoose, onOpenSearch } = props;
   const { t } = useTranslation('bookings');
   const formats = useFormats();
-  const [trade, setTrade] = useState(insteadOf.trades[0]);
-  const search = useSearch({ lat: near.lat, lon: near.lon, radiusKm: RADIUS_KM, trade, sort: 'earliest' });
+  const [trade, setTrade] = useState(tradeOfJob(reading.trades, insteadOf.trades));
+  const search = useSearch(
+    { ...around(near), trade, q: reading.text, sort: 'earliest' },
+    { enabled: !!trade },
+  );
   const pages = search.data?.pages.map(({ items }) => ({
     items: items.filter(({ id }) => id !== insteadOf.id),
   }));
-  const trades = insteadOf.trades.map((value) => ({ value, label: formats.trades([value]) }));
 
   function openSearch(): void {
     onOpenSearch?.();
     router.dismissTo('/');
   }
 
+  const trades = [...new Set([...reading.trades, ...insteadOf.trades])];
+  const chips = trades.length > 1 && (
+    <ChoiceChips
+      label={t('others.whichTrade')}
+      options={trades.map((value) => ({ value, label: formats.trades([value]) }))}
+      value={trade}
+      onChange={setTrade}
+    />
+  );
   return (
     <PagedList
-      query={{ ...search, data: pages && { pages } }}
+      query={{ ...search, data: trade ? pages && { pages } : { pages: [] } }}
       header={
         <>
-          <Text color="muted">{t('others.hint')}</Text>
-          {trades.length > 1 && (
-            <ChoiceChips
-              label={t('list.trade')}
-              hideLabel
-              options={trades}
-              value={trade}
-              onChange={setTrade}
-            />
-          )}
+          {chips}
+          {trade && <Text color="muted">{t('others.hint')}</Text>}
         </>
       }
-      renderItem={(result) => <ResultCard result={result} onPress={() => onChoose(result.id)} />}
-      empty={
-        <EmptyState
-          icon={SearchX}
-          title={t('others.empty')}
-          action={{ label: t('others.search'), onPress: openSearch }}
+      renderItem={(result) => (
+        <ResultCard
+          result={result}
+          onPress={() => onChoose(result.id, result.serviceFits ? result.service.id : undefined)}
         />
+      )}
+      empty={
+        trade && (
+          <EmptyState
+            icon={SearchX}
+            title={t('others.empty')}
+            action={{ label: t('others.search'), onPress: openSearch }}
+          />
+        )
       }
     />
   );
+}
+
+/** Nothing when the job's words name no trade and the first tradesperson has several, so the customer is asked. */
+function tradeOfJob(understood: Trade[], theirs: Trade[]): Trade | undefined {
+  if (understood.length === 0) return theirs.length === 1 ? theirs[0] : undefined;
+  return understood.find((trade) => theirs.includes(trade)) ?? understood[0];
 }

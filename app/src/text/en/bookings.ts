@@ -40,6 +40,9 @@ export const bookings = {
   },
   calendar: {
     service: 'Service',
+    whichService: 'Which service do you need?',
+    serviceGone: 'The service that you chose is no longer offered.',
+    onQuote: 'price on quote',
     freeSlots: 'free slots',
     time: 'Time',
     chooseTime: 'Choose a time.',
@@ -53,12 +56,24 @@ export const bookings = {
     nothingToPay: 'Nothing to pay now.',
     request: 'Request booking',
   },
+  doubts: {
+    title: 'Still send this request?',
+    send: 'Send request',
+    changed: {
+      price: 'The price has changed',
+      duration: 'The duration has changed',
+      both: 'The price and duration have changed',
+    },
+    nowAndBefore: 'Now: {{now}}\nBefore: {{was}}',
+    sameTime: 'You have another booking at this time and address',
+    bothStand: '{{name}}, for “{{service}}”, on {{when}}. It stands unless you cancel it, so both may come.',
+  },
   noSlots: {
     title: 'No free slots',
     why: {
       not_bookable: 'This tradesperson is not taking bookings.',
       outside_area: 'They don’t travel as far as this address.',
-      no_hours: 'They haven’t set their working hours yet.',
+      no_hours: 'They have no working hours at the moment.',
       service_too_long: 'This service takes longer than any stretch of their working hours.',
       too_far_between_jobs: 'They can’t reach this address in time between their other jobs.',
       no_free_time: 'They are fully booked or away for the next {{days}} days.',
@@ -66,6 +81,7 @@ export const bookings = {
   },
   others: {
     find: 'Find someone else',
+    whichTrade: 'Which trade does this job need?',
     hint: 'Your address, description and photos go with the job. These can come soonest.',
     empty: 'Nobody else of this trade serves this address yet.',
     search: 'Open search',

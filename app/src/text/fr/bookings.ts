@@ -43,6 +43,9 @@ export const bookings: Translation<typeof english> = {
   },
   calendar: {
     service: 'Prestation',
+    whichService: 'De quelle prestation avez-vous besoin ?',
+    serviceGone: 'La prestation que vous aviez choisie n’est plus proposée.',
+    onQuote: 'sur devis',
     freeSlots: 'créneaux libres',
     time: 'Heure',
     chooseTime: 'Choisissez un créneau.',
@@ -57,12 +60,25 @@ export const bookings: Translation<typeof english> = {
     nothingToPay: 'Rien à payer maintenant.',
     request: 'Demander la réservation',
   },
+  doubts: {
+    title: 'Envoyer quand même la demande ?',
+    send: 'Envoyer la demande',
+    changed: {
+      price: 'Le prix a changé',
+      duration: 'La durée a changé',
+      both: 'Le prix et la durée ont changé',
+    },
+    nowAndBefore: 'Maintenant : {{now}}\nAvant : {{was}}',
+    sameTime: 'Vous avez une autre réservation à cette heure et à cette adresse',
+    bothStand:
+      '{{name}}, pour « {{service}} », le {{when}}. Si vous ne l’annulez pas, les deux artisans pourront venir.',
+  },
   noSlots: {
     title: 'Aucun créneau libre',
     why: {
       not_bookable: 'Cet artisan ne prend pas de réservation.',
       outside_area: 'Cet artisan ne se déplace pas jusqu’à cette adresse.',
-      no_hours: 'Cet artisan n’a pas encore indiqué ses horaires.',
+      no_hours: 'Cet artisan n’a pas d’horaires de travail pour le moment.',
       service_too_long: 'Cette prestation ne tient dans aucune de ses plages horaires.',
       too_far_between_jobs:
         'Cet artisan n’a pas le temps de rejoindre cette adresse entre ses autres interventions.',
@@ -71,6 +87,7 @@ export const bookings: Translation<typeof english> = {
   },
   others: {
     find: 'Trouver un autre artisan',
+    whichTrade: 'De quel métier relève cette intervention ?',
     hint: 'Votre adresse, votre description et vos photos sont reprises. Voici qui peut venir au plus tôt.',
     empty: 'Aucun autre artisan de ce métier ne dessert encore cette adresse.',
     search: 'Ouvrir la recherche',

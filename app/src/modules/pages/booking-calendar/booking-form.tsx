@@ -7,7 +7,6 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useUserChange } from '../../../data/account';
-import { useFreeSlots } from '../../../data/availability';
 import { useRequestBooking } from '../../../data/bookings';
 import { failedWith } from '../../../data/client';
 import { useOnline } from '../../../data/connection';
@@ -22,25 +21,34 @@ import { FormChoiceChips } from '../../../ui/form-fields';
 import { LeaveGuard } from '../../../ui/leave-guard';
 import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
+import { Section } from '../../../ui/section';
 import { Skeleton } from '../../../ui/skeleton';
 import { Text } from '../../../ui/text';
 import { SlotPicker } from '../../diary/slot-picker';
+import { ServiceRows } from '../../people/service-rows';
 import { NoSlots } from '../tradesperson/next-free-times';
 import { roughly } from '../tradesperson/profile-figures';
-import { bookingForm, toRequest, type BookingValues, type JobValues } from './booking-values';
+import { useOfferedSlots } from '../tradesperson/use-offered-slots';
+import { bookingForm, toRequest, type BookingValues, type CarriedJob } from './booking-values';
 import { ChosenSlot } from './chosen-slot';
+import { DoubtsSheet, TermsChanged } from './doubts-sheet';
 import { FindSomeoneElse } from './find-someone-else';
 import { JobFields } from './job-fields';
+import { useDoubts } from './use-doubts';
 
 interface BookingFormProps {
   tradesperson: Tradesperson;
+  bookable: boolean;
   firstValues: Partial<BookingValues>;
-  /** What was filled in for someone who had no free slot. */
-  carried: JobValues | undefined;
-  onTurnTo: (tradespersonId: string, job: JobValues) => void;
+  /** What was filled in for someone who could not take the job. */
+  carried: CarriedJob['values'] | undefined;
+  earlierServiceName: string | undefined;
+  onTurnTo: (tradespersonId: string, serviceId: string | undefined, job: CarriedJob) => void;
+  onRefresh: () => Promise<unknown>;
 }
 
-export function BookingForm({ tradesperson, firstValues, carried, onTurnTo }: BookingFormProps): ReactNode {
+export function BookingForm(props: BookingFormProps): ReactNode {
+  const { tradesperson, firstValues, carried, onTurnTo, onRefresh } = props;
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const online = useOnline();
@@ -52,21 +60,27 @@ export function BookingForm({ tradesperson, firstValues, carried, onTurnTo }: Bo
   const [asksForPhone] = useState(!user.phone);
   const [uploading, setUploading] = useState(false);
   const [changingTime, setChangingTime] = useState(false);
+  const [asking, setAsking] = useState(false);
   const [sentSlot, setSentSlot] = useState<Slot>();
-  const { control, formState, submitTo, getValues, setValue, clearErrors } = useSchemaForm(bookingForm, {
+  const { control, formState, submitTo, getValues, setValue } = useSchemaForm(bookingForm, {
     ...firstValues,
     ...carried,
   });
   const { errors, dirtyFields } = formState;
-  const [serviceId, address] = useWatch({ control, name: ['serviceId', 'address'] });
+  const address = useWatch({ control, name: 'address' });
+  const { value: serviceId, onChange: setServiceId } = useController({ control, name: 'serviceId' }).field;
   const { field: start } = useController({ control, name: 'slotStart' });
 
   const service = tradesperson.services.find(({ id }) => id === serviceId);
-  const free = useFreeSlots(tradesperson.id, serviceId, address);
+  const free = useOfferedSlots(tradesperson.id, service?.id, address);
+  const bookable = props.bookable && free.data?.whyNone !== 'not_bookable';
   // A request takes its own slot off the list, even if its reply is lost and it has to be sent again.
   const maybeTaken = request.variables?.serviceId === serviceId ? sentSlot : undefined;
   const slot = [...(free.data?.slots ?? []), maybeTaken].find((offered) => offered?.start === start.value);
-  const isFolded = !!service && !!slot && !changingTime;
+  const isOnOffer = bookable && !!service;
+  const isFolded = isOnOffer && !!slot && !changingTime;
+  const doubts = useDoubts({ service, slot, address });
+  const isInDoubt = !!(doubts.change ?? doubts.otherBooking);
 
   // After a render, so that the guard below has let go.
   const bookedId = request.data?.id;
@@ -74,48 +88,78 @@ export function BookingForm({ tradesperson, firstValues, carried, onTurnTo }: Bo
     if (bookedId) router.replace(`/booking/${bookedId}`);
   }, [bookedId]);
 
-  const send = submitTo(async (values) => {
+  async function send(values: BookingValues): Promise<void> {
+    if (!service) return;
     const { phone } = values;
     if (asksForPhone && (phone || user.phone)) await savePhone.mutateAsync({ body: { phone, region } });
     setSentSlot(slot);
-    await request.mutateAsync(toRequest(values), {
-      onError: (error) => failedWith(error, 'slot_taken', 'slot_not_offered') && setValue('slotStart', ''),
-    });
+    await request.mutateAsync(toRequest(values, service), { onError: recoverFrom });
+  }
+
+  function recoverFrom(error: Error): void {
+    if (failedWith(error, 'slot_taken', 'slot_not_offered')) setValue('slotStart', '');
+    if (!failedWith(error, 'offer_changed')) return;
+    // Any refusal has the profile and slots read again, which brings the new terms to ask about.
+    setSentSlot(undefined);
+    setAsking(true);
+  }
+
+  const sendOrAsk = submitTo(async (values) => {
+    if (!isInDoubt) await send(values);
+    else if (slot) setAsking(true);
+    else setValue('slotStart', '', { shouldValidate: true });
   });
+
+  function acceptAndSend(): void {
+    doubts.accept();
+    setAsking(false);
+    submitTo(send)();
+  }
 
   // Folding or unfolding the calendar moves everything below it.
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [isFolded]);
+  }, [isFolded, isOnOffer]);
   const setStart = start.onChange;
   const chooseTime = useCallback(
     (chosen: string): void => {
       setStart(chosen);
       setChangingTime(false);
-      clearErrors('root');
+      setAsking(false);
     },
-    [setStart, clearErrors],
+    [setStart],
   );
 
-  function turnTo(otherId: string): void {
-    const { tradespersonId, serviceId, slotStart, ...job } = getValues();
-    onTurnTo(otherId, job);
+  const serviceName = doubts.seen?.name ?? props.earlierServiceName;
+  function turnTo(otherId: string, fittingId: string | undefined): void {
+    const { tradespersonId, serviceId, slotStart, ...values } = getValues();
+    onTurnTo(otherId, fittingId, { values, serviceName });
   }
 
   const noTime = errors.slotStart && t('calendar.chooseTime');
-  const problem = errors.root?.message ?? noTime ?? (errors.address && t('address.needed'));
+  // Once the form itself shows what has changed, the server's refusal would only repeat it.
+  const isExplained = !isOnOffer || (doubts.change && failedWith(request.error, 'offer_changed'));
+  const refusal = isExplained ? undefined : errors.root?.message;
+  const problem = refusal ?? noTime ?? (errors.address && t('address.needed'));
   const footer = (
     <>
       <Banner tone="danger" message={problem} />
-      {isFolded && !problem && <WhatToExpect tradesperson={tradesperson} />}
-      {free.data?.whyNone && !slot ? (
-        <FindSomeoneElse insteadOf={tradesperson} address={address} onChoose={turnTo} />
+      {bookable && doubts.change && <TermsChanged {...doubts.change} />}
+      {isFolded && !problem && !doubts.change && <WhatToExpect tradesperson={tradesperson} />}
+      {!isOnOffer || (free.data?.whyNone && !slot) ? (
+        <FindSomeoneElse
+          insteadOf={tradesperson}
+          serviceName={serviceName}
+          control={control}
+          variant={bookable && !service ? 'secondary' : 'primary'}
+          onChoose={turnTo}
+        />
       ) : (
         <Button
           label={t('calendar.request')}
           busy={formState.isSubmitting || !!bookedId}
           disabled={!online || uploading}
-          onPress={send}
+          onPress={sendOrAsk}
         />
       )}
     </>
@@ -126,17 +170,25 @@ export function BookingForm({ tradesperson, firstValues, carried, onTurnTo }: Bo
       title={tradesperson.displayName}
       scrollRef={scroller}
       footer={footer}
-      onRefresh={free.refetch}
+      onRefresh={() => Promise.all([onRefresh(), free.refetch()])}
     >
-      {isFolded ? (
+      {!bookable && <NoSlots why="not_bookable" />}
+      {bookable && !service && (
+        <Section title={t('calendar.whichService')}>
+          <Banner announce tone="waiting" message={serviceId && t('calendar.serviceGone')} />
+          <ServiceRows services={tradesperson.services} onPress={({ id }) => setServiceId(id)} />
+        </Section>
+      )}
+      {isFolded && (
         <ChosenSlot
           tradesperson={tradesperson}
           service={service}
           slot={slot}
-          onChangeService={(id) => setValue('serviceId', id)}
+          onChangeService={setServiceId}
           onChangeTime={() => setChangingTime(true)}
         />
-      ) : (
+      )}
+      {isOnOffer && !isFolded && (
         <>
           <FormChoiceChips
             control={control}
@@ -172,6 +224,9 @@ export function BookingForm({ tradesperson, firstValues, carried, onTurnTo }: Bo
         asksForPhone={asksForPhone}
         onUploading={setUploading}
       />
+      {asking && isInDoubt && slot && (
+        <DoubtsSheet doubts={doubts} onAccept={acceptAndSend} onClose={() => setAsking(false)} />
+      )}
       <LeaveGuard
         when={!bookedId && !!(dirtyFields.description || dirtyFields.photoUrls || carried?.description)}
       />

@@ -1,6 +1,6 @@
 import { accountApi } from '@tradesman/contract/api/account';
 import { bookingsApi, type Booking } from '@tradesman/contract/api/bookings';
-import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
+import type { Service, Tradesperson } from '@tradesman/contract/api/tradespeople';
 import { serves } from '@tradesman/contract/rules/service-area';
 import type { Control } from 'react-hook-form';
 import * as z from 'zod';
@@ -10,17 +10,21 @@ import { addressText, type Address } from '../../places/address';
 import { serviceToBook, type BookingWishes } from '../tradesperson/booking-wishes';
 
 export const bookingForm = bookingsApi.request.body
-  .omit({ addressLine: true, lat: true, lon: true, exactPosition: true })
+  .omit({ addressLine: true, lat: true, lon: true, exactPosition: true, seen: true })
   .extend({ address: z.custom<Address>(Boolean), phone: accountApi.update.body.shape.phone });
 
 export type BookingValues = z.output<typeof bookingForm>;
 export type BookingControl = Control<BookingValues, unknown, BookingValues>;
 
 /** What stays the same whoever is booked. */
-export type JobValues = Omit<BookingValues, 'tradespersonId' | 'serviceId' | 'slotStart'>;
+export interface CarriedJob {
+  values: Omit<BookingValues, 'tradespersonId' | 'serviceId' | 'slotStart'>;
+  serviceName: string | undefined;
+}
 
 interface Known extends BookingWishes {
   earlier?: Booking;
+  carried?: CarriedJob;
   /** The default first. */
   saved: Address[];
   /** The place that Home searched near. */
@@ -29,13 +33,12 @@ interface Known extends BookingWishes {
 
 /** An earlier booking lends its service and address and, unless its job was done, its description and photos. */
 export function firstValues(tradesperson: Tradesperson, known: Known): Partial<BookingValues> {
-  const { serviceId, start, description, earlier } = known;
-  const service = serviceToBook(tradesperson.services, serviceId ?? earlier?.serviceId, earlier?.serviceName);
+  const { start, description, earlier } = known;
   const address = firstAddress(tradesperson, known);
   const undone = earlier?.status === 'completed' ? undefined : earlier;
   return {
     tradespersonId: tradesperson.id,
-    serviceId: service?.id,
+    serviceId: firstServiceId(tradesperson, known),
     slotStart: start ?? '',
     address,
     flat: address?.flat ?? '',
@@ -44,6 +47,20 @@ export function firstValues(tradesperson: Tradesperson, known: Known): Partial<B
     photoUrls: undone?.photoUrls ?? [],
     phone: '',
   };
+}
+
+/** No other service stands in for one that has gone, or for a job that fits none. The form then asks. */
+function firstServiceId(
+  { id, services }: Tradesperson,
+  { serviceId, earlier, carried }: Known,
+): string | undefined {
+  if (serviceId) return serviceId;
+  const job = carried ?? earlier;
+  if (!job) return serviceToBook(services)?.id;
+  const same =
+    services.find((service) => service.id === earlier?.serviceId) ??
+    services.find((service) => service.name === job.serviceName);
+  return same?.id ?? (earlier?.tradespersonId === id ? earlier.serviceId : undefined);
 }
 
 function firstAddress(tradesperson: Tradesperson, { earlier, saved, searched }: Known): Address | undefined {
@@ -76,7 +93,11 @@ function addressOfJob(job: Booking): Address | undefined {
     : { line, city: '', lat, lon, exactPosition, flat, accessNotes };
 }
 
-export function toRequest({ address, phone, ...job }: BookingValues): BookingRequest {
+export function toRequest(
+  { address, phone, ...job }: BookingValues,
+  { priceFrom, currency, durationMinutes }: Service,
+): BookingRequest {
+  const seen = { priceFrom, currency, durationMinutes };
   const { lat, lon, exactPosition } = address;
-  return { ...job, addressLine: addressText(address), lat, lon, exactPosition };
+  return { ...job, addressLine: addressText(address), lat, lon, exactPosition, seen };
 }

@@ -25,17 +25,13 @@ export function ChosenSlot(props: ChosenSlotProps): ReactNode {
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const now = useNow();
+  const termsOf = useTermsOf();
   const [pickingService, setPickingService] = useState(false);
   const { services, timezone } = tradesperson;
   const { localStart, localEnd } = slot;
   const when = `${formats.nearDate(localStart, now)}, ${formats.time(localStart)}–${formats.time(localEnd)}`;
   useAnnouncement(when);
 
-  const termsOf = ({ durationMinutes, priceFrom, currency }: Service): string =>
-    dotted(
-      formats.duration(durationMinutes),
-      priceFrom !== null && t('priceFrom', { price: formats.money(priceFrom, currency) }),
-    );
   return (
     <>
       <Card divided>
@@ -69,4 +65,16 @@ export function ChosenSlot(props: ChosenSlotProps): ReactNode {
       )}
     </>
   );
+}
+
+export function useTermsOf(): (service: Service) => string {
+  const { t } = useTranslation('bookings');
+  const formats = useFormats();
+  return ({ durationMinutes, priceFrom, currency }) =>
+    dotted(
+      formats.duration(durationMinutes),
+      priceFrom === null
+        ? t('calendar.onQuote')
+        : t('priceFrom', { price: formats.money(priceFrom, currency) }),
+    );
 }

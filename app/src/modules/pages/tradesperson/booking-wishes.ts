@@ -4,10 +4,9 @@ import type { Service } from '@tradesman/contract/api/tradespeople';
 export type BookingWishes = { serviceId?: string; start?: string; description?: string };
 
 /** Failing the one wished for, the shortest, as in search: it has a slot whenever any has. */
-export function serviceToBook(services: Service[], id?: string, name?: string): Service | undefined {
+export function serviceToBook(services: Service[], id?: string): Service | undefined {
   return (
     services.find((service) => service.id === id) ??
-    services.find((service) => service.name === name) ??
     [...services].sort((a, b) => a.durationMinutes - b.durationMinutes)[0]
   );
 }

@@ -6,7 +6,6 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFreeSlots } from '../../../data/availability';
 import { useNow } from '../../../data/session';
 import { dotted, useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
@@ -16,6 +15,7 @@ import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { RADIUS, space, useColors } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
+import { useOfferedSlots } from './use-offered-slots';
 
 const SHOWN = 3;
 
@@ -30,7 +30,7 @@ export function NextFreeTimes({ service, near, onPress }: NextFreeTimesProps): R
   const formats = useFormats();
   const colors = useColors();
   const now = useNow();
-  const free = useFreeSlots(service.tradespersonId, service.id, near, SHOWN);
+  const free = useOfferedSlots(service.tradespersonId, service.id, near, SHOWN);
   const first = free.data?.slots[0];
   const zoneNote = free.data && first && formats.zoneNote(first.localStart, free.data.timezone);
   return (
@@ -66,7 +66,8 @@ export function NextFreeTimes({ service, near, onPress }: NextFreeTimesProps): R
 export function NoSlots({ why }: { why: WhyNoSlots }): ReactNode {
   const { t } = useTranslation('bookings', { keyPrefix: 'noSlots' });
   const message = t(`why.${why}`, { days: BOOKABLE_DAYS_AHEAD });
-  return <Banner announce tone="waiting" icon={CalendarX} title={t('title')} message={message} />;
+  const title = why === 'not_bookable' ? undefined : t('title');
+  return <Banner announce tone="waiting" icon={CalendarX} title={title} message={message} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { latitude, longitude, queryNumber } from '@tradesman/contract/api/fields';
 import { router, useLocalSearchParams } from 'expo-router';
-import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -11,18 +10,18 @@ import { useUser } from '../../../data/session';
 import { useTradesperson } from '../../../data/tradespeople';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
-import { EmptyState } from '../../../ui/empty-state';
 import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
 import { Skeleton } from '../../../ui/skeleton';
 import { PersonMenu } from '../../people/reporting/person-menu';
 import type { BookingWishes } from './booking-wishes';
+import { GoneScreen } from './gone-screen';
 import { ProfileDetails } from './profile-details';
 
 const searchPoint = z.object({ lat: queryNumber(latitude), lon: queryNumber(longitude) });
 
 export function TradespersonScreen(): ReactNode {
-  const { t } = useTranslation(['tradespeople', 'common']);
+  const { t } = useTranslation('tradespeople');
   const params = useLocalSearchParams<BookingWishes & { id: string }>();
   const { id, serviceId, description } = params;
   const queries = useQueryClient();
@@ -34,17 +33,7 @@ export function TradespersonScreen(): ReactNode {
     router.push({ pathname: '/book/[id]', params: { id, serviceId, description, ...wishes } });
   }
 
-  if (failedWith(query.error, 'not_found')) {
-    return (
-      <Screen back>
-        <EmptyState
-          icon={UserX}
-          title={t('gone')}
-          action={{ label: t('common:goHome'), onPress: () => router.dismissTo('/') }}
-        />
-      </Screen>
-    );
-  }
+  if (failedWith(query.error, 'not_found')) return <GoneScreen />;
 
   const footer = canBook ? (
     <Button label={t('book')} disabled={!online} onPress={() => book()} />

@@ -1,0 +1,68 @@
+import type { Slot } from '@tradesman/contract/api/availability';
+import type { Booking } from '@tradesman/contract/api/bookings';
+import type { Service } from '@tradesman/contract/api/tradespeople';
+import { termsDiffer } from '@tradesman/contract/rules/service-terms';
+import { useEffect, useState } from 'react';
+import { useBookings } from '../../../data/bookings';
+import { fold } from '../../../text/fold';
+import { itemsOf } from '../../../ui/paged-list';
+import { addressText, type Address } from '../../places/address';
+
+interface Chosen {
+  service: Service | undefined;
+  slot: Slot | undefined;
+  address: Address | undefined;
+}
+
+export interface Doubts {
+  /** The service as it was when chosen or last accepted. It outlasts the service's removal. */
+  seen: Service | undefined;
+  change: { was: Service; now: Service } | undefined;
+  /** With someone else, at the same time and address. */
+  otherBooking: Booking | undefined;
+  accept: () => void;
+}
+
+/** What the customer has to accept before their request is sent. */
+export function useDoubts(chosen: Chosen): Doubts {
+  const { service } = chosen;
+  const [seen, setSeen] = useState(service);
+  if (service && service.id !== seen?.id) setSeen(service);
+  const other = useOtherBooking(chosen);
+  const [acceptedId, setAcceptedId] = useState<string>();
+
+  return {
+    seen,
+    change: seen && service && termsDiffer(seen, service) ? { was: seen, now: service } : undefined,
+    otherBooking: other?.id === acceptedId ? undefined : other,
+    accept() {
+      setSeen(service);
+      setAcceptedId(other?.id);
+    },
+  };
+}
+
+function useOtherBooking({ service, slot, address }: Chosen): Booking | undefined {
+  const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = useBookings('upcoming');
+  const upcoming = itemsOf(data);
+  const lastStart = upcoming.at(-1)?.slotStart ?? '';
+  const readsOn = hasNextPage && fetchStatus === 'idle' && !isError && !!slot && lastStart < slot.end;
+  useEffect(() => {
+    if (readsOn) void fetchNextPage();
+  }, [readsOn, data, fetchNextPage]);
+
+  if (!service || !slot || !address) return undefined;
+  return upcoming.find(
+    (booking) =>
+      booking.tradespersonId !== service.tradespersonId &&
+      booking.slotStart < slot.end &&
+      slot.start < booking.slotEnd &&
+      isAt(booking, address),
+  );
+}
+
+/** A position alone tells only if it is the door's own, since a whole street or town may share any other. */
+function isAt({ addressLine, exactPosition, lat, lon }: Booking, address: Address): boolean {
+  const isSamePin = exactPosition && lat === address.lat && lon === address.lon;
+  return isSamePin || fold(addressLine ?? '') === fold(addressText(address));
+}

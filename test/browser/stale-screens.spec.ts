@@ -1,0 +1,167 @@
+import type { Page } from '@playwright/test';
+import { MONDAY_TEN, newBooking, newCustomer, newParties, newTradesperson, PARIS } from '../support/people';
+import { button, expectStatus, field, pick, press } from './controls';
+import { expect, expectAccessible, shown, test } from './fixtures';
+
+const shot = async (page, name) => { await page.waitForTimeout(400); await page.screenshot({ path: `/tmp/scratch-stale/${name}.png` }); }; // SHOT
+const DESCRIPTION = 'The pipe under the kitchen sink drips.';
+const REFIT = { name: 'Bathroom refit', priceFrom: 900, currency: 'EUR', durationMinutes: 30 };
+
+/** Ready to request Monday at 10:00. */
+async function filledForm(openApp, customer, tradesperson): Promise<Page> {
+  const home = { label: 'Home', line: '12 Rue Exemple', postcode: '75004', city: 'Paris', ...PARIS };
+  await customer.post('/me/addresses', home);
+  const page = await openApp(
+    customer,
+    `/book/${tradesperson.id}?serviceId=${tradesperson.serviceId}&start=${MONDAY_TEN}`,
+  );
+  await field(page, 'Describe the job').fill(DESCRIPTION);
+  await expect(button(page, /^Time, Mon 11 Jan, 10:00/)).toBeVisible();
+  return page;
+}
+
+test('new terms are asked about, whether the request or a refetch finds them', async ({ server, openApp }) => {
+  const [customer, plumber] = await newParties(server, { service: { priceFrom: 60.5 } });
+  const page = await filledForm(openApp, customer, plumber);
+
+  await plumber.patch(`/me/services/${plumber.serviceId}`, { priceFrom: 95 });
+  await press(page, 'Request booking');
+  await expect(page.getByRole('dialog')).toContainText(/The price has changed.*€95.*€60\.50/s);
+  await expectAccessible(page);
+  await shot(page, 'a1'); // SHOT
+  await press(page, 'Not now');
+
+  await plumber.patch(`/me/services/${plumber.serviceId}`, { durationMinutes: 120 });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
+  await expect(shown(page, 'The price and duration have changed')).toBeInViewport();
+  await expect(button(page, /^Time, Mon 11 Jan, 10:00–12:00/)).toBeVisible();
+  await shot(page, 'a2'); // SHOT
+  await press(page, 'Request booking');
+  await expect(button(page, 'Send request')).toBeVisible();
+  expect((await customer.get('/bookings')).items).toEqual([]);
+
+  await press(page, 'Send request');
+  await expectStatus(page, 'Requested');
+  expect((await customer.get('/bookings')).items).toMatchObject([{ priceFrom: 95, durationMinutes: 120 }]);
+});
+
+test('a removed service and a suspension are each named, with a way on', async ({ server, openApp }) => {
+  const [customer, plumber] = await newParties(server);
+  await plumber.post('/me/services', { ...REFIT, name: 'Leak repair', priceFrom: 80 });
+  await newTradesperson(server, { displayName: 'Canal Repairs' });
+  const page = await filledForm(openApp, customer, plumber);
+
+  await plumber.delete(`/me/services/${plumber.serviceId}`);
+  await press(page, 'Request booking');
+  await expect(shown(page, 'The service that you chose is no longer offered.')).toBeInViewport();
+  await shot(page, 'a3'); // SHOT
+  await press(page, /^Leak repair/);
+  await expect(shown(page, 'no longer offered')).toBeHidden();
+  await expect(button(page, /^Time, Mon 11 Jan, 10:00–10:30/)).toBeVisible();
+
+  await server.db.updateTable('users').set({ suspensionReason: 'Spam' }).where('id', '=', plumber.id).execute();
+  await press(page, 'Request booking');
+  await expect(button(page, 'Find someone else')).toBeVisible();
+  await expect(shown(page, 'This tradesperson is not taking bookings.')).toBeInViewport();
+  await expect(shown(page, /No free slots|could not find/)).toBeHidden();
+  await shot(page, 'a4'); // SHOT
+  await press(page, 'Find someone else');
+  await press(page, /^Canal Repairs/);
+  await expect(page.getByRole('radio', { name: /^Fix a leak/ })).toBeChecked();
+  await expect(field(page, 'Describe the job')).toHaveValue(DESCRIPTION);
+});
+
+test('a second person for the same hour is pointed out once, and a lost slot’s message goes', async ({
+  server,
+  openApp,
+}) => {
+  const [customer, plumber] = await newParties(server);
+  const first = await newTradesperson(server, { displayName: 'Canal Repairs', service: { durationMinutes: 120 } });
+  await newBooking(customer, first);
+  const page = await filledForm(openApp, customer, plumber);
+  await newBooking(await newCustomer(server), plumber);
+
+  await press(page, 'Request booking');
+  await expect(page.getByRole('dialog')).toContainText('Canal Repairs, for “Fix a leak”, on Mon 11 Jan, 10:00');
+  await shot(page, 'a5'); // SHOT
+  await press(page, 'Send request');
+  await expect(shown(page, 'This slot was just taken')).toBeVisible();
+  await pick(page, 'radio', '11:00');
+  await expect(shown(page, 'This slot was just taken')).toBeHidden();
+
+  await press(page, 'Request booking');
+  await expectStatus(page, 'Requested');
+  expect((await customer.get('/bookings')).items).toHaveLength(2);
+});
+
+test('a declined job goes to its own trade, and opens the service that fits or asks', async ({ server, openApp }) => {
+  const [customer, handyman] = await newParties(server, { profile: { trades: ['electrician', 'plumber'] } });
+  const [fitting] = await Promise.all([
+    newTradesperson(server, { displayName: 'Canal Repairs', service: REFIT }),
+    newTradesperson(server, { displayName: 'Bastille Bathrooms', service: REFIT }),
+    newTradesperson(server, { displayName: 'Volta', profile: { trades: ['electrician'] } }),
+  ]);
+  await fitting.post('/me/services', { ...REFIT, name: 'Réparation de fuite', priceFrom: 80, durationMinutes: 60 });
+  const { id } = await newBooking(customer, handyman, { description: 'There is water on the bathroom floor.' });
+  await handyman.patch(`/bookings/${id}/status`, { status: 'declined' });
+
+  const page = await openApp(customer, `/resend/${id}`);
+  await expect(button(page, /^Canal Repairs.*Réparation de fuite/)).toBeVisible();
+  await expect(button(page, /^Volta/)).toHaveCount(0);
+  await shot(page, 'b1'); // SHOT
+  await press(page, /^Bastille Bathrooms/);
+  await expect(shown(page, 'Which service do you need?')).toBeVisible();
+  await expect(button(page, 'Request booking')).toHaveCount(0);
+  await expect(shown(page, 'no longer offered')).toBeHidden();
+  await shot(page, 'b2'); // SHOT
+
+  await press(page, 'Find someone else');
+  await press(page, /^Canal Repairs/);
+  await expect(page.getByRole('radio', { name: /^Réparation de fuite/ })).toBeChecked();
+});
+
+test('a request that clashes is marked wherever it is answered, and only it asks first', async ({ server, openApp }) => {
+  const [customer, plumber] = await newParties(server);
+  await newBooking(customer, plumber);
+  const clear = await newBooking(customer, plumber, { slotStart: '2027-01-12T09:00Z' });
+  await plumber.post('/me/busy', { start: '2027-01-11T00:00Z', end: '2027-01-12T00:00Z' });
+  const page = await openApp(plumber);
+  const markedCard = button(page, /Mon 11 Jan.*During busy time/);
+
+  await expect(markedCard).toBeVisible();
+  await shot(page, 'b3'); // SHOT
+  await press(page, /^Confirm.*Tue 12 Jan/);
+  await expect.poll(async () => (await customer.get(`/bookings/${clear.id}`)).status).toBe('confirmed');
+
+  await pick(page, 'tab', 'Bookings');
+  await markedCard.click();
+  await expect(shown(page, 'You have marked that time as busy.')).toBeInViewport();
+  await shot(page, 'b4'); // SHOT
+  await press(page, 'Confirm');
+  await shot(page, 'b5'); // SHOT
+  await press(page, 'Confirm anyway');
+  await expectStatus(page, 'Confirmed');
+});
+
+test('a week with every day off reopens so, and busy time that has passed can be put right', async ({ server, openApp }) => {
+  const plumber = await newTradesperson(server, { availability: { rules: [] } });
+  const page = await openApp(plumber, '/pro/availability');
+  await expect(page.getByText('Day off')).toHaveCount(7);
+  await press(page, 'Save');
+  await shown(page, 'Availability saved').click();
+  expect((await plumber.get('/me/availability')).rules).toEqual([]);
+
+  await press(page, /^Busy time/);
+  await press(page, 'Add busy time');
+  await press(page, /^From,/);
+  await pick(page, 'radio', '09:00');
+  await press(page, /^To,/);
+  await pick(page, 'radio', '10:00');
+  await press(page, 'Block this time');
+  await expect(shown(page, 'That time has already passed.')).toBeVisible();
+  await press(page, /Monday,? 11 January/);
+  await expect(shown(page, 'That time has already passed.')).toBeHidden();
+  await press(page, 'Block this time');
+  await expect(shown(page, /Mon,? 11 Jan, 09:00–10:00/)).toBeVisible();
+  expect(await server.db.selectFrom('busyTimes').select('id').execute()).toHaveLength(1);
+});
