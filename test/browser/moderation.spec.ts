@@ -83,7 +83,8 @@ test('a customer reports a message, a booking, a review and a profile, then bloc
   await page.goto(`${server.url}/app/account`);
   await press(page, 'Blocked people');
   await press(page, 'Unblock Marais Plumbing');
-  await expect(shown(page, 'You have blocked nobody')).toBeVisible();
+  await expect(shown(page, 'Unblocked')).toBeVisible();
+  expect((await customer.get('/me/blocks')).items).toEqual([]);
 });
 
 test('a refused word is named beside a saved address’s notes, and beside a reason', async ({
@@ -127,9 +128,9 @@ test('an operator checks qualifications, settles a report, undoes it, and finds 
   await press(page, 'Operator');
   await press(page, /Qualifications to check.*2 waiting/);
   await press(field(page, 'Gas certificate'), 'Mark as checked');
-  await expect(shown(page, 'Gas certificate')).toBeHidden();
+  await expect(field(page, 'Gas certificate')).toContainText('Qualification checked');
   await decide(page, 'Reject', 'The photo is unreadable.');
-  await expect(shown(page, 'Nothing to check')).toBeVisible();
+  await expect(field(page, 'Public liability').first()).toContainText('Qualification rejected');
   expect((await profile()).qualifications).toMatchObject([{ checkedOn: '2027-01-07' }]);
 
   await press(page, 'Back');
@@ -144,7 +145,7 @@ test('an operator checks qualifications, settles a report, undoes it, and finds 
   await pick(page, 'checkbox', 'Name Hugo Lefèvre');
   await expectAccessible(page);
   await press(page, 'Uphold and remove 2 items');
-  await expect(shown(page, 'No open reports')).toBeVisible();
+  await expect(shown(page, 'Report upheld')).toBeVisible();
   expect((await profile()).ratingCount).toBe(0);
   expect((await author.get('/me')).displayName).toBe('Customer');
 
@@ -161,7 +162,7 @@ test('an operator checks qualifications, settles a report, undoes it, and finds 
   await press(page, 'Back');
   await press(page, 'Hidden reviews');
   await press(page, 'Show again');
-  await expect(shown(page, 'No review is hidden')).toBeVisible();
+  await expect(shown(page, 'Review shown again')).toBeVisible();
   expect((await profile()).ratingCount).toBe(1);
 
   await press(page, 'Back');

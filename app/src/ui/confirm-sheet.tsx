@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from './banner';
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
+
+const OUTCOME_SHOWN_MS = 900;
 
 interface ConfirmSheetProps {
   title: string;
@@ -14,6 +16,8 @@ interface ConfirmSheetProps {
   busy?: boolean;
   disabled?: boolean;
   error?: string | null;
+  /** Shown in the button's place before the sheet closes itself, so that a second tap cannot land on the screen behind. */
+  outcome?: ReactNode;
   onConfirm: () => unknown;
   onClose: () => void;
   /** What must be filled in first, such as a reason. */
@@ -21,23 +25,34 @@ interface ConfirmSheetProps {
 }
 
 export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
-  const { message, confirmLabel, cancelLabel, danger, busy, disabled, error, onConfirm, children, ...sheet } =
-    props;
+  const { message, confirmLabel, cancelLabel, danger, busy, disabled, error, outcome } = props;
+  const { title, onConfirm, onClose, children } = props;
   const { t } = useTranslation('ui');
+  const isDone = !!outcome;
+  const closeItself = useEffectEvent(onClose);
+  useEffect(() => {
+    if (!isDone) return undefined;
+    const timer = setTimeout(() => closeItself(), OUTCOME_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [isDone]);
+
   return (
     <Sheet
-      {...sheet}
+      title={title}
+      onClose={onClose}
       footer={
         <>
           <Banner tone="danger" message={error} />
-          <Button
-            label={confirmLabel}
-            variant={danger ? 'danger' : 'primary'}
-            busy={busy}
-            disabled={disabled}
-            onPress={onConfirm}
-          />
-          <Button label={cancelLabel ?? t('notNow')} variant="quiet" onPress={sheet.onClose} />
+          {outcome || (
+            <Button
+              label={confirmLabel}
+              variant={danger ? 'danger' : 'primary'}
+              busy={busy}
+              disabled={disabled}
+              onPress={onConfirm}
+            />
+          )}
+          <Button label={cancelLabel ?? t('notNow')} variant="quiet" disabled={isDone} onPress={onClose} />
         </>
       }
     >

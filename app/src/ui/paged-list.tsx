@@ -14,7 +14,7 @@ interface Pages<Item> {
 }
 
 /** What is needed of a TanStack infinite query's result. */
-interface PagedQueryState<Item> extends QueryState<Pages<Item>> {
+export interface PagedQueryState<Item> extends QueryState<Pages<Item>> {
   hasNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage: (options?: { cancelRefetch: boolean }) => Promise<unknown>;

@@ -4,12 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
 import { useSend } from '../../data/use-endpoint';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { useSayDone } from '../people/reporting/use-say-done';
 
-export function DismissSheet({ reportId, onClose }: { reportId: string; onClose: () => void }): ReactNode {
+interface DismissSheetProps {
+  reportId: string;
+  onDone: () => void;
+  onClose: () => void;
+}
+
+export function DismissSheet({ reportId, onDone, onClose }: DismissSheetProps): ReactNode {
   const { t } = useTranslation('moderation');
   const online = useOnline();
-  const settle = useSend(reportsApi.settle, { onSuccess: useSayDone('report_dismissed') });
+  const settle = useSend(reportsApi.settle, { onSuccess: onDone });
   return (
     <ConfirmSheet
       title={t('reports.dismiss.question')}

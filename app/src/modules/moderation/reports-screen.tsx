@@ -4,6 +4,7 @@ import Quote from 'lucide-react-native/icons/quote';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenReports } from '../../data/operator';
+import { useSteadyList } from '../../data/use-steady-list';
 import { dotted, useFormats } from '../../text/formats';
 import { onDeviceClock } from '../../text/local-time';
 import { Badge } from '../../ui/badge';
@@ -11,6 +12,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
+import { Outcome } from '../../ui/outcome';
 import { PagedList } from '../../ui/paged-list';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
@@ -24,20 +26,22 @@ import { UpholdSheet } from './uphold-sheet';
 
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation('moderation');
+  const queue = useSteadyList(useOpenReports());
   return (
     <Screen back scroll={false} title={t('reports.title')}>
       <PagedList
-        query={useOpenReports()}
-        renderItem={(report) => <ReportCard report={report} />}
+        query={queue}
+        renderItem={(report) => <ReportCard report={report} isDecided={queue.hasLeft(report)} />}
         empty={<EmptyState icon={Flag} title={t('reports.none')} message={t('reports.noneHint')} />}
       />
     </Screen>
   );
 }
 
-function ReportCard({ report }: { report: Report }): ReactNode {
+function ReportCard({ report, isDecided }: { report: Report; isDecided: boolean }): ReactNode {
   const { t } = useTranslation('moderation');
   const [asked, setAsked] = useState<'dismiss' | 'uphold'>();
+  const [decision, setDecision] = useState<'report_dismissed' | 'report_upheld'>();
   const close = (): void => setAsked(undefined);
   const when = useFormats().dateAndTime(onDeviceClock(report.createdAt));
   const { kind, reporter, subject, mostReviewed } = report;
@@ -62,18 +66,26 @@ function ReportCard({ report }: { report: Report }): ReactNode {
       </Text>
       {!!report.note && <Text>{report.note}</Text>}
       <SuspensionButton account={subject} />
-      <Row>
-        <Button
-          small
-          grow
-          variant="secondary"
-          label={t('reports.dismiss.action')}
-          onPress={() => setAsked('dismiss')}
-        />
-        <Button small grow label={t('reports.uphold.action')} onPress={() => setAsked('uphold')} />
-      </Row>
-      {asked === 'dismiss' && <DismissSheet reportId={report.id} onClose={close} />}
-      {asked === 'uphold' && <UpholdSheet report={report} onClose={close} />}
+      {decision || isDecided ? (
+        <Outcome small tone="muted" label={t(decision ? `log.actions.${decision}` : 'operator.decided')} />
+      ) : (
+        <Row>
+          <Button
+            small
+            grow
+            variant="secondary"
+            label={t('reports.dismiss.action')}
+            onPress={() => setAsked('dismiss')}
+          />
+          <Button small grow label={t('reports.uphold.action')} onPress={() => setAsked('uphold')} />
+        </Row>
+      )}
+      {asked === 'dismiss' && (
+        <DismissSheet reportId={report.id} onDone={() => setDecision('report_dismissed')} onClose={close} />
+      )}
+      {asked === 'uphold' && (
+        <UpholdSheet report={report} onDone={() => setDecision('report_upheld')} onClose={close} />
+      )}
     </Card>
   );
 }

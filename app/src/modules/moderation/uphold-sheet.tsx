@@ -18,16 +18,21 @@ import { ListRow } from '../../ui/list-row';
 import { Loaded } from '../../ui/loaded';
 import { Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
-import { useSayDone } from '../people/reporting/use-say-done';
 import { StoredPhoto } from '../photos/stored-photo';
 import { Tile } from '../photos/tile';
 
 const reasonForm = reportsApi.settle.body.pick({ reason: true });
 
-export function UpholdSheet({ report, onClose }: { report: Report; onClose: () => void }): ReactNode {
+interface UpholdSheetProps {
+  report: Report;
+  onDone: () => void;
+  onClose: () => void;
+}
+
+export function UpholdSheet({ report, onDone, onClose }: UpholdSheetProps): ReactNode {
   const { t } = useTranslation('moderation');
   const query = useReportedItems(report.id);
-  const settle = useSend(reportsApi.settle, { ...SHOWS_OWN_ERRORS, onSuccess: useSayDone('report_upheld') });
+  const settle = useSend(reportsApi.settle, { ...SHOWS_OWN_ERRORS, onSuccess: onDone });
   const { control, formState, submitTo } = useSchemaForm(reasonForm, { reason: '' });
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   // A reported message, review or reply starts ticked.

@@ -49,6 +49,7 @@ export const moderation = {
     title: 'Operator',
     groups: { queues: 'To decide', records: 'Records', health: 'How the service is doing' },
     waiting: '{{total}} waiting',
+    decided: 'Already decided',
     moreWaiting: 'More than {{total}} waiting',
     reason: 'Reason',
     reasonHint: 'They will read this, so name nobody else.',

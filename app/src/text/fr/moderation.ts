@@ -52,6 +52,7 @@ export const moderation: Translation<typeof english> = {
     title: 'Opérateur',
     groups: { queues: 'À traiter', records: 'À consulter', health: 'État du service' },
     waiting: '{{total}} en attente',
+    decided: 'Déjà traité',
     moreWaiting: 'Plus de {{total}} en attente',
     reason: 'Motif',
     reasonHint: 'La personne le lira : ne nommez personne d’autre.',

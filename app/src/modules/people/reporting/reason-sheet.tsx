@@ -5,7 +5,7 @@ import { useSchemaForm } from '../../../data/use-schema-form';
 import { SaveSheet } from '../../../editing/save-sheet';
 import { FormTextField } from '../../../ui/form-fields';
 import { Text } from '../../../ui/text';
-import { useSayDone } from './use-say-done';
+import { showToast } from '../../../ui/toast';
 
 interface ReasonSheetProps {
   action: LogEntry['action'];
@@ -19,7 +19,7 @@ interface ReasonSheetProps {
 export function ReasonSheet({ action, consequence, send, ...sheet }: ReasonSheetProps): ReactNode {
   const { t } = useTranslation('moderation');
   const { control, formState, submitTo } = useSchemaForm(givenReason, { reason: '' });
-  const sayDone = useSayDone(action);
+  const sayDone = (): void => showToast('success', t(`log.actions.${action}`));
   const submit = submitTo((body) => send(body).then(sayDone).then(sheet.onClose));
   return (
     <SaveSheet {...sheet} formState={formState} danger={action !== 'account_restored'} onSave={submit}>
