@@ -18,6 +18,7 @@ const VISITS: Record<string, Visit[]> = {
   customer: [
     ['/', 'Next free'],
     ['/bookings', 'Proposal to answer'],
+    ['/overdue', 'No past booking is still open'],
     ['/inbox', 'New proposal'],
     ['/account', 'Marie-Charlotte'],
     ['/account/address', 'Choose an address'],

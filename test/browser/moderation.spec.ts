@@ -55,7 +55,7 @@ test('a customer reports a message, a booking, a review and a profile, then bloc
   await sendReport(page, 'Abusive or threatening');
 
   await press(page, 'Open the booking');
-  await press(page, 'Report or block');
+  await press(page, 'More options');
   await press(page, 'Report this booking');
   await sendReport(page, 'Something else');
   await press(page, /^Marais Plumbing/);

@@ -80,8 +80,8 @@ test('after the lists have been scrolled, a change refetches only what it altere
     [
       ...forAnyNotification,
       '/bookings?tab=history',
-      '/bookings?tab=upcoming',
-      '/bookings?tab=upcoming&cursor=…',
+      '/bookings?tab=upcoming&overdue=false',
+      '/bookings?tab=upcoming&overdue=false&cursor=…',
     ].toSorted(),
   );
 

@@ -1,6 +1,7 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 import { bookingsApi, type Booking, type BookingTab } from '@tradesman/contract/api/bookings';
 import type { Received } from '@tradesman/contract/api/endpoint';
+import { overdueAt } from '@tradesman/contract/rules/booking-state';
 import { isActive, type BookingStatus } from '@tradesman/contract/rules/booking-status';
 import { editLists, only, pagesOf, refetch } from './cached-lists';
 
@@ -20,26 +21,35 @@ export function listedSince(client: QueryClient, id: string, since: number): Boo
     .find((booking) => booking.id === id);
 }
 
+/** A booking in progress other than this one, as far as the lists know. */
+export function listedInProgress(client: QueryClient, exceptId: string): Booking | undefined {
+  return cachedLists(client)
+    .flatMap(bookingsIn)
+    .filter(({ id, status }) => id !== exceptId && status === 'in_progress')
+    .find(({ id }) => listedSince(client, id, 0)?.status === 'in_progress');
+}
+
 /** Replaces the booking's card where it stands. Only a list that it joins, leaves or moves in is fetched again. */
-export function showInLists(client: QueryClient, booking: Booking): void {
+export function showInLists(client: QueryClient, booking: Booking, now: Date): void {
   for (const list of cachedLists(client)) {
     const listed = bookingsIn(list).find(({ id }) => id === booking.id);
-    const belongs = belongsIn(list, booking);
+    const belongs = belongsIn(list, booking, now);
     const hasMoved = listed ? !belongs || listed.slotStart !== booking.slotStart : belongs;
-    if (hasMoved) {
-      void refetch(client, only(list));
-    } else if (listed && JSON.stringify(listed) !== JSON.stringify(booking)) {
+    if (listed && JSON.stringify(listed) !== JSON.stringify(booking)) {
       editLists<Booking>(client, only(list), (items) =>
         items.map((item) => (item.id === booking.id ? booking : item)),
       );
     }
+    if (hasMoved) void refetch(client, only(list));
   }
 }
 
 /** Whether the server would put it on one of the pages that have been read. */
-function belongsIn(list: Query, { status, trades, slotStart }: Booking): boolean {
-  const { tab, trade } = (list.queryKey[1] as Received<typeof bookingsApi.list>).query;
+function belongsIn(list: Query, booking: Booking, now: Date): boolean {
+  const { status, trades, slotStart } = booking;
+  const { tab, trade, overdue } = (list.queryKey[1] as Received<typeof bookingsApi.list>).query;
   if (!IS_ON_TAB[tab](status) || (trade && !trades.includes(trade))) return false;
+  if (overdue !== undefined && overdue !== now >= overdueAt(booking)) return false;
   const readUpTo = pagesOf(list).at(-1)?.nextCursor && bookingsIn(list).at(-1)?.slotStart;
   return !readUpTo || (tab === 'history' ? slotStart >= readUpTo : slotStart <= readUpTo);
 }

@@ -34,8 +34,12 @@ import {
   type Sender,
 } from './use-endpoint';
 
+// Overdue bookings have a list of their own.
+const onTab = (tab: BookingTab): Sent<typeof bookingsApi.list>['query'] =>
+  tab === 'upcoming' || tab === 'jobs' ? { tab, overdue: false } : { tab };
+
 export function useBookings(tab: BookingTab, options?: ListOptions): Pages<Booking> {
-  return usePages(bookingsApi.list, { query: { tab } }, { ...KEPT_OFFLINE, ...options });
+  return usePages(bookingsApi.list, { query: onTab(tab) }, { ...KEPT_OFFLINE, ...options });
 }
 
 /** Until the server answers, and offline, it shows those that the whole list holds. */
@@ -45,7 +49,11 @@ export function useBookingsOfTrade(tab: BookingTab, trade?: Trade): Pages<Bookin
     .flatMap((page) => page.items)
     .filter(({ trades }) => !trade || trades.includes(trade));
   const placeholderData = items && { pages: [{ items, nextCursor: null }], pageParams: [null] };
-  return usePages(bookingsApi.list, { query: { tab, trade } }, { ...KEPT_OFFLINE, placeholderData });
+  return usePages(
+    bookingsApi.list,
+    { query: { ...onTab(tab), trade } },
+    { ...KEPT_OFFLINE, placeholderData },
+  );
 }
 
 export function useUsedTradespeople(trade?: Trade): Pages<UsedTradesperson> {
@@ -76,10 +84,11 @@ export async function readBookingAgain(client: QueryClient, api: Api, id: string
 
 function useShowAtOnce(): (booking: Booking) => void {
   const client = useQueryClient();
+  const { clock } = useSession();
   return (booking) => {
     const queryKey = keyOf(bookingsApi.get, { params: { id: booking.id } });
     client.setQueryData(queryKey, booking);
-    showInLists(client, booking);
+    showInLists(client, booking, clock.now());
     // A read that is under way may be older or newer than this answer, so it starts again.
     void client.refetchQueries({ queryKey, fetchStatus: 'fetching' });
   };

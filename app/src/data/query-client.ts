@@ -4,6 +4,7 @@ import type { Endpoint } from '@tradesman/contract/api/endpoint';
 import { showToast } from '../ui/toast';
 import { showInLists } from './booking-lists';
 import { failedWith } from './client';
+import type { ServerClock } from './server-clock';
 import { refetchAfterChange } from './what-changed';
 
 declare module '@tanstack/react-query' {
@@ -13,11 +14,11 @@ declare module '@tanstack/react-query' {
   }
 }
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(clock: ServerClock): QueryClient {
   const client: QueryClient = new QueryClient({
     queryCache: new QueryCache({
       onSuccess(answer, { queryKey: [path] }) {
-        if (path === bookingsApi.get.path) showInLists(client, answer as Booking);
+        if (path === bookingsApi.get.path) showInLists(client, answer as Booking, clock.now());
       },
       onError(error) {
         if (failedWith(error, 'unavailable')) showToast('error', error.message);

@@ -6,6 +6,7 @@ import { useInFront } from './use-in-front';
 export interface SteadyList<Item> extends PagedQueryState<Item> {
   /** Whether it is only shown because it was there a moment ago. */
   hasLeft: (item: Item) => boolean;
+  tidy: () => void;
 }
 
 /**
@@ -33,11 +34,13 @@ export function useSteadyList<Item extends { id: string }>(query: PagedQueryStat
     };
   }, [inFront]);
 
+  const tidy = (): void => setShown(undefined);
   const listed = new Set(itemsOf(data).map(({ id }) => id));
   return {
     ...query,
     data: steady,
-    refetch: () => query.refetch().then(() => setShown(undefined)),
+    refetch: () => query.refetch().then(tidy),
+    tidy,
     hasLeft: ({ id }) => !listed.has(id),
   };
 }

@@ -16,6 +16,7 @@ export { BusyScreen } from '../modules/diary/busy-screen';
 export { BookingCalendarScreen } from '../modules/pages/booking-calendar/booking-calendar-screen';
 export { BookingDetailScreen } from '../modules/pages/booking-detail/booking-detail-screen';
 export { BookingsScreen } from '../modules/jobs/bookings/bookings-screen';
+export { OverdueScreen } from '../modules/jobs/bookings/overdue-screen';
 export { ResendScreen } from '../modules/pages/resend-screen';
 export { CalendarFeedScreen } from '../modules/calendars/calendar-feed-screen';
 export { MessagesScreen } from '../modules/messages/messages-screen';

@@ -29,7 +29,8 @@ function SignInFirst(): ReactNode {
 /** Each sign-in has a cache of its own, so nothing of one account can show in another. */
 function AccountQueries({ children }: { children: ReactNode }): ReactNode {
   const account = useAccount();
-  const [client] = useState(createQueryClient);
+  const { clock } = useSession();
+  const [client] = useState(() => createQueryClient(clock));
   const [persistOptions] = useState(() => offlineCacheOf(account));
   return (
     <PersistQueryClientProvider client={client} persistOptions={persistOptions}>

@@ -1,4 +1,5 @@
 import { account } from './en/account';
+import { actions } from './en/actions';
 import { availability } from './en/availability';
 import { bookings } from './en/bookings';
 import { common } from './en/common';
@@ -18,6 +19,7 @@ import { ui } from './en/ui';
 
 export const english = {
   account,
+  actions,
   availability,
   bookings,
   common,

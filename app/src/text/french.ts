@@ -1,4 +1,5 @@
 import { account } from './fr/account';
+import { actions } from './fr/actions';
 import { availability } from './fr/availability';
 import { bookings } from './fr/bookings';
 import { common } from './fr/common';
@@ -18,6 +19,7 @@ import { ui } from './fr/ui';
 
 export const french = {
   account,
+  actions,
   availability,
   bookings,
   common,

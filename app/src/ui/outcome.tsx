@@ -7,7 +7,7 @@ import { Text } from './text';
 import { RADIUS, SIZE, useColors, type Tone } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
-export interface OutcomeProps {
+interface OutcomeProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;

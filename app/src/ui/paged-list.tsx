@@ -83,6 +83,11 @@ export function itemsOf<Item extends { id: string }>(data: Pages<Item> | undefin
   return [...new Map(all.map((item) => [item.id, item])).values()];
 }
 
+/** The same query, showing these items in place of its own. */
+export function withItems<Item>(query: PagedQueryState<Item>, items: Item[]): PagedQueryState<Item> {
+  return { ...query, data: query.data && { pages: [{ items }] } };
+}
+
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space(4), paddingTop: space(2), paddingBottom: space(6) },
   top: { paddingBottom: space(3) },

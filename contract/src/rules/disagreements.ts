@@ -18,7 +18,10 @@ export function actorOf({ by }: JobEvent, { tradesperson }: BookingState): Role 
   return by === tradesperson.id ? 'tradesperson' : 'customer';
 }
 
-export function contestDeadline(record: JobEvent, { slotEnd }: Pick<BookingState, 'slotEnd'>): Date {
+export function contestDeadline(
+  record: Pick<JobEvent, 'at'>,
+  { slotEnd }: Pick<BookingState, 'slotEnd'>,
+): Date {
   return new Date(Math.max(Date.parse(record.at), new Date(slotEnd).getTime()) + TIME_TO_CONTEST);
 }
 
@@ -29,6 +32,13 @@ export function pendingReport(
 ): JobEvent | undefined {
   const last = booking.statusHistory.at(-1);
   return last && REPORTS.includes(last.kind) && now < contestDeadline(last, booking) ? last : undefined;
+}
+
+/** Until when this party can contest the booking's present status or, if it comes from their own report, withdraw that. */
+export function deadlineToAnswer(booking: BookingState, party: Role): Date | undefined {
+  const record = booking.status === 'cancelled' ? booking.statusHistory.at(-1) : lastClaimOfWork(booking);
+  if (!record) return undefined;
+  return actorOf(record, booking) === party ? withdrawalDeadline(record) : contestDeadline(record, booking);
 }
 
 export const canUndoCompletion: Condition = (booking, now) => {
@@ -49,7 +59,7 @@ export const canWithdrawReport =
   (booking, now) => {
     const report = pendingReport(booking, now);
     if (!report || actorOf(report, booking) !== reporter) return false;
-    return canGoBackTo(backTo, booking) && now < shift(new Date(report.at), TIME_TO_CONTEST);
+    return canGoBackTo(backTo, booking) && now < withdrawalDeadline(report);
   };
 
 export const canDisputeReport =
@@ -65,10 +75,8 @@ export const canDisputeBackTo =
     canDisputeReport('tradesperson')(booking, now) &&
     canGoBackTo(status, booking);
 
-export const canSayNobodyCame: Condition = (booking, now) => {
-  const claim = booking.statusHistory.findLast(({ kind }) => CLAIMS_OF_WORK.includes(kind));
-  return hasReportLeft(booking, 'customer') && canContest(claim, 'customer', booking, now);
-};
+export const canSayNobodyCame: Condition = (booking, now) =>
+  hasReportLeft(booking, 'customer') && canContest(lastClaimOfWork(booking), 'customer', booking, now);
 
 export const canSayWorkWasDone: Condition = (booking, now) => {
   const last = booking.statusHistory.at(-1);
@@ -86,6 +94,14 @@ function canContest(record: JobEvent | undefined, party: Role, booking: BookingS
 function hasReportLeft(booking: BookingState, reporter: Role): boolean {
   const wasDisputed = booking.statusHistory.some(({ kind }) => kind === 'was_there');
   return !wasDisputed && countEvents(booking, reporter, REPORTS) < MAX_REPORTS;
+}
+
+function lastClaimOfWork({ statusHistory }: BookingState): JobEvent | undefined {
+  return statusHistory.findLast(({ kind }) => CLAIMS_OF_WORK.includes(kind));
+}
+
+function withdrawalDeadline(report: JobEvent): Date {
+  return shift(new Date(report.at), TIME_TO_CONTEST);
 }
 
 function countEvents(booking: BookingState, party: Role, kinds: readonly JobEventKind[]): number {

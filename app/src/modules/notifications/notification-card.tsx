@@ -7,9 +7,11 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Star from 'lucide-react-native/icons/star';
 import Truck from 'lucide-react-native/icons/truck';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dotted, useFormats } from '../../text/formats';
@@ -32,6 +34,8 @@ const ICONS: Partial<Record<NotificationKind, LucideIcon>> = {
   proposal: CalendarClock,
   on_my_way: Truck,
   running_late: Truck,
+  no_show: UserX,
+  overdue: CircleQuestionMark,
   review: Star,
   qualification: BadgeCheck,
 };

@@ -108,36 +108,4 @@ export const bookings = {
     nearby: 'In your service area',
     addressLater: 'You see the full address once you confirm.',
   },
-  change: {
-    confirmed: { action: 'Confirm' },
-    declined: {
-      action: 'Decline',
-      title: 'Decline this request?',
-      message: 'The slot is freed, and {{name}} is told.',
-      confirm: 'Decline request',
-    },
-    cancelled: {
-      action: 'Cancel booking',
-      title: 'Cancel this booking?',
-      message: 'The slot is freed, and {{name}} is told.',
-      confirm: 'Yes, cancel it',
-    },
-    in_progress: {
-      action: 'Start',
-      title: 'Start this job now?',
-      message: 'It is booked for {{when}}.',
-      confirm: 'Start now',
-    },
-    completed: {
-      action: 'Complete',
-      title: 'Is the job finished?',
-      message: 'The booking moves to History, and {{name}} is told.',
-      confirm: 'Mark as completed',
-    },
-    cancel: 'Cancel',
-    keep: 'Keep booking',
-    reason: 'Reason',
-    optionalReason: 'Reason (optional)',
-    reasonNeeded: 'Needed, since the job is less than 24 hours away.',
-  },
 } as const;

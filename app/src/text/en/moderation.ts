@@ -1,5 +1,5 @@
 export const moderation = {
-  menu: { person: 'Report or block', review: 'Review options' },
+  menu: { more: 'More options', person: 'Report or block', review: 'Review options' },
   report: {
     profile: 'Report this profile',
     review: 'Report this review',

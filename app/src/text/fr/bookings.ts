@@ -114,36 +114,4 @@ export const bookings: Translation<typeof english> = {
     nearby: 'Dans votre zone d’intervention',
     addressLater: 'Vous verrez l’adresse complète après avoir confirmé.',
   },
-  change: {
-    confirmed: { action: 'Confirmer' },
-    declined: {
-      action: 'Refuser',
-      title: 'Refuser cette demande ?',
-      message: 'Le créneau sera libéré, et nous préviendrons {{name}}.',
-      confirm: 'Refuser la demande',
-    },
-    cancelled: {
-      action: 'Annuler la réservation',
-      title: 'Annuler cette réservation ?',
-      message: 'Le créneau sera libéré, et nous préviendrons {{name}}.',
-      confirm: 'Oui, annuler',
-    },
-    in_progress: {
-      action: 'Commencer',
-      title: 'Commencer maintenant ?',
-      message: 'Cette intervention est prévue le {{when}}.',
-      confirm: 'Commencer maintenant',
-    },
-    completed: {
-      action: 'Terminer',
-      title: 'L’intervention est-elle terminée ?',
-      message: 'Elle passera dans l’historique, et nous préviendrons {{name}}.',
-      confirm: 'Marquer comme terminée',
-    },
-    cancel: 'Annuler',
-    keep: 'Garder la réservation',
-    reason: 'Motif',
-    optionalReason: 'Motif (facultatif)',
-    reasonNeeded: 'Obligatoire, car l’intervention a lieu dans moins de 24 heures.',
-  },
 };

@@ -2,7 +2,7 @@ import type { moderation as english } from '../en/moderation';
 import type { Translation } from '../translation';
 
 export const moderation: Translation<typeof english> = {
-  menu: { person: 'Signaler ou bloquer', review: 'Options de l’avis' },
+  menu: { more: 'Plus d’options', person: 'Signaler ou bloquer', review: 'Options de l’avis' },
   report: {
     profile: 'Signaler ce profil',
     review: 'Signaler cet avis',

@@ -29,17 +29,4 @@ export const proposals: Translation<typeof english> = {
   },
   moved: 'Déplacée au {{when}}',
   priced: 'Prix convenu : {{price}}',
-  noShow: {
-    claim: 'Signaler une absence',
-    title: 'Signaler une absence ?',
-    message: '{{name}} a 48 heures pour contester. Sinon, la réservation sera annulée.',
-    confirm: 'Signaler',
-    againstYou:
-      '{{name}} signale votre absence. Sans contestation de votre part avant le {{deadline}}, la réservation sera annulée.',
-    byYou:
-      'Vous avez signalé une absence. Si {{name}} ne la conteste pas avant le {{deadline}}, la réservation sera annulée.',
-    dispute: 'J’étais là',
-    withdraw: 'Retirer le signalement',
-    disputed: 'Une absence a été signalée, puis contestée. Elle n’est retenue contre personne.',
-  },
 };

@@ -9,7 +9,7 @@ import { BookingSummary } from './booking-summary';
 import { NextSteps } from './next-steps';
 import { useBookingWords } from './use-booking-words';
 
-export function BookingCard({ booking }: { booking: Booking }): ReactNode {
+export function BookingCard({ booking, children }: { booking: Booking; children?: ReactNode }): ReactNode {
   const { other, when } = useBookingWords(booking);
   return (
     <Card>
@@ -24,7 +24,8 @@ export function BookingCard({ booking }: { booking: Booking }): ReactNode {
           </Stack>
         </Row>
       </BookingSummary>
-      <NextSteps booking={booking} inList />
+      <NextSteps booking={booking} />
+      {children}
     </Card>
   );
 }

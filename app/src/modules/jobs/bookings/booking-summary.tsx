@@ -19,7 +19,7 @@ export function BookingSummary({ booking, children }: { booking: Booking; childr
           <Text variant="heading" level="none">
             {booking.serviceName}
           </Text>
-          <StatusBadge status={booking.status} />
+          <StatusBadge booking={booking} />
         </Row>
         {children}
         <ClashBadge booking={booking} />

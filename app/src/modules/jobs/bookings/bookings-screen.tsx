@@ -1,18 +1,20 @@
 import { bookingsApi } from '@tradesman/contract/api/bookings';
+import { isOverdue } from '@tradesman/contract/rules/booking-state';
 import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingsOfTrade } from '../../../data/bookings';
 import { useRefetchFromTop } from '../../../data/cached-lists';
-import { useUser } from '../../../data/session';
+import { useNow, useUser } from '../../../data/session';
 import { keyOf } from '../../../data/use-endpoint';
 import { useFormats } from '../../../text/formats';
 import { ChoiceChips } from '../../../ui/choice-chips';
-import { PagedList } from '../../../ui/paged-list';
+import { itemsOf, PagedList, withItems } from '../../../ui/paged-list';
 import { Screen } from '../../../ui/screen';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { BookingCard } from './booking-card';
 import { NoBookings } from './no-bookings';
+import { OverdueLink } from './overdue-link';
 import { UsedTradespeople } from './used-tradespeople';
 
 const TABS = ['upcoming', 'history'] as const;
@@ -20,10 +22,12 @@ const TABS = ['upcoming', 'history'] as const;
 export function BookingsScreen(): ReactNode {
   const { t } = useTranslation('bookings');
   const formats = useFormats();
+  const now = useNow();
   const isCustomer = useUser().role === 'customer';
   const [tab, setTab] = useState<(typeof TABS)[number]>('upcoming');
   const [trade, setTrade] = useState<Trade>();
   const bookings = useBookingsOfTrade(tab, trade);
+  const shown = itemsOf(bookings.data).filter((booking) => !isOverdue(booking, now));
   const refresh = useRefetchFromTop(keyOf(bookingsApi.list, { query: { tab } }));
 
   const header = (
@@ -34,6 +38,7 @@ export function BookingsScreen(): ReactNode {
         value={tab}
         onChange={setTab}
       />
+      {tab === 'upcoming' && <OverdueLink />}
       {isCustomer && (
         <ChoiceChips
           label={t('list.trade')}
@@ -53,7 +58,7 @@ export function BookingsScreen(): ReactNode {
   return (
     <Screen title={t('list.title')} scroll={false}>
       <PagedList
-        query={bookings}
+        query={withItems(bookings, shown)}
         onRefresh={refresh}
         header={header}
         renderItem={(booking) => <BookingCard booking={booking} />}

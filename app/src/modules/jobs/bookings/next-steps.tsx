@@ -1,54 +1,46 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { canBookAgain, canReview, canSendElsewhere } from '@tradesman/contract/rules/after-a-booking';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../data/connection';
 import { useNow, useUser } from '../../../data/session';
 import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/row';
-import { Stack } from '../../../ui/stack';
+import type { Action } from './action-button';
 
-/** What a customer can do once a booking has closed. */
-export function NextSteps({ booking, inList }: { booking: Booking; inList?: boolean }): ReactNode {
+/** What a customer can do once a booking has closed. `onward` is to review the job, or else to send it elsewhere. */
+export function useNextSteps(booking: Booking, inList = false): { onward?: Action; again?: Action } {
   const { t } = useTranslation('bookings');
   const { role } = useUser();
+  const now = useNow();
   const online = useOnline();
-  const review = canReview(booking, useNow());
-  const elsewhere = canSendElsewhere(booking);
-  const again = canBookAgain(booking);
-  if (role !== 'customer' || !(review || elsewhere || again)) return null;
+  if (role !== 'customer') return {};
 
   const { id, tradespersonId } = booking;
-  const Buttons = inList ? Row : Stack;
-  const first = { small: inList, grow: inList, variant: inList ? 'secondary' : 'primary' } as const;
+  const opening = (path: Href, label: string): Action => ({
+    label,
+    disabled: !online,
+    onPress: () => router.push(path),
+  });
+  return {
+    ...(canReview(booking, now) && { onward: opening(`/review/${id}`, t('leaveReview')) }),
+    ...(canSendElsewhere(booking) && {
+      onward: opening(`/resend/${id}`, t(inList ? 'tryAnother' : 'sendElsewhere')),
+    }),
+    ...(canBookAgain(booking) && { again: opening(`/book/${tradespersonId}?from=${id}`, t('bookAgain')) }),
+  };
+}
+
+/** On a booking's card. */
+export function NextSteps({ booking }: { booking: Booking }): ReactNode {
+  const steps = Object.values(useNextSteps(booking, true));
+  if (steps.length === 0) return null;
   return (
-    <Buttons gap={2} align="stretch">
-      {review && (
-        <Button
-          {...first}
-          label={t('leaveReview')}
-          disabled={!online}
-          onPress={() => router.push(`/review/${id}`)}
-        />
-      )}
-      {elsewhere && (
-        <Button
-          {...first}
-          label={t(inList ? 'tryAnother' : 'sendElsewhere')}
-          disabled={!online}
-          onPress={() => router.push(`/resend/${id}`)}
-        />
-      )}
-      {again && (
-        <Button
-          {...first}
-          variant="secondary"
-          label={t('bookAgain')}
-          disabled={!online}
-          onPress={() => router.push(`/book/${tradespersonId}?from=${id}`)}
-        />
-      )}
-    </Buttons>
+    <Row align="stretch">
+      {steps.map((step) => (
+        <Button key={step.label} {...step} small grow variant="secondary" />
+      ))}
+    </Row>
   );
 }

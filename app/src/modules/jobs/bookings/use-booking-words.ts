@@ -1,7 +1,9 @@
 import type { Booking, Party } from '@tradesman/contract/api/bookings';
+import { minutesBetween } from '@tradesman/contract/rules/durations';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import { useNow, useUser } from '../../../data/session';
 import { dotted, useFormats } from '../../../text/formats';
+import { addMinutes, onDeviceClock } from '../../../text/local-time';
 
 interface BookingWords {
   other: Party;
@@ -10,6 +12,8 @@ interface BookingWords {
   zoneNote: string | undefined;
   /** The start with its zone note. */
   when: string;
+  /** An instant within days of the booking, as the time at the door. */
+  deadline: (instant: Date | undefined) => string;
   /** A button's label with its job, for screen readers. */
   spokenInList: (label: string) => string;
 }
@@ -23,11 +27,15 @@ export function useBookingWords(booking: Booking): BookingWords {
     : formats.dateAndTime(localStart);
   const zoneNote = formats.zoneNote(localStart, timezone);
   const when = dotted(start, zoneNote);
+  // The device's clock follows a change to summer time, which the booking's offset cannot.
+  const atTheDoor = (instant: Date): string =>
+    zoneNote ? addMinutes(localStart, minutesBetween(localStart, instant)) : onDeviceClock(instant);
   return {
     other: booking[otherParty(useUser().role)],
     start,
     zoneNote,
     when,
+    deadline: (instant) => dotted(instant && formats.dateAndTime(atTheDoor(instant)), zoneNote),
     spokenInList: (label) => `${label}, ${booking.serviceName}, ${when}`,
   };
 }

@@ -1,6 +1,7 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { workingDayApi } from '@tradesman/contract/api/working-day';
 import { isEarlyToStart } from '@tradesman/contract/rules/booking-state';
+import type { Role } from '@tradesman/contract/rules/roles';
 import { isAwaited } from '@tradesman/contract/rules/working-day';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,10 @@ import { Button } from '../../../ui/button';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { useBookingWords } from '../bookings/use-booking-words';
 
+export function canSetOff(booking: Booking, role: Role, now: Date): boolean {
+  return role === 'tradesperson' && !booking.localSetOff && isAwaited(booking, now);
+}
+
 export function OnMyWayButton({ booking, inList }: { booking: Booking; inList?: boolean }): ReactNode {
   const { t } = useTranslation('day', { keyPrefix: 'onMyWay' });
   const { role } = useUser();
@@ -19,7 +24,7 @@ export function OnMyWayButton({ booking, inList }: { booking: Booking; inList?: 
   const { other, when, spokenInList } = useBookingWords(booking);
   const setOff = useBookingChange(workingDayApi.setOff);
   const [asking, setAsking] = useState(false);
-  if (role !== 'tradesperson' || booking.localSetOff || !isAwaited(booking, now)) return null;
+  if (!canSetOff(booking, role, now)) return null;
 
   const close = (): void => setAsking(false);
   const send = (): void => setOff.mutate({ params: { id: booking.id } }, { onSettled: close });

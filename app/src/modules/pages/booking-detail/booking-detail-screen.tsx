@@ -6,58 +6,84 @@ import { useTranslation } from 'react-i18next';
 import { useBooking } from '../../../data/bookings';
 import { useNow, useUser } from '../../../data/session';
 import { Banner } from '../../../ui/banner';
-import { Loaded } from '../../../ui/loaded';
+import { Button } from '../../../ui/button';
+import { Loaded, type QueryState } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
-import { AddToCalendarButton } from '../../calendars/add-to-calendar-button';
 import { ClashBanner } from '../../diary/request-clash';
-import { NextSteps } from '../../jobs/bookings/next-steps';
-import { StatusButton } from '../../jobs/bookings/status-button';
+import { promptFor } from '../../jobs/bookings/offers';
+import { useBookingActions } from '../../jobs/bookings/use-booking-actions';
 import { OpenProposal } from '../../jobs/proposals/open-proposal';
-import { ProposeButtons } from '../../jobs/proposals/propose-buttons';
 import { ArrivalBanners } from '../../jobs/working-day/arrival';
 import { CorrectTimesOffer } from '../../jobs/working-day/correct-times-offer';
 import { PersonMenu } from '../../people/reporting/person-menu';
 import { SafetyAdvice } from '../../places/safety/safety-advice';
 import { BookingReview } from '../../reviews/booking-review';
+import { DisputedBanner, PromptCard } from './disagreement';
 import { Headline } from './headline';
 import { JobFacts } from './job-facts';
-import { hasMainAction, MainAction } from './main-action';
-import { ClaimNoShowButton, NoShowClaim } from './no-show';
+import { useMainAction } from './main-action';
 import { OtherParty } from './other-party';
 import { Timeline } from './timeline';
+import { useOtherActions } from './use-other-actions';
+
+// The rest of a booking's actions are in its menu.
+const MAX_BUTTONS = 3;
 
 export function BookingDetailScreen(): ReactNode {
   const { t } = useTranslation('bookings');
-  const { role } = useUser();
-  const now = useNow();
   const query = useBooking(useLocalSearchParams<{ id: string }>().id);
-  const footer = query.data && hasMainAction(query.data, role, now) && <MainAction booking={query.data} />;
-  const menu = query.data && <PersonMenu person={query.data[otherParty(role)]} bookingId={query.data.id} />;
+  if (query.data) return <BookingDetail key={query.data.id} booking={query.data} query={query} />;
+  return (
+    <Screen back title={t('detail.title')} onRefresh={query.refetch}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+function BookingDetail({ booking, query }: { booking: Booking; query: QueryState<Booking> }): ReactNode {
+  const { t } = useTranslation('bookings');
+  const user = useUser();
+  const actions = useBookingActions(booking);
+  const prompt = promptFor(booking, user.role, useNow());
+  const { footer, buttonCount } = useMainAction(booking, actions, prompt);
+  const { others, proposalSheet } = useOtherActions(booking, actions, prompt);
+
+  const answers = prompt?.answers.filter((event) => actions.open[event]) ?? [];
+  const toAccept = booking.openProposals.filter(({ proposedBy }) => proposedBy !== user.id);
+  const room = Math.max(0, MAX_BUTTONS - buttonCount - answers.length - toAccept.length);
+  const menu = (
+    <PersonMenu person={booking[otherParty(user.role)]} bookingId={booking.id} actions={others.slice(room)} />
+  );
   return (
     <Screen back title={t('detail.title')} onRefresh={query.refetch} footer={footer} action={menu}>
       <Loaded query={query}>
-        {(booking) => (
+        {() => (
           <>
             <Headline booking={booking} />
             <Banner tone="muted" title={t('detail.reason')} message={booking.cancelReason} />
+            <DisputedBanner booking={booking} />
             <ClashBanner booking={booking} />
             <ArrivalBanners booking={booking} />
             <CorrectTimesOffer booking={booking} />
-            <NoShowClaim booking={booking} />
+            {prompt && <PromptCard booking={booking} prompt={prompt} actions={actions} />}
             <OpenProposal booking={booking} />
             <WhatNext booking={booking} />
-            <Timeline booking={booking} />
+            {user.role === 'customer' && <Timeline booking={booking} />}
             <OtherParty booking={booking} />
             <JobFacts booking={booking} />
+            {user.role === 'tradesperson' && <Timeline booking={booking} />}
             <BookingReview booking={booking} />
             <Stack gap={2}>
-              <NextSteps booking={booking} />
-              <ProposeButtons booking={booking} />
-              <AddToCalendarButton booking={booking} />
-              <ClaimNoShowButton booking={booking} />
-              <StatusButton booking={booking} to="cancelled" variant="quietDanger" />
+              {others
+                .slice(0, room)
+                .sort((a, b) => Number(!!a.danger) - Number(!!b.danger))
+                .map(({ icon: _, danger, ...action }) => (
+                  <Button key={action.label} {...action} variant={danger ? 'quietDanger' : 'secondary'} />
+                ))}
             </Stack>
+            {actions.question}
+            {proposalSheet}
           </>
         )}
       </Loaded>

@@ -22,7 +22,7 @@ export function Headline({ booking }: { booking: Booking }): ReactNode {
   return (
     <Stack gap={1}>
       <Stack role="status">
-        <StatusBadge status={status} />
+        <StatusBadge booking={booking} />
       </Stack>
       <Text variant="title" level={2}>
         {start}

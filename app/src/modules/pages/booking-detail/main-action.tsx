@@ -1,24 +1,47 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
-import type { Role } from '@tradesman/contract/rules/roles';
-import { openTransitions } from '@tradesman/contract/rules/transitions';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useNow, useUser } from '../../../data/session';
+import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/row';
-import { StatusButton } from '../../jobs/bookings/status-button';
-import { OnMyWayButton } from '../../jobs/working-day/on-my-way-button';
+import { useNextSteps } from '../../jobs/bookings/next-steps';
+import type { OfferedEvent, Prompt } from '../../jobs/bookings/offers';
+import { StatusOutcome } from '../../jobs/bookings/status-badge';
+import type { BookingActions } from '../../jobs/bookings/use-booking-actions';
+import { canSetOff, OnMyWayButton } from '../../jobs/working-day/on-my-way-button';
 
-export function hasMainAction(booking: Booking, role: Role, now: Date): boolean {
-  return openTransitions(booking, role, now).some(({ to }) => to !== 'cancelled');
-}
+const BACK: OfferedEvent[] = ['declined', 'start_undone', 'completion_undone'];
+const FORWARD: OfferedEvent[] = ['confirmed', 'started', 'completed'];
 
-/** Whatever takes the job forward. Cancel is kept apart, out of the thumb's way. */
-export function MainAction({ booking }: { booking: Booking }): ReactNode {
-  return (
-    <Row gap={3}>
-      <StatusButton booking={booking} to="declined" variant="secondary" grow />
-      <StatusButton booking={booking} to="confirmed" grow />
-      <OnMyWayButton booking={booking} />
-      <StatusButton booking={booking} to="in_progress" grow />
-      <StatusButton booking={booking} to="completed" grow />
-    </Row>
-  );
+/** Whatever takes the job forward, or back after a slip. Cancel is kept apart, out of the thumb's way. */
+export function useMainAction(
+  booking: Booking,
+  { open, isSettling }: BookingActions,
+  prompt: Prompt | undefined,
+): { footer: ReactNode; buttonCount: number } {
+  const { role } = useUser();
+  const now = useNow();
+  const { onward } = useNextSteps(booking);
+  // Its prompt holds every answer.
+  if (prompt?.about === 'overdue') return { footer: null, buttonCount: 0 };
+
+  const buttonsFor = (events: OfferedEvent[], variant: 'primary' | 'secondary'): ReactElement[] =>
+    events.flatMap((event) => {
+      const action = open[event];
+      return action ? <Button key={event} {...action} variant={variant} grow /> : [];
+    });
+  const buttons = [
+    ...buttonsFor(BACK, 'secondary'),
+    ...(canSetOff(booking, role, now) ? [<OnMyWayButton key="setOff" booking={booking} />] : []),
+    ...buttonsFor(FORWARD, 'primary'),
+    ...(onward ? [<Button key="onward" {...onward} grow />] : []),
+  ];
+  const footer =
+    isSettling && role === 'tradesperson' ? (
+      <StatusOutcome booking={booking} silent />
+    ) : (
+      <Row gap={3} align="stretch">
+        {buttons}
+      </Row>
+    );
+  return { footer: buttons.length > 0 && footer, buttonCount: buttons.length };
 }

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
+import Scale from 'lucide-react-native/icons/scale';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +14,9 @@ import { Text } from '../../../ui/text';
 import { RADIUS, space, useColors, type ColorName } from '../../../ui/tokens';
 
 export interface Step {
-  kind: 'done' | 'agreed' | 'ended' | 'toCome';
+  kind: 'done' | 'agreed' | 'undone' | 'contested' | 'ended' | 'toCome';
   label: string;
+  who?: string;
   time?: string;
 }
 
@@ -21,6 +24,8 @@ const DOTS: Record<Step['kind'], { edge: ColorName; ground: ColorName; icon?: Lu
   {
     done: { edge: 'primary', ground: 'primary', icon: Check, ink: 'onPrimary' },
     agreed: { edge: 'primary', ground: 'primaryTint', icon: ArrowRight, ink: 'primary' },
+    undone: { edge: 'muted', ground: 'mutedTint', icon: Undo2, ink: 'muted' },
+    contested: { edge: 'waiting', ground: 'waitingTint', icon: Scale, ink: 'waiting' },
     ended: { edge: 'danger', ground: 'danger', icon: X, ink: 'onPrimary' },
     toCome: { edge: 'outline', ground: 'card' },
   };
@@ -34,7 +39,7 @@ interface TimelineStepProps {
 export function TimelineStep({ step, isFirst, next }: TimelineStepProps): ReactNode {
   const { t } = useTranslation('bookings');
   const colors = useColors();
-  const { kind, label, time } = step;
+  const { kind, label, who, time } = step;
   const { edge, ground, icon, ink } = DOTS[kind];
   const lineTo = (to: Step | undefined): ReactNode => (
     <View style={[styles.line, to && { backgroundColor: colors[to.time ? 'primary' : 'outline'] }]} />
@@ -58,14 +63,20 @@ export function TimelineStep({ step, isFirst, next }: TimelineStepProps): ReactN
         </Stack>
         {lineTo(next)}
       </Stack>
-      <Row grow padY={2.5}>
-        <Text
-          grow
-          variant={kind === 'done' || kind === 'ended' ? 'strong' : 'body'}
-          color={time ? 'text' : 'muted'}
-        >
-          {label}
-        </Text>
+      <Row grow padY={who ? 1.5 : 2.5}>
+        <Stack gap={0} grow>
+          <Text
+            variant={kind === 'done' || kind === 'ended' ? 'strong' : 'body'}
+            color={time ? 'text' : 'muted'}
+          >
+            {label}
+          </Text>
+          {!!who && (
+            <Text variant="small" color="muted">
+              {who}
+            </Text>
+          )}
+        </Stack>
         {!!time && (
           <Text variant="small" color="muted" align="right" style={styles.time}>
             {time}

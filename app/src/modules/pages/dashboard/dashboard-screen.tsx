@@ -1,19 +1,22 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { overdueAt } from '@tradesman/contract/rules/booking-state';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookings } from '../../../data/bookings';
+import { useSteadyBookings } from '../../../data/open-bookings';
 import { useNow } from '../../../data/session';
 import { useFormats } from '../../../text/formats';
 import { onDeviceClock } from '../../../text/local-time';
 import { Button } from '../../../ui/button';
 import { Divider } from '../../../ui/divider';
 import { IconButton } from '../../../ui/icon-button';
-import { itemsOf, PagedList } from '../../../ui/paged-list';
+import { itemsOf, PagedList, withItems } from '../../../ui/paged-list';
 import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
+import { OverdueLink } from '../../jobs/bookings/overdue-link';
 import { SetupChecklist } from '../../people/pro-setup/setup-checklist';
 import { JobCard } from './job-card';
 import { NoJobs } from './no-jobs';
@@ -26,15 +29,19 @@ export function DashboardScreen(): ReactNode {
   const formats = useFormats();
   const now = useNow();
   const queries = useQueryClient();
-  const requests = useBookings('requests');
-  const jobs = useJobs();
-  const all = itemsOf(jobs.data);
+  const requests = useSteadyBookings(useBookings('requests'));
+  const jobs = useSteadyBookings(useJobs());
+  const all = itemsOf(jobs.data)
+    .filter((job) => now < overdueAt(job))
+    .sort((a, b) => Date.parse(a.slotStart) - Date.parse(b.slotStart));
   const today = all.filter((job) => sectionOf(job, now) === 'today');
   const otherDays = {
-    ...jobs,
-    data: jobs.data && { pages: [{ items: all.filter((job) => !today.includes(job)) }] },
+    ...withItems(
+      jobs,
+      all.filter((job) => !today.includes(job)),
+    ),
     error: jobs.error ?? requests.error,
-    refetch: () => queries.invalidateQueries(),
+    refetch: () => queries.invalidateQueries().then(requests.tidy).then(jobs.tidy),
   };
 
   return (
@@ -57,6 +64,7 @@ export function DashboardScreen(): ReactNode {
             <SetupChecklist />
             <Requests query={requests} />
             <Today jobs={today} />
+            <OverdueLink />
           </>
         }
         renderItem={(job, index, listed) => {

@@ -1,4 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
+import { isActive } from '@tradesman/contract/rules/booking-status';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +11,10 @@ import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { SIZE, space } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
+import { ActionButton } from '../../jobs/bookings/action-button';
 import { AwaitingYou } from '../../jobs/bookings/awaiting-you';
-import { StatusButton } from '../../jobs/bookings/status-button';
+import { StatusOutcome } from '../../jobs/bookings/status-badge';
+import { useBookingActions } from '../../jobs/bookings/use-booking-actions';
 import { useBookingWords } from '../../jobs/bookings/use-booking-words';
 import { ArrivalBadges } from '../../jobs/working-day/arrival';
 
@@ -25,18 +28,23 @@ interface JobCardProps {
 }
 
 export function JobCard({ job, isToday, children }: JobCardProps): ReactNode {
-  const { t } = useTranslation('bookings');
+  const { t } = useTranslation('actions');
   const formats = useFormats();
   const { zoneNote } = useBookingWords(job);
   const day = dotted(!isToday && formats.shortDate(job.localStart), zoneNote);
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < SIDE_BY_SIDE_FROM;
-  const forward = (
-    <>
-      <StatusButton booking={job} to="in_progress" variant="secondary" inList />
-      <StatusButton booking={job} to="completed" inList />
-    </>
-  );
+  const { open, isSettling, question } = useBookingActions(job);
+  const undo = open.start_undone ?? open.completion_undone;
+  const forward =
+    isSettling || !isActive(job.status) ? (
+      <StatusOutcome booking={job} />
+    ) : (
+      <>
+        <ActionButton booking={job} action={open.started} variant="secondary" inList />
+        <ActionButton booking={job} action={open.completed} inList />
+      </>
+    );
   return (
     <Card gap={2}>
       <Row gap={3}>
@@ -71,12 +79,20 @@ export function JobCard({ job, isToday, children }: JobCardProps): ReactNode {
         <Text grow variant="small" color="muted" numberOfLines={1}>
           {job.customer.displayName}
         </Text>
-        <StatusButton booking={job} to="cancelled" label={t('change.cancel')} variant="quiet" small inList />
+        <ActionButton
+          booking={job}
+          action={undo ?? open.cancelled}
+          label={t(undo ? 'undo' : 'cancel')}
+          variant="quiet"
+          small
+          inList
+        />
       </Row>
       <ArrivalBadges booking={job} />
       <AwaitingYou booking={job} />
       {isNarrow && forward}
       {children}
+      {question}
     </Card>
   );
 }

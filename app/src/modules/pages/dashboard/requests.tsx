@@ -1,25 +1,28 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Pages } from '../../../data/use-endpoint';
 import { dotted, useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
 import { MoreButton } from '../../../ui/more-button';
-import { itemsOf } from '../../../ui/paged-list';
+import { itemsOf, type PagedQueryState } from '../../../ui/paged-list';
 import { Row } from '../../../ui/row';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
+import { ActionButton } from '../../jobs/bookings/action-button';
 import { BookingSummary } from '../../jobs/bookings/booking-summary';
-import { StatusButton } from '../../jobs/bookings/status-button';
+import { StatusOutcome } from '../../jobs/bookings/status-badge';
+import { useBookingActions } from '../../jobs/bookings/use-booking-actions';
 import { useBookingWords } from '../../jobs/bookings/use-booking-words';
 
-export function Requests({ query }: { query: Pages<Booking> }): ReactNode {
-  const { t } = useTranslation('day');
+export function Requests({ query }: { query: PagedQueryState<Booking> }): ReactNode {
+  const { t } = useTranslation(['day', 'actions']);
   const requests = itemsOf(query.data);
-  const count = requests.length;
-  if (count === 0) return null;
+  if (requests.length === 0) return null;
+
+  const count = requests.filter(({ status }) => status === 'requested').length;
+  const all = count > 0 ? t('requests', { count }) : t('actions:requestsAnswered');
   return (
-    <Section title={query.hasNextPage ? t('manyRequests', { shown: count }) : t('requests', { count })}>
+    <Section title={query.hasNextPage ? t('manyRequests', { shown: count }) : all}>
       {requests.map((request) => (
         <RequestCard key={request.id} request={request} />
       ))}
@@ -31,6 +34,7 @@ export function Requests({ query }: { query: Pages<Booking> }): ReactNode {
 function RequestCard({ request }: { request: Booking }): ReactNode {
   const formats = useFormats();
   const { when } = useBookingWords(request);
+  const { open, question } = useBookingActions(request);
   const { area, distanceKm, description } = request;
   return (
     <Card>
@@ -40,10 +44,15 @@ function RequestCard({ request }: { request: Booking }): ReactNode {
         </Text>
         <Text numberOfLines={3}>{description}</Text>
       </BookingSummary>
-      <Row gap={3}>
-        <StatusButton booking={request} to="declined" variant="secondary" grow inList />
-        <StatusButton booking={request} to="confirmed" grow inList />
-      </Row>
+      {request.status === 'requested' ? (
+        <Row gap={3}>
+          <ActionButton booking={request} action={open.declined} variant="secondary" grow inList />
+          <ActionButton booking={request} action={open.confirmed} grow inList />
+        </Row>
+      ) : (
+        <StatusOutcome booking={request} />
+      )}
+      {question}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
@@ -16,14 +17,23 @@ interface Person {
   deleted?: boolean;
 }
 
+interface MenuAction {
+  label: string;
+  icon: LucideIcon;
+  disabled?: boolean;
+  onPress: () => unknown;
+}
+
 interface PersonMenuProps {
   person: Person;
   /** A booking with this person, to offer reporting what they put in it. */
   bookingId?: string;
   onReportMessage?: () => void;
+  /** What the screen has no room for. They come first. */
+  actions?: MenuAction[];
 }
 
-export function PersonMenu({ person, bookingId, onReportMessage }: PersonMenuProps): ReactNode {
+export function PersonMenu({ person, bookingId, onReportMessage, actions }: PersonMenuProps): ReactNode {
   const { t } = useTranslation('moderation');
   const [open, setOpen] = useState<'menu' | 'report' | 'reportBooking' | 'block'>();
   const close = (): void => setOpen(undefined);
@@ -31,9 +41,29 @@ export function PersonMenu({ person, bookingId, onReportMessage }: PersonMenuPro
 
   return (
     <>
-      <IconButton icon={EllipsisVertical} label={t('menu.person')} onPress={() => setOpen('menu')} />
+      <IconButton
+        icon={EllipsisVertical}
+        label={t(actions ? 'menu.more' : 'menu.person')}
+        onPress={() => setOpen('menu')}
+      />
       {open === 'menu' && (
         <Sheet title={person.displayName} onClose={close}>
+          {!!actions?.length && (
+            <Card divided>
+              {actions.map(({ label, icon, disabled, onPress }) => (
+                <ListRow
+                  key={label}
+                  icon={icon}
+                  title={label}
+                  disabled={disabled}
+                  onPress={() => {
+                    close();
+                    onPress();
+                  }}
+                />
+              ))}
+            </Card>
+          )}
           <Card divided>
             {onReportMessage && (
               <ListRow

@@ -1,0 +1,107 @@
+import { MAX_REASON_LENGTH, type Booking } from '@tradesman/contract/api/bookings';
+import { CONTESTS } from '@tradesman/contract/rules/booking-status';
+import { contestDeadline, deadlineToAnswer } from '@tradesman/contract/rules/disagreements';
+import { takesReason } from '@tradesman/contract/rules/transitions';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { failedWith } from '../../../data/client';
+import { useOnline } from '../../../data/connection';
+import { useNow } from '../../../data/session';
+import { SHOWS_OWN_ERRORS } from '../../../data/use-endpoint';
+import { Banner } from '../../../ui/banner';
+import { ConfirmSheet } from '../../../ui/confirm-sheet';
+import { TextField } from '../../../ui/text-field';
+import { useCloseGuard } from '../../../ui/use-close-guard';
+import type { Offer, OfferedEvent } from './offers';
+import { StatusOutcome } from './status-badge';
+import { useBookingWords } from './use-booking-words';
+import { useSendTransition } from './use-send-transition';
+
+export interface Question {
+  offer: Offer;
+  /** As it was at the tap, so that the wording holds still while the answer arrives. */
+  booking: Booking;
+  /** Another booking, still in progress as this one starts. */
+  unfinished?: Booking;
+}
+
+type Wording =
+  | Exclude<OfferedEvent, 'confirmed' | 'start_undone' | 'completion_undone'>
+  | 'cancelledLate'
+  | 'wasThereAndWorked';
+
+function wordingOf({ event, to }: Offer, hasBegun: boolean): Wording {
+  if (event === 'cancelled' && hasBegun) return 'cancelledLate';
+  return event === 'was_there' && to !== 'cancelled' ? 'wasThereAndWorked' : (event as Wording);
+}
+
+export function ActionSheet({
+  offer,
+  booking,
+  unfinished,
+  onClose,
+}: Question & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation(['actions', 'bookings']);
+  const now = useNow();
+  const online = useOnline();
+  const { other, when, deadline } = useBookingWords(booking);
+  const { send, isPending, error, answer } = useSendTransition(booking, SHOWS_OWN_ERRORS);
+  const [reason, setReason] = useState('');
+  const guard = useCloseGuard(!answer && reason.trim() !== '', onClose);
+
+  const { ask, event, to } = offer;
+  const hasBegun = now >= new Date(booking.slotStart);
+  const wording = wordingOf(offer, hasBegun);
+  const needsReason = offer.needsReason?.(booking, now);
+  const reasonFault = failedWith(error, 'reason_required', 'invalid')
+    ? (error.fields.reason ?? error.message)
+    : null;
+  const facts = {
+    name: other.displayName,
+    when,
+    status: t(`bookings:status.${to}`),
+    until: deadline(deadlineToAnswer(booking, offer.actor)),
+    answerBy: deadline(contestDeadline({ at: now.toISOString() }, booking)),
+  };
+  return (
+    <ConfirmSheet
+      title={t(`question.${wording}.title`)}
+      message={t(`question.${wording}.message`, facts)}
+      confirmLabel={t(`question.${wording}.confirm`)}
+      cancelLabel={event === 'cancelled' ? t('keep') : undefined}
+      danger={takesReason(to) && ask !== 'dispute'}
+      busy={isPending}
+      disabled={!online}
+      error={reasonFault ? null : error?.message}
+      outcome={answer && <StatusOutcome booking={answer} silent />}
+      onConfirm={() => send(offer, reason)}
+      onClose={guard.close}
+    >
+      {unfinished && (
+        <Banner
+          tone="waiting"
+          message={t('stillInProgress', {
+            job: unfinished.serviceName,
+            name: unfinished.customer.displayName,
+          })}
+        />
+      )}
+      {CONTESTS.some((contest) => contest === event) && (
+        <Banner tone="muted" message={t('onceUntil', facts)} />
+      )}
+      {ask === 'status' && takesReason(to) && (
+        <TextField
+          label={t(needsReason ? 'reason' : 'optionalReason')}
+          hint={needsReason && !hasBegun ? t('reasonNeeded') : undefined}
+          error={reasonFault}
+          value={reason}
+          onChangeText={setReason}
+          maxLength={MAX_REASON_LENGTH}
+          multiline
+          lines={2}
+        />
+      )}
+      {guard.question}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { Booking } from '@tradesman/contract/api/bookings';
+import { isEarlyToStart } from '@tradesman/contract/rules/booking-state';
+import { TRANSITIONS } from '@tradesman/contract/rules/transitions';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listedInProgress } from '../../../data/booking-lists';
+import { useOnline } from '../../../data/connection';
+import { useNow, useUser } from '../../../data/session';
+import { useJustChanged } from '../../../ui/use-just-changed';
+import { useClashGuard } from '../../diary/use-clash-guard';
+import type { Action } from './action-button';
+import { ActionSheet, type Question } from './action-sheet';
+import { offersFor, type Offer, type OfferedEvent } from './offers';
+import { useSendTransition } from './use-send-transition';
+
+export interface BookingActions {
+  /** What the transition table lets the user do now. */
+  open: Partial<Record<OfferedEvent, Action>>;
+  /** The booking has just changed, so what took a button's place cannot be tapped yet. */
+  isSettling: boolean;
+  /** The sheet that asks first. Render it once, wherever the buttons are. */
+  question: ReactNode;
+}
+
+export function useBookingActions(booking: Booking): BookingActions {
+  const { t } = useTranslation('actions');
+  const { role } = useUser();
+  const now = useNow();
+  const online = useOnline();
+  const client = useQueryClient();
+  const { send, isPending } = useSendTransition(booking);
+  const clash = useClashGuard(booking, () => send(TRANSITIONS.confirm));
+  const [pressed, setPressed] = useState<OfferedEvent>();
+  const [asked, setAsked] = useState<Question>();
+  const isSettling = useJustChanged(booking.statusHistory.length);
+  const hasJustSetOff = useJustChanged(booking.localSetOff);
+  const isSending = isPending || clash.isChecking;
+
+  function press(offer: Offer): void {
+    const { ask, event } = offer;
+    const unfinished = event === 'started' ? listedInProgress(client, booking.id) : undefined;
+    const isPlainStart = event === 'started' && !unfinished && !isEarlyToStart(booking, now);
+    setPressed(event);
+    if (event === 'confirmed') void clash.confirm();
+    else if (isPlainStart || ask === 'undo') send(offer);
+    else setAsked({ offer, booking, unfinished });
+  }
+
+  const toAction = (offer: Offer): Action => ({
+    label: t(`label.${offer.event}`),
+    busy: isSending && pressed === offer.event,
+    disabled: !online || isSettling || hasJustSetOff || (isSending && pressed !== offer.event),
+    onPress: () => press(offer),
+  });
+  return {
+    open: Object.fromEntries(offersFor(booking, role, now).map((offer) => [offer.event, toAction(offer)])),
+    isSettling,
+    question: asked ? <ActionSheet {...asked} onClose={() => setAsked(undefined)} /> : clash.question,
+  };
+}

@@ -1,0 +1,61 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
+import { canMove, canPrice } from '@tradesman/contract/rules/proposals';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Tag from 'lucide-react-native/icons/tag';
+import UserX from 'lucide-react-native/icons/user-x';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../../data/connection';
+import { useNow, useUser } from '../../../data/session';
+import { useAddToCalendar } from '../../calendars/use-add-to-calendar';
+import type { Action } from '../../jobs/bookings/action-button';
+import { useNextSteps } from '../../jobs/bookings/next-steps';
+import type { OfferedEvent, Prompt } from '../../jobs/bookings/offers';
+import type { BookingActions } from '../../jobs/bookings/use-booking-actions';
+import { PriceSheet, TimeSheet } from '../../jobs/proposals/proposal-sheets';
+
+export interface OtherAction extends Action {
+  icon: LucideIcon;
+  danger?: boolean;
+}
+
+/** All that is neither the main action nor an answer to the prompt. Those that most deserve a button come first. */
+export function useOtherActions(
+  booking: Booking,
+  { open }: BookingActions,
+  prompt: Prompt | undefined,
+): { others: OtherAction[]; proposalSheet: ReactNode } {
+  const { t } = useTranslation('proposals');
+  const { role } = useUser();
+  const now = useNow();
+  const online = useOnline();
+  const { again } = useNextSteps(booking);
+  const addToCalendar = useAddToCalendar(booking);
+  const [proposing, setProposing] = useState<'time' | 'price'>();
+
+  const unprompted = (event: OfferedEvent): Action | undefined =>
+    prompt?.answers.includes(event) ? undefined : open[event];
+  const propose = (terms: 'time' | 'price'): Action => ({
+    label: t(terms === 'time' ? 'proposeTime' : 'proposePrice'),
+    disabled: !online,
+    onPress: () => setProposing(terms),
+  });
+  const report = unprompted('no_show') ?? unprompted('nobody_came') ?? unprompted('nobody_came_yet');
+  const candidates = [
+    { icon: X, action: unprompted('cancelled'), danger: true },
+    { icon: Repeat, action: again },
+    { icon: CalendarClock, action: canMove(booking, now) && propose('time') },
+    { icon: Tag, action: canPrice(booking, role, now) && propose('price') },
+    { icon: CalendarPlus, action: addToCalendar },
+    { icon: UserX, action: report, danger: true },
+  ];
+  const ProposalSheet = proposing === 'time' ? TimeSheet : PriceSheet;
+  return {
+    others: candidates.flatMap(({ action, ...look }) => (action ? { ...action, ...look } : [])),
+    proposalSheet: proposing && <ProposalSheet booking={booking} onClose={() => setProposing(undefined)} />,
+  };
+}
