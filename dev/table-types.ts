@@ -14,6 +14,7 @@ const NARROWER_TYPES = {
   'bookings.cancel_side': 'Role | null',
   'bookings.no_show_side': 'Role | null',
   'bookings.status': 'BookingStatus',
+  'calendars.problem': 'CalendarProblem | null',
   'client_errors.report': 'JSONColumnType<ErrorReport>',
   'email_addresses.status': "Generated<'unconfirmed' | 'confirmed' | 'disowned'>",
   'job_events.kind': 'JobEventKind',
@@ -40,6 +41,7 @@ const NARROWER_TYPES = {
 const IMPORTED_FROM = {
   AvailabilityRule: '@tradesman/contract/rules/working-hours',
   BookingStatus: '@tradesman/contract/rules/booking-status',
+  CalendarProblem: '@tradesman/contract/rules/outside-calendars',
   CancelCause: '@tradesman/contract/rules/booking-status',
   ErrorReport: '@tradesman/contract/api/monitoring',
   JobAnswer: '@tradesman/contract/rules/booking-status',

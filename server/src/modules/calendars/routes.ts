@@ -12,5 +12,8 @@ export const calendars: Feature = {
     route(calendarsApi.feed, serveFeed),
   ],
   afterNewPassword: [endFeedForNewPassword],
-  personalData: { calendarFeeds: { ownedBy: ['userId'], export: readFeedState } },
+  personalData: {
+    calendarFeeds: { ownedBy: ['userId'], export: readFeedState },
+    calendars: { ownedBy: ['tradespersonId'], export: ['id', 'name', 'allDayBusy', 'readAt'] },
+  },
 };

@@ -39,6 +39,7 @@ export async function listBusyTimes({ db, caller, query, now }: Call<Api['list']
     .selectAll()
     .select(zoneNameOf(caller.id).as('timezone'))
     .where('tradespersonId', '=', caller.id)
+    .where('calendarId', 'is', null)
     .where('endsAt', '>', now)
     .where(after ? sql<boolean>`(starts_at, id) > (${new Date(after[0])}, ${after[1]})` : sql.lit(true))
     .orderBy('startsAt')
@@ -89,6 +90,7 @@ export async function removeBusyTime(call: Call<Api['remove']>): Promise<void> {
       .deleteFrom('busyTimes')
       .where('id', '=', params.id)
       .where('tradespersonId', '=', caller.id)
+      .where('calendarId', 'is', null)
       .returning('id')
       .executeTakeFirstOrThrow(notFound),
   );
@@ -97,7 +99,7 @@ export async function removeBusyTime(call: Call<Api['remove']>): Promise<void> {
 async function requireRoom(trx: Trx, tradespersonId: string): Promise<void> {
   const { rows } = await sql<{ full: boolean }>`
     select count(*) >= ${MAX_BUSY_TIMES} as full
-    from busy_times where tradesperson_id = ${tradespersonId}`.execute(trx);
+    from busy_times where tradesperson_id = ${tradespersonId} and calendar_id is null`.execute(trx);
   if (rows[0]?.full) throw invalidField('start', TOO_MANY);
 }
 
