@@ -1,9 +1,9 @@
+import { withDeJoined, zoneNameParts } from '@tradesman/contract/text/zone-names';
 import { inOrdinaryCapitals } from '@tradesman/server/modules/places/text/capitals';
 import { earlyTyposOf, isWithinTypos } from '@tradesman/server/modules/places/text/typos';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addressText } from '../../app/src/modules/places/address';
-import { withDeJoined, zoneNameParts } from '../../app/src/text/zone-names';
 
 test('a word is within one typo of exactly those that one typo makes of it', () => {
   const word = fc.string({ unit: fc.constantFrom('a', 'b', 'c'), minLength: 1, maxLength: 5 });

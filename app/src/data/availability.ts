@@ -10,7 +10,7 @@ import { busyTimeApi, type BusyTime } from '@tradesman/contract/api/busy-time';
 import { proposalsApi, type TimeCheck } from '@tradesman/contract/api/proposals';
 import { BOOKABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
 import type { Position } from '@tradesman/contract/rules/distance';
-import { addDays, dateOf } from '../text/local-time';
+import { addDays, dateOf } from '@tradesman/contract/text/local-time';
 import { useNow } from './session';
 import { KEPT_OFFLINE, usePages, useRead, type Pages } from './use-endpoint';
 

@@ -1,9 +1,6 @@
-export interface DeviceLocale {
-  /** In the user's order of preference, such as `fr-BE`. */
-  languageTags: string[];
-  /** Such as `GB`. */
-  region: string;
+import type { Locale } from '@tradesman/contract/text/formats';
+
+export interface DeviceLocale extends Locale {
   currency: string;
   timezone: string;
-  uses24HourClock: boolean;
 }

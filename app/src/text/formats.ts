@@ -1,51 +1,14 @@
-import { DAY } from '@tradesman/contract/rules/durations';
-import { moneyFormat } from '@tradesman/contract/rules/money';
-import type { Trade } from '@tradesman/contract/rules/trades';
-import { withFirstOfMonth } from '@tradesman/contract/text/first-of-month';
+import { createFormats, type Formats as LocaleFormats, type Locale } from '@tradesman/contract/text/formats';
 import type { Language } from '@tradesman/contract/text/language';
-import type { TFunction } from 'i18next';
 import { createContext, use } from 'react';
-import type { DeviceLocale } from '../device/locale';
-import { firstWeekdayIn } from './first-weekday';
-import { addDays, dateOf, differsFromDeviceClock, todayAt } from './local-time';
-import { withDeJoined, zoneNameParts } from './zone-names';
+import { differsFromDeviceClock } from './device-clock';
 
-/** A `date` is `YYYY-MM-DD` or a local time. For an instant on the device's own clock, use `onDeviceClock` first. */
-export interface Formats {
-  language: Language;
-  /** 0 is Sunday. */
-  firstWeekday: number;
-  weekdayName: (weekday: number, width: 'narrow' | 'short' | 'long') => string;
-  /** January 2027 */
-  monthTitle: (date: string) => string;
-  /** Monday 11 January */
-  longDate: (date: string) => string;
-  /** Mon 11 Jan */
-  shortDate: (date: string) => string;
-  /** Today, Tomorrow or Mon 11 Jan, to start a line. */
-  nearDate: (localTime: string, now: Date) => string;
-  /** 11 Jan 2027 */
-  dateWithYear: (date: string) => string;
-  /** 09:00, from a local time or from `HH:mm`. */
-  time: (time: string) => string;
-  /** Mon 11 Jan, 09:00. Given `now`, it says today or tomorrow where it can. */
-  dateAndTime: (localTime: string, now?: Date) => string;
-  /** Paris time */
-  zoneTime: (timezone: string) => string;
-  /** The same, or nothing when the device's clock shows the same. */
+export { dotted } from '@tradesman/contract/text/formats';
+
+/** For an instant on the device's own clock, use `onDeviceClock` first. */
+export interface Formats extends LocaleFormats {
+  /** Paris time, or nothing when the device's clock shows the same. */
   zoneNote: (localTime: string, timezone: string) => string | undefined;
-  /** 1 h 30 */
-  duration: (minutes: number) => string;
-  /** 8.0 km */
-  distance: (km: number) => string;
-  /** 4.9 */
-  rating: (average: number) => string;
-  /** 98%, from 0.98 */
-  percent: (share: number) => string;
-  /** €70, or €70.50 */
-  money: (amount: number, currency: string) => string;
-  /** Plumber · Electrician */
-  trades: (trades: readonly Trade[]) => string;
 }
 
 export const FormatsContext = createContext<Formats>(null as never);
@@ -54,94 +17,11 @@ export function useFormats(): Formats {
   return use(FormatsContext);
 }
 
-/** Joins the parts that are there: `Plumber · 0.8 km`. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-const A_SUNDAY = Date.UTC(2023, 0, 1);
-
-export function createFormats(language: Language, locale: DeviceLocale, t: TFunction): Formats {
-  const tag =
-    locale.languageTags.find((candidate) => candidate.startsWith(`${language}-`)) ??
-    `${language}-${locale.region}`;
-
-  // A formatter is slow to build and quick to use, so each is built once, when first needed.
-  function dateFormat(options: Intl.DateTimeFormatOptions): (instant: number) => string {
-    let format: Intl.DateTimeFormat | undefined;
-    return (instant) =>
-      (format ??= new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' })).format(instant);
-  }
-  function dayFormat(options: Intl.DateTimeFormatOptions): (date: string) => string {
-    const format = dateFormat(options);
-    return (date) => withFirstOfMonth(format(Date.parse(dateOf(date))), language);
-  }
-  const numberFormats: Record<string, Intl.NumberFormat> = {};
-  function number(value: number, options: Intl.NumberFormatOptions): string {
-    return (numberFormats[JSON.stringify(options)] ??= new Intl.NumberFormat(tag, options)).format(value);
-  }
-
-  const weekdays = {
-    narrow: dateFormat({ weekday: 'narrow' }),
-    short: dateFormat({ weekday: 'short' }),
-    long: dateFormat({ weekday: 'long' }),
-  };
-  const clock = dateFormat({ hour: '2-digit', minute: '2-digit', hour12: true });
-  const monthTitle = dayFormat({ month: 'long', year: 'numeric' });
-  const longDate = dayFormat({ weekday: 'long', day: 'numeric', month: 'long' });
-  const shortDate = dayFormat({ weekday: 'short', day: 'numeric', month: 'short' });
-  const oneDecimal = (value: number): string =>
-    number(value, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
-
-  function time(value: string): string {
-    const hoursAndMinutes = value.length > 5 ? value.slice(11, 16) : value;
-    return locale.uses24HourClock ? hoursAndMinutes : clock(Date.parse(`2023-01-01T${hoursAndMinutes}Z`));
-  }
-
-  function day(localTime: string, now: Date | undefined): string {
-    const today = now && todayAt(localTime, now);
-    if (dateOf(localTime) === today) return t('today');
-    return today && dateOf(localTime) === addDays(today, 1) ? t('tomorrow') : shortDate(localTime);
-  }
-
-  const zoneTime = (timezone: string): string =>
-    withDeJoined(t('zoneTime', { city: zoneNameParts(timezone, language).at(-1) ?? timezone }));
-
+export function createDeviceFormats(language: Language, locale: Locale): Formats {
+  const formats = createFormats(language, locale);
   return {
-    language,
-    firstWeekday: firstWeekdayIn(locale.region),
-    weekdayName: (weekday, width) => capitalised(weekdays[width](A_SUNDAY + weekday * DAY)),
-    monthTitle: (date) => capitalised(monthTitle(date)),
-    longDate: (date) => capitalised(longDate(date)),
-    shortDate,
-    nearDate: (localTime, now) => capitalised(day(localTime, now)),
-    dateWithYear: dayFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
-    time,
-    dateAndTime: (localTime, now) => `${day(localTime, now)}, ${time(localTime)}`,
-    zoneTime,
-    zoneNote: (localTime, timezone) => (differsFromDeviceClock(localTime) ? zoneTime(timezone) : undefined),
-    duration,
-    distance: (km) => `${oneDecimal(km)} km`,
-    // Rounded here as search's minimum rating is, whichever way the platform rounds a half.
-    rating: (average) => oneDecimal(Math.round(average * 10) / 10),
-    percent: (share) => number(share, { style: 'percent' }),
-    money: (amount, currency) =>
-      number(amount, {
-        ...moneyFormat(currency),
-        ...(Number.isInteger(amount) && { minimumFractionDigits: 0 }),
-      }),
-    trades: (trades) => dotted(...trades.map((trade) => t(`trades.${trade}`))),
+    ...formats,
+    zoneNote: (localTime, timezone) =>
+      differsFromDeviceClock(localTime) ? formats.zoneTime(timezone) : undefined,
   };
-}
-
-/** For days and months that stand as headings: French gives them no capital of their own. */
-function capitalised(words: string): string {
-  return words.charAt(0).toUpperCase() + words.slice(1);
-}
-
-function duration(minutes: number): string {
-  const hours = Math.floor(minutes / 60);
-  const rest = minutes % 60;
-  if (hours === 0) return `${rest} min`;
-  return rest === 0 ? `${hours} h` : `${hours} h ${String(rest).padStart(2, '0')}`;
 }

@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import type { DeviceLocale } from '../device/locale';
 import { english } from './english';
-import { createFormats, FormatsContext } from './formats';
+import { createDeviceFormats, FormatsContext } from './formats';
 import { french } from './french';
 
 declare module 'i18next' {
@@ -26,7 +26,7 @@ export function TextProvider({ locale, children }: { locale: DeviceLocale; child
       // React never reads text as markup.
       interpolation: { escapeValue: false },
     });
-    return { i18n: instance, formats: createFormats(language, locale, instance.t) };
+    return { i18n: instance, formats: createDeviceFormats(language, locale) };
   }, [locale]);
 
   return (

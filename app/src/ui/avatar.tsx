@@ -1,16 +1,15 @@
+import { initials, toneOf } from '@tradesman/contract/look/avatar';
 import { Image, type ImageSource } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
-import { RADIUS, type Tone, useColors } from './tokens';
+import { RADIUS, useColors } from './tokens';
 
 const SIZES = {
   small: { side: 40, variant: 'strong' },
   medium: { side: 52, variant: 'heading' },
   large: { side: 72, variant: 'title' },
 } as const;
-
-const TONES: Tone[] = ['primary', 'waiting', 'indigo', 'good'];
 
 export interface AvatarProps {
   name: string;
@@ -44,21 +43,6 @@ export function Avatar({ name, source, size }: AvatarProps): ReactNode {
   );
 }
 
-function toneOf(name: string): Tone {
-  const sum = name.split('').reduce((total, unit) => total + unit.charCodeAt(0), 0);
-  return TONES[sum % TONES.length] ?? 'primary';
-}
-
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: RADIUS.round },
 });
-/** The first letter or digit of each of a name's first two words. */
-function initials(name: string): string {
-  return name
-    .normalize()
-    .split(/\s+/)
-    .flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? [])
-    .slice(0, 2)
-    .join('')
-    .toUpperCase();
-}

@@ -1,4 +1,4 @@
-import { addDays } from '../text/local-time';
+import { addDays } from '@tradesman/contract/text/local-time';
 
 // Calendar dates are 'YYYY-MM-DD' and months 'YYYY-MM'. They belong to no zone, so the sums are done in UTC.
 

@@ -1,10 +1,10 @@
+import { addDays } from '@tradesman/contract/text/local-time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type KeyboardEvent, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../text/formats';
-import { addDays } from '../text/local-time';
 import { IconButton } from './icon-button';
 import { MonthDay } from './month-day';
 import { addMonths, monthOf, weeksOf } from './month-days';

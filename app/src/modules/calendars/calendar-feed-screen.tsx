@@ -7,7 +7,7 @@ import { useCalendarFeed } from '../../data/account';
 import { useOnline } from '../../data/connection';
 import { useSend } from '../../data/use-endpoint';
 import { useFormats } from '../../text/formats';
-import { onDeviceClock } from '../../text/local-time';
+import { onDeviceClock } from '../../text/device-clock';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';

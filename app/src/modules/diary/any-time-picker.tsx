@@ -1,8 +1,8 @@
 import { CHOOSABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
+import { addDays } from '@tradesman/contract/text/local-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../text/formats';
-import { addDays } from '../../text/local-time';
 import { MonthGrid } from '../../ui/month-grid';
 import { Row } from '../../ui/row';
 import { SelectField } from '../../ui/select-field';

@@ -1,5 +1,5 @@
 import { availability, type Availability, type OwnAvailability } from '@tradesman/contract/api/availability';
-import { addDays } from '../../text/local-time';
+import { addDays } from '@tradesman/contract/text/local-time';
 import { USUAL_DAY, withPeriodsOn } from './periods';
 
 // Without its default, so that the question is asked.

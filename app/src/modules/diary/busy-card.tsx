@@ -1,13 +1,13 @@
 import { busyTimeApi, type BusyTime } from '@tradesman/contract/api/busy-time';
+import { addDays, dateOf } from '@tradesman/contract/text/local-time';
+import { sayPeriod } from '@tradesman/contract/text/working-week';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { RemoveButton } from '../../editing/remove-button';
 import { useFormats, type Formats } from '../../text/formats';
-import { dateOf, addDays } from '../../text/local-time';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
-import { sayPeriod } from './periods';
 
 const isMidnight = (localTime: string): boolean => localTime.includes('T00:00');
 

@@ -1,6 +1,6 @@
 import { busyTimeInput } from '@tradesman/contract/api/busy-time';
+import { addDays } from '@tradesman/contract/text/local-time';
 import * as z from 'zod';
-import { addDays } from '../../text/local-time';
 
 const picked = z.object({
   length: z.enum(['part', 'days']),

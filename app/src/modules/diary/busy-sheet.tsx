@@ -1,4 +1,5 @@
 import { busyTimeApi } from '@tradesman/contract/api/busy-time';
+import { addDays } from '@tradesman/contract/text/local-time';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { SaveSheet } from '../../editing/save-sheet';
 import { dotted } from '../../text/formats';
-import { addDays, onDeviceClock } from '../../text/local-time';
+import { onDeviceClock } from '../../text/device-clock';
 import { Banner } from '../../ui/banner';
 import { Field } from '../../ui/field';
 import { FormTextField } from '../../ui/form-fields';

@@ -1,4 +1,5 @@
 import { workingPeriod } from '@tradesman/contract/api/availability';
+import { sayPeriod, type Period, weekOf } from '@tradesman/contract/text/working-week';
 import Coffee from 'lucide-react-native/icons/coffee';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -16,7 +17,7 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { SwitchRow } from '../../ui/switch-row';
 import { space } from '../../ui/tokens';
-import { sayPeriod, USUAL_DAY, weekOf, withBreak, type Period } from './periods';
+import { USUAL_DAY, withBreak } from './periods';
 import { FormTimeField } from './time-field';
 
 const dayForm = z.object({ periods: z.array(workingPeriod), weekdays: z.array(z.number()).min(1) });

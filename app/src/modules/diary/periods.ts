@@ -2,23 +2,14 @@ import {
   minuteOfDay,
   MINUTES_IN_A_DAY,
   timeOfDay,
-  weeklyWindows,
   type AvailabilityRule,
 } from '@tradesman/contract/rules/working-hours';
-import type { Formats } from '../../text/formats';
-
-/** One stretch of a day's hours. */
-export type Period = Omit<AvailabilityRule, 'weekday'>;
+import type { Period } from '@tradesman/contract/text/working-week';
 
 export const USUAL_DAY: Period = { startTime: '09:00', endTime: '17:00' };
 
 const NOON = 12 * 60;
 const BREAK_MINUTES = 60;
-
-export function periodsOn(weekday: number, rules: readonly AvailabilityRule[]): Period[] {
-  const windows = weeklyWindows(rules)[weekday] ?? [];
-  return windows.map(({ start, end }) => ({ startTime: timeOfDay(start), endTime: timeOfDay(end) }));
-}
 
 export function withPeriodsOn(
   weekdays: number[],
@@ -55,13 +46,4 @@ export function withBreak(periods: Period[]): Period[] | undefined {
 /** A start that is moved past the end pushes it along, to an hour later. */
 export function endAfter(startTime: string, endTime: string): string {
   return endTime > startTime ? endTime : timeOfDay(Math.min(minuteOfDay(startTime) + 60, MINUTES_IN_A_DAY));
-}
-
-export function sayPeriod({ startTime, endTime }: Period, formats: Formats): string {
-  return `${formats.time(startTime)}–${formats.time(endTime)}`;
-}
-
-/** The weekdays in the order of the device's calendar. */
-export function weekOf({ firstWeekday }: Formats): number[] {
-  return Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
 }

@@ -1,9 +1,9 @@
 import type { Slot } from '@tradesman/contract/api/availability';
+import { dateOf, todayAt } from '@tradesman/contract/text/local-time';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../text/formats';
-import { dateOf, todayAt } from '../../text/local-time';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { EmptyState } from '../../ui/empty-state';
 import { MonthGrid } from '../../ui/month-grid';

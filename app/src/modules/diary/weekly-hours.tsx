@@ -1,4 +1,5 @@
 import type { AvailabilityRule } from '@tradesman/contract/rules/working-hours';
+import { periodsOn, sayPeriod, weekOf } from '@tradesman/contract/text/working-week';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { DaySheet } from './day-sheet';
-import { periodsOn, sayPeriod, weekOf, withPeriodsOn } from './periods';
+import { withPeriodsOn } from './periods';
 
 interface WeeklyHoursProps {
   value: AvailabilityRule[];

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClientErrors } from '../../data/monitoring';
 import { dotted, useFormats } from '../../text/formats';
-import { onDeviceClock } from '../../text/local-time';
+import { onDeviceClock } from '../../text/device-clock';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActionLog } from '../../data/operator';
 import { dotted, useFormats } from '../../text/formats';
-import { onDeviceClock } from '../../text/local-time';
+import { onDeviceClock } from '../../text/device-clock';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { PagedList } from '../../ui/paged-list';

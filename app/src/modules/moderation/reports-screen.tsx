@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenReports } from '../../data/operator';
 import { useSteadyList } from '../../data/use-steady-list';
 import { dotted, useFormats } from '../../text/formats';
-import { onDeviceClock } from '../../text/local-time';
+import { onDeviceClock } from '../../text/device-clock';
 import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';

@@ -1,8 +1,9 @@
+import { addDays, dateOf } from '@tradesman/contract/text/local-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../data/session';
 import { useFormats } from '../../text/formats';
-import { addDays, dateOf, onDeviceClock } from '../../text/local-time';
+import { onDeviceClock } from '../../text/device-clock';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
 import { useUser } from '../../data/session';
 import { dotted, useFormats } from '../../text/formats';
-import { onDeviceClock } from '../../text/local-time';
+import { onDeviceClock } from '../../text/device-clock';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/row';

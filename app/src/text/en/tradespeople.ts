@@ -1,23 +1,17 @@
+import { PROFILE_WORDS } from '@tradesman/contract/text/profile-words';
+
 export const tradespeople = {
+  ...PROFILE_WORDS.en,
   travels: 'travels {{km}} km',
-  new: 'New',
-  noReviews: 'no reviews yet',
   reviews_one: '{{count}} review',
   reviews_other: '{{count}} reviews',
   kept: 'of {{count}} kept',
   toAnswer: 'to answer',
   requests: '{{count}} requests',
   services: 'Services',
-  from: 'from',
-  onQuote: 'On quote',
-  skills: 'Skills',
-  nextFree: 'Next free times',
-  hours: 'Working hours',
   serviceArea: 'Service area',
   within: 'Within {{km}} km of their base.',
   book: 'Book',
-  notBookable: 'Not taking bookings at the moment.',
-  gone: 'This profile is no longer available',
   checklist: {
     title: 'Get your first booking',
     progress: '{{done}} of {{all}} steps done',

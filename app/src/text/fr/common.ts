@@ -1,3 +1,4 @@
+import { TRADE_NAMES } from '@tradesman/contract/text/trade-names';
 import type { common as english } from '../en/common';
 import type { Translation } from '../translation';
 
@@ -12,22 +13,11 @@ export const common: Translation<typeof english> = {
     unread_one: '{{tab}}, {{count}} non lue',
     unread_other: '{{tab}}, {{count}} non lues',
   },
-  trades: {
-    plumber: 'Plombier',
-    mason: 'Maçon',
-    electrician: 'Électricien',
-    carpenter: 'Menuisier',
-    painter: 'Peintre',
-    locksmith: 'Serrurier',
-    other: 'Autre',
-  },
+  trades: TRADE_NAMES.fr,
   offline: 'Hors ligne',
   unreachable: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
   stillTrying: 'Pas encore de réponse. Nous réessayons tant que cet écran reste ouvert.',
   alreadyRequested: 'Votre demande précédente était bien arrivée. Nous n’en avons pas envoyé d’autre.',
-  today: 'aujourd’hui',
-  tomorrow: 'demain',
-  zoneTime: 'heure de {{city}}',
   notFound: {
     title: 'Page introuvable',
     body: 'Ce lien ne mène nulle part ou ne concerne pas votre compte.',

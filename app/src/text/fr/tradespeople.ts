@@ -1,26 +1,19 @@
+import { PROFILE_WORDS } from '@tradesman/contract/text/profile-words';
 import type { tradespeople as english } from '../en/tradespeople';
 import type { Translation } from '../translation';
 
 export const tradespeople: Translation<typeof english> = {
+  ...PROFILE_WORDS.fr,
   travels: 'rayon de {{km}} km',
-  new: 'Nouveau',
-  noReviews: 'pas encore d’avis',
   reviews_one: '{{count}} avis',
   reviews_other: '{{count}} avis',
   kept: 'des {{count}} RDV honorés',
   toAnswer: 'pour répondre',
   requests: '{{count}} demandes',
   services: 'Prestations',
-  from: 'dès',
-  onQuote: 'Sur devis',
-  skills: 'Compétences',
-  nextFree: 'Prochains créneaux libres',
-  hours: 'Horaires',
   serviceArea: 'Zone d’intervention',
   within: 'Jusqu’à {{km}} km de son point de départ.',
   book: 'Réserver',
-  notBookable: 'Ne prend pas de réservation pour le moment.',
-  gone: 'Ce profil n’est plus disponible',
   checklist: {
     title: 'Recevez votre première réservation',
     progress: 'Étapes terminées : {{done}} sur {{all}}',

@@ -1,9 +1,10 @@
 import type { Booking, Party } from '@tradesman/contract/api/bookings';
 import { minutesBetween } from '@tradesman/contract/rules/durations';
 import { otherParty } from '@tradesman/contract/rules/transitions';
+import { addMinutes } from '@tradesman/contract/text/local-time';
 import { useNow, useUser } from '../../../data/session';
 import { dotted, useFormats } from '../../../text/formats';
-import { addMinutes, onDeviceClock } from '../../../text/local-time';
+import { onDeviceClock } from '../../../text/device-clock';
 
 interface BookingWords {
   other: Party;

@@ -1,6 +1,7 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { workingDayApi } from '@tradesman/contract/api/working-day';
 import { delayChoices, reviseDelays, type Pace } from '@tradesman/contract/rules/working-day';
+import { addMinutes } from '@tradesman/contract/text/local-time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failedWith } from '../../../data/client';
@@ -8,7 +9,6 @@ import { useOnline } from '../../../data/connection';
 import { useNow } from '../../../data/session';
 import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { dotted, useFormats } from '../../../text/formats';
-import { addMinutes } from '../../../text/local-time';
 import { ChoiceChips } from '../../../ui/choice-chips';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { SelectField } from '../../../ui/select-field';

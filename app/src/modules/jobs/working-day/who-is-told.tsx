@@ -1,9 +1,9 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import type { Delay } from '@tradesman/contract/rules/working-day';
+import { addMinutes } from '@tradesman/contract/text/local-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dotted, useFormats } from '../../../text/formats';
-import { addMinutes } from '../../../text/local-time';
 import { Card } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';

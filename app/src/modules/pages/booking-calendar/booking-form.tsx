@@ -1,6 +1,7 @@
 import { accountApi } from '@tradesman/contract/api/account';
 import type { Slot } from '@tradesman/contract/api/availability';
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
+import { roughly } from '@tradesman/contract/rules/profile';
 import { router } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -27,7 +28,6 @@ import { Text } from '../../../ui/text';
 import { SlotPicker } from '../../diary/slot-picker';
 import { ServiceRows } from '../../people/service-rows';
 import { NoSlots } from '../tradesperson/next-free-times';
-import { roughly } from '../tradesperson/profile-figures';
 import { useOfferedSlots } from '../tradesperson/use-offered-slots';
 import { bookingForm, toRequest, type BookingValues, type CarriedJob } from './booking-values';
 import { ChosenSlot } from './chosen-slot';

@@ -1,13 +1,14 @@
 import { accountApi } from '@tradesman/contract/api/account';
 import { bookingsApi, type Booking } from '@tradesman/contract/api/bookings';
 import type { Service, Tradesperson } from '@tradesman/contract/api/tradespeople';
+import { serviceToBook } from '@tradesman/contract/rules/profile';
 import { serves } from '@tradesman/contract/rules/service-area';
 import type { Control } from 'react-hook-form';
 import * as z from 'zod';
 import type { BookingRequest } from '../../../data/bookings';
 import { fold } from '../../../text/fold';
 import { addressText, type Address } from '../../places/address';
-import { serviceToBook, type BookingWishes } from '../tradesperson/booking-wishes';
+import type { BookingWishes } from '../tradesperson/booking-wishes';
 
 export const bookingForm = bookingsApi.request.body
   .omit({ addressLine: true, lat: true, lon: true, exactPosition: true, seen: true })

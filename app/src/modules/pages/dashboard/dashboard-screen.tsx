@@ -8,7 +8,7 @@ import { useBookings } from '../../../data/bookings';
 import { useSteadyBookings } from '../../../data/open-bookings';
 import { useNow } from '../../../data/session';
 import { useFormats } from '../../../text/formats';
-import { onDeviceClock } from '../../../text/local-time';
+import { onDeviceClock } from '../../../text/device-clock';
 import { Button } from '../../../ui/button';
 import { Divider } from '../../../ui/divider';
 import { IconButton } from '../../../ui/icon-button';

@@ -1,9 +1,9 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
+import { dateOf, todayAt } from '@tradesman/contract/text/local-time';
 import { useEffect } from 'react';
 import { useBookings } from '../../../data/bookings';
 import { useNow } from '../../../data/session';
 import type { Pages } from '../../../data/use-endpoint';
-import { dateOf, todayAt } from '../../../text/local-time';
 
 export function sectionOf({ localStart }: Booking, now: Date): 'earlier' | 'today' | 'later' {
   const today = todayAt(localStart, now);

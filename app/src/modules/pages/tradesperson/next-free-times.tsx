@@ -2,6 +2,7 @@ import type { Slot, WhyNoSlots } from '@tradesman/contract/api/availability';
 import type { Service } from '@tradesman/contract/api/tradespeople';
 import { BOOKABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
 import type { Position } from '@tradesman/contract/rules/distance';
+import { FREE_TIMES_SHOWN } from '@tradesman/contract/rules/profile';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +18,6 @@ import { RADIUS, space, useColors } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { useOfferedSlots } from './use-offered-slots';
 
-const SHOWN = 3;
-
 interface NextFreeTimesProps {
   service: Service;
   near: Position | undefined;
@@ -30,7 +29,7 @@ export function NextFreeTimes({ service, near, onPress }: NextFreeTimesProps): R
   const formats = useFormats();
   const colors = useColors();
   const now = useNow();
-  const free = useOfferedSlots(service.tradespersonId, service.id, near, SHOWN);
+  const free = useOfferedSlots(service.tradespersonId, service.id, near, FREE_TIMES_SHOWN);
   const first = free.data?.slots[0];
   const zoneNote = free.data && first && formats.zoneNote(first.localStart, free.data.timezone);
   return (

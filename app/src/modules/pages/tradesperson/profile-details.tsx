@@ -1,5 +1,6 @@
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
 import { haversineKm, roundKm, type Position } from '@tradesman/contract/rules/distance';
+import { serviceToBook } from '@tradesman/contract/rules/profile';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ServiceAreaMap } from '../../../map/service-area-map';
@@ -14,7 +15,7 @@ import { ServiceRows } from '../../people/service-rows';
 import { PastWork } from '../../photos/past-work';
 import { PersonAvatar } from '../../photos/person-avatar';
 import { ReviewList } from '../../reviews/review-list';
-import { serviceToBook, type BookingWishes } from './booking-wishes';
+import type { BookingWishes } from './booking-wishes';
 import { NextFreeTimes } from './next-free-times';
 import { ProfileFigures } from './profile-figures';
 import { WorkingHours } from './working-hours';

@@ -1,4 +1,5 @@
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
+import { roughly } from '@tradesman/contract/rules/profile';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../text/formats';
@@ -55,11 +56,6 @@ export function ProfileFigures({ tradesperson }: { tradesperson: Tradesperson })
 
 function neverRoundedToAll(share: number): number {
   return share < 1 ? Math.min(share, 0.99) : 1;
-}
-
-/** A time to answer, as it is worth saying. */
-export function roughly(minutes: number): number {
-  return minutes > 120 ? Math.round(minutes / 60) * 60 : Math.max(minutes, 1);
 }
 
 function Figure({ icon, value, caption }: { icon?: ReactNode; value: string; caption: string }): ReactNode {

@@ -1,5 +1,6 @@
+import { addDays, dateOf } from '@tradesman/contract/text/local-time';
 import { useNow } from '../../../data/session';
-import { dateOf, addDays, onDeviceClock } from '../../../text/local-time';
+import { onDeviceClock } from '../../../text/device-clock';
 
 const DAYS_AHEAD = 2 * 365;
 

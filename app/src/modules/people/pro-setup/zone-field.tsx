@@ -1,10 +1,10 @@
+import { zoneNameParts } from '@tradesman/contract/text/zone-names';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTimezones } from '../../../data/tradespeople';
 import { useDevice } from '../../../device/device';
 import { useFormats } from '../../../text/formats';
-import { zoneNameParts } from '../../../text/zone-names';
 import { bindToForm } from '../../../ui/form-fields';
 import { SelectField } from '../../../ui/select-field';
 

@@ -1,8 +1,8 @@
+import { addDays } from '@tradesman/contract/text/local-time';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../text/formats';
-import { addDays } from '../../../text/local-time';
 import { Button } from '../../../ui/button';
 import { bindToForm } from '../../../ui/form-fields';
 import { monthOf, addMonths } from '../../../ui/month-days';

@@ -6,7 +6,7 @@ import { useBlockedPeople } from '../../../data/moderation';
 import { useSend } from '../../../data/use-endpoint';
 import { useSteadyList } from '../../../data/use-steady-list';
 import { useFormats } from '../../../text/formats';
-import { onDeviceClock } from '../../../text/local-time';
+import { onDeviceClock } from '../../../text/device-clock';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';

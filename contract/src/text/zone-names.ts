@@ -1,4 +1,4 @@
-import type { Language } from '@tradesman/contract/text/language';
+import type { Language } from './language';
 
 /** The parts of zones' names that French writes differently. Phones have no list of them that we could ask for. */
 const IN_FRENCH = new Map(

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
+import { DAY, MINUTE } from '../rules/durations';
 
 // The server writes the time at the door as `2030-01-31T09:00+01:00`, so the app needs no time zone rules.
 
@@ -18,16 +18,6 @@ export function addMinutes(localTime: string, minutes: number): string {
 /** Today's date at the place whose time this is. */
 export function todayAt(localTime: string, now: Date): string {
   return dateOf(new Date(now.getTime() + offsetOf(localTime)).toISOString());
-}
-
-/** What this device's clock shows at that instant, as `2030-01-31T09:00`. */
-export function onDeviceClock(instant: string | Date): string {
-  const moment = new Date(instant);
-  return new Date(moment.getTime() - moment.getTimezoneOffset() * MINUTE).toISOString().slice(0, 16);
-}
-
-export function differsFromDeviceClock(localTime: string): boolean {
-  return !localTime.startsWith(onDeviceClock(localTime));
 }
 
 function offsetOf(localTime: string): number {
