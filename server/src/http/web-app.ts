@@ -1,11 +1,28 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { extname, join, normalize } from 'node:path';
+import { basename, extname, join, normalize, sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import type { FastifyInstance } from 'fastify';
+import type { Language, Translated } from '@tradesman/contract/text/language';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { notFound } from './api-error';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    webAppFiles?: ReadonlySet<string>;
+  }
+}
 
 // The export puts a hash of the content in the name of every script and asset.
 const HASHED_NAME = /[.-][\da-f]{32}[.@]/;
+
+const SENTENCES: Translated = { en: 'english', fr: 'french' };
+
+/** The paths of the scripts that show any screen of the app. There are none where Expo's bundler serves it. */
+export function appFilesToPrefetch({ server }: FastifyRequest, language: Language): string[] {
+  const scripts = [...(server.webAppFiles ?? [])].filter((file) => extname(file) === '.js');
+  return ['index', 'later-screens', SENTENCES[language]]
+    .flatMap((name) => scripts.filter((file) => basename(file).startsWith(`${name}-`)))
+    .map((file) => `/app/${file.replaceAll(sep, '/')}`);
+}
 
 export function requireWebApp(directory: string): void {
   if (!existsSync(join(directory, 'index.html'))) {
@@ -16,6 +33,7 @@ export function requireWebApp(directory: string): void {
 /** Serves the app's web export under `/app/`. Its pages may load nothing from elsewhere but the map. */
 export function serveWebApp(http: FastifyInstance, directory: string, mapOrigins: string[] = []): void {
   const files = new Set(readdirSync(directory, { recursive: true, encoding: 'utf8' }));
+  http.decorate('webAppFiles', files);
   const headers = {
     'content-security-policy': pagePolicy(mapOrigins),
     'cross-origin-opener-policy': 'same-origin',
