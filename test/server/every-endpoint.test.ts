@@ -1,4 +1,5 @@
 import { Validator } from '@seriousme/openapi-schema-validator';
+import { successStatus } from '@tradesman/server/http/route';
 import { beforeAll, expect, test } from 'vitest';
 import { call, endpoints, inputSchema, nameOf, PARTS } from '../support/every-endpoint/endpoints';
 import { setScene, TAKING_A_PHOTO, type Scene } from '../support/every-endpoint/scene';
@@ -21,6 +22,20 @@ const OPEN_TO_ANYONE = [
   'POST /not-me/:key',
 ];
 
+const OPEN_TO_GUESTS = [
+  'GET /tradespeople',
+  'GET /map/tradespeople',
+  'GET /tradespeople/:id',
+  'GET /tradespeople/:id/slots',
+  'GET /tradespeople/:id/reviews',
+  'GET /tradespeople/:id/stars',
+  'GET /tradespeople/:id/past-work',
+  'GET /geocode',
+  'GET /geocode/reverse',
+  'GET /geocode/sources',
+  'POST /monitoring/events',
+];
+
 /** These name only what every account may see, such as a tradesperson, or may block. */
 const TAKE_PUBLIC_IDS = /^(GET \/tradespeople\/|POST \/bookings$|\w+ \/me\/blocks\/)/;
 
@@ -38,13 +53,14 @@ async function expectStatus(endpoint, token, status, examples: Examples = owners
 
 test('only the listed endpoints answer without a token, or with a made-up one', async () => {
   for (const endpoint of endpoints.filter((endpoint) => !OPEN_TO_ANYONE.includes(nameOf(endpoint)))) {
-    await expectStatus(endpoint, undefined, 401);
+    const isOpen = OPEN_TO_GUESTS.includes(nameOf(endpoint));
+    await expectStatus(endpoint, undefined, isOpen ? successStatus(endpoint) : 401);
     await expectStatus(endpoint, 'A'.repeat(43), 401);
   }
 });
 
 test('every endpoint of one role refuses the others', async () => {
-  for (const endpoint of guarded.filter(({ access }) => access !== 'signed_in')) {
+  for (const endpoint of guarded.filter(({ access }) => access !== 'signed_in' && access !== 'guest')) {
     for (const { user, token } of owners.callersOf({ ...endpoint, access: 'signed_in' }))
       if (user.role !== endpoint.access) await expectStatus(endpoint, token, 403);
   }

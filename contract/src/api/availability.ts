@@ -131,7 +131,7 @@ export const availabilityApi = {
     method: 'GET',
     path: '/tradespeople/:id/slots',
     summary: 'List a tradesperson’s free slots, between two dates in their zone',
-    access: 'signed_in',
+    access: 'guest',
     params: idParam,
     query: slotsQuery,
     response: freeSlots,

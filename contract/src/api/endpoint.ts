@@ -1,7 +1,8 @@
 import type * as z from 'zod';
 import type { Role } from '../rules/roles';
 
-export type Access = 'anyone' | 'signed_in' | Role | 'operator';
+/** `anyone` ignores a token. `guest` needs none either, but takes one if there is one. */
+export type Access = 'anyone' | 'guest' | 'signed_in' | Role | 'operator';
 
 /** One route of the API. It drives the server's checks, the OpenAPI document, the typed client and the forms. */
 export interface Endpoint {
@@ -19,7 +20,7 @@ export interface Endpoint {
   body?: z.ZodType;
   /** For a body of raw bytes in place of JSON. */
   upload?: { type: string; maxBytes: number };
-  /** Counted by account, or by network address where no token is needed. */
+  /** Counted by account, or without one by network address: see `networkLimitOf`. */
   rateLimit?: RateLimit;
   /** Defaults to 200, or to 204 when there is nothing to answer. 201 says that it `creates` something. */
   status?: 201 | 202;
@@ -38,12 +39,16 @@ export type Endpoints = Record<string, Endpoint>;
 
 export type RequestPart = 'params' | 'query' | 'headers' | 'body';
 
-export type Creating = { status: 201; access: Exclude<Access, 'anyone'> };
+export type Creating = { status: 201; access: Exclude<Access, 'anyone' | 'guest'> };
 export type KeyHeader = { 'idempotency-key'?: string };
 
+export function needsToken({ access }: Endpoint): boolean {
+  return access !== 'anyone' && access !== 'guest';
+}
+
 /** Whatever creates something for an account takes an `Idempotency-Key`, which makes it safe to repeat. */
-export function creates({ status, access }: Endpoint): boolean {
-  return status === 201 && access !== 'anyone';
+export function creates(endpoint: Endpoint): boolean {
+  return endpoint.status === 201 && needsToken(endpoint);
 }
 
 /** What a caller sends. */

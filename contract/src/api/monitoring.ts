@@ -56,7 +56,7 @@ export const monitoringApi = {
     method: 'POST',
     path: '/monitoring/events',
     summary: 'Add one to the day’s count of a usage event',
-    access: 'signed_in',
+    access: 'guest',
     openToSuspended: true,
     body: z.object({ event: usageEvent }),
     rateLimit: { max: 300, seconds: 3600 },

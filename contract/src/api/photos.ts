@@ -51,7 +51,7 @@ export const photosApi = {
     method: 'GET',
     path: '/tradespeople/:id/past-work',
     summary: 'List a tradesperson’s photos of past work',
-    access: 'signed_in',
+    access: 'guest',
     params: idParam,
     response: pastWork,
   },

@@ -54,7 +54,7 @@ export const placesApi = {
     method: 'GET',
     path: '/geocode',
     summary: 'Suggest addresses, streets, postcodes and towns for what has been typed so far',
-    access: 'signed_in',
+    access: 'guest',
     rateLimit,
     query: z
       .object({
@@ -71,7 +71,7 @@ export const placesApi = {
     method: 'GET',
     path: '/geocode/reverse',
     summary: 'The house at a position, or else the nearest town',
-    access: 'signed_in',
+    access: 'guest',
     rateLimit,
     query: z.object({ lat: queryNumber(latitude), lon: queryNumber(longitude) }),
     response: placeCollection,
@@ -80,7 +80,7 @@ export const placesApi = {
     method: 'GET',
     path: '/geocode/sources',
     summary: 'Whom to credit for the addresses that this server holds',
-    access: 'signed_in',
+    access: 'guest',
     response: z.object({ sources: z.array(placeSource) }),
   },
 } satisfies Endpoints;

@@ -98,7 +98,7 @@ export const tradespeopleApi = {
     method: 'GET',
     path: '/tradespeople/:id',
     summary: 'Read a tradesperson’s profile',
-    access: 'signed_in',
+    access: 'guest',
     params: idParam,
     response: tradesperson,
   },

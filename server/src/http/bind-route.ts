@@ -1,12 +1,12 @@
 import { Readable } from 'node:stream';
-import { creates } from '@tradesman/contract/api/endpoint';
+import { creates, needsToken } from '@tradesman/contract/api/endpoint';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context';
 import { admit, type Caller } from './access';
 import { callerNetwork } from './caller-network';
 import { newIdFor } from './create-once';
-import { countAgainstLimit } from './rate-limit';
+import { countAgainstLimit, networkLimitOf } from './rate-limit';
 import { languageOf, readRequest } from './read-request';
 import { successStatus, type Route } from './route';
 import { acceptUploads } from './uploads';
@@ -21,6 +21,7 @@ declare module 'fastify' {
 export function bindRoute(http: FastifyInstance, context: Context, { endpoint, handle }: Route): void {
   const { db, clock, settings } = context;
   const limit = settings.limitRequestRates ? endpoint.rateLimit : undefined;
+  const networkLimit = settings.limitRequestRates ? networkLimitOf(endpoint) : undefined;
   const status = successStatus(endpoint);
   let answer: z.ZodType | undefined;
 
@@ -32,17 +33,19 @@ export function bindRoute(http: FastifyInstance, context: Context, { endpoint, h
       bodyLimit: endpoint.upload?.maxBytes,
       // Before the body is read, so that a stranger cannot make us hold one.
       async onRequest(request) {
-        if (endpoint.access !== 'anyone')
-          request.caller = await admit(db, endpoint, request.headers.authorization, clock.now(), limit);
+        const { authorization } = request.headers;
+        // A token that has ended is refused even where none is needed, so that its device learns of it.
+        if (needsToken(endpoint) || (endpoint.access === 'guest' && authorization))
+          request.caller = await admit(db, endpoint, authorization, clock.now(), limit);
       },
       async handler(request, reply) {
         const language = languageOf(request);
         const received = readRequest(endpoint, request, language);
         const now = clock.now();
         // Many people share a network's allowance, so a request that the schemas refuse uses none of it.
-        if (limit && !request.caller) {
+        if (networkLimit && !request.caller) {
           const key = `${endpoint.method} ${endpoint.path} ${callerNetwork(request)}`;
-          await countAgainstLimit(db, key, limit, now);
+          await countAgainstLimit(db, key, networkLimit, now);
         }
 
         const { caller } = request;

@@ -1,10 +1,12 @@
 import type { Access, Endpoint } from '@tradesman/contract/api/endpoint';
 import { errorReply } from '@tradesman/contract/api/errors';
 import * as z from 'zod';
+import { networkLimitOf } from './rate-limit';
 import { successStatus } from './route';
 
 const WHO_MAY_CALL: Record<Access, string> = {
   anyone: 'Needs no token.',
+  guest: 'Needs no token, and takes one if there is one.',
   signed_in: 'For any account.',
   customer: 'For customers.',
   tradesperson: 'For tradespeople.',
@@ -32,14 +34,18 @@ export function openApiDocument(endpoints: Endpoint[]): object {
 function operation(endpoint: Endpoint): object {
   const { summary, access, rateLimit, body, upload, response, produces } = endpoint;
   const limit = rateLimit ? ` At most ${rateLimit.max} calls in ${rateLimit.seconds} seconds.` : '';
+  const shared = access === 'guest' && networkLimitOf(endpoint);
+  const guestLimit = shared
+    ? ` Without a token, ${shared.max} in ${shared.seconds} seconds from one network.`
+    : '';
   const taken = upload
     ? { [upload.type]: { schema: { maxLength: upload.maxBytes } } }
     : body && json(body, 'input');
   const answered = produces ? { [produces]: {} } : response && json(response, 'output');
   return {
     summary,
-    description: WHO_MAY_CALL[access] + limit,
-    security: access === 'anyone' ? [] : [{ token: [] }],
+    description: WHO_MAY_CALL[access] + limit + guestLimit,
+    security: access === 'anyone' ? [] : [{ token: [] }, ...(access === 'guest' ? [{}] : [])],
     parameters: [
       ...parameters('path', endpoint.params),
       ...parameters('query', endpoint.query),

@@ -1,4 +1,4 @@
-import type { RateLimit } from '@tradesman/contract/api/endpoint';
+import type { Endpoint, RateLimit } from '@tradesman/contract/api/endpoint';
 import { SECOND, shift } from '@tradesman/contract/rules/durations';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../context';
@@ -8,6 +8,16 @@ import { ApiError } from './api-error';
 export interface Count {
   hits: number;
   endsAt: Date;
+}
+
+const ONE_READER: RateLimit = { max: 600, seconds: 60 };
+const ALLOWANCES_PER_NETWORK = 5;
+
+/** What callers without a token may ask from one address. A mobile network puts many guests behind each. */
+export function networkLimitOf({ access, rateLimit }: Endpoint): RateLimit | undefined {
+  if (access !== 'guest') return rateLimit;
+  const { max, seconds } = rateLimit ?? ONE_READER;
+  return { max: max * ALLOWANCES_PER_NETWORK, seconds };
 }
 
 /** Counts one use of `key` in the database that all servers share, and refuses it past the limit. */

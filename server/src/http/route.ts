@@ -12,7 +12,9 @@ export type Call<E extends Endpoint> = Context &
   Received<E> &
   (E extends { upload: object } ? { body: Buffer } : unknown) &
   (E extends Creating ? Creation : unknown) &
-  (E extends { access: 'anyone' } ? unknown : { caller: Caller }) & {
+  (E extends { access: 'anyone' }
+    ? unknown
+    : { caller: E['access'] extends 'guest' ? Caller | null : Caller }) & {
     now: Date;
     language: Language;
     request: FastifyRequest;

@@ -59,6 +59,7 @@ export async function call(
   const type = response.headers.get('content-type') ?? '';
   if (type.startsWith('application/json'))
     return { status: response.status, body: (await response.json()) as any };
+  if (type.startsWith('text/html')) return { status: response.status, page: await response.text() };
   await (type.startsWith('text/event-stream') ? response.body?.cancel() : response.arrayBuffer());
   return { status: response.status };
 }

@@ -83,7 +83,8 @@ export async function setScene(server: Stage) {
 
   function callersOf({ access }: Endpoint): Person[] {
     if (access === 'anyone') return [];
-    return access === 'signed_in' ? [customer, tradesperson] : [{ customer, tradesperson, operator }[access]];
+    if (access === 'guest' || access === 'signed_in') return [customer, tradesperson];
+    return [{ customer, tradesperson, operator }[access]];
   }
 
   // An upload can be put to one use only.

@@ -31,7 +31,7 @@ export async function listSlots({
       'baseLon',
       'serviceRadiusKm',
       'durationMinutes as serviceMinutes',
-      isBookableBy(params.id, caller.id).as('bookable'),
+      isBookableBy(params.id, caller?.id).as('bookable'),
       storedDiary(params.id, now).as('stored'),
     ])
     .where('userId', '=', params.id)

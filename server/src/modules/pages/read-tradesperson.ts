@@ -20,7 +20,7 @@ export async function readTradesperson({
 }: Call<typeof tradespeopleApi.get>): Promise<Tradesperson> {
   const { rows } = await sql<Found>`
     select account.id, display_name, photo_id, reviewer_count, ${PROFILE_COLUMNS},
-      ${isBookableBy(params.id, caller.id)} as bookable,
+      ${isBookableBy(params.id, caller?.id)} as bookable,
       ${shownQualifications(params.id, now)} as qualifications,
       coalesce((select rules from availability where tradesperson_id = user_id), '[]') as hours,
       to_json(array(

@@ -15,7 +15,7 @@ import { earliestPossibleStart } from './start-bounds';
 
 /** Who asks for what, and when. */
 export interface Asking extends SearchFilters {
-  callerId: string;
+  callerId: string | undefined;
   now: Date;
 }
 
@@ -92,7 +92,7 @@ function matchesText({ understood, words, namedIds, trade }: Search): RawBuilder
 }
 
 export function isNotBlocked({ callerId }: Asking): RawBuilder<boolean> {
-  return sql`tradesperson_id <> all(array(${keptApartFrom(callerId)}))`;
+  return callerId ? sql`tradesperson_id <> all(array(${keptApartFrom(callerId)}))` : sql`true`;
 }
 
 function inside({ west, south, east, north }: Box): RawBuilder<boolean> {

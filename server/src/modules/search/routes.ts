@@ -10,10 +10,10 @@ import { searchTradespeople } from './search-tradespeople';
 export const search: Feature = {
   routes: [
     route(searchApi.list, async ({ db, query, caller, now }) =>
-      searchTradespeople(db, await readSearchText(db, { ...query, callerId: caller.id, now })),
+      searchTradespeople(db, await readSearchText(db, { ...query, callerId: caller?.id, now })),
     ),
     route(searchApi.map, async ({ db, query, caller, now }) =>
-      mapTradespeople(db, await readSearchText(db, { ...query, callerId: caller.id, now })),
+      mapTradespeople(db, await readSearchText(db, { ...query, callerId: caller?.id, now })),
     ),
   ],
   afterDiaryChange: [refreshListings],

@@ -11,6 +11,11 @@ export function isVisible(tradespersonId: IdOrColumn): RawBuilder<boolean> {
       and exists (select from services where services.tradesperson_id = shown.user_id))`;
 }
 
-export function isBookableBy(tradespersonId: IdOrColumn, customerId: string): RawBuilder<boolean> {
+/** A guest has no `customerId`, and so no blocks. */
+export function isBookableBy(
+  tradespersonId: IdOrColumn,
+  customerId: string | undefined,
+): RawBuilder<boolean> {
+  if (!customerId) return isVisible(tradespersonId);
   return sql<boolean>`(${isVisible(tradespersonId)} and not ${blockedBetween(tradespersonId, customerId)})`;
 }

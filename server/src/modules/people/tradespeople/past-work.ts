@@ -16,7 +16,7 @@ const FULL: Translated = {
   fr: `Votre profil montre ${MAX_PAST_WORK_PHOTOS} photos au plus. Retirez-en une d’abord.`,
 };
 
-export async function readPastWork(db: Db, tradespersonId: string, caller: Caller): Promise<PastWork> {
+export async function readPastWork(db: Db, tradespersonId: string, caller: Caller | null): Promise<PastWork> {
   const { rows } = await sql<{ ids: string[] }>`
     select array(select id from photos where owner_id = tradesperson.id and use = 'past_work' order by seq) as ids
     from ${readableTradesperson(tradespersonId, caller)} tradesperson`.execute(db);
