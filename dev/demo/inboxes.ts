@@ -14,14 +14,16 @@ export async function fillInboxes(trx: Trx, customerEmail: string): Promise<void
     )
     .execute();
   for (const booking of bookings.sort((a, b) => a.updatedAt.getTime() - b.updatedAt.getTime())) {
-    const { supersedes, ...notification } = notificationFor(
+    const { status } = booking;
+    const { supersedes, userId, ...notification } = notificationFor(
       booking,
-      booking.status === 'requested' ? 'tradesperson' : 'customer',
-      statusNotification(booking),
+      status === 'requested' ? 'tradesperson' : 'customer',
+      statusNotification(booking, status === 'in_progress' ? 'started' : status),
     );
+    if (!userId) continue;
     await trx
       .insertInto('notifications')
-      .values({ ...notification, id: randomUUID(), createdAt: booking.updatedAt })
+      .values({ ...notification, userId, id: randomUUID(), createdAt: booking.updatedAt })
       .execute();
   }
 }

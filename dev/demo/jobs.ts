@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@tradesman/contract/rules/durations';
+import { nearPosition } from '@tradesman/server/modules/jobs/bookings/write-bookings';
 import { firstReminderAt } from '@tradesman/server/modules/jobs/reminders/reminder-times';
 import { weekdayOf, zoneNamed } from '@tradesman/server/time/zone';
 import { VERDICTS } from './catalogue';
@@ -42,10 +43,11 @@ export function addJob(scene: Scene, job: DemoJob): void {
   const [jobId, bookingId] = [randomUUID(), randomUUID()];
   const between = { customerId, tradespersonId: tradesperson.id };
   const confirmedAt = status === 'requested' ? null : at.confirmed;
+  const door = somewhereNear(city, tradesperson.base, 4);
   rows.jobs.push({
     ...between,
     ...service,
-    ...somewhereNear(city, tradesperson.base, 4),
+    ...door,
     id: jobId,
     clientId: clientIdFor(scene, job),
     serviceId,
@@ -61,6 +63,7 @@ export function addJob(scene: Scene, job: DemoJob): void {
   });
   rows.bookings.push({
     ...between,
+    ...nearPosition(door),
     id: bookingId,
     jobId,
     slotStart: at.in_progress,

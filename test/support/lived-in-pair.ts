@@ -1,5 +1,13 @@
 import { mailedLink } from './mail';
-import { newBooking, newCustomer, newOperator, newTradesperson, PASSWORD } from './people';
+import {
+  newBooking,
+  newCustomer,
+  newOperator,
+  newOwnJob,
+  newTradesperson,
+  PASSWORD,
+  visitAt,
+} from './people';
 import { uploadPhoto } from './photos';
 import type { TestServer } from './test-server';
 
@@ -46,6 +54,14 @@ export async function livedInPair(server: TestServer) {
   await pro.put(`/reviews/${review.id}/reply`, { text: `Thank you, ${customer.displayName}` });
 
   const names = `${customer.displayName} and ${pro.displayName}`;
+  await pro.patch(`/me/clients/${done.clientId}`, { note: names });
+  await newOwnJob(pro, { clientId: done.clientId, title: names, visits: [visitAt('2027-01-20T09:00Z')] });
+  const ownClient = await pro.post('/me/clients', { name: `regular${n}x`, note: `dog${n}x` });
+  await newOwnJob(pro, {
+    clientId: ownClient.id,
+    addressLine: `lane${n}x`,
+    visits: [visitAt('2027-01-21T09:00Z')],
+  });
   const dropped = await newBooking(customer, pro, {
     ...job,
     status: 'confirmed',
@@ -115,6 +131,9 @@ export async function livedInPair(server: TestServer) {
         `tradesperson-complaint${n}x`,
         `63998200${n}`,
         `dentist${n}x`,
+        `regular${n}x`,
+        `dog${n}x`,
+        `lane${n}x`,
         licence.number,
         idOf(licencePhoto),
       ],

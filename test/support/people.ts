@@ -96,6 +96,24 @@ export function bookingRequest(tradesperson: Tradesperson, changes = {}) {
   };
 }
 
+export const visitAt = (start: string, minutes = 60) => ({
+  start,
+  end: new Date(Date.parse(start) + minutes * 60_000).toISOString(),
+});
+
+/** An hour at `MONDAY_TEN` for a new client, unless told otherwise. */
+export async function newOwnJob(tradesperson: Person, changes: Record<string, any> = {}) {
+  const clientId =
+    changes.clientId ??
+    (await tradesperson.post('/me/clients', { name: 'Mrs Patel', phone: '+33639980042' })).id;
+  return tradesperson.post('/me/jobs', {
+    clientId,
+    title: 'Outside tap',
+    visits: [visitAt(MONDAY_TEN)],
+    ...changes,
+  });
+}
+
 const WAY_TO_COMPLETION = ['confirmed', 'in_progress', 'completed'];
 
 /** Books `MONDAY_TEN` unless told otherwise, and has the tradesperson take it as far as `status`. */

@@ -25,7 +25,7 @@ export const MAX_REASON_LENGTH = 500;
 const status = z.enum(BOOKING_STATUSES);
 
 const party = z.object({
-  id: z.string(),
+  id: z.string().nullable(),
   displayName: z.string(),
   photoUrl: z.string().nullable(),
   phone: z.string().nullable().describe('Shared for as long as the street address is.'),
@@ -55,12 +55,13 @@ const noShow = z.object({
 
 /** What a job and each of its bookings have in common. */
 export const jobFacts = z.object({
-  customerId: z.string(),
+  customerId: z.string().nullable().describe('Null for a tradesperson’s own job.'),
   tradespersonId: z.string(),
-  customer: party,
-  tradesperson: party,
-  serviceId: z.string(),
-  serviceName: z.string(),
+  clientId: z.string(),
+  customer: party.describe('For an own job, its client, with no id.'),
+  tradesperson: party.extend({ id: z.string() }),
+  serviceId: z.string().nullable(),
+  serviceName: z.string().describe('For an own job, its title.'),
   priceFrom: z.number().nullable(),
   agreedPrice: z.number().nullable(),
   currency: z.string(),

@@ -3,8 +3,9 @@ import { booking, jobFacts } from './bookings';
 import type { Endpoints } from './endpoint';
 import { idParam, instantOut } from './fields';
 
-const job = jobFacts.extend({
+export const job = jobFacts.extend({
   id: z.string(),
+  title: z.string(),
   bookings: z.array(booking).describe('Its visits, soonest first.'),
   createdAt: instantOut,
 });

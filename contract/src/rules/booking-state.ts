@@ -21,7 +21,7 @@ export interface TimedBooking {
 
 export interface BookingState extends TimedBooking {
   tradesperson: { id: string; deleted: boolean };
-  customer: { deleted: boolean };
+  customer: { id: string | null; deleted: boolean };
   statusHistory: JobEvent[];
   delayMinutes: number;
   frozen: boolean;
@@ -29,6 +29,11 @@ export interface BookingState extends TimedBooking {
 }
 
 export type Condition = (booking: BookingState, now: Date) => boolean;
+
+/** The tradesperson entered it themselves, so there is no other party to ask or to tell. */
+export function isOwnJob({ customer }: Pick<BookingState, 'customer'>): boolean {
+  return customer.id === null;
+}
 
 /** A request that nobody has answered by then expires. */
 export function expiresAt({ slotStart }: TimedBooking): Date {

@@ -27,6 +27,9 @@ export type JobAnswer = (typeof ANSWERS)[number];
 /** The events in which a party contests what the other has recorded. */
 export const CONTESTS = ['was_there', 'nobody_came', 'nobody_came_yet', 'work_was_done'] as const;
 
+const OWN_JOB_EVENTS = ['added', 'moved', 'edited'] as const;
+export type OwnJobEvent = (typeof OWN_JOB_EVENTS)[number];
+
 export const JOB_EVENT_KINDS = [
   'requested',
   ...ANSWERS,
@@ -40,6 +43,7 @@ export const JOB_EVENT_KINDS = [
   'no_show',
   'no_show_withdrawn',
   ...CONTESTS,
+  ...OWN_JOB_EVENTS,
 ] as const;
 export type JobEventKind = (typeof JOB_EVENT_KINDS)[number];
 

@@ -1,4 +1,4 @@
-import type { BookingState, Condition, JobEvent } from './booking-state';
+import { isOwnJob, type BookingState, type Condition, type JobEvent } from './booking-state';
 import { CONTESTS, type BookingStatus, type JobEventKind } from './booking-status';
 import { DAY, HOUR, MINUTE, shift } from './durations';
 import type { Role } from './roles';
@@ -50,6 +50,7 @@ export const canUndoCompletion: Condition = (booking, now) => {
 export const canReportNoShow =
   (reporter: Role): Condition =>
   (booking, now) =>
+    !isOwnJob(booking) &&
     hasReportLeft(booking, reporter) &&
     now >= shift(new Date(booking.slotEnd), booking.delayMinutes * MINUTE);
 

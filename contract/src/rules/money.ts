@@ -20,6 +20,9 @@ const DECIMALS = new Map(
   ),
 );
 
+/** ISO 4217's code for a job that has no price yet, by someone who has never named one. */
+export const NO_CURRENCY = 'XXX';
+
 export function isCurrency(code: string): boolean {
   return DECIMALS.has(code);
 }

@@ -1,4 +1,4 @@
-import type { BookingState } from './booking-state';
+import { isOwnJob, type BookingState } from './booking-state';
 import { isActive } from './booking-status';
 import type { Role } from './roles';
 import { isOpen, TRANSITIONS } from './transitions';
@@ -34,5 +34,6 @@ export function confirmsRequest(proposal: Terms & { proposedBy: string }, bookin
 }
 
 function isLive(booking: BookingState, now: Date): boolean {
-  return isActive(booking.status) && !booking.frozen && !isOpen(TRANSITIONS.expire, booking, now);
+  if (booking.frozen || isOwnJob(booking)) return false;
+  return isActive(booking.status) && !isOpen(TRANSITIONS.expire, booking, now);
 }

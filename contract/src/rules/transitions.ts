@@ -1,5 +1,5 @@
-import { expiresAt, isOverdue, type BookingState, type Condition } from './booking-state';
-import { ACTIVE_STATUSES, type BookingStatus, type JobEventKind } from './booking-status';
+import { expiresAt, isOverdue, isOwnJob, type BookingState, type Condition } from './booking-state';
+import { ACTIVE_STATUSES, type BookingStatus, type JobEventKind, type OwnJobEvent } from './booking-status';
 import {
   canDisputeBackTo,
   canDisputeReport,
@@ -21,7 +21,7 @@ export interface Transition {
   actor: Role | 'system';
   from: readonly BookingStatus[];
   to: BookingStatus;
-  event: JobEventKind;
+  event: Exclude<JobEventKind, OwnJobEvent>;
   /** The party whom a cancellation is put down to. */
   blames?: Role;
   when?: Condition;
@@ -30,9 +30,10 @@ export interface Transition {
 
 const inTime: Condition = (booking, now) => now < expiresAt(booking);
 const outOfTime: Condition = (booking, now) => !inTime(booking, now);
-const owesReason: Condition = ({ slotStart, frozen }, now) =>
-  !frozen && now > shift(new Date(slotStart), -DAY);
+const owesReason: Condition = (booking, now) =>
+  !booking.frozen && !isOwnJob(booking) && now > shift(new Date(booking.slotStart), -DAY);
 const hasBegun: Condition = ({ slotStart }, now) => now >= new Date(slotStart);
+const isOwnAndBegun: Condition = (booking, now) => isOwnJob(booking) && hasBegun(booking, now);
 const nobodyCame: Condition = (booking, now) => canSayNobodyCame(booking, now) && hasBegun(booking, now);
 const nobodyCameYet: Condition = (booking, now) => canSayNobodyCame(booking, now) && !hasBegun(booking, now);
 const canStillCome: Condition = (booking, now) => nobodyCameYet(booking, now) && canMeet(booking);
@@ -55,6 +56,7 @@ export const TRANSITIONS = {
   proCancel:         { ask: 'status',   actor: 'tradesperson', from: ['confirmed'],   to: 'cancelled',   event: 'cancelled', blames: 'tradesperson', needsReason: owesReason },
   start:             { ask: 'status',   actor: 'tradesperson', from: ['confirmed'],   to: 'in_progress', event: 'started' },
   complete:          { ask: 'status',   actor: 'tradesperson', from: ['in_progress'], to: 'completed',   event: 'completed' },
+  completeOwn:       { ask: 'status',   actor: 'tradesperson', from: ['confirmed'],   to: 'completed',   event: 'completed', when: isOwnAndBegun },
   // Otherwise never tapping Complete would dodge a review.
   customerComplete:  { ask: 'status',   actor: 'customer',     from: AGREED,          to: 'completed',   event: 'completed', when: isOverdue },
   // After a deletion, a block or a suspension.

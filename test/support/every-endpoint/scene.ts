@@ -4,9 +4,11 @@ import {
   newBooking,
   newCustomer,
   newOperator,
+  newOwnJob,
   newTradesperson,
   PARIS,
   PASSWORD,
+  visitAt,
   type Person,
 } from '../people';
 import { ANY_ID, call, endpoints, inputSchema, nameOf } from './endpoints';
@@ -43,12 +45,15 @@ export async function setScene(server: Stage) {
     slotStart: '2027-01-12T09:00:00Z',
   });
   const message = await tradesperson.post(`/bookings/${confirmed.id}/messages`, { text: 'See you then.' });
+  const ownJob = await newOwnJob(tradesperson, { visits: [visitAt('2027-01-25T09:00:00Z')] });
 
   const examples: Examples = {
     ids: {
       tradespeople: tradesperson.id,
       bookings: confirmed.id,
       jobs: confirmed.jobId,
+      '/me/jobs': ownJob.id,
+      visits: ownJob.bookings[0].id,
       blocks: tradesperson.id,
       accounts: customer.id,
     },
@@ -75,6 +80,10 @@ export async function setScene(server: Stage) {
       slotStart: '2027-01-13T09:00:00Z',
       bookingId: completed.id,
       targetId: message.id,
+      clientId: ownJob.clientId,
+      'POST /me/jobs visits': [visitAt('2027-01-26T09:00:00Z')],
+      'PUT /me/visits/:id start': '2027-01-27T09:00:00Z',
+      'PUT /me/visits/:id end': '2027-01-27T10:00:00Z',
       'POST /auth/reset/confirm code': '00000000',
       'PUT /me/push-token token': `ExponentPushToken[${customer.id}]`,
       'PATCH /bookings/:id/status status': 'in_progress',

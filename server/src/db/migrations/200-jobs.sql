@@ -105,11 +105,17 @@ drop index bookings_diary, bookings_unanswered, bookings_made_and_lost, bookings
 alter table bookings rename next_reminder_at to due_at;
 update bookings set due_at = slot_start where status = 'requested' and due_at is null;
 
+-- The job's position to two decimals, which is all that travel times use. With it a diary comes from one index.
+alter table bookings rename lat to near_lat;
+alter table bookings rename lon to near_lon;
+
 alter table bookings
+  alter column near_lat type double precision using floor(near_lat * 100 + 0.5) / 100,
+  alter column near_lon type double precision using floor(near_lon * 100 + 0.5) / 100,
   drop column idempotency_key, drop column service_id, drop column service_name, drop column price_from,
   drop column agreed_price, drop column currency, drop column duration_minutes, drop column trades,
   drop column timezone, drop column address_line, drop column flat, drop column access_notes, drop column area,
-  drop column lat, drop column lon, drop column exact_position, drop column description, drop column photo_ids,
+  drop column exact_position, drop column description, drop column photo_ids,
   drop column status_history, drop column closed_at, drop column reviewed, drop column was_blocked,
   alter column customer_id drop not null,
   -- Generating it writes the table afresh, without the dropped columns. An update would double its size.
@@ -121,19 +127,19 @@ alter table clients add primary key (id), add unique (user_id, tradesperson_id),
   add foreign key (tradesperson_id) references users, add foreign key (user_id) references users;
 create index on clients (tradesperson_id, seq);
 
--- A diary needs only the position of each booking's job.
-alter table jobs add primary key (id) include (lat, lon),
+alter table jobs add primary key (id),
   add foreign key (tradesperson_id) references users, add foreign key (customer_id) references users;
 create index on jobs (tradesperson_id, seq);
 create index on jobs (customer_id, seq);
-create index on jobs (created_at, answer);
+create index on jobs (created_at, answer) where customer_id is not null;
 create unique index on jobs (customer_id, idempotency_key) where idempotency_key is not null;
 
 alter table job_events add primary key (job_id, seq);
 
 create index on bookings (job_id);
 create index on bookings (due_at) where due_at is not null;
-create index bookings_diary on bookings (tradesperson_id, slot_start) include (slot_end, job_id, id) where active;
+create index bookings_diary on bookings (tradesperson_id, slot_start) include (slot_end, near_lat, near_lon, id)
+  where active;
 
 alter table messages add foreign key (job_id) references jobs;
 alter table reviews add foreign key (job_id) references jobs;

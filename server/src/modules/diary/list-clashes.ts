@@ -3,6 +3,7 @@ import type { Page } from '@tradesman/contract/api/paging';
 import * as z from 'zod';
 import { readCursor, toPage } from '../../http/paging';
 import type { Call } from '../../http/route';
+import { CLIENT_NAME } from '../people/clients/clients';
 import { causeOfClash } from './cause-of-clash';
 import { readDiary, toDiary } from './read-diary';
 import { toSlot } from './to-slot';
@@ -20,11 +21,12 @@ export async function listClashes({
   const coming = await db
     .selectFrom('bookings')
     .innerJoin('jobs', 'jobs.id', 'jobId')
-    .innerJoin('users', 'users.id', 'jobs.customerId')
+    .innerJoin('clients', 'clients.id', 'clientId')
     .select([
       'bookings.id as bookingId',
       'serviceName',
-      'displayName as customerName',
+      'jobs.customerId',
+      CLIENT_NAME.as('customerName'),
       'slotStart',
       'slotEnd',
       'jobs.lat',
@@ -39,6 +41,8 @@ export async function listClashes({
   const clashing = coming.flatMap(({ slotStart, slotEnd, lat, lon, ...booking }) => {
     const slot = { start: slotStart.getTime(), end: slotEnd.getTime() };
     const cause = slot.start > after && causeOfClash(diary, { ...slot, lat, lon });
+    // They put it there themselves.
+    if (cause === 'outside_hours' && booking.customerId === null) return [];
     return cause ? [{ ...booking, ...slot, cause }] : [];
   });
   return toPage(

@@ -1,3 +1,4 @@
+import { LONGEST_VISIT_DAYS } from '@tradesman/contract/rules/booking-horizon';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
 import { weeklyWindows, type AvailabilityRule } from '@tradesman/contract/rules/working-hours';
 import { sql, type RawBuilder } from 'kysely';
@@ -6,8 +7,8 @@ import type { Db } from '../../db/schema';
 import { dayOfDate, zoneNamed } from '../../time/zone';
 import type { Diary } from './free-starts';
 
-// Longer than the widest gap: across a whole service area at the slowest speed.
-const PAST_JOBS_MATTER_FOR = 10 * DAY;
+// The longest visit, and then the widest gap: across a whole service area at the slowest speed.
+const PAST_JOBS_MATTER_FOR = (LONGEST_VISIT_DAYS + 10) * DAY;
 
 export interface StoredDiary {
   timezone: string;
@@ -34,8 +35,8 @@ export function storedDiary(
       'timezone', keeper.timezone, 'slotMinutes', hours.slot_minutes, 'rules', hours.rules,
       'blockedDates', hours.blocked_dates, 'bufferMinutes', hours.buffer_minutes, 'travelKmh', hours.travel_kmh,
       'jobs', array(
-        select array[date_part('epoch', slot_start) * 1000, date_part('epoch', slot_end) * 1000, jobs.lat, jobs.lon]
-        from bookings join jobs on jobs.id = job_id
+        select array[date_part('epoch', slot_start) * 1000, date_part('epoch', slot_end) * 1000, near_lat, near_lon]
+        from bookings
         where bookings.tradesperson_id = keeper.user_id and bookings.active
           and slot_start > ${shift(now, -PAST_JOBS_MATTER_FOR)}
           and bookings.id is distinct from ${movingBookingId ?? null}),

@@ -20,6 +20,7 @@ export const readBookingContent: ReadContent = async (db, { targetId: id, viewer
 
   const viewer = roleIn(stored, viewerId);
   const authorId = stored[otherParty(viewer)].id;
+  if (!authorId) return undefined;
   const shown = showBooking(stored, viewer, now);
   const items =
     viewer === 'customer'

@@ -1,5 +1,5 @@
 import type { JobEvent } from '@tradesman/contract/rules/booking-state';
-import { expressionBuilder, type RawBuilder } from 'kysely';
+import { expressionBuilder, type InsertQueryBuilder, type InsertResult, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Tables, Trx } from '../../db/schema';
 
@@ -13,17 +13,13 @@ export const STATUS_HISTORY: RawBuilder<JobEvent[]> = jsonArrayFrom(
     .orderBy('jobEvents.seq'),
 );
 
-export async function recordEvent(
+export function insertEvents(
   trx: Trx,
   bookings: { id: string; jobId: string }[],
-  { by, at, ...event }: JobEvent,
-): Promise<void> {
-  const rows = bookings.map(({ id, jobId }) => ({
-    ...event,
-    jobId,
-    bookingId: id,
-    actorId: by,
-    at: new Date(at),
-  }));
-  await trx.insertInto('jobEvents').values(rows).execute();
+  events: JobEvent[],
+): InsertQueryBuilder<Tables, 'jobEvents', InsertResult> {
+  const rows = bookings.flatMap(({ id: bookingId, jobId }) =>
+    events.map(({ by, at, ...event }) => ({ ...event, jobId, bookingId, actorId: by, at: new Date(at) })),
+  );
+  return trx.insertInto('jobEvents').values(rows);
 }

@@ -1,16 +1,12 @@
 import type { Position } from '@tradesman/contract/rules/distance';
 import type { Role } from '@tradesman/contract/rules/roles';
 import type { Language } from '@tradesman/contract/text/language';
-import {
-  expressionBuilder,
-  type Expression,
-  type RawBuilder,
-  type Selectable,
-  type SelectQueryBuilder,
-} from 'kysely';
+import { expressionBuilder, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { IdOrColumn } from '../../db/expressions';
 import type { Db, Tables } from '../../db/schema';
 import { blockedBetween } from '../people/blocks/blocks';
+import { CLIENT_NAME } from '../people/clients/clients';
 
 // Named one by one: a prepared `select *` fails on running servers once a migration adds a column.
 // prettier-ignore
@@ -22,8 +18,8 @@ const JOB_COLUMNS = [
 /** What the job is, where, and at what price. */
 export type JobDetails = Pick<Selectable<Tables['jobs']>, (typeof JOB_COLUMNS)[number]>;
 
-export interface StoredParty {
-  id: string;
+export interface StoredParty<Id = string> {
+  id: Id;
   displayName: string;
   photoId: string | null;
   phone: string | null;
@@ -34,8 +30,12 @@ export interface StoredParty {
 }
 
 /** All that is known of a job. Only `show-job.ts` decides how much of it leaves the server. */
-export interface StoredJob extends JobDetails, Record<Role, StoredParty> {
+export interface StoredJob extends JobDetails {
   jobId: string;
+  clientId: string;
+  /** For an own job this is the client, with no id. */
+  customer: StoredParty<string | null>;
+  tradesperson: StoredParty;
   base: Position | null;
   reviewed: boolean;
   /** After a block or a suspension, what was not cancelled can be finished, but not moved, repriced or discussed. */
@@ -47,7 +47,7 @@ export const PARTY_COLUMN = { customer: 'customerId', tradesperson: 'tradesperso
 export function selectJobs(db: Db): SelectQueryBuilder<Tables, 'jobs', StoredJob> {
   return db
     .selectFrom('jobs')
-    .select([...JOB_COLUMNS, 'jobs.id as jobId'])
+    .select([...JOB_COLUMNS, 'jobs.id as jobId', 'clientId'])
     .select((eb) => {
       const [customerId, tradespersonId] = [
         eb.ref('jobs.customerId').$notNull(),
@@ -64,7 +64,7 @@ export function selectJobs(db: Db): SelectQueryBuilder<Tables, 'jobs', StoredJob
         .where('users.id', 'in', [customerId, tradespersonId])
         .where('suspensionReason', 'is not', null);
       return [
-        storedParty(customerId).as('customer'),
+        eb.fn.coalesce(storedParty(customerId), clientAsParty(eb.ref('jobs.clientId'))).as('customer'),
         storedParty(tradespersonId).as('tradesperson'),
         jsonObjectFrom(base).as('base'),
         eb.exists(review).$castTo<boolean>().as('reviewed'),
@@ -76,7 +76,7 @@ export function selectJobs(db: Db): SelectQueryBuilder<Tables, 'jobs', StoredJob
     });
 }
 
-export function storedParty(userId: string | Expression<string>): RawBuilder<StoredParty> {
+export function storedParty(userId: IdOrColumn): RawBuilder<StoredParty> {
   const party = expressionBuilder<Tables>()
     .selectFrom('users')
     .select(['id', 'displayName', 'photoId', 'phone', 'language', 'notificationsOn'])
@@ -85,6 +85,22 @@ export function storedParty(userId: string | Expression<string>): RawBuilder<Sto
       is('suspensionReason', 'is not', null).$castTo<boolean>().as('suspended'),
     ])
     .where('users.id', '=', userId);
+  return jsonObjectFrom(party).$notNull();
+}
+
+export function clientAsParty(clientId: IdOrColumn): RawBuilder<StoredParty<null>> {
+  const party = expressionBuilder<Tables>()
+    .selectFrom('clients')
+    .innerJoin('users as keeper', 'keeper.id', 'clients.tradespersonId')
+    .select([CLIENT_NAME.as('displayName'), 'clients.phone', 'keeper.language'])
+    .select(({ lit }) => [
+      lit(null).as('id'),
+      lit(null).as('photoId'),
+      lit(false).as('notificationsOn'),
+      lit(false).as('deleted'),
+      lit(false).as('suspended'),
+    ])
+    .where('clients.id', '=', clientId);
   return jsonObjectFrom(party).$notNull();
 }
 

@@ -3,6 +3,7 @@ import { bookingsApi } from '@tradesman/contract/api/bookings';
 import { jobsApi } from '@tradesman/contract/api/jobs';
 import { noShowsApi } from '@tradesman/contract/api/no-shows';
 import { notificationsApi } from '@tradesman/contract/api/notifications';
+import { ownJobsApi } from '@tradesman/contract/api/own-jobs';
 import { proposalsApi } from '@tradesman/contract/api/proposals';
 import { workingDayApi } from '@tradesman/contract/api/working-day';
 import type { Feature } from '../../feature';
@@ -15,20 +16,27 @@ import { listUsedTradespeople } from './bookings/list-used-tradespeople';
 import { readOwnBooking } from './bookings/read-bookings';
 import { requestBooking } from './bookings/request-booking';
 import { showBooking } from './bookings/show-booking';
+import { addOwnJob } from './own-jobs/add-own-job';
+import { editOwnJob } from './own-jobs/edit-own-job';
+import { addVisit, moveVisit } from './own-jobs/own-visits';
 import { personalData } from './personal-data';
 import { answerProposal } from './proposals/answer-proposal';
 import { checkTime } from './proposals/check-time';
 import { lapseProposals } from './proposals/lapse-proposals';
 import { listOtherTimes } from './proposals/list-other-times';
 import { propose } from './proposals/propose';
-import { readOwnJob } from './read-own-job';
+import { readWholeJob } from './read-whole-job';
 import { listComingReminders } from './reminders/list-coming-reminders';
 import { correctLaterDelays, reportDelay } from './working-day/report-delay';
 import { setOff } from './working-day/set-off';
 
 export const jobs: Feature = {
   routes: [
-    route(jobsApi.get, readOwnJob),
+    route(jobsApi.get, ({ db, params, caller, now }) => readWholeJob(db, params.id, caller, now)),
+    route(ownJobsApi.add, addOwnJob),
+    route(ownJobsApi.edit, editOwnJob),
+    route(ownJobsApi.addVisit, addVisit),
+    route(ownJobsApi.moveVisit, moveVisit),
     route(bookingsApi.request, requestBooking),
     route(bookingsApi.list, listBookings),
     route(bookingsApi.get, async ({ db, caller, params, now }) =>

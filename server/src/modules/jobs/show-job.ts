@@ -1,4 +1,5 @@
 import type { JobFacts, Party } from '@tradesman/contract/api/bookings';
+import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { closedAt } from '@tradesman/contract/rules/booking-status';
 import { blur, haversineKm, roundKm } from '@tradesman/contract/rules/distance';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
@@ -15,23 +16,24 @@ const SHARED_AFTERWARDS = 30 * DAY;
 export function showJob(job: StoredJob, bookings: StoredBooking[], viewer: Role, now: Date): JobFacts {
   const { customer, tradesperson, base } = job;
   const isCutOff = job.contactEnded || customer.deleted || tradesperson.deleted || job[viewer].suspended;
-  const seesPhone = !isCutOff && bookings.some((booking) => putsInTouch(booking, now));
+  const seesPhone = isOwnJob(job) || (!isCutOff && bookings.some((booking) => putsInTouch(booking, now)));
   const seesDoor = seesPhone || viewer === 'customer';
   const door = positionOf(job);
   const position = door && (seesDoor ? door : blur(door));
 
-  function showParty(role: Role): Party {
-    const { id, displayName, photoId, phone, deleted } = job[role];
+  function showParty(role: Role): Omit<Party, 'id'> {
+    const { displayName, photoId, phone, deleted } = job[role];
     return deleted
-      ? { id, displayName: FORMER_NAME[role][job[viewer].language], photoUrl: null, phone: null, deleted }
-      : { id, displayName, photoUrl: photoId && photoUrl(photoId), phone: seesPhone ? phone : null, deleted };
+      ? { displayName: FORMER_NAME[role][job[viewer].language], photoUrl: null, phone: null, deleted }
+      : { displayName, photoUrl: photoId && photoUrl(photoId), phone: seesPhone ? phone : null, deleted };
   }
 
   return {
     customerId: customer.id,
     tradespersonId: tradesperson.id,
-    customer: showParty('customer'),
-    tradesperson: showParty('tradesperson'),
+    clientId: job.clientId,
+    customer: { id: customer.id, ...showParty('customer') },
+    tradesperson: { id: tradesperson.id, ...showParty('tradesperson') },
     serviceId: job.serviceId,
     serviceName: job.serviceName,
     priceFrom: job.priceFrom,

@@ -27,9 +27,8 @@ export async function announceMessage(
   const justAlerted = await trx
     .selectFrom('notifications')
     .select('id')
-    .where((where) =>
-      where.and({ bookingId: booking.id, userId: notification.userId, kind: notification.kind, read: false }),
-    )
+    .where((where) => where.and({ bookingId: booking.id, kind: notification.kind, read: false }))
+    .where('userId', '=', notification.userId)
     .where('createdAt', '>', shift(now, -ONE_ALERT_EVERY))
     .executeTakeFirst();
   await (justAlerted ? sendStreamEvent(trx, notification) : notify(trx, [notification], now));

@@ -1,4 +1,5 @@
 import type { Message } from '@tradesman/contract/api/messages';
+import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { closedAt } from '@tradesman/contract/rules/booking-status';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
 import type { Language, Translated } from '@tradesman/contract/text/language';
@@ -11,7 +12,8 @@ const REMOVED: Translated = { en: '[Removed by an operator]', fr: '[Retiré par 
 
 /** Whether the parties may still write to each other. */
 export function conversationIsOpen(booking: StoredBooking, now: Date): boolean {
-  if (booking.frozen || booking.customer.deleted || booking.tradesperson.deleted) return false;
+  if (isOwnJob(booking) || booking.frozen || booking.customer.deleted || booking.tradesperson.deleted)
+    return false;
   const closed = closedAt(booking);
   return !closed || now < shift(closed, OPEN_AFTER_CLOSING);
 }

@@ -27,9 +27,11 @@ function insertMessage(call: Call<typeof messagesApi.send>): Promise<Message> {
     // One at a time, so that a quick run of messages alerts once.
     await lockCaller(trx, caller);
     const booking = await readOwnBooking(trx, params.id, caller);
-    if (!conversationIsOpen(booking, now)) throw new ApiError('wrong_status', { message: CLOSED });
-
     const recipient = otherParty(caller.role);
+    const recipientId = booking[recipient].id;
+    if (!recipientId || !conversationIsOpen(booking, now))
+      throw new ApiError('wrong_status', { message: CLOSED });
+
     const identity = {
       id: body.id ?? call.newId,
       jobId: booking.jobId,
@@ -38,7 +40,7 @@ function insertMessage(call: Call<typeof messagesApi.send>): Promise<Message> {
     };
     const added = await trx
       .insertInto('messages')
-      .values({ ...identity, recipientId: booking[recipient].id, createdAt: now })
+      .values({ ...identity, recipientId, createdAt: now })
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returningAll()
       .executeTakeFirst();

@@ -25,7 +25,8 @@ export async function readDailyFigures(db: Db, now: Date): Promise<DayFigures[]>
       lateral (
         select count(*) as requests, count(answer) as settled, count(*) filter (where answer = 'confirmed') as confirmed
         from jobs
-        where created_at >= date::timestamp at time zone 'UTC' and created_at < (date + 1)::timestamp at time zone 'UTC'
+        where customer_id is not null
+          and created_at >= date::timestamp at time zone 'UTC' and created_at < (date + 1)::timestamp at time zone 'UTC'
       ) asked,
       lateral (
         select coalesce(sum(count) filter (where event = 'app_opened'), 0) as app_openings,

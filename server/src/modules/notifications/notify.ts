@@ -27,7 +27,8 @@ export interface AlertTerms {
 }
 
 export interface NewNotification extends Wording, AlertTerms {
-  userId: string;
+  /** Null for a client without an account. */
+  userId: string | null;
   bookingId: string | null;
   kind: NotificationKind;
   /** A later notification with the same key is dropped. */
@@ -38,7 +39,7 @@ const LONGEST_ALERT = 7 * DAY;
 
 /**
  * Writes to the inboxes and queues the alerts. Once the transaction commits, open streams hear of it.
- * Deleted accounts are passed over.
+ * Deleted accounts, and people who have none, are passed over.
  */
 export async function notify(trx: Trx, notifications: NewNotification[], now: Date): Promise<void> {
   if (notifications.length === 0) return;
@@ -91,6 +92,7 @@ export async function sendStreamEvent(
   trx: Trx,
   { userId, bookingId, kind, title, body }: Omit<NewNotification, 'plainBody'>,
 ): Promise<void> {
+  if (!userId) return;
   const message: PushMessage = {
     title,
     body,

@@ -27,23 +27,23 @@ export function replyToReview({
 }: Call<typeof reviewsApi.reply>): Promise<void> {
   return db.transaction().execute(async (trx) => {
     const review = trx.updateTable('reviews').where('id', '=', params.id);
-    const { bookingId, firstRepliedAt, replyRemoved } = await review
+    const { bookingId, customerId, firstRepliedAt, replyRemoved } = await review
       .set({ reply: body.text })
       .where('tradespersonId', '=', caller.id)
       .where('hidden', '=', false)
-      .returning(['firstRepliedAt', 'replyRemoved'])
+      .returning(['customerId', 'firstRepliedAt', 'replyRemoved'])
       .returning((eb) => firstBookingOf(eb.ref('reviews.jobId')).as('bookingId'))
       .executeTakeFirstOrThrow(notFound);
     // Read with the review locked: a deletion has either ended by now, or will erase this reply.
     const booking = await readOwnBooking(trx, bookingId, caller);
     if (booking.customer.deleted && body.text) throw new ApiError('review_closed', { message: AUTHOR_GONE });
-    if (body.text && (replyRemoved || (await hasBlocked(trx, booking.customer.id, caller.id))))
+    if (body.text && (replyRemoved || (await hasBlocked(trx, customerId, caller.id))))
       throw new ApiError('review_closed', { message: CLOSED });
     // The customer is told once, so that rewording is no way to pester them.
     if (firstRepliedAt || body.text === null) return;
 
     await review.set({ firstRepliedAt: now }).execute();
-    if (await hasBlocked(trx, caller.id, booking.customer.id)) return;
+    if (await hasBlocked(trx, caller.id, customerId)) return;
     await notifyParty(trx, booking, 'customer', REPLIED, now);
   });
 }

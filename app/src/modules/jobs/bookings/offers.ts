@@ -1,6 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { isEarlyToStart, isOverdue } from '@tradesman/contract/rules/booking-state';
-import type { JobEventKind } from '@tradesman/contract/rules/booking-status';
 import { actorOf, pendingReport } from '@tradesman/contract/rules/disagreements';
 import type { Role } from '@tradesman/contract/rules/roles';
 import { openTransitions, type Transition } from '@tradesman/contract/rules/transitions';
@@ -8,7 +7,7 @@ import { openTransitions, type Transition } from '@tradesman/contract/rules/tran
 const ASKS = ['dispute', 'status', 'report', 'withdraw', 'undo'] as const;
 
 export type OfferedEvent = Exclude<
-  JobEventKind,
+  Transition['event'],
   'requested' | 'expired' | 'called_off' | 'proposal_accepted'
 >;
 

@@ -61,7 +61,7 @@ function firstServiceId(
   const same =
     services.find((service) => service.id === earlier?.serviceId) ??
     services.find((service) => service.name === job.serviceName);
-  return same?.id ?? (earlier?.tradespersonId === id ? earlier.serviceId : undefined);
+  return same?.id ?? (earlier?.tradespersonId === id ? (earlier.serviceId ?? undefined) : undefined);
 }
 
 function firstAddress(tradesperson: Tradesperson, { earlier, saved, searched }: Known): Address | undefined {

@@ -12,7 +12,8 @@ import { BlockRow, BlockSheet } from './blocking';
 import { ReportSheet } from './report-sheet';
 
 interface Person {
-  id: string;
+  /** Null for a client without an account, who can be neither reported nor blocked. */
+  id: string | null;
   displayName: string;
   deleted?: boolean;
 }
@@ -37,7 +38,9 @@ export function PersonMenu({ person, bookingId, onReportMessage, actions }: Pers
   const { t } = useTranslation('moderation');
   const [open, setOpen] = useState<'menu' | 'report' | 'reportBooking' | 'block'>();
   const close = (): void => setOpen(undefined);
+  const account = person.id === null ? undefined : { ...person, id: person.id };
   if (useUser().id === person.id || (person.deleted && !bookingId && !onReportMessage)) return null;
+  if (!account && !actions?.length) return null;
 
   return (
     <>
@@ -64,32 +67,38 @@ export function PersonMenu({ person, bookingId, onReportMessage, actions }: Pers
               ))}
             </Card>
           )}
-          <Card divided>
-            {onReportMessage && (
-              <ListRow
-                icon={Flag}
-                title={t('report.aMessage')}
-                onPress={() => {
-                  close();
-                  onReportMessage();
-                }}
-              />
-            )}
-            {!!bookingId && (
-              <ListRow icon={Flag} title={t('report.booking')} onPress={() => setOpen('reportBooking')} />
-            )}
-            {!person.deleted && (
-              <ListRow icon={Flag} title={t('report.profile')} onPress={() => setOpen('report')} />
-            )}
-            {!person.deleted && <BlockRow person={person} onBlock={() => setOpen('block')} onClose={close} />}
-          </Card>
+          {account && (
+            <Card divided>
+              {onReportMessage && (
+                <ListRow
+                  icon={Flag}
+                  title={t('report.aMessage')}
+                  onPress={() => {
+                    close();
+                    onReportMessage();
+                  }}
+                />
+              )}
+              {!!bookingId && (
+                <ListRow icon={Flag} title={t('report.booking')} onPress={() => setOpen('reportBooking')} />
+              )}
+              {!person.deleted && (
+                <ListRow icon={Flag} title={t('report.profile')} onPress={() => setOpen('report')} />
+              )}
+              {!person.deleted && (
+                <BlockRow person={account} onBlock={() => setOpen('block')} onClose={close} />
+              )}
+            </Card>
+          )}
         </Sheet>
       )}
-      {open === 'report' && <ReportSheet target={{ kind: 'profile', targetId: person.id }} onClose={close} />}
+      {open === 'report' && account && (
+        <ReportSheet target={{ kind: 'profile', targetId: account.id }} onClose={close} />
+      )}
       {open === 'reportBooking' && !!bookingId && (
         <ReportSheet target={{ kind: 'booking', targetId: bookingId }} onClose={close} />
       )}
-      {open === 'block' && <BlockSheet person={person} onClose={close} />}
+      {open === 'block' && account && <BlockSheet person={account} onClose={close} />}
     </>
   );
 }

@@ -6,7 +6,7 @@ import type { Transition } from '@tradesman/contract/rules/transitions';
 import { anyOf } from '../../../db/expressions';
 import type { Trx } from '../../../db/schema';
 import { notify } from '../../notifications/notify';
-import { recordEvent } from '../job-events';
+import { insertEvents } from '../job-events';
 import { notificationFor } from './notify-party';
 import type { StoredBooking } from './read-bookings';
 import { statusNotification } from './status-notifications';
@@ -33,7 +33,7 @@ export async function applyTransition(
   if (bookings.length === 0) return [];
   const { transition, by } = change;
   const event: JobEvent = { kind: transition.event, status: transition.to, at: now.toISOString(), by };
-  await recordEvent(trx, bookings, event);
+  await insertEvents(trx, bookings, [event]).execute();
   await recordAnswer(trx, bookings, event);
 
   const changed = await updateBookings(
@@ -44,7 +44,7 @@ export async function applyTransition(
   );
   const notifications = changed.flatMap((booking) =>
     ROLES.filter((role) => booking[role].id !== by).map((role) =>
-      notificationFor(booking, role, statusNotification(booking)),
+      notificationFor(booking, role, statusNotification(booking, transition.event)),
     ),
   );
   await notify(trx, notifications, now);

@@ -1,3 +1,4 @@
+import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { otherParty, TRANSITIONS } from '@tradesman/contract/rules/transitions';
 import type { AlsoChange } from '../../../db/change-diary';
 import { anyOf } from '../../../db/expressions';
@@ -31,9 +32,11 @@ export async function cancelActiveBookings(
     .execute();
   await alsoChange(active.map((booking) => booking.tradespersonId));
 
-  // A block or a suspension spares the jobs that have begun: cancelling those would prevent their reviews.
-  const isCancelled = ({ active, status, slotStart }: StoredBooking): boolean =>
-    active && (cause === 'deletion' || (slotStart > now && status !== 'in_progress'));
+  // A block or a suspension spares own jobs, and those that have begun: cancelling them would prevent their reviews.
+  const isSpared = (booking: StoredBooking): boolean =>
+    isOwnJob(booking) || booking.slotStart <= now || booking.status === 'in_progress';
+  const isCancelled = (booking: StoredBooking): boolean =>
+    booking.active && (cause === 'deletion' || !isSpared(booking));
   const change = {
     transition: TRANSITIONS.callOff,
     by: cause === 'suspension' ? null : user.id,

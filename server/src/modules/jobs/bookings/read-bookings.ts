@@ -27,7 +27,7 @@ export interface StoredProposal extends Pick<
   updatedAt: string;
 }
 
-type Visit = Omit<Selectable<Tables['bookings']>, 'customerId' | 'tradespersonId'>;
+type Visit = Omit<Selectable<Tables['bookings']>, 'customerId' | 'tradespersonId' | 'nearLat' | 'nearLon'>;
 
 /** One visit, with all that is known of its job. */
 export interface StoredBooking extends Visit, StoredJob {

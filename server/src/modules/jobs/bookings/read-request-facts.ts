@@ -6,9 +6,8 @@ import type { Call } from '../../../http/route';
 import { storedDiary, type StoredDiary } from '../../diary/read-diary';
 import { isBookableBy } from '../../people/tradespeople/is-visible';
 import { areaOf } from '../../places/nearest';
-import type { Parties } from '../add-job';
 import { selectProposedMoves } from '../proposals/lapse-proposals';
-import { storedParty, type JobDetails } from '../read-jobs';
+import { storedParty, type JobDetails, type StoredParty } from '../read-jobs';
 
 /** A service, with what a job needs of its tradesperson. */
 export interface Offer
@@ -18,7 +17,11 @@ export interface Offer
   durationMinutes: number;
 }
 
-interface RequestFacts extends Omit<Parties, 'base'> {
+interface RequestFacts {
+  customer: StoredParty;
+  tradesperson: StoredParty;
+  /** Null at their first job together. */
+  clientId: string | null;
   /** The booking that the same idempotency key has already made. */
   repeatOf: string | null;
   openRequests: number;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Booking, bookingsApi } from '@tradesman/contract/api/bookings';
 import { MINUTE, shift } from '@tradesman/contract/rules/durations';
 import { serves } from '@tradesman/contract/rules/service-area';
@@ -8,6 +9,7 @@ import { sqlState } from '../../../db/driver';
 import type { Db, Trx } from '../../../db/schema';
 import { ApiError } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
+import { addCustomerAsClient } from '../../people/clients/clients';
 import { claimPhotos } from '../../photos/claim-photos';
 import { addJob } from '../add-job';
 import { lapseProposals } from '../proposals/lapse-proposals';
@@ -45,7 +47,7 @@ const SERVICE_GONE: Translated = {
 export async function requestBooking(request: Request): Promise<Booking> {
   const { db, caller, headers, body, now } = request;
   const booking = await withDiaryLock(db, [caller.id, body.tradespersonId], async (connection) => {
-    const { repeatOf, openRequests, bookable, offer, diary, proposedMove, area, ...parties } =
+    const { repeatOf, openRequests, bookable, offer, diary, proposedMove, area, clientId, ...parties } =
       await readRequestFacts(connection, request);
     // It may have happened while this request waited for its locks.
     if (parties.customer.deleted || parties.customer.suspended) throw new ApiError('forbidden');
@@ -69,16 +71,25 @@ export async function requestBooking(request: Request): Promise<Booking> {
     const photoIds = await claimPhotos(connection, photos, now);
     const details = {
       ...describeJob(offer, body),
+      ...parties,
+      jobId: randomUUID(),
+      base: { lat: offer.baseLat, lon: offer.baseLon },
       area,
       photoIds,
       idempotencyKey: headers['idempotency-key'],
     };
-    const base = { lat: offer.baseLat, lon: offer.baseLon };
 
     const requested = await serializably(connection, async (trx) => {
-      const job = await addJob(trx, { ...parties, base }, details, now);
-      const added = await addBooking(trx, job, slot, now);
-      await notifyParty(trx, added, 'tradesperson', statusNotification(added), now);
+      const client = clientId ?? (await addCustomerAsClient(trx, caller.id, body.tradespersonId, now));
+      const job = await addJob(trx, { ...details, clientId: client }, now);
+      const added = await addBooking(
+        trx,
+        job,
+        slot,
+        [{ kind: 'requested', status: 'requested', by: caller.id }],
+        now,
+      );
+      await notifyParty(trx, added, 'tradesperson', statusNotification(added, 'requested'), now);
       return added;
     });
     // Apart from the insert, because it reads.
@@ -89,7 +100,10 @@ export async function requestBooking(request: Request): Promise<Booking> {
   return showBooking(booking, 'customer', now);
 }
 
-function describeJob(offer: Offer, body: Request['body']): Omit<JobDetails, 'area' | 'photoIds'> {
+function describeJob(
+  offer: Offer,
+  body: Request['body'],
+): Omit<JobDetails, 'area' | 'photoIds' | 'contactEnded'> {
   const { baseLat, baseLon, serviceRadiusKm, durationMinutes, ...service } = offer;
   return {
     ...service,
@@ -101,7 +115,6 @@ function describeJob(offer: Offer, body: Request['body']): Omit<JobDetails, 'are
     lon: body.lon,
     exactPosition: body.exactPosition ?? false,
     description: body.description,
-    contactEnded: false,
   };
 }
 

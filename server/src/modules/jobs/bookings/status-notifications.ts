@@ -1,5 +1,5 @@
 import type { NotificationKind } from '@tradesman/contract/api/notifications';
-import type { JobEventKind } from '@tradesman/contract/rules/booking-status';
+import type { JobEventKind, OwnJobEvent } from '@tradesman/contract/rules/booking-status';
 import { shift } from '@tradesman/contract/rules/durations';
 import type { AlertTerms } from '../../notifications/notify';
 import { VISIT_TOPICS, type BookingNotification } from './notify-party';
@@ -18,7 +18,10 @@ const REPORTED: BookingNotification['wording'] = {
   ],
 };
 
-const WORDING: Record<JobEventKind | 'slot_lost', BookingNotification['wording']> = {
+// An own job has nobody to tell.
+type Told = Exclude<JobEventKind, OwnJobEvent>;
+
+const WORDING: Record<Told | 'slot_lost', BookingNotification['wording']> = {
   requested: {
     en: ['New request', ({ who, job, when }) => `${who} requested ${job} ${when}.`],
     fr: ['Nouvelle demande', ({ who, job, when }) => `${who} demande ${job} ${when}.`],
@@ -158,9 +161,8 @@ const KINDS: Partial<Record<JobEventKind, NotificationKind>> = {
   was_there: 'no_show',
 };
 
-/** What to say of the last thing that happened to a booking. */
-export function statusNotification(booking: StoredBooking): BookingNotification {
-  const event = booking.statusHistory.at(-1)?.kind ?? 'requested';
+/** What to say of the event that has just happened to a booking. */
+export function statusNotification(booking: StoredBooking, event: Told): BookingNotification {
   const wording = WORDING[event === 'nobody_came_yet' && !booking.active ? 'slot_lost' : event];
   return { kind: KINDS[event] ?? 'status_change', wording, topic: 'status', ...alertTerms(booking, event) };
 }

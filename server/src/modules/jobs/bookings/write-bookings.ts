@@ -1,23 +1,29 @@
+import { randomUUID } from 'node:crypto';
 import type { JobEvent } from '@tradesman/contract/rules/booking-state';
 import { isActive } from '@tradesman/contract/rules/booking-status';
+import { blur } from '@tradesman/contract/rules/distance';
+import { positionOf, type JobPlace } from '@tradesman/contract/rules/job-position';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../../db/expressions';
 import type { Trx } from '../../../db/schema';
-import { recordEvent } from '../job-events';
+import { insertEvents } from '../job-events';
 import type { StoredJob } from '../read-jobs';
 import { firstReminderAt } from '../reminders/reminder-times';
 import type { StoredBooking } from './read-bookings';
 
 // Every write to a booking is here, so that its reminders always follow its status and its time.
 
-type Slot = Pick<StoredBooking, 'slotStart' | 'slotEnd'>;
+export type Slot = Pick<StoredBooking, 'slotStart' | 'slotEnd'>;
 type Changes = Partial<Pick<StoredBooking, 'status' | keyof Slot | keyof typeof NOTHING_YET>>;
 
+export type BookingChanges = Omit<Changes, 'status'>;
+
+/** What was said of the arrival does not hold for a new start. */
+export const ARRIVAL_UNTOLD = { delayMinutes: 0, reportedDelayMinutes: 0, setOffAt: null };
+
 const NOTHING_YET = {
+  ...ARRIVAL_UNTOLD,
   slotAgreedAt: null,
-  delayMinutes: 0,
-  reportedDelayMinutes: 0,
-  setOffAt: null,
   cancelReason: null,
   cancelCause: null,
   cancelSide: null,
@@ -25,41 +31,57 @@ const NOTHING_YET = {
   disputed: false,
 };
 
-/** Puts a customer's request in the diary. It reads nothing, so it is safe inside a SERIALIZABLE transaction. */
-export async function addBooking(trx: Trx, job: StoredJob, slot: Slot, now: Date): Promise<StoredBooking> {
+type Step = Omit<JobEvent, 'at'>;
+
+/**
+ * The one way to put a booking in a diary. The last of its first steps gives its status.
+ * It reads nothing, so it is safe inside a SERIALIZABLE transaction.
+ */
+export async function addBooking(
+  trx: Trx,
+  job: StoredJob,
+  { id = randomUUID(), ...slot }: Slot & { id?: string },
+  firstSteps: [Step, ...Step[]],
+  now: Date,
+): Promise<StoredBooking> {
   const { jobId, customer, tradesperson } = job;
-  const status = 'requested';
+  const { status } = firstSteps.at(-1) ?? firstSteps[0];
+  const statusHistory = firstSteps.map((step) => ({ ...step, at: now.toISOString() }));
   const visit = {
     ...slot,
+    id,
     jobId,
+    status,
+    slotAgreedAt: status === 'confirmed' ? now : null,
     dueAt: firstReminderAt({ ...slot, status }, now),
     createdAt: now,
     updatedAt: now,
   };
   const added = await trx
+    .with('history', () => insertEvents(trx, [visit], statusHistory))
     .insertInto('bookings')
-    .values({ ...visit, status, customerId: customer.id, tradespersonId: tradesperson.id })
-    .returning(['id', 'seq', 'status', 'active'])
+    .values({ ...visit, ...nearPosition(job), customerId: customer.id, tradespersonId: tradesperson.id })
+    .returning(['seq', 'active'])
     .executeTakeFirstOrThrow();
+  return { ...job, ...NOTHING_YET, ...visit, ...added, statusHistory, proposals: [], unreadMessages: [] };
+}
 
-  const event: JobEvent = { kind: 'requested', status, at: now.toISOString(), by: customer.id };
-  await recordEvent(trx, [{ id: added.id, jobId }], event);
-  return {
-    ...job,
-    ...visit,
-    ...added,
-    ...NOTHING_YET,
-    statusHistory: [event],
-    proposals: [],
-    unreadMessages: [],
-  };
+/** After a job's position has changed. */
+export async function followJob(trx: Trx, job: JobPlace & { jobId: string }): Promise<void> {
+  await trx.updateTable('bookings').set(nearPosition(job)).where('jobId', '=', job.jobId).execute();
+}
+
+export function nearPosition(job: JobPlace): { nearLat: number | null; nearLon: number | null } {
+  const position = positionOf(job);
+  const near = position && blur(position);
+  return { nearLat: near?.lat ?? null, nearLon: near?.lon ?? null };
 }
 
 /** For anything but the status, which only `applyTransition` changes. */
 export async function updateBooking(
   trx: Trx,
   booking: StoredBooking,
-  changes: Omit<Changes, 'status'>,
+  changes: BookingChanges,
   now: Date,
 ): Promise<StoredBooking> {
   const [changed = booking] = await updateBookings(trx, [booking], changes, now);
@@ -74,7 +96,7 @@ export async function updateBookings(
 ): Promise<StoredBooking[]> {
   const changed = bookings.map((before) => {
     const booking = { ...before, ...changes, updatedAt: now };
-    const dueAt = changes.status || changes.slotStart ? firstReminderAt(booking, now) : booking.dueAt;
+    const dueAt = changes.status || changes.slotEnd ? firstReminderAt(booking, now) : booking.dueAt;
     return { ...booking, dueAt, active: isActive(booking.status) };
   });
   await trx

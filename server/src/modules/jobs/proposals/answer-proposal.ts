@@ -11,7 +11,7 @@ import { changeOwnBooking } from '../bookings/change-own-booking';
 import { notifyParty } from '../bookings/notify-party';
 import { readOwnBooking, type StoredBooking, type StoredProposal } from '../bookings/read-bookings';
 import { showBooking } from '../bookings/show-booking';
-import { updateBooking } from '../bookings/write-bookings';
+import { ARRIVAL_UNTOLD, updateBooking } from '../bookings/write-bookings';
 import { checkTerms, movedTo } from './check-terms';
 import { proposalNotification } from './proposal-notifications';
 import { proposalsOnOffer, showProposal } from './show-proposal';
@@ -75,10 +75,8 @@ async function accept(
   if (!proposal.slotStart) return {};
   return {
     ...movedTo(booking, proposal.slotStart),
+    ...ARRIVAL_UNTOLD,
     slotAgreedAt: booking.slotAgreedAt && now,
-    delayMinutes: 0,
-    reportedDelayMinutes: 0,
-    setOffAt: null,
   };
 }
 

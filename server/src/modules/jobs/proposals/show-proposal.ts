@@ -39,7 +39,7 @@ export function showProposal(
   const zone = zoneNamed(booking.timezone);
   return {
     ...proposal,
-    proposedBy: booking[proposer].id,
+    proposedBy: booking[proposer].id ?? booking.clientId,
     slotStart: slotStart && new Date(slotStart).toISOString(),
     localStart: slotStart && zone.localTime(Date.parse(slotStart)),
     at: new Date(updatedAt).toISOString(),

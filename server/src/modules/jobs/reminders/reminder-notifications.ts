@@ -1,3 +1,4 @@
+import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
 import type { Role } from '@tradesman/contract/rules/roles';
 import type { Translated } from '@tradesman/contract/text/language';
@@ -69,8 +70,11 @@ const WHAT_HAPPENED: BookingNotification['wording'] = {
 export function askWhatHappened(booking: StoredBooking, recipient: Role): NewNotification {
   // One that has been open for weeks is worth only a line in the inbox.
   const terms = { alertUntil: shift(booking.slotEnd, 7 * DAY), topic: 'reminder' };
+  const question = notificationFor(booking, recipient, { kind: 'overdue', wording: WHAT_HAPPENED, ...terms });
   return {
-    ...notificationFor(booking, recipient, { kind: 'overdue', wording: WHAT_HAPPENED, ...terms }),
+    ...question,
+    // An own job's title may name its client, whose purge would not look here.
+    ...(isOwnJob(booking) && { body: question.plainBody }),
     onceKey: `${reminderKey('overdue', booking.id, booking.slotStart)}:${recipient.charAt(0)}`,
   };
 }

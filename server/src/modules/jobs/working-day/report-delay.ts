@@ -12,6 +12,7 @@ import {
 import type { Trx } from '../../../db/schema';
 import { ApiError, invalidField } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
+import { readHours } from '../../diary/hours';
 import { notify } from '../../notifications/notify';
 import { changeOwnBooking } from '../bookings/change-own-booking';
 import { TIME_HAS_PASSED } from '../bookings/chosen-times';
@@ -52,11 +53,7 @@ async function readRestOfDay(
   { tradesperson, slotEnd }: StoredBooking,
   now: Date,
 ): Promise<{ later: StoredBooking[]; pace: Pace }> {
-  const pace = await trx
-    .selectFrom('availability')
-    .select(['bufferMinutes', 'travelKmh'])
-    .where('tradespersonId', '=', tradesperson.id)
-    .executeTakeFirstOrThrow();
+  const pace = await readHours(trx, tradesperson.id);
   const later = await selectBookings(trx)
     .where((is) => is.and({ 'bookings.tradespersonId': tradesperson.id, active: true }))
     .where((is) => is.between('slotStart', slotEnd, shift(now, DAY)))

@@ -1,16 +1,29 @@
+import { clientsApi } from '@tradesman/contract/api/clients';
+import { deleteRows, emptyRows } from '../../../db/erase-rows';
 import { rowsInPages } from '../../../db/in-pages';
 import type { Feature } from '../../../feature';
+import { route } from '../../../http/route';
+import { addClient, editClient } from './save-client';
+
+const NOTHING_NOTED = { name: null, phone: null, email: null, addressLine: null, note: null, trusted: false };
 
 export const clients: Feature = {
-  routes: [],
+  routes: [route(clientsApi.add, addClient), route(clientsApi.edit, editClient)],
   personalData: {
     clients: {
+      // What a tradesperson notes of a customer is theirs alone, so it is not in the customer's export.
       export: (db, userId) =>
         rowsInPages([
-          db.selectFrom('clients').select(['id', 'userId', 'createdAt']).where('tradespersonId', '=', userId),
+          db
+            .selectFrom('clients')
+            .select(['id', 'userId', 'name', 'phone', 'email', 'addressLine', 'note', 'trusted', 'createdAt'])
+            .where('tradespersonId', '=', userId),
         ]),
-      // Ids alone, which the bare bookings refer to.
-      erase: [],
+      erase: [
+        deleteRows('clients', (tradespersonId, where) => where.and({ tradespersonId, userId: null })),
+        // The ids stay, since the other party's bare bookings refer to them.
+        emptyRows('clients', ['tradespersonId', 'userId'], NOTHING_NOTED),
+      ],
     },
   },
 };

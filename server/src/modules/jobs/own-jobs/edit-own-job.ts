@@ -1,0 +1,31 @@
+import type { Job } from '@tradesman/contract/api/jobs';
+import type { ownJobsApi } from '@tradesman/contract/api/own-jobs';
+import type { Call } from '../../../http/route';
+import { requireClient } from '../../people/clients/clients';
+import { selectBookings } from '../bookings/read-bookings';
+import { followJob } from '../bookings/write-bookings';
+import { readWholeJob } from '../read-whole-job';
+import { changeOwnJob, reviseBooking } from './change-own-job';
+import { withDetails } from './own-job-details';
+
+export function editOwnJob(call: Call<typeof ownJobsApi.edit>): Promise<Job> {
+  const { caller, params, body, now } = call;
+  return changeOwnJob(call, params.id, async (trx, job) => {
+    const { jobId } = job;
+    const { clientId = job.clientId } = body;
+    await requireClient(trx, caller.id, clientId);
+    const details = withDetails(job, body);
+    await trx
+      .updateTable('jobs')
+      .set({ ...details, clientId })
+      .where('id', '=', jobId)
+      .execute();
+    await followJob(trx, { ...details, jobId });
+
+    const active = await selectBookings(trx)
+      .where((is) => is.and({ 'jobs.id': jobId, active: true }))
+      .execute();
+    for (const booking of active) await reviseBooking(trx, booking, 'edited', {}, now);
+    return readWholeJob(trx, jobId, caller, now);
+  });
+}
