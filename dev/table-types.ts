@@ -33,6 +33,7 @@ const NARROWER_TYPES = {
   'qualifications.kind': 'QualificationKind',
   'reports.kind': 'ReportKind',
   'reports.reason': 'ReportReason',
+  'unmet_searches.trade': 'Trade | null',
   'usage_counts.event': 'UsageEvent',
   'users.language': 'Generated<Language>',
   'users.role': 'Role',

@@ -53,6 +53,8 @@ const VISITS: Record<string, Visit[]> = {
     ['/operator/hidden', 'Buy my pills.'],
     ['/operator/log', 'Review hidden'],
     ['/operator/reports', 'I was on time.'],
+    ['/operator/unanswered', 'Replace a consumer unit'],
+    ['/operator/unmet', 'No trade has been missed yet'],
   ],
 };
 

@@ -150,7 +150,7 @@ test('an operator checks qualifications, settles a report, undoes it, and finds 
   expect((await author.get('/me')).displayName).toBe('Customer');
 
   await press(page, 'Back');
-  await press(page, 'Accounts');
+  await press(page, /^Accounts/);
   await field(page, 'Name or whole e-mail address').fill(pro.email);
   await expect(shown(page, 'Marais Plumbing')).toBeVisible();
   await field(page, 'Name or whole e-mail address').fill('custom');

@@ -1,5 +1,6 @@
 import { findInDatabase } from '../support/dump';
-import { newBooking, newOperator, newTradesperson } from '../support/people';
+import { newBooking, newOperator, newTradesperson, signUp } from '../support/people';
+import { loadTestPlaces } from '../support/places';
 import { press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis, resultsOn } from './search-scene';
@@ -72,4 +73,37 @@ test('operators see charts of searches with no result, requests and the share co
   await press(chart('Requests'), 'Show each day');
   await expect(chart('Requests').getByRole('listitem').first()).toHaveText('Thu 7 Jan2');
   await expectAccessible(page);
+});
+
+test('operators see where a set-up stopped, and each trade that someone missed once', async ({
+  server,
+  openApp,
+}) => {
+  await loadTestPlaces(server.databaseUrl);
+  const operator = await newOperator(server, await customerInParis(server));
+  await newTradesperson(server);
+  await signUp(server, 'tradesperson', 'Canal Repairs');
+  const page = await openApp(operator);
+  await expect(resultsOn(page)).toHaveCount(1);
+
+  await page.clock.install();
+  for (const text of ['crumbling mortar', 'xyzzy', 'crumbling mortar and bricks', 'locked out']) {
+    await page.getByRole('textbox').fill('');
+    await expect(resultsOn(page)).toHaveCount(1);
+    await page.getByRole('textbox').pressSequentially(text);
+    await expect(shown(page, 'No tradespeople found')).toBeVisible();
+    await page.clock.fastForward(2000);
+  }
+  await expect
+    .poll(async () => (await operator.get('/operator/unmet-searches')).items[0]?.trades)
+    .toHaveLength(2);
+
+  await page.goto(`${server.url}/app/operator`);
+  await press(page, /^Searches that found nobody/);
+  await expect(page.getByRole('group', { name: 'Paris' })).toContainText('2 searchesLocksmith1Mason1');
+  await expectAccessible(page);
+  await press(page, 'Back');
+  await press(page, /^Accounts/);
+  await expect(page.getByRole('group', { name: 'Canal Repairs' })).toContainText('0 of 3 steps done');
+  await expect(page.getByRole('group', { name: 'Marais Plumbing' })).toContainText('Set-up finished');
 });

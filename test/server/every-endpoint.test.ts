@@ -10,6 +10,7 @@ import { useServer } from './use-server';
 const OPEN_TO_ANYONE = [
   'GET /health',
   'GET /settings',
+  'POST /unmet-searches',
   'POST /auth/signup',
   'POST /auth/signin',
   'POST /auth/signout/finish',

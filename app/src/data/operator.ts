@@ -1,6 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import {
+  demandApi,
+  type UnansweredRequest,
+  type UnansweredStatus,
+  type UnmetTown,
+} from '@tradesman/contract/api/demand';
+import {
   moderationApi,
+  type AccountList,
   type FoundAccount,
   type HiddenReview,
   type LogEntry,
@@ -21,8 +28,16 @@ export function useReportedItems(id: string): UseQueryResult<{ items: ReportedIt
   return useRead(reportsApi.items, { params: { id } }, { gcTime: 0 });
 }
 
-export function useFoundAccounts(q: string): Pages<FoundAccount> {
-  return usePages(moderationApi.findAccounts, { query: { q } });
+export function useFoundAccounts(q: string, list: AccountList): Pages<FoundAccount> {
+  return usePages(moderationApi.findAccounts, { query: { q, list } });
+}
+
+export function useUnansweredRequests(status: UnansweredStatus): Pages<UnansweredRequest> {
+  return usePages(demandApi.listUnansweredRequests, { query: { status } });
+}
+
+export function useUnmetSearches(): Pages<UnmetTown> {
+  return usePages(demandApi.listUnmetSearches, { query: {} });
 }
 
 export function useHiddenReviews(): Pages<HiddenReview> {

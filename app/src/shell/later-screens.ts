@@ -30,6 +30,8 @@ export { HiddenReviewsScreen } from '../modules/moderation/hidden-reviews-screen
 export { LogScreen } from '../modules/moderation/log-screen';
 export { OperatorScreen } from '../modules/moderation/operator-screen';
 export { ReportsScreen } from '../modules/moderation/reports-screen';
+export { UnansweredScreen } from '../modules/moderation/unanswered-screen';
+export { UnmetScreen } from '../modules/moderation/unmet-screen';
 export { EditBusinessScreen } from '../modules/people/pro-setup/edit-business-screen';
 export { QualificationsScreen } from '../modules/people/qualifications/qualifications-screen';
 export { ReviewScreen } from '../modules/reviews/review-screen';

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { ROLES } from '../rules/roles';
+import { SETUP_STEPS } from '../rules/set-up';
+import { TRADES } from '../rules/trades';
 import type { Endpoints } from './endpoint';
 import { idParam, instantOut, line } from './fields';
 import { pageOf, pageQuery } from './paging';
@@ -34,7 +36,21 @@ export const moderatedAccount = z.object({
 });
 export type ModeratedAccount = z.infer<typeof moderatedAccount>;
 
-const foundAccount = moderatedAccount.extend({ reviewsOnShow: z.number().describe('Of those they wrote.') });
+export const ACCOUNT_LISTS = ['everyone', 'tradespeople', 'suspended'] as const;
+export type AccountList = (typeof ACCOUNT_LISTS)[number];
+
+const setupProgress = z.object({
+  stepsLeft: z.array(z.enum(SETUP_STEPS)),
+  trades: z.array(z.enum(TRADES)),
+  hidden: z.boolean().describe('They have hidden their own profile.'),
+});
+export type SetupProgress = z.infer<typeof setupProgress>;
+
+const foundAccount = moderatedAccount.extend({
+  joinedAt: instantOut,
+  setup: setupProgress.nullable().describe('Null for a customer.'),
+  reviewsOnShow: z.number().describe('Of those they wrote.'),
+});
 export type FoundAccount = z.infer<typeof foundAccount>;
 
 const hiddenReview = z.object({
@@ -68,9 +84,12 @@ export const moderationApi = {
   findAccounts: {
     method: 'GET',
     path: '/operator/accounts',
-    summary: 'Find accounts by name or by whole e-mail address, or list the suspended ones',
+    summary: 'Find accounts by name or by whole e-mail address, or list the newest or the suspended ones',
     access: 'operator',
-    query: pageQuery.extend({ q: line(0, 254).optional() }),
+    query: pageQuery.extend({
+      q: line(0, 254).optional(),
+      list: z.enum(ACCOUNT_LISTS).default('suspended').describe('Whom to list when there is no `q`.'),
+    }),
     response: pageOf(foundAccount),
   },
   suspend: {

@@ -10,6 +10,9 @@ export type SearchSort = (typeof SEARCH_SORTS)[number];
 
 export const MAX_SEARCH_TEXT = 200;
 
+/** The widest that the app offers. */
+export const WIDEST_RADIUS_KM = 50;
+
 const boxEdge = queryNumber(z.number().min(-720).max(720))
   .optional()
   .describe('An edge of the part of the map to keep to. Longitudes may run on past ±180.');
@@ -113,5 +116,13 @@ export const searchApi = {
     rateLimit,
     query: searchFilters,
     response: mapCells,
+  },
+  countUnmet: {
+    method: 'POST',
+    path: '/unmet-searches',
+    summary: 'Add one to the nearest town’s count, unless someone of that trade serves the position',
+    access: 'anyone',
+    rateLimit: { max: 120, seconds: 3600 },
+    body: z.object({ lat: latitude, lon: longitude, trade: z.enum(TRADES).optional() }),
   },
 } satisfies Endpoints;

@@ -8,7 +8,15 @@ import { Banner } from '../../ui/banner';
 import { ListRow } from '../../ui/list-row';
 import { PersonAvatar } from '../photos/person-avatar';
 
-export function AccountSummary({ account }: { account: ModeratedAccount }): ReactNode {
+interface AccountSummaryProps {
+  account: ModeratedAccount;
+  /** In place of the role. */
+  kind?: string;
+  note?: string;
+  hasProfile?: boolean;
+}
+
+export function AccountSummary({ account, kind, note, hasProfile = true }: AccountSummaryProps): ReactNode {
   const { t } = useTranslation('moderation');
   const { language } = useFormats();
   const { id, role, displayName, photoUrl, isOperator, deleted, upheldReports } = account;
@@ -19,11 +27,16 @@ export function AccountSummary({ account }: { account: ModeratedAccount }): Reac
         leading={<PersonAvatar name={displayName} photoUrl={photoUrl} size="small" />}
         title={displayName}
         detail={dotted(
-          UNNAMED[role][language],
+          kind || UNNAMED[role][language],
           isOperator && t('operator.title'),
+          note,
           upheldReports > 0 && t('accounts.upheld', { count: upheldReports }),
         )}
-        onPress={role === 'tradesperson' && !deleted ? () => router.push(`/tradesperson/${id}`) : undefined}
+        onPress={
+          role === 'tradesperson' && hasProfile && !deleted
+            ? () => router.push(`/tradesperson/${id}`)
+            : undefined
+        }
       />
       <Banner
         tone="danger"

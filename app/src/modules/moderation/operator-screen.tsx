@@ -5,11 +5,13 @@ import Bug from 'lucide-react-native/icons/bug';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenReports, useQualificationsToCheck } from '../../data/operator';
+import { useOpenReports, useQualificationsToCheck, useUnansweredRequests } from '../../data/operator';
 import type { Pages } from '../../data/use-endpoint';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
@@ -17,7 +19,7 @@ import { itemsOf } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 
-const GROUPS = ['queues', 'records', 'health'] as const;
+const GROUPS = ['queues', 'demand', 'records', 'health'] as const;
 
 export function OperatorScreen(): ReactNode {
   const { t } = useTranslation('moderation');
@@ -31,7 +33,14 @@ export function OperatorScreen(): ReactNode {
   const links = [
     { group: 'queues', key: 'checks', icon: BadgeCheck, detail: waiting(useQualificationsToCheck()) },
     { group: 'queues', key: 'reports', icon: Flag, detail: waiting(useOpenReports()) },
-    { group: 'records', key: 'accounts', icon: Users },
+    { group: 'demand', key: 'accounts', icon: Users, detail: t('accounts.hint') },
+    {
+      group: 'demand',
+      key: 'unanswered',
+      icon: Hourglass,
+      detail: waiting(useUnansweredRequests('requested')),
+    },
+    { group: 'demand', key: 'unmet', icon: SearchX, detail: t('unmet.byTown') },
     { group: 'records', key: 'hidden', icon: EyeOff },
     { group: 'records', key: 'log', icon: ScrollText },
     { group: 'health', key: 'charts', icon: ChartColumn },

@@ -1,7 +1,7 @@
-import type { SearchSort } from '@tradesman/contract/api/search';
+import { WIDEST_RADIUS_KM, type SearchSort } from '@tradesman/contract/api/search';
 import type { Trade } from '@tradesman/contract/rules/trades';
 
-export const RADII_KM = [5, 10, 25, 50];
+export const RADII_KM = [5, 10, 25, WIDEST_RADIUS_KM];
 export const MINIMUM_RATINGS = [3, 4, 4.5];
 
 /** What the customer has picked on Home, apart from the place and the text. */

@@ -20,6 +20,7 @@ import { SearchBox } from './search-box';
 import { SetupOffer } from './setup-offer';
 import { SortButton } from './sort-button';
 import { TradeChips } from './trade-chips';
+import { useCountUnmetSearch } from './use-count-unmet-search';
 import { useHomeSearch } from './use-home-search';
 
 const VIEWS = ['list', 'map'] as const;
@@ -30,6 +31,7 @@ export function HomeScreen(): ReactNode {
   const { point, choose } = useSearchPoint();
   const [choosingPlace, setChoosingPlace] = useState(false);
   const search = useHomeSearch(point);
+  useCountUnmetSearch(search);
   const [pickedView, setView] = useState<'list' | 'map' | 'mapFailed'>();
   const view = pickedView ?? (wide ? 'map' : 'list');
   const picks = { criteria: search.criteria, onChange: search.onChange };

@@ -1,10 +1,20 @@
 import { id } from '@tradesman/contract/api/fields';
-import type { FoundAccount, moderationApi } from '@tradesman/contract/api/moderation';
+import type { AccountList, FoundAccount, moderationApi } from '@tradesman/contract/api/moderation';
 import type { Page } from '@tradesman/contract/api/paging';
 import { sql, type RawBuilder } from 'kysely';
 import { readCursor, toPage } from '../../http/paging';
 import type { Call } from '../../http/route';
 import { accountIn, showAccount } from './moderated-account';
+import { showSetup, STORED_SETUP } from './setup-progress';
+
+const BY_NAME = { column: sql.ref('display_name'), order: 'asc', follows: '>' } as const;
+const NEWEST_FIRST = { column: sql.ref('created_at'), order: 'desc', follows: '<' } as const;
+
+const IS_LISTED: Record<AccountList, RawBuilder<boolean>> = {
+  everyone: sql`true`,
+  tradespeople: sql`role = 'tradesperson'`,
+  suspended: sql`suspension_reason is not null`,
+};
 
 export async function findAccounts({
   db,
@@ -12,9 +22,10 @@ export async function findAccounts({
   language,
 }: Call<typeof moderationApi.findAccounts>): Promise<Page<FoundAccount>> {
   const lastId = readCursor(query.cursor, id);
+  const { column, order, follows } = query.q || query.list === 'suspended' ? BY_NAME : NEWEST_FIRST;
   const rows = await db
     .selectFrom('users')
-    .select(accountIn('users.id').as('account'))
+    .select([accountIn('users.id').as('account'), 'createdAt', STORED_SETUP.as('setup')])
     .select((eb) =>
       eb
         .selectFrom('reviews')
@@ -24,26 +35,28 @@ export async function findAccounts({
         .as('reviews'),
     )
     .where('deletionRequestedAt', 'is', null)
-    .where(matching(query.q))
+    .where(query.q ? matching(query.q) : IS_LISTED[query.list])
     .$if(!!lastId, (users) =>
-      users.where(
-        sql<boolean>`(display_name, id) > (select display_name, id from users where id = ${lastId})`,
-      ),
+      users.where(sql`(${column}, id)`, follows, sql`(select ${column}, id from users where id = ${lastId})`),
     )
-    .orderBy('displayName')
-    .orderBy('id')
+    .orderBy(column, order)
+    .orderBy('id', order)
     .limit(query.limit + 1)
     .execute();
   return toPage(
     rows,
     query.limit,
     ({ account }) => account.id,
-    ({ account, reviews }) => ({ ...showAccount(account, language), reviewsOnShow: reviews ?? 0 }),
+    ({ account, createdAt, setup, reviews }) => ({
+      ...showAccount(account, language),
+      joinedAt: createdAt.toISOString(),
+      setup: setup && showSetup(setup),
+      reviewsOnShow: reviews ?? 0,
+    }),
   );
 }
 
-function matching(text: string | undefined): RawBuilder<boolean> {
-  if (!text) return sql`suspension_reason is not null`;
+function matching(text: string): RawBuilder<boolean> {
   // PostgreSQL splits and quotes the words. A `:*` after each closing quote makes them prefixes.
   const prefixes = sql`regexp_replace(plainto_tsquery('names', ${text})::text, '''(?= |$)', ''':*', 'g')::tsquery`;
   return sql`(email = ${text.toLowerCase()} or to_tsvector('names', display_name) @@ (select ${prefixes}))`;

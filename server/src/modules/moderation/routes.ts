@@ -1,3 +1,4 @@
+import { demandApi } from '@tradesman/contract/api/demand';
 import { moderationApi } from '@tradesman/contract/api/moderation';
 import { qualificationsApi } from '@tradesman/contract/api/qualifications';
 import { reportsApi } from '@tradesman/contract/api/reports';
@@ -7,6 +8,8 @@ import { listActions } from './action-log';
 import { findAccounts } from './find-accounts';
 import { judgeQualification } from './judge-qualification';
 import { listHiddenReviews } from './list-hidden-reviews';
+import { listUnansweredRequests } from './list-unanswered-requests';
+import { listUnmetSearches } from './list-unmet-searches';
 import { makeReport } from './make-report';
 import { hideAllReviews, moderateReview } from './moderate-review';
 import { forgetOverdueReports, listReports } from './open-reports';
@@ -30,6 +33,8 @@ export const moderation: Feature = {
     route(moderationApi.restoreReview, (call) => moderateReview(call, 'review_restored')),
     route(moderationApi.removeReply, (call) => moderateReview(call, 'reply_removed', call.body.reason)),
     route(moderationApi.log, listActions),
+    route(demandApi.listUnansweredRequests, listUnansweredRequests),
+    route(demandApi.listUnmetSearches, listUnmetSearches),
   ],
   everyMinute: [forgetOverdueReports],
   personalData,

@@ -5,8 +5,8 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/schema';
 import type { Call } from '../../http/route';
 
-const utcDate = (instant: Date): string => instant.toISOString().slice(0, 10);
-const firstDay = (now: Date): string => utcDate(shift(now, (1 - MONITORED_DAYS) * DAY));
+export const utcDate = (instant: Date): string => instant.toISOString().slice(0, 10);
+export const firstMonitoredDay = (now: Date): string => utcDate(shift(now, (1 - MONITORED_DAYS) * DAY));
 
 export async function countUsage({ db, body, now }: Call<typeof monitoringApi.countUsage>): Promise<void> {
   await db
@@ -21,7 +21,7 @@ export async function countUsage({ db, body, now }: Call<typeof monitoringApi.co
 export async function readDailyFigures(db: Db, now: Date): Promise<DayFigures[]> {
   const { rows } = await sql<DayFigures>`
     select date, asked.*, used.*
-    from (select ${firstDay(now)}::date + n as date from generate_series(0, ${sql.lit(MONITORED_DAYS - 1)}) n) days,
+    from (select ${firstMonitoredDay(now)}::date + n as date from generate_series(0, ${sql.lit(MONITORED_DAYS - 1)}) n) days,
       lateral (
         select count(*) as requests, count(answer) as settled, count(*) filter (where answer = 'confirmed') as confirmed
         from jobs
@@ -39,5 +39,5 @@ export async function readDailyFigures(db: Db, now: Date): Promise<DayFigures[]>
 }
 
 export async function forgetOldUsage({ db }: Context, now: Date): Promise<void> {
-  await db.deleteFrom('usageCounts').where('day', '<', firstDay(now)).execute();
+  await db.deleteFrom('usageCounts').where('day', '<', firstMonitoredDay(now)).execute();
 }

@@ -6,6 +6,7 @@ import { readSearchText } from './read-search-text';
 import { refreshDueListings } from './refresh-due-listings';
 import { refreshListings } from './refresh-listings';
 import { searchTradespeople } from './search-tradespeople';
+import { countUnmetSearch, forgetOldUnmetSearches } from './unmet-searches';
 
 export const search: Feature = {
   routes: [
@@ -15,9 +16,10 @@ export const search: Feature = {
     route(searchApi.map, async ({ db, query, caller, now }) =>
       mapTradespeople(db, await readSearchText(db, { ...query, callerId: caller?.id, now })),
     ),
+    route(searchApi.countUnmet, countUnmetSearch),
   ],
   afterDiaryChange: [refreshListings],
-  everyMinute: [refreshDueListings],
+  everyMinute: [refreshDueListings, forgetOldUnmetSearches],
   personalData: {
     // The rest of a listing is worked out from the profile, services and diary, which are exported themselves.
     listings: {
@@ -26,5 +28,6 @@ export const search: Feature = {
       export: ['lat', 'lon', 'trades', 'words'],
     },
     newlyBooked: 'none',
+    unmetSearches: 'none',
   },
 };

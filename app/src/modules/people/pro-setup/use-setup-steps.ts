@@ -1,11 +1,18 @@
+import { SETUP_STEPS, stepsLeft, type SetupStepName } from '@tradesman/contract/rules/set-up';
 import { useOwnAvailability } from '../../../data/availability';
 import { useOwnProfile, useOwnServices } from '../../../data/tradespeople';
 
 interface SetupStep {
-  name: 'profile' | 'service' | 'hours';
+  name: SetupStepName;
   path: string;
   done: boolean;
 }
+
+const PATHS: Record<SetupStepName, string> = {
+  profile: '/pro/profile',
+  service: '/pro/profile?tab=services',
+  hours: '/pro/availability',
+};
 
 /** What a tradesperson must do before anyone can book them. Empty until that is known. */
 export function useSetupSteps(): SetupStep[] {
@@ -13,9 +20,6 @@ export function useSetupSteps(): SetupStep[] {
   const services = useOwnServices().data;
   const hours = useOwnAvailability().data;
   if (profile === undefined || !services || !hours) return [];
-  return [
-    { name: 'profile', path: '/pro/profile', done: !!profile },
-    { name: 'service', path: '/pro/profile?tab=services', done: services.items.length > 0 },
-    { name: 'hours', path: '/pro/availability', done: hours.rules.length > 0 },
-  ];
+  const left = stepsLeft({ hasProfile: !!profile, hasService: services.items.length > 0, hours });
+  return SETUP_STEPS.map((name) => ({ name, path: PATHS[name], done: !left.includes(name) }));
 }
