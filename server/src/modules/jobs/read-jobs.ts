@@ -93,12 +93,12 @@ export function clientAsParty(clientId: IdOrColumn): RawBuilder<StoredParty<null
     .selectFrom('clients')
     .innerJoin('users as keeper', 'keeper.id', 'clients.tradespersonId')
     .select([CLIENT_NAME.as('displayName'), 'clients.phone', 'keeper.language'])
-    .select(({ lit }) => [
-      lit(null).as('id'),
-      lit(null).as('photoId'),
-      lit(false).as('notificationsOn'),
-      lit(false).as('deleted'),
-      lit(false).as('suspended'),
+    .select((eb) => [
+      eb.lit(null).as('id'),
+      eb.lit(null).as('photoId'),
+      eb.lit(false).as('notificationsOn'),
+      eb.lit(false).as('deleted'),
+      eb.lit(false).as('suspended'),
     ])
     .where('clients.id', '=', clientId);
   return jsonObjectFrom(party).$notNull();
