@@ -3,9 +3,8 @@ import { photosApi, type PastWork, type PhotoSize } from '@tradesman/contract/ap
 import type { ImageSource } from 'expo-image';
 import { useMemo } from 'react';
 import { useDevice } from '../device/device';
-import type { Network } from '../device/network';
-import { untilAnswered, withKey } from './lost-replies';
-import { useAccount, useSession } from './session';
+import { useAccount } from './session';
+import { useUpload } from './uploads';
 import { KEPT_OFFLINE, useRead } from './use-endpoint';
 
 /** For profile photos and past work, which need no token. */
@@ -28,23 +27,10 @@ type Upload = (
 ) => Promise<{ url: string }>;
 
 export function useUploadPhoto(): Upload {
-  const { api } = useSession();
-  const { storage } = useAccount();
-  const { photos } = useDevice();
+  const upload = useUpload(photosApi.upload);
   return (jpeg, signal, onProgress) => {
-    const body = Uint8Array.from(atob(jpeg), (byte) => byte.charCodeAt(0));
-    const sendBytes: Network['fetch'] = (url, init) => {
-      const headers = new Headers(init?.headers);
-      headers.set('content-type', photosApi.upload.upload.type);
-      return photos.send(url, { ...init, headers, body, signal }, onProgress);
-    };
-    // The server tells one key's photos apart by their bytes.
-    return withKey(storage, photosApi.upload, 'any photo', (headers) =>
-      untilAnswered(() => {
-        if (signal.aborted) throw new Error('The upload was called off.');
-        return api(photosApi.upload, { headers }, sendBytes);
-      }),
-    );
+    const bytes = Uint8Array.from(atob(jpeg), (byte) => byte.charCodeAt(0));
+    return upload({ bytes, type: 'image/jpeg' }, { signal, onProgress });
   };
 }
 

@@ -4,7 +4,15 @@ interface TextFile {
   text: string;
 }
 
+export interface PickedFile {
+  name: string;
+  /** Null for a file over the limit, which is left unread. */
+  bytes: Uint8Array<ArrayBuffer> | null;
+}
+
 export interface Files {
+  /** Gives nothing if the user backs out. `extensions`, such as `.ics`, are a hint: any file may come back. */
+  pick: (wanted: { extensions: string[]; maxBytes: number }) => Promise<PickedFile | undefined>;
   /** Hands a file to the user: a download in a browser, the share sheet on a phone. */
   offer: (file: TextFile) => Promise<void>;
   /** Removes the app's own copies of what it has offered. */

@@ -18,8 +18,8 @@ export interface Endpoint {
   /** Named in lower case. */
   headers?: z.ZodObject;
   body?: z.ZodType;
-  /** For a body of raw bytes in place of JSON. */
-  upload?: { type: string; maxBytes: number };
+  /** For a body of raw bytes. With `body` as well, a caller sends either. */
+  upload?: Upload;
   /** Counted by account, or without one by network address: see `networkLimitOf`. */
   rateLimit?: RateLimit;
   /** Defaults to 200, or to 204 when there is nothing to answer. 201 says that it `creates` something. */
@@ -27,6 +27,12 @@ export interface Endpoint {
   response?: z.ZodType;
   /** The media type of an answer that is not JSON. */
   produces?: string;
+}
+
+export interface Upload {
+  /** Media types. */
+  types: readonly string[];
+  maxBytes: number;
 }
 
 export interface RateLimit {

@@ -21,6 +21,7 @@ export const ERROR_STATUS = {
   too_many_open_requests: 422,
   bad_code: 422,
   proof_required: 422,
+  unreadable: 422,
   rate_limited: 429,
   internal: 500,
   unavailable: 503,

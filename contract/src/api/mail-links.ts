@@ -10,7 +10,7 @@ const page = {
 } as const;
 
 // Mail programs post either kind of form (RFC 8058), and nothing in it matters.
-const button = { ...page, method: 'POST', upload: { type: '*/*', maxBytes: 1024 } } as const;
+const button = { ...page, method: 'POST', upload: { types: ['*/*'], maxBytes: 1024 } } as const;
 
 export const mailLinksApi = {
   unsubscribePage: { ...page, path: '/unsubscribe/:key', summary: 'Show the page that alert mail links to' },

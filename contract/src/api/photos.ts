@@ -23,7 +23,7 @@ export const photosApi = {
     summary:
       'Upload a photo. It is stored upright and without metadata, and removed after a day unless it is used',
     access: 'signed_in',
-    upload: { type: 'image/jpeg', maxBytes: 5 * 1024 * 1024 },
+    upload: { types: ['image/jpeg'], maxBytes: 5 * 1024 * 1024 },
     rateLimit: { max: 120, seconds: 3600 },
     status: 201,
     response: z.object({ url: z.string().describe('A path on this server.') }),

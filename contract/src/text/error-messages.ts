@@ -56,6 +56,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, Translated> = {
     en: 'This e-mail address was never confirmed. Also give the account’s phone number, or a street address that it saved or booked.',
     fr: 'Cette adresse e-mail n’a jamais été confirmée. Indiquez aussi le numéro de téléphone du compte, ou une adresse enregistrée ou réservée.',
   },
+  unreadable: { en: 'We could not read that file.', fr: 'Nous n’avons pas pu lire ce fichier.' },
   rate_limited: {
     en: 'Too many tries. Wait a little, then try again.',
     fr: 'Trop de tentatives. Patientez, puis réessayez.',

@@ -26,7 +26,7 @@ export function bindRoute(http: FastifyInstance, context: Context, { endpoint, h
   let answer: z.ZodType | undefined;
 
   http.register(async (scope) => {
-    if (endpoint.upload) acceptUploads(scope, endpoint.upload);
+    if (endpoint.upload) acceptUploads(scope, endpoint.upload, { orJson: !!endpoint.body });
     scope.route({
       method: endpoint.method,
       url: endpoint.path,

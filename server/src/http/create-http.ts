@@ -72,6 +72,8 @@ function acceptOnlyJson(http: FastifyInstance): void {
   // Many clients declare a type on every request, even one with nothing to send.
   http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
     if (body === '') done(null, undefined);
+    // A route that also takes a file lets a far larger body in.
+    else if (body.length > MAX_JSON_BYTES) done(new ApiError('too_large'));
     else void parseJson(request, body, done);
   });
   http.addContentTypeParser<string>('*', { parseAs: 'string' }, ({ is404 }, body, done) =>

@@ -38,9 +38,8 @@ function operation(endpoint: Endpoint): object {
   const guestLimit = shared
     ? ` Without a token, ${shared.max} in ${shared.seconds} seconds from one network.`
     : '';
-  const taken = upload
-    ? { [upload.type]: { schema: { maxLength: upload.maxBytes } } }
-    : body && json(body, 'input');
+  const files = upload?.types.map((type) => [type, { schema: { maxLength: upload.maxBytes } }] as const);
+  const taken = (files ?? body) && { ...(body && json(body, 'input')), ...Object.fromEntries(files ?? []) };
   const answered = produces ? { [produces]: {} } : response && json(response, 'output');
   return {
     summary,

@@ -20,6 +20,7 @@ export function readRequest(
   const received: Partial<Record<RequestPart, unknown>> = {};
   const fields = new Map<string, string>();
   for (const part of PARTS) {
+    if (Buffer.isBuffer(request[part])) continue;
     const result = endpoint[part]?.safeParse(sentIn(request, part), { error: faultsIn(language) });
     if (!result) continue;
     // A malformed id names nothing, just as an unknown one does.
@@ -32,7 +33,7 @@ export function readRequest(
     }
   }
   if (fields.size > 0) throw new ApiError('invalid', { fields: Object.fromEntries(fields) });
-  if (endpoint.upload) received.body = request.body ?? Buffer.alloc(0);
+  if (endpoint.upload) received.body ??= request.body ?? Buffer.alloc(0);
   return received;
 }
 

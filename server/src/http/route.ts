@@ -7,10 +7,11 @@ import type { Context } from '../context';
 import type { Caller } from './access';
 import type { Creation } from './create-once';
 
+type OrBytes<Parts> = Omit<Parts, 'body'> & { body: Buffer | Parts[keyof Parts & 'body'] };
+
 /** What a handler is given: the checked request, who sent it and when, and the server's context. */
 export type Call<E extends Endpoint> = Context &
-  Received<E> &
-  (E extends { upload: object } ? { body: Buffer } : unknown) &
+  (E extends { upload: object } ? OrBytes<Received<E>> : Received<E>) &
   (E extends Creating ? Creation : unknown) &
   (E extends { access: 'anyone' }
     ? unknown

@@ -1,4 +1,4 @@
-import type { Endpoint } from '@tradesman/contract/api/endpoint';
+import type { Upload } from '@tradesman/contract/api/endpoint';
 import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import { ApiError } from './api-error';
 
@@ -8,7 +8,8 @@ const MAX_BYTES_PER_ACCOUNT = 60 * 2 ** 20;
 /** Takes bodies as bytes. Those under way are held in memory, so their declared sizes count against a budget. */
 export function acceptUploads(
   scope: FastifyInstance,
-  { type, maxBytes }: NonNullable<Endpoint['upload']>,
+  { types, maxBytes }: Upload,
+  { orJson }: { orJson: boolean },
 ): void {
   const underWay = new Set<FastifyRequest>();
   const bytesOf = (requests: FastifyRequest[]): number =>
@@ -34,12 +35,16 @@ export function acceptUploads(
       });
     if (error.statusCode === 415)
       throw new ApiError('unsupported_type', {
-        message: { en: `Send it as ${type}.`, fr: `Envoyez-le au format ${type}.` },
+        message: {
+          en: `Send it as ${types.join(' or ')}.`,
+          fr: `Envoyez-le au format ${types.join(' ou ')}.`,
+        },
       });
     throw error;
   });
-  scope.removeAllContentTypeParsers();
-  scope.addContentTypeParser(type === '*/*' ? '*' : type, { parseAs: 'buffer' }, (_request, bytes, done) =>
-    done(null, bytes),
-  );
+  if (!orJson) scope.removeAllContentTypeParsers();
+  for (const type of types)
+    scope.addContentTypeParser(type === '*/*' ? '*' : type, { parseAs: 'buffer' }, (_request, bytes, done) =>
+      done(null, bytes),
+    );
 }

@@ -46,7 +46,9 @@ export async function call(
     method: endpoint.method,
     headers: {
       ...(token && { authorization: `Bearer ${token}` }),
-      ...(body !== undefined && { 'content-type': endpoint.upload?.type ?? 'application/json' }),
+      ...(body !== undefined && {
+        'content-type': (Buffer.isBuffer(body) && endpoint.upload?.types[0]) || 'application/json',
+      }),
       ...Object.fromEntries(
         Object.entries(headers ?? {}).map(([name, value]) => [
           name,

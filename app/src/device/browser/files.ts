@@ -1,7 +1,13 @@
 import { MINUTE } from '@tradesman/contract/rules/durations';
 import type { Files } from '../files';
+import { chooseFiles } from './choose-files';
 
 export const browserFiles: Files = {
+  async pick({ extensions, maxBytes }) {
+    const [file] = await chooseFiles(extensions.join(), false);
+    if (!file) return undefined;
+    return { name: file.name, bytes: file.size > maxBytes ? null : new Uint8Array(await file.arrayBuffer()) };
+  },
   async offer({ name, mediaType, text }) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([text], { type: mediaType }));

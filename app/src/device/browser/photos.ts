@@ -1,6 +1,7 @@
 import { MAX_PHOTO_SIDE } from '@tradesman/contract/api/photos';
 import { JPEG_QUALITY, type Photos, type Picked } from '../photos';
 import { sendWithProgress } from '../send-with-progress';
+import { chooseFiles } from './choose-files';
 
 export const browserPhotos: Photos = {
   // On a phone, the browser's chooser offers the camera by itself.
@@ -8,7 +9,7 @@ export const browserPhotos: Photos = {
 
   async pick(_source, max) {
     const picked: Picked = { jpegs: [] };
-    for (const file of await chooseFiles(max > 1)) {
+    for (const file of await chooseFiles('image/*', max > 1)) {
       try {
         picked.jpegs.push(await compress(file));
       } catch {
@@ -23,22 +24,6 @@ export const browserPhotos: Photos = {
   // Picked photos are only ever in memory, and the server forbids the browser to store private ones.
   forget: async () => {},
 };
-
-function chooseFiles(multiple: boolean): Promise<File[]> {
-  const input = document.createElement('input');
-  Object.assign(input, { type: 'file', accept: 'image/*', multiple, hidden: true });
-  // Safari sends no event from an input that is outside the page.
-  document.body.append(input);
-  return new Promise((resolve) => {
-    function finish(): void {
-      resolve([...(input.files ?? [])]);
-      input.remove();
-    }
-    input.addEventListener('change', finish);
-    input.addEventListener('cancel', finish);
-    input.click();
-  });
-}
 
 /** Decoding turns the photo upright, and the canvas keeps none of its metadata. */
 async function compress(file: File): Promise<string> {

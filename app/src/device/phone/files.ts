@@ -1,3 +1,4 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { overOpenSheets } from '../../ui/layers';
@@ -7,6 +8,17 @@ import type { Files } from '../files';
 const copies = (): Directory => new Directory(Paths.cache, 'offered');
 
 export const phoneFiles: Files = {
+  async pick({ maxBytes }) {
+    // The picker filters only by media type, and would grey out a file that its source has labelled wrongly.
+    const picked = (await overOpenSheets(() => getDocumentAsync())).assets?.[0];
+    if (!picked) return undefined;
+    const copy = new File(picked.uri);
+    try {
+      return { name: picked.name, bytes: copy.size > maxBytes ? null : await copy.bytes() };
+    } finally {
+      copy.delete();
+    }
+  },
   async offer({ name, mediaType, text }) {
     const file = new File(copies(), name);
     file.create({ intermediates: true, overwrite: true });
