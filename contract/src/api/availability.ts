@@ -56,6 +56,28 @@ const ownAvailability = availability.extend({
 });
 export type OwnAvailability = z.infer<typeof ownAvailability>;
 
+type DateRange = { from: string; to: string };
+
+export const dateRangeLimits = [
+  z.refine<DateRange>(
+    ({ from, to }) => !(Date.parse(to) < Date.parse(from)),
+    fault(
+      {
+        en: 'The last day cannot come before the first.',
+        fr: 'Le dernier jour ne peut pas précéder le premier.',
+      },
+      ['to'],
+    ),
+  ),
+  z.refine<DateRange>(
+    ({ from, to }) => !(Date.parse(to) - Date.parse(from) >= MAX_DAYS_ASKED * DAY),
+    fault(
+      { en: `Ask for ${MAX_DAYS_ASKED} days at most.`, fr: `Demandez ${MAX_DAYS_ASKED} jours au plus.` },
+      ['to'],
+    ),
+  ),
+];
+
 const slotsQuery = z
   .object({
     from: date,
@@ -65,26 +87,9 @@ const slotsQuery = z
     lon: queryNumber(longitude).optional(),
     first: queryNumber(z.int().min(1).max(100)).optional().describe('Stops after this many slots.'),
   })
-  .refine(
-    ({ from, to }) => !(Date.parse(to) < Date.parse(from)),
-    fault(
-      {
-        en: 'The last day cannot come before the first.',
-        fr: 'Le dernier jour ne peut pas précéder le premier.',
-      },
-      ['to'],
-    ),
-  )
-  .refine(
-    ({ from, to }) => !(Date.parse(to) - Date.parse(from) >= MAX_DAYS_ASKED * DAY),
-    fault(
-      { en: `Ask for ${MAX_DAYS_ASKED} days at most.`, fr: `Demandez ${MAX_DAYS_ASKED} jours au plus.` },
-      ['to'],
-    ),
-  )
-  .check(...bothCoordinatesOrNeither);
+  .check(...dateRangeLimits, ...bothCoordinatesOrNeither);
 
-const slot = z.object({
+export const slot = z.object({
   start: instantOut,
   end: instantOut,
   localStart: localTimeOut,

@@ -1,5 +1,6 @@
 import { blocksApi } from '@tradesman/contract/api/blocks';
 import { bookingsApi } from '@tradesman/contract/api/bookings';
+import { diaryApi } from '@tradesman/contract/api/diary';
 import { jobsApi } from '@tradesman/contract/api/jobs';
 import { noShowsApi } from '@tradesman/contract/api/no-shows';
 import { notificationsApi } from '@tradesman/contract/api/notifications';
@@ -20,6 +21,7 @@ import { addOwnJob } from './own-jobs/add-own-job';
 import { editOwnJob } from './own-jobs/edit-own-job';
 import { addVisit, moveVisit } from './own-jobs/own-visits';
 import { personalData } from './personal-data';
+import { listDiary } from './planning/list-diary';
 import { answerProposal } from './proposals/answer-proposal';
 import { checkTime } from './proposals/check-time';
 import { lapseProposals } from './proposals/lapse-proposals';
@@ -37,6 +39,7 @@ export const jobs: Feature = {
     route(ownJobsApi.edit, editOwnJob),
     route(ownJobsApi.addVisit, addVisit),
     route(ownJobsApi.moveVisit, moveVisit),
+    route(diaryApi.list, listDiary),
     route(bookingsApi.request, requestBooking),
     route(bookingsApi.list, listBookings),
     route(bookingsApi.get, async ({ db, caller, params, now }) =>

@@ -1,0 +1,115 @@
+import type { Slot } from '@tradesman/contract/api/availability';
+import type { diaryApi, DiaryItem, DiaryPages } from '@tradesman/contract/api/diary';
+import { LONGEST_VISIT_DAYS } from '@tradesman/contract/rules/booking-horizon';
+import { DAY, shift } from '@tradesman/contract/rules/durations';
+import { dayOfJob, DIARY_STATUSES } from '@tradesman/contract/rules/job-days';
+import { anyOf } from '../../../db/expressions';
+import type { Db } from '../../../db/schema';
+import type { Call } from '../../../http/route';
+import { dateOfDay, dayOfDate, type Zone } from '../../../time/zone';
+import { windowsOn } from '../../diary/free-starts';
+import { readDiary, toDiary } from '../../diary/read-diary';
+import { toSlot } from '../../diary/to-slot';
+import { readZone } from '../../people/tradespeople/zone-of';
+import {
+  BOOKINGS_PER_STATEMENT,
+  comesAfter,
+  selectBookings,
+  type StoredBooking,
+} from '../bookings/read-bookings';
+import { showBooking } from '../bookings/show-booking';
+
+interface Span {
+  tradespersonId: string;
+  zone: Zone;
+  from: Date;
+  to: Date;
+}
+
+export async function listDiary({ db, caller, query, now }: Call<typeof diaryApi.list>): Promise<DiaryPages> {
+  const stored = await readDiary(db, caller.id, now);
+  const diary = stored && toDiary(stored);
+  const zone = diary?.zone ?? (await readZone(db, caller.id));
+  const [firstDay, lastDay] = [dayOfDate(query.from), dayOfDate(query.to)];
+  const [from, to] = [new Date(zone.startOf(firstDay)), new Date(zone.startOf(lastDay + 1))];
+  const span = { tradespersonId: caller.id, zone, from, to };
+
+  const items = [...(await listVisits(db, span, now)), ...(await listBusyTime(db, span))];
+  const days = Array.from({ length: lastDay - firstDay + 1 }, (_, nth) => firstDay + nth);
+  return {
+    timezone: zone.name,
+    items: items.sort((a, b) => Date.parse(a.start) - Date.parse(b.start)),
+    days: days.map((day) => ({
+      date: dateOfDay(day),
+      localStart: zone.localTime(zone.startOf(day)),
+      hours: diary ? windowsOn(diary, day).map(({ start, end }) => toSlot(zone, start, end)) : [],
+      blocked: !!diary?.blockedDays.has(day),
+    })),
+  };
+}
+
+async function listVisits(db: Db, span: Span, now: Date): Promise<DiaryItem[]> {
+  const { zone } = span;
+  const bookings = await readBookings(db, span);
+  const visitsOfTheirJobs = await db
+    .selectFrom('bookings')
+    .select(['jobId', ({ fn }) => fn.agg<Date[]>('array_agg', ['slotStart']).as('starts')])
+    .where('jobId', '=', anyOf(bookings.map(({ jobId }) => jobId)))
+    .where('status', '=', anyOf(DIARY_STATUSES))
+    .groupBy('jobId')
+    .execute();
+  const dateOf = (start: Date): string => dateOfDay(zone.dayOf(start.getTime()));
+  const datesByJob = new Map(visitsOfTheirJobs.map(({ jobId, starts }) => [jobId, starts.map(dateOf)]));
+  return bookings.map((booking) => ({
+    kind: 'booking',
+    id: booking.id,
+    ...timesOf(zone, booking.slotStart, booking.slotEnd),
+    ...dayOfJob(dateOf(booking.slotStart), datesByJob.get(booking.jobId) ?? []),
+    booking: showBooking(booking, 'tradesperson', now),
+  }));
+}
+
+async function readBookings(db: Db, span: Span, after?: StoredBooking): Promise<StoredBooking[]> {
+  const bookings = await selectBookings(db)
+    .where('bookings.tradespersonId', '=', span.tradespersonId)
+    // These two let the index lead straight to the dates, past years of history.
+    .where('active', 'in', [true, false])
+    .where('slotStart', '>', shift(span.from, -LONGEST_VISIT_DAYS * DAY))
+    .where('slotStart', '<', span.to)
+    .where('slotEnd', '>', span.from)
+    .where('status', '=', anyOf(DIARY_STATUSES))
+    .where(comesAfter(after, 'asc'))
+    .orderBy('slotStart')
+    .orderBy('bookings.seq')
+    .limit(BOOKINGS_PER_STATEMENT)
+    .execute();
+  if (bookings.length < BOOKINGS_PER_STATEMENT) return bookings;
+  return [...bookings, ...(await readBookings(db, span, bookings.at(-1)))];
+}
+
+async function listBusyTime(db: Db, { tradespersonId, zone, from, to }: Span): Promise<DiaryItem[]> {
+  const rows = await db
+    .selectFrom('busyTimes')
+    .leftJoin('calendars', 'calendars.id', 'calendarId')
+    .select(['busyTimes.id', 'startsAt', 'endsAt', 'note', 'calendarId', 'name', 'readAt'])
+    .where('busyTimes.tradespersonId', '=', tradespersonId)
+    .where('startsAt', '<', to)
+    .where('endsAt', '>', from)
+    .orderBy('startsAt')
+    .orderBy('busyTimes.id')
+    .execute();
+  return rows.map(({ id, startsAt, endsAt, note, calendarId, name, readAt }) => {
+    const entry = { id, ...timesOf(zone, startsAt, endsAt) };
+    if (calendarId === null || name === null || readAt === null) return { ...entry, kind: 'busy', note };
+    return { ...entry, kind: 'calendar', calendar: { id: calendarId, name, readAt: readAt.toISOString() } };
+  });
+}
+
+/** Unlike a slot, busy time may have seconds. */
+function timesOf(zone: Zone, start: Date, end: Date): Slot {
+  return {
+    ...toSlot(zone, start.getTime(), end.getTime()),
+    start: start.toISOString(),
+    end: end.toISOString(),
+  };
+}
