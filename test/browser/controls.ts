@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { documentPhoto } from '../support/qualifications';
 
 type Within = Page | Locator;
 type Name = string | RegExp;
@@ -20,6 +21,12 @@ export async function chooseRueExemple(page: Page) {
   await button(sheet, /^12 Rue Exemple/)
     .first()
     .click();
+}
+
+export async function addPhoto(page: Page) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, /^Add.* photo/)]);
+  await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await documentPhoto() });
+  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
 }
 
 export function timesOffered(page: Page) {

@@ -13,6 +13,8 @@ const VISITS: Record<string, Visit[]> = {
     ['/sign-up', 'I want to take bookings'],
     ['/delete-account', 'first sign in'],
     ['/confirm-email', 'To confirm your e-mail address'],
+    ['/bookings', 'Your bookings will be here'],
+    ['/account/profile', 'This page needs your account'],
     ['/+not-found', 'Page not found'],
   ],
   customer: [

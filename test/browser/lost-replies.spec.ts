@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { ANY_ID, creatingEndpoints, nameOf } from '../support/every-endpoint/endpoints';
 import { MONDAY_TEN, newBooking, newTradesperson, PASSWORD, type Person } from '../support/people';
-import { documentPhoto } from '../support/qualifications';
-import { button, chooseRueExemple, expectStatus, field, pick, press } from './controls';
+import { addPhoto, button, chooseRueExemple, expectStatus, field, pick, press } from './controls';
 import { expect, shown, test } from './fixtures';
 import { customerInParis } from './search-scene';
 
@@ -17,12 +16,6 @@ async function cutReplies(page: Page) {
     await route.abort();
   });
   return cut;
-}
-
-async function addPhoto(page: Page) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, /^Add.* photo/)]);
-  await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await documentPhoto() });
-  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
 }
 
 async function expectNoError(page: Page) {

@@ -3,7 +3,6 @@ import { MONDAY_TEN, newBooking, newCustomer, newParties, newTradesperson, PARIS
 import { button, expectStatus, field, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
-const shot = async (page, name) => { await page.waitForTimeout(400); await page.screenshot({ path: `/tmp/scratch-stale/${name}.png` }); }; // SHOT
 const DESCRIPTION = 'The pipe under the kitchen sink drips.';
 const REFIT = { name: 'Bathroom refit', priceFrom: 900, currency: 'EUR', durationMinutes: 30 };
 
@@ -20,7 +19,10 @@ async function filledForm(openApp, customer, tradesperson): Promise<Page> {
   return page;
 }
 
-test('new terms are asked about, whether the request or a refetch finds them', async ({ server, openApp }) => {
+test('new terms are asked about, whether the request or a refetch finds them', async ({
+  server,
+  openApp,
+}) => {
   const [customer, plumber] = await newParties(server, { service: { priceFrom: 60.5 } });
   const page = await filledForm(openApp, customer, plumber);
 
@@ -28,14 +30,12 @@ test('new terms are asked about, whether the request or a refetch finds them', a
   await press(page, 'Request booking');
   await expect(page.getByRole('dialog')).toContainText(/The price has changed.*€95.*€60\.50/s);
   await expectAccessible(page);
-  await shot(page, 'a1'); // SHOT
   await press(page, 'Not now');
 
   await plumber.patch(`/me/services/${plumber.serviceId}`, { durationMinutes: 120 });
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
   await expect(shown(page, 'The price and duration have changed')).toBeInViewport();
   await expect(button(page, /^Time, Mon 11 Jan, 10:00–12:00/)).toBeVisible();
-  await shot(page, 'a2'); // SHOT
   await press(page, 'Request booking');
   await expect(button(page, 'Send request')).toBeVisible();
   expect((await customer.get('/bookings')).items).toEqual([]);
@@ -54,17 +54,19 @@ test('a removed service and a suspension are each named, with a way on', async (
   await plumber.delete(`/me/services/${plumber.serviceId}`);
   await press(page, 'Request booking');
   await expect(shown(page, 'The service that you chose is no longer offered.')).toBeInViewport();
-  await shot(page, 'a3'); // SHOT
   await press(page, /^Leak repair/);
   await expect(shown(page, 'no longer offered')).toBeHidden();
   await expect(button(page, /^Time, Mon 11 Jan, 10:00–10:30/)).toBeVisible();
 
-  await server.db.updateTable('users').set({ suspensionReason: 'Spam' }).where('id', '=', plumber.id).execute();
+  await server.db
+    .updateTable('users')
+    .set({ suspensionReason: 'Spam' })
+    .where('id', '=', plumber.id)
+    .execute();
   await press(page, 'Request booking');
   await expect(button(page, 'Find someone else')).toBeVisible();
   await expect(shown(page, 'This tradesperson is not taking bookings.')).toBeInViewport();
   await expect(shown(page, /No free slots|could not find/)).toBeHidden();
-  await shot(page, 'a4'); // SHOT
   await press(page, 'Find someone else');
   await press(page, /^Canal Repairs/);
   await expect(page.getByRole('radio', { name: /^Fix a leak/ })).toBeChecked();
@@ -76,14 +78,18 @@ test('a second person for the same hour is pointed out once, and a lost slot’s
   openApp,
 }) => {
   const [customer, plumber] = await newParties(server);
-  const first = await newTradesperson(server, { displayName: 'Canal Repairs', service: { durationMinutes: 120 } });
+  const first = await newTradesperson(server, {
+    displayName: 'Canal Repairs',
+    service: { durationMinutes: 120 },
+  });
   await newBooking(customer, first);
   const page = await filledForm(openApp, customer, plumber);
   await newBooking(await newCustomer(server), plumber);
 
   await press(page, 'Request booking');
-  await expect(page.getByRole('dialog')).toContainText('Canal Repairs, for “Fix a leak”, on Mon 11 Jan, 10:00');
-  await shot(page, 'a5'); // SHOT
+  await expect(page.getByRole('dialog')).toContainText(
+    'Canal Repairs, for “Fix a leak”, on Mon 11 Jan, 10:00',
+  );
   await press(page, 'Send request');
   await expect(shown(page, 'This slot was just taken')).toBeVisible();
   await pick(page, 'radio', '11:00');
@@ -94,33 +100,44 @@ test('a second person for the same hour is pointed out once, and a lost slot’s
   expect((await customer.get('/bookings')).items).toHaveLength(2);
 });
 
-test('a declined job goes to its own trade, and opens the service that fits or asks', async ({ server, openApp }) => {
+test('a declined job goes to its own trade, and opens the service that fits or asks', async ({
+  server,
+  openApp,
+}) => {
   const [customer, handyman] = await newParties(server, { profile: { trades: ['electrician', 'plumber'] } });
   const [fitting] = await Promise.all([
     newTradesperson(server, { displayName: 'Canal Repairs', service: REFIT }),
     newTradesperson(server, { displayName: 'Bastille Bathrooms', service: REFIT }),
     newTradesperson(server, { displayName: 'Volta', profile: { trades: ['electrician'] } }),
   ]);
-  await fitting.post('/me/services', { ...REFIT, name: 'Réparation de fuite', priceFrom: 80, durationMinutes: 60 });
-  const { id } = await newBooking(customer, handyman, { description: 'There is water on the bathroom floor.' });
+  await fitting.post('/me/services', {
+    ...REFIT,
+    name: 'Réparation de fuite',
+    priceFrom: 80,
+    durationMinutes: 60,
+  });
+  const { id } = await newBooking(customer, handyman, {
+    description: 'There is water on the bathroom floor.',
+  });
   await handyman.patch(`/bookings/${id}/status`, { status: 'declined' });
 
   const page = await openApp(customer, `/resend/${id}`);
   await expect(button(page, /^Canal Repairs.*Réparation de fuite/)).toBeVisible();
   await expect(button(page, /^Volta/)).toHaveCount(0);
-  await shot(page, 'b1'); // SHOT
   await press(page, /^Bastille Bathrooms/);
   await expect(shown(page, 'Which service do you need?')).toBeVisible();
   await expect(button(page, 'Request booking')).toHaveCount(0);
   await expect(shown(page, 'no longer offered')).toBeHidden();
-  await shot(page, 'b2'); // SHOT
 
   await press(page, 'Find someone else');
   await press(page, /^Canal Repairs/);
   await expect(page.getByRole('radio', { name: /^Réparation de fuite/ })).toBeChecked();
 });
 
-test('a request that clashes is marked wherever it is answered, and only it asks first', async ({ server, openApp }) => {
+test('a request that clashes is marked wherever it is answered, and only it asks first', async ({
+  server,
+  openApp,
+}) => {
   const [customer, plumber] = await newParties(server);
   await newBooking(customer, plumber);
   const clear = await newBooking(customer, plumber, { slotStart: '2027-01-12T09:00Z' });
@@ -129,21 +146,21 @@ test('a request that clashes is marked wherever it is answered, and only it asks
   const markedCard = button(page, /Mon 11 Jan.*During busy time/);
 
   await expect(markedCard).toBeVisible();
-  await shot(page, 'b3'); // SHOT
   await press(page, /^Confirm.*Tue 12 Jan/);
   await expect.poll(async () => (await customer.get(`/bookings/${clear.id}`)).status).toBe('confirmed');
 
   await pick(page, 'tab', 'Bookings');
   await markedCard.click();
   await expect(shown(page, 'You have marked that time as busy.')).toBeInViewport();
-  await shot(page, 'b4'); // SHOT
   await press(page, 'Confirm');
-  await shot(page, 'b5'); // SHOT
   await press(page, 'Confirm anyway');
   await expectStatus(page, 'Confirmed');
 });
 
-test('a week with every day off reopens so, and busy time that has passed can be put right', async ({ server, openApp }) => {
+test('a week with every day off reopens so, and busy time that has passed can be put right', async ({
+  server,
+  openApp,
+}) => {
   const plumber = await newTradesperson(server, { availability: { rules: [] } });
   const page = await openApp(plumber, '/pro/availability');
   await expect(page.getByText('Day off')).toHaveCount(7);

@@ -12,7 +12,7 @@ import type { Endpoint } from '@tradesman/contract/api/endpoint';
 import { savedAddressesApi, type SavedAddress } from '@tradesman/contract/api/saved-addresses';
 import { useDevice } from '../device/device';
 import { useFormats } from '../text/formats';
-import { useSession, useUser } from './session';
+import { useSession, useUser, useUserIfAny } from './session';
 import { KEPT_OFFLINE, keyOf, useRead, useSend, type Sender } from './use-endpoint';
 
 /** Refreshes the stored user like any query, and tells the server which language to write notifications in. */
@@ -60,5 +60,9 @@ export function useExportData(): UseMutationResult<void, Error, void> {
 
 /** The default comes first. Only customers have any. */
 export function useSavedAddresses(): UseQueryResult<{ items: SavedAddress[] }> {
-  return useRead(savedAddressesApi.list, {}, { ...KEPT_OFFLINE, enabled: useUser().role === 'customer' });
+  return useRead(
+    savedAddressesApi.list,
+    {},
+    { ...KEPT_OFFLINE, enabled: useUserIfAny()?.role === 'customer' },
+  );
 }

@@ -34,7 +34,7 @@ export function useSignUp(): (sent: Sent<typeof authApi.signUp>) => Promise<void
   );
 }
 
-/** Signs this device in. The layouts then move on by themselves. */
+/** Signs this device in. The sign-in screens then close by themselves. */
 function useEnter<Request>(door: (sent: Request) => Promise<SignedIn>): (sent: Request) => Promise<void> {
   const { signIn } = useSession();
   const { t } = useTranslation('account');

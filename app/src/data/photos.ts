@@ -3,7 +3,7 @@ import { photosApi, type PastWork, type PhotoSize } from '@tradesman/contract/ap
 import type { ImageSource } from 'expo-image';
 import { useMemo } from 'react';
 import { useDevice } from '../device/device';
-import { useAccount } from './session';
+import { useSession } from './session';
 import { useUpload } from './uploads';
 import { KEPT_OFFLINE, useRead } from './use-endpoint';
 
@@ -13,11 +13,19 @@ export function usePublicPhoto(url: string | null | undefined, size: PhotoSize):
   return useMemo(() => (url ? { uri: `${serverUrl}${url}?size=${size}` } : null), [serverUrl, url, size]);
 }
 
+// A guest cannot upload, so their photos stay in the form as URLs that hold the bytes.
+const ON_DEVICE = 'data:image/jpeg;base64,';
+
+export const urlOnDevice = (jpeg: string): string => ON_DEVICE + jpeg;
+
 /** In a browser, each new source object with headers is fetched again, so this one is kept. */
 export function usePhoto(url: string, size: PhotoSize): ImageSource {
   const source = usePublicPhoto(url, size);
-  const { token } = useAccount();
-  return useMemo(() => ({ ...source, headers: { authorization: `Bearer ${token}` } }), [source, token]);
+  const token = useSession().account?.token;
+  return useMemo(() => {
+    if (url.startsWith(ON_DEVICE)) return { uri: url };
+    return { ...source, ...(token && { headers: { authorization: `Bearer ${token}` } }) };
+  }, [url, source, token]);
 }
 
 type Upload = (
@@ -28,9 +36,20 @@ type Upload = (
 
 export function useUploadPhoto(): Upload {
   const upload = useUpload(photosApi.upload);
-  return (jpeg, signal, onProgress) => {
+  const { account } = useSession();
+  return async (jpeg, signal, onProgress) => {
+    if (!account) return { url: urlOnDevice(jpeg) };
     const bytes = Uint8Array.from(atob(jpeg), (byte) => byte.charCodeAt(0));
     return upload({ bytes, type: 'image/jpeg' }, { signal, onProgress });
+  };
+}
+
+/** Gives a photo's URL on the server, first uploading it if it was picked as a guest. */
+export function useUrlOnServer(): (url: string) => Promise<string> {
+  const upload = useUploadPhoto();
+  return async (url) => {
+    if (!url.startsWith(ON_DEVICE)) return url;
+    return (await upload(url.slice(ON_DEVICE.length), new AbortController().signal, () => {})).url;
   };
 }
 

@@ -17,6 +17,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
   const { t } = useTranslation();
   const [clock] = useState(() => new ServerClock());
   const [account, setAccount] = useState<StoredAccount | null>();
+  const [skippedWelcome, setSkippedWelcome] = useState(false);
 
   useWatchConnection();
   useEffect(() => {
@@ -45,6 +46,8 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
       account: account ?? null,
       api,
       clock,
+      isWelcomeDue: !account && !skippedWelcome,
+      skipWelcome: () => setSkippedWelcome(true),
       signIn: async (signedIn) => setAccount(await saveAccount(device, signedIn)),
       async signOut() {
         api(authApi.signOut, {}).catch(() => {});
@@ -58,7 +61,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
         void saveUser(account, user);
       },
     };
-  }, [account, clock, device, language, t]);
+  }, [account, clock, device, language, skippedWelcome, t]);
   useFinishSignOuts(session.api);
 
   return account !== undefined && <SessionContext value={session}>{children}</SessionContext>;

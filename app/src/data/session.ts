@@ -10,11 +10,14 @@ export interface Session {
   account: StoredAccount | null;
   api: Api;
   clock: ServerClock;
-  /** Takes the answer to a sign-in or sign-up. The layouts then move on by themselves. */
+  /** Takes the answer to a sign-in or sign-up. The sign-in screens then close by themselves. */
   signIn: (signedIn: SignedIn) => Promise<void>;
   /** Wipes the device with or without a connection, and tells the server as soon as it can. */
   signOut: () => Promise<void>;
   updateUser: (user: User) => void;
+  /** Welcome takes the place of the first tab, until a guest asks to look around. */
+  isWelcomeDue: boolean;
+  skipWelcome: () => void;
 }
 
 export const SessionContext = createContext<Session>(null as never);
@@ -26,12 +29,17 @@ export function useSession(): Session {
 /** For screens that only show while signed in. */
 export function useAccount(): StoredAccount {
   const { account } = useSession();
-  if (!account) throw new Error('This screen belongs under the signed-in layout.');
+  if (!account) throw new Error('This screen’s route belongs in the (signed-in) folder.');
   return account;
 }
 
 export function useUser(): User {
   return useAccount().user;
+}
+
+/** For screens that guests see too. */
+export function useUserIfAny(): User | undefined {
+  return useSession().account?.user;
 }
 
 /** The server's time, to within a few seconds. */

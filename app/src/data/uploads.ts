@@ -3,7 +3,7 @@ import type { Answer, Endpoint, Sent, Upload } from '@tradesman/contract/api/end
 import { useDevice } from '../device/device';
 import type { Network } from '../device/network';
 import { untilAnswered, withKey } from './lost-replies';
-import { useAccount, useSession } from './session';
+import { useSession } from './session';
 
 type Uploading = Endpoint & { upload: Upload };
 
@@ -21,17 +21,17 @@ interface Watching {
 export function useUpload<E extends Uploading>(
   endpoint: E,
 ): (file: SentFile<E>, watching?: Watching) => Promise<Answer<E>> {
-  const { api } = useSession();
-  const { storage } = useAccount();
+  const { api, account } = useSession();
   const { photos } = useDevice();
   return ({ bytes, type, ...sent }, { signal, onProgress = (): void => {} } = {}) => {
+    if (!account) throw new Error('A guest cannot upload.');
     const sendBytes: Network['fetch'] = (url, init) => {
       const headers = new Headers(init?.headers);
       headers.set('content-type', type);
       return photos.send(url, { ...init, headers, body: bytes, signal }, onProgress);
     };
     // The server tells one key's files apart by their bytes.
-    return withKey(storage, endpoint, sent, (headers) =>
+    return withKey(account.storage, endpoint, sent, (headers) =>
       untilAnswered(() => {
         if (signal?.aborted) throw new Error('The upload was called off.');
         return api(endpoint, { ...(sent as Sent<E>), headers }, sendBytes);

@@ -11,7 +11,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Answer, Endpoint, Sent } from '@tradesman/contract/api/endpoint';
+import { needsToken, type Answer, type Endpoint, type Sent } from '@tradesman/contract/api/endpoint';
 import type { Page } from '@tradesman/contract/api/paging';
 import { SECOND } from '@tradesman/contract/rules/durations';
 import { useKeepPlaceIn } from './cached-lists';
@@ -33,6 +33,11 @@ export function keyOf<E extends Endpoint>(endpoint: E, sent?: Sent<E>): QueryKey
   return sent ? [endpoint.path, sent] : [endpoint.path];
 }
 
+/** A screen that guests see too leaves out the reads that need an account. */
+function useOffForGuests(endpoint: Endpoint): { enabled?: false } {
+  return !useSession().account && needsToken(endpoint) ? { enabled: false } : {};
+}
+
 export function useRead<E extends Endpoint>(
   endpoint: E,
   sent: Sent<E>,
@@ -45,6 +50,7 @@ export function useRead<E extends Endpoint>(
     // Screens stay mounted behind the one in front. They rest there, and refetch on return.
     subscribed: useInFront(),
     ...options,
+    ...useOffForGuests(endpoint),
   });
 }
 
@@ -73,6 +79,7 @@ export function usePages<E extends Endpoint>(
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
     subscribed: useInFront(),
     ...options,
+    ...useOffForGuests(endpoint),
   });
 }
 

@@ -1,17 +1,14 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { DefaultTheme, Slot, SplashScreen, ThemeProvider } from 'expo-router';
+import { DefaultTheme, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { createQueryClient } from '../data/query-client';
-import { useSession } from '../data/session';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { SessionQueries } from '../data/session-queries';
 import { Toasts } from '../ui/toast';
 import { useColors } from '../ui/tokens';
 import { usePrefetchLaterScreens } from './later';
 import { OfflineFrame } from './offline-frame';
+import { Screens } from './screens';
 
 export function RootLayout(): ReactNode {
-  const { clock } = useSession();
-  const [signedOutQueries] = useState(() => createQueryClient(clock));
   usePrefetchLaterScreens();
   const { page } = useColors();
   const theme = useMemo(
@@ -20,14 +17,14 @@ export function RootLayout(): ReactNode {
   );
   useEffect(() => SplashScreen.hide(), []);
   return (
-    <QueryClientProvider client={signedOutQueries}>
+    <SessionQueries>
       <ThemeProvider value={theme}>
         <StatusBar />
         <OfflineFrame>
-          <Slot />
+          <Screens />
         </OfflineFrame>
         <Toasts />
       </ThemeProvider>
-    </QueryClientProvider>
+    </SessionQueries>
   );
 }

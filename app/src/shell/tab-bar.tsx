@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useUnreadCount } from '../data/notifications';
-import { useUser } from '../data/session';
+import { useUserIfAny } from '../data/session';
 import { CountDot } from '../ui/count-dot';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -22,7 +22,7 @@ const ROOM_FOR_EQUAL_TABS = space(90);
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const isCustomer = useUser().role === 'customer';
+  const isCustomer = useUserIfAny()?.role !== 'tradesperson';
   const unread = useUnreadCount();
   const tabs = [
     isCustomer

@@ -14,6 +14,8 @@ interface SlotPickerProps {
   timezone: string;
   /** The start of the chosen slot. */
   value: string | null | undefined;
+  /** A start whose day shows first. By default, the chosen one. */
+  opensAt?: string | null;
   onChange: (start: string) => void;
   error?: string;
 }
@@ -23,13 +25,14 @@ export const SlotPicker = memo(function SlotPicker({
   slots,
   timezone,
   value,
+  opensAt = value,
   onChange,
   error,
 }: SlotPickerProps): ReactNode {
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const days = useMemo(() => [...new Set(slots.map((slot) => dateOf(slot.localStart)))], [slots]);
-  const [wantedDay, setWantedDay] = useState(() => dayOf(value, slots));
+  const [wantedDay, setWantedDay] = useState(() => dayOf(opensAt, slots));
 
   const day = days.includes(wantedDay) ? wantedDay : days[0];
   const times = slots.filter((slot) => dateOf(slot.localStart) === day);

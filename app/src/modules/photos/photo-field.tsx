@@ -11,7 +11,7 @@ export function PhotoField({ value, onChange, ...editor }: PhotoFieldProps): Rea
   return (
     <PhotoEditor
       urls={value}
-      onAdd={(url) => onChange([...value, url])}
+      onAdd={(url) => onChange([...new Set([...value, url])])}
       onRemove={(url) => onChange(value.filter((kept) => kept !== url))}
       {...editor}
     />

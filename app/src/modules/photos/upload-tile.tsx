@@ -3,6 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { urlOnDevice } from '../../data/photos';
 import { Badge } from '../../ui/badge';
 import { ShareBar } from '../../ui/share-bar';
 import { Stack } from '../../ui/stack';
@@ -21,7 +22,7 @@ export function UploadTile({
   onDrop,
 }: UploadTileProps): ReactNode {
   const { t } = useTranslation(['photos', 'ui']);
-  const preview = useMemo(() => ({ uri: `data:image/jpeg;base64,${jpeg}` }), [jpeg]);
+  const preview = useMemo(() => ({ uri: urlOnDevice(jpeg) }), [jpeg]);
   return (
     <Tile
       action={error ? { label: t('retry'), onPress: () => onRetry(key) } : undefined}

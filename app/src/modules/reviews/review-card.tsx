@@ -4,7 +4,7 @@ import Reply from 'lucide-react-native/icons/reply';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
-import { useUser } from '../../data/session';
+import { useUserIfAny } from '../../data/session';
 import { dotted, useFormats } from '../../text/formats';
 import { onDeviceClock } from '../../text/device-clock';
 import { Button } from '../../ui/button';
@@ -27,7 +27,7 @@ export function ReviewCard({ review, tradespersonId }: ReviewCardProps): ReactNo
   const formats = useFormats();
   const colors = useColors();
   const online = useOnline();
-  const ofOwnWork = useUser().id === tradespersonId;
+  const ofOwnWork = useUserIfAny()?.id === tradespersonId;
   const authorLeft = Object.values(FORMER_NAME.customer).includes(review.authorName);
   const [replying, setReplying] = useState(false);
 

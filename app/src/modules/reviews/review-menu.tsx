@@ -1,10 +1,11 @@
 import type { Review } from '@tradesman/contract/api/reviews';
+import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../data/session';
+import { useUserIfAny } from '../../data/session';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
@@ -21,12 +22,14 @@ export function ReviewMenu({ review, ofOwnWork }: { review: Review; ofOwnWork: b
   const { t } = useTranslation(['moderation', 'reviews']);
   const [choosing, setChoosing] = useState(false);
   const [chosen, setChosen] = useState<Choice>();
-  const verbs: Choice['verb'][] = useUser().isOperator && !ofOwnWork ? ['report', 'takeDown'] : ['report'];
+  const user = useUserIfAny();
+  const verbs: Choice['verb'][] = user?.isOperator && !ofOwnWork ? ['report', 'takeDown'] : ['report'];
   const parts: Choice['part'][] = review.reply && !ofOwnWork ? ['review', 'reply'] : ['review'];
 
   function choose(choice?: Choice): void {
     setChoosing(false);
-    setChosen(choice);
+    if (choice && !user) router.push('/sign-in?to=report');
+    else setChosen(choice);
   }
   const close = (): void => choose();
 

@@ -7,6 +7,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJobReading, useSearch, type JobReading } from '../../data/search';
+import { useSession } from '../../data/session';
 import { useFormats } from '../../text/formats';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { EmptyState } from '../../ui/empty-state';
@@ -45,6 +46,7 @@ function Others(props: Omit<OtherTradespeopleProps, 'job'> & { reading: JobReadi
   const { insteadOf, reading, near, onChoose, onOpenSearch } = props;
   const { t } = useTranslation('bookings');
   const formats = useFormats();
+  const { skipWelcome } = useSession();
   const [trade, setTrade] = useState(tradeOfJob(reading.trades, insteadOf.trades));
   const search = useSearch(
     { ...around(near), trade, q: reading.text, sort: 'earliest' },
@@ -56,6 +58,7 @@ function Others(props: Omit<OtherTradespeopleProps, 'job'> & { reading: JobReadi
 
   function openSearch(): void {
     onOpenSearch?.();
+    skipWelcome();
     router.dismissTo('/');
   }
 

@@ -20,6 +20,27 @@ export const account = {
     find: 'Compare people near you, and their reviews',
     book: 'Book a slot that is really free',
     follow: 'Follow the job until it is done',
+    lookAround: 'Look around first',
+  },
+  signInFirst: {
+    bookings: {
+      title: 'Your bookings will be here',
+      detail: 'With an account, you can follow each job until it is done.',
+    },
+    inbox: {
+      title: 'Your news will be here',
+      detail: 'With an account, you get confirmations, reminders and messages.',
+    },
+    account: {
+      title: 'You are looking around',
+      detail: 'You only need an account to request a booking, or to take bookings as a tradesperson.',
+    },
+    link: { title: 'This page needs your account', detail: 'It opens as soon as you have signed in.' },
+  },
+  waitingRequest: {
+    sentNext: 'One last step: your request is sent as soon as you are signed in.',
+    kept: 'We kept your request. You can check and send it once you are signed in.',
+    discard: 'Discard this request',
   },
   signUp: {
     title: 'Create an account',
@@ -29,11 +50,13 @@ export const account = {
     tradesperson: 'Tradesperson',
     tradespersonHint: 'I want to take bookings',
     submit: 'Sign up',
+    haveAccount: 'I already have an account',
     consent: 'By signing up, you accept the terms of use.',
   },
   signIn: {
     title: 'Sign in',
     forgot: 'Forgot your password?',
+    toReport: 'You need an account to report or block.',
     unreachable: "Can't sign in right now, try again",
   },
   reset: {

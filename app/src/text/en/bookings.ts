@@ -56,6 +56,14 @@ export const bookings = {
     nothingToPay: 'Nothing to pay now.',
     request: 'Request booking',
   },
+  customersOnly: {
+    title: 'This is a tradesperson’s account',
+    detail: 'Booking someone needs a customer’s account.',
+    requestKept:
+      'Booking someone needs a customer’s account. Your request has not been sent, and what you filled in is kept.',
+    signOut: 'Sign out and book',
+    seeProfile: 'See their profile',
+  },
   doubts: {
     title: 'Still send this request?',
     send: 'Send request',

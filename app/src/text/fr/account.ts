@@ -23,6 +23,27 @@ export const account: Translation<typeof english> = {
     find: 'Comparez les artisans proches et leurs avis',
     book: 'Réservez un créneau vraiment libre',
     follow: 'Suivez l’intervention jusqu’au bout',
+    lookAround: 'Découvrir sans compte',
+  },
+  signInFirst: {
+    bookings: {
+      title: 'Vos réservations seront ici',
+      detail: 'Avec un compte, vous suivez chaque intervention jusqu’au bout.',
+    },
+    inbox: {
+      title: 'Vos notifications seront ici',
+      detail: 'Avec un compte, vous recevez confirmations, rappels et messages.',
+    },
+    account: {
+      title: 'Vous visitez sans compte',
+      detail: 'Il n’en faut un que pour réserver, ou pour recevoir des réservations en tant qu’artisan.',
+    },
+    link: { title: 'Cette page demande votre compte', detail: 'Elle s’ouvrira dès votre connexion.' },
+  },
+  waitingRequest: {
+    sentNext: 'Plus qu’une étape. Votre demande partira dès votre connexion.',
+    kept: 'Nous avons gardé votre demande. Vous pourrez la relire et l’envoyer après votre connexion.',
+    discard: 'Abandonner cette demande',
   },
   signUp: {
     title: 'Créer un compte',
@@ -32,11 +53,13 @@ export const account: Translation<typeof english> = {
     tradesperson: 'Artisan',
     tradespersonHint: 'Je veux recevoir des réservations',
     submit: 'S’inscrire',
+    haveAccount: 'J’ai déjà un compte',
     consent: 'En vous inscrivant, vous acceptez les conditions d’utilisation.',
   },
   signIn: {
     title: 'Se connecter',
     forgot: 'Mot de passe oublié ?',
+    toReport: 'Il faut un compte pour signaler ou bloquer.',
     unreachable: 'Connexion impossible pour le moment, réessayez',
   },
   reset: {

@@ -60,6 +60,14 @@ export const bookings: Translation<typeof english> = {
     nothingToPay: 'Rien à payer maintenant.',
     request: 'Demander la réservation',
   },
+  customersOnly: {
+    title: 'Ceci est un compte d’artisan',
+    detail: 'Pour réserver, il faut un compte client.',
+    requestKept:
+      'Pour réserver, il faut un compte client. Votre demande n’est pas partie, et votre saisie est conservée.',
+    signOut: 'Se déconnecter et réserver',
+    seeProfile: 'Voir son profil',
+  },
   doubts: {
     title: 'Envoyer quand même la demande ?',
     send: 'Envoyer la demande',

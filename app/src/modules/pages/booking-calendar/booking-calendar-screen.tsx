@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useSavedAddresses } from '../../../data/account';
 import { useBooking } from '../../../data/bookings';
 import { failedWith } from '../../../data/client';
+import { useSession, useUserIfAny } from '../../../data/session';
 import { useTradesperson } from '../../../data/tradespeople';
 import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
@@ -11,12 +12,21 @@ import type { BookingWishes } from '../tradesperson/booking-wishes';
 import { GoneScreen } from '../tradesperson/gone-screen';
 import { BookingForm } from './booking-form';
 import { firstValues, type CarriedJob } from './booking-values';
+import { CustomersOnlyScreen } from './customers-only-screen';
+import { useResumedRequest } from './use-guest-request';
 
 /** `from` is an earlier booking to start from. */
 type Params = BookingWishes & { id: string; from?: string };
 
 export function BookingCalendarScreen(): ReactNode {
-  const { id, from, ...wishes } = useLocalSearchParams<Params>();
+  const params = useLocalSearchParams<Params>();
+  const isTradesperson = useUserIfAny()?.role === 'tradesperson';
+  return isTradesperson ? <CustomersOnlyScreen tradespersonId={params.id} /> : <Calendar params={params} />;
+}
+
+function Calendar({ params: { id, from, ...wishes } }: { params: Params }): ReactNode {
+  const { account } = useSession();
+  const resumed = useResumedRequest(id);
   const profile = useTradesperson(id);
   const addresses = useSavedAddresses();
   const earlier = useBooking(from);
@@ -28,11 +38,12 @@ export function BookingCalendarScreen(): ReactNode {
     router.setParams({ id: otherId, serviceId, start: undefined });
   }
 
-  const awaited = [profile, addresses, ...(from ? [earlier] : [])].find((query) => !query.data);
+  const ownReads = account ? [addresses, ...(from ? [earlier] : [])] : [];
+  const awaited = [profile, ...ownReads].find((query) => !query.data);
   const tradesperson = profile.data;
   const hasGone = failedWith(profile.error, 'not_found');
   if (hasGone && !tradesperson) return <GoneScreen />;
-  if (awaited || !tradesperson || searched === undefined) {
+  if (awaited || !tradesperson || searched === undefined || resumed === undefined) {
     return (
       <Screen back title={tradesperson?.displayName}>
         {awaited && <Loaded<unknown> query={awaited}>{() => null}</Loaded>}
@@ -47,7 +58,8 @@ export function BookingCalendarScreen(): ReactNode {
       tradesperson={tradesperson}
       bookable={tradesperson.bookable && !hasGone}
       firstValues={firstValues(tradesperson, known)}
-      carried={carried?.values}
+      carried={(carried ?? resumed)?.values}
+      resumed={carried ? null : resumed}
       earlierServiceName={(carried ?? earlier.data)?.serviceName}
       onTurnTo={turnTo}
       onRefresh={profile.refetch}

@@ -1,9 +1,8 @@
 import { accountApi } from '@tradesman/contract/api/account';
 import type { Slot } from '@tradesman/contract/api/availability';
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
-import { roughly } from '@tradesman/contract/rules/profile';
 import { router } from 'expo-router';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -11,7 +10,8 @@ import { useUserChange } from '../../../data/account';
 import { useRequestBooking } from '../../../data/bookings';
 import { failedWith } from '../../../data/client';
 import { useOnline } from '../../../data/connection';
-import { useUser } from '../../../data/session';
+import { useUrlOnServer } from '../../../data/photos';
+import { useUserIfAny } from '../../../data/session';
 import { SHOWS_OWN_ERRORS } from '../../../data/use-endpoint';
 import { useSchemaForm } from '../../../data/use-schema-form';
 import { useDevice } from '../../../device/device';
@@ -24,7 +24,6 @@ import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { Skeleton } from '../../../ui/skeleton';
-import { Text } from '../../../ui/text';
 import { SlotPicker } from '../../diary/slot-picker';
 import { ServiceRows } from '../../people/service-rows';
 import { NoSlots } from '../tradesperson/next-free-times';
@@ -35,29 +34,34 @@ import { DoubtsSheet, TermsChanged } from './doubts-sheet';
 import { FindSomeoneElse } from './find-someone-else';
 import { JobFields } from './job-fields';
 import { useDoubts } from './use-doubts';
+import { useAskForAccount, type ResumedRequest } from './use-guest-request';
+import { WhatToExpect } from './what-to-expect';
 
 interface BookingFormProps {
   tradesperson: Tradesperson;
   bookable: boolean;
   firstValues: Partial<BookingValues>;
-  /** What was filled in for someone who could not take the job. */
+  /** What was filled in as a guest, or for someone who could not take the job. */
   carried: CarriedJob['values'] | undefined;
+  resumed: ResumedRequest | null;
   earlierServiceName: string | undefined;
   onTurnTo: (tradespersonId: string, serviceId: string | undefined, job: CarriedJob) => void;
   onRefresh: () => Promise<unknown>;
 }
 
 export function BookingForm(props: BookingFormProps): ReactNode {
-  const { tradesperson, firstValues, carried, onTurnTo, onRefresh } = props;
+  const { tradesperson, firstValues, carried, resumed, onTurnTo, onRefresh } = props;
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const online = useOnline();
-  const user = useUser();
+  const user = useUserIfAny();
   const { region } = useDevice().locale;
   const savePhone = useUserChange(accountApi.update, SHOWS_OWN_ERRORS);
   const request = useRequestBooking();
+  const urlOnServer = useUrlOnServer();
+  const askForAccount = useAskForAccount();
   const scroller = useRef<ScrollView>(null);
-  const [asksForPhone] = useState(!user.phone);
+  const [asksForPhone] = useState(!user?.phone || !!carried?.phone);
   const [uploading, setUploading] = useState(false);
   const [changingTime, setChangingTime] = useState(false);
   const [asking, setAsking] = useState(false);
@@ -70,6 +74,9 @@ export function BookingForm(props: BookingFormProps): ReactNode {
   const address = useWatch({ control, name: 'address' });
   const { value: serviceId, onChange: setServiceId } = useController({ control, name: 'serviceId' }).field;
   const { field: start } = useController({ control, name: 'slotStart' });
+  // The calendar reopens on the day of a time that was lost.
+  const [lastChosen, setLastChosen] = useState(start.value);
+  if (start.value && start.value !== lastChosen) setLastChosen(start.value);
 
   const service = tradesperson.services.find(({ id }) => id === serviceId);
   const free = useOfferedSlots(tradesperson.id, service?.id, address);
@@ -79,7 +86,7 @@ export function BookingForm(props: BookingFormProps): ReactNode {
   const slot = [...(free.data?.slots ?? []), maybeTaken].find((offered) => offered?.start === start.value);
   const isOnOffer = bookable && !!service;
   const isFolded = isOnOffer && !!slot && !changingTime;
-  const doubts = useDoubts({ service, slot, address });
+  const doubts = useDoubts({ service, slot, address }, resumed?.seen);
   const isInDoubt = !!(doubts.change ?? doubts.otherBooking);
 
   // After a render, so that the guard below has let go.
@@ -90,10 +97,16 @@ export function BookingForm(props: BookingFormProps): ReactNode {
 
   async function send(values: BookingValues): Promise<void> {
     if (!service) return;
+    if (!user) {
+      const when = slot && formats.dateAndTime(slot.localStart);
+      return askForAccount(values, service, dotted(tradesperson.displayName, when));
+    }
     const { phone } = values;
     if (asksForPhone && (phone || user.phone)) await savePhone.mutateAsync({ body: { phone, region } });
+    const photoUrls = await Promise.all(values.photoUrls.map(urlOnServer));
+    setValue('photoUrls', photoUrls);
     setSentSlot(slot);
-    await request.mutateAsync(toRequest(values, service), { onError: recoverFrom });
+    await request.mutateAsync(toRequest({ ...values, photoUrls }, service), { onError: recoverFrom });
   }
 
   function recoverFrom(error: Error): void {
@@ -105,10 +118,20 @@ export function BookingForm(props: BookingFormProps): ReactNode {
   }
 
   const sendOrAsk = submitTo(async (values) => {
-    if (!isInDoubt) await send(values);
+    // Nobody should make an account for a time that is known to have gone.
+    if (!isInDoubt && (user || slot)) await send(values);
     else if (slot) setAsking(true);
     else setValue('slotStart', '', { shouldValidate: true });
   });
+
+  // The guest has pressed the button already. If their time or service has gone since, the form says so instead.
+  const sendsAtOnce = !!user && !!resumed?.sendsAtOnce;
+  const [resuming, setResuming] = useState(sendsAtOnce);
+  if (resuming && (!online || (free.isFetched && doubts.areKnown))) setResuming(false);
+  const resume = useEffectEvent(() => sendsAtOnce && online && isOnOffer && slot && sendOrAsk());
+  useEffect(() => {
+    if (!resuming) resume();
+  }, [resuming]);
 
   function acceptAndSend(): void {
     doubts.accept();
@@ -136,7 +159,9 @@ export function BookingForm(props: BookingFormProps): ReactNode {
     onTurnTo(otherId, fittingId, { values, serviceName });
   }
 
-  const noTime = errors.slotStart && t('calendar.chooseTime');
+  const isTimeGone =
+    isOnOffer && !!start.value && !slot && !!free.data?.slots.length && !free.isPlaceholderData;
+  const noTime = isTimeGone ? t('calendar.timeGone') : errors.slotStart && t('calendar.chooseTime');
   // Once the form itself shows what has changed, the server's refusal would only repeat it.
   const isExplained = !isOnOffer || (doubts.change && failedWith(request.error, 'offer_changed'));
   const refusal = isExplained ? undefined : errors.root?.message;
@@ -157,7 +182,7 @@ export function BookingForm(props: BookingFormProps): ReactNode {
       ) : (
         <Button
           label={t('calendar.request')}
-          busy={formState.isSubmitting || !!bookedId}
+          busy={resuming || formState.isSubmitting || !!bookedId}
           disabled={!online || uploading}
           onPress={sendOrAsk}
         />
@@ -210,8 +235,9 @@ export function BookingForm(props: BookingFormProps): ReactNode {
                   slots={slots}
                   timezone={timezone}
                   value={start.value}
+                  opensAt={lastChosen}
                   onChange={chooseTime}
-                  error={start.value && !slot ? t('calendar.timeGone') : noTime}
+                  error={noTime}
                 />
               )
             }
@@ -231,18 +257,5 @@ export function BookingForm(props: BookingFormProps): ReactNode {
         when={!bookedId && !!(dirtyFields.description || dirtyFields.photoUrls || carried?.description)}
       />
     </Screen>
-  );
-}
-
-function WhatToExpect({ tradesperson }: { tradesperson: Tradesperson }): ReactNode {
-  const { t } = useTranslation('bookings');
-  const formats = useFormats();
-  const { timeToAnswer } = tradesperson.reliability;
-  const duration = timeToAnswer && formats.duration(roughly(timeToAnswer.medianMinutes));
-  return (
-    <Text variant="small" color="muted">
-      {duration && `${t('calendar.answersWithin', { duration })} `}
-      {t('calendar.nothingToPay')}
-    </Text>
   );
 }

@@ -12,7 +12,12 @@ import type { BookingWishes } from '../tradesperson/booking-wishes';
 
 export const bookingForm = bookingsApi.request.body
   .omit({ addressLine: true, lat: true, lon: true, exactPosition: true, seen: true })
-  .extend({ address: z.custom<Address>(Boolean), phone: accountApi.update.body.shape.phone });
+  .extend({
+    address: z.custom<Address>(Boolean),
+    phone: accountApi.update.body.shape.phone,
+    // A guest's are too long for the request's schema, until they are uploaded.
+    photoUrls: z.array(z.string()),
+  });
 
 export type BookingValues = z.output<typeof bookingForm>;
 export type BookingControl = Control<BookingValues, unknown, BookingValues>;

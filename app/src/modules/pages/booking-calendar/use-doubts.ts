@@ -20,21 +20,24 @@ export interface Doubts {
   change: { was: Service; now: Service } | undefined;
   /** With someone else, at the same time and address. */
   otherBooking: Booking | undefined;
+  /** False while the customer's other bookings are being read. */
+  areKnown: boolean;
   accept: () => void;
 }
 
 /** What the customer has to accept before their request is sent. */
-export function useDoubts(chosen: Chosen): Doubts {
+export function useDoubts(chosen: Chosen, seenAsGuest: Service | undefined): Doubts {
   const { service } = chosen;
-  const [seen, setSeen] = useState(service);
+  const [seen, setSeen] = useState(seenAsGuest ?? service);
   if (service && service.id !== seen?.id) setSeen(service);
-  const other = useOtherBooking(chosen);
+  const { other, isKnown } = useOtherBooking(chosen);
   const [acceptedId, setAcceptedId] = useState<string>();
 
   return {
     seen,
     change: seen && service && termsDiffer(seen, service) ? { was: seen, now: service } : undefined,
     otherBooking: other?.id === acceptedId ? undefined : other,
+    areKnown: isKnown,
     accept() {
       setSeen(service);
       setAcceptedId(other?.id);
@@ -42,7 +45,7 @@ export function useDoubts(chosen: Chosen): Doubts {
   };
 }
 
-function useOtherBooking({ service, slot, address }: Chosen): Booking | undefined {
+function useOtherBooking({ service, slot, address }: Chosen): { other?: Booking; isKnown: boolean } {
   const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = useBookings('upcoming');
   const upcoming = itemsOf(data);
   const lastStart = upcoming.at(-1)?.slotStart ?? '';
@@ -51,14 +54,16 @@ function useOtherBooking({ service, slot, address }: Chosen): Booking | undefine
     if (readsOn) void fetchNextPage();
   }, [readsOn, data, fetchNextPage]);
 
-  if (!service || !slot || !address) return undefined;
-  return upcoming.find(
+  const isKnown = isError || (!!data && fetchStatus === 'idle' && !readsOn);
+  if (!service || !slot || !address) return { isKnown };
+  const other = upcoming.find(
     (booking) =>
       booking.tradespersonId !== service.tradespersonId &&
       booking.slotStart < slot.end &&
       slot.start < booking.slotEnd &&
       isAt(booking, address),
   );
+  return { other, isKnown };
 }
 
 /** A position alone tells only if it is the door's own, since a whole street or town may share any other. */

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { failedWith } from '../../../data/client';
 import { useOnline } from '../../../data/connection';
-import { useUser } from '../../../data/session';
+import { useUserIfAny } from '../../../data/session';
 import { useTradesperson } from '../../../data/tradespeople';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
@@ -27,7 +27,7 @@ export function TradespersonScreen(): ReactNode {
   const queries = useQueryClient();
   const query = useTradesperson(id);
   const online = useOnline();
-  const canBook = useUser().role === 'customer' && query.data?.bookable;
+  const canBook = useUserIfAny()?.role !== 'tradesperson' && query.data?.bookable;
 
   function book(wishes?: BookingWishes): void {
     router.push({ pathname: '/book/[id]', params: { id, serviceId, description, ...wishes } });

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../data/session';
 import { Button } from '../../../ui/button';
@@ -15,9 +15,10 @@ import { DeleteAccountButton } from './delete-account-button';
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const { account, signOut } = useSession();
-  const [deleted, setDeleted] = useState(false);
+  // State would not do, since the screen starts afresh once the account has gone.
+  const { deleted } = useLocalSearchParams<{ deleted?: string }>();
 
-  if (deleted) {
+  if (deleted && !account) {
     return (
       <Screen title={t('common:appName')}>
         <EmptyState
@@ -36,7 +37,7 @@ export function DeleteAccountScreen(): ReactNode {
       back
       footer={
         <>
-          <DeleteAccountButton variant="danger" onDeleted={() => setDeleted(true)} />
+          <DeleteAccountButton variant="danger" onDeleted={() => router.setParams({ deleted: 'yes' })} />
           <Button variant="quiet" label={t('signOut')} onPress={signOut} />
         </>
       }

@@ -8,6 +8,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSignUp } from '../../../data/auth';
 import { useSchemaForm } from '../../../data/use-schema-form';
+import { useWaitingRequest } from '../../../data/waiting-request';
 import { FormScreen } from '../../../editing/form-screen';
 import { Button } from '../../../ui/button';
 import { FormRadioGroup } from '../../../ui/form-fields';
@@ -16,6 +17,8 @@ import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { EmailField, NameField, NewPasswordField } from '../account/identity-fields';
 import { useServiceLinks } from '../account/use-service-links';
+import { useOtherWayIn } from './use-other-way-in';
+import { WaitingRequestNote } from './waiting-request-note';
 
 const ROLE_ICONS = { customer: House, tradesperson: Wrench };
 
@@ -27,25 +30,39 @@ const schema = authApi.signUp.body.refine(
 
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation('account');
-  const form = useSchemaForm(schema, { role: 'customer', displayName: '', email: '', password: '' });
+  const waiting = useWaitingRequest();
+  const { emailTypedThere: email, switchTo } = useOtherWayIn();
+  const form = useSchemaForm(schema, { role: 'customer', displayName: '', email, password: '' });
   const { control } = form;
   const role = useWatch({ control, name: 'role' });
   const signUp = useSignUp();
-  const submit = form.submitTo((body) => signUp({ body }));
+  const submit = form.submitTo((body) => signUp({ body }).then(waiting.reopenForm));
 
   return (
-    <FormScreen title={t('signUp.title')} form={form} submitLabel={t('signUp.submit')} onSubmit={submit}>
-      <FormRadioGroup
-        control={control}
-        name="role"
-        label={t('signUp.role')}
-        options={ROLES.map((value) => ({
-          value,
-          label: t(`signUp.${value}`),
-          hint: t(`signUp.${value}Hint`),
-          icon: ROLE_ICONS[value],
-        }))}
-      />
+    <FormScreen
+      title={t('signUp.title')}
+      form={form}
+      submitLabel={t('signUp.submit')}
+      onSubmit={submit}
+      otherAction={{
+        label: t('signUp.haveAccount'),
+        onPress: () => switchTo('/sign-in', form.getValues('email')),
+      }}
+    >
+      <WaitingRequestNote />
+      {waiting.request === null && (
+        <FormRadioGroup
+          control={control}
+          name="role"
+          label={t('signUp.role')}
+          options={ROLES.map((value) => ({
+            value,
+            label: t(`signUp.${value}`),
+            hint: t(`signUp.${value}Hint`),
+            icon: ROLE_ICONS[value],
+          }))}
+        />
+      )}
       <NameField role={role} next="email" />
       <EmailField next="password" />
       <NewPasswordField label={t('fields.password')} next={submit} />

@@ -4,6 +4,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '../../../data/session';
 import { Button } from '../../../ui/button';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/row';
@@ -20,12 +21,19 @@ const PROMISES = [
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation(['account', 'common']);
+  const { skipWelcome } = useSession();
+
+  function lookAround(): void {
+    skipWelcome();
+    router.push('/');
+  }
   return (
     <Screen
       footer={
         <>
           <Button label={t('signUp.title')} onPress={() => router.push('/sign-up')} />
           <Button label={t('signIn.title')} variant="secondary" onPress={() => router.push('/sign-in')} />
+          <Button label={t('welcome.lookAround')} variant="quiet" onPress={lookAround} />
         </>
       }
     >

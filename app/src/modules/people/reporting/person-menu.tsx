@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../../data/session';
+import { useUserIfAny } from '../../../data/session';
 import { Card } from '../../../ui/card';
 import { IconButton } from '../../../ui/icon-button';
 import { ListRow } from '../../../ui/list-row';
@@ -39,8 +40,14 @@ export function PersonMenu({ person, bookingId, onReportMessage, actions }: Pers
   const [open, setOpen] = useState<'menu' | 'report' | 'reportBooking' | 'block'>();
   const close = (): void => setOpen(undefined);
   const account = person.id === null ? undefined : { ...person, id: person.id };
-  if (useUser().id === person.id || (person.deleted && !bookingId && !onReportMessage)) return null;
+  const user = useUserIfAny();
+  if (user?.id === person.id || (person.deleted && !bookingId && !onReportMessage)) return null;
   if (!account && !actions?.length) return null;
+
+  function openOrSignIn(sheet: 'report' | 'block'): void {
+    setOpen(user && sheet);
+    if (!user) router.push('/sign-in?to=report');
+  }
 
   return (
     <>
@@ -83,10 +90,10 @@ export function PersonMenu({ person, bookingId, onReportMessage, actions }: Pers
                 <ListRow icon={Flag} title={t('report.booking')} onPress={() => setOpen('reportBooking')} />
               )}
               {!person.deleted && (
-                <ListRow icon={Flag} title={t('report.profile')} onPress={() => setOpen('report')} />
+                <ListRow icon={Flag} title={t('report.profile')} onPress={() => openOrSignIn('report')} />
               )}
               {!person.deleted && (
-                <BlockRow person={account} onBlock={() => setOpen('block')} onClose={close} />
+                <BlockRow person={account} onBlock={() => openOrSignIn('block')} onClose={close} />
               )}
             </Card>
           )}

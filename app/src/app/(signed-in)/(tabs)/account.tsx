@@ -1,3 +1,0 @@
-import { later } from '../../../shell/later';
-
-export default later('AccountScreen');

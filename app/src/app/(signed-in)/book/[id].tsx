@@ -1,4 +1,0 @@
-import { later } from '../../../shell/later';
-import { onlyFor } from '../../../shell/only-for';
-
-export default onlyFor('customer', later('BookingCalendarScreen'));

@@ -1,1 +1,0 @@
-export { SignedOutLayout as default } from '../../shell/signed-out-layout';

@@ -1,0 +1,19 @@
+import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
+import { roughly } from '@tradesman/contract/rules/profile';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../../text/formats';
+import { Text } from '../../../ui/text';
+
+export function WhatToExpect({ tradesperson }: { tradesperson: Tradesperson }): ReactNode {
+  const { t } = useTranslation('bookings');
+  const formats = useFormats();
+  const { timeToAnswer } = tradesperson.reliability;
+  const duration = timeToAnswer && formats.duration(roughly(timeToAnswer.medianMinutes));
+  return (
+    <Text variant="small" color="muted">
+      {duration && `${t('calendar.answersWithin', { duration })} `}
+      {t('calendar.nothingToPay')}
+    </Text>
+  );
+}
