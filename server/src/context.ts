@@ -17,6 +17,9 @@ export interface Settings extends PublicSettings {
   tls?: SecureContextOptions;
   /** The addresses and ranges whose `X-Forwarded-For` is believed. */
   trustedProxies?: string[];
+  /** The installed apps that may open this server's links. */
+  appleAppId?: string;
+  androidApp?: { packageName: string; fingerprints: string[] };
 }
 
 /** What an entry point chooses and hands in. */

@@ -22,6 +22,7 @@ async function start(): Promise<void> {
   const env = readVariables(productionVariables, process.env);
   const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = env;
   const tls = cert && key ? { cert, key } : undefined;
+  const { ANDROID_PACKAGE: packageName, ANDROID_CERT_SHA256: fingerprints } = env;
   // Before the migrations, which an older server could not run on.
   requireWebApp(WEB_APP);
 
@@ -36,6 +37,8 @@ async function start(): Promise<void> {
       limitRequestRates: true,
       tls: tls && readCertificate(tls),
       trustedProxies: env.TRUSTED_PROXIES,
+      appleAppId: env.APPLE_APP_ID,
+      androidApp: packageName && fingerprints ? { packageName, fingerprints } : undefined,
       mapStyleUrl: env.MAP_STYLE_URL,
       termsUrl: env.TERMS_URL ?? null,
       privacyUrl: env.PRIVACY_URL ?? null,

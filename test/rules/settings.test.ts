@@ -33,8 +33,21 @@ test.each([
   ['SMTP_URL', 'mail.example:25'],
   ['MAIL_FROM', 'Bookings'],
   ['MAP_ORIGINS', 'https://tiles.example;script-src'],
+  ['APPLE_APP_ID', 'org.example.booking'],
+  ['ANDROID_PACKAGE', 'booking'],
+  ['ANDROID_CERT_SHA256', 'ab'.repeat(20)],
 ])('refuses %s=%s', (name, value) => {
   expect(() => read({ [name]: value })).toThrow(`${name} must be`);
+});
+
+test('takes a fingerprint as keytool or apksigner prints it, and only with its package', () => {
+  const proper = Array(32).fill('E9').join(':');
+  const ANDROID_CERT_SHA256 = `${proper}, ${'e9'.repeat(32)}`;
+  expect(read({ ANDROID_PACKAGE: 'org.example.booking', ANDROID_CERT_SHA256 }).ANDROID_CERT_SHA256).toEqual([
+    proper,
+    proper,
+  ]);
+  expect(() => read({ ANDROID_CERT_SHA256 })).toThrow('must be set together');
 });
 
 // `{}` has Node verify the certificate and the host's name. No connection is made.

@@ -21,6 +21,13 @@ const OPEN_TO_ANYONE = [
   'POST /unsubscribe/:key',
   'GET /not-me/:key',
   'POST /not-me/:key',
+  'GET /p/:slug',
+  'GET /cards/:slug',
+  'GET /pages/:slug',
+  'GET /robots.txt',
+  'GET /sitemap.xml',
+  'GET /.well-known/apple-app-site-association',
+  'GET /.well-known/assetlinks.json',
 ];
 
 const OPEN_TO_GUESTS = [

@@ -65,5 +65,8 @@ export type Received<E extends Endpoint> = { [Part in keyof E & RequestPart]: z.
 
 export type Answer<E extends Endpoint> = E extends { response: z.ZodType } ? z.output<E['response']> : void;
 
+/** What an endpoint `produces` when it is a page. */
+export const HTML = 'text/html; charset=utf-8';
+
 /** Every reply carries the server's clock, which the app trusts over the device's. */
 export const SERVER_TIME_HEADER = 'x-server-time';

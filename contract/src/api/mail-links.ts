@@ -1,12 +1,12 @@
 import * as z from 'zod';
-import type { Endpoints } from './endpoint';
+import { HTML, type Endpoints } from './endpoint';
 
 const page = {
   method: 'GET',
   access: 'anyone',
   params: z.object({ key: z.base64url().max(100) }),
   rateLimit: { max: 6000, seconds: 3600 },
-  produces: 'text/html; charset=utf-8',
+  produces: HTML,
 } as const;
 
 // Mail programs post either kind of form (RFC 8058), and nothing in it matters.

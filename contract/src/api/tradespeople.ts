@@ -55,9 +55,21 @@ const publicProfile = z.object({
   slotMinutes: z.number(),
   ratingAvg: z.number().nullable(),
   ratingCount: z.number(),
+  pageUrl: z.string().describe('The absolute address of their public page.'),
 });
 
-const profile = publicProfile.extend({ baseLabel: z.string().nullable() });
+const pageSettings = z.object({
+  indexable: z.boolean().describe('Whether search engines may list the public page.'),
+  linkShared: z
+    .boolean()
+    .describe('Whether its link has been sent, copied or printed, which ends the set-up.'),
+});
+
+const profile = publicProfile.extend({
+  ...pageSettings.shape,
+  baseLabel: z.string().nullable(),
+  everBooked: z.boolean().describe('Whether any customer has sent them a request.'),
+});
 export type Profile = z.infer<typeof profile>;
 
 const service = z.object({
@@ -115,6 +127,14 @@ export const tradespeopleApi = {
     summary: 'Create or replace your profile',
     access: 'tradesperson',
     body: profileInput,
+    response: profile,
+  },
+  updatePage: {
+    method: 'PATCH',
+    path: '/me/page',
+    summary: 'Change the settings of your public page',
+    access: 'tradesperson',
+    body: pageSettings.partial(),
     response: profile,
   },
   timezones: {

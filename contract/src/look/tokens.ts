@@ -58,7 +58,8 @@ const dark: Colors = {
 export const COLORS = { light, dark };
 
 /** The colours that have a tint to stand on. */
-export type Tone = 'primary' | 'muted' | 'waiting' | 'good' | 'danger' | 'indigo';
+export const TONES = ['primary', 'muted', 'waiting', 'good', 'danger', 'indigo'] as const;
+export type Tone = (typeof TONES)[number];
 
 /** Spacing, in steps of 4 points. */
 export function space(steps: number): number {

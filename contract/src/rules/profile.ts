@@ -2,6 +2,9 @@ import type { Service } from '../api/tradespeople';
 
 export const FREE_TIMES_SHOWN = 3;
 
+/** A longer name is set in smaller type. */
+export const LONGEST_TITLE = 28;
+
 /** Failing the one wished for, the shortest, as in search: it has a slot whenever any has. */
 export function serviceToBook(services: Service[], id?: string): Service | undefined {
   return (

@@ -27,6 +27,12 @@ const proxy = z
 
 const sender = z.string().refine((from) => z.email().safeParse(/^.*<(.*)>$/.exec(from)?.[1] ?? from).success);
 
+// keytool prints one with colons, and apksigner in lower case without. Android takes only the first form.
+const fingerprint = z
+  .string()
+  .regex(/^[\da-f]{2}(:?[\da-f]{2}){31}$/i)
+  .transform((typed) => typed.toUpperCase().replaceAll(/(\w\w):?(?!$)/g, '$1:'));
+
 function succeeds(attempt: () => unknown): boolean {
   try {
     attempt();
@@ -75,6 +81,20 @@ export const productionVariables = z
     PRIVACY_URL: secureUrl.optional().describe('an https: address'),
     CONTACT_EMAIL: z.email().optional().describe('an e-mail address'),
     EXPO_ACCESS_TOKEN: z.string().optional(),
+    APPLE_APP_ID: z
+      .string()
+      .regex(/^[A-Z\d]{10}(\.[A-Za-z\d-]+)+$/)
+      .optional()
+      .describe('the team id, a dot and the bundle identifier, such as ABCDE12345.org.example.booking'),
+    ANDROID_PACKAGE: z
+      .string()
+      .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i)
+      .optional()
+      .describe('a package name, such as org.example.booking'),
+    ANDROID_CERT_SHA256: commaSeparated
+      .pipe(z.array(fingerprint).min(1))
+      .optional()
+      .describe('SHA-256 fingerprints separated by commas, each of 32 pairs such as 14:6D:E9'),
     METRICS_HOST: host.default('127.0.0.1').describe('an address to listen on, such as 127.0.0.1'),
     METRICS_PORT: port.optional().describe('a port number'),
     LOG_LEVEL: z.enum(['info', 'warn', 'error']).default('info').describe('info, warn or error'),
@@ -88,6 +108,10 @@ export const productionVariables = z
   )
   .refine(({ TLS_CERT_FILE, TLS_KEY_FILE }) => !TLS_CERT_FILE === !TLS_KEY_FILE, {
     error: 'TLS_CERT_FILE and TLS_KEY_FILE must be set together.',
+    ...despiteOtherFaults,
+  })
+  .refine(({ ANDROID_PACKAGE, ANDROID_CERT_SHA256 }) => !ANDROID_PACKAGE === !ANDROID_CERT_SHA256, {
+    error: 'ANDROID_PACKAGE and ANDROID_CERT_SHA256 must be set together.',
     ...despiteOtherFaults,
   })
   .refine(

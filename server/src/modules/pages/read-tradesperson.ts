@@ -6,10 +6,14 @@ import { readReliability } from '../jobs/reliability';
 import { shownQualifications } from '../people/qualifications/read-qualifications';
 import { isBookableBy } from '../people/tradespeople/is-visible';
 import { PROFILE_COLUMNS } from '../people/tradespeople/own-profile';
+import { pageUrlOf } from '../people/tradespeople/page-address';
 import { readableTradesperson } from '../people/tradespeople/readable-tradesperson';
 import { photoUrl } from '../photos/photo-url';
 
-type Found = Omit<Tradesperson, 'photoUrl' | 'reliability'> & { photoId: string | null };
+type Found = Omit<Tradesperson, 'photoUrl' | 'pageUrl' | 'reliability'> & {
+  pageCode: string;
+  photoId: string | null;
+};
 
 /** Someone who is only hidden from search can still be read, since their past customers' bookings lead here. */
 export async function readTradesperson({
@@ -17,6 +21,7 @@ export async function readTradesperson({
   caller,
   params,
   now,
+  settings,
 }: Call<typeof tradespeopleApi.get>): Promise<Tradesperson> {
   const { rows } = await sql<Found>`
     select account.id, display_name, photo_id, reviewer_count, ${PROFILE_COLUMNS},
@@ -34,5 +39,10 @@ export async function readTradesperson({
   const [found] = rows;
   if (!found) throw notFound();
   const reliability = await readReliability(db, params.id, now);
-  return { ...found, reliability, photoUrl: found.photoId && photoUrl(found.photoId) };
+  return {
+    ...found,
+    reliability,
+    pageUrl: pageUrlOf(settings.publicUrl, found),
+    photoUrl: found.photoId && photoUrl(found.photoId),
+  };
 }

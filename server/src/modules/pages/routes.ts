@@ -1,9 +1,29 @@
+import { publicPagesApi } from '@tradesman/contract/api/public-pages';
 import { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
 import type { Feature } from '../../feature';
+import { notFound } from '../../http/api-error';
 import { route } from '../../http/route';
+import { serveAndroidAppLinks, serveAppleAppLinks } from './app-links';
+import { findOwner } from './public-page/find-owner';
+import { serveCards } from './public-page/serve-cards';
+import { servePage } from './public-page/serve-page';
 import { readTradesperson } from './read-tradesperson';
+import { serveRobots, serveSitemap } from './search-engines';
 
 /** What others see of a tradesperson, gathered from the modules below. */
 export const pages: Feature = {
-  routes: [route(tradespeopleApi.get, readTradesperson)],
+  routes: [
+    route(tradespeopleApi.get, readTradesperson),
+    route(publicPagesApi.page, servePage),
+    route(publicPagesApi.cards, serveCards),
+    route(publicPagesApi.owner, async ({ db, params }) => {
+      const owner = await findOwner(db, params.slug);
+      if (!owner) throw notFound();
+      return { tradespersonId: owner.id };
+    }),
+    route(publicPagesApi.robots, serveRobots),
+    route(publicPagesApi.sitemap, serveSitemap),
+    route(publicPagesApi.appleAppLinks, serveAppleAppLinks),
+    route(publicPagesApi.androidAppLinks, serveAndroidAppLinks),
+  ],
 };

@@ -1,6 +1,6 @@
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
 import { haversineKm, roundKm, type Position } from '@tradesman/contract/rules/distance';
-import { serviceToBook } from '@tradesman/contract/rules/profile';
+import { LONGEST_TITLE, serviceToBook } from '@tradesman/contract/rules/profile';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ServiceAreaMap } from '../../../map/service-area-map';
@@ -19,8 +19,6 @@ import type { BookingWishes } from './booking-wishes';
 import { NextFreeTimes } from './next-free-times';
 import { ProfileFigures } from './profile-figures';
 import { WorkingHours } from './working-hours';
-
-const LONGEST_TITLE = 28;
 
 interface ProfileDetailsProps {
   tradesperson: Tradesperson;

@@ -1,7 +1,7 @@
 import type { Translated } from '@tradesman/contract/text/language';
-import type { Page } from './mail-link-page';
+import type { Notice } from '../../../html/notice-page';
 
-export const UNSUBSCRIBE: Translated<{ ask: Page; done: Page }> = {
+export const UNSUBSCRIBE: Translated<{ ask: Notice; done: Notice }> = {
   en: {
     ask: {
       title: 'Stop alerts from Tradesman Booking?',
@@ -26,7 +26,7 @@ export const UNSUBSCRIBE: Translated<{ ask: Page; done: Page }> = {
   },
 };
 
-export const DISOWN: Translated<{ ask: Page; done: Page; undo: string }> = {
+export const DISOWN: Translated<{ ask: Notice; done: Notice; undo: string }> = {
   en: {
     ask: {
       title: 'Is this not your account?',
@@ -58,7 +58,7 @@ export const DISOWNED_NOTIFICATION: Translated<[title: string, body: string]> = 
   ],
 };
 
-export const DEAD_LINK: Translated<Page> = {
+export const DEAD_LINK: Translated<Notice> = {
   en: {
     title: 'This link no longer works',
     text: 'If you still get mail that you do not want, use the link in the latest one.',

@@ -1,10 +1,11 @@
 import type { mailLinksApi } from '@tradesman/contract/api/mail-links';
-import { notFound } from '../../../http/api-error';
+import { renderDeadLink } from '../../../html/dead-link';
+import { noticePage, type Notice } from '../../../html/notice-page';
+import { renderPage } from '../../../html/render-page';
 import type { Call } from '../../../http/route';
 import { notifyOfAccount } from '../../notifications/notify-of-account';
 import { confirmingLink } from './confirming-link';
 import type { EmailAddress } from './email-addresses';
-import { renderPage, type Page } from './mail-link-page';
 import { DEAD_LINK, DISOWN, DISOWNED_NOTIFICATION, UNSUBSCRIBE } from './mail-link-wording';
 
 type LinkCall = Call<typeof mailLinksApi.unsubscribePage>;
@@ -37,7 +38,7 @@ export const disown = linkHandler(isUnconfirmed, async (call, address) => {
 });
 
 /** No more mail will come, so this is the way back for an owner who pressed the button by mistake. */
-function disownedPage({ language, settings }: LinkCall, address: EmailAddress): Page {
+function disownedPage({ language, settings }: LinkCall, address: EmailAddress): Notice {
   const { done, undo } = DISOWN[language];
   const link = { label: undo, url: confirmingLink(settings.publicUrl, address.linkKey) };
   return isPresent(address) ? { ...done, link } : done;
@@ -53,17 +54,16 @@ function isUnconfirmed({ status }: EmailAddress): boolean {
 
 function linkHandler(
   worksFor: (address: EmailAddress) => boolean,
-  handle: (call: LinkCall, address: EmailAddress) => Promise<Page>,
+  handle: (call: LinkCall, address: EmailAddress) => Promise<Notice>,
 ): (call: LinkCall) => Promise<string> {
   return async (call) => {
-    const { db, params, request, reply, language } = call;
+    const { db, params, reply, language } = call;
     const address = await db
       .selectFrom('emailAddresses')
       .selectAll()
       .where('linkKey', '=', params.key)
       .executeTakeFirst();
-    if (address && worksFor(address)) return renderPage(reply, language, await handle(call, address));
-    if (!request.headers.accept?.includes('text/html')) throw notFound();
-    return renderPage(reply.status(404), language, DEAD_LINK[language]);
+    if (!address || !worksFor(address)) return renderDeadLink(reply, language, DEAD_LINK[language]);
+    return renderPage(reply, language, noticePage(await handle(call, address)));
   };
 }

@@ -1,6 +1,7 @@
 import type { Profile, tradespeopleApi } from '@tradesman/contract/api/tradespeople';
 import { DEFAULT_SLOT_MINUTES } from '@tradesman/contract/rules/working-hours';
 import { sql, type RawBuilder } from 'kysely';
+import type { Settings } from '../../../context';
 import { changeDiary } from '../../../db/change-diary';
 import type { IdOrColumn } from '../../../db/expressions';
 import type { Db, Trx } from '../../../db/schema';
@@ -9,6 +10,7 @@ import type { Call } from '../../../http/route';
 import type { BodyCheck } from '../../../http/with-check';
 import { knownZoneName } from '../../../time/zone-name';
 import { refreshBadge } from '../qualifications/refresh-badge';
+import { pageUrlOf, type PageOwner } from './page-address';
 
 export const knownZone: BodyCheck<{ timezone: string }> = {
   fields: ['timezone'],
@@ -25,16 +27,19 @@ export function slotMinutesOf(tradespersonId: IdOrColumn): RawBuilder<number> {
 }
 
 export const PROFILE_COLUMNS = sql`
-  user_id, bio, trades, skills, base_lat, base_lon, service_radius_km, timezone, active,
+  user_id, bio, trades, skills, base_lat, base_lon, service_radius_km, timezone, active, page_code,
   rating_sum::float8 / nullif(rating_count, 0) as rating_avg, rating_count,
   ${slotMinutesOf(sql.ref('user_id'))} as slot_minutes`;
 
-export async function readOwnProfile(db: Db, userId: string): Promise<Profile> {
-  const { rows } = await sql<Profile>`
-    select ${PROFILE_COLUMNS}, base_label from profiles where user_id = ${userId}`.execute(db);
+export async function readOwnProfile(db: Db, userId: string, { publicUrl }: Settings): Promise<Profile> {
+  const { rows } = await sql<Omit<Profile, 'pageUrl'> & PageOwner>`
+    select ${PROFILE_COLUMNS}, base_label, indexable, link_shared,
+      (select display_name from users where id = user_id),
+      exists (select from clients where tradesperson_id = ${userId} and clients.user_id is not null) as ever_booked
+    from profiles where user_id = ${userId}`.execute(db);
   const [profile] = rows;
   if (!profile) throw notFound();
-  return profile;
+  return { ...profile, pageUrl: pageUrlOf(publicUrl, profile) };
 }
 
 export async function saveProfile(call: Call<typeof tradespeopleApi.saveProfile>): Promise<Profile> {
@@ -49,8 +54,15 @@ export async function saveProfile(call: Call<typeof tradespeopleApi.saveProfile>
       .execute();
     // A qualification may have been checked before there was a profile to carry its badge.
     await refreshBadge(trx, caller.id);
-    return readOwnProfile(trx, caller.id);
+    return readOwnProfile(trx, caller.id, call.settings);
   });
+}
+
+export async function updatePage(call: Call<typeof tradespeopleApi.updatePage>): Promise<Profile> {
+  const { db, caller, body, settings } = call;
+  if (Object.keys(body).length > 0)
+    await db.updateTable('profiles').set(body).where('userId', '=', caller.id).execute();
+  return readOwnProfile(db, caller.id, settings);
 }
 
 /** As the reviews module has counted them. */

@@ -4,14 +4,15 @@ import type { Feature } from '../../../feature';
 import { route } from '../../../http/route';
 import { withCheck } from '../../../http/with-check';
 import { ZONE_NAMES } from '../../../time/zone-name';
-import { knownZone, readOwnProfile, saveProfile } from './own-profile';
+import { knownZone, readOwnProfile, saveProfile, updatePage } from './own-profile';
 import { addPastWork, readPastWork, removePastWork } from './past-work';
 import { addService, editService, listServices, removeService } from './services';
 
 export const tradespeople: Feature = {
   routes: [
-    route(tradespeopleApi.getProfile, ({ db, caller }) => readOwnProfile(db, caller.id)),
+    route(tradespeopleApi.getProfile, ({ db, caller, settings }) => readOwnProfile(db, caller.id, settings)),
     route(withCheck(tradespeopleApi.saveProfile, knownZone), saveProfile),
+    route(tradespeopleApi.updatePage, updatePage),
     route(tradespeopleApi.timezones, async () => ({ names: ZONE_NAMES })),
     route(tradespeopleApi.listServices, async ({ db, caller }) => ({
       items: await listServices(db, caller.id),

@@ -1,0 +1,13 @@
+export const APP_HOME = '/app/';
+
+export function profileInApp(tradespersonId: string): string {
+  return `/app/tradesperson/${tradespersonId}`;
+}
+
+export function calendarInApp(
+  tradespersonId: string,
+  chosen?: { serviceId: string; start?: string },
+): string {
+  const query = chosen ? `?${new URLSearchParams(chosen).toString()}` : '';
+  return `/app/book/${tradespersonId}${query}`;
+}
