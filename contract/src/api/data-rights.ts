@@ -9,6 +9,7 @@ export const dataRightsApi = {
     summary: 'Read all the data that is held about you',
     access: 'signed_in',
     rateLimit: { max: 20, seconds: 3600 },
+    compressed: false,
     response: z.looseObject({ exportedAt: instantOut }).describe('With one more key for each kind of data.'),
   },
   deleteAccount: {

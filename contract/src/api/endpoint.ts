@@ -27,6 +27,8 @@ export interface Endpoint {
   response?: z.ZodType;
   /** The media type of an answer that is not JSON. */
   produces?: string;
+  /** Whether a large answer to a GET is compressed. By default only JSON is: set it for a page that holds no secret. */
+  compressed?: boolean;
 }
 
 export interface Upload {

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import type { Context } from '../context';
 import { admit, type Caller } from './access';
 import { callerNetwork } from './caller-network';
+import { compressionOf } from './compression';
 import { newIdFor } from './create-once';
 import { countAgainstLimit, networkLimitOf } from './rate-limit';
 import { languageOf, readRequest } from './read-request';
@@ -30,6 +31,7 @@ export function bindRoute(http: FastifyInstance, context: Context, { endpoint, h
     scope.route({
       method: endpoint.method,
       url: endpoint.path,
+      ...compressionOf(endpoint),
       bodyLimit: endpoint.upload?.maxBytes,
       // Before the body is read, so that a stranger cannot make us hold one.
       async onRequest(request) {

@@ -1,3 +1,4 @@
+import fastifyCompress from '@fastify/compress';
 import { SERVER_TIME_HEADER } from '@tradesman/contract/api/endpoint';
 import Fastify, {
   LogController,
@@ -8,6 +9,7 @@ import Fastify, {
 import type { Context, Settings } from '../context';
 import { ApiError, notFound } from './api-error';
 import { bindRoute } from './bind-route';
+import { COMPRESSION } from './compression';
 import { closePromptly, connectionOptions, hearOutRefusedBodies } from './connections';
 import { openApiDocument } from './openapi';
 import type { Route } from './route';
@@ -35,6 +37,7 @@ export function createHttp(context: Context, routes: Route[]): FastifyInstance {
   acceptOnlyJson(http);
   hearOutRefusedBodies(http);
   closePromptly(http);
+  http.register(fastifyCompress, COMPRESSION);
 
   http.addHook('onRequest', (_request, reply, done) => {
     addHeaders(reply);
@@ -50,9 +53,11 @@ export function createHttp(context: Context, routes: Route[]): FastifyInstance {
 
   for (const route of routes) bindRoute(http, context, route);
   let document: string | undefined;
-  http.get('/openapi.json', (_request, reply) => {
-    document ??= JSON.stringify(openApiDocument(routes.map(({ endpoint }) => endpoint)));
-    return reply.type('application/json').send(document);
+  http.register(async (scope) => {
+    scope.get('/openapi.json', { compress: {} }, (_request, reply) => {
+      document ??= JSON.stringify(openApiDocument(routes.map(({ endpoint }) => endpoint)));
+      return reply.type('application/json').send(document);
+    });
   });
   return http;
 }
