@@ -8,6 +8,8 @@ const DRIVER_TYPES = { int8: 'number', numeric: 'number', date: 'string', timest
 
 /** The text and JSON columns that hold something narrower than PostgreSQL knows. */
 const NARROWER_TYPES = {
+  'availability.auto_confirm': 'Generated<AutoConfirm>',
+  'availability.extra_hours': 'JSONColumnType<ExtraHours[], string | undefined>',
   'availability.rules': 'JSONColumnType<AvailabilityRule[]>',
   'availability.slot_minutes': 'SlotLength',
   'bookings.cancel_cause': 'CancelCause | null',
@@ -40,11 +42,13 @@ const NARROWER_TYPES = {
 };
 
 const IMPORTED_FROM = {
+  AutoConfirm: '@tradesman/contract/api/availability',
   AvailabilityRule: '@tradesman/contract/rules/working-hours',
   BookingStatus: '@tradesman/contract/rules/booking-status',
   CalendarProblem: '@tradesman/contract/rules/outside-calendars',
   CancelCause: '@tradesman/contract/rules/booking-status',
   ErrorReport: '@tradesman/contract/api/monitoring',
+  ExtraHours: '@tradesman/contract/rules/working-hours',
   JobAnswer: '@tradesman/contract/rules/booking-status',
   JobEventKind: '@tradesman/contract/rules/booking-status',
   Language: '@tradesman/contract/text/language',

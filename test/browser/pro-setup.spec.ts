@@ -2,6 +2,7 @@ import { haversineKm } from '@tradesman/contract/rules/distance';
 import { newBooking, newCustomer, newTradesperson, signUp } from '../support/people';
 import { chooseRueExemple, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
+import { customerInParis } from './search-scene';
 
 async function freeTimes(tradesperson, date: string) {
   const { slots } = await tradesperson.get(`/tradespeople/${tradesperson.id}/slots?from=${date}&to=${date}`);
@@ -178,4 +179,29 @@ test('the service form keeps a stored price that it would refuse as a new one', 
   await page.getByRole('textbox', { name: 'Price from' }).fill('29.999');
   await press(page, 'Save');
   await expect(page.getByText('EUR has 2 decimals')).toBeVisible();
+});
+
+test('notice, extra hours and confirming at once reach the customer', async ({ server, openApp }) => {
+  const plumber = await newTradesperson(server);
+  const page = await openApp(plumber, '/pro/availability');
+  await press(page, 'Add hours on a date');
+  await press(page, /^Sunday 10 January/);
+  await expectAccessible(page);
+  await press(page, 'Done');
+  await press(page, /^Notice you need/);
+  await pick(page, 'radio', '3 days');
+  await press(page, /^Confirm at once for/);
+  await pick(page, 'radio', /^Everyone/);
+  await press(page, 'Save');
+  await expect(shown(page, 'Availability saved')).toBeVisible();
+  expect(await freeTimes(plumber, '2027-01-10')).toBe('12:00');
+
+  const phone = await openApp(await customerInParis(server), `/tradesperson/${plumber.id}`);
+  await expect(shown(phone, 'Book at least 3 days ahead')).toBeVisible();
+  await expect(shown(phone, '09:00–13:00')).toBeVisible();
+  await press(phone, /10 Jan.*12:00/);
+  await phone.getByRole('textbox', { name: 'Describe the job' }).fill('The tap drips.');
+  await expect(shown(phone, 'This is confirmed at once')).toBeVisible();
+  await press(phone, 'Book now');
+  await expect(shown(phone, 'Confirmed automatically')).toBeVisible();
 });

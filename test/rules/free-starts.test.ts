@@ -88,6 +88,8 @@ test('no job crosses midnight where the clocks skip the day’s last hour', () =
     slotMinutes: 30,
     rules,
     blockedDates: [],
+    extraHours: [],
+    noticeMinutes: 120,
     bufferMinutes: 0,
     travelKmh: null,
     jobs: [],

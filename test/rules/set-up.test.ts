@@ -39,6 +39,7 @@ test('a service can span rules that touch, but not two days', () => {
     { weekday: 1, startTime: '22:30', endTime: '24:00' },
     { weekday: 2, startTime: '00:00', endTime: '02:00' },
   ];
-  expect(fitsNoWindow(180, rules)).toBe(false);
-  expect(fitsNoWindow(181, rules)).toBe(true);
+  const hours = { rules, extraHours: [], blockedDates: [] };
+  expect(fitsNoWindow(180, hours, '2027-01-07')).toBe(false);
+  expect(fitsNoWindow(181, hours, '2027-01-07')).toBe(true);
 });

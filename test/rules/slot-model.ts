@@ -75,8 +75,8 @@ export function bruteForceStarts(diary, job, from: string, to: string) {
   const starts: number[] = [];
   for (let date = Temporal.PlainDate.from(from); compare(date, to) <= 0; date = date.add({ days: 1 })) {
     if (compare(date, lastBookable) > 0 || diary.blockedDates.includes(date.toString())) continue;
-    const hours = diary.rules
-      .filter((rule) => rule.weekday === date.dayOfWeek % 7)
+    const hours = [...diary.rules, ...diary.extraHours]
+      .filter((rule) => rule.weekday === date.dayOfWeek % 7 || rule.date === date.toString())
       .map((rule) =>
         [rule.startTime, rule.endTime].map((time) => time.split(':').reduce((h, m) => h * 60 + +m)),
       );
@@ -88,7 +88,7 @@ export function bruteForceStarts(diary, job, from: string, to: string) {
     for (const [opens, closes] of joined(windows.filter(([opens, closes]) => opens < closes))) {
       for (let start = opens; start < closes; start += diary.slotMinutes * MINUTE) {
         const end = start + job.durationMinutes * MINUTE;
-        const fits = end <= closes && end <= midnight && start - job.now >= 120 * MINUTE;
+        const fits = end <= closes && end <= midnight && start - job.now >= diary.noticeMinutes * MINUTE;
         if (fits && isClear(diary, job, start, end)) starts.push(start);
       }
     }
@@ -141,12 +141,17 @@ export const scenes = fc.constantFrom(...ZONES_AND_CHANGES).chain(({ timezone, c
   const booking = fc
     .tuple(span(180), position)
     .map(([when, { lat, lon }]): [number, number, number, number] => [...when, lat, lon]);
+  const extra = fc
+    .tuple(fc.integer({ min: -2, max: 2 }), rule)
+    .map(([days, { startTime, endTime }]) => ({ date: date(days), startTime, endTime }));
 
   return fc.record({
     diary: fc.record({
       timezone: fc.constant(timezone),
       slotMinutes: fc.constantFrom(30, 60, 90, 120),
       rules: fc.array(rule, { minLength: 4, maxLength: 20 }),
+      extraHours: fc.array(extra, { maxLength: 4 }),
+      noticeMinutes: fc.oneof(fc.constant(120), minutes(120, 3 * DAY_MINUTES)),
       blockedDates: fc.array(fc.integer({ min: -3, max: 3 }).map(date), { maxLength: 2 }),
       bufferMinutes: fc.constantFrom(0, 7, 30, 60),
       travelKmh: fc.constantFrom(null, 1, 15, 27.5, 130),

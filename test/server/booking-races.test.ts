@@ -69,6 +69,45 @@ test('64 customers on 64 free slots give 64 bookings, of one tradesperson or of 
   ).toEqual({ 201: 64 });
 });
 
+test.each(['nobody', 'everyone'])(
+  'a rush on extra hours, confirmed at once for %s, books each start beyond the notice once',
+  async (autoConfirm) => {
+    // Saturday from 08:00 in Paris, of which the notice leaves 12:00 to 23:00.
+    const extraHours = [{ date: '2027-01-09', startTime: '08:00', endTime: '24:00' }];
+    const plumber = await newTradesperson(first, {
+      availability: { extraHours, noticeMinutes: 48 * 60, autoConfirm },
+    });
+    const replies = await rush((index) =>
+      bookingRequest(plumber, { slotStart: new Date(Date.UTC(2027, 0, 9, 7 + (index >> 2))).toISOString() }),
+    );
+    expect(tally(replies)).toEqual({ 201: 12, slot_taken: 36, slot_not_offered: 16 });
+    const made = replies.filter(({ code }) => !code).map(({ body }) => body);
+    expect(made.map(({ status }) => status)).toEqual(
+      Array(12).fill(autoConfirm === 'nobody' ? 'requested' : 'confirmed'),
+    );
+    // The crowd's allowance of 10 each has to last for the whole file.
+    await plumber.delete('/me');
+  },
+);
+
+test('no request gets into extra hours once their removal has been answered, on either server', async () => {
+  const extraHours = [{ date: '2027-01-09', startTime: '01:00', endTime: '24:00' }];
+  const plumber = await newTradesperson(first, { availability: { extraHours } });
+  const onSaturday = (index: number) =>
+    bookingRequest(plumber, { slotStart: new Date(Date.UTC(2027, 0, 9, index % 23)).toISOString() });
+  const [during, after] = await Promise.all([
+    rush(onSaturday),
+    second
+      .as(plumber)
+      .put('/me/availability', { slotMinutes: 60, rules: [], extraHours: [] })
+      .then(() => rush(onSaturday)),
+  ]);
+  expect(tally(after)).toEqual({ slot_not_offered: 64 });
+  const { items } = await plumber.get('/me/clashes?limit=100');
+  expect(items.map(({ cause }) => cause)).toEqual(Array(tally(during)[201] ?? 0).fill('outside_hours'));
+  await plumber.delete('/me');
+});
+
 test('120 minutes at 09:00 and 60 minutes at 10:00, requested together, give one booking', async () => {
   const plumber = await newTradesperson(first);
   const long = await plumber.post('/me/services', { name: 'Boiler', currency: 'EUR', durationMinutes: 120 });

@@ -45,6 +45,8 @@ test.each([
       { weekday: 2, startTime: '00:00', endTime: '02:00' },
     ],
     blockedDates,
+    extraHours: [],
+    noticeMinutes: 120,
     bufferMinutes: 0,
     travelKmh: null,
     jobs: [],

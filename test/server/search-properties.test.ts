@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE } from '@tradesman/contract/rules/durations';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import {
+  afterNoon,
   bookingRequest,
   newCustomer,
   newTradesperson,
@@ -26,6 +27,16 @@ const near = (degrees: number) =>
 const hours = (weekdays: number[], startTime: string, endTime: string) =>
   weekdays.map((weekday) => ({ weekday, startTime, endTime }));
 
+const extraHours = fc
+  .tuple(fc.oneof(between(0, 9), between(0, 140)), fc.constantFrom(['06:40', '09:00'], ['16:00', '22:00']))
+  .map(([days, [startTime, endTime]]) => ({
+    date: afterNoon(days * DAY)
+      .toISOString()
+      .slice(0, 10),
+    startTime,
+    endTime,
+  }));
+
 const availability = fc.record({
   slotMinutes: fc.constantFrom(30, 60, 60, 120),
   rules: fc.oneof(
@@ -35,6 +46,8 @@ const availability = fc.record({
     fc.constantFrom([], hours([4], '09:00', '10:00')),
   ),
   blockedDates: fc.constant([]),
+  extraHours: fc.array(extraHours, { maxLength: 6 }),
+  noticeMinutes: fc.constantFrom(120, 120, 120, 247, 1440, 4320, 10_080, 43_200),
   bufferMinutes: fc.constantFrom(0, 0, 20),
   travelKmh: fc.constantFrom(null, 1, 5, 25),
 });

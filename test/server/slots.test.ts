@@ -169,6 +169,9 @@ describe('hours', () => {
       blockedDates: ['2027-02-01'],
       bufferMinutes: 10,
       travelKmh: 4.5,
+      noticeMinutes: 121,
+      extraHours: [{ date: '2027-01-09', startTime: '08:05', endTime: '24:00' }],
+      autoConfirm: 'trusted',
     };
     expect(await plumber.put('/me/availability', hours)).toEqual(hours);
     expect(await plumber.get('/me/availability')).toEqual(hours);

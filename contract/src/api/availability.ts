@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { MAX_NOTICE_MINUTES, MIN_NOTICE_MINUTES } from '../rules/booking-horizon';
 import { DAY } from '../rules/durations';
 import { SLOT_LENGTHS } from '../rules/working-hours';
 import { fault } from '../text/field-faults';
@@ -19,6 +20,7 @@ import { pageOf, pageQuery } from './paging';
 
 const MAX_RULES = 50;
 const MAX_BLOCKED_DATES = 366;
+const MAX_EXTRA_HOURS = 366;
 const MAX_DAYS_ASKED = 92;
 
 const timeOfDay = z
@@ -42,12 +44,20 @@ export const workingPeriod = z.object({ startTime: timeOfDay, endTime: timeOfDay
 
 const rule = workingPeriod.safeExtend({ weekday: z.int().min(0).max(6) });
 
+export const extraHours = workingPeriod.safeExtend({ date });
+
+export const AUTO_CONFIRM = ['nobody', 'trusted', 'everyone'] as const;
+export type AutoConfirm = (typeof AUTO_CONFIRM)[number];
+
 export const availability = z.object({
   slotMinutes: z.literal(SLOT_LENGTHS),
   rules: z.array(rule).max(MAX_RULES),
   blockedDates: z.array(date).max(MAX_BLOCKED_DATES).default([]),
   bufferMinutes: z.int().min(0).max(720),
   travelKmh: z.number().min(1).max(130).nullable().default(null),
+  noticeMinutes: z.int().min(MIN_NOTICE_MINUTES).max(MAX_NOTICE_MINUTES),
+  extraHours: z.array(extraHours).max(MAX_EXTRA_HOURS).describe('They count for nothing on a blocked date.'),
+  autoConfirm: z.enum(AUTO_CONFIRM).describe('Whose requests are confirmed at once.'),
 });
 export type Availability = z.infer<typeof availability>;
 
@@ -103,6 +113,7 @@ const whyNone = z.enum([
   'no_hours',
   'service_too_long',
   'too_far_between_jobs',
+  'needs_more_notice',
   'no_free_time',
 ]);
 export type WhyNoSlots = z.infer<typeof whyNone>;
@@ -151,9 +162,12 @@ export const availabilityApi = {
   save: {
     method: 'PUT',
     path: '/me/availability',
-    summary: 'Replace your hours, leaving your bookings as they are',
+    summary:
+      'Replace your hours. Bookings stay, and so do `noticeMinutes`, `extraHours` and `autoConfirm` if left out',
     access: 'tradesperson',
-    body: availability.extend({ bufferMinutes: availability.shape.bufferMinutes.nullish() }),
+    body: availability
+      .partial({ noticeMinutes: true, extraHours: true, autoConfirm: true })
+      .extend({ bufferMinutes: availability.shape.bufferMinutes.nullish() }),
     response: availability,
   },
   clashes: {

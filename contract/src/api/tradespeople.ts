@@ -99,6 +99,11 @@ const tradesperson = publicProfile.extend({
   hours: z
     .array(z.object({ weekday: z.number(), startTime: z.string(), endTime: z.string() }))
     .describe('Their usual week, in their zone. Weekday 0 is Sunday.'),
+  extraHours: z
+    .array(z.object({ date: z.string(), startTime: z.string(), endTime: z.string() }))
+    .describe('What they work besides, from today on.'),
+  noticeMinutes: z.int(),
+  confirmsAtOnce: z.boolean().describe('Whether a request from the caller would be confirmed at once.'),
   qualifications: z.array(shownQualification),
   reliability,
   bookable: z.boolean().describe('False while they are hidden from the caller’s search.'),

@@ -1,6 +1,5 @@
-import { HOUR } from './durations';
-
-export const MINIMUM_NOTICE = 2 * HOUR;
+export const MIN_NOTICE_MINUTES = 2 * 60;
+export const MAX_NOTICE_MINUTES = 30 * 24 * 60;
 
 /** The last bookable day is today plus this many, in the tradesperson's zone. */
 export const BOOKABLE_DAYS_AHEAD = 60;

@@ -33,6 +33,7 @@ export type OwnJobEvent = (typeof OWN_JOB_EVENTS)[number];
 export const JOB_EVENT_KINDS = [
   'requested',
   ...ANSWERS,
+  'confirmed_at_once',
   'proposal_accepted',
   'started',
   'completed',

@@ -5,6 +5,17 @@ export interface AvailabilityRule {
   endTime: string;
 }
 
+/** Added to the weekly hours of one date, unless that date is blocked. */
+export interface ExtraHours extends Omit<AvailabilityRule, 'weekday'> {
+  date: string;
+}
+
+export interface Hours {
+  rules: AvailabilityRule[];
+  extraHours: ExtraHours[];
+  blockedDates: string[];
+}
+
 /** Half-open: it holds `start` and not `end`. */
 export interface Interval {
   start: number;
@@ -26,21 +37,43 @@ export function timeOfDay(minute: number): string {
   return [Math.floor(minute / 60), minute % 60].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
+export function comingExtraHours({ extraHours, blockedDates }: Hours, today: string): ExtraHours[] {
+  return extraHours.filter(({ date }) => date >= today && !blockedDates.includes(date));
+}
+
+export function hasHours(hours: Hours, today: string): boolean {
+  return hours.rules.length > 0 || comingExtraHours(hours, today).length > 0;
+}
+
 /** Whether there are hours, yet none long enough for this service. */
-export function fitsNoWindow(durationMinutes: number, rules: readonly AvailabilityRule[]): boolean {
-  const windows = weeklyWindows(rules).flat();
+export function fitsNoWindow(durationMinutes: number, hours: Hours, today: string): boolean {
+  const weekly = weeklyWindows(hours.rules);
+  const windows = [...weekly, ...datedWindows(weekly, comingExtraHours(hours, today)).values()].flat();
   return windows.length > 0 && windows.every(({ start, end }) => end - start < durationMinutes);
 }
 
 /** Each weekday's working windows, in minutes of the day. */
 export function weeklyWindows(rules: readonly AvailabilityRule[]): Interval[][] {
   return WEEKDAYS.map((weekday) =>
-    mergeIntervals(
-      rules
-        .filter((rule) => rule.weekday === weekday)
-        .map((rule) => ({ start: minuteOfDay(rule.startTime), end: minuteOfDay(rule.endTime) })),
-    ),
+    mergeIntervals(rules.filter((rule) => rule.weekday === weekday).map(toInterval)),
   );
+}
+
+/** All the working windows of each date that has extra hours. */
+export function datedWindows(
+  weekly: Interval[][],
+  extraHours: readonly ExtraHours[],
+): Map<string, Interval[]> {
+  const windows = new Map<string, Interval[]>();
+  for (const extra of extraHours) {
+    const others = windows.get(extra.date) ?? weekly[new Date(extra.date).getUTCDay()] ?? [];
+    windows.set(extra.date, mergeIntervals([...others, toInterval(extra)]));
+  }
+  return windows;
+}
+
+function toInterval({ startTime, endTime }: AvailabilityRule | ExtraHours): Interval {
+  return { start: minuteOfDay(startTime), end: minuteOfDay(endTime) };
 }
 
 /** Puts intervals in order, joining those that overlap or touch. */

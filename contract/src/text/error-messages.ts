@@ -48,8 +48,8 @@ export const ERROR_MESSAGES: Record<ErrorCode, Translated> = {
     fr: 'Un avis se laisse dans les 90 jours qui suivent l’intervention.',
   },
   too_many_open_requests: {
-    en: 'You have 10 unanswered requests. Cancel one, or wait for an answer.',
-    fr: 'Vous avez 10 demandes sans réponse. Annulez-en une ou attendez une réponse.',
+    en: 'You have 10 coming bookings that are unanswered or were confirmed automatically. Cancel one, or wait until one is answered or has begun.',
+    fr: 'Vous avez 10 réservations à venir sans réponse ou confirmées automatiquement. Annulez-en une, ou attendez que l’une d’elles reçoive une réponse ou commence.',
   },
   bad_code: { en: 'That code is wrong or has expired.', fr: 'Ce code est incorrect ou a expiré.' },
   proof_required: {

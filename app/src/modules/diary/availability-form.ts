@@ -1,6 +1,6 @@
 import { availability, type Availability, type OwnAvailability } from '@tradesman/contract/api/availability';
 import { addDays } from '@tradesman/contract/text/local-time';
-import { USUAL_DAY, withPeriodsOn } from './periods';
+import { inOrder, USUAL_DAY, withPeriodsOn } from './periods';
 
 // Without its default, so that the question is asked.
 export const availabilityForm = availability.extend({ travelKmh: availability.shape.travelKmh.unwrap() });
@@ -10,8 +10,10 @@ export function firstAvailability(
   today: string,
 ): Partial<Availability> {
   // Past dates would use up the allowance. Yesterday stays, as it may be today in the tradesperson's zone.
-  const blockedDates = [...new Set(saved.blockedDates)].filter((date) => date >= addDays(today, -1)).sort();
-  if (!neverSaved) return { ...saved, blockedDates };
+  const yesterday = addDays(today, -1);
+  const blockedDates = [...new Set(saved.blockedDates)].filter((date) => date >= yesterday).sort();
+  const extraHours = inOrder(saved.extraHours.filter(({ date }) => date >= yesterday));
+  if (!neverSaved) return { ...saved, blockedDates, extraHours };
   const rules = withPeriodsOn([1, 2, 3, 4, 5], [USUAL_DAY], []);
   return { ...saved, blockedDates, rules, travelKmh: undefined };
 }

@@ -1,4 +1,4 @@
-import { availabilityApi, type OwnAvailability } from '@tradesman/contract/api/availability';
+import { AUTO_CONFIRM, availabilityApi, type OwnAvailability } from '@tradesman/contract/api/availability';
 import { SLOT_LENGTHS } from '@tradesman/contract/rules/working-hours';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -26,11 +26,14 @@ import { usePlannableDates } from '../people/pro-setup/use-plannable-dates';
 import { availabilityForm, firstAvailability } from './availability-form';
 import { FormBlockedDates } from './blocked-dates';
 import { ClashList } from './clash-list';
+import { FormExtraHours } from './extra-hours';
 import { FormTravelField } from './travel-field';
+import { useSayNotice } from './use-say-notice';
 import { useZoneNote } from './use-zone-note';
 import { FormWeeklyHours } from './weekly-hours';
 
 const BUFFERS = [0, 10, 15, 30, 45, 60];
+const NOTICES = [2, 4, 12, 24, 48, 72, 168, 336].map((hours) => hours * 60);
 
 export function AvailabilityScreen(): ReactNode {
   const { t } = useTranslation('availability');
@@ -44,10 +47,14 @@ export function AvailabilityScreen(): ReactNode {
 function AvailabilityEditor({ saved }: { saved: OwnAvailability }): ReactNode {
   const { t } = useTranslation('availability');
   const formats = useFormats();
+  const sayNotice = useSayNotice();
   const scroller = useRef<ScrollView>(null);
   const form = useSchemaForm(availabilityForm, firstAvailability(saved, usePlannableDates().min));
   const { control } = form;
-  const rules = useWatch({ control, name: 'rules' });
+  const [rules, extraHours, blockedDates = [], autoConfirm] = useWatch({
+    control,
+    name: ['rules', 'extraHours', 'blockedDates', 'autoConfirm'],
+  });
   const save = useSend(availabilityApi.save, SHOWS_OWN_ERRORS);
 
   const { errors, submitCount } = form.formState;
@@ -76,7 +83,8 @@ function AvailabilityEditor({ saved }: { saved: OwnAvailability }): ReactNode {
       <Section title={t('weeklyHours')} hint={useZoneNote()}>
         <Banner message={saved.neverSaved && rules.length > 0 && t('suggested')} />
         <FormWeeklyHours control={control} name="rules" />
-        <UnfitServices rules={rules} />
+        <FormExtraHours control={control} name="extraHours" blockedDates={blockedDates} />
+        <UnfitServices hours={{ rules, extraHours, blockedDates }} />
       </Section>
       <FormChoiceChips
         control={control}
@@ -96,6 +104,29 @@ function AvailabilityEditor({ saved }: { saved: OwnAvailability }): ReactNode {
             onPress={() => router.push('/pro/busy')}
           />
         </Card>
+      </Section>
+      <Section title={t('newBookings')}>
+        <FormSelectField
+          control={control}
+          name="noticeMinutes"
+          label={t('notice.label')}
+          searchable={false}
+          options={withChosen(NOTICES, saved.noticeMinutes).map((value) => ({
+            value,
+            label: sayNotice(value),
+          }))}
+        />
+        <FormSelectField
+          control={control}
+          name="autoConfirm"
+          label={t('autoConfirm.label')}
+          hint={t(`autoConfirm.hints.${autoConfirm}`)}
+          options={AUTO_CONFIRM.map((value) => ({
+            value,
+            label: t(`autoConfirm.${value}`),
+            hint: t(`autoConfirm.hints.${value}`),
+          }))}
+        />
       </Section>
       <Section title={t('betweenJobs')} hint={t('travel.hint')}>
         <FormSelectField

@@ -3,8 +3,9 @@ import {
   MINUTES_IN_A_DAY,
   timeOfDay,
   type AvailabilityRule,
+  type ExtraHours,
 } from '@tradesman/contract/rules/working-hours';
-import type { Period } from '@tradesman/contract/text/working-week';
+import { periodsByDate, type Period } from '@tradesman/contract/text/working-week';
 
 export const USUAL_DAY: Period = { startTime: '09:00', endTime: '17:00' };
 
@@ -20,6 +21,13 @@ export function withPeriodsOn(
     ...rules.filter((rule) => !weekdays.includes(rule.weekday)),
     ...weekdays.flatMap((weekday) => periods.map((period) => ({ weekday, ...period }))),
   ].sort((a, b) => a.weekday - b.weekday);
+}
+
+/** Those that overlap or touch are joined, so adding the same hours twice adds them once. */
+export function inOrder(extraHours: ExtraHours[]): ExtraHours[] {
+  return periodsByDate(extraHours, []).flatMap(({ date, periods }) =>
+    periods.map((period) => ({ date, ...period })),
+  );
 }
 
 /** Takes an hour out of the longest period, at noon if it can. Gives nothing when no period has room. */

@@ -137,6 +137,7 @@ export const actions = {
   step: {
     requested: 'Requested',
     confirmed: 'Confirmed',
+    confirmed_at_once: 'Confirmed automatically',
     proposal_accepted: 'Confirmed',
     added: 'Added',
     moved: 'Time changed',

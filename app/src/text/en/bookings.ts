@@ -53,8 +53,10 @@ export const bookings = {
     phone: 'Phone number (optional)',
     phoneHint: 'So they can call from the door. It is saved to your account, and shared once they confirm.',
     answersWithin: 'They usually answer within {{duration}}.',
+    confirmedAtOnce: 'This is confirmed at once, and they will see your address.',
     nothingToPay: 'Nothing to pay now.',
     request: 'Request booking',
+    book: 'Book now',
   },
   customersOnly: {
     title: 'This is a tradesperson’s account',
@@ -84,6 +86,7 @@ export const bookings = {
       no_hours: 'They have no working hours at the moment.',
       service_too_long: 'This service takes longer than any stretch of their working hours.',
       too_far_between_jobs: 'They can’t reach this address in time between their other jobs.',
+      needs_more_notice: 'Their only free times are sooner than the notice that they need.',
       no_free_time: 'They are fully booked or away for the next {{days}} days.',
     },
   },

@@ -142,6 +142,7 @@ export const actions: Translation<typeof english> = {
   step: {
     requested: 'Demandée',
     confirmed: 'Confirmée',
+    confirmed_at_once: 'Confirmée automatiquement',
     proposal_accepted: 'Confirmée',
     added: 'Ajoutée',
     moved: 'Horaire modifié',

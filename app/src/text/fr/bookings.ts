@@ -57,8 +57,10 @@ export const bookings: Translation<typeof english> = {
     phoneHint:
       'Pour vous joindre en arrivant. Il est enregistré sur votre compte et communiqué après confirmation.',
     answersWithin: 'Répond en général sous {{duration}}.',
+    confirmedAtOnce: 'La confirmation est immédiate, et l’artisan verra votre adresse.',
     nothingToPay: 'Rien à payer maintenant.',
     request: 'Demander la réservation',
+    book: 'Réserver maintenant',
   },
   customersOnly: {
     title: 'Ceci est un compte d’artisan',
@@ -90,6 +92,7 @@ export const bookings: Translation<typeof english> = {
       service_too_long: 'Cette prestation ne tient dans aucune de ses plages horaires.',
       too_far_between_jobs:
         'Cet artisan n’a pas le temps de rejoindre cette adresse entre ses autres interventions.',
+      needs_more_notice: 'Ses seuls créneaux libres sont trop proches pour le délai qu’il demande.',
       no_free_time: 'Cet artisan est complet ou absent pendant les {{days}} prochains jours.',
     },
   },

@@ -1,9 +1,9 @@
-import { BOOKABLE_DAYS_AHEAD, MINIMUM_NOTICE } from '@tradesman/contract/rules/booking-horizon';
+import { BOOKABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
 import { travelMinutes, type Position } from '@tradesman/contract/rules/distance';
 import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
 import { positionOf, type JobPlace } from '@tradesman/contract/rules/job-position';
 import { mergeIntervals, type Interval } from '@tradesman/contract/rules/working-hours';
-import { weekdayOf, type Zone } from '../../time/zone';
+import { dateOfDay, weekdayOf, type Zone } from '../../time/zone';
 
 export type Visit = Interval & JobPlace;
 
@@ -13,7 +13,10 @@ export interface Diary {
   slotMinutes: number;
   /** For each weekday, in minutes of the day. */
   windows: Interval[][];
+  /** In their place, for each date that has extra hours. */
+  datedWindows: ReadonlyMap<string, Interval[]>;
   blockedDays: ReadonlySet<number>;
+  noticeMinutes: number;
   bufferMinutes: number;
   travelKmh: number | null;
   /** The active bookings. */
@@ -44,7 +47,7 @@ export function freeStarts(diary: Diary, job: JobToFit, range: SlotRange = {}): 
   const taken = takenTimes(diary, job.position);
 
   const starts: number[] = [];
-  const earliest = job.now + MINIMUM_NOTICE;
+  const earliest = job.now + diary.noticeMinutes * MINUTE;
   let nextTaken = 0;
   for (let day = Math.max(fromDay, today); day <= lastDay; day++) {
     for (const window of windowsOn(diary, day)) {
@@ -73,8 +76,10 @@ export function whyNotFree(
 }
 
 /** A day's working windows, as instants. */
-export function windowsOn({ zone, windows, blockedDays }: Diary, day: number): Interval[] {
-  const hours = blockedDays.has(day) ? [] : (windows[weekdayOf(day)] ?? []);
+export function windowsOn({ zone, windows, datedWindows, blockedDays }: Diary, day: number): Interval[] {
+  const hours = blockedDays.has(day)
+    ? []
+    : (datedWindows.get(dateOfDay(day)) ?? windows[weekdayOf(day)] ?? []);
   const dayStart = zone.startOf(day);
   const midnight = zone.startOf(day + 1);
   if (midnight - dayStart === DAY) {

@@ -1,8 +1,8 @@
 import type { availabilityApi, FreeSlots, WhyNoSlots } from '@tradesman/contract/api/availability';
-import { BOOKABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
+import { BOOKABLE_DAYS_AHEAD, MIN_NOTICE_MINUTES } from '@tradesman/contract/rules/booking-horizon';
 import { MINUTE } from '@tradesman/contract/rules/durations';
 import { serves } from '@tradesman/contract/rules/service-area';
-import { fitsNoWindow } from '@tradesman/contract/rules/working-hours';
+import { fitsNoWindow, hasHours } from '@tradesman/contract/rules/working-hours';
 import { notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { dateOfDay, dayOfDate, zoneNamed } from '../../time/zone';
@@ -51,17 +51,19 @@ export async function listSlots({
   const position = lat === undefined || lon === undefined ? undefined : { lat, lon };
   if (!bookable) return none('not_bookable');
   if (position && !serves(area, position)) return none('outside_area');
-  if (!stored?.rules.length) return none('no_hours');
+  if (!stored || !hasHours(stored, calendar.today)) return none('no_hours');
   const durationMinutes = serviceMinutes ?? stored.slotMinutes;
-  if (fitsNoWindow(durationMinutes, stored.rules)) return none('service_too_long');
+  if (fitsNoWindow(durationMinutes, stored, calendar.today)) return none('service_too_long');
 
   const diary = toDiary(stored);
   const job = { now: now.getTime(), durationMinutes };
   const days = { fromDay: dayOfDate(query.from), toDay: dayOfDate(query.to) };
   const starts = freeStarts(diary, { ...job, position }, { ...days, limit: query.first });
   if (starts.length === 0) {
-    const isFreeWithoutTravel = freeStarts(diary, job, { ...days, limit: 1 }).length > 0;
-    return none(isFreeWithoutTravel ? 'too_far_between_jobs' : 'no_free_time');
+    const one = { ...days, limit: 1 };
+    if (freeStarts(diary, job, one).length > 0) return none('too_far_between_jobs');
+    const sooner = freeStarts({ ...diary, noticeMinutes: MIN_NOTICE_MINUTES }, { ...job, position }, one);
+    return none(sooner.length > 0 ? 'needs_more_notice' : 'no_free_time');
   }
   return { ...calendar, slots: starts.map((start) => toSlot(zone, start, start + durationMinutes * MINUTE)) };
 }

@@ -1,6 +1,6 @@
 import { LONGEST_VISIT_DAYS } from '@tradesman/contract/rules/booking-horizon';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
-import { weeklyWindows, type AvailabilityRule } from '@tradesman/contract/rules/working-hours';
+import { datedWindows, weeklyWindows, type Hours } from '@tradesman/contract/rules/working-hours';
 import { sql, type RawBuilder } from 'kysely';
 import type { IdOrColumn } from '../../db/expressions';
 import type { Db } from '../../db/schema';
@@ -10,11 +10,10 @@ import type { Diary } from './free-starts';
 // The longest visit, and then the widest gap: across a whole service area at the slowest speed.
 const PAST_JOBS_MATTER_FOR = (LONGEST_VISIT_DAYS + 10) * DAY;
 
-export interface StoredDiary {
+export interface StoredDiary extends Hours {
   timezone: string;
   slotMinutes: number;
-  rules: AvailabilityRule[];
-  blockedDates: string[];
+  noticeMinutes: number;
   bufferMinutes: number;
   travelKmh: number | null;
   jobs: [start: number, end: number, lat: number | null, lon: number | null][];
@@ -33,6 +32,7 @@ export function storedDiary(
   return sql`(
     select json_build_object(
       'timezone', keeper.timezone, 'slotMinutes', hours.slot_minutes, 'rules', hours.rules,
+      'extraHours', hours.extra_hours, 'noticeMinutes', hours.notice_minutes,
       'blockedDates', hours.blocked_dates, 'bufferMinutes', hours.buffer_minutes, 'travelKmh', hours.travel_kmh,
       'jobs', array(
         select array[date_part('epoch', slot_start) * 1000, date_part('epoch', slot_end) * 1000, near_lat, near_lon]
@@ -58,11 +58,21 @@ export async function readDiary(
   return (await db.selectNoFrom(column).executeTakeFirstOrThrow()).diary;
 }
 
-export function toDiary({ timezone, rules, blockedDates, jobs, busyTimes, ...pace }: StoredDiary): Diary {
+export function toDiary({
+  timezone,
+  rules,
+  extraHours,
+  blockedDates,
+  jobs,
+  busyTimes,
+  ...pace
+}: StoredDiary): Diary {
+  const windows = weeklyWindows(rules);
   return {
     ...pace,
     zone: zoneNamed(timezone),
-    windows: weeklyWindows(rules),
+    windows,
+    datedWindows: datedWindows(windows, extraHours),
     blockedDays: new Set(blockedDates.map(dayOfDate)),
     jobs: jobs.map(([start, end, lat, lon]) => ({ start, end, lat, lon })),
     busyTimes: busyTimes.map(([start, end]) => ({ start, end })),

@@ -1,3 +1,4 @@
+import type { JobAnswer } from '@tradesman/contract/rules/booking-status';
 import type { Trx } from '../../db/schema';
 import type { StoredJob } from './read-jobs';
 
@@ -6,7 +7,7 @@ export type NewJob = Omit<StoredJob, 'reviewed' | 'frozen' | 'contactEnded'>;
 /** It reads nothing, so it is safe inside a SERIALIZABLE transaction. */
 export async function addJob(
   trx: Trx,
-  job: NewJob & { idempotencyKey?: string },
+  job: NewJob & { idempotencyKey?: string; answer?: JobAnswer },
   now: Date,
 ): Promise<StoredJob> {
   const { jobId: id, customer, tradesperson, base, ...columns } = job;

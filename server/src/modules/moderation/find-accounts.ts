@@ -20,6 +20,7 @@ export async function findAccounts({
   db,
   query,
   language,
+  now,
 }: Call<typeof moderationApi.findAccounts>): Promise<Page<FoundAccount>> {
   const lastId = readCursor(query.cursor, id);
   const { column, order, follows } = query.q || query.list === 'suspended' ? BY_NAME : NEWEST_FIRST;
@@ -50,7 +51,7 @@ export async function findAccounts({
     ({ account, createdAt, setup, reviews }) => ({
       ...showAccount(account, language),
       joinedAt: createdAt.toISOString(),
-      setup: setup && showSetup(setup),
+      setup: setup && showSetup(setup, now),
       reviewsOnShow: reviews ?? 0,
     }),
   );

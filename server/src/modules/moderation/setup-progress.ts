@@ -1,6 +1,8 @@
 import type { SetupProgress } from '@tradesman/contract/api/moderation';
 import { stepsLeft, type Setup } from '@tradesman/contract/rules/set-up';
 import { sql } from 'kysely';
+import { savedHours } from '../diary/hours';
+import { utcDate } from '../monitoring/daily-figures';
 
 type StoredSetup = Setup & Omit<SetupProgress, 'stepsLeft'>;
 
@@ -9,10 +11,10 @@ export const STORED_SETUP = sql<StoredSetup | null>`
   case when users.role = 'tradesperson' then json_build_object(
     'hasProfile', exists (select from profiles where user_id = users.id),
     'hasService', exists (select from services where tradesperson_id = users.id),
-    'hours', (select json_build_object('rules', rules) from availability where tradesperson_id = users.id),
+    'hours', ${savedHours(sql.ref('users.id'))},
     'trades', array(select unnest(trades) from profiles where user_id = users.id),
     'hidden', (select active from profiles where user_id = users.id) is false) end`;
 
-export function showSetup({ trades, hidden, ...setup }: StoredSetup): SetupProgress {
-  return { trades, hidden, stepsLeft: stepsLeft(setup) };
+export function showSetup({ trades, hidden, ...setup }: StoredSetup, now: Date): SetupProgress {
+  return { trades, hidden, stepsLeft: stepsLeft(setup, utcDate(now)) };
 }

@@ -1,7 +1,10 @@
+import type { Availability } from '@tradesman/contract/api/availability';
 import type { Tradesperson, tradespeopleApi } from '@tradesman/contract/api/tradespeople';
 import { sql } from 'kysely';
 import { notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
+import { confirmsAtOnce } from '../diary/confirms-at-once';
+import { savedHours, showHours, type ShownHours } from '../diary/hours';
 import { readReliability } from '../jobs/reliability';
 import { shownQualifications } from '../people/qualifications/read-qualifications';
 import { isBookableBy } from '../people/tradespeople/is-visible';
@@ -10,7 +13,8 @@ import { pageUrlOf } from '../people/tradespeople/page-address';
 import { readableTradesperson } from '../people/tradespeople/readable-tradesperson';
 import { photoUrl } from '../photos/photo-url';
 
-type Found = Omit<Tradesperson, 'photoUrl' | 'pageUrl' | 'reliability'> & {
+type Found = Omit<Tradesperson, 'photoUrl' | 'pageUrl' | 'reliability' | keyof ShownHours> & {
+  hours: Availability | null;
   pageCode: string;
   photoId: string | null;
 };
@@ -27,7 +31,7 @@ export async function readTradesperson({
     select account.id, display_name, photo_id, reviewer_count, ${PROFILE_COLUMNS},
       ${isBookableBy(params.id, caller?.id)} as bookable,
       ${shownQualifications(params.id, now)} as qualifications,
-      coalesce((select rules from availability where tradesperson_id = user_id), '[]') as hours,
+      ${savedHours(params.id)} as hours, ${confirmsAtOnce(params.id, caller?.id)} as confirms_at_once,
       to_json(array(
         select json_build_object(
           'id', id, 'tradespersonId', tradesperson_id, 'name', name,
@@ -41,6 +45,7 @@ export async function readTradesperson({
   const reliability = await readReliability(db, params.id, now);
   return {
     ...found,
+    ...showHours(found.hours, found.timezone, now),
     reliability,
     pageUrl: pageUrlOf(settings.publicUrl, found),
     photoUrl: found.photoId && photoUrl(found.photoId),

@@ -1,6 +1,7 @@
-import { MINIMUM_NOTICE } from '@tradesman/contract/rules/booking-horizon';
+import { MIN_NOTICE_MINUTES } from '@tradesman/contract/rules/booking-horizon';
 import type { Position } from '@tradesman/contract/rules/distance';
 import { MINUTE } from '@tradesman/contract/rules/durations';
+import type { Insertable } from 'kysely';
 import type { Listings } from '../../db/tables';
 import { freeStarts, type Diary } from '../diary/free-starts';
 
@@ -16,8 +17,9 @@ export const LONGEST_LIST = 32_767;
 // Blurring moves each end of a journey by less than 800 m.
 const BLUR_KM = 1.6;
 
+/** At the minimum notice. Each listing adds its own `extraNotice`. */
 export function firstBookableMinute(now: Date): number {
-  return Math.ceil((now.getTime() + MINIMUM_NOTICE) / MINUTE);
+  return Math.ceil(now.getTime() / MINUTE) + MIN_NOTICE_MINUTES;
 }
 
 interface Offer extends Position {
@@ -31,8 +33,8 @@ export function listStarts(
   offer: Offer,
   now: Date,
 ): Pick<
-  Listings,
-  'listedFrom' | 'starts' | 'certain' | 'certainForAnyService' | 'laterStart' | 'refreshFrom'
+  Insertable<Listings>,
+  'extraNotice' | 'listedFrom' | 'starts' | 'certain' | 'certainForAnyService' | 'laterStart' | 'refreshFrom'
 > {
   if (!diary) {
     return {
@@ -44,7 +46,8 @@ export function listStarts(
       refreshFrom: NEVER,
     };
   }
-  const listedFrom = firstBookableMinute(now);
+  const extraNotice = diary.noticeMinutes - MIN_NOTICE_MINUTES;
+  const listedFrom = firstBookableMinute(now) + extraNotice;
   const job = { now: now.getTime(), durationMinutes: offer.shortestMinutes };
   const free = freeStarts(diary, job, { limit: MOST_STARTS + 1 });
   const listed = free.slice(0, MOST_STARTS).filter((start) => start / MINUTE - listedFrom <= LONGEST_LIST);
@@ -56,8 +59,10 @@ export function listStarts(
   };
   // With no later start, the next may come with the day that becomes bookable at midnight.
   const midnight = diary.zone.instantOf(diary.zone.dayOf(job.now) + 1, 0);
-  const halfUsed = listed[listed.length >> 1] ?? job.now + (LONGEST_LIST / 2) * MINUTE;
+  const middle = listed[listed.length >> 1];
+  const halfUsed = middle ? middle - extraNotice * MINUTE : job.now + (LONGEST_LIST / 2) * MINUTE;
   return {
+    extraNotice,
     listedFrom,
     starts: listed.map((start) => start / MINUTE - listedFrom),
     certain: markCertain(offer.shortestMinutes),

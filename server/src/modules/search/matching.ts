@@ -11,7 +11,7 @@ import { pointInSpace } from './geometry';
 import { firstBookableMinute, NEVER } from './listed-starts';
 import { boxOf } from './rings';
 import { likePatterns } from './search-words';
-import { earliestPossibleStart } from './start-bounds';
+import { earliestPossibleStart, FIRST_MINUTE } from './start-bounds';
 
 /** Who asks for what, and when. */
 export interface Asking extends SearchFilters {
@@ -31,7 +31,7 @@ export interface Search extends Asking, Pick<SearchPage, 'understood' | 'readAs'
 export const MOST_DIARIES_A_QUERY = 1000;
 
 export const CHORD = sql<number>`(place <-> asked.point)`;
-export const EARLIEST_POSSIBLE_START = earliestPossibleStart('asked.first_minute');
+export const EARLIEST_POSSIBLE_START = earliestPossibleStart(FIRST_MINUTE);
 
 // The index holds `short_words`, which is null for the few listings whose words would not fit in it.
 const OWN_WORDS = sql`coalesce(short_words,

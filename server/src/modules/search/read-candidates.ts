@@ -15,7 +15,7 @@ import {
   type Search,
 } from './matching';
 import { rings } from './rings';
-import { earliestPossibleStart, surelyFreeBefore } from './start-bounds';
+import { earliestPossibleStart, FIRST_MINUTE, surelyFreeBefore } from './start-bounds';
 
 /** Every sort ascends by the same four parts: two of its own, then the distance as a chord, then the id. */
 export type SortKey = [rank: number, subrank: number, chord: number, id: string];
@@ -97,7 +97,7 @@ function rankOf(search: Search, { sort, cursor }: Batch): RawBuilder<number | nu
   // They get no rank, which leaves them out.
   const unlessFreeBefore = (minute: string): RawBuilder<number | null> => sql`
     case when not ${surelyFreeBefore(minute, search)}
-      then ${earliestPossibleStart(`greatest(asked.first_minute, ${minute})`)} end`;
+      then ${earliestPossibleStart(`greatest(${FIRST_MINUTE}, ${minute})`)} end`;
   return sql`case when (${CHORD}, tradesperson_id) > (${cursor[2]}, ${cursor[3]})
     then ${unlessFreeBefore('asked.cursor_minute')} else ${unlessFreeBefore('asked.cursor_minute + 1')} end`;
 }

@@ -35,6 +35,6 @@ function dueListings(now: Date): RawBuilder<{ id: string }> {
   return sql`
     select tradesperson_id as id from listings
     where (refresh_from <= ${firstBookableMinute(now)}
-      or listed_from > ${firstBookableMinute(now) + CLOCK_SLACK_MINUTES}
+      or listed_from - extra_notice > ${firstBookableMinute(now) + CLOCK_SLACK_MINUTES}
       or tradesperson_id in (select tradesperson_id from newly_booked))`;
 }

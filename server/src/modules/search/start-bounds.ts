@@ -9,11 +9,15 @@ import { LONGEST_LIST, NEVER } from './listed-starts';
 
 const MINUTES_SURELY_COVERED = ((BOOKABLE_DAYS_AHEAD - 1) * DAY) / MINUTE;
 
+/** The first minute that this listing's tradesperson can be booked for. */
+export const FIRST_MINUTE = '(asked.first_minute + extra_notice)';
+
 /** No free slot starts between `minute` and this. Travel, a new booking or a longer service can make it later. */
 export function earliestPossibleStart(minute: string): RawBuilder<number> {
   // When the listed starts have run out and there was no later one, only days that have become bookable since can be free.
   const beyondTheList = `coalesce(later_start, case
-    when asked.first_minute < refresh_from then ${NEVER} else listed_from + ${MINUTES_SURELY_COVERED} end)`;
+    when asked.first_minute < refresh_from then ${NEVER}
+    else listed_from - extra_notice + ${MINUTES_SURELY_COVERED} end)`;
   return sql.raw(`case when ${minute} < listed_from then ${minute}
     else coalesce(listed_from + starts[${startsBefore(minute)} + 1], greatest(${minute}, ${beyondTheList})) end`);
 }
@@ -22,8 +26,8 @@ export function earliestPossibleStart(minute: string): RawBuilder<number> {
 export function surelyFreeBefore(minute: string, { q }: SearchFilters): RawBuilder<boolean> {
   const certain = q ? 'certain_for_any_service' : 'certain';
   return sql.raw(`(
-    asked.first_minute >= listed_from
-    and bit_count(substring(substring(${certain} for ${startsBefore(minute)}) from ${startsBefore('asked.first_minute')} + 1)) > 0
+    ${FIRST_MINUTE} >= listed_from
+    and bit_count(substring(substring(${certain} for ${startsBefore(minute)}) from ${startsBefore(FIRST_MINUTE)} + 1)) > 0
     and tradesperson_id not in (select tradesperson_id from newly_booked))`);
 }
 

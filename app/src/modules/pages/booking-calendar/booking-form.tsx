@@ -181,7 +181,7 @@ export function BookingForm(props: BookingFormProps): ReactNode {
         />
       ) : (
         <Button
-          label={t('calendar.request')}
+          label={t(tradesperson.confirmsAtOnce ? 'calendar.book' : 'calendar.request')}
           busy={resuming || formState.isSubmitting || !!bookedId}
           disabled={!online || uploading}
           onPress={sendOrAsk}

@@ -10,9 +10,12 @@ export function WhatToExpect({ tradesperson }: { tradesperson: Tradesperson }): 
   const formats = useFormats();
   const { timeToAnswer } = tradesperson.reliability;
   const duration = timeToAnswer && formats.duration(roughly(timeToAnswer.medianMinutes));
+  const answer = tradesperson.confirmsAtOnce
+    ? t('calendar.confirmedAtOnce')
+    : duration && t('calendar.answersWithin', { duration });
   return (
     <Text variant="small" color="muted">
-      {duration && `${t('calendar.answersWithin', { duration })} `}
+      {answer && `${answer} `}
       {t('calendar.nothingToPay')}
     </Text>
   );

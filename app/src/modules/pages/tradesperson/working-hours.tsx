@@ -1,29 +1,33 @@
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
-import { sayWeek } from '@tradesman/contract/text/working-week';
+import { MIN_NOTICE_MINUTES } from '@tradesman/contract/rules/booking-horizon';
+import { sayHours } from '@tradesman/contract/text/working-week';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../device/device';
-import { useFormats } from '../../../text/formats';
+import { dotted, useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
+import { useSayNotice } from '../../diary/use-say-notice';
 
-export function WorkingHours({
-  tradesperson: { hours, timezone },
-}: {
-  tradesperson: Tradesperson;
-}): ReactNode {
-  const { t } = useTranslation(['tradespeople', 'common']);
+export function WorkingHours({ tradesperson }: { tradesperson: Tradesperson }): ReactNode {
+  const { timezone, noticeMinutes } = tradesperson;
+  const { t } = useTranslation(['tradespeople', 'availability']);
   const formats = useFormats();
   const { locale } = useDevice();
-  if (hours.length === 0) return null;
+  const sayNotice = useSayNotice();
+  const rows = sayHours(tradesperson, formats);
+  if (rows.length === 0) return null;
 
   const zoneNote = timezone === locale.timezone ? undefined : formats.zoneTime(timezone);
+  const notice =
+    noticeMinutes > MIN_NOTICE_MINUTES &&
+    t('availability:notice.needed', { notice: sayNotice(noticeMinutes) });
   return (
-    <Section title={t('hours')} hint={zoneNote}>
+    <Section title={t('hours')} hint={dotted(zoneNote, notice)}>
       <Card divided>
-        {sayWeek(hours, formats).map(({ days, times }) => (
+        {rows.map(({ days, times }) => (
           <ListRow key={days} title={days} trailing={<Text align="right">{times}</Text>} />
         ))}
       </Card>

@@ -6,7 +6,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useOwnAvailability } from '../../../data/availability';
 import { useOwnProfile, useOwnServices } from '../../../data/tradespeople';
 import { EditorLoader } from '../../../editing/editor-loader';
 import { SaveButton } from '../../../editing/save-button';
@@ -23,6 +22,7 @@ import { OwnServices } from './own-services';
 import { ProfileFields } from './profile-fields';
 import { useProfileForm } from './profile-form';
 import { ServiceSheet } from './service-sheet';
+import { useLacksHours } from './use-setup-steps';
 
 const TABS = ['profile', 'services', 'work'] as const;
 
@@ -41,7 +41,7 @@ function BusinessEditor({ saved }: { saved: Profile | null }): ReactNode {
   const [tab, setTab] = useState(TABS.find((name) => name === params.tab) ?? 'profile');
   const [editing, setEditing] = useState<{ saved?: Service }>();
   const needsService = useOwnServices().data?.items.length === 0;
-  const hoursComeNext = useOwnAvailability().data?.rules.length === 0 && !needsService;
+  const hoursComeNext = useLacksHours() && !needsService;
   const { form, submit } = useProfileForm(saved, () => {
     if (needsService) setTab('services');
     else showToast('success', t('edit.saved'));

@@ -9,11 +9,13 @@ import { EmptyState } from '../../../ui/empty-state';
 import { Loaded } from '../../../ui/loaded';
 import { ServiceRows } from '../service-rows';
 import { UnfitServices } from './unfit-services';
+import { useLacksHours } from './use-setup-steps';
 
 export function OwnServices({ onEdit }: { onEdit: (service: Service) => void }): ReactNode {
   const { t } = useTranslation('tradespeople');
   const services = useOwnServices();
-  const rules = useOwnAvailability().data?.rules;
+  const hours = useOwnAvailability().data;
+  const lacksHours = useLacksHours();
   return (
     <Loaded query={services}>
       {({ items }) =>
@@ -22,8 +24,8 @@ export function OwnServices({ onEdit }: { onEdit: (service: Service) => void }):
         ) : (
           <>
             <ServiceRows services={items} onPress={onEdit} />
-            <UnfitServices rules={rules ?? []} />
-            <Banner message={rules?.length === 0 && t('service.noHours')} />
+            {hours && <UnfitServices hours={hours} />}
+            <Banner message={lacksHours && t('service.noHours')} />
           </>
         )
       }

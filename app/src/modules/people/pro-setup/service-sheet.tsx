@@ -17,6 +17,7 @@ import { Banner } from '../../../ui/banner';
 import { FormSelectField, FormTextField } from '../../../ui/form-fields';
 import { Row } from '../../../ui/row';
 import { priceAsTyped, serviceForm } from './service-form';
+import { usePlannableDates } from './use-plannable-dates';
 
 const DURATIONS = [15, 30, 45, 60, 90, 120, 150, 180, 210, 240, 300, 360, 420, 480, 600, 720];
 const COMMON_CURRENCIES = ['EUR', 'GBP', 'USD', 'CAD', 'CHF', 'AUD', 'NZD'];
@@ -32,6 +33,7 @@ export function ServiceSheet({ saved, onClose }: ServiceSheetProps): ReactNode {
   const formats = useFormats();
   const { locale } = useDevice();
   const hours = useOwnAvailability().data;
+  const today = usePlannableDates().min;
   const trade = useOwnProfile().data?.trades[0] ?? 'other';
   const latest = useOwnServices().data?.items.at(-1);
   const start = {
@@ -87,7 +89,7 @@ export function ServiceSheet({ saved, onClose }: ServiceSheetProps): ReactNode {
       <Banner
         announce
         tone="waiting"
-        message={fitsNoWindow(durationMinutes, hours?.rules ?? []) && t('fitsNoWindow')}
+        message={hours && fitsNoWindow(durationMinutes, hours, today) && t('fitsNoWindow')}
       />
       {saved && (
         <RemoveButton

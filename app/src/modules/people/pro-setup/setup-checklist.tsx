@@ -52,5 +52,5 @@ export function SetupChecklist(): ReactNode {
       />
     );
   }
-  return hours && <UnfitServices rules={hours.rules} />;
+  return hours && <UnfitServices hours={hours} />;
 }

@@ -1,14 +1,16 @@
-import { fitsNoWindow, type AvailabilityRule } from '@tradesman/contract/rules/working-hours';
+import { fitsNoWindow, type Hours } from '@tradesman/contract/rules/working-hours';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnServices } from '../../../data/tradespeople';
 import { Banner } from '../../../ui/banner';
+import { usePlannableDates } from './use-plannable-dates';
 
-export function UnfitServices({ rules }: { rules: AvailabilityRule[] }): ReactNode {
+export function UnfitServices({ hours }: { hours: Hours }): ReactNode {
   const { t } = useTranslation('tradespeople');
   const services = useOwnServices().data?.items ?? [];
+  const today = usePlannableDates().min;
   const names = services
-    .filter((service) => fitsNoWindow(service.durationMinutes, rules))
+    .filter((service) => fitsNoWindow(service.durationMinutes, hours, today))
     .map(({ name }) => name);
   if (names.length === 0) return null;
   return (

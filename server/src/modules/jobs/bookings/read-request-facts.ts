@@ -1,8 +1,10 @@
 import type { bookingsApi } from '@tradesman/contract/api/bookings';
 import type { ServiceArea } from '@tradesman/contract/rules/service-area';
+import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../../db/schema';
 import type { Call } from '../../../http/route';
+import { confirmsAtOnce } from '../../diary/confirms-at-once';
 import { storedDiary, type StoredDiary } from '../../diary/read-diary';
 import { isBookableBy } from '../../people/tradespeople/is-visible';
 import { areaOf } from '../../places/nearest';
@@ -24,14 +26,19 @@ interface RequestFacts {
   clientId: string | null;
   /** The booking that the same idempotency key has already made. */
   repeatOf: string | null;
+  /** The customer's coming bookings that no person has agreed to. */
   openRequests: number;
   bookable: boolean;
+  confirmsAtOnce: boolean;
   offer: Offer | null;
   diary: StoredDiary | null;
   /** A booking in that diary with a proposed time, which this request may take. */
   proposedMove: string | null;
   area: string | null;
 }
+
+const WAS_CONFIRMED_AT_ONCE = sql<boolean>`'confirmed_at_once' in (
+  select kind from job_events where job_events.job_id = bookings.job_id and booking_id = bookings.id)`;
 
 /** All that decides a request, in one round trip. */
 export function readRequestFacts(
@@ -49,7 +56,11 @@ export function readRequestFacts(
     .selectFrom('bookings')
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .where((is) =>
-      is.and([is('customerId', '=', caller.id), is.ref('active'), is('status', '=', 'requested')]),
+      is.and([
+        is('customerId', '=', caller.id),
+        is.ref('active'),
+        is('status', '=', 'requested').or(WAS_CONFIRMED_AT_ONCE),
+      ]),
     )
     .where('slotStart', '>', now);
   const offer = db
@@ -68,6 +79,7 @@ export function readRequestFacts(
       repeatOf.as('repeatOf'),
       openRequests.$asScalar().as('openRequests'),
       isBookableBy(tradespersonId, caller.id).as('bookable'),
+      confirmsAtOnce(tradespersonId, caller.id).as('confirmsAtOnce'),
       jsonObjectFrom(offer).as('offer'),
       client.as('clientId'),
       storedParty(caller.id).as('customer'),

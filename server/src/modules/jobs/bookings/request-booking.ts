@@ -11,16 +11,13 @@ import { ApiError } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
 import { addCustomerAsClient } from '../../people/clients/clients';
 import { claimPhotos } from '../../photos/claim-photos';
-import { addJob } from '../add-job';
 import { lapseProposals } from '../proposals/lapse-proposals';
 import type { JobDetails } from '../read-jobs';
-import { notifyParty } from './notify-party';
+import { addConfirmedRequest, addRequest } from './add-request';
 import { readOwnBooking } from './read-bookings';
 import { readRequestFacts, type Offer } from './read-request-facts';
 import { requireFreeSlot } from './require-free-slot';
 import { showBooking } from './show-booking';
-import { statusNotification } from './status-notifications';
-import { addBooking } from './write-bookings';
 
 type Request = Call<typeof bookingsApi.request>;
 
@@ -47,8 +44,18 @@ const SERVICE_GONE: Translated = {
 export async function requestBooking(request: Request): Promise<Booking> {
   const { db, caller, headers, body, now } = request;
   const booking = await withDiaryLock(db, [caller.id, body.tradespersonId], async (connection) => {
-    const { repeatOf, openRequests, bookable, offer, diary, proposedMove, area, clientId, ...parties } =
-      await readRequestFacts(connection, request);
+    const {
+      repeatOf,
+      openRequests,
+      bookable,
+      confirmsAtOnce,
+      offer,
+      diary,
+      proposedMove,
+      area,
+      clientId,
+      ...parties
+    } = await readRequestFacts(connection, request);
     // It may have happened while this request waited for its locks.
     if (parties.customer.deleted || parties.customer.suspended) throw new ApiError('forbidden');
     if (repeatOf) return readOwnBooking(connection, repeatOf, caller);
@@ -81,16 +88,8 @@ export async function requestBooking(request: Request): Promise<Booking> {
 
     const requested = await serializably(connection, async (trx) => {
       const client = clientId ?? (await addCustomerAsClient(trx, caller.id, body.tradespersonId, now));
-      const job = await addJob(trx, { ...details, clientId: client }, now);
-      const added = await addBooking(
-        trx,
-        job,
-        slot,
-        [{ kind: 'requested', status: 'requested', by: caller.id }],
-        now,
-      );
-      await notifyParty(trx, added, 'tradesperson', statusNotification(added, 'requested'), now);
-      return added;
+      const add = confirmsAtOnce ? addConfirmedRequest : addRequest;
+      return add(trx, { ...details, clientId: client }, slot, now);
     });
     // Apart from the insert, because it reads.
     if (proposedMove)

@@ -1,6 +1,7 @@
 import type { NotificationKind } from '@tradesman/contract/api/notifications';
 import type { JobEventKind, OwnJobEvent } from '@tradesman/contract/rules/booking-status';
 import { shift } from '@tradesman/contract/rules/durations';
+import type { Role } from '@tradesman/contract/rules/roles';
 import type { AlertTerms } from '../../notifications/notify';
 import { VISIT_TOPICS, type BookingNotification } from './notify-party';
 import type { StoredBooking } from './read-bookings';
@@ -29,6 +30,16 @@ const WORDING: Record<Told | 'slot_lost', BookingNotification['wording']> = {
   confirmed: {
     en: ['Booking confirmed', ({ who, job, when }) => `${who} confirmed ${job} ${when}.`],
     fr: ['Réservation confirmée', ({ who, job, when }) => `${who} a confirmé ${job} prévue ${when}.`],
+  },
+  confirmed_at_once: {
+    en: [
+      'New booking',
+      ({ who, job, when }) => `${who} booked ${job} ${when}. It was confirmed automatically.`,
+    ],
+    fr: [
+      'Nouvelle réservation',
+      ({ who, job, when }) => `${who} a réservé ${job} ${when}. Elle a été confirmée automatiquement.`,
+    ],
   },
   proposal_accepted: {
     en: [
@@ -165,6 +176,17 @@ const KINDS: Partial<Record<JobEventKind, NotificationKind>> = {
 export function statusNotification(booking: StoredBooking, event: Told): BookingNotification {
   const wording = WORDING[event === 'nobody_came_yet' && !booking.active ? 'slot_lost' : event];
   return { kind: KINDS[event] ?? 'status_change', wording, topic: 'status', ...alertTerms(booking, event) };
+}
+
+/** The booking is new, so it has no earlier alerts to supersede. */
+export function confirmedAtOnceNotification(
+  { slotEnd }: StoredBooking,
+  recipient: Role,
+): BookingNotification {
+  const terms = { topic: 'status', alertUntil: slotEnd };
+  return recipient === 'tradesperson'
+    ? { ...terms, kind: 'new_request', wording: WORDING.confirmed_at_once }
+    : { ...terms, kind: 'status_change', wording: WORDING.confirmed };
 }
 
 function alertTerms(

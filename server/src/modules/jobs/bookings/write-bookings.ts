@@ -31,7 +31,7 @@ const NOTHING_YET = {
   disputed: false,
 };
 
-type Step = Omit<JobEvent, 'at'>;
+export type Step = Omit<JobEvent, 'at'>;
 
 /**
  * The one way to put a booking in a diary. The last of its first steps gives its status.

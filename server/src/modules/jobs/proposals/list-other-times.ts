@@ -1,5 +1,6 @@
 import type { Slot } from '@tradesman/contract/api/availability';
 import type { proposalsApi } from '@tradesman/contract/api/proposals';
+import { MIN_NOTICE_MINUTES } from '@tradesman/contract/rules/booking-horizon';
 import { MINUTE } from '@tradesman/contract/rules/durations';
 import { canMove } from '@tradesman/contract/rules/proposals';
 import type { Call } from '../../../http/route';
@@ -19,7 +20,9 @@ export async function listOtherTimes({
   const stored = canMove(booking, now) && (await readDiary(db, booking.tradesperson.id, now, booking.id));
   if (!stored) return { slots: [] };
 
-  const diary = toDiary(stored);
+  // A longer notice protects the tradesperson, and does not bind them.
+  const noticeMinutes = caller.role === 'tradesperson' ? MIN_NOTICE_MINUTES : stored.noticeMinutes;
+  const diary = toDiary({ ...stored, noticeMinutes });
   const job = jobToFit(booking, now);
   const slots = freeStarts(diary, job)
     .filter((start) => start !== booking.slotStart.getTime())

@@ -1,7 +1,7 @@
 import type { Slot } from '@tradesman/contract/api/availability';
 import type { Service, Tradesperson } from '@tradesman/contract/api/tradespeople';
 import { dotted } from '@tradesman/contract/text/formats';
-import { sayWeek } from '@tradesman/contract/text/working-week';
+import { sayHours } from '@tradesman/contract/text/working-week';
 import { html, type Content, type Html } from '../../../html/html';
 import { calendarInApp, profileInApp } from './app-paths';
 import type { PageFacts } from './read-page';
@@ -55,12 +55,12 @@ function terms({ name, durationMinutes, priceFrom, currency }: Service, { words,
     <p class="whole">${price}</p>`;
 }
 
-export function workingHours({ hours }: Tradesperson, { words, formats }: Voice): Content {
-  if (hours.length === 0) return null;
-  const rows = sayWeek(hours, formats).map(
+export function workingHours(tradesperson: Tradesperson, { words, formats }: Voice): Content {
+  const rows = sayHours(tradesperson, formats).map(
     ({ days, times }) =>
       html`<p class="row"><span class="grow">${days}</span> <span class="lines">${times}</span></p>`,
   );
+  if (rows.length === 0) return null;
   return html`<section>
     <h2>${words.hours}</h2>
     <div class="card divided">${rows}</div>

@@ -1,0 +1,39 @@
+import { ROLES } from '@tradesman/contract/rules/roles';
+import type { Trx } from '../../../db/schema';
+import { notify } from '../../notifications/notify';
+import { addJob, type NewJob } from '../add-job';
+import { notificationFor, notifyParty } from './notify-party';
+import type { StoredBooking } from './read-bookings';
+import { confirmedAtOnceNotification, statusNotification } from './status-notifications';
+import { addBooking, type Slot, type Step } from './write-bookings';
+
+// Neither reads anything, so they are safe inside a SERIALIZABLE transaction.
+
+const requestedBy = ({ customer }: NewJob): Step => ({
+  kind: 'requested',
+  status: 'requested',
+  by: customer.id,
+});
+
+export async function addRequest(trx: Trx, job: NewJob, slot: Slot, now: Date): Promise<StoredBooking> {
+  const booking = await addBooking(trx, await addJob(trx, job, now), slot, [requestedBy(job)], now);
+  await notifyParty(trx, booking, 'tradesperson', statusNotification(booking, 'requested'), now);
+  return booking;
+}
+
+export async function addConfirmedRequest(
+  trx: Trx,
+  job: NewJob,
+  slot: Slot,
+  now: Date,
+): Promise<StoredBooking> {
+  // It is a promise to keep. But nobody answered, so it has no `answeredAt` to flatter the time to answer.
+  const promised = await addJob(trx, { ...job, answer: 'confirmed' }, now);
+  const confirmed: Step = { kind: 'confirmed_at_once', status: 'confirmed', by: job.tradesperson.id };
+  const booking = await addBooking(trx, promised, slot, [requestedBy(job), confirmed], now);
+  const news = ROLES.map((role) =>
+    notificationFor(booking, role, confirmedAtOnceNotification(booking, role)),
+  );
+  await notify(trx, news, now);
+  return booking;
+}
