@@ -1,4 +1,5 @@
 import { decimalsOf, isCurrency, isExact, moneyFormat } from '@tradesman/contract/rules/money';
+import { totalsOf } from '@tradesman/contract/rules/totals';
 import { readPrice } from '@tradesman/contract/text/typed-price';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -85,4 +86,39 @@ describe('a typed price', () => {
       { seed, numRuns: 1000, examples: [[12_345, 'fr-FR', 'KWD']] },
     );
   });
+});
+
+test('totals agree with the same sums in whole numbers of the smallest unit', () => {
+  const divide = (top: bigint, bottom: bigint) => (2n * top + (top < 0n ? -bottom : bottom)) / (2n * bottom);
+  const line = fc.record({
+    thousandths: fc.integer({ min: 1, max: 500_000 }),
+    units: fc.integer({ min: -99_999, max: 9_999_999 }),
+    perMille: fc.constantFrom(0, 55, 100, 200),
+  });
+  fc.assert(
+    fc.property(currencies, fc.boolean(), fc.array(line), (currency, pricesIncludeTax, whole) => {
+      let [tax, total] = [0n, 0n];
+      for (const rate of new Set(whole.map(({ perMille }) => perMille))) {
+        const sum = whole
+          .filter(({ perMille }) => perMille === rate)
+          .reduce((all, { thousandths, units }) => all + divide(BigInt(thousandths * units), 1000n), 0n);
+        const share = divide(sum * BigInt(rate), BigInt(pricesIncludeTax ? 1000 + rate : 1000));
+        tax += share;
+        total += pricesIncludeTax ? sum : sum + share;
+      }
+      const amount = (units: number | bigint) => Number(units) / 10 ** decimalsOf(currency);
+      const lines = whole.map(({ thousandths, units, perMille }) => ({
+        description: '',
+        quantity: thousandths / 1000,
+        unitPrice: amount(units),
+        taxRate: perMille / 10,
+      }));
+      expect(totalsOf({ currency, pricesIncludeTax, lines })).toMatchObject({
+        net: amount(total - tax),
+        tax: amount(tax),
+        total: amount(total),
+      });
+    }),
+    { seed },
+  );
 });

@@ -11,8 +11,10 @@ import {
   newCustomer,
   newTradesperson,
   THURSDAY_NOON,
+  visitAt,
   type Tradesperson,
 } from '../support/people';
+import { enquiryTo, quoteOf } from '../support/quotes';
 import { startServerProcess, type ServerProcess } from '../support/server-process';
 import { useServer } from './use-server';
 
@@ -200,4 +202,40 @@ test('of two runs of the minute job on one server, neither ends before the work 
   const statusAfterRun = () =>
     first.travelTo(slotStart).then(async () => (await customer.get(`/bookings/${id}`)).status);
   expect(await Promise.all([statusAfterRun(), statusAfterRun()])).toEqual(['expired', 'expired']);
+});
+
+test('racing acceptances and bookings leave each enquiry one winner at most, no overlap and no half-booked quote', async () => {
+  const masons = await Promise.all([newTradesperson(first), newTradesperson(first), newTradesperson(first)]);
+  const day = (nth: number) => visitAt(`2027-01-${11 + nth}T09:00:00.000Z`);
+  const enquiries = await Promise.all(
+    crowd.slice(0, 6).map((customer) => customer.post('/enquiries', enquiryTo(masons))),
+  );
+  const attempts = [];
+  for (const [nth, { jobs }] of enquiries.entries()) {
+    for (const [index, mason] of masons.entries()) {
+      const visits = [day(nth), day(nth + 1), day(nth + 2)];
+      const { id } = await mason.post(`/jobs/${jobs[index]!.id}/quotes`, quoteOf(900, { visits }));
+      const customer = client(index % 2 ? second.url : first.url, jobs[index]!.customerId!);
+      attempts.push(() => customer.send('PATCH', `/quotes/${id}`, { status: 'accepted' }));
+    }
+    const request = bookingRequest(masons[nth % 3]!, { slotStart: day(nth % 5).start });
+    attempts.push(() => crowd[10 + nth]!.send('POST', '/bookings', request));
+  }
+  const outcomes = tally(await Promise.all(attempts.map((attempt) => attempt())));
+  expect(['200', '201', 'slot_taken', 'wrong_status']).toEqual(expect.arrayContaining(Object.keys(outcomes)));
+
+  const visitsBooked = await Promise.all(
+    enquiries.map(async ({ id }, nth) =>
+      (await crowd[nth]!.get(`/enquiries/${id}`)).jobs
+        .map((job) => job.bookings.length)
+        .toSorted()
+        .join(),
+    ),
+  );
+  expect(['0,0,0', '0,0,3']).toEqual(expect.arrayContaining(visitsBooked));
+  expect(visitsBooked.filter((counts) => counts === '0,0,3')).toHaveLength(outcomes[200]!);
+  for (const mason of masons) {
+    const starts = (await mason.get('/bookings')).items.map(({ slotStart }) => slotStart);
+    expect(new Set(starts).size).toBe(starts.length);
+  }
 });

@@ -45,7 +45,7 @@ const OPEN_TO_GUESTS = [
 ];
 
 /** These name only what every account may see, such as a tradesperson, or may block. */
-const TAKE_PUBLIC_IDS = /^(GET \/tradespeople\/|POST \/bookings$|\w+ \/me\/blocks\/)/;
+const TAKE_PUBLIC_IDS = /^(GET \/tradespeople\/|POST \/(bookings|enquiries)$|\w+ \/me\/blocks\/)/;
 
 const server = useServer();
 let owners: Scene;

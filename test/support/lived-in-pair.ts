@@ -9,6 +9,7 @@ import {
   visitAt,
 } from './people';
 import { uploadPhoto } from './photos';
+import { accept, enquiryTo, quoteOf } from './quotes';
 import type { TestServer } from './test-server';
 
 let pairs = 0;
@@ -62,6 +63,14 @@ export async function livedInPair(server: TestServer) {
     addressLine: `lane${n}x`,
     visits: [visitAt('2027-01-21T09:00Z')],
   });
+  const { jobs } = await customer.post('/enquiries', enquiryTo([pro], job));
+  const lines = [{ description: names, quantity: 1, unitPrice: 90, taxRate: 0 }];
+  const quote = await pro.post(
+    `/jobs/${jobs[0]!.id}/quotes`,
+    quoteOf(90, { title: names, note: names, lines }),
+  );
+  await accept(customer, quote);
+  await customer.patch(`/jobs/${jobs[0]!.id}/status`, { status: 'cancelled', reason: names });
   const dropped = await newBooking(customer, pro, {
     ...job,
     status: 'confirmed',

@@ -38,12 +38,13 @@ export function useAddToInbox(): (message: PushMessage) => void {
   const client = useQueryClient();
   const { clock } = useSession();
   const userId = useUser().id;
-  return ({ title, body, data: { notificationId: id, bookingId, kind } }) => {
+  return ({ title, body, data: { notificationId: id, bookingId, jobId = null, kind } }) => {
     if (!id) return;
     const added = {
       id,
       userId,
       bookingId,
+      jobId,
       kind,
       title,
       body,

@@ -132,6 +132,17 @@ export const booking = jobFacts.extend({
 });
 export type Booking = z.infer<typeof booking>;
 
+/** What a customer says of a job, with a slot or without. */
+export const jobRequest = z.object({
+  addressLine: line(1, 450),
+  ...doorDetails,
+  lat: latitude,
+  lon: longitude,
+  description: paragraph(10, 500),
+  photoUrls: z.array(line(1, 200)).max(MAX_JOB_PHOTOS).nullish(),
+});
+export type JobRequest = z.infer<typeof jobRequest>;
+
 const seenTerms = z
   .object({ priceFrom: z.number().nullable(), durationMinutes: z.int(), currency: line(3, 3).nullish() })
   .describe('The service as the customer saw it. If it now differs, the answer is `offer_changed`.');
@@ -160,16 +171,10 @@ export const bookingsApi = {
     headers: z.object({
       'idempotency-key': line(1, 255).optional().describe('Sending it again returns the first booking.'),
     }),
-    body: z.object({
+    body: jobRequest.extend({
       tradespersonId: id,
       serviceId: id,
       slotStart: instant,
-      addressLine: line(1, 450),
-      ...doorDetails,
-      lat: latitude,
-      lon: longitude,
-      description: paragraph(10, 500),
-      photoUrls: z.array(line(1, 200)).max(MAX_JOB_PHOTOS).nullish(),
       seen: seenTerms.nullish(),
     }),
     status: 201,

@@ -39,6 +39,7 @@ export const JOB_EVENT_KINDS = [
   'completed',
   'cancelled',
   'called_off',
+  'not_needed',
   'start_undone',
   'completion_undone',
   'no_show',

@@ -115,11 +115,11 @@ function canGoBackTo(status: BookingStatus, booking: BookingState): boolean {
   return bothRemain(booking) && booking.statusHistory.at(-2)?.status === status;
 }
 
-function bothRemain({ customer, tradesperson }: BookingState): boolean {
+function bothRemain({ customer, tradesperson }: Pick<BookingState, Role>): boolean {
   return !customer.deleted && !tradesperson.deleted;
 }
 
 /** Whether a visit that is still to come may go ahead. */
-export function canMeet(booking: BookingState): boolean {
+export function canMeet(booking: Pick<BookingState, Role | 'frozen'>): boolean {
   return bothRemain(booking) && !booking.frozen;
 }

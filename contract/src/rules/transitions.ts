@@ -13,8 +13,11 @@ import {
 import { DAY, shift } from './durations';
 import type { Role } from './roles';
 
-/** The endpoint that asks for a transition: a new status, an accepted proposal, an undo, or one of the three about no-shows. */
-export type Ask = 'status' | 'accept' | 'undo' | 'report' | 'withdraw' | 'dispute';
+/**
+ * The endpoint that asks for a transition: a new status, an accepted proposal, a job's early end, an undo, or one of the
+ * three about no-shows.
+ */
+export type Ask = 'status' | 'accept' | 'finish' | 'undo' | 'report' | 'withdraw' | 'dispute';
 
 export interface Transition {
   ask: Ask;
@@ -59,6 +62,8 @@ export const TRANSITIONS = {
   completeOwn:       { ask: 'status',   actor: 'tradesperson', from: ['confirmed'],   to: 'completed',   event: 'completed', when: isOwnAndBegun },
   // Otherwise never tapping Complete would dodge a review.
   customerComplete:  { ask: 'status',   actor: 'customer',     from: AGREED,          to: 'completed',   event: 'completed', when: isOverdue },
+  // The job was finished before this visit.
+  notNeeded:         { ask: 'finish',   actor: 'tradesperson', from: ['confirmed'],   to: 'cancelled',   event: 'not_needed' },
   // After a deletion, a block or a suspension.
   callOff:           { ask: 'status',   actor: 'system',       from: ACTIVE_STATUSES, to: 'cancelled',   event: 'called_off' },
 

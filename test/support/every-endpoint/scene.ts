@@ -81,6 +81,8 @@ export async function setScene(server: Stage) {
       bookingId: completed.id,
       targetId: message.id,
       clientId: ownJob.clientId,
+      tradespersonIds: [tradesperson.id],
+      'POST /jobs/:id/visit-offers visits': [visitAt('2027-01-28T09:00:00Z')],
       'POST /me/jobs visits': [visitAt('2027-01-26T09:00:00Z')],
       'PUT /me/visits/:id start': '2027-01-27T09:00:00Z',
       'PUT /me/visits/:id end': '2027-01-27T10:00:00Z',

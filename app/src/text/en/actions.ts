@@ -148,6 +148,7 @@ export const actions = {
     completed: 'Completed',
     cancelled: 'Cancelled',
     called_off: 'Cancelled',
+    not_needed: 'No longer needed',
     start_undone: 'Start undone',
     completion_undone: 'Completion undone',
     no_show: 'Missed appointment reported',

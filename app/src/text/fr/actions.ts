@@ -153,6 +153,7 @@ export const actions: Translation<typeof english> = {
     completed: 'Terminée',
     cancelled: 'Annulée',
     called_off: 'Annulée',
+    not_needed: 'Plus nécessaire',
     start_undone: 'Début annulé',
     completion_undone: 'Rouverte',
     no_show: 'Absence signalée',

@@ -2,7 +2,7 @@ import type { dataRightsApi } from '@tradesman/contract/api/data-rights';
 import { changeDiary } from '../../db/change-diary';
 import type { Call } from '../../http/route';
 import { removeFeed } from '../calendars/own-feed';
-import { cancelActiveBookings } from '../jobs/bookings/cancel-active-bookings';
+import { callOffWork } from '../jobs/call-off-work';
 import { emptyUser } from '../people/account/empty-user';
 import { setStanding } from '../people/account/update-account';
 import { endSessions } from '../people/auth/end-sessions';
@@ -13,7 +13,7 @@ import { eraseReviewTexts } from '../reviews/remove-content';
 export function deleteAccount(call: Call<typeof dataRightsApi.deleteAccount>): Promise<void> {
   const { caller, query, now } = call;
   return changeDiary(call, caller.id, async (trx, alsoChange) => {
-    await cancelActiveBookings(trx, alsoChange, { cause: 'deletion', user: caller }, now);
+    await callOffWork(trx, alsoChange, { cause: 'deletion', user: caller }, now);
     await setStanding(trx, caller.id, { deletionRequestedAt: now });
     await emptyUser(trx, caller.id);
     await dropResetCodes(trx, caller.id);

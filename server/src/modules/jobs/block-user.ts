@@ -3,7 +3,7 @@ import { otherParty } from '@tradesman/contract/rules/transitions';
 import { changeDiary } from '../../db/change-diary';
 import type { Call } from '../../http/route';
 import { addBlock } from '../people/blocks/blocks';
-import { cancelActiveBookings } from './bookings/cancel-active-bookings';
+import { callOffWork } from './call-off-work';
 import { PARTY_COLUMN } from './read-jobs';
 
 /** Lifting the block lets the two book again, but brings back nothing that it did to their jobs. */
@@ -11,7 +11,7 @@ export function blockUser(call: Call<typeof blocksApi.block>): Promise<void> {
   const { caller, now } = call;
   const otherId = call.params.userId;
   return changeDiary(call, caller.id, async (trx, alsoChange) => {
-    await cancelActiveBookings(trx, alsoChange, { cause: 'block', user: caller, otherId }, now);
+    await callOffWork(trx, alsoChange, { cause: 'block', user: caller, otherId }, now);
     await addBlock(trx, caller.id, otherId, now);
     await trx
       .updateTable('jobs')

@@ -5,7 +5,10 @@ import type { Tables } from '../../db/schema';
 import type { Feature } from '../../feature';
 import { comesAfter, hasParty, selectBookings, type StoredBooking } from './bookings/read-bookings';
 import { showBooking } from './bookings/show-booking';
-import { PARTY_COLUMN, roleIn } from './read-jobs';
+import { QUOTE_COLUMNS } from './quotes/read-quotes';
+import { WORDLESS_QUOTE } from './quotes/write-quotes';
+import { PARTY_COLUMN, roleIn, selectJobs } from './read-jobs';
+import { showJob } from './show-job';
 
 const NO_PLACE_OR_DESCRIPTION = {
   addressLine: null,
@@ -21,6 +24,19 @@ const NO_PLACE_OR_DESCRIPTION = {
 
 const NO_PLACE_OR_REASON = { nearLat: null, nearLon: null, cancelReason: null };
 
+const NO_TITLE = { serviceName: '—' };
+
+const BOTH_PARTIES = Object.values(PARTY_COLUMN);
+
+const retitledFor = (userId: string): Expression<string> =>
+  expressionBuilder<Tables>()
+    .selectFrom('quotes')
+    .select('jobId')
+    .where((is) => is.or({ customerId: userId, tradespersonId: userId }))
+    .where('status', '=', 'accepted')
+    .where('title', 'is not', null)
+    .$asScalar();
+
 const OWN_JOBS = expressionBuilder<Tables>()
   .selectFrom('jobs')
   .select('jobs.id')
@@ -35,18 +51,25 @@ const enteredFor = (userId: string): Expression<string> =>
 
 export const personalData: Feature['personalData'] = {
   jobs: {
-    // The rest of a job is exported with each of its bookings, as the person may see it.
-    export: (db, userId) =>
+    // The street and the phone numbers are exported with the bookings that share them.
+    export: (db, userId, now) =>
       rowsInPages(
-        Object.values(PARTY_COLUMN).map((party) =>
-          db.selectFrom('jobs').select(['id', 'serviceName', 'createdAt']).where(party, '=', userId),
-        ),
+        BOTH_PARTIES.map((party) => selectJobs(db).select('createdAt').where(party, '=', userId)),
+        {
+          show: (job) => ({
+            ...showJob(job, [], roleIn(job, userId), now),
+            id: job.jobId,
+            createdAt: job.createdAt,
+          }),
+        },
       ),
     erase: [
       emptyRows('jobs', ['customerId'], NO_PLACE_OR_DESCRIPTION),
+      // A quote may have given the job a title that names them.
+      emptyRows('jobs', (id, where) => where('id', 'in', retitledFor(id)), NO_TITLE),
       emptyRows('jobs', (id, where) => where('id', 'in', enteredFor(id)), {
         ...NO_PLACE_OR_DESCRIPTION,
-        serviceName: '—',
+        ...NO_TITLE,
       }),
       // Own jobs have no other party to keep them. They go last, since their other rows are found through them.
       deleteRows('jobEvents', (id, where) => where('jobId', 'in', enteredBy(id))),
@@ -73,6 +96,27 @@ export const personalData: Feature['personalData'] = {
       emptyRows('bookings', ['customerId'], NO_PLACE_OR_REASON),
       emptyRows('bookings', (id, where) => where('jobId', 'in', enteredFor(id)), NO_PLACE_OR_REASON),
     ],
+  },
+  enquiries: {
+    export: (db, userId) =>
+      rowsInPages(
+        BOTH_PARTIES.map((party) =>
+          db
+            .selectFrom('enquiries')
+            .select(['jobId', 'urgent', 'status', 'reason'])
+            .where(party, '=', userId),
+        ),
+        { key: 'jobId' },
+      ),
+    erase: [emptyRows('enquiries', BOTH_PARTIES, { reason: null })],
+  },
+  quotes: {
+    export: (db, userId) =>
+      rowsInPages(
+        BOTH_PARTIES.map((party) => db.selectFrom('quotes').select(QUOTE_COLUMNS).where(party, '=', userId)),
+      ),
+    // Their words may name either party. The amounts stay.
+    erase: [emptyRows('quotes', BOTH_PARTIES, WORDLESS_QUOTE)],
   },
   // Ids, times and prices, which are part of the bare booking and exported with it.
   jobEvents: 'none',

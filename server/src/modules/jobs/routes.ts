@@ -1,11 +1,13 @@
 import { blocksApi } from '@tradesman/contract/api/blocks';
 import { bookingsApi } from '@tradesman/contract/api/bookings';
 import { diaryApi } from '@tradesman/contract/api/diary';
+import { enquiriesApi } from '@tradesman/contract/api/enquiries';
 import { jobsApi } from '@tradesman/contract/api/jobs';
 import { noShowsApi } from '@tradesman/contract/api/no-shows';
 import { notificationsApi } from '@tradesman/contract/api/notifications';
 import { ownJobsApi } from '@tradesman/contract/api/own-jobs';
 import { proposalsApi } from '@tradesman/contract/api/proposals';
+import { quotesApi } from '@tradesman/contract/api/quotes';
 import { workingDayApi } from '@tradesman/contract/api/working-day';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
@@ -17,6 +19,12 @@ import { listUsedTradespeople } from './bookings/list-used-tradespeople';
 import { readOwnBooking } from './bookings/read-bookings';
 import { requestBooking } from './bookings/request-booking';
 import { showBooking } from './bookings/show-booking';
+import { endJob } from './end-job';
+import { attendToDueEnquiries } from './enquiries/attend-to-due-enquiries';
+import { closeEnquiry } from './enquiries/close-enquiry';
+import { readEnquiry } from './enquiries/read-enquiry';
+import { sendEnquiry } from './enquiries/send-enquiry';
+import { listJobs } from './list-jobs';
 import { addOwnJob } from './own-jobs/add-own-job';
 import { editOwnJob } from './own-jobs/edit-own-job';
 import { addVisit, moveVisit } from './own-jobs/own-visits';
@@ -27,6 +35,8 @@ import { checkTime } from './proposals/check-time';
 import { lapseProposals } from './proposals/lapse-proposals';
 import { listOtherTimes } from './proposals/list-other-times';
 import { propose } from './proposals/propose';
+import { answerQuote, askForNewDates } from './quotes/answer-quote';
+import { sendQuote } from './quotes/send-quote';
 import { readWholeJob } from './read-whole-job';
 import { listComingReminders } from './reminders/list-coming-reminders';
 import { correctLaterDelays, reportDelay } from './working-day/report-delay';
@@ -35,6 +45,15 @@ import { setOff } from './working-day/set-off';
 export const jobs: Feature = {
   routes: [
     route(jobsApi.get, ({ db, params, caller, now }) => readWholeJob(db, params.id, caller, now)),
+    route(jobsApi.list, listJobs),
+    route(jobsApi.end, endJob),
+    route(enquiriesApi.send, sendEnquiry),
+    route(enquiriesApi.get, ({ db, params, caller, now }) => readEnquiry(db, params.id, caller.id, now)),
+    route(enquiriesApi.close, closeEnquiry),
+    route(quotesApi.send, sendQuote),
+    route(quotesApi.offerVisits, sendQuote),
+    route(quotesApi.askForNewDates, askForNewDates),
+    route(quotesApi.answer, answerQuote),
     route(ownJobsApi.add, addOwnJob),
     route(ownJobsApi.edit, editOwnJob),
     route(ownJobsApi.addVisit, addVisit),
@@ -64,6 +83,6 @@ export const jobs: Feature = {
     route(blocksApi.block, blockUser),
   ],
   afterDiaryChange: [lapseProposals],
-  everyMinute: [attendToDueBookings],
+  everyMinute: [attendToDueBookings, attendToDueEnquiries],
   personalData,
 };

@@ -2,8 +2,11 @@ import { accountApi } from '@tradesman/contract/api/account';
 import { authApi } from '@tradesman/contract/api/auth';
 import { bookingsApi } from '@tradesman/contract/api/bookings';
 import type { Answer, Endpoint } from '@tradesman/contract/api/endpoint';
+import { enquiriesApi } from '@tradesman/contract/api/enquiries';
+import { jobsApi } from '@tradesman/contract/api/jobs';
 import { messagesApi } from '@tradesman/contract/api/messages';
 import { qualificationsApi } from '@tradesman/contract/api/qualifications';
+import { quotesApi } from '@tradesman/contract/api/quotes';
 import { reviewsApi } from '@tradesman/contract/api/reviews';
 import { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
 import { fault } from '@tradesman/contract/text/field-faults';
@@ -28,6 +31,10 @@ const PUBLISHED = new Map([
   fieldsOf(qualificationsApi.edit, 'title', 'issuer'),
   fieldsOf(bookingsApi.request, 'description', 'flat', 'accessNotes'),
   fieldsOf(bookingsApi.changeStatus, 'reason'),
+  fieldsOf(enquiriesApi.send, 'description', 'flat', 'accessNotes'),
+  fieldsOf(jobsApi.end, 'reason'),
+  fieldsOf(quotesApi.send, 'title', 'note', 'lines'),
+  fieldsOf(quotesApi.offerVisits, 'title', 'note'),
   fieldsOf(messagesApi.send, 'text'),
   fieldsOf(reviewsApi.create, 'comment'),
   fieldsOf(reviewsApi.reply, 'text'),

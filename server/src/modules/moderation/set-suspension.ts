@@ -3,7 +3,7 @@ import type { Translated } from '@tradesman/contract/text/language';
 import { changeDiary } from '../../db/change-diary';
 import { ApiError, notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { cancelActiveBookings } from '../jobs/bookings/cancel-active-bookings';
+import { callOffWork } from '../jobs/call-off-work';
 import { setStanding } from '../people/account/update-account';
 import { recordAction } from './action-log';
 import { tellDecision } from './decision-notifications';
@@ -32,7 +32,7 @@ export function setSuspension(
     if (user.suspensionReason === suspensionReason) return;
     if (suspensionReason) {
       if (user.isOperator) throw new ApiError('forbidden', { message: IS_OPERATOR });
-      await cancelActiveBookings(trx, alsoChange, { cause: 'suspension', user }, now);
+      await callOffWork(trx, alsoChange, { cause: 'suspension', user }, now);
     }
     await setStanding(trx, user.id, { suspensionReason });
 

@@ -20,7 +20,7 @@ interface Wording {
 export interface AlertTerms {
   /** A week from now at the latest, which is also the default. */
   alertUntil?: Date | null;
-  /** What it tells of, such as `status`. Each booking has its own topics, and so has each user outside bookings. */
+  /** What it tells of, such as `status`. Each booking has its own topics, and so has each job and each user. */
   topic?: string;
   /** The topics whose earlier alerts it makes untrue, whichever party they were for. */
   supersedes?: string[];
@@ -30,6 +30,8 @@ export interface NewNotification extends Wording, AlertTerms {
   /** Null for a client without an account. */
   userId: string | null;
   bookingId: string | null;
+  /** For what concerns a whole job. */
+  jobId?: string;
   kind: NotificationKind;
   /** A later notification with the same key is dropped. */
   onceKey?: string;
@@ -52,13 +54,14 @@ export async function notify(trx: Trx, notifications: NewNotification[], now: Da
   const { rows } = await sql<Destinations & { notificationsOn: boolean }>`
     with written as (
       insert into notifications (
-        id, user_id, booking_id, kind, title, body, plain_body, once_key, topic, created_at, alert_until, push_to)
-      select gen_random_uuid(), "userId", "bookingId", kind, title, body, "plainBody", "onceKey", topic,
+        id, user_id, booking_id, job_id, kind, title, body, plain_body, once_key, topic,
+        created_at, alert_until, push_to)
+      select gen_random_uuid(), "userId", "bookingId", "jobId", kind, title, body, "plainBody", "onceKey", topic,
         ${now}::timestamptz, least("alertUntil", ${shift(now, LONGEST_ALERT)}),
         array(select s.id from sessions s join push_tokens t on t.session_id = s.id where s.user_id = "userId")
       from json_to_recordset(${JSON.stringify(records)}) as notification (
-        "userId" uuid, "bookingId" uuid, kind text, title text, body text, "plainBody" text, "onceKey" text,
-        topic text, "alertUntil" timestamptz)
+        "userId" uuid, "bookingId" uuid, "jobId" uuid, kind text, title text, body text, "plainBody" text,
+        "onceKey" text, topic text, "alertUntil" timestamptz)
       where (select deletion_requested_at is null from users where id = "userId")
       on conflict (once_key) where once_key is not null do nothing
       returning *
@@ -70,11 +73,11 @@ export async function notify(trx: Trx, notifications: NewNotification[], now: Da
   await queueAlerts(trx, wanted);
 }
 
-function fullTopic({ bookingId, userId }: NewNotification, topic: string): string {
-  return `${bookingId ?? userId}:${topic}`;
+function fullTopic({ bookingId, jobId, userId }: NewNotification, topic: string): string {
+  return `${bookingId ?? jobId ?? userId}:${topic}`;
 }
 
-async function dropSupersededAlerts(trx: Trx, notifications: NewNotification[]): Promise<void> {
+export async function dropSupersededAlerts(trx: Trx, notifications: NewNotification[]): Promise<void> {
   const topics = notifications.flatMap(
     (notification) => notification.supersedes?.map((topic) => fullTopic(notification, topic)) ?? [],
   );
@@ -90,13 +93,13 @@ async function dropSupersededAlerts(trx: Trx, notifications: NewNotification[]):
 /** Brings a user's open screens up to date, with no alert and nothing added to their inbox. */
 export async function sendStreamEvent(
   trx: Trx,
-  { userId, bookingId, kind, title, body }: Omit<NewNotification, 'plainBody'>,
+  { userId, bookingId, jobId, kind, title, body }: Omit<NewNotification, 'plainBody'>,
 ): Promise<void> {
   if (!userId) return;
   const message: PushMessage = {
     title,
     body,
-    data: { bookingId, kind, notificationId: null, alertKey: null },
+    data: { bookingId, jobId, kind, notificationId: null, alertKey: null },
   };
   const event: LiveEvent = { userId, message };
   await sql`select pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(event)})`.execute(trx);

@@ -1,8 +1,12 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { deleteRows, emptyRows, eraseAll } from '../../db/erase-rows';
 import { rowsInPages } from '../../db/in-pages';
 import type { Feature } from '../../feature';
 import type { RemoveItem } from '../../user-content';
+
+const isAboutWorkOf = (userId: string): RawBuilder<boolean> => sql`(
+  booking_id = any(array(select id from bookings where customer_id = ${userId} or tradesperson_id = ${userId}))
+  or job_id = any(array(select id from jobs where customer_id = ${userId} or tradesperson_id = ${userId})))`;
 
 export const personalData: Feature['personalData'] = {
   notifications: {
@@ -10,18 +14,13 @@ export const personalData: Feature['personalData'] = {
       rowsInPages([
         db
           .selectFrom('notifications')
-          .select(['id', 'bookingId', 'kind', 'title', 'body', 'read', 'createdAt'])
+          .select(['id', 'bookingId', 'jobId', 'kind', 'title', 'body', 'read', 'createdAt'])
           .where('userId', '=', userId),
       ]),
     erase: [
       deleteRows('notifications', ['userId']),
       // What the other parties were told names the person, and may quote them.
-      emptyRows(
-        'notifications',
-        (userId) => sql`booking_id = any(array(
-          select id from bookings where customer_id = ${userId} or tradesperson_id = ${userId}))`,
-        { body: sql.ref('plainBody') },
-      ),
+      emptyRows('notifications', isAboutWorkOf, { body: sql.ref('plainBody') }),
     ],
   },
   pushTokens: {
@@ -45,8 +44,7 @@ export const personalData: Feature['personalData'] = {
 
 const rewordWithoutNames = emptyRows(
   'notifications',
-  (authorId) => sql`user_id <> ${authorId} and kind <> 'account' and booking_id = any(array(
-    select id from bookings where customer_id = ${authorId} or tradesperson_id = ${authorId}))`,
+  (authorId) => sql`user_id <> ${authorId} and kind <> 'account' and ${isAboutWorkOf(authorId)}`,
   { body: sql.ref('plainBody') },
 );
 

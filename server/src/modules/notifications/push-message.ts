@@ -6,5 +6,5 @@ export const PUSH_MESSAGE = sql<PushMessage>`json_build_object(
   'title', left(n.title, 100),
   'body', left(n.body, 400),
   'data', json_build_object(
-    'bookingId', n.booking_id, 'notificationId', n.id, 'kind', n.kind,
+    'bookingId', n.booking_id, 'jobId', n.job_id, 'notificationId', n.id, 'kind', n.kind,
     'alertKey', case when u.notifications_on then coalesce(n.once_key, n.id::text) end))`;

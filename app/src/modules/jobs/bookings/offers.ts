@@ -8,7 +8,7 @@ const ASKS = ['dispute', 'status', 'report', 'withdraw', 'undo'] as const;
 
 export type OfferedEvent = Exclude<
   Transition['event'],
-  'requested' | 'expired' | 'called_off' | 'confirmed_at_once' | 'proposal_accepted'
+  'requested' | 'expired' | 'called_off' | 'not_needed' | 'confirmed_at_once' | 'proposal_accepted'
 >;
 
 /** A row of the transition table that has a button. */

@@ -3,13 +3,13 @@ import { ANSWERS, CONTESTS, type CancelCause } from '@tradesman/contract/rules/b
 import { REPORTS } from '@tradesman/contract/rules/disagreements';
 import { ROLES, type Role } from '@tradesman/contract/rules/roles';
 import type { Transition } from '@tradesman/contract/rules/transitions';
-import { anyOf } from '../../../db/expressions';
 import type { Trx } from '../../../db/schema';
-import { notify } from '../../notifications/notify';
+import { dropSupersededAlerts, notify } from '../../notifications/notify';
 import { insertEvents } from '../job-events';
+import { recordAnswer } from '../record-answer';
 import { notificationFor } from './notify-party';
 import type { StoredBooking } from './read-bookings';
-import { statusNotification } from './status-notifications';
+import { statusNotification, withLaterVisits } from './status-notifications';
 import { updateBookings } from './write-bookings';
 
 export interface Change {
@@ -22,7 +22,7 @@ export interface Change {
 
 /**
  * The only way that a status changes: its event and its notifications are written with it.
- * The bookings must have been read inside the same `changeDiary`.
+ * The bookings must have been read inside the same `changeDiary`. Of several of one job, the first tells of them all.
  */
 export async function applyTransition(
   trx: Trx,
@@ -34,7 +34,14 @@ export async function applyTransition(
   const { transition, by } = change;
   const event: JobEvent = { kind: transition.event, status: transition.to, at: now.toISOString(), by };
   await insertEvents(trx, bookings, [event]).execute();
-  await recordAnswer(trx, bookings, event);
+  const answer = ANSWERS.find((each) => each === event.kind);
+  if (answer)
+    await recordAnswer(
+      trx,
+      bookings.map(({ jobId }) => jobId),
+      answer,
+      now,
+    );
 
   const changed = await updateBookings(
     trx,
@@ -42,12 +49,23 @@ export async function applyTransition(
     effectsOf(change, now),
     now,
   );
-  const notifications = changed.flatMap((booking) =>
-    ROLES.filter((role) => booking[role].id !== by).map((role) =>
-      notificationFor(booking, role, statusNotification(booking, transition.event)),
-    ),
+  const notifications = changed.flatMap((booking) => {
+    const ofJob = changed.filter(({ jobId }) => jobId === booking.jobId);
+    const news = withLaterVisits(statusNotification(booking, transition.event), ofJob.length - 1);
+    return ROLES.filter((role) => booking[role].id !== by).map((role) => ({
+      ...notificationFor(booking, role, news),
+      speaksForJob: booking === ofJob[0],
+    }));
+  });
+  await dropSupersededAlerts(
+    trx,
+    notifications.filter(({ speaksForJob }) => !speaksForJob),
   );
-  await notify(trx, notifications, now);
+  await notify(
+    trx,
+    notifications.filter(({ speaksForJob }) => speaksForJob),
+    now,
+  );
   return changed;
 }
 
@@ -65,16 +83,4 @@ function effectsOf({ transition, reason, cancellation }: Change, now: Date): Par
     // A report is not yet a disagreement: it may be withdrawn, or left to stand.
     ...(!isReport && CONTESTS.some((contest) => contest === event) && { disputed: true }),
   };
-}
-
-/** The time to answer and the operators' charts count each job's first answer. */
-async function recordAnswer(trx: Trx, bookings: StoredBooking[], { kind, at }: JobEvent): Promise<void> {
-  const answer = ANSWERS.find((each) => each === kind);
-  if (!answer) return;
-  await trx
-    .updateTable('jobs')
-    .set({ answer, answeredAt: new Date(at) })
-    .where('id', '=', anyOf(bookings.map(({ jobId }) => jobId)))
-    .where('answer', 'is', null)
-    .execute();
 }

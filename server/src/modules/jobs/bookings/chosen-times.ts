@@ -35,11 +35,17 @@ const DIARY_IS_FULL: Translated = {
 };
 
 /** A booking that is being moved has an id, so that it does not clash with itself. */
-type ChosenTime = Pick<StoredJob, 'customer' | 'tradesperson' | 'timezone'> & Slot & { id?: string };
+type ChosenTime = Pick<StoredJob, 'customer' | 'tradesperson' | 'timezone'> &
+  Slot & { id?: string; enquiry?: { urgent: boolean } };
 
 export function slotOf({ start, end }: Visit): Slot {
   const toMinute = (instant: string): Date => new Date(Math.floor(Date.parse(instant) / MINUTE) * MINUTE);
   return { slotStart: toMinute(start), slotEnd: toMinute(end) };
+}
+
+/** An own job can be entered while it is under way, and an urgent call accepted just after the arrival it offered. */
+export function hasPassed(visit: ChosenTime, now: Date): boolean {
+  return (isOwnJob(visit) || visit.enquiry?.urgent ? visit.slotEnd : visit.slotStart) <= now;
 }
 
 export async function requireChosenTime(db: Db, visit: ChosenTime, now: Date): Promise<void> {
@@ -54,9 +60,7 @@ export async function refusalOfChosenTime(
   now: Date,
 ): Promise<ApiError | undefined> {
   const zone = zoneNamed(visit.timezone);
-  // An own job can be entered, or made longer, while it is under way.
-  const hasPassed = (isOwnJob(visit) ? visit.slotEnd : visit.slotStart) <= now;
-  if (hasPassed) return new ApiError('slot_not_offered', { message: TIME_HAS_PASSED });
+  if (hasPassed(visit, now)) return new ApiError('slot_not_offered', { message: TIME_HAS_PASSED });
   if (zone.dayOf(visit.slotStart.getTime()) > zone.dayOf(now.getTime()) + CHOOSABLE_DAYS_AHEAD)
     return new ApiError('slot_not_offered', { message: TOO_FAR_AHEAD });
   return (await overlapsAnother(db, visit)) ? new ApiError('slot_taken', { message: OVERLAPS }) : undefined;

@@ -5,13 +5,14 @@ import type { Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../../db/schema';
 import { sayWhen } from '../../../time/say-when';
 import { notify, type AlertTerms, type NewNotification } from '../../notifications/notify';
+import type { StoredJob } from '../read-jobs';
 import type { StoredBooking } from './read-bookings';
 
 interface Facts {
   /** The other party. It must open the sentence. */
   who: string;
   job: string;
-  /** "on Monday 11 January at 10:00" */
+  /** For a booking: "on Monday 11 January at 10:00". */
   when: string;
 }
 
@@ -33,26 +34,26 @@ const NAMED_JOB: Translated<(service: string) => string> = {
   fr: (service) => `l’intervention « ${service} »`,
 };
 
-/** Words a notification for one of a booking's parties: once with names, and once without. */
+/** Words a notification about a booking or a whole job for one of its parties: once with names, and once without. */
 export function notificationFor(
-  booking: StoredBooking,
+  about: StoredBooking | StoredJob,
   recipient: Role,
   { wording, ...terms }: BookingNotification,
 ): NewNotification {
-  const { id: userId, language } = booking[recipient];
+  const { id: userId, language } = about[recipient];
   const other = otherParty(recipient);
   const [title, say] = wording[language];
   const unnamed = WITHOUT_NAMES[language];
-  const when = sayWhen(booking.slotStart, booking.timezone, language);
+  const when = 'slotStart' in about ? sayWhen(about.slotStart, about.timezone, language) : '';
   return {
     ...terms,
+    ...('slotStart' in about ? { bookingId: about.id } : { bookingId: null, jobId: about.jobId }),
     userId,
-    bookingId: booking.id,
     title,
     body: say({
       // After a block, a change of name would be a way to write to the other party.
-      who: booking.frozen ? unnamed[other] : booking[other].displayName,
-      job: NAMED_JOB[language](booking.serviceName),
+      who: about.frozen ? unnamed[other] : about[other].displayName,
+      job: NAMED_JOB[language](about.serviceName),
       when,
     }),
     plainBody: say({ who: unnamed[other], job: unnamed.job, when }),
@@ -61,10 +62,10 @@ export function notificationFor(
 
 export function notifyParty(
   trx: Trx,
-  booking: StoredBooking,
+  about: StoredBooking | StoredJob,
   recipient: Role,
   notification: BookingNotification,
   now: Date,
 ): Promise<void> {
-  return notify(trx, [notificationFor(booking, recipient, notification)], now);
+  return notify(trx, [notificationFor(about, recipient, notification)], now);
 }

@@ -10,12 +10,11 @@ import type { Db, Trx } from '../../../db/schema';
 import { ApiError } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
 import { addCustomerAsClient } from '../../people/clients/clients';
-import { claimPhotos } from '../../photos/claim-photos';
+import { describeJob } from '../describe-job';
 import { lapseProposals } from '../proposals/lapse-proposals';
-import type { JobDetails } from '../read-jobs';
 import { addConfirmedRequest, addRequest } from './add-request';
 import { readOwnBooking } from './read-bookings';
-import { readRequestFacts, type Offer } from './read-request-facts';
+import { readRequestFacts } from './read-request-facts';
 import { requireFreeSlot } from './require-free-slot';
 import { showBooking } from './show-booking';
 
@@ -28,7 +27,7 @@ const SERIALIZATION_FAILURE = '40001';
 const EXCLUSION_VIOLATION = '23P01';
 
 // One sentence for a pause, a suspension and a block, so that none can be told from the others.
-const NOT_BOOKABLE: Translated = {
+export const NOT_BOOKABLE: Translated = {
   en: 'This tradesperson is not taking bookings.',
   fr: 'Cet artisan ne prend pas de réservation.',
 };
@@ -69,20 +68,15 @@ export async function requestBooking(request: Request): Promise<Booking> {
     requireFreeSlot(diary, { ...body, ...slot }, now);
     if (openRequests >= MAX_OPEN_REQUESTS) throw new ApiError('too_many_open_requests');
 
-    const photos = {
-      ownerId: caller.id,
-      urls: body.photoUrls ?? [],
-      use: 'job',
-      field: 'photoUrls',
-    } as const;
-    const photoIds = await claimPhotos(connection, photos, now);
+    const { baseLat, baseLon, serviceRadiusKm, durationMinutes, ...service } = offer;
     const details = {
-      ...describeJob(offer, body),
+      ...(await describeJob(connection, caller.id, body, now)),
+      ...service,
       ...parties,
       jobId: randomUUID(),
-      base: { lat: offer.baseLat, lon: offer.baseLon },
+      base: { lat: baseLat, lon: baseLon },
       area,
-      photoIds,
+      agreedPrice: null,
       idempotencyKey: headers['idempotency-key'],
     };
 
@@ -97,24 +91,6 @@ export async function requestBooking(request: Request): Promise<Booking> {
     return requested;
   });
   return showBooking(booking, 'customer', now);
-}
-
-function describeJob(
-  offer: Offer,
-  body: Request['body'],
-): Omit<JobDetails, 'area' | 'photoIds' | 'contactEnded'> {
-  const { baseLat, baseLon, serviceRadiusKm, durationMinutes, ...service } = offer;
-  return {
-    ...service,
-    agreedPrice: null,
-    addressLine: body.addressLine,
-    flat: body.flat || null,
-    accessNotes: body.accessNotes || null,
-    lat: body.lat,
-    lon: body.lon,
-    exactPosition: body.exactPosition ?? false,
-    description: body.description,
-  };
 }
 
 async function serializably<T>(db: Db, work: (trx: Trx) => Promise<T>): Promise<T> {

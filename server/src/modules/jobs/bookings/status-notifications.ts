@@ -82,6 +82,16 @@ const WORDING: Record<Told | 'slot_lost', BookingNotification['wording']> = {
     en: ['Booking cancelled', ({ job, when }) => `Your booking for ${job} ${when} was cancelled.`],
     fr: ['Réservation annulée', ({ job, when }) => `La réservation de ${job} prévue ${when} est annulée.`],
   },
+  not_needed: {
+    en: [
+      'Job finished early',
+      ({ who, job, when }) => `${who} has finished ${job}, so the visit ${when} is not needed.`,
+    ],
+    fr: [
+      'Intervention terminée plus tôt',
+      ({ who, job, when }) => `${who} a terminé ${job} : le rendez-vous prévu ${when} n’est plus nécessaire.`,
+    ],
+  },
   start_undone: {
     en: [
       'Job not started yet',
@@ -187,6 +197,22 @@ export function confirmedAtOnceNotification(
   return recipient === 'tradesperson'
     ? { ...terms, kind: 'new_request', wording: WORDING.confirmed_at_once }
     : { ...terms, kind: 'status_change', wording: WORDING.confirmed };
+}
+
+export function withLaterVisits(news: BookingNotification, count: number): BookingNotification {
+  if (count === 0) return news;
+  const { en, fr } = news.wording;
+  const [visits, visites] =
+    count === 1
+      ? ['one later visit', 'un autre rendez-vous']
+      : [`${count} later visits`, `${count} autres rendez-vous`];
+  return {
+    ...news,
+    wording: {
+      en: [en[0], (facts) => `${en[1](facts)} The same goes for ${visits}.`],
+      fr: [fr[0], (facts) => `${fr[1](facts)} Il en va de même pour ${visites}.`],
+    },
+  };
 }
 
 function alertTerms(

@@ -11,6 +11,7 @@ import { requireChosenTime, requireRoomForVisits, slotOf } from '../bookings/cho
 import { readOwnBooking, selectBookings } from '../bookings/read-bookings';
 import { showBooking } from '../bookings/show-booking';
 import { addBooking, ARRIVAL_UNTOLD } from '../bookings/write-bookings';
+import { stopAwaitingDates } from '../quotes/write-quotes';
 import type { StoredJob } from '../read-jobs';
 import { changeOwnJob, reviseBooking } from './change-own-job';
 
@@ -34,6 +35,7 @@ export async function addOwnVisits(
     await requireChosenTime(trx, { ...job, ...slot }, now);
     await addBooking(trx, job, slot, [{ kind: 'added', status: 'confirmed', by: job.tradesperson.id }], now);
   }
+  await stopAwaitingDates(trx, job.jobId);
 }
 
 export const addVisit = createOnce(insertVisit, findVisit);

@@ -12,6 +12,7 @@ import { notifyParty } from '../bookings/notify-party';
 import { readOwnBooking, type StoredBooking, type StoredProposal } from '../bookings/read-bookings';
 import { showBooking } from '../bookings/show-booking';
 import { ARRIVAL_UNTOLD, updateBooking } from '../bookings/write-bookings';
+import { recordAnswer } from '../record-answer';
 import { checkTerms, movedTo } from './check-terms';
 import { proposalNotification } from './proposal-notifications';
 import { proposalsOnOffer, showProposal } from './show-proposal';
@@ -87,12 +88,7 @@ async function confirmRequest(
   now: Date,
 ): Promise<void> {
   // The tradesperson answered when they proposed, however long the customer then took.
-  await trx
-    .updateTable('jobs')
-    .set({ answer: 'confirmed', answeredAt: new Date(proposal.updatedAt) })
-    .where('id', '=', booking.jobId)
-    .where('answer', 'is', null)
-    .execute();
+  await recordAnswer(trx, [booking.jobId], 'confirmed', new Date(proposal.updatedAt));
   await applyTransition(
     trx,
     [booking],

@@ -12,6 +12,7 @@ import type { Call } from '../../../http/route';
 import { changeOwnBooking } from '../bookings/change-own-booking';
 import { notifyParty } from '../bookings/notify-party';
 import { readOwnBooking, type StoredBooking, type StoredProposal } from '../bookings/read-bookings';
+import { replaceOpenQuotes } from '../quotes/write-quotes';
 import { checkTerms } from './check-terms';
 import { proposalNotification, topicOf } from './proposal-notifications';
 import { proposalsOnOffer, showProposal } from './show-proposal';
@@ -49,6 +50,7 @@ function insertProposal(call: Call<typeof proposalsApi.propose>): Promise<Propos
     await checkTerms(trx, booking, proposal, now);
 
     const replaced = await replaceOpenTerms(trx, booking, proposal, now);
+    if (price !== null) await replaceOpenQuotes(trx, booking.jobId, { price: true, visits: false }, now);
     await addProposal(trx, booking, proposal);
     const news = {
       ...proposalNotification('proposed', proposal, booking),
@@ -71,10 +73,10 @@ async function findProposal(
 }
 
 /** A time replaces the open time, and a price the open price. Of a proposal that held both, the other half stays open. */
-async function replaceOpenTerms(
+export async function replaceOpenTerms(
   trx: Trx,
   booking: StoredBooking,
-  proposal: StoredProposal,
+  proposal: Pick<StoredProposal, 'slotStart' | 'price'>,
   now: Date,
 ): Promise<StoredProposal[]> {
   const newTerms = (['slotStart', 'price'] as const).filter((term) => proposal[term] !== null);

@@ -4,9 +4,9 @@ import { sendMail, type MailWording } from '../send-mail';
 import { MAIL_ALERT } from './queue-alerts';
 import { readWantedAlerts, type Alert } from './wanted-alerts';
 
-const WORDS: Translated<{ openBooking: string; openInbox: string }> = {
-  en: { openBooking: 'Open the booking:', openInbox: 'Open your inbox:' },
-  fr: { openBooking: 'Ouvrir la réservation :', openInbox: 'Ouvrir vos alertes :' },
+const OPEN: Translated<Record<'booking' | 'job' | 'inbox', string>> = {
+  en: { booking: 'Open the booking:', job: 'Open the job:', inbox: 'Open your inbox:' },
+  fr: { booking: 'Ouvrir la réservation :', job: 'Ouvrir l’intervention :', inbox: 'Ouvrir vos alertes :' },
 };
 
 export const mailAlert: Task<{ notificationId: string }> = {
@@ -23,10 +23,8 @@ export const mailAlert: Task<{ notificationId: string }> = {
 };
 
 function wordAlert({ message, plainBody }: Alert, language: Language, publicUrl: string): MailWording {
-  const words = WORDS[language];
-  const { bookingId } = message.data;
-  const link = bookingId
-    ? `${words.openBooking}\n${publicUrl}/app/booking/${bookingId}`
-    : `${words.openInbox}\n${publicUrl}/app/inbox`;
+  const { bookingId, jobId } = message.data;
+  const screen = bookingId ? 'booking' : jobId ? 'job' : 'inbox';
+  const link = `${OPEN[language][screen]}\n${[publicUrl, 'app', screen, bookingId ?? jobId].filter(Boolean).join('/')}`;
   return { subject: message.title, text: `${plainBody}\n\n${link}`, fullText: `${message.body}\n\n${link}` };
 }

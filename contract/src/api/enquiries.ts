@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { MAX_PEOPLE_ASKED } from '../rules/enquiries';
+import { jobRequest } from './bookings';
+import type { Endpoints } from './endpoint';
+import { id, idParam } from './fields';
+import { job } from './jobs';
+
+const standing = z.object({
+  ratingAvg: z.number().nullable(),
+  ratingCount: z.number(),
+  checked: z.boolean().describe('An operator has checked a qualification that is still valid.'),
+});
+
+const enquiry = z.object({
+  id: z.string(),
+  jobs: z.array(job.extend({ standing })).describe('One for each person asked, in the order given.'),
+});
+export type Enquiry = z.infer<typeof enquiry>;
+
+export const enquiriesApi = {
+  send: {
+    method: 'POST',
+    path: '/enquiries',
+    summary: 'Describe a job, without a slot, to up to three people. None learns of the others',
+    access: 'customer',
+    rateLimit: { max: 30, seconds: 3600 },
+    body: jobRequest.extend({
+      tradespersonIds: z.array(id).min(1).max(MAX_PEOPLE_ASKED),
+      urgent: z.boolean().optional(),
+    }),
+    status: 201,
+    response: enquiry,
+  },
+  get: {
+    method: 'GET',
+    path: '/enquiries/:id',
+    summary: 'Compare the answers to one of your enquiries',
+    access: 'customer',
+    params: idParam,
+    response: enquiry,
+  },
+  close: {
+    method: 'DELETE',
+    path: '/enquiries/:id',
+    summary: 'Tell those who could still answer an enquiry that you no longer need them to',
+    access: 'customer',
+    params: idParam,
+  },
+} satisfies Endpoints;

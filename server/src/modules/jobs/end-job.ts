@@ -1,0 +1,77 @@
+import type { Job, jobsApi } from '@tradesman/contract/api/jobs';
+import type { Role } from '@tradesman/contract/rules/roles';
+import { otherParty, TRANSITIONS, transitionsOf } from '@tradesman/contract/rules/transitions';
+import type { Trx } from '../../db/schema';
+import { ApiError } from '../../http/api-error';
+import type { Call } from '../../http/route';
+import { applyTransition } from './bookings/apply-transition';
+import { notifyParty } from './bookings/notify-party';
+import { changeJob } from './change-job';
+import { CLOSED, DECLINED } from './enquiries/enquiry-notifications';
+import { settleEnquiry } from './enquiries/write-enquiries';
+import { cancellationOf, endingsOpenTo, isUnsettled } from './job-state';
+import type { LoadedJob } from './load-jobs';
+import { closeQuotes } from './quotes/write-quotes';
+import { readWholeJob } from './read-whole-job';
+import { recordAnswer } from './record-answer';
+
+interface Cancelling {
+  by: Role;
+  reason: string | null;
+}
+
+export function endJob(call: Call<typeof jobsApi.end>): Promise<Job> {
+  const { caller, params, body, now } = call;
+  const by = caller.role;
+  return changeJob(call, { jobId: params.id, partyId: caller.id }, async (trx, job) => {
+    if (by === 'customer' && body.status !== 'cancelled') throw new ApiError('forbidden');
+    if (!endingsOpenTo(by, job, now).includes(body.status)) throw new ApiError('wrong_status');
+    if (body.status === 'completed') {
+      await finishEarly(trx, job, now);
+    } else {
+      const needsReason = job.bookings.some((booking) =>
+        cancellationOf(booking, by, now)?.needsReason?.(booking, now),
+      );
+      if (needsReason && !body.reason) throw new ApiError('reason_required');
+      // After a block, a reason would be a way to write to the other party.
+      await cancelJob(trx, job, { by, reason: (!job.frozen && body.reason) || null }, now);
+    }
+    return readWholeJob(trx, job.jobId, caller, now);
+  });
+}
+
+/** Cancels each visit that the party could cancel on its own, and closes the rest. */
+export async function cancelJob(
+  trx: Trx,
+  job: LoadedJob,
+  { by, reason }: Cancelling,
+  now: Date,
+): Promise<void> {
+  for (const transition of transitionsOf(by)) {
+    const bookings = job.bookings.filter((booking) => cancellationOf(booking, by, now) === transition);
+    await applyTransition(trx, bookings, { transition, by: job[by].id, reason }, now);
+  }
+  const declines = by === 'tradesperson' && job.enquiry?.status === 'open';
+  if (declines) await recordAnswer(trx, [job.jobId], 'declined', now);
+  await closeJob(trx, job, { status: declines ? 'declined' : 'closed', reason, tell: otherParty(by) }, now);
+}
+
+/** Ends its enquiry and its quotes, and leaves its bookings alone. */
+export async function closeJob(
+  trx: Trx,
+  job: LoadedJob,
+  { tell, ...outcome }: { status: 'declined' | 'closed'; reason: string | null; tell: Role },
+  now: Date,
+): Promise<void> {
+  await settleEnquiry(trx, job.jobId, outcome, now);
+  await closeQuotes(trx, job.jobId, now);
+  if (isUnsettled(job))
+    await notifyParty(trx, job, tell, outcome.status === 'declined' ? DECLINED : CLOSED, now);
+}
+
+async function finishEarly(trx: Trx, job: LoadedJob, now: Date): Promise<void> {
+  for (const transition of [TRANSITIONS.complete, TRANSITIONS.notNeeded]) {
+    const bookings = job.bookings.filter(({ status }) => status === transition.from[0]);
+    await applyTransition(trx, bookings, { transition, by: job.tradesperson.id }, now);
+  }
+}

@@ -1,0 +1,39 @@
+import type { Enquiry } from '@tradesman/contract/api/enquiries';
+import { anyOf } from '../../../db/expressions';
+import type { Db } from '../../../db/schema';
+import { notFound } from '../../../http/api-error';
+import { loadJobs } from '../load-jobs';
+import { showWholeJob } from '../read-whole-job';
+
+export async function findJobIds(db: Db, enquiryId: string, customerId: string): Promise<string[]> {
+  const asked = await db
+    .selectFrom('enquiries')
+    .select('jobId')
+    .where((is) => is.and({ id: enquiryId, customerId }))
+    .execute();
+  return asked.map(({ jobId }) => jobId);
+}
+
+export async function readEnquiry(db: Db, id: string, customerId: string, now: Date): Promise<Enquiry> {
+  const jobs = await loadJobs(db, await findJobIds(db, id, customerId), now);
+  if (jobs.length === 0) throw notFound();
+  const profiles = await db
+    .selectFrom('profiles')
+    .select(['userId', 'ratingSum', 'ratingCount', 'checkedUntil'])
+    .where('userId', '=', anyOf(jobs.map(({ tradesperson }) => tradesperson.id)))
+    .execute();
+
+  return {
+    id,
+    jobs: jobs.map((job) => {
+      const {
+        ratingSum = 0,
+        ratingCount = 0,
+        checkedUntil,
+      } = profiles.find(({ userId }) => userId === job.tradesperson.id) ?? {};
+      const ratingAvg = ratingCount > 0 ? ratingSum / ratingCount : null;
+      const checked = !!checkedUntil && checkedUntil > now;
+      return { ...showWholeJob(job, 'customer', now), standing: { ratingAvg, ratingCount, checked } };
+    }),
+  };
+}

@@ -1,0 +1,49 @@
+import type { JobEnding } from '@tradesman/contract/api/jobs';
+import { closedAt } from '@tradesman/contract/rules/booking-status';
+import { canMeet } from '@tradesman/contract/rules/disagreements';
+import { DAY, shift } from '@tradesman/contract/rules/durations';
+import type { Role } from '@tradesman/contract/rules/roles';
+import { openTransitions, type Transition } from '@tradesman/contract/rules/transitions';
+import type { StoredBooking } from './bookings/read-bookings';
+import type { LoadedJob } from './load-jobs';
+
+// Long enough to wait for a part.
+const QUOTABLE_AFTER_A_VISIT = 90 * DAY;
+
+/** A job that was turned down or called off takes none, so that a quote is no way to pester someone. */
+export function takesQuotes(job: LoadedJob, now: Date): boolean {
+  if (!canMeet(job) || job.contactEnded) return false;
+  if (job.enquiry?.status === 'declined' || job.enquiry?.status === 'closed') return false;
+  const keepsItAlive = (booking: StoredBooking): boolean => {
+    const closed = closedAt(booking);
+    return !closed || (booking.status === 'completed' && now < shift(closed, QUOTABLE_AFTER_A_VISIT));
+  };
+  return isUnsettled(job) || job.bookings.some(keepsItAlive);
+}
+
+export function awaitsDates({ quotes }: LoadedJob): boolean {
+  return quotes.some((quote) => quote.awaitsDates);
+}
+
+/** Whether something other than a booking waits for one of the parties. */
+export function isUnsettled(job: LoadedJob): boolean {
+  return (
+    job.enquiry?.status === 'open' || awaitsDates(job) || job.quotes.some(({ status }) => status === 'open')
+  );
+}
+
+export function cancellationOf(booking: StoredBooking, role: Role, now: Date): Transition | undefined {
+  return openTransitions(booking, role, now).find(({ to }) => to === 'cancelled');
+}
+
+export function endingsOpenTo(role: Role, job: LoadedJob, now: Date): JobEnding[] {
+  const has = (...statuses: StoredBooking['status'][]): boolean =>
+    job.bookings.some(({ status }) => statuses.includes(status));
+  if (role === 'tradesperson' && job.enquiry?.status === 'open') return ['declined'];
+  const endings: JobEnding[] = [];
+  if (isUnsettled(job) || job.bookings.some((booking) => cancellationOf(booking, role, now)))
+    endings.push('cancelled');
+  if (role === 'tradesperson' && has('in_progress', 'completed') && has('confirmed'))
+    endings.push('completed');
+  return endings;
+}

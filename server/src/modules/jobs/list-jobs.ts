@@ -1,0 +1,51 @@
+import type { Job, jobsApi } from '@tradesman/contract/api/jobs';
+import type { Page } from '@tradesman/contract/api/paging';
+import type { Role } from '@tradesman/contract/rules/roles';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db, Tables } from '../../db/schema';
+import { pageBySeq } from '../../http/page-by-seq';
+import type { Call } from '../../http/route';
+import { loadJobs } from './load-jobs';
+import { PARTY_COLUMN } from './read-jobs';
+import { showWholeJob } from './read-whole-job';
+
+type Party = { id: string; role: Role };
+type JobIds = SelectQueryBuilder<Tables, 'enquiries', { jobId: string }>;
+
+export async function listJobs({ db, caller, query, now }: Call<typeof jobsApi.list>): Promise<Page<Job>> {
+  const onTab = query.tab === 'open' ? selectUnsettled(db, caller, now) : selectFruitless(db, caller, now);
+  const listed = db.selectFrom('jobs').select(['id', 'seq']).where('id', 'in', onTab);
+  const { items, nextCursor } = await pageBySeq(listed, 'desc', query, ({ id }) => id);
+  const jobs = await loadJobs(db, items, now);
+  return { items: jobs.reverse().map((job) => showWholeJob(job, caller.role, now)), nextCursor };
+}
+
+/** The ids of a party's jobs for which `isUnsettled` holds. */
+export function selectUnsettled(db: Db, { id, role }: Party, now: Date): JobIds {
+  const quoted = db
+    .selectFrom('quotes')
+    .select('jobId')
+    .where(PARTY_COLUMN[role], '=', id)
+    .where((is) => is('status', '=', 'open').and('expiresAt', '>', now));
+  const withoutDates = db
+    .selectFrom('quotes')
+    .select('jobId')
+    .where((is) => is.and({ [PARTY_COLUMN[role]]: id, awaitsDates: true }));
+  return db
+    .selectFrom('enquiries')
+    .select('jobId')
+    .where(PARTY_COLUMN[role], '=', id)
+    .where((is) => is('status', '=', 'open').and('lapsesAt', '>', now))
+    .union([quoted, withoutDates]);
+}
+
+function selectFruitless(db: Db, { id, role }: Party, now: Date): JobIds {
+  return db
+    .selectFrom('enquiries')
+    .select('jobId')
+    .where(PARTY_COLUMN[role], '=', id)
+    .where((is) =>
+      is.not(is.exists(is.selectFrom('bookings').select('id').whereRef('jobId', '=', 'enquiries.jobId'))),
+    )
+    .where('jobId', 'not in', selectUnsettled(db, { id, role }, now));
+}

@@ -1,0 +1,67 @@
+import type { Selectable } from 'kysely';
+import { anyOf } from '../../db/expressions';
+import type { Db, Tables } from '../../db/schema';
+import { notFound } from '../../http/api-error';
+import { selectBookings, type StoredBooking } from './bookings/read-bookings';
+import { readQuotes, type StoredQuote } from './quotes/read-quotes';
+import { selectJobs, type StoredJob } from './read-jobs';
+
+const ENQUIRY_COLUMNS = [
+  'jobId',
+  'id',
+  'urgent',
+  'status',
+  'reason',
+  'lapsesAt',
+  'dueAt',
+  'updatedAt',
+] as const;
+
+export type StoredEnquiry = Pick<Selectable<Tables['enquiries']>, (typeof ENQUIRY_COLUMNS)[number]>;
+
+/** A job with all that hangs from it. What has lapsed or expired says so, whether or not the minute job has run. */
+export interface LoadedJob extends StoredJob {
+  answeredAt: Date | null;
+  createdAt: Date;
+  enquiry: StoredEnquiry | undefined;
+  /** Soonest first. */
+  bookings: StoredBooking[];
+  /** Oldest first. */
+  quotes: StoredQuote[];
+}
+
+/** Oldest first. */
+export async function loadJobs(db: Db, jobIds: string[], now: Date): Promise<LoadedJob[]> {
+  if (jobIds.length === 0) return [];
+  const ids = anyOf(jobIds);
+  const jobs = await selectJobs(db)
+    .select(['answeredAt', 'createdAt'])
+    .where('id', '=', ids)
+    .orderBy('seq')
+    .execute();
+  const enquiries = await db
+    .selectFrom('enquiries')
+    .select(ENQUIRY_COLUMNS)
+    .where('jobId', '=', ids)
+    .execute();
+  const bookings = await selectBookings(db).where('jobs.id', '=', ids).orderBy('slotStart').execute();
+  const quotes = await readQuotes(db, jobIds, now);
+  for (const enquiry of enquiries)
+    if (enquiry.status === 'open' && enquiry.lapsesAt <= now) enquiry.status = 'lapsed';
+
+  return jobs.map((job) => {
+    const isOfJob = ({ jobId }: { jobId: string }): boolean => jobId === job.jobId;
+    return {
+      ...job,
+      enquiry: enquiries.find(isOfJob),
+      bookings: bookings.filter(isOfJob),
+      quotes: quotes.filter(isOfJob),
+    };
+  });
+}
+
+export async function loadJob(db: Db, jobId: string, now: Date): Promise<LoadedJob> {
+  const [job] = await loadJobs(db, [jobId], now);
+  if (!job) throw notFound();
+  return job;
+}

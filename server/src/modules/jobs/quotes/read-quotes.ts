@@ -1,0 +1,31 @@
+import { sql, type Selectable } from 'kysely';
+import { anyOf } from '../../../db/expressions';
+import type { Db, Tables } from '../../../db/schema';
+
+// prettier-ignore
+export const QUOTE_COLUMNS = [
+  'id', 'jobId', 'title', 'note', 'currency', 'pricesIncludeTax', 'lines', 'visits', 'lookOnly', 'adds', 'agreedTotal',
+  'status', 'newDatesAsked', 'awaitsDates', 'expiresAt', 'createdAt', 'updatedAt',
+] as const;
+
+export interface StoredQuote extends Pick<Selectable<Tables['quotes']>, (typeof QUOTE_COLUMNS)[number]> {
+  /** It is open, and an active booking has taken part of one of its visits. */
+  overlaps: boolean;
+}
+
+const OVERLAPS = sql<boolean>`quotes.status = 'open' and exists (
+  select from jsonb_to_recordset(visits) as visit (start timestamptz, "end" timestamptz), bookings
+  where bookings.tradesperson_id = quotes.tradesperson_id and bookings.active
+    and tstzrange(slot_start, slot_end) && tstzrange(visit.start, visit."end"))`;
+
+export async function readQuotes(db: Db, jobIds: string[], now: Date): Promise<StoredQuote[]> {
+  const quotes = await db
+    .selectFrom('quotes')
+    .select([...QUOTE_COLUMNS, OVERLAPS.as('overlaps')])
+    .where('jobId', '=', anyOf(jobIds))
+    .orderBy('seq')
+    .execute();
+  return quotes.map((quote) =>
+    quote.status === 'open' && quote.expiresAt <= now ? { ...quote, status: 'expired' } : quote,
+  );
+}

@@ -1,0 +1,152 @@
+import { DAY, HOUR, MINUTE } from '@tradesman/contract/rules/durations';
+import { expect, test } from 'vitest';
+import {
+  afterNoon,
+  inboxOf,
+  newCustomer,
+  newOperator,
+  newParties,
+  newTradesperson,
+  visitAt,
+} from '../support/people';
+import { accept, enquiryTo, newQuotedJob, quoteOf, THREE_DAYS } from '../support/quotes';
+import { useServer } from './use-server';
+
+const server = useServer();
+
+async function askThree(changes = {}) {
+  const customer = await newCustomer(server);
+  const masons = await Promise.all([
+    newTradesperson(server),
+    newTradesperson(server),
+    newTradesperson(server),
+  ]);
+  const enquiry = await customer.post('/enquiries', enquiryTo(masons, changes));
+  const statuses = async () =>
+    (await customer.get(`/enquiries/${enquiry.id}`)).jobs.map((job) => job.enquiry!.status);
+  const paths = enquiry.jobs.map(({ id }) => `/jobs/${id}` as const);
+  return { customer, masons, enquiry, statuses, paths };
+}
+const titlesIn = async (person) => (await inboxOf(person)).map(({ title }) => title);
+
+test('each person asked gets a job of their own, without the door or a trace of the others', async () => {
+  const { masons, enquiry, paths } = await askThree({ accessNotes: 'Code 1234' });
+  const seen = await masons[0].get('/jobs');
+  expect(seen.items).toMatchObject([
+    {
+      id: enquiry.jobs[0]!.id,
+      bookings: [],
+      addressLine: null,
+      accessNotes: null,
+      lat: 48.86,
+      enquiry: { status: 'open' },
+    },
+  ]);
+  const everything = JSON.stringify([seen, await masons[0].get('/me/export')]);
+  for (const secret of [enquiry.id, masons[1].id, 'Rue Exemple', 'Code 1234'])
+    expect(everything).not.toContain(secret);
+  expect((await masons[0].send('GET', paths[1]!)).code).toBe('not_found');
+  expect(await inboxOf(masons[0])).toMatchObject([{ title: 'New enquiry', jobId: enquiry.jobs[0]!.id }]);
+});
+
+test('an enquiry reaches everyone or nobody, and a customer has at most five open', async () => {
+  const [customer, mason] = await newParties(server);
+  const inLyon = await newTradesperson(server, { profile: { baseLat: 45.76, baseLon: 4.84 } });
+  expect((await customer.send('POST', '/enquiries', enquiryTo([mason, inLyon]))).code).toBe('outside_area');
+  expect(await inboxOf(mason)).toEqual([]);
+
+  const replies = await Promise.all(
+    Array.from({ length: 6 }, () => customer.send('POST', '/enquiries', enquiryTo([mason]))),
+  );
+  expect(replies.flatMap(({ code }) => code ?? [])).toEqual(['too_many_open_requests']);
+  await customer.delete(`/enquiries/${replies.find(({ code }) => !code)!.body.id}`);
+  expect((await customer.send('POST', '/enquiries', enquiryTo([mason]))).status).toBe(201);
+});
+
+test('accepting one quote closes the rest, unless it is only a visit to look', async () => {
+  const { customer, masons, statuses, paths } = await askThree();
+  const look = await masons[0].post(`${paths[0]!}/visit-offers`, {
+    visits: [visitAt('2027-01-12T09:00Z')],
+    lookOnly: true,
+  });
+  await accept(customer, look);
+  const dearer = await masons[0].post(`${paths[0]!}/quotes`, quoteOf(3240));
+  const cheaper = await masons[1].post(`${paths[1]!}/quotes`, quoteOf(2850, { visits: THREE_DAYS }));
+  await masons[2].patch(`${paths[2]!}/status`, { status: 'declined', reason: 'Busy until June' });
+  expect(await statuses()).toEqual(['open', 'open', 'declined']);
+
+  await accept(customer, cheaper);
+  expect(await statuses()).toEqual(['closed', 'agreed', 'declined']);
+  expect((await accept(customer, dearer)).code).toBe('wrong_status');
+  expect((await masons[0].get(paths[0]!)).bookings).toMatchObject([{ status: 'cancelled' }]);
+  expect(await titlesIn(masons[0])).toContain('Job closed');
+  expect(await titlesIn(masons[2])).toEqual(['New enquiry']);
+  expect((await customer.get('/jobs?tab=ended')).items).toMatchObject([
+    { enquiry: { reason: 'Busy until June' } },
+  ]);
+});
+
+test('an enquiry reminds, and lapses after 14 days without a quote', async () => {
+  const { customer, masons, statuses, paths } = await askThree();
+  await masons[0].post(`${paths[0]!}/quotes`, quoteOf(2850));
+  await server.travelTo(afterNoon(DAY));
+  expect(await titlesIn(masons[0])).toEqual(['New enquiry']);
+  expect(await titlesIn(masons[1])).toEqual(['Enquiry still waiting', 'New enquiry']);
+
+  server.clock.stopAt(afterNoon(14 * DAY));
+  expect(await statuses()).toEqual(['open', 'lapsed', 'lapsed']);
+  expect((await masons[1].send('POST', `${paths[1]!}/quotes`, quoteOf(90))).code).toBe('wrong_status');
+  await server.travelTo(afterNoon(29 * DAY));
+  expect((await titlesIn(customer)).toSorted()).toEqual([
+    'Enquiry ended',
+    'Enquiry ended',
+    'New quote',
+    'Quote still waiting',
+  ]);
+  await server.travelTo(afterNoon(31 * DAY));
+  expect(await statuses()).toEqual(['lapsed', 'lapsed', 'lapsed']);
+});
+
+test('enquiries count in the time to answer', async () => {
+  const [customer, mason] = await newParties(server);
+  const enquiries = await Promise.all(
+    Array.from({ length: 5 }, () => customer.post('/enquiries', enquiryTo([mason]))),
+  );
+  server.clock.stopAt(afterNoon(40 * MINUTE));
+  for (const { jobs } of enquiries) await mason.post(`/jobs/${jobs[0]!.id}/quotes`, quoteOf(90));
+  server.clock.stopAt(afterNoon(5 * HOUR));
+  for (const { quotes } of (await customer.get('/jobs')).items) await accept(customer, quotes[0]!);
+  expect((await customer.get(`/tradespeople/${mason.id}`)).reliability.timeToAnswer).toEqual({
+    medianMinutes: 40,
+    sampleSize: 5,
+  });
+});
+
+test.each(['block', 'suspension', 'deletion'])(
+  'a %s ends a job with no booking, and one with ten',
+  async (cause) => {
+    const [customer, mason] = await newParties(server);
+    const tenDays = Array.from({ length: 10 }, (_, day) => visitAt(`2027-02-${10 + day}T08:00Z`));
+    const long = await newQuotedJob(customer, mason, tenDays);
+    const { jobs } = await customer.post('/enquiries', enquiryTo([mason]));
+    await mason.post(`/jobs/${jobs[0]!.id}/quotes`, quoteOf(90));
+
+    if (cause === 'block') await customer.put(`/me/blocks/${mason.id}`);
+    else if (cause === 'deletion') await customer.delete('/me');
+    else
+      await (
+        await newOperator(server)
+      ).put(`/operator/accounts/${customer.id}/suspension`, { reason: 'Spam' });
+
+    expect(await mason.get(`/jobs/${jobs[0]!.id}`)).toMatchObject({
+      enquiry: { status: 'closed' },
+      quotes: [{ status: 'closed' }],
+      takesQuotes: false,
+    });
+    expect(await mason.get(`/jobs/${long.id}`)).toMatchObject({
+      addressLine: null,
+      bookings: tenDays.map(() => ({ status: 'cancelled' })),
+    });
+    expect((await titlesIn(mason)).slice(0, 3)).toEqual(['Job closed', 'Booking cancelled', 'New enquiry']);
+  },
+);
