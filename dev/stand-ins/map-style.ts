@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import { landTile, townTile } from './map-tiles';
 
+export const LAND_COLOR = '#F1F0E8';
 const MAX_ZOOM = 11;
 const tileNumber = z.coerce.number().int().min(0);
 const tileParams = z
@@ -40,7 +41,7 @@ function styleAt(base: string): object {
         type: 'fill',
         source: 'land',
         'source-layer': 'land',
-        paint: { 'fill-color': '#F1F0E8' },
+        paint: { 'fill-color': LAND_COLOR },
       },
       // With no `glyphs` in the style, maplibre-gl draws these names in a local font.
       {

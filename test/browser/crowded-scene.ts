@@ -23,9 +23,9 @@ export async function crowdedScene(server: TestServer) {
     }),
     newOperator(server),
   ]);
-  const book = async (slotStart: string, status: string, changes = {}): Promise<string> =>
+  const book = async (slotStart: string, status: string, changes = {}) =>
     (await newBooking(customer, tradesperson, { ...job, slotStart, status, ...changes })).id;
-  const review = async (slotStart: string, stars: number, comment: string): Promise<string> =>
+  const review = async (slotStart: string, stars: number, comment: string) =>
     (await customer.post('/reviews', { bookingId: await book(slotStart, 'completed'), stars, comment })).id;
 
   await customer.patch('/me', { phone: '+33639981001' });

@@ -7,34 +7,52 @@ import {
   type Page,
 } from '@playwright/test';
 import { mapStyle } from '@tradesman/dev/stand-ins/map-style';
+import { landTile } from '@tradesman/dev/stand-ins/map-tiles';
 import { serveWebApp } from '@tradesman/server/http/web-app';
 import { BUILT_APP } from '../support/built-app';
 import type { Person } from '../support/people';
-import { startTestServer, type TestServer } from '../support/test-server';
+import { startSharedServer, type SharedServer } from '../support/shared-server';
+import type { Overrides, TestServer } from '../support/test-server';
 
 export { expect };
 
 interface Fixtures {
-  /** The real server with the built app, on an empty database of the test's own. */
+  /** The real server with the built app. Each test finds it at `THURSDAY_NOON`, with no accounts and no mail. */
   server: TestServer;
   /** Opens the app on a phone of its own, signed in as `person` unless that is null. */
   openApp: (person: Person | null, path?: string, device?: BrowserContextOptions) => Promise<Page>;
-  serverSettings: object;
 }
 
-export const test = base.extend<Fixtures>({
-  serverSettings: [{}, { option: true }],
+interface WorkerFixtures {
+  /** A file that sets these gets workers of its own. */
+  serverSettings: Overrides['settings'];
+  sharedServer: SharedServer;
+}
 
-  async server({ serverSettings }, provide) {
-    const server = await startTestServer({
-      settings: serverSettings,
-      prepare({ http, context }) {
-        serveWebApp(http, BUILT_APP);
-        http.register(mapStyle, { db: context.db });
-      },
-    });
-    await provide(server);
-    await server.stop();
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  serverSettings: [{}, { option: true, scope: 'worker' }],
+
+  sharedServer: [
+    async ({ serverSettings }, provide) => {
+      // The first tile blocks this process while it indexes every coast, which could time out a test's queries.
+      landTile({ zoom: 0, x: 0, y: 0 });
+      const server = await startSharedServer({
+        settings: serverSettings,
+        prepare({ http, context }) {
+          serveWebApp(http, BUILT_APP);
+          http.register(mapStyle, { db: context.db });
+        },
+      });
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ sharedServer }, provide) {
+    await provide(sharedServer);
+    await sharedServer.reset();
+    sharedServer.checkLog();
   },
 
   async openApp({ browser, server }, provide) {

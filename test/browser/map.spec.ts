@@ -1,7 +1,19 @@
-import type { Route } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
+import { LAND_COLOR } from '@tradesman/dev/stand-ins/map-style';
+import sharp from 'sharp';
 import { newCustomer, newTradesperson } from '../support/people';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis, resultsOn, tradespersonNorthOfParis } from './search-scene';
+
+/** A tile's arrival is not enough, since the map hears of it only once its worker has read it. */
+async function expectLandDrawn(page: Page) {
+  await expect(async () => {
+    const { x, y, height } = (await page.locator('canvas').boundingBox())!;
+    const pixel = await page.screenshot({ clip: { x: x + 4, y: y + height / 2, width: 1, height: 1 } });
+    const color = await sharp(pixel).removeAlpha().raw().toBuffer();
+    expect(`#${color.toString('hex', 0, 3).toUpperCase()}`).toBe(LAND_COLOR);
+  }).toPass({ timeout: 20_000 });
+}
 
 test('the map clusters pins, parts them on a tap, and shows who is at one', async ({ server, openApp }) => {
   await Promise.all(
@@ -70,9 +82,8 @@ test('the list shows when the map’s server hangs, and a map that has loaded st
     await page.unroute(part);
   }
 
-  const tile = page.waitForResponse(/\/dev\/map\/towns\//);
   await page.getByRole('tab', { name: 'Map' }).click();
-  await tile;
+  await expectLandDrawn(page);
   await page.getByRole('button', { name: 'Show the tradesperson here' }).click();
   await expect(resultsOn(page)).toHaveCount(1);
   await page.clock.fastForward(15_000);

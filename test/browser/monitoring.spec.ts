@@ -39,6 +39,8 @@ test('a crashed screen offers a way back, and operators see the app’s errors w
   await expect.poll(reports).toHaveLength(2);
   expect(await findInDatabase(server.db, ['Ysolde'])).toEqual([]);
 
+  // Until the app has heard the answer, a restart would send the report again.
+  await page.waitForFunction(() => localStorage.getItem('unsentErrors') === '[]');
   await page.goto(`${server.url}/app/operator/errors`);
   await expect(page.getByRole('button', { name: /Error/ })).toHaveText([
     /^Uncaught errorOnceRangeError\/account · Browser 1\.0\.0/,

@@ -66,8 +66,8 @@ test('a profile shows qualifications and measured reliability, and a service lea
     const { id } = await newBooking(customer, plumber, { slotStart: `2027-01-${day}T09:00Z` });
     server.clock.stopAt(new Date('2027-01-07T11:12Z'));
     for (const status of day === 15
-      ? ['confirmed', 'cancelled']
-      : ['confirmed', 'in_progress', 'completed']) {
+      ? (['confirmed', 'cancelled'] as const)
+      : (['confirmed', 'in_progress', 'completed'] as const)) {
       await plumber.patch(`/bookings/${id}/status`, { status });
     }
     if (day === 11)

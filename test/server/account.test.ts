@@ -9,9 +9,9 @@ describe('PATCH /me', () => {
   test('changes only what is sent, and never the role, address or standing', async () => {
     const customer = await newCustomer(server);
     const forbidden = { role: 'tradesperson', isOperator: true, email: 'other@example.com' };
-    expect(await customer.patch('/me', forbidden)).toEqual(customer.user);
+    expect((await customer.send('PATCH', '/me', forbidden)).body).toEqual(customer.user);
 
-    const changes = { displayName: 'Zoé 🔧', notificationsOn: false, language: 'fr' };
+    const changes = { displayName: 'Zoé 🔧', notificationsOn: false, language: 'fr' } as const;
     await customer.patch('/me', { ...forbidden, ...changes });
     expect(await customer.get('/me')).toEqual({ ...customer.user, ...changes });
   });
@@ -102,7 +102,7 @@ describe('saved addresses', () => {
 
         const { items } = await customer.get('/me/addresses');
         const expected = chosen && ids.includes(chosen) ? [chosen] : ids.slice(0, 1);
-        expect(items.filter((item: any) => item.isDefault).map((item: any) => item.id)).toEqual(expected);
+        expect(items.filter((item) => item.isDefault).map((item) => item.id)).toEqual(expected);
       }
     });
     await fc.assert(property, { seed: 1, numRuns: 6 });

@@ -48,7 +48,7 @@ function tally(replies: { status: number; code?: string }[]) {
 
 async function startsOf(plumber: Tradesperson, to = '2027-01-29'): Promise<string[]> {
   const { slots } = await crowd[0]!.get(`/tradespeople/${plumber.id}/slots?from=2027-01-11&to=${to}`);
-  return slots.map((slot: any) => slot.start);
+  return slots.map((slot) => slot.start);
 }
 
 const rush = (requestOf: (index: number) => object) =>

@@ -24,7 +24,7 @@ test('a request keeps what was typed and its own copy of the service, and takes 
   expect(reply.status).toBe(201);
 
   const { slots } = await customer.get(`/tradespeople/${plumber.id}/slots?from=2027-01-11&to=2027-01-11`);
-  expect(slots.map((slot: any) => slot.start)).not.toContain(MONDAY_TEN);
+  expect(slots.map((slot) => slot.start)).not.toContain(MONDAY_TEN);
 
   await plumber.delete(`/me/services/${plumber.serviceId}`);
   expect(await customer.get(`/bookings/${reply.body.id}`)).toEqual(reply.body);
@@ -114,7 +114,7 @@ test('lists are paged by tab and trade, and name the tradespeople used', async (
     const ids = [];
     for (let cursor = ''; cursor !== null;) {
       const page = await reader.get(`${path}&limit=1&cursor=${cursor}`);
-      ids.push(...page.items.map((item: any) => item.id));
+      ids.push(...page.items.map((item) => item.id));
       cursor = page.nextCursor;
     }
     return ids;

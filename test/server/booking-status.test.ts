@@ -100,7 +100,7 @@ test('a request cannot be confirmed from its start, and expires once, with both 
     { status: 'expired', at: MONDAY_TEN, by: null },
   ]);
   for (const party of [customer, plumber]) {
-    expect((await inboxOf(party)).filter((item: any) => item.kind === 'status_change')).toMatchObject([
+    expect((await inboxOf(party)).filter((item) => item.kind === 'status_change')).toMatchObject([
       { body: 'The request for “Fix a leak” on Monday 11 January at 10:00 was not answered in time.' },
     ]);
   }

@@ -192,7 +192,11 @@ test('an export keeps the shape that was released', async () => {
 
 test('busy time and its note go 30 days after its end', async () => {
   const pro = await newTradesperson(server);
-  await pro.post('/me/busy', { start: afterNoon(0), end: afterNoon(DAY), note: 'chiropodist' });
+  await pro.post('/me/busy', {
+    start: afterNoon(0).toISOString(),
+    end: afterNoon(DAY).toISOString(),
+    note: 'chiropodist',
+  });
 
   await server.travelTo(afterNoon(31 * DAY - 1));
   expect(await findInDatabase(server.db, ['chiropodist'])).toEqual(['public.busy_times: chiropodist']);

@@ -12,7 +12,7 @@ test('the inbox pages newest first, counts the unread, and marks them read up to
 
   const first = await customer.get('/notifications?limit=2');
   const second = await customer.get(`/notifications?limit=2&cursor=${first.nextCursor}`);
-  expect(first.items.map(({ title }: any) => title)).toEqual(['Job completed', 'Job started']);
+  expect(first.items.map(({ title }) => title)).toEqual(['Job completed', 'Job started']);
   expect(second).toMatchObject({
     items: [
       {
@@ -32,7 +32,7 @@ test('the inbox pages newest first, counts the unread, and marks them read up to
   expect(await customer.get('/notifications/unread')).toEqual({ count: 3 });
   await customer.post('/notifications/read', { upTo });
   expect(await customer.get('/notifications/unread')).toEqual({ count: 1 });
-  expect((await inboxOf(customer)).map(({ read }: any) => read)).toEqual([false, true, true]);
+  expect((await inboxOf(customer)).map(({ read }) => read)).toEqual([false, true, true]);
   expect(await plumber.get('/notifications/unread')).toEqual({ count: 1 });
 });
 

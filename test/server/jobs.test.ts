@@ -34,7 +34,11 @@ test('a job shows each party its bookings, and no more than those do', async () 
 test('a new booking is answered just as it is read afterwards', async () => {
   const [customer, plumber] = await newParties(server);
   const first = await newBooking(customer, plumber);
-  const second = await customer.post('/bookings', { ...first, slotStart: '2027-01-12T09:00Z', flat: '2B' });
+  const { body: second } = await customer.send('POST', '/bookings', {
+    ...first,
+    slotStart: '2027-01-12T09:00Z',
+    flat: '2B',
+  });
   expect(second).toEqual(await customer.get(`/bookings/${second.id}`));
   expect(second.jobId).not.toBe(first.jobId);
   expect((await plumber.get('/me/export')).clients).toMatchObject([{ userId: customer.id }]);

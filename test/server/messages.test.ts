@@ -25,7 +25,7 @@ beforeEach(async () => {
   messages = `${booking}/messages`;
 });
 
-const textsOf = ({ items }: any) => items.map(({ text }: any) => text);
+const textsOf = ({ items }) => items.map(({ text }) => text);
 
 async function expectClosedTo(person: Person) {
   expect((await person.send('POST', messages, { text: 'Hello?' })).code).toBe('wrong_status');

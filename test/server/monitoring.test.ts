@@ -23,7 +23,7 @@ const REPORT = {
   screen: '/booking/[id]',
   platform: 'android',
   appVersion: '1.0.0',
-};
+} as const;
 
 test('reports of one fault are counted together, the latest first, until 28 days after the last', async () => {
   const operator = await newOperator(server);
@@ -80,7 +80,12 @@ test('each day has its usage, its requests and what became of them', async () =>
   await change(await book(11, 'confirmed'), 'cancelled');
   await change(await book(12), 'declined');
   await book(13);
-  for (const event of ['app_opened', 'search_with_results', 'search_without_result', 'search_without_result'])
+  for (const event of [
+    'app_opened',
+    'search_with_results',
+    'search_without_result',
+    'search_without_result',
+  ] as const)
     await operator.post('/monitoring/events', { event });
   await server.travelTo('2027-01-08T00:00:00Z');
   await book(15);

@@ -25,7 +25,7 @@ async function runJobAt(...hours: number[]) {
 
 async function remindersOf(person: Person, field = 'kind') {
   const { items } = await person.get('/notifications');
-  return items.flatMap((item: any) => (item.kind.includes('reminder') ? [item[field]] : [])).reverse();
+  return items.flatMap((item) => (item.kind.includes('reminder') ? [item[field]] : [])).reverse();
 }
 
 test.each([
@@ -110,13 +110,11 @@ test('a device schedules just what the server will send, unless it is registered
   expect((await phone.get('/notifications/reminders')).items).toEqual([]);
 
   const { items } = await customer.get('/notifications/reminders');
-  expect(items.map(({ at }: any) => new Date(at))).toEqual([hoursBefore(24), hoursBefore(2)]);
+  expect(items.map(({ at }) => new Date(at))).toEqual([hoursBefore(24), hoursBefore(2)]);
   const stream = await openStream(server, customer);
   await runJobAt(24, 2);
-  const essence = ({ title, body, data }: any) => [title, body, data.bookingId, data.alertKey];
-  await expect
-    .poll(() => stream.messages.map(essence))
-    .toEqual(items.map(({ message }: any) => essence(message)));
+  const essence = ({ title, body, data }) => [title, body, data.bookingId, data.alertKey];
+  await expect.poll(() => stream.messages.map(essence)).toEqual(items.map(({ message }) => essence(message)));
   expect(items[0].message.data.alertKey.length).toBeLessThanOrEqual(64);
 });
 
@@ -127,7 +125,7 @@ test('a device is given the soonest 64 reminders, which is all that iOS keeps', 
     [24, 2].map((hours) => new Date(+start - hours * HOUR).toISOString()),
   );
   const { items } = await customer.get('/notifications/reminders');
-  expect(items.map(({ at }: any) => at)).toEqual(due.sort().slice(0, 64));
+  expect(items.map(({ at }) => at)).toEqual(due.sort().slice(0, 64));
 });
 
 test('two servers share out many reminders that fall due at once, and double none', async ({

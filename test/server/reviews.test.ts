@@ -32,13 +32,12 @@ async function review(stars: number, comment?: string) {
   return customer.post('/reviews', { bookingId: await completedJob(stars), stars, comment });
 }
 const profile = (part = '') => plumber.get(`/tradespeople/${plumber.id}${part}`);
-const reviewNews = async (person: Person) =>
-  (await inboxOf(person)).filter((item: any) => item.kind === 'review');
+const reviewNews = async (person: Person) => (await inboxOf(person)).filter((item) => item.kind === 'review');
 
 async function expectRating(ratingAvg: number | null, counts: number[]) {
   const rating = { ratingAvg, ratingCount: counts.reduce((sum, count) => sum + count) };
   const found = await customer.get(`/tradespeople?lat=${PARIS.lat}&lon=${PARIS.lon}&radiusKm=5&limit=100`);
-  expect(found.items.find((item: any) => item.id === plumber.id)).toMatchObject(rating);
+  expect(found.items.find((item) => item.id === plumber.id)).toMatchObject(rating);
   expect(await profile()).toMatchObject(rating);
   expect(await profile('/stars')).toEqual({ counts });
 }
@@ -168,7 +167,7 @@ test('a block does not prevent a review', async () => {
 test.each([
   ['keeps its text', '', 'Tidy work.'],
   ['loses its text if they ask', '?eraseReviews=true', null],
-])('a deleted customer’s review reads "Former customer" and %s', async (_name, query, comment) => {
+] as const)('a deleted customer’s review reads "Former customer" and %s', async (_name, query, comment) => {
   await plumber.put(`/reviews/${(await review(4, 'Tidy work.')).id}/reply`, { text: 'Thank you, Camille.' });
   await customer.delete(`/me${query}`);
   const left = { authorName: 'Former customer', stars: 4, comment };

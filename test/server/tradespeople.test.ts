@@ -6,7 +6,7 @@ const server = useServer();
 
 const PROFILE = {
   bio: 'Stone and brick.',
-  trades: ['mason'],
+  trades: ['mason' as const],
   skills: ['Lime mortar'],
   baseLat: PARIS.lat,
   baseLon: PARIS.lon,
@@ -16,7 +16,7 @@ const PROFILE = {
 };
 const SERVICE = { name: 'Repoint a wall', priceFrom: 70.5, currency: 'EUR', durationMinutes: 60 };
 const HOURS = {
-  slotMinutes: 90,
+  slotMinutes: 90 as const,
   rules: [{ weekday: 1, startTime: '09:00', endTime: '12:00' }],
   blockedDates: [],
 };
@@ -104,7 +104,7 @@ describe('a profile', () => {
 
   test('travels 25 km by default, and cannot set its own rating', async () => {
     const mason = await newMason();
-    const saved = await mason.put('/me/profile', {
+    const { body: saved } = await mason.send('PUT', '/me/profile', {
       ...PROFILE,
       serviceRadiusKm: undefined,
       ratingSum: 50,

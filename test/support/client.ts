@@ -1,3 +1,5 @@
+import type { AnswerAt, BodyAt, Method } from './published-paths';
+
 /** Calls the API by its published paths, as an outside program would. */
 export function client(baseUrl: string, token?: string) {
   async function send(method: string, path: string, body?: unknown, headers: Record<string, string> = {}) {
@@ -16,16 +18,21 @@ export function client(baseUrl: string, token?: string) {
     return { status: response.status, headers: response.headers, body: answer, code: answer.error?.code };
   }
 
-  const succeeding =
-    (method: string) => async (path: string, body?: unknown, headers?: Record<string, string>) => {
+  function succeeding<M extends Method>(method: M) {
+    return async <Path extends string>(
+      path: Path,
+      body?: BodyAt<M, Path>,
+      headers?: Record<string, string>,
+    ): Promise<AnswerAt<M, Path>> => {
       const reply = await send(method, path, body, headers);
       if (reply.status >= 300)
         throw new Error(`${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`);
       return reply.body;
     };
+  }
 
   return {
-    /** Gives the whole reply, whatever its status. The others give the body, and throw on an error. */
+    /** Sends anything, and gives the whole reply. The others follow the contract, give the body, and throw on an error. */
     send,
     get: succeeding('GET'),
     post: succeeding('POST'),

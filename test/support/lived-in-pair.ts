@@ -38,7 +38,7 @@ export async function livedInPair(server: TestServer) {
     issuer: 'The guild',
     number: `licence${n}x`,
     expiresOn: null,
-  };
+  } as const;
   await pro.post('/me/qualifications', { ...licence, photoUrl: licencePhoto });
   await pro.post('/me/busy', { start: '2027-03-01T09:00Z', end: '2027-03-01T10:00Z', note: `dentist${n}x` });
 

@@ -15,7 +15,7 @@ export async function mailedLink(server: TestServer, email: string, part: string
   return links.findLast((link) => link.includes(part))!;
 }
 
-export const tokenIn = (link: string) => new URL(link).searchParams.get('token');
+export const tokenIn = (link: string) => new URL(link).searchParams.get('token')!;
 
 export async function confirmEmail(server: TestServer, person: Person) {
   const link = await mailedLink(server, person.email, '?token=');

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Role } from '@tradesman/contract/rules/roles';
 import type { Db } from '@tradesman/server/db/schema';
 import { client } from './client';
 
@@ -14,7 +15,7 @@ export type Person = Awaited<ReturnType<typeof signUp>>;
 export type Tradesperson = Awaited<ReturnType<typeof newTradesperson>>;
 type Reachable = { url: string };
 
-export async function signUp(server: Reachable, role: string, displayName: string) {
+export async function signUp(server: Reachable, role: Role, displayName: string) {
   const email = `${role}-${randomUUID()}@example.com`;
   const { token, user } = await client(server.url).post('/auth/signup', {
     email,
@@ -22,14 +23,7 @@ export async function signUp(server: Reachable, role: string, displayName: strin
     role,
     displayName,
   });
-  return {
-    id: user.id as string,
-    email,
-    displayName,
-    token: token as string,
-    user,
-    ...client(server.url, token),
-  };
+  return { id: user.id, email, displayName, token, user, ...client(server.url, token) };
 }
 
 export function newCustomer(server: Reachable, displayName = 'Camille Durand') {
@@ -66,7 +60,7 @@ export async function newTradesperson(
     blockedDates: [],
     ...availability,
   });
-  return { ...person, serviceId: serviceId as string };
+  return { ...person, serviceId };
 }
 
 export function newParties(server: Reachable, tradesperson = {}) {
@@ -114,7 +108,7 @@ export async function newOwnJob(tradesperson: Person, changes: Record<string, an
   });
 }
 
-const WAY_TO_COMPLETION = ['confirmed', 'in_progress', 'completed'];
+const WAY_TO_COMPLETION = ['confirmed', 'in_progress', 'completed'] as const;
 
 /** Books `MONDAY_TEN` unless told otherwise, and has the tradesperson take it as far as `status`. */
 export async function newBooking(

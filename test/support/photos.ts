@@ -11,6 +11,6 @@ export function picture(width = 400, height = 300) {
   ]);
 }
 
-export async function uploadPhoto(person: Person): Promise<string> {
+export async function uploadPhoto(person: Person) {
   return (await person.post('/photos', await picture().jpeg().toBuffer())).url;
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Db } from '@tradesman/server/db/schema';
 import { sql } from 'kysely';
 
@@ -13,6 +14,16 @@ async function tasksWhere({ db }: Server, condition) {
 export const dueTasks = (server: Server) => tasksWhere(server, sql`run_at <= now()`);
 
 export const failedTasks = (server: Server) => tasksWhere(server, sql`last_error is not null`);
+
+/** Drops the tasks that wait, and lets those under way finish. */
+export async function emptyQueue(server: Server) {
+  while ((await tasksWhere(server, sql`true`)).length > 0) {
+    await sql`select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs`.execute(
+      server.db,
+    );
+    await sleep(10);
+  }
+}
 
 /** The queue keeps PostgreSQL's time, not the server's clock. This brings each waiting task forward. */
 export async function passQueueTime({ db }: Server, milliseconds: number) {

@@ -52,6 +52,8 @@ export async function startTestServer({ prepare, now = THURSDAY_NOON, ...overrid
       clock.stopAt(new Date(instant));
       await server.runMinuteJob();
     },
+    /** Throws if anything personal has been logged. `stop` checks this too. */
+    checkLog: () => logWatch.assertNothingPersonal(),
     async stop() {
       await server.http.close();
       if (!overrides.settings?.databaseUrl) await dropDatabase(settings.databaseUrl);

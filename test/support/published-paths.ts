@@ -1,0 +1,86 @@
+import type { accountApi } from '@tradesman/contract/api/account';
+import type { authApi } from '@tradesman/contract/api/auth';
+import type { availabilityApi } from '@tradesman/contract/api/availability';
+import type { blocksApi } from '@tradesman/contract/api/blocks';
+import type { bookingsApi } from '@tradesman/contract/api/bookings';
+import type { busyTimeApi } from '@tradesman/contract/api/busy-time';
+import type { calendarsApi } from '@tradesman/contract/api/calendars';
+import type { dataRightsApi } from '@tradesman/contract/api/data-rights';
+import type { Answer, Endpoint } from '@tradesman/contract/api/endpoint';
+import type { jobsApi } from '@tradesman/contract/api/jobs';
+import type { mailLinksApi } from '@tradesman/contract/api/mail-links';
+import type { messagesApi } from '@tradesman/contract/api/messages';
+import type { moderationApi } from '@tradesman/contract/api/moderation';
+import type { monitoringApi } from '@tradesman/contract/api/monitoring';
+import type { noShowsApi } from '@tradesman/contract/api/no-shows';
+import type { notificationsApi } from '@tradesman/contract/api/notifications';
+import type { photosApi } from '@tradesman/contract/api/photos';
+import type { placesApi } from '@tradesman/contract/api/places';
+import type { proposalsApi } from '@tradesman/contract/api/proposals';
+import type { qualificationsApi } from '@tradesman/contract/api/qualifications';
+import type { reportsApi } from '@tradesman/contract/api/reports';
+import type { reviewsApi } from '@tradesman/contract/api/reviews';
+import type { savedAddressesApi } from '@tradesman/contract/api/saved-addresses';
+import type { searchApi } from '@tradesman/contract/api/search';
+import type { serviceInfoApi } from '@tradesman/contract/api/service-info';
+import type { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
+import type { workingDayApi } from '@tradesman/contract/api/working-day';
+import type * as z from 'zod';
+
+type ValuesOf<Api> = Api extends unknown ? Api[keyof Api] : never;
+type Published = ValuesOf<
+  | typeof accountApi
+  | typeof authApi
+  | typeof availabilityApi
+  | typeof blocksApi
+  | typeof bookingsApi
+  | typeof busyTimeApi
+  | typeof calendarsApi
+  | typeof dataRightsApi
+  | typeof jobsApi
+  | typeof mailLinksApi
+  | typeof messagesApi
+  | typeof moderationApi
+  | typeof monitoringApi
+  | typeof noShowsApi
+  | typeof notificationsApi
+  | typeof photosApi
+  | typeof placesApi
+  | typeof proposalsApi
+  | typeof qualificationsApi
+  | typeof reportsApi
+  | typeof reviewsApi
+  | typeof savedAddressesApi
+  | typeof searchApi
+  | typeof serviceInfoApi
+  | typeof tradespeopleApi
+  | typeof workingDayApi
+>;
+
+export type Method = Endpoint['method'];
+
+/** `/bookings/:id/status` gives `['', 'bookings', string, 'status']`. A query is left out. */
+type Segments<Path> = Path extends `${infer Route}?${string}`
+  ? Segments<Route>
+  : Path extends `${infer First}/${infer Rest}`
+    ? [...Segments<First>, ...Segments<Rest>]
+    : [Path extends `:${string}` ? string : Path];
+
+type EndpointAt<M, Path, E = Published> = E extends { method: M; path: infer Pattern }
+  ? Segments<Path> extends Segments<Pattern>
+    ? E
+    : never
+  : never;
+
+type BodyOf<E> = E extends { upload: object }
+  ? Uint8Array
+  : E extends { body: z.ZodType }
+    ? z.input<E['body']>
+    : undefined;
+type AnswerOf<E> = E extends { produces: string } ? Buffer : E extends Endpoint ? Answer<E> : never;
+
+/** A path goes untyped if it lies outside the contract, or is held in a plain `string`, as a photo's `url` is. */
+type IfPublished<M, Path, Typed, Untyped> = [EndpointAt<M, Path>] extends [never] ? Untyped : Typed;
+
+export type BodyAt<M, Path> = IfPublished<M, Path, BodyOf<EndpointAt<M, Path>>, unknown>;
+export type AnswerAt<M, Path> = IfPublished<M, Path, AnswerOf<EndpointAt<M, Path>>, any>;
