@@ -3,6 +3,7 @@ import { SERVER_TIME_HEADER } from '@tradesman/contract/api/endpoint';
 import { createLogger } from '@tradesman/server/adapters/logger';
 import type { Mail } from '@tradesman/server/adapters/mailer';
 import type { Settings } from '@tradesman/server/context';
+import { slowHash } from '@tradesman/server/modules/people/auth/slow-hash';
 import { createServer, type Server } from '@tradesman/server/server';
 import { addDevRoutes } from './dev-routes';
 import { Mailbox } from './stand-ins/mailbox';
@@ -20,6 +21,7 @@ export async function createDevServer(settings: Settings, appUrl: string | undef
     mailer: mailbox,
     push: noPush,
     log: createLogger('warn'),
+    hashPassword: slowHash,
   });
   addDevRoutes(server, clock, mailbox);
 

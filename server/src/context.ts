@@ -29,6 +29,7 @@ export interface Dependencies {
   mailer: Mailer;
   push: PushService;
   log: Logger;
+  hashPassword: (password: string) => Promise<string>;
 }
 
 /** What every operation works with. */

@@ -9,6 +9,7 @@ import { createSmtpMailer } from './adapters/smtp-mailer';
 import { migrate } from './db/migrate';
 import { createMetricsServer } from './http/metrics';
 import { requireWebApp, serveWebApp } from './http/web-app';
+import { slowHash } from './modules/people/auth/slow-hash';
 import { loadBundledTowns } from './modules/places/bundled-towns';
 import { createServer } from './server';
 import { followRenewals, readCertificate } from './settings/certificate';
@@ -48,6 +49,7 @@ async function start(): Promise<void> {
     mailer: createSmtpMailer({ smtpUrl: env.SMTP_URL, from: env.MAIL_FROM, publicUrl: env.PUBLIC_URL }, log),
     push: createExpoPush(env.EXPO_ACCESS_TOKEN),
     log,
+    hashPassword: slowHash,
   });
   serveWebApp(http, WEB_APP, [new URL(env.MAP_STYLE_URL).origin, ...env.MAP_ORIGINS]);
   if (tls && http.server instanceof TlsServer) followRenewals(http.server, tls, log);

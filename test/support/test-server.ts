@@ -3,10 +3,11 @@ import { Mailbox } from '@tradesman/dev/stand-ins/mailbox';
 import { MovableClock } from '@tradesman/dev/stand-ins/movable-clock';
 import { noPush } from '@tradesman/dev/stand-ins/no-push';
 import type { Dependencies, Settings } from '@tradesman/server/context';
+import { slowHash } from '@tradesman/server/modules/people/auth/slow-hash';
 import { createServer, type Server } from '@tradesman/server/server';
 import { client } from './client';
 import { watchLog } from './log-watch';
-import { THURSDAY_NOON } from './people';
+import { PASSWORD, THURSDAY_NOON } from './people';
 import { copyTemplate } from './template-database';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -16,6 +17,12 @@ export type Overrides = Partial<Omit<Dependencies, 'settings'>> & {
   /** Called before it listens, to add routes. */
   prepare?: (server: Server) => void;
 };
+
+let usualHash: Promise<string> | undefined;
+
+/** The tests sign up over a thousand people with one password, so that one is hashed only once. */
+const hashPassword = (password: string) =>
+  password === PASSWORD ? (usualHash ??= slowHash(password)) : slowHash(password);
 
 /** The real server on a free port and a database of its own, with its clock stopped at `now`. */
 export async function startTestServer({ prepare, now = THURSDAY_NOON, ...overrides }: Overrides = {}) {
@@ -34,7 +41,15 @@ export async function startTestServer({ prepare, now = THURSDAY_NOON, ...overrid
     ...overrides.settings,
   };
   const { log, ...logWatch } = watchLog();
-  const server = await createServer({ clock, mailer: mailbox, push: noPush, log, ...overrides, settings });
+  const server = await createServer({
+    clock,
+    mailer: mailbox,
+    push: noPush,
+    log,
+    hashPassword,
+    ...overrides,
+    settings,
+  });
   logWatch.noteRequestsTo(server.http);
   prepare?.(server);
   const url = await server.http.listen({ host: '127.0.0.1', port: 0 });

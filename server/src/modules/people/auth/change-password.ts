@@ -2,12 +2,11 @@ import type { authApi } from '@tradesman/contract/api/auth';
 import type { Call } from '../../../http/route';
 import { requireCurrentPassword, wrongCurrentPassword } from './check-password';
 import { retireOldPassword } from './new-password';
-import { slowHash } from './slow-hash';
 
 export async function changePassword(call: Call<typeof authApi.changePassword>): Promise<void> {
   const { db, caller, body } = call;
   const current = await requireCurrentPassword(call, body.currentPassword);
-  const passwordHash = await slowHash(body.password);
+  const passwordHash = await call.hashPassword(body.password);
 
   await db.transaction().execute(async (trx) => {
     await trx

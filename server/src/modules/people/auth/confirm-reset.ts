@@ -8,7 +8,6 @@ import { checkProof } from './check-proof';
 import { forgiveGuesses } from './guess-throttle';
 import { retireOldPassword } from './new-password';
 import { askerOf, giveTryBack, tryResetCode } from './reset-codes';
-import { slowHash } from './slow-hash';
 
 const badCode = (): ApiError => new ApiError('bad_code', { fields: { code: ERROR_MESSAGES.bad_code } });
 
@@ -32,7 +31,7 @@ export async function confirmReset(call: Call<typeof authApi.confirmReset>): Pro
     throw new ApiError('proof_required');
   }
 
-  const passwordHash = await slowHash(body.password);
+  const passwordHash = await call.hashPassword(body.password);
   await db.transaction().execute(async (trx) => {
     await trx.updateTable('users').set({ passwordHash }).where('id', '=', code.userId).execute();
     // Of two uses at the same moment, only one finds the code still there.

@@ -5,15 +5,15 @@ import { ApiError } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
 import { adoptAddress } from '../account/email-addresses';
 import { openSession } from './sign-in';
-import { slowHash } from './slow-hash';
 
 export const emailTaken = (): ApiError =>
   new ApiError('email_taken', { fields: { email: ERROR_MESSAGES.email_taken } });
 
-export async function signUp({ db, body, language, now }: Call<typeof authApi.signUp>): Promise<SignedIn> {
+export async function signUp(call: Call<typeof authApi.signUp>): Promise<SignedIn> {
+  const { db, body, language, now } = call;
   const { email, role, password } = body;
   const displayName = body.displayName || UNNAMED[role][language];
-  const passwordHash = await slowHash(password);
+  const passwordHash = await call.hashPassword(password);
 
   return db.transaction().execute(async (trx) => {
     const { id } = await trx
