@@ -92,6 +92,8 @@ export async function expectAccessible(page: Page, onlyRule?: string) {
   const axeSource = (await page.evaluate(() => 'axe' in window)) ? 'null' : undefined;
   // Legacy mode saves opening a second page for each check, which only frames need.
   const axe = new AxeBuilder({ page, axeSource }).setLegacyMode();
+  // Describing every element that passes takes longer than checking it.
+  axe.options({ resultTypes: ['violations'] });
   const { violations } = await (onlyRule ? axe.withRules(onlyRule) : axe.withTags(WCAG_AA)).analyze();
   expect(violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))).toEqual([]);
 }

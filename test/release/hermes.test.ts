@@ -22,7 +22,8 @@ test.each(['app/src', 'contract/src'])('the linter refuses what Hermes lacks in 
   const folder = await mkdtemp(join(tmpdir(), 'tradesman-'));
   onTestFinished(() => rm(folder, { recursive: true }));
   const lines = [...PRESENT, ...LACKING];
-  await cp(join(ROOT, '.oxlintrc.json'), join(folder, '.oxlintrc.json'));
+  for (const file of ['.oxlintrc.json', '.oxlint-imports.json'])
+    await cp(join(ROOT, file), join(folder, file));
   await mkdir(join(folder, source), { recursive: true });
   await writeFile(join(folder, source, 'sample.ts'), lines.map((line) => `console.log(${line});`).join('\n'));
 

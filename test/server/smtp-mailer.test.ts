@@ -1,11 +1,13 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { newCertificate } from '../support/certificate';
 import { mailerFor, startSmtpInbox } from '../support/smtp-inbox';
 
 const FROM = 'Tradesman Booking <hello@example.com>';
 const MAIL = { to: "o'hare@example.com", subject: 'Réservation confirmée', text: 'À demain.' };
+const certificate = await newCertificate('inbox');
 
 async function openInbox(options: object) {
-  const inbox = await startSmtpInbox(options);
+  const inbox = await startSmtpInbox({ ...certificate, ...options });
   onTestFinished(inbox.stop);
   // The same inbox, under a spelling of its address that the mailer takes for another host.
   return { ...inbox, farUrl: inbox.url.replace('127.0.0.1', '0x7f000001') };

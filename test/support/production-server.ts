@@ -9,7 +9,7 @@ import { freePort } from '@tradesman/dev/ports';
 import { databaseName, dropDatabase, withDatabaseName } from '@tradesman/dev/postgres';
 import { withPatientDatabase } from '@tradesman/server/db/database';
 import { sql } from 'kysely';
-import { generate } from 'selfsigned';
+import { newCertificate } from './certificate';
 import { createEmptyDatabase } from './empty-database';
 import { startSmtpInbox } from './smtp-inbox';
 
@@ -82,11 +82,7 @@ export function runProductionServer(settings: Record<string, string | undefined>
 }
 
 export async function writeCertificate(folder: string, name: string) {
-  const { cert, private: key } = await generate([{ name: 'commonName', value: name }], {
-    keyType: 'ec',
-    algorithm: 'sha256',
-    extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
-  });
+  const { cert, key } = await newCertificate(name);
   const settings = { TLS_CERT_FILE: join(folder, `${name}.crt`), TLS_KEY_FILE: join(folder, `${name}.key`) };
   await Promise.all([writeFile(settings.TLS_CERT_FILE, cert), writeFile(settings.TLS_KEY_FILE, key)]);
   return { pem: cert, settings };

@@ -5,7 +5,10 @@ import type { blocksApi } from '@tradesman/contract/api/blocks';
 import type { bookingsApi } from '@tradesman/contract/api/bookings';
 import type { busyTimeApi } from '@tradesman/contract/api/busy-time';
 import type { calendarsApi } from '@tradesman/contract/api/calendars';
+import type { clientsApi } from '@tradesman/contract/api/clients';
 import type { dataRightsApi } from '@tradesman/contract/api/data-rights';
+import type { demandApi } from '@tradesman/contract/api/demand';
+import type { diaryApi } from '@tradesman/contract/api/diary';
 import type { Answer, Endpoint } from '@tradesman/contract/api/endpoint';
 import type { jobsApi } from '@tradesman/contract/api/jobs';
 import type { mailLinksApi } from '@tradesman/contract/api/mail-links';
@@ -14,9 +17,11 @@ import type { moderationApi } from '@tradesman/contract/api/moderation';
 import type { monitoringApi } from '@tradesman/contract/api/monitoring';
 import type { noShowsApi } from '@tradesman/contract/api/no-shows';
 import type { notificationsApi } from '@tradesman/contract/api/notifications';
+import type { ownJobsApi } from '@tradesman/contract/api/own-jobs';
 import type { photosApi } from '@tradesman/contract/api/photos';
 import type { placesApi } from '@tradesman/contract/api/places';
 import type { proposalsApi } from '@tradesman/contract/api/proposals';
+import type { publicPagesApi } from '@tradesman/contract/api/public-pages';
 import type { qualificationsApi } from '@tradesman/contract/api/qualifications';
 import type { reportsApi } from '@tradesman/contract/api/reports';
 import type { reviewsApi } from '@tradesman/contract/api/reviews';
@@ -36,7 +41,10 @@ type Published = ValuesOf<
   | typeof bookingsApi
   | typeof busyTimeApi
   | typeof calendarsApi
+  | typeof clientsApi
   | typeof dataRightsApi
+  | typeof demandApi
+  | typeof diaryApi
   | typeof jobsApi
   | typeof mailLinksApi
   | typeof messagesApi
@@ -44,9 +52,11 @@ type Published = ValuesOf<
   | typeof monitoringApi
   | typeof noShowsApi
   | typeof notificationsApi
+  | typeof ownJobsApi
   | typeof photosApi
   | typeof placesApi
   | typeof proposalsApi
+  | typeof publicPagesApi
   | typeof qualificationsApi
   | typeof reportsApi
   | typeof reviewsApi
