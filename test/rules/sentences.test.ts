@@ -29,7 +29,7 @@ const sources = ['app/src', 'contract/src'].flatMap((folder) => {
 function keysAskedBy(source: string): RegExp[] {
   const calls = found(source, /\bt\(\s*([^)]*)/g);
   const keys = calls.flatMap((call) =>
-    /^[\w.]+$/.test(call) ? ['${key}'] : found(call, /['`]([^'`]+)['`]/g),
+    /^[\w.]+$/.test(call) ? ['${key}'] : found(call, /('[^']+'|`[^`]+`)/g).map((key) => key.slice(1, -1)),
   );
   const scopes = [...source.matchAll(/useTranslation\(\[?'(\w+)'(?:, \{ keyPrefix: '(.+?)')?/g)].map(
     ([, namespace, prefix]) => (prefix ? `${namespace}.${prefix}` : namespace),

@@ -10,6 +10,7 @@ import type { dataRightsApi } from '@tradesman/contract/api/data-rights';
 import type { demandApi } from '@tradesman/contract/api/demand';
 import type { diaryApi } from '@tradesman/contract/api/diary';
 import type { Answer, Endpoint } from '@tradesman/contract/api/endpoint';
+import type { enquiriesApi } from '@tradesman/contract/api/enquiries';
 import type { jobsApi } from '@tradesman/contract/api/jobs';
 import type { mailLinksApi } from '@tradesman/contract/api/mail-links';
 import type { messagesApi } from '@tradesman/contract/api/messages';
@@ -23,6 +24,7 @@ import type { placesApi } from '@tradesman/contract/api/places';
 import type { proposalsApi } from '@tradesman/contract/api/proposals';
 import type { publicPagesApi } from '@tradesman/contract/api/public-pages';
 import type { qualificationsApi } from '@tradesman/contract/api/qualifications';
+import type { quotesApi } from '@tradesman/contract/api/quotes';
 import type { reportsApi } from '@tradesman/contract/api/reports';
 import type { reviewsApi } from '@tradesman/contract/api/reviews';
 import type { savedAddressesApi } from '@tradesman/contract/api/saved-addresses';
@@ -45,6 +47,7 @@ type Published = ValuesOf<
   | typeof dataRightsApi
   | typeof demandApi
   | typeof diaryApi
+  | typeof enquiriesApi
   | typeof jobsApi
   | typeof mailLinksApi
   | typeof messagesApi
@@ -58,6 +61,7 @@ type Published = ValuesOf<
   | typeof proposalsApi
   | typeof publicPagesApi
   | typeof qualificationsApi
+  | typeof quotesApi
   | typeof reportsApi
   | typeof reviewsApi
   | typeof savedAddressesApi

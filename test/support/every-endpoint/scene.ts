@@ -53,7 +53,7 @@ export async function setScene(server: Stage) {
       bookings: confirmed.id,
       jobs: confirmed.jobId,
       '/me/jobs': ownJob.id,
-      visits: ownJob.bookings[0].id,
+      visits: ownJob.bookings[0]!.id,
       blocks: tradesperson.id,
       accounts: customer.id,
     },
