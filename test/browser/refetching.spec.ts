@@ -24,6 +24,18 @@ function watchRequests(page: Page) {
   };
 }
 
+/** Gives a way to ask whether the page has nothing left to do, and no request open but its event stream. */
+function watchForQuiet(page: Page) {
+  const open = new Set<Request>();
+  page.on('request', (request) => request.url().endsWith('/stream') || open.add(request));
+  page.on('requestfinished', (request) => open.delete(request));
+  page.on('requestfailed', (request) => open.delete(request));
+  return async () => {
+    await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
+    return open.size === 0;
+  };
+}
+
 /** Not by the wheel: a run of its events holds back the idle callbacks in which a list draws more cards. */
 async function scrollTo(page: Page, text: string | RegExp) {
   const lastCard = page.getByRole('main').getByRole('button').last();
@@ -91,3 +103,35 @@ test('after the lists have been scrolled, a change refetches only what it altere
   await pick(page, 'tab', /^Inbox/);
   await expect(button(page.getByRole('main'), /New message/)).toBeAttached();
 });
+
+for (const [screen, expected] of [
+  ['inbox', ['/bookings/…', '/notifications/read', '/notifications/unread']],
+  ['conversation', ['/bookings/…', '/bookings/…/messages/read', '/bookings/…/messages?limit=3']],
+] as const) {
+  test(`with the ${screen} open, a message costs three requests`, async ({ server, openApp }) => {
+    const [customer, plumber] = await newParties(server);
+    const { id } = await newBooking(customer, plumber);
+    const messages = `/bookings/${id}/messages`;
+    for (const text of ['One', 'Two', 'Three', 'Four']) await customer.post(messages, { text });
+    const page = await openApp(customer, '/icons/badge-192.png');
+    // A stopped interval keeps the screen's polling out of the count.
+    await page.addInitScript('setInterval = () => 0');
+    const isQuiet = watchForQuiet(page);
+    const streamOpened = page.waitForResponse('**/stream').then(() => page.waitForResponse('**/me'));
+    await page.goto(`${server.url}/app/${screen === 'inbox' ? 'inbox' : `messages/${id}`}`);
+    await streamOpened;
+    await expect.poll(isQuiet).toBe(true);
+
+    const requestsSince = watchRequests(page);
+    const lastRead = screen === 'inbox' ? '**/unread' : `**/bookings/${id}`;
+    const settled = page.waitForResponse('**/read').then(() => page.waitForResponse(lastRead));
+    await Promise.all([settled, plumber.post(messages, { text: 'Five' })]);
+    const { paths, bytes } = await requestsSince();
+    expect(paths).toEqual(expected);
+    expect(bytes).toBeLessThan(5000);
+    expect(await customer.get('/notifications/unread')).toEqual({ count: 0 });
+    await expect(page.getByRole('main')).toContainText(
+      screen === 'inbox' ? 'New message' : /One.*Two.*Three.*Four.*Five|Five.*Four.*Three.*Two.*One/,
+    );
+  });
+}

@@ -6,15 +6,13 @@ import type { busyTimeApi } from '@tradesman/contract/api/busy-time';
 import type { Endpoint, Endpoints } from '@tradesman/contract/api/endpoint';
 import type { messagesApi } from '@tradesman/contract/api/messages';
 import type { noShowsApi } from '@tradesman/contract/api/no-shows';
-import type { NotificationKind, notificationsApi, PushMessage } from '@tradesman/contract/api/notifications';
+import type { NotificationKind, notificationsApi } from '@tradesman/contract/api/notifications';
 import type { proposalsApi } from '@tradesman/contract/api/proposals';
 import type { reviewsApi } from '@tradesman/contract/api/reviews';
 import type { savedAddressesApi } from '@tradesman/contract/api/saved-addresses';
 import type { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
 import type { workingDayApi } from '@tradesman/contract/api/working-day';
-import { readBookingAgain } from './bookings';
 import { refetch } from './cached-lists';
-import type { Api } from './client';
 
 // The compiler checks the paths. Naming the endpoints would pull their schemas into the web app's first download.
 type PathsOf<Group> = Group extends Endpoints ? Group[keyof Group]['path'] : never;
@@ -98,15 +96,7 @@ export function refetchAfterChange(client: QueryClient, change: Endpoint | undef
   for (const path of altered) void refetch(client, { queryKey: [path] });
 }
 
-export function refetchAfterPush(client: QueryClient, api: Api, { data }: PushMessage): void {
-  const { kind, bookingId: id, notificationId } = data;
-  const altered = ALTERED_BY_KIND[kind];
-  if (!altered || !id) return void refetch(client);
-
-  void readBookingAgain(client, api, id);
-  const paths: Path[] = notificationId ? [...altered, '/notifications/unread'] : altered;
-  for (const path of paths) {
-    const isOfTheBooking = path.startsWith('/bookings/:id');
-    void refetch(client, { queryKey: isOfTheBooking ? [path, { params: { id } }] : [path] });
-  }
+/** Undefined when it could be any read. */
+export function readsAlteredBy(kind: NotificationKind): Path[] | undefined {
+  return ALTERED_BY_KIND[kind];
 }

@@ -1,6 +1,7 @@
 import { notificationsApi, type PushMessage } from '@tradesman/contract/api/notifications';
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
+import type { ReadIn } from '../../data/refetch-after-push';
 import { useAccount, useSession } from '../../data/session';
 import { useReadyForOffline } from '../../data/use-ready-for-offline';
 import { useDevice } from '../../device/device';
@@ -15,19 +16,19 @@ export function LiveUpdates(): null {
   const { alerts } = useDevice();
   const { api } = useSession();
   const { storage } = useAccount();
-  const pathname = usePathname();
   const [localAlerts] = useState(() => new LocalAlerts(alerts, storage, showInApp));
 
-  async function alertTo(message: PushMessage): Promise<void> {
-    const { alertKey, notificationId, kind } = message.data;
-    const isBeingRead = kind === 'message' && pathname === notificationPath(message.data);
-    if (!alertKey || isBeingRead) return;
+  async function alertTo(message: PushMessage, readIn: ReadIn): Promise<void> {
+    const { alertKey, notificationId } = message.data;
+    if (!alertKey || readIn === 'chat') return;
     await localAlerts.raise(alertKey, message);
-    if (notificationId) await api(notificationsApi.acknowledge, { params: { id: notificationId } });
+    // Marking it as read stops the server's alerts just as well.
+    if (notificationId && !readIn)
+      await api(notificationsApi.acknowledge, { params: { id: notificationId } });
   }
 
   // Unless it is acknowledged, the server follows up by push or e-mail, so a failure here loses nothing.
-  usePushChannel((message) => void alertTo(message).catch(() => {}));
+  usePushChannel((message, readIn) => void alertTo(message, readIn).catch(() => {}));
   useAlertsWhileClosed(localAlerts);
   useReadyForOffline();
 
