@@ -1,5 +1,6 @@
 import 'intl-pluralrules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { pickLanguage } from '@tradesman/contract/text/language';
 import { Linking } from 'react-native';
 import { createEventStreamChannel } from './src/device/event-stream-channel';
 import { phoneAlerts } from './src/device/phone/alerts';
@@ -14,13 +15,17 @@ import { phonePhotos } from './src/device/phone/photos';
 import { phoneSecrets } from './src/device/phone/secrets';
 import { checkServerUrl } from './src/device/phone/server-url';
 import { readLocale } from './src/device/read-locale';
+import { fetchLaterScreens } from './src/shell/later';
 import { start } from './src/start';
 
 const serverUrl = checkServerUrl(process.env.EXPO_PUBLIC_API_URL, { allowHttp: __DEV__ });
+const locale = readLocale();
+// They are in the bundle, so they are there before the splash screen goes.
+void fetchLaterScreens(pickLanguage(locale.languageTags));
 
 start({
   serverUrl,
-  locale: readLocale(),
+  locale,
   network: createPhoneNetwork(serverUrl),
   storage: AsyncStorage,
   secrets: phoneSecrets,

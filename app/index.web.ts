@@ -1,12 +1,13 @@
 import '@expo/metro-runtime';
-import './src/device/browser/no-eval';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { SECOND } from '@tradesman/contract/rules/durations';
 import { pickLanguage } from '@tradesman/contract/text/language';
 import { enableScreens } from 'react-native-screens';
 import { browserAlerts } from './src/device/browser/alerts';
 import { browserCalendar } from './src/device/browser/calendar';
 import { tameDoubleClicks } from './src/device/browser/double-clicks';
 import { browserFiles } from './src/device/browser/files';
+import { opensPastWelcome, uncoverFirstScreen } from './src/device/browser/first-paint';
 import { browserKeyboard } from './src/device/browser/keyboard';
 import { browserLocation } from './src/device/browser/location';
 import { browserMaps } from './src/device/browser/maps';
@@ -15,10 +16,13 @@ import { browserNetwork } from './src/device/browser/network';
 import { browserPhotos } from './src/device/browser/photos';
 import { createEventStreamChannel } from './src/device/event-stream-channel';
 import { readLocale } from './src/device/read-locale';
+import { fetchLaterScreens } from './src/shell/later';
 import { start } from './src/start';
 
 const locale = readLocale();
-document.documentElement.lang = pickLanguage(locale.languageTags);
+const language = pickLanguage(locale.languageTags);
+document.documentElement.lang = language;
+void fetchInTurn();
 
 // Without this, the tabs behind the one in front stay within the keyboard's reach.
 enableScreens();
@@ -44,6 +48,14 @@ start({
   monitoring: browserMonitoring,
 });
 
-// The build adds a service worker, so that the app loads with no network.
-if (!__DEV__)
-  addEventListener('load', () => void navigator.serviceWorker?.register('/app/sw.js').catch(() => {}));
+/** On a slow network, whatever is fetched too soon holds up what the user is waiting for. */
+async function fetchInTurn(): Promise<void> {
+  // A screen that needs them shows the failure, and offers to try again.
+  const fetchScreens = (): Promise<unknown> => fetchLaterScreens(language).catch(() => {});
+  if (opensPastWelcome()) await fetchScreens();
+  await uncoverFirstScreen();
+  await fetchScreens();
+  // The build's service worker keeps every file, the map's too, for use offline. A screen's first data goes ahead.
+  if (!__DEV__)
+    setTimeout(() => void navigator.serviceWorker?.register('/app/sw.js').catch(() => {}), 2 * SECOND);
+}

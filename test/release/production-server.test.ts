@@ -146,7 +146,9 @@ describe('two servers started together on an empty database, one with TLS and on
     expect((await get('/')).headers.get('location')).toBe('/app/');
     const page = await get('/app/booking/123');
     expect(await page.text()).toBe(await (await get('/app/')).text());
-    expect(page.headers.get('content-security-policy')).toMatch(/^default-src 'none'; script-src 'self';/);
+    expect(page.headers.get('content-security-policy')).toMatch(
+      /^default-src 'none'; script-src 'self' 'sha256-[\w+/=]+';/,
+    );
     expect(page.headers.get('cache-control')).toBe('no-cache');
     expect(
       (await get('/app/', { 'if-none-match': page.headers.get('etag'), 'cache-control': 'max-age=0' }))

@@ -1,5 +1,5 @@
-import { HEARTBEAT_SECONDS } from '@tradesman/contract/api/notifications';
 import { SECOND } from '@tradesman/contract/rules/durations';
+import { HEARTBEAT_SECONDS } from '@tradesman/contract/rules/heartbeat';
 import { expect, test, vi } from 'vitest';
 import { newCustomer } from '../support/people';
 import { useServer } from './use-server';

@@ -1,9 +1,10 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
-import { bookingsApi, type Booking, type BookingTab } from '@tradesman/contract/api/bookings';
+import type { Booking, BookingTab } from '@tradesman/contract/api/bookings';
 import type { Received } from '@tradesman/contract/api/endpoint';
 import { overdueAt } from '@tradesman/contract/rules/booking-state';
 import { isActive, type BookingStatus } from '@tradesman/contract/rules/booking-status';
 import { editLists, only, pagesOf, refetch } from './cached-lists';
+import { entryApi } from './entry-endpoints';
 
 const IS_ON_TAB: Record<BookingTab, (status: BookingStatus) => boolean> = {
   upcoming: isActive,
@@ -47,7 +48,7 @@ export function showInLists(client: QueryClient, booking: Booking, now: Date): v
 /** Whether the server would put it on one of the pages that have been read. */
 function belongsIn(list: Query, booking: Booking, now: Date): boolean {
   const { status, trades, slotStart } = booking;
-  const { tab, trade, overdue } = (list.queryKey[1] as Received<typeof bookingsApi.list>).query;
+  const { tab, trade, overdue } = (list.queryKey[1] as Received<typeof entryApi.listBookings>).query;
   if (!IS_ON_TAB[tab](status) || (trade && !trades.includes(trade))) return false;
   if (overdue !== undefined && overdue !== now >= overdueAt(booking)) return false;
   const readUpTo = pagesOf(list).at(-1)?.nextCursor && bookingsIn(list).at(-1)?.slotStart;
@@ -55,7 +56,7 @@ function belongsIn(list: Query, booking: Booking, now: Date): boolean {
 }
 
 function cachedLists(client: QueryClient): Query[] {
-  return client.getQueryCache().findAll({ queryKey: [bookingsApi.list.path] });
+  return client.getQueryCache().findAll({ queryKey: [entryApi.listBookings.path] });
 }
 
 function bookingsIn(list: Query): Booking[] {

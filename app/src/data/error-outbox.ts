@@ -1,6 +1,7 @@
-import { monitoringApi, type ErrorReport } from '@tradesman/contract/api/monitoring';
+import type { ErrorReport } from '@tradesman/contract/api/monitoring';
 import type { KeyValueStore } from '../device/storage';
 import { failedWith, type Api } from './client';
+import { entryApi } from './entry-endpoints';
 
 const KEY = 'unsentErrors';
 const MAX_WAITING = 10;
@@ -25,9 +26,7 @@ export function createErrorOutbox(storage: KeyValueStore): ErrorOutbox {
   async function sendWaiting(api: Api): Promise<void> {
     const waiting = await loading;
     while (waiting[0]) {
-      const failure = await api(monitoringApi.reportError, { body: waiting[0] }).catch(
-        (error: unknown) => error,
-      );
+      const failure = await api(entryApi.reportError, { body: waiting[0] }).catch((error: unknown) => error);
       if (failedWith(failure, 'unreachable', 'unavailable', 'unauthenticated')) return;
       waiting.shift();
       await save(waiting);

@@ -1,9 +1,10 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { bookingsApi, type Booking } from '@tradesman/contract/api/bookings';
+import type { Booking } from '@tradesman/contract/api/bookings';
 import type { Endpoint } from '@tradesman/contract/api/endpoint';
 import { showToast } from '../ui/toast';
 import { showInLists } from './booking-lists';
 import { failedWith } from './client';
+import { entryApi } from './entry-endpoints';
 import type { ServerClock } from './server-clock';
 import { refetchAfterChange } from './what-changed';
 
@@ -18,7 +19,7 @@ export function createQueryClient(clock: ServerClock): QueryClient {
   const client: QueryClient = new QueryClient({
     queryCache: new QueryCache({
       onSuccess(answer, { queryKey: [path] }) {
-        if (path === bookingsApi.get.path) showInLists(client, answer as Booking, clock.now());
+        if (path === entryApi.getBooking.path) showInLists(client, answer as Booking, clock.now());
       },
       onError(error) {
         if (failedWith(error, 'unavailable')) showToast('error', error.message);

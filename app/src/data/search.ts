@@ -17,7 +17,7 @@ import {
 import type { Box } from '@tradesman/contract/rules/map-grid';
 import type { Trade } from '@tradesman/contract/rules/trades';
 import { useOnline } from './connection';
-import { useCountUsage } from './monitoring';
+import { useCountUsage } from './use-count-usage';
 import { useSession } from './session';
 import { KEPT_OFFLINE, keyOf, usePages, useRead, type Pages } from './use-endpoint';
 

@@ -1,10 +1,10 @@
-import { authApi } from '@tradesman/contract/api/auth';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../device/device';
 import { useFormats } from '../text/formats';
 import { createClient } from './client';
 import { useWatchConnection } from './connection';
+import { entryApi } from './entry-endpoints';
 import { ServerClock } from './server-clock';
 import { SessionContext, type Session } from './session';
 import { loadAccount, saveAccount, saveUser, type StoredAccount } from './stored-account';
@@ -50,7 +50,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
       skipWelcome: () => setSkippedWelcome(true),
       signIn: async (signedIn) => setAccount(await saveAccount(device, signedIn)),
       async signOut() {
-        api(authApi.signOut, {}).catch(() => {});
+        api(entryApi.signOut, {}).catch(() => {});
         // That request may never arrive, and the app may be closed before it is known to have failed.
         if (account) await noteSignOut(device.storage, account.token).catch(() => {});
         await leave();

@@ -3,7 +3,7 @@ import type { SignedIn } from '@tradesman/contract/api/auth';
 import type { Device } from '../device/device';
 import type { KeyValueStore } from '../device/storage';
 
-const TOKEN_KEY = 'token';
+export const TOKEN_KEY = 'token';
 /** Whatever is stored under it goes at the next sign-in or sign-out. */
 export const ACCOUNT_PREFIX = 'account.';
 const USER_KEY = 'user';

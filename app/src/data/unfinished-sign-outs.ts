@@ -1,4 +1,3 @@
-import { authApi } from '@tradesman/contract/api/auth';
 import { SECOND } from '@tradesman/contract/rules/durations';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { useEffect } from 'react';
@@ -6,6 +5,7 @@ import { useDevice } from '../device/device';
 import type { Storage } from '../device/storage';
 import type { Api } from './client';
 import { useOnline } from './connection';
+import { entryApi } from './entry-endpoints';
 
 const PREFIX = 'signedOut.';
 const RETRY_EVERY = 15 * SECOND;
@@ -35,7 +35,7 @@ export function useFinishSignOuts(api: Api): void {
 async function finishSignOuts(storage: Storage, api: Api): Promise<void> {
   for (const key of await storage.getAllKeys()) {
     if (!key.startsWith(PREFIX)) continue;
-    await api(authApi.finishSignOut, { body: { tokenHash: key.slice(PREFIX.length) } });
+    await api(entryApi.finishSignOut, { body: { tokenHash: key.slice(PREFIX.length) } });
     await storage.removeItem(key);
   }
 }

@@ -1,7 +1,11 @@
-import { HEARTBEAT_SECONDS, notificationsApi, type PushMessage } from '@tradesman/contract/api/notifications';
+import type { notificationsApi, PushMessage } from '@tradesman/contract/api/notifications';
 import { SECOND } from '@tradesman/contract/rules/durations';
+import { HEARTBEAT_SECONDS } from '@tradesman/contract/rules/heartbeat';
 import { createParser } from 'eventsource-parser';
 import type { CreatePushChannel, PushConnection } from './push-channel';
+
+// Spelt out, since the endpoint itself would bring its schemas into the web app's entry.
+const STREAM_PATH: typeof notificationsApi.stream.path = '/notifications/stream';
 
 // A dead connection looks like a quiet one, until two heartbeats are missed.
 const SILENCE_LIMIT = 2.5 * HEARTBEAT_SECONDS * SECOND;
@@ -37,8 +41,8 @@ function keepOpen({ serverUrl, network, token }: PushConnection, listeners: List
 
   async function listen(): Promise<void> {
     awaitHeartbeat();
-    const { ok, status, body } = await network.fetch(serverUrl + notificationsApi.stream.path, {
-      headers: { accept: notificationsApi.stream.produces, authorization: `Bearer ${token}` },
+    const { ok, status, body } = await network.fetch(serverUrl + STREAM_PATH, {
+      headers: { accept: 'text/event-stream', authorization: `Bearer ${token}` },
       signal: attempt.signal,
     });
     // After a 401, the refetch is refused too, and that signs the device out.

@@ -1,5 +1,12 @@
-// Every screen but Welcome, Home and the Dashboard. They are one download, since Metro would move
-// whatever two downloads shared, such as the form library, back into the first.
+// Every screen but Welcome. They are one download, since Metro would move whatever two downloads
+// shared, such as zod or the form library, back into the first.
+import './no-eval';
+
+export { HomeOrDashboard } from './home-or-dashboard';
+export { TabBar } from './tab-bar';
+export { WhileSignedIn } from './while-signed-in';
+export { SignInFirst } from '../modules/people/auth/sign-in-first';
+export { SuspensionBanner } from '../modules/people/account/suspension-banner';
 export { AccountScreen } from '../modules/people/account/account-screen';
 export { ChangeEmailScreen } from '../modules/people/account/change-email-screen';
 export { ChangePasswordScreen } from '../modules/people/account/change-password-screen';

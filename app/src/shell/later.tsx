@@ -1,36 +1,52 @@
-import { useQuery } from '@tanstack/react-query';
-import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Language } from '@tradesman/contract/text/language';
+import type { ComponentProps, ComponentType, ReactNode } from 'react';
+import { useFormats } from '../text/formats';
+import { fetchAllSentences } from '../text/translator';
 import { ErrorState } from '../ui/error-state';
 import { Screen } from '../ui/screen';
 import { Skeleton } from '../ui/skeleton';
 
 type LaterScreens = typeof import('./later-screens');
+type Name = keyof LaterScreens;
+type Later<N extends Name> = ComponentType<ComponentProps<LaterScreens[N]> & object>;
 
-let fetched: LaterScreens | undefined;
+const fetched: Partial<Record<Language, LaterScreens>> = {};
 
-async function fetchScreens(): Promise<LaterScreens> {
-  return (fetched = await import('./later-screens'));
+/** All that a browser fetches after the entry. A phone has it in its one bundle. */
+export async function fetchLaterScreens(language: Language): Promise<LaterScreens> {
+  fetched[language] ??= (await Promise.all([import('./later-screens'), fetchAllSentences(language)]))[0];
+  return fetched[language];
 }
 
-/** Fetches them once the first screen is up, so that no tap waits for them. */
-export function usePrefetchLaterScreens(): void {
-  useEffect(() => void fetchScreens().catch(() => {}), []);
+/** React's `lazy` would remember a failure for good. */
+function useLaterScreens(): UseQueryResult<LaterScreens> {
+  const { language } = useFormats();
+  return useQuery({
+    queryKey: ['later screens'],
+    queryFn: () => fetchLaterScreens(language),
+    initialData: fetched[language],
+    staleTime: Infinity,
+    structuralSharing: false,
+    networkMode: 'always',
+    refetchOnReconnect: true,
+  });
 }
 
-/** The route of a screen that a browser fetches after the first. React's `lazy` would remember a failure for good. */
-export function later(name: keyof LaterScreens): ComponentType {
-  return function Later(): ReactNode {
-    const { data, isError, refetch } = useQuery({
-      queryKey: ['later screens'],
-      queryFn: fetchScreens,
-      initialData: fetched,
-      staleTime: Infinity,
-      structuralSharing: false,
-      networkMode: 'always',
-      refetchOnReconnect: true,
-    });
-    const Fetched = data?.[name];
-    if (Fetched) return <Fetched />;
-    return <Screen>{isError ? <ErrorState error={null} onRetry={refetch} /> : <Skeleton />}</Screen>;
+/** A screen that comes after the entry. */
+export function later<N extends Name>(name: N): Later<N> {
+  return laterPart(name, <AwaitedScreen />);
+}
+
+/** The same for a part of a layout, such as the tab bar. */
+export function laterPart<N extends Name>(name: N, meanwhile: ReactNode = null): Later<N> {
+  return function LaterPart(props): ReactNode {
+    const Fetched = useLaterScreens().data?.[name] as ComponentType<object> | undefined;
+    return Fetched ? <Fetched {...props} /> : meanwhile;
   };
+}
+
+function AwaitedScreen(): ReactNode {
+  const { isError, refetch } = useLaterScreens();
+  return <Screen>{isError ? <ErrorState error={null} onRetry={refetch} /> : <Skeleton />}</Screen>;
 }

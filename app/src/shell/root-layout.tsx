@@ -4,12 +4,10 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { SessionQueries } from '../data/session-queries';
 import { Toasts } from '../ui/toast';
 import { useColors } from '../ui/tokens';
-import { usePrefetchLaterScreens } from './later';
 import { OfflineFrame } from './offline-frame';
 import { Screens } from './screens';
 
 export function RootLayout(): ReactNode {
-  usePrefetchLaterScreens();
   const { page } = useColors();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),

@@ -1,22 +1,24 @@
 import { router, Stack, useSegments } from 'expo-router';
 import { Fragment, useEffect, useRef, type ReactNode } from 'react';
-import { useKeepUserInStep } from '../data/account';
-import { useCountUsage } from '../data/monitoring';
+import { useCountUsage } from '../data/use-count-usage';
 import { useSession } from '../data/session';
-import { LiveUpdates } from '../modules/notifications/live-updates';
-import { SuspensionFrame } from '../modules/people/account/suspension-frame';
-import { SignInFirst } from '../modules/people/auth/sign-in-first';
+import { TopBar } from '../ui/top-bar';
+import { later, laterPart } from './later';
+
+const SignInFirst = later('SignInFirst');
+const SuspensionBanner = laterPart('SuspensionBanner');
+const WhileSignedIn = laterPart('WhileSignedIn');
 
 /**
  * One stack holds every screen, so signing in closes the screens of `(signed-out)` and goes on from what lay behind
  * them. A screen of `(signed-in)` asks a guest to sign in. All start afresh when the account changes.
  */
 export function Screens(): ReactNode {
-  const token = useSession().account?.token;
+  const { token, user } = useSession().account ?? {};
   useCountUsage('app_opened');
   return (
     <>
-      <SuspensionFrame>
+      <TopBar tone="danger" content={!!user?.suspensionReason && <SuspensionBanner />}>
         <Stack
           screenOptions={{ headerShown: false }}
           screenLayout={({ route, children }) =>
@@ -34,16 +36,11 @@ export function Screens(): ReactNode {
             <Stack.Screen name="(signed-out)/sign-up" />
           </Stack.Protected>
         </Stack>
-      </SuspensionFrame>
+      </TopBar>
       {!!token && <WhileSignedIn key={token} />}
       <WelcomeAfterSignOut isSignedIn={!!token} />
     </>
   );
-}
-
-function WhileSignedIn(): ReactNode {
-  useKeepUserInStep();
-  return <LiveUpdates />;
 }
 
 /** Any screen but the tabs stays, since a link may have been opened with a token that has ended. */

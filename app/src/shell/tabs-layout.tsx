@@ -1,9 +1,11 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useSession } from '../data/session';
-import { SignInFirst } from '../modules/people/auth/sign-in-first';
 import { CoveredEdge } from '../ui/covered-edge';
-import { TabBar } from './tab-bar';
+import { later, laterPart } from './later';
+
+const SignInFirst = later('SignInFirst');
+const TabBar = laterPart('TabBar');
 
 export function TabsLayout(): ReactNode {
   const { account, isWelcomeDue } = useSession();

@@ -16,6 +16,7 @@ import { reviews } from './en/reviews';
 import { search } from './en/search';
 import { tradespeople } from './en/tradespeople';
 import { ui } from './en/ui';
+import { welcome } from './en/welcome';
 
 export const english = {
   account,
@@ -36,4 +37,5 @@ export const english = {
   search,
   tradespeople,
   ui,
+  welcome,
 };

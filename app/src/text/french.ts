@@ -16,6 +16,7 @@ import { reviews } from './fr/reviews';
 import { search } from './fr/search';
 import { tradespeople } from './fr/tradespeople';
 import { ui } from './fr/ui';
+import { welcome } from './fr/welcome';
 
 export const french = {
   account,
@@ -36,4 +37,5 @@ export const french = {
   search,
   tradespeople,
   ui,
+  welcome,
 };

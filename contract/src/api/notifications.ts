@@ -26,8 +26,6 @@ export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 /** The Android channel that the app creates and the server's pushes name. */
 export const ALERT_CHANNEL_ID = 'bookings';
 
-export const HEARTBEAT_SECONDS = 20;
-
 export const pushMessage = z.object({
   title: z.string(),
   body: z.string(),

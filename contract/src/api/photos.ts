@@ -6,7 +6,6 @@ import { idParam, line } from './fields';
 /** In pixels. The app shrinks a photo to this before sending it, and the server stores none larger. */
 export type PhotoUse = 'job' | 'profile' | 'past_work' | 'qualification';
 
-export const MAX_PHOTO_SIDE = 2048;
 export const MAX_PAST_WORK_PHOTOS = 12;
 
 const uploadedPhoto = line(1, 200).describe('The `url` of one of your own uploads.');

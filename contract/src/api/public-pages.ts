@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { HTML, type Endpoints } from './endpoint';
 import { queryNumber } from './fields';
 
-const open = { method: 'GET', access: 'anyone' } as const;
+const open = { method: 'GET', access: 'anyone', compressed: true } as const;
 
 const ofOnePage = {
   ...open,

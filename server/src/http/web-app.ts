@@ -1,4 +1,5 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { hash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { basename, extname, join, normalize, sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { Language, Translated } from '@tradesman/contract/text/language';
@@ -19,7 +20,7 @@ const SENTENCES: Translated = { en: 'english', fr: 'french' };
 /** The paths of the scripts that show any screen of the app. There are none where Expo's bundler serves it. */
 export function appFilesToPrefetch({ server }: FastifyRequest, language: Language): string[] {
   const scripts = [...(server.webAppFiles ?? [])].filter((file) => extname(file) === '.js');
-  return ['index', 'later-screens', SENTENCES[language]]
+  return ['__expo-metro-runtime', '__common', 'index', 'later-screens', SENTENCES[language]]
     .flatMap((name) => scripts.filter((file) => basename(file).startsWith(`${name}-`)))
     .map((file) => `/app/${file.replaceAll(sep, '/')}`);
 }
@@ -35,7 +36,7 @@ export function serveWebApp(http: FastifyInstance, directory: string, mapOrigins
   const files = new Set(readdirSync(directory, { recursive: true, encoding: 'utf8' }));
   http.decorate('webAppFiles', files);
   const headers = {
-    'content-security-policy': pagePolicy(mapOrigins),
+    'content-security-policy': pagePolicy(readFileSync(join(directory, 'index.html'), 'utf8'), mapOrigins),
     'cross-origin-opener-policy': 'same-origin',
     // Map providers tie a key to the referring site.
     'referrer-policy': 'strict-origin',
@@ -65,11 +66,14 @@ export function serveWebApp(http: FastifyInstance, directory: string, mapOrigins
   });
 }
 
-function pagePolicy(mapOrigins: string[]): string {
+function pagePolicy(page: string, mapOrigins: string[]): string {
+  const inlineScripts = [...page.matchAll(/<script>(.*?)<\/script>/gs)].map(
+    ([, script = '']) => `'sha256-${hash('sha256', script, 'base64')}'`,
+  );
   const content = ["'self'", 'data:', 'blob:', ...mapOrigins].join(' ');
   return [
     "default-src 'none'",
-    "script-src 'self'",
+    ["script-src 'self'", ...inlineScripts].join(' '),
     "worker-src 'self'",
     "manifest-src 'self'",
     "font-src 'self'",

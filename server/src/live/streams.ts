@@ -1,6 +1,7 @@
 import type { ServerResponse } from 'node:http';
-import { HEARTBEAT_SECONDS, type PushMessage } from '@tradesman/contract/api/notifications';
+import type { PushMessage } from '@tradesman/contract/api/notifications';
 import { MINUTE, SECOND } from '@tradesman/contract/rules/durations';
+import { HEARTBEAT_SECONDS } from '@tradesman/contract/rules/heartbeat';
 import type { Logger } from 'pino';
 import { listen } from './listener';
 

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_SIDE } from '@tradesman/contract/api/photos';
+import { MAX_PHOTO_SIDE } from '@tradesman/contract/rules/photo-size';
 import { JPEG_QUALITY, type Photos, type Picked } from '../photos';
 import { sendWithProgress } from '../send-with-progress';
 import { chooseFiles } from './choose-files';

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_SIDE } from '@tradesman/contract/api/photos';
+import { MAX_PHOTO_SIDE } from '@tradesman/contract/rules/photo-size';
 import { Image } from 'expo-image';
 import picker, { type Image as PickedImage } from 'react-native-image-crop-picker';
 import { overOpenSheets } from '../../ui/layers';

@@ -15,13 +15,6 @@ export const account = {
     phone: 'Phone number',
     phoneHint: 'Optional. Shared with the other party once a booking is confirmed.',
   },
-  welcome: {
-    headline: 'A good tradesperson, at a time that suits you',
-    find: 'Compare people near you, and their reviews',
-    book: 'Book a slot that is really free',
-    follow: 'Follow the job until it is done',
-    lookAround: 'Look around first',
-  },
   signInFirst: {
     bookings: {
       title: 'Your bookings will be here',

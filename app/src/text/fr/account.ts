@@ -18,13 +18,6 @@ export const account: Translation<typeof english> = {
     phone: 'Numéro de téléphone',
     phoneHint: 'Facultatif. Communiqué à l’autre partie une fois la réservation confirmée.',
   },
-  welcome: {
-    headline: 'Un bon artisan, à l’heure qui vous convient',
-    find: 'Comparez les artisans proches et leurs avis',
-    book: 'Réservez un créneau vraiment libre',
-    follow: 'Suivez l’intervention jusqu’au bout',
-    lookAround: 'Découvrir sans compte',
-  },
   signInFirst: {
     bookings: {
       title: 'Vos réservations seront ici',

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_SIDE } from '@tradesman/contract/api/photos';
+import { MAX_PHOTO_SIDE } from '@tradesman/contract/rules/photo-size';
 import type { Translated } from '@tradesman/contract/text/language';
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';

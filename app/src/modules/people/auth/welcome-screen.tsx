@@ -20,7 +20,7 @@ const PROMISES = [
 ] as const;
 
 export function WelcomeScreen(): ReactNode {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['welcome', 'common']);
   const { skipWelcome } = useSession();
 
   function lookAround(): void {
@@ -31,9 +31,9 @@ export function WelcomeScreen(): ReactNode {
     <Screen
       footer={
         <>
-          <Button label={t('signUp.title')} onPress={() => router.push('/sign-up')} />
-          <Button label={t('signIn.title')} variant="secondary" onPress={() => router.push('/sign-in')} />
-          <Button label={t('welcome.lookAround')} variant="quiet" onPress={lookAround} />
+          <Button label={t('signUp')} onPress={() => router.push('/sign-up')} />
+          <Button label={t('signIn')} variant="secondary" onPress={() => router.push('/sign-in')} />
+          <Button label={t('lookAround')} variant="quiet" onPress={lookAround} />
         </>
       }
     >
@@ -42,13 +42,13 @@ export function WelcomeScreen(): ReactNode {
         <Text variant="strong" color="primary">
           {t('common:appName')}
         </Text>
-        <Text variant="title">{t('welcome.headline')}</Text>
+        <Text variant="title">{t('headline')}</Text>
       </Stack>
       <Stack>
         {PROMISES.map(({ key, icon }) => (
           <Row key={key} gap={3}>
             <Icon icon={icon} size="large" color="primary" />
-            <Text grow>{t(`welcome.${key}`)}</Text>
+            <Text grow>{t(key)}</Text>
           </Row>
         ))}
       </Stack>
