@@ -12,6 +12,15 @@ export const press = (within: Within, name: Name) => button(within, name).last()
 export const pick = (within: Within, role: 'radio' | 'checkbox' | 'tab' | 'switch', name: Name) =>
   within.getByRole(role, { name, exact: true }).click();
 
+/** On the same spot, as a thumb does that thinks it has missed. */
+export async function tapTwice(control: Locator) {
+  const page = control.page();
+  await control.click();
+  await page.waitForTimeout(650);
+  await page.mouse.down();
+  await page.mouse.up();
+}
+
 export const field = (within: Within, label: string) => within.getByLabel(label, { exact: true });
 
 /** In the open address sheet. */

@@ -154,7 +154,7 @@ test('an operator checks qualifications, settles a report, undoes it, and finds 
   await field(page, 'Name or whole e-mail address').fill(pro.email);
   await expect(shown(page, 'Marais Plumbing')).toBeVisible();
   await field(page, 'Name or whole e-mail address').fill('custom');
-  await expect(shown(page, 'Customer · 1 report upheld')).toBeVisible();
+  await expect(shown(page, 'Customer · Joined 7 Jan 2027 · 1 report upheld')).toBeVisible();
   await decide(page, 'Restore account', 'The account had been stolen.');
   await expect(page.getByRole('button', { name: 'Suspend account' })).toBeVisible();
   await expect(shown(authorsPhone, /^Repeated adverts/)).toBeHidden();

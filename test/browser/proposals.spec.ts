@@ -1,5 +1,5 @@
 import { newBooking, newCustomer, newTradesperson } from '../support/people';
-import { button, expectStatus, pick } from './controls';
+import { button, expectStatus, pick, tapTwice } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 test('a tradesperson offers an evening for a request, and accepting it confirms the booking', async ({
@@ -8,7 +8,6 @@ test('a tradesperson offers an evening for a request, and accepting it confirms 
 }) => {
   const parties = await Promise.all([newCustomer(server), newTradesperson(server)]);
   const { id } = await newBooking(...parties);
-  await parties[1].post(`/bookings/${id}/proposals`, { price: 90 });
   const [customer, plumber] = await Promise.all(parties.map((party) => openApp(party, `/booking/${id}`)));
 
   await button(plumber, 'Propose another time').click();
@@ -21,12 +20,16 @@ test('a tradesperson offers an evening for a request, and accepting it confirms 
   await expectAccessible(plumber);
   await button(plumber, 'Send anyway').click();
 
-  await button(customer, 'Accept, Mon 11 Jan, 19:30').waitFor();
-  await button(customer, 'Accept, Mon 11 Jan, 19:30').click();
+  const acceptTime = button(customer, 'Accept, Mon 11 Jan, 19:30');
+  await expect(acceptTime).toBeVisible();
+  await parties[1].post(`/bookings/${id}/proposals`, { price: 90 });
+  await expect(button(customer, 'Accept, €90')).toBeVisible();
+  await tapTwice(acceptTime);
+  await expect(shown(customer, /^Accepted$/)).toBeVisible();
   await expectStatus(plumber, 'Confirmed');
-  await button(plumber, 'Withdraw, €90.00').click();
+  await button(plumber, 'Withdraw, €90').click();
   await button(plumber, 'Withdraw').click();
-  await expect(button(customer, 'Accept, €90.00')).toBeHidden();
+  await expect(button(customer, 'Accept, €90')).toBeHidden();
 });
 
 test('a proposal whose slot goes says so on an open screen, and cannot be accepted', async ({

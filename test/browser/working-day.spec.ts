@@ -77,7 +77,6 @@ test('starting less late than reported offers to correct the later customers’ 
   await expectStatus(day, 'In progress');
   await button(day, 'Correct their times').click();
   await expect(day.getByRole('group', { name: 'Who will be told' })).toHaveText(/^Hugo.*On time$/);
-  await day.waitForTimeout(400);
   await button(day, 'Tell 1 customer').click();
   await expect(shown(day, '1 customer has been told.')).toBeVisible();
   await expect(button(day, 'Correct their times')).toBeHidden();

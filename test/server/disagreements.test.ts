@@ -109,7 +109,7 @@ describe('a no-show', () => {
   test('that is withdrawn gives the earlier status back, and can be made once more', async () => {
     const { customer, read, report, withdraw } = await visit();
     at(SLOT_END);
-    for (const _ of [1, 2])
+    for (let round = 1; round <= 2; round++)
       expect([await report(customer), await withdraw(customer)]).toEqual(['cancelled', 'confirmed']);
     expect(await report(customer)).toBe('wrong_status');
     expect(await read()).toMatchObject({ cancelSide: null, noShow: null, disputed: false });
@@ -174,6 +174,15 @@ test('a job that nobody closes asks both once, is listed apart, and hides its do
   expect((await plumber.get(path)).accessNotes).toBe('Code 1234');
   at('2027-02-10T10:00Z');
   expect(await plumber.get(path)).toMatchObject({ addressLine: null, accessNotes: null });
+});
+
+test('a tradesperson who forgot to tap Start can complete the job once it is overdue', async () => {
+  const { plumber, read, set } = await visit();
+  at('2027-01-12T09:59Z');
+  expect(await set(plumber, 'completed')).toBe('wrong_status');
+  at('2027-01-12T10:00Z');
+  await set(plumber, 'completed');
+  expect(await read()).toMatchObject({ status: 'completed', disputed: false });
 });
 
 test('a blocked person reaches the blocker through neither a reason nor a new name', async () => {

@@ -9,26 +9,31 @@ interface SaveSheetProps {
   saveLabel?: string;
   danger?: boolean;
   disabled?: boolean;
+  /** Stays in view above the button. */
+  notice?: ReactNode;
   onSave: () => void;
   onClose: () => void;
   children: ReactNode;
 }
 
 export function SaveSheet(props: SaveSheetProps): ReactNode {
-  const { title, formState, saveLabel, danger, disabled, onSave, onClose, children } = props;
+  const { title, formState, saveLabel, danger, disabled, notice, onSave, onClose, children } = props;
   const guard = useCloseGuard(formState.isDirty, onClose);
   return (
     <Sheet
       title={title}
       onClose={guard.close}
       footer={
-        <SaveButton
-          formState={formState}
-          label={saveLabel}
-          danger={danger}
-          disabled={disabled}
-          onPress={onSave}
-        />
+        <>
+          {notice}
+          <SaveButton
+            formState={formState}
+            label={saveLabel}
+            danger={danger}
+            disabled={disabled}
+            onPress={onSave}
+          />
+        </>
       }
     >
       {children}

@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useDevice } from '../device/device';
 import { useLayer } from './layers';
-import { OverlayToasts } from './toast';
+import { ToastPlace } from './toast';
 
 /** True around an overlay that must show even while its screen is behind another. */
 export const OverAnyScreen = createContext(false);
@@ -23,7 +23,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const content = (
     <SafeAreaProvider onAccessibilityEscape={onClose}>
       {children}
-      {isTopmost && <OverlayToasts />}
+      {isTopmost && <ToastPlace />}
     </SafeAreaProvider>
   );
 

@@ -1,18 +1,28 @@
 import type { ReactNode } from 'react';
+import { Row } from './row';
 import { Stack } from './stack';
 import { Text } from './text';
+import { space } from './tokens';
 
 interface SectionProps {
   title: string;
   hint?: string;
+  /** A small quiet button, beside the title. */
+  action?: ReactNode;
   children?: ReactNode;
 }
 
-export function Section({ title, hint, children }: SectionProps): ReactNode {
+export function Section({ title, hint, action, children }: SectionProps): ReactNode {
   return (
     <Stack>
       <Stack gap={1}>
-        <Text variant="heading">{title}</Text>
+        <Row>
+          <Text variant="heading" grow>
+            {title}
+          </Text>
+          {/* Its touch area reaches into the gaps around it, so nothing moves when it comes or goes. */}
+          {action && <Stack style={{ marginVertical: -space(3) }}>{action}</Stack>}
+        </Row>
         {!!hint && (
           <Text variant="small" color="muted">
             {hint}

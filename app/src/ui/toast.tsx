@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
@@ -54,19 +55,16 @@ const config: ToastConfig = { success: draw, error: draw, info: draw };
 
 /** Mounted once, after every screen. */
 export function Toasts(): ReactNode {
-  // Below the header, so that the way back stays within reach.
-  return !useHasLayers() && <ToastPlace top={SIZE.touch + space(3)} />;
+  return !useHasLayers() && <ToastPlace />;
 }
 
-/** Mounted in the topmost overlay, which would cover the screens' toasts. */
-export function OverlayToasts(): ReactNode {
-  return <ToastPlace top={space(2)} />;
-}
-
-/** There is one at a time. It takes over a toast that is still due, as when a sheet closes after saying "Saved". */
-function ToastPlace({ top }: { top: number }): ReactNode {
+/**
+ * There is one at a time: in the topmost overlay, or else over the screens. It takes over a toast that is still due,
+ * as when a sheet closes after saying "Saved".
+ */
+export function ToastPlace(): ReactNode {
   useEffect(showCurrent, []);
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + top} />;
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + space(1)} />;
 }
 
 function ToastCard({
@@ -78,8 +76,9 @@ function ToastCard({
   const colors = useColors();
   const { icon, color } = KINDS[type as ToastKind];
   useAnnouncement([text1, detail].filter(Boolean).join('. '));
+  const isOnTab = (useSegments() as string[]).includes('(tabs)');
   return (
-    <View role="alert" style={styles.margins}>
+    <View role="alert" style={[styles.overTitle, isOnTab && styles.noWayBack]}>
       <Pressable
         role={onPress && 'button'}
         tabIndex={onPress ? 0 : -1}
@@ -89,11 +88,11 @@ function ToastCard({
         }}
         style={[styles.card, { backgroundColor: colors.card, borderColor: colors.outline }]}
       >
-        <Icon icon={icon} size="large" color={color} />
+        <Icon icon={icon} color={color} />
         <Stack gap={0} grow>
-          <Text variant="strong">{text1}</Text>
+          <Text variant="smallStrong">{text1}</Text>
           {!!detail && (
-            <Text variant="small" color="muted" numberOfLines={3}>
+            <Text variant="small" color="muted" numberOfLines={onPress ? 1 : 3}>
               {detail}
             </Text>
           )}
@@ -104,12 +103,22 @@ function ToastCard({
 }
 
 const styles = StyleSheet.create({
-  margins: { width: '100%', maxWidth: SIZE.column, paddingHorizontal: space(4) },
+  // It lies on the screen's title, clear of the buttons on either side and of the content below.
+  overTitle: {
+    width: '100%',
+    maxWidth: SIZE.column,
+    paddingStart: space(12),
+    paddingEnd: space(13),
+    pointerEvents: 'box-none',
+  },
+  noWayBack: { paddingStart: space(3) },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space(3),
-    padding: space(3),
+    gap: space(2),
+    minHeight: space(13),
+    paddingHorizontal: space(3),
+    paddingVertical: space(1),
     borderWidth: 1,
     borderRadius: RADIUS.card,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.16)',

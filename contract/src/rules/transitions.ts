@@ -36,7 +36,8 @@ const outOfTime: Condition = (booking, now) => !inTime(booking, now);
 const owesReason: Condition = (booking, now) =>
   !booking.frozen && !isOwnJob(booking) && now > shift(new Date(booking.slotStart), -DAY);
 const hasBegun: Condition = ({ slotStart }, now) => now >= new Date(slotStart);
-const isOwnAndBegun: Condition = (booking, now) => isOwnJob(booking) && hasBegun(booking, now);
+const needsNoStart: Condition = (booking, now) =>
+  isOwnJob(booking) ? hasBegun(booking, now) : isOverdue(booking, now);
 const nobodyCame: Condition = (booking, now) => canSayNobodyCame(booking, now) && hasBegun(booking, now);
 const nobodyCameYet: Condition = (booking, now) => canSayNobodyCame(booking, now) && !hasBegun(booking, now);
 const canStillCome: Condition = (booking, now) => nobodyCameYet(booking, now) && canMeet(booking);
@@ -59,11 +60,12 @@ export const TRANSITIONS = {
   proCancel:         { ask: 'status',   actor: 'tradesperson', from: ['confirmed'],   to: 'cancelled',   event: 'cancelled', blames: 'tradesperson', needsReason: owesReason },
   start:             { ask: 'status',   actor: 'tradesperson', from: ['confirmed'],   to: 'in_progress', event: 'started' },
   complete:          { ask: 'status',   actor: 'tradesperson', from: ['in_progress'], to: 'completed',   event: 'completed' },
-  completeOwn:       { ask: 'status',   actor: 'tradesperson', from: ['confirmed'],   to: 'completed',   event: 'completed', when: isOwnAndBegun },
   // Otherwise never tapping Complete would dodge a review.
   customerComplete:  { ask: 'status',   actor: 'customer',     from: AGREED,          to: 'completed',   event: 'completed', when: isOverdue },
   // The job was finished before this visit.
   notNeeded:         { ask: 'finish',   actor: 'tradesperson', from: ['confirmed'],   to: 'cancelled',   event: 'not_needed' },
+  // The work was done, but nobody tapped Start.
+  completeUnstarted: { ask: 'status',   actor: 'tradesperson', from: ['confirmed'],   to: 'completed',   event: 'completed', when: needsNoStart },
   // After a deletion, a block or a suspension.
   callOff:           { ask: 'status',   actor: 'system',       from: ACTIVE_STATUSES, to: 'cancelled',   event: 'called_off' },
 

@@ -25,6 +25,11 @@ export const actions = {
   stillInProgress: '“{{job}}” for {{name}} is still in progress.',
   onceUntil: 'You can contest a booking once. You have until {{until}}.',
   question: {
+    confirmed: {
+      title: 'Confirm despite the clash?',
+      message: '{{name}} asked for {{when}}.',
+      confirm: 'Confirm anyway',
+    },
     declined: {
       title: 'Decline this request?',
       message: 'The slot is freed, and {{name}} is told.',
@@ -42,7 +47,7 @@ export const actions = {
     },
     started: {
       title: 'Start this job now?',
-      message: 'It is booked for {{when}}.',
+      message: 'It is booked for {{when}}. {{name}} is told that you have started.',
       confirm: 'Start now',
     },
     completed: {

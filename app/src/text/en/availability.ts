@@ -71,8 +71,6 @@ export const availability = {
       busy_time: 'You have marked that time as busy.',
       unreachable: 'There is not enough time to pack up and travel between this job and another.',
     },
-    ask: 'Confirm despite the clash?',
-    confirm: 'Confirm anyway',
   },
   busy: {
     title: 'Busy time',

@@ -13,10 +13,13 @@ export const proposals = {
   send: 'Send proposal',
   sendAnyway: 'Send anyway',
   theirs: '{{name}} proposes',
+  wasTheirs: '{{name}} proposed',
   yours: 'You proposed',
   waiting: 'Waiting for {{name}} to answer.',
   accept: 'Accept',
+  accepted: 'Accepted',
   confirms: 'Accepting confirms the booking for this time.',
+  hasConfirmed: 'That confirmed the booking for this time.',
   declined: { action: 'Turn down', title: 'Turn this proposal down?' },
   withdrawn: { action: 'Withdraw', title: 'Withdraw your proposal?' },
   lapsed: {

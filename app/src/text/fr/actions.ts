@@ -27,6 +27,11 @@ export const actions: Translation<typeof english> = {
   stillInProgress: '« {{job}} » pour {{name}} est encore en cours.',
   onceUntil: 'Une réservation ne se conteste qu’une fois. Vous avez jusqu’au {{until}}.',
   question: {
+    confirmed: {
+      title: 'Confirmer malgré le conflit ?',
+      message: '{{name}} a demandé le {{when}}.',
+      confirm: 'Confirmer quand même',
+    },
     declined: {
       title: 'Refuser cette demande ?',
       message: 'Le créneau sera libéré, et nous préviendrons {{name}}.',
@@ -44,7 +49,7 @@ export const actions: Translation<typeof english> = {
     },
     started: {
       title: 'Commencer maintenant ?',
-      message: 'Cette intervention est prévue le {{when}}.',
+      message: 'Cette intervention est prévue le {{when}}. Nous préviendrons {{name}}.',
       confirm: 'Commencer maintenant',
     },
     completed: {

@@ -74,8 +74,6 @@ export const availability: Translation<typeof english> = {
       busy_time: 'Vous avez indiqué être indisponible à ce moment-là.',
       unreachable: 'Le temps manque pour ranger et faire le trajet entre cette intervention et une autre.',
     },
-    ask: 'Confirmer malgré le conflit ?',
-    confirm: 'Confirmer quand même',
   },
   busy: {
     title: 'Indisponibilités',

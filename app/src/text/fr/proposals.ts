@@ -16,10 +16,13 @@ export const proposals: Translation<typeof english> = {
   send: 'Envoyer la proposition',
   sendAnyway: 'Envoyer quand même',
   theirs: '{{name}} propose',
+  wasTheirs: '{{name}} a proposé',
   yours: 'Vous avez proposé',
   waiting: '{{name}} n’a pas encore répondu.',
   accept: 'Accepter',
+  accepted: 'Acceptée',
   confirms: 'En acceptant, vous confirmez la réservation pour ce créneau.',
+  hasConfirmed: 'Vous avez ainsi confirmé la réservation pour ce créneau.',
   declined: { action: 'Décliner', title: 'Décliner cette proposition ?' },
   withdrawn: { action: 'Retirer', title: 'Retirer votre proposition ?' },
   lapsed: {

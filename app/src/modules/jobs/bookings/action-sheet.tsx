@@ -1,3 +1,4 @@
+import type { ClashCause } from '@tradesman/contract/api/availability';
 import { MAX_REASON_LENGTH, type Booking } from '@tradesman/contract/api/bookings';
 import { CONTESTS } from '@tradesman/contract/rules/booking-status';
 import { contestDeadline, deadlineToAnswer } from '@tradesman/contract/rules/disagreements';
@@ -23,12 +24,11 @@ export interface Question {
   booking: Booking;
   /** Another booking, still in progress as this one starts. */
   unfinished?: Booking;
+  clash?: ClashCause;
 }
 
 type Wording =
-  | Exclude<OfferedEvent, 'confirmed' | 'start_undone' | 'completion_undone'>
-  | 'cancelledLate'
-  | 'wasThereAndWorked';
+  Exclude<OfferedEvent, 'start_undone' | 'completion_undone'> | 'cancelledLate' | 'wasThereAndWorked';
 
 function wordingOf({ event, to }: Offer, hasBegun: boolean): Wording {
   if (event === 'cancelled' && hasBegun) return 'cancelledLate';
@@ -39,9 +39,10 @@ export function ActionSheet({
   offer,
   booking,
   unfinished,
+  clash,
   onClose,
 }: Question & { onClose: () => void }): ReactNode {
-  const { t } = useTranslation(['actions', 'bookings']);
+  const { t } = useTranslation(['actions', 'availability', 'bookings']);
   const now = useNow();
   const online = useOnline();
   const { other, when, deadline } = useBookingWords(booking);
@@ -77,6 +78,7 @@ export function ActionSheet({
       onConfirm={() => send(offer, reason)}
       onClose={guard.close}
     >
+      {clash && <Banner tone="waiting" message={t(`availability:clashes.why.${clash}`)} />}
       {unfinished && (
         <Banner
           tone="waiting"

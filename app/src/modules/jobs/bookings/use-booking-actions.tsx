@@ -1,14 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { isEarlyToStart } from '@tradesman/contract/rules/booking-state';
-import { TRANSITIONS } from '@tradesman/contract/rules/transitions';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listedInProgress } from '../../../data/booking-lists';
+import { useRequestClash } from '../../../data/clashes';
 import { useOnline } from '../../../data/connection';
 import { useNow, useUser } from '../../../data/session';
+import { showToast } from '../../../ui/toast';
+import { useBusy } from '../../../ui/use-busy';
 import { useJustChanged } from '../../../ui/use-just-changed';
-import { useClashGuard } from '../../diary/use-clash-guard';
 import type { Action } from './action-button';
 import { ActionSheet, type Question } from './action-sheet';
 import { offersFor, type Offer, type OfferedEvent } from './offers';
@@ -30,19 +31,25 @@ export function useBookingActions(booking: Booking): BookingActions {
   const online = useOnline();
   const client = useQueryClient();
   const { send, isPending } = useSendTransition(booking);
-  const clash = useClashGuard(booking, () => send(TRANSITIONS.confirm));
+  const findClash = useRequestClash(booking).check;
   const [pressed, setPressed] = useState<OfferedEvent>();
   const [asked, setAsked] = useState<Question>();
   const isSettling = useJustChanged(booking.statusHistory.length);
   const hasJustSetOff = useJustChanged(booking.localSetOff);
-  const isSending = isPending || clash.isChecking;
+  const [isChecking, confirm] = useBusy((offer: Offer) =>
+    findClash().then(
+      (clash) => (clash ? setAsked({ offer, booking, clash }) : send(offer)),
+      (error: Error) => showToast('error', error.message),
+    ),
+  );
+  const isSending = isPending || isChecking;
 
   function press(offer: Offer): void {
     const { ask, event } = offer;
     const unfinished = event === 'started' ? listedInProgress(client, booking.id) : undefined;
     const isPlainStart = event === 'started' && !unfinished && !isEarlyToStart(booking, now);
     setPressed(event);
-    if (event === 'confirmed') void clash.confirm();
+    if (event === 'confirmed') void confirm(offer);
     else if (isPlainStart || ask === 'undo') send(offer);
     else setAsked({ offer, booking, unfinished });
   }
@@ -56,6 +63,6 @@ export function useBookingActions(booking: Booking): BookingActions {
   return {
     open: Object.fromEntries(offersFor(booking, role, now).map((offer) => [offer.event, toAction(offer)])),
     isSettling,
-    question: asked ? <ActionSheet {...asked} onClose={() => setAsked(undefined)} /> : clash.question,
+    question: asked && <ActionSheet {...asked} onClose={() => setAsked(undefined)} />,
   };
 }

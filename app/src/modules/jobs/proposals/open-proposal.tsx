@@ -11,18 +11,32 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { IconButton } from '../../../ui/icon-button';
+import { Outcome } from '../../../ui/outcome';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
+import { useJustChanged } from '../../../ui/use-just-changed';
 import { useBookingWords } from '../bookings/use-booking-words';
 
 /** The time and the price that are on offer, and a time that was until it lapsed. */
 export function OpenProposal({ booking }: { booking: Booking }): ReactNode {
-  const { openProposals, lapsedProposal } = booking;
+  const { openProposals, acceptedProposals, lapsedProposal } = booking;
+  // Those on show at a tap on Accept keep their places, or a second tap would accept the other.
+  const [kept, keep] = useState<string[]>([]);
+  const ids = [...new Set([...kept, ...openProposals.map(({ id }) => id)])];
+  const known = [...openProposals, ...acceptedProposals];
+  const shown = ids.flatMap((id) => known.find((proposal) => proposal.id === id) ?? []);
+  const isSettling = useJustChanged(shown.map(({ id }) => id).join());
   return (
     <>
-      {openProposals.map((proposal) => (
-        <ProposalCard key={proposal.id} booking={booking} proposal={proposal} />
+      {shown.map((proposal) => (
+        <ProposalCard
+          key={proposal.id}
+          booking={booking}
+          proposal={proposal}
+          isSettling={isSettling}
+          onAccept={() => keep(ids)}
+        />
       ))}
       {lapsedProposal && (
         <ProposalCard booking={booking} proposal={lapsedProposal} lapse={lapsedProposal.cause} />
@@ -35,9 +49,12 @@ interface ProposalCardProps {
   booking: Booking;
   proposal: Proposal;
   lapse?: LapseCause;
+  /** The terms on show have just changed, so a tap was meant for others. */
+  isSettling?: boolean;
+  onAccept?: () => void;
 }
 
-function ProposalCard({ booking, proposal, lapse }: ProposalCardProps): ReactNode {
+function ProposalCard({ booking, proposal, lapse, isSettling, onAccept }: ProposalCardProps): ReactNode {
   const { t } = useTranslation('proposals');
   const formats = useFormats();
   const online = useOnline();
@@ -47,6 +64,7 @@ function ProposalCard({ booking, proposal, lapse }: ProposalCardProps): ReactNod
 
   const { id: proposalId, proposedBy, localStart, price } = proposal;
   const isTheirs = proposedBy === otherId;
+  const isAccepted = proposal.status === 'accepted';
   const ending = isTheirs ? 'declined' : 'withdrawn';
   const terms = dotted(
     localStart && formats.dateAndTime(localStart),
@@ -60,6 +78,10 @@ function ProposalCard({ booking, proposal, lapse }: ProposalCardProps): ReactNod
   function explain(): [overline: string, note?: string] {
     if (lapse) return [t('lapsed.title'), t(`lapsed.${lapse}`)];
     if (!isTheirs) return [t('yours'), t('waiting', { name })];
+    if (isAccepted) {
+      const hasConfirmed = confirmsRequest(proposal, { ...booking, status: proposal.bookingStatus });
+      return [t('wasTheirs', { name }), hasConfirmed ? t('hasConfirmed') : undefined];
+    }
     return [t('theirs', { name }), confirmsRequest(proposal, booking) ? t('confirms') : undefined];
   }
   const [overline, note] = explain();
@@ -67,7 +89,7 @@ function ProposalCard({ booking, proposal, lapse }: ProposalCardProps): ReactNod
     <Card>
       <Row align="start">
         <Stack gap={1} grow>
-          <Text variant="smallStrong" color={lapse ? 'muted' : 'waiting'}>
+          <Text variant="smallStrong" color={lapse || isAccepted ? 'muted' : 'waiting'}>
             {overline}
           </Text>
           <Text variant="heading" level="none" color={lapse && 'muted'}>
@@ -80,7 +102,7 @@ function ProposalCard({ booking, proposal, lapse }: ProposalCardProps): ReactNod
           )}
         </Stack>
         {/* A lapsed one stays until its proposer, who is waiting for an answer, has seen why none came. */}
-        {!(lapse && isTheirs) && (
+        {!(lapse && isTheirs) && !isAccepted && (
           <IconButton
             icon={X}
             label={`${t(`${ending}.action`)}, ${terms}`}
@@ -89,13 +111,17 @@ function ProposalCard({ booking, proposal, lapse }: ProposalCardProps): ReactNod
           />
         )}
       </Row>
-      {isTheirs && !lapse && (
+      {isAccepted && <Outcome label={t('accepted')} />}
+      {isTheirs && !lapse && !isAccepted && (
         <Button
           label={t('accept')}
           spokenLabel={`${t('accept')}, ${terms}`}
           busy={answer.isPending && !asking}
-          disabled={!online}
-          onPress={() => send('accepted')}
+          disabled={!online || isSettling}
+          onPress={() => {
+            onAccept?.();
+            send('accepted');
+          }}
         />
       )}
       {asking && (

@@ -80,6 +80,7 @@ export function TimeSheet(props: ProposalSheetProps): ReactNode {
       formState={formState}
       saveLabel={t(checked?.clash && !checked.refusal ? 'sendAnyway' : 'send')}
       disabled={!!anyTime && !canSendAnyTime}
+      notice={anyTime && <TimeVerdict query={check} timezone={booking.timezone} />}
       onSave={() => {
         if (checked) setValue('slotStart', checked.start);
         propose();
@@ -105,10 +106,7 @@ export function TimeSheet(props: ProposalSheetProps): ReactNode {
         />
       )}
       {anyTime ? (
-        <>
-          <AnyTimePicker today={today} value={anyTime} onChange={pick} />
-          <TimeVerdict query={check} timezone={booking.timezone} />
-        </>
+        <AnyTimePicker today={today} value={anyTime} onChange={pick} />
       ) : (
         <Loaded query={freeSlots}>
           {({ slots }) => (
@@ -125,7 +123,7 @@ function TimeVerdict({ query, timezone }: { query: QueryState<TimeCheck>; timezo
   const formats = useFormats();
   return (
     // It keeps its room between answers, so that the picker above stays still.
-    <Stack style={{ minHeight: space(18) }}>
+    <Stack justify="center" style={{ minHeight: space(14) }}>
       <Loaded query={query} skeleton={null}>
         {({ localStart, localEnd, refusal, clash }) => {
           const when = dotted(

@@ -32,7 +32,7 @@ export function OnMyWayButton({ booking, inList }: { booking: Booking; inList?: 
     <>
       <Button
         small={inList}
-        grow
+        grow={!inList}
         variant="secondary"
         label={t('action')}
         spokenLabel={inList ? spokenInList(t('action')) : undefined}

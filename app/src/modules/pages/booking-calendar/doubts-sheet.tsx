@@ -39,11 +39,12 @@ export function TermsChanged({ was, now }: NonNullable<Doubts['change']>): React
   const termsOf = useTermsOf();
   const isSamePrice = was.priceFrom === now.priceFrom && was.currency === now.currency;
   const priceOrBoth = was.durationMinutes === now.durationMinutes ? 'price' : 'both';
+  const changed = isSamePrice ? 'duration' : priceOrBoth;
   return (
     <Banner
       announce
       tone="waiting"
-      title={t(`changed.${isSamePrice ? 'duration' : priceOrBoth}`)}
+      title={t(`changed.${changed}`)}
       message={t('nowAndBefore', { now: termsOf(now), was: termsOf(was) })}
     />
   );

@@ -1,8 +1,9 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { useBooking } from '../../../data/bookings';
 import { useNow, useUser } from '../../../data/session';
 import { Banner } from '../../../ui/banner';
@@ -19,7 +20,7 @@ import { CorrectTimesOffer } from '../../jobs/working-day/correct-times-offer';
 import { PersonMenu } from '../../people/reporting/person-menu';
 import { SafetyAdvice } from '../../places/safety/safety-advice';
 import { BookingReview } from '../../reviews/booking-review';
-import { DisputedBanner, PromptCard } from './disagreement';
+import { DisputedBanner, PromptCard, ReasonBanner } from './disagreement';
 import { Headline } from './headline';
 import { JobFacts } from './job-facts';
 import { useMainAction } from './main-action';
@@ -49,6 +50,13 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
   const { footer, buttonCount } = useMainAction(booking, actions, prompt);
   const { others, proposalSheet } = useOtherActions(booking, actions, prompt);
 
+  // Cancel and the reports are at the foot of the page, and their result is at its top.
+  const page = useRef<ScrollView>(null);
+  const ownSteps = booking.statusHistory.filter(({ by }) => by === user.id).length;
+  useEffect(() => {
+    page.current?.scrollTo({ y: 0, animated: false });
+  }, [ownSteps]);
+
   const answers = prompt?.answers.filter((event) => actions.open[event]) ?? [];
   const toAccept = booking.openProposals.filter(({ proposedBy }) => proposedBy !== user.id);
   const room = Math.max(0, MAX_BUTTONS - buttonCount - answers.length - toAccept.length);
@@ -56,12 +64,19 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
     <PersonMenu person={booking[otherParty(user.role)]} bookingId={booking.id} actions={others.slice(room)} />
   );
   return (
-    <Screen back title={t('detail.title')} onRefresh={query.refetch} footer={footer} action={menu}>
+    <Screen
+      back
+      title={t('detail.title')}
+      onRefresh={query.refetch}
+      footer={footer}
+      action={menu}
+      scrollRef={page}
+    >
       <Loaded query={query}>
         {() => (
           <>
             <Headline booking={booking} />
-            <Banner tone="muted" title={t('detail.reason')} message={booking.cancelReason} />
+            <ReasonBanner booking={booking} />
             <DisputedBanner booking={booking} />
             <ClashBanner booking={booking} />
             <ArrivalBanners booking={booking} />

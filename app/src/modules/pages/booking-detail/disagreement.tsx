@@ -1,5 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
-import { deadlineToAnswer } from '@tradesman/contract/rules/disagreements';
+import { deadlineToAnswer, REPORTS } from '@tradesman/contract/rules/disagreements';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,6 +36,14 @@ export function PromptCard({ booking, prompt: { about, answers }, actions }: Pro
       <Answers booking={booking} actions={actions} answers={answers} />
     </Card>
   );
+}
+
+/** A no-show's reason is left out, since it would state one party's word as a fact. */
+export function ReasonBanner({ booking: { statusHistory, cancelReason } }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation('bookings');
+  const last = statusHistory.at(-1)?.kind;
+  if (!last || last === 'was_there' || REPORTS.includes(last)) return null;
+  return <Banner tone="muted" title={t('detail.reason')} message={cancelReason} />;
 }
 
 export function DisputedBanner({ booking }: { booking: Booking }): ReactNode {

@@ -63,26 +63,27 @@ export function TimelineStep({ step, isFirst, next }: TimelineStepProps): ReactN
         </Stack>
         {lineTo(next)}
       </Stack>
-      <Row grow padY={who ? 1.5 : 2.5}>
-        <Stack gap={0} grow>
+      <Stack gap={0} grow padY={who ? 1.5 : 2.5}>
+        <Row>
           <Text
+            grow
             variant={kind === 'done' || kind === 'ended' ? 'strong' : 'body'}
             color={time ? 'text' : 'muted'}
           >
             {label}
           </Text>
-          {!!who && (
-            <Text variant="small" color="muted">
-              {who}
+          {!!time && (
+            <Text variant="small" color="muted" align="right" style={styles.time}>
+              {time}
             </Text>
           )}
-        </Stack>
-        {!!time && (
-          <Text variant="small" color="muted" align="right" style={styles.time}>
-            {time}
+        </Row>
+        {!!who && (
+          <Text variant="small" color="muted">
+            {who}
           </Text>
         )}
-      </Row>
+      </Stack>
     </Row>
   );
 }

@@ -22,6 +22,7 @@ interface Person {
 interface MenuAction {
   label: string;
   icon: LucideIcon;
+  danger?: boolean;
   disabled?: boolean;
   onPress: () => unknown;
 }
@@ -60,11 +61,12 @@ export function PersonMenu({ person, bookingId, onReportMessage, actions }: Pers
         <Sheet title={person.displayName} onClose={close}>
           {!!actions?.length && (
             <Card divided>
-              {actions.map(({ label, icon, disabled, onPress }) => (
+              {actions.map(({ label, icon, danger, disabled, onPress }) => (
                 <ListRow
                   key={label}
                   icon={icon}
                   title={label}
+                  danger={danger}
                   disabled={disabled}
                   onPress={() => {
                     close();
