@@ -14,6 +14,7 @@ import { createPhoneNetwork } from './src/device/phone/network';
 import { phonePhotos } from './src/device/phone/photos';
 import { phoneSecrets } from './src/device/phone/secrets';
 import { checkServerUrl } from './src/device/phone/server-url';
+import { phoneShare } from './src/device/phone/share';
 import { readLocale } from './src/device/read-locale';
 import { fetchLaterScreens } from './src/shell/later';
 import { start } from './src/start';
@@ -32,6 +33,7 @@ start({
   keyboard: phoneKeyboard,
   location: phoneLocation,
   files: phoneFiles,
+  share: phoneShare,
   calendar: phoneCalendar,
   photos: phonePhotos,
   maps: phoneMaps,

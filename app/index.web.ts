@@ -14,6 +14,7 @@ import { browserMaps } from './src/device/browser/maps';
 import { browserMonitoring } from './src/device/browser/monitoring';
 import { browserNetwork } from './src/device/browser/network';
 import { browserPhotos } from './src/device/browser/photos';
+import { browserShare } from './src/device/browser/share';
 import { createEventStreamChannel } from './src/device/event-stream-channel';
 import { readLocale } from './src/device/read-locale';
 import { fetchLaterScreens } from './src/shell/later';
@@ -39,6 +40,7 @@ start({
   keyboard: browserKeyboard,
   location: browserLocation,
   files: browserFiles,
+  share: browserShare,
   calendar: browserCalendar,
   photos: browserPhotos,
   maps: browserMaps,

@@ -4,12 +4,13 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
-import { Modal, Platform, ScrollView } from 'react-native';
+import { Linking, Modal, Platform, ScrollView, Share } from 'react-native';
 import { openCamera, openPicker } from 'react-native-image-crop-picker';
 import { FullWindowOverlay } from 'react-native-screens';
 import { phoneCalendar } from '../../app/src/device/phone/calendar';
 import { phoneFiles } from '../../app/src/device/phone/files';
 import { phonePhotos } from '../../app/src/device/phone/photos';
+import { phoneShare } from '../../app/src/device/phone/share';
 import { showToast } from '../../app/src/ui/toast';
 import { newBooking, newCustomer, newParties, newTradesperson } from '../support/people';
 import { press, see, type } from './controls';
@@ -174,4 +175,27 @@ test('refused alerts and a refused location lead to the settings', async () => {
   await press('Use my location');
   await press('Open Settings');
   expect(device.openSettings).toHaveBeenCalledTimes(3);
+});
+
+describe('started by a link', () => {
+  function startBy(url: string) {
+    if (Platform.OS === 'ios') jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValueOnce(url);
+    else jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(url);
+    newPhone(server.url).startApp({ share: phoneShare });
+  }
+
+  test('a public page opens as the profile, which the share sheet passes on', async () => {
+    const { pageUrl } = await (await newTradesperson(server)).get('/me/profile');
+    const sheet = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    startBy(pageUrl);
+    await see('Leaks, boilers and bathrooms.');
+    await press('Share');
+    expect(sheet).toHaveBeenCalledWith({ message: pageUrl });
+  });
+
+  test('a time on that page opens the calendar with it chosen', async () => {
+    const { id, serviceId } = await newTradesperson(server);
+    startBy(`${server.url}/app/book/${id}?serviceId=${serviceId}&start=2027-01-11T09%3A00%3A00.000Z`);
+    await see(/11 Jan.*10:00/);
+  });
 });

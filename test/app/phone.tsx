@@ -96,6 +96,7 @@ export function newPhone(serverUrl: string) {
       forget: async () => {},
     },
     files: { offer: async () => {}, forget: async () => {} },
+    share: async () => 'shared',
     calendar: { offer: async () => {} },
     maps: { MapView: () => null },
     monitoring: { platform: 'ios', appVersion: '1.0.0', watchUncaught: () => () => {} },

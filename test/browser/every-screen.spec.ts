@@ -15,6 +15,7 @@ const VISITS: Record<string, Visit[]> = {
     ['/confirm-email', 'To confirm your e-mail address'],
     ['/bookings', 'Your bookings will be here'],
     ['/account/profile', 'This page needs your account'],
+    ['/p/[slug]', 'no longer available'],
     ['/+not-found', 'Page not found'],
   ],
   customer: [
@@ -43,6 +44,8 @@ const VISITS: Record<string, Visit[]> = {
     ['/messages/[id]', 'in the van', 'confirmed'],
     ['/pro/availability', 'Weekly hours'],
     ['/pro/busy', 'Dentist'],
+    ['/business', 'Your booking link'],
+    ['/pro/link', 'Print cards'],
     ['/pro/profile', 'About you'],
     ['/pro/qualifications', 'Gas certificate'],
   ],

@@ -12,7 +12,7 @@ async function freeTimes(tradesperson, date: string) {
 test('the checklist leads from an empty account to being bookable', async ({ server, openApp }) => {
   const mason = await signUp(server, 'tradesperson', '');
   const page = await openApp(mason);
-  await expect(shown(page, '0 of 3 steps done')).toBeVisible();
+  await expect(shown(page, '0 of 4 steps done')).toBeVisible();
 
   await press(page, /^Create your profile/);
   await page.getByRole('textbox', { name: 'Name' }).fill('Pierre Masonry');
@@ -48,7 +48,7 @@ test('the checklist leads from an empty account to being bookable', async ({ ser
   await pick(page, 'radio', /^By bike/);
   await press(page, 'Save');
   await expect(shown(page, 'Customers can find and book you')).toBeVisible();
-  await expect(shown(page, 'steps done')).toBeHidden();
+  await expect(shown(page, '3 of 4 steps done')).toBeVisible();
 
   expect(await freeTimes(mason, '2027-01-12')).toBe('09:00 10:00 11:00 13:00 14:00 15:00 16:00');
   expect(await freeTimes(mason, '2027-01-13')).toBe('');

@@ -13,7 +13,7 @@ beforeAll(async () => {
   for (const file of ['package.json', 'app.json', 'app.config.ts', 'assets'])
     await cp(join(APP_FOLDER, file), join(folder, file), { recursive: true });
   await symlink(join(ROOT, 'node_modules'), join(folder, 'node_modules'), 'junction');
-  await expo(folder, ['prebuild', '--no-install']);
+  await expo(folder, ['prebuild', '--no-install'], { EXPO_PUBLIC_API_URL: 'https://booking.example.org' });
 }, 300_000);
 afterAll(() => rm(folder, { recursive: true }));
 
@@ -53,6 +53,21 @@ test('an Android release allows no plain HTTP and no backup, and has its links a
   ]);
 });
 
+test('Android claims the server’s public pages and web app, and has that verified', async () => {
+  const [filter] = /<intent-filter android:autoVerify="true".*?<\/intent-filter>/s.exec(await read(`android/app/${MANIFEST}`))!;
+  expect(filter.match(/(?<= android:)\w+="[^"]+"/g)).toEqual([
+    'autoVerify="true"',
+    'name="android.intent.action.VIEW"',
+    'scheme="http"',
+    'scheme="https"',
+    'host="booking.example.org"',
+    'pathPrefix="/p/"',
+    'pathPrefix="/app/"',
+    'name="android.intent.category.BROWSABLE"',
+    'name="android.intent.category.DEFAULT"',
+  ]);
+});
+
 test('Android draws from edge to edge and reports the keyboard’s size, as the keyboard controller needs', async () => {
   expect(await read('android/gradle.properties')).toMatch(/^edgeToEdgeEnabled=true$/m);
   expect(await read(`android/app/${MANIFEST}`)).toContain('android:windowSoftInputMode="adjustResize"');
@@ -88,6 +103,12 @@ describe.skipIf(process.platform === 'win32')('iOS', () => {
         'RemindersFullAccess',
       ]);
     expect(plist).not.toContain('Allow $(PRODUCT_NAME)');
+  });
+
+  test('claims the server’s links', async () => {
+    expect(await read('ios/TradesmanBooking/TradesmanBooking.entitlements')).toMatch(
+      /associated-domains<\/key>\s*<array>\s*<string>applinks:booking\.example\.org</,
+    );
   });
 
   test('requires TLS, has its links, and does nothing in the background', () => {

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@tradesman/contract/api/paging';
 import { qualificationsApi, type Qualification } from '@tradesman/contract/api/qualifications';
 import {
@@ -9,7 +9,7 @@ import {
 } from '@tradesman/contract/api/tradespeople';
 import { failedWith } from './client';
 import { useSession } from './session';
-import { KEPT_OFFLINE, keyOf, useRead } from './use-endpoint';
+import { KEPT_OFFLINE, keyOf, useRead, useSend, type Sender, type SHOWS_OWN_ERRORS } from './use-endpoint';
 
 export function useTradesperson(id: string): UseQueryResult<Tradesperson> {
   return useRead(tradespeopleApi.get, { params: { id } }, KEPT_OFFLINE);
@@ -26,6 +26,16 @@ export function useOwnProfile(): UseQueryResult<Profile | null> {
         throw error;
       }),
     ...KEPT_OFFLINE,
+  });
+}
+
+export function usePageChange(options?: typeof SHOWS_OWN_ERRORS): Sender<typeof tradespeopleApi.updatePage> {
+  const client = useQueryClient();
+  return useSend(tradespeopleApi.updatePage, {
+    // Quick taps reach the server one after another, so the last one wins.
+    scope: { id: 'page' },
+    onSuccess: (profile) => client.setQueryData(keyOf(tradespeopleApi.getProfile), profile),
+    ...options,
   });
 }
 

@@ -52,7 +52,7 @@ const REVIEWS: Path[] = [
 ];
 
 const ALTERED_BY_KIND: Partial<Record<NotificationKind, Path[]>> = {
-  new_request: AROUND_A_BOOKING,
+  new_request: [...AROUND_A_BOOKING, '/me/profile'],
   status_change: AROUND_A_BOOKING,
   proposal: AROUND_A_BOOKING,
   no_show: AROUND_A_BOOKING,
@@ -80,12 +80,13 @@ const ALTERED_BY_OWN_CHANGE: Partial<Record<Path, Path[]>> = {
   '/notifications/read': ['/notifications/unread'],
   '/reviews': ['/bookings/:id', ...REVIEWS],
   '/reviews/:id/reply': REVIEWS,
-  '/me': ['/me', '/notifications/reminders'],
+  '/me': ['/me', '/me/profile', '/notifications/reminders'],
   '/me/addresses': ['/me/addresses'],
   '/me/addresses/:id': ['/me/addresses'],
   '/me/availability': ['/me/availability', '/me/clashes', '/me/profile'],
   '/me/busy': ['/me/busy', '/me/clashes'],
   '/me/busy/:id': ['/me/busy', '/me/clashes'],
+  '/me/page': [],
   '/me/services': ['/me/services'],
   '/me/services/:id': ['/me/services'],
 };

@@ -24,6 +24,9 @@ export { BookingCalendarScreen } from '../modules/pages/booking-calendar/booking
 export { BookingDetailScreen } from '../modules/pages/booking-detail/booking-detail-screen';
 export { BookingsScreen } from '../modules/jobs/bookings/bookings-screen';
 export { OverdueScreen } from '../modules/jobs/bookings/overdue-screen';
+export { BusinessScreen } from '../modules/pages/business/business-screen';
+export { LinkScreen } from '../modules/pages/business/link-screen';
+export { SharedLinkScreen } from '../modules/pages/tradesperson/shared-link-screen';
 export { ResendScreen } from '../modules/pages/resend-screen';
 export { CalendarFeedScreen } from '../modules/calendars/calendar-feed-screen';
 export { MessagesScreen } from '../modules/messages/messages-screen';

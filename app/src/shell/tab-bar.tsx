@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Search from 'lucide-react-native/icons/search';
@@ -16,8 +17,8 @@ import { Text } from '../ui/text';
 import { SIZE, space, useColors } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 
-// With less, equal widths would cut a long label.
-const ROOM_FOR_EQUAL_TABS = space(90);
+// With less for each tab, equal widths would cut a long label.
+const ROOM_FOR_EQUAL_TABS = space(22.5);
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -29,9 +30,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       ? { route: 'index', label: t('tabs.search'), icon: Search }
       : { route: 'index', label: t('tabs.dashboard'), icon: LayoutDashboard },
     { route: 'bookings', label: t('tabs.bookings'), icon: CalendarDays },
+    ...(isCustomer ? [] : [{ route: 'business', label: t('tabs.business'), icon: Briefcase }]),
     { route: 'inbox', label: t('tabs.inbox'), icon: Bell, unread },
     { route: 'account', label: t('tabs.account'), icon: User },
   ];
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale / tabs.length < ROOM_FOR_EQUAL_TABS ? 'auto' : 0;
   return (
     <View
       role="navigation"
@@ -45,6 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           <Tab
             key={route}
             {...tab}
+            flexBasis={flexBasis}
             selected={state.routes[state.index]?.name === route}
             onPress={() => navigation.navigate(route)}
           />
@@ -58,14 +63,13 @@ interface TabProps {
   label: string;
   icon: LucideIcon;
   unread?: number;
+  flexBasis: 'auto' | 0;
   selected: boolean;
   onPress: () => void;
 }
 
-function Tab({ label, icon, unread = 0, selected, onPress }: TabProps): ReactNode {
+function Tab({ label, icon, unread = 0, flexBasis, selected, onPress }: TabProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < ROOM_FOR_EQUAL_TABS ? 'auto' : 0;
   const color = selected ? 'primary' : 'muted';
   return (
     <Touchable

@@ -2,6 +2,7 @@ import { account } from './en/account';
 import { actions } from './en/actions';
 import { availability } from './en/availability';
 import { bookings } from './en/bookings';
+import { business } from './en/business';
 import { common } from './en/common';
 import { day } from './en/day';
 import { messages } from './en/messages';
@@ -14,6 +15,7 @@ import { proposals } from './en/proposals';
 import { qualifications } from './en/qualifications';
 import { reviews } from './en/reviews';
 import { search } from './en/search';
+import { sharing } from './en/sharing';
 import { tradespeople } from './en/tradespeople';
 import { ui } from './en/ui';
 import { welcome } from './en/welcome';
@@ -23,6 +25,7 @@ export const english = {
   actions,
   availability,
   bookings,
+  business,
   common,
   day,
   messages,
@@ -35,6 +38,7 @@ export const english = {
   qualifications,
   reviews,
   search,
+  sharing,
   tradespeople,
   ui,
   welcome,

@@ -2,6 +2,7 @@ import { account } from './fr/account';
 import { actions } from './fr/actions';
 import { availability } from './fr/availability';
 import { bookings } from './fr/bookings';
+import { business } from './fr/business';
 import { common } from './fr/common';
 import { day } from './fr/day';
 import { messages } from './fr/messages';
@@ -14,6 +15,7 @@ import { proposals } from './fr/proposals';
 import { qualifications } from './fr/qualifications';
 import { reviews } from './fr/reviews';
 import { search } from './fr/search';
+import { sharing } from './fr/sharing';
 import { tradespeople } from './fr/tradespeople';
 import { ui } from './fr/ui';
 import { welcome } from './fr/welcome';
@@ -23,6 +25,7 @@ export const french = {
   actions,
   availability,
   bookings,
+  business,
   common,
   day,
   messages,
@@ -35,6 +38,7 @@ export const french = {
   qualifications,
   reviews,
   search,
+  sharing,
   tradespeople,
   ui,
   welcome,

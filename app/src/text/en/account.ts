@@ -92,14 +92,6 @@ export const account = {
     removeQuestion: 'Remove this address?',
     removeEffect: 'Bookings already made there do not change.',
   },
-  business: {
-    title: 'Your business',
-    profile: 'Edit profile & services',
-    availability: 'Availability',
-    busy: 'Busy time',
-    qualifications: 'Qualifications',
-    preview: 'See your public profile',
-  },
   notifications: {
     label: 'Notifications',
     hint: 'Reminders and alerts. Booking updates always reach your inbox.',

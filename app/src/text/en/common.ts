@@ -6,6 +6,7 @@ export const common = {
     search: 'Search',
     dashboard: 'Dashboard',
     bookings: 'Bookings',
+    business: 'Business',
     inbox: 'Inbox',
     account: 'Account',
     unread_one: '{{tab}}, {{count}} unread',

@@ -22,6 +22,8 @@ export const tradespeople = {
     serviceHint: 'Customers find you once you have one',
     hours: 'Set your hours',
     hoursHint: 'When customers can book you',
+    link: 'Send your link to your regulars',
+    linkHint: 'They see your free times and book without calling',
     paused: 'Your profile is hidden, so customers can’t find or book you.',
     change: 'Change',
   },

@@ -97,14 +97,6 @@ export const account: Translation<typeof english> = {
     removeQuestion: 'Supprimer cette adresse ?',
     removeEffect: 'Les réservations déjà faites à cette adresse ne changent pas.',
   },
-  business: {
-    title: 'Votre activité',
-    profile: 'Profil et prestations',
-    availability: 'Disponibilités',
-    busy: 'Indisponibilités',
-    qualifications: 'Qualifications',
-    preview: 'Voir votre profil public',
-  },
   notifications: {
     label: 'Alertes et rappels',
     hint: 'Le suivi de vos réservations arrive toujours dans Notifications.',

@@ -8,6 +8,7 @@ export const common: Translation<typeof english> = {
     search: 'Recherche',
     dashboard: 'Journée',
     bookings: 'Réservations',
+    business: 'Activité',
     inbox: 'Notifications',
     account: 'Compte',
     unread_one: '{{tab}}, {{count}} non lue',

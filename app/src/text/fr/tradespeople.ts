@@ -24,6 +24,8 @@ export const tradespeople: Translation<typeof english> = {
     serviceHint: 'Les clients vous trouvent dès la première',
     hours: 'Définir vos horaires',
     hoursHint: 'Quand les clients peuvent réserver',
+    link: 'Envoyer votre lien à vos habitués',
+    linkHint: 'Ils voient vos créneaux et réservent sans appeler',
     paused: 'Votre profil est masqué : les clients ne peuvent ni vous trouver ni réserver.',
     change: 'Modifier',
   },

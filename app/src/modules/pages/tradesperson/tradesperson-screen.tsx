@@ -13,9 +13,9 @@ import { Button } from '../../../ui/button';
 import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
 import { Skeleton } from '../../../ui/skeleton';
-import { PersonMenu } from '../../people/reporting/person-menu';
 import type { BookingWishes } from './booking-wishes';
 import { GoneScreen } from './gone-screen';
+import { ProfileActions } from './profile-actions';
 import { ProfileDetails } from './profile-details';
 
 const searchPoint = z.object({ lat: queryNumber(latitude), lon: queryNumber(longitude) });
@@ -44,7 +44,7 @@ export function TradespersonScreen(): ReactNode {
     <Screen
       back
       footer={footer}
-      action={query.data && <PersonMenu person={query.data} />}
+      action={query.data && <ProfileActions tradesperson={query.data} />}
       onRefresh={() => queries.invalidateQueries()}
     >
       <Loaded query={query} skeleton={<Skeleton avatar />}>

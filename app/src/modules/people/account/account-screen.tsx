@@ -21,7 +21,6 @@ import { Stack } from '../../../ui/stack';
 import { showToast } from '../../../ui/toast';
 import { PersonAvatar } from '../../photos/person-avatar';
 import { AboutSection } from './about-section';
-import { BusinessSection } from './business-section';
 import { DeleteAccountButton } from './delete-account-button';
 import { useEmailDoubt } from './email-frame';
 import { NotificationsSwitch } from './notifications-switch';
@@ -84,7 +83,6 @@ export function AccountScreen(): ReactNode {
           />
         )}
       </Card>
-      {role === 'tradesperson' && <BusinessSection />}
       <Section title={t('signingIn')}>
         <Card divided>
           <ListRow

@@ -3,8 +3,8 @@ import { useOwnAvailability } from '../../../data/availability';
 import { useOwnProfile, useOwnServices } from '../../../data/tradespeople';
 import { usePlannableDates } from './use-plannable-dates';
 
-interface SetupStep {
-  name: SetupStepName;
+export interface SetupStep {
+  name: SetupStepName | 'link';
   path: string;
   done: boolean;
 }

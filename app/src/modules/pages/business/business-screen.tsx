@@ -1,0 +1,29 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOwnProfile } from '../../../data/tradespeople';
+import { Card } from '../../../ui/card';
+import { ListRow } from '../../../ui/list-row';
+import { Loaded } from '../../../ui/loaded';
+import { Screen } from '../../../ui/screen';
+import { LinkCard } from './link-card';
+import { useHoursSummary, useProfileSummary, useQualificationsSummary } from './use-summaries';
+
+export function BusinessScreen(): ReactNode {
+  const { t } = useTranslation(['business', 'common']);
+  const queries = useQueryClient();
+  return (
+    <Screen title={t('common:tabs.business')} onRefresh={() => queries.invalidateQueries()}>
+      <Loaded query={useOwnProfile()}>{(profile) => profile && <LinkCard profile={profile} />}</Loaded>
+      <Card divided>
+        <ListRow strong icon={Wrench} title={t('profile')} detail={useProfileSummary()} onPress={() => router.push('/pro/profile')} />
+        <ListRow strong icon={CalendarClock} title={t('availability')} detail={useHoursSummary()} onPress={() => router.push('/pro/availability')} />
+        <ListRow strong icon={BadgeCheck} title={t('qualifications')} detail={useQualificationsSummary()} onPress={() => router.push('/pro/qualifications')} />
+      </Card>
+    </Screen>
+  );
+}

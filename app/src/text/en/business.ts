@@ -1,0 +1,21 @@
+export const business = {
+profile: 'Edit profile & services',
+noProfile: 'No profile yet',
+noServices: 'No services yet',
+services_one: '{{count}} service',
+services_other: '{{count}} services',
+paused: 'Not taking bookings',
+availability: 'Availability',
+noHours: 'No weekly hours',
+qualifications: 'Qualifications',
+noQualifications: 'None yet',
+held: {
+checked_one: '{{count}} checked',
+checked_other: '{{count}} checked',
+self_declared: '{{count}} awaiting a check',
+rejected_one: '{{count}} not accepted',
+rejected_other: '{{count}} not accepted',
+lapsed_one: '{{count}} expired',
+lapsed_other: '{{count}} expired',
+},
+} as const;
