@@ -15,7 +15,13 @@ function withServerLinks(config: ExpoConfig, serverUrl: string | undefined): Exp
     autoVerify: true,
     category: ['BROWSABLE', 'DEFAULT'],
     // iOS reads the same paths from the server.
-    data: [{ scheme: 'http' }, { scheme: 'https' }, { host: hostname }, { pathPrefix: '/p/' }, { pathPrefix: '/app/' }],
+    data: [
+      { scheme: 'http' },
+      { scheme: 'https' },
+      { host: hostname },
+      { pathPrefix: '/p/' },
+      { pathPrefix: '/app/' },
+    ],
   };
   return {
     ...config,

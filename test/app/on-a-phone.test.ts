@@ -179,7 +179,8 @@ test('refused alerts and a refused location lead to the settings', async () => {
 
 describe('started by a link', () => {
   function startBy(url: string) {
-    if (Platform.OS === 'ios') jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValueOnce(url);
+    if (Platform.OS === 'ios')
+      jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL').mockReturnValueOnce(url);
     else jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(url);
     newPhone(server.url).startApp({ share: phoneShare });
   }

@@ -3,7 +3,10 @@ import { pick, press } from './controls';
 import { crowdedScene } from './crowded-scene';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
-test('a tradesperson ends the checklist by sending their link, lets search engines in and prints cards', async ({ server, openApp }) => {
+test('a tradesperson ends the checklist by sending their link, lets search engines in and prints cards', async ({
+  server,
+  openApp,
+}) => {
   const pro = await newTradesperson(server);
   const { pageUrl } = await pro.get('/me/profile');
   const page = await openApp(pro, '/', { permissions: ['clipboard-read', 'clipboard-write'] });
@@ -43,7 +46,10 @@ test('Share on a profile hands its public page to the browser’s share sheet', 
   await expect.poll(() => shared).toEqual([{ url: pageUrl }]);
 });
 
-test('a crowded public page keeps to its policy, fits 320 points and is accessible in both themes', async ({ server, page }) => {
+test('a crowded public page keeps to its policy, fits 320 points and is accessible in both themes', async ({
+  server,
+  page,
+}) => {
   const { people } = await crowdedScene(server);
   const complaints = [];
   page.on('console', (message) => complaints.push(message.text()));

@@ -54,7 +54,9 @@ test('an Android release allows no plain HTTP and no backup, and has its links a
 });
 
 test('Android claims the server’s public pages and web app, and has that verified', async () => {
-  const [filter] = /<intent-filter android:autoVerify="true".*?<\/intent-filter>/s.exec(await read(`android/app/${MANIFEST}`))!;
+  const [filter] = /<intent-filter android:autoVerify="true".*?<\/intent-filter>/s.exec(
+    await read(`android/app/${MANIFEST}`),
+  )!;
   expect(filter.match(/(?<= android:)\w+="[^"]+"/g)).toEqual([
     'autoVerify="true"',
     'name="android.intent.action.VIEW"',

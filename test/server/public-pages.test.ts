@@ -1,3 +1,4 @@
+import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
 import { expect, test } from 'vitest';
 import { newBooking, newCustomer, newOperator, newParties, newTradesperson } from '../support/people';
 import { documentPhoto, judge, newQualification } from '../support/qualifications';
@@ -58,7 +59,7 @@ test('the page shows who they are, what was checked, prices, free times, past wo
     'Fix a leak · Paris time Today 16:00 Tomorrow 09:00 Tomorrow 11:00',
     'Fix a leak 1 h from €70',
     'Leaks, boilers and bathrooms.',
-    'Camille D. ★★★★☆ Fix a leak · January 2027 Tidy work.',
+    'Camille D. ★★★★ ☆ Fix a leak · January 2027 Tidy work.',
     'Mon–Fri 09:00–17:00',
     'Book Marais Plumbing',
   ])
@@ -174,6 +175,21 @@ test('search engines are let in only on request, and all goes with a suspension 
   await pro.delete('/me');
   expect(await state()).toEqual(gone);
   expect((await open(url)).text).toContain('This profile is no longer available');
+});
+
+test('a browser past the rate limit is told so in a page', async () => {
+  const limited = await startTestServer({
+    settings: { databaseUrl: server.databaseUrl, limitRequestRates: true },
+  });
+  await open(`${limited.url}/p/nobody`);
+  await server.db.updateTable('rateLimits').set({ hits: 3000 }).execute();
+  const refused = await open(`${limited.url}/p/nobody`);
+  await server.db.deleteFrom('rateLimits').execute();
+  await limited.stop();
+  expect(refused).toMatchObject({
+    status: 429,
+    source: expect.stringContaining(`<h1>${ERROR_MESSAGES.rate_limited.en}`),
+  });
 });
 
 test('the files that open links in the installed apps are served once those are set', async () => {

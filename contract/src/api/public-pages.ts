@@ -7,7 +7,7 @@ const open = { method: 'GET', access: 'anyone', compressed: true } as const;
 const ofOnePage = {
   ...open,
   params: z.object({ slug: z.string().max(100).describe('The end of a tradesperson’s `pageUrl`.') }),
-  rateLimit: { max: 1200, seconds: 60 },
+  rateLimit: { max: 3000, seconds: 60 },
 } as const;
 
 export const publicPagesApi = {

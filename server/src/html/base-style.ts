@@ -4,7 +4,7 @@ import { css } from './html';
 /** One of the app's text styles, as the value of `font`. It is in rem, so it follows the browser's text size. */
 export function font(variant: keyof typeof TYPE): string {
   const { fontWeight, fontSize, lineHeight } = TYPE[variant];
-  return `${fontWeight} ${fontSize / 16}rem/${lineHeight / 16}rem system-ui, sans-serif`;
+  return `${fontWeight} ${fontSize / 16}rem/${lineHeight / 16}rem var(--font)`;
 }
 
 function variables(colors: Colors): string {
@@ -16,6 +16,7 @@ function variables(colors: Colors): string {
 /** The app's look, for every page. Each colour token is a variable: `var(--primaryTint)`. */
 export const BASE_STYLE = css`
   :root {
+    --font: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
     color-scheme: light dark;
     ${variables(COLORS.light)};
   }

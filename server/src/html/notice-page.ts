@@ -3,7 +3,7 @@ import type { Page } from './render-page';
 
 export interface Notice {
   title: string;
-  text: string;
+  text?: string;
   /** Posts to the page's own address. */
   button?: string;
   link?: { label: string; url: string };
@@ -13,8 +13,7 @@ export interface Notice {
 export function noticePage({ title, text, button, link }: Notice): Page {
   const body = html`<main>
     <h1>${title}</h1>
-    <p>${text}</p>
-    ${button && html`<form method="post"><button>${button}</button></form>`}
+    ${text && html`<p>${text}</p>`} ${button && html`<form method="post"><button>${button}</button></form>`}
     ${link && html`<a class="link" href="${link.url}">${link.label}</a>`}
   </main>`;
   return { title, body };

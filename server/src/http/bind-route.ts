@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { creates, needsToken } from '@tradesman/contract/api/endpoint';
+import { creates, HTML, needsToken } from '@tradesman/contract/api/endpoint';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context';
@@ -10,6 +10,7 @@ import { newIdFor } from './create-once';
 import { countAgainstLimit, networkLimitOf } from './rate-limit';
 import { languageOf, readRequest } from './read-request';
 import { successStatus, type Route } from './route';
+import { sendPageError } from './send-error';
 import { acceptUploads } from './uploads';
 
 declare module 'fastify' {
@@ -32,6 +33,7 @@ export function bindRoute(http: FastifyInstance, context: Context, { endpoint, h
       method: endpoint.method,
       url: endpoint.path,
       ...compressionOf(endpoint),
+      errorHandler: endpoint.produces === HTML ? sendPageError : undefined,
       bodyLimit: endpoint.upload?.maxBytes,
       // Before the body is read, so that a stranger cannot make us hold one.
       async onRequest(request) {

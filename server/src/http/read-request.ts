@@ -11,6 +11,10 @@ export function languageOf(request: FastifyRequest): Language {
   return pickLanguage(request.headers['accept-language']?.split(',') ?? []);
 }
 
+export function acceptsHtml(request: FastifyRequest): boolean {
+  return request.headers.accept?.includes('text/html') ?? false;
+}
+
 /** Checks a request against its endpoint's schemas, naming every fault at once. */
 export function readRequest(
   endpoint: Endpoint,

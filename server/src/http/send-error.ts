@@ -1,11 +1,14 @@
+import { HTML } from '@tradesman/contract/api/endpoint';
 import { ERROR_STATUS, type ErrorReply } from '@tradesman/contract/api/errors';
 import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { sqlState } from '../db/driver';
 import { DatabaseUnavailable } from '../db/unavailable';
+import { noticePage } from '../html/notice-page';
+import { renderPage } from '../html/render-page';
 import { ApiError, invalidField, notFound } from './api-error';
-import { languageOf } from './read-request';
+import { acceptsHtml, languageOf } from './read-request';
 
 const UNREADABLE_BODY: Translated = {
   en: 'The request’s body is cut short or is not valid JSON.',
@@ -13,6 +16,19 @@ const UNREADABLE_BODY: Translated = {
 };
 
 export function sendError(thrown: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const error = prepareError(thrown, request, reply);
+  reply.type('application/json').send({ error });
+}
+
+/** Someone who opened a page is told in a page. */
+export function sendPageError(thrown: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  if (!acceptsHtml(request)) return sendError(thrown, request, reply);
+  const { message } = prepareError(thrown, request, reply);
+  reply.type(HTML).send(renderPage(reply, languageOf(request), noticePage({ title: message })));
+}
+
+/** Logs what needs it, sets the status and headers, and words the error. */
+function prepareError(thrown: unknown, request: FastifyRequest, reply: FastifyReply): ErrorReply['error'] {
   const { code, details } = toApiError(thrown);
   if (code === 'internal')
     request.log.error({ err: thrown, route: request.routeOptions.url }, 'request failed');
@@ -24,7 +40,8 @@ export function sendError(thrown: unknown, request: FastifyRequest, reply: Fasti
     (error.fields ??= {})[field] = typeof message === 'string' ? message : message[language];
   }
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
-  reply.status(ERROR_STATUS[code]).type('application/json').send({ error });
+  reply.status(ERROR_STATUS[code]);
+  return error;
 }
 
 function toApiError(thrown: unknown): ApiError {

@@ -11,7 +11,7 @@ const PAGES_IN_A_PART = 2000;
  * Every public page may be fetched, since that is how a search engine learns of its `noindex` and how a link gets
  * its preview. The same profile in the app and the API may not.
  */
-const OPEN_PATHS = ['/p/', '/photos/', '/sitemap.xml', '/.well-known/', '/$', '/app/$'];
+const OPEN_PATHS = ['/p/', '/photos/', '/app/icons/', '/sitemap.xml', '/.well-known/', '/$', '/app/$'];
 
 export async function serveRobots({ db, settings }: Call<typeof publicPagesApi.robots>): Promise<string> {
   const { pages } = await db

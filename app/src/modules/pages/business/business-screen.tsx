@@ -20,9 +20,27 @@ export function BusinessScreen(): ReactNode {
     <Screen title={t('common:tabs.business')} onRefresh={() => queries.invalidateQueries()}>
       <Loaded query={useOwnProfile()}>{(profile) => profile && <LinkCard profile={profile} />}</Loaded>
       <Card divided>
-        <ListRow strong icon={Wrench} title={t('profile')} detail={useProfileSummary()} onPress={() => router.push('/pro/profile')} />
-        <ListRow strong icon={CalendarClock} title={t('availability')} detail={useHoursSummary()} onPress={() => router.push('/pro/availability')} />
-        <ListRow strong icon={BadgeCheck} title={t('qualifications')} detail={useQualificationsSummary()} onPress={() => router.push('/pro/qualifications')} />
+        <ListRow
+          strong
+          icon={Wrench}
+          title={t('profile')}
+          detail={useProfileSummary()}
+          onPress={() => router.push('/pro/profile')}
+        />
+        <ListRow
+          strong
+          icon={CalendarClock}
+          title={t('availability')}
+          detail={useHoursSummary()}
+          onPress={() => router.push('/pro/availability')}
+        />
+        <ListRow
+          strong
+          icon={BadgeCheck}
+          title={t('qualifications')}
+          detail={useQualificationsSummary()}
+          onPress={() => router.push('/pro/qualifications')}
+        />
       </Card>
     </Screen>
   );

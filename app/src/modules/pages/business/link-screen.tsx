@@ -31,7 +31,13 @@ export function LinkScreen(): ReactNode {
   return (
     <Screen back title={t('title')} footer={query.data && <ShareButton profile={query.data} />}>
       <Loaded query={query}>
-        {(profile) => profile ? <OwnLink profile={profile} /> : <EmptyState icon={Share2} title={t('none')} action={create} />}
+        {(profile) =>
+          profile ? (
+            <OwnLink profile={profile} />
+          ) : (
+            <EmptyState icon={Share2} title={t('none')} action={create} />
+          )
+        }
       </Loaded>
     </Screen>
   );
@@ -55,14 +61,23 @@ function OwnLink({ profile }: { profile: Profile }): ReactNode {
       <Card>
         <Stack align="center" gap={2}>
           <QrCode url={profile.pageUrl} label={t('qrCode')} size="large" />
-          <Text variant="smallStrong" align="center" selectable>{profile.pageUrl}</Text>
-          <Text variant="small" color="muted" align="center">{t('whatItShows')}</Text>
+          <Text variant="smallStrong" align="center" selectable>
+            {profile.pageUrl}
+          </Text>
+          <Text variant="small" color="muted" align="center">
+            {t('whatItShows')}
+          </Text>
         </Stack>
       </Card>
       <Card divided>
         <ListRow strong icon={Copy} title={t('copy')} trailing={null} onPress={copy} />
         <ListRow strong icon={Printer} title={t('print')} disabled={!online} onPress={print} />
-        <ListRow strong icon={Eye} title={t('preview')} onPress={() => router.push(`/tradesperson/${profile.userId}`)} />
+        <ListRow
+          strong
+          icon={Eye}
+          title={t('preview')}
+          onPress={() => router.push(`/tradesperson/${profile.userId}`)}
+        />
         <SwitchRow
           icon={Globe}
           label={t('indexable')}

@@ -8,7 +8,10 @@ import { useOpenLink } from '../../../ui/use-open-link';
 import { useShare } from '../../../ui/use-share';
 
 /** The ways to pass one's link on. Each ends the set-up checklist. */
-export function useOwnLink({ pageUrl, linkShared }: Profile): Record<'share' | 'copy' | 'print', () => Promise<void>> {
+export function useOwnLink({
+  pageUrl,
+  linkShared,
+}: Profile): Record<'share' | 'copy' | 'print', () => Promise<void>> {
   const { t } = useTranslation('sharing');
   const share = useShare();
   const openLink = useOpenLink();

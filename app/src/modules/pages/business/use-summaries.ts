@@ -26,7 +26,10 @@ export function useHoursSummary(): string | undefined {
   if (!rules) return undefined;
   const week = sayWeek(rules, formats);
   if (!week[0]) return t('noHours');
-  return dotted(week.map(({ days }) => days).join(', '), week.length === 1 && week[0].times.replaceAll('\n', ', '));
+  return dotted(
+    week.map(({ days }) => days).join(', '),
+    week.length === 1 && week[0].times.replaceAll('\n', ', '),
+  );
 }
 
 const STATUSES = ['checked', 'self_declared', 'rejected', 'lapsed'] as const;

@@ -1,4 +1,5 @@
 export const APP_HOME = '/app/';
+export const APP_ICON = '/app/icons/maskable-512.png';
 
 export function profileInApp(tradespersonId: string): string {
   return `/app/tradesperson/${tradespersonId}`;

@@ -39,7 +39,7 @@ function reviewCard(review: Review, timezone: string, { words, formats }: Voice)
       <p class="row">
         <b class="grow">${authorName}</b>
         <span class="star whole" role="img" aria-label="${words.outOfFive(stars)}"
-          >${'★'.repeat(stars).padEnd(5, '☆')}</span
+          >${'★'.repeat(stars)}<span>${'☆'.repeat(5 - stars)}</span></span
         >
       </p>
       <p class="small">${dotted(serviceName, month)}</p>

@@ -1,6 +1,7 @@
 import type { Trade } from '@tradesman/contract/rules/trades';
 import { dotted } from '@tradesman/contract/text/formats';
 import { html, linkedData, type Html } from '../../../html/html';
+import { APP_ICON } from './app-paths';
 import { tagline } from './introduction';
 import type { Introduced, PageFacts } from './read-page';
 import { SITE_NAME, type Voice } from './wording';
@@ -17,7 +18,7 @@ export function preview({ tradesperson, pastWork }: PageFacts, voice: Voice): Ht
   const { words, formats } = voice;
   const { displayName, pageUrl, photoUrl, ratingAvg, ratingCount, bookable } = tradesperson;
   const photo = photoUrl ?? pastWork[0];
-  const image = photo && new URL(photo, pageUrl).href;
+  const image = new URL(photo ?? APP_ICON, pageUrl).href;
   const description = dotted(
     tagline(tradesperson, voice),
     ratingAvg !== null && `★ ${formats.rating(ratingAvg)} (${ratingCount})`,
@@ -33,9 +34,9 @@ export function preview({ tradesperson, pastWork }: PageFacts, voice: Voice): Ht
   };
   return html`<link rel="canonical" href="${pageUrl}" />
     <meta name="description" content="${description}" />
-    ${Object.entries(openGraph).map(([name, value]) => value && html`<meta property="og:${name}" content="${value}" />`)}
+    ${Object.entries(openGraph).map(([name, value]) => html`<meta property="og:${name}" content="${value}" />`)}
     <meta name="twitter:card" content="summary" />
-    ${linkedData(business(tradesperson, image))}`;
+    ${linkedData(business(tradesperson, photo && image))}`;
 }
 
 /** In schema.org's words. It gives the town and no position, since a base is often a home. */

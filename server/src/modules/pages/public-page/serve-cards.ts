@@ -13,14 +13,13 @@ const { card: paper, text: ink, muted, primary, outline } = COLORS.light;
 const STYLE = css`
   .sheet {
     display: grid;
+    grid-template-columns: minmax(0, 85mm);
     justify-content: center;
   }
   article {
     display: grid;
     grid-template: 1fr auto / 1fr 32mm;
     align-items: center;
-    width: 85mm;
-    max-width: 100%;
     height: 55mm;
     padding: 3mm 2mm 4mm 5mm;
     overflow: hidden;

@@ -22,6 +22,7 @@ export const PROFILE_STYLE = css`
     color: var(--star);
     -webkit-text-stroke: 0.5px var(--starEdge);
   }
+  .star span { color: var(--strongOutline); -webkit-text-stroke: 0; }
   .notice {
     padding: ${space(3)}px;
     border-radius: ${RADIUS.control}px;
@@ -36,9 +37,9 @@ export const PROFILE_STYLE = css`
   }
   .times a {
     display: grid;
-    align-content: center;
-    min-height: ${space(14)}px;
-    padding: ${space(1)}px;
+    grid-template-rows: 1fr auto;
+    align-items: center;
+    padding: ${space(2)}px ${space(1)}px;
     border-radius: ${RADIUS.control}px;
     font: ${font('small')};
     text-align: center;
