@@ -22,7 +22,10 @@ export const PROFILE_STYLE = css`
     color: var(--star);
     -webkit-text-stroke: 0.5px var(--starEdge);
   }
-  .star span { color: var(--strongOutline); -webkit-text-stroke: 0; }
+  .star span {
+    color: var(--strongOutline);
+    -webkit-text-stroke: 0;
+  }
   .notice {
     padding: ${space(3)}px;
     border-radius: ${RADIUS.control}px;
