@@ -96,3 +96,19 @@ test('it is unpaged, needs no profile, and takes 92 days at most', async () => {
   for (const to of ['2027-04-03', '2026-12-31'])
     expect((await newcomer.send('GET', `/me/diary?from=2027-01-01&to=${to}`)).code).toBe('invalid');
 });
+
+test('busy time can be moved, which frees its old time in the calendar and in search', async () => {
+  const [customer, plumber] = await newParties(server, { displayName: 'Moving Pipes' });
+  const nextFree = async () =>
+    (await customer.get('/tradespeople?lat=48.8566&lon=2.3522&radiusKm=5&q=Moving')).items[0]!.nextFreeSlot;
+  const { id } = await plumber.post('/me/busy', { ...visitAt('2027-01-07T13:00Z', 180), note: 'Dentist' });
+  expect(await nextFree()).toBe('2027-01-08T08:00:00.000Z');
+
+  const moved = await plumber.put(`/me/busy/${id}`, { ...visitAt('2027-01-07T14:00Z'), inOwnZone: true });
+  expect(moved).toMatchObject({ id, localStart: '2027-01-07T14:00+01:00', note: null });
+  expect(await nextFree()).toBe('2027-01-07T14:00:00.000Z');
+  expect((await plumber.send('PUT', `/me/busy/${id}`, visitAt('2027-01-08T14:00Z', -1))).code).toBe(
+    'invalid',
+  );
+  expect((await plumber.get('/me/busy')).items).toEqual([moved]);
+});

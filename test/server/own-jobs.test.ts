@@ -177,3 +177,42 @@ test('it needs no profile, service or hours', async () => {
   const { bookings } = await newOwnJob(newcomer, { visits: [visitAt('2027-01-07T15:00Z')] });
   expect((await newcomer.put(`/bookings/${bookings[0]!.id}/delay`, { minutes: 10 })).told).toHaveLength(1);
 });
+
+test('cancelling the rest of a job spares the visits that are over or under way, and can be sent twice', async () => {
+  const plumber = await newTradesperson(server);
+  const job = await newOwnJob(plumber, {
+    visits: [11, 12, 13, 14].map((day) => visitAt(`2027-01-${day}T09:00Z`)),
+  });
+  server.clock.stopAt(new Date('2027-01-12T09:00Z'));
+  await plumber.patch(`/bookings/${job.bookings[1]!.id}/status`, { status: 'in_progress' });
+  const cancel = async () => (await plumber.send('DELETE', `/me/jobs/${job.id}/visits`)).body;
+  const cancelled = await cancel();
+  expect(cancelled.bookings.map(({ status }) => status)).toEqual([
+    'confirmed',
+    'in_progress',
+    'cancelled',
+    'cancelled',
+  ]);
+  expect(await cancel()).toEqual(cancelled);
+});
+
+test('a client’s places are those that their bookings still show, latest first, and then the noted one', async () => {
+  const [customer, plumber] = await newParties(server);
+  const { id, clientId, addressLine } = await newBooking(customer, plumber, { accessNotes: 'Code 1234' });
+  const read = () => plumber.get(`/me/clients/${clientId}/places`);
+  expect(await read()).toEqual({ name: 'Camille Durand', jobCount: 1, places: [] });
+
+  await plumber.patch(`/bookings/${id}/status`, { status: 'confirmed' });
+  await plumber.patch(`/me/clients/${clientId}`, { addressLine: 'The Old Mill' });
+  const shop = { addressLine: '4 Model Lane', accessNotes: 'Side gate', lat: 48.9, lon: 2.3 };
+  for (const day of [12, 13])
+    await newOwnJob(plumber, { clientId, ...shop, visits: [visitAt(`2027-01-${day}T09:00Z`)] });
+  const noted = { addressLine: 'The Old Mill', lat: null };
+  expect(await read()).toMatchObject({
+    jobCount: 3,
+    places: [shop, { addressLine, ...PARIS, accessNotes: null }, noted],
+  });
+
+  server.clock.stopAt(new Date('2027-02-11T09:00Z'));
+  expect((await read()).places).toMatchObject([shop, noted]);
+});

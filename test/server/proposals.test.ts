@@ -183,8 +183,11 @@ test('a time that the tradesperson picks is refused over a booking, and otherwis
   await plumber.put('/me/availability', { ...hours, travelKmh: 20, blockedDates: ['2027-01-15'] });
   await plumber.post('/me/busy', { start: '2027-01-14T09:00Z', end: '2027-01-14T12:00Z' });
   await newBooking(await newCustomer(server), plumber, { slotStart: WEDNESDAY_TEN, lat: 48.9 });
+  const { id, durationMinutes } = await plumber.get(path);
   const check = (date: string, startTime: string) =>
-    plumber.get(`${path}/time-check?date=${date}&startTime=${startTime}`);
+    plumber.get(
+      `/me/time-check?bookingId=${id}&durationMinutes=${durationMinutes}&date=${date}&startTime=${startTime}`,
+    );
 
   expect((await check('2027-01-13', '11:59')).refusal).toBe('Another booking takes up part of that time.');
   expect((await propose(plumber, { slotStart: '2027-01-13T10:59Z' })).code).toBe('slot_taken');

@@ -7,7 +7,7 @@ import {
   type Slot,
 } from '@tradesman/contract/api/availability';
 import { busyTimeApi, type BusyTime } from '@tradesman/contract/api/busy-time';
-import { proposalsApi, type TimeCheck } from '@tradesman/contract/api/proposals';
+import { proposalsApi } from '@tradesman/contract/api/proposals';
 import { BOOKABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
 import type { Position } from '@tradesman/contract/rules/distance';
 import { addDays, dateOf } from '@tradesman/contract/text/local-time';
@@ -37,18 +37,6 @@ export function useOwnAvailability(): UseQueryResult<Availability> {
 
 export function useOtherTimes(bookingId: string): UseQueryResult<{ slots: Slot[] }> {
   return useRead(proposalsApi.otherTimes, { params: { id: bookingId } }, { gcTime: 0 });
-}
-
-/** What stands in the way of moving a booking to a time that the tradesperson has picked. */
-export function useTimeCheck(
-  bookingId: string,
-  picked: { date: string; startTime: string } | undefined,
-): UseQueryResult<TimeCheck> {
-  return useRead(
-    proposalsApi.checkTime,
-    { params: { id: bookingId }, query: picked ?? { date: '', startTime: '' } },
-    { gcTime: 0, enabled: !!picked },
-  );
 }
 
 export function useClashes(): Pages<Clash> {

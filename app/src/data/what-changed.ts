@@ -3,6 +3,7 @@ import type { accountApi } from '@tradesman/contract/api/account';
 import type { availabilityApi } from '@tradesman/contract/api/availability';
 import type { bookingsApi } from '@tradesman/contract/api/bookings';
 import type { busyTimeApi } from '@tradesman/contract/api/busy-time';
+import type { diaryApi } from '@tradesman/contract/api/diary';
 import type { Endpoint, Endpoints } from '@tradesman/contract/api/endpoint';
 import type { messagesApi } from '@tradesman/contract/api/messages';
 import type { noShowsApi } from '@tradesman/contract/api/no-shows';
@@ -21,6 +22,7 @@ type Path = PathsOf<
   | typeof availabilityApi
   | typeof bookingsApi
   | typeof busyTimeApi
+  | typeof diaryApi
   | typeof messagesApi
   | typeof noShowsApi
   | typeof notificationsApi
@@ -37,8 +39,8 @@ type Path = PathsOf<
 const AROUND_A_BOOKING: Path[] = [
   '/bookings/:id/messages',
   '/bookings/:id/slots',
-  '/bookings/:id/time-check',
   '/me/clashes',
+  '/me/time-check',
   '/me/tradespeople',
   '/notifications/reminders',
   '/tradespeople/:id',

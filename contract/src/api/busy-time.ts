@@ -41,6 +41,15 @@ export const busyTimeApi = {
     status: 201,
     response: busyTime,
   },
+  replace: {
+    method: 'PUT',
+    path: '/me/busy/:id',
+    summary: 'Move busy time that you entered, or change its note',
+    access: 'tradesperson',
+    params: idParam,
+    body: busyTimeInput,
+    response: busyTime,
+  },
   remove: {
     method: 'DELETE',
     path: '/me/busy/:id',

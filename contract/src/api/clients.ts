@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
 import { emailAddress, idParam, line, name, paragraph, typedPhone } from './fields';
+import { pageOf, pageQuery } from './paging';
 
 export const MAX_CLIENTS = 20_000;
 
@@ -26,6 +27,14 @@ const client = z.object({
 export type Client = z.infer<typeof client>;
 
 export const clientsApi = {
+  list: {
+    method: 'GET',
+    path: '/me/clients',
+    summary: 'List your clients, newest first',
+    access: 'tradesperson',
+    query: pageQuery.extend({ q: line(0, 120).optional().describe('Part of a name or a phone number.') }),
+    response: pageOf(client),
+  },
   add: {
     method: 'POST',
     path: '/me/clients',

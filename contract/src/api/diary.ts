@@ -1,8 +1,20 @@
 import * as z from 'zod';
-import { dateRangeLimits, slot } from './availability';
+import { LONGEST_VISIT_DAYS } from '../rules/booking-horizon';
+import { MINUTES_IN_A_DAY } from '../rules/working-hours';
+import { clashCause, dateRangeLimits, slot, workingPeriod } from './availability';
 import { booking } from './bookings';
 import type { Endpoints } from './endpoint';
-import { date, dateOut, instantOut, localTimeOut } from './fields';
+import {
+  bothCoordinatesOrNeither,
+  date,
+  dateOut,
+  id,
+  instantOut,
+  latitude,
+  localTimeOut,
+  longitude,
+  queryNumber,
+} from './fields';
 
 const entry = slot.extend({ id: z.string().describe('That of the booking or the busy time.') });
 
@@ -36,6 +48,59 @@ const diaryPages = z.object({
 });
 export type DiaryPages = z.infer<typeof diaryPages>;
 
+const plannedVisit = z
+  .object({
+    durationMinutes: queryNumber(
+      z
+        .int()
+        .min(1)
+        .max(LONGEST_VISIT_DAYS * MINUTES_IN_A_DAY),
+    ),
+    lat: queryNumber(latitude).optional(),
+    lon: queryNumber(longitude).optional(),
+    bookingId: id
+      .optional()
+      .describe('A booking that is being moved. It gives the position, and its time counts as free.'),
+  })
+  .check(...bothCoordinatesOrNeither);
+export type PlannedVisit = z.infer<typeof plannedVisit>;
+
+const timeCheck = slot.extend({
+  refusal: z.string().nullable().describe('Why no visit can be put there.'),
+  clash: clashCause.nullable(),
+  reachableFrom: localTimeOut
+    .nullable()
+    .describe(
+      'If the job before is too close: the first quarter-hour that you can make, provided the visit fits then.',
+    ),
+});
+export type TimeCheck = z.infer<typeof timeCheck>;
+
+const neighbour = z.object({
+  place: z.string().describe('Its street, or its area while you cannot see the address.'),
+  minutesAway: z.number(),
+});
+
+const bestTime = slot.extend({
+  soonest: z.boolean(),
+  addedMinutes: z
+    .number()
+    .nullable()
+    .describe('How much it adds to that day’s driving. Null without a position.'),
+  previous: neighbour.nullable().describe('The job before it that day.'),
+  next: neighbour.nullable(),
+});
+export type BestTime = z.infer<typeof bestTime>;
+
+const bestTimes = z.object({
+  items: z.array(bestTime).describe('The best first.'),
+  assumesHours: z
+    .boolean()
+    .describe('You have no weekly hours, so these are on weekdays from 09:00 to 17:00.'),
+  assumedKmh: z.number().nullable().describe('The speed that was used, if you have set none.'),
+});
+export type BestTimes = z.infer<typeof bestTimes>;
+
 export const diaryApi = {
   list: {
     method: 'GET',
@@ -46,5 +111,21 @@ export const diaryApi = {
     rateLimit: { max: 300, seconds: 60 },
     query: z.object({ from: date, to: date }).check(...dateRangeLimits),
     response: diaryPages,
+  },
+  bestTimes: {
+    method: 'GET',
+    path: '/me/best-times',
+    summary: 'List the few free times at which a visit adds the least driving, and the soonest',
+    access: 'tradesperson',
+    query: plannedVisit,
+    response: bestTimes,
+  },
+  checkTime: {
+    method: 'GET',
+    path: '/me/time-check',
+    summary: 'See what stands in the way of a visit at a date and time at its door',
+    access: 'tradesperson',
+    query: plannedVisit.safeExtend({ date, startTime: workingPeriod.shape.startTime }),
+    response: timeCheck,
   },
 } satisfies Endpoints;

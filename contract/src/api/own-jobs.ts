@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { LONGEST_VISIT_DAYS } from '../rules/booking-horizon';
 import { DAY, MINUTE } from '../rules/durations';
 import { fault } from '../text/field-faults';
-import { booking } from './bookings';
+import { booking, jobFacts } from './bookings';
 import type { Endpoints } from './endpoint';
 import { doorDetails, id, idParam, instant, latitude, line, longitude, paragraph } from './fields';
 import { job } from './jobs';
@@ -31,7 +31,7 @@ export const visit = z
   .describe('Any minutes of the next year that no active booking holds. Seconds are dropped.');
 export type Visit = z.infer<typeof visit>;
 
-const details = z.object({
+export const ownJobDetails = z.object({
   title: line(1, 120),
   description: paragraph(0, 2000).nullish(),
   addressLine: line(0, 450).nullish(),
@@ -39,7 +39,7 @@ const details = z.object({
   lat: latitude.nullish().describe('Without a position, the job needs the buffer but no travel time.'),
   lon: longitude.nullish(),
 });
-export type OwnJobDetails = z.infer<typeof details>;
+export type OwnJobDetails = z.infer<typeof ownJobDetails>;
 
 const wholePosition = z.refine<Partial<OwnJobDetails>>(
   ({ lat, lon }) => (typeof lat === 'number') === (typeof lon === 'number'),
@@ -48,6 +48,25 @@ const wholePosition = z.refine<Partial<OwnJobDetails>>(
   ]),
 );
 
+const jobSite = jobFacts.pick({
+  addressLine: true,
+  flat: true,
+  accessNotes: true,
+  lat: true,
+  lon: true,
+  exactPosition: true,
+});
+export type JobSite = z.infer<typeof jobSite>;
+
+const clientPlaces = z.object({
+  name: z.string(),
+  jobCount: z.number().describe('Those with a visit that is to come or has taken place.'),
+  places: z
+    .array(jobSite)
+    .describe('The latest first, as far as their bookings still show them. Then the one that you noted.'),
+});
+export type ClientPlaces = z.infer<typeof clientPlaces>;
+
 export const ownJobsApi = {
   add: {
     method: 'POST',
@@ -55,7 +74,7 @@ export const ownJobsApi = {
     summary: 'Put a job for one of your clients in your diary, confirmed. Nobody is told',
     access: 'tradesperson',
     rateLimit: { max: 600, seconds: 3600 },
-    body: details
+    body: ownJobDetails
       .extend({
         clientId: id,
         serviceId: id.nullish().describe('One of your services, whose price the job takes.'),
@@ -72,7 +91,7 @@ export const ownJobsApi = {
     access: 'tradesperson',
     rateLimit: { max: 600, seconds: 3600 },
     params: idParam,
-    body: details.extend({ clientId: id }).partial().check(wholePosition),
+    body: ownJobDetails.extend({ clientId: id }).partial().check(wholePosition),
     response: job,
   },
   addVisit: {
@@ -95,5 +114,21 @@ export const ownJobsApi = {
     params: idParam,
     body: visit,
     response: booking,
+  },
+  cancelVisits: {
+    method: 'DELETE',
+    path: '/me/jobs/:id/visits',
+    summary: 'Cancel every visit of an own job that has neither started nor ended',
+    access: 'tradesperson',
+    params: idParam,
+    response: job,
+  },
+  clientPlaces: {
+    method: 'GET',
+    path: '/me/clients/:id/places',
+    summary: 'See where you have worked for a client, to start their next job from',
+    access: 'tradesperson',
+    params: idParam,
+    response: clientPlaces,
   },
 } satisfies Endpoints;

@@ -1,14 +1,8 @@
 import * as z from 'zod';
-import { availabilityApi, clashCause, workingPeriod } from './availability';
+import { availabilityApi } from './availability';
 import { booking, proposal } from './bookings';
 import type { Endpoints } from './endpoint';
-import { date, id, idParam, instant, price } from './fields';
-
-const timeCheck = availabilityApi.slots.response.shape.slots.element.extend({
-  refusal: z.string().nullable().describe('Why it cannot be proposed.'),
-  clash: clashCause.nullable(),
-});
-export type TimeCheck = z.infer<typeof timeCheck>;
+import { id, idParam, instant, price } from './fields';
 
 export const proposalsApi = {
   otherTimes: {
@@ -18,15 +12,6 @@ export const proposalsApi = {
     access: 'signed_in',
     params: idParam,
     response: availabilityApi.slots.response.pick({ slots: true }),
-  },
-  checkTime: {
-    method: 'GET',
-    path: '/bookings/:id/time-check',
-    summary: 'See what stands in the way of moving a booking to a date and time at its door',
-    access: 'tradesperson',
-    params: idParam,
-    query: z.object({ date, startTime: workingPeriod.shape.startTime }),
-    response: timeCheck,
   },
   propose: {
     method: 'POST',

@@ -31,7 +31,7 @@ export interface BookingState extends TimedBooking {
 export type Condition = (booking: BookingState, now: Date) => boolean;
 
 /** The tradesperson entered it themselves, so there is no other party to ask or to tell. */
-export function isOwnJob({ customer }: Pick<BookingState, 'customer'>): boolean {
+export function isOwnJob({ customer }: { customer: { id: string | null } }): boolean {
   return customer.id === null;
 }
 

@@ -60,18 +60,11 @@ function insertBusyTime(call: Call<Api['add']>): Promise<BusyTime> {
   const { caller, body, now } = call;
   return changeDiary(call, caller.id, async (trx) => {
     const zone = await readZone(trx, caller.id);
-    const read = (time: string): Date =>
-      new Date(
-        body.inOwnZone ? zone.instantOf(dayOfDate(time.slice(0, 10)), minuteOfDay(time.slice(11))) : time,
-      );
-    const [startsAt, endsAt] = [read(body.start), read(body.end)];
-    if (endsAt <= startsAt) throw invalidField('end', ENDS_FIRST);
-    if (endsAt <= now) throw invalidField('end', HAS_PASSED);
-
+    const times = readTimes(body, zone, now);
     await requireRoom(trx, caller.id);
     const added = await trx
       .insertInto('busyTimes')
-      .values({ id: call.newId, tradespersonId: caller.id, startsAt, endsAt, note: body.note || null })
+      .values({ id: call.newId, tradespersonId: caller.id, ...times, note: body.note || null })
       .returningAll()
       .executeTakeFirstOrThrow();
     return toBusyTime(added, zone);
@@ -81,6 +74,20 @@ function insertBusyTime(call: Call<Api['add']>): Promise<BusyTime> {
 async function findBusyTime({ db, caller, newId }: Call<Api['add']>): Promise<BusyTime | undefined> {
   const added = await db.selectFrom('busyTimes').selectAll().where('id', '=', newId).executeTakeFirst();
   return added && toBusyTime(added, await readZone(db, caller.id));
+}
+
+export function replaceBusyTime(call: Call<Api['replace']>): Promise<BusyTime> {
+  const { caller, params, body, now } = call;
+  return changeDiary(call, caller.id, async (trx) => {
+    const zone = await readZone(trx, caller.id);
+    const replaced = await trx
+      .updateTable('busyTimes')
+      .set({ ...readTimes(body, zone, now), note: body.note || null })
+      .where((is) => is.and({ id: params.id, tradespersonId: caller.id, calendarId: null }))
+      .returningAll()
+      .executeTakeFirstOrThrow(notFound);
+    return toBusyTime(replaced, zone);
+  });
 }
 
 export async function removeBusyTime(call: Call<Api['remove']>): Promise<void> {
@@ -94,6 +101,19 @@ export async function removeBusyTime(call: Call<Api['remove']>): Promise<void> {
       .returning('id')
       .executeTakeFirstOrThrow(notFound),
   );
+}
+
+function readTimes(
+  { start, end, inOwnZone }: Call<Api['add']>['body'],
+  zone: Zone,
+  now: Date,
+): { startsAt: Date; endsAt: Date } {
+  const read = (time: string): Date =>
+    new Date(inOwnZone ? zone.instantOf(dayOfDate(time.slice(0, 10)), minuteOfDay(time.slice(11))) : time);
+  const [startsAt, endsAt] = [read(start), read(end)];
+  if (endsAt <= startsAt) throw invalidField('end', ENDS_FIRST);
+  if (endsAt <= now) throw invalidField('end', HAS_PASSED);
+  return { startsAt, endsAt };
 }
 
 async function requireRoom(trx: Trx, tradespersonId: string): Promise<void> {

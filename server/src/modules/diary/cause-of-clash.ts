@@ -1,8 +1,10 @@
 import type { ClashCause } from '@tradesman/contract/api/availability';
-import { DAY } from '@tradesman/contract/rules/durations';
+import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
 import { positionOf } from '@tradesman/contract/rules/job-position';
 import { mergeIntervals } from '@tradesman/contract/rules/working-hours';
 import { gapBeside, windowsOn, type Diary, type Visit } from './free-starts';
+
+const QUARTER_HOUR = 15 * MINUTE;
 
 /**
  * What a tradesperson should know before agreeing to a visit, which may lie at any minute and across midnight.
@@ -18,6 +20,17 @@ export function causeOfClash(diary: Diary, visit: Visit): ClashCause | undefined
   if (diary.jobs.some((job) => isTooClose(diary, job, visit))) return 'unreachable';
   const windows = mergeIntervals(days.flatMap((day) => windowsOn(diary, day)));
   return windows.some((window) => window.start <= start && end <= window.end) ? undefined : 'outside_hours';
+}
+
+/** For a visit that follows another job too closely: the first quarter-hour that can be reached, if it fits then. */
+export function firstReachable(diary: Diary, visit: Visit): number | undefined {
+  const arrivals = diary.jobs
+    .filter((job) => job.end <= visit.start)
+    .map((job) => job.end + gapBeside(diary, job, positionOf(visit)));
+  const start = Math.ceil(Math.max(visit.start, ...arrivals) / QUARTER_HOUR) * QUARTER_HOUR;
+  const later = { ...visit, start, end: start + visit.end - visit.start };
+  if (diary.jobs.some((job) => job.start < later.end && start < job.end)) return undefined;
+  return causeOfClash(diary, later) ? undefined : start;
 }
 
 function isTooClose(diary: Diary, job: Visit, visit: Visit): boolean {

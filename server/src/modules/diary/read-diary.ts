@@ -34,18 +34,28 @@ export function storedDiary(
       'timezone', keeper.timezone, 'slotMinutes', hours.slot_minutes, 'rules', hours.rules,
       'extraHours', hours.extra_hours, 'noticeMinutes', hours.notice_minutes,
       'blockedDates', hours.blocked_dates, 'bufferMinutes', hours.buffer_minutes, 'travelKmh', hours.travel_kmh,
-      'jobs', array(
-        select array[date_part('epoch', slot_start) * 1000, date_part('epoch', slot_end) * 1000, near_lat, near_lon]
-        from bookings
-        where bookings.tradesperson_id = keeper.user_id and bookings.active
-          and slot_start > ${shift(now, -PAST_JOBS_MATTER_FOR)}
-          and bookings.id is distinct from ${movingBookingId ?? null}),
-      'busyTimes', array(
-        select array[round(date_part('epoch', busy.starts_at) * 1000), round(date_part('epoch', busy.ends_at) * 1000)]
-        from busy_times busy
-        where busy.tradesperson_id = keeper.user_id and busy.ends_at > ${now}))
+      ${takenTime(sql.ref('keeper.user_id'), now, movingBookingId)})
     from profiles keeper join availability hours on hours.tradesperson_id = keeper.user_id
     where keeper.user_id = ${tradespersonId})`;
+}
+
+/** A diary's jobs and busy time, as arguments of `json_build_object`. */
+export function takenTime(
+  tradespersonId: IdOrColumn,
+  now: Date,
+  movingBookingId?: string,
+): RawBuilder<unknown> {
+  return sql`
+    'jobs', array(
+      select array[date_part('epoch', slot_start) * 1000, date_part('epoch', slot_end) * 1000, near_lat, near_lon]
+      from bookings
+      where bookings.tradesperson_id = ${tradespersonId} and bookings.active
+        and slot_start > ${shift(now, -PAST_JOBS_MATTER_FOR)}
+        and bookings.id is distinct from ${movingBookingId ?? null}),
+    'busyTimes', array(
+      select array[round(date_part('epoch', busy.starts_at) * 1000), round(date_part('epoch', busy.ends_at) * 1000)]
+      from busy_times busy
+      where busy.tradesperson_id = ${tradespersonId} and busy.ends_at > ${now})`;
 }
 
 export async function readDiary(

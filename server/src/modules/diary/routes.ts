@@ -2,7 +2,7 @@ import { availabilityApi } from '@tradesman/contract/api/availability';
 import { busyTimeApi } from '@tradesman/contract/api/busy-time';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
-import { addBusyTime, forgetOldBusyTimes, listBusyTimes, removeBusyTime } from './busy-time';
+import { addBusyTime, forgetOldBusyTimes, listBusyTimes, removeBusyTime, replaceBusyTime } from './busy-time';
 import { readHours, saveHours } from './hours';
 import { listClashes } from './list-clashes';
 import { listSlots } from './list-slots';
@@ -15,6 +15,7 @@ export const diary: Feature = {
     route(availabilityApi.clashes, listClashes),
     route(busyTimeApi.list, listBusyTimes),
     route(busyTimeApi.add, addBusyTime),
+    route(busyTimeApi.replace, replaceBusyTime),
     route(busyTimeApi.remove, removeBusyTime),
   ],
   everyMinute: [forgetOldBusyTimes],

@@ -27,11 +27,13 @@ import { sendEnquiry } from './enquiries/send-enquiry';
 import { listJobs } from './list-jobs';
 import { addOwnJob } from './own-jobs/add-own-job';
 import { editOwnJob } from './own-jobs/edit-own-job';
-import { addVisit, moveVisit } from './own-jobs/own-visits';
+import { listClientPlaces } from './own-jobs/list-client-places';
+import { addVisit, cancelVisits, moveVisit } from './own-jobs/own-visits';
 import { personalData } from './personal-data';
+import { checkTime } from './planning/check-time';
+import { listBestTimes } from './planning/list-best-times';
 import { listDiary } from './planning/list-diary';
 import { answerProposal } from './proposals/answer-proposal';
-import { checkTime } from './proposals/check-time';
 import { lapseProposals } from './proposals/lapse-proposals';
 import { listOtherTimes } from './proposals/list-other-times';
 import { propose } from './proposals/propose';
@@ -58,7 +60,11 @@ export const jobs: Feature = {
     route(ownJobsApi.edit, editOwnJob),
     route(ownJobsApi.addVisit, addVisit),
     route(ownJobsApi.moveVisit, moveVisit),
+    route(ownJobsApi.cancelVisits, cancelVisits),
+    route(ownJobsApi.clientPlaces, listClientPlaces),
     route(diaryApi.list, listDiary),
+    route(diaryApi.bestTimes, listBestTimes),
+    route(diaryApi.checkTime, checkTime),
     route(bookingsApi.request, requestBooking),
     route(bookingsApi.list, listBookings),
     route(bookingsApi.get, async ({ db, caller, params, now }) =>
@@ -70,7 +76,6 @@ export const jobs: Feature = {
     route(bookingsApi.undo, (call) => changeStatus(call, { ask: 'undo', from: call.body.from })),
     route(bookingsApi.usedTradespeople, listUsedTradespeople),
     route(proposalsApi.otherTimes, listOtherTimes),
-    route(proposalsApi.checkTime, checkTime),
     route(proposalsApi.propose, propose),
     route(proposalsApi.answer, answerProposal),
     route(workingDayApi.setOff, setOff),

@@ -1,6 +1,6 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { instant } from '@tradesman/contract/api/fields';
-import { proposalsApi, type TimeCheck } from '@tradesman/contract/api/proposals';
+import { proposalsApi } from '@tradesman/contract/api/proposals';
 import { faultsFrom } from '@tradesman/contract/text/field-faults';
 import type { Language } from '@tradesman/contract/text/language';
 import { dateOf, todayAt } from '@tradesman/contract/text/local-time';
@@ -8,21 +8,21 @@ import { readPrice } from '@tradesman/contract/text/typed-price';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { useOtherTimes, useTimeCheck } from '../../../data/availability';
+import { useOtherTimes } from '../../../data/availability';
+import { useTimeChecks } from '../../../data/planning';
 import { useNow, useUser } from '../../../data/session';
 import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { useSchemaForm } from '../../../data/use-schema-form';
 import { SaveSheet } from '../../../editing/save-sheet';
-import { dotted, useFormats } from '../../../text/formats';
+import { useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
 import { bindToForm, FormTextField } from '../../../ui/form-fields';
-import { Loaded, type QueryState } from '../../../ui/loaded';
+import { Loaded } from '../../../ui/loaded';
 import { SegmentedControl } from '../../../ui/segmented-control';
-import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import { space } from '../../../ui/tokens';
 import { AnyTimePicker, type DateAndTime } from '../../diary/any-time-picker';
 import { SlotPicker } from '../../diary/slot-picker';
+import { TimeVerdict } from '../../diary/time-verdict';
 import { useBookingWords } from '../bookings/use-booking-words';
 
 interface ProposalSheetProps {
@@ -58,7 +58,8 @@ export function TimeSheet(props: ProposalSheetProps): ReactNode {
   const freeSlots = useOtherTimes(booking.id);
   // Set while the tradesperson picks a time of their own in place of a free slot.
   const [anyTime, setAnyTime] = useState<DateAndTime>();
-  const check = useTimeCheck(booking.id, anyTime);
+  const { id: bookingId, durationMinutes } = booking;
+  const [check] = useTimeChecks(anyTime ? [{ ...anyTime, bookingId, durationMinutes }] : []);
   const { control, formState, reset, setValue, submitTo } = useSchemaForm(timeForm, { slotStart: '' });
   const propose = submitTo(usePropose(props));
 
@@ -72,7 +73,7 @@ export function TimeSheet(props: ProposalSheetProps): ReactNode {
     date: bookedDate < today ? today : bookedDate,
     startTime: booking.localStart.slice(11, 16),
   };
-  const checked = anyTime && check.data;
+  const checked = check?.data;
   const canSendAnyTime = !!checked && !checked.refusal && checked.start !== booking.slotStart;
   return (
     <SaveSheet
@@ -80,7 +81,7 @@ export function TimeSheet(props: ProposalSheetProps): ReactNode {
       formState={formState}
       saveLabel={t(checked?.clash && !checked.refusal ? 'sendAnyway' : 'send')}
       disabled={!!anyTime && !canSendAnyTime}
-      notice={anyTime && <TimeVerdict query={check} timezone={booking.timezone} />}
+      notice={check && <TimeVerdict query={check} timezone={booking.timezone} />}
       onSave={() => {
         if (checked) setValue('slotStart', checked.start);
         propose();
@@ -115,27 +116,6 @@ export function TimeSheet(props: ProposalSheetProps): ReactNode {
         </Loaded>
       )}
     </SaveSheet>
-  );
-}
-
-function TimeVerdict({ query, timezone }: { query: QueryState<TimeCheck>; timezone: string }): ReactNode {
-  const { t } = useTranslation('availability', { keyPrefix: 'clashes' });
-  const formats = useFormats();
-  return (
-    // It keeps its room between answers, so that the picker above stays still.
-    <Stack justify="center" style={{ minHeight: space(14) }}>
-      <Loaded query={query} skeleton={null}>
-        {({ localStart, localEnd, refusal, clash }) => {
-          const when = dotted(
-            `${formats.dateAndTime(localStart)}–${formats.time(localEnd)}`,
-            formats.zoneNote(localStart, timezone),
-          );
-          const trouble = refusal ?? (clash && t(`why.${clash}`));
-          if (!trouble) return <Banner announce tone="good" message={when} />;
-          return <Banner announce tone={refusal ? 'danger' : 'waiting'} title={when} message={trouble} />;
-        }}
-      </Loaded>
-    </Stack>
   );
 }
 

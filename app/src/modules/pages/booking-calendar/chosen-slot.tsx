@@ -9,7 +9,7 @@ import { dotted, useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
 import { SelectSheet } from '../../../ui/select-sheet';
 import { useAnnouncement } from '../../../ui/use-announcement';
-import { ChangeRow } from './change-row';
+import { ChangeRow } from '../../../editing/change-row';
 
 interface ChosenSlotProps {
   tradesperson: Tradesperson;

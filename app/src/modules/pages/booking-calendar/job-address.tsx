@@ -13,7 +13,7 @@ import { accessAfterChange, addressText, type Address } from '../../places/addre
 import { AddressSheet } from '../../places/address-sheet';
 import { PinOffer } from '../../places/pin-offer';
 import type { BookingControl } from './booking-values';
-import { ChangeRow } from './change-row';
+import { ChangeRow } from '../../../editing/change-row';
 
 interface JobAddressProps {
   control: BookingControl;

@@ -35,8 +35,13 @@ const DIARY_IS_FULL: Translated = {
 };
 
 /** A booking that is being moved has an id, so that it does not clash with itself. */
-type ChosenTime = Pick<StoredJob, 'customer' | 'tradesperson' | 'timezone'> &
-  Slot & { id?: string; enquiry?: { urgent: boolean } };
+interface ChosenTime extends Slot {
+  id?: string;
+  customer: { id: string | null };
+  tradesperson: { id: string };
+  timezone: string;
+  enquiry?: { urgent: boolean };
+}
 
 export function slotOf({ start, end }: Visit): Slot {
   const toMinute = (instant: string): Date => new Date(Math.floor(Date.parse(instant) / MINUTE) * MINUTE);

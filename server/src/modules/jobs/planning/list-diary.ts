@@ -8,9 +8,8 @@ import type { Db } from '../../../db/schema';
 import type { Call } from '../../../http/route';
 import { dateOfDay, dayOfDate, type Zone } from '../../../time/zone';
 import { windowsOn } from '../../diary/free-starts';
-import { readDiary, toDiary } from '../../diary/read-diary';
+import { readOwnDiary } from '../../diary/read-own-diary';
 import { toSlot } from '../../diary/to-slot';
-import { readZone } from '../../people/tradespeople/zone-of';
 import {
   BOOKINGS_PER_STATEMENT,
   comesAfter,
@@ -27,9 +26,8 @@ interface Span {
 }
 
 export async function listDiary({ db, caller, query, now }: Call<typeof diaryApi.list>): Promise<DiaryPages> {
-  const stored = await readDiary(db, caller.id, now);
-  const diary = stored && toDiary(stored);
-  const zone = diary?.zone ?? (await readZone(db, caller.id));
+  const diary = await readOwnDiary(db, caller.id, now);
+  const { zone } = diary;
   const [firstDay, lastDay] = [dayOfDate(query.from), dayOfDate(query.to)];
   const [from, to] = [new Date(zone.startOf(firstDay)), new Date(zone.startOf(lastDay + 1))];
   const span = { tradespersonId: caller.id, zone, from, to };
@@ -42,8 +40,8 @@ export async function listDiary({ db, caller, query, now }: Call<typeof diaryApi
     days: days.map((day) => ({
       date: dateOfDay(day),
       localStart: zone.localTime(zone.startOf(day)),
-      hours: diary ? windowsOn(diary, day).map(({ start, end }) => toSlot(zone, start, end)) : [],
-      blocked: !!diary?.blockedDays.has(day),
+      hours: windowsOn(diary, day).map(({ start, end }) => toSlot(zone, start, end)),
+      blocked: diary.blockedDays.has(day),
     })),
   };
 }

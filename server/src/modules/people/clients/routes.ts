@@ -3,12 +3,17 @@ import { deleteRows, emptyRows } from '../../../db/erase-rows';
 import { rowsInPages } from '../../../db/in-pages';
 import type { Feature } from '../../../feature';
 import { route } from '../../../http/route';
+import { listClients } from './list-clients';
 import { addClient, editClient } from './save-client';
 
 const NOTHING_NOTED = { name: null, phone: null, email: null, addressLine: null, note: null, trusted: false };
 
 export const clients: Feature = {
-  routes: [route(clientsApi.add, addClient), route(clientsApi.edit, editClient)],
+  routes: [
+    route(clientsApi.list, listClients),
+    route(clientsApi.add, addClient),
+    route(clientsApi.edit, editClient),
+  ],
   personalData: {
     clients: {
       // What a tradesperson notes of a customer is theirs alone, so it is not in the customer's export.

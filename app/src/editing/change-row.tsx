@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../ui/list-row';
-import { Text } from '../../../ui/text';
+import { ListRow } from '../ui/list-row';
+import { Text } from '../ui/text';
 
 interface ChangeRowProps extends Pick<
   ComponentProps<typeof ListRow>,

@@ -1,0 +1,59 @@
+import type { JobFacts } from '@tradesman/contract/api/bookings';
+import type { BestTime, BestTimes, diaryApi } from '@tradesman/contract/api/diary';
+import { USUAL_KMH, type Neighbour } from '@tradesman/contract/rules/added-driving';
+import { positionOf } from '@tradesman/contract/rules/job-position';
+import { anyOf } from '../../../db/expressions';
+import type { Call } from '../../../http/route';
+import type { Visit } from '../../diary/free-starts';
+import { hasWeeklyHours, rankTimes } from '../../diary/rank-times';
+import { toSlot } from '../../diary/to-slot';
+import { selectBookings } from '../bookings/read-bookings';
+import { showJob } from '../show-job';
+import { readPlan } from './read-plan';
+
+const HOUSE_NUMBER = /^\d[\d/-]*([a-z]|\s?bis|\s?ter)?,?\s+/i;
+
+export async function listBestTimes({
+  db,
+  caller,
+  query,
+  now,
+}: Call<typeof diaryApi.bestTimes>): Promise<BestTimes> {
+  const { diary, place } = await readPlan(db, caller, query, now);
+  const position = positionOf(place);
+  const times = rankTimes(diary, { now: now.getTime(), durationMinutes: query.durationMinutes, position });
+
+  // Active bookings never overlap, so a start names one.
+  const neighbourStarts = times
+    .flatMap(({ driving }) => [driving?.previous, driving?.next])
+    .flatMap((neighbour) => (neighbour ? new Date(neighbour.job.start) : []));
+  const bookings = await selectBookings(db)
+    .where((is) => is.and({ 'bookings.tradespersonId': caller.id, active: true }))
+    .where('slotStart', '=', anyOf(neighbourStarts))
+    .execute();
+  function show(neighbour: Neighbour<Visit> | undefined): BestTime['next'] {
+    const booking = bookings.find(({ slotStart }) => slotStart.getTime() === neighbour?.job.start);
+    if (!neighbour || !booking) return null;
+    return {
+      place: placeName(showJob(booking, [booking], caller.role, now)),
+      minutesAway: neighbour.minutesAway,
+    };
+  }
+
+  return {
+    items: times.map(({ start, end, soonest, driving }) => ({
+      ...toSlot(diary.zone, start, end),
+      soonest,
+      addedMinutes: driving?.minutes ?? null,
+      previous: show(driving?.previous),
+      next: show(driving?.next),
+    })),
+    assumesHours: !hasWeeklyHours(diary),
+    assumedKmh: position && !diary.travelKmh ? USUAL_KMH : null,
+  };
+}
+
+/** "Park Row", from "12 Park Row, Leeds". */
+function placeName({ addressLine, area, serviceName }: JobFacts): string {
+  return addressLine?.replace(HOUSE_NUMBER, '').split(',')[0] || area || serviceName;
+}
