@@ -140,7 +140,7 @@ describe('“This is not me”', () => {
   test('can be undone by an owner who pressed it by mistake', async () => {
     const customer = await newCustomer(server);
     const page = await (await pressButton(await mailedLink(server, customer.email, '/not-me/'))).text();
-    const { body } = await tryLink(customer, /href="(.*?)"/.exec(page)![1]!);
+    const { body } = await tryLink(customer, /<a [^>]*href="(.*?)"/.exec(page)![1]!);
     expect(body).toMatchObject({ emailConfirmed: true, emailDisowned: false });
   });
 });

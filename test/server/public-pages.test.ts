@@ -170,7 +170,7 @@ test('search engines are let in only on request, and all goes with a suspension 
 
   await operator.put(`/operator/accounts/${pro.id}/suspension`, { reason: 'Threats' });
   expect(await state()).toEqual(gone);
-  await operator.put(`/operator/accounts/${pro.id}/suspension`, { reason: null });
+  await operator.post(`/operator/accounts/${pro.id}/restoration`, { reason: 'A mistake' });
   expect(await state()).toEqual(listed);
   await pro.delete('/me');
   expect(await state()).toEqual(gone);
