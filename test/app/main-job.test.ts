@@ -15,16 +15,11 @@ async function signIn(email: string) {
   await press('Sign in');
 }
 
-test('a customer signs up, searches, books, follows the job offline and by its alerts, and reviews it', async () => {
+test('a guest searches, books and signs up, follows the job offline and by its alerts, and reviews it', async () => {
   const plumber = await newTradesperson(server);
   const phone = newPhone(server.url);
   phone.startApp();
-  await press('Create an account');
-  await press(/Customer/, 'radio');
-  await type('E-mail', 'camille@example.com');
-  await type('Password', PASSWORD);
-  await press('Sign up');
-
+  await press('Look around first');
   await press('Choose a location');
   await type('Search for an address', '12 rue exemple paris');
   await press(/12 Rue Exemple/);
@@ -34,6 +29,9 @@ test('a customer signs up, searches, books, follows the job offline and by its a
   await press('10:00', 'radio');
   await type('Describe the job', 'The pipe under the kitchen sink drips.');
   await press('Request booking');
+  await type('E-mail', 'camille@example.com');
+  await type('Password', PASSWORD);
+  await press('Sign up');
   await see('Requested');
 
   const [booking] = (await plumber.get('/bookings?tab=upcoming')).items;

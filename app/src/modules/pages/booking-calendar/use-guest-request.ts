@@ -40,6 +40,6 @@ export function useAskForAccount(): (values: BookingValues, seen: Service, summa
 
   return ({ photoUrls, ...values }, seen, summary) => {
     waiting.keep({ tradespersonId: values.tradespersonId, summary, photoUrls, form: { values, seen } });
-    router.push('/sign-up');
+    router.navigate('/sign-up');
   };
 }
