@@ -63,7 +63,7 @@ test('every form that creates something gets through a lost reply, with one row 
     await press(page, 'Send proposal');
     await expectNoError(page);
 
-    await press(page, 'Report or block');
+    await press(page, 'More options');
     await press(page, 'Report this profile');
     await pick(page, 'radio', 'Spam');
     await press(page, 'Send report');

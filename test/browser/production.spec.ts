@@ -3,10 +3,19 @@ import { chromium, expect, test, type BrowserContext, type Page } from '@playwri
 import { DAY } from '@tradesman/contract/rules/durations';
 import { migrate } from '@tradesman/server/db/migrate';
 import { installedChromium } from '../support/chromium';
-import { PASSWORD } from '../support/people';
+import { PARIS, PASSWORD } from '../support/people';
 import { loadTestPlaces } from '../support/places';
 import { prepareSite, runProductionServer, type Site } from '../support/production-server';
-import { button, chooseRueExemple, expectStatus, field, pick, press, timesOffered } from './controls';
+import {
+  addPhoto,
+  button,
+  chooseRueExemple,
+  expectStatus,
+  field,
+  pick,
+  press,
+  timesOffered,
+} from './controls';
 import { shown } from './fixtures';
 
 const DESCRIPTION = 'The pipe under the kitchen sink drips.';
@@ -16,7 +25,7 @@ let server: ReturnType<typeof runProductionServer>;
 const phones: BrowserContext[] = [];
 const faults: string[] = [];
 
-// The second test restarts the customer's phone as the first one left it.
+// The later tests use the first one's tradesperson, and its customer's phone as it was left.
 test.describe.configure({ mode: 'serial' });
 
 test.beforeAll(async () => {
@@ -121,6 +130,32 @@ test('over TLS, from an empty database: two people sign up, and a job is booked 
   await expect
     .poll(() => home.evaluate(() => JSON.stringify(localStorage).match(/bathroom tap/g) ?? []))
     .toHaveLength(2);
+});
+
+test('from a shared link with no account to a Requested booking, with nothing typed twice', async () => {
+  const page = await switchOnPhoneOf('neighbour');
+  const read = async (path: string) => (await page.goto(site.url + path))!.json();
+  const { items } = await read(`/tradespeople?lat=${PARIS.lat}&lon=${PARIS.lon}&radiusKm=10`);
+  const { pageUrl } = await read(`/tradespeople/${items[0].id}`);
+
+  await page.goto(pageUrl);
+  // The first time may lapse while the test runs.
+  const offered = page.getByRole('link', { name: /\d\d:\d\d$/ }).last();
+  const time = (await offered.innerText()).trim().slice(-5);
+  await offered.click();
+  await press(page, /^Job address/);
+  await chooseRueExemple(page);
+  await field(page, 'Describe the job').fill(DESCRIPTION);
+  await addPhoto(page);
+  await press(page, 'Request booking');
+  await field(page, 'Name').fill('Noor Haddad');
+  await field(page, 'E-mail').fill('neighbour@example.com');
+  await field(page, 'Password').fill(PASSWORD);
+  await press(page, 'Sign up');
+
+  await expectStatus(page, 'Requested');
+  for (const kept of [time, '12 Rue Exemple', DESCRIPTION]) await expect(shown(page, kept)).toBeVisible();
+  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
 });
 
 test('restarted a week later with no network, the app loads and shows its lists and details', async () => {

@@ -16,6 +16,8 @@ test('no endpoint gives a guest a phone number, an address, an e-mail address or
     livedInPair(server),
   ]);
   const ids = { ...scene.ids, tradespeople: tradesperson.id, bookings: upcoming.id, jobs: upcoming.jobId };
+  const { pageUrl } = await server.anonymous.get(`/tradespeople/${tradesperson.id}`);
+  const fields = { ...scene.fields, slug: pageUrl.split('/').pop() };
   const { items: past } = await customer.get('/bookings?tab=history');
   const bookings = [upcoming, ...past].flatMap(({ id, jobId, description, photoUrls }) => [
     id,
@@ -27,7 +29,7 @@ test('no endpoint gives a guest a phone number, an address, an e-mail address or
 
   let everything = '';
   for (const endpoint of endpoints) {
-    const reply = JSON.stringify(await call(server, endpoint, validRequest(endpoint, { ...scene, ids })));
+    const reply = JSON.stringify(await call(server, endpoint, validRequest(endpoint, { ids, fields })));
     expect
       .soft(
         secrets.filter((secret) => reply.includes(secret)),
@@ -37,7 +39,8 @@ test('no endpoint gives a guest a phone number, an address, an e-mail address or
     if (endpoint.access === 'guest') expect.soft(reply, nameOf(endpoint)).not.toMatch(/@example\.|\+33\d/);
     everything += reply;
   }
-  for (const shown of [...tradesperson.shown, 'Tidy work.']) expect(everything).toContain(shown);
+  for (const shown of [...tradesperson.shown, 'Tidy work.', `<title>${tradesperson.displayName}`])
+    expect(everything).toContain(shown);
 });
 
 test('a block hides a tradesperson from that account, and not from guests', async () => {
