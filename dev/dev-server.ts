@@ -1,10 +1,13 @@
 import cors from '@fastify/cors';
 import { SERVER_TIME_HEADER } from '@tradesman/contract/api/endpoint';
+import { createCalendarFetcher } from '@tradesman/server/adapters/calendar-fetcher';
 import { createLogger } from '@tradesman/server/adapters/logger';
 import type { Mail } from '@tradesman/server/adapters/mailer';
 import type { Settings } from '@tradesman/server/context';
 import { slowHash } from '@tradesman/server/modules/people/auth/slow-hash';
+import { prepareThread } from '@tradesman/server/modules/calendars/reader/read-in-thread';
 import { createServer, type Server } from '@tradesman/server/server';
+import { calendarThread, isPublicOrLoopback } from './calendars';
 import { addDevRoutes } from './dev-routes';
 import { Mailbox } from './stand-ins/mailbox';
 import { mapStyle } from './stand-ins/map-style';
@@ -20,9 +23,12 @@ export async function createDevServer(settings: Settings, appUrl: string | undef
     clock,
     mailer: mailbox,
     push: noPush,
+    fetchCalendar: createCalendarFetcher(isPublicOrLoopback),
+    calendarThread,
     log: createLogger('warn'),
     hashPassword: slowHash,
   });
+  prepareThread(calendarThread);
   addDevRoutes(server, clock, mailbox);
 
   // In development Metro serves the app, from another port.

@@ -4,7 +4,7 @@ import { dependencies } from './package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/calendar-thread.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -1,6 +1,7 @@
 import type { SecureContextOptions } from 'node:tls';
 import type { PublicSettings } from '@tradesman/contract/api/service-info';
 import type { Logger } from 'pino';
+import type { CalendarFetcher } from './adapters/calendar-fetcher';
 import type { Clock } from './adapters/clock';
 import type { PushService } from './adapters/expo-push';
 import type { Mailer } from './adapters/mailer';
@@ -28,6 +29,9 @@ export interface Dependencies {
   clock: Clock;
   mailer: Mailer;
   push: PushService;
+  fetchCalendar: CalendarFetcher;
+  /** A script that runs `calendar-thread.ts`. */
+  calendarThread: URL;
   log: Logger;
   hashPassword: (password: string) => Promise<string>;
 }

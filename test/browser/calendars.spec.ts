@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { eventsIn } from '../support/calendar';
-import { newBooking, newCustomer, newTradesperson } from '../support/people';
-import { button, expectStatus } from './controls';
+import { calendarOf, event, eventsIn } from '../support/calendar';
+import { startCalendarHost } from '../support/calendar-host';
+import { newBooking, newCustomer, newParties, newTradesperson } from '../support/people';
+import { button, expectStatus, field, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 test('the customer saves a booking to a calendar, and the tradesperson follows it in a feed', async ({
@@ -45,4 +46,42 @@ test('the customer saves a booking to a calendar, and the tradesperson follows i
   await button(plumber, 'Turn it off').click();
   await expect(button(plumber, 'Create my link')).toBeVisible();
   expect((await fetch(newLink)).status).toBe(404);
+});
+
+test('a tradesperson adds an address and a file, sees what clashes, and removes one', async ({
+  server,
+  openApp,
+}) => {
+  const parties = await newParties(server);
+  await newBooking(...parties, { status: 'confirmed' });
+  const host = await startCalendarHost(Buffer.from('<html>Sign in</html>'));
+  const page = await openApp(parties[1], '/pro/availability');
+
+  await press(page, /^Outside calendars/);
+  await press(page, 'Add a calendar');
+  await field(page, 'Calendar address').fill(host.url);
+  await press(page, 'Block its times');
+  await expect(shown(page, /We found a web page/)).toBeVisible();
+  await expectAccessible(page);
+  host.answer = calendarOf('X-WR-CALNAME:Family', event('DTSTART:20270111 | TRANSP:TRANSPARENT'));
+  await press(page, 'Block its times');
+  await expect(shown(page, 'No busy time ahead')).toBeVisible();
+  await pick(page, 'switch', 'All-day events always block');
+  await expect(shown(page, '1 booking clashes')).toBeVisible();
+  await expect(shown(page, /During busy time/)).toBeVisible();
+  host.stop();
+
+  await press(page, 'Add a calendar');
+  await page.getByText('File', { exact: true }).click();
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
+  const buffer = calendarOf(event('DTSTART:20270120 | RRULE:FREQ=WEEKLY;COUNT=3'), event('DTSTART:soon'));
+  await chooser.setFiles({ name: 'school.ics', mimeType: 'application/octet-stream', buffer });
+  await press(page, 'Block its times');
+  await expect(shown(page, '3 busy times ahead')).toBeVisible();
+  await expect(shown(page, /1 event could not be read/)).toBeVisible();
+  await expectAccessible(page);
+
+  await press(page, 'Remove Family');
+  await press(page, 'Remove');
+  await expect(shown(page, /During busy time/)).toBeHidden();
 });

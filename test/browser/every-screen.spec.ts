@@ -46,6 +46,7 @@ const VISITS: Record<string, Visit[]> = {
     ['/pro/busy', 'Dentist'],
     ['/business', 'Your booking link'],
     ['/pro/link', 'Print cards'],
+    ['/pro/calendars', 'Never be booked'],
     ['/pro/profile', 'About you'],
     ['/pro/qualifications', 'Gas certificate'],
   ],

@@ -151,7 +151,7 @@ test('a request that clashes is marked wherever it is answered, and only it asks
 
   await pick(page, 'tab', 'Bookings');
   await markedCard.click();
-  await expect(shown(page, 'You have marked that time as busy.')).toBeInViewport();
+  await expect(shown(page, 'That time is marked as busy, here or in an outside calendar.')).toBeInViewport();
   await press(page, 'Confirm');
   await press(page, 'Confirm anyway');
   await expectStatus(page, 'Confirmed');

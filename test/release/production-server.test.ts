@@ -7,6 +7,8 @@ import { freePort } from '@tradesman/dev/ports';
 import { requireWebApp } from '@tradesman/server/http/web-app';
 import { Agent, fetch } from 'undici';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { AS_CALENDAR, calendarOf, eventAt } from '../support/calendar';
+import { startCalendarHost } from '../support/calendar-host';
 import { PASSWORD } from '../support/people';
 import {
   prepareSite,
@@ -27,7 +29,13 @@ test('the bundle holds the server and the contract, and nothing from dev/ or tes
   const { sources } = JSON.parse(await read('main.js.map'));
   expect(sources.filter((path) => !/^\.\.\/(\.\.\/contract\/)?src\//.test(path))).toEqual([]);
   expect(await read('main.js')).not.toMatch(/@tradesman\/|\/dev\/(clock|mail|map)/);
-  expect(await readdir(join(SERVER_FOLDER, 'dist'))).toEqual(['main.js', 'main.js.map', 'migrations']);
+  expect(await readdir(join(SERVER_FOLDER, 'dist'))).toEqual([
+    'calendar-thread.js',
+    'calendar-thread.js.map',
+    'main.js',
+    'main.js.map',
+    'migrations',
+  ]);
 });
 
 test('the guide names every extension that the migrations create', async () => {
@@ -140,6 +148,20 @@ describe('two servers started together on an empty database, one with TLS and on
       .toContainEqual(
         expect.objectContaining({ to: 'first@example.com', text: expect.stringMatching(/\d{8}/) }),
       );
+  });
+
+  test('a calendar file is read, and no calendar is fetched from this machine', async () => {
+    const plumber = JSON.stringify({ email: 'plumber@example.com', password: PASSWORD, role: 'tradesperson' });
+    const { token } = await (await post('/auth/signup', plumber)).json();
+    const add = (body, type) =>
+      fetch(`${site.url}/me/calendars`, { dispatcher, method: 'POST', headers: { authorization: `Bearer ${token}`, ...type }, body });
+    const file = calendarOf(eventAt(Date.now()));
+    expect(await (await add(file, AS_CALENDAR)).json()).toMatchObject({ busyTimes: 1 });
+
+    const host = await startCalendarHost(file);
+    const { status } = await add(JSON.stringify({ url: host.url }), { 'content-type': 'application/json' });
+    host.stop();
+    expect([status, host.requests]).toEqual([422, 0]);
   });
 
   test('every path of the web app is its page, under a strict policy', async () => {

@@ -4,6 +4,7 @@ import { sha256 } from '@tradesman/server/http/access';
 import { selectBookings } from '@tradesman/server/modules/jobs/bookings/read-bookings';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { event, uploadCalendar } from '../support/calendar';
 import { client } from '../support/client';
 import {
   bookingRequest,
@@ -238,4 +239,18 @@ test('racing acceptances and bookings leave each enquiry one winner at most, no 
     const starts = (await mason.get('/bookings')).items.map(({ slotStart }) => slotStart);
     expect(new Set(starts).size).toBe(starts.length);
   }
+});
+
+test('a request that races a new outside event is either refused or shown as a clash', async () => {
+  const plumber = await newTradesperson(first);
+  const starts = await startsOf(plumber);
+  // The second server's reader is then ready for the race.
+  await uploadCalendar(second.as(plumber));
+  const [replies, calendar] = await Promise.all([
+    rush((index) => bookingRequest(plumber, { slotStart: starts[index] })),
+    uploadCalendar(second.as(plumber), event('DTSTART:20270111 | DTEND:20270201')),
+  ]);
+  expect(replies.filter(({ status }) => status === 201)).toHaveLength(calendar.clashes);
+  expect(replies.filter(({ code }) => code === 'slot_taken')).toHaveLength(64 - calendar.clashes);
+  expect(await startsOf(plumber)).toEqual([]);
 });

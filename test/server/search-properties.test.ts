@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@tradesman/contract/rules/durations';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { asICalTime, event, uploadCalendar } from '../support/calendar';
 import {
   afterNoon,
   bookingRequest,
@@ -101,6 +102,7 @@ const step = fc.record({
     'cancel',
     'review',
     'busy',
+    'calendar',
     'hours',
     'wait',
     'wait',
@@ -124,6 +126,12 @@ function moveClock(span: number) {
   server.clock.stopAt(new Date(first + ((Date.parse(iso(span)) - first + lap) % lap)));
 }
 
+async function swapCalendar(pro: Tradesperson, start: string) {
+  for (const { id } of (await pro.get('/me/calendars')).items) await pro.delete(`/me/calendars/${id}`);
+  const daily = `DTSTART:20270101${asICalTime(start).slice(8)} | DURATION:PT19H | RRULE:FREQ=DAILY`;
+  await uploadCalendar(pro, event(daily));
+}
+
 /** Refusals, such as of a door outside the area, are part of life here: search must be right either way. */
 async function play({ action, nth, door, span, ...rest }: Step, pro: Tradesperson, customer: Person) {
   const days = { from: iso(-DAY).slice(0, 10), to: iso(9 * DAY).slice(0, 10) };
@@ -137,6 +145,7 @@ async function play({ action, nth, door, span, ...rest }: Step, pro: Tradesperso
   else if (action === 'hours') await pro.put('/me/availability', rest.availability);
   else if (action === 'busy')
     await pro.post('/me/busy', { start: iso(nth * HOUR), end: iso(2 * HOUR + span) });
+  else if (action === 'calendar') await swapCalendar(pro, iso(nth * HOUR + span));
   else if (action === 'cancel' && booking) await setStatus(booking.id, 'cancelled');
   else if (action === 'review' && booking?.status === 'confirmed') {
     for (const status of ['in_progress', 'completed']) await setStatus(booking.id, status);
@@ -202,7 +211,7 @@ it(
       expect(new Set(squares).size).toBe(cells.length);
     }
     expect([...played]).toEqual(
-      expect.arrayContaining(['book', 'move', 'cancel', 'review', 'busy', 'hours', 'wait']),
+      expect.arrayContaining(['book', 'move', 'cancel', 'review', 'busy', 'calendar', 'hours', 'wait']),
     );
   },
 );

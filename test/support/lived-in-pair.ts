@@ -1,3 +1,4 @@
+import { eventAt, uploadCalendar } from './calendar';
 import { mailedLink } from './mail';
 import {
   newBooking,
@@ -41,6 +42,7 @@ export async function livedInPair(server: TestServer) {
   } as const;
   await pro.post('/me/qualifications', { ...licence, photoUrl: licencePhoto });
   await pro.post('/me/busy', { start: '2027-03-01T09:00Z', end: '2027-03-01T10:00Z', note: `dentist${n}x` });
+  await uploadCalendar(pro, `X-WR-CALNAME:family${n}x`, eventAt('2027-03-02T09:00Z'));
 
   const door = {
     lat: 48.850011 + n / 1000,
@@ -140,6 +142,7 @@ export async function livedInPair(server: TestServer) {
         `tradesperson-complaint${n}x`,
         `63998200${n}`,
         `dentist${n}x`,
+        `family${n}x`,
         `regular${n}x`,
         `dog${n}x`,
         `lane${n}x`,

@@ -1,3 +1,4 @@
+import { calendarThread } from '@tradesman/dev/calendars';
 import { dropDatabase } from '@tradesman/dev/postgres';
 import { Mailbox } from '@tradesman/dev/stand-ins/mailbox';
 import { MovableClock } from '@tradesman/dev/stand-ins/movable-clock';
@@ -5,6 +6,7 @@ import { noPush } from '@tradesman/dev/stand-ins/no-push';
 import type { Dependencies, Settings } from '@tradesman/server/context';
 import { slowHash } from '@tradesman/server/modules/people/auth/slow-hash';
 import { createServer, type Server } from '@tradesman/server/server';
+import { fetchFromTestHosts } from './calendar-host';
 import { client } from './client';
 import { watchLog } from './log-watch';
 import { PASSWORD, THURSDAY_NOON } from './people';
@@ -45,6 +47,8 @@ export async function startTestServer({ prepare, now = THURSDAY_NOON, ...overrid
     clock,
     mailer: mailbox,
     push: noPush,
+    fetchCalendar: fetchFromTestHosts,
+    calendarThread,
     log,
     hashPassword,
     ...overrides,

@@ -29,6 +29,7 @@ export { LinkScreen } from '../modules/pages/business/link-screen';
 export { SharedLinkScreen } from '../modules/pages/tradesperson/shared-link-screen';
 export { ResendScreen } from '../modules/pages/resend-screen';
 export { CalendarFeedScreen } from '../modules/calendars/calendar-feed-screen';
+export { CalendarsScreen } from '../modules/calendars/calendars-screen';
 export { MessagesScreen } from '../modules/messages/messages-screen';
 export { BlockedPeopleScreen } from '../modules/people/reporting/blocked-people-screen';
 export { InboxScreen } from '../modules/notifications/inbox-screen';

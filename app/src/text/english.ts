@@ -3,6 +3,7 @@ import { actions } from './en/actions';
 import { availability } from './en/availability';
 import { bookings } from './en/bookings';
 import { business } from './en/business';
+import { calendars } from './en/calendars';
 import { common } from './en/common';
 import { day } from './en/day';
 import { messages } from './en/messages';
@@ -26,6 +27,7 @@ export const english = {
   availability,
   bookings,
   business,
+  calendars,
   common,
   day,
   messages,

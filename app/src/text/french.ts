@@ -3,6 +3,7 @@ import { actions } from './fr/actions';
 import { availability } from './fr/availability';
 import { bookings } from './fr/bookings';
 import { business } from './fr/business';
+import { calendars } from './fr/calendars';
 import { common } from './fr/common';
 import { day } from './fr/day';
 import { messages } from './fr/messages';
@@ -26,6 +27,7 @@ export const french = {
   availability,
   bookings,
   business,
+  calendars,
   common,
   day,
   messages,

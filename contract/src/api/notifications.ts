@@ -19,6 +19,7 @@ export const NOTIFICATION_KINDS = [
   'no_show',
   'review',
   'qualification',
+  'calendar',
   'account',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

@@ -15,3 +15,9 @@ export type CalendarProblem =
   | 'not_a_calendar'
   | 'cut_short'
   | 'too_many_events';
+
+export class UnreadableCalendar extends Error {
+  constructor(readonly problem: CalendarProblem) {
+    super(problem);
+  }
+}

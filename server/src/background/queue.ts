@@ -8,8 +8,8 @@ import type { Db } from '../db/schema';
  */
 export interface Task<Payload> {
   name: string;
-  /** Urgent tasks have workers of their own, so they never wait behind slow ones such as mail. */
-  urgent?: true;
+  /** Each lane has its own workers, so that pushes never wait behind mail, nor mail behind strangers' servers. */
+  lane?: 'urgent' | 'slow';
   run: (context: Context, payload: Payload) => Promise<void>;
 }
 

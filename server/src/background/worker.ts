@@ -7,11 +7,21 @@ import { BACKGROUND_TIMEOUTS, createPool } from '../db/pool';
 import type { Task } from './queue';
 import { HEARTBEAT_EVERY, recordHeartbeat } from './queue-upkeep';
 
+interface Lane {
+  tasks: Task<never>[];
+  concurrency: number;
+}
+
 /** Works through the queue until the returned function is called. That waits for the tasks under way. */
 export function startWorkers(context: Context, tasks: Task<never>[]): () => Promise<unknown> {
   const stop = new AbortController();
-  const groups = [tasks.filter(({ urgent }) => urgent), tasks.filter(({ urgent }) => !urgent)];
-  const stopped = Promise.all(groups.map((group) => keepWorking(context, group, stop.signal)));
+  const inLane = (name?: Task<never>['lane']): Task<never>[] => tasks.filter(({ lane }) => lane === name);
+  const lanes: Lane[] = [
+    { tasks: inLane('urgent'), concurrency: 4 },
+    { tasks: inLane(), concurrency: 4 },
+    { tasks: inLane('slow'), concurrency: 10 },
+  ];
+  const stopped = Promise.all(lanes.map((lane) => keepWorking(context, lane, stop.signal)));
   return () => {
     stop.abort();
     return stopped;
@@ -19,23 +29,27 @@ export function startWorkers(context: Context, tasks: Task<never>[]): () => Prom
 }
 
 // graphile-worker reuses a stalled connection and ends itself after some failures, so each fault gets a new one.
-async function keepWorking(context: Context, tasks: Task<never>[], signal: AbortSignal): Promise<void> {
+async function keepWorking(context: Context, lane: Lane, signal: AbortSignal): Promise<void> {
   while (!signal.aborted) {
-    await workUntilFault(context, tasks, signal).catch((err: unknown) => {
+    await workUntilFault(context, lane, signal).catch((err: unknown) => {
       if (!signal.aborted) context.log.warn({ err }, 'the queue’s worker lost the database');
     });
     await sleep(SECOND, undefined, { signal }).catch(() => {});
   }
 }
 
-async function workUntilFault(context: Context, tasks: Task<never>[], signal: AbortSignal): Promise<void> {
+async function workUntilFault(
+  context: Context,
+  { tasks, concurrency }: Lane,
+  signal: AbortSignal,
+): Promise<void> {
   const pgPool = createPool(context.settings.databaseUrl, 2, BACKGROUND_TIMEOUTS);
   const underWay = new Set<Promise<void>>();
   try {
     const runner = await run({
       pgPool,
       taskList: toTaskList(context, tasks, underWay),
-      concurrency: 4,
+      concurrency,
       noHandleSignals: true,
       parsedCronItems: [],
       logger: new Logger(() => () => {}),

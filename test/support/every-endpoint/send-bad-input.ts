@@ -32,7 +32,7 @@ export async function sendBadInput(server: Stage, seed: number, perEndpoint: num
 }
 
 function spoiled(endpoint: Endpoint, valid: RawRequest): fc.Arbitrary<RawRequest> {
-  const fields = PARTS.flatMap((part) =>
+  const fields = PARTS.filter((part) => !Buffer.isBuffer(valid[part])).flatMap((part) =>
     Object.keys({ ...inputSchema(endpoint, part)?.properties, ...(endpoint[part] && valid[part]) }).flatMap(
       (name) => within([part, name], valid[part][name]),
     ),

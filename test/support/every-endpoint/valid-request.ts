@@ -1,5 +1,6 @@
 import type { Endpoint } from '@tradesman/contract/api/endpoint';
 import sharp from 'sharp';
+import { calendarOf, eventAt } from '../calendar';
 import { inputSchema, nameOf, type RawRequest } from './endpoints';
 
 export interface Examples {
@@ -14,6 +15,8 @@ const NO_SUCH_ID = '00000000-0000-4000-8000-000000000000';
 export const JPEG = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
   .jpeg()
   .toBuffer();
+
+const FILES: Record<string, Buffer> = { 'text/calendar': calendarOf(eventAt('2027-02-01T09:00Z')) };
 
 /** A request that the endpoint accepts, made up from its schemas. */
 export function validRequest(endpoint: Endpoint, { ids, fields }: Examples): RawRequest {
@@ -55,6 +58,6 @@ export function validRequest(endpoint: Endpoint, { ids, fields }: Examples): Raw
     params: Object.fromEntries(params),
     query: make(inputSchema(endpoint, 'query')),
     headers: make(inputSchema(endpoint, 'headers')),
-    body: endpoint.upload ? JPEG : make(inputSchema(endpoint, 'body')),
+    body: endpoint.upload ? (FILES[endpoint.upload.types[0]!] ?? JPEG) : make(inputSchema(endpoint, 'body')),
   };
 }

@@ -2,6 +2,7 @@ import { AUTO_CONFIRM, availabilityApi, type OwnAvailability } from '@tradesman/
 import { SLOT_LENGTHS } from '@tradesman/contract/rules/working-hours';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +46,7 @@ export function AvailabilityScreen(): ReactNode {
 }
 
 function AvailabilityEditor({ saved }: { saved: OwnAvailability }): ReactNode {
-  const { t } = useTranslation('availability');
+  const { t } = useTranslation(['availability', 'calendars']);
   const formats = useFormats();
   const sayNotice = useSayNotice();
   const scroller = useRef<ScrollView>(null);
@@ -102,6 +103,12 @@ function AvailabilityEditor({ saved }: { saved: OwnAvailability }): ReactNode {
             title={t('busy.title')}
             detail={t('busy.hint')}
             onPress={() => router.push('/pro/busy')}
+          />
+          <ListRow
+            icon={CalendarDays}
+            title={t('calendars:title')}
+            detail={t('calendars:hint')}
+            onPress={() => router.push('/pro/calendars')}
           />
         </Card>
       </Section>

@@ -38,6 +38,7 @@ const ICONS: Partial<Record<NotificationKind, LucideIcon>> = {
   overdue: CircleQuestionMark,
   review: Star,
   qualification: BadgeCheck,
+  calendar: CalendarDays,
 };
 
 interface NotificationCardProps {

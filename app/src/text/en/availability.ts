@@ -68,7 +68,7 @@ export const availability = {
     why: {
       outside_hours: 'It falls outside your working hours.',
       blocked_date: 'You have blocked that date.',
-      busy_time: 'You have marked that time as busy.',
+      busy_time: 'That time is marked as busy, here or in an outside calendar.',
       unreachable: 'There is not enough time to pack up and travel between this job and another.',
     },
   },

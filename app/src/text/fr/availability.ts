@@ -71,7 +71,7 @@ export const availability: Translation<typeof english> = {
     why: {
       outside_hours: 'Ce créneau est en dehors de vos horaires de travail.',
       blocked_date: 'Vous avez bloqué cette date.',
-      busy_time: 'Vous avez indiqué être indisponible à ce moment-là.',
+      busy_time: 'Ce moment est marqué comme pris, ici ou dans un agenda externe.',
       unreachable: 'Le temps manque pour ranger et faire le trajet entre cette intervention et une autre.',
     },
   },

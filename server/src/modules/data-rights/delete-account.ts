@@ -1,6 +1,7 @@
 import type { dataRightsApi } from '@tradesman/contract/api/data-rights';
 import { changeDiary } from '../../db/change-diary';
 import type { Call } from '../../http/route';
+import { removeAllCalendars } from '../calendars/change-calendars';
 import { removeFeed } from '../calendars/own-feed';
 import { callOffWork } from '../jobs/call-off-work';
 import { emptyUser } from '../people/account/empty-user';
@@ -19,6 +20,7 @@ export function deleteAccount(call: Call<typeof dataRightsApi.deleteAccount>): P
     await dropResetCodes(trx, caller.id);
     await endSessions(trx, caller.id);
     await removeFeed(trx, caller.id);
+    await removeAllCalendars(trx, caller.id);
     await eraseReviewTexts(trx, caller.id, { commentsToo: query.eraseReviews });
   });
 }

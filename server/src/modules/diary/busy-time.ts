@@ -134,7 +134,7 @@ function toBusyTime({ id, startsAt, endsAt, note }: Selectable<Tables['busyTimes
   };
 }
 
-const KEPT_AFTER_ITS_END = 30 * DAY;
+export const KEPT_AFTER_ITS_END = 30 * DAY;
 const MAX_PER_RUN = 2000;
 
 /** It needs no diary lock, since time that is over bears on no slot. */

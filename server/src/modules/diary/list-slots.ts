@@ -8,7 +8,7 @@ import type { Call } from '../../http/route';
 import { dateOfDay, dayOfDate, zoneNamed } from '../../time/zone';
 import { isBookableBy } from '../people/tradespeople/is-visible';
 import { freeStarts } from './free-starts';
-import { storedDiary, toDiary } from './read-diary';
+import { diaryForSlots, toDiary } from './read-diary';
 import { toSlot } from './to-slot';
 
 export async function listSlots({
@@ -32,7 +32,7 @@ export async function listSlots({
       'serviceRadiusKm',
       'durationMinutes as serviceMinutes',
       isBookableBy(params.id, caller?.id).as('bookable'),
-      storedDiary(params.id, now).as('stored'),
+      diaryForSlots(params.id, now, dayOfDate(query.to)).as('stored'),
     ])
     .where('userId', '=', params.id)
     .where('deletionRequestedAt', 'is', null)

@@ -1,4 +1,4 @@
-import { LONGEST_VISIT_DAYS } from '@tradesman/contract/rules/booking-horizon';
+import { BOOKABLE_DAYS_AHEAD, LONGEST_VISIT_DAYS } from '@tradesman/contract/rules/booking-horizon';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
 import { datedWindows, weeklyWindows, type Hours } from '@tradesman/contract/rules/working-hours';
 import { sql, type RawBuilder } from 'kysely';
@@ -20,6 +20,11 @@ export interface StoredDiary extends Hours {
   busyTimes: [start: number, end: number][];
 }
 
+interface LeftOut {
+  movingBookingId?: string;
+  busyFrom?: Date;
+}
+
 /**
  * A tradesperson's diary as one column, so that it can ride along in any query. It is null until they have both
  * a profile and hours. A booking that is being moved is left out, since it does not clash with itself.
@@ -27,14 +32,14 @@ export interface StoredDiary extends Hours {
 export function storedDiary(
   tradespersonId: IdOrColumn,
   now: Date,
-  movingBookingId?: string,
+  leftOut?: LeftOut,
 ): RawBuilder<StoredDiary | null> {
   return sql`(
     select json_build_object(
       'timezone', keeper.timezone, 'slotMinutes', hours.slot_minutes, 'rules', hours.rules,
       'extraHours', hours.extra_hours, 'noticeMinutes', hours.notice_minutes,
       'blockedDates', hours.blocked_dates, 'bufferMinutes', hours.buffer_minutes, 'travelKmh', hours.travel_kmh,
-      ${takenTime(sql.ref('keeper.user_id'), now, movingBookingId)})
+      ${takenTime(sql.ref('keeper.user_id'), now, leftOut)})
     from profiles keeper join availability hours on hours.tradesperson_id = keeper.user_id
     where keeper.user_id = ${tradespersonId})`;
 }
@@ -43,7 +48,7 @@ export function storedDiary(
 export function takenTime(
   tradespersonId: IdOrColumn,
   now: Date,
-  movingBookingId?: string,
+  { movingBookingId, busyFrom }: LeftOut = {},
 ): RawBuilder<unknown> {
   return sql`
     'jobs', array(
@@ -55,7 +60,21 @@ export function takenTime(
     'busyTimes', array(
       select array[round(date_part('epoch', busy.starts_at) * 1000), round(date_part('epoch', busy.ends_at) * 1000)]
       from busy_times busy
-      where busy.tradesperson_id = ${tradespersonId} and busy.ends_at > ${now})`;
+      where busy.tradesperson_id = ${tradespersonId} and busy.ends_at > ${now}
+        and busy.starts_at < ${busyFrom ?? 'infinity'})`;
+}
+
+/** The same, with only the busy time that bears on slots up to `lastDay`: an outside calendar holds a year of it. */
+export function diaryForSlots(
+  tradespersonId: IdOrColumn,
+  now: Date,
+  lastDay = Infinity,
+): RawBuilder<StoredDiary | null> {
+  const horizon = now.getTime() + BOOKABLE_DAYS_AHEAD * DAY;
+  // Two days on, the last day has ended in every zone.
+  return storedDiary(tradespersonId, now, {
+    busyFrom: new Date(Math.min(horizon, lastDay * DAY) + 2 * DAY),
+  });
 }
 
 export async function readDiary(
@@ -64,7 +83,7 @@ export async function readDiary(
   now: Date,
   movingBookingId?: string,
 ): Promise<StoredDiary | null> {
-  const column = storedDiary(tradespersonId, now, movingBookingId).as('diary');
+  const column = storedDiary(tradespersonId, now, { movingBookingId }).as('diary');
   return (await db.selectNoFrom(column).executeTakeFirstOrThrow()).diary;
 }
 

@@ -28,7 +28,13 @@ export const diary: Feature = {
     busyTimes: {
       ownedBy: ['tradespersonId'],
       export: (db, userId) =>
-        db.selectFrom('busyTimes').selectAll().where('tradespersonId', '=', userId).execute(),
+        db
+          .selectFrom('busyTimes')
+          .select(['id', 'tradespersonId', 'startsAt', 'endsAt', 'note'])
+          .where('tradespersonId', '=', userId)
+          // An outside calendar's are exported with it.
+          .where('calendarId', 'is', null)
+          .execute(),
     },
   },
 };

@@ -3,7 +3,7 @@ import { haversineKm } from '@tradesman/contract/rules/distance';
 import { cellDegreesFor } from '@tradesman/contract/rules/map-grid';
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
-import { storedDiary, type StoredDiary } from '../diary/read-diary';
+import { diaryForSlots, type StoredDiary } from '../diary/read-diary';
 import type { Services } from './choose-service';
 import { ROUNDING_KM } from './geometry';
 import {
@@ -65,7 +65,7 @@ async function freeThisWeek(db: Db, search: Search, ids: string[]): Promise<Set<
   for (let from = 0; from < ids.length; from += MOST_DIARIES_A_QUERY) {
     const { rows } = await sql<{ id: string; services: Services; diary: StoredDiary | null }>`
       select tradesperson_id as id, ${servicesToChooseFrom(search)} as services,
-        ${storedDiary(sql.ref('listings.tradesperson_id'), search.now)} as diary
+        ${diaryForSlots(sql.ref('listings.tradesperson_id'), search.now)} as diary
       from listings where tradesperson_id = any(${ids.slice(from, from + MOST_DIARIES_A_QUERY)})`.execute(db);
     for (const { id, diary, services } of rows)
       if (nextFreeMinute(search, diary, search.chooseService(services)) <= lastMinute(search)) free.add(id);

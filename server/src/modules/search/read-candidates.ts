@@ -3,7 +3,7 @@ import type { Position } from '@tradesman/contract/rules/distance';
 import type { Trade } from '@tradesman/contract/rules/trades';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/schema';
-import { storedDiary, type StoredDiary } from '../diary/read-diary';
+import { diaryForSlots, type StoredDiary } from '../diary/read-diary';
 import type { Services } from './choose-service';
 import { NEVER } from './listed-starts';
 import {
@@ -59,7 +59,7 @@ export async function readCandidates(db: Db, search: Search, batch: Batch): Prom
   const { rows } = await sql<Candidate>`
     select rank, subrank, chord, id, display_name, photo_id, lat, lon, trades, rating_avg, rating_count,
       checked_until > ${search.now} as checked, timezone, ${servicesToChooseFrom(search)} as services, sure_start,
-      case when sure_start is null then ${storedDiary(sql.ref('users.id'), search.now)} end as diary
+      case when sure_start is null then ${diaryForSlots(sql.ref('users.id'), search.now)} end as diary
     from ${asked(search, Math.floor(cursor?.[0] ?? 0))}, lateral (
       select best.* from ${rings(search, cuts)}, lateral (${bestOfRing(search, batch)}) best limit ${count}
     ) picked

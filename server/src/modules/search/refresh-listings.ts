@@ -2,7 +2,7 @@ import type { Trade } from '@tradesman/contract/rules/trades';
 import { sql, type Insertable } from 'kysely';
 import type { Trx } from '../../db/schema';
 import type { Listings } from '../../db/tables';
-import { storedDiary, toDiary, type StoredDiary } from '../diary/read-diary';
+import { diaryForSlots, toDiary, type StoredDiary } from '../diary/read-diary';
 import { isVisible } from '../people/tradespeople/is-visible';
 import { bandOf, chordOfRadius, pointInSpace } from './geometry';
 import { listStarts } from './listed-starts';
@@ -47,7 +47,7 @@ async function readSources(trx: Trx, ids: string[], now: Date): Promise<Source[]
       rating_sum::float8 / greatest(rating_count, 1) as rating_avg, rating_count,
       coalesce(checked_until, 'epoch') as checked_until,
       display_name, skills || service_names as skills_and_services, shortest_minutes, longest_minutes,
-      ${storedDiary(id, now)} as diary
+      ${diaryForSlots(id, now)} as diary
     from profiles join users on users.id = user_id,
       lateral (
         select array_agg(name order by seq) as service_names,

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Ban from 'lucide-react-native/icons/ban';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -26,7 +27,7 @@ import { useEmailDoubt } from './email-frame';
 import { NotificationsSwitch } from './notifications-switch';
 
 export function AccountScreen(): ReactNode {
-  const { t } = useTranslation(['account', 'day', 'moderation']);
+  const { t } = useTranslation(['account', 'calendars', 'day', 'moderation']);
   const { signOut } = useSession();
   const { role, displayName, photoUrl, email, isOperator, suspensionReason } = useUser();
   const defaultAddress = useSavedAddresses().data?.items[0];
@@ -62,6 +63,14 @@ export function AccountScreen(): ReactNode {
           />
         )}
         <NotificationsSwitch />
+        {role === 'tradesperson' && (
+          <ListRow
+            icon={CalendarDays}
+            title={t('calendars:title')}
+            detail={t('calendars:purpose')}
+            onPress={() => router.push('/pro/calendars')}
+          />
+        )}
         <ListRow
           icon={CalendarSync}
           title={t('day:feed.title')}

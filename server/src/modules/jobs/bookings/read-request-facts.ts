@@ -5,7 +5,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../../db/schema';
 import type { Call } from '../../../http/route';
 import { confirmsAtOnce } from '../../diary/confirms-at-once';
-import { storedDiary, type StoredDiary } from '../../diary/read-diary';
+import { diaryForSlots, type StoredDiary } from '../../diary/read-diary';
 import { isBookableBy } from '../../people/tradespeople/is-visible';
 import { areaOf } from '../../places/nearest';
 import { selectProposedMoves } from '../proposals/lapse-proposals';
@@ -84,7 +84,7 @@ export function readRequestFacts(
       client.as('clientId'),
       storedParty(caller.id).as('customer'),
       storedParty(tradespersonId).as('tradesperson'),
-      storedDiary(tradespersonId, now).as('diary'),
+      diaryForSlots(tradespersonId, now).as('diary'),
       selectProposedMoves(db, [tradespersonId], now).limit(1).as('proposedMove'),
       areaOf(body).as('area'),
     ])

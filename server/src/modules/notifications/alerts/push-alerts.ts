@@ -14,7 +14,7 @@ const refusedRequest = z.object({ statusCode: z.literal([400, 401, 403]), code: 
 
 export const pushAlerts: Task<{ pushes: Push[] }> = {
   name: PUSH_ALERTS,
-  urgent: true,
+  lane: 'urgent',
   async run(context, { pushes }) {
     const { db, clock } = context;
     const now = clock.now();
