@@ -151,10 +151,19 @@ describe('two servers started together on an empty database, one with TLS and on
   });
 
   test('a calendar file is read, and no calendar is fetched from this machine', async () => {
-    const plumber = JSON.stringify({ email: 'plumber@example.com', password: PASSWORD, role: 'tradesperson' });
+    const plumber = JSON.stringify({
+      email: 'plumber@example.com',
+      password: PASSWORD,
+      role: 'tradesperson',
+    });
     const { token } = await (await post('/auth/signup', plumber)).json();
     const add = (body, type) =>
-      fetch(`${site.url}/me/calendars`, { dispatcher, method: 'POST', headers: { authorization: `Bearer ${token}`, ...type }, body });
+      fetch(`${site.url}/me/calendars`, {
+        dispatcher,
+        method: 'POST',
+        headers: { authorization: `Bearer ${token}`, ...type },
+        body,
+      });
     const file = calendarOf(eventAt(Date.now()));
     expect(await (await add(file, AS_CALENDAR)).json()).toMatchObject({ busyTimes: 1 });
 

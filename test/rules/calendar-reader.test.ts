@@ -205,7 +205,7 @@ test.each([
 });
 
 test.each([
-  ['not_a_calendar', ''],
+  ['empty', ''],
   ['not_a_calendar', 'BEGIN:VCARD\r\nEND:VCARD'],
   ['web_page', '\n<!doctype html><title>Sign in</title>'],
   ['zipped', 'PK\x03\x04'],

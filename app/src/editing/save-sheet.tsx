@@ -9,6 +9,7 @@ interface SaveSheetProps {
   saveLabel?: string;
   danger?: boolean;
   disabled?: boolean;
+  tall?: boolean;
   /** Stays in view above the button. */
   notice?: ReactNode;
   onSave: () => void;
@@ -22,6 +23,7 @@ export function SaveSheet(props: SaveSheetProps): ReactNode {
   return (
     <Sheet
       title={title}
+      tall={tall}
       onClose={guard.close}
       footer={
         <>

@@ -10,6 +10,7 @@ export type CalendarProblem =
   | 'refused'
   | 'redirects'
   | 'too_large'
+  | 'empty'
   | 'web_page'
   | 'zipped'
   | 'not_a_calendar'

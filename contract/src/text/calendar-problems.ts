@@ -22,6 +22,7 @@ export const CALENDAR_PROBLEMS: Record<CalendarProblem, Translated> = {
     en: `This calendar is over ${MAX_CALENDAR_MEGABYTES} MB.`,
     fr: `Cet agenda dépasse ${MAX_CALENDAR_MEGABYTES} Mo.`,
   },
+  empty: { en: 'The calendar’s file is empty.', fr: 'Le fichier de l’agenda est vide.' },
   web_page: {
     en: 'We found a web page, such as a sign-in page, in place of a calendar. Use the calendar’s iCal or ICS address.',
     fr: 'Nous avons trouvé une page web, par exemple de connexion, au lieu d’un agenda. Utilisez son adresse iCal ou ICS.',

@@ -43,7 +43,7 @@ export function CalendarCard({ calendar }: { calendar: OutsideCalendar }): React
             onChange={(value) => reading.mutate({ params: { id }, body: { allDayBusy: value } })}
           />
         )}
-        <Row padX={2} padY={1} justify="between" wrap>
+        <Row padY={1} justify="between" wrap>
           <Button
             small
             variant="quiet"
@@ -74,7 +74,7 @@ function Standing({ calendar }: { calendar: OutsideCalendar }): ReactNode {
   const when = formats.dateAndTime(onDeviceClock(readAt), useNow());
   const date = formats.dateWithYear(calendar.lastDate);
   return (
-    <Stack gap={2} padX={4} padY={4}>
+    <Stack gap={2} padY={4}>
       <Stack gap={0.5}>
         <Text variant="heading">{name}</Text>
         <Text variant="small" color="muted">

@@ -19,9 +19,9 @@ import { SaveSheet } from '../../editing/save-sheet';
 import { useFormats } from '../../text/formats';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
+import { ChoiceChips } from '../../ui/choice-chips';
 import { FormSwitchRow, FormTextField } from '../../ui/form-fields';
 import { ListRow } from '../../ui/list-row';
-import { SegmentedControl } from '../../ui/segmented-control';
 
 const SERVICES = ['google', 'outlook', 'icloud'] as const;
 
@@ -75,6 +75,7 @@ export function CalendarSheet({ replacing, onClose }: CalendarSheetProps): React
 
   return (
     <SaveSheet
+      tall
       title={t(replacing ? 'newerFile' : 'add')}
       saveLabel={t('save')}
       formState={formState}
@@ -82,7 +83,7 @@ export function CalendarSheet({ replacing, onClose }: CalendarSheetProps): React
       onClose={onClose}
     >
       {!replacing && (
-        <SegmentedControl
+        <ChoiceChips
           label={t('source')}
           value={source.value}
           options={([...SERVICES, 'file'] as const).map((value) => ({ value, label: t(`sources.${value}`) }))}

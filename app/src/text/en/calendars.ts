@@ -17,7 +17,7 @@ export const calendars = {
     outlook:
       'In Outlook on the web, open Settings, Calendar, then Shared calendars. Publish your calendar, and copy the ICS link.',
     icloud:
-      'In the Calendar app, tap Calendars, then ⓘ beside yours. Turn on Public Calendar, tap Share Link, and copy it.',
+      'In the Calendar app, tap Calendars, then the info button beside yours. Turn on Public Calendar, tap Share Link, and copy it.',
     file: 'Export your calendar as an .ics file. It covers the next year, but misses whatever you change afterwards.',
   },
   address: 'Calendar address',
@@ -27,7 +27,7 @@ export const calendars = {
   noFile: 'Choose a file first.',
   cannotOpen: 'That file could not be opened. Save it on this device, then try again.',
   name: 'Name (optional)',
-  nameExample: 'Family',
+  nameExample: 'Such as Family',
   allDay: 'All-day events always block',
   allDayHint:
     'Google and Outlook mark them as free. Turn this on for holidays, but not if the calendar holds birthdays.',
@@ -42,9 +42,9 @@ export const calendars = {
   clashes_other: '{{count}} bookings clash',
   failed: 'We cannot read it. Its last times stay blocked.',
   newFile: {
-  running_out: 'This file blocks nothing after {{date}}. Upload a newer one.',
-  zone_changed:
-    'Your time zone has changed. Upload the file again, so that whole days fall in the right place.',
+    running_out: 'This file blocks nothing after {{date}}. Upload a newer one.',
+    zone_changed:
+      'Your time zone has changed. Upload the file again, so that whole days fall in the right place.',
   },
   unreadable_one: '{{count}} event could not be read, and blocks nothing.',
   unreadable_other: '{{count}} events could not be read, and block nothing.',

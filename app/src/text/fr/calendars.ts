@@ -20,7 +20,7 @@ export const calendars: Translation<typeof english> = {
     outlook:
       'Dans Outlook sur le web, ouvrez Paramètres, Calendrier, puis Calendriers partagés. Publiez votre calendrier et copiez le lien ICS.',
     icloud:
-      'Dans l’app Calendrier, touchez Calendriers, puis ⓘ à côté du vôtre. Activez Calendrier public, touchez Partager le lien et copiez-le.',
+      'Dans l’app Calendrier, touchez Calendriers, puis le bouton d’infos du vôtre. Activez Calendrier public, touchez Partager le lien et copiez-le.',
     file: 'Exportez votre agenda en fichier .ics. Il couvre l’année à venir, mais ignore vos modifications ultérieures.',
   },
   address: 'Adresse de l’agenda',
@@ -30,7 +30,7 @@ export const calendars: Translation<typeof english> = {
   noFile: 'Choisissez d’abord un fichier.',
   cannotOpen: 'Ce fichier n’a pas pu être ouvert. Enregistrez-le sur cet appareil, puis réessayez.',
   name: 'Nom (facultatif)',
-  nameExample: 'Famille',
+  nameExample: 'Par exemple Famille',
   allDay: 'Toujours bloquer les journées entières',
   allDayHint:
     'Google et Outlook les laissent libres. Activez pour des congés, mais pas si l’agenda contient des anniversaires.',
@@ -45,9 +45,9 @@ export const calendars: Translation<typeof english> = {
   clashes_other: '{{count}} réservations en conflit',
   failed: 'Lecture impossible. Ses dernières plages restent bloquées.',
   newFile: {
-  running_out: 'Ce fichier ne bloque rien après le {{date}}. Importez-en un plus récent.',
-  zone_changed:
-    'Votre fuseau horaire a changé. Réimportez le fichier pour que les journées entières tombent juste.',
+    running_out: 'Ce fichier ne bloque rien après le {{date}}. Importez-en un plus récent.',
+    zone_changed:
+      'Votre fuseau horaire a changé. Réimportez le fichier pour que les journées entières tombent juste.',
   },
   unreadable_one: '{{count}} événement n’a pas pu être lu et ne bloque rien.',
   unreadable_other: '{{count}} événements n’ont pas pu être lus et ne bloquent rien.',

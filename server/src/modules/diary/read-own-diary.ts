@@ -23,7 +23,7 @@ export async function readOwnDiary(
     .selectNoFrom([
       zoneNameOf(tradespersonId).as('timezone'),
       sql<Pick<StoredDiary, 'jobs' | 'busyTimes'>>`
-        json_build_object(${takenTime(tradespersonId, now, movingBookingId)})`.as('taken'),
+        json_build_object(${takenTime(tradespersonId, now, { movingBookingId })})`.as('taken'),
       jsonObjectFrom(
         db
           .selectFrom('profiles')

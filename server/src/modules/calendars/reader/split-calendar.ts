@@ -75,6 +75,7 @@ function newComponent(kind: string): Component {
 }
 
 function whatElseItIs(text: string): CalendarProblem {
+  if (text === '\n') return 'empty';
   if (text.startsWith('\n<')) return 'web_page';
   return text.startsWith('\nPK\x03\x04') ? 'zipped' : 'not_a_calendar';
 }
