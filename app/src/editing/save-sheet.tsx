@@ -18,7 +18,7 @@ interface SaveSheetProps {
 }
 
 export function SaveSheet(props: SaveSheetProps): ReactNode {
-  const { title, formState, saveLabel, danger, disabled, notice, onSave, onClose, children } = props;
+  const { title, tall, formState, saveLabel, danger, disabled, notice, onSave, onClose, children } = props;
   const guard = useCloseGuard(formState.isDirty, onClose);
   return (
     <Sheet
