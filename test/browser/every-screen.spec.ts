@@ -42,6 +42,8 @@ const VISITS: Record<string, Visit[]> = {
     ['/account/calendar', 'Create my link'],
     ['/booking/[id]', '€1,380.50', 'confirmed'],
     ['/messages/[id]', 'in the van', 'confirmed'],
+    ['/bookings', 'Free '],
+    ['/pro/add-job', 'Marie-Charlotte'],
     ['/pro/availability', 'Weekly hours'],
     ['/pro/busy', 'Dentist'],
     ['/business', 'Your booking link'],

@@ -5,6 +5,7 @@ import { overdueAt } from '@tradesman/contract/rules/booking-state';
 import { isActive, type BookingStatus } from '@tradesman/contract/rules/booking-status';
 import { editLists, only, pagesOf, refetch } from './cached-lists';
 import { entryApi } from './entry-endpoints';
+import { bookingsInWeek, cachedWeeks, showInWeeks } from './cached-weeks';
 
 const IS_ON_TAB: Record<BookingTab, (status: BookingStatus) => boolean> = {
   upcoming: isActive,
@@ -13,12 +14,13 @@ const IS_ON_TAB: Record<BookingTab, (status: BookingStatus) => boolean> = {
   history: (status) => !isActive(status),
 };
 
-/** The newest copy of a booking among the lists that were read after `since`. */
+/** The newest copy of a booking among the lists and weeks that were read after `since`. */
 export function listedSince(client: QueryClient, id: string, since: number): Booking | undefined {
-  return cachedLists(client)
+  const weeks = cachedWeeks(client);
+  return [...cachedLists(client), ...weeks]
     .filter(({ state }) => state.dataUpdatedAt > since)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap(bookingsIn)
+    .flatMap((query) => (weeks.includes(query) ? bookingsInWeek(query) : bookingsIn(query)))
     .find((booking) => booking.id === id);
 }
 
@@ -32,6 +34,7 @@ export function listedInProgress(client: QueryClient, exceptId: string): Booking
 
 /** Replaces the booking's card where it stands. Only a list that it joins, leaves or moves in is fetched again. */
 export function showInLists(client: QueryClient, booking: Booking, now: Date): void {
+  showInWeeks(client, booking);
   for (const list of cachedLists(client)) {
     const listed = bookingsIn(list).find(({ id }) => id === booking.id);
     const belongs = belongsIn(list, booking, now);

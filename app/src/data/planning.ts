@@ -1,6 +1,7 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { diaryApi, type BestTimes, type PlannedVisit, type TimeCheck } from '@tradesman/contract/api/diary';
 import type { Sent } from '@tradesman/contract/api/endpoint';
+import { ownJobsApi, type ClientPlaces } from '@tradesman/contract/api/own-jobs';
 import { useSession } from './session';
 import { keyOf, useRead } from './use-endpoint';
 
@@ -21,4 +22,8 @@ export function useTimeChecks(
 export function useBestTimes(query: PlannedVisit, enabled = true): UseQueryResult<BestTimes> {
   // They may just have been read out to a client, so they hold still when the user comes back from the call.
   return useRead(diaryApi.bestTimes, { query }, { enabled, gcTime: 0, staleTime: Infinity });
+}
+
+export function useClientPlaces(id = ''): UseQueryResult<ClientPlaces> {
+  return useRead(ownJobsApi.clientPlaces, { params: { id } }, { enabled: id !== '', gcTime: 0 });
 }

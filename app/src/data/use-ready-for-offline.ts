@@ -1,4 +1,5 @@
 import { useBookings } from './bookings';
+import { useWeeksKeptOffline } from './diary';
 import { useNotifications } from './notifications';
 import { useOverdueBookings } from './open-bookings';
 
@@ -7,5 +8,6 @@ export function useReadyForOffline(): void {
   useBookings('upcoming', { unseen: true });
   useBookings('history', { unseen: true });
   useOverdueBookings({ unseen: true });
+  useWeeksKeptOffline();
   useNotifications({ unseen: true });
 }

@@ -5,9 +5,11 @@ import type { bookingsApi } from '@tradesman/contract/api/bookings';
 import type { busyTimeApi } from '@tradesman/contract/api/busy-time';
 import type { diaryApi } from '@tradesman/contract/api/diary';
 import type { Endpoint, Endpoints } from '@tradesman/contract/api/endpoint';
+import type { jobsApi } from '@tradesman/contract/api/jobs';
 import type { messagesApi } from '@tradesman/contract/api/messages';
 import type { noShowsApi } from '@tradesman/contract/api/no-shows';
 import type { NotificationKind, notificationsApi } from '@tradesman/contract/api/notifications';
+import type { ownJobsApi } from '@tradesman/contract/api/own-jobs';
 import type { proposalsApi } from '@tradesman/contract/api/proposals';
 import type { reviewsApi } from '@tradesman/contract/api/reviews';
 import type { savedAddressesApi } from '@tradesman/contract/api/saved-addresses';
@@ -23,9 +25,11 @@ type Path = PathsOf<
   | typeof bookingsApi
   | typeof busyTimeApi
   | typeof diaryApi
+  | typeof jobsApi
   | typeof messagesApi
   | typeof noShowsApi
   | typeof notificationsApi
+  | typeof ownJobsApi
   | typeof proposalsApi
   | typeof reviewsApi
   | typeof savedAddressesApi
@@ -39,6 +43,7 @@ type Path = PathsOf<
 const AROUND_A_BOOKING: Path[] = [
   '/bookings/:id/messages',
   '/bookings/:id/slots',
+  '/jobs/:id',
   '/me/clashes',
   '/me/time-check',
   '/me/tradespeople',
@@ -46,6 +51,7 @@ const AROUND_A_BOOKING: Path[] = [
   '/tradespeople/:id',
   '/tradespeople/:id/slots',
 ];
+const PLANNING: Path[] = ['/me/best-times', '/me/diary', '/me/time-check'];
 const REVIEWS: Path[] = [
   '/bookings/:id/review',
   '/tradespeople/:id',
@@ -68,7 +74,7 @@ const ALTERED_BY_KIND: Partial<Record<NotificationKind, Path[]>> = {
   review: REVIEWS,
 };
 
-// The first six answer with their booking, so it is not read again.
+// The first seven answer with their booking, so it is not read again.
 const ALTERED_BY_OWN_CHANGE: Partial<Record<Path, Path[]>> = {
   '/bookings': AROUND_A_BOOKING,
   '/bookings/:id/status': AROUND_A_BOOKING,
@@ -76,6 +82,7 @@ const ALTERED_BY_OWN_CHANGE: Partial<Record<Path, Path[]>> = {
   '/bookings/:id/no-show': AROUND_A_BOOKING,
   '/bookings/:id/no-show/dispute': AROUND_A_BOOKING,
   '/bookings/:id/on-my-way': [],
+  '/me/visits/:id': AROUND_A_BOOKING,
   '/bookings/:id/proposals': ['/bookings/:id'],
   '/bookings/:id/messages': ['/bookings/:id/messages'],
   '/bookings/:id/messages/read': ['/bookings/:id', '/notifications/unread'],
@@ -85,9 +92,9 @@ const ALTERED_BY_OWN_CHANGE: Partial<Record<Path, Path[]>> = {
   '/me': ['/me', '/me/profile', '/notifications/reminders'],
   '/me/addresses': ['/me/addresses'],
   '/me/addresses/:id': ['/me/addresses'],
-  '/me/availability': ['/me/availability', '/me/clashes', '/me/profile'],
-  '/me/busy': ['/me/busy', '/me/clashes'],
-  '/me/busy/:id': ['/me/busy', '/me/clashes'],
+  '/me/availability': ['/me/availability', ...PLANNING, '/me/clashes', '/me/profile'],
+  '/me/busy': ['/me/busy', '/me/clashes', ...PLANNING],
+  '/me/busy/:id': ['/me/busy', '/me/clashes', ...PLANNING],
   '/me/page': [],
   '/me/services': ['/me/services'],
   '/me/services/:id': ['/me/services'],

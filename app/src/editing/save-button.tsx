@@ -1,6 +1,7 @@
 import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { failedWith } from '../data/client';
 import { useOnline } from '../data/connection';
 import { useFormats } from '../text/formats';
 import { Banner } from '../ui/banner';
@@ -10,6 +11,19 @@ export interface SavingState {
   errors: { root?: { message?: string } };
   isDirty: boolean;
   isSubmitting: boolean;
+}
+
+/** For a change that is put together from pickers, with no form to hold its refusal. */
+export function savingStateOf({
+  isPending,
+  error,
+}: {
+  isPending: boolean;
+  error: Error | null;
+}): SavingState {
+  const [fault] = failedWith(error, 'invalid') ? Object.values(error.fields) : [];
+  const errors = error ? { root: { message: fault ?? error.message } } : {};
+  return { errors, isDirty: false, isSubmitting: isPending };
 }
 
 interface SaveButtonProps {

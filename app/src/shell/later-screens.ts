@@ -23,6 +23,7 @@ export { BusyScreen } from '../modules/diary/busy-screen';
 export { BookingCalendarScreen } from '../modules/pages/booking-calendar/booking-calendar-screen';
 export { BookingDetailScreen } from '../modules/pages/booking-detail/booking-detail-screen';
 export { BookingsScreen } from '../modules/jobs/bookings/bookings-screen';
+export { AddJobScreen } from '../modules/jobs/own-jobs/add-job-screen';
 export { OverdueScreen } from '../modules/jobs/bookings/overdue-screen';
 export { BusinessScreen } from '../modules/pages/business/business-screen';
 export { LinkScreen } from '../modules/pages/business/link-screen';

@@ -10,6 +10,8 @@ import { messages } from './en/messages';
 import { moderation } from './en/moderation';
 import { monitoring } from './en/monitoring';
 import { notifications } from './en/notifications';
+import { ownJobs } from './en/own-jobs';
+import { week } from './en/week';
 import { photos } from './en/photos';
 import { places } from './en/places';
 import { proposals } from './en/proposals';
@@ -34,6 +36,7 @@ export const english = {
   moderation,
   monitoring,
   notifications,
+  ownJobs,
   photos,
   places,
   proposals,
@@ -42,6 +45,7 @@ export const english = {
   search,
   sharing,
   tradespeople,
+  week,
   ui,
   welcome,
 };

@@ -10,6 +10,8 @@ import { messages } from './fr/messages';
 import { moderation } from './fr/moderation';
 import { monitoring } from './fr/monitoring';
 import { notifications } from './fr/notifications';
+import { ownJobs } from './fr/own-jobs';
+import { week } from './fr/week';
 import { photos } from './fr/photos';
 import { places } from './fr/places';
 import { proposals } from './fr/proposals';
@@ -34,6 +36,7 @@ export const french = {
   moderation,
   monitoring,
   notifications,
+  ownJobs,
   photos,
   places,
   proposals,
@@ -42,6 +45,7 @@ export const french = {
   search,
   sharing,
   tradespeople,
+  week,
   ui,
   welcome,
 };

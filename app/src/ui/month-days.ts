@@ -12,11 +12,19 @@ export function addMonths(month: string, months: number): string {
   return monthOf(first.toISOString());
 }
 
-/** The whole weeks that cover a month. Weekdays count from 0 for Sunday. */
+/** Weekdays count from 0 for Sunday. */
+export function weekdayOf(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
+export function startOfWeek(date: string, firstWeekday: number): string {
+  return addDays(date, -((weekdayOf(date) - firstWeekday + 7) % 7));
+}
+
+/** The whole weeks that cover a month. */
 export function weeksOf(month: string, firstWeekday: number): string[][] {
-  const first = `${month}-01`;
   const weeks = [];
-  let start = addDays(first, -((new Date(first).getUTCDay() - firstWeekday + 7) % 7));
+  let start = startOfWeek(`${month}-01`, firstWeekday);
   for (; monthOf(start) <= month; start = addDays(start, 7)) {
     const weekStart = start;
     weeks.push(Array.from({ length: 7 }, (_, day) => addDays(weekStart, day)));

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../text/formats';
 import { IconButton } from './icon-button';
 import { MonthDay } from './month-day';
-import { addMonths, monthOf, weeksOf } from './month-days';
+import { addMonths, monthOf, weekdayOf, weeksOf } from './month-days';
 import { Row } from './row';
 import { Stack } from './stack';
 import { Text } from './text';
@@ -26,6 +26,8 @@ interface MonthGridProps {
   max: string;
   /** The grid turns to the month of a single selected date. */
   selected: string | readonly string[] | null | undefined;
+  /** Where it opens when several dates can be selected. By default, at `min`. */
+  opensAt?: string;
   onSelect: (date: string) => void;
   isMarked?: (date: string) => boolean;
   /** What a mark means, for screen readers. */
@@ -37,6 +39,7 @@ export function MonthGrid({
   min,
   max,
   selected,
+  opensAt = min,
   onSelect,
   isMarked,
   markLabel,
@@ -45,7 +48,7 @@ export function MonthGrid({
   const { t } = useTranslation('ui');
   const colors = useColors();
   const formats = useFormats();
-  const anchor = typeof selected === 'string' ? selected : min;
+  const anchor = typeof selected === 'string' ? selected : opensAt;
   // Where the user has moved to since the selection last changed.
   const [moved, setMoved] = useState({ from: anchor, to: anchor, byKey: false });
   if (moved.from !== anchor) setMoved({ from: anchor, to: anchor, byKey: false });
@@ -117,7 +120,7 @@ export function MonthGrid({
       <Row gap={0} padY={1} aria-hidden>
         {weeks[0]?.map((date) => (
           <Text key={date} variant="small" color="muted" align="center" grow>
-            {formats.weekdayName(new Date(date).getUTCDay(), 'narrow')}
+            {formats.weekdayName(weekdayOf(date), 'narrow')}
           </Text>
         ))}
       </Row>

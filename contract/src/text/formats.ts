@@ -28,6 +28,8 @@ export interface Formats {
   longDate: (date: string) => string;
   /** Mon 11 Jan */
   shortDate: (date: string) => string;
+  /** 11–17 January, or 28 Dec – 3 Jan */
+  dateRange: (first: string, last: string) => string;
   /** Today, Tomorrow or Mon 11 Jan, to start a line. */
   nearDate: (localTime: string, now: Date) => string;
   /** 11 Jan 2027 */
@@ -94,6 +96,8 @@ export function createFormats(language: Language, locale: Locale): Formats {
   const monthTitle = dayFormat({ month: 'long', year: 'numeric' });
   const longDate = dayFormat({ weekday: 'long', day: 'numeric', month: 'long' });
   const shortDate = dayFormat({ weekday: 'short', day: 'numeric', month: 'short' });
+  const dayAndMonth = dayFormat({ day: 'numeric', month: 'long' });
+  const dayAndShortMonth = dayFormat({ day: 'numeric', month: 'short' });
   const oneDecimal = (value: number): string =>
     number(value, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
 
@@ -118,6 +122,10 @@ export function createFormats(language: Language, locale: Locale): Formats {
     monthTitle: (date) => capitalised(monthTitle(date)),
     longDate: (date) => capitalised(longDate(date)),
     shortDate,
+    dateRange: (first, last) =>
+      first.slice(0, 7) === last.slice(0, 7)
+        ? dayAndMonth(first).replace(/\d+(er)?/, `$&–${Number(last.slice(8, 10))}`)
+        : `${dayAndShortMonth(first)} – ${dayAndShortMonth(last)}`,
     nearDate: (localTime, now) => capitalised(day(localTime, now)),
     dateWithYear: dayFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     time,

@@ -1,5 +1,5 @@
 import { CHOOSABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
-import { addDays } from '@tradesman/contract/text/local-time';
+import { addDays, dateOf } from '@tradesman/contract/text/local-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../text/formats';
@@ -15,6 +15,10 @@ const MINUTES = countTo(60).map((minute) => ({ value: minute, label: minute }));
 export interface DateAndTime {
   date: string;
   startTime: string;
+}
+
+export function dateAndTimeOf(localTime: string): DateAndTime {
+  return { date: dateOf(localTime), startTime: localTime.slice(11, 16) };
 }
 
 interface AnyTimePickerProps {

@@ -1,13 +1,12 @@
-import { busyTimeApi, type BusyTime } from '@tradesman/contract/api/busy-time';
+import type { BusyTime } from '@tradesman/contract/api/busy-time';
 import { addDays, dateOf } from '@tradesman/contract/text/local-time';
 import { sayPeriod } from '@tradesman/contract/text/working-week';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
-import { RemoveButton } from '../../editing/remove-button';
 import { useFormats, type Formats } from '../../text/formats';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
+import { RemoveBusyButton } from './remove-busy-button';
 
 const isMidnight = (localTime: string): boolean => localTime.includes('T00:00');
 
@@ -25,22 +24,13 @@ function sayWhen({ localStart, localEnd }: BusyTime, formats: Formats): string {
 export function BusyCard({ busy }: { busy: BusyTime }): ReactNode {
   const { t } = useTranslation('availability', { keyPrefix: 'busy' });
   const when = sayWhen(busy, useFormats());
-  const removal = useSend(busyTimeApi.remove, SHOWS_OWN_ERRORS);
   return (
     <Card divided>
       <ListRow
         strong
         title={when}
         detail={busy.note}
-        trailing={
-          <RemoveButton
-            spokenLabel={t('remove', { when })}
-            question={t('removeTitle')}
-            consequence={t('removeHint')}
-            removal={removal}
-            onConfirm={() => removal.mutate({ params: { id: busy.id } })}
-          />
-        }
+        trailing={<RemoveBusyButton id={busy.id} spokenLabel={t('remove', { when })} />}
       />
     </Card>
   );

@@ -1,5 +1,5 @@
-import { busyTimeInput } from '@tradesman/contract/api/busy-time';
-import { addDays } from '@tradesman/contract/text/local-time';
+import { busyTimeInput, type BusyTime } from '@tradesman/contract/api/busy-time';
+import { addDays, dateOf } from '@tradesman/contract/text/local-time';
 import * as z from 'zod';
 
 const picked = z.object({
@@ -15,7 +15,7 @@ type Body = z.input<typeof busyTimeInput>;
 
 function toBody({ length, dates, start, end, note }: Picked): Body {
   const [first = ''] = dates;
-  const last = length === 'days' ? (dates.at(-1) ?? first) : first;
+  const last = dates.at(-1) ?? first;
   return {
     start: `${first}T${length === 'days' ? '00:00' : start}Z`,
     end: length === 'days' || end === '24:00' ? `${addDays(last, 1)}T00:00Z` : `${last}T${end}Z`,
@@ -26,11 +26,25 @@ function toBody({ length, dates, start, end, note }: Picked): Body {
 
 export const busyForm = picked.transform(toBody);
 
+export type BusyPeriod = Pick<BusyTime, 'localStart' | 'localEnd'>;
+
+export function asPicked({ localStart, localEnd }: BusyPeriod): Omit<Picked, 'note'> {
+  const [start, end] = [localStart.slice(11, 16), localEnd.slice(11, 16).replace('00:00', '24:00')];
+  const dates = datesBetween(
+    dateOf(localStart),
+    addDays(dateOf(localEnd), localEnd.includes('T00:00') ? -1 : 0),
+  );
+  return { length: start === '00:00' && end === '24:00' ? 'days' : 'part', dates, start, end };
+}
+
 /** A second tap on a later day makes a run of days. Any other tap starts again. */
 export function runAfterTap(run: string[], tapped: string): string[] {
   const [first = tapped] = run;
-  if (run.length > 1 || tapped <= first) return [tapped];
+  return run.length > 1 || tapped <= first ? [tapped] : datesBetween(first, tapped);
+}
+
+function datesBetween(first: string, last: string): string[] {
   const dates = [];
-  for (let date = first; date <= tapped; date = addDays(date, 1)) dates.push(date);
+  for (let date = first; date <= last; date = addDays(date, 1)) dates.push(date);
   return dates;
 }

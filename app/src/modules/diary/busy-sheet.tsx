@@ -1,5 +1,5 @@
-import { busyTimeApi } from '@tradesman/contract/api/busy-time';
-import { addDays } from '@tradesman/contract/text/local-time';
+import { busyTimeApi, type BusyTime } from '@tradesman/contract/api/busy-time';
+import { addDays, dateOf } from '@tradesman/contract/text/local-time';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +16,9 @@ import { MonthGrid } from '../../ui/month-grid';
 import { Row } from '../../ui/row';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { usePlannableDates } from '../people/pro-setup/use-plannable-dates';
-import { busyForm, runAfterTap } from './busy-form';
+import { asPicked, busyForm, runAfterTap, type BusyPeriod } from './busy-form';
 import { endAfter } from './periods';
+import { RemoveBusyButton } from './remove-busy-button';
 import { FormTimeField, TimeField } from './time-field';
 import { useZoneNote } from './use-zone-note';
 
@@ -25,7 +26,14 @@ const AFTERNOON = { start: '13:00', end: '17:00' };
 // An end that was refused may be right for another day or start.
 const BEARS_ON_END = { deps: 'end' } as const;
 
-export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
+interface BusySheetProps {
+  /** Left out to add some. */
+  saved?: BusyTime;
+  period?: BusyPeriod;
+  onClose: () => void;
+}
+
+export function BusySheet({ saved, period = saved, onClose }: BusySheetProps): ReactNode {
   const { t } = useTranslation('availability', { keyPrefix: 'busy' });
   const plannable = usePlannableDates();
   const now = useNow();
@@ -34,23 +42,25 @@ export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
     length: 'part',
     dates: [addDays(plannable.min, onDeviceClock(now) < `${plannable.min}T${AFTERNOON.end}` ? 0 : 1)],
     ...AFTERNOON,
-    note: '',
+    ...(period && asPicked(period)),
+    note: saved?.note ?? '',
   });
   const { field: length } = useController({ control, name: 'length', rules: BEARS_ON_END });
   const { field: dates, fieldState } = useController({ control, name: 'dates', rules: BEARS_ON_END });
   const { field: start } = useController({ control, name: 'start', rules: BEARS_ON_END });
   const wholeDays = length.value === 'days';
   const add = useSend(busyTimeApi.add, SHOWS_OWN_ERRORS);
+  const replace = useSend(busyTimeApi.replace, SHOWS_OWN_ERRORS);
 
   const submit = submitTo(async (body) => {
-    await add.mutateAsync({ body });
+    await (saved ? replace.mutateAsync({ params: { id: saved.id }, body }) : add.mutateAsync({ body }));
     onClose();
   });
 
   return (
     <SaveSheet
-      title={t('add')}
-      saveLabel={t('block')}
+      title={t(saved ? 'edit' : 'add')}
+      saveLabel={saved ? undefined : t('block')}
       formState={formState}
       onSave={submit}
       onClose={onClose}
@@ -72,6 +82,7 @@ export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
       >
         <MonthGrid
           {...plannable}
+          opensAt={period && dateOf(period.localStart)}
           selected={dates.value}
           onSelect={(date) => dates.onChange(wholeDays ? runAfterTap(dates.value, date) : [date])}
         />
@@ -93,6 +104,7 @@ export function BusySheet({ onClose }: { onClose: () => void }): ReactNode {
         </Row>
       )}
       <FormTextField control={control} name="note" label={t('note')} placeholder={t('notePlaceholder')} />
+      {saved && <RemoveBusyButton id={saved.id} onRemoved={onClose} />}
     </SaveSheet>
   );
 }

@@ -29,10 +29,12 @@ interface AddressSheetProps extends AddressOptions {
   onPick: (address: Address) => void;
   /** Also called after `onPick`. */
   onClose: () => void;
+  /** Other choices, shown until something is typed. */
+  children?: ReactNode;
 }
 
 export function AddressSheet(props: AddressSheetProps): ReactNode {
-  const { title, acceptsTown = false, offersSaved = true, near, onPick, onClose } = props;
+  const { title, acceptsTown = false, offersSaved = true, near, onPick, onClose, children } = props;
   const { t } = useTranslation('places');
   const [text, setText] = useState('');
   const typed = text.trim();
@@ -91,6 +93,7 @@ export function AddressSheet(props: AddressSheetProps): ReactNode {
             onPress={choice.fromLocation}
           />
           {offersSaved && <SavedAddressList onPick={pick} />}
+          {children}
         </>
       )}
       <SourceCredits />

@@ -45,6 +45,16 @@ export const actions = {
       message: 'It is recorded as cancelled by you, and {{name}} is told.',
       confirm: 'Yes, cancel it',
     },
+    cancelledOwn: {
+      title: 'Cancel this visit?',
+      message: 'Its time is freed. The app sends {{name}} nothing.',
+      confirm: 'Yes, cancel it',
+    },
+    completedOwn: {
+      title: 'Is this visit finished?',
+      message: 'The booking moves to History.',
+      confirm: 'Mark as completed',
+    },
     started: {
       title: 'Start this job now?',
       message: 'It is booked for {{when}}. {{name}} is told that you have started.',

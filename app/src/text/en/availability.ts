@@ -74,9 +74,10 @@ export const availability = {
   },
   busy: {
     title: 'Busy time',
-    hint: 'Block a job taken by phone, an appointment or a holiday.',
+    hint: 'Block an appointment or a holiday. Add a job taken by phone under Bookings.',
     none: 'No busy time ahead',
     add: 'Add busy time',
+    edit: 'Edit busy time',
     length: 'How long',
     part: 'Part of a day',
     days: 'Whole days',

@@ -22,6 +22,8 @@ export const bookings = {
   },
   list: {
     title: 'Bookings',
+    add: 'Add',
+    week: 'Week',
     upcoming: 'Upcoming',
     history: 'History',
     trade: 'Trade',

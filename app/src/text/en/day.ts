@@ -18,6 +18,8 @@ export const day = {
     earlyTitle: 'Setting off already?',
     earlyMessage: 'This job is booked for {{when}}. {{name}} will be told that you are on your way now.',
     confirm: 'Tell the customer',
+    earlyOwn: 'This job is booked for {{when}}.',
+    confirmOwn: 'Set off now',
   },
   late: {
     action: 'I’m running late',
@@ -28,6 +30,9 @@ export const day = {
     arrival: 'I expect to arrive at',
     onTime: 'On time',
     whoIsTold: 'Who will be told',
+    notTold: 'Your own client: tell them yourself',
+    save: 'Save the new time',
+    saved: 'The new time is saved.',
     chooseTime: 'Choose a time',
     tell_one: 'Tell {{count}} customer',
     tell_other: 'Tell {{count}} customers',
@@ -48,6 +53,7 @@ export const day = {
       late: '{{name}} is running late, and expects to arrive at {{time}}.',
       setOff: '{{name}} is on the way, and set off at {{time}}.',
     },
+    ownJob: { late: 'You expect to arrive at {{time}}.', setOff: 'You set off at {{time}}.' },
     tradesperson: {
       late: '{{name}} has been told to expect you at {{time}}.',
       setOff: 'At {{time}}, {{name}} was told that you are on your way.',

@@ -47,6 +47,16 @@ export const actions: Translation<typeof english> = {
       message: 'L’annulation vous sera attribuée, et nous préviendrons {{name}}.',
       confirm: 'Oui, annuler',
     },
+    cancelledOwn: {
+      title: 'Annuler ce rendez-vous ?',
+      message: 'Le créneau sera libéré. L’application n’envoie rien à {{name}}.',
+      confirm: 'Oui, annuler',
+    },
+    completedOwn: {
+      title: 'Ce rendez-vous est-il terminé ?',
+      message: 'Il passera dans l’historique.',
+      confirm: 'Marquer comme terminé',
+    },
     started: {
       title: 'Commencer maintenant ?',
       message: 'Cette intervention est prévue le {{when}}. Nous préviendrons {{name}}.',

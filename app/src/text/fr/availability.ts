@@ -77,9 +77,10 @@ export const availability: Translation<typeof english> = {
   },
   busy: {
     title: 'Indisponibilités',
-    hint: 'Bloquez une intervention convenue par téléphone, un rendez-vous personnel ou des congés.',
+    hint: 'Bloquez un rendez-vous personnel ou des congés. Une intervention convenue par téléphone s’ajoute dans Réservations.',
     none: 'Aucune indisponibilité à venir',
     add: 'Ajouter une indisponibilité',
+    edit: 'Modifier l’indisponibilité',
     length: 'Durée',
     part: 'Quelques heures',
     days: 'Journées entières',

@@ -25,6 +25,8 @@ export const bookings: Translation<typeof english> = {
   },
   list: {
     title: 'Réservations',
+    add: 'Ajouter',
+    week: 'Semaine',
     upcoming: 'À venir',
     history: 'Historique',
     trade: 'Métier',

@@ -21,6 +21,8 @@ export const day: Translation<typeof english> = {
     earlyTitle: 'Vous partez déjà ?',
     earlyMessage: 'Cette intervention est prévue le {{when}}. {{name}} saura que vous êtes déjà en route.',
     confirm: 'Prévenir le client',
+    earlyOwn: 'Cette intervention est prévue le {{when}}.',
+    confirmOwn: 'Partir maintenant',
   },
   late: {
     action: 'J’ai du retard',
@@ -31,6 +33,9 @@ export const day: Translation<typeof english> = {
     arrival: 'Je pense arriver à',
     onTime: 'À l’heure',
     whoIsTold: 'Clients à prévenir',
+    notTold: 'Client direct, à prévenir vous-même',
+    save: 'Enregistrer la nouvelle heure',
+    saved: 'La nouvelle heure est enregistrée.',
     chooseTime: 'Choisissez une heure',
     tell_one: 'Prévenir {{count}} client',
     tell_other: 'Prévenir {{count}} clients',
@@ -51,6 +56,7 @@ export const day: Translation<typeof english> = {
       late: '{{name}} a du retard et pense arriver à {{time}}.',
       setOff: '{{name}} est en route depuis {{time}}.',
     },
+    ownJob: { late: 'Vous pensez arriver à {{time}}.', setOff: 'Vous êtes en route depuis {{time}}.' },
     tradesperson: {
       late: '{{name}} vous attend désormais à {{time}}.',
       setOff: '{{name}} sait depuis {{time}} que vous êtes en route.',

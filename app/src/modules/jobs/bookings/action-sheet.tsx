@@ -1,5 +1,6 @@
 import type { ClashCause } from '@tradesman/contract/api/availability';
 import { MAX_REASON_LENGTH, type Booking } from '@tradesman/contract/api/bookings';
+import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { CONTESTS } from '@tradesman/contract/rules/booking-status';
 import { contestDeadline, deadlineToAnswer } from '@tradesman/contract/rules/disagreements';
 import { takesReason } from '@tradesman/contract/rules/transitions';
@@ -28,9 +29,15 @@ export interface Question {
 }
 
 type Wording =
-  Exclude<OfferedEvent, 'start_undone' | 'completion_undone'> | 'cancelledLate' | 'wasThereAndWorked';
+  | Exclude<OfferedEvent, 'start_undone' | 'completion_undone'>
+  | 'cancelledLate'
+  | 'cancelledOwn'
+  | 'completedOwn'
+  | 'wasThereAndWorked';
 
-function wordingOf({ event, to }: Offer, hasBegun: boolean): Wording {
+function wordingOf({ event, to }: Offer, isOwn: boolean, hasBegun: boolean): Wording {
+  if (event === 'cancelled' && isOwn) return 'cancelledOwn';
+  if (event === 'completed' && isOwn) return 'completedOwn';
   if (event === 'cancelled' && hasBegun) return 'cancelledLate';
   return event === 'was_there' && to !== 'cancelled' ? 'wasThereAndWorked' : (event as Wording);
 }
@@ -52,7 +59,7 @@ export function ActionSheet({
 
   const { ask, event, to } = offer;
   const hasBegun = now >= new Date(booking.slotStart);
-  const wording = wordingOf(offer, hasBegun);
+  const wording = wordingOf(offer, isOwnJob(booking), hasBegun);
   const needsReason = offer.needsReason?.(booking, now);
   const reasonFault = failedWith(error, 'reason_required', 'invalid')
     ? (error.fields.reason ?? error.message)

@@ -1,69 +1,65 @@
-import { bookingsApi } from '@tradesman/contract/api/bookings';
-import { isOverdue } from '@tradesman/contract/rules/booking-state';
-import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBookingsOfTrade } from '../../../data/bookings';
-import { useRefetchFromTop } from '../../../data/cached-lists';
-import { useNow, useUser } from '../../../data/session';
-import { keyOf } from '../../../data/use-endpoint';
-import { useFormats } from '../../../text/formats';
-import { ChoiceChips } from '../../../ui/choice-chips';
-import { itemsOf, PagedList, withItems } from '../../../ui/paged-list';
+import { StyleSheet } from 'react-native';
+import { useOnline } from '../../../data/connection';
+import { useUser } from '../../../data/session';
+import { Button } from '../../../ui/button';
 import { Screen } from '../../../ui/screen';
 import { SegmentedControl } from '../../../ui/segmented-control';
-import { BookingCard } from './booking-card';
-import { NoBookings } from './no-bookings';
-import { OverdueLink } from './overdue-link';
-import { UsedTradespeople } from './used-tradespeople';
+import { Stack } from '../../../ui/stack';
+import { SIZE, space } from '../../../ui/tokens';
+import { useWide } from '../../../ui/use-wide';
+import { Week } from '../week/week';
+import { BookingList } from './booking-list';
 
-const TABS = ['upcoming', 'history'] as const;
+const SEGMENTS = {
+  customer: ['upcoming', 'history'],
+  tradesperson: ['week', 'upcoming', 'history'],
+} as const;
 
 export function BookingsScreen(): ReactNode {
-  const { t } = useTranslation('bookings');
-  const formats = useFormats();
-  const now = useNow();
-  const isCustomer = useUser().role === 'customer';
-  const [tab, setTab] = useState<(typeof TABS)[number]>('upcoming');
-  const [trade, setTrade] = useState<Trade>();
-  const bookings = useBookingsOfTrade(tab, trade);
-  const shown = itemsOf(bookings.data).filter((booking) => !isOverdue(booking, now));
-  const refresh = useRefetchFromTop(keyOf(bookingsApi.list, { query: { tab } }));
+  const { t } = useTranslation(['bookings', 'ownJobs']);
+  const { role } = useUser();
+  const online = useOnline();
+  const isWide = useWide();
+  const keepsDiary = role === 'tradesperson';
+  const [segment, setSegment] = useState<(typeof SEGMENTS.tradesperson)[number]>(SEGMENTS[role][0]);
 
-  const header = (
-    <>
-      <SegmentedControl
-        label={t('list.title')}
-        options={TABS.map((value) => ({ value, label: t(`list.${value}`) }))}
-        value={tab}
-        onChange={setTab}
+  const addButton = keepsDiary && (
+    <Stack padX={2}>
+      <Button
+        icon={Plus}
+        label={t('list.add')}
+        spokenLabel={t('ownJobs:add')}
+        disabled={!online}
+        onPress={() => router.push('/pro/add-job')}
       />
-      {tab === 'upcoming' && <OverdueLink />}
-      {isCustomer && (
-        <ChoiceChips
-          label={t('list.trade')}
-          hideLabel
-          layout="scroll"
-          options={[
-            { value: null, label: t('list.allTrades') },
-            ...TRADES.map((value) => ({ value, label: formats.trades([value]) })),
-          ]}
-          value={trade ?? null}
-          onChange={(value) => setTrade(value ?? undefined)}
-        />
-      )}
-      {isCustomer && tab === 'history' && <UsedTradespeople trade={trade} />}
-    </>
+    </Stack>
   );
   return (
-    <Screen title={t('list.title')} scroll={false}>
-      <PagedList
-        query={withItems(bookings, shown)}
-        onRefresh={refresh}
-        header={header}
-        renderItem={(booking) => <BookingCard booking={booking} />}
-        empty={<NoBookings onShowAll={trade && (() => setTrade(undefined))} />}
-      />
+    <Screen title={t('list.title')} scroll={false} wide={keepsDiary && isWide} action={addButton}>
+      <Stack padX={4} style={[styles.column, styles.segments]}>
+        <SegmentedControl
+          label={t('list.title')}
+          options={SEGMENTS[role].map((value) => ({ value, label: t(`list.${value}`) }))}
+          value={segment}
+          onChange={setSegment}
+        />
+      </Stack>
+      {segment === 'week' ? (
+        <Week />
+      ) : (
+        <Stack grow style={styles.column}>
+          <BookingList tab={segment} />
+        </Stack>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
+  segments: { paddingTop: space(2), paddingBottom: space(1) },
+});

@@ -15,7 +15,7 @@ import { Outcome } from '../../../ui/outcome';
 import { Row } from '../../../ui/row';
 import type { Tone } from '../../../ui/tokens';
 
-const LOOKS: Record<BookingStatus, { tone: Tone; icon: LucideIcon }> = {
+export const STATUS_LOOKS: Record<BookingStatus, { tone: Tone; icon: LucideIcon }> = {
   requested: { tone: 'waiting', icon: Clock },
   confirmed: { tone: 'good', icon: Check },
   in_progress: { tone: 'indigo', icon: Wrench },
@@ -29,7 +29,7 @@ export function StatusBadge({ booking: { status, disputed } }: { booking: Bookin
   const { t } = useTranslation(['bookings', 'actions']);
   return (
     <Row wrap gap={1}>
-      <Badge label={t(`status.${status}`)} {...LOOKS[status]} />
+      <Badge label={t(`status.${status}`)} {...STATUS_LOOKS[status]} />
       {disputed && <Badge label={t('actions:disputed.badge')} tone="waiting" icon={Scale} />}
     </Row>
   );
@@ -44,5 +44,5 @@ export function StatusOutcome({
   silent?: boolean;
 }): ReactNode {
   const { t } = useTranslation('bookings');
-  return <Outcome label={t(`status.${status}`)} {...LOOKS[status]} silent={silent} />;
+  return <Outcome label={t(`status.${status}`)} {...STATUS_LOOKS[status]} silent={silent} />;
 }

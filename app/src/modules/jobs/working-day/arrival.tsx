@@ -1,4 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
+import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import Clock from 'lucide-react-native/icons/clock';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
@@ -31,8 +32,9 @@ export function ArrivalBanners({ booking }: { booking: Booking }): ReactNode {
   const { role } = useUser();
   const formats = useFormats();
   const { other } = useBookingWords(booking);
+  const reader = isOwnJob(booking) ? 'ownJob' : role;
   const say = (fact: 'late' | 'setOff', time: string | null): string | null =>
-    time && t(`${role}.${fact}`, { name: other.displayName, time: formats.time(time) });
+    time && t(`${reader}.${fact}`, { name: other.displayName, time: formats.time(time) });
   return (
     <>
       <Banner announce tone="waiting" icon={Clock} message={say('late', booking.localExpected)} />

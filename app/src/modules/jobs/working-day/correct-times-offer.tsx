@@ -19,7 +19,7 @@ import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { showToast } from '../../../ui/toast';
-import { WhoIsTold } from './who-is-told';
+import { countTold, WhoIsTold } from './who-is-told';
 
 /** Draws nothing unless this job began less late than the later customers were led to expect. */
 export function CorrectTimesOffer({ booking }: { booking: Booking }): ReactNode {
@@ -39,13 +39,15 @@ function Offer({ started }: { started: Booking }): ReactNode {
     ...SHOWS_OWN_ERRORS,
     onSuccess({ told }) {
       // Nobody is left to tell when it is sent again after a lost reply.
-      if (told.length > 0) showToast('success', t('late.told', { count: told.length }));
+      const count = countTold(told);
+      if (count > 0) showToast('success', t('late.told', { count }));
       setAsking(false);
     },
   });
 
   const delays = pace ? correctionsAfterStart(started, jobs, pace, now) : [];
   const count = delays.length;
+  const toTell = countTold(delays.map(({ job }) => job));
   if (count === 0 || dismissedFor === undefined || dismissedFor === started.id) return null;
   return (
     <Card gap={2}>
@@ -68,7 +70,7 @@ function Offer({ started }: { started: Booking }): ReactNode {
       {asking && (
         <ConfirmSheet
           title={t('correct.action')}
-          confirmLabel={t('late.tell', { count })}
+          confirmLabel={toTell > 0 ? t('late.tell', { count: toTell }) : t('late.save')}
           busy={correct.isPending}
           disabled={!online}
           error={correct.error?.message}

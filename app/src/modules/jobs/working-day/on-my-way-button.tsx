@@ -1,6 +1,6 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { workingDayApi } from '@tradesman/contract/api/working-day';
-import { isEarlyToStart } from '@tradesman/contract/rules/booking-state';
+import { isEarlyToStart, isOwnJob } from '@tradesman/contract/rules/booking-state';
 import type { Role } from '@tradesman/contract/rules/roles';
 import { isAwaited } from '@tradesman/contract/rules/working-day';
 import { useState, type ReactNode } from 'react';
@@ -26,6 +26,7 @@ export function OnMyWayButton({ booking, inList }: { booking: Booking; inList?: 
   const [asking, setAsking] = useState(false);
   if (!canSetOff(booking, role, now)) return null;
 
+  const isOwn = isOwnJob(booking);
   const close = (): void => setAsking(false);
   const send = (): void => setOff.mutate({ params: { id: booking.id } }, { onSettled: close });
   return (
@@ -43,8 +44,8 @@ export function OnMyWayButton({ booking, inList }: { booking: Booking; inList?: 
       {asking && (
         <ConfirmSheet
           title={t('earlyTitle')}
-          message={t('earlyMessage', { when, name: other.displayName })}
-          confirmLabel={t('confirm')}
+          message={t(isOwn ? 'earlyOwn' : 'earlyMessage', { when, name: other.displayName })}
+          confirmLabel={t(isOwn ? 'confirmOwn' : 'confirm')}
           busy={setOff.isPending}
           onConfirm={send}
           onClose={close}

@@ -13,7 +13,7 @@ import { ChoiceChips } from '../../../ui/choice-chips';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { SelectField } from '../../../ui/select-field';
 import { showToast } from '../../../ui/toast';
-import { WhoIsTold } from './who-is-told';
+import { countTold, WhoIsTold } from './who-is-told';
 
 interface RunningLateSheetProps {
   jobs: Booking[];
@@ -32,20 +32,22 @@ export function RunningLateSheet({ jobs, next, pace, onClose }: RunningLateSheet
   const report = useSend(workingDayApi.reportDelay, {
     ...SHOWS_OWN_ERRORS,
     onSuccess({ told }) {
-      showToast('success', t('told', { count: told.length }));
+      const count = countTold(told);
+      showToast('success', count > 0 ? t('told', { count }) : t('saved'));
       onClose();
     },
   });
 
   const job = jobs.find((candidate) => candidate.id === id) ?? next;
   const delays = minutes === undefined ? [] : reviseDelays(jobs.slice(jobs.indexOf(job)), minutes, pace);
+  const toTell = countTold(delays.map((delay) => delay.job));
   const timeAt = ({ localStart }: Booking, delay = 0): string => formats.time(addMinutes(localStart, delay));
   const name = (booking: Booking): string => dotted(timeAt(booking), booking.customer.displayName);
   return (
     <ConfirmSheet
       title={t('title')}
       message={t('explanation')}
-      confirmLabel={delays.length > 0 ? t('tell', { count: delays.length }) : t('chooseTime')}
+      confirmLabel={toTell > 0 ? t('tell', { count: toTell }) : t(delays.length > 0 ? 'save' : 'chooseTime')}
       busy={report.isPending}
       disabled={!online || delays.length === 0}
       error={failedWith(report.error, 'invalid') ? report.error.fields.minutes : report.error?.message}

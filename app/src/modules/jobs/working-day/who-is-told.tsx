@@ -1,4 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
+import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import type { Delay } from '@tradesman/contract/rules/working-day';
 import { addMinutes } from '@tradesman/contract/text/local-time';
 import type { ReactNode } from 'react';
@@ -7,6 +8,11 @@ import { dotted, useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
+
+/** The app sends nothing to a tradesperson's own clients. */
+export function countTold(jobs: Booking[]): number {
+  return jobs.filter((job) => !isOwnJob(job)).length;
+}
 
 /** Each customer whose expected time is about to change, with their new one. */
 export function WhoIsTold({ delays }: { delays: Delay<Booking>[] }): ReactNode {
@@ -19,7 +25,7 @@ export function WhoIsTold({ delays }: { delays: Delay<Booking>[] }): ReactNode {
         <ListRow
           key={job.id}
           title={job.customer.displayName}
-          detail={dotted(formats.time(job.localStart), job.serviceName)}
+          detail={dotted(formats.time(job.localStart), job.serviceName, isOwnJob(job) && t('notTold'))}
           trailing={
             <Text variant="strong" color={minutes === 0 ? 'good' : 'waiting'}>
               {minutes === 0 ? t('onTime') : formats.time(addMinutes(job.localStart, minutes))}

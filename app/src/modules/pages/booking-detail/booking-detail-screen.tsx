@@ -14,6 +14,7 @@ import { Stack } from '../../../ui/stack';
 import { ClashBanner } from '../../diary/request-clash';
 import { promptFor } from '../../jobs/bookings/offers';
 import { useBookingActions } from '../../jobs/bookings/use-booking-actions';
+import { JobVisits } from '../../jobs/own-jobs/job-visits';
 import { OpenProposal } from '../../jobs/proposals/open-proposal';
 import { ArrivalBanners } from '../../jobs/working-day/arrival';
 import { CorrectTimesOffer } from '../../jobs/working-day/correct-times-offer';
@@ -48,7 +49,7 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
   const actions = useBookingActions(booking);
   const prompt = promptFor(booking, user.role, useNow());
   const { footer, buttonCount } = useMainAction(booking, actions, prompt);
-  const { others, proposalSheet } = useOtherActions(booking, actions, prompt);
+  const { others, sheet } = useOtherActions(booking, actions, prompt);
 
   // Cancel and the reports are at the foot of the page, and their result is at its top.
   const page = useRef<ScrollView>(null);
@@ -87,6 +88,7 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
             {user.role === 'customer' && <Timeline booking={booking} />}
             <OtherParty booking={booking} />
             <JobFacts booking={booking} />
+            <JobVisits booking={booking} />
             {user.role === 'tradesperson' && <Timeline booking={booking} />}
             <BookingReview booking={booking} />
             <Stack gap={2}>
@@ -98,7 +100,7 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
                 ))}
             </Stack>
             {actions.question}
-            {proposalSheet}
+            {sheet}
           </>
         )}
       </Loaded>

@@ -17,13 +17,14 @@ import { useOpenLink } from '../../../ui/use-open-link';
 import { PhotoStrip } from '../../photos/photo-strip';
 
 export function JobFacts({ booking }: { booking: Booking }): ReactNode {
-  const { lat, flat, accessNotes, description, photoUrls } = booking;
+  const { addressLine, lat, flat, accessNotes, description, photoUrls } = booking;
   const access = dotted(flat, accessNotes);
-  // Nothing is left of a job whose customer's data has been purged.
-  if (lat === null) return null;
+  const hasPlace = !!addressLine || lat !== null;
+  // An own job needs none of these, and none is left once a customer's data has been purged.
+  if (!hasPlace && !access && !description) return null;
   return (
     <Card divided>
-      <Place booking={booking} />
+      {hasPlace && <Place booking={booking} />}
       {!!access && <ListRow icon={KeyRound} title={access} />}
       {!!description && <ListRow icon={FileText} title={description} />}
       {photoUrls.length > 0 && (

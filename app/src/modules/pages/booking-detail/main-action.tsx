@@ -10,7 +10,7 @@ import type { BookingActions } from '../../jobs/bookings/use-booking-actions';
 import { canSetOff, OnMyWayButton } from '../../jobs/working-day/on-my-way-button';
 
 const BACK: OfferedEvent[] = ['declined', 'start_undone', 'completion_undone'];
-const FORWARD: OfferedEvent[] = ['confirmed', 'started', 'completed'];
+const FORWARD: OfferedEvent[] = ['confirmed', 'completed'];
 
 /** Whatever takes the job forward, or back after a slip. Cancel is kept apart, out of the thumb's way. */
 export function useMainAction(
@@ -29,10 +29,14 @@ export function useMainAction(
       const action = open[event];
       return action ? <Button key={event} {...action} variant={variant} grow /> : [];
     });
+  // An own job that has begun can be completed without Start. Until it should be over, On my way has that place.
+  const canSkipStart = !!open.started && !!open.completed;
+  const offersSetOff = canSetOff(booking, role, now) && !(canSkipStart && now >= new Date(booking.slotEnd));
   const buttons = [
     ...buttonsFor(BACK, 'secondary'),
-    ...(canSetOff(booking, role, now) ? [<OnMyWayButton key="setOff" booking={booking} />] : []),
-    ...buttonsFor(FORWARD, 'primary'),
+    ...(offersSetOff ? [<OnMyWayButton key="setOff" booking={booking} />] : []),
+    ...buttonsFor(['started'], canSkipStart && !offersSetOff ? 'secondary' : 'primary'),
+    ...buttonsFor(offersSetOff ? [] : FORWARD, 'primary'),
     ...(onward ? [<Button key="onward" {...onward} grow />] : []),
   ];
   const footer =

@@ -1,10 +1,11 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
+import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useFormats } from '../../../text/formats';
+import { dotted, useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
 import { IconButton } from '../../../ui/icon-button';
 import { ListRow } from '../../../ui/list-row';
@@ -20,7 +21,7 @@ import { PersonAvatar } from '../../photos/person-avatar';
 const ROOM_FOR_A_LONG_NAME = space(48);
 
 export function OtherParty({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useTranslation('bookings');
+  const { t } = useTranslation(['bookings', 'ownJobs']);
   const formats = useFormats();
   const { id, displayName, photoUrl, phone, deleted } = useBookingWords(booking).other;
   const isTradesperson = id === booking.tradespersonId;
@@ -32,13 +33,17 @@ export function OtherParty({ booking }: { booking: Booking }): ReactNode {
             strong
             leading={<PersonAvatar name={displayName} photoUrl={photoUrl} size="small" />}
             title={displayName}
-            detail={isTradesperson ? formats.trades(booking.trades) : phone}
+            detail={
+              isTradesperson
+                ? formats.trades(booking.trades)
+                : dotted(phone, isOwnJob(booking) && t('ownJobs:ownClient'))
+            }
             trailing={null}
             onPress={isTradesperson && !deleted ? () => router.push(`/tradesperson/${id}`) : undefined}
           />
         </Stack>
         <Row padY={3}>
-          {!deleted && <MessagesButton booking={booking} />}
+          {!deleted && !isOwnJob(booking) && <MessagesButton booking={booking} />}
           {!!phone && (
             <IconButton
               variant="tinted"

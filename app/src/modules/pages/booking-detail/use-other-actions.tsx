@@ -3,6 +3,9 @@ import { canMove, canPrice } from '@tradesman/contract/rules/proposals';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Tag from 'lucide-react-native/icons/tag';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -16,6 +19,7 @@ import type { Action } from '../../jobs/bookings/action-button';
 import { useNextSteps } from '../../jobs/bookings/next-steps';
 import type { OfferedEvent, Prompt } from '../../jobs/bookings/offers';
 import type { BookingActions } from '../../jobs/bookings/use-booking-actions';
+import { useOwnJobActions } from '../../jobs/own-jobs/use-own-job-actions';
 import { PriceSheet, TimeSheet } from '../../jobs/proposals/proposal-sheets';
 
 export interface OtherAction extends Action {
@@ -28,13 +32,14 @@ export function useOtherActions(
   booking: Booking,
   { open }: BookingActions,
   prompt: Prompt | undefined,
-): { others: OtherAction[]; proposalSheet: ReactNode } {
+): { others: OtherAction[]; sheet: ReactNode } {
   const { t } = useTranslation('proposals');
   const { role } = useUser();
   const now = useNow();
   const online = useOnline();
   const { again } = useNextSteps(booking);
   const addToCalendar = useAddToCalendar(booking);
+  const own = useOwnJobActions(booking);
   const [proposing, setProposing] = useState<'time' | 'price'>();
 
   const unprompted = (event: OfferedEvent): Action | undefined =>
@@ -46,7 +51,11 @@ export function useOtherActions(
   });
   const report = unprompted('no_show') ?? unprompted('nobody_came') ?? unprompted('nobody_came_yet');
   const candidates = [
+    { icon: CalendarClock, action: own.move },
+    { icon: Pencil, action: own.edit },
+    { icon: Plus, action: own.addVisit },
     { icon: X, action: unprompted('cancelled'), danger: true },
+    { icon: CalendarX, action: own.cancelAll, danger: true },
     { icon: Repeat, action: again },
     { icon: CalendarClock, action: canMove(booking, now) && propose('time') },
     { icon: Tag, action: canPrice(booking, role, now) && propose('price') },
@@ -56,6 +65,10 @@ export function useOtherActions(
   const ProposalSheet = proposing === 'time' ? TimeSheet : PriceSheet;
   return {
     others: candidates.flatMap(({ action, ...look }) => (action ? { ...action, ...look } : [])),
-    proposalSheet: proposing && <ProposalSheet booking={booking} onClose={() => setProposing(undefined)} />,
+    sheet: proposing ? (
+      <ProposalSheet booking={booking} onClose={() => setProposing(undefined)} />
+    ) : (
+      own.sheet
+    ),
   };
 }

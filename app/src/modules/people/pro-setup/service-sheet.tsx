@@ -9,9 +9,9 @@ import { useOwnProfile, useOwnServices } from '../../../data/tradespeople';
 import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { useSchemaForm } from '../../../data/use-schema-form';
 import { useDevice } from '../../../device/device';
+import { FormDurationField } from '../../../editing/duration-field';
 import { RemoveButton } from '../../../editing/remove-button';
 import { SaveSheet } from '../../../editing/save-sheet';
-import { withChosen } from '../../../editing/with-chosen';
 import { useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
 import { FormSelectField, FormTextField } from '../../../ui/form-fields';
@@ -19,7 +19,6 @@ import { Row } from '../../../ui/row';
 import { priceAsTyped, serviceForm } from './service-form';
 import { usePlannableDates } from './use-plannable-dates';
 
-const DURATIONS = [15, 30, 45, 60, 90, 120, 150, 180, 210, 240, 300, 360, 420, 480, 600, 720];
 const COMMON_CURRENCIES = ['EUR', 'GBP', 'USD', 'CAD', 'CHF', 'AUD', 'NZD'];
 
 interface ServiceSheetProps {
@@ -76,16 +75,7 @@ export function ServiceSheet({ saved, onClose }: ServiceSheetProps): ReactNode {
           }))}
         />
       </Row>
-      <FormSelectField
-        control={control}
-        name="durationMinutes"
-        label={t('duration')}
-        searchable={false}
-        options={withChosen(DURATIONS, start.durationMinutes).map((value) => ({
-          value,
-          label: formats.duration(value),
-        }))}
-      />
+      <FormDurationField control={control} name="durationMinutes" label={t('duration')} />
       <Banner
         announce
         tone="waiting"

@@ -2,6 +2,7 @@ import type { JobFacts } from '@tradesman/contract/api/bookings';
 import type { BestTime, BestTimes, diaryApi } from '@tradesman/contract/api/diary';
 import { USUAL_KMH, type Neighbour } from '@tradesman/contract/rules/added-driving';
 import { positionOf } from '@tradesman/contract/rules/job-position';
+import { streetName } from '@tradesman/contract/text/street';
 import { anyOf } from '../../../db/expressions';
 import type { Call } from '../../../http/route';
 import type { Visit } from '../../diary/free-starts';
@@ -10,8 +11,6 @@ import { toSlot } from '../../diary/to-slot';
 import { selectBookings } from '../bookings/read-bookings';
 import { showJob } from '../show-job';
 import { readPlan } from './read-plan';
-
-const HOUSE_NUMBER = /^\d[\d/-]*([a-z]|\s?bis|\s?ter)?,?\s+/i;
 
 export async function listBestTimes({
   db,
@@ -53,7 +52,6 @@ export async function listBestTimes({
   };
 }
 
-/** "Park Row", from "12 Park Row, Leeds". */
 function placeName({ addressLine, area, serviceName }: JobFacts): string {
-  return addressLine?.replace(HOUSE_NUMBER, '').split(',')[0] || area || serviceName;
+  return streetName(addressLine ?? '') || area || serviceName;
 }

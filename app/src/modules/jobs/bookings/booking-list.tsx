@@ -1,0 +1,56 @@
+import { bookingsApi } from '@tradesman/contract/api/bookings';
+import { isOverdue } from '@tradesman/contract/rules/booking-state';
+import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBookingsOfTrade } from '../../../data/bookings';
+import { useRefetchFromTop } from '../../../data/cached-lists';
+import { useNow, useUser } from '../../../data/session';
+import { keyOf } from '../../../data/use-endpoint';
+import { useFormats } from '../../../text/formats';
+import { ChoiceChips } from '../../../ui/choice-chips';
+import { itemsOf, PagedList, withItems } from '../../../ui/paged-list';
+import { BookingCard } from './booking-card';
+import { NoBookings } from './no-bookings';
+import { OverdueLink } from './overdue-link';
+import { UsedTradespeople } from './used-tradespeople';
+
+export function BookingList({ tab }: { tab: 'upcoming' | 'history' }): ReactNode {
+  const { t } = useTranslation('bookings');
+  const formats = useFormats();
+  const now = useNow();
+  const isCustomer = useUser().role === 'customer';
+  const [trade, setTrade] = useState<Trade>();
+  const bookings = useBookingsOfTrade(tab, trade);
+  const shown = itemsOf(bookings.data).filter((booking) => !isOverdue(booking, now));
+  const refresh = useRefetchFromTop(keyOf(bookingsApi.list, { query: { tab } }));
+
+  const header = (
+    <>
+      {tab === 'upcoming' && <OverdueLink />}
+      {isCustomer && (
+        <ChoiceChips
+          label={t('list.trade')}
+          hideLabel
+          layout="scroll"
+          options={[
+            { value: null, label: t('list.allTrades') },
+            ...TRADES.map((value) => ({ value, label: formats.trades([value]) })),
+          ]}
+          value={trade ?? null}
+          onChange={(value) => setTrade(value ?? undefined)}
+        />
+      )}
+      {isCustomer && tab === 'history' && <UsedTradespeople trade={trade} />}
+    </>
+  );
+  return (
+    <PagedList
+      query={withItems(bookings, shown)}
+      onRefresh={refresh}
+      header={header}
+      renderItem={(booking) => <BookingCard booking={booking} />}
+      empty={<NoBookings onShowAll={trade && (() => setTrade(undefined))} />}
+    />
+  );
+}

@@ -1,0 +1,153 @@
+import { diaryApi } from '@tradesman/contract/api/diary';
+import { ownJobsApi, type JobSite } from '@tradesman/contract/api/own-jobs';
+import { positionOf } from '@tradesman/contract/rules/job-position';
+import { DEFAULT_SLOT_MINUTES } from '@tradesman/contract/rules/working-hours';
+import { router, useLocalSearchParams } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { useJobChange } from '../../../data/jobs';
+import { useClientPlaces } from '../../../data/planning';
+import { useNow } from '../../../data/session';
+import { useOwnProfile } from '../../../data/tradespeople';
+import { SaveButton, savingStateOf } from '../../../editing/save-button';
+import { useFormats } from '../../../text/formats';
+import { Card } from '../../../ui/card';
+import { EmptyState } from '../../../ui/empty-state';
+import { ErrorState } from '../../../ui/error-state';
+import { LeaveGuard } from '../../../ui/leave-guard';
+import { Loaded } from '../../../ui/loaded';
+import { Screen } from '../../../ui/screen';
+import { useZoneNote } from '../../diary/use-zone-note';
+import { ClientRow, type ChosenClient } from './client-row';
+import { NotesRow } from './notes-row';
+import { NO_SITE, SiteRow } from './site-row';
+import { useVisitPlan } from './use-visit-plan';
+import { VisitChoice } from './visit-choice';
+import { WorkRow, type Work } from './work-row';
+
+const { date, startTime } = diaryApi.checkTime.query.shape;
+const gapInLink = z.object({ date, startTime });
+
+/** Its link may name a `clientId`, and a `date` with a `startTime`. */
+export function AddJobScreen(): ReactNode {
+  const { t } = useTranslation(['ownJobs', 'tradespeople']);
+  const profile = useOwnProfile();
+  if (profile.data) return <JobForm timezone={profile.data.timezone} />;
+  const action = { label: t('tradespeople:checklist.profile'), onPress: () => router.push('/pro/profile') };
+  return (
+    <Screen back title={t('add')}>
+      <Loaded query={profile}>
+        {() => (
+          <EmptyState
+            icon={MapPin}
+            title={t('needsProfile')}
+            message={t('needsProfileHint')}
+            action={action}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function JobForm({ timezone }: { timezone: string }): ReactNode {
+  const { t } = useTranslation('ownJobs');
+  const formats = useFormats();
+  const now = useNow();
+  const zoneNote = useZoneNote();
+  const link = useLocalSearchParams<{ clientId?: string }>();
+  const [client, setClient] = useState<ChosenClient | undefined>(
+    link.clientId ? { id: link.clientId, name: '' } : undefined,
+  );
+  const [work, setWork] = useState<Work>();
+  const [chosenSite, setSite] = useState<JobSite>();
+  const [description, setDescription] = useState('');
+  const history = useClientPlaces(client?.id);
+  const { name, jobCount, places = [] } = history.data ?? {};
+  const site = chosenSite ?? places[0] ?? NO_SITE;
+  const plan = useVisitPlan({
+    isReady: !!work && !history.isPending,
+    durationMinutes: work?.durationMinutes ?? DEFAULT_SLOT_MINUTES,
+    position: positionOf(site),
+    gap: gapInLink.safeParse(link).data,
+  });
+  const add = useJobChange(ownJobsApi.add);
+
+  function changeClient(other: ChosenClient): void {
+    setClient(other);
+    if (places.some(({ addressLine }) => addressLine === site.addressLine)) setSite(undefined);
+  }
+
+  const [first] = plan.slots;
+  const body = client &&
+    work &&
+    first && {
+      ...site,
+      clientId: client.id,
+      title: work.title,
+      serviceId: work.serviceId,
+      description,
+      visits: plan.slots.map(({ start, end }) => ({ start, end })),
+    };
+  // A refusal was of what had been sent, so it goes once the user changes that.
+  const afterChange =
+    <Value,>(change: (value: Value) => void) =>
+    (value: Value): void => {
+      if (add.error) add.reset();
+      change(value);
+    };
+
+  const footer = (
+    <SaveButton
+      formState={savingStateOf(add)}
+      label={
+        first
+          ? t('addFor', { count: plan.slots.length, when: formats.dateAndTime(first.localStart, now) })
+          : t('addJob')
+      }
+      disabled={!body || add.isSuccess}
+      onPress={() =>
+        body &&
+        add.mutate({ body }, { onSuccess: ({ bookings }) => router.replace(`/booking/${bookings[0]?.id}`) })
+      }
+    />
+  );
+  return (
+    <Screen back title={t('add')} overline={zoneNote} footer={footer}>
+      <Card divided>
+        <ClientRow
+          client={client && { id: client.id, name: name ?? client.name }}
+          detail={jobCount ? t('client.earlierJobs', { count: jobCount }) : undefined}
+          onChange={afterChange(changeClient)}
+        />
+        {client && <WorkRow work={work} onChange={afterChange(setWork)} />}
+        {client && <SiteRow site={site} known={places} onChange={afterChange(setSite)} />}
+      </Card>
+      {history.error && <ErrorState compact error={history.error} onRetry={history.refetch} />}
+      {work && (
+        <>
+          <VisitChoice
+            plan={{
+              ...plan,
+              chooseBest: afterChange(plan.chooseBest),
+              setPicked: afterChange(plan.setPicked),
+            }}
+            timezone={timezone}
+          />
+          <Card divided>
+            <NotesRow
+              notes={{ ...site, description }}
+              onChange={afterChange(({ description: typed, ...door }) => {
+                setDescription(typed);
+                setSite({ ...site, ...door });
+              })}
+            />
+          </Card>
+        </>
+      )}
+      <LeaveGuard when={!!work && !add.isPending && !add.isSuccess} />
+    </Screen>
+  );
+}

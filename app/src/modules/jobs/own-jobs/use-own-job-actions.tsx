@@ -1,0 +1,44 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
+import { isOwnJob } from '@tradesman/contract/rules/booking-state';
+import { isActive } from '@tradesman/contract/rules/booking-status';
+import { isStillToDo } from '@tradesman/contract/rules/job-days';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../../data/connection';
+import { useNow } from '../../../data/session';
+import type { Action } from '../bookings/action-button';
+import { EditJobSheet } from './edit-job-sheet';
+import { useVisitsOf } from './job-visits';
+import { AddVisitSheet, CancelVisitsSheet, MoveVisitSheet } from './visit-sheets';
+
+const SHEETS = {
+  move: MoveVisitSheet,
+  edit: EditJobSheet,
+  addVisit: AddVisitSheet,
+  cancelAll: CancelVisitsSheet,
+};
+type Change = keyof typeof SHEETS;
+
+/** What a tradesperson can change without asking anyone. A customer's booking has none of it. */
+export function useOwnJobActions(booking: Booking): Partial<Record<Change, Action>> & { sheet?: ReactNode } {
+  const { t } = useTranslation('ownJobs');
+  const now = useNow();
+  const online = useOnline();
+  const visits = useVisitsOf(booking).filter((visit) => isStillToDo(visit, now)).length;
+  const [open, setOpen] = useState<Change>();
+  if (!isOwnJob(booking)) return {};
+
+  const opening = (change: Change, label: string): Action => ({
+    label,
+    disabled: !online,
+    onPress: () => setOpen(change),
+  });
+  const OpenSheet = open && SHEETS[open];
+  return {
+    ...(isActive(booking.status) && { move: opening('move', t('visit.move')) }),
+    edit: opening('edit', t('edit')),
+    addVisit: opening('addVisit', t('visit.add')),
+    ...(visits > 1 && { cancelAll: opening('cancelAll', t('cancelAll.action', { visits })) }),
+    sheet: OpenSheet && <OpenSheet booking={booking} onClose={() => setOpen(undefined)} />,
+  };
+}
