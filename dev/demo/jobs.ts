@@ -98,7 +98,10 @@ function clientIdFor({ rows, now }: Scene, { customerId: userId, tradesperson }:
   return id;
 }
 
-function startOf({ city, now }: Scene, { inWeekdays, hour }: DemoJob): number {
+export function startOf(
+  { city, now }: Scene,
+  { inWeekdays, hour }: { inWeekdays: number; hour: number },
+): number {
   const zone = zoneNamed(city.timezone);
   let day = zone.dayOf(now.getTime());
   for (let left = Math.abs(inWeekdays); left > 0;) {

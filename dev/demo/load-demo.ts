@@ -12,6 +12,7 @@ import { insertRows, noRows } from './demo-rows';
 import { fillInboxes } from './inboxes';
 import { addInsurance } from './insurance';
 import { addJob } from './jobs';
+import { addOwnJobs } from './own-jobs';
 import { addCustomer, addTradesperson, type DemoTradesperson, type Scene } from './people';
 
 export const DEMO_SIGN_INS = {
@@ -43,8 +44,10 @@ async function loadPeople(trx: Trx, now: Date): Promise<void> {
     city.faker.seed(seed);
     populate({ rows, city, now });
   }
-  addSignIns({ rows, city: PARIS, now }, await slowHash(DEMO_SIGN_INS.password));
+  const inParis = { rows, city: PARIS, now };
+  const plumber = addSignIns(inParis, await slowHash(DEMO_SIGN_INS.password));
   await insertRows(trx, rows);
+  await addOwnJobs(trx, inParis, plumber);
   await sql`
     insert into email_addresses (user_id, email, status)
     select id, email, 'confirmed' from users where email in (${DEMO_SIGN_INS.customer}, ${DEMO_SIGN_INS.tradesperson})
@@ -90,7 +93,7 @@ function addReviewedJobs(
 }
 
 /** The two accounts to try, with something to see on each of their screens. */
-function addSignIns(scene: Scene, passwordHash: string): void {
+function addSignIns(scene: Scene, passwordHash: string): DemoTradesperson {
   const customerId = addCustomer(scene, {
     displayName: 'Camille Durand',
     email: DEMO_SIGN_INS.customer,
@@ -118,4 +121,5 @@ function addSignIns(scene: Scene, passwordHash: string): void {
   for (const hour of [9, 14] as const) {
     addJob(scene, { tradesperson, customerId: addCustomer(scene), inWeekdays: 1, hour, status: 'confirmed' });
   }
+  return tradesperson;
 }

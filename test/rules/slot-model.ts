@@ -60,7 +60,7 @@ function kmBetween(...positions: { lat: number; lon: number }[]) {
 function isClear(diary, job, start: number, end: number) {
   const clearOfJobs = diary.jobs.every(([jobStart, jobEnd, lat, lon]) => {
     const travel =
-      diary.travelKmh && job.position
+      diary.travelKmh && job.position && lat !== null
         ? Math.ceil((kmBetween({ lat, lon }, job.position) / diary.travelKmh) * 60)
         : 0;
     const gap = (diary.bufferMinutes + travel) * MINUTE;
@@ -138,9 +138,14 @@ export const scenes = fc.constantFrom(...ZONES_AND_CHANGES).chain(({ timezone, c
     fc
       .tuple(instant(-2, 2), minutes(5, longest))
       .map(([start, length]): [number, number] => [start, start + length * MINUTE]);
+  // An own job may run through the night, and have no position.
   const booking = fc
-    .tuple(span(180), position)
-    .map(([when, { lat, lon }]): [number, number, number, number] => [...when, lat, lon]);
+    .tuple(fc.oneof(span(180), span(180), span(1500)), fc.option(position))
+    .map(([when, place]): [number, number, number | null, number | null] => [
+      ...when,
+      place?.lat ?? null,
+      place?.lon ?? null,
+    ]);
   const extra = fc
     .tuple(fc.integer({ min: -2, max: 2 }), rule)
     .map(([days, { startTime, endTime }]) => ({ date: date(days), startTime, endTime }));

@@ -10,6 +10,7 @@ import {
   bookingRequest,
   newBooking,
   newCustomer,
+  newOwnJob,
   newTradesperson,
   THURSDAY_NOON,
   visitAt,
@@ -174,6 +175,34 @@ test('racing requests and accepted proposals never leave an overlap or a broken 
     }),
     { seed: 42, numRuns: 5, endOnFailure: true },
   );
+});
+
+test('a request, a new own job and a moved one that race for each day’s hour leave it one winner', async () => {
+  const plumber = await newTradesperson(first);
+  const days = [11, 12, 13, 14, 15, 18, 19, 20];
+  const { clientId, bookings } = await newOwnJob(plumber, {
+    visits: days.map((day) => visitAt(`2027-02-${day}T09:00Z`)),
+  });
+  const races = days.map((day, index) => {
+    const [one, other] = index % 2 ? [plumber, second.as(plumber)] : [second.as(plumber), plumber];
+    const visits = [visitAt(`2027-01-${day}T19:00Z`), visitAt(`2027-01-${day}T08:31Z`)];
+    return Promise.all([
+      one.send('POST', '/me/jobs', { clientId, title: 'Two visits', visits }),
+      other.send('PUT', `/me/visits/${bookings[index]!.id}`, visitAt(`2027-01-${day}T09:17Z`)),
+      crowd[40 + index]!.send(
+        'POST',
+        '/bookings',
+        bookingRequest(plumber, { slotStart: `2027-01-${day}T09:00Z` }),
+      ),
+    ]);
+  });
+  for (const [index, replies] of (await Promise.all(races)).entries()) {
+    expect(replies.flatMap(({ code }) => code ?? [])).toEqual(['slot_taken', 'slot_taken']);
+    // A job that loses keeps neither of its visits.
+    const { items } = await plumber.get(`/me/diary?from=2027-01-${days[index]}&to=2027-01-${days[index]}`);
+    expect(items).toHaveLength(replies[0].code ? 1 : 2);
+  }
+  await plumber.delete('/me');
 });
 
 test('two servers expire each request once, however many fall due', async () => {
