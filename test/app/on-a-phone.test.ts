@@ -52,6 +52,16 @@ describe('under Yoga', () => {
     expect((await sizeOnPhone(await screen.findByLabelText('View'))).width).toBeLessThan(110);
   });
 
+  test('a gap in the week is only as tall as its words, and takes a job', async () => {
+    const plumber = await newTradesperson(server);
+    await plumber.post('/me/clients', { name: 'Mrs Patel' });
+    await openApp(plumber, '/bookings');
+    expect((await sizeOnPhone(await screen.findByRole('button', { name: /^Free/ }))).height).toBe(44);
+    for (const name of [/^Free/, 'Add a job', /^Mrs Patel/, /^Fix a leak/, /^Add for today/])
+      await press(name);
+    await see('Your own client');
+  });
+
   test('a day of the month is round', async () => {
     const [customer, plumber] = await newParties(server);
     await openApp(customer, `/book/${plumber.id}`);

@@ -1,5 +1,5 @@
 import { newBooking, newOwnJob, newParties, newTradesperson, visitAt } from '../support/people';
-import { button, countTaps, expectStatus, field, pick, press } from './controls';
+import { button, chooseRueExemple, countTaps, expectStatus, field, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 const DRIVES = { availability: { travelKmh: 20 } };
@@ -35,7 +35,7 @@ test('a known client’s job takes five taps at the best time, and is then chang
 
   await press(page, 'More options');
   await press(page, 'Add a visit');
-  await expect(shown(page, 'You have marked that time as busy.')).toBeVisible();
+  await expect(shown(page, 'marked as busy')).toBeVisible();
   await press(page, 'Use it anyway');
   await expect(shown(page, 'Day 1 of 2')).toBeVisible();
 
@@ -77,7 +77,10 @@ test('the week’s gaps take a job or busy time, and next week stays readable of
   await press(page, 'Add client');
   await field(page, 'Or in your own words').fill('Bleed radiators');
   await press(page, 'Done');
-  await press(page, 'Add for Mon 11 Jan, 10:00');
+  await expect(button(page, 'Add for Mon 11 Jan, 10:00')).toBeVisible();
+  await press(page, /^Add an address/);
+  await chooseRueExemple(page);
+  await press(page, 'Add for Mon 11 Jan, 10:30');
   await expect(shown(page, 'Your own client')).toBeVisible();
   await press(page, 'Back');
 

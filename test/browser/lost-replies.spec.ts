@@ -102,6 +102,21 @@ test('every form that creates something gets through a lost reply, with one row 
     await expect(button(page, /^Remove Mon/)).toBeHidden();
     await expectNoError(page);
 
+    await go(page, '/pro/add-job');
+    await field(page, 'Name or phone number').fill('Mrs Patel');
+    await press(page, 'New client');
+    await press(page, 'Add client');
+    await press(page, /^Fix a leak/);
+    await expectOne(page, mason, '/me/clients');
+    await press(page, /^Add for/);
+    await expectStatus(page, 'Confirmed');
+    await expectOne(page, mason, '/bookings');
+    await press(page, 'More options');
+    await press(page, 'Add a visit');
+    await press(page, 'Use this time');
+    await expectNoError(page);
+    await expect(shown(page, 'Day 1 of 2')).toBeVisible();
+
     await go(page, '/pro/profile');
     await pick(page, 'tab', 'Services');
     await press(page, 'Add a service');

@@ -113,6 +113,7 @@ test('bookings that nobody closed are listed apart, offline too, and ask what ha
   await page.clock.setSystemTime(Date.now() + 4 * 3600_000);
   await press(page, 'Back');
   await pick(page, 'tab', 'Bookings');
+  await pick(page, 'tab', 'Upcoming');
   await expect(button(page, /^Fix a leak/)).toHaveText([/Thu 14 Jan/]);
   await press(page, /^1 past booking is still open/);
   await press(page, /^Fix a leak.*Tue 12 Jan/);

@@ -150,6 +150,7 @@ test('a request that clashes is marked wherever it is answered, and only it asks
   await expect.poll(async () => (await customer.get(`/bookings/${clear.id}`)).status).toBe('confirmed');
 
   await pick(page, 'tab', 'Bookings');
+  await pick(page, 'tab', 'Upcoming');
   await markedCard.click();
   await expect(shown(page, 'That time is marked as busy, here or in an outside calendar.')).toBeInViewport();
   await press(page, 'Confirm');

@@ -34,7 +34,7 @@ test('added driving is the whole round with the visit, less the whole round with
 test('a best time never meets a job, its travel, busy time or a blocked date, and the soonest is among them', () => {
   let offered = 0;
   const property = fc.property(scenes, ({ diary: stored, job }) => {
-    const diary = { ...toDiary(stored), base: { lat: -16.9, lon: 180 } };
+    const diary = { ...toDiary(stored), base: { lat: -16.9, lon: 180 }, hasHours: true };
     const times = rankTimes(diary, job);
     offered += times.length;
     for (const { start, end, soonest } of times) {

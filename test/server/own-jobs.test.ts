@@ -216,3 +216,13 @@ test('a client’s places are those that their bookings still show, latest first
   server.clock.stopAt(new Date('2027-02-11T09:00Z'));
   expect((await read()).places).toMatchObject([shop, noted]);
 });
+
+test('a noted address is placed at its street, but only within the service area', async () => {
+  async function placeNotedBy(profile) {
+    const plumber = await newTradesperson(server, { profile });
+    const { id } = await plumber.post('/me/clients', { name: 'Ann', addressLine: '12 rue exemple, paris' });
+    return (await plumber.get(`/me/clients/${id}/places`)).places;
+  }
+  expect(await placeNotedBy({})).toMatchObject([{ ...PARIS, exactPosition: false }]);
+  expect(await placeNotedBy({ baseLat: 48 })).toMatchObject([{ lat: null }]);
+});

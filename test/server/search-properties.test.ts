@@ -9,6 +9,7 @@ import {
   newTradesperson,
   PARIS,
   THURSDAY_NOON,
+  visitAt,
   type Person,
   type Tradesperson,
 } from '../support/people';
@@ -137,7 +138,9 @@ async function play({ action, nth, door, span, ...rest }: Step, pro: Tradesperso
   const days = { from: iso(-DAY).slice(0, 10), to: iso(9 * DAY).slice(0, 10) };
   const asked = new URLSearchParams({ ...days, ...door, serviceId: pro.serviceId } as any);
   const slotStart = (await customer.get(`/tradespeople/${pro.id}/slots?${asked}`)).slots[nth]?.start;
-  const [booking] = (await pro.get('/bookings?tab=upcoming')).items;
+  const booking = (await pro.get('/bookings?tab=upcoming')).items.find(
+    ({ customerId }) => customerId || action === 'cancel',
+  );
   const setStatus = (id: string, status: string) =>
     pro.send('PATCH', `/bookings/${id}/status`, { status, reason: 'The van broke down.' });
 
@@ -161,6 +164,26 @@ async function play({ action, nth, door, span, ...rest }: Step, pro: Tradesperso
     return 'book';
   }
   return action;
+}
+
+const OWN_JOB_STEPS = ['own job', 'placed own job', 'moved own job'];
+
+/** Adds one over the next free slot. Then it may give it a position, or move it to another minute. */
+async function playOwnJob({ nth, door }: Step, pro: Tradesperson) {
+  const { id: clientId } = await pro.post('/me/clients', { name: 'Mrs Patel' });
+  const { slots } = await pro.get(
+    `/tradespeople/${pro.id}/slots?from=${iso(0).slice(0, 10)}&to=${iso(60 * DAY).slice(0, 10)}&first=1`,
+  );
+  const start = slots[0]?.start ?? iso(HOUR);
+  const { body: job } = await pro.send('POST', '/me/jobs', {
+    clientId,
+    title: 'Tap',
+    visits: [visitAt(start)],
+  });
+  if (!job.id) return 'refused';
+  if (nth === 1) await pro.patch(`/me/jobs/${job.id}`, door);
+  if (nth === 2) await pro.send('PUT', `/me/visits/${job.bookings[0].id}`, visitAt(iso(137 * MINUTE), 1500));
+  return OWN_JOB_STEPS[nth];
 }
 
 async function everyPage(customer: Person, asked: URLSearchParams, cursor = ''): Promise<object[]> {
@@ -198,6 +221,7 @@ it(
     const played = new Set();
     for (const next of fc.sample(step, { seed, numRuns: STEPS, unbiased: true })) {
       played.add(await play(next, pros[next.who % pros.length]!, customer));
+      if (next.who % 5 === 0) played.add(await playOwnJob(next, pros[next.who % pros.length]!));
       if (next.runsMinuteJob) await server.travelTo(server.clock.now());
 
       const asked = new URLSearchParams(next.query);
@@ -210,6 +234,7 @@ it(
       );
       expect(new Set(squares).size).toBe(cells.length);
     }
+    expect([...played]).toEqual(expect.arrayContaining(OWN_JOB_STEPS));
     expect([...played]).toEqual(
       expect.arrayContaining(['book', 'move', 'cancel', 'review', 'busy', 'calendar', 'hours', 'wait']),
     );

@@ -94,9 +94,7 @@ export type BestTime = z.infer<typeof bestTime>;
 
 const bestTimes = z.object({
   items: z.array(bestTime).describe('The best first.'),
-  assumesHours: z
-    .boolean()
-    .describe('You have no weekly hours, so these are on weekdays from 09:00 to 17:00.'),
+  assumesHours: z.boolean().describe('You have no hours, so these are on weekdays from 09:00 to 17:00.'),
   assumedKmh: z.number().nullable().describe('The speed that was used, if you have set none.'),
 });
 export type BestTimes = z.infer<typeof bestTimes>;

@@ -58,6 +58,15 @@ const jobSite = jobFacts.pick({
 });
 export type JobSite = z.infer<typeof jobSite>;
 
+export const NO_SITE: JobSite = {
+  addressLine: null,
+  flat: null,
+  accessNotes: null,
+  lat: null,
+  lon: null,
+  exactPosition: false,
+};
+
 const clientPlaces = z.object({
   name: z.string(),
   jobCount: z.number().describe('Those with a visit that is to come or has taken place.'),

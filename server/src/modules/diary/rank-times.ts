@@ -40,13 +40,9 @@ export function rankTimes(ownDiary: OwnDiary, job: JobToFit): RankedTime[] {
   return !soonest || best.includes(soonest) ? best : [...best.slice(0, TIMES_OFFERED - 1), soonest];
 }
 
-export function hasWeeklyHours({ windows }: OwnDiary): boolean {
-  return windows.some((day) => day.length > 0);
-}
-
 /** The slot length and the notice are for customers. Time to travel is needed even by someone who has set none. */
 function asItsKeeperPlans(diary: OwnDiary, { durationMinutes }: JobToFit): OwnDiary {
-  const weekly = hasWeeklyHours(diary) ? diary.windows : USUAL_HOURS;
+  const weekly = diary.hasHours ? diary.windows : USUAL_HOURS;
   const fits = weekly.flat().some(({ start, end }) => end - start >= durationMinutes);
   return {
     ...diary,

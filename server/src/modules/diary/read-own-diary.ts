@@ -1,7 +1,9 @@
 import type { Position } from '@tradesman/contract/rules/distance';
+import { hasHours } from '@tradesman/contract/rules/working-hours';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/schema';
+import { dateOfDay } from '../../time/zone';
 import { zoneNameOf } from '../people/tradespeople/zone-of';
 import type { Diary } from './free-starts';
 import { readHours } from './hours';
@@ -9,6 +11,8 @@ import { takenTime, toDiary, type StoredDiary } from './read-diary';
 
 export interface OwnDiary extends Diary {
   base: Position | null;
+  /** Weekly ones, or extra hours that are still to come. */
+  hasHours: boolean;
 }
 
 /** A diary for its keeper to plan in, which they can do before they have any hours. */
@@ -32,5 +36,6 @@ export async function readOwnDiary(
       ).as('base'),
     ])
     .executeTakeFirstOrThrow();
-  return { ...toDiary({ ...hours, ...taken, timezone }), base };
+  const diary = toDiary({ ...hours, ...taken, timezone });
+  return { ...diary, base, hasHours: hasHours(hours, dateOfDay(diary.zone.dayOf(now.getTime()))) };
 }

@@ -1,5 +1,5 @@
 import { diaryApi } from '@tradesman/contract/api/diary';
-import { ownJobsApi, type JobSite } from '@tradesman/contract/api/own-jobs';
+import { NO_SITE, ownJobsApi, type JobSite } from '@tradesman/contract/api/own-jobs';
 import { positionOf } from '@tradesman/contract/rules/job-position';
 import { DEFAULT_SLOT_MINUTES } from '@tradesman/contract/rules/working-hours';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -22,7 +22,7 @@ import { Screen } from '../../../ui/screen';
 import { useZoneNote } from '../../diary/use-zone-note';
 import { ClientRow, type ChosenClient } from './client-row';
 import { NotesRow } from './notes-row';
-import { NO_SITE, SiteRow } from './site-row';
+import { SiteRow } from './site-row';
 import { useVisitPlan } from './use-visit-plan';
 import { VisitChoice } from './visit-choice';
 import { WorkRow, type Work } from './work-row';

@@ -1,4 +1,4 @@
-import type { JobSite } from '@tradesman/contract/api/own-jobs';
+import { NO_SITE, type JobSite } from '@tradesman/contract/api/own-jobs';
 import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
@@ -12,15 +12,6 @@ import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
 import { addressText, type Address } from '../../places/address';
 import { AddressSheet } from '../../places/address-sheet';
-
-export const NO_SITE: JobSite = {
-  addressLine: null,
-  flat: null,
-  accessNotes: null,
-  lat: null,
-  lon: null,
-  exactPosition: false,
-};
 
 interface SiteRowProps {
   site: JobSite;

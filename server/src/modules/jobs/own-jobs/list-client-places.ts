@@ -1,4 +1,4 @@
-import type { ClientPlaces, JobSite, ownJobsApi } from '@tradesman/contract/api/own-jobs';
+import { NO_SITE, type ClientPlaces, type JobSite, type ownJobsApi } from '@tradesman/contract/api/own-jobs';
 import { MAX_ADDRESS_QUERY_LENGTH } from '@tradesman/contract/api/places';
 import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import type { Position } from '@tradesman/contract/rules/distance';
@@ -10,7 +10,6 @@ import { CLIENT_NAME, requireClient } from '../../people/clients/clients';
 import { geocode } from '../../places/geocode';
 import { selectBookings } from '../bookings/read-bookings';
 import { showJob } from '../show-job';
-import { NO_DETAILS } from './own-job-details';
 
 type PlacesCall = Call<typeof ownJobsApi.clientPlaces>;
 
@@ -57,7 +56,7 @@ export async function listClientPlaces(call: PlacesCall): Promise<ClientPlaces> 
     });
   }
   if (noted && !places.has(noted))
-    places.set(noted, { ...NO_DETAILS, addressLine: noted, ...(await findStreet(call, noted)) });
+    places.set(noted, { ...NO_SITE, addressLine: noted, ...(await findStreet(call, noted)) });
   return { ...client, places: [...places.values()] };
 }
 

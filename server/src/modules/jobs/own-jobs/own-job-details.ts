@@ -1,4 +1,4 @@
-import type { OwnJobDetails } from '@tradesman/contract/api/own-jobs';
+import { NO_SITE, type OwnJobDetails } from '@tradesman/contract/api/own-jobs';
 import type { JobDetails } from '../read-jobs';
 
 type Details = Pick<JobDetails, keyof typeof NO_DETAILS>;
@@ -6,12 +6,7 @@ type Details = Pick<JobDetails, keyof typeof NO_DETAILS>;
 export const NO_DETAILS = {
   serviceName: '',
   description: '',
-  addressLine: null,
-  flat: null,
-  accessNotes: null,
-  lat: null,
-  lon: null,
-  exactPosition: false,
+  ...NO_SITE,
 };
 
 /** What is left out stays as it is, except that the old position would lead to the wrong door of a new address. */

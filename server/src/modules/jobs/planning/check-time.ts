@@ -4,7 +4,6 @@ import { minuteOfDay } from '@tradesman/contract/rules/working-hours';
 import type { Call } from '../../../http/route';
 import { dayOfDate, zoneNamed } from '../../../time/zone';
 import { causeOfClash, firstReachable } from '../../diary/cause-of-clash';
-import { hasWeeklyHours } from '../../diary/rank-times';
 import { toSlot } from '../../diary/to-slot';
 import { refusalOfChosenTime } from '../bookings/chosen-times';
 import { readPlan } from './read-plan';
@@ -33,7 +32,7 @@ export async function checkTime({
   return {
     ...toSlot(zone, start, end),
     refusal: refusal?.details.message?.[language] ?? null,
-    clash: clash === 'outside_hours' && !hasWeeklyHours(diary) ? null : clash,
+    clash: clash === 'outside_hours' && !diary.hasHours ? null : clash,
     reachableFrom: reachable ? zone.localTime(reachable) : null,
   };
 }

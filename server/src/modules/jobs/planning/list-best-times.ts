@@ -6,7 +6,7 @@ import { streetName } from '@tradesman/contract/text/street';
 import { anyOf } from '../../../db/expressions';
 import type { Call } from '../../../http/route';
 import type { Visit } from '../../diary/free-starts';
-import { hasWeeklyHours, rankTimes } from '../../diary/rank-times';
+import { rankTimes } from '../../diary/rank-times';
 import { toSlot } from '../../diary/to-slot';
 import { selectBookings } from '../bookings/read-bookings';
 import { showJob } from '../show-job';
@@ -47,7 +47,7 @@ export async function listBestTimes({
       previous: show(driving?.previous),
       next: show(driving?.next),
     })),
-    assumesHours: !hasWeeklyHours(diary),
+    assumesHours: !diary.hasHours,
     assumedKmh: position && !diary.travelKmh ? USUAL_KMH : null,
   };
 }
