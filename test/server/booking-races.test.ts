@@ -258,7 +258,7 @@ test('racing acceptances and bookings leave each enquiry one winner at most, no 
     enquiries.map(async ({ id }, nth) =>
       (await crowd[nth]!.get(`/enquiries/${id}`)).jobs
         .map((job) => job.bookings.length)
-        .toSorted()
+        .toSorted((a, b) => a - b)
         .join(),
     ),
   );
