@@ -151,7 +151,9 @@ test('an operator checks qualifications, settles a report, undoes it, and finds 
 
   await press(page, 'Back');
   await press(page, /^Accounts/);
+  await expect(shown(page, '1 report upheld')).toBeVisible();
   await field(page, 'Name or whole e-mail address').fill(pro.email);
+  await expect(shown(page, '1 report upheld')).toBeHidden();
   await expect(shown(page, 'Marais Plumbing')).toBeVisible();
   await field(page, 'Name or whole e-mail address').fill('custom');
   await expect(shown(page, 'Customer · Joined 7 Jan 2027 · 1 report upheld')).toBeVisible();

@@ -1,7 +1,7 @@
 import { findInDatabase } from '../support/dump';
 import { newBooking, newOperator, newTradesperson, signUp } from '../support/people';
 import { loadTestPlaces } from '../support/places';
-import { press } from './controls';
+import { chooseRueExemple, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis, resultsOn } from './search-scene';
 
@@ -77,30 +77,33 @@ test('operators see charts of searches with no result, requests and the share co
   await expectAccessible(page);
 });
 
-test('operators see where a set-up stopped, and each trade that someone missed once', async ({
+test('operators see where a set-up stopped, and each trade that a guest missed, once', async ({
   server,
   openApp,
 }) => {
   await loadTestPlaces(server.databaseUrl);
-  const operator = await newOperator(server, await customerInParis(server));
+  const operator = await newOperator(server);
   await newTradesperson(server);
   await signUp(server, 'tradesperson', 'Canal Repairs');
-  const page = await openApp(operator);
-  await expect(resultsOn(page)).toHaveCount(1);
+  const guest = await openApp(null);
+  await press(guest, 'Look around first');
+  await press(guest, 'Choose a location');
+  await chooseRueExemple(guest);
+  await expect(resultsOn(guest)).toHaveCount(1);
 
-  await page.clock.install();
+  await guest.clock.install();
   for (const text of ['crumbling mortar', 'xyzzy', 'crumbling mortar and bricks', 'locked out']) {
-    await page.getByRole('textbox').fill('');
-    await expect(resultsOn(page)).toHaveCount(1);
-    await page.getByRole('textbox').pressSequentially(text);
-    await expect(shown(page, 'No tradespeople found')).toBeVisible();
-    await page.clock.fastForward(2000);
+    await guest.getByRole('textbox').fill('');
+    await expect(resultsOn(guest)).toHaveCount(1);
+    await guest.getByRole('textbox').fill(text);
+    await expect(shown(guest, 'No tradespeople found')).toBeVisible();
+    await guest.clock.fastForward(2000);
   }
   await expect
     .poll(async () => (await operator.get('/operator/unmet-searches')).items[0]?.trades)
     .toHaveLength(2);
 
-  await page.goto(`${server.url}/app/operator`);
+  const page = await openApp(operator, '/operator');
   await press(page, /^Searches that found nobody/);
   await expect(page.getByRole('group', { name: 'Paris' })).toContainText('2 searchesLocksmith1Mason1');
   await expectAccessible(page);

@@ -62,6 +62,11 @@ test('a tradesperson’s streets are those of jobs that they confirmed, not of a
   const [customer, plumber] = await newParties(server);
   await newBooking(customer, plumber, { status: 'confirmed' });
   await newBooking(customer, plumber, { slotStart: '2027-01-12T09:00Z', addressLine: '1 Planted Street' });
+  await plumber.put('/me/availability', {
+    ...(await plumber.get('/me/availability')),
+    autoConfirm: 'everyone',
+  });
+  await newBooking(customer, plumber, { slotStart: '2027-01-13T09:00Z', addressLine: '1 Planted Street' });
   const reset = await startReset(plumber);
   expect([await reset('1 Planted Street'), await reset('12 Rue Exemple')]).toEqual(['bad_code', 'done']);
 });

@@ -27,7 +27,7 @@ function ExtraHoursField({ value: added, onChange, error, blockedDates }: ExtraH
   const overruled = blockedDates.filter((blocked) => added.some(({ date }) => date === blocked));
 
   return (
-    <Field label={t('title')} hideLabel error={error}>
+    <Field label={t('title')} hideLabel={added.length === 0} error={error}>
       <Row wrap>
         {added.map((extra) => {
           const when = `${formats.shortDate(extra.date)}, ${sayPeriod(extra, formats)}`;

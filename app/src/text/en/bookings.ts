@@ -53,7 +53,8 @@ export const bookings = {
     describe: 'Describe the job',
     photos: 'Photos',
     phone: 'Phone number (optional)',
-    phoneHint: 'So they can call from the door. It is saved to your account, and shared once they confirm.',
+    phoneHint:
+      'So they can call from the door. It is saved to your account, and shared once the booking is confirmed.',
     answersWithin: 'They usually answer within {{duration}}.',
     confirmedAtOnce: 'This is confirmed at once, and they will see your address.',
     nothingToPay: 'Nothing to pay now.',

@@ -157,7 +157,7 @@ export const actions: Translation<typeof english> = {
   step: {
     requested: 'Demandée',
     confirmed: 'Confirmée',
-    confirmed_at_once: 'Confirmée automatiquement',
+    confirmed_at_once: 'Confirmée d’office',
     proposal_accepted: 'Confirmée',
     added: 'Ajoutée',
     moved: 'Horaire modifié',

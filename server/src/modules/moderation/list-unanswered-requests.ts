@@ -7,9 +7,10 @@ import type { Call } from '../../http/route';
 import { zoneNamed } from '../../time/zone';
 import { accountIn, showAccount } from './moderated-account';
 
+// With `exists`, PostgreSQL would overlook the page's limit and read both tables whole.
 const HAS_REPLIED = sql<boolean>`(
-  exists (select from messages where job_id = jobs.id and sender_id = jobs.tradesperson_id)
-  or exists (select from proposals where booking_id = bookings.id and proposer = 'tradesperson'))`;
+  (select count(*) > 0 from messages where job_id = jobs.id and sender_id = jobs.tradesperson_id)
+  or (select count(*) > 0 from proposals where booking_id = bookings.id and proposer = 'tradesperson'))`;
 
 /** A request expires at its start, so both lists begin with the starts that are nearest to now. */
 export async function listUnansweredRequests({

@@ -38,8 +38,8 @@ async function streetLinesOf(db: Db, userId: string): Promise<string[]> {
     .where((eb) =>
       eb.or([
         eb('customerId', '=', userId),
-        // Anyone can send a tradesperson a request, and so choose its street.
-        eb('tradespersonId', '=', userId).and('answer', '=', 'confirmed'),
+        // Anyone can send a tradesperson a request, and so choose its street. So they must have answered it themselves.
+        eb('tradespersonId', '=', userId).and('answer', '=', 'confirmed').and('answeredAt', 'is not', null),
       ]),
     )
     .execute();
