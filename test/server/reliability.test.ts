@@ -1,6 +1,7 @@
 import { MINUTE } from '@tradesman/contract/rules/durations';
 import { expect, test } from 'vitest';
-import { afterNoon, MONDAY_TEN, newBooking, newCustomer, newTradesperson } from '../support/people';
+import { afterNoon, MONDAY_TEN, newBooking, newCustomer, newTradesperson, visitAt } from '../support/people';
+import { newQuotedJob } from '../support/quotes';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -85,4 +86,18 @@ test('the time to answer is the median wait, in which an ignored request counts 
 
   await server.travelTo(mondayAt(17));
   expect((await figures()).timeToAnswer).toEqual({ medianMinutes: 40, sampleSize: 7 });
+});
+
+test('a job of several days counts once, and is broken by a no-show but not by a dropped day', async () => {
+  const { customer, plumber, figures } = await requests(0);
+  const secondDays = [];
+  for (const hour of [10, 11, 12, 13, 14]) {
+    const days = [11, 12].map((day) => visitAt(`2027-01-${day}T${hour}:00Z`));
+    secondDays.push((await newQuotedJob(customer, plumber, days)).bookings[1]!.id);
+  }
+  await plumber.patch(`/bookings/${secondDays[0]}/status`, { status: 'cancelled' });
+  server.clock.stopAt(new Date('2027-01-12T18:00Z'));
+  await customer.post(`/bookings/${secondDays[1]}/no-show`);
+  server.clock.stopAt(new Date('2027-01-15T09:00Z'));
+  expect((await figures()).jobsKept).toEqual({ share: 4 / 5, sampleSize: 5 });
 });

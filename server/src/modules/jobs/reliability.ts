@@ -1,10 +1,10 @@
 import type { Reliability } from '@tradesman/contract/api/tradespeople';
+import type { JobEventKind } from '@tradesman/contract/rules/booking-status';
 import { pendingReport } from '@tradesman/contract/rules/disagreements';
 import { MINUTE } from '@tradesman/contract/rules/durations';
 import type { NotNull } from 'kysely';
 import type { Db } from '../../db/schema';
 import type { StoredBooking } from './bookings/read-bookings';
-import { STATUS_HISTORY } from './job-events';
 
 const SMALLEST_SAMPLE = 5;
 // Recent conduct says more than old, and a bounded sample costs the same after ten years as after one.
@@ -17,18 +17,33 @@ export async function readReliability(db: Db, tradespersonId: string, now: Date)
   };
 }
 
-type Visit = Pick<
+interface Visit extends Pick<
   StoredBooking,
-  'jobId' | 'status' | 'slotStart' | 'slotEnd' | 'cancelCause' | 'cancelSide' | 'disputed' | 'statusHistory'
-> & { clientId: string };
+  'jobId' | 'clientId' | 'status' | 'slotStart' | 'slotEnd' | 'cancelCause' | 'cancelSide' | 'disputed'
+> {
+  /** Of its completion, or else of its last event. */
+  kind: JobEventKind;
+  at: Date;
+}
 
 /** Of the confirmed visits whose time has passed, apart from those that fell through on the customer's side. */
 async function readJobsKept(db: Db, tradespersonId: string, now: Date): Promise<Reliability['jobsKept']> {
   const promised = await db
     .selectFrom('jobs')
     .innerJoin('bookings', 'jobId', 'jobs.id')
+    .crossJoinLateral((visit) =>
+      visit
+        .selectFrom('jobEvents')
+        .select(['kind', 'at'])
+        .whereRef('jobEvents.jobId', '=', 'jobs.id')
+        .whereRef('bookingId', '=', 'bookings.id')
+        .where((is) => is('kind', '=', 'completed').or('bookings.status', '!=', 'completed'))
+        .orderBy('jobEvents.seq', 'desc')
+        .limit(1)
+        .as('outcome'),
+    )
     .select(['jobId', 'clientId', 'status', 'slotStart', 'slotEnd', 'cancelCause', 'cancelSide', 'disputed'])
-    .select(STATUS_HISTORY.as('statusHistory'))
+    .select(['kind', 'at'])
     .where('jobs.tradespersonId', '=', tradespersonId)
     .where('answer', '=', 'confirmed')
     .where('slotEnd', '<=', now)
@@ -38,22 +53,27 @@ async function readJobsKept(db: Db, tradespersonId: string, now: Date): Promise<
     .execute();
 
   const counted = promised.filter((visit) => hasClearOutcome(visit, now));
+  const attended = new Set(counted.filter(({ status }) => status !== 'cancelled').map(countsAs));
+  // Dropping one day of a job that went ahead breaks no promise, but not turning up for it does.
+  const breaksPromise = (visit: Visit): boolean =>
+    visit.cancelCause === 'no_show' || !attended.has(countsAs(visit));
   const sampleSize = new Set(counted.map(countsAs)).size;
-  const broken = new Set(counted.filter(({ status }) => status === 'cancelled').map(countsAs)).size;
+  const broken = new Set(counted.filter(breaksPromise).map(countsAs)).size;
   return sampleSize < SMALLEST_SAMPLE ? null : { share: (sampleSize - broken) / sampleSize, sampleSize };
 }
 
-function hasClearOutcome(visit: Visit, now: Date): boolean {
-  if (visit.status === 'cancelled') return visit.cancelSide === 'tradesperson' && !pendingReport(visit, now);
-  const completion = visit.statusHistory.findLast(({ kind }) => kind === 'completed');
-  const wasCompletedEarly =
-    visit.status === 'completed' && completion && new Date(completion.at) < visit.slotStart;
-  return !visit.disputed && !wasCompletedEarly;
+function hasClearOutcome(
+  { status, kind, at, slotStart, slotEnd, cancelSide, disputed }: Visit,
+  now: Date,
+): boolean {
+  if (status !== 'cancelled') return !disputed && !(status === 'completed' && at < slotStart);
+  const statusHistory = [{ kind, status, at: at.toISOString(), by: null }];
+  return cancelSide === 'tradesperson' && !pendingReport({ slotEnd, statusHistory }, now);
 }
 
 /** A job counts once however many visits it has, and so does all that one block cancelled. */
-function countsAs(visit: Visit): string {
-  return visit.cancelCause === 'block' ? `${visit.clientId} ${visit.statusHistory.at(-1)?.at}` : visit.jobId;
+function countsAs({ cancelCause, clientId, at, jobId }: Visit): string {
+  return cancelCause === 'block' ? `${clientId} ${at.getTime()}` : jobId;
 }
 
 /** A request left to expire counts for as long as it waited, so ignoring requests does not improve the figure. */

@@ -35,8 +35,11 @@ export function ProfileFigures({ tradesperson }: { tradesperson: Tradesperson })
           <>
             <Divider vertical />
             <Figure
-              value={formats.percent(neverRoundedToAll(jobsKept.share))}
-              caption={t('kept', { count: jobsKept.sampleSize })}
+              value={t('kept', {
+                kept: Math.round(jobsKept.share * jobsKept.sampleSize),
+                all: jobsKept.sampleSize,
+              })}
+              caption={t('appointments')}
             />
           </>
         )}
@@ -52,10 +55,6 @@ export function ProfileFigures({ tradesperson }: { tradesperson: Tradesperson })
       </Row>
     </Card>
   );
-}
-
-function neverRoundedToAll(share: number): number {
-  return share < 1 ? Math.min(share, 0.99) : 1;
 }
 
 function Figure({ icon, value, caption }: { icon?: ReactNode; value: string; caption: string }): ReactNode {
