@@ -9,7 +9,8 @@ import { useServer } from './use-server';
 const server = useServer();
 
 /** Text that no other user reads, or that is no free text. Any other field must go through the word filter. */
-const UNFILTERED_ROUTES = /\/(operator\/.*|reports|monitoring\/.*|me\/(addresses|busy|push-token).*)$/;
+const UNFILTERED_ROUTES =
+  /\/(operator\/.*|reports|monitoring\/.*|me\/(addresses|busy|calendars|clients|jobs|push-token).*)$/;
 const UNFILTERED_FIELDS =
   /^(email|password|currentPassword|code|proof|token|number|phone|region|timezone|currency|photoUrls?|baseLabel|addressLine)$/;
 
