@@ -22,6 +22,7 @@ export { AvailabilityScreen } from '../modules/diary/availability-screen';
 export { BusyScreen } from '../modules/diary/busy-screen';
 export { BookingCalendarScreen } from '../modules/pages/booking-calendar/booking-calendar-screen';
 export { BookingDetailScreen } from '../modules/pages/booking-detail/booking-detail-screen';
+export { JobScreen } from '../modules/pages/job/job-screen';
 export { BookingsScreen } from '../modules/jobs/bookings/bookings-screen';
 export { AddJobScreen } from '../modules/jobs/own-jobs/add-job-screen';
 export { OverdueScreen } from '../modules/jobs/bookings/overdue-screen';

@@ -6,6 +6,7 @@ import { business } from './en/business';
 import { calendars } from './en/calendars';
 import { common } from './en/common';
 import { day } from './en/day';
+import { enquiries } from './en/enquiries';
 import { messages } from './en/messages';
 import { moderation } from './en/moderation';
 import { monitoring } from './en/monitoring';
@@ -16,6 +17,7 @@ import { photos } from './en/photos';
 import { places } from './en/places';
 import { proposals } from './en/proposals';
 import { qualifications } from './en/qualifications';
+import { quotes } from './en/quotes';
 import { reviews } from './en/reviews';
 import { search } from './en/search';
 import { sharing } from './en/sharing';
@@ -32,6 +34,7 @@ export const english = {
   calendars,
   common,
   day,
+  enquiries,
   messages,
   moderation,
   monitoring,
@@ -41,6 +44,7 @@ export const english = {
   places,
   proposals,
   qualifications,
+  quotes,
   reviews,
   search,
   sharing,

@@ -6,6 +6,7 @@ import { business } from './fr/business';
 import { calendars } from './fr/calendars';
 import { common } from './fr/common';
 import { day } from './fr/day';
+import { enquiries } from './fr/enquiries';
 import { messages } from './fr/messages';
 import { moderation } from './fr/moderation';
 import { monitoring } from './fr/monitoring';
@@ -16,6 +17,7 @@ import { photos } from './fr/photos';
 import { places } from './fr/places';
 import { proposals } from './fr/proposals';
 import { qualifications } from './fr/qualifications';
+import { quotes } from './fr/quotes';
 import { reviews } from './fr/reviews';
 import { search } from './fr/search';
 import { sharing } from './fr/sharing';
@@ -32,6 +34,7 @@ export const french = {
   calendars,
   common,
   day,
+  enquiries,
   messages,
   moderation,
   monitoring,
@@ -41,6 +44,7 @@ export const french = {
   places,
   proposals,
   qualifications,
+  quotes,
   reviews,
   search,
   sharing,

@@ -126,6 +126,7 @@ export const booking = jobFacts.extend({
   acceptedProposals: z.array(proposal),
   noShow: noShow.nullable().describe('A report that can still be disputed, or that has been.'),
   disputed: z.boolean().describe('The parties disagree on what happened, so it never counts as kept.'),
+  quoted: z.boolean().describe('Its job has had a quote or an offer of visits.'),
   unreadMessages: z.number(),
   createdAt: instantOut,
   updatedAt: instantOut,

@@ -50,6 +50,12 @@ export interface Formats {
   percent: (share: number) => string;
   /** €70, or €70.50 */
   money: (amount: number, currency: string) => string;
+  /** €70.00, for a column of amounts. */
+  exactMoney: (amount: number, currency: string) => string;
+  /** 2.125 */
+  quantity: (quantity: number) => string;
+  /** 5.5%, from 5.5 */
+  taxRate: (rate: number) => string;
   /** Plumber · Electrician */
   trades: (trades: readonly Trade[]) => string;
 }
@@ -141,6 +147,9 @@ export function createFormats(language: Language, locale: Locale): Formats {
         ...moneyFormat(currency),
         ...(Number.isInteger(amount) && { minimumFractionDigits: 0 }),
       }),
+    exactMoney: (amount, currency) => number(amount, moneyFormat(currency)),
+    quantity: (quantity) => number(quantity, { maximumFractionDigits: 3 }),
+    taxRate: (rate) => number(rate / 100, { style: 'percent', maximumFractionDigits: 3 }),
     trades: (trades) => dotted(...trades.map((trade) => TRADE_NAMES[language][trade])),
   };
 }

@@ -9,6 +9,8 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Star from 'lucide-react-native/icons/star';
 import Truck from 'lucide-react-native/icons/truck';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -32,6 +34,8 @@ const ICONS: Partial<Record<NotificationKind, LucideIcon>> = {
   request_reminder: AlarmClock,
   message: MessageCircle,
   proposal: CalendarClock,
+  enquiry: MessagesSquare,
+  quote: ReceiptText,
   on_my_way: Truck,
   running_late: Truck,
   no_show: UserX,

@@ -1,8 +1,13 @@
-import type { Notification } from '@tradesman/contract/api/notifications';
+import type { PushMessage } from '@tradesman/contract/api/notifications';
 
 /** The screen that a notification opens. */
-export function notificationPath({ bookingId, kind }: Pick<Notification, 'bookingId' | 'kind'>): string {
+export function notificationPath({
+  bookingId,
+  jobId,
+  kind,
+}: Pick<PushMessage['data'], 'bookingId' | 'jobId' | 'kind'>): string {
   if (bookingId) return `${kind === 'message' ? '/messages' : '/booking'}/${bookingId}`;
+  if (jobId) return `${kind === 'message' ? '/messages' : '/job'}/${jobId}`;
   if (kind === 'calendar') return '/pro/calendars';
   return kind === 'qualification' ? '/pro/qualifications' : '/account';
 }

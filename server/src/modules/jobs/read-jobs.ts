@@ -38,6 +38,7 @@ export interface StoredJob extends JobDetails {
   tradesperson: StoredParty;
   base: Position | null;
   reviewed: boolean;
+  quoted: boolean;
   /** After a block or a suspension, what was not cancelled can be finished, but not moved, repriced or discussed. */
   frozen: boolean;
 }
@@ -58,6 +59,7 @@ export function selectJobs(db: Db): SelectQueryBuilder<Tables, 'jobs', StoredJob
         .select(['baseLat as lat', 'baseLon as lon'])
         .where('userId', '=', tradespersonId);
       const review = eb.selectFrom('reviews').select('id').whereRef('reviews.jobId', '=', 'jobs.id');
+      const quote = eb.selectFrom('quotes').select('id').whereRef('quotes.jobId', '=', 'jobs.id');
       const suspended = eb
         .selectFrom('users')
         .select('id')
@@ -68,6 +70,7 @@ export function selectJobs(db: Db): SelectQueryBuilder<Tables, 'jobs', StoredJob
         storedParty(tradespersonId).as('tradesperson'),
         jsonObjectFrom(base).as('base'),
         eb.exists(review).$castTo<boolean>().as('reviewed'),
+        eb.exists(quote).$castTo<boolean>().as('quoted'),
         eb
           .or([blockedBetween(customerId, tradespersonId), eb.exists(suspended)])
           .$castTo<boolean>()

@@ -10,6 +10,8 @@ import { keyOf } from '../../../data/use-endpoint';
 import { useFormats } from '../../../text/formats';
 import { ChoiceChips } from '../../../ui/choice-chips';
 import { itemsOf, PagedList, withItems } from '../../../ui/paged-list';
+import { EndedEnquiries } from '../enquiries/ended-enquiries';
+import { OpenJobs } from '../enquiries/open-jobs';
 import { BookingCard } from './booking-card';
 import { NoBookings } from './no-bookings';
 import { OverdueLink } from './overdue-link';
@@ -41,6 +43,7 @@ export function BookingList({ tab }: { tab: 'upcoming' | 'history' }): ReactNode
           onChange={(value) => setTrade(value ?? undefined)}
         />
       )}
+      {tab === 'upcoming' ? <OpenJobs trade={trade} /> : <EndedEnquiries />}
       {isCustomer && tab === 'history' && <UsedTradespeople trade={trade} />}
     </>
   );

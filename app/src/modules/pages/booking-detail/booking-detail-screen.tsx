@@ -16,6 +16,10 @@ import { promptFor } from '../../jobs/bookings/offers';
 import { useBookingActions } from '../../jobs/bookings/use-booking-actions';
 import { JobVisits } from '../../jobs/own-jobs/job-visits';
 import { OpenProposal } from '../../jobs/proposals/open-proposal';
+import { openQuotesOf } from '../../jobs/quotes/job-stage';
+import { OpenQuotes } from '../../jobs/quotes/open-quotes';
+import { SettledQuotes } from '../../jobs/quotes/settled-quotes';
+import { useQuotedJob } from '../../jobs/quotes/use-quoted-job';
 import { ArrivalBanners } from '../../jobs/working-day/arrival';
 import { CorrectTimesOffer } from '../../jobs/working-day/correct-times-offer';
 import { PersonMenu } from '../../people/reporting/person-menu';
@@ -47,6 +51,7 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
   const { t } = useTranslation('bookings');
   const user = useUser();
   const actions = useBookingActions(booking);
+  const quotedJob = useQuotedJob(booking);
   const prompt = promptFor(booking, user.role, useNow());
   const { footer, buttonCount } = useMainAction(booking, actions, prompt);
   const { others, sheet } = useOtherActions(booking, actions, prompt);
@@ -60,7 +65,8 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
 
   const answers = prompt?.answers.filter((event) => actions.open[event]) ?? [];
   const toAccept = booking.openProposals.filter(({ proposedBy }) => proposedBy !== user.id);
-  const room = Math.max(0, MAX_BUTTONS - buttonCount - answers.length - toAccept.length);
+  const hasOpenQuote = !!quotedJob && openQuotesOf(quotedJob).length > 0;
+  const room = hasOpenQuote ? 0 : Math.max(0, MAX_BUTTONS - buttonCount - answers.length - toAccept.length);
   const menu = (
     <PersonMenu person={booking[otherParty(user.role)]} bookingId={booking.id} actions={others.slice(room)} />
   );
@@ -84,11 +90,13 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
             <CorrectTimesOffer booking={booking} />
             {prompt && <PromptCard booking={booking} prompt={prompt} actions={actions} />}
             <OpenProposal booking={booking} />
+            {quotedJob && <OpenQuotes job={quotedJob} />}
             <WhatNext booking={booking} />
             {user.role === 'customer' && <Timeline booking={booking} />}
             <OtherParty booking={booking} />
             <JobFacts booking={booking} />
             <JobVisits booking={booking} />
+            {quotedJob && <SettledQuotes job={quotedJob} />}
             {user.role === 'tradesperson' && <Timeline booking={booking} />}
             <BookingReview booking={booking} />
             <Stack gap={2}>

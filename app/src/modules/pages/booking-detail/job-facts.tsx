@@ -1,4 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
+import type { Job } from '@tradesman/contract/api/jobs';
 import { directionsUrl } from '@tradesman/contract/rules/directions';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -16,7 +17,7 @@ import { Stack } from '../../../ui/stack';
 import { useOpenLink } from '../../../ui/use-open-link';
 import { PhotoStrip } from '../../photos/photo-strip';
 
-export function JobFacts({ booking }: { booking: Booking }): ReactNode {
+export function JobFacts({ booking }: { booking: Booking | Job }): ReactNode {
   const { addressLine, lat, flat, accessNotes, description, photoUrls } = booking;
   const access = dotted(flat, accessNotes);
   const hasPlace = !!addressLine || lat !== null;
@@ -36,19 +37,20 @@ export function JobFacts({ booking }: { booking: Booking }): ReactNode {
   );
 }
 
-function Place({ booking }: { booking: Booking }): ReactNode {
+function Place({ booking }: { booking: Booking | Job }): ReactNode {
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const { role } = useUser();
   const openLink = useOpenLink();
-  const { addressLine, area, distanceKm, status } = booking;
+  const { addressLine, area, distanceKm } = booking;
+  const isRequest = 'status' in booking && booking.status === 'requested';
   if (!addressLine) {
     return (
       <ListRow
         icon={MapPin}
         strong={false}
         title={dotted(area ?? t('detail.nearby'), distanceKm !== null && formats.distance(distanceKm))}
-        detail={status === 'requested' ? t('detail.addressLater') : null}
+        detail={isRequest ? t('detail.addressLater') : null}
       />
     );
   }

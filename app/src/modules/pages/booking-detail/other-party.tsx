@@ -1,10 +1,13 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
+import type { Job } from '@tradesman/contract/api/jobs';
 import { isOwnJob } from '@tradesman/contract/rules/booking-state';
+import { otherParty } from '@tradesman/contract/rules/transitions';
 import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { useUser } from '../../../data/session';
 import { dotted, useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
 import { IconButton } from '../../../ui/icon-button';
@@ -13,17 +16,16 @@ import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { showToast } from '../../../ui/toast';
 import { space } from '../../../ui/tokens';
-import { useBookingWords } from '../../jobs/bookings/use-booking-words';
 import { MessagesButton } from '../../messages/messages-button';
 import { PersonAvatar } from '../../photos/person-avatar';
 
 // On a narrow phone, the buttons move below a name that needs this much.
 const ROOM_FOR_A_LONG_NAME = space(48);
 
-export function OtherParty({ booking }: { booking: Booking }): ReactNode {
+export function OtherParty({ booking }: { booking: Booking | Job }): ReactNode {
   const { t } = useTranslation(['bookings', 'ownJobs']);
   const formats = useFormats();
-  const { id, displayName, photoUrl, phone, deleted } = useBookingWords(booking).other;
+  const { id, displayName, photoUrl, phone, deleted } = booking[otherParty(useUser().role)];
   const isTradesperson = id === booking.tradespersonId;
   return (
     <Card divided>
@@ -43,7 +45,7 @@ export function OtherParty({ booking }: { booking: Booking }): ReactNode {
           />
         </Stack>
         <Row padY={3}>
-          {!deleted && !isOwnJob(booking) && <MessagesButton booking={booking} />}
+          {!deleted && !isOwnJob(booking) && <MessagesButton booking={{ unreadMessages: 0, ...booking }} />}
           {!!phone && (
             <IconButton
               variant="tinted"

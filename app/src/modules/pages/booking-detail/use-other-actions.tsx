@@ -1,9 +1,11 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { canMove, canPrice } from '@tradesman/contract/rules/proposals';
+import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -33,7 +35,7 @@ export function useOtherActions(
   { open }: BookingActions,
   prompt: Prompt | undefined,
 ): { others: OtherAction[]; sheet: ReactNode } {
-  const { t } = useTranslation('proposals');
+  const { t } = useTranslation(['proposals', 'quotes']);
   const { role } = useUser();
   const now = useNow();
   const online = useOnline();
@@ -49,6 +51,7 @@ export function useOtherActions(
     disabled: !online,
     onPress: () => setProposing(terms),
   });
+  const wholeJob = { label: t('quotes:wholeJob'), onPress: () => router.navigate(`/job/${booking.jobId}`) };
   const report = unprompted('no_show') ?? unprompted('nobody_came') ?? unprompted('nobody_came_yet');
   const candidates = [
     { icon: CalendarClock, action: own.move },
@@ -59,6 +62,7 @@ export function useOtherActions(
     { icon: Repeat, action: again },
     { icon: CalendarClock, action: canMove(booking, now) && propose('time') },
     { icon: Tag, action: canPrice(booking, role, now) && propose('price') },
+    { icon: ClipboardList, action: booking.quoted && wholeJob },
     { icon: CalendarPlus, action: addToCalendar },
     { icon: UserX, action: report, danger: true },
   ];

@@ -17,6 +17,7 @@ import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { OverdueLink } from '../../jobs/bookings/overdue-link';
+import { OpenJobs } from '../../jobs/enquiries/open-jobs';
 import { SetupChecklist } from '../../people/pro-setup/setup-checklist';
 import { JobCard } from './job-card';
 import { NoJobs } from './no-jobs';
@@ -64,6 +65,7 @@ export function DashboardScreen(): ReactNode {
             <SetupChecklist />
             <Requests query={requests} />
             <Today jobs={today} />
+            <OpenJobs />
             <OverdueLink />
           </>
         }

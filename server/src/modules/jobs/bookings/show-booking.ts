@@ -41,6 +41,7 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
     cancelSide: booking.cancelSide,
     noShow: showNoShow(booking, now),
     disputed: booking.disputed,
+    quoted: booking.quoted,
     unreadMessages: booking.unreadMessages.find(({ recipientId }) => recipientId === viewerId)?.count ?? 0,
     createdAt: booking.createdAt.toISOString(),
     updatedAt: booking.updatedAt.toISOString(),

@@ -1,0 +1,71 @@
+import { MAX_REASON_LENGTH } from '@tradesman/contract/api/bookings';
+import { jobsApi, type Job, type JobEnding } from '@tradesman/contract/api/jobs';
+import { isOwnJob } from '@tradesman/contract/rules/booking-state';
+import { otherParty } from '@tradesman/contract/rules/transitions';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { failedWith } from '../../data/client';
+import { useOnline } from '../../data/connection';
+import { useJobChange } from '../../data/jobs';
+import { useUser } from '../../data/session';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { Outcome } from '../../ui/outcome';
+import { TextField } from '../../ui/text-field';
+import { useCloseGuard } from '../../ui/use-close-guard';
+
+/** A customer who cancels a job that they are still asking about only stops asking that one person. */
+export function wordingOfEnding(job: Job, ending: JobEnding): JobEnding | 'stopped' {
+  return ending === 'cancelled' && job.enquiry?.status === 'open' ? 'stopped' : ending;
+}
+
+interface EndJobSheetProps {
+  job: Job;
+  /** One of the job's `endings`. */
+  ending: JobEnding;
+  onClose: () => void;
+}
+
+/** Asks before an enquiry is declined, or a job is cancelled whole or finished early. */
+export function EndJobSheet({ job, ending, onClose }: EndJobSheetProps): ReactNode {
+  const { t } = useTranslation(['enquiries', 'actions']);
+  const online = useOnline();
+  const name = job[otherParty(useUser().role)].displayName;
+  const [wording] = useState(wordingOfEnding(job, ending));
+  const [reason, setReason] = useState('');
+  const { mutate, error, isPending, isSuccess } = useJobChange(jobsApi.end, {
+    jobId: job.id,
+    hasWorked: ({ endings, enquiry }) =>
+      ending === 'declined' ? enquiry?.status === ending : !endings.includes(ending),
+  });
+  const guard = useCloseGuard(!isSuccess && reason.trim() !== '', onClose);
+  const reasonFault =
+    failedWith(error, 'reason_required', 'invalid') && (error.fields.reason ?? error.message);
+
+  return (
+    <ConfirmSheet
+      title={t(`end.${wording}.title`)}
+      message={t(`end.${wording}.message`, { name })}
+      confirmLabel={t(`end.${wording}.confirm`)}
+      danger={ending !== 'completed'}
+      busy={isPending}
+      disabled={!online}
+      error={reasonFault ? null : error?.message}
+      outcome={isSuccess && <Outcome label={t(`end.${wording}.done`)} />}
+      onConfirm={() => mutate({ params: { id: job.id }, body: { status: ending, reason } })}
+      onClose={guard.close}
+    >
+      {ending !== 'completed' && !isOwnJob(job) && (
+        <TextField
+          label={t(reasonFault ? 'actions:reason' : 'actions:optionalReason')}
+          error={reasonFault || null}
+          value={reason}
+          onChangeText={setReason}
+          maxLength={MAX_REASON_LENGTH}
+          multiline
+          lines={2}
+        />
+      )}
+      {guard.question}
+    </ConfirmSheet>
+  );
+}

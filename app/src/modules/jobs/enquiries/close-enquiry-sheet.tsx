@@ -1,0 +1,22 @@
+import { enquiriesApi } from '@tradesman/contract/api/enquiries';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
+import { RemoveSheet } from '../../../editing/remove-sheet';
+import { Outcome } from '../../../ui/outcome';
+
+export function CloseEnquirySheet({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
+  const { t } = useTranslation('enquiries', { keyPrefix: 'close' });
+  const closing = useSend(enquiriesApi.close, SHOWS_OWN_ERRORS);
+  return (
+    <RemoveSheet
+      title={t('title')}
+      message={t('message')}
+      confirmLabel={t('confirm')}
+      removal={closing}
+      outcome={closing.isSuccess && <Outcome label={t('done')} />}
+      onConfirm={() => closing.mutate({ params: { id } })}
+      onClose={onClose}
+    />
+  );
+}

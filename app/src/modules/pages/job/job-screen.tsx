@@ -1,0 +1,100 @@
+import type { Enquiry } from '@tradesman/contract/api/enquiries';
+import type { Job } from '@tradesman/contract/api/jobs';
+import { otherParty } from '@tradesman/contract/rules/transitions';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useEnquiry, useJob } from '../../../data/jobs';
+import { useUser } from '../../../data/session';
+import { Button } from '../../../ui/button';
+import { Loaded, type QueryState } from '../../../ui/loaded';
+import { Row } from '../../../ui/row';
+import { Screen } from '../../../ui/screen';
+import { AnswerTabs } from '../../jobs/enquiries/answer-tabs';
+import { openQuotesOf } from '../../jobs/quotes/job-stage';
+import { OpenQuotes } from '../../jobs/quotes/open-quotes';
+import { QuoteButtons } from '../../jobs/quotes/quote-buttons';
+import { SettledQuotes } from '../../jobs/quotes/settled-quotes';
+import { useQuoteQuestion } from '../../jobs/quotes/use-quote-question';
+import { PersonMenu } from '../../people/reporting/person-menu';
+import { JobFacts } from '../booking-detail/job-facts';
+import { OtherParty } from '../booking-detail/other-party';
+import { BookedVisits } from './booked-visits';
+import { StageBanner } from './stage-banner';
+import { useJobActions } from './use-job-actions';
+
+/** A whole job. For a customer who asked several people, it is also where their answers are compared. */
+export function JobScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const job = useJob(id);
+  const enquiryId = job.data?.enquiry?.id;
+  const enquiry = useEnquiry(enquiryId);
+  const query: QueryState<unknown> = enquiryId ? enquiry : job;
+  if (job.data && query.data)
+    return <WholeJob key={id} opened={job.data} asked={enquiry.data?.jobs ?? []} query={query} />;
+  return (
+    <Screen back onRefresh={query.refetch}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+interface WholeJobProps {
+  opened: Job;
+  /** Every job of its enquiry, for the customer. */
+  asked: Enquiry['jobs'];
+  query: QueryState<unknown>;
+}
+
+function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
+  const { role } = useUser();
+  const [shownId, show] = useState(opened.id);
+  const job = asked.find(({ id }) => id === shownId) ?? opened;
+  const { ask, question } = useQuoteQuestion();
+  const { main, wayOut, others, sheet } = useJobActions(job, asked);
+
+  const toAnswer = role === 'customer' ? openQuotesOf(job)[0] : undefined;
+  const footer = toAnswer ? (
+    <QuoteButtons job={job} quote={toAnswer} ask={ask} />
+  ) : (
+    main.length > 0 && (
+      <Row gap={3} align="stretch">
+        {main.map(({ icon: _, ...action }, index) => (
+          <Button
+            key={action.label}
+            {...action}
+            grow
+            variant={index < main.length - 1 ? 'secondary' : 'primary'}
+          />
+        ))}
+      </Row>
+    )
+  );
+  return (
+    <Screen
+      back
+      title={job.title}
+      onRefresh={query.refetch}
+      footer={footer}
+      action={<PersonMenu person={job[otherParty(role)]} actions={others} />}
+    >
+      <Loaded query={query}>{() => null}</Loaded>
+      {asked.length > 1 && <AnswerTabs jobs={asked} value={job.id} onChange={show} />}
+      <OtherParty booking={job} />
+      <StageBanner job={job} />
+      <OpenQuotes job={job} inFooter={toAnswer} />
+      <BookedVisits job={job} />
+      <JobFacts booking={job} />
+      <SettledQuotes job={job} />
+      {wayOut && (
+        <Button
+          variant="quietDanger"
+          label={wayOut.label}
+          disabled={wayOut.disabled}
+          onPress={wayOut.onPress}
+        />
+      )}
+      {question}
+      {sheet}
+    </Screen>
+  );
+}
