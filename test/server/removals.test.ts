@@ -34,6 +34,7 @@ test('every kind of text and photo can be reported by who sees it, and removed w
     addressLine: 'Rude address',
     flat: 'Rude flat',
     accessNotes: 'Rude notes',
+    contactName: 'Rude contact',
     photoUrls: [photos[0]],
   });
   const declined = await newBooking(customer, pro, {

@@ -49,6 +49,8 @@ export async function livedInPair(server: TestServer) {
     lon: 2.350011 + n / 1000,
     flat: `flat${n}x`,
     accessNotes: `gate${n}x`,
+    contactName: `tenant${n}x`,
+    contactPhone: `063998300${n}`,
   };
   await customer.post('/me/addresses', { ...door, label: `label${n}x`, line: `street${n}x`, city: 'Paris' });
   const job = { ...door, addressLine: `street${n}x`, description: `dripping${n}x tap` };
@@ -122,6 +124,8 @@ export async function livedInPair(server: TestServer) {
         job.addressLine,
         door.flat,
         door.accessNotes,
+        door.contactName,
+        door.contactPhone,
         digits(door.lat),
         digits(door.lon),
       ],

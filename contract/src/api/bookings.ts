@@ -5,6 +5,7 @@ import { ROLES } from '../rules/roles';
 import { TRADES } from '../rules/trades';
 import type { Endpoints } from './endpoint';
 import {
+  doorContact,
   doorDetails,
   id,
   idParam,
@@ -71,11 +72,14 @@ export const jobFacts = z.object({
     .string()
     .nullable()
     .describe(
-      'The tradesperson gets this, the flat, the access notes and the exact position only while the booking is ' +
-        'confirmed, in progress or completed in the last 30 days, and never from 30 days after its slot.',
+      'The tradesperson gets this, the flat, the access notes, the contact and the exact position only while ' +
+        'the booking is confirmed, in progress or completed in the last 30 days, and never from 30 days after its slot.',
     ),
   flat: z.string().nullable(),
   accessNotes: z.string().nullable(),
+  contactName: z.string().nullable().describe('Who opens the door, when that is not the customer.'),
+  contactPhone: z.string().nullable(),
+  addressLabel: z.string().nullable().describe('For the customer alone: the label of that saved address.'),
   area: z.string().nullable(),
   lat: z.number().nullable(),
   lon: z.number().nullable(),
@@ -137,6 +141,7 @@ export type Booking = z.infer<typeof booking>;
 export const jobRequest = z.object({
   addressLine: line(1, 450),
   ...doorDetails,
+  ...doorContact.shape,
   lat: latitude,
   lon: longitude,
   description: paragraph(10, 500),

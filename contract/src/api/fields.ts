@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Position } from '../rules/distance';
+import { isPhoneNumber } from '../rules/whom-to-call';
 import { fault, tooSmall } from '../text/field-faults';
 import { hasControls, toOneLine, withoutInvisibles } from '../text/one-line';
 
@@ -93,6 +94,23 @@ export const doorDetails = {
     .optional()
     .describe('True if the position is the door itself, and not just its street or town.'),
 };
+
+/** Who opens the door, such as a tenant or a parent, when that is not the customer. */
+export const doorContact = z.object({
+  contactName: name(0, 80).nullish(),
+  contactPhone: typedPhone
+    .overwrite((pasted) => pasted.replace(/^tel:\s*/i, ''))
+    .refine(
+      (typed) => typed === '' || isPhoneNumber(typed),
+      fault({
+        en: 'Enter one whole phone number, with no words.',
+        fr: 'Saisissez un seul numéro complet, sans texte.',
+      }),
+    )
+    .nullish()
+    .describe('Kept as typed, with or without its country code.'),
+});
+export type DoorContact = z.infer<typeof doorContact>;
 
 const inOurCentury = z.refine<string>(
   (value) => value.startsWith('20'),

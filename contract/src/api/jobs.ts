@@ -3,7 +3,7 @@ import { ENQUIRY_STATUSES } from '../rules/enquiries';
 import { QUOTE_STATUSES } from '../rules/quotes';
 import { booking, jobFacts, MAX_REASON_LENGTH } from './bookings';
 import type { Endpoints } from './endpoint';
-import { dateOut, idParam, instantOut, line, localTimeOut } from './fields';
+import { dateOut, doorContact, idParam, instantOut, line, localTimeOut } from './fields';
 import { pageOf, pageQuery } from './paging';
 import { pricedLinesOut } from './priced-lines';
 
@@ -83,6 +83,16 @@ export const jobsApi = {
     summary: 'Read one of your jobs, with its bookings and quotes',
     access: 'signed_in',
     params: idParam,
+    response: job,
+  },
+  setContact: {
+    method: 'PUT',
+    path: '/jobs/:id/contact',
+    summary: 'Say who opens the door, or nobody, for a job that you asked for or entered yourself',
+    access: 'signed_in',
+    rateLimit: { max: 60, seconds: 3600 },
+    params: idParam,
+    body: doorContact,
     response: job,
   },
   end: {

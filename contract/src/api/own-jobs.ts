@@ -4,7 +4,17 @@ import { DAY, MINUTE } from '../rules/durations';
 import { fault } from '../text/field-faults';
 import { booking, jobFacts } from './bookings';
 import type { Endpoints } from './endpoint';
-import { doorDetails, id, idParam, instant, latitude, line, longitude, paragraph } from './fields';
+import {
+  doorContact,
+  doorDetails,
+  id,
+  idParam,
+  instant,
+  latitude,
+  line,
+  longitude,
+  paragraph,
+} from './fields';
 import { job } from './jobs';
 
 export const MAX_VISITS_AT_ONCE = 30;
@@ -85,6 +95,7 @@ export const ownJobsApi = {
     rateLimit: { max: 600, seconds: 3600 },
     body: ownJobDetails
       .extend({
+        ...doorContact.shape,
         clientId: id,
         serviceId: id.nullish().describe('One of your services, whose price the job takes.'),
         visits: z.array(visit).min(1).max(MAX_VISITS_AT_ONCE),

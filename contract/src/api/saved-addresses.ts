@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
-import { doorDetails, idParam, latitude, line, longitude } from './fields';
+import { doorContact, doorDetails, idParam, latitude, line, longitude } from './fields';
 
 export const MAX_SAVED_ADDRESSES = 20;
 
@@ -12,6 +12,7 @@ const addressIn = z.object({
   lat: latitude,
   lon: longitude,
   ...doorDetails,
+  ...doorContact.shape,
   isDefault: z.boolean().optional().describe('True makes it the default. The first address always is.'),
 });
 
@@ -26,6 +27,8 @@ const savedAddress = z.object({
   exactPosition: z.boolean(),
   flat: z.string().nullable(),
   accessNotes: z.string().nullable(),
+  contactName: z.string().nullable(),
+  contactPhone: z.string().nullable(),
   isDefault: z.boolean(),
 });
 export type SavedAddress = z.infer<typeof savedAddress>;
@@ -50,7 +53,7 @@ export const savedAddressesApi = {
   replace: {
     method: 'PUT',
     path: '/me/addresses/:id',
-    summary: 'Change a saved address',
+    summary: 'Change a saved address. A contact that is left out stays',
     access: 'customer',
     params: idParam,
     body: addressIn,

@@ -17,6 +17,7 @@ export const CONTENT_KINDS = {
   job_photo: { en: 'Job photo', fr: 'Photo des travaux' },
   address: { en: 'Job address', fr: 'Adresse de l’intervention' },
   access_notes: { en: 'Flat and access notes', fr: 'Appartement et indications d’accès' },
+  contact: { en: 'Who opens the door', fr: 'Personne sur place' },
   cancel_reason: { en: 'Reason for cancelling or declining', fr: 'Motif d’annulation ou de refus' },
   notifications: { en: 'Names in notifications', fr: 'Noms dans les notifications' },
 } satisfies Record<string, Translated>;

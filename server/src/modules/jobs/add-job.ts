@@ -2,7 +2,7 @@ import type { JobAnswer } from '@tradesman/contract/rules/booking-status';
 import type { Trx } from '../../db/schema';
 import type { StoredJob } from './read-jobs';
 
-export type NewJob = Omit<StoredJob, 'reviewed' | 'quoted' | 'frozen' | 'contactEnded'>;
+export type NewJob = Omit<StoredJob, 'reviewed' | 'quoted' | 'frozen' | 'contactEnded' | 'addressLabel'>;
 
 /** It reads nothing, so it is safe inside a SERIALIZABLE transaction. */
 export async function addJob(
@@ -15,5 +15,5 @@ export async function addJob(
     .insertInto('jobs')
     .values({ ...columns, id, customerId: customer.id, tradespersonId: tradesperson.id, createdAt: now })
     .execute();
-  return { ...job, reviewed: false, quoted: false, frozen: false, contactEnded: false };
+  return { ...job, reviewed: false, quoted: false, frozen: false, contactEnded: false, addressLabel: null };
 }

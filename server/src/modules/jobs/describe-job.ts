@@ -1,4 +1,5 @@
 import type { JobRequest } from '@tradesman/contract/api/bookings';
+import type { DoorContact } from '@tradesman/contract/api/fields';
 import type { Db } from '../../db/schema';
 import { claimPhotos } from '../photos/claim-photos';
 import type { JobDetails } from './read-jobs';
@@ -22,10 +23,18 @@ export async function describeJob(
     addressLine: request.addressLine,
     flat: request.flat || null,
     accessNotes: request.accessNotes || null,
+    ...storedContact(request),
     lat: request.lat,
     lon: request.lon,
     exactPosition: request.exactPosition ?? false,
     description: request.description,
     photoIds: await claimPhotos(db, photos, now),
   };
+}
+
+export function storedContact({
+  contactName,
+  contactPhone,
+}: DoorContact): Pick<JobDetails, keyof DoorContact> {
+  return { contactName: contactName || null, contactPhone: contactPhone || null };
 }

@@ -30,6 +30,7 @@ export const readBookingContent: ReadContent = async (db, { targetId: id, viewer
           ...photoItems('job_photo', ...shown.photoUrls.map(photoIdIn)),
           ...textItems('address', id, shown.addressLine),
           ...textItems('access_notes', id, [shown.flat, shown.accessNotes].filter(Boolean).join(' · ')),
+          ...textItems('contact', id, shown.contactName, shown.contactPhone),
         ];
   if (stored.statusHistory.at(-1)?.by === authorId)
     items.push(...textItems('cancel_reason', id, stored.cancelReason));
@@ -48,6 +49,7 @@ const emptying =
 export const removeDescription = emptying({ description: '' });
 export const removeAddress = emptying({ addressLine: null });
 export const removeAccessNotes = emptying({ flat: null, accessNotes: null });
+export const removeContact = emptying({ contactName: null, contactPhone: null });
 
 export const removeCancelReason: RemoveItem = async (trx, { id, author }, now) =>
   updateBooking(trx, await readOwnBooking(trx, id, author), { cancelReason: null }, now);

@@ -14,6 +14,8 @@ const NO_PLACE_OR_DESCRIPTION = {
   addressLine: null,
   flat: null,
   accessNotes: null,
+  contactName: null,
+  contactPhone: null,
   area: null,
   lat: null,
   lon: null,

@@ -5,6 +5,7 @@ import { expressionBuilder, type RawBuilder, type Selectable, type SelectQueryBu
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { IdOrColumn } from '../../db/expressions';
 import type { Db, Tables } from '../../db/schema';
+import { addressLabelOf } from '../people/account/address-label';
 import { blockedBetween } from '../people/blocks/blocks';
 import { CLIENT_NAME } from '../people/clients/clients';
 
@@ -12,7 +13,8 @@ import { CLIENT_NAME } from '../people/clients/clients';
 // prettier-ignore
 const JOB_COLUMNS = [
   'serviceId', 'serviceName', 'priceFrom', 'agreedPrice', 'currency', 'trades', 'timezone', 'addressLine', 'flat',
-  'accessNotes', 'area', 'lat', 'lon', 'exactPosition', 'description', 'photoIds', 'contactEnded',
+  'accessNotes', 'area', 'lat', 'lon', 'exactPosition', 'description', 'photoIds', 'contactEnded', 'contactName',
+  'contactPhone',
 ] as const;
 
 /** What the job is, where, and at what price. */
@@ -37,6 +39,7 @@ export interface StoredJob extends JobDetails {
   customer: StoredParty<string | null>;
   tradesperson: StoredParty;
   base: Position | null;
+  addressLabel: string | null;
   reviewed: boolean;
   quoted: boolean;
   /** After a block or a suspension, what was not cancelled can be finished, but not moved, repriced or discussed. */
@@ -69,6 +72,12 @@ export function selectJobs(db: Db): SelectQueryBuilder<Tables, 'jobs', StoredJob
         eb.fn.coalesce(storedParty(customerId), clientAsParty(eb.ref('jobs.clientId'))).as('customer'),
         storedParty(tradespersonId).as('tradesperson'),
         jsonObjectFrom(base).as('base'),
+        addressLabelOf(customerId, {
+          addressLine: eb.ref('jobs.addressLine'),
+          flat: eb.ref('jobs.flat'),
+          lat: eb.ref('jobs.lat'),
+          lon: eb.ref('jobs.lon'),
+        }).as('addressLabel'),
         eb.exists(review).$castTo<boolean>().as('reviewed'),
         eb.exists(quote).$castTo<boolean>().as('quoted'),
         eb

@@ -41,6 +41,7 @@ import { answerQuote, askForNewDates } from './quotes/answer-quote';
 import { sendQuote } from './quotes/send-quote';
 import { readWholeJob } from './read-whole-job';
 import { listComingReminders } from './reminders/list-coming-reminders';
+import { setContact } from './set-contact';
 import { correctLaterDelays, reportDelay } from './working-day/report-delay';
 import { setOff } from './working-day/set-off';
 
@@ -48,6 +49,7 @@ export const jobs: Feature = {
   routes: [
     route(jobsApi.get, ({ db, params, caller, now }) => readWholeJob(db, params.id, caller, now)),
     route(jobsApi.list, listJobs),
+    route(jobsApi.setContact, setContact),
     route(jobsApi.end, endJob),
     route(enquiriesApi.send, sendEnquiry),
     route(enquiriesApi.get, ({ db, params, caller, now }) => readEnquiry(db, params.id, caller.id, now)),

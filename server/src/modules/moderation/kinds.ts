@@ -8,6 +8,7 @@ import {
   removeAddress,
   removeBookedServiceName,
   removeCancelReason,
+  removeContact,
   removeDescription,
 } from '../jobs/job-content';
 import { removeMessage } from '../messages/conversation';
@@ -65,6 +66,7 @@ export const KINDS: Record<ContentKind, Kind> = {
   job_photo: { removal: [detachJobPhoto, removePhoto] },
   address: { removal: [removeAddress] },
   access_notes: { removal: [removeAccessNotes] },
+  contact: { removal: [removeContact] },
   cancel_reason: { removal: [removeCancelReason] },
   notifications: { removal: [removeNamesFromNotifications] },
 };

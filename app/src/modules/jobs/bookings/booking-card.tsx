@@ -1,5 +1,6 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import type { ReactNode } from 'react';
+import { dotted } from '../../../text/formats';
 import { Card } from '../../../ui/card';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
@@ -19,7 +20,7 @@ export function BookingCard({ booking, children }: { booking: Booking; children?
           <Stack gap={0} grow>
             <Text variant="strong">{when}</Text>
             <Text variant="small" color="muted">
-              {other.displayName}
+              {dotted(other.displayName, booking.addressLabel)}
             </Text>
           </Stack>
         </Row>

@@ -3,20 +3,17 @@ import type { Job } from '@tradesman/contract/api/jobs';
 import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import { router } from 'expo-router';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { useUser } from '../../../data/session';
 import { dotted, useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
-import { IconButton } from '../../../ui/icon-button';
 import { ListRow } from '../../../ui/list-row';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
-import { showToast } from '../../../ui/toast';
 import { space } from '../../../ui/tokens';
 import { MessagesButton } from '../../messages/messages-button';
+import { CallButton } from '../../people/call-button';
 import { PersonAvatar } from '../../photos/person-avatar';
 
 // On a narrow phone, the buttons move below a name that needs this much.
@@ -46,15 +43,7 @@ export function OtherParty({ booking }: { booking: Booking | Job }): ReactNode {
         </Stack>
         <Row padY={3}>
           {!deleted && !isOwnJob(booking) && <MessagesButton booking={{ unreadMessages: 0, ...booking }} />}
-          {!!phone && (
-            <IconButton
-              variant="tinted"
-              icon={Phone}
-              label={t('detail.call', { name: displayName })}
-              // A tablet cannot call, so it shows the number.
-              onPress={() => Linking.openURL(`tel:${phone}`).catch(() => showToast('info', phone))}
-            />
-          )}
+          <CallButton person={{ name: displayName, phone }} />
         </Row>
       </Row>
     </Card>

@@ -17,7 +17,7 @@ interface Facts {
 }
 
 /** The topics of the alerts that take a visit's time and status for granted. */
-export const VISIT_TOPICS = ['status', 'reminder', 'on_my_way', 'running_late'];
+export const VISIT_TOPICS = ['status', 'reminder', 'on_my_way', 'running_late', 'contact'];
 
 export interface BookingNotification extends AlertTerms {
   kind: NotificationKind;

@@ -6,6 +6,7 @@ import type { Db } from '../../../db/schema';
 import type { Call } from '../../../http/route';
 import { confirmsAtOnce } from '../../diary/confirms-at-once';
 import { diaryForSlots, type StoredDiary } from '../../diary/read-diary';
+import { addressLabelOf } from '../../people/account/address-label';
 import { isBookableBy } from '../../people/tradespeople/is-visible';
 import { areaOf } from '../../places/nearest';
 import { selectProposedMoves } from '../proposals/lapse-proposals';
@@ -35,6 +36,7 @@ interface RequestFacts {
   /** A booking in that diary with a proposed time, which this request may take. */
   proposedMove: string | null;
   area: string | null;
+  addressLabel: string | null;
 }
 
 const WAS_CONFIRMED_AT_ONCE = sql<boolean>`'confirmed_at_once' in (
@@ -87,6 +89,7 @@ export function readRequestFacts(
       diaryForSlots(tradespersonId, now).as('diary'),
       selectProposedMoves(db, [tradespersonId], now).limit(1).as('proposedMove'),
       areaOf(body).as('area'),
+      addressLabelOf(caller.id, body).as('addressLabel'),
     ])
     .executeTakeFirstOrThrow();
 }

@@ -52,6 +52,7 @@ export async function requestBooking(request: Request): Promise<Booking> {
       diary,
       proposedMove,
       area,
+      addressLabel,
       clientId,
       ...parties
     } = await readRequestFacts(connection, request);
@@ -88,7 +89,7 @@ export async function requestBooking(request: Request): Promise<Booking> {
     // Apart from the insert, because it reads.
     if (proposedMove)
       await connection.transaction().execute((trx) => lapseProposals(trx, [body.tradespersonId], now));
-    return requested;
+    return { ...requested, addressLabel };
   });
   return showBooking(booking, 'customer', now);
 }

@@ -10,6 +10,7 @@ import { requireClient } from '../../people/clients/clients';
 import { listServices } from '../../people/tradespeople/services';
 import { zoneNameOf } from '../../people/tradespeople/zone-of';
 import { addJob } from '../add-job';
+import { storedContact } from '../describe-job';
 import { clientAsParty, storedParty } from '../read-jobs';
 import { findWholeJob, readWholeJob } from '../read-whole-job';
 import { NO_DETAILS, withDetails } from './own-job-details';
@@ -43,7 +44,13 @@ function insertOwnJob(call: Call<typeof ownJobsApi.add>): Promise<Job> {
       agreedPrice: null,
       currency: (service ?? services[0])?.currency ?? NO_CURRENCY,
     };
-    const details = { ...withDetails(NO_DETAILS, body), trades: trades ?? [], photoIds: [], area: null };
+    const details = {
+      ...withDetails(NO_DETAILS, body),
+      ...storedContact(body),
+      trades: trades ?? [],
+      photoIds: [],
+      area: null,
+    };
     const job = await addJob(trx, { ...known, ...terms, ...details, jobId, clientId, base: null }, now);
     await addOwnVisits(trx, job, body.visits, now);
     return readWholeJob(trx, jobId, caller, now);

@@ -5,6 +5,7 @@ export async function listAddresses(db: Db, userId: string): Promise<SavedAddres
   const addresses = await db
     .selectFrom('savedAddresses')
     .select(['id', 'label', 'line', 'city', 'postcode', 'lat', 'lon', 'exactPosition', 'flat', 'accessNotes'])
+    .select(['contactName', 'contactPhone'])
     .where('userId', '=', userId)
     .orderBy('preferred', 'desc')
     .orderBy('seq')

@@ -12,6 +12,8 @@ import { listAddresses } from './list-addresses';
 
 type Api = typeof savedAddressesApi;
 
+const AS_STORED = ['id', 'contactName', 'contactPhone'] as const;
+
 const TOO_MANY: Translated = {
   en: `You can save ${MAX_SAVED_ADDRESSES} addresses. Remove one first.`,
   fr: `Vous pouvez enregistrer ${MAX_SAVED_ADDRESSES} adresses. Supprimez-en d’abord une.`,
@@ -25,7 +27,7 @@ export const addAddress = createOnce<Call<Api['add']>, SavedAddress>(
 /** Adds an address, or replaces the one named. */
 export function saveAddress(call: Call<Api['add']> | Call<Api['replace']>): Promise<SavedAddress> {
   const { db, caller, body } = call;
-  const { isDefault, label, postcode, flat, accessNotes, ...place } = body;
+  const { isDefault, label, postcode, flat, accessNotes, contactName, contactPhone, ...place } = body;
   const row = {
     ...place,
     userId: caller.id,
@@ -34,6 +36,9 @@ export function saveAddress(call: Call<Api['add']> | Call<Api['replace']>): Prom
     exactPosition: place.exactPosition ?? false,
     flat: flat || null,
     accessNotes: accessNotes || null,
+    // Left out, they stay: a program that does not know of them must not erase them.
+    contactName: contactName === '' ? null : contactName,
+    contactPhone: contactPhone === '' ? null : contactPhone,
   };
 
   return db.transaction().execute(async (trx) => {
@@ -43,16 +48,16 @@ export function saveAddress(call: Call<Api['add']> | Call<Api['replace']>): Prom
     const updateOwn = trx.updateTable('savedAddresses').where('userId', '=', caller.id);
     const write =
       'params' in call
-        ? updateOwn.set(row).where('id', '=', call.params.id).returning('id')
+        ? updateOwn.set(row).where('id', '=', call.params.id).returning(AS_STORED)
         : trx
             .insertInto('savedAddresses')
             .values({ ...row, id: call.newId })
-            .returning('id');
-    const { id } = await write.executeTakeFirstOrThrow(notFound);
+            .returning(AS_STORED);
+    const { id, ...contact } = await write.executeTakeFirstOrThrow(notFound);
     if (isDefault) await updateOwn.set({ preferred: sql`id = ${id}` }).execute();
 
     const addresses = await listAddresses(trx, caller.id);
     if (addresses.length > MAX_SAVED_ADDRESSES) throw invalidField('line', TOO_MANY);
-    return { ...row, id, isDefault: addresses[0]?.id === id };
+    return { ...row, ...contact, id, isDefault: addresses[0]?.id === id };
   });
 }
