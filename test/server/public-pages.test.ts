@@ -1,5 +1,6 @@
 import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
 import { expect, test } from 'vitest';
+import { openPage } from '../support/open-page';
 import { newBooking, newCustomer, newOperator, newParties, newTradesperson } from '../support/people';
 import { documentPhoto, judge, newQualification } from '../support/qualifications';
 import { startTestServer } from '../support/test-server';
@@ -10,15 +11,10 @@ const server = useServer();
 const pageUrlOf = async ({ id }) => (await server.anonymous.get(`/tradespeople/${id}`)).pageUrl;
 const read = async (path) => String(await server.anonymous.get(path));
 
-async function open(url, languages = 'en-GB') {
-  const response = await fetch(url, { headers: { accept: 'text/html', 'accept-language': languages } });
-  const source = await response.text();
-  const text = source
-    .replace(/.*<body>/s, '')
-    .replaceAll(/<[^>]*>/g, ' ')
-    .replaceAll(/\s+/g, ' ');
-  const starts = [...source.matchAll(/start=(.*?)"/g)].map(([, start]) => decodeURIComponent(start));
-  return { status: response.status, url: response.url, headers: response.headers, source, text, starts };
+async function open(url, languages?: string) {
+  const page = await openPage(url, languages);
+  const starts = [...page.source.matchAll(/start=(.*?)"/g)].map(([, start]) => decodeURIComponent(start));
+  return { ...page, starts };
 }
 
 async function newReview(customer, pro, day, comment) {

@@ -101,6 +101,7 @@ export async function livedInPair(server: TestServer) {
     await person.post('/reports', { kind: 'profile', targetId: other.id, reason: 'other', note });
     await person.put(`/me/blocks/${operator.id}`);
     await person.post('/me/calendar-feed');
+    await person.post(`/jobs/${upcoming.jobId}/link`);
     const mistyped = `former-${person.user.role}${n}@example.com`;
     for (const email of [mistyped, person.email])
       await person.put('/me/email', { email, currentPassword: PASSWORD });

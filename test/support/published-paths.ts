@@ -11,6 +11,7 @@ import type { demandApi } from '@tradesman/contract/api/demand';
 import type { diaryApi } from '@tradesman/contract/api/diary';
 import type { Answer, Endpoint } from '@tradesman/contract/api/endpoint';
 import type { enquiriesApi } from '@tradesman/contract/api/enquiries';
+import type { jobLinksApi } from '@tradesman/contract/api/job-links';
 import type { jobsApi } from '@tradesman/contract/api/jobs';
 import type { mailLinksApi } from '@tradesman/contract/api/mail-links';
 import type { messagesApi } from '@tradesman/contract/api/messages';
@@ -48,6 +49,7 @@ type Published = ValuesOf<
   | typeof demandApi
   | typeof diaryApi
   | typeof enquiriesApi
+  | typeof jobLinksApi
   | typeof jobsApi
   | typeof mailLinksApi
   | typeof messagesApi

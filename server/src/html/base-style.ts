@@ -94,6 +94,23 @@ export const BASE_STYLE = css`
     border-radius: ${RADIUS.card}px;
     background: var(--card);
   }
+  .whole {
+    flex: none;
+  }
+  .notice {
+    padding: ${space(3)}px;
+    border-radius: ${RADIUS.control}px;
+  }
+  .divided {
+    padding-block: 0;
+  }
+  .divided > * {
+    padding-block: ${space(3)}px;
+    color: inherit;
+  }
+  .divided > * + * {
+    border-top: 1px solid var(--line);
+  }
   .link {
     display: flex;
     align-items: center;

@@ -120,6 +120,7 @@ export const personalData: Feature['personalData'] = {
     // Their words may name either party. The amounts stay.
     erase: [emptyRows('quotes', BOTH_PARTIES, WORDLESS_QUOTE)],
   },
+  jobLinks: { ownedBy: ['ownerId'], key: 'jobId', export: ['jobId', 'createdAt'] },
   // Ids, times and prices, which are part of the bare booking and exported with it.
   jobEvents: 'none',
   proposals: 'none',

@@ -2,6 +2,7 @@ import { blocksApi } from '@tradesman/contract/api/blocks';
 import { bookingsApi } from '@tradesman/contract/api/bookings';
 import { diaryApi } from '@tradesman/contract/api/diary';
 import { enquiriesApi } from '@tradesman/contract/api/enquiries';
+import { jobLinksApi } from '@tradesman/contract/api/job-links';
 import { jobsApi } from '@tradesman/contract/api/jobs';
 import { noShowsApi } from '@tradesman/contract/api/no-shows';
 import { notificationsApi } from '@tradesman/contract/api/notifications';
@@ -24,6 +25,8 @@ import { attendToDueEnquiries } from './enquiries/attend-to-due-enquiries';
 import { closeEnquiry } from './enquiries/close-enquiry';
 import { readEnquiry } from './enquiries/read-enquiry';
 import { sendEnquiry } from './enquiries/send-enquiry';
+import { endIdleLinks } from './links/end-links';
+import { makeLink } from './links/make-link';
 import { listJobs } from './list-jobs';
 import { addOwnJob } from './own-jobs/add-own-job';
 import { editOwnJob } from './own-jobs/edit-own-job';
@@ -51,6 +54,8 @@ export const jobs: Feature = {
     route(jobsApi.list, listJobs),
     route(jobsApi.setContact, setContact),
     route(jobsApi.end, endJob),
+    route(jobLinksApi.keep, (call) => makeLink(call)),
+    route(jobLinksApi.replace, (call) => makeLink(call, call.newId)),
     route(enquiriesApi.send, sendEnquiry),
     route(enquiriesApi.get, ({ db, params, caller, now }) => readEnquiry(db, params.id, caller.id, now)),
     route(enquiriesApi.close, closeEnquiry),
@@ -90,6 +95,6 @@ export const jobs: Feature = {
     route(blocksApi.block, blockUser),
   ],
   afterDiaryChange: [lapseProposals],
-  everyMinute: [attendToDueBookings, attendToDueEnquiries],
+  everyMinute: [attendToDueBookings, attendToDueEnquiries, endIdleLinks],
   personalData,
 };

@@ -1,16 +1,19 @@
+import { jobLinksApi } from '@tradesman/contract/api/job-links';
 import { publicPagesApi } from '@tradesman/contract/api/public-pages';
 import { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
 import type { Feature } from '../../feature';
 import { notFound } from '../../http/api-error';
 import { route } from '../../http/route';
 import { serveAndroidAppLinks, serveAppleAppLinks } from './app-links';
+import { confirmAnswer, takeAnswer } from './job-page/answer-through-link';
+import { serveJobPage } from './job-page/serve-job-page';
 import { findOwner } from './public-page/find-owner';
 import { serveCards } from './public-page/serve-cards';
 import { servePage } from './public-page/serve-page';
 import { readTradesperson } from './read-tradesperson';
 import { serveRobots, serveSitemap } from './search-engines';
 
-/** What others see of a tradesperson, gathered from the modules below. */
+/** What others see of a tradesperson or a job, gathered from the modules below. */
 export const pages: Feature = {
   routes: [
     route(tradespeopleApi.get, readTradesperson),
@@ -21,6 +24,9 @@ export const pages: Feature = {
       if (!owner) throw notFound();
       return { tradespersonId: owner.id };
     }),
+    route(jobLinksApi.page, serveJobPage),
+    route(jobLinksApi.confirmAnswer, confirmAnswer),
+    route(jobLinksApi.answer, takeAnswer),
     route(publicPagesApi.robots, serveRobots),
     route(publicPagesApi.sitemap, serveSitemap),
     route(publicPagesApi.appleAppLinks, serveAppleAppLinks),

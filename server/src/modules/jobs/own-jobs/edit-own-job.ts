@@ -4,6 +4,7 @@ import type { Call } from '../../../http/route';
 import { requireClient } from '../../people/clients/clients';
 import { selectBookings } from '../bookings/read-bookings';
 import { followJob } from '../bookings/write-bookings';
+import { endLinks } from '../links/end-links';
 import { readWholeJob } from '../read-whole-job';
 import { changeOwnJob, reviseBooking } from './change-own-job';
 import { withDetails } from './own-job-details';
@@ -21,6 +22,8 @@ export function editOwnJob(call: Call<typeof ownJobsApi.edit>): Promise<Job> {
       .where('id', '=', jobId)
       .execute();
     await followJob(trx, { ...details, jobId });
+    // The earlier client could otherwise answer the new one's quotes.
+    if (clientId !== job.clientId) await endLinks(trx, jobId);
 
     const active = await selectBookings(trx)
       .where((is) => is.and({ 'jobs.id': jobId, active: true }))

@@ -57,12 +57,15 @@ export async function askForNewDates(call: Call<Api['askForNewDates']>): Promise
   const jobId = await findJobOfQuote(db, params.id);
   if (!jobId) throw notFound();
   return changeJob(call, { jobId, partyId: caller.id }, async (trx, job) => {
-    if (!requireOpen(job, params.id).newDatesAsked) {
-      await trx.updateTable('quotes').set({ newDatesAsked: true }).where('id', '=', params.id).execute();
-      await notifyParty(trx, job, 'tradesperson', NEW_DATES_ASKED, now);
-    }
+    await wantNewDates(trx, job, params.id, now);
     return readWholeJob(trx, jobId, caller, now);
   });
+}
+
+export async function wantNewDates(trx: Trx, job: LoadedJob, quoteId: string, now: Date): Promise<void> {
+  if (requireOpen(job, quoteId).newDatesAsked) return;
+  await trx.updateTable('quotes').set({ newDatesAsked: true }).where('id', '=', quoteId).execute();
+  await notifyParty(trx, job, 'tradesperson', NEW_DATES_ASKED, now);
 }
 
 async function answerProposedPrice(call: Call<Api['answer']>): Promise<Job> {

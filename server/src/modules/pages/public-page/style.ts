@@ -15,9 +15,6 @@ export const PROFILE_STYLE = css`
     width: 100%;
     margin-top: 0;
   }
-  .whole {
-    flex: none;
-  }
   .star {
     color: var(--star);
     -webkit-text-stroke: 0.5px var(--starEdge);
@@ -25,10 +22,6 @@ export const PROFILE_STYLE = css`
   .star span {
     color: var(--strongOutline);
     -webkit-text-stroke: 0;
-  }
-  .notice {
-    padding: ${space(3)}px;
-    border-radius: ${RADIUS.control}px;
   }
   .reply {
     background: var(--page);
@@ -54,16 +47,6 @@ export const PROFILE_STYLE = css`
     object-fit: cover;
     border-radius: ${RADIUS.control}px;
     background: var(--mutedTint);
-  }
-  .divided {
-    padding-block: 0;
-  }
-  .divided > * {
-    padding-block: ${space(3)}px;
-    color: inherit;
-  }
-  .divided > * + * {
-    border-top: 1px solid var(--line);
   }
   .skills {
     display: flex;

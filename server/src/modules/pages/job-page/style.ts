@@ -1,0 +1,40 @@
+import { RADIUS, space } from '@tradesman/contract/look/tokens';
+import { font } from '../../../html/base-style';
+import { css } from '../../../html/html';
+
+export const JOB_PAGE_STYLE = css`
+  .title {
+    font: ${font('title')};
+  }
+  .wrap {
+    flex-wrap: wrap;
+    gap: ${space(1)}px ${space(2)}px;
+  }
+  .between {
+    justify-content: space-between;
+  }
+  .badge {
+    display: flex;
+    align-items: center;
+    gap: ${space(1)}px;
+    padding: ${space(1)}px ${space(2.5)}px;
+    border-radius: ${RADIUS.card}px;
+    font: ${font('smallStrong')};
+  }
+  .badge .icon {
+    width: 1rem;
+    height: 1rem;
+    stroke: currentColor;
+  }
+  .secondary {
+    border: 1px solid var(--outline);
+    background: var(--card);
+    color: var(--primary);
+  }
+  .danger {
+    background: var(--danger);
+  }
+  footer .link {
+    font: ${font('smallStrong')};
+  }
+`;
