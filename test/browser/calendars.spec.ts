@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { calendarOf, event, eventsIn } from '../support/calendar';
 import { startCalendarHost } from '../support/calendar-host';
 import { newBooking, newCustomer, newParties, newTradesperson } from '../support/people';
-import { button, expectStatus, field, pick, press } from './controls';
+import { addCalendarFile, button, expectStatus, field, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 test('the customer saves a booking to a calendar, and the tradesperson follows it in a feed', async ({
@@ -71,12 +71,10 @@ test('a tradesperson adds an address and a file, sees what clashes, and removes 
   await expect(shown(page, /During busy time/)).toBeVisible();
   host.stop();
 
-  await press(page, 'Add a calendar');
-  await page.getByText('File', { exact: true }).click();
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
-  const buffer = calendarOf(event('DTSTART:20270120 | RRULE:FREQ=WEEKLY;COUNT=3'), event('DTSTART:soon'));
-  await chooser.setFiles({ name: 'school.ics', mimeType: 'application/octet-stream', buffer });
-  await press(page, 'Block its times');
+  await addCalendarFile(
+    page,
+    calendarOf(event('DTSTART:20270120 | RRULE:FREQ=WEEKLY;COUNT=3'), event('DTSTART:soon')),
+  );
   await expect(shown(page, '3 busy times ahead')).toBeVisible();
   await expect(shown(page, /1 event could not be read/)).toBeVisible();
   await expectAccessible(page);

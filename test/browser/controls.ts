@@ -38,6 +38,15 @@ export async function addPhoto(page: Page) {
   await expect(button(page, 'Photo 1 of 1')).toBeVisible();
 }
 
+export async function addCalendarFile(page: Page, buffer: Buffer) {
+  await press(page, 'Add a calendar');
+  await pick(page, 'radio', 'File');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
+  await chooser.setFiles({ name: 'school.ics', mimeType: 'application/octet-stream', buffer });
+  await expect(button(page, /^school.ics/)).toBeVisible();
+  await press(page, 'Block its times');
+}
+
 export function timesOffered(page: Page) {
   return page.getByRole('radiogroup', { name: 'Time' }).getByRole('radio');
 }

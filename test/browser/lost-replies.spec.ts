@@ -1,7 +1,17 @@
 import type { Page } from '@playwright/test';
+import { calendarOf } from '../support/calendar';
 import { ANY_ID, creatingEndpoints, nameOf } from '../support/every-endpoint/endpoints';
 import { MONDAY_TEN, newBooking, newTradesperson, PASSWORD, type Person } from '../support/people';
-import { addPhoto, button, chooseRueExemple, expectStatus, field, pick, press } from './controls';
+import {
+  addCalendarFile,
+  addPhoto,
+  button,
+  chooseRueExemple,
+  expectStatus,
+  field,
+  pick,
+  press,
+} from './controls';
 import { expect, shown, test } from './fixtures';
 import { customerInParis } from './search-scene';
 
@@ -136,7 +146,11 @@ test('every form that creates something gets through a lost reply, with one row 
     await press(page, 'Save');
     await expectOne(page, mason, '/me/qualifications');
 
-    await go(page, '/account/calendar');
+    await go(page, '/pro/calendars');
+    await addCalendarFile(page, calendarOf());
+    await expectOne(page, mason, '/me/calendars');
+
+    await press(page, /^Calendar feed/);
     await press(page, 'Create my link');
     expect((await fetch(await shown(page, /bookings\.ics/).innerText())).status).toBe(200);
     await expectNoError(page);

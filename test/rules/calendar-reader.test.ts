@@ -117,6 +117,13 @@ describe('a series', () => {
     ]);
   });
 
+  test('counts though it began long ago, but not once a later version has moved it into the past', () => {
+    const past = 'UID:a | DTSTART:20200111T090000Z | DTEND:20200111T100000Z';
+    for (const again of ['RRULE:FREQ=YEARLY', 'RDATE:20270111T090000Z'])
+      expect(timesOf([event(`${past} | ${again}`)])).toEqual([MONDAY]);
+    expect(timesOf([SERIES, `${past} | SEQUENCE:1`].map(event))).toEqual([]);
+  });
+
   test('changes from one occurrence on', () => {
     const change = moved(';RANGE=THISANDFUTURE:20270112T090000Z');
     expect(timesOf([SERIES, change].map(event))).toEqual([MONDAY, '01-12T14:00 30', '01-13T14:00 30']);

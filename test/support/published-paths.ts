@@ -19,6 +19,7 @@ import type { moderationApi } from '@tradesman/contract/api/moderation';
 import type { monitoringApi } from '@tradesman/contract/api/monitoring';
 import type { noShowsApi } from '@tradesman/contract/api/no-shows';
 import type { notificationsApi } from '@tradesman/contract/api/notifications';
+import type { outsideCalendarsApi } from '@tradesman/contract/api/outside-calendars';
 import type { ownJobsApi } from '@tradesman/contract/api/own-jobs';
 import type { photosApi } from '@tradesman/contract/api/photos';
 import type { placesApi } from '@tradesman/contract/api/places';
@@ -57,6 +58,7 @@ type Published = ValuesOf<
   | typeof monitoringApi
   | typeof noShowsApi
   | typeof notificationsApi
+  | typeof outsideCalendarsApi
   | typeof ownJobsApi
   | typeof photosApi
   | typeof placesApi

@@ -6,6 +6,9 @@ export const calendars = {
     'Add a Google, Outlook or iCloud calendar, and its events block your slots. We read it every 10 minutes, and keep only the times.',
   add: 'Add a calendar',
   full: 'You have {{max}} calendars. To add another, remove one.',
+  connected_one: '{{count}} calendar connected',
+  connected_other: '{{count}} calendars connected',
+  needsAttention: 'A calendar needs attention',
   feed: 'Calendar feed',
   feedHint: 'The other way round: see your bookings in your own calendar.',
 

@@ -9,6 +9,9 @@ export const calendars: Translation<typeof english> = {
     'Ajoutez un agenda Google, Outlook ou iCloud, et ses événements bloquent vos créneaux. Nous le lisons toutes les 10 minutes et n’en gardons que les horaires.',
   add: 'Ajouter un agenda',
   full: 'Vous avez {{max}} agendas. Pour en ajouter un autre, retirez-en un.',
+  connected_one: '{{count}} agenda relié',
+  connected_other: '{{count}} agendas reliés',
+  needsAttention: 'Un agenda est à vérifier',
   feed: 'Abonnement à l’agenda',
   feedHint: 'Dans l’autre sens, voyez vos réservations dans votre propre agenda.',
 

@@ -6,10 +6,12 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../../data/tradespeople';
+import { dotted } from '../../../text/formats';
 import { Card } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
+import { useCalendarsSummary } from '../../calendars/use-calendars-summary';
 import { LinkCard } from './link-card';
 import { useHoursSummary, useProfileSummary, useQualificationsSummary } from './use-summaries';
 
@@ -31,7 +33,7 @@ export function BusinessScreen(): ReactNode {
           strong
           icon={CalendarClock}
           title={t('availability')}
-          detail={useHoursSummary()}
+          detail={dotted(useHoursSummary(), useCalendarsSummary())}
           onPress={() => router.push('/pro/availability')}
         />
         <ListRow

@@ -60,8 +60,11 @@ export function readCalendar({ bytes, timezone, window, allDayBusy, ownBookingId
   // Another calendar may give a copy a UID of its own, but keeps the booking's link in its notes.
   const isOwnBooking = ({ text }: Component): boolean =>
     text.match(ANY_ID)?.some((id) => ownBookingIds.has(id.toLowerCase())) ?? false;
-  const events = calendar.children.filter((child) => child.kind === 'VEVENT' && !isOwnBooking(child));
-  const families = groupsOf(events, (event) => textOf(event, 'UID') || event);
+  const events = calendar.children.filter(({ kind }) => kind === 'VEVENT');
+  const firstDate = new Date(window.start - ZONE_MARGIN).toISOString().slice(0, 10).replaceAll('-', '');
+  const families = groupsOf(events, (event) => textOf(event, 'UID') || event)
+    .filter((family) => !family.every((event) => liesBefore(firstDate, event)))
+    .map((family) => family.filter((event) => !isOwnBooking(event)));
   const times = mergeIntervals(families.flatMap((family) => busyTimesOf(family, setting, readEach)));
   if (areTooMany(times)) throw new UnreadableCalendar('too_many_events');
 
@@ -69,6 +72,13 @@ export function readCalendar({ bytes, timezone, window, allDayBusy, ownBookingId
     .slice(0, MAX_CALENDAR_NAME)
     .join('');
   return { name, times, unreadableEvents: unreadable.size };
+}
+
+/** Most of a large calendar is its past, which this tells at a glance. Dates compare as they are written: 20300131. */
+function liesBefore(date: string, event: Component): boolean {
+  const isBefore = (written: string): boolean => /^\d{8}/.test(written) && written < date;
+  const { RRULE, RDATE } = event.lines;
+  return !RRULE && !RDATE && isBefore(textOf(event, 'DTEND')) && isBefore(textOf(event, 'DTSTART'));
 }
 
 /** For the events of one UID: the versions of a series, and those of its overrides. */
