@@ -54,8 +54,8 @@ test('a known client’s job takes five taps at the best time, and is then chang
   await expect(shown(page, 'New bathroom · 1 h')).toBeVisible();
 
   await press(page, 'More options');
-  await press(page, 'Cancel all 2 coming visits');
-  await press(page, 'Yes, cancel them');
+  await press(page, 'Cancel the whole job');
+  await press(page, 'Yes, cancel the job');
   await expectStatus(page, 'Cancelled');
 });
 

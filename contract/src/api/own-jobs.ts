@@ -135,14 +135,6 @@ export const ownJobsApi = {
     body: visit,
     response: booking,
   },
-  cancelVisits: {
-    method: 'DELETE',
-    path: '/me/jobs/:id/visits',
-    summary: 'Cancel every visit of an own job that has neither started nor ended',
-    access: 'tradesperson',
-    params: idParam,
-    response: job,
-  },
   clientPlaces: {
     method: 'GET',
     path: '/me/clients/:id/places',

@@ -10,7 +10,7 @@ export function dayOfJob(date: string, dates: string[]): { day: number; days: nu
   return { day: days.filter((other) => other <= date).length, days: days.length };
 }
 
-/** What cancelling the rest of a job takes. A visit that is over may have been done without Start. */
+/** A visit that is over may have been done without Start. */
 export function isStillToDo({ status, slotEnd }: TimedBooking, now: Date): boolean {
   return status === 'confirmed' && new Date(slotEnd) > now;
 }

@@ -72,10 +72,4 @@ export const ownJobs = {
     useAnyway: 'Use it anyway',
     overlaps: 'It overlaps an earlier visit of this job.',
   },
-  cancelAll: {
-    action: 'Cancel all {{visits}} coming visits',
-    title: 'Cancel all {{visits}} coming visits?',
-    message: 'Their time is freed. The app sends {{name}} nothing.',
-    confirm: 'Yes, cancel them',
-  },
 } as const;

@@ -79,10 +79,4 @@ export const ownJobs: Translation<typeof english> = {
     useAnyway: 'Valider quand même',
     overlaps: 'Il chevauche un rendez-vous précédent de cette intervention.',
   },
-  cancelAll: {
-    action: 'Annuler les {{visits}} rendez-vous à venir',
-    title: 'Annuler les {{visits}} rendez-vous à venir ?',
-    message: 'Leurs créneaux seront libérés. L’application n’envoie rien à {{name}}.',
-    confirm: 'Oui, les annuler',
-  },
 };

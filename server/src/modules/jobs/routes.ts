@@ -31,7 +31,7 @@ import { listJobs } from './list-jobs';
 import { addOwnJob } from './own-jobs/add-own-job';
 import { editOwnJob } from './own-jobs/edit-own-job';
 import { listClientPlaces } from './own-jobs/list-client-places';
-import { addVisit, cancelVisits, moveVisit } from './own-jobs/own-visits';
+import { addVisit, moveVisit } from './own-jobs/own-visits';
 import { personalData } from './personal-data';
 import { checkTime } from './planning/check-time';
 import { listBestTimes } from './planning/list-best-times';
@@ -67,7 +67,6 @@ export const jobs: Feature = {
     route(ownJobsApi.edit, editOwnJob),
     route(ownJobsApi.addVisit, addVisit),
     route(ownJobsApi.moveVisit, moveVisit),
-    route(ownJobsApi.cancelVisits, cancelVisits),
     route(ownJobsApi.clientPlaces, listClientPlaces),
     route(diaryApi.list, listDiary),
     route(diaryApi.bestTimes, listBestTimes),

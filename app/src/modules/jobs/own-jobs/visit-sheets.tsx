@@ -1,14 +1,11 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { ownJobsApi } from '@tradesman/contract/api/own-jobs';
-import { isStillToDo } from '@tradesman/contract/rules/job-days';
 import { positionOf } from '@tradesman/contract/rules/job-position';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingChange } from '../../../data/bookings';
-import { useJobChange } from '../../../data/jobs';
 import { useNow } from '../../../data/session';
 import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
-import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { VisitSheet, visitTimeOf } from '../../diary/visit-sheet';
 import { useVisitsOf } from './job-visits';
 import { useNextVisit } from './use-next-visit';
@@ -53,25 +50,6 @@ export function AddVisitSheet({ booking, onClose }: SheetProps): ReactNode {
       timezone={booking.timezone}
       sending={add}
       onChoose={({ start, end }) => add.mutate({ params: { id: booking.jobId }, body: { start, end } })}
-      onClose={onClose}
-    />
-  );
-}
-
-export function CancelVisitsSheet({ booking, onClose }: SheetProps): ReactNode {
-  const { t } = useTranslation('ownJobs', { keyPrefix: 'cancelAll' });
-  const now = useNow();
-  const [count] = useState(useVisitsOf(booking).filter((visit) => isStillToDo(visit, now)).length);
-  const cancel = useJobChange(ownJobsApi.cancelVisits);
-  return (
-    <ConfirmSheet
-      danger
-      title={t('title', { visits: count })}
-      message={t('message', { name: booking.customer.displayName })}
-      confirmLabel={t('confirm')}
-      busy={cancel.isPending}
-      error={cancel.error?.message}
-      onConfirm={() => cancel.mutate({ params: { id: booking.jobId } }, { onSuccess: onClose })}
       onClose={onClose}
     />
   );

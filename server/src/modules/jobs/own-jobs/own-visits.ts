@@ -1,15 +1,11 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
-import type { Job } from '@tradesman/contract/api/jobs';
 import type { ownJobsApi, Visit } from '@tradesman/contract/api/own-jobs';
 import { isOwnJob } from '@tradesman/contract/rules/booking-state';
-import { isStillToDo } from '@tradesman/contract/rules/job-days';
-import { TRANSITIONS } from '@tradesman/contract/rules/transitions';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../../db/schema';
 import { ApiError } from '../../../http/api-error';
 import { createOnce } from '../../../http/create-once';
 import type { Call } from '../../../http/route';
-import { applyTransition } from '../bookings/apply-transition';
 import { changeOwnBooking } from '../bookings/change-own-booking';
 import { requireChosenTime, requireRoomForVisits, slotOf } from '../bookings/chosen-times';
 import { readOwnBooking, selectBookings } from '../bookings/read-bookings';
@@ -17,7 +13,6 @@ import { showBooking } from '../bookings/show-booking';
 import { addBooking, ARRIVAL_UNTOLD } from '../bookings/write-bookings';
 import { stopAwaitingDates } from '../quotes/write-quotes';
 import type { StoredJob } from '../read-jobs';
-import { readWholeJob } from '../read-whole-job';
 import { changeOwnJob, reviseBooking } from './change-own-job';
 
 type Api = typeof ownJobsApi;
@@ -71,15 +66,5 @@ export function moveVisit(call: Call<Api['moveVisit']>): Promise<Booking> {
     await requireChosenTime(trx, { ...booking, slotStart, slotEnd }, now);
     const changes = keepsStart ? { slotEnd } : { slotStart, slotEnd, slotAgreedAt: now, ...ARRIVAL_UNTOLD };
     return showBooking(await reviseBooking(trx, booking, 'moved', changes, now), caller.role, now);
-  });
-}
-
-export function cancelVisits(call: Call<Api['cancelVisits']>): Promise<Job> {
-  const { caller, params, now } = call;
-  return changeOwnJob(call, params.id, async (trx, { jobId }) => {
-    const visits = await selectBookings(trx).where('jobs.id', '=', jobId).execute();
-    const toDo = visits.filter((visit) => isStillToDo(visit, now));
-    await applyTransition(trx, toDo, { transition: TRANSITIONS.proCancel, by: caller.id }, now);
-    return readWholeJob(trx, jobId, caller, now);
   });
 }

@@ -3,8 +3,11 @@ import type { diaryApi, DiaryItem, DiaryPages } from '@tradesman/contract/api/di
 import { LONGEST_VISIT_DAYS } from '@tradesman/contract/rules/booking-horizon';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
 import { dayOfJob, DIARY_STATUSES } from '@tradesman/contract/rules/job-days';
+import type { Translated } from '@tradesman/contract/text/language';
 import { anyOf } from '../../../db/expressions';
+import { inTurn } from '../../../db/in-turn';
 import type { Db } from '../../../db/schema';
+import { invalidField } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
 import { dateOfDay, dayOfDate, type Zone } from '../../../time/zone';
 import { windowsOn } from '../../diary/free-starts';
@@ -18,6 +21,13 @@ import {
 } from '../bookings/read-bookings';
 import { showBooking } from '../bookings/show-booking';
 
+const MAX_VISITS = 5000;
+
+const TOO_FULL: Translated = {
+  en: `Those dates hold over ${MAX_VISITS} visits. Ask for fewer days.`,
+  fr: `Ces dates comptent plus de ${MAX_VISITS} rendez-vous. Demandez moins de jours.`,
+};
+
 interface Span {
   tradespersonId: string;
   zone: Zone;
@@ -25,7 +35,12 @@ interface Span {
   to: Date;
 }
 
-export async function listDiary({ db, caller, query, now }: Call<typeof diaryApi.list>): Promise<DiaryPages> {
+/** One account's reads take turns, so that even the fullest diary holds one connection. */
+export function listDiary(call: Call<typeof diaryApi.list>): Promise<DiaryPages> {
+  return inTurn(`diary pages ${call.caller.id}`, () => readPages(call));
+}
+
+async function readPages({ db, caller, query, now }: Call<typeof diaryApi.list>): Promise<DiaryPages> {
   const diary = await readOwnDiary(db, caller.id, now);
   const { zone } = diary;
   const [firstDay, lastDay] = [dayOfDate(query.from), dayOfDate(query.to)];
@@ -52,7 +67,7 @@ async function listVisits(db: Db, span: Span, now: Date): Promise<DiaryItem[]> {
   const visitsOfTheirJobs = await db
     .selectFrom('bookings')
     .select(['jobId', ({ fn }) => fn.agg<Date[]>('array_agg', ['slotStart']).as('starts')])
-    .where('jobId', '=', anyOf(bookings.map(({ jobId }) => jobId)))
+    .where('jobId', '=', anyOf([...new Set(bookings.map(({ jobId }) => jobId))]))
     .where('status', '=', anyOf(DIARY_STATUSES))
     .groupBy('jobId')
     .execute();
@@ -67,7 +82,7 @@ async function listVisits(db: Db, span: Span, now: Date): Promise<DiaryItem[]> {
   }));
 }
 
-async function readBookings(db: Db, span: Span, after?: StoredBooking): Promise<StoredBooking[]> {
+async function readBookings(db: Db, span: Span, earlier: StoredBooking[] = []): Promise<StoredBooking[]> {
   const bookings = await selectBookings(db)
     .where('bookings.tradespersonId', '=', span.tradespersonId)
     // These two let the index lead straight to the dates, past years of history.
@@ -76,13 +91,14 @@ async function readBookings(db: Db, span: Span, after?: StoredBooking): Promise<
     .where('slotStart', '<', span.to)
     .where('slotEnd', '>', span.from)
     .where('status', '=', anyOf(DIARY_STATUSES))
-    .where(comesAfter(after, 'asc'))
+    .where(comesAfter(earlier.at(-1), 'asc'))
     .orderBy('slotStart')
     .orderBy('bookings.seq')
     .limit(BOOKINGS_PER_STATEMENT)
     .execute();
-  if (bookings.length < BOOKINGS_PER_STATEMENT) return bookings;
-  return [...bookings, ...(await readBookings(db, span, bookings.at(-1)))];
+  const all = [...earlier, ...bookings];
+  if (all.length > MAX_VISITS) throw invalidField('to', TOO_FULL);
+  return bookings.length < BOOKINGS_PER_STATEMENT ? all : readBookings(db, span, all);
 }
 
 async function listBusyTime(db: Db, { tradespersonId, zone, from, to }: Span): Promise<DiaryItem[]> {
