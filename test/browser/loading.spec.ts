@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { entryKilobytes, MAX_ENTRY_KILOBYTES } from '../support/built-app';
 import { button, press } from './controls';
 import { expect, shown, test } from './fixtures';
@@ -60,8 +60,17 @@ test('someone who is signed in never sees Welcome, and can retry a failed downlo
   await reloadWithout(page, /\.js$/);
   await expect(cover(page).locator('> :visible')).toHaveClass(['splash']);
 
+  // The splash stays over the entry's skeleton for as long as the screens are on their way.
   await page.unrouteAll();
-  await reloadWithout(page, SCRIPTS_BUT_THE_ENTRY);
+  const held: Route[] = [];
+  await page.route(SCRIPTS_BUT_THE_ENTRY, (request) => void held.push(request));
+  await page.reload({ waitUntil: 'commit' });
+  await expect(page.getByRole('progressbar')).toBeAttached();
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await expect(cover(page)).toBeVisible();
+
+  await page.route(SCRIPTS_BUT_THE_ENTRY, (request) => request.abort());
+  await Promise.all(held.map((request) => request.abort()));
   await expect(shown(page, 'This could not be loaded')).toBeVisible();
   await button(page, 'Retry').click({ trial: true });
   await page.unrouteAll();

@@ -1,40 +1,8 @@
-import type { Page, Request } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { openAtRest, watchRequests } from '../support/page-requests';
 import { newBooking, newParties } from '../support/people';
 import { button, pick } from './controls';
 import { expect, shown, test } from './fixtures';
-
-/** Gives a way to read what has been asked of the server since it was last read. */
-function watchRequests(page: Page) {
-  const requests: Request[] = [];
-  page.on('request', (request) => request.resourceType() === 'fetch' && requests.push(request));
-  return async () => {
-    const made = requests.splice(0);
-    const sizes = await Promise.all(made.map((request) => request.sizes()));
-    return {
-      paths: made
-        .map((request) =>
-          request
-            .url()
-            .replace(/^.*?\/\/[^/]+/, '')
-            .replaceAll(/[\da-f-]{36}|(?<=cursor=).*/g, '…'),
-        )
-        .toSorted(),
-      bytes: sizes.reduce((sum, size) => sum + size.responseHeadersSize + size.responseBodySize, 0),
-    };
-  };
-}
-
-/** Gives a way to ask whether the page has nothing left to do, and no request open but its event stream. */
-function watchForQuiet(page: Page) {
-  const open = new Set<Request>();
-  page.on('request', (request) => request.url().endsWith('/stream') || open.add(request));
-  page.on('requestfinished', (request) => open.delete(request));
-  page.on('requestfailed', (request) => open.delete(request));
-  return async () => {
-    await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
-    return open.size === 0;
-  };
-}
 
 /** Not by the wheel: a run of its events holds back the idle callbacks in which a list draws more cards. */
 async function scrollTo(page: Page, text: string | RegExp) {
@@ -113,14 +81,8 @@ for (const [screen, expected] of [
     const { id } = await newBooking(customer, plumber);
     const messages = `/bookings/${id}/messages`;
     for (const text of ['One', 'Two', 'Three', 'Four']) await customer.post(messages, { text });
-    const page = await openApp(customer, '/icons/badge-192.png');
-    // A stopped interval keeps the screen's polling out of the count.
-    await page.addInitScript('setInterval = () => 0');
-    const isQuiet = watchForQuiet(page);
-    const streamOpened = page.waitForResponse('**/stream').then(() => page.waitForResponse('**/me'));
-    await page.goto(`${server.url}/app/${screen === 'inbox' ? 'inbox' : `messages/${id}`}`);
-    await streamOpened;
-    await expect.poll(isQuiet).toBe(true);
+    const page = await openApp(customer);
+    await openAtRest(page, `${server.url}/app/${screen === 'inbox' ? 'inbox' : `messages/${id}`}`);
 
     const requestsSince = watchRequests(page);
     const lastRead = screen === 'inbox' ? '**/unread' : `**/bookings/${id}`;

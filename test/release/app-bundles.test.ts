@@ -63,3 +63,16 @@ test('only the phones’ bundles hold the keyboard controller and Reanimated', a
   }
   expect(await Promise.all(['ios', 'android', 'web'].map(librariesIn))).toEqual([2, 2, 0]);
 });
+
+test('the web app’s entry holds no screen but Welcome, no schema, and every sentence that it asks for', async () => {
+  const maps = (await filesOf('web', '.map')).map((map) => JSON.parse(String(map)));
+  const entry = maps.find(({ sources }) => sources.includes('/app/index.web.ts'));
+  const found = (pattern: RegExp, texts: string[] = entry.sources) =>
+    [...new Set(texts.flatMap((text) => text.match(pattern) ?? []))].sort();
+
+  expect(found(/[\w-]+(?=-screen\.tsx$)/)).toEqual(['crashed', 'not-found', 'welcome']);
+  expect(found(/node_modules\/zod|contract\/src\/api\/.*/)).toEqual(['contract/src/api/endpoint.ts']);
+  const ours = entry.sourcesContent.filter((_, index) => entry.sources[index].startsWith('/app/src/'));
+  const askedFor = found(/\w+/g, found(/(?<=useTranslation\()[^){]+/g, ours));
+  expect(askedFor).toEqual(found(/(?<=text\/en\/)\w+/));
+});
