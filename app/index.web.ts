@@ -23,7 +23,6 @@ import { start } from './src/start';
 const locale = readLocale();
 const language = pickLanguage(locale.languageTags);
 document.documentElement.lang = language;
-void fetchInTurn();
 
 // Without this, the tabs behind the one in front stay within the keyboard's reach.
 enableScreens();
@@ -49,6 +48,8 @@ start({
   createPushChannel: createEventStreamChannel,
   monitoring: browserMonitoring,
 });
+// After the start, which sets up Expo's loader. React has yet to render, so the two overlap.
+void fetchInTurn();
 
 /** On a slow network, whatever is fetched too soon holds up what the user is waiting for. */
 async function fetchInTurn(): Promise<void> {
