@@ -9,7 +9,7 @@ async function confirmedJob(server: { url: string }) {
   return { parties, path: `/booking/${id}` };
 }
 
-test('the two agree on another time and on a price, and the timeline shows both', async ({
+test('the two agree on another time and on a price, and the booking shows both', async ({
   server,
   openApp,
 }) => {
@@ -25,18 +25,19 @@ test('the two agree on another time and on a price, and the timeline shows both'
   await expect(customer.getByRole('heading', { name: 'Wed 13 Jan, 14:00' })).toBeVisible();
 
   await button(plumber, 'More options').click();
-  await button(plumber, 'Propose a price').click();
+  await button(plumber, 'Send a quote').click();
   await plumber.getByRole('textbox', { name: 'Price in EUR' }).fill('85,50');
-  await button(plumber, 'Send proposal').click();
-  await expect(shown(customer, 'Marais Plumbing proposes')).toBeVisible();
+  await button(plumber, 'Send quote · €85.50').click();
+  await expect(shown(customer, 'Work as described')).toBeVisible();
   await expectAccessible(customer);
   await button(customer, 'Accept, €85.50').click();
+  await button(customer, 'Yes, accept').click();
+  await expect(button(plumber, /^Quote · €85.50 Accepted/)).toBeVisible();
   await expect(shown(plumber, '€85.50 agreed')).toBeVisible();
   await expect(plumber.getByRole('listitem')).toContainText([
     'Requested',
     'Confirmed',
     'Moved to Wed 13 Jan, 14:00',
-    'Price agreed: €85.50',
     'In progress',
   ]);
 });

@@ -50,6 +50,7 @@ describe('a typed price', () => {
     ['10.500', 'CLP', 10_500],
     ['12.345', 'KWD', 12.345],
     ['0,750', 'KWD', 0.75],
+    ['70€50', 'EUR', 70.5],
     ['1,200.500', 'KWD', 1200.5],
   ])('%j in %s is %j', (typed, currency, amount) => {
     expect(readPrice(typed, currency, 'en')).toEqual({ amount });

@@ -52,7 +52,10 @@ test('each person asked gets a job of their own, without the door or a trace of 
 test('an enquiry reaches everyone or nobody, and a customer has at most five open', async () => {
   const [customer, mason] = await newParties(server);
   const inLyon = await newTradesperson(server, { profile: { baseLat: 45.76, baseLon: 4.84 } });
-  expect((await customer.send('POST', '/enquiries', enquiryTo([mason, inLyon]))).code).toBe('outside_area');
+  expect((await customer.send('POST', '/enquiries', enquiryTo([mason, inLyon]))).body.error).toMatchObject({
+    code: 'outside_area',
+    fields: { 'tradespersonIds.1': expect.stringContaining('area') },
+  });
   expect(await inboxOf(mason)).toEqual([]);
 
   const replies = await Promise.all(
@@ -81,9 +84,36 @@ test('accepting one quote closes the rest, unless it is only a visit to look', a
   expect((await masons[0].get(paths[0]!)).bookings).toMatchObject([{ status: 'cancelled' }]);
   expect(await titlesIn(masons[0])).toContain('Job closed');
   expect(await titlesIn(masons[2])).toEqual(['New enquiry']);
-  expect((await customer.get('/jobs?tab=ended')).items).toMatchObject([
+  expect((await masons[2].get('/jobs?tab=ended')).items).toMatchObject([
     { enquiry: { reason: 'Busy until June' } },
   ]);
+  expect((await customer.get('/jobs?tab=ended')).items).toEqual([]);
+});
+
+test('a customer’s enquiry is listed as ended only once nobody can answer it', async () => {
+  const { customer, masons, enquiry, paths } = await askThree();
+  await masons[0].patch(`${paths[0]!}/status`, { status: 'declined' });
+  expect((await customer.get('/jobs?tab=ended')).items).toEqual([]);
+  await customer.delete(`/enquiries/${enquiry.id}`);
+  expect((await customer.get('/jobs?tab=ended')).items).toHaveLength(3);
+  expect((await customer.get('/jobs')).items).toEqual([]);
+});
+
+test('a price accepted during the visit to look waits for its dates, unless the work was done there and then', async () => {
+  const { customer, masons, paths } = await askThree();
+  const [mason, job] = [masons[0], paths[0]!];
+  const look = await mason.post(`${job}/visit-offers`, {
+    visits: [visitAt('2027-01-07T12:00Z')],
+    lookOnly: true,
+  });
+  const [visit] = (await accept(customer, look)).body.bookings;
+  await mason.patch(`/bookings/${visit.id}/status`, { status: 'in_progress' });
+  await accept(customer, await mason.post(`${job}/quotes`, quoteOf(2850)));
+  await mason.patch(`/bookings/${visit.id}/status`, { status: 'completed' });
+  expect((await mason.get('/jobs')).items).toMatchObject([{ agreedPrice: 2850, awaitsDates: true }]);
+
+  await mason.patch(`${job}/status`, { status: 'completed' });
+  expect((await mason.get('/jobs')).items).toEqual([]);
 });
 
 test('an enquiry reminds, and lapses after 14 days without a quote', async () => {

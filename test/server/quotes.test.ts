@@ -173,3 +173,30 @@ test('the tradesperson records an own client’s answer', async () => {
   const quote = await mason.post(`/jobs/${id}/quotes`, quoteOf(2850, { visits: THREE_DAYS }));
   expect((await accept(mason, quote)).body).toMatchObject({ agreedPrice: 2850, bookings: { length: 4 } });
 });
+
+test('the next quote can start from the tax and the lines of earlier ones, urgent calls aside', async () => {
+  const { customer, mason, job } = await siteVisit();
+  expect(await mason.get('/me/usual-prices')).toEqual({ latest: null, lines: [] });
+
+  const skip = { description: 'Skip', quantity: 2, unitPrice: 240, taxRate: 0 };
+  await mason.post(`${job}/quotes`, quoteOf(400));
+  await mason.post(
+    `${job}/quotes`,
+    quoteOf(0, {
+      pricesIncludeTax: false,
+      lines: [skip, { ...skip, description: 'labour', unitPrice: 450, taxRate: 10 }],
+    }),
+  );
+  await mason.post(`${job}/visit-offers`, { visits: THREE_DAYS });
+  const urgent = await customer.post('/enquiries', enquiryTo([mason]));
+  await mason.post(`/jobs/${urgent.jobs[0]!.id}/quotes`, quoteOf(90));
+  await server.db.updateTable('enquiries').set({ urgent: true }).where('id', '=', urgent.id).execute();
+
+  expect(await mason.get('/me/usual-prices')).toEqual({
+    latest: { currency: 'EUR', pricesIncludeTax: false, taxRate: 10 },
+    lines: [
+      { description: 'Skip', unitPrice: 240, taxRate: 0, currency: 'EUR' },
+      { description: 'labour', unitPrice: 450, taxRate: 10, currency: 'EUR' },
+    ],
+  });
+});

@@ -4,7 +4,7 @@ import { addDays, dateOf, todayAt } from '@tradesman/contract/text/local-time';
 import { useEffect } from 'react';
 import { onDeviceClock } from '../text/device-clock';
 import { useFormats } from '../text/formats';
-import { startOfWeek } from '../ui/month-days';
+import { addMonths, startOfWeek } from '../ui/month-days';
 import { cachedDay, forgetWeeksBefore } from './cached-weeks';
 import { useNow, useUser } from './session';
 import { KEPT_OFFLINE, useRead } from './use-endpoint';
@@ -19,6 +19,12 @@ export function useWeek(date: string): UseQueryResult<DiaryPages> {
     { query: { from, to: addDays(from, 6) } },
     { ...(isKept && KEPT_OFFLINE), enabled: useUser().role === 'tradesperson' },
   );
+}
+
+export function useMonth(month: string): UseQueryResult<DiaryPages> {
+  return useRead(diaryApi.list, {
+    query: { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) },
+  });
 }
 
 export function useWeeksKeptOffline(): void {

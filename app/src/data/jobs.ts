@@ -3,6 +3,8 @@ import { bookingsApi } from '@tradesman/contract/api/bookings';
 import type { Answer, Endpoint, Sent } from '@tradesman/contract/api/endpoint';
 import { enquiriesApi, type Enquiry } from '@tradesman/contract/api/enquiries';
 import { jobsApi, type Job } from '@tradesman/contract/api/jobs';
+import { quotesApi, type UsualPrices } from '@tradesman/contract/api/quotes';
+import { MINUTE } from '@tradesman/contract/rules/durations';
 import { useSession } from './session';
 import {
   KEPT_OFFLINE,
@@ -32,6 +34,11 @@ export function useEnquiry(id: string | null | undefined): UseQueryResult<Enquir
 /** Those that no booking tells of: with an enquiry, a quote or dates to settle, or an enquiry that came to nothing. */
 export function useJobList(tab: 'open' | 'ended'): Pages<Job> {
   return usePages(jobsApi.list, { query: { tab } }, KEPT_OFFLINE);
+}
+
+export function useUsualPrices(): UseQueryResult<UsualPrices> {
+  // Several parts of one form read it as they appear.
+  return useRead(quotesApi.usualPrices, {}, { ...KEPT_OFFLINE, staleTime: MINUTE });
 }
 
 /** How to tell from the job that a change whose reply was lost has worked. */

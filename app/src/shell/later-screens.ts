@@ -22,6 +22,8 @@ export { AvailabilityScreen } from '../modules/diary/availability-screen';
 export { BusyScreen } from '../modules/diary/busy-screen';
 export { BookingCalendarScreen } from '../modules/pages/booking-calendar/booking-calendar-screen';
 export { BookingDetailScreen } from '../modules/pages/booking-detail/booking-detail-screen';
+export { QuoteScreen } from '../modules/jobs/quote-form/quote-screen';
+export { OfferScreen } from '../modules/jobs/quote-form/offer-screen';
 export { JobScreen } from '../modules/pages/job/job-screen';
 export { BookingsScreen } from '../modules/jobs/bookings/bookings-screen';
 export { AddJobScreen } from '../modules/jobs/own-jobs/add-job-screen';

@@ -7,6 +7,7 @@ import { calendars } from './en/calendars';
 import { common } from './en/common';
 import { day } from './en/day';
 import { enquiries } from './en/enquiries';
+import { lines } from './en/lines';
 import { messages } from './en/messages';
 import { moderation } from './en/moderation';
 import { monitoring } from './en/monitoring';
@@ -35,6 +36,7 @@ export const english = {
   common,
   day,
   enquiries,
+  lines,
   messages,
   moderation,
   monitoring,

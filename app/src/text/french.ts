@@ -7,6 +7,7 @@ import { calendars } from './fr/calendars';
 import { common } from './fr/common';
 import { day } from './fr/day';
 import { enquiries } from './fr/enquiries';
+import { lines } from './fr/lines';
 import { messages } from './fr/messages';
 import { moderation } from './fr/moderation';
 import { monitoring } from './fr/monitoring';
@@ -35,6 +36,7 @@ export const french = {
   common,
   day,
   enquiries,
+  lines,
   messages,
   moderation,
   monitoring,

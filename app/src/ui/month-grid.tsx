@@ -29,6 +29,8 @@ interface MonthGridProps {
   /** Where it opens when several dates can be selected. By default, at `min`. */
   opensAt?: string;
   onSelect: (date: string) => void;
+  /** Called with each month that comes on show, the first too. */
+  onShow?: (month: string) => void;
   isMarked?: (date: string) => boolean;
   /** What a mark means, for screen readers. */
   markLabel?: string;
@@ -41,6 +43,7 @@ export function MonthGrid({
   selected,
   opensAt = min,
   onSelect,
+  onShow,
   isMarked,
   markLabel,
   isDisabled,
@@ -56,6 +59,8 @@ export function MonthGrid({
   const month = monthOf(cursor);
   const weeks = weeksOf(month, formats.firstWeekday);
   const canPick = (date: string): boolean => date >= min && date <= max && !isDisabled?.(date);
+
+  useEffect(() => onShow?.(month), [onShow, month]);
 
   const cursorDay = useRef<View>(null);
   useEffect(() => {

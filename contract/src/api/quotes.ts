@@ -15,6 +15,19 @@ const terms = z.object({
   lookOnly: z.boolean().optional().describe('Only a visit to look: accepting it leaves the enquiry open.'),
 });
 
+const usualPrices = z.object({
+  latest: z
+    .object({ currency: z.string(), pricesIncludeTax: z.boolean(), taxRate: z.number() })
+    .nullable()
+    .describe('How your latest quote was priced. Null before your first.'),
+  lines: z
+    .array(
+      z.object({ description: z.string(), unitPrice: z.number(), taxRate: z.number(), currency: z.string() }),
+    )
+    .describe('Each description once, at its latest price, latest first.'),
+});
+export type UsualPrices = z.infer<typeof usualPrices>;
+
 export const quotesApi = {
   send: {
     method: 'POST',
@@ -64,5 +77,12 @@ export const quotesApi = {
     access: 'customer',
     params: idParam,
     response: job,
+  },
+  usualPrices: {
+    method: 'GET',
+    path: '/me/usual-prices',
+    summary: 'See the tax rate and the lines of your recent quotes, to start the next from',
+    access: 'tradesperson',
+    response: usualPrices,
   },
 } satisfies Endpoints;

@@ -1,6 +1,5 @@
 import { isOwnJob, type BookingState } from './booking-state';
 import { isActive } from './booking-status';
-import type { Role } from './roles';
 import { isOpen, TRANSITIONS } from './transitions';
 
 export type ProposalStatus = 'open' | 'accepted' | 'declined' | 'withdrawn' | 'replaced';
@@ -20,10 +19,6 @@ export function isOpenTo(terms: Terms, booking: BookingState, now: Date): boolea
 
 export function canMove(booking: BookingState, now: Date): boolean {
   return isLive(booking, now) && booking.status !== 'in_progress';
-}
-
-export function canPrice(booking: BookingState, role: Role, now: Date): boolean {
-  return role === 'tradesperson' && isLive(booking, now);
 }
 
 /** The tradesperson has already agreed to a time that they propose, so accepting it needs no Confirm from them. */

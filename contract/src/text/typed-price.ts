@@ -2,6 +2,7 @@ import { decimalsOf, tooManyDecimals } from '../rules/money';
 import type { Language, Translated } from './language';
 
 const SPACES_AND_SYMBOLS = /[\s'’€£$¥₹]/g;
+const SYMBOL_AS_POINT = /(\d)\s*[€£$]\s*(?=\d)/;
 // Digits, perhaps in groups of three, then perhaps the other separator and the decimals.
 const PRICE = /^(\d*|\d{1,3}([.,])\d{3}(?:\2\d{3})*)(?:([.,])(\d*))?$/;
 const THOUSANDS = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
@@ -17,9 +18,9 @@ export interface PriceReading {
   fault?: Translated;
 }
 
-/** A price as people type it, whatever their keypad: `70,50`, `€70.50`, `1 200`. */
+/** A price as people type it, whatever their keypad: `70,50`, `€70.50`, `70€50`, `1 200`. */
 export function readPrice(typed: string, currency: string, language: Language): PriceReading {
-  const text = typed.replace(SPACES_AND_SYMBOLS, '');
+  const text = typed.replace(SYMBOL_AS_POINT, '$1,').replace(SPACES_AND_SYMBOLS, '');
   if (text === '') return { amount: null };
   const allowed = decimalsOf(currency);
 

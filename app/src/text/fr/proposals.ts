@@ -3,16 +3,12 @@ import type { Translation } from '../translation';
 
 export const proposals: Translation<typeof english> = {
   proposeTime: 'Proposer un autre créneau',
-  proposePrice: 'Proposer un prix',
   timeHint: '{{name}} doit donner son accord. D’ici là, le créneau actuel reste réservé.',
   confirmsHint: 'Si {{name}} accepte, la réservation est confirmée pour ce créneau.',
   replacesTime: 'Ce créneau remplace celui qui a déjà été proposé.',
-  replacesPrice: 'Ce prix remplace celui que vous avez déjà proposé.',
   chooseFrom: 'Choisir parmi',
   freeSlots: 'Créneaux libres',
   anyTime: { title: 'Autre horaire', hour: 'Heure', minute: 'Minutes' },
-  price: 'Prix en {{currency}}',
-  priceHint: '{{name}} pourra l’accepter ou le décliner.',
   send: 'Envoyer la proposition',
   sendAnyway: 'Envoyer quand même',
   theirs: '{{name}} propose',

@@ -11,7 +11,7 @@ import { CLOSED, DECLINED } from './enquiries/enquiry-notifications';
 import { settleEnquiry } from './enquiries/write-enquiries';
 import { cancellationOf, endingsOpenTo, isUnsettled } from './job-state';
 import type { LoadedJob } from './load-jobs';
-import { closeQuotes } from './quotes/write-quotes';
+import { closeQuotes, stopAwaitingDates } from './quotes/write-quotes';
 import { readWholeJob } from './read-whole-job';
 import { recordAnswer } from './record-answer';
 
@@ -74,4 +74,5 @@ async function finishEarly(trx: Trx, job: LoadedJob, now: Date): Promise<void> {
     const bookings = job.bookings.filter(({ status }) => status === transition.from[0]);
     await applyTransition(trx, bookings, { transition, by: job.tradesperson.id }, now);
   }
+  await stopAwaitingDates(trx, job.jobId);
 }

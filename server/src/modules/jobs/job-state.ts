@@ -1,24 +1,16 @@
 import type { JobEnding } from '@tradesman/contract/api/jobs';
-import { closedAt } from '@tradesman/contract/rules/booking-status';
 import { canMeet } from '@tradesman/contract/rules/disagreements';
-import { DAY, shift } from '@tradesman/contract/rules/durations';
+import { canQuoteFrom } from '@tradesman/contract/rules/quotes';
 import type { Role } from '@tradesman/contract/rules/roles';
 import { openTransitions, type Transition } from '@tradesman/contract/rules/transitions';
 import type { StoredBooking } from './bookings/read-bookings';
 import type { LoadedJob } from './load-jobs';
 
-// Long enough to wait for a part.
-const QUOTABLE_AFTER_A_VISIT = 90 * DAY;
-
 /** A job that was turned down or called off takes none, so that a quote is no way to pester someone. */
 export function takesQuotes(job: LoadedJob, now: Date): boolean {
   if (!canMeet(job) || job.contactEnded) return false;
   if (job.enquiry?.status === 'declined' || job.enquiry?.status === 'closed') return false;
-  const keepsItAlive = (booking: StoredBooking): boolean => {
-    const closed = closedAt(booking);
-    return !closed || (booking.status === 'completed' && now < shift(closed, QUOTABLE_AFTER_A_VISIT));
-  };
-  return isUnsettled(job) || job.bookings.some(keepsItAlive);
+  return isUnsettled(job) || job.bookings.some((booking) => canQuoteFrom(booking, now));
 }
 
 export function awaitsDates({ quotes }: LoadedJob): boolean {
@@ -43,7 +35,7 @@ export function endingsOpenTo(role: Role, job: LoadedJob, now: Date): JobEnding[
   const endings: JobEnding[] = [];
   if (isUnsettled(job) || job.bookings.some((booking) => cancellationOf(booking, role, now)))
     endings.push('cancelled');
-  if (role === 'tradesperson' && has('in_progress', 'completed') && has('confirmed'))
+  if (role === 'tradesperson' && has('in_progress', 'completed') && (has('confirmed') || awaitsDates(job)))
     endings.push('completed');
   return endings;
 }

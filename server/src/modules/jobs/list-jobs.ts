@@ -40,12 +40,16 @@ export function selectUnsettled(db: Db, { id, role }: Party, now: Date): JobIds 
 }
 
 function selectFruitless(db: Db, { id, role }: Party, now: Date): JobIds {
-  return db
-    .selectFrom('enquiries')
-    .select('jobId')
-    .where(PARTY_COLUMN[role], '=', id)
+  // A customer's enquiry ends when all of its jobs have. A tradesperson knows only of their own.
+  const unit = role === 'customer' ? 'id' : 'jobId';
+  const own = db.selectFrom('enquiries').where(PARTY_COLUMN[role], '=', id);
+  const fruitful = own
+    .select(unit)
     .where((is) =>
-      is.not(is.exists(is.selectFrom('bookings').select('id').whereRef('jobId', '=', 'enquiries.jobId'))),
-    )
-    .where('jobId', 'not in', selectUnsettled(db, { id, role }, now));
+      is.or([
+        is('jobId', 'in', selectUnsettled(db, { id, role }, now)),
+        is.exists(is.selectFrom('bookings').select('bookings.id').whereRef('jobId', '=', 'enquiries.jobId')),
+      ]),
+    );
+  return own.select('jobId').where(unit, 'not in', fruitful);
 }

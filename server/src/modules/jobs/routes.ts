@@ -41,6 +41,7 @@ import { lapseProposals } from './proposals/lapse-proposals';
 import { listOtherTimes } from './proposals/list-other-times';
 import { propose } from './proposals/propose';
 import { answerQuote, askForNewDates } from './quotes/answer-quote';
+import { readUsualPrices } from './quotes/read-usual-prices';
 import { sendQuote } from './quotes/send-quote';
 import { readWholeJob } from './read-whole-job';
 import { listComingReminders } from './reminders/list-coming-reminders';
@@ -63,6 +64,7 @@ export const jobs: Feature = {
     route(quotesApi.offerVisits, sendQuote),
     route(quotesApi.askForNewDates, askForNewDates),
     route(quotesApi.answer, answerQuote),
+    route(quotesApi.usualPrices, readUsualPrices),
     route(ownJobsApi.add, addOwnJob),
     route(ownJobsApi.edit, editOwnJob),
     route(ownJobsApi.addVisit, addVisit),

@@ -20,11 +20,11 @@ interface PickedVisitProps {
   visit: VisitTime;
   check: QueryState<TimeCheck> | undefined;
   overlapsEarlier: boolean;
-  onChange: () => void;
+  onChange?: () => void;
   onRemove?: () => void;
 }
 
-/** A visit of a job that is being added, with whatever stands in its way. */
+/** A visit of a job that is being added or quoted for, with whatever stands in its way. */
 export function PickedVisit({
   visit,
   check,

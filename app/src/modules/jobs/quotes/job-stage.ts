@@ -35,6 +35,12 @@ export function stageOf(job: Job): Stage {
   return job.quotes.at(-1)?.status === 'declined' ? 'turnedDown' : 'waiting';
 }
 
+/** What visits would be for, if they were offered now without a price. */
+export function visitsWantedBy({ enquiry, awaitsDates }: Job): 'look' | 'dates' | 'visit' {
+  if (enquiry?.status === 'open') return 'look';
+  return awaitsDates ? 'dates' : 'visit';
+}
+
 /** An enquiry goes by the customer's own words until a quote names it. */
 export function headlineOf(job: Job): string {
   const named = job.quotes.filter(

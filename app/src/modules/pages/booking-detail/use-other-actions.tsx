@@ -1,5 +1,6 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
-import { canMove, canPrice } from '@tradesman/contract/rules/proposals';
+import { canMove } from '@tradesman/contract/rules/proposals';
+import { canQuoteFrom } from '@tradesman/contract/rules/quotes';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -22,7 +23,7 @@ import { useNextSteps } from '../../jobs/bookings/next-steps';
 import type { OfferedEvent, Prompt } from '../../jobs/bookings/offers';
 import type { BookingActions } from '../../jobs/bookings/use-booking-actions';
 import { useOwnJobActions } from '../../jobs/own-jobs/use-own-job-actions';
-import { PriceSheet, TimeSheet } from '../../jobs/proposals/proposal-sheets';
+import { TimeSheet } from '../../jobs/proposals/time-sheet';
 
 export interface OtherAction extends Action {
   icon: LucideIcon;
@@ -35,22 +36,22 @@ export function useOtherActions(
   { open }: BookingActions,
   prompt: Prompt | undefined,
 ): { others: OtherAction[]; sheet: ReactNode } {
-  const { t } = useTranslation(['proposals', 'quotes']);
+  const { t } = useTranslation(['proposals', 'quotes', 'enquiries']);
   const { role } = useUser();
   const now = useNow();
   const online = useOnline();
   const { again } = useNextSteps(booking);
   const addToCalendar = useAddToCalendar(booking);
   const own = useOwnJobActions(booking);
-  const [proposing, setProposing] = useState<'time' | 'price'>();
+  const [proposing, setProposing] = useState(false);
 
   const unprompted = (event: OfferedEvent): Action | undefined =>
     prompt?.answers.includes(event) ? undefined : open[event];
-  const propose = (terms: 'time' | 'price'): Action => ({
-    label: t(terms === 'time' ? 'proposeTime' : 'proposePrice'),
-    disabled: !online,
-    onPress: () => setProposing(terms),
-  });
+  const proposeTime = { label: t('proposeTime'), disabled: !online, onPress: () => setProposing(true) };
+  const quote = {
+    label: t(booking.agreedPrice === null ? 'enquiries:offer.quote' : 'enquiries:offer.extra'),
+    onPress: () => router.push(`/pro/quote/${booking.jobId}`),
+  };
   const wholeJob = { label: t('quotes:wholeJob'), onPress: () => router.navigate(`/job/${booking.jobId}`) };
   const report = unprompted('no_show') ?? unprompted('nobody_came') ?? unprompted('nobody_came_yet');
   const candidates = [
@@ -60,19 +61,14 @@ export function useOtherActions(
     { icon: X, action: unprompted('cancelled'), danger: true },
     { icon: CalendarX, action: own.cancelAll, danger: true },
     { icon: Repeat, action: again },
-    { icon: CalendarClock, action: canMove(booking, now) && propose('time') },
-    { icon: Tag, action: canPrice(booking, role, now) && propose('price') },
+    { icon: CalendarClock, action: canMove(booking, now) && proposeTime },
+    { icon: Tag, action: role === 'tradesperson' && canQuoteFrom(booking, now) && quote },
     { icon: ClipboardList, action: booking.quoted && wholeJob },
     { icon: CalendarPlus, action: addToCalendar },
     { icon: UserX, action: report, danger: true },
   ];
-  const ProposalSheet = proposing === 'time' ? TimeSheet : PriceSheet;
   return {
     others: candidates.flatMap(({ action, ...look }) => (action ? { ...action, ...look } : [])),
-    sheet: proposing ? (
-      <ProposalSheet booking={booking} onClose={() => setProposing(undefined)} />
-    ) : (
-      own.sheet
-    ),
+    sheet: proposing ? <TimeSheet booking={booking} onClose={() => setProposing(false)} /> : own.sheet,
   };
 }

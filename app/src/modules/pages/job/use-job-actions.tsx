@@ -11,7 +11,7 @@ import { useOnline } from '../../../data/connection';
 import { useUser } from '../../../data/session';
 import { EndJobSheet, wordingOfEnding } from '../../jobs/end-job-sheet';
 import { CloseEnquirySheet } from '../../jobs/enquiries/close-enquiry-sheet';
-import { hasPrice, openQuotesOf, stageOf } from '../../jobs/quotes/job-stage';
+import { hasPrice, openQuotesOf, stageOf, visitsWantedBy } from '../../jobs/quotes/job-stage';
 import type { OtherAction } from '../booking-detail/use-other-actions';
 
 interface JobActions {
@@ -69,7 +69,7 @@ export function useJobActions(job: Job, asked: Job[]): JobActions {
   function ofTradesperson(): Omit<JobActions, 'sheet'> {
     const open = openQuotesOf(job);
     const isAsked = job.enquiry?.status === 'open';
-    const visits = isAsked ? 'look' : job.awaitsDates ? 'dates' : 'visit';
+    const visits = visitsWantedBy(job);
     const offer = job.takesQuotes &&
       open.every(hasPrice) && {
         label: t(`offer.${visits}`),

@@ -1,5 +1,4 @@
 import { tradespeopleApi, type Service } from '@tradesman/contract/api/tradespeople';
-import { isCurrency } from '@tradesman/contract/rules/money';
 import { DEFAULT_SLOT_MINUTES, fitsNoWindow } from '@tradesman/contract/rules/working-hours';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -8,18 +7,16 @@ import { useOwnAvailability } from '../../../data/availability';
 import { useOwnProfile, useOwnServices } from '../../../data/tradespeople';
 import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { useSchemaForm } from '../../../data/use-schema-form';
-import { useDevice } from '../../../device/device';
+import { FormCurrencyField, useLikelyCurrency } from '../../../editing/currency-field';
 import { FormDurationField } from '../../../editing/duration-field';
 import { RemoveButton } from '../../../editing/remove-button';
 import { SaveSheet } from '../../../editing/save-sheet';
 import { useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
-import { FormSelectField, FormTextField } from '../../../ui/form-fields';
+import { FormTextField } from '../../../ui/form-fields';
 import { Row } from '../../../ui/row';
 import { priceAsTyped, serviceForm } from './service-form';
 import { usePlannableDates } from './use-plannable-dates';
-
-const COMMON_CURRENCIES = ['EUR', 'GBP', 'USD', 'CAD', 'CHF', 'AUD', 'NZD'];
 
 interface ServiceSheetProps {
   /** Left out to add one. */
@@ -30,15 +27,14 @@ interface ServiceSheetProps {
 export function ServiceSheet({ saved, onClose }: ServiceSheetProps): ReactNode {
   const { t } = useTranslation('tradespeople', { keyPrefix: 'service' });
   const formats = useFormats();
-  const { locale } = useDevice();
   const hours = useOwnAvailability().data;
   const today = usePlannableDates().min;
   const trade = useOwnProfile().data?.trades[0] ?? 'other';
-  const latest = useOwnServices().data?.items.at(-1);
+  const likelyCurrency = useLikelyCurrency(useOwnServices().data?.items.at(-1)?.currency);
   const start = {
     name: saved?.name ?? '',
     priceFrom: priceAsTyped(saved, formats.language),
-    currency: saved?.currency ?? [latest?.currency ?? '', locale.currency].find(isCurrency) ?? 'EUR',
+    currency: saved?.currency ?? likelyCurrency,
     durationMinutes: saved?.durationMinutes ?? hours?.slotMinutes ?? DEFAULT_SLOT_MINUTES,
   };
   const { control, formState, submitTo } = useSchemaForm(serviceForm(saved, formats.language), start);
@@ -64,16 +60,7 @@ export function ServiceSheet({ saved, onClose }: ServiceSheetProps): ReactNode {
           placeholder={t('priceHint')}
           inputMode="decimal"
         />
-        <FormSelectField
-          grow
-          control={control}
-          name="currency"
-          label={t('currency')}
-          options={[...new Set([start.currency, locale.currency, ...COMMON_CURRENCIES])].map((code) => ({
-            value: code,
-            label: code,
-          }))}
-        />
+        <FormCurrencyField grow control={control} name="currency" />
       </Row>
       <FormDurationField control={control} name="durationMinutes" label={t('duration')} />
       <Banner

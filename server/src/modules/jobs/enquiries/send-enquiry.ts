@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { enquiriesApi, Enquiry } from '@tradesman/contract/api/enquiries';
+import type { ErrorCode } from '@tradesman/contract/api/errors';
 import { MAX_OPEN_ENQUIRIES } from '@tradesman/contract/rules/enquiries';
 import { serves } from '@tradesman/contract/rules/service-area';
+import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
 import type { Translated } from '@tradesman/contract/text/language';
 import { changeDiary, lockDiaries } from '../../../db/change-diary';
 import type { Trx } from '../../../db/schema';
@@ -70,6 +72,11 @@ async function requireRoom(trx: Trx, customerId: string, now: Date): Promise<voi
 
 /** Checks that the tradesperson can be asked, and makes the customer their client. */
 async function introduce(trx: Trx, { caller, body, now }: Request, tradespersonId: string): Promise<Parties> {
+  const refuse = (code: ErrorCode, message = ERROR_MESSAGES[code]): ApiError =>
+    new ApiError(code, {
+      message,
+      fields: { [`tradespersonIds.${body.tradespersonIds.indexOf(tradespersonId)}`]: message },
+    });
   const { clientId, baseLat, baseLon, serviceRadiusKm, ...parties } = await trx
     .selectFrom('profiles')
     .innerJoin('services', 'services.tradespersonId', 'profiles.userId')
@@ -94,10 +101,10 @@ async function introduce(trx: Trx, { caller, body, now }: Request, tradespersonI
     .where(isBookableBy(tradespersonId, caller.id))
     .orderBy('services.seq')
     .limit(1)
-    .executeTakeFirstOrThrow(() => new ApiError('not_found', { message: NOT_BOOKABLE }));
+    .executeTakeFirstOrThrow(() => refuse('not_found', NOT_BOOKABLE));
   // It may have happened while this request waited for its locks.
   if (parties.customer.deleted || parties.customer.suspended) throw new ApiError('forbidden');
-  if (!serves({ baseLat, baseLon, serviceRadiusKm }, body)) throw new ApiError('outside_area');
+  if (!serves({ baseLat, baseLon, serviceRadiusKm }, body)) throw refuse('outside_area');
   return {
     ...parties,
     base: { lat: baseLat, lon: baseLon },

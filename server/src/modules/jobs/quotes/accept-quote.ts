@@ -21,8 +21,11 @@ const DATES_TAKEN: Translated = {
 export async function acceptQuote(trx: Trx, job: LoadedJob, quote: StoredQuote, now: Date): Promise<void> {
   const { jobId, enquiry, customer } = job;
   await agreeTerms(trx, job, quote);
+  // While an enquiry is open, its visits are only to look.
+  const hasVisitForIt =
+    (enquiry?.status !== 'open' || quote.lookOnly) && job.bookings.some(({ active }) => active);
   if (quote.visits.length > 0) await bookVisits(trx, job, quote, now);
-  else if (!job.bookings.some(({ active }) => active))
+  else if (!hasVisitForIt)
     await trx.updateTable('quotes').set({ awaitsDates: true }).where('id', '=', quote.id).execute();
 
   if (!enquiry || !customer.id) return;

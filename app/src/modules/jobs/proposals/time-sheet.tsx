@@ -1,10 +1,7 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { instant } from '@tradesman/contract/api/fields';
 import { proposalsApi } from '@tradesman/contract/api/proposals';
-import { faultsFrom } from '@tradesman/contract/text/field-faults';
-import type { Language } from '@tradesman/contract/text/language';
 import { dateOf, todayAt } from '@tradesman/contract/text/local-time';
-import { readPrice } from '@tradesman/contract/text/typed-price';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -16,7 +13,7 @@ import { useSchemaForm } from '../../../data/use-schema-form';
 import { SaveSheet } from '../../../editing/save-sheet';
 import { useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
-import { bindToForm, FormTextField } from '../../../ui/form-fields';
+import { bindToForm } from '../../../ui/form-fields';
 import { Loaded } from '../../../ui/loaded';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
@@ -25,7 +22,7 @@ import { SlotPicker } from '../../diary/slot-picker';
 import { TimeVerdict } from '../../diary/time-verdict';
 import { useBookingWords } from '../bookings/use-booking-words';
 
-interface ProposalSheetProps {
+interface TimeSheetProps {
   booking: Booking;
   onClose: () => void;
 }
@@ -33,24 +30,7 @@ interface ProposalSheetProps {
 const timeForm = z.object({ slotStart: instant });
 const FormSlotPicker = bindToForm(SlotPicker);
 
-function priceForm(currency: string, language: Language): z.ZodType<{ price: number }, { price: string }> {
-  return z
-    .object({ price: z.string() })
-    .superRefine(faultsFrom(({ price }) => ({ price: readPrice(price, currency, language).fault })))
-    .transform(({ price }) => ({ price: readPrice(price, currency, language).amount }))
-    .pipe(z.object({ price: z.number() }));
-}
-
-function usePropose({
-  booking,
-  onClose,
-}: ProposalSheetProps): (terms: z.input<typeof proposalsApi.propose.body>) => Promise<void> {
-  const { mutateAsync } = useSend(proposalsApi.propose, SHOWS_OWN_ERRORS);
-  return (body) => mutateAsync({ params: { id: booking.id }, body }).then(onClose);
-}
-
-export function TimeSheet(props: ProposalSheetProps): ReactNode {
-  const { booking, onClose } = props;
+export function TimeSheet({ booking, onClose }: TimeSheetProps): ReactNode {
   const { t } = useTranslation('proposals');
   const isTradesperson = useUser().role === 'tradesperson';
   const today = todayAt(booking.localStart, useNow());
@@ -61,7 +41,8 @@ export function TimeSheet(props: ProposalSheetProps): ReactNode {
   const { id: bookingId, durationMinutes } = booking;
   const [check] = useTimeChecks(anyTime ? [{ ...anyTime, bookingId, durationMinutes }] : []);
   const { control, formState, reset, setValue, submitTo } = useSchemaForm(timeForm, { slotStart: '' });
-  const propose = submitTo(usePropose(props));
+  const { mutateAsync } = useSend(proposalsApi.propose, SHOWS_OWN_ERRORS);
+  const propose = submitTo((body) => mutateAsync({ params: { id: bookingId }, body }).then(onClose));
 
   function pick(time: DateAndTime | undefined): void {
     setAnyTime(time);
@@ -115,37 +96,6 @@ export function TimeSheet(props: ProposalSheetProps): ReactNode {
           )}
         </Loaded>
       )}
-    </SaveSheet>
-  );
-}
-
-export function PriceSheet(props: ProposalSheetProps): ReactNode {
-  const { booking, onClose } = props;
-  const { t } = useTranslation('proposals');
-  const schema = priceForm(booking.currency, useFormats().language);
-  const { control, formState, submitTo } = useSchemaForm(schema, { price: '' });
-  const propose = submitTo(usePropose(props));
-  return (
-    <SaveSheet
-      title={t('proposePrice')}
-      formState={formState}
-      saveLabel={t('send')}
-      onSave={propose}
-      onClose={onClose}
-    >
-      <Banner
-        tone="waiting"
-        message={booking.openProposals.some(({ price }) => price !== null) && t('replacesPrice')}
-      />
-      <FormTextField
-        control={control}
-        name="price"
-        label={t('price', { currency: booking.currency })}
-        hint={t('priceHint', { name: booking.customer.displayName })}
-        inputMode="decimal"
-        autoFocus
-        onSubmitEditing={propose}
-      />
     </SaveSheet>
   );
 }

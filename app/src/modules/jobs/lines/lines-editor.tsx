@@ -1,0 +1,116 @@
+import { MAX_LINES } from '@tradesman/contract/api/priced-lines';
+import { taxName } from '@tradesman/contract/text/priced-lines';
+import Minus from 'lucide-react-native/icons/minus';
+import Percent from 'lucide-react-native/icons/percent';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useUsualPrices } from '../../../data/jobs';
+import { ChangeRow } from '../../../editing/change-row';
+import { useFormats } from '../../../text/formats';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Chip } from '../../../ui/chip';
+import { FormTextField } from '../../../ui/form-fields';
+import { Row } from '../../../ui/row';
+import { Section } from '../../../ui/section';
+import { AddLineSheet } from './add-line-sheet';
+import { LineFields } from './line-fields';
+import { LinesCard } from './lines-card';
+import { PricingSheet } from './pricing-sheet';
+import { BLANK_LINE, type TypedLine, type TypedLines } from './typed-lines';
+import { usePricedLines } from './use-priced-lines';
+
+/** For a form that holds `TypedLines`. `onePriceName` describes a lone price once other lines join it. */
+export function LinesEditor({ onePriceName }: { onePriceName: string }): ReactNode {
+  const { t } = useTranslation('lines');
+  const { language } = useFormats();
+  const { control, getValues, setValue } = useFormContext<TypedLines>();
+  const { errors } = useFormState({ control });
+  const { fields, append, remove, replace } = useFieldArray({ control, name: 'lines' });
+  const [isItemised, currency, chargesTax, rate, includesTax] = useWatch({
+    control,
+    name: ['isItemised', 'currency', 'chargesTax', 'taxRate', 'pricesIncludeTax'],
+  });
+  const isFirstEver = useUsualPrices().data?.latest === null;
+  const [sheet, setSheet] = useState<'line' | 'pricing'>();
+  const close = (): void => setSheet(undefined);
+  const tax = taxName(currency, language);
+
+  function add(line: TypedLine): void {
+    close();
+    if (isItemised) return append(line, { shouldFocus: false });
+    const [lone] = getValues('lines');
+    replace(
+      lone?.unitPrice.trim() ? [{ ...lone, description: lone.description || onePriceName }, line] : [line],
+    );
+    setValue('isItemised', true);
+  }
+
+  const hasRoom = fields.length < MAX_LINES;
+  return (
+    <Section
+      title={t('title')}
+      action={<Button small variant="quiet" label={t('options')} onPress={() => setSheet('pricing')} />}
+    >
+      {isItemised ? (
+        fields.map(({ id, isDiscount }, index) => (
+          <LineFields
+            key={id}
+            index={index}
+            isDiscount={isDiscount}
+            onRemove={fields.length > 1 ? remove : undefined}
+          />
+        ))
+      ) : (
+        <FormTextField
+          control={control}
+          name="lines.0.unitPrice"
+          label={t('onePrice', { currency })}
+          inputMode="decimal"
+        />
+      )}
+      <Row wrap>
+        <Chip square icon={Plus} label={t('add')} disabled={!hasRoom} onPress={() => setSheet('line')} />
+        {isItemised && (
+          <Chip
+            square
+            icon={Minus}
+            label={t('addDiscount')}
+            disabled={!hasRoom}
+            onPress={() => add({ ...BLANK_LINE, description: t('discount'), isDiscount: true })}
+          />
+        )}
+        {isFirstEver && !chargesTax && (
+          <Chip square icon={Percent} label={t('tax.add', { tax })} onPress={() => setSheet('pricing')} />
+        )}
+      </Row>
+      {chargesTax && (
+        <Card divided>
+          <ChangeRow
+            icon={Percent}
+            label={t('tax.rate')}
+            title={t(includesTax ? 'tax.included' : 'tax.onTop', {
+              tax,
+              rate: rate.replace('%', '').trim() || '…',
+            })}
+            onPress={() => setSheet('pricing')}
+          />
+        </Card>
+      )}
+      <Banner
+        tone="danger"
+        message={(errors.taxRate ?? errors.currency ?? errors.lines?.root ?? errors.lines)?.message}
+      />
+      {(isItemised || chargesTax) && <LiveTotals />}
+      {sheet === 'line' && <AddLineSheet onAdd={add} onClose={close} />}
+      {sheet === 'pricing' && <PricingSheet onClose={close} />}
+    </Section>
+  );
+}
+
+function LiveTotals(): ReactNode {
+  return <LinesCard priced={usePricedLines()} totalsOnly />;
+}

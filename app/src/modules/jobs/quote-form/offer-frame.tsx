@@ -1,0 +1,119 @@
+import type { Job } from '@tradesman/contract/api/jobs';
+import type { Visit } from '@tradesman/contract/api/own-jobs';
+import { positionOf } from '@tradesman/contract/rules/job-position';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useController, useFormContext, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SaveButton } from '../../../editing/save-button';
+import type { FormDraft } from '../../../editing/use-form-draft';
+import { dotted } from '../../../text/formats';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { FormTextField } from '../../../ui/form-fields';
+import { Screen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { useCheckedVisits } from '../../diary/use-checked-visits';
+import { headlineOf } from '../quotes/job-stage';
+import { latestOf, type QuoteKind, type TypedOffer } from './quote-values';
+import { VisitsEditor } from './visits-editor';
+
+interface OfferFrameProps<Typed> {
+  job: Job;
+  kind: QuoteKind;
+  title: string;
+  datesHint: string;
+  sendLabel: string;
+  /** What the form holds without a draft. */
+  fresh: Typed;
+  draft: FormDraft<Typed>;
+  isSent: boolean;
+  onSend: (visits: Visit[]) => void;
+  /** Above the dates. */
+  price?: ReactNode;
+  /** Between the dates and the note. */
+  children?: ReactNode;
+}
+
+/** What the forms for a quote and for an offer of visits share: the draft, the dates, the note and the button. */
+export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Typed>): ReactNode {
+  const { job, kind, title, datesHint, sendLabel, fresh, draft, isSent, onSend, price, children } = props;
+  const { t } = useTranslation('quotes', { keyPrefix: 'form' });
+  const { control, subscribe, reset } = useFormContext<TypedOffer>();
+  const { errors, isSubmitting } = useFormState({ control });
+  const { field: times } = useController({ control, name: 'times' });
+  const checked = useCheckedVisits(times.value, positionOf(job) ?? undefined);
+  const [isRestored, setRestored] = useState(!!draft.left);
+
+  const keep = useEffectEvent((values: TypedOffer) =>
+    isSent || JSON.stringify(values) === JSON.stringify(fresh)
+      ? draft.discard()
+      : draft.keep(values as Typed),
+  );
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) }),
+    [subscribe],
+  );
+
+  const leave = useEffectEvent(() => {
+    draft.discard();
+    if (router.canGoBack()) router.back();
+    else router.replace(`/job/${job.id}`);
+  });
+  useEffect(() => {
+    if (isSent) leave();
+  }, [isSent]);
+
+  function startAgain(): void {
+    reset(fresh);
+    draft.discard();
+    setRestored(false);
+  }
+
+  const isRefused = checked.checks.some(({ data }, index) => data?.refusal || checked.overlapsEarlier(index));
+  const hasItsDates =
+    checked.slots.length === times.value.length && (kind === 'quote' || times.value.length > 0);
+  const footer = (
+    <>
+      <Banner tone="danger" message={job.takesQuotes ? isRefused && t('changeADate') : t('jobClosed')} />
+      <SaveButton
+        formState={{ errors, isSubmitting: isSubmitting || isSent, isDirty: false }}
+        label={sendLabel}
+        disabled={!job.takesQuotes || !hasItsDates}
+        onPress={() => onSend(checked.slots.map(({ start, end }) => ({ start, end })))}
+      />
+    </>
+  );
+  return (
+    <Screen back title={title} footer={footer}>
+      <Text color="muted" numberOfLines={3}>
+        {dotted(job.customer.displayName, headlineOf(job))}
+      </Text>
+      <Banner
+        message={isRestored && t('restored')}
+        trailing={<Button small variant="quiet" label={t('startAgain')} onPress={startAgain} />}
+      />
+      <Banner
+        tone="waiting"
+        message={!isSent && latestOf(job, kind)?.status === 'open' && t(`replacesOpen.${kind}`)}
+      />
+      {price}
+      <VisitsEditor
+        job={job}
+        hint={datesHint}
+        value={times.value}
+        checked={checked}
+        onChange={times.onChange}
+      />
+      {children}
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('note')}
+        placeholder={t(`noteExample.${kind}`)}
+        multiline
+        lines={2}
+      />
+    </Screen>
+  );
+}
