@@ -1,6 +1,7 @@
 import { newBooking, newCustomer, newOperator, newTradesperson, PARIS } from '../support/people';
 import { uploadPhoto } from '../support/photos';
 import { judge, newQualification } from '../support/qualifications';
+import { enquiryTo, quoteOf, THREE_DAYS } from '../support/quotes';
 import type { TestServer } from '../support/test-server';
 
 export type CrowdedScene = Awaited<ReturnType<typeof crowdedScene>>;
@@ -35,7 +36,10 @@ export async function crowdedScene(server: TestServer) {
   await operator.put(`/operator/accounts/${cowboy.id}/suspension`, {
     reason: 'Took deposits and never came.',
   });
-  await newTradesperson(server, { displayName: 'Canal Repairs', profile: { trades: ['electrician'] } });
+  const rival = await newTradesperson(server, {
+    displayName: 'Canal Repairs',
+    profile: { trades: ['electrician'] },
+  });
   await tradesperson.post('/me/past-work', { photoUrl: await uploadPhoto(tradesperson) });
   await tradesperson.post('/me/busy', {
     start: '2027-01-20T09:00Z',
@@ -61,6 +65,15 @@ export async function crowdedScene(server: TestServer) {
   await tradesperson.post(`/bookings/${confirmed}/messages`, { text: 'I have one in the van.' });
   await tradesperson.post(`/bookings/${confirmed}/proposals`, { price: 1380.5 });
 
+  const quoted = (await customer.post('/enquiries', enquiryTo([tradesperson, rival], job))).jobs[0].id;
+  const lines = [
+    { description: 'Rewire each room and make good', quantity: 12.5, unitPrice: 1250.5, taxRate: 5.5 },
+  ];
+  await tradesperson.post(
+    `/jobs/${quoted}/quotes`,
+    quoteOf(0, { lines, pricesIncludeTax: false, visits: THREE_DAYS }),
+  );
+
   const fair = await review('2027-01-08T10:00Z', 4, 'Tidy work, a little late.');
   const advert = await review('2027-01-08T12:00Z', 1, 'Buy my pills.');
   await tradesperson.put(`/reviews/${fair}/reply`, { text: 'Thank you, and sorry for the wait.' });
@@ -85,6 +98,6 @@ export async function crowdedScene(server: TestServer) {
   await server.travelTo('2027-01-11T07:30Z');
   return {
     people: { customer, tradesperson, operator },
-    ids: { tradesperson: tradesperson.id, confirmed, completed, declined },
+    ids: { tradesperson: tradesperson.id, confirmed, completed, declined, quoted },
   };
 }

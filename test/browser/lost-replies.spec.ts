@@ -93,13 +93,44 @@ test('every form that creates something gets through a lost reply, with one row 
     await expectOne(page, customer, `/tradespeople/${plumber.id}/reviews`);
 
     const van = await openApp(plumber, `/booking/${id}`);
-    await cutReplies(van);
+    cuts.push(await cutReplies(van));
     // The repeat is refused, and the app reads why.
     const foundOut = van.waitForResponse('**/status').then(() => van.waitForResponse(`**/bookings/${id}`));
     await press(van, /^Confirm/);
     await foundOut;
     await expectStatus(van, 'Confirmed');
     await expectNoError(van);
+    await askAndQuote(page, van);
+  }
+
+  async function askAndQuote(page: Page, van: Page) {
+    await go(page, `/ask?to=${plumber.id}`);
+    await field(page, 'Describe the job').fill('A whole new bathroom.');
+    await press(page, 'Send enquiry');
+    await expect(button(page, 'I no longer need this')).toBeVisible();
+    await expectOne(page, customer, '/jobs');
+    const [{ id }] = (await customer.get('/jobs')).items;
+
+    await go(van, `/job/${id}`);
+    await press(van, 'Offer to look');
+    await press(van, 'Pick whole days');
+    await press(van, /Monday,? 25 January/);
+    await press(van, 'Use this day');
+    await press(van, 'Send offer');
+    await press(van, 'Send a quote');
+    await field(van, 'Price in EUR').fill('4000');
+    await press(van, /^Send quote/);
+    await expect(button(van, 'Revise')).toHaveCount(2);
+    await expectNoError(van);
+
+    await go(page, `/job/${id}`);
+    await press(page, 'Accept, €4,000');
+    await press(page, 'Yes, accept');
+    await expectNoError(page);
+    expect((await customer.get(`/jobs/${id}`)).quotes).toMatchObject([
+      { lookOnly: true },
+      { status: 'accepted' },
+    ]);
   }
 
   async function asTradesperson(page: Page) {

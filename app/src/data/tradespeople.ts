@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@tradesman/contract/api/paging';
 import { qualificationsApi, type Qualification } from '@tradesman/contract/api/qualifications';
 import {
@@ -13,6 +13,17 @@ import { KEPT_OFFLINE, keyOf, useRead, useSend, type Sender, type SHOWS_OWN_ERRO
 
 export function useTradesperson(id: string): UseQueryResult<Tradesperson> {
   return useRead(tradespeopleApi.get, { params: { id } }, KEPT_OFFLINE);
+}
+
+export function useTradespeople(ids: string[]): UseQueryResult<Tradesperson>[] {
+  const { api } = useSession();
+  return useQueries({
+    queries: ids.map((id) => ({
+      ...KEPT_OFFLINE,
+      queryKey: keyOf(tradespeopleApi.get, { params: { id } }),
+      queryFn: () => api(tradespeopleApi.get, { params: { id } }),
+    })),
+  });
 }
 
 /** Null until one has been saved. */

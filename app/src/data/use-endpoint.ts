@@ -88,13 +88,10 @@ export type Sender<E extends Endpoint> = UseMutationResult<Answer<E>, Error, Sen
 
 export function useSend<E extends Endpoint>(
   endpoint: E,
-  {
-    findOut,
-    ...options
-  }: UseMutationOptions<Answer<E>, Error, Sent<E>> & Pick<RepeatOptions<E>, 'findOut'> = {},
+  { about, findOut, ...options }: UseMutationOptions<Answer<E>, Error, Sent<E>> & RepeatOptions<E> = {},
 ): Sender<E> {
   return useMutation({
-    mutationFn: useSeeThrough(endpoint, { findOut }),
+    mutationFn: useSeeThrough(endpoint, { about, findOut }),
     ...options,
     meta: { ...options.meta, endpoint },
   });

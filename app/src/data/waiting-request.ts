@@ -7,9 +7,10 @@ import { ACCOUNT_PREFIX } from './stored-account';
 const KEY = `${ACCOUNT_PREFIX}waiting-request`;
 const KEPT_FOR = 30 * MINUTE;
 
-/** A guest's booking request, while they sign up or in. */
+/** A guest's booking request or enquiry, while they sign up or in. */
 export interface WaitingRequest<Form> {
-  tradespersonId: string;
+  /** The route of its form. */
+  path: string;
   /** Who and when, in words. */
   summary: string;
   form: Form;
@@ -71,7 +72,7 @@ export function useWaitingRequest<Form>(): Waiting<Form> {
       store(storage, inMemory).catch(() => {});
     },
     reopenForm() {
-      if (request && !isFormOpen) router.push(`/book/${request.tradespersonId}`);
+      if (request && !isFormOpen) router.push(request.path);
     },
   };
 }

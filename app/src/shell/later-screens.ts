@@ -24,6 +24,7 @@ export { BookingCalendarScreen } from '../modules/pages/booking-calendar/booking
 export { BookingDetailScreen } from '../modules/pages/booking-detail/booking-detail-screen';
 export { QuoteScreen } from '../modules/jobs/quote-form/quote-screen';
 export { OfferScreen } from '../modules/jobs/quote-form/offer-screen';
+export { AskScreen } from '../modules/pages/ask/ask-screen';
 export { JobScreen } from '../modules/pages/job/job-screen';
 export { BookingsScreen } from '../modules/jobs/bookings/bookings-screen';
 export { AddJobScreen } from '../modules/jobs/own-jobs/add-job-screen';

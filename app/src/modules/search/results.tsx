@@ -8,6 +8,7 @@ import { Stack } from '../../ui/stack';
 import { space } from '../../ui/tokens';
 import { useWide } from '../../ui/use-wide';
 import { SafetyAdvice } from '../places/safety/safety-advice';
+import { AskOffer } from './ask-offer';
 import { ResultCard } from './result-card';
 import { ResultsMap } from './results-map';
 import { SetupOffer, useSetupOffered } from './setup-offer';
@@ -16,6 +17,8 @@ import type { HomeSearch } from './use-home-search';
 
 // In a lower window, controls that stayed in place would leave no room for a list.
 const ROOM_FOR_FIXED_CONTROLS = space(170);
+
+const RESULTS_BEFORE_ASK_OFFER = 2;
 
 interface ResultsProps {
   search: HomeSearch;
@@ -69,8 +72,13 @@ export function Results({ search, controls, empty, showsMap, onMapFail }: Result
               }
               skeleton={<Skeleton avatar />}
               empty={empty}
-              renderItem={(result) => (
-                <ResultCard result={result} lat={query.lat} lon={query.lon} description={description} />
+              renderItem={(result, index, all) => (
+                <>
+                  <ResultCard result={result} lat={query.lat} lon={query.lon} description={description} />
+                  {index + 1 === Math.min(RESULTS_BEFORE_ASK_OFFER, all.length) && (
+                    <AskOffer search={search} />
+                  )}
+                </>
               )}
             />
           </Stack>

@@ -2,6 +2,26 @@ import type { enquiries as english } from '../en/enquiries';
 import type { Translation } from '../translation';
 
 export const enquiries: Translation<typeof english> = {
+  ask: {
+    offer: 'De gros travaux, ou un doute ?',
+    offerHint: 'Demandez jusqu’à trois devis',
+    title: 'Demander un devis',
+    who: 'Artisans sollicités',
+    choose: 'Choisir à qui demander',
+    chooseHint: 'Choisissez jusqu’à trois artisans. Aucun ne saura qui d’autre est sollicité.',
+    trade: 'Métier',
+    done: 'Continuer · {{chosen}} sur 3',
+    addMore: 'Demander aussi à quelqu’un d’autre',
+    addressFirst: 'Indiquez d’abord l’adresse des travaux.',
+    remove: 'Retirer {{name}}',
+    nobody: 'Choisissez au moins un artisan.',
+    nobodyNear: 'Aucun artisan de ce métier ne dessert encore cette adresse.',
+    cannotAsk: 'Impossible de solliciter {{name}}.',
+    expect:
+      'La demande est gratuite. Votre adresse reste masquée jusqu’à ce que vous acceptiez un rendez-vous.',
+    send_one: 'Envoyer la demande',
+    send_other: 'Envoyer à {{count}} artisans',
+  },
   answers: 'Réponses',
   noDates: 'Dates à venir',
   askOthers: 'Demander à quelqu’un d’autre',

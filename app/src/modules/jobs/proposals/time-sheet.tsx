@@ -11,7 +11,6 @@ import { useNow, useUser } from '../../../data/session';
 import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { useSchemaForm } from '../../../data/use-schema-form';
 import { SaveSheet } from '../../../editing/save-sheet';
-import { useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
 import { bindToForm } from '../../../ui/form-fields';
 import { Loaded } from '../../../ui/loaded';

@@ -106,7 +106,7 @@ function QuoteForm({ job, latest, draft }: QuoteFormProps): ReactNode {
         title={t('kind.quote')}
         datesHint={t(isAsked ? 'form.datesHint.quote' : 'form.datesHint.more')}
         sendLabel={dotted(
-          t(isOwnJob(job) ? 'form.saveQuote' : 'form.sendQuote'),
+          isOwnJob(job) ? t('form.saveQuote') : t('form.sendQuote'),
           total > 0 && formats.money(total, currency),
         )}
         fresh={fresh}

@@ -11,7 +11,7 @@ import { useSearchPoint } from '../../places/use-search-point';
 import type { BookingWishes } from '../tradesperson/booking-wishes';
 import { GoneScreen } from '../tradesperson/gone-screen';
 import { BookingForm } from './booking-form';
-import { firstValues, type CarriedJob } from './booking-values';
+import { firstValues, type CarriedJob, type GuestBooking } from './booking-values';
 import { CustomersOnlyScreen } from './customers-only-screen';
 import { useResumedRequest } from './use-guest-request';
 
@@ -26,7 +26,7 @@ export function BookingCalendarScreen(): ReactNode {
 
 function Calendar({ params: { id, from, ...wishes } }: { params: Params }): ReactNode {
   const { account } = useSession();
-  const resumed = useResumedRequest(id);
+  const resumed = useResumedRequest<GuestBooking>(`/book/${id}`);
   const profile = useTradesperson(id);
   const addresses = useSavedAddresses();
   const earlier = useBooking(from);

@@ -1,4 +1,3 @@
-import { accountApi } from '@tradesman/contract/api/account';
 import type { Slot } from '@tradesman/contract/api/availability';
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
 import { router } from 'expo-router';
@@ -6,15 +5,11 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNod
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { useUserChange } from '../../../data/account';
 import { useRequestBooking } from '../../../data/bookings';
 import { failedWith } from '../../../data/client';
 import { useOnline } from '../../../data/connection';
-import { useUrlOnServer } from '../../../data/photos';
 import { useUserIfAny } from '../../../data/session';
-import { SHOWS_OWN_ERRORS } from '../../../data/use-endpoint';
 import { useSchemaForm } from '../../../data/use-schema-form';
-import { useDevice } from '../../../device/device';
 import { dotted, useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
@@ -28,13 +23,21 @@ import { SlotPicker } from '../../diary/slot-picker';
 import { ServiceRows } from '../../people/service-rows';
 import { NoSlots } from '../tradesperson/next-free-times';
 import { useOfferedSlots } from '../tradesperson/use-offered-slots';
-import { bookingForm, toRequest, type BookingValues, type CarriedJob } from './booking-values';
+import {
+  bookingForm,
+  jobControlOf,
+  toRequest,
+  type BookingValues,
+  type CarriedJob,
+  type GuestBooking,
+} from './booking-values';
 import { ChosenSlot } from './chosen-slot';
 import { DoubtsSheet, TermsChanged } from './doubts-sheet';
 import { FindSomeoneElse } from './find-someone-else';
 import { JobFields } from './job-fields';
 import { useDoubts } from './use-doubts';
-import { useAskForAccount, type ResumedRequest } from './use-guest-request';
+import { useAskForAccount, type Resumed } from './use-guest-request';
+import { useJobPreparation } from './use-job-preparation';
 import { WhatToExpect } from './what-to-expect';
 
 interface BookingFormProps {
@@ -43,7 +46,7 @@ interface BookingFormProps {
   firstValues: Partial<BookingValues>;
   /** What was filled in as a guest, or for someone who could not take the job. */
   carried: CarriedJob['values'] | undefined;
-  resumed: ResumedRequest | null;
+  resumed: Resumed<GuestBooking> | null;
   earlierServiceName: string | undefined;
   onTurnTo: (tradespersonId: string, serviceId: string | undefined, job: CarriedJob) => void;
   onRefresh: () => Promise<unknown>;
@@ -55,13 +58,10 @@ export function BookingForm(props: BookingFormProps): ReactNode {
   const formats = useFormats();
   const online = useOnline();
   const user = useUserIfAny();
-  const { region } = useDevice().locale;
-  const savePhone = useUserChange(accountApi.update, SHOWS_OWN_ERRORS);
   const request = useRequestBooking();
-  const urlOnServer = useUrlOnServer();
-  const askForAccount = useAskForAccount();
+  const askForAccount = useAskForAccount<GuestBooking>(`/book/${tradesperson.id}`);
   const scroller = useRef<ScrollView>(null);
-  const [asksForPhone] = useState(!user?.phone || !!carried?.phone);
+  const { asksForPhone, prepare } = useJobPreparation(carried?.phone);
   const [uploading, setUploading] = useState(false);
   const [changingTime, setChangingTime] = useState(false);
   const [asking, setAsking] = useState(false);
@@ -99,11 +99,9 @@ export function BookingForm(props: BookingFormProps): ReactNode {
     if (!service) return;
     if (!user) {
       const when = slot && formats.dateAndTime(slot.localStart);
-      return askForAccount(values, service, dotted(tradesperson.displayName, when));
+      return askForAccount({ values, seen: service }, dotted(tradesperson.displayName, when));
     }
-    const { phone } = values;
-    if (asksForPhone && (phone || user.phone)) await savePhone.mutateAsync({ body: { phone, region } });
-    const photoUrls = await Promise.all(values.photoUrls.map(urlOnServer));
+    const photoUrls = await prepare(values);
     setValue('photoUrls', photoUrls);
     setSentSlot(slot);
     await request.mutateAsync(toRequest({ ...values, photoUrls }, service), { onError: recoverFrom });
@@ -245,7 +243,7 @@ export function BookingForm(props: BookingFormProps): ReactNode {
         </>
       )}
       <JobFields
-        control={control}
+        control={jobControlOf(control)}
         serviceArea={tradesperson}
         asksForPhone={asksForPhone}
         onUploading={setUploading}

@@ -1,5 +1,11 @@
 import { accountApi } from '@tradesman/contract/api/account';
-import { bookingsApi, type Booking } from '@tradesman/contract/api/bookings';
+import {
+  bookingsApi,
+  jobRequest,
+  type Booking,
+  type JobFacts,
+  type JobRequest,
+} from '@tradesman/contract/api/bookings';
 import type { Service, Tradesperson } from '@tradesman/contract/api/tradespeople';
 import { serviceToBook } from '@tradesman/contract/rules/profile';
 import { serves } from '@tradesman/contract/rules/service-area';
@@ -10,8 +16,9 @@ import { fold } from '../../../text/fold';
 import { addressText, type Address } from '../../places/address';
 import type { BookingWishes } from '../tradesperson/booking-wishes';
 
-export const bookingForm = bookingsApi.request.body
-  .omit({ addressLine: true, lat: true, lon: true, exactPosition: true, seen: true })
+/** What a customer says of a job, with a slot or without. */
+export const jobForm = jobRequest
+  .omit({ addressLine: true, lat: true, lon: true, exactPosition: true })
   .extend({
     address: z.custom<Address>(Boolean),
     phone: accountApi.update.body.shape.phone,
@@ -19,13 +26,33 @@ export const bookingForm = bookingsApi.request.body
     photoUrls: z.array(z.string()),
   });
 
+export type JobValues = z.output<typeof jobForm>;
+export type JobControl = Control<JobValues, unknown, JobValues>;
+
+/** react-hook-form's types do not let a form stand in for one with fewer fields. */
+export function jobControlOf<Values extends JobValues>(
+  control: Control<Values, unknown, Values>,
+): JobControl {
+  return control as unknown as JobControl;
+}
+
+export const bookingForm = jobForm.extend(
+  bookingsApi.request.body.pick({ tradespersonId: true, serviceId: true, slotStart: true }).shape,
+);
+
 export type BookingValues = z.output<typeof bookingForm>;
 export type BookingControl = Control<BookingValues, unknown, BookingValues>;
 
 /** What stays the same whoever is booked. */
 export interface CarriedJob {
-  values: Omit<BookingValues, 'tradespersonId' | 'serviceId' | 'slotStart'>;
+  values: JobValues;
   serviceName: string | undefined;
+}
+
+export interface GuestBooking {
+  values: BookingValues;
+  /** The service on the terms that the guest agreed to. */
+  seen: Service;
 }
 
 interface Known extends BookingWishes {
@@ -43,9 +70,19 @@ export function firstValues(tradesperson: Tradesperson, known: Known): Partial<B
   const address = firstAddress(tradesperson, known);
   const undone = earlier?.status === 'completed' ? undefined : earlier;
   return {
+    ...firstJobValues(address, undone, description),
     tradespersonId: tradesperson.id,
     serviceId: firstServiceId(tradesperson, known),
     slotStart: start ?? '',
+  };
+}
+
+export function firstJobValues(
+  address: Address | undefined,
+  undone: JobFacts | undefined,
+  description: string | undefined,
+): Partial<JobValues> {
+  return {
     address,
     flat: address?.flat ?? '',
     accessNotes: address?.accessNotes ?? '',
@@ -69,8 +106,13 @@ function firstServiceId(
   return same?.id ?? (earlier?.tradespersonId === id ? (earlier.serviceId ?? undefined) : undefined);
 }
 
-function firstAddress(tradesperson: Tradesperson, { earlier, saved, searched }: Known): Address | undefined {
-  const served = saved.filter((own) => serves(tradesperson, own));
+/** Without a tradesperson, any address will do. */
+export function firstAddress(
+  tradesperson: Tradesperson | undefined,
+  { earlier, saved, searched }: Pick<Known, 'saved' | 'searched'> & { earlier?: JobFacts },
+): Address | undefined {
+  const isServed = (address: Address): boolean => !tradesperson || serves(tradesperson, address);
+  const served = saved.filter(isServed);
   // A saved address has its name, its pin and its door code.
   const asSaved = (door: Address): Address => served.find((own) => isSameDoor(own, door)) ?? door;
   const earlierDoor = earlier && addressOfJob(earlier);
@@ -78,7 +120,7 @@ function firstAddress(tradesperson: Tradesperson, { earlier, saved, searched }: 
 
   const [home] = saved;
   // Someone who does not serve the searched place was not found by searching there.
-  if (!searched || !serves(tradesperson, searched)) return home;
+  if (!searched || !isServed(searched)) return home;
   if (!searched.isTown) return searched.id ? searched : asSaved(searched);
   return served.find((own) => fold(own.city) === fold(searched.city));
 }
@@ -92,18 +134,25 @@ function isSameDoor(own: Address, door: Address): boolean {
   );
 }
 
-function addressOfJob(job: Booking): Address | undefined {
+function addressOfJob(job: JobFacts): Address | undefined {
   const { addressLine: line, lat, lon, exactPosition, flat, accessNotes } = job;
   return line === null || lat === null || lon === null
     ? undefined
     : { line, city: '', lat, lon, exactPosition, flat, accessNotes };
 }
 
+export function toJobRequest<Values extends JobValues>({
+  address,
+  phone,
+  ...job
+}: Values): JobRequest & Omit<Values, 'address' | 'phone'> {
+  const { lat, lon, exactPosition } = address;
+  return { ...job, addressLine: addressText(address), lat, lon, exactPosition };
+}
+
 export function toRequest(
-  { address, phone, ...job }: BookingValues,
+  values: BookingValues,
   { priceFrom, currency, durationMinutes }: Service,
 ): BookingRequest {
-  const seen = { priceFrom, currency, durationMinutes };
-  const { lat, lon, exactPosition } = address;
-  return { ...job, addressLine: addressText(address), lat, lon, exactPosition, seen };
+  return { ...toJobRequest(values), seen: { priceFrom, currency, durationMinutes } };
 }

@@ -9,7 +9,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { Screen } from '../../../ui/screen';
 
 /** For a tradesperson who follows a link to a calendar, or whose account a guest signs in to while booking. */
-export function CustomersOnlyScreen({ tradespersonId }: { tradespersonId: string }): ReactNode {
+export function CustomersOnlyScreen({ tradespersonId }: { tradespersonId?: string }): ReactNode {
   const { t } = useTranslation('bookings', { keyPrefix: 'customersOnly' });
   const { signOut } = useSession();
   const { isFormOpen } = useWaitingRequest();
@@ -19,11 +19,13 @@ export function CustomersOnlyScreen({ tradespersonId }: { tradespersonId: string
       footer={
         <>
           <Button label={t('signOut')} onPress={signOut} />
-          <Button
-            variant="quiet"
-            label={t('seeProfile')}
-            onPress={() => router.push(`/tradesperson/${tradespersonId}`)}
-          />
+          {!!tradespersonId && (
+            <Button
+              variant="quiet"
+              label={t('seeProfile')}
+              onPress={() => router.push(`/tradesperson/${tradespersonId}`)}
+            />
+          )}
         </>
       }
     >

@@ -12,12 +12,12 @@ import { AccessFields } from '../../places/access-fields';
 import { accessAfterChange, addressText, type Address } from '../../places/address';
 import { AddressSheet } from '../../places/address-sheet';
 import { PinOffer } from '../../places/pin-offer';
-import type { BookingControl } from './booking-values';
+import type { JobControl } from './booking-values';
 import { ChangeRow } from '../../../editing/change-row';
 
 interface JobAddressProps {
-  control: BookingControl;
-  serviceArea: ServiceArea;
+  control: JobControl;
+  serviceArea?: ServiceArea;
 }
 
 export const JobAddress = memo(function JobAddress({ control, serviceArea }: JobAddressProps): ReactNode {
@@ -39,7 +39,7 @@ export const JobAddress = memo(function JobAddress({ control, serviceArea }: Job
   }
 
   const label = t('address.label');
-  const isOutside = address && !serves(serviceArea, address);
+  const isOutside = address && serviceArea && !serves(serviceArea, address);
   const error = isOutside
     ? t('address.outside', { radius: serviceArea.serviceRadiusKm })
     : fieldState.error && t('address.needed');
@@ -77,7 +77,7 @@ export const JobAddress = memo(function JobAddress({ control, serviceArea }: Job
       {picking && (
         <AddressSheet
           title={label}
-          near={{ lat: serviceArea.baseLat, lon: serviceArea.baseLon }}
+          near={serviceArea && { lat: serviceArea.baseLat, lon: serviceArea.baseLon }}
           onPick={change}
           onClose={() => setPicking(false)}
         />

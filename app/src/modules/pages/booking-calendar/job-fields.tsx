@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../ui/form-fields';
 import { PhotoField } from '../../photos/photo-field';
 import { SafetyAdvice } from '../../places/safety/safety-advice';
-import type { BookingControl } from './booking-values';
+import type { JobControl } from './booking-values';
 import { JobAddress } from './job-address';
 
 interface JobFieldsProps {
-  control: BookingControl;
-  serviceArea: ServiceArea;
+  control: JobControl;
+  serviceArea?: ServiceArea;
   asksForPhone: boolean;
   onUploading: (uploading: boolean) => void;
 }
@@ -21,7 +21,7 @@ export const JobFields = memo(function JobFields(props: JobFieldsProps): ReactNo
   const { t } = useTranslation('bookings', { keyPrefix: 'calendar' });
   const [address, description] = useWatch({ control, name: ['address', 'description'] });
   const photos = useController({ control, name: 'photoUrls' });
-  const base = { lat: serviceArea.baseLat, lon: serviceArea.baseLon };
+  const base = serviceArea && { lat: serviceArea.baseLat, lon: serviceArea.baseLon };
   return (
     <>
       <JobAddress control={control} serviceArea={serviceArea} />

@@ -1,45 +1,46 @@
-import type { Service } from '@tradesman/contract/api/tradespeople';
 import { router, useFocusEffect } from 'expo-router';
 import { useState } from 'react';
 import { useWaitingRequest } from '../../../data/waiting-request';
-import type { BookingValues } from './booking-values';
+import type { JobValues } from './booking-values';
 
+/** All that a form needs in order to carry on after signing in. */
 interface GuestForm {
-  values: Omit<BookingValues, 'photoUrls'>;
-  /** The service on the terms that the guest agreed to. */
-  seen: Service;
+  values: JobValues;
 }
 
-export interface ResumedRequest extends GuestForm {
-  values: BookingValues;
+export type Resumed<Form> = Form & {
   /** False after a restart, when it may be someone else who has signed in. */
   sendsAtOnce: boolean;
-}
+};
 
-/** The request that was waiting for this tradesperson when the screen started. Undefined until that is known. */
-export function useResumedRequest(tradespersonId: string): ResumedRequest | null | undefined {
-  const { request, isFormOpen } = useWaitingRequest<GuestForm>();
-  const [resumed, setResumed] = useState<ResumedRequest | null>();
+/** The request that was waiting for the form at this path when the screen started. Undefined until that is known. */
+export function useResumedRequest<Form extends GuestForm>(path: string): Resumed<Form> | null | undefined {
+  const { request, isFormOpen } = useWaitingRequest<Form>();
+  const [resumed, setResumed] = useState<(Resumed<Form> & { path: string }) | null>();
   if (resumed === undefined && request !== undefined) {
     setResumed(
       request && {
+        ...request.form,
+        path: request.path,
         values: { ...request.form.values, photoUrls: request.photoUrls },
-        seen: request.form.seen,
         sendsAtOnce: isFormOpen,
       },
     );
   }
-  return resumed && resumed.values.tradespersonId !== tradespersonId ? null : resumed;
+  return resumed && resumed.path !== path ? null : resumed;
 }
 
 /** Leaves a guest's request waiting, and asks for an account. It stops waiting once its form is in front again. */
-export function useAskForAccount(): (values: BookingValues, seen: Service, summary: string) => void {
-  const waiting = useWaitingRequest<GuestForm>();
+export function useAskForAccount<Form extends GuestForm>(
+  path: string,
+): (form: Form, summary: string) => void {
+  const waiting = useWaitingRequest<Form>();
   const [forget] = useState(() => waiting.forget);
   useFocusEffect(forget);
 
-  return ({ photoUrls, ...values }, seen, summary) => {
-    waiting.keep({ tradespersonId: values.tradespersonId, summary, photoUrls, form: { values, seen } });
+  return (form, summary) => {
+    const { photoUrls } = form.values;
+    waiting.keep({ path, summary, photoUrls, form: { ...form, values: { ...form.values, photoUrls: [] } } });
     router.navigate('/sign-up');
   };
 }

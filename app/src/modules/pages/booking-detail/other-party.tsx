@@ -19,7 +19,7 @@ import { PersonAvatar } from '../../photos/person-avatar';
 // On a narrow phone, the buttons move below a name that needs this much.
 const ROOM_FOR_A_LONG_NAME = space(48);
 
-export function OtherParty({ booking }: { booking: Booking | Job }): ReactNode {
+export function OtherParty({ booking, rating }: { booking: Booking | Job; rating?: string }): ReactNode {
   const { t } = useTranslation(['bookings', 'ownJobs']);
   const formats = useFormats();
   const { id, displayName, photoUrl, phone, deleted } = booking[otherParty(useUser().role)];
@@ -34,7 +34,7 @@ export function OtherParty({ booking }: { booking: Booking | Job }): ReactNode {
             title={displayName}
             detail={
               isTradesperson
-                ? formats.trades(booking.trades)
+                ? dotted(rating, formats.trades(booking.trades))
                 : dotted(phone, isOwnJob(booking) && t('ownJobs:ownClient'))
             }
             trailing={null}

@@ -16,6 +16,7 @@ import { QuoteButtons } from '../../jobs/quotes/quote-buttons';
 import { SettledQuotes } from '../../jobs/quotes/settled-quotes';
 import { useQuoteQuestion } from '../../jobs/quotes/use-quote-question';
 import { PersonMenu } from '../../people/reporting/person-menu';
+import { useSayRating } from '../../people/use-say-rating';
 import { JobFacts } from '../booking-detail/job-facts';
 import { OtherParty } from '../booking-detail/other-party';
 import { BookedVisits } from './booked-visits';
@@ -48,7 +49,9 @@ interface WholeJobProps {
 function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
   const { role } = useUser();
   const [shownId, show] = useState(opened.id);
-  const job = asked.find(({ id }) => id === shownId) ?? opened;
+  const sayRating = useSayRating();
+  const answer = asked.find(({ id }) => id === shownId);
+  const job = answer ?? opened;
   const { ask, question } = useQuoteQuestion();
   const { main, wayOut, others, sheet } = useJobActions(job, asked);
 
@@ -79,7 +82,7 @@ function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
     >
       <Loaded query={query}>{() => null}</Loaded>
       {asked.length > 1 && <AnswerTabs jobs={asked} value={job.id} onChange={show} />}
-      <OtherParty booking={job} />
+      <OtherParty booking={job} rating={answer && sayRating(answer.standing)} />
       <StageBanner job={job} />
       <OpenQuotes job={job} inFooter={toAnswer} />
       <BookedVisits job={job} />

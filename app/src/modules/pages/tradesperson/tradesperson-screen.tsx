@@ -11,6 +11,7 @@ import { useTradesperson } from '../../../data/tradespeople';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Loaded } from '../../../ui/loaded';
+import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { Skeleton } from '../../../ui/skeleton';
 import type { BookingWishes } from './booking-wishes';
@@ -21,7 +22,7 @@ import { ProfileDetails } from './profile-details';
 const searchPoint = z.object({ lat: queryNumber(latitude), lon: queryNumber(longitude) });
 
 export function TradespersonScreen(): ReactNode {
-  const { t } = useTranslation('tradespeople');
+  const { t } = useTranslation(['tradespeople', 'enquiries']);
   const params = useLocalSearchParams<BookingWishes & { id: string }>();
   const { id, serviceId, description } = params;
   const queries = useQueryClient();
@@ -36,7 +37,15 @@ export function TradespersonScreen(): ReactNode {
   if (failedWith(query.error, 'not_found')) return <GoneScreen />;
 
   const footer = canBook ? (
-    <Button label={t('book')} disabled={!online} onPress={() => book()} />
+    <Row gap={3} align="stretch">
+      <Button
+        variant="secondary"
+        label={t('enquiries:ask.title')}
+        disabled={!online}
+        onPress={() => router.push({ pathname: '/ask', params: { to: id, description } })}
+      />
+      <Button grow label={t('book')} disabled={!online} onPress={() => book()} />
+    </Row>
   ) : (
     query.data?.bookable === false && <Banner tone="muted" message={t('notBookable')} />
   );
