@@ -3,11 +3,13 @@ import { SERVER_TIME_HEADER } from '@tradesman/contract/api/endpoint';
 import { createCalendarFetcher } from '@tradesman/server/adapters/calendar-fetcher';
 import { createLogger } from '@tradesman/server/adapters/logger';
 import type { Mail } from '@tradesman/server/adapters/mailer';
+import { everyMinute, runMinuteJob } from '@tradesman/server/background/minute-job';
 import type { Settings } from '@tradesman/server/context';
 import { slowHash } from '@tradesman/server/modules/people/auth/slow-hash';
 import { prepareThread } from '@tradesman/server/modules/calendars/reader/read-in-thread';
 import { createServer, type Server } from '@tradesman/server/server';
 import { calendarThread, isPublicOrLoopback } from './calendars';
+import { keepDemoOnCall } from './demo/on-call';
 import { addDevRoutes } from './dev-routes';
 import { Mailbox } from './stand-ins/mailbox';
 import { mapStyle } from './stand-ins/map-style';
@@ -29,7 +31,9 @@ export async function createDevServer(settings: Settings, appUrl: string | undef
     hashPassword: slowHash,
   });
   prepareThread(calendarThread);
-  addDevRoutes(server, clock, mailbox);
+  const tendDemo = (): Promise<void> => runMinuteJob(server.context, [keepDemoOnCall]);
+  server.http.addHook('preClose', everyMinute(tendDemo));
+  addDevRoutes({ ...server, runMinuteJob: () => server.runMinuteJob().then(tendDemo) }, clock, mailbox);
 
   // In development Metro serves the app, from another port.
   server.http.register(cors, {

@@ -1,4 +1,4 @@
-import { TRADES } from '@tradesman/contract/rules/trades';
+import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
 import { withPatientDatabase } from '@tradesman/server/db/database';
 import type { Trx } from '@tradesman/server/db/schema';
 import { slowHash } from '@tradesman/server/modules/people/auth/slow-hash';
@@ -12,6 +12,7 @@ import { insertRows, noRows } from './demo-rows';
 import { fillInboxes } from './inboxes';
 import { addInsurance } from './insurance';
 import { addJob } from './jobs';
+import { putOnCall } from './on-call';
 import { addOwnJobs } from './own-jobs';
 import { addCustomer, addTradesperson, type DemoTradesperson, type Scene } from './people';
 
@@ -22,6 +23,7 @@ export const DEMO_SIGN_INS = {
 };
 
 const TRADESPEOPLE_PER_TRADE_AND_CITY = 14;
+const TRADES_ON_CALL: Trade[] = ['plumber', 'electrician', 'locksmith'];
 
 /** Fills the database with made-up people and jobs, the first time only. */
 export async function loadDemo(databaseUrl: string, now: Date): Promise<void> {
@@ -66,6 +68,7 @@ function populate(scene: Scene): void {
     for (let count = 0; count < TRADESPEOPLE_PER_TRADE_AND_CITY; count++) {
       const tradesperson = addTradesperson(scene, trade, 15);
       if (count % 3 === 0) addInsurance(scene, tradesperson.id, { checked: count > 0 });
+      if (count < 6 && TRADES_ON_CALL.includes(trade)) putOnCall(scene, tradesperson.id, count);
       addReviewedJobs(scene, tradesperson, number.int(14), anyCustomer);
       for (const inWeekdays of helpers.arrayElements([1, 2, 3, 4], { min: 0, max: 3 })) {
         addJob(scene, { tradesperson, customerId: anyCustomer(), inWeekdays, hour: 9, status: 'confirmed' });
@@ -114,6 +117,7 @@ function addSignIns(scene: Scene, passwordHash: string): DemoTradesperson {
     ...PARIS.centre,
   });
   addInsurance(scene, tradesperson.id, { checked: true });
+  putOnCall(scene, tradesperson.id, 3);
   addReviewedJobs(scene, tradesperson, 28, () => addCustomer(scene));
   addJob(scene, { tradesperson, customerId, inWeekdays: -3, hour: 14, status: 'completed' });
   addJob(scene, { tradesperson, customerId, inWeekdays: 2, hour: 9, status: 'confirmed' });

@@ -14,7 +14,7 @@ const asShown = new Intl.NumberFormat('en', { maximumFractionDigits: 1 });
 
 /** Search the slow and obvious way, which never looks at a listing. It shares only the pure rules with the real one. */
 export async function plainScan(db: Db, query: Record<string, any>, now: Date) {
-  const { lat, lon, radiusKm, trade, q = '', minRating, availableThisWeek, sort } = query;
+  const { lat, lon, radiusKm, trade, q = '', minRating, availableThisWeek, onCall, sort } = query;
   const { rows } = await sql<any>`
     select profiles.*, display_name, ${storedDiary(sql.ref('profiles.user_id'), now)} as diary,
       (select json_agg(json_build_object('id', id, 'name', name, 'durationMinutes', duration_minutes) order by duration_minutes, seq)
@@ -43,6 +43,7 @@ export async function plainScan(db: Db, query: Record<string, any>, now: Date) {
 
   return inReach
     .filter((row) => fitsText(row) && (!trade || row.trades.includes(trade)))
+    .filter((row) => !onCall || row.onCallUntil > now)
     .map(({ diary, ...row }) => {
       const service = chooseService(row.services);
       const job = { now: now.getTime(), durationMinutes: service.durationMinutes, position: { lat, lon } };
@@ -64,6 +65,7 @@ export async function plainScan(db: Db, query: Record<string, any>, now: Date) {
       ratingAvg: row.ratingCount ? row.stars : null,
       nextFreeSlot: row.next === LAST ? null : new Date(row.next).toISOString(),
       service: row.service,
+      onCall: row.onCallUntil > now ? { ...row.onCallRates, until: row.onCallUntil.toISOString() } : null,
       shortestServiceId: row.services[0].id,
     }));
 }

@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE } from '@tradesman/contract/rules/durations';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { asICalTime, event, uploadCalendar } from '../support/calendar';
+import { goOnCall } from '../support/on-call';
 import {
   afterNoon,
   bookingRequest,
@@ -186,6 +187,11 @@ async function playOwnJob({ nth, door }: Step, pro: Tradesperson) {
   return OWN_JOB_STEPS[nth];
 }
 
+async function playOnCall({ nth, span }: Step, pro: Tradesperson) {
+  if (nth === 0) await pro.delete('/me/on-call');
+  else await goOnCall(pro, { until: iso(Math.min(span, DAY)), calloutFee: 40.5 * nth });
+}
+
 async function everyPage(customer: Person, asked: URLSearchParams, cursor = ''): Promise<object[]> {
   const { items, nextCursor } = await customer.get(`/tradespeople?${asked}&cursor=${cursor}`);
   if (!nextCursor) return items;
@@ -222,10 +228,13 @@ it(
     for (const next of fc.sample(step, { seed, numRuns: STEPS, unbiased: true })) {
       played.add(await play(next, pros[next.who % pros.length]!, customer));
       if (next.who % 5 === 0) played.add(await playOwnJob(next, pros[next.who % pros.length]!));
+      await playOnCall(next, pros[(next.who >> 4) % pros.length]!);
       if (next.runsMinuteJob) await server.travelTo(server.clock.now());
 
-      const asked = new URLSearchParams(next.query);
-      const expected = await plainScan(server.db, next.query, server.clock.now());
+      const filters = { ...next.query, onCall: next.who % 3 === 0 };
+      const asked = new URLSearchParams(filters);
+      const expected = await plainScan(server.db, filters, server.clock.now());
+      if (filters.onCall && expected.length > 0) played.add('found on call');
       expect(await everyPage(customer, asked), `${iso(0)} ${asked}`).toMatchObject(expected);
       const { cells, cellDegrees } = await customer.get(`/map/tradespeople?${asked}`);
       expect(cells.reduce((sum: number, cell: any) => sum + cell.count, 0)).toBe(expected.length);
@@ -234,7 +243,7 @@ it(
       );
       expect(new Set(squares).size).toBe(cells.length);
     }
-    expect([...played]).toEqual(expect.arrayContaining(OWN_JOB_STEPS));
+    expect([...played]).toEqual(expect.arrayContaining([...OWN_JOB_STEPS, 'found on call']));
     expect([...played]).toEqual(
       expect.arrayContaining(['book', 'move', 'cancel', 'review', 'busy', 'calendar', 'hours', 'wait']),
     );

@@ -1,5 +1,6 @@
 import { eventAt, uploadCalendar } from './calendar';
 import { mailedLink } from './mail';
+import { goOnCall } from './on-call';
 import {
   newBooking,
   newCustomer,
@@ -29,6 +30,7 @@ export async function livedInPair(server: TestServer) {
   });
   await customer.patch('/me', { phone: `+3363998100${n}` });
   await pro.patch('/me', { phone: `+3363998200${n}` });
+  await goOnCall(pro, { until: new Date(server.clock.now().getTime() + 60_000).toISOString() });
   const [portrait, jobPhoto] = [await uploadPhoto(customer), await uploadPhoto(customer)];
   const [proPortrait, licencePhoto] = [await uploadPhoto(pro), await uploadPhoto(pro)];
   await customer.put('/me/photo', { photoUrl: portrait });

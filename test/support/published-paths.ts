@@ -20,6 +20,7 @@ import type { monitoringApi } from '@tradesman/contract/api/monitoring';
 import type { noShowsApi } from '@tradesman/contract/api/no-shows';
 import type { notificationsApi } from '@tradesman/contract/api/notifications';
 import type { outsideCalendarsApi } from '@tradesman/contract/api/outside-calendars';
+import type { onCallApi } from '@tradesman/contract/api/on-call';
 import type { ownJobsApi } from '@tradesman/contract/api/own-jobs';
 import type { photosApi } from '@tradesman/contract/api/photos';
 import type { placesApi } from '@tradesman/contract/api/places';
@@ -59,6 +60,7 @@ type Published = ValuesOf<
   | typeof noShowsApi
   | typeof notificationsApi
   | typeof outsideCalendarsApi
+  | typeof onCallApi
   | typeof ownJobsApi
   | typeof photosApi
   | typeof placesApi

@@ -18,6 +18,7 @@ import {
   paragraph,
   queryFlag,
 } from './fields';
+import { urgentRates } from './on-call';
 import { pageOf, pageQuery } from './paging';
 
 export const MAX_JOB_PHOTOS = 3;
@@ -65,6 +66,7 @@ export const jobFacts = z.object({
   serviceName: z.string().describe('For an own job, its title.'),
   priceFrom: z.number().nullable(),
   agreedPrice: z.number().nullable(),
+  urgentRates,
   currency: z.string(),
   trades: z.array(z.enum(TRADES)),
   timezone: z.string(),

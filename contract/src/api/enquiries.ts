@@ -4,6 +4,7 @@ import { jobRequest } from './bookings';
 import type { Endpoints } from './endpoint';
 import { id, idParam } from './fields';
 import { job } from './jobs';
+import { onCall } from './on-call';
 
 const standing = z.object({
   ratingAvg: z.number().nullable(),
@@ -13,7 +14,9 @@ const standing = z.object({
 
 const enquiry = z.object({
   id: z.string(),
-  jobs: z.array(job.extend({ standing })).describe('One for each person asked, in the order given.'),
+  jobs: z
+    .array(job.extend({ standing, onCall: onCall.nullable() }))
+    .describe('One for each person asked, in the order given.'),
 });
 export type Enquiry = z.infer<typeof enquiry>;
 
@@ -26,7 +29,10 @@ export const enquiriesApi = {
     rateLimit: { max: 30, seconds: 3600 },
     body: jobRequest.extend({
       tradespersonIds: z.array(id).min(1).max(MAX_PEOPLE_ASKED),
-      urgent: z.boolean().optional(),
+      urgent: z
+        .boolean()
+        .optional()
+        .describe('For help now. It goes to those of them who are on call, and is `not_found` if none is.'),
     }),
     status: 201,
     response: enquiry,

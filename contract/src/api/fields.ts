@@ -71,6 +71,14 @@ export const price = z
   .max(100_000_000)
   .describe('In the currency’s main unit, with no more decimals than ISO 4217 gives it.');
 
+export const currencyCode = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .min(1)
+  .max(3)
+  .describe('An ISO 4217 code, such as EUR.');
+
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 

@@ -4,6 +4,7 @@ import { QUOTE_STATUSES } from '../rules/quotes';
 import { booking, jobFacts, MAX_REASON_LENGTH } from './bookings';
 import type { Endpoints } from './endpoint';
 import { dateOut, doorContact, idParam, instantOut, line, localTimeOut } from './fields';
+import { urgentRates } from './on-call';
 import { pageOf, pageQuery } from './paging';
 import { pricedLinesOut } from './priced-lines';
 
@@ -22,6 +23,7 @@ export const quote = pricedLinesOut.extend({
     .number()
     .nullable()
     .describe('The job’s price once this is accepted. Null if it has no lines.'),
+  urgentRates,
   datesTaken: z.boolean().describe('It is open, but one of its visits can no longer be booked.'),
   newDatesAsked: z.boolean(),
   validUntil: dateOut,

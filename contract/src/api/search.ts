@@ -3,6 +3,7 @@ import { HAZARDS } from '../rules/hazards';
 import { TRADES } from '../rules/trades';
 import type { Endpoints } from './endpoint';
 import { instantOut, latitude, line, localTimeOut, longitude, queryFlag, queryNumber } from './fields';
+import { onCall } from './on-call';
 import { pageOf, pageQuery } from './paging';
 
 export const SEARCH_SORTS = ['distance', 'rating', 'earliest'] as const;
@@ -26,6 +27,7 @@ const searchFilters = z.object({
   minRating: queryNumber(z.number().min(0).max(5)).optional(),
   availableThisWeek: queryFlag.optional(),
   checkedOnly: queryFlag.optional(),
+  onCall: queryFlag.optional().describe('True keeps only those who are taking urgent calls.'),
   west: boxEdge,
   south: boxEdge,
   east: boxEdge,
@@ -67,6 +69,7 @@ const searchResult = z.object({
     .boolean()
     .optional()
     .describe('With text: whether that service is the job asked for, and not just the nearest.'),
+  onCall: onCall.nullable().describe('Set while they take urgent calls.'),
   shortestServiceId: z.string().describe('This service can be booked at the next free slot too.'),
 });
 export type SearchResult = z.infer<typeof searchResult>;

@@ -3,7 +3,8 @@ import { isCurrency, isExact, NOT_A_CURRENCY, tooManyDecimals } from '../rules/m
 import { TRADES } from '../rules/trades';
 import { faultsFrom, type FieldFaults } from '../text/field-faults';
 import type { Endpoints } from './endpoint';
-import { idParam, latitude, line, longitude, name, paragraph, price } from './fields';
+import { currencyCode, idParam, latitude, line, longitude, name, paragraph, price } from './fields';
+import { onCall } from './on-call';
 import { pageOf } from './paging';
 import { shownQualification } from './qualifications';
 
@@ -24,12 +25,15 @@ export const profileInput = z.object({
   serviceRadiusKm: z.int().min(1).max(100).default(DEFAULT_SERVICE_RADIUS_KM),
   timezone: line(1, 64).describe('An IANA name, such as Europe/Paris.'),
   active: z.boolean().default(true),
+  calloutFee: price.nullish().describe('Left out, it stays as it is. Null removes it.'),
+  hourlyRate: price.nullish().describe('Left out, it stays as it is. Null removes it.'),
+  currency: currencyCode.nullish().describe('Of those two. At first it defaults to your first service’s.'),
 });
 
 export const serviceInput = z.object({
   name: name(1, 100),
   priceFrom: price.nullish(),
-  currency: z.string().trim().toUpperCase().min(1).max(3).describe('An ISO 4217 code, such as EUR.'),
+  currency: currencyCode,
   durationMinutes: z.int().min(5).max(720).optional().describe('A new service defaults to the slot length.'),
 });
 
@@ -52,6 +56,9 @@ const publicProfile = z.object({
   serviceRadiusKm: z.number(),
   timezone: z.string(),
   active: z.boolean(),
+  calloutFee: z.number().nullable(),
+  hourlyRate: z.number().nullable(),
+  currency: z.string().nullable(),
   slotMinutes: z.number(),
   ratingAvg: z.number().nullable(),
   ratingCount: z.number(),
@@ -106,6 +113,7 @@ const tradesperson = publicProfile.extend({
   confirmsAtOnce: z.boolean().describe('Whether a request from the caller would be confirmed at once.'),
   qualifications: z.array(shownQualification),
   reliability,
+  onCall: onCall.nullable().describe('Set while they take urgent calls.'),
   bookable: z.boolean().describe('False while they are hidden from the caller’s search.'),
 });
 export type Tradesperson = z.infer<typeof tradesperson>;

@@ -8,3 +8,15 @@ export const MAX_OPEN_ENQUIRIES = 5;
 
 export const AN_ENQUIRY_WAITS = 14 * DAY;
 export const AN_URGENT_ENQUIRY_WAITS = HOUR;
+export const LONGEST_ON_CALL = DAY;
+/** Any later is no answer to an urgent call. */
+export const LATEST_ARRIVAL = 12 * HOUR;
+
+/** Whether someone is waiting for help now. Once that is agreed, the job is like any other. */
+export function isUrgentCall({
+  enquiry,
+}: {
+  enquiry?: { urgent: boolean; status: EnquiryStatus } | null;
+}): boolean {
+  return !!enquiry?.urgent && enquiry.status === 'open';
+}

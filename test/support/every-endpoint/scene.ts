@@ -62,6 +62,7 @@ export async function setScene(server: Stage) {
       'date-time': '2027-01-13T09:00:00Z',
       start: '2027-01-21T09:00:00Z',
       end: '2027-01-21T10:00:00Z',
+      until: '2027-01-07T22:00:00Z',
       weekday: 3,
       startTime: '09:00',
       endTime: '17:00',

@@ -1,5 +1,6 @@
 import type { JobEnding } from '@tradesman/contract/api/jobs';
 import { canMeet } from '@tradesman/contract/rules/disagreements';
+import { AN_URGENT_ENQUIRY_WAITS, isUrgentCall } from '@tradesman/contract/rules/enquiries';
 import { canQuoteFrom } from '@tradesman/contract/rules/quotes';
 import type { Role } from '@tradesman/contract/rules/roles';
 import { openTransitions, type Transition } from '@tradesman/contract/rules/transitions';

@@ -13,7 +13,7 @@ import { CLIENT_NAME } from '../people/clients/clients';
 // prettier-ignore
 const JOB_COLUMNS = [
   'serviceId', 'serviceName', 'priceFrom', 'agreedPrice', 'currency', 'trades', 'timezone', 'addressLine', 'flat',
-  'accessNotes', 'area', 'lat', 'lon', 'exactPosition', 'description', 'photoIds', 'contactEnded', 'contactName',
+  'accessNotes', 'area', 'lat', 'lon', 'exactPosition', 'description', 'photoIds', 'contactEnded', 'urgentRates', 'contactName',
   'contactPhone',
 ] as const;
 

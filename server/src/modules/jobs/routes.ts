@@ -6,6 +6,7 @@ import { jobLinksApi } from '@tradesman/contract/api/job-links';
 import { jobsApi } from '@tradesman/contract/api/jobs';
 import { noShowsApi } from '@tradesman/contract/api/no-shows';
 import { notificationsApi } from '@tradesman/contract/api/notifications';
+import { onCallApi } from '@tradesman/contract/api/on-call';
 import { ownJobsApi } from '@tradesman/contract/api/own-jobs';
 import { proposalsApi } from '@tradesman/contract/api/proposals';
 import { quotesApi } from '@tradesman/contract/api/quotes';
@@ -34,6 +35,7 @@ import { listClientPlaces } from './own-jobs/list-client-places';
 import { addVisit, moveVisit } from './own-jobs/own-visits';
 import { personalData } from './personal-data';
 import { checkTime } from './planning/check-time';
+import { listArrivals } from './planning/list-arrivals';
 import { listBestTimes } from './planning/list-best-times';
 import { listDiary } from './planning/list-diary';
 import { answerProposal } from './proposals/answer-proposal';
@@ -73,6 +75,7 @@ export const jobs: Feature = {
     route(diaryApi.list, listDiary),
     route(diaryApi.bestTimes, listBestTimes),
     route(diaryApi.checkTime, checkTime),
+    route(onCallApi.arrivals, listArrivals),
     route(bookingsApi.request, requestBooking),
     route(bookingsApi.list, listBookings),
     route(bookingsApi.get, async ({ db, caller, params, now }) =>

@@ -24,6 +24,8 @@ export interface AlertTerms {
   topic?: string;
   /** The topics whose earlier alerts it makes untrue, whichever party they were for. */
   supersedes?: string[];
+  /** It waits for no open stream, and goes ahead of every other alert. */
+  urgent?: boolean;
 }
 
 export interface NewNotification extends Wording, AlertTerms {
@@ -55,18 +57,19 @@ export async function notify(trx: Trx, notifications: NewNotification[], now: Da
     with written as (
       insert into notifications (
         id, user_id, booking_id, job_id, kind, title, body, plain_body, once_key, topic,
-        created_at, alert_until, push_to)
+        created_at, alert_until,
+        urgent, push_to)
       select gen_random_uuid(), "userId", "bookingId", "jobId", kind, title, body, "plainBody", "onceKey", topic,
-        ${now}::timestamptz, least("alertUntil", ${shift(now, LONGEST_ALERT)}),
+        ${now}::timestamptz, least("alertUntil", ${shift(now, LONGEST_ALERT)}), urgent is true,
         array(select s.id from sessions s join push_tokens t on t.session_id = s.id where s.user_id = "userId")
       from json_to_recordset(${JSON.stringify(records)}) as notification (
         "userId" uuid, "bookingId" uuid, "jobId" uuid, kind text, title text, body text, "plainBody" text,
-        "onceKey" text, topic text, "alertUntil" timestamptz)
+        "onceKey" text, topic text, "alertUntil" timestamptz, urgent boolean)
       where (select deletion_requested_at is null from users where id = "userId")
       on conflict (once_key) where once_key is not null do nothing
       returning *
     )
-    select n.id, n.push_to, ${STREAMING_SESSIONS} as streaming, u.notifications_on,
+    select n.id, n.urgent, n.push_to, ${STREAMING_SESSIONS} as streaming, u.notifications_on,
       pg_notify(${LIVE_CHANNEL}, json_build_object('userId', n.user_id, 'message', ${PUSH_MESSAGE})::text)
     from written n, lateral (select notifications_on from users where id = n.user_id limit 1) u`.execute(trx);
   const wanted = rows.filter(({ notificationsOn }) => notificationsOn);

@@ -8,13 +8,15 @@ import { savedHours, showHours, type ShownHours } from '../diary/hours';
 import { readReliability } from '../jobs/reliability';
 import { shownQualifications } from '../people/qualifications/read-qualifications';
 import { isBookableBy } from '../people/tradespeople/is-visible';
+import { onCallFor, showOnCall, type StoredOnCall } from '../people/tradespeople/on-call';
 import { PROFILE_COLUMNS } from '../people/tradespeople/own-profile';
 import { pageUrlOf } from '../people/tradespeople/page-address';
 import { readableTradesperson } from '../people/tradespeople/readable-tradesperson';
 import { photoUrl } from '../photos/photo-url';
 
-type Found = Omit<Tradesperson, 'photoUrl' | 'pageUrl' | 'reliability' | keyof ShownHours> & {
+type Found = Omit<Tradesperson, 'photoUrl' | 'pageUrl' | 'reliability' | 'onCall' | keyof ShownHours> & {
   hours: Availability | null;
+  onCall: StoredOnCall | null;
   pageCode: string;
   photoId: string | null;
 };
@@ -32,6 +34,7 @@ export async function readTradesperson({
       ${isBookableBy(params.id, caller?.id)} as bookable,
       ${shownQualifications(params.id, now)} as qualifications,
       ${savedHours(params.id)} as hours, ${confirmsAtOnce(params.id, caller?.id)} as confirms_at_once,
+      ${onCallFor(params.id, caller?.id, now)} as on_call,
       to_json(array(
         select json_build_object(
           'id', id, 'tradespersonId', tradesperson_id, 'name', name,
@@ -47,6 +50,7 @@ export async function readTradesperson({
     ...found,
     ...showHours(found.hours, found.timezone, now),
     reliability,
+    onCall: showOnCall(found.onCall),
     pageUrl: pageUrlOf(settings.publicUrl, found),
     photoUrl: found.photoId && photoUrl(found.photoId),
   };

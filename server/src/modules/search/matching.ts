@@ -56,6 +56,7 @@ export function mayMatch(search: Search): RawBuilder<boolean> {
     sql`band = any(array(select generate_series(ring.first_band, ring.last_band)))
       and lon between ring.west and ring.east`,
     hasTradeAndStanding(search),
+    search.onCall && sql`on_call_until > ${search.now}`,
     matchesText(search),
     sql`${CHORD} <= least(reach, ring.up_to)`,
     hasBox && inside(boxOf(search)),

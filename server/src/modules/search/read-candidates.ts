@@ -4,6 +4,7 @@ import type { Trade } from '@tradesman/contract/rules/trades';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/schema';
 import { diaryForSlots, type StoredDiary } from '../diary/read-diary';
+import { storedOnCall, type StoredOnCall } from '../people/tradespeople/on-call';
 import type { Services } from './choose-service';
 import { NEVER } from './listed-starts';
 import {
@@ -33,6 +34,7 @@ export interface Candidate extends Position {
   checked: boolean;
   timezone: string;
   services: Services;
+  onCall: StoredOnCall | null;
   /** The next free minute, if the listing is sure of it. Otherwise the diary is read with it. */
   sureStart: number | null;
   diary: StoredDiary | null;
@@ -59,6 +61,8 @@ export async function readCandidates(db: Db, search: Search, batch: Batch): Prom
   const { rows } = await sql<Candidate>`
     select rank, subrank, chord, id, display_name, photo_id, lat, lon, trades, rating_avg, rating_count,
       checked_until > ${search.now} as checked, timezone, ${servicesToChooseFrom(search)} as services, sure_start,
+      case when on_call_until > ${search.now}
+        then ${storedOnCall(sql.ref('users.id'), search.callerId, search.now)} end as on_call,
       case when sure_start is null then ${diaryForSlots(sql.ref('users.id'), search.now)} end as diary
     from ${asked(search, Math.floor(cursor?.[0] ?? 0))}, lateral (
       select best.* from ${rings(search, cuts)}, lateral (${bestOfRing(search, batch)}) best limit ${count}

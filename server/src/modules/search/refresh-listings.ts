@@ -18,6 +18,7 @@ interface Source {
   ratingAvg: number;
   ratingCount: number;
   checkedUntil: Date;
+  onCallUntil: Date | null;
   trades: Trade[];
   displayName: string;
   skillsAndServices: string[];
@@ -45,7 +46,7 @@ async function readSources(trx: Trx, ids: string[], now: Date): Promise<Source[]
   const { rows } = await sql<Source>`
     select user_id as tradesperson_id, base_lat as lat, base_lon as lon, service_radius_km, trades, timezone,
       rating_sum::float8 / greatest(rating_count, 1) as rating_avg, rating_count,
-      coalesce(checked_until, 'epoch') as checked_until,
+      coalesce(checked_until, 'epoch') as checked_until, on_call_until,
       display_name, skills || service_names as skills_and_services, shortest_minutes, longest_minutes,
       ${diaryForSlots(id, now)} as diary
     from profiles join users on users.id = user_id,

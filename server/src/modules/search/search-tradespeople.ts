@@ -6,6 +6,7 @@ import * as z from 'zod';
 import type { Db } from '../../db/schema';
 import { readCursor, toPage } from '../../http/paging';
 import { zoneNamed } from '../../time/zone';
+import { showOnCall } from '../people/tradespeople/on-call';
 import { photoUrl } from '../photos/photo-url';
 import { NEVER } from './listed-starts';
 import { lastMinute, MOST_DIARIES_A_QUERY, nextFreeMinute, type Search } from './matching';
@@ -95,6 +96,7 @@ function toResult({ candidate, service, nextFree }: Match, search: Search): Sear
     timezone,
     service,
     serviceFits: search.q ? search.isAskedFor(service) : undefined,
+    onCall: showOnCall(candidate.onCall),
     shortestServiceId: candidate.services[0].id,
   };
 }

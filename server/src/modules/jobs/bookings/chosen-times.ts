@@ -1,7 +1,9 @@
 import type { Visit } from '@tradesman/contract/api/own-jobs';
 import { CHOOSABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
 import { isOwnJob } from '@tradesman/contract/rules/booking-state';
-import { MINUTE } from '@tradesman/contract/rules/durations';
+import { MINUTE, shift } from '@tradesman/contract/rules/durations';
+import { isUrgentCall, type EnquiryStatus } from '@tradesman/contract/rules/enquiries';
+import { AN_URGENT_QUOTE_STANDS } from '@tradesman/contract/rules/quotes';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { Db } from '../../../db/schema';
 import { ApiError, invalidField } from '../../../http/api-error';
@@ -40,7 +42,7 @@ interface ChosenTime extends Slot {
   customer: { id: string | null };
   tradesperson: { id: string };
   timezone: string;
-  enquiry?: { urgent: boolean };
+  enquiry?: { urgent: boolean; status: EnquiryStatus };
 }
 
 export function slotOf({ start, end }: Visit): Slot {
@@ -50,7 +52,9 @@ export function slotOf({ start, end }: Visit): Slot {
 
 /** An own job can be entered while it is under way, and an urgent call accepted just after the arrival it offered. */
 export function hasPassed(visit: ChosenTime, now: Date): boolean {
-  return (isOwnJob(visit) || visit.enquiry?.urgent ? visit.slotEnd : visit.slotStart) <= now;
+  // The extra minute is for the seconds that its start has lost.
+  const hasJustBegun = now < shift(visit.slotStart, AN_URGENT_QUOTE_STANDS + MINUTE);
+  return (isOwnJob(visit) || (isUrgentCall(visit) && hasJustBegun) ? visit.slotEnd : visit.slotStart) <= now;
 }
 
 export async function requireChosenTime(db: Db, visit: ChosenTime, now: Date): Promise<void> {

@@ -78,6 +78,7 @@ export async function requestBooking(request: Request): Promise<Booking> {
       base: { lat: baseLat, lon: baseLon },
       area,
       agreedPrice: null,
+      urgentRates: null,
       idempotencyKey: headers['idempotency-key'],
     };
 

@@ -11,6 +11,7 @@ export function newEnquiryNotification({ urgent, lapsesAt }: StoredEnquiry): Boo
     kind: 'enquiry',
     topic: 'enquiry',
     alertUntil: lapsesAt,
+    urgent,
     wording: urgent
       ? {
           en: ['Urgent call', ({ who }) => `${who} needs help now. Say when you can be there.`],

@@ -1,7 +1,9 @@
 import type { Enquiry } from '@tradesman/contract/api/enquiries';
+import { sql } from 'kysely';
 import { anyOf } from '../../../db/expressions';
 import type { Db } from '../../../db/schema';
 import { notFound } from '../../../http/api-error';
+import { onCallFor, showOnCall } from '../../people/tradespeople/on-call';
 import { loadJobs } from '../load-jobs';
 import { showWholeJob } from '../read-whole-job';
 
@@ -20,6 +22,7 @@ export async function readEnquiry(db: Db, id: string, customerId: string, now: D
   const profiles = await db
     .selectFrom('profiles')
     .select(['userId', 'ratingSum', 'ratingCount', 'checkedUntil'])
+    .select(onCallFor(sql.ref('profiles.user_id'), customerId, now).as('onCall'))
     .where('userId', '=', anyOf(jobs.map(({ tradesperson }) => tradesperson.id)))
     .execute();
 
@@ -30,10 +33,15 @@ export async function readEnquiry(db: Db, id: string, customerId: string, now: D
         ratingSum = 0,
         ratingCount = 0,
         checkedUntil,
+        onCall,
       } = profiles.find(({ userId }) => userId === job.tradesperson.id) ?? {};
       const ratingAvg = ratingCount > 0 ? ratingSum / ratingCount : null;
       const checked = !!checkedUntil && checkedUntil > now;
-      return { ...showWholeJob(job, 'customer', now), standing: { ratingAvg, ratingCount, checked } };
+      return {
+        ...showWholeJob(job, 'customer', now),
+        standing: { ratingAvg, ratingCount, checked },
+        onCall: showOnCall(onCall),
+      };
     }),
   };
 }

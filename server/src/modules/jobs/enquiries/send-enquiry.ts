@@ -18,6 +18,7 @@ import { NOT_BOOKABLE } from '../bookings/request-booking';
 import { describeJob } from '../describe-job';
 import { storedParty } from '../read-jobs';
 import { newEnquiryNotification } from './enquiry-notifications';
+import { findOnCall } from './find-on-call';
 import { findJobIds, readEnquiry } from './read-enquiry';
 import { openEnquiry } from './write-enquiries';
 
@@ -49,9 +50,12 @@ export function sendEnquiry(request: Request): Promise<Enquiry> {
 
     const description = await describeJob(trx, caller.id, body, now);
     const details = { ...description, ...NO_SERVICE, serviceName: (urgent ? URGENT_TITLE : TITLE)[language] };
+    const onCall = urgent ? await findOnCall(trx, body.tradespersonIds, caller.id, now) : undefined;
     for (const tradespersonId of new Set(body.tradespersonIds)) {
+      const urgentRates = onCall?.get(tradespersonId) ?? null;
+      if (urgent && !urgentRates) continue;
       const parties = await introduce(trx, request, tradespersonId);
-      const job = await addJob(trx, { ...details, ...parties, jobId: randomUUID() }, now);
+      const job = await addJob(trx, { ...details, ...parties, urgentRates, jobId: randomUUID() }, now);
       const enquiry = await openEnquiry(trx, job, { id, customerId: caller.id, urgent }, now);
       await notifyParty(trx, job, 'tradesperson', newEnquiryNotification(enquiry), now);
     }

@@ -52,15 +52,20 @@ export async function setLapse(
     .execute();
 }
 
-/** An enquiry that a quote has left open waits for the next one, from now or from after its visit to look. */
+/** An enquiry that a quote has left open waits for the next one. */
 export async function restartWait(trx: Trx, job: LoadedJob, now: Date): Promise<void> {
-  if (job.enquiry?.urgent) return;
-  const waitsFrom = [now, ...job.bookings.filter(({ active }) => active).map(({ slotEnd }) => slotEnd)];
   const ends = [
-    ...waitsFrom.map((from) => shift(from, AN_ENQUIRY_WAITS)),
+    ...endsOfWait(job, now),
     ...job.quotes.filter(({ status }) => status === 'open').map(({ expiresAt }) => expiresAt),
   ];
   await setLapse(trx, job, new Date(Math.max(...ends.map(Number))), now);
+}
+
+/** It runs from now, or from after a visit to look. An urgent one keeps to its first hour. */
+function endsOfWait({ enquiry, createdAt, bookings }: LoadedJob, now: Date): Date[] {
+  if (enquiry?.urgent) return [shift(createdAt, AN_URGENT_ENQUIRY_WAITS)];
+  const waitsFrom = [now, ...bookings.filter(({ active }) => active).map(({ slotEnd }) => slotEnd)];
+  return waitsFrom.map((from) => shift(from, AN_ENQUIRY_WAITS));
 }
 
 export async function settleEnquiry(

@@ -42,6 +42,7 @@ function insertOwnJob(call: Call<typeof ownJobsApi.add>): Promise<Job> {
       serviceId,
       priceFrom: service?.priceFrom ?? null,
       agreedPrice: null,
+      urgentRates: null,
       currency: (service ?? services[0])?.currency ?? NO_CURRENCY,
     };
     const details = {

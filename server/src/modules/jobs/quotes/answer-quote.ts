@@ -1,6 +1,7 @@
 import type { Job } from '@tradesman/contract/api/jobs';
 import type { quotesApi } from '@tradesman/contract/api/quotes';
 import { isOwnJob } from '@tradesman/contract/rules/booking-state';
+import { isUrgentCall } from '@tradesman/contract/rules/enquiries';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { Db, Trx } from '../../../db/schema';
 import { ApiError, notFound } from '../../../http/api-error';
@@ -65,7 +66,7 @@ export async function askForNewDates(call: Call<Api['askForNewDates']>): Promise
 export async function wantNewDates(trx: Trx, job: LoadedJob, quoteId: string, now: Date): Promise<void> {
   if (requireOpen(job, quoteId).newDatesAsked) return;
   await trx.updateTable('quotes').set({ newDatesAsked: true }).where('id', '=', quoteId).execute();
-  await notifyParty(trx, job, 'tradesperson', NEW_DATES_ASKED, now);
+  await notifyParty(trx, job, 'tradesperson', { ...NEW_DATES_ASKED, urgent: isUrgentCall(job) }, now);
 }
 
 async function answerProposedPrice(call: Call<Api['answer']>): Promise<Job> {

@@ -1,3 +1,4 @@
+import { isUrgentCall } from '@tradesman/contract/rules/enquiries';
 import { moneyFormat } from '@tradesman/contract/rules/money';
 import { totalsOf } from '@tradesman/contract/rules/totals';
 import type { Language, Translated } from '@tradesman/contract/text/language';
@@ -5,6 +6,7 @@ import { sayWhen } from '../../../time/say-when';
 import type { BookingNotification } from '../bookings/notify-party';
 import type { LoadedJob } from '../load-jobs';
 import type { StoredQuote } from './read-quotes';
+import { wordUrgentAcceptance, wordUrgentOffer } from './urgent-notifications';
 
 export type QuoteAnswer = 'accepted' | 'declined' | 'withdrawn';
 
@@ -57,7 +59,12 @@ const TERMS: Translated<{ price: string; with: string; visits: (count: number, w
 };
 
 export function newQuoteNotification(quote: StoredQuote, job: LoadedJob): BookingNotification {
-  return { ...whileOpen(quote), wording: word(NEW, quote, job) };
+  const urgent = isUrgentCall(job);
+  return {
+    ...whileOpen(quote),
+    urgent,
+    wording: (urgent && wordUrgentOffer(quote, job)) || word(NEW, quote, job),
+  };
 }
 
 export function endingSoonNotification(quote: StoredQuote, job: LoadedJob): BookingNotification {
@@ -69,7 +76,9 @@ export function answerNotification(
   quote: StoredQuote,
   job: LoadedJob,
 ): BookingNotification {
-  return { kind: 'quote', supersedes: [topicOf(quote)], wording: word(ANSWERED[answer], quote, job) };
+  const urgent = isUrgentCall(job) && answer === 'accepted';
+  const wording = (urgent && wordUrgentAcceptance(quote, job)) || word(ANSWERED[answer], quote, job);
+  return { kind: 'quote', supersedes: [topicOf(quote)], urgent, wording };
 }
 
 export const NEW_DATES_ASKED: BookingNotification = {

@@ -4,6 +4,7 @@ import type { Visit } from '@tradesman/contract/api/own-jobs';
 import type { quotesApi } from '@tradesman/contract/api/quotes';
 import { CHOOSABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
 import { shift } from '@tradesman/contract/rules/durations';
+import { isUrgentCall } from '@tradesman/contract/rules/enquiries';
 import { AN_URGENT_QUOTE_STANDS, DAYS_A_QUOTE_STANDS } from '@tradesman/contract/rules/quotes';
 import { sumOf, totalsOf } from '@tradesman/contract/rules/totals';
 import type { Translated } from '@tradesman/contract/text/language';
@@ -112,9 +113,9 @@ async function checkVisits(trx: Trx, job: LoadedJob, visits: Visit[], now: Date)
   }));
 }
 
-function expiryOf({ validUntil }: Terms, { enquiry, timezone }: LoadedJob, now: Date): Date {
-  if (enquiry?.urgent && enquiry.status === 'open') return shift(now, AN_URGENT_QUOTE_STANDS);
-  const zone = zoneNamed(timezone);
+function expiryOf({ validUntil }: Terms, job: LoadedJob, now: Date): Date {
+  if (isUrgentCall(job)) return shift(now, AN_URGENT_QUOTE_STANDS);
+  const zone = zoneNamed(job.timezone);
   const today = zone.dayOf(now.getTime());
   const lastDay = validUntil ? dayOfDate(validUntil) : today + DAYS_A_QUOTE_STANDS;
   if (lastDay < today || lastDay > today + CHOOSABLE_DAYS_AHEAD)

@@ -22,6 +22,7 @@ export function showQuote(quote: StoredQuote, job: LoadedJob, now: Date): Quote 
     ...totalsOf(quote),
     lines: lines.map((line) => ({ ...line, amount: amountOf(line, quote.currency) })),
     visits: visits.map(({ start, end }) => toSlot(zone, Date.parse(start), Date.parse(end))),
+    urgentRates: job.urgentRates,
     datesTaken:
       status === 'open' &&
       (quote.overlaps || visits.some((visit) => hasPassed({ ...job, ...slotOf(visit) }, now))),

@@ -15,6 +15,7 @@ export interface Push {
 /** A notification, with its user's sessions that take pushes and those that have a stream open. */
 export interface Destinations {
   id: string;
+  urgent: boolean;
   pushTo: string[];
   streaming: string[];
 }
@@ -27,9 +28,17 @@ export const STREAMING_SESSIONS = sql<string[]>`array(
 const TIME_TO_ACKNOWLEDGE = MINUTE;
 // The most that Expo takes in one request.
 const PUSHES_PER_TASK = 100;
+const AHEAD_OF_ALL = -1;
 
 /** Queues a push to each phone, or else a mail. A few alerts go ahead of a crowd, such as a morning's reminders. */
-export function queueAlerts(db: Db, notifications: Destinations[]): Promise<void> {
+export async function queueAlerts(db: Db, notifications: Destinations[]): Promise<void> {
+  const urgent = notifications.filter((each) => each.urgent).map((each) => ({ ...each, streaming: [] }));
+  const usual = notifications.filter((each) => !each.urgent);
+  await enqueueAll(db, entriesFor(urgent), AHEAD_OF_ALL);
+  await enqueueAll(db, entriesFor(usual), Math.floor(usual.length / 10));
+}
+
+function entriesFor(notifications: Destinations[]): QueueEntry[] {
   const mails: QueueEntry[] = [];
   const atOnce: Push[] = [];
   const heldBack: Push[] = [];
@@ -42,8 +51,7 @@ export function queueAlerts(db: Db, notifications: Destinations[]): Promise<void
       mails.push({ task: MAIL_ALERT, payload: { notificationId }, delayMs });
     }
   }
-  const entries = [...mails, ...pushEntries(atOnce, 0), ...pushEntries(heldBack, TIME_TO_ACKNOWLEDGE)];
-  return enqueueAll(db, entries, Math.floor(notifications.length / 10));
+  return [...mails, ...pushEntries(atOnce, 0), ...pushEntries(heldBack, TIME_TO_ACKNOWLEDGE)];
 }
 
 export function pushEntries(pushes: Push[], delayMs: number): QueueEntry[] {

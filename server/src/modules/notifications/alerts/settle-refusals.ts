@@ -33,7 +33,7 @@ export function giveUpPush(db: Db, { notificationId, sessionId }: Push): Promise
       .set({ pushTo: sql`array_remove(push_to, ${sessionId})` })
       .where('id', '=', notificationId)
       .where((eb) => eb(eb.val(sessionId), '=', eb.fn.any('pushTo')))
-      .returning(['id', 'pushTo', STREAMING_SESSIONS.as('streaming')])
+      .returning(['id', 'urgent', 'pushTo', STREAMING_SESSIONS.as('streaming')])
       .executeTakeFirst();
     if (left?.pushTo.length === 0) await queueAlerts(trx, [left]);
   });

@@ -1,6 +1,7 @@
 import type { Slot } from '@tradesman/contract/api/availability';
 import type { Service, Tradesperson } from '@tradesman/contract/api/tradespeople';
 import { dotted } from '@tradesman/contract/text/formats';
+import { sayRates } from '@tradesman/contract/text/rates';
 import { sayHours } from '@tradesman/contract/text/working-week';
 import { html, type Content, type Html } from '../../../html/html';
 import { calendarInApp, profileInApp } from './app-paths';
@@ -27,9 +28,18 @@ export function freeTimes({ free }: PageFacts, now: Date, { words, formats }: Vo
   </section>`;
 }
 
-export function prices({ id, services, bookable }: Tradesperson, voice: Voice): Content {
+export function urgentCalls({ id, onCall }: Tradesperson, now: Date, { words, formats }: Voice): Content {
+  if (!onCall) return null;
+  return html`<a class="notice tone-good" href="${profileInApp(id)}">
+    <b>${words.onCallUntil(formats.dateAndTime(onCall.localUntil, now))}</b><br />${sayRates(onCall, formats)}
+  </a>`;
+}
+
+export function prices(tradesperson: Tradesperson, voice: Voice): Content {
+  const { id, services, bookable } = tradesperson;
   if (services.length === 0) return null;
   const { words } = voice;
+  const rates = sayRates(tradesperson, voice.formats);
   const row = (service: Service): Html =>
     bookable
       ? html`<a class="row" href="${calendarInApp(id, { serviceId: service.id })}"
@@ -38,7 +48,9 @@ export function prices({ id, services, bookable }: Tradesperson, voice: Voice): 
       : html`<div class="row">${terms(service, voice)}</div>`;
   return html`<section>
     <h2>${words.prices}</h2>
-    <div class="card divided">${services.slice(0, SERVICES_SHOWN).map(row)}</div>
+    <div class="card divided">
+      ${services.slice(0, SERVICES_SHOWN).map(row)}${rates && html`<p class="row small">${rates}</p>`}
+    </div>
     ${services.length > SERVICES_SHOWN && html`<a class="link" href="${profileInApp(id)}">${words.allServices(services.length)}</a>`}
   </section>`;
 }

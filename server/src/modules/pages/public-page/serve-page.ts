@@ -6,7 +6,7 @@ import { appFilesToPrefetch } from '../../../http/web-app';
 import { APP_HOME, calendarInApp, profileInApp } from './app-paths';
 import { latestReviews, pastWork } from './earlier-jobs';
 import { about, heading, record } from './introduction';
-import { freeTimes, prices, workingHours } from './offer';
+import { freeTimes, prices, urgentCalls, workingHours } from './offer';
 import { preview } from './preview';
 import { readPage, type PageFacts } from './read-page';
 import { slugHandler } from './slug-handler';
@@ -21,6 +21,7 @@ export const servePage = slugHandler(async (call, { id, indexable }, voice) => {
     heading(tradesperson, voice),
     record(tradesperson, voice),
     freeTimes(facts, call.now, voice),
+    urgentCalls(tradesperson, call.now, voice),
     prices(tradesperson, voice),
     about(tradesperson, voice),
     pastWork(facts.pastWork, voice),

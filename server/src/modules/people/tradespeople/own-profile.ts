@@ -11,6 +11,7 @@ import type { BodyCheck } from '../../../http/with-check';
 import { knownZoneName } from '../../../time/zone-name';
 import { refreshBadge } from '../qualifications/refresh-badge';
 import { pageUrlOf, type PageOwner } from './page-address';
+import { ratesAfter } from './stated-rates';
 
 export const knownZone: BodyCheck<{ timezone: string }> = {
   fields: ['timezone'],
@@ -28,6 +29,7 @@ export function slotMinutesOf(tradespersonId: IdOrColumn): RawBuilder<number> {
 
 export const PROFILE_COLUMNS = sql`
   user_id, bio, trades, skills, base_lat, base_lon, service_radius_km, timezone, active, page_code,
+  callout_fee, hourly_rate, rates_currency as currency,
   rating_sum::float8 / nullif(rating_count, 0) as rating_avg, rating_count,
   ${slotMinutesOf(sql.ref('user_id'))} as slot_minutes`;
 
@@ -45,8 +47,9 @@ export async function readOwnProfile(db: Db, userId: string, { publicUrl }: Sett
 export async function saveProfile(call: Call<typeof tradespeopleApi.saveProfile>): Promise<Profile> {
   const { caller, body } = call;
   const timezone = knownZoneName(body.timezone) ?? body.timezone;
-  const profile = { ...body, timezone, baseLabel: body.baseLabel || null };
   return changeDiary(call, caller.id, async (trx) => {
+    const { currency, ...columns } = { ...body, ...(await ratesAfter(trx, caller.id, body)) };
+    const profile = { ...columns, ratesCurrency: currency, timezone, baseLabel: body.baseLabel || null };
     await trx
       .insertInto('profiles')
       .values({ userId: caller.id, ...profile })
