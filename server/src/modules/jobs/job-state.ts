@@ -11,6 +11,8 @@ import type { LoadedJob } from './load-jobs';
 export function takesQuotes(job: LoadedJob, now: Date): boolean {
   if (!canMeet(job) || job.contactEnded) return false;
   if (job.enquiry?.status === 'declined' || job.enquiry?.status === 'closed') return false;
+  // A last offer keeps an urgent call open beyond its hour, but only for that offer.
+  if (isUrgentCall(job)) return now.getTime() < job.createdAt.getTime() + AN_URGENT_ENQUIRY_WAITS;
   return isUnsettled(job) || job.bookings.some((booking) => canQuoteFrom(booking, now));
 }
 
