@@ -2,6 +2,7 @@ import type { Feature } from './feature';
 import { calendars } from './modules/calendars/routes';
 import { dataRights } from './modules/data-rights/routes';
 import { diary } from './modules/diary/routes';
+import { clientsAndTheirJobs } from './modules/jobs/clients/routes';
 import { jobs } from './modules/jobs/routes';
 import { messages } from './modules/messages/routes';
 import { moderation } from './modules/moderation/routes';
@@ -32,6 +33,7 @@ const product: Feature[] = [
   diary,
   clients,
   jobs,
+  clientsAndTheirJobs,
   messages,
   calendars,
   reviews,

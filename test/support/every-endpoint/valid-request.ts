@@ -16,7 +16,10 @@ export const JPEG = await sharp({ create: { width: 64, height: 48, channels: 3, 
   .jpeg()
   .toBuffer();
 
-const FILES: Record<string, Buffer> = { 'text/calendar': calendarOf(eventAt('2027-02-01T09:00Z')) };
+const FILES: Record<string, Buffer> = {
+  'text/calendar': calendarOf(eventAt('2027-02-01T09:00Z')),
+  'text/csv': Buffer.from('Name,Phone\nAnn Cole,06 39 98 00 01'),
+};
 
 /** A request that the endpoint accepts, made up from its schemas. */
 export function validRequest(endpoint: Endpoint, { ids, fields }: Examples): RawRequest {

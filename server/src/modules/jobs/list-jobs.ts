@@ -1,5 +1,5 @@
 import type { Job, jobsApi } from '@tradesman/contract/api/jobs';
-import type { Page } from '@tradesman/contract/api/paging';
+import type { Page, PageQuery } from '@tradesman/contract/api/paging';
 import type { Role } from '@tradesman/contract/rules/roles';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../../db/schema';
@@ -12,10 +12,18 @@ import { showWholeJob } from './read-whole-job';
 type Party = { id: string; role: Role };
 type JobIds = SelectQueryBuilder<Tables, 'enquiries', { jobId: string }>;
 
-export async function listJobs({ db, caller, query, now }: Call<typeof jobsApi.list>): Promise<Page<Job>> {
+export function listJobs(call: Call<typeof jobsApi.list>): Promise<Page<Job>> {
+  const { db, caller, query, now } = call;
   const onTab = query.tab === 'open' ? selectUnsettled(db, caller, now) : selectFruitless(db, caller, now);
-  const listed = db.selectFrom('jobs').select(['id', 'seq']).where('id', 'in', onTab);
-  const { items, nextCursor } = await pageBySeq(listed, 'desc', query, ({ id }) => id);
+  return pageOfJobs(call, db.selectFrom('jobs').where('id', 'in', onTab));
+}
+
+/** Latest first. */
+export async function pageOfJobs(
+  { db, caller, query, now }: { db: Db; caller: Party; query: PageQuery; now: Date },
+  listed: SelectQueryBuilder<Tables, 'jobs', object>,
+): Promise<Page<Job>> {
+  const { items, nextCursor } = await pageBySeq(listed.select(['id', 'seq']), 'desc', query, ({ id }) => id);
   const jobs = await loadJobs(db, items, now);
   return { items: jobs.reverse().map((job) => showWholeJob(job, caller.role, now)), nextCursor };
 }

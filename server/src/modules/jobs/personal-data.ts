@@ -1,8 +1,9 @@
 import { expressionBuilder, type Expression } from 'kysely';
-import { deleteRows, emptyRows } from '../../db/erase-rows';
+import { deleteRows, emptyRows, type EraseStep } from '../../db/erase-rows';
 import { inPages, rowsInPages } from '../../db/in-pages';
 import type { Tables } from '../../db/schema';
 import type { Feature } from '../../feature';
+import { rewordAboutJobs } from '../notifications/personal-data';
 import { comesAfter, hasParty, selectBookings, type StoredBooking } from './bookings/read-bookings';
 import { showBooking } from './bookings/show-booking';
 import { QUOTE_COLUMNS } from './quotes/read-quotes';
@@ -50,6 +51,21 @@ const enteredBy = (userId: string): Expression<string> =>
 /** The jobs that tradespeople entered themselves for a client who has this account. */
 const enteredFor = (userId: string): Expression<string> =>
   OWN_JOBS.innerJoin('clients', 'clients.id', 'clientId').where('userId', '=', userId).$asScalar();
+
+const ownJobsOf = (clientId: string): Expression<string> =>
+  OWN_JOBS.where('clientId', '=', clientId).$asScalar();
+
+/** These take a client's id in place of a user's. The times and amounts stay. */
+export const FORGETTING_A_CLIENT: EraseStep[] = [
+  emptyRows('jobs', (id, where) => where('id', 'in', ownJobsOf(id)), {
+    ...NO_PLACE_OR_DESCRIPTION,
+    ...NO_TITLE,
+  }),
+  emptyRows('bookings', (id, where) => where('jobId', 'in', ownJobsOf(id)), NO_PLACE_OR_REASON),
+  emptyRows('quotes', (id, where) => where('jobId', 'in', ownJobsOf(id)), WORDLESS_QUOTE),
+  deleteRows('jobLinks', (id, where) => where('jobId', 'in', ownJobsOf(id))),
+  rewordAboutJobs(ownJobsOf),
+];
 
 export const personalData: Feature['personalData'] = {
   jobs: {

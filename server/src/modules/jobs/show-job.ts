@@ -10,7 +10,7 @@ import { photoUrl } from '../photos/photo-url';
 import type { StoredBooking } from './bookings/read-bookings';
 import type { StoredJob } from './read-jobs';
 
-const SHARED_AFTERWARDS = 30 * DAY;
+export const SHARED_AFTERWARDS = 30 * DAY;
 
 /** Who sees what, given these bookings of the job. Whatever shows a job to one of its parties goes through here. */
 export function showJob(job: StoredJob, bookings: StoredBooking[], viewer: Role, now: Date): JobFacts {

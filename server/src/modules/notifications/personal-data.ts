@@ -1,5 +1,5 @@
-import { sql, type RawBuilder } from 'kysely';
-import { deleteRows, emptyRows, eraseAll } from '../../db/erase-rows';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import { deleteRows, emptyRows, eraseAll, type EraseStep } from '../../db/erase-rows';
 import { rowsInPages } from '../../db/in-pages';
 import type { Feature } from '../../feature';
 import type { RemoveItem } from '../../user-content';
@@ -41,6 +41,15 @@ export const personalData: Feature['personalData'] = {
   // Ids alone, which go with their session.
   channels: 'none',
 };
+
+export function rewordAboutJobs(jobsOf: (id: string) => Expression<string>): EraseStep {
+  return emptyRows(
+    'notifications',
+    (id) => sql`booking_id = any(array(select id from bookings where job_id in ${jobsOf(id)}))
+      or job_id = any(array${jobsOf(id)})`,
+    { body: sql.ref('plainBody') },
+  );
+}
 
 const rewordWithoutNames = emptyRows(
   'notifications',

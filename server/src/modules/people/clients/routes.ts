@@ -3,17 +3,11 @@ import { deleteRows, emptyRows } from '../../../db/erase-rows';
 import { rowsInPages } from '../../../db/in-pages';
 import type { Feature } from '../../../feature';
 import { route } from '../../../http/route';
-import { listClients } from './list-clients';
-import { addClient, editClient } from './save-client';
+import { addClient, editClient, NOTHING_NOTED } from './save-client';
 
-const NOTHING_NOTED = { name: null, phone: null, email: null, addressLine: null, note: null, trusted: false };
-
+/** The routes that must know of a client's jobs are in `jobs/clients`. */
 export const clients: Feature = {
-  routes: [
-    route(clientsApi.list, listClients),
-    route(clientsApi.add, addClient),
-    route(clientsApi.edit, editClient),
-  ],
+  routes: [route(clientsApi.add, addClient), route(clientsApi.edit, editClient)],
   personalData: {
     clients: {
       // What a tradesperson notes of a customer is theirs alone, so it is not in the customer's export.
@@ -27,7 +21,7 @@ export const clients: Feature = {
       erase: [
         deleteRows('clients', (tradespersonId, where) => where.and({ tradespersonId, userId: null })),
         // The ids stay, since the other party's bare bookings refer to them.
-        emptyRows('clients', ['tradespersonId', 'userId'], NOTHING_NOTED),
+        emptyRows('clients', ['tradespersonId', 'userId'], { ...NOTHING_NOTED, name: null }),
       ],
     },
   },
