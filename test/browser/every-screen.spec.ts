@@ -40,7 +40,7 @@ const VISITS: Record<string, Visit[]> = {
     ['/review/[id]', 'How did it go?', 'completed'],
   ],
   tradesperson: [
-    ['/', 'to the next job'],
+    ['/', 'of travel'],
     ['/account/calendar', 'Create my link'],
     ['/booking/[id]', '€1,380.50', 'confirmed'],
     ['/messages/[id]', 'in the van', 'confirmed'],

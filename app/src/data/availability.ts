@@ -31,8 +31,8 @@ export function useFreeSlots(
   );
 }
 
-export function useOwnAvailability(): UseQueryResult<Availability> {
-  return useRead(availabilityApi.get, {}, KEPT_OFFLINE);
+export function useOwnAvailability({ enabled = true } = {}): UseQueryResult<Availability> {
+  return useRead(availabilityApi.get, {}, { ...KEPT_OFFLINE, enabled });
 }
 
 export function useOtherTimes(bookingId: string): UseQueryResult<{ slots: Slot[] }> {

@@ -38,7 +38,7 @@ import {
 const onTab = (tab: BookingTab): Sent<typeof bookingsApi.list>['query'] =>
   tab === 'upcoming' || tab === 'jobs' ? { tab, overdue: false } : { tab };
 
-export function useBookings(tab: BookingTab, options?: ListOptions): Pages<Booking> {
+export function useBookings(tab: BookingTab, options?: ListOptions & { enabled?: boolean }): Pages<Booking> {
   return usePages(bookingsApi.list, { query: onTab(tab) }, { ...KEPT_OFFLINE, ...options });
 }
 

@@ -1,7 +1,6 @@
-import { useEffect, useMemo, useState } from 'react';
-import { AppState } from 'react-native';
+import { useMemo } from 'react';
 import { itemsOf, type PagedQueryState } from '../ui/paged-list';
-import { useInFront } from './use-in-front';
+import { useWhileInSight } from './use-while-in-sight';
 
 export interface SteadyList<Item> extends PagedQueryState<Item> {
   /** Whether it is only shown because it was there a moment ago. */
@@ -15,8 +14,7 @@ export interface SteadyList<Item> extends PagedQueryState<Item> {
  */
 export function useSteadyList<Item extends { id: string }>(query: PagedQueryState<Item>): SteadyList<Item> {
   const { data } = query;
-  const inFront = useInFront();
-  const [shown, setShown] = useState<{ from: typeof data; items: Item[] }>();
+  const [shown, setShown] = useWhileInSight<{ from: typeof data; items: Item[] }>();
   const steady = useMemo(() => {
     // A list that was cut to its first page has not lost the rest.
     const isCut = (data?.pages.length ?? 0) < (shown?.from?.pages.length ?? 0);
@@ -24,15 +22,6 @@ export function useSteadyList<Item extends { id: string }>(query: PagedQueryStat
     return data && { pages: [{ items: itemsOf({ pages: [...earlier, ...data.pages] }) }] };
   }, [data, shown]);
   if (shown?.from !== data) setShown({ from: data, items: itemsOf(steady) });
-
-  useEffect(() => {
-    if (!inFront) return undefined;
-    const appStates = AppState.addEventListener('change', () => setShown(undefined));
-    return () => {
-      appStates.remove();
-      setShown(undefined);
-    };
-  }, [inFront]);
 
   const tidy = (): void => setShown(undefined);
   const listed = new Set(itemsOf(data).map(({ id }) => id));

@@ -27,6 +27,7 @@ interface PagedListProps<Item> {
   empty: ReactNode;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
+  footer?: ReactNode;
   skeleton?: ReactNode;
   gap?: number;
   /** In place of refetching the list alone. */
@@ -35,7 +36,7 @@ interface PagedListProps<Item> {
 
 /** Fills a `<Screen scroll={false}>` with a list that pages as it scrolls. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactNode {
-  const { query, renderItem, empty, header, skeleton, gap = 3, onRefresh } = props;
+  const { query, renderItem, empty, header, footer, skeleton, gap = 3, onRefresh } = props;
   const { data, error, isPaused, refetch, hasNextPage, isFetchNextPageError, isFetchingNextPage } = query;
   const items = useMemo(() => itemsOf(data), [data]);
   const refreshControl = usePullToRefresh(onRefresh ?? refetch);
@@ -62,6 +63,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
         <Stack>
           {isFetchingNextPage && <Skeleton count={1} />}
           {isFetchNextPageError && <ErrorState compact error={error} onRetry={fetchMore} />}
+          {footer}
         </Stack>
       }
       onEndReached={() => hasNextPage && !isFetchNextPageError && void fetchMore()}

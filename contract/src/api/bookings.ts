@@ -133,6 +133,10 @@ export const booking = jobFacts.extend({
   noShow: noShow.nullable().describe('A report that can still be disputed, or that has been.'),
   disputed: z.boolean().describe('The parties disagree on what happened, so it never counts as kept.'),
   quoted: z.boolean().describe('Its job has had a quote or an offer of visits.'),
+  earlierJobs: z
+    .number()
+    .optional()
+    .describe('On a request, for the tradesperson: how many earlier jobs the two agreed and kept.'),
   unreadMessages: z.number(),
   createdAt: instantOut,
   updatedAt: instantOut,

@@ -20,6 +20,8 @@ export interface Neighbour<Job> {
 
 export interface AddedDriving<Job> {
   minutes: number;
+  /** From the job before, or else from the base. */
+  minutesToReach: number;
   /** With neither, the visit is the day's only trip. */
   previous?: Neighbour<Job>;
   next?: Neighbour<Job>;
@@ -44,6 +46,7 @@ export function addedDriving<Job extends Stop>(
   const [there, onward] = [drive(previous, visit), drive(visit, next)];
   return {
     minutes: there + onward - drive(previous, next),
+    minutesToReach: there,
     previous: previous && { job: previous, minutesAway: there },
     next: next && { job: next, minutesAway: onward },
   };

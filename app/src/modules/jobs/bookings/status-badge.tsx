@@ -38,11 +38,12 @@ export function StatusBadge({ booking: { status, disputed } }: { booking: Bookin
 /** The status, where the button that led to it was. */
 export function StatusOutcome({
   booking: { status },
-  silent,
+  ...look
 }: {
   booking: Booking;
+  small?: boolean;
   silent?: boolean;
 }): ReactNode {
   const { t } = useTranslation('bookings');
-  return <Outcome label={t(`status.${status}`)} {...STATUS_LOOKS[status]} silent={silent} />;
+  return <Outcome label={t(`status.${status}`)} {...STATUS_LOOKS[status]} {...look} />;
 }

@@ -34,9 +34,7 @@ export interface Agenda extends DiaryDay {
 }
 
 export function agendaOf(day: DiaryDay, items: DiaryItem[], travelKmh: number | null, now: Date): Agenda {
-  const filled = items
-    .map((item) => ({ item, ...partOn(day.date, item) }))
-    .filter(({ start, end }) => start < MINUTES_IN_A_DAY && end > 0);
+  const filled = itemsOn(day.date, items);
   const visits = filled.flatMap(({ item, ...times }) =>
     item.kind === 'booking' ? { ...times, booking: item.booking } : [],
   );
@@ -69,6 +67,13 @@ export function agendaOf(day: DiaryDay, items: DiaryItem[], travelKmh: number | 
     bookings,
     load: Math.min(1, totalOf(mergeIntervals(filled)) / workingMinutes),
   };
+}
+
+/** Each with the part of that day that it fills. */
+export function itemsOn(date: string, items: DiaryItem[]): (Interval & { item: DiaryItem })[] {
+  return items
+    .map((item) => ({ item, ...partOn(date, item) }))
+    .filter(({ start, end }) => start < MINUTES_IN_A_DAY && end > 0);
 }
 
 function partOn(date: string, { localStart, localEnd }: Slot): Interval {

@@ -1,14 +1,11 @@
 import type { DiaryItem } from '@tradesman/contract/api/diary';
-import { MINUTES_IN_A_DAY, timeOfDay } from '@tradesman/contract/rules/working-hours';
-import { sayPeriod, type Period } from '@tradesman/contract/text/working-week';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useFormats } from '../../../text/formats';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
@@ -19,6 +16,7 @@ import type { Agenda, Entry } from './agenda';
 import type { Gap } from './gap-sheet';
 import { entryStyles, ItemCard } from './item-card';
 import { Journey } from './journey';
+import { TimedLine, useSayInterval } from './timed-line';
 
 // In a column, an entry grows with its length, up to a working day.
 const POINTS_PER_MINUTE = 0.9;
@@ -43,51 +41,27 @@ export function DayAgenda({
   onFill,
 }: DayAgendaProps): ReactNode {
   const { t } = useTranslation('week');
-  const formats = useFormats();
-  const margin = formats.time('00:00').length * space(2.5) * useWindowDimensions().fontScale;
+  const say = useSayInterval();
   const { date, entries, hours, blocked } = agenda;
   const hasGap = entries.some(({ item }) => !item);
 
-  function line(content: ReactNode, minutes = 0, [first, second]: string[] = []): ReactNode {
-    if (inColumn)
-      return (
-        <Stack style={{ minHeight: Math.min(minutes, LONGEST_DRAWN_MINUTES) * POINTS_PER_MINUTE }}>
-          {content}
-        </Stack>
-      );
-    return (
-      <Row gap={1} align="start">
-        <Stack gap={0} padY={2} aria-hidden style={{ width: margin }}>
-          {!!first && <Text variant={second ? 'strong' : 'smallStrong'}>{first}</Text>}
-          {!!second && (
-            <Text variant="small" color="muted">
-              {second}
-            </Text>
-          )}
-        </Stack>
-        <Stack grow>{content}</Stack>
-      </Row>
-    );
+  function line(content: ReactNode, minutes = 0, times?: string[]): ReactNode {
+    if (!inColumn) return <TimedLine times={times}>{content}</TimedLine>;
+    const minHeight = Math.min(minutes, LONGEST_DRAWN_MINUTES) * POINTS_PER_MINUTE;
+    return <Stack style={{ minHeight }}>{content}</Stack>;
   }
 
   function draw({ start, end, item }: Entry): ReactNode {
-    const period: Period = { startTime: timeOfDay(start), endTime: timeOfDay(end) };
-    const isAllDay = end - start === MINUTES_IN_A_DAY;
-    const when = sayPeriod(period, formats);
+    const { period, when, times } = say({ start, end });
     if (!item)
       return line(
         <OpenSpace icon={Plus} label={t('free', { when })} onPress={() => onFill({ date, period })} />,
         end - start,
       );
     return line(
-      <ItemCard
-        item={item}
-        when={isAllDay ? t('allDay') : when}
-        showsWhen={inColumn}
-        onPress={() => onOpen(item)}
-      />,
+      <ItemCard item={item} when={when} showsWhen={inColumn} onPress={() => onOpen(item)} />,
       end - start,
-      isAllDay ? [t('allDay')] : [period.startTime, period.endTime].map(formats.time),
+      times,
     );
   }
 
@@ -112,12 +86,7 @@ export function DayAgenda({
         <Fragment key={entry.item?.id ?? entry.start}>
           {draw(entry)}
           {entry.item?.kind === 'booking' && entry.next && (
-            <Journey
-              from={entry.item.booking}
-              to={entry.next}
-              travelKmh={travelKmh}
-              indent={inColumn ? 0 : margin}
-            />
+            <Journey from={entry.item.booking} to={entry.next} travelKmh={travelKmh} inColumn={inColumn} />
           )}
         </Fragment>
       ))}

@@ -1,7 +1,5 @@
 import type { DiaryItem } from '@tradesman/contract/api/diary';
-import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { minutesBetween } from '@tradesman/contract/rules/durations';
-import { streetLine } from '@tradesman/contract/text/street';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +13,7 @@ import { Text } from '../../../ui/text';
 import { RADIUS, SIZE, space, useColors, type Tone } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { STATUS_LOOKS } from '../bookings/status-badge';
+import { useSayJob } from './use-say-job';
 
 interface ItemCardProps {
   item: DiaryItem;
@@ -66,6 +65,7 @@ function useLookOf(item: DiaryItem): {
   const { t } = useTranslation(['week', 'bookings', 'ownJobs']);
   const formats = useFormats();
   const now = useNow();
+  const sayJob = useSayJob();
   if (item.kind === 'busy') return { title: t('busy'), detail: item.note, tone: 'muted' };
   if (item.kind === 'calendar') {
     const { name, readAt } = item.calendar;
@@ -78,7 +78,7 @@ function useLookOf(item: DiaryItem): {
   }
 
   const { booking, day, days } = item;
-  const { status, serviceName, customer, addressLine, area } = booking;
+  const { status, serviceName, customer } = booking;
   const title = dotted(serviceName, days > 1 && t('dayOf', { day, days }));
   if (status !== 'confirmed')
     return {
@@ -86,9 +86,7 @@ function useLookOf(item: DiaryItem): {
       detail: dotted(t(`bookings:status.${status}`), customer.displayName),
       ...STATUS_LOOKS[status],
     };
-  const place =
-    (addressLine && streetLine(addressLine)) ?? area ?? (isOwnJob(booking) && t('ownJobs:ownClient'));
-  return { title, detail: dotted(customer.displayName, place) };
+  return { title, detail: sayJob(booking).detail };
 }
 
 export const entryStyles = StyleSheet.create({

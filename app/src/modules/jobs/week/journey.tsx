@@ -12,16 +12,17 @@ import { useFormats } from '../../../text/formats';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/row';
 import { Text } from '../../../ui/text';
+import { TimedLine } from './timed-line';
 
 interface JourneyProps {
   from: Booking;
   to: Booking;
   travelKmh: number | null;
-  indent: number;
+  inColumn?: boolean;
 }
 
 /** The travel between two jobs, and whether it fits between them. Draws nothing if there is none to speak of. */
-export function Journey({ from, to, travelKmh, indent }: JourneyProps): ReactNode {
+export function Journey({ from, to, travelKmh, inColumn }: JourneyProps): ReactNode {
   const { t } = useTranslation('week');
   const formats = useFormats();
   const minutes = travelMinutes(positionOf(from), positionOf(to), travelKmh ?? USUAL_KMH);
@@ -30,12 +31,13 @@ export function Journey({ from, to, travelKmh, indent }: JourneyProps): ReactNod
   const isTight =
     isActive(from.status) && isActive(to.status) && minutes > minutesBetween(from.slotEnd, to.slotStart);
   const ink = isTight ? 'waiting' : 'muted';
-  return (
-    <Row gap={1.5} padX={2} style={{ marginStart: indent }}>
+  const line = (
+    <Row gap={1.5} padX={2}>
       <Icon icon={isTight ? CircleAlert : Route} size="small" color={ink} />
       <Text variant="small" color={ink}>
         {t(isTight ? 'tightTravel' : 'travel', { time: formats.duration(minutes) })}
       </Text>
     </Row>
   );
+  return inColumn ? line : <TimedLine>{line}</TimedLine>;
 }

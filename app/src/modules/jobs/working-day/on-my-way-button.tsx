@@ -16,7 +16,13 @@ export function canSetOff(booking: Booking, role: Role, now: Date): boolean {
   return role === 'tradesperson' && !booking.localSetOff && isAwaited(booking, now);
 }
 
-export function OnMyWayButton({ booking, inList }: { booking: Booking; inList?: boolean }): ReactNode {
+interface OnMyWayButtonProps {
+  booking: Booking;
+  inList?: boolean;
+  small?: boolean;
+}
+
+export function OnMyWayButton({ booking, inList, small }: OnMyWayButtonProps): ReactNode {
   const { t } = useTranslation('day', { keyPrefix: 'onMyWay' });
   const { role } = useUser();
   const now = useNow();
@@ -32,8 +38,8 @@ export function OnMyWayButton({ booking, inList }: { booking: Booking; inList?: 
   return (
     <>
       <Button
-        small={inList}
-        grow={!inList}
+        small={small}
+        grow={!small}
         variant="secondary"
         label={t('action')}
         spokenLabel={inList ? spokenInList(t('action')) : undefined}

@@ -11,6 +11,7 @@ import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { dotted, useFormats } from '../../../text/formats';
 import { ChoiceChips } from '../../../ui/choice-chips';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
+import { Outcome } from '../../../ui/outcome';
 import { SelectField } from '../../../ui/select-field';
 import { showToast } from '../../../ui/toast';
 import { countTold, WhoIsTold } from './who-is-told';
@@ -34,7 +35,6 @@ export function RunningLateSheet({ jobs, next, pace, onClose }: RunningLateSheet
     onSuccess({ told }) {
       const count = countTold(told);
       showToast('success', count > 0 ? t('told', { count }) : t('saved'));
-      onClose();
     },
   });
 
@@ -51,6 +51,7 @@ export function RunningLateSheet({ jobs, next, pace, onClose }: RunningLateSheet
       busy={report.isPending}
       disabled={!online || delays.length === 0}
       error={failedWith(report.error, 'invalid') ? report.error.fields.minutes : report.error?.message}
+      outcome={report.isSuccess && <Outcome silent label={t('done')} />}
       onConfirm={() => minutes !== undefined && report.mutate({ params: { id }, body: { minutes } })}
       onClose={onClose}
     >

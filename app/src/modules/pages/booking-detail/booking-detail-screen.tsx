@@ -13,6 +13,7 @@ import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
 import { ClashBanner } from '../../diary/request-clash';
 import { promptFor } from '../../jobs/bookings/offers';
+import { RequestFacts } from '../../jobs/bookings/request-facts';
 import { useBookingActions } from '../../jobs/bookings/use-booking-actions';
 import { JobVisits } from '../../jobs/own-jobs/job-visits';
 import { OpenProposal } from '../../jobs/proposals/open-proposal';
@@ -21,7 +22,7 @@ import { OpenQuotes } from '../../jobs/quotes/open-quotes';
 import { SettledQuotes } from '../../jobs/quotes/settled-quotes';
 import { useQuotedJob } from '../../jobs/quotes/use-quoted-job';
 import { ArrivalBanners } from '../../jobs/working-day/arrival';
-import { CorrectTimesOffer } from '../../jobs/working-day/correct-times-offer';
+import { CorrectTimesOffer, useCorrections } from '../../jobs/working-day/correct-times-offer';
 import { PersonMenu } from '../../people/reporting/person-menu';
 import { SafetyAdvice } from '../../places/safety/safety-advice';
 import { BookingReview } from '../../reviews/booking-review';
@@ -53,7 +54,8 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
   const actions = useBookingActions(booking);
   const quotedJob = useQuotedJob(booking);
   const prompt = promptFor(booking, user.role, useNow());
-  const { footer, buttonCount } = useMainAction(booking, actions, prompt);
+  const { footer, buttonCount } = useMainAction(booking, actions, { prompt });
+  const corrections = useCorrections(booking);
   const { others, sheet } = useOtherActions(booking, actions, prompt);
 
   // Cancel and the reports are at the foot of the page, and their result is at its top.
@@ -66,7 +68,8 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
   const answers = prompt?.answers.filter((event) => actions.open[event]) ?? [];
   const toAccept = booking.openProposals.filter(({ proposedBy }) => proposedBy !== user.id);
   const hasOpenQuote = !!quotedJob && openQuotesOf(quotedJob).length > 0;
-  const room = hasOpenQuote ? 0 : Math.max(0, MAX_BUTTONS - buttonCount - answers.length - toAccept.length);
+  const placed = buttonCount + answers.length + toAccept.length + Math.min(1, corrections.delays.length);
+  const room = hasOpenQuote ? 0 : Math.max(0, MAX_BUTTONS - placed);
   const menu = (
     <PersonMenu person={booking[otherParty(user.role)]} bookingId={booking.id} actions={others.slice(room)} />
   );
@@ -83,11 +86,12 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
         {() => (
           <>
             <Headline booking={booking} />
+            {booking.earlierJobs !== undefined && <RequestFacts request={booking} />}
             <ReasonBanner booking={booking} />
             <DisputedBanner booking={booking} />
             <ClashBanner booking={booking} />
             <ArrivalBanners booking={booking} />
-            <CorrectTimesOffer booking={booking} />
+            <CorrectTimesOffer booking={booking} {...corrections} />
             {prompt && <PromptCard booking={booking} prompt={prompt} actions={actions} />}
             <OpenProposal booking={booking} />
             {quotedJob && <OpenQuotes job={quotedJob} />}

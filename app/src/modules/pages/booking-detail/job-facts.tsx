@@ -1,20 +1,16 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import type { Job } from '@tradesman/contract/api/jobs';
-import { directionsUrl } from '@tradesman/contract/rules/directions';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { useUser } from '../../../data/session';
 import { dotted, useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
-import { IconButton } from '../../../ui/icon-button';
 import { ListRow } from '../../../ui/list-row';
 import { Stack } from '../../../ui/stack';
-import { useOpenLink } from '../../../ui/use-open-link';
+import { DirectionsButton } from '../../jobs/directions-button';
 import { PhotoStrip } from '../../photos/photo-strip';
 
 export function JobFacts({ booking }: { booking: Booking | Job }): ReactNode {
@@ -41,7 +37,6 @@ function Place({ booking }: { booking: Booking | Job }): ReactNode {
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const { role } = useUser();
-  const openLink = useOpenLink();
   const { addressLine, area, distanceKm } = booking;
   const isRequest = 'status' in booking && booking.status === 'requested';
   if (!addressLine) {
@@ -54,13 +49,6 @@ function Place({ booking }: { booking: Booking | Job }): ReactNode {
       />
     );
   }
-  const directions = role === 'tradesperson' && (
-    <IconButton
-      variant="tinted"
-      icon={Navigation}
-      label={t('detail.directions')}
-      onPress={() => openLink(directionsUrl(booking, Platform.OS === 'ios' ? 'apple' : 'google'))}
-    />
-  );
+  const directions = role === 'tradesperson' && <DirectionsButton job={booking} />;
   return <ListRow icon={MapPin} title={addressLine} trailing={directions} />;
 }

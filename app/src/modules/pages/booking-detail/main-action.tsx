@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useNow, useUser } from '../../../data/session';
 import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/row';
+import { ActionButton } from '../../jobs/bookings/action-button';
 import { useNextSteps } from '../../jobs/bookings/next-steps';
 import type { OfferedEvent, Prompt } from '../../jobs/bookings/offers';
 import { StatusOutcome } from '../../jobs/bookings/status-badge';
@@ -16,7 +17,7 @@ const FORWARD: OfferedEvent[] = ['confirmed', 'completed'];
 export function useMainAction(
   booking: Booking,
   { open, isSettling }: BookingActions,
-  prompt: Prompt | undefined,
+  { prompt, inList }: { prompt?: Prompt; inList?: boolean },
 ): { footer: ReactNode; buttonCount: number } {
   const { role } = useUser();
   const now = useNow();
@@ -27,21 +28,22 @@ export function useMainAction(
   const buttonsFor = (events: OfferedEvent[], variant: 'primary' | 'secondary'): ReactElement[] =>
     events.flatMap((event) => {
       const action = open[event];
-      return action ? <Button key={event} {...action} variant={variant} grow /> : [];
+      if (!action) return [];
+      return <ActionButton key={event} {...{ booking, action, variant, inList }} grow />;
     });
   // An own job that has begun can be completed without Start. Until it should be over, On my way has that place.
   const canSkipStart = !!open.started && !!open.completed;
   const offersSetOff = canSetOff(booking, role, now) && !(canSkipStart && now >= new Date(booking.slotEnd));
   const buttons = [
     ...buttonsFor(BACK, 'secondary'),
-    ...(offersSetOff ? [<OnMyWayButton key="setOff" booking={booking} />] : []),
+    ...(offersSetOff ? [<OnMyWayButton key="setOff" booking={booking} inList={inList} />] : []),
     ...buttonsFor(['started'], canSkipStart && !offersSetOff ? 'secondary' : 'primary'),
     ...buttonsFor(offersSetOff ? [] : FORWARD, 'primary'),
     ...(onward ? [<Button key="onward" {...onward} grow />] : []),
   ];
   const footer =
     isSettling && role === 'tradesperson' ? (
-      <StatusOutcome booking={booking} silent />
+      <StatusOutcome booking={booking} silent={!inList} />
     ) : (
       <Row gap={3} align="stretch">
         {buttons}

@@ -1,15 +1,9 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
-import { dateOf, todayAt } from '@tradesman/contract/text/local-time';
 import { useEffect } from 'react';
 import { useBookings } from '../../../data/bookings';
 import { useNow } from '../../../data/session';
 import type { Pages } from '../../../data/use-endpoint';
-
-export function sectionOf({ localStart }: Booking, now: Date): 'earlier' | 'today' | 'later' {
-  const today = todayAt(localStart, now);
-  if (dateOf(localStart) === today) return 'today';
-  return dateOf(localStart) < today ? 'earlier' : 'later';
-}
+import { sectionOf } from './day-plan';
 
 /** Reads on past the end of today without waiting for a scroll, so that the whole day is there offline. */
 export function useJobs(): Pages<Booking> {

@@ -34,6 +34,8 @@ export interface StoredBooking extends Visit, StoredJob {
   statusHistory: JobEvent[];
   /** The accepted ones and the open ones, oldest first. */
   proposals: StoredProposal[];
+  /** Counted only for a request. */
+  earlierJobs?: number | null;
   unreadMessages: { recipientId: string; count: number }[];
 }
 
@@ -63,6 +65,15 @@ const UNREAD_MESSAGES = booking
   .where((is) => is.not(is.ref('read')))
   .groupBy('recipientId');
 
+const EARLIER_JOBS = expressionBuilder<Tables, 'jobs'>()
+  .selectFrom('jobs as earlier')
+  .innerJoin('bookings as visit', 'visit.jobId', 'earlier.id')
+  .select(({ fn }) => fn.count<number>('earlier.id').distinct().as('count'))
+  .whereRef('earlier.clientId', '=', 'jobs.clientId')
+  .whereRef('earlier.seq', '<', 'jobs.seq')
+  .where('visit.status', 'in', ['confirmed', 'in_progress', 'completed'])
+  .$asScalar();
+
 export function selectBookings(db: Db): SelectQueryBuilder<Tables, 'jobs' | 'bookings', StoredBooking> {
   return selectJobs(db)
     .innerJoin('bookings', 'bookings.jobId', 'jobs.id')
@@ -71,6 +82,7 @@ export function selectBookings(db: Db): SelectQueryBuilder<Tables, 'jobs' | 'boo
     .select(['cancelReason', 'cancelCause', 'cancelSide', 'noShowSide', 'disputed'])
     .select([
       STATUS_HISTORY.as('statusHistory'),
+      booking.case().when('status', '=', 'requested').then(EARLIER_JOBS).end().as('earlierJobs'),
       jsonArrayFrom(PROPOSALS).as('proposals'),
       jsonArrayFrom(UNREAD_MESSAGES).as('unreadMessages'),
     ]);

@@ -39,6 +39,8 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
     })),
     cancelReason: absentee ? NO_SHOW_REASON[absentee][language] : booking.cancelReason,
     cancelSide: booking.cancelSide,
+    ...(viewer === 'tradesperson' &&
+      booking.status === 'requested' && { earlierJobs: booking.earlierJobs ?? 0 }),
     noShow: showNoShow(booking, now),
     disputed: booking.disputed,
     quoted: booking.quoted,

@@ -1,0 +1,15 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
+import { isOwnJob } from '@tradesman/contract/rules/booking-state';
+import { streetLine } from '@tradesman/contract/text/street';
+import { useTranslation } from 'react-i18next';
+import { dotted } from '../../../text/formats';
+
+/** A job's two lines in a tradesperson's agenda: what it is, then for whom and where. */
+export function useSayJob(): (job: Booking) => { title: string; detail: string } {
+  const { t } = useTranslation('ownJobs');
+  return (job) => {
+    const { serviceName, customer, addressLine, area } = job;
+    const place = (addressLine && streetLine(addressLine)) ?? area ?? (isOwnJob(job) && t('ownClient'));
+    return { title: serviceName, detail: dotted(customer.displayName, place) };
+  };
+}
