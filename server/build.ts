@@ -1,6 +1,7 @@
 import { cp, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
-import { dependencies } from './package.json';
+import contract from '../contract/package.json';
+import server from './package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
@@ -12,6 +13,6 @@ await build({
   target: 'node20.19',
   sourcemap: true,
   // Libraries stay in node_modules, beside their native code and data. The contract is TypeScript, so it comes along.
-  external: Object.keys(dependencies).filter((name) => name !== '@tradesman/contract'),
+  external: Object.keys({ ...server.dependencies, ...contract.dependencies }).filter((name) => name !== contract.name),
 });
 await cp('src/db/migrations', 'dist/migrations', { recursive: true });
