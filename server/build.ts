@@ -13,6 +13,8 @@ await build({
   target: 'node20.19',
   sourcemap: true,
   // Libraries stay in node_modules, beside their native code and data. The contract is TypeScript, so it comes along.
-  external: Object.keys({ ...server.dependencies, ...contract.dependencies }).filter((name) => name !== contract.name),
+  external: Object.keys({ ...server.dependencies, ...contract.dependencies }).filter(
+    (name) => name !== contract.name,
+  ),
 });
 await cp('src/db/migrations', 'dist/migrations', { recursive: true });

@@ -53,17 +53,20 @@ export function withDiaryLock<T>(
   userIds: [customerId: string, tradespersonId: string],
   work: (connection: Db) => Promise<T>,
 ): Promise<T> {
-  return inTurn(userIds[1], () =>
-    db.connection().execute(async (connection) => {
-      try {
-        await sql`select pg_advisory_lock(hashtextextended(id, 0)) from unnest(${userIds}::text[]) as id`.execute(
-          connection,
-        );
-        return await work(connection);
-      } finally {
-        // If this fails the connection is closed, which frees the lock too, and the work's outcome still stands.
-        await sql`select pg_advisory_unlock_all()`.execute(connection).catch(() => {});
-      }
-    }),
-  );
+  // The caller has the outcome at once, and does not wait for the locks to be given back.
+  return new Promise((resolve, reject) => {
+    inTurn(userIds[1], () =>
+      db.connection().execute(async (connection) => {
+        try {
+          await sql`select pg_advisory_lock(hashtextextended(id, 0)) from unnest(${userIds}::text[]) as id`.execute(
+            connection,
+          );
+          resolve(await work(connection));
+        } finally {
+          // If this fails the connection is closed, which frees the locks too.
+          await sql`select pg_advisory_unlock_all()`.execute(connection).catch(() => {});
+        }
+      }),
+    ).catch(reject);
+  });
 }
