@@ -82,8 +82,9 @@ export function DayAgenda({
           </Text>
         </Stack>
       )}
-      {entries.map((entry) => (
-        <Fragment key={entry.item?.id ?? entry.start}>
+      {/* Keyed by place, so that turning to another day changes the cards' words and builds no new ones. */}
+      {entries.map((entry, place) => (
+        <Fragment key={place}>
           {draw(entry)}
           {entry.item?.kind === 'booking' && entry.next && (
             <Journey from={entry.item.booking} to={entry.next} travelKmh={travelKmh} inColumn={inColumn} />

@@ -9,7 +9,7 @@ import { useOwnToday, useWeek } from '../../../data/diary';
 import { useNow } from '../../../data/session';
 import { useFormats } from '../../../text/formats';
 import { Loaded } from '../../../ui/loaded';
-import { startOfWeek } from '../../../ui/month-days';
+import { startOfWeek, weekdayOf } from '../../../ui/month-days';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
@@ -39,6 +39,7 @@ export function Week(): ReactNode {
 
   const { days = [], items = [] } = week.data ?? {};
   const agendas = days.map((day) => agendaOf(day, items, travelKmh, now));
+  const chosenDay = agendas.find((agenda) => agenda.date === date);
   const first = startOfWeek(date, formats.firstWeekday);
   const strip = Array.from(
     { length: 7 },
@@ -66,13 +67,11 @@ export function Week(): ReactNode {
           isWide ? (
             <Row align="start">
               {agendas.map((agenda) => (
-                <DayColumn key={agenda.date} agenda={agenda} {...shared} />
+                <DayColumn key={weekdayOf(agenda.date)} agenda={agenda} {...shared} />
               ))}
             </Row>
           ) : (
-            agendas.map(
-              (agenda) => agenda.date === date && <DayAgenda key={date} agenda={agenda} {...shared} />,
-            )
+            chosenDay && <DayAgenda agenda={chosenDay} {...shared} />
           )
         }
       </Loaded>
