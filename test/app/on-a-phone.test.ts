@@ -148,7 +148,7 @@ describe('the keyboard controller', () => {
 
   test('shrinks the conversation, and allows for the Offline bar above it', async () => {
     const [customer, plumber] = await newParties(server);
-    const phone = await openApp(customer, `/messages/${(await newBooking(customer, plumber)).id}`);
+    const phone = await openApp(customer, `/messages/${(await newBooking(customer, plumber)).jobId}`);
     const send = await screen.findByLabelText('Send');
     const frame = () => closest(send, ({ props }) => props.behavior).props;
     expect(frame()).toMatchObject({ enabled: true, behavior: 'padding', keyboardVerticalOffset: 0 });

@@ -61,7 +61,11 @@ export async function crowdedScene(server: TestServer) {
   const completed = await book('2027-01-08T08:00Z', 'completed');
   const declined = await book('2027-01-14T09:00Z', 'requested');
   await tradesperson.patch(`/bookings/${declined}/status`, { status: 'declined' });
-  await customer.post(`/bookings/${confirmed}/messages`, { text: job.description });
+  const { jobId: conversation } = await customer.get(`/bookings/${confirmed}`);
+  await customer.post(`/jobs/${conversation}/messages`, {
+    text: job.description,
+    photoUrls: [await uploadPhoto(customer)],
+  });
   await tradesperson.post(`/bookings/${confirmed}/messages`, { text: 'I have one in the van.' });
   await tradesperson.post(`/bookings/${confirmed}/proposals`, { price: 1380.5 });
 
@@ -98,6 +102,6 @@ export async function crowdedScene(server: TestServer) {
   await server.travelTo('2027-01-11T07:30Z');
   return {
     people: { customer, tradesperson, operator },
-    ids: { tradesperson: tradesperson.id, confirmed, completed, declined, quoted },
+    ids: { tradesperson: tradesperson.id, confirmed, completed, declined, conversation, quoted },
   };
 }

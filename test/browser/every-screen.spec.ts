@@ -43,7 +43,7 @@ const VISITS: Record<string, Visit[]> = {
     ['/', 'of travel'],
     ['/account/calendar', 'Create my link'],
     ['/booking/[id]', '€1,380.50', 'confirmed'],
-    ['/messages/[id]', 'in the van', 'confirmed'],
+    ['/messages/[id]', 'in the van', 'conversation'],
     ['/bookings', 'Free '],
     ['/pro/add-job', 'Marie-Charlotte'],
     ['/job/[id]', 'Revise', 'quoted'],

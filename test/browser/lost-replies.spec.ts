@@ -218,7 +218,9 @@ test('every form that creates something gets through a lost reply, with one row 
       table,
     ).toHaveLength(count);
   const cut = cuts.flatMap((changes) => [...changes].map((change) => change.replace(ANY_ID, ':id')));
-  expect(cut).toEqual(expect.arrayContaining(creatingEndpoints.map(nameOf)));
+  // The app sends messages through the job.
+  const sentByForms = creatingEndpoints.map(nameOf).filter((name) => name !== 'POST /bookings/:id/messages');
+  expect(cut).toEqual(expect.arrayContaining(sentByForms));
 });
 
 test('a signal that stays away doubles neither a booking nor a message', async ({ server, openApp }) => {

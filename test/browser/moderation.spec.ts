@@ -41,7 +41,7 @@ test('a customer reports a message, a booking, a review and a profile, then bloc
   const booking = await newBooking(customer, pro, { status: 'confirmed' });
   await pro.post(`/bookings/${booking.id}/messages`, { text: 'Pay me first, or else.' });
 
-  const page = await openApp(customer, `/messages/${booking.id}`);
+  const page = await openApp(customer, `/messages/${booking.jobId}`);
   await expect(shown(page, 'Pay me first')).toBeVisible();
   await field(page, 'Write a message').fill('Certainly not, you wanker.');
   await press(page, 'Send');

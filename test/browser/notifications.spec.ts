@@ -71,10 +71,10 @@ test('the parties write to each other live, and nothing is lost offline or after
   openApp,
 }) => {
   const [customer, plumber] = await newParties(server);
-  const { id } = await newBooking(customer, plumber, { status: 'confirmed' });
+  const { id, jobId } = await newBooking(customer, plumber, { status: 'confirmed' });
   const [home, van] = await Promise.all([
     openApp(customer, `/booking/${id}`),
-    openApp(plumber, `/messages/${id}`),
+    openApp(plumber, `/messages/${jobId}`),
   ]);
   const draft = (page: Page) => field(page, 'Write a message');
   const send = (page: Page) => page.getByRole('button', { name: 'Send', exact: true });
@@ -105,7 +105,7 @@ test('the parties write to each other live, and nothing is lost offline or after
   await expect(draft(home)).toHaveValue('The code is');
 
   await customer.delete('/me');
-  await expect(shown(van, 'Messages are closed for this booking.')).toBeVisible();
+  await expect(shown(van, 'Messages are closed for this job.')).toBeVisible();
 });
 
 test('alert mail opens its booking after signing in, and its other link unsubscribes', async ({

@@ -4,6 +4,8 @@ import { newBooking, newParties } from '../support/people';
 import { button, pick } from './controls';
 import { expect, shown, test } from './fixtures';
 
+const NEW_MESSAGES = '/jobs/…/messages?limit=3';
+
 /** Not by the wheel: a run of its events holds back the idle callbacks in which a list draws more cards. */
 async function scrollTo(page: Page, text: string | RegExp) {
   const lastCard = page.getByRole('main').getByRole('button').last();
@@ -37,7 +39,7 @@ test('after the lists have been scrolled, a change refetches only what it altere
 
   const requestsSince = watchRequests(page);
   const acknowledged = () => page.waitForResponse('**/alerted');
-  const forAnyNotification = ['/bookings/…', '/notifications/unread', '/notifications/…/alerted'];
+  const forAnyNotification = ['/notifications/unread', '/notifications/…/alerted'];
   await Promise.all([
     acknowledged(),
     plumber.post(`/bookings/${ids.at(-1)}/messages`, { text: 'Which floor?' }),
@@ -45,7 +47,7 @@ test('after the lists have been scrolled, a change refetches only what it altere
   await expect(button(page, /Mon 18 Jan, 11:00.*1 new message/)).toBeInViewport();
   await expect(page.getByRole('tab', { name: 'Inbox, 1 unread' })).toBeVisible();
   const forAMessage = await requestsSince();
-  expect(forAMessage.paths).toEqual(forAnyNotification);
+  expect(forAMessage.paths).toEqual([NEW_MESSAGES, ...forAnyNotification]);
   expect(forAMessage.bytes).toBeLessThan(5000);
 
   // The list on screen keeps both its pages. History is out of sight, so it is cut to its first.
@@ -59,6 +61,7 @@ test('after the lists have been scrolled, a change refetches only what it altere
   expect(forAMove.paths).toEqual(
     [
       ...forAnyNotification,
+      '/bookings/…',
       '/bookings?tab=history',
       '/bookings?tab=upcoming&overdue=false',
       '/bookings?tab=upcoming&overdue=false&cursor=…',
@@ -73,20 +76,22 @@ test('after the lists have been scrolled, a change refetches only what it altere
 });
 
 for (const [screen, expected] of [
-  ['inbox', ['/bookings/…', '/notifications/read', '/notifications/unread']],
-  ['conversation', ['/bookings/…', '/bookings/…/messages/read', '/bookings/…/messages?limit=3']],
+  ['inbox', [NEW_MESSAGES, '/notifications/read', '/notifications/unread']],
+  ['conversation', ['/jobs/…/messages/read', NEW_MESSAGES]],
 ] as const) {
-  test(`with the ${screen} open, a message costs three requests`, async ({ server, openApp }) => {
+  test(`with the ${screen} open, a message costs ${expected.length} requests`, async ({
+    server,
+    openApp,
+  }) => {
     const [customer, plumber] = await newParties(server);
-    const { id } = await newBooking(customer, plumber);
-    const messages = `/bookings/${id}/messages`;
+    const { jobId: id } = await newBooking(customer, plumber);
+    const messages = `/jobs/${id}/messages`;
     for (const text of ['One', 'Two', 'Three', 'Four']) await customer.post(messages, { text });
     const page = await openApp(customer);
     await openAtRest(page, `${server.url}/app/${screen === 'inbox' ? 'inbox' : `messages/${id}`}`);
 
     const requestsSince = watchRequests(page);
-    const lastRead = screen === 'inbox' ? '**/unread' : `**/bookings/${id}`;
-    const settled = page.waitForResponse('**/read').then(() => page.waitForResponse(lastRead));
+    const settled = page.waitForResponse(screen === 'inbox' ? '**/unread' : '**/read');
     await Promise.all([settled, plumber.post(messages, { text: 'Five' })]);
     const { paths, bytes } = await requestsSince();
     expect(paths).toEqual(expected);

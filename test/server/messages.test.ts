@@ -3,6 +3,7 @@ import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
 import { beforeEach, expect, test } from 'vitest';
 import {
   afterNoon,
+  inboxOf,
   newBooking,
   newCustomer,
   newParties,
@@ -10,6 +11,7 @@ import {
   type Person,
   type Tradesperson,
 } from '../support/people';
+import { accept, enquiryTo, newQuotedJob, quoteOf } from '../support/quotes';
 import { openStream } from '../support/stream';
 import { useServer } from './use-server';
 
@@ -125,4 +127,84 @@ test('a deletion stops messages at once, and the purge takes them and the name i
   const inbox = JSON.stringify(await plumber.get('/notifications'));
   expect(inbox).toContain('The customer wrote to you');
   expect(inbox).not.toContain('Camille');
+});
+
+async function newEnquiry() {
+  const { jobs } = await customer.post('/enquiries', enquiryTo([plumber]));
+  return `/jobs/${jobs[0]!.id}` as const;
+}
+
+test('an enquiry has a conversation, in which the tradesperson’s first message is their answer', async () => {
+  const job = await newEnquiry();
+  await customer.post(`${job}/messages`, { text: 'It is two metres high.' });
+  expect(await plumber.get(job)).toMatchObject({ unreadMessages: 1, enquiry: { answered: false } });
+
+  const question = await plumber.post(`${job}/messages`, { text: 'Brick or stone?' });
+  const { id, ...seen } = await customer.get(job);
+  expect(seen).toMatchObject({ unreadMessages: 1, enquiry: { status: 'open', answered: true } });
+  expect(await inboxOf(customer)).toMatchObject([
+    { jobId: id, bookingId: null, body: 'Marais Plumbing wrote to you about “Job to quote”.' },
+  ]);
+  expect(await customer.post(`${job}/messages/read`, { upTo: question.id })).toEqual({ unreadMessages: 0 });
+  expect(await inboxOf(customer)).toMatchObject([{ read: true }]);
+
+  await server.travelTo(afterNoon(DAY));
+  expect((await inboxOf(plumber)).map(({ title }) => title)).not.toContain('Enquiry still waiting');
+});
+
+test('every visit of a job leads to its one conversation, and a notification names the next', async () => {
+  const { id, bookings } = await newQuotedJob(customer, plumber);
+  const [first, second, third] = bookings.map((visit) => visit.id);
+  await plumber.patch(`/bookings/${first}/status`, { status: 'cancelled', reason: 'Rain' });
+  await plumber.post(`/jobs/${id}/messages`, { text: 'One' });
+  const last = await plumber.post(`/bookings/${third}/messages`, { text: 'Two' });
+  const told = async () => (await inboxOf(customer)).filter(({ kind }) => kind === 'message');
+
+  expect(textsOf(await customer.get(`/bookings/${first}/messages`))).toEqual(['Two', 'One']);
+  expect(await customer.get(`/jobs/${id}`)).toMatchObject({
+    unreadMessages: 2,
+    bookings: bookings.map(() => ({ unreadMessages: 2 })),
+  });
+  expect((await customer.send('POST', `/bookings/${first}/messages/read`, { upTo: last.id })).status).toBe(
+    204,
+  );
+  await plumber.post(`/bookings/${third}/messages`, { text: 'Three' });
+  expect(await told()).toMatchObject([
+    { jobId: id, bookingId: third, read: false },
+    { jobId: id, bookingId: second, read: true },
+  ]);
+});
+
+test('a conversation closes 30 days after the last thing in its job, whatever that is', async () => {
+  const jobs = [await newEnquiry(), await newEnquiry(), await newEnquiry(), await newEnquiry()] as const;
+  const [declined, , quoted, withoutDates] = jobs;
+  await plumber.patch(`${declined}/status`, { status: 'declined' });
+  await plumber.post(`${quoted}/quotes`, quoteOf(90));
+  await accept(customer, await plumber.post(`${withoutDates}/quotes`, quoteOf(90)));
+  async function openAfter(days: number) {
+    await server.travelTo(afterNoon(days * DAY));
+    return Promise.all(jobs.map(async (job) => (await customer.get(`${job}/messages`)).canSend));
+  }
+
+  expect(await openAfter(29)).toEqual([true, true, true, true]);
+  expect(await openAfter(30)).toEqual([false, true, true, true]);
+  expect(await openAfter(14 + 30)).toEqual([false, false, true, true]);
+  expect(await openAfter(31 + 30)).toEqual([false, false, false, true]);
+});
+
+test('an account holds 50 MB of its own messages, whatever it is sent', async () => {
+  const first = await customer.post(messages, { id: randomUUID(), text: 'Hello' });
+  await server.db
+    .updateTable('messages')
+    .set({ bytes: 50 * 2 ** 20 - 1000 })
+    .where('id', '=', first.id)
+    .execute();
+
+  expect((await customer.send('POST', messages, { text: 'é'.repeat(500) })).body.error).toEqual({
+    code: 'too_large',
+    message: 'Your account has reached its limit of 50 MB of messages.',
+  });
+  await plumber.post(messages, { text: 'a'.repeat(2000) });
+  await customer.post(messages, { text: 'e'.repeat(500) });
+  expect((await plumber.get(messages)).items).toHaveLength(3);
 });

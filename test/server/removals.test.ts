@@ -23,7 +23,7 @@ test('every kind of text and photo can be reported by who sees it, and removed w
     }),
     newOperator(server),
   ]);
-  const photos = await Promise.all([customer, customer, pro, pro].map(uploadPhoto));
+  const photos = await Promise.all([customer, customer, pro, pro, pro].map(uploadPhoto));
   await customer.put('/me/photo', { photoUrl: photos[1] });
   await pro.put('/me/photo', { photoUrl: photos[2] });
   await pro.post('/me/past-work', { photoUrl: photos[3] });
@@ -42,7 +42,10 @@ test('every kind of text and photo can be reported by who sees it, and removed w
     photoUrls: [photos[0]],
   });
   await pro.patch(`/bookings/${declined.id}/status`, { status: 'declined', reason: 'Rude reason' });
-  const message = await pro.post(`/bookings/${job.id}/messages`, { text: 'Rude message' });
+  const message = await pro.post(`/bookings/${job.id}/messages`, {
+    text: 'Rude message',
+    photoUrls: [photos[4]],
+  });
   const review = await customer.post('/reviews', { bookingId: job.id, stars: 1, comment: 'Spiteful review' });
   await pro.put(`/reviews/${review.id}/reply`, { text: 'Rude reply' });
   await pro.patch(`/me/services/${pro.serviceId}`, { name: 'Rude new service' });

@@ -88,6 +88,8 @@ export async function livedInPair(server: TestServer) {
     status: 'confirmed',
     slotStart: '2027-01-13T09:00Z',
   });
+  const sentPhoto = await uploadPhoto(customer);
+  await customer.post(`/jobs/${jobs[0]!.id}/messages`, { photoUrls: [sentPhoto] });
   const operator = await newOperator(server);
   await operator.post('/reports', { kind: 'reply', targetId: review.id, reason: 'privacy' });
   await operator.put(`/operator/reviews/${review.id}/hidden`, { reason: names });
@@ -117,7 +119,14 @@ export async function livedInPair(server: TestServer) {
     upcoming,
     customer: {
       ...customer,
-      shown: [`Ottoline${n}`, `Vasseur${n}`, job.description, idOf(portrait), idOf(jobPhoto)],
+      shown: [
+        `Ottoline${n}`,
+        `Vasseur${n}`,
+        job.description,
+        idOf(portrait),
+        idOf(jobPhoto),
+        idOf(sentPhoto),
+      ],
       withheld: [
         customer.email,
         `former-customer${n}@`,

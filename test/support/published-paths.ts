@@ -14,7 +14,7 @@ import type { enquiriesApi } from '@tradesman/contract/api/enquiries';
 import type { jobLinksApi } from '@tradesman/contract/api/job-links';
 import type { jobsApi } from '@tradesman/contract/api/jobs';
 import type { mailLinksApi } from '@tradesman/contract/api/mail-links';
-import type { messagesApi } from '@tradesman/contract/api/messages';
+import type { bookingMessagesApi, messagesApi } from '@tradesman/contract/api/messages';
 import type { moderationApi } from '@tradesman/contract/api/moderation';
 import type { monitoringApi } from '@tradesman/contract/api/monitoring';
 import type { noShowsApi } from '@tradesman/contract/api/no-shows';
@@ -43,6 +43,7 @@ type Published = ValuesOf<
   | typeof authApi
   | typeof availabilityApi
   | typeof blocksApi
+  | typeof bookingMessagesApi
   | typeof bookingsApi
   | typeof busyTimeApi
   | typeof calendarsApi

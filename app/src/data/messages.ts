@@ -9,14 +9,15 @@ import { messagesApi, type Message } from '@tradesman/contract/api/messages';
 import { editLists, pagesOf, refetch } from './cached-lists';
 import type { Api } from './client';
 import { showAsRead } from './notifications';
+import { showUnreadMessages } from './unread-messages';
 import { KEPT_OFFLINE, POLLED, SHOWS_OWN_ERRORS, usePages, useSend, type Sender } from './use-endpoint';
 
 export type MessagePages = UseInfiniteQueryResult<InfiniteData<Answer<typeof messagesApi.list>>>;
 
-export function useMessages(bookingId: string): MessagePages {
+export function useMessages(jobId: string): MessagePages {
   return usePages(
     messagesApi.list,
-    { params: { id: bookingId }, query: { limit: 50 } },
+    { params: { id: jobId }, query: { limit: 50 } },
     { ...KEPT_OFFLINE, ...POLLED },
   );
 }
@@ -26,13 +27,16 @@ export async function readNewMessages(client: QueryClient, api: Api, id: string)
   const params = { id };
   const conversation = { queryKey: [messagesApi.list.path, { params }] };
   const latest = await api(messagesApi.list, { params, query: { limit: 3 } }).catch(() => undefined);
-  const isLatest = (message: Message): boolean => !!latest?.items.some((item) => item.id === message.id);
+  if (!latest) return refetch(client);
+  showUnreadMessages(client, id, latest.unreadMessages);
+
+  const isLatest = (message: Message): boolean => latest.items.some((item) => item.id === message.id);
   const [shown] = client
     .getQueryCache()
     .findAll(conversation)
     .flatMap(pagesOf<Message>);
-  const leavesNoGap = shown?.items[0] ? isLatest(shown.items[0]) : !latest?.nextCursor;
-  if (!latest || !leavesNoGap) return refetch(client, conversation);
+  const leavesNoGap = shown?.items[0] ? isLatest(shown.items[0]) : !latest.nextCursor;
+  if (!leavesNoGap) return refetch(client, conversation);
   editLists<Message>(client, conversation, (items, pageIndex) =>
     pageIndex > 0 ? items : [...latest.items, ...items.filter((item) => !isLatest(item))],
   );
@@ -43,7 +47,9 @@ export function useMarkMessagesRead(): Sender<typeof messagesApi.markRead> {
   const client = useQueryClient();
   return useSend(messagesApi.markRead, {
     ...SHOWS_OWN_ERRORS,
-    onSuccess: (_answer, { params }) =>
-      showAsRead(client, ({ kind, bookingId }) => kind === 'message' && bookingId === params.id),
+    onSuccess({ unreadMessages }, { params }) {
+      showUnreadMessages(client, params.id, unreadMessages);
+      showAsRead(client, ({ kind, jobId }) => kind === 'message' && jobId === params.id);
+    },
   });
 }

@@ -11,13 +11,20 @@ import { readsAlteredBy } from './what-changed';
 export type ReadIn = 'inbox' | 'chat' | undefined;
 
 export function refetchAfterPush(client: QueryClient, api: Api, { data }: PushMessage, readIn: ReadIn): void {
-  const { kind, bookingId: id, notificationId } = data;
+  const { kind, bookingId: id, jobId, notificationId } = data;
+  function recountInbox(): void {
+    if (notificationId && !readIn) void refetch(client, { queryKey: keyOf(notificationsApi.countUnread) });
+  }
+
+  if (kind === 'message' && jobId) {
+    void readNewMessages(client, api, jobId);
+    return recountInbox();
+  }
+
   const altered = readsAlteredBy(kind);
   if (!altered || !id) return void refetch(client);
-  if (readIn === 'chat') return void readNewMessages(client, api, id);
-
   void readBookingAgain(client, api, id);
-  if (notificationId && !readIn) void refetch(client, { queryKey: keyOf(notificationsApi.countUnread) });
+  recountInbox();
   for (const path of altered) {
     const isOfTheBooking = path.startsWith('/bookings/:id');
     void refetch(client, { queryKey: isOfTheBooking ? [path, { params: { id } }] : [path] });

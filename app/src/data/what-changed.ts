@@ -41,9 +41,9 @@ type Path = PathsOf<
 // They name no list of bookings, since each booking that is read updates those: see `showInLists`.
 
 const AROUND_A_BOOKING: Path[] = [
-  '/bookings/:id/messages',
   '/bookings/:id/slots',
   '/jobs/:id',
+  '/jobs/:id/messages',
   '/me/clashes',
   '/me/time-check',
   '/me/tradespeople',
@@ -70,7 +70,6 @@ const ALTERED_BY_KIND: Partial<Record<NotificationKind, Path[]>> = {
   request_reminder: [],
   on_my_way: ['/notifications/reminders'],
   running_late: ['/notifications/reminders'],
-  message: ['/bookings/:id/messages'],
   review: REVIEWS,
 };
 
@@ -84,8 +83,8 @@ const ALTERED_BY_OWN_CHANGE: Partial<Record<Path, Path[]>> = {
   '/bookings/:id/on-my-way': [],
   '/me/visits/:id': AROUND_A_BOOKING,
   '/bookings/:id/proposals': ['/bookings/:id'],
-  '/bookings/:id/messages': ['/bookings/:id/messages'],
-  '/bookings/:id/messages/read': ['/bookings/:id', '/notifications/unread'],
+  '/jobs/:id/messages': ['/jobs/:id/messages'],
+  '/jobs/:id/messages/read': ['/notifications/unread'],
   '/notifications/read': ['/notifications/unread'],
   '/reviews': ['/bookings/:id', ...REVIEWS],
   '/reviews/:id/reply': REVIEWS,

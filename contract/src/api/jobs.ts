@@ -57,6 +57,7 @@ export const job = jobFacts.extend({
     .boolean()
     .describe('A quote has been accepted, and the tradesperson has yet to offer visits.'),
   takesQuotes: z.boolean(),
+  unreadMessages: z.number(),
   endings: z.array(ending).describe('What the caller can now set its status to.'),
   createdAt: instantOut,
   localCreatedAt: localTimeOut,

@@ -3,8 +3,7 @@ import { user } from './account';
 import type { Endpoints } from './endpoint';
 import { idParam, line } from './fields';
 
-/** In pixels. The app shrinks a photo to this before sending it, and the server stores none larger. */
-export type PhotoUse = 'job' | 'profile' | 'past_work' | 'qualification';
+export type PhotoUse = 'job' | 'message' | 'profile' | 'past_work' | 'qualification';
 
 export const MAX_PAST_WORK_PHOTOS = 12;
 
@@ -31,8 +30,8 @@ export const photosApi = {
     method: 'GET',
     path: '/photos/:id',
     summary:
-      'Get a photo. Those of profiles and past work need no token. A job’s are for its two parties, and a ' +
-      'qualification’s for its owner and operators',
+      'Get a photo. Those of profiles and past work need no token. A job’s and a message’s are for the two ' +
+      'parties, and a qualification’s for its owner and operators',
     access: 'anyone',
     params: idParam,
     query: z.object({ size: photoSize.default('full') }),

@@ -13,6 +13,7 @@ export const CONTENT_KINDS = {
   all_reviews: { en: 'All reviews written', fr: 'Tous les avis publiés' },
   reply: { en: 'Reply to a review', fr: 'Réponse à un avis' },
   message: { en: 'Message', fr: 'Message' },
+  message_photo: { en: 'Photo in a message', fr: 'Photo d’un message' },
   description: { en: 'Job description', fr: 'Description des travaux' },
   job_photo: { en: 'Job photo', fr: 'Photo des travaux' },
   address: { en: 'Job address', fr: 'Adresse de l’intervention' },

@@ -81,6 +81,7 @@ export async function setScene(server: Stage) {
       slotStart: '2027-01-13T09:00:00Z',
       bookingId: completed.id,
       targetId: message.id,
+      text: 'Made-up text',
       clientId: ownJob.clientId,
       tradespersonIds: [tradesperson.id],
       'POST /jobs/:id/visit-offers visits': [visitAt('2027-01-28T09:00:00Z')],

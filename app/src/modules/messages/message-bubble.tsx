@@ -2,11 +2,13 @@ import type { Message } from '@tradesman/contract/api/messages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormats } from '../../text/formats';
+import { dotted, useFormats } from '../../text/formats';
 import { onDeviceClock } from '../../text/device-clock';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { RADIUS, space, useColors } from '../../ui/tokens';
+import { PhotoStrip } from '../photos/photo-strip';
+import { TWO_TILES } from '../photos/tile';
 
 interface MessageBubbleProps {
   message: Message;
@@ -18,33 +20,50 @@ export function MessageBubble({ message, own, otherName }: MessageBubbleProps): 
   const { t } = useTranslation('messages');
   const colors = useColors();
   const time = useFormats().time(onDeviceClock(message.createdAt));
+  const { text, photoUrls } = message;
+  const said = useSayMessage()(message);
   return (
     <Stack
-      accessible
-      role="article"
-      aria-label={`${own ? t('you') : otherName}, ${time}. ${message.text}`}
-      gap={0.5}
-      padX={3}
-      padY={2}
       style={[
         styles.bubble,
         own
-          ? [styles.own, { backgroundColor: colors.primary }]
+          ? [styles.own, { backgroundColor: colors.primary, borderColor: colors.primary }]
           : [styles.theirs, { backgroundColor: colors.card, borderColor: colors.line }],
       ]}
     >
-      <Text selectable color={own ? 'onPrimary' : 'text'}>
-        {message.text}
-      </Text>
-      <Text variant="small" color={own ? 'primaryTint' : 'muted'} align="right">
-        {time}
-      </Text>
+      <Stack gap={0} style={photoUrls.length > 0 && styles.asWideAsPhotos}>
+        <PhotoStrip urls={photoUrls} large={photoUrls.length === 1} />
+        <Stack
+          accessible
+          role="article"
+          aria-label={`${own ? t('you') : otherName}, ${time}. ${said}`}
+          gap={0.5}
+          padX={2}
+          padY={1}
+        >
+          {!!text && (
+            <Text selectable color={own ? 'onPrimary' : 'text'}>
+              {text}
+            </Text>
+          )}
+          <Text variant="small" color={own ? 'primaryTint' : 'muted'} align="right">
+            {time}
+          </Text>
+        </Stack>
+      </Stack>
     </Stack>
   );
 }
 
+/** A message in words alone, for a screen reader. */
+export function useSayMessage(): (message: Message) => string {
+  const { t } = useTranslation('messages');
+  return ({ text, photoUrls: { length: count } }) => dotted(count > 0 && t('photos', { count }), text);
+}
+
 const styles = StyleSheet.create({
-  bubble: { maxWidth: '82%', borderRadius: RADIUS.card },
+  bubble: { maxWidth: '82%', padding: space(1), borderRadius: RADIUS.card, borderWidth: 1 },
+  asWideAsPhotos: { width: TWO_TILES },
   own: { marginStart: 'auto', borderBottomEndRadius: space(1) },
-  theirs: { borderBottomStartRadius: space(1), borderWidth: 1 },
+  theirs: { borderBottomStartRadius: space(1) },
 });

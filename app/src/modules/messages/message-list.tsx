@@ -15,7 +15,7 @@ import { Stack } from '../../ui/stack';
 import { space } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { DayHeading } from '../notifications/day-heading';
-import { MessageBubble } from './message-bubble';
+import { MessageBubble, useSayMessage } from './message-bubble';
 
 interface MessageListProps {
   query: MessagePages;
@@ -37,11 +37,12 @@ export function MessageList({
 }: MessageListProps): ReactNode {
   const { t } = useTranslation(['messages', 'moderation']);
   const userId = useUser().id;
+  const say = useSayMessage();
   const list = useRef<FlatList<Message>>(null);
 
   const [newest] = messages;
   const justSentId = newest?.senderId === userId ? newest.id : undefined;
-  useAnnouncement(newest && !justSentId && !newest.read ? `${otherName}. ${newest.text}` : null);
+  useAnnouncement(newest && !justSentId && !newest.read ? `${otherName}. ${say(newest)}` : null);
   useEffect(() => {
     if (justSentId) list.current?.scrollToOffset({ offset: 0 });
   }, [justSentId]);

@@ -1,4 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
+import type { Job } from '@tradesman/contract/api/jobs';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
@@ -8,16 +9,16 @@ import { CountDot } from '../../ui/count-dot';
 import { IconButton } from '../../ui/icon-button';
 import { space } from '../../ui/tokens';
 
-export function MessagesButton({ booking }: { booking: Pick<Booking, 'id' | 'unreadMessages'> }): ReactNode {
+export function MessagesButton({ about }: { about: Booking | Job }): ReactNode {
   const { t } = useTranslation('messages');
-  const count = booking.unreadMessages;
+  const count = about.unreadMessages;
   return (
     <View>
       <IconButton
         icon={MessageCircle}
         variant="tinted"
         label={count > 0 ? t('unread', { count }) : t('title')}
-        onPress={() => router.push(`/messages/${booking.id}`)}
+        onPress={() => router.push(`/messages/${'jobId' in about ? about.jobId : about.id}`)}
       />
       <CountDot count={count} style={{ top: -space(1), end: -space(1) }} />
     </View>

@@ -1,9 +1,10 @@
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBooking } from '../../data/bookings';
+import { useJob } from '../../data/jobs';
 import { useMessages } from '../../data/messages';
 import { useUser } from '../../data/session';
 import { dotted, useFormats } from '../../text/formats';
@@ -12,6 +13,7 @@ import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { itemsOf } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
+import { headlineOf } from '../jobs/quotes/job-stage';
 import { PersonMenu } from '../people/reporting/person-menu';
 import { ReportSheet } from '../people/reporting/report-sheet';
 import { Composer } from './composer';
@@ -23,11 +25,13 @@ export function MessagesScreen(): ReactNode {
   const formats = useFormats();
   const { id } = useLocalSearchParams<{ id: string }>();
   const user = useUser();
-  const booking = useBooking(id).data;
+  const job = useJob(id).data;
+  // Most jobs are one booking, and go by it. A visit to look is only a step of its enquiry.
+  const booking = job?.bookings.length === 1 && job.enquiry?.status !== 'open' ? job.bookings[0] : undefined;
   const query = useMessages(id);
   const messages = itemsOf(query.data);
   const canSend = query.data?.pages[0]?.canSend;
-  const other = booking?.[otherParty(user.role)];
+  const other = job?.[otherParty(user.role)];
   const otherName = other?.displayName ?? '';
   const hasReceived = messages.some(({ senderId }) => senderId !== user.id);
   const [reporting, setReporting] = useState<{ messageId?: string }>();
@@ -41,20 +45,23 @@ export function MessagesScreen(): ReactNode {
       scroll={false}
       title={otherName || t('title')}
       overline={
-        booking &&
-        dotted(
-          formats.dateAndTime(booking.localStart),
-          formats.zoneNote(booking.localStart, booking.timezone),
-          booking.serviceName,
-        )
+        booking
+          ? dotted(
+              formats.dateAndTime(booking.localStart),
+              formats.zoneNote(booking.localStart, booking.timezone),
+              booking.serviceName,
+            )
+          : job && headlineOf(job)
       }
       action={
         <>
-          <IconButton
-            icon={CalendarDays}
-            label={t('openBooking')}
-            onPress={() => router.dismissTo(`/booking/${id}`)}
-          />
+          {job && (
+            <IconButton
+              icon={booking ? CalendarDays : ClipboardList}
+              label={t(booking ? 'openBooking' : 'openJob')}
+              onPress={() => router.dismissTo(booking ? `/booking/${booking.id}` : `/job/${id}`)}
+            />
+          )}
           {other && (
             <PersonMenu person={other} onReportMessage={hasReceived ? () => setReporting({}) : undefined} />
           )}
@@ -63,7 +70,7 @@ export function MessagesScreen(): ReactNode {
       footer={
         query.data &&
         (canSend ? (
-          <Composer key={id} bookingId={id} messages={messages} />
+          <Composer key={id} jobId={id} messages={messages} />
         ) : (
           <Banner tone="muted" message={t('closed')} announce />
         ))

@@ -3,56 +3,71 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { useAccount } from '../../data/session';
 
-type Outgoing = Pick<Message, 'id' | 'text'>;
+type Contents = Pick<Message, 'text' | 'photoUrls'>;
+type Outgoing = Pick<Message, 'id' | 'text'> & Partial<Contents>;
 
-interface Draft {
-  text: string;
-  change: (text: string) => void;
-  /** Gives the text an id, which it keeps until it is known to have arrived. */
+interface Draft extends Contents {
+  change: (changes: Partial<Contents>) => void;
+  /** Gives the draft an id, which it keeps until it is known to have arrived. */
   toMessage: () => Outgoing;
-  /** Leaves whatever was typed after it while it was on its way. It works after the screen has closed, too. */
+  /** Leaves whatever was added while it was on its way. It works after the screen has closed, too. */
   removeSent: (sent: Pick<Message, 'id'>) => void;
 }
 
+const EMPTY: Contents = { text: '', photoUrls: [] };
+
 /**
- * The message being typed. It is kept on the device, so that leaving the screen loses nothing. If its reply was lost,
+ * The message being written. It is kept on the device, so that leaving the screen loses nothing. If its reply was lost,
  * it leaves the box as soon as the conversation shows it.
  */
-export function useDraft(bookingId: string, conversation: Message[]): Draft {
+export function useDraft(jobId: string, conversation: Message[]): Draft {
   const { storage } = useAccount();
-  const textKey = `draft.${bookingId}`;
-  const outgoingKey = `outgoing.${bookingId}`;
-  const [text, setText] = useState('');
-  const latest = useRef('');
+  const [contents, setContents] = useState(EMPTY);
+  const latest = useRef(EMPTY);
   const outgoing = useRef<Outgoing>(null);
 
   useEffect(() => {
-    void Promise.all([storage.getItem(textKey), storage.getItem(outgoingKey)]).then(([kept, sent]) => {
+    const reads = ['draft', 'draftPhotos', 'outgoing'].map((part) => storage.getItem(`${part}.${jobId}`));
+    void Promise.all(reads).then(([text, photoUrls, sent]) => {
       outgoing.current ??= JSON.parse(sent ?? 'null') as Outgoing | null;
-      setText((latest.current ||= kept ?? ''));
+      latest.current = { text: latest.current.text || (text ?? ''), photoUrls: photoUrls?.split(' ') ?? [] };
+      setContents(latest.current);
     });
-  }, [textKey, outgoingKey, storage]);
+  }, [jobId, storage]);
 
-  function change(typed: string): void {
-    latest.current = typed;
-    setText(typed);
-    void (typed ? storage.setItem(textKey, typed) : storage.removeItem(textKey));
+  function keep(part: string, value: string): void {
+    const key = `${part}.${jobId}`;
+    void (value ? storage.setItem(key, value) : storage.removeItem(key));
+  }
+
+  function change(changes: Partial<Contents>): void {
+    latest.current = { ...latest.current, ...changes };
+    setContents(latest.current);
+    if (changes.text !== undefined) keep('draft', changes.text);
+    if (changes.photoUrls) keep('draftPhotos', changes.photoUrls.join(' '));
   }
 
   function toMessage(): Outgoing {
-    if (outgoing.current?.text !== text.trim()) outgoing.current = { id: randomUUID(), text: text.trim() };
-    void storage.setItem(outgoingKey, JSON.stringify(outgoing.current));
+    const { photoUrls } = contents;
+    const text = contents.text.trim();
+    if (outgoing.current?.text !== text || outgoing.current.photoUrls?.join() !== photoUrls.join())
+      outgoing.current = { id: randomUUID(), text, photoUrls };
+    keep('outgoing', JSON.stringify(outgoing.current));
     return outgoing.current;
   }
 
   function removeSent({ id }: Pick<Message, 'id'>): void {
-    if (outgoing.current?.id !== id) return;
-    change(latest.current.replace(outgoing.current.text, '').trimStart());
+    const sent = outgoing.current;
+    if (sent?.id !== id) return;
+    change({
+      text: latest.current.text.replace(sent.text, '').trimStart(),
+      photoUrls: latest.current.photoUrls.filter((url) => !sent.photoUrls?.includes(url)),
+    });
     outgoing.current = null;
-    void storage.removeItem(outgoingKey);
+    keep('outgoing', '');
   }
 
   useEffect(() => conversation.forEach(removeSent));
 
-  return { text, change, toMessage, removeSent };
+  return { ...contents, change, toMessage, removeSent };
 }

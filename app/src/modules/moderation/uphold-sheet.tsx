@@ -36,7 +36,8 @@ export function UpholdSheet({ report, onDone, onClose }: UpholdSheetProps): Reac
   const { control, formState, submitTo } = useSchemaForm(reasonForm, { reason: '' });
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   // A reported message, review or reply starts ticked.
-  const isTicked = ({ key, kind }: ReportedItem): boolean => ticks[key] ?? kind === report.kind;
+  const isTicked = ({ key, kind }: ReportedItem): boolean =>
+    ticks[key] ?? (kind === report.kind || kind === 'message_photo');
   const remove = query.data?.items.filter(isTicked).map(({ key }) => key) ?? [];
 
   const submit = submitTo(async ({ reason }) => {

@@ -6,8 +6,10 @@ export function notificationPath({
   jobId,
   kind,
 }: Pick<PushMessage['data'], 'bookingId' | 'jobId' | 'kind'>): string {
-  if (bookingId) return `${kind === 'message' ? '/messages' : '/booking'}/${bookingId}`;
-  if (jobId) return `${kind === 'message' ? '/messages' : '/job'}/${jobId}`;
+  // An alert from before jobs had ids of their own names only the booking, whose id its job then took.
+  if (kind === 'message') return `/messages/${jobId ?? bookingId}`;
+  if (bookingId) return `/booking/${bookingId}`;
+  if (jobId) return `/job/${jobId}`;
   if (kind === 'calendar') return '/pro/calendars';
   return kind === 'qualification' ? '/pro/qualifications' : '/account';
 }

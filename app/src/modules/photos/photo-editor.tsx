@@ -9,9 +9,7 @@ import { SettingsButton } from '../../ui/settings-button';
 import { Text } from '../../ui/text';
 import { PhotoStrip } from './photo-strip';
 import { Tile } from './tile';
-import { UploadTile } from './upload-tile';
-import { usePhotoPicker } from './use-photo-picker';
-import { useUploads } from './use-uploads';
+import { useNewPhotos } from './use-new-photos';
 
 export interface PhotoEditorProps extends Partial<FieldProps> {
   urls: readonly string[];
@@ -34,11 +32,8 @@ export function PhotoEditor({
   ...field
 }: PhotoEditorProps): ReactNode {
   const { t } = useTranslation('photos');
-  const { uploads, add, retry, drop } = useUploads(onAdd);
-  const room = max - urls.length - uploads.length;
-  const picker = usePhotoPicker(room, add);
+  const { picker, room, busy, problem, tiles } = useNewPhotos(max - urls.length, onAdd);
 
-  const busy = picker.picking || uploads.length > 0;
   const report = useEffectEvent((state: boolean) => onBusyChange?.(state));
   useEffect(() => {
     if (!busy) return undefined;
@@ -46,11 +41,9 @@ export function PhotoEditor({
     return () => report(false);
   }, [busy]);
 
-  const failure = uploads.find((upload) => upload.error)?.error;
-  const error = failure ? t('notSent', { cause: failure }) : (picker.problem ?? field.error);
   const isButton = compact && room === max;
   return (
-    <Field label={t('photos')} hideLabel={isButton} {...field} error={error}>
+    <Field label={t('photos')} hideLabel={isButton} {...field} error={problem ?? field.error}>
       {isButton ? (
         <Row gap={3}>
           <Button small variant="secondary" icon={Camera} label={t('add')} onPress={picker.open} />
@@ -60,9 +53,7 @@ export function PhotoEditor({
         </Row>
       ) : (
         <PhotoStrip urls={urls} onRemove={onRemove}>
-          {uploads.map((upload) => (
-            <UploadTile key={upload.key} upload={upload} onRetry={retry} onDrop={drop} />
-          ))}
+          {tiles}
           {room > 0 && (
             <Tile vacant action={{ label: t('add'), onPress: picker.open }}>
               <Icon icon={Camera} size="large" color="primary" />

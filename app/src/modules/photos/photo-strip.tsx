@@ -10,13 +10,14 @@ interface PhotoStripProps {
   urls: readonly string[];
   /** One line that runs to the screen's edges, in place of wrapping. */
   scroll?: boolean;
+  large?: boolean;
   onRemove?: (url: string) => void;
   /** Further tiles. */
   children?: ReactNode;
 }
 
 /** Thumbnails that open full screen. */
-export function PhotoStrip({ urls, scroll, onRemove, children }: PhotoStripProps): ReactNode {
+export function PhotoStrip({ urls, scroll, large, onRemove, children }: PhotoStripProps): ReactNode {
   const { t } = useTranslation('photos');
   const [opened, setOpened] = useState<number>();
   if (urls.length === 0 && !children) return null;
@@ -26,6 +27,7 @@ export function PhotoStrip({ urls, scroll, onRemove, children }: PhotoStripProps
       {urls.map((url, index) => (
         <Tile
           key={url}
+          large={large}
           action={{
             label: t('nth', { number: index + 1, total: urls.length }),
             onPress: () => setOpened(index),

@@ -5,6 +5,9 @@ import { Icon } from '../../ui/icon';
 import { RADIUS, SIZE, space, useColors } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
+/** Side by side, with the gap between them. */
+export const TWO_TILES = 2 * SIZE.thumbnail + space(2);
+
 interface TileAction {
   label: string;
   onPress: () => unknown;
@@ -16,14 +19,16 @@ interface TileProps {
   removal?: TileAction;
   /** Drawn as a place that waits for a photo. */
   vacant?: boolean;
+  large?: boolean;
   children: ReactNode;
 }
 
 /** The square that holds a thumbnail, an upload, or the way to add one. */
-export function Tile({ action, removal, vacant, children }: TileProps): ReactNode {
+export function Tile({ action, removal, vacant, large, children }: TileProps): ReactNode {
   const colors = useColors();
   const face = [
     styles.face,
+    large && styles.large,
     vacant ? [styles.vacant, { borderColor: colors.strongOutline }] : { backgroundColor: colors.mutedTint },
   ];
   return (
@@ -53,6 +58,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADIUS.control,
   },
+  large: { minWidth: TWO_TILES, minHeight: TWO_TILES },
   vacant: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -10,13 +10,14 @@ import { Sheet } from '../../ui/sheet';
 
 const ICONS = { camera: Camera, library: Images };
 
-interface PhotoPicker {
+export interface PhotoPicker {
   open: () => void;
   /** True from the opening of the device's picker until its photos are compressed. */
   picking: boolean;
   problem: string | undefined;
   /** True when the problem is a refused permission. */
   refused: boolean;
+  dismissProblem: () => void;
   /** Render it: it asks "camera or library?" on a device that has both. */
   sheet: ReactNode;
 }
@@ -46,6 +47,7 @@ export function usePhotoPicker(room: number, onPicked: (jpegs: string[]) => void
     picking,
     problem: problem?.message,
     refused: !!problem?.refused,
+    dismissProblem: () => setProblem(undefined),
     sheet: asking && (
       <Sheet title={t('add')} onClose={() => setAsking(false)}>
         <Card divided>

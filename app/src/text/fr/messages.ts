@@ -7,9 +7,12 @@ export const messages: Translation<typeof english> = {
   unread_other: 'Messages, {{count}} non lus',
   you: 'Vous',
   openBooking: 'Ouvrir la réservation',
+  openJob: 'Ouvrir l’intervention',
+  photos_one: '{{count}} photo',
+  photos_other: '{{count}} photos',
   write: 'Écrire un message',
   send: 'Envoyer',
-  closed: 'La messagerie de cette réservation est fermée.',
+  closed: 'La messagerie de cette intervention est fermée.',
   empty: {
     title: 'Aucun message pour le moment',
     customer: 'Ajoutez une précision ou posez une question sur l’intervention.',

@@ -5,6 +5,7 @@ import { notFound } from '../../http/api-error';
 import { selectBookings, type StoredBooking } from './bookings/read-bookings';
 import { readQuotes, type StoredQuote } from './quotes/read-quotes';
 import { selectJobs, type StoredJob } from './read-jobs';
+import { UNREAD_MESSAGES, type UnreadCounts } from './unread-messages';
 
 const ENQUIRY_COLUMNS = [
   'jobId',
@@ -28,6 +29,7 @@ export interface LoadedJob extends StoredJob {
   bookings: StoredBooking[];
   /** Oldest first. */
   quotes: StoredQuote[];
+  unreadMessages: UnreadCounts;
 }
 
 /** Oldest first. */
@@ -35,7 +37,7 @@ export async function loadJobs(db: Db, jobIds: string[], now: Date): Promise<Loa
   if (jobIds.length === 0) return [];
   const ids = anyOf(jobIds);
   const jobs = await selectJobs(db)
-    .select(['answeredAt', 'createdAt'])
+    .select(['answeredAt', 'createdAt', UNREAD_MESSAGES.as('unreadMessages')])
     .where('id', '=', ids)
     .orderBy('seq')
     .execute();

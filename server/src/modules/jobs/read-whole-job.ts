@@ -9,6 +9,7 @@ import { awaitsDates, endingsOpenTo, takesQuotes } from './job-state';
 import { loadJobs, type LoadedJob } from './load-jobs';
 import { showQuotes } from './quotes/show-quote';
 import { showJob } from './show-job';
+import { unreadBy } from './unread-messages';
 
 /** One of the caller's jobs with all that hangs from it, as they may see it. */
 export async function findWholeJob(
@@ -47,6 +48,7 @@ export function showWholeJob(job: LoadedJob, viewer: Role, now: Date): Job {
     quotes: showQuotes(job, now),
     awaitsDates: awaitsDates(job),
     takesQuotes: takesQuotes(job, now),
+    unreadMessages: unreadBy(job[viewer].id, job.unreadMessages),
     endings: endingsOpenTo(viewer, job, now),
     createdAt: createdAt.toISOString(),
     localCreatedAt: zone.localTime(createdAt.getTime()),

@@ -20,3 +20,15 @@ export async function recordAnswer(
     .where('customerId', 'is not', null)
     .execute();
 }
+
+/** A message answers an open enquiry. A request for a slot still waits to be confirmed or declined. */
+export async function recordReplyToEnquiry(trx: Trx, jobId: string, now: Date): Promise<void> {
+  const unanswered = await trx
+    .selectFrom('enquiries')
+    .innerJoin('jobs', 'jobs.id', 'jobId')
+    .select('jobId')
+    .where((is) => is.and({ jobId, status: 'open', answeredAt: null }))
+    .where('lapsesAt', '>', now)
+    .executeTakeFirst();
+  if (unanswered) await recordAnswer(trx, [jobId], null, now);
+}

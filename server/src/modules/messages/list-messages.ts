@@ -2,22 +2,18 @@ import type { Answer } from '@tradesman/contract/api/endpoint';
 import type { messagesApi } from '@tradesman/contract/api/messages';
 import { pageBySeq } from '../../http/page-by-seq';
 import type { Call } from '../../http/route';
-import { readOwnBooking } from '../jobs/bookings/read-bookings';
-import { conversationIsOpen, toMessage } from './conversation';
+import { readConversation, type Via } from './conversation';
+import { MESSAGE_COLUMNS, showMessage } from './show-message';
 
-export async function listMessages({
-  db,
-  caller,
-  params,
-  query,
-  now,
-  language,
-}: Call<typeof messagesApi.list>): Promise<Answer<typeof messagesApi.list>> {
-  const booking = await readOwnBooking(db, params.id, caller);
+export async function listMessages(
+  { db, caller, query, now, language }: Call<typeof messagesApi.list>,
+  via: Via,
+): Promise<Answer<typeof messagesApi.list>> {
+  const { job, isOpen, unreadMessages } = await readConversation(db, via, caller, now);
   const messages = db
     .selectFrom('messages')
-    .select(['id', 'seq', 'senderId', 'text', 'read', 'createdAt'])
-    .where('jobId', '=', booking.jobId);
-  const page = await pageBySeq(messages, 'desc', query, (row) => toMessage(row, language));
-  return { ...page, canSend: conversationIsOpen(booking, now) };
+    .select([...MESSAGE_COLUMNS, 'seq'])
+    .where('jobId', '=', job.jobId);
+  const page = await pageBySeq(messages, 'desc', query, (row) => showMessage(row, language));
+  return { ...page, canSend: isOpen, unreadMessages };
 }

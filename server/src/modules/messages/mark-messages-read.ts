@@ -1,20 +1,20 @@
+import type { Answer } from '@tradesman/contract/api/endpoint';
 import type { messagesApi } from '@tradesman/contract/api/messages';
 import { notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { markKindRead } from '../notifications/inbox';
+import { jobIdOf, type Via } from './conversation';
 
 /** Once none is left unread, their notifications are read too. */
-export async function markMessagesRead({
-  db,
-  caller,
-  params,
-  body,
-}: Call<typeof messagesApi.markRead>): Promise<void> {
+export async function markMessagesRead(
+  { db, caller, body }: Call<typeof messagesApi.markRead>,
+  via: Via,
+): Promise<Answer<typeof messagesApi.markRead>> {
   const { jobId, seq } = await db
     .selectFrom('messages')
     .select(['jobId', 'seq'])
     .where('id', '=', body.upTo)
-    .where('jobId', '=', db.selectFrom('bookings').select('jobId').where('id', '=', params.id))
+    .where('jobId', '=', jobIdOf(via))
     .where((is) => is.or({ senderId: caller.id, recipientId: caller.id }))
     .executeTakeFirstOrThrow(notFound);
 
@@ -27,9 +27,9 @@ export async function markMessagesRead({
     .execute();
   const left = await db
     .selectFrom('messages')
-    .select('id')
+    .select(({ fn }) => fn.countAll<number>().as('unreadMessages'))
     .where((is) => is.and(unread))
-    .limit(1)
-    .execute();
-  if (left.length === 0) await markKindRead(db, { userId: caller.id, bookingId: params.id, kind: 'message' });
+    .executeTakeFirstOrThrow();
+  if (left.unreadMessages === 0) await markKindRead(db, { userId: caller.id, jobId, kind: 'message' });
+  return left;
 }

@@ -1,29 +1,21 @@
-import { messagesApi } from '@tradesman/contract/api/messages';
-import { rowsInPages } from '../../db/in-pages';
+import { bookingMessagesApi, messagesApi } from '@tradesman/contract/api/messages';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
-import { firstBookingOf } from '../jobs/bookings/read-bookings';
 import { listMessages } from './list-messages';
 import { markMessagesRead } from './mark-messages-read';
+import { personalData } from './personal-data';
 import { sendMessage } from './send-message';
 
 export const messages: Feature = {
   routes: [
-    route(messagesApi.list, listMessages),
-    route(messagesApi.send, sendMessage),
-    route(messagesApi.markRead, markMessagesRead),
+    route(messagesApi.list, (call) => listMessages(call, { jobId: call.params.id })),
+    route(messagesApi.send, (call) => sendMessage({ ...call, via: { jobId: call.params.id } })),
+    route(messagesApi.markRead, (call) => markMessagesRead(call, { jobId: call.params.id })),
+    route(bookingMessagesApi.list, (call) => listMessages(call, { bookingId: call.params.id })),
+    route(bookingMessagesApi.send, (call) => sendMessage({ ...call, via: { bookingId: call.params.id } })),
+    route(bookingMessagesApi.markRead, async (call) => {
+      await markMessagesRead(call, { bookingId: call.params.id });
+    }),
   ],
-  personalData: {
-    // Both sides go: the replies name the person and repeat their address.
-    messages: {
-      ownedBy: ['senderId', 'recipientId'],
-      export(db, userId) {
-        const all = db
-          .selectFrom('messages')
-          .select(['id', 'senderId', 'text', 'createdAt'])
-          .select((eb) => firstBookingOf(eb.ref('messages.jobId')).as('bookingId'));
-        return rowsInPages([all.where('senderId', '=', userId), all.where('recipientId', '=', userId)]);
-      },
-    },
-  },
+  personalData,
 };

@@ -11,14 +11,14 @@ import {
   removeContact,
   removeDescription,
 } from '../jobs/job-content';
-import { removeMessage } from '../messages/conversation';
+import { detachMessagePhoto, readMessage, removeMessageText } from '../messages/message-content';
 import { removeNamesFromNotifications } from '../notifications/personal-data';
 import { removeName, unsetProfilePhoto } from '../people/account/remove-content';
 import { rejectQualification } from '../people/qualifications/verdicts';
 import { removeBio, removeServiceName, removeSkill } from '../people/tradespeople/remove-content';
 import { removePhoto } from '../photos/remove-photos';
 import { removeReply, removeReviewedServiceName, setReviewsHidden } from '../reviews/remove-content';
-import { readAllReviews, readBooking, readMessage, readProfile, readReply, readReview } from './read-content';
+import { readAllReviews, readBooking, readProfile, readReply, readReview } from './read-content';
 
 /** How to find the texts and photos in whatever can be reported. */
 export const READERS: Record<ReportKind, ReadContent> = {
@@ -61,7 +61,8 @@ export const KINDS: Record<ContentKind, Kind> = {
     loggedAs: 'all_reviews_hidden',
   },
   reply: { removal: [removeReply], loggedAs: 'reply_removed' },
-  message: { removal: [removeMessage] },
+  message: { removal: [removeMessageText] },
+  message_photo: { removal: [detachMessagePhoto, removePhoto] },
   description: { removal: [removeDescription] },
   job_photo: { removal: [detachJobPhoto, removePhoto] },
   address: { removal: [removeAddress] },

@@ -63,20 +63,6 @@ export const readBooking: ReadContent = async (db, sought, now) => {
   return content;
 };
 
-export const readMessage: ReadContent = async (db, { targetId: id, viewerId }) => {
-  const message = await db
-    .selectFrom('messages')
-    .select(['senderId', 'text'])
-    .where((where) => where.and({ id, recipientId: viewerId }))
-    .executeTakeFirst();
-  if (!message) return undefined;
-  return {
-    authorId: message.senderId,
-    otherPartyId: viewerId,
-    items: textItems('message', id, message.text),
-  };
-};
-
 /** With the name that signs it, which most readers see nowhere else. */
 export const readReview: ReadContent = async (db, { targetId: id }) => {
   const review = await db

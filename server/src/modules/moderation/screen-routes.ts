@@ -4,7 +4,7 @@ import { bookingsApi } from '@tradesman/contract/api/bookings';
 import type { Answer, Endpoint } from '@tradesman/contract/api/endpoint';
 import { enquiriesApi } from '@tradesman/contract/api/enquiries';
 import { jobsApi } from '@tradesman/contract/api/jobs';
-import { messagesApi } from '@tradesman/contract/api/messages';
+import { bookingMessagesApi, messagesApi } from '@tradesman/contract/api/messages';
 import { qualificationsApi } from '@tradesman/contract/api/qualifications';
 import { quotesApi } from '@tradesman/contract/api/quotes';
 import { reviewsApi } from '@tradesman/contract/api/reviews';
@@ -37,6 +37,7 @@ const PUBLISHED = new Map([
   fieldsOf(quotesApi.send, 'title', 'note', 'lines'),
   fieldsOf(quotesApi.offerVisits, 'title', 'note'),
   fieldsOf(messagesApi.send, 'text'),
+  fieldsOf(bookingMessagesApi.send, 'text'),
   fieldsOf(reviewsApi.create, 'comment'),
   fieldsOf(reviewsApi.reply, 'text'),
 ]);

@@ -49,7 +49,7 @@ export async function markNotificationsRead({
 /** For when the user has seen what they are about. It also stops any of their alerts that is still on its way. */
 export async function markKindRead(
   db: Db,
-  which: Pick<Notification, 'userId' | 'bookingId' | 'kind'>,
+  which: Pick<Notification, 'userId' | 'jobId' | 'kind'>,
 ): Promise<void> {
   await db
     .updateTable('notifications')

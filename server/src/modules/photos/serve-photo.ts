@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { admit } from '../../http/access';
 import { ApiError, notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
+import { messageHolds } from './message-photos';
 
 const IS_PUBLIC = sql`use in ('profile', 'past_work') and owner.suspension_reason is null`;
 const IS_REPORTED = sql`exists (select from reports where subject_id = owner_id and photos.id = any(photo_ids))`;
@@ -25,7 +26,9 @@ export async function servePhoto(call: Call<typeof photosApi.get>): Promise<Buff
           or use = 'job' and exists (
             select from jobs
             where customer_id = owner_id and tradesperson_id = ${readerId} and photos.id = any(photo_ids))
-          or (use <> 'job' or ${IS_REPORTED}) and ${readerIsOperator}
+          or use = 'message' and exists (
+            select from messages where recipient_id = ${readerId} and ${messageHolds(params.id)})
+          or (use not in ('job', 'message') or ${IS_REPORTED}) and ${readerIsOperator}
         then ${sql.ref(query.size === 'full' ? 'image' : 'thumbnail')} end as bytes
       from photos join users owner on owner.id = owner_id
       where photos.id = ${params.id}

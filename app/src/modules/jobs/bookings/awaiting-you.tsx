@@ -1,12 +1,12 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../data/session';
 import { Badge } from '../../../ui/badge';
 import { Row } from '../../../ui/row';
+import { UnreadBadge } from '../unread-badge';
 
 /** On a booking's card: what the user has yet to read or answer. */
 export function AwaitingYou({ booking }: { booking: Booking }): ReactNode {
@@ -20,13 +20,7 @@ export function AwaitingYou({ booking }: { booking: Booking }): ReactNode {
     <Row wrap gap={1}>
       {hasClaim && <Badge tone="danger" icon={CircleAlert} label={t('awaiting.claim')} />}
       {hasProposal && <Badge tone="waiting" icon={CalendarClock} label={t('awaiting.proposal')} />}
-      {unreadMessages > 0 && (
-        <Badge
-          tone="primary"
-          icon={MessageCircle}
-          label={t('awaiting.messages', { count: unreadMessages })}
-        />
-      )}
+      <UnreadBadge count={unreadMessages} />
     </Row>
   );
 }

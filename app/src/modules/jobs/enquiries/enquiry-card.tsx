@@ -16,6 +16,7 @@ import { Text } from '../../../ui/text';
 import { PersonAvatar } from '../../photos/person-avatar';
 import { headlineOf, openQuotesOf, stageOf, type Stage } from '../quotes/job-stage';
 import { useQuoteWords } from '../quotes/use-quote-words';
+import { UnreadBadge } from '../unread-badge';
 
 /** One job, or for a customer all those of one enquiry. `lead` is the one that a press opens. */
 export interface JobGroup {
@@ -87,6 +88,7 @@ function Party({ job }: { job: Job }): ReactNode {
         <Text variant="small" color="muted">
           {t(`stage.${stage}`)}
         </Text>
+        <UnreadBadge count={job.unreadMessages} />
       </Stack>
       {quote && <Text variant="strong">{say(quote).total}</Text>}
     </Row>

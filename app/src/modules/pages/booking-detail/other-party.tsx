@@ -42,7 +42,7 @@ export function OtherParty({ booking, rating }: { booking: Booking | Job; rating
           />
         </Stack>
         <Row padY={3}>
-          {!deleted && !isOwnJob(booking) && <MessagesButton booking={{ unreadMessages: 0, ...booking }} />}
+          {!deleted && !isOwnJob(booking) && <MessagesButton about={booking} />}
           <CallButton person={{ name: displayName, phone }} />
         </Row>
       </Row>

@@ -36,7 +36,7 @@ const NAMED_JOB: Translated<(service: string) => string> = {
 
 /** Words a notification about a booking or a whole job for one of its parties: once with names, and once without. */
 export function notificationFor(
-  about: StoredBooking | StoredJob,
+  about: StoredJob | (StoredJob & Pick<StoredBooking, 'id' | 'slotStart'>),
   recipient: Role,
   { wording, ...terms }: BookingNotification,
 ): NewNotification {

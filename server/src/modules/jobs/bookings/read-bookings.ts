@@ -14,6 +14,7 @@ import type { Db, Tables } from '../../../db/schema';
 import { notFound } from '../../../http/api-error';
 import { STATUS_HISTORY } from '../job-events';
 import { selectJobs, type StoredJob } from '../read-jobs';
+import { UNREAD_MESSAGES, type UnreadCounts } from '../unread-messages';
 
 // Few enough to stay well inside the time allowed to one query.
 export const BOOKINGS_PER_STATEMENT = 250;
@@ -36,7 +37,7 @@ export interface StoredBooking extends Visit, StoredJob {
   proposals: StoredProposal[];
   /** Counted only for a request. */
   earlierJobs?: number | null;
-  unreadMessages: { recipientId: string; count: number }[];
+  unreadMessages: UnreadCounts;
 }
 
 const booking = expressionBuilder<Tables, 'bookings'>();
@@ -58,13 +59,6 @@ const PROPOSALS = booking
   .$narrowType<{ status: Proposal['status'] }>()
   .orderBy('proposals.seq');
 
-const UNREAD_MESSAGES = booking
-  .selectFrom('messages')
-  .select(['recipientId', booking.fn.countAll<number>().as('count')])
-  .whereRef('messages.jobId', '=', 'bookings.jobId')
-  .where((is) => is.not(is.ref('read')))
-  .groupBy('recipientId');
-
 const EARLIER_JOBS = expressionBuilder<Tables, 'jobs'>()
   .selectFrom('jobs as earlier')
   .innerJoin('bookings as visit', 'visit.jobId', 'earlier.id')
@@ -84,7 +78,7 @@ export function selectBookings(db: Db): SelectQueryBuilder<Tables, 'jobs' | 'boo
       STATUS_HISTORY.as('statusHistory'),
       booking.case().when('status', '=', 'requested').then(EARLIER_JOBS).end().as('earlierJobs'),
       jsonArrayFrom(PROPOSALS).as('proposals'),
-      jsonArrayFrom(UNREAD_MESSAGES).as('unreadMessages'),
+      UNREAD_MESSAGES.as('unreadMessages'),
     ]);
 }
 

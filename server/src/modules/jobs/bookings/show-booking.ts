@@ -6,6 +6,7 @@ import type { Translated } from '@tradesman/contract/text/language';
 import { zoneNamed } from '../../../time/zone';
 import { showProposals } from '../proposals/show-proposal';
 import { showJob } from '../show-job';
+import { unreadBy } from '../unread-messages';
 import { showArrival } from '../working-day/show-arrival';
 import type { StoredBooking } from './read-bookings';
 
@@ -44,7 +45,7 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
     noShow: showNoShow(booking, now),
     disputed: booking.disputed,
     quoted: booking.quoted,
-    unreadMessages: booking.unreadMessages.find(({ recipientId }) => recipientId === viewerId)?.count ?? 0,
+    unreadMessages: unreadBy(viewerId, booking.unreadMessages),
     createdAt: booking.createdAt.toISOString(),
     updatedAt: booking.updatedAt.toISOString(),
   };
