@@ -14,6 +14,7 @@ import { createPhoneNetwork } from './src/device/phone/network';
 import { phonePhotos } from './src/device/phone/photos';
 import { phoneSecrets } from './src/device/phone/secrets';
 import { checkServerUrl } from './src/device/phone/server-url';
+import { phoneComposeText } from './src/device/phone/compose-text';
 import { phoneShare } from './src/device/phone/share';
 import { readLocale } from './src/device/read-locale';
 import { fetchLaterScreens } from './src/shell/later';
@@ -34,6 +35,7 @@ start({
   location: phoneLocation,
   files: phoneFiles,
   share: phoneShare,
+  composeText: phoneComposeText,
   calendar: phoneCalendar,
   photos: phonePhotos,
   maps: phoneMaps,

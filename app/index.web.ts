@@ -14,6 +14,7 @@ import { browserMaps } from './src/device/browser/maps';
 import { browserMonitoring } from './src/device/browser/monitoring';
 import { browserNetwork } from './src/device/browser/network';
 import { browserPhotos } from './src/device/browser/photos';
+import { browserComposeText } from './src/device/browser/compose-text';
 import { browserShare } from './src/device/browser/share';
 import { createEventStreamChannel } from './src/device/event-stream-channel';
 import { readLocale } from './src/device/read-locale';
@@ -40,6 +41,7 @@ start({
   location: browserLocation,
   files: browserFiles,
   share: browserShare,
+  composeText: browserComposeText,
   calendar: browserCalendar,
   photos: browserPhotos,
   maps: browserMaps,

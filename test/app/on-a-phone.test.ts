@@ -4,15 +4,17 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
+import { sendSMSAsync } from 'expo-sms';
 import { Linking, Modal, Platform, ScrollView, Share } from 'react-native';
 import { openCamera, openPicker } from 'react-native-image-crop-picker';
 import { FullWindowOverlay } from 'react-native-screens';
 import { phoneCalendar } from '../../app/src/device/phone/calendar';
+import { phoneComposeText } from '../../app/src/device/phone/compose-text';
 import { phoneFiles } from '../../app/src/device/phone/files';
 import { phonePhotos } from '../../app/src/device/phone/photos';
 import { phoneShare } from '../../app/src/device/phone/share';
 import { showToast } from '../../app/src/ui/toast';
-import { newBooking, newCustomer, newParties, newTradesperson } from '../support/people';
+import { newBooking, newCustomer, newOwnJob, newParties, newTradesperson } from '../support/people';
 import { press, see, type } from './controls';
 import { newPhone } from './phone';
 import { useServer } from './use-server';
@@ -20,6 +22,7 @@ import { sizeOnPhone } from './yoga';
 
 jest.mock('react-native-image-crop-picker', () => ({ openCamera: jest.fn(), openPicker: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn() }));
 jest.mock('expo-calendar/legacy', () => ({ createEventInCalendarAsync: jest.fn() }));
 
 const server = useServer();
@@ -185,6 +188,18 @@ test('refused alerts and a refused location lead to the settings', async () => {
   await press('Use my location');
   await press('Open Settings');
   expect(device.openSettings).toHaveBeenCalledTimes(3);
+});
+
+test('cancelling an own job hands the system’s composer a text for its client', async () => {
+  const pro = await newTradesperson(server);
+  const { bookings } = await newOwnJob(pro);
+  await openApp(pro, `/booking/${bookings[0].id}`, () => ({ composeText: phoneComposeText }));
+  await press('More options');
+  await press(/^Cancel/);
+  await press('Yes, cancel it');
+  await see(/is cancelled\. Follow the job here: http/);
+  await press('Text Mrs Patel');
+  expect(sendSMSAsync).toHaveBeenCalledWith('+33639980042', expect.stringContaining('10:00 is cancelled.'));
 });
 
 describe('started by a link', () => {

@@ -97,6 +97,7 @@ export function newPhone(serverUrl: string) {
     },
     files: { offer: async () => {}, forget: async () => {} },
     share: async () => 'shared',
+    composeText: async () => {},
     calendar: { offer: async () => {} },
     maps: { MapView: () => null },
     monitoring: { platform: 'ios', appVersion: '1.0.0', watchUncaught: () => () => {} },

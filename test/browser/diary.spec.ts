@@ -44,6 +44,8 @@ test('a known client’s job takes five taps at the best time, and is then chang
   await press(page, 'Length, 1 h');
   await pick(page, 'radio', '2 h');
   await press(page, 'Use this time');
+  await expect(shown(page, 'Your visit has moved to Thu 14 Jan, 10:15.')).toBeVisible();
+  await press(page, 'Close');
   await expect(shown(page, 'Day 2 of 2')).toBeVisible();
 
   await press(page, 'Edit job');
@@ -56,6 +58,8 @@ test('a known client’s job takes five taps at the best time, and is then chang
   await press(page, 'More options');
   await press(page, 'Cancel the whole job');
   await press(page, 'Yes, cancel the job');
+  await expect(shown(page, 'Your 2 visits from Wed 13 Jan, 10:15 are cancelled.')).toBeVisible();
+  await press(page, 'Close');
   await expectStatus(page, 'Cancelled');
 });
 

@@ -51,6 +51,9 @@ test('a guest looks around, and their request outlasts Back, a wrong password an
   await press(page, 'Add a flat number or access notes');
   await field(page, 'Flat or floor').fill('3B');
   await field(page, 'Access notes').fill('Door code 4721');
+  await press(page, 'Won’t be there?');
+  await field(page, 'Their name').fill('Arthur');
+  await press(page, 'Save');
   await field(page, 'Describe the job').fill(DESCRIPTION);
   await field(page, 'Phone number (optional)').fill('+33 6 39 98 12 34');
   await addPhoto(page);
@@ -79,6 +82,7 @@ test('a guest looks around, and their request outlasts Back, a wrong password an
       exactPosition: true,
       flat: '3B',
       accessNotes: 'Door code 4721',
+      contactName: 'Arthur',
       description: DESCRIPTION,
       photoUrls: [expect.stringMatching(/^\/photos\//)],
     },

@@ -65,7 +65,7 @@ test('every form that creates something gets through a lost reply, with one row 
     await press(page, 'Request booking');
     await expectStatus(page, 'Requested');
     await expectOne(page, customer, '/bookings');
-    const [{ id }] = (await customer.get('/bookings')).items;
+    const [{ id, jobId }] = (await customer.get('/bookings')).items;
 
     await press(page, 'Propose another time');
     await press(page, /Wednesday 13 January/);
@@ -78,6 +78,13 @@ test('every form that creates something gets through a lost reply, with one row 
     await pick(page, 'radio', 'Spam');
     await press(page, 'Send report');
     await expectNoError(page);
+
+    await press(page, 'Share a link');
+    await press(page, 'Replace the link');
+    await press(page, 'Replace it');
+    await shown(page, 'The earlier link no longer works.').click();
+    await expect(shown(page, (await customer.put(`/jobs/${jobId}/link`)).url)).toBeVisible();
+    await press(page, 'Close');
 
     await press(page, 'Messages');
     await page.getByRole('textbox').fill('Third floor.');

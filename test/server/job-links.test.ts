@@ -116,7 +116,7 @@ test('a link ends for good 90 days after the last activity, and never before a v
   const [dropped, distant] = [await newOwnJob(pro), await newOwnJob(pro, { visits: [inDays(200)] })];
   const urls = [await linkOf(pro, dropped.id), await linkOf(pro, distant.id)];
   setClock(afterNoon(DAY));
-  await pro.delete(`/me/jobs/${dropped.id}/visits`);
+  await pro.patch(`/jobs/${dropped.id}/status`, { status: 'cancelled' });
 
   await server.travelTo(afterNoon(91 * DAY - 1));
   expect(await linkOf(pro, dropped.id)).toBe(urls[0]);
@@ -172,7 +172,8 @@ describe('an own client', () => {
     });
     const { text, source } = await openPage(url);
     expect(text).toContain(
-      'Labour 2.5 × €450 €1,125 Bricks €1,000 Before tax €2,125 Tax at 5.5% €61.88 Tax at 20% €200 Total €2,386.88 ' +
+      'Labour 2.5 × €450.00 €1,125.00 Bricks €1,000.00 ' +
+        'Before VAT €2,125.00 VAT at 5.5% €61.88 VAT at 20% €200.00 Total €2,386.88 ' +
         'Mon 8 Mar 08:00–16:00 Tue 9 Mar 08:00–16:00 Wed 10 Mar 08:00–16:00 Skip included. Valid until 6 Feb 2027',
     );
     expect(source).toContain(`href="${(await pro.get('/me/profile')).pageUrl}"`);
@@ -192,7 +193,7 @@ describe('an own client', () => {
     const { quote, url, send, read, titles } = await quotedJob();
     const dearer = await send(3300);
     const { text } = await answer(url, quote, 'accept');
-    expect(text).toMatch(/has been replaced.*Includes €550 tax at 20% €3,300/);
+    expect(text).toMatch(/has been replaced.*Includes €550 VAT at 20% €3,300/);
     expect(text).not.toContain('2,850');
     expect((await answer(url, dearer, 'decline')).text).toContain('The quote is declined.');
     expect(await read()).toMatchObject({ agreedPrice: null, bookings: { length: 1 } });
@@ -203,7 +204,7 @@ describe('an own client', () => {
     const { quote, url, send } = await quotedJob({ visits: [] });
     await answer(url, quote, 'accept');
     await send(150);
-    expect(await textAt(url)).toContain('the job comes to €3,000.');
+    expect(await textAt(url)).toContain('the job comes to €3,000.00.');
   });
 
   test.each([

@@ -1,5 +1,5 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { bookingsApi } from '@tradesman/contract/api/bookings';
+import { bookingsApi, type Booking } from '@tradesman/contract/api/bookings';
 import type { Answer, Endpoint, Sent } from '@tradesman/contract/api/endpoint';
 import { enquiriesApi, type Enquiry } from '@tradesman/contract/api/enquiries';
 import { jobsApi, type Job } from '@tradesman/contract/api/jobs';
@@ -77,4 +77,8 @@ export function useJobChange<E extends Endpoint & Pick<typeof jobsApi.get, 'resp
       return job as Answer<E>;
     },
   });
+}
+
+export function jobIdOf(job: Booking | Job): string {
+  return 'jobId' in job ? job.jobId : job.id;
 }

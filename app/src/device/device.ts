@@ -10,7 +10,7 @@ import type { Monitoring } from './monitoring';
 import type { Network } from './network';
 import type { Photos } from './photos';
 import type { CreatePushChannel } from './push-channel';
-import type { Share } from './share';
+import type { ComposeText, Share } from './share';
 import type { KeyValueStore, Storage } from './storage';
 
 /** All that the app needs of what it runs on. An entry point chooses the adapters and hands them to the root. */
@@ -26,6 +26,7 @@ export interface Device {
   location: Locator;
   files: Files;
   share: Share;
+  composeText: ComposeText;
   calendar: Calendar;
   photos: Photos;
   maps: Maps;

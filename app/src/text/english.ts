@@ -6,6 +6,7 @@ import { business } from './en/business';
 import { calendars } from './en/calendars';
 import { common } from './en/common';
 import { day } from './en/day';
+import { door } from './en/door';
 import { enquiries } from './en/enquiries';
 import { lines } from './en/lines';
 import { messages } from './en/messages';
@@ -35,6 +36,7 @@ export const english = {
   calendars,
   common,
   day,
+  door,
   enquiries,
   lines,
   messages,

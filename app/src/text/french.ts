@@ -6,6 +6,7 @@ import { business } from './fr/business';
 import { calendars } from './fr/calendars';
 import { common } from './fr/common';
 import { day } from './fr/day';
+import { door } from './fr/door';
 import { enquiries } from './fr/enquiries';
 import { lines } from './fr/lines';
 import { messages } from './fr/messages';
@@ -35,6 +36,7 @@ export const french = {
   calendars,
   common,
   day,
+  door,
   enquiries,
   lines,
   messages,

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { Icon } from './icon';
 import { Row } from './row';
+import { TitleAction } from './section';
 import { Stack } from './stack';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
@@ -23,12 +24,22 @@ export function Field({
   hint,
   error,
   grow,
+  action,
   children,
-}: FieldProps & { children: ReactNode }): ReactNode {
+}: FieldProps & { action?: ReactNode; children: ReactNode }): ReactNode {
   useAnnouncement(error && `${label}. ${error}`);
   return (
     <Stack gap={1.5} grow={grow}>
-      {!hideLabel && <Text variant="smallStrong">{label}</Text>}
+      {action ? (
+        <Row>
+          <Text variant="smallStrong" grow>
+            {label}
+          </Text>
+          <TitleAction>{action}</TitleAction>
+        </Row>
+      ) : (
+        !hideLabel && <Text variant="smallStrong">{label}</Text>
+      )}
       {children}
       {!!error && (
         <Row gap={1} role="alert">

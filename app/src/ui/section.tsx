@@ -20,8 +20,7 @@ export function Section({ title, hint, action, children }: SectionProps): ReactN
           <Text variant="heading" grow>
             {title}
           </Text>
-          {/* Its touch area reaches into the gaps around it, so nothing moves when it comes or goes. */}
-          {action && <Stack style={{ marginVertical: -space(3) }}>{action}</Stack>}
+          {action && <TitleAction>{action}</TitleAction>}
         </Row>
         {!!hint && (
           <Text variant="small" color="muted">
@@ -32,4 +31,9 @@ export function Section({ title, hint, action, children }: SectionProps): ReactN
       {children}
     </Stack>
   );
+}
+
+/** Its touch area reaches into the gaps around it, so nothing moves when it comes or goes. */
+export function TitleAction({ children }: { children: ReactNode }): ReactNode {
+  return <Stack style={{ marginVertical: -space(3) }}>{children}</Stack>;
 }

@@ -1,3 +1,4 @@
+import type { DoorContact } from '@tradesman/contract/api/fields';
 import type { PlaceFeature } from '@tradesman/contract/api/places';
 import { haversineKm, type Position } from '@tradesman/contract/rules/distance';
 import { fold } from '../../text/fold';
@@ -8,7 +9,7 @@ export interface Access {
   accessNotes?: string | null;
 }
 
-export interface Address extends Position, Access {
+export interface Address extends Position, Access, DoorContact {
   /** The number and street, or whatever the user typed. For a bare town, its name. */
   line: string;
   city: string;
@@ -52,6 +53,24 @@ export function accessAfterChange(
   const typedFlat = fields.flat !== earlier?.flat && fields.flat;
   const typedNotes = !earlier?.accessNotes && fields.accessNotes;
   return { flat: picked.flat || typedFlat || '', accessNotes: picked.accessNotes || typedNotes || '' };
+}
+
+export function hasContact(door: DoorContact | undefined): boolean {
+  return !!(door?.contactName || door?.contactPhone);
+}
+
+/** As a form holds it. */
+export function contactOf(door: DoorContact | undefined): Record<keyof DoorContact, string> {
+  return { contactName: door?.contactName ?? '', contactPhone: door?.contactPhone ?? '' };
+}
+
+/** Someone who came with the earlier address goes with it. Someone whom the user added stays. */
+export function contactAfterChange(
+  fields: DoorContact,
+  earlier: DoorContact | undefined,
+  picked: DoorContact,
+): DoorContact {
+  return contactOf(hasContact(picked) || hasContact(earlier) ? picked : fields);
 }
 
 const wordsIn = (text: string): string =>

@@ -4,6 +4,7 @@ import { positionOf } from '@tradesman/contract/rules/job-position';
 import { DEFAULT_SLOT_MINUTES } from '@tradesman/contract/rules/working-hours';
 import { router, useLocalSearchParams } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -11,6 +12,7 @@ import { useJobChange } from '../../../data/jobs';
 import { useClientPlaces } from '../../../data/planning';
 import { useNow } from '../../../data/session';
 import { useOwnProfile } from '../../../data/tradespeople';
+import { useStored } from '../../../data/use-stored';
 import { SaveButton, savingStateOf } from '../../../editing/save-button';
 import { useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
@@ -19,6 +21,7 @@ import { ErrorState } from '../../../ui/error-state';
 import { LeaveGuard } from '../../../ui/leave-guard';
 import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
+import { SwitchRow } from '../../../ui/switch-row';
 import { useZoneNote } from '../../diary/use-zone-note';
 import { ClientRow, type ChosenClient } from './client-row';
 import { NotesRow } from './notes-row';
@@ -53,7 +56,7 @@ export function AddJobScreen(): ReactNode {
 }
 
 function JobForm({ timezone }: { timezone: string }): ReactNode {
-  const { t } = useTranslation('ownJobs');
+  const { t } = useTranslation(['ownJobs', 'door']);
   const formats = useFormats();
   const now = useNow();
   const zoneNote = useZoneNote();
@@ -64,6 +67,7 @@ function JobForm({ timezone }: { timezone: string }): ReactNode {
   const [work, setWork] = useState<Work>();
   const [chosenSite, setSite] = useState<JobSite>();
   const [description, setDescription] = useState('');
+  const [sendsLink, setSendsLink] = useStored<boolean>('sends-job-links');
   const history = useClientPlaces(client?.id);
   const { name, jobCount, places = [] } = history.data ?? {};
   const site = chosenSite ?? places[0] ?? NO_SITE;
@@ -110,7 +114,13 @@ function JobForm({ timezone }: { timezone: string }): ReactNode {
       disabled={!body || add.isSuccess}
       onPress={() =>
         body &&
-        add.mutate({ body }, { onSuccess: ({ bookings }) => router.replace(`/booking/${bookings[0]?.id}`) })
+        add.mutate(
+          { body },
+          {
+            onSuccess: ({ bookings }) =>
+              router.replace(`/booking/${bookings[0]?.id}${sendsLink ? '?share=link' : ''}`),
+          },
+        )
       }
     />
   );
@@ -143,6 +153,13 @@ function JobForm({ timezone }: { timezone: string }): ReactNode {
                 setDescription(typed);
                 setSite({ ...site, ...door });
               })}
+            />
+            <SwitchRow
+              icon={Share2}
+              label={t('door:link.offer', { name: name ?? client?.name ?? '' })}
+              hint={t('door:link.offerHint')}
+              value={!!sendsLink}
+              onChange={setSendsLink}
             />
           </Card>
         </>

@@ -13,6 +13,7 @@ import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/row';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
+import { SendQuoteOffer } from '../links/send-quote-offer';
 import { openQuotesOf } from './job-stage';
 import { QuoteButtons } from './quote-buttons';
 import { QuoteTerms, type QuoteProps } from './quote-terms';
@@ -30,6 +31,7 @@ export function OpenQuotes({ job, inFooter }: OpenQuotesProps): ReactNode {
   const { ask, question } = useQuoteQuestion();
   return (
     <>
+      <SendQuoteOffer job={job} />
       {openQuotesOf(job).map((quote) => (
         <OpenQuote key={quote.id} job={job} quote={quote} ask={ask}>
           {quote !== inFooter && <QuoteButtons job={job} quote={quote} ask={ask} />}

@@ -13,7 +13,7 @@ import type { Control } from 'react-hook-form';
 import * as z from 'zod';
 import type { BookingRequest } from '../../../data/bookings';
 import { fold } from '../../../text/fold';
-import { addressText, type Address } from '../../places/address';
+import { addressText, contactOf, hasContact, type Address } from '../../places/address';
 import type { BookingWishes } from '../tradesperson/booking-wishes';
 
 /** What a customer says of a job, with a slot or without. */
@@ -64,7 +64,7 @@ interface Known extends BookingWishes {
   searched: Address | null;
 }
 
-/** An earlier booking lends its service and address and, unless its job was done, its description and photos. */
+/** An earlier booking lends its service, address and contact and, unless its job was done, its description and photos. */
 export function firstValues(tradesperson: Tradesperson, known: Known): Partial<BookingValues> {
   const { start, description, earlier } = known;
   const address = firstAddress(tradesperson, known);
@@ -86,6 +86,7 @@ export function firstJobValues(
     address,
     flat: address?.flat ?? '',
     accessNotes: address?.accessNotes ?? '',
+    ...contactOf(address),
     description: undone?.description ?? description ?? '',
     photoUrls: undone?.photoUrls ?? [],
     phone: '',
@@ -116,7 +117,12 @@ export function firstAddress(
   // A saved address has its name, its pin and its door code.
   const asSaved = (door: Address): Address => served.find((own) => isSameDoor(own, door)) ?? door;
   const earlierDoor = earlier && addressOfJob(earlier);
-  if (earlierDoor) return asSaved(earlierDoor);
+  if (earlierDoor) {
+    const door = asSaved(earlierDoor);
+    // Since a finished job, the saved address may have a new tenant.
+    const isDone = 'status' in earlier && earlier.status === 'completed';
+    return isDone && hasContact(door) ? door : { ...door, ...contactOf(earlier) };
+  }
 
   const [home] = saved;
   // Someone who does not serve the searched place was not found by searching there.

@@ -11,17 +11,20 @@ import { Card } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { Stack } from '../../../ui/stack';
 import { DirectionsButton } from '../../jobs/directions-button';
+import { JobContactRow } from '../../jobs/job-contact';
 import { PhotoStrip } from '../../photos/photo-strip';
+import { hasContact } from '../../places/address';
 
 export function JobFacts({ booking }: { booking: Booking | Job }): ReactNode {
   const { addressLine, lat, flat, accessNotes, description, photoUrls } = booking;
   const access = dotted(flat, accessNotes);
   const hasPlace = !!addressLine || lat !== null;
   // An own job needs none of these, and none is left once a customer's data has been purged.
-  if (!hasPlace && !access && !description) return null;
+  if (!hasPlace && !access && !description && !hasContact(booking)) return null;
   return (
     <Card divided>
       {hasPlace && <Place booking={booking} />}
+      {hasContact(booking) && <JobContactRow job={booking} />}
       {!!access && <ListRow icon={KeyRound} title={access} />}
       {!!description && <ListRow icon={FileText} title={description} />}
       {photoUrls.length > 0 && (
@@ -37,7 +40,7 @@ function Place({ booking }: { booking: Booking | Job }): ReactNode {
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const { role } = useUser();
-  const { addressLine, area, distanceKm } = booking;
+  const { addressLine, addressLabel, area, distanceKm } = booking;
   const isRequest = 'status' in booking && booking.status === 'requested';
   if (!addressLine) {
     return (
@@ -50,5 +53,12 @@ function Place({ booking }: { booking: Booking | Job }): ReactNode {
     );
   }
   const directions = role === 'tradesperson' && <DirectionsButton job={booking} />;
-  return <ListRow icon={MapPin} title={addressLine} trailing={directions} />;
+  return (
+    <ListRow
+      icon={MapPin}
+      title={addressLabel ?? addressLine}
+      detail={addressLabel && addressLine}
+      trailing={directions}
+    />
+  );
 }

@@ -24,6 +24,7 @@ import type { OfferedEvent, Prompt } from '../../jobs/bookings/offers';
 import type { BookingActions } from '../../jobs/bookings/use-booking-actions';
 import { useOwnJobActions } from '../../jobs/own-jobs/use-own-job-actions';
 import { TimeSheet } from '../../jobs/proposals/time-sheet';
+import { useDoorActions } from '../../jobs/use-door-actions';
 
 export interface OtherAction extends Action {
   icon: LucideIcon;
@@ -42,6 +43,7 @@ export function useOtherActions(
   const online = useOnline();
   const { again } = useNextSteps(booking);
   const addToCalendar = useAddToCalendar(booking);
+  const door = useDoorActions(booking);
   const own = useOwnJobActions(booking);
   const [proposing, setProposing] = useState(false);
 
@@ -66,9 +68,14 @@ export function useOtherActions(
     { icon: ClipboardList, action: booking.quoted && wholeJob },
     { icon: CalendarPlus, action: addToCalendar },
     { icon: UserX, action: report, danger: true },
+    ...door.actions.map(({ icon, ...action }) => ({ icon, action })),
   ];
   return {
     others: candidates.flatMap(({ action, ...look }) => (action ? { ...action, ...look } : [])),
-    sheet: proposing ? <TimeSheet booking={booking} onClose={() => setProposing(false)} /> : own.sheet,
+    sheet: proposing ? (
+      <TimeSheet booking={booking} onClose={() => setProposing(false)} />
+    ) : (
+      (own.sheet ?? door.sheet)
+    ),
   };
 }

@@ -15,6 +15,7 @@ import { OpenQuotes } from '../../jobs/quotes/open-quotes';
 import { QuoteButtons } from '../../jobs/quotes/quote-buttons';
 import { SettledQuotes } from '../../jobs/quotes/settled-quotes';
 import { useQuoteQuestion } from '../../jobs/quotes/use-quote-question';
+import { useDoorActions } from '../../jobs/use-door-actions';
 import { PersonMenu } from '../../people/reporting/person-menu';
 import { useSayRating } from '../../people/use-say-rating';
 import { JobFacts } from '../booking-detail/job-facts';
@@ -54,6 +55,7 @@ function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
   const job = answer ?? opened;
   const { ask, question } = useQuoteQuestion();
   const { main, wayOut, others, sheet } = useJobActions(job, asked);
+  const door = useDoorActions(job);
 
   const toAnswer = role === 'customer' ? openQuotesOf(job)[0] : undefined;
   const footer = toAnswer ? (
@@ -78,7 +80,7 @@ function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
       title={job.title}
       onRefresh={query.refetch}
       footer={footer}
-      action={<PersonMenu person={job[otherParty(role)]} actions={others} />}
+      action={<PersonMenu person={job[otherParty(role)]} actions={[...others, ...door.actions]} />}
     >
       <Loaded query={query}>{() => null}</Loaded>
       {asked.length > 1 && <AnswerTabs jobs={asked} value={job.id} onChange={show} />}
@@ -98,6 +100,7 @@ function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
       )}
       {question}
       {sheet}
+      {door.sheet}
     </Screen>
   );
 }

@@ -10,6 +10,9 @@ import { FormScreen } from '../../../editing/form-screen';
 import { RemoveButton } from '../../../editing/remove-button';
 import { FormSwitchRow, FormTextField } from '../../../ui/form-fields';
 import { goBack } from '../../../ui/go-back';
+import { Section } from '../../../ui/section';
+import { contactOf } from '../../places/address';
+import { DoorContactFields } from '../../places/door-contact';
 import { AddressFields, addressSchema } from './address-fields';
 
 /** Edits the saved address that `id` names, or adds one. */
@@ -24,13 +27,14 @@ export function EditAddressScreen(): ReactNode {
 }
 
 function AddressForm({ saved }: { saved?: SavedAddress }): ReactNode {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'door']);
   const form = useSchemaForm(addressSchema, {
     label: '',
     flat: '',
     accessNotes: '',
     isDefault: false,
     ...saved,
+    ...contactOf(saved),
     place: saved,
   });
   const add = useSend(savedAddressesApi.add, SHOWS_OWN_ERRORS);
@@ -59,6 +63,9 @@ function AddressForm({ saved }: { saved?: SavedAddress }): ReactNode {
       {!saved?.isDefault && (
         <FormSwitchRow control={form.control} name="isDefault" label={t('addresses.makeDefault')} />
       )}
+      <Section title={t('door:contact.add')} hint={t('door:contact.hint')}>
+        <DoorContactFields control={form.control} />
+      </Section>
       {saved && (
         <RemoveButton
           question={t('addresses.removeQuestion')}

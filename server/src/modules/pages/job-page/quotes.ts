@@ -62,7 +62,7 @@ export function quoteTerms(quote: Quote, view: View): Html {
 
 function price(quote: Quote, { job, words, formats }: View): Html {
   const { lines, pricesIncludeTax, adds, agreedTotal } = quote;
-  const money = (amount: number): string => formats.money(amount, quote.currency);
+  const money = (amount: number): string => formats.exactMoney(amount, quote.currency);
   const row = (label: Content, amount: Content, details: (string | false)[] = []): Html =>
     html`<li class="row">
       <div class="grow">
@@ -80,9 +80,9 @@ function price(quote: Quote, { job, words, formats }: View): Html {
       ]),
     ),
     added.length > 0 && row(words.beforeTax, money(quote.net)),
-    added.map(({ rate, tax }) => row(words.tax(formats.quantity(rate)), money(tax))),
+    added.map(({ rate, tax }) => row(words.tax(formats.taxRate(rate)), money(tax))),
     row(html`<b class="heading">${words.total}</b>`, html`<b class="heading">${money(quote.total)}</b>`, [
-      ...included.map(({ rate, tax }) => words.includesTax(money(tax), formats.quantity(rate))),
+      ...included.map(({ rate, tax }) => words.includesTax(money(tax), formats.taxRate(rate))),
       adds && agreedTotal !== null && words.addsUpTo(money(agreedTotal)),
       !adds && followsAgreedPrice(quote, job) && words.replacesPrice,
     ]),

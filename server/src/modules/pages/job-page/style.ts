@@ -2,6 +2,9 @@ import { RADIUS, space } from '@tradesman/contract/look/tokens';
 import { font } from '../../../html/base-style';
 import { css } from '../../../html/html';
 
+// A double tap on Accept must not land on the button that confirms it.
+const SECOND_TAP_MS = 800;
+
 export const JOB_PAGE_STYLE = css`
   .title {
     font: ${font('title')};
@@ -33,6 +36,15 @@ export const JOB_PAGE_STYLE = css`
   }
   .danger {
     background: var(--danger);
+  }
+  form {
+    animation: untouchable ${SECOND_TAP_MS}ms;
+  }
+  @keyframes untouchable {
+    from,
+    to {
+      pointer-events: none;
+    }
   }
   footer .link {
     font: ${font('smallStrong')};

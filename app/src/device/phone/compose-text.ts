@@ -1,0 +1,8 @@
+import { sendSMSAsync } from 'expo-sms';
+import { overOpenSheets } from '../../ui/layers';
+import type { ComposeText } from '../share';
+
+// Not an `sms:` link, which Apple says must hold no text.
+export const phoneComposeText: ComposeText = async (digits, body) => {
+  await overOpenSheets(() => sendSMSAsync(digits, body));
+};
