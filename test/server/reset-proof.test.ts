@@ -1,6 +1,14 @@
 import { expect, test } from 'vitest';
 import { confirmEmail, mailedResetCode, mailTo } from '../support/mail';
-import { newBooking, newCustomer, newParties, PARIS, type Person } from '../support/people';
+import {
+  newBooking,
+  newCustomer,
+  newOwnJob,
+  newParties,
+  newTradesperson,
+  PARIS,
+  type Person,
+} from '../support/people';
 import { statusOfMe } from '../support/sign-in';
 import { useServer } from './use-server';
 
@@ -56,6 +64,37 @@ test('the phone number and the streets count as their owner would type them', as
     '12 Rue Exemple 75004 Paris',
   ])
     expect(await (await startReset(customer))(proof), proof).toBe('done');
+});
+
+test.each([
+  ['12 Broadway, Ludlow', 'Broadway', '12 Broadway'],
+  ['Hauptstraße 5, Berlin', 'Berlin', 'Hauptstrasse 5'],
+  ['14 Corve St, Ludlow, Shropshire, SY8 1DA', 'SY8 1DA', '14 Corve St'],
+  ['5 Mill Street, Ludlow SY8 1AZ', 'Mill Street, Ludlow', '5 Mill Street, Ludlow'],
+  ['12, rue Exemple, 75004 Paris', '12', '12 rue Exemple Paris'],
+  ['Flat 2, 8 Example Road, Leeds', 'Flat 2', '8 Example Road'],
+  ['8 Example Road, Leeds', 'Flat 8', 'Flat 2, 8 Example Road'],
+  ['Rose Cottage, Church Lane, Bibury', 'Rose Cottage', 'Rose Cottage, Church Lane'],
+])('for a booking at "%s", "%s" is no proof and "%s" is', async (addressLine, tooLittle, enough) => {
+  const [customer, plumber] = await newParties(server);
+  await newBooking(customer, plumber, { addressLine });
+  const reset = await startReset(customer);
+  expect([await reset(tooLittle), await reset(enough)]).toEqual(['bad_code', 'done']);
+});
+
+test('a tradesperson with no phone number is asked for proof, however they came to hold a client’s street', async () => {
+  const addressLine = '9 Broad Street, Ludlow';
+  const ways = [
+    async (pro) => newBooking(await newCustomer(server), pro, { addressLine }),
+    (pro) => newOwnJob(pro, { addressLine }),
+    (pro) => pro.post('/me/clients', { name: 'Mrs Patel', addressLine }),
+  ];
+  for (const comeToHoldIt of ways) {
+    const plumber = await newTradesperson(server, { availability: { autoConfirm: 'everyone' } });
+    await comeToHoldIt(plumber);
+    const reset = await startReset(plumber);
+    expect([await reset(), await reset('9 Broad Street')]).toEqual(['proof_required', 'done']);
+  }
 });
 
 test('a tradesperson’s streets are those of jobs that they confirmed, not of anyone’s request', async () => {

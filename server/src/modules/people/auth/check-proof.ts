@@ -1,8 +1,10 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { Db } from '../../../db/schema';
+import { readExtras } from '../../places/lookup/read-extras';
 import { fold } from '../../places/text/words';
 import { listAddresses } from '../account/list-addresses';
 import { readUser } from '../account/read-user';
+import { streetSpellings } from './street-spellings';
 
 /** An unconfirmed address may be a stranger's, so its code alone must not open an account that tells of a home. */
 export async function checkProof(
@@ -12,14 +14,16 @@ export async function checkProof(
 ): Promise<'passed' | 'missing' | 'wrong'> {
   const { emailConfirmed, phone } = await readUser(db, userId);
   if (emailConfirmed) return 'passed';
-  const known = [phone ?? '', ...(await streetLinesOf(db, userId))].map(bare).filter(Boolean);
+  let known = bare([phone ?? '', ...(await streetLinesOf(db, userId))]);
+  if (known.length === 0) known = bare(await weakerStreetLinesOf(db, userId));
   if (known.length === 0) return 'passed';
   if (!proof) return 'missing';
-  return known.includes(bare(proof)) || (phone && isSameNumber(proof, phone)) ? 'passed' : 'wrong';
+  const isKnown = bare([proof, readExtras(proof).withoutFlat]).some((given) => known.includes(given));
+  return isKnown || (phone && isSameNumber(proof, phone)) ? 'passed' : 'wrong';
 }
 
-function bare(text: string): string {
-  return fold(text).replace(/[^\p{L}\p{N}]/gu, '');
+function bare(texts: string[]): string[] {
+  return texts.map((text) => fold(text).replace(/[^\p{L}\p{N}]/gu, '')).filter(Boolean);
 }
 
 function isSameNumber(typed: string, stored: string): boolean {
@@ -28,16 +32,19 @@ function isSameNumber(typed: string, stored: string): boolean {
   return read?.number === stored;
 }
 
-/** Each with its town and without. */
+const allSpellings = ({ addressLine }: { addressLine: string | null }): string[] =>
+  addressLine ? [addressLine, ...streetSpellings(addressLine)] : [];
+
 async function streetLinesOf(db: Db, userId: string): Promise<string[]> {
   const saved = (await listAddresses(db, userId)).filter(({ line, city }) => line !== city);
   const booked = await db
     .selectFrom('jobs')
-    .select('addressLine')
+    .select(['addressLine', 'customerId'])
     .distinct()
     .where((eb) =>
       eb.or([
         eb('customerId', '=', userId),
+        eb('tradespersonId', '=', userId).and('customerId', 'is', null),
         // Anyone can send a tradesperson a request, and so choose its street. So they must have answered it themselves.
         eb('tradespersonId', '=', userId).and('answer', '=', 'confirmed').and('answeredAt', 'is not', null),
       ]),
@@ -48,13 +55,24 @@ async function streetLinesOf(db: Db, userId: string): Promise<string[]> {
       line,
       `${line} ${city}`,
       `${line} ${postcode ?? ''} ${city}`,
+      `${line} ${city} ${postcode ?? ''}`,
+      ...streetSpellings(line),
     ]),
-    ...booked.flatMap(({ addressLine }) => (addressLine ? [addressLine, withoutTown(addressLine)] : [])),
+    // An own job's whole address may be only a town.
+    ...booked.flatMap((job) => (job.customerId ? allSpellings(job) : streetSpellings(job.addressLine ?? ''))),
   ];
 }
 
-/** A booking's line ends in its town, after a comma. It stays whole if the rest is as easy to guess as "Flat 2". */
-function withoutTown(addressLine: string): string {
-  const street = addressLine.replace(/,[^,]*$/, '').trim();
-  return street.split(/\s+/).length >= 3 ? street : addressLine;
+/**
+ * A stranger can plant a booking that is confirmed at once, and may guess one of a thousand clients' streets.
+ * So these count only where nothing else would be asked.
+ */
+async function weakerStreetLinesOf(db: Db, tradespersonId: string): Promise<string[]> {
+  const lines = await db
+    .selectFrom('jobs')
+    .select('addressLine')
+    .where((eb) => eb.and({ tradespersonId, answer: 'confirmed' }))
+    .union(db.selectFrom('clients').select('addressLine').where('tradespersonId', '=', tradespersonId))
+    .execute();
+  return lines.flatMap(allSpellings);
 }
