@@ -123,9 +123,21 @@ test('a link still leads there after a change of name, in capitals, or with the 
   await pro.patch('/me', { displayName: 'Υδραυλικός Νίκος' });
   const url = `${server.url}/p/ydraylikos-nikos-${slug.slice(-6)}`;
   expect(await pageUrlOf(pro)).toBe(url);
-  for (const typed of [slug, slug.toUpperCase(), `${slug}.`, slug.slice(-6)]) {
+  for (const typed of [slug, slug.toUpperCase(), `${slug}.`, `${slug}_`, slug.slice(-6)]) {
     expect(await open(`${server.url}/p/${typed}`)).toMatchObject({ status: 200, url });
     expect(await server.anonymous.get(`/pages/${typed}`)).toEqual({ tradespersonId: pro.id });
+  }
+  expect(await open(`${url}/`)).toMatchObject({ status: 200, url });
+  expect(await open(`${url}/?from=chat/`)).toMatchObject({ status: 200, url: `${url}?from=chat/` });
+});
+
+test('a browser is told of a broken link in a page that leads on, and a program in JSON', async () => {
+  for (const path of ['/p', '/p/marais/x', '/p/marais%', `/p/${'a'.repeat(300)}`, '/nothing']) {
+    expect(await open(server.url + path), path).toMatchObject({
+      status: 404,
+      text: expect.stringContaining('We could not find that. Open the app'),
+    });
+    expect((await server.anonymous.send('GET', path)).code, path).toBe('not_found');
   }
 });
 

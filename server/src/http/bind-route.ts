@@ -27,6 +27,10 @@ export function bindRoute(http: FastifyInstance, context: Context, { endpoint, h
   const status = successStatus(endpoint);
   let answer: z.ZodType | undefined;
 
+  // People who type a page's address, and some programs that pass it on, end it with a slash.
+  if (endpoint.produces === HTML && endpoint.method === 'GET')
+    http.get(`${endpoint.path}/`, ({ url }, reply) => reply.redirect(url.replace(/\/(?=\?|$)/, ''), 301));
+
   http.register(async (scope) => {
     if (endpoint.upload) acceptUploads(scope, endpoint.upload, { orJson: !!endpoint.body });
     scope.route({

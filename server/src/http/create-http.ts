@@ -13,7 +13,7 @@ import { COMPRESSION } from './compression';
 import { closePromptly, connectionOptions, hearOutRefusedBodies } from './connections';
 import { openApiDocument } from './openapi';
 import type { Route } from './route';
-import { sendError } from './send-error';
+import { sendError, sendPageError } from './send-error';
 
 const MAX_JSON_BYTES = 64 * 1024;
 
@@ -29,11 +29,11 @@ export function createHttp(context: Context, routes: Route[]): FastifyInstance {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     // These come before any hook.
-    frameworkErrors: (error, request, reply) => sendError(error, request, addHeaders(reply)),
+    frameworkErrors: (error, request, reply) => sendPageError(error, request, addHeaders(reply)),
   });
   http.decorateRequest('caller', null);
   http.setErrorHandler(sendError);
-  http.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
+  http.setNotFoundHandler((request, reply) => sendPageError(notFound(), request, reply));
   acceptOnlyJson(http);
   hearOutRefusedBodies(http);
   closePromptly(http);

@@ -15,6 +15,8 @@ const UNREADABLE_BODY: Translated = {
   fr: 'Le corps de la requête est incomplet ou n’est pas du JSON valide.',
 };
 
+const OPEN_APP: Translated = { en: 'Open the app', fr: 'Ouvrir l’application' };
+
 export function sendError(thrown: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const error = prepareError(thrown, request, reply);
   reply.type('application/json').send({ error });
@@ -24,7 +26,9 @@ export function sendError(thrown: unknown, request: FastifyRequest, reply: Fasti
 export function sendPageError(thrown: unknown, request: FastifyRequest, reply: FastifyReply): void {
   if (!acceptsHtml(request)) return sendError(thrown, request, reply);
   const { message } = prepareError(thrown, request, reply);
-  reply.type(HTML).send(renderPage(reply, languageOf(request), noticePage({ title: message })));
+  const language = languageOf(request);
+  const link = { label: OPEN_APP[language], url: '/app/' };
+  reply.type(HTML).send(renderPage(reply, language, noticePage({ title: message, link })));
 }
 
 /** Logs what needs it, sets the status and headers, and words the error. */

@@ -5,6 +5,7 @@ import fastifyStatic from '@fastify/static';
 import type { Language, Translated } from '@tradesman/contract/text/language';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { notFound } from './api-error';
+import { sendPageError } from './send-error';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -52,6 +53,7 @@ export function serveWebApp(http: FastifyInstance, directory: string, mapOrigins
       acceptRanges: false,
     });
 
+    scope.setErrorHandler(sendPageError);
     for (const path of ['/', '/app']) scope.get(path, (_request, reply) => reply.redirect('/app/'));
     scope.get<{ Params: { '*': string } }>('/app/*', ({ params: { '*': path } }, reply) => {
       const isFile = files.has(normalize(path));

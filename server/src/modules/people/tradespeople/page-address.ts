@@ -24,5 +24,5 @@ export function pageUrlOf(publicUrl: string, owner: PageOwner): string {
 
 /** The name is ignored, since it may be an earlier one. So are capitals, and the punctuation that ended a sentence. */
 export function pageCodeIn(slug: string): string | undefined {
-  return /(?:^|-)([a-z\d]{6})\W*$/.exec(slug.toLowerCase())?.[1];
+  return /(?:^|-)([a-z\d]{6})[\W_]*$/.exec(slug.toLowerCase())?.[1];
 }
