@@ -35,6 +35,7 @@ const VISITS: Record<string, Visit[]> = {
     ['/book/[id]', 'January 2027', 'tradesperson'],
     ['/booking/[id]', '€1,380.50', 'confirmed'],
     ['/ask', 'Canal Repairs'],
+    ['/help', 'Canal Repairs'],
     ['/job/[id]', 'Accept and book 3 days', 'quoted'],
     ['/resend/[id]', 'Canal Repairs', 'declined'],
     ['/review/[id]', 'How did it go?', 'completed'],

@@ -33,6 +33,7 @@ it('finds those within both the filter’s radius and their own, edges included'
       id: plumber.id,
       displayName: 'Marais Plumbing',
       photoUrl: null,
+      onCall: null,
       trades: ['plumber'],
       ratingAvg: null,
       ratingCount: 0,

@@ -9,6 +9,7 @@ import type { jobsApi } from '@tradesman/contract/api/jobs';
 import type { messagesApi } from '@tradesman/contract/api/messages';
 import type { noShowsApi } from '@tradesman/contract/api/no-shows';
 import type { NotificationKind, notificationsApi } from '@tradesman/contract/api/notifications';
+import type { onCallApi } from '@tradesman/contract/api/on-call';
 import type { ownJobsApi } from '@tradesman/contract/api/own-jobs';
 import type { proposalsApi } from '@tradesman/contract/api/proposals';
 import type { reviewsApi } from '@tradesman/contract/api/reviews';
@@ -29,6 +30,7 @@ type Path = PathsOf<
   | typeof messagesApi
   | typeof noShowsApi
   | typeof notificationsApi
+  | typeof onCallApi
   | typeof ownJobsApi
   | typeof proposalsApi
   | typeof reviewsApi
@@ -88,7 +90,7 @@ const ALTERED_BY_OWN_CHANGE: Partial<Record<Path, Path[]>> = {
   '/notifications/read': ['/notifications/unread'],
   '/reviews': ['/bookings/:id', ...REVIEWS],
   '/reviews/:id/reply': REVIEWS,
-  '/me': ['/me', '/me/profile', '/notifications/reminders'],
+  '/me': ['/me', '/me/on-call', '/me/profile', '/notifications/reminders'],
   '/me/addresses': ['/me/addresses'],
   '/me/addresses/:id': ['/me/addresses'],
   '/me/availability': ['/me/availability', ...PLANNING, '/me/clashes', '/me/profile'],

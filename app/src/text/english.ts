@@ -8,6 +8,7 @@ import { common } from './en/common';
 import { day } from './en/day';
 import { door } from './en/door';
 import { enquiries } from './en/enquiries';
+import { helpNow } from './en/help-now';
 import { lines } from './en/lines';
 import { messages } from './en/messages';
 import { moderation } from './en/moderation';
@@ -38,6 +39,7 @@ export const english = {
   day,
   door,
   enquiries,
+  helpNow,
   lines,
   messages,
   moderation,

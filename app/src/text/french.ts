@@ -8,6 +8,7 @@ import { common } from './fr/common';
 import { day } from './fr/day';
 import { door } from './fr/door';
 import { enquiries } from './fr/enquiries';
+import { helpNow } from './fr/help-now';
 import { lines } from './fr/lines';
 import { messages } from './fr/messages';
 import { moderation } from './fr/moderation';
@@ -38,6 +39,7 @@ export const french = {
   day,
   door,
   enquiries,
+  helpNow,
   lines,
   messages,
   moderation,

@@ -13,6 +13,7 @@ import { AddressSheet } from '../places/address-sheet';
 import { SafetyAdvice } from '../places/safety/safety-advice';
 import { useSearchPoint } from '../places/use-search-point';
 import { FilterButton } from './filter-button';
+import { HelpNowButton } from './help-now-button';
 import { LocationLine, LocationPrompt } from './location-line';
 import { NoResults } from './no-results';
 import { Results } from './results';
@@ -38,7 +39,12 @@ export function HomeScreen(): ReactNode {
 
   const heading = (
     <Stack gap={0}>
-      <LocationLine point={point} onPress={() => setChoosingPlace(true)} />
+      <Row gap={1}>
+        <Stack grow>
+          <LocationLine point={point} onPress={() => setChoosingPlace(true)} />
+        </Stack>
+        <HelpNowButton search={search} />
+      </Row>
       {(wide || view !== 'map') && <Text variant="title">{t('title')}</Text>}
     </Stack>
   );

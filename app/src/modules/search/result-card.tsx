@@ -14,6 +14,7 @@ import { StarIcon } from '../../ui/stars';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { OnCallLine } from '../people/on-call-line';
 import { ServicePrice } from '../people/service-rows';
 import { PersonAvatar } from '../photos/person-avatar';
 import { NextFreeStrip } from './next-free-strip';
@@ -86,6 +87,7 @@ export const ResultCard = memo(function ResultCard({
           <ServicePrice service={service} />
         </Row>
       </Touchable>
+      {result.onCall && <OnCallLine person={result} />}
       <NextFreeStrip result={result} onPress={onPress ?? openCalendar} />
     </Card>
   );

@@ -65,6 +65,8 @@ export const enquiries = {
     action: 'I no longer need this',
     title: 'Close this enquiry?',
     message: 'Everyone that you asked is told. Their quotes end, and any visit to look is cancelled.',
+    urgentTitle: 'Close your call for help?',
+    urgentMessage: 'Everyone that you asked is told, and their offers end. There is nothing to pay.',
     confirm: 'Yes, close it',
     done: 'Closed',
   },

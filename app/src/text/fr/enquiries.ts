@@ -70,6 +70,8 @@ export const enquiries: Translation<typeof english> = {
     title: 'Clore cette demande ?',
     message:
       'Chaque artisan sollicité est prévenu. Les devis prennent fin et les visites prévues sont annulées.',
+    urgentTitle: 'Clore votre demande de dépannage ?',
+    urgentMessage: 'Chaque artisan sollicité est prévenu, et les offres prennent fin. Il n’y a rien à payer.',
     confirm: 'Oui, clore la demande',
     done: 'Demande close',
   },

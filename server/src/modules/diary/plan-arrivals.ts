@@ -1,15 +1,13 @@
 import { USUAL_KMH } from '@tradesman/contract/rules/added-driving';
 import { travelMinutes, type Position } from '@tradesman/contract/rules/distance';
 import { HOUR, MINUTE } from '@tradesman/contract/rules/durations';
-import { LATEST_ARRIVAL } from '@tradesman/contract/rules/enquiries';
+import { LATEST_ARRIVAL, TIME_TO_ACCEPT } from '@tradesman/contract/rules/enquiries';
 import { positionOf } from '@tradesman/contract/rules/job-position';
 import type { Pace } from '@tradesman/contract/rules/working-day';
 import type { Interval } from '@tradesman/contract/rules/working-hours';
 import type { Visit } from './free-starts';
 
 const STEP = 5 * MINUTE;
-// Nobody sets off until the customer has accepted.
-const TIME_TO_ACCEPT = 5 * MINUTE;
 const USUAL_VISIT = HOUR;
 const SHORTEST_VISIT = 30 * MINUTE;
 const LATER_BY = [15 * MINUTE, 30 * MINUTE, 60 * MINUTE];

@@ -5,13 +5,19 @@ import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { RemoveSheet } from '../../../editing/remove-sheet';
 import { Outcome } from '../../../ui/outcome';
 
-export function CloseEnquirySheet({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
+interface CloseEnquirySheetProps {
+  id: string;
+  urgent?: boolean;
+  onClose: () => void;
+}
+
+export function CloseEnquirySheet({ id, urgent, onClose }: CloseEnquirySheetProps): ReactNode {
   const { t } = useTranslation('enquiries', { keyPrefix: 'close' });
   const closing = useSend(enquiriesApi.close, SHOWS_OWN_ERRORS);
   return (
     <RemoveSheet
-      title={t('title')}
-      message={t('message')}
+      title={t(urgent ? 'urgentTitle' : 'title')}
+      message={t(urgent ? 'urgentMessage' : 'message')}
       confirmLabel={t('confirm')}
       removal={closing}
       outcome={closing.isSuccess && <Outcome label={t('done')} />}

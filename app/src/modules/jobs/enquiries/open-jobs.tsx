@@ -1,3 +1,4 @@
+import { isUrgentCall } from '@tradesman/contract/rules/enquiries';
 import type { Trade } from '@tradesman/contract/rules/trades';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +14,20 @@ import { EnquiryCard, groupJobs } from './enquiry-card';
 const SHOWN_AT_FIRST = 3;
 
 /** Enquiries and quotes that are not settled yet. Those that wait for the user come first. */
-export function OpenJobs({ trade }: { trade?: Trade }): ReactNode {
+export function OpenJobs({
+  trade,
+  withoutUrgentCalls,
+}: {
+  trade?: Trade;
+  withoutUrgentCalls?: boolean;
+}): ReactNode {
   const { t } = useTranslation('enquiries', { keyPrefix: 'list' });
   const { role } = useUser();
   const query = useJobList('open');
   const [showsAll, setShowsAll] = useState(false);
-  const jobs = itemsOf(query.data).filter(({ trades }) => !trade || trades.includes(trade));
+  const jobs = itemsOf(query.data)
+    .filter(({ trades }) => !trade || trades.includes(trade))
+    .filter((job) => !withoutUrgentCalls || !isUrgentCall(job));
   const groups = groupJobs(jobs, role).sort((a, b) => Number(b.isYourTurn) - Number(a.isYourTurn));
   if (groups.length === 0) return null;
 

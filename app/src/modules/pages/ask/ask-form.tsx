@@ -1,14 +1,12 @@
 import { enquiriesApi } from '@tradesman/contract/api/enquiries';
 import type { Position } from '@tradesman/contract/rules/distance';
 import type { Trade } from '@tradesman/contract/rules/trades';
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { useOnline } from '../../../data/connection';
 import { useUserIfAny } from '../../../data/session';
-import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { useSchemaForm } from '../../../data/use-schema-form';
 import { dotted } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
@@ -16,6 +14,7 @@ import { Button } from '../../../ui/button';
 import { LeaveGuard } from '../../../ui/leave-guard';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { useSendEnquiry } from '../../jobs/enquiries/use-send-enquiry';
 import { jobControlOf, jobForm, toJobRequest } from '../booking-calendar/booking-values';
 import { JobFields } from '../booking-calendar/job-fields';
 import { useAskForAccount, type Resumed } from '../booking-calendar/use-guest-request';
@@ -53,11 +52,7 @@ export function AskForm({ firstValues, resumed, searched, trade }: AskFormProps)
   const address = useWatch({ control, name: 'address' });
   const { field: ids } = useController({ control, name: 'tradespersonIds' });
   const people = useAskedPeople(ids.value, address);
-  const enquiry = useSend(enquiriesApi.send, {
-    ...SHOWS_OWN_ERRORS,
-    // After a lost reply, the same job in other words is no second enquiry.
-    about: ({ body }) => [[...body.tradespersonIds].sort(), body.addressLine],
-  });
+  const enquiry = useSendEnquiry();
 
   const send = submitTo(async (values) => {
     if (!user) return askForAccount({ values }, dotted(...people.map(({ name }) => name)));
@@ -71,12 +66,6 @@ export function AskForm({ firstValues, resumed, searched, trade }: AskFormProps)
   useEffect(() => void resume(), []);
   // A person may have been refused because of the address.
   useEffect(() => clearErrors('tradespersonIds'), [clearErrors, address?.lat, address?.lon]);
-  // After a render, so that the guard below has let go.
-  const jobId = enquiry.data?.jobs[0]?.id;
-  useEffect(() => {
-    if (jobId) router.replace(`/job/${jobId}`);
-  }, [jobId]);
-
   const obstacles = people.flatMap(({ name, obstacle }, index) => {
     const cause = obstacle ?? errors.tradespersonIds?.[index]?.message;
     return cause ? `${t('ask.cannotAsk', { name })} ${cause}` : [];
@@ -94,7 +83,7 @@ export function AskForm({ firstValues, resumed, searched, trade }: AskFormProps)
       )}
       <Button
         label={t('ask.send', { count: people.length || 1 })}
-        busy={isSubmitting || !!jobId}
+        busy={isSubmitting || enquiry.isSuccess}
         disabled={!online || uploading || people.some(({ obstacle }) => obstacle)}
         onPress={send}
       />
@@ -104,7 +93,9 @@ export function AskForm({ firstValues, resumed, searched, trade }: AskFormProps)
     <Screen back title={t('ask.title')} footer={footer}>
       <PeopleField people={people} near={address ?? searched} trade={trade} onChange={ids.onChange} />
       <JobFields control={jobControlOf(control)} asksForPhone={asksForPhone} onUploading={setUploading} />
-      <LeaveGuard when={!jobId && !!(dirtyFields.description || dirtyFields.photoUrls || resumed)} />
+      <LeaveGuard
+        when={!enquiry.isSuccess && !!(dirtyFields.description || dirtyFields.photoUrls || resumed)}
+      />
     </Screen>
   );
 }

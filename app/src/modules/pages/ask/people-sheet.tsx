@@ -3,8 +3,6 @@ import type { Position } from '@tradesman/contract/rules/distance';
 import { MAX_PEOPLE_ASKED } from '@tradesman/contract/rules/enquiries';
 import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearch } from '../../../data/search';
@@ -13,11 +11,11 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { ChoiceChips } from '../../../ui/choice-chips';
 import { EmptyState } from '../../../ui/empty-state';
-import { Icon } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { PagedList } from '../../../ui/paged-list';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
+import { TickBox } from '../../../ui/tick-box';
 import { useSayRating } from '../../people/use-say-rating';
 import { PersonAvatar } from '../../photos/person-avatar';
 
@@ -53,14 +51,7 @@ export function PeopleSheet({ near, startsWith, value, onChange, onClose }: Peop
             sayRating(person),
             formats.distance(person.distanceKm),
           )}
-          trailing={
-            <Icon
-              icon={isChosen ? SquareCheck : Square}
-              size="large"
-              color={isChosen ? 'primary' : 'muted'}
-              fill={isChosen ? 'primaryTint' : undefined}
-            />
-          }
+          trailing={<TickBox ticked={isChosen} />}
           disabled={!isChosen && value.length >= MAX_PEOPLE_ASKED}
           onPress={() => onChange(isChosen ? value.filter((other) => other !== id) : [...value, id])}
         />

@@ -36,16 +36,21 @@ export const JobFields = memo(function JobFields(props: JobFieldsProps): ReactNo
         onBusyChange={onUploading}
         error={photos.fieldState.error?.message}
       />
-      {asksForPhone && (
-        <FormTextField
-          control={control}
-          name="phone"
-          label={t('phone')}
-          hint={t('phoneHint')}
-          inputMode="tel"
-          autoComplete="tel"
-        />
-      )}
+      {asksForPhone && <PhoneField control={control} />}
     </>
   );
 });
+
+export function PhoneField({ control }: { control: JobControl }): ReactNode {
+  const { t } = useTranslation('bookings', { keyPrefix: 'calendar' });
+  return (
+    <FormTextField
+      control={control}
+      name="phone"
+      label={t('phone')}
+      hint={t('phoneHint')}
+      inputMode="tel"
+      autoComplete="tel"
+    />
+  );
+}

@@ -1,8 +1,10 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import type { Job } from '@tradesman/contract/api/jobs';
+import { sayRates } from '@tradesman/contract/text/rates';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../data/session';
@@ -17,6 +19,7 @@ import { hasContact } from '../../places/address';
 
 export function JobFacts({ booking }: { booking: Booking | Job }): ReactNode {
   const { addressLine, lat, flat, accessNotes, description, photoUrls } = booking;
+  const formats = useFormats();
   const access = dotted(flat, accessNotes);
   const hasPlace = !!addressLine || lat !== null;
   // An own job needs none of these, and none is left once a customer's data has been purged.
@@ -27,6 +30,7 @@ export function JobFacts({ booking }: { booking: Booking | Job }): ReactNode {
       {hasContact(booking) && <JobContactRow job={booking} />}
       {!!access && <ListRow icon={KeyRound} title={access} />}
       {!!description && <ListRow icon={FileText} title={description} />}
+      {booking.urgentRates && <ListRow icon={Siren} title={sayRates(booking.urgentRates, formats)} />}
       {photoUrls.length > 0 && (
         <Stack padY={3}>
           <PhotoStrip urls={photoUrls} />

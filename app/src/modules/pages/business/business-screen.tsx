@@ -13,14 +13,16 @@ import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
 import { useCalendarsSummary } from '../../calendars/use-calendars-summary';
 import { LinkCard } from './link-card';
+import { OnCallSwitch } from './on-call-switch';
 import { useHoursSummary, useProfileSummary, useQualificationsSummary } from './use-summaries';
 
 export function BusinessScreen(): ReactNode {
   const { t } = useTranslation(['business', 'common']);
   const queries = useQueryClient();
+  const ownProfile = useOwnProfile();
   return (
     <Screen title={t('common:tabs.business')} onRefresh={() => queries.invalidateQueries()}>
-      <Loaded query={useOwnProfile()}>{(profile) => profile && <LinkCard profile={profile} />}</Loaded>
+      <Loaded query={ownProfile}>{(profile) => profile && <LinkCard profile={profile} />}</Loaded>
       <Card divided>
         <ListRow
           strong
@@ -44,6 +46,7 @@ export function BusinessScreen(): ReactNode {
           onPress={() => router.push('/pro/qualifications')}
         />
       </Card>
+      {ownProfile.data && <OnCallSwitch profile={ownProfile.data} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { sayRates } from '@tradesman/contract/text/rates';
 import { sayWeek } from '@tradesman/contract/text/working-week';
 import { useTranslation } from 'react-i18next';
 import { useOwnAvailability } from '../../../data/availability';
@@ -15,7 +16,9 @@ export function useProfileSummary(): string | undefined {
   if (!profile || count === undefined) return undefined;
   return dotted(
     count === 0 ? t('noServices') : t('services', { count }),
-    profile.active ? formats.trades(profile.trades) : t('paused'),
+    profile.active
+      ? sayRates({ ...profile, calloutFee: null }, formats) || formats.trades(profile.trades)
+      : t('paused'),
   );
 }
 

@@ -24,6 +24,7 @@ import { Text } from '../../../ui/text';
 import { OverdueLink } from '../../jobs/bookings/overdue-link';
 import { OpenJobs } from '../../jobs/enquiries/open-jobs';
 import { SetupChecklist } from '../../people/pro-setup/setup-checklist';
+import { UrgentCalls } from '../help-now/urgent-calls';
 import { leadingJobs, nextJobOf, sectionOf } from './day-plan';
 import { JobLine } from './job-line';
 import { LeadCard } from './lead-card';
@@ -88,6 +89,7 @@ export function DashboardScreen(): ReactNode {
         query={otherDays}
         header={
           <>
+            <UrgentCalls />
             <SetupChecklist />
             {leads.map((job) => (
               <LeadCard key={job.id} job={job} isNext={job === next} />
@@ -95,7 +97,7 @@ export function DashboardScreen(): ReactNode {
             {/* They wait for the jobs, the first of which would push them down. */}
             {(jobs.data || jobs.error) && <Requests query={requests} aboveTheDay={hasMoreToday} />}
             <Today jobs={today} leads={leads} next={next} busy={busy} />
-            <OpenJobs />
+            <OpenJobs withoutUrgentCalls />
             <OverdueLink />
           </>
         }

@@ -20,6 +20,9 @@ import { PersonMenu } from '../../people/reporting/person-menu';
 import { useSayRating } from '../../people/use-say-rating';
 import { JobFacts } from '../booking-detail/job-facts';
 import { OtherParty } from '../booking-detail/other-party';
+import { useIsHelpNow } from '../help-now/call-state';
+import { OffersScreen } from '../help-now/offers-screen';
+import { UrgentCallScreen } from '../help-now/urgent-call-screen';
 import { BookedVisits } from './booked-visits';
 import { StageBanner } from './stage-banner';
 import { useJobActions } from './use-job-actions';
@@ -31,6 +34,9 @@ export function JobScreen(): ReactNode {
   const enquiryId = job.data?.enquiry?.id;
   const enquiry = useEnquiry(enquiryId);
   const query: QueryState<unknown> = enquiryId ? enquiry : job;
+  const isHelpNow = useIsHelpNow(enquiry.data?.jobs ?? (job.data && !enquiryId ? [job.data] : []));
+  if (isHelpNow && enquiry.data) return <OffersScreen enquiry={enquiry.data} query={query} />;
+  if (isHelpNow && job.data) return <UrgentCallScreen job={job.data} query={query} />;
   if (job.data && query.data)
     return <WholeJob key={id} opened={job.data} asked={enquiry.data?.jobs ?? []} query={query} />;
   return (

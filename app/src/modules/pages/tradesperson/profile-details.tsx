@@ -1,15 +1,19 @@
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
 import { haversineKm, roundKm, type Position } from '@tradesman/contract/rules/distance';
 import { LONGEST_TITLE, serviceToBook } from '@tradesman/contract/rules/profile';
+import { sayRates } from '@tradesman/contract/text/rates';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ServiceAreaMap } from '../../../map/service-area-map';
 import { useFormats, dotted } from '../../../text/formats';
 import { Badge } from '../../../ui/badge';
+import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/row';
 import { Section } from '../../../ui/section';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
+import { OnCallLine } from '../../people/on-call-line';
 import { ShownQualifications } from '../../people/qualifications/shown-qualifications';
 import { ServiceRows } from '../../people/service-rows';
 import { PastWork } from '../../photos/past-work';
@@ -30,7 +34,7 @@ interface ProfileDetailsProps {
 }
 
 export function ProfileDetails({ tradesperson, from, serviceId, onBook }: ProfileDetailsProps): ReactNode {
-  const { t } = useTranslation('tradespeople');
+  const { t } = useTranslation(['tradespeople', 'helpNow']);
   const formats = useFormats();
   const { id, displayName, photoUrl, trades, bio, skills, services, serviceRadiusKm: km } = tradesperson;
   const base = { lat: tradesperson.baseLat, lon: tradesperson.baseLon };
@@ -50,6 +54,14 @@ export function ProfileDetails({ tradesperson, from, serviceId, onBook }: Profil
         </Stack>
       </Row>
       <ProfileFigures tradesperson={tradesperson} />
+      <OnCallLine person={tradesperson} />
+      {onBook && tradesperson.onCall && (
+        <Button
+          variant="secondary"
+          label={t('helpNow:askThem')}
+          onPress={() => router.push({ pathname: '/help', params: { to: id, trade: trades[0] } })}
+        />
+      )}
       <ShownQualifications qualifications={tradesperson.qualifications} />
       {onBook && service && (
         <NextFreeTimes
@@ -69,7 +81,7 @@ export function ProfileDetails({ tradesperson, from, serviceId, onBook }: Profil
         </Row>
       )}
       {services.length > 0 && (
-        <Section title={t('services')}>
+        <Section title={t('services')} hint={sayRates(tradesperson, formats)}>
           <ServiceRows services={services} onPress={onBook && (({ id }) => onBook({ serviceId: id }))} />
         </Section>
       )}

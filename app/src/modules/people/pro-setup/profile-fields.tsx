@@ -12,6 +12,7 @@ import { ProfilePhotoField } from '../../photos/profile-photo-field';
 import { ContactFields } from '../account/contact-fields';
 import { BaseFields } from './base-fields';
 import type { TypedProfile } from './profile-form';
+import { RateFields } from './rate-fields';
 import { FormZoneField } from './zone-field';
 
 const RADII_KM = [1, 2, 5, 10, 15, 20, 25, 30, 40, 50, 75, 100];
@@ -22,7 +23,7 @@ export const ProfileFields = memo(function ProfileFields({
   control,
   getValues,
 }: ProfileFieldsProps): ReactNode {
-  const { t } = useTranslation('tradespeople');
+  const { t } = useTranslation(['tradespeople', 'helpNow']);
   const formats = useFormats();
   const radii = withChosen(RADII_KM, getValues('serviceRadiusKm') ?? DEFAULT_SERVICE_RADIUS_KM);
   return (
@@ -60,6 +61,9 @@ export const ProfileFields = memo(function ProfileFields({
           options={radii.map((km) => ({ value: km, label: t('edit.km', { km }) }))}
         />
         <FormZoneField control={control} name="timezone" />
+      </Section>
+      <Section title={t('helpNow:rates.title')} hint={t('helpNow:rates.hint')}>
+        <RateFields />
       </Section>
       <Card divided>
         <FormSwitchRow control={control} name="active" label={t('edit.active')} hint={t('edit.activeHint')} />

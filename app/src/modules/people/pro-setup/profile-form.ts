@@ -6,18 +6,24 @@ import {
   type Profile,
 } from '@tradesman/contract/api/tradespeople';
 import { homeCell } from '@tradesman/contract/rules/home-cell';
+import { faultsFrom } from '@tradesman/contract/text/field-faults';
 import { typedSkills } from '@tradesman/contract/text/typed-skills';
 import type { DefaultValues } from 'react-hook-form';
 import * as z from 'zod';
 import { useUserChange } from '../../../data/account';
+import { useOwnServices } from '../../../data/tradespeople';
 import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { useSchemaForm, type SchemaForm } from '../../../data/use-schema-form';
 import { useDevice } from '../../../device/device';
+import { useLikelyCurrency } from '../../../editing/currency-field';
+import { useFormats } from '../../../text/formats';
 import { addressText } from '../../places/address';
 import { contactSchema, useStoredContact } from '../account/contact-fields';
+import { ratesAsTyped, readRates, typedRates } from './rate-fields';
 
 const profileForm = profileInput.omit({ baseLat: true, baseLon: true, baseLabel: true }).extend({
   ...contactSchema.shape,
+  ...typedRates.shape,
   skills: typedSkills,
   base: z.object({ line: z.string(), city: z.string(), lat: z.number(), lon: z.number() }),
   /** Asked again for each new address. */
@@ -52,6 +58,8 @@ export function useProfileForm(
   onSaved: () => void,
 ): { form: SchemaForm<TypedProfile, CheckedProfile>; submit: () => void } {
   const { timezone } = useDevice().locale;
+  const { language } = useFormats();
+  const currency = useLikelyCurrency(useOwnServices().data?.items[0]?.currency);
   const blank = {
     bio: '',
     trades: [],
@@ -62,15 +70,30 @@ export function useProfileForm(
     timezone,
     active: true,
   };
-  const form = useSchemaForm(profileForm, { ...useStoredContact(), ...(saved ? typedFrom(saved) : blank) });
+  const form = useSchemaForm(
+    profileForm.superRefine(faultsFrom((typed) => readRates(typed, language).faults)),
+    {
+      ...useStoredContact(),
+      ...ratesAsTyped(saved, currency, language),
+      ...(saved ? typedFrom(saved) : blank),
+    },
+  );
   const saveContact = useUserChange(accountApi.update, SHOWS_OWN_ERRORS);
   const saveProfile = useSend(tradespeopleApi.saveProfile, SHOWS_OWN_ERRORS);
 
   const submit = form.submitTo(async (checked) => {
     const { displayName, phone, region, base, baseKind, ...profile } = checked;
     const user = await saveContact.mutateAsync({ body: { displayName, phone, region } });
-    const stored = await saveProfile.mutateAsync({ body: { ...profile, ...publicBase(checked) } });
-    form.reset({ displayName: user.displayName, phone: user.phone, region, ...typedFrom(stored) });
+    const stored = await saveProfile.mutateAsync({
+      body: { ...profile, ...publicBase(checked), ...readRates(checked, language).rates },
+    });
+    form.reset({
+      displayName: user.displayName,
+      phone: user.phone,
+      region,
+      ...typedFrom(stored),
+      ...ratesAsTyped(stored, checked.currency, language),
+    });
     onSaved();
   });
   return { form, submit };

@@ -8,7 +8,10 @@ import * as z from 'zod';
 const typedService = serviceInput.required().extend({ priceFrom: z.string() });
 type TypedService = z.output<typeof typedService>;
 
-export function priceAsTyped(saved: Service | undefined, language: Language): string {
+export function priceAsTyped(
+  saved: Pick<Service, 'priceFrom' | 'currency'> | undefined,
+  language: Language,
+): string {
   const plain = { style: 'decimal', useGrouping: false } as const;
   return saved?.priceFrom?.toLocaleString(language, { ...moneyFormat(saved.currency), ...plain }) ?? '';
 }
