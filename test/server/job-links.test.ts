@@ -193,7 +193,7 @@ describe('an own client', () => {
     const { quote, url, send, read, titles } = await quotedJob();
     const dearer = await send(3300);
     const { text } = await answer(url, quote, 'accept');
-    expect(text).toMatch(/has been replaced.*Includes €550 VAT at 20% €3,300/);
+    expect(text).toMatch(/has been replaced.*Includes €550.00 VAT at 20% €3,300.00/);
     expect(text).not.toContain('2,850');
     expect((await answer(url, dearer, 'decline')).text).toContain('The quote is declined.');
     expect(await read()).toMatchObject({ agreedPrice: null, bookings: { length: 1 } });

@@ -51,7 +51,7 @@ export function EnquiryCard({ group: { jobs, lead, isYourTurn } }: { group: JobG
   const { t } = useTranslation('enquiries');
   const formats = useFormats();
   const now = useNow();
-  const { enquiry, area, localCreatedAt } = lead;
+  const { enquiry, addressLabel, area, localCreatedAt } = lead;
   const isUrgent = enquiry?.urgent && enquiry.status === 'open';
   return (
     <Card onPress={() => router.push(`/job/${lead.id}`)}>
@@ -64,7 +64,10 @@ export function EnquiryCard({ group: { jobs, lead, isYourTurn } }: { group: JobG
           {!isUrgent && isYourTurn && <Badge tone="waiting" icon={Clock} label={t('list.toAnswer')} />}
         </Row>
         <Text variant="small" color="muted">
-          {dotted(enquiry && t('list.asked', { when: formats.dateAndTime(localCreatedAt, now) }), area)}
+          {dotted(
+            enquiry && t('list.asked', { when: formats.dateAndTime(localCreatedAt, now) }),
+            addressLabel ?? area,
+          )}
         </Text>
       </Stack>
       {jobs.map((job) => (
