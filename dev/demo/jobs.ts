@@ -84,6 +84,7 @@ export function addJob(scene: Scene, job: DemoJob): void {
       ...between,
       ...helpers.weightedArrayElement(VERDICTS),
       jobId,
+      visitIds: [bookingId],
       serviceName,
       createdAt: at.completed,
     });

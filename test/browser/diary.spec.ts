@@ -37,7 +37,7 @@ test('a known client’s job takes five taps at the best time, and is then chang
   await press(page, 'Add a visit');
   await expect(shown(page, 'marked as busy')).toBeVisible();
   await press(page, 'Use it anyway');
-  await expect(shown(page, 'Day 1 of 2')).toBeVisible();
+  await expect(shown(page, 'Visit 1 of 2')).toBeVisible();
 
   await press(page, 'Change time or length');
   await press(page, 'Thursday 14 January');
@@ -46,7 +46,7 @@ test('a known client’s job takes five taps at the best time, and is then chang
   await press(page, 'Use this time');
   await expect(shown(page, 'Your visit has moved to Thu 14 Jan, 10:15.')).toBeVisible();
   await press(page, 'Close');
-  await expect(shown(page, 'Day 2 of 2')).toBeVisible();
+  await expect(shown(page, 'Visit 2 of 2')).toBeVisible();
 
   await press(page, 'Edit job');
   await field(page, 'Job').fill('New bathroom');

@@ -163,7 +163,7 @@ test('every form that creates something gets through a lost reply, with one row 
     await press(page, 'Add a visit');
     await press(page, 'Use this time');
     await expectNoError(page);
-    await expect(shown(page, 'Day 1 of 2')).toBeVisible();
+    await expect(shown(page, 'Visit 1 of 2')).toBeVisible();
 
     await go(page, '/pro/profile');
     await pick(page, 'tab', 'Services');

@@ -62,9 +62,9 @@ test('after the lists have been scrolled, a change refetches only what it altere
     [
       ...forAnyNotification,
       '/bookings/…',
-      '/bookings?tab=history',
-      '/bookings?tab=upcoming&overdue=false',
-      '/bookings?tab=upcoming&overdue=false&cursor=…',
+      '/bookings?tab=history&perJob=true',
+      '/bookings?tab=upcoming&overdue=false&perJob=true',
+      '/bookings?tab=upcoming&overdue=false&perJob=true&cursor=…',
     ].toSorted(),
   );
 

@@ -2,7 +2,8 @@ import { InfiniteQueryObserver, QueryClient } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { showInLists } from '../../app/src/data/booking-lists';
-import { bookingRequest, newParties, newTradesperson } from '../support/people';
+import { bookingRequest, newParties, newTradesperson, visitAt } from '../support/people';
+import { accept } from '../support/quotes';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -10,6 +11,7 @@ const server = useServer();
 const QUERIES = [
   ...['upcoming', 'history', 'requests', 'jobs'].map((tab) => ({ tab })),
   { tab: 'history', trade: 'mason' },
+  ...['upcoming', 'history'].map((tab) => ({ tab, perJob: 'true' })),
 ];
 
 const step = fc.record({
@@ -22,6 +24,8 @@ const step = fc.record({
     'declined',
     'write',
     'move',
+    'return',
+    'cancelled',
   ),
   nth: fc.nat(20),
   hour: fc.integer({ min: 10, max: 15 }),
@@ -60,6 +64,13 @@ test('the app’s lists stay equal to the server’s when only the booking that 
       else if (action === 'move') {
         const { body } = await pro.send('POST', `/bookings/${id}/proposals`, { slotStart });
         await customer.send('PATCH', `/bookings/${id}/proposals/${body.id}`, { status: 'accepted' });
+      } else if (action === 'return') {
+        const { jobId } = await customer.get(`/bookings/${id}`);
+        const visits = [visitAt(`2027-01-12T${hour}:00Z`)];
+        const offer = await pro.send('POST', `/jobs/${jobId}/visit-offers`, { visits });
+        const { bookings = [] } = (await accept(customer, offer.body)).body;
+        const added = bookings.find((booking) => !ids.includes(booking.id));
+        if (added) ids.push((id = added.id));
       } else if (action !== 'book') await pro.send('PATCH', `/bookings/${id}/status`, { status: action });
     }
 
@@ -71,5 +82,7 @@ test('the app’s lists stay equal to the server’s when only the booking that 
       expect(cached()).toMatchObject(nextCursor ? { items, nextCursor } : { items });
     }
   }
-  expect(ids.length).toBeGreaterThan(8);
+  const all = await Promise.all(ids.map((id) => customer.get(`/bookings/${id}`)));
+  expect(all.length).toBeGreaterThan(8);
+  expect(all.filter(({ series }) => series).length).toBeGreaterThan(3);
 });

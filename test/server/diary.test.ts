@@ -70,7 +70,9 @@ test('a job’s days are counted beyond the dates asked for, without its cancell
   const visits = ['08T08', '09T08', '11T08', '11T13', '20T08'].map((at) => visitAt(`2027-01-${at}:00Z`));
   const { bookings } = await newOwnJob(plumber, { visits });
   await plumber.patch(`/bookings/${bookings[1]!.id}/status`, { status: 'cancelled' });
-  expect((await diaryOf(plumber)).items).toMatchObject(Array(2).fill({ day: 2, days: 3 }));
+  expect((await diaryOf(plumber)).items).toMatchObject(
+    Array(2).fill({ booking: { series: { place: { unit: 'day', nth: 2, of: 3 } } } }),
+  );
 });
 
 test('it gives each day’s hours, across a clock change too', async () => {

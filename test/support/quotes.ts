@@ -29,3 +29,20 @@ export async function newQuotedJob(customer: Person, tradesperson: Person, visit
   );
   return customer.patch(`/quotes/${quote.id}`, { status: 'accepted' });
 }
+
+/** Offers them for the job, and has the customer accept. Gives the job's last booking. */
+export async function addVisits(
+  customer: Person,
+  tradesperson: Person,
+  jobId: string,
+  visits: typeof THREE_DAYS,
+  terms = {},
+) {
+  const offer = await tradesperson.post(`/jobs/${jobId}/visit-offers`, { visits, ...terms });
+  return (await customer.patch(`/quotes/${offer.id}`, { status: 'accepted' })).bookings.at(-1)!;
+}
+
+export async function complete(tradesperson: Person, { id }: { id: string }) {
+  await tradesperson.patch(`/bookings/${id}/status`, { status: 'in_progress' });
+  await tradesperson.patch(`/bookings/${id}/status`, { status: 'completed' });
+}

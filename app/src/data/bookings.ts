@@ -42,16 +42,25 @@ export function useBookings(tab: BookingTab, options?: ListOptions & { enabled?:
   return usePages(bookingsApi.list, { query: onTab(tab) }, { ...KEPT_OFFLINE, ...options });
 }
 
+/** One booking for each job, as the Bookings tab lists them. */
+export function useJobCards(tab: BookingTab, options?: ListOptions): Pages<Booking> {
+  return usePages(
+    bookingsApi.list,
+    { query: { ...onTab(tab), perJob: true } },
+    { ...KEPT_OFFLINE, ...options },
+  );
+}
+
 /** Until the server answers, and offline, it shows those that the whole list holds. */
-export function useBookingsOfTrade(tab: BookingTab, trade?: Trade): Pages<Booking> {
-  const all = useBookings(tab).data;
+export function useJobCardsOfTrade(tab: BookingTab, trade?: Trade): Pages<Booking> {
+  const all = useJobCards(tab).data;
   const items = all?.pages
     .flatMap((page) => page.items)
     .filter(({ trades }) => !trade || trades.includes(trade));
   const placeholderData = items && { pages: [{ items, nextCursor: null }], pageParams: [null] };
   return usePages(
     bookingsApi.list,
-    { query: { ...onTab(tab), trade } },
+    { query: { ...onTab(tab), perJob: true, trade } },
     { ...KEPT_OFFLINE, placeholderData },
   );
 }

@@ -5,6 +5,7 @@ import type { Sent } from '@tradesman/contract/api/endpoint';
 import { DIARY_STATUSES } from '@tradesman/contract/rules/job-days';
 import { dateOf } from '@tradesman/contract/text/local-time';
 import { only, refetch } from './cached-lists';
+import { isOutdatedBy } from './outdated-visits';
 
 const PATH: typeof diaryApi.list.path = '/me/diary';
 
@@ -30,7 +31,9 @@ export function showInWeeks(client: QueryClient, booking: Booking): void {
     const pages = pagesIn(week);
     const listed = bookingsInWeek(week).find((other) => other.id === id);
     const belongs = DIARY_STATUSES.includes(status) && dateOf(localStart) <= to && dateOf(localEnd) >= from;
-    if (listed ? JSON.stringify(listed) === JSON.stringify(booking) : !belongs) continue;
+    const isOutdated = bookingsInWeek(week).some(isOutdatedBy(booking));
+    const isShown = listed ? JSON.stringify(listed) === JSON.stringify(booking) : !belongs;
+    if (isShown && !isOutdated) continue;
 
     if (pages && listed) {
       const items = pages.items.map((item) => (item.id === id ? { ...item, booking } : item));
@@ -38,7 +41,7 @@ export function showInWeeks(client: QueryClient, booking: Booking): void {
     }
     const staysPut = belongs && listed?.slotStart === slotStart && listed.slotEnd === slotEnd;
     // An answer on its way may be older than the change.
-    if (!staysPut || week.state.fetchStatus !== 'idle') void refetch(client, only(week));
+    if (!staysPut || isOutdated || week.state.fetchStatus !== 'idle') void refetch(client, only(week));
   }
 }
 

@@ -4,7 +4,7 @@ import { isOverdue } from '@tradesman/contract/rules/booking-state';
 import { SECOND } from '@tradesman/contract/rules/durations';
 import { useMemo } from 'react';
 import { itemsOf, withItems, type PagedQueryState } from '../ui/paged-list';
-import { useBookings } from './bookings';
+import { useJobCards } from './bookings';
 import { useNow, useSession } from './session';
 import { KEPT_OFFLINE, keyOf, usePages, type ListOptions } from './use-endpoint';
 import { useSteadyList, type SteadyList } from './use-steady-list';
@@ -12,7 +12,7 @@ import { useSteadyList, type SteadyList } from './use-steady-list';
 /** Those still open a day after their end. It adds those that have become so since the lists were read, as offline. */
 export function useOverdueBookings(options?: ListOptions): PagedQueryState<Booking> {
   const now = useNow();
-  const upcoming = useBookings('upcoming', { unseen: true }).data;
+  const upcoming = useJobCards('upcoming', { unseen: true }).data;
   const overdue = usePages(
     bookingsApi.list,
     { query: { tab: 'jobs', overdue: true } },

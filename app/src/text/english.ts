@@ -15,6 +15,7 @@ import { moderation } from './en/moderation';
 import { monitoring } from './en/monitoring';
 import { notifications } from './en/notifications';
 import { ownJobs } from './en/own-jobs';
+import { visits } from './en/visits';
 import { week } from './en/week';
 import { photos } from './en/photos';
 import { places } from './en/places';
@@ -55,6 +56,7 @@ export const english = {
   search,
   sharing,
   tradespeople,
+  visits,
   week,
   ui,
   welcome,

@@ -15,6 +15,7 @@ import { moderation } from './fr/moderation';
 import { monitoring } from './fr/monitoring';
 import { notifications } from './fr/notifications';
 import { ownJobs } from './fr/own-jobs';
+import { visits } from './fr/visits';
 import { week } from './fr/week';
 import { photos } from './fr/photos';
 import { places } from './fr/places';
@@ -55,6 +56,7 @@ export const french = {
   search,
   sharing,
   tradespeople,
+  visits,
   week,
   ui,
   welcome,

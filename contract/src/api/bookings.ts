@@ -20,6 +20,7 @@ import {
 } from './fields';
 import { urgentRates } from './on-call';
 import { pageOf, pageQuery } from './paging';
+import { series } from './series';
 
 export const MAX_JOB_PHOTOS = 3;
 export const MAX_REASON_LENGTH = 500;
@@ -133,6 +134,15 @@ export const booking = jobFacts.extend({
   noShow: noShow.nullable().describe('A report that can still be disputed, or that has been.'),
   disputed: z.boolean().describe('The parties disagree on what happened, so it never counts as kept.'),
   quoted: z.boolean().describe('Its job has had a quote or an offer of visits.'),
+  series: series.optional().describe('Only if its job has other visits.'),
+  laterMoves: z
+    .array(z.object({ bookingId: z.string(), proposedBy: z.string() }))
+    .optional()
+    .describe('On the first open visit of several: the later ones for which another time is proposed.'),
+  earlierReview: z
+    .enum(['replaceable', 'hidden'])
+    .optional()
+    .describe('The job’s review was written before this visit was completed. One that is hidden stays.'),
   earlierJobs: z
     .number()
     .optional()
@@ -200,6 +210,9 @@ export const bookingsApi = {
     query: pageQuery.extend({
       tab: bookingTab.default('upcoming'),
       trade: z.enum(TRADES).optional(),
+      perJob: queryFlag
+        .optional()
+        .describe('True lists each job once: by its first open visit, or in history once it has none.'),
       overdue: queryFlag
         .optional()
         .describe('True keeps only those whose slot ended a day ago or more, and false only the others.'),

@@ -19,12 +19,7 @@ import {
 const entry = slot.extend({ id: z.string().describe('That of the booking or the busy time.') });
 
 const diaryItem = z.discriminatedUnion('kind', [
-  entry.extend({
-    kind: z.literal('booking'),
-    booking,
-    day: z.number().describe('Which of its job’s days this is, from 1.'),
-    days: z.number().describe('On how many days its job has a visit.'),
-  }),
+  entry.extend({ kind: z.literal('booking'), booking }),
   entry.extend({ kind: z.literal('busy'), note: z.string().nullable() }),
   entry.extend({
     kind: z.literal('calendar'),

@@ -26,13 +26,21 @@ export interface BookingState extends TimedBooking {
   delayMinutes: number;
   frozen: boolean;
   reviewed: boolean;
+  earlierReview?: EarlierReview | null;
 }
+
+export type EarlierReview = 'replaceable' | 'hidden';
 
 export type Condition = (booking: BookingState, now: Date) => boolean;
 
 /** The tradesperson entered it themselves, so there is no other party to ask or to tell. */
 export function isOwnJob({ customer }: { customer: { id: string | null } }): boolean {
   return customer.id === null;
+}
+
+/** Whether the job's review speaks of this visit, and not only of earlier ones. */
+export function isVisitReviewed({ reviewed, earlierReview }: BookingState): boolean {
+  return reviewed && !earlierReview;
 }
 
 /** A request that nobody has answered by then expires. */

@@ -1,4 +1,4 @@
-import { isOwnJob, type BookingState, type Condition, type JobEvent } from './booking-state';
+import { isOwnJob, isVisitReviewed, type BookingState, type Condition, type JobEvent } from './booking-state';
 import { CONTESTS, type BookingStatus, type JobEventKind } from './booking-status';
 import { DAY, HOUR, MINUTE, shift } from './durations';
 import type { Role } from './roles';
@@ -44,7 +44,11 @@ export function deadlineToAnswer(booking: BookingState, party: Role): Date | und
 export const canUndoCompletion: Condition = (booking, now) => {
   const last = booking.statusHistory.at(-1);
   if (last?.kind !== 'completed' || actorOf(last, booking) !== 'tradesperson') return false;
-  return bothRemain(booking) && !booking.reviewed && now < shift(new Date(last.at), TIME_TO_UNDO_COMPLETION);
+  return (
+    bothRemain(booking) &&
+    !isVisitReviewed(booking) &&
+    now < shift(new Date(last.at), TIME_TO_UNDO_COMPLETION)
+  );
 };
 
 export const canReportNoShow =

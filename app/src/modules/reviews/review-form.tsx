@@ -20,6 +20,7 @@ import { StarsInput } from '../../ui/stars-input';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { PersonAvatar } from '../photos/person-avatar';
+import { BookingReview } from './booking-review';
 
 const FormStars = bindToForm(StarsInput);
 
@@ -75,6 +76,7 @@ export function ReviewForm({ booking, onDone }: { booking: Booking; onDone: () =
         multiline
         lines={5}
       />
+      {booking.reviewed && <BookingReview booking={booking} hint={t('form.replaces')} />}
       <Banner
         icon={Eye}
         message={t('form.shownAs', { name: authorName(booking.customer.displayName, formats.language) })}

@@ -15,7 +15,6 @@ export const actions = {
     nobody_came_yet: 'Nobody came',
     work_was_done: 'The work was done',
   },
-  cancel: 'Cancel',
   undo: 'Undo',
   calledOff: 'It was called off',
   keep: 'Keep booking',

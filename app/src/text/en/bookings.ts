@@ -12,6 +12,7 @@ export const bookings = {
   priceAgreed: '{{price}} agreed',
   bookAgain: 'Book again',
   leaveReview: 'Leave review',
+  updateReview: 'Update review',
   sendElsewhere: 'Send to someone else',
   tryAnother: 'Try someone else',
   awaiting: {

@@ -61,8 +61,6 @@ export const ownJobs = {
     label: 'Visit',
     count_one: '{{count}} visit',
     count_other: '{{count}} visits',
-    dayOf: 'Day {{day}} of {{days}}',
-    thisOne: 'This visit',
     choose: 'Choose a time',
     anyOther: 'Choose any other time',
     add: 'Add a visit',

@@ -6,7 +6,6 @@ export const week = {
   goToDate: 'Go to a date',
   jobs_one: '{{count}} job',
   jobs_other: '{{count}} jobs',
-  dayOf: 'day {{day}} of {{days}}',
   allDay: 'All day',
   busy: 'Busy',
   from: 'From “{{name}}”',

@@ -17,7 +17,6 @@ export const actions: Translation<typeof english> = {
     nobody_came_yet: 'Personne n’est venu',
     work_was_done: 'Le travail a été fait',
   },
-  cancel: 'Annuler',
   undo: 'Revenir en arrière',
   calledOff: 'Le rendez-vous a été annulé',
   keep: 'Garder la réservation',

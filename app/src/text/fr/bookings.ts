@@ -15,6 +15,7 @@ export const bookings: Translation<typeof english> = {
   priceAgreed: 'prix convenu : {{price}}',
   bookAgain: 'Réserver à nouveau',
   leaveReview: 'Laisser un avis',
+  updateReview: 'Modifier mon avis',
   sendElsewhere: 'Confier à un autre artisan',
   tryAnother: 'Changer d’artisan',
   awaiting: {

@@ -68,8 +68,6 @@ export const ownJobs: Translation<typeof english> = {
     label: 'Rendez-vous',
     count_one: '{{count}} rendez-vous',
     count_other: '{{count}} rendez-vous',
-    dayOf: 'Jour {{day}} sur {{days}}',
-    thisOne: 'Ce rendez-vous',
     choose: 'Choisir un créneau',
     anyOther: 'Choisir un autre créneau',
     add: 'Ajouter un rendez-vous',

@@ -23,7 +23,9 @@ export const reviews: Translation<typeof english> = {
     comment: 'Commentaire (facultatif)',
     prompt: 'Ponctualité, qualité du travail, respect du prix convenu…',
     limit: '{{max}} caractères au plus.',
-    shownAs: 'Votre avis est public, signé « {{name}} », et ne pourra plus être modifié.',
+    shownAs:
+      'Votre avis est public, signé « {{name}} », et ne pourra être modifié qu’après un autre passage.',
+    replaces: 'Votre nouvel avis remplace celui-ci, ainsi que toute réponse.',
     submit: 'Publier l’avis',
     thanks: 'Merci. Votre avis figure sur son profil.',
     toBooking: 'Voir la réservation',

@@ -9,7 +9,6 @@ export const week: Translation<typeof english> = {
   goToDate: 'Aller à une date',
   jobs_one: '{{count}} intervention',
   jobs_other: '{{count}} interventions',
-  dayOf: 'jour {{day}} sur {{days}}',
   allDay: 'Jour entier',
   busy: 'Indisponible',
   from: 'Agenda « {{name}} »',

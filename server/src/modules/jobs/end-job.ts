@@ -70,7 +70,8 @@ export async function closeJob(
 }
 
 async function finishEarly(trx: Trx, job: LoadedJob, now: Date): Promise<void> {
-  for (const transition of [TRANSITIONS.complete, TRANSITIONS.notNeeded]) {
+  // In this order, so that the news of the completion promises no more visits.
+  for (const transition of [TRANSITIONS.notNeeded, TRANSITIONS.complete]) {
     const bookings = job.bookings.filter(({ status }) => status === transition.from[0]);
     await applyTransition(trx, bookings, { transition, by: job.tradesperson.id }, now);
   }

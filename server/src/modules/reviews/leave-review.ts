@@ -2,15 +2,16 @@ import type { Answer } from '@tradesman/contract/api/endpoint';
 import type { reviewsApi } from '@tradesman/contract/api/reviews';
 import { whyNotReviewable } from '@tradesman/contract/rules/reviews';
 import type { Translated } from '@tradesman/contract/text/language';
+import { sql } from 'kysely';
 import { ApiError } from '../../http/api-error';
 import { createOnce } from '../../http/create-once';
 import { lockCaller } from '../../http/lock-caller';
 import type { Call } from '../../http/route';
 import { changeOwnBooking } from '../jobs/bookings/change-own-booking';
 import { notifyParty } from '../jobs/bookings/notify-party';
-import { firstBookingOf } from '../jobs/bookings/read-bookings';
+import { publicNameOf } from './public-name';
 import { recountRatings } from './recount-ratings';
-import { REVIEWED } from './review-notifications';
+import { REPLACED, REVIEWED } from './review-notifications';
 import { showReview } from './show-review';
 
 type Create = typeof reviewsApi.create;
@@ -31,14 +32,30 @@ function insertReview(call: Call<Create>): Promise<Answer<Create>> {
     if (booking.tradesperson.deleted) throw new ApiError('review_closed', { message: GONE });
 
     const job = { jobId: booking.jobId, customerId: caller.id, tradespersonId: booking.tradesperson.id };
-    const comment = body.comment?.trim() ? body.comment : null;
+    const opinion = {
+      stars: body.stars,
+      comment: body.comment?.trim() ? body.comment : null,
+      visitIds: sql<
+        string[]
+      >`array(select id from bookings where job_id = ${job.jobId} and status = 'completed')`,
+      createdAt: now,
+    };
+    // A replacement keeps the review's id, so that an open report follows it. The reply answered other words.
+    const replacement = { ...opinion, replacementId: id, reply: null, firstRepliedAt: null };
     const review = await trx
       .insertInto('reviews')
-      .values({ ...job, id, serviceName: booking.serviceName, stars: body.stars, comment, createdAt: now })
+      .values({ ...job, ...opinion, id, serviceName: await publicNameOf(trx, booking) })
+      .onConflict((conflict) =>
+        conflict
+          .column('jobId')
+          .doUpdateSet(replacement)
+          .where('reviews.id', '!=', id)
+          .where('reviews.replacementId', 'is distinct from', id),
+      )
       .returningAll()
-      .executeTakeFirstOrThrow();
+      .executeTakeFirstOrThrow(() => new ApiError('already_reviewed'));
     await recountRatings(trx, [job.tradespersonId]);
-    await notifyParty(trx, booking, 'tradesperson', REVIEWED, now);
+    await notifyParty(trx, booking, 'tradesperson', booking.reviewed ? REPLACED : REVIEWED, now);
     return {
       ...job,
       bookingId: booking.id,
@@ -51,6 +68,7 @@ function insertReview(call: Call<Create>): Promise<Answer<Create>> {
 async function findReview({
   db,
   caller,
+  body,
   newId,
   language,
 }: Call<Create>): Promise<Answer<Create> | undefined> {
@@ -58,8 +76,9 @@ async function findReview({
     .selectFrom('reviews')
     .innerJoin('users', 'users.id', 'customerId')
     .selectAll('reviews')
-    .select((eb) => ['displayName as customerName', firstBookingOf(eb.ref('reviews.jobId')).as('bookingId')])
-    .where((where) => where.and({ 'reviews.id': newId, hidden: false }))
+    .select('displayName as customerName')
+    .where((where) => where.and({ customerId: caller.id, hidden: false }))
+    .where((where) => where.or({ 'reviews.id': newId, replacementId: newId }))
     .executeTakeFirst();
-  return review && { ...review, ...showReview(review, language), customerId: caller.id };
+  return review && { ...review, ...showReview(review, language), bookingId: body.bookingId };
 }

@@ -8,6 +8,14 @@ export const REVIEWED: BookingNotification = {
   },
 };
 
+export const REPLACED: BookingNotification = {
+  kind: 'review',
+  wording: {
+    en: ['Review updated', ({ who, job }) => `${who} replaced their review of ${job}.`],
+    fr: ['Avis mis à jour', ({ who, job }) => `${who} a remplacé son avis sur ${job}.`],
+  },
+};
+
 export const REPLIED: BookingNotification = {
   kind: 'review',
   wording: {

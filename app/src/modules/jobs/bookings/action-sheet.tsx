@@ -11,9 +11,12 @@ import { useOnline } from '../../../data/connection';
 import { useNow } from '../../../data/session';
 import { SHOWS_OWN_ERRORS } from '../../../data/use-endpoint';
 import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { TextField } from '../../../ui/text-field';
 import { useCloseGuard } from '../../../ui/use-close-guard';
+import { partEndedBy } from '../visits/part-ended';
+import { useJobEndings } from '../visits/use-series-actions';
 import type { Offer, OfferedEvent } from './offers';
 import { StatusOutcome } from './status-badge';
 import { useBookingWords } from './use-booking-words';
@@ -49,13 +52,15 @@ export function ActionSheet({
   clash,
   onClose,
 }: Question & { onClose: () => void }): ReactNode {
-  const { t } = useTranslation(['actions', 'availability', 'bookings']);
+  const { t } = useTranslation(['actions', 'availability', 'bookings', 'visits']);
   const now = useNow();
   const online = useOnline();
   const { other, when, deadline } = useBookingWords(booking);
   const { send, isPending, error, answer } = useSendTransition(booking, SHOWS_OWN_ERRORS);
   const [reason, setReason] = useState('');
   const guard = useCloseGuard(!answer && reason.trim() !== '', onClose);
+  const wholeJob = useJobEndings(booking, onClose);
+  if (wholeJob.sheet) return wholeJob.sheet;
 
   const { ask, event, to } = offer;
   const hasBegun = now >= new Date(booking.slotStart);
@@ -71,10 +76,12 @@ export function ActionSheet({
     until: deadline(deadlineToAnswer(booking, offer.actor)),
     answerBy: deadline(contestDeadline({ at: now.toISOString() }, booking)),
   };
+  const partly = partEndedBy(event, booking);
+  const instead = partly && wholeJob[partly.ending];
   return (
     <ConfirmSheet
-      title={t(`question.${wording}.title`)}
-      message={t(`question.${wording}.message`, facts)}
+      title={partly ? t(`visits:${partly.ending}.${partly.part}`) : t(`question.${wording}.title`)}
+      message={partly ? t(`visits:${partly.ending}.message`, facts) : t(`question.${wording}.message`, facts)}
       confirmLabel={t(`question.${wording}.confirm`)}
       cancelLabel={event === 'cancelled' ? t('keep') : undefined}
       danger={takesReason(to) && ask !== 'dispute'}
@@ -85,6 +92,15 @@ export function ActionSheet({
       onConfirm={() => send(offer, reason)}
       onClose={guard.close}
     >
+      {partly && instead && (
+        <Button
+          small
+          variant="secondary"
+          label={t(`visits:${partly.ending}.instead`)}
+          disabled={instead.disabled || isPending || !!answer}
+          onPress={instead.onPress}
+        />
+      )}
       {clash && <Banner tone="waiting" message={t(`availability:clashes.why.${clash}`)} />}
       {unfinished && (
         <Banner

@@ -9,11 +9,18 @@ import { Row } from '../../../ui/row';
 import { UnreadBadge } from '../unread-badge';
 
 /** On a booking's card: what the user has yet to read or answer. */
-export function AwaitingYou({ booking }: { booking: Booking }): ReactNode {
+export function AwaitingYou({
+  booking,
+  forWholeJob,
+}: {
+  booking: Booking;
+  forWholeJob?: boolean;
+}): ReactNode {
   const { t } = useTranslation('bookings');
   const { id, role } = useUser();
   const { unreadMessages, openProposals, noShow } = booking;
-  const hasProposal = openProposals.some(({ proposedBy }) => proposedBy !== id);
+  const proposals = [...openProposals, ...((forWholeJob && booking.laterMoves) || [])];
+  const hasProposal = proposals.some(({ proposedBy }) => proposedBy !== id);
   const hasClaim = noShow?.side === role && !!noShow.localDeadline;
   if (!hasProposal && !hasClaim && unreadMessages === 0) return null;
   return (

@@ -3,7 +3,7 @@ import { isOverdue } from '@tradesman/contract/rules/booking-state';
 import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBookingsOfTrade } from '../../../data/bookings';
+import { useJobCardsOfTrade } from '../../../data/bookings';
 import { useRefetchFromTop } from '../../../data/cached-lists';
 import { useNow, useUser } from '../../../data/session';
 import { keyOf } from '../../../data/use-endpoint';
@@ -23,7 +23,7 @@ export function BookingList({ tab }: { tab: 'upcoming' | 'history' }): ReactNode
   const now = useNow();
   const isCustomer = useUser().role === 'customer';
   const [trade, setTrade] = useState<Trade>();
-  const bookings = useBookingsOfTrade(tab, trade);
+  const bookings = useJobCardsOfTrade(tab, trade);
   const shown = itemsOf(bookings.data).filter((booking) => !isOverdue(booking, now));
   const refresh = useRefetchFromTop(keyOf(bookingsApi.list, { query: { tab } }));
 

@@ -24,7 +24,7 @@ export function BookingSummary({ booking, children }: { booking: Booking; childr
         {children}
         <ClashBadge booking={booking} />
         <ArrivalBadges booking={booking} />
-        <AwaitingYou booking={booking} />
+        <AwaitingYou booking={booking} forWholeJob />
       </Stack>
     </Touchable>
   );

@@ -24,7 +24,9 @@ export function useNextSteps(booking: Booking, inList = false): { onward?: Actio
     onPress: () => router.push(path),
   });
   return {
-    ...(canReview(booking, now) && { onward: opening(`/review/${id}`, t('leaveReview')) }),
+    ...(canReview(booking, now) && {
+      onward: opening(`/review/${id}`, t(booking.reviewed ? 'updateReview' : 'leaveReview')),
+    }),
     ...(canSendElsewhere(booking) && {
       onward: opening(`/resend/${id}`, t(inList ? 'tryAnother' : 'sendElsewhere')),
     }),

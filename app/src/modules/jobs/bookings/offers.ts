@@ -1,5 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
-import { isEarlyToStart, isOverdue } from '@tradesman/contract/rules/booking-state';
+import { isEarlyToStart, isOverdue, isVisitReviewed } from '@tradesman/contract/rules/booking-state';
 import { actorOf, pendingReport } from '@tradesman/contract/rules/disagreements';
 import type { Role } from '@tradesman/contract/rules/roles';
 import { openTransitions, type Transition } from '@tradesman/contract/rules/transitions';
@@ -42,7 +42,7 @@ export function promptFor(booking: Booking, role: Role, now: Date): Prompt | und
   if (isOverdue(booking, now)) return { about: 'overdue', answers: WHAT_HAPPENED };
   if (answers.includes('no_show') && booking.status === 'confirmed')
     return { about: 'notStarted', answers: ['no_show'] };
-  if (answers.includes('nobody_came_yet') && isEarlyToStart(booking, now) && !booking.reviewed)
+  if (answers.includes('nobody_came_yet') && isEarlyToStart(booking, now) && !isVisitReviewed(booking))
     return { about: 'early', answers: ['nobody_came_yet'] };
   return undefined;
 }

@@ -10,6 +10,7 @@ import { useNow, useUser } from '../../../data/session';
 import { showToast } from '../../../ui/toast';
 import { useBusy } from '../../../ui/use-busy';
 import { useJustChanged } from '../../../ui/use-just-changed';
+import { partEndedBy } from '../visits/part-ended';
 import type { Action } from './action-button';
 import { ActionSheet, type Question } from './action-sheet';
 import { offersFor, type Offer, type OfferedEvent } from './offers';
@@ -25,7 +26,7 @@ export interface BookingActions {
 }
 
 export function useBookingActions(booking: Booking): BookingActions {
-  const { t } = useTranslation('actions');
+  const { t } = useTranslation(['actions', 'visits']);
   const { role } = useUser();
   const now = useNow();
   const online = useOnline();
@@ -54,8 +55,9 @@ export function useBookingActions(booking: Booking): BookingActions {
     else setAsked({ offer, booking, unfinished });
   }
 
+  const dropped = partEndedBy('cancelled', booking)?.part;
   const toAction = (offer: Offer): Action => ({
-    label: t(`label.${offer.event}`),
+    label: dropped && offer.event === 'cancelled' ? t(`visits:drop.${dropped}`) : t(`label.${offer.event}`),
     busy: isSending && pressed === offer.event,
     disabled: !online || isSettling || hasJustSetOff || (isSending && pressed !== offer.event),
     onPress: () => press(offer),

@@ -1,13 +1,14 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { ownJobsApi } from '@tradesman/contract/api/own-jobs';
+import { DIARY_STATUSES } from '@tradesman/contract/rules/job-days';
 import { positionOf } from '@tradesman/contract/rules/job-position';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingChange } from '../../../data/bookings';
+import { useJob } from '../../../data/jobs';
 import { useNow } from '../../../data/session';
 import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { VisitSheet, visitTimeOf } from '../../diary/visit-sheet';
-import { useVisitsOf } from './job-visits';
 import { useNextVisit } from './use-next-visit';
 
 interface SheetProps {
@@ -39,7 +40,8 @@ export function MoveVisitSheet({ booking, onClose }: SheetProps): ReactNode {
 export function AddVisitSheet({ booking, onClose }: SheetProps): ReactNode {
   const { t } = useTranslation('ownJobs');
   const nextVisit = useNextVisit();
-  const last = useVisitsOf(booking).at(-1) ?? booking;
+  const visits = useJob(booking.jobId, !!booking.series).data?.bookings ?? [];
+  const last = visits.filter(({ status }) => DIARY_STATUSES.includes(status)).at(-1) ?? booking;
   const add = useSend(ownJobsApi.addVisit, { ...SHOWS_OWN_ERRORS, onSuccess: onClose });
   return (
     <VisitSheet

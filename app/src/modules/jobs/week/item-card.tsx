@@ -62,7 +62,7 @@ function useLookOf(item: DiaryItem): {
   tone?: Tone;
   icon?: LucideIcon;
 } {
-  const { t } = useTranslation(['week', 'bookings', 'ownJobs']);
+  const { t } = useTranslation(['week', 'bookings']);
   const formats = useFormats();
   const now = useNow();
   const sayJob = useSayJob();
@@ -77,16 +77,15 @@ function useLookOf(item: DiaryItem): {
     return { title: t('busy'), detail: dotted(t('from', { name }), read), tone: 'muted' };
   }
 
-  const { booking, day, days } = item;
-  const { status, serviceName, customer } = booking;
-  const title = dotted(serviceName, days > 1 && t('dayOf', { day, days }));
+  const { status, customer } = item.booking;
+  const { title, detail } = sayJob(item.booking);
   if (status !== 'confirmed')
     return {
       title,
       detail: dotted(t(`bookings:status.${status}`), customer.displayName),
       ...STATUS_LOOKS[status],
     };
-  return { title, detail: sayJob(booking).detail };
+  return { title, detail };
 }
 
 export const entryStyles = StyleSheet.create({

@@ -15,17 +15,17 @@ import { ClashBanner } from '../../diary/request-clash';
 import { promptFor } from '../../jobs/bookings/offers';
 import { RequestFacts } from '../../jobs/bookings/request-facts';
 import { useBookingActions } from '../../jobs/bookings/use-booking-actions';
-import { JobVisits } from '../../jobs/own-jobs/job-visits';
 import { OpenProposal } from '../../jobs/proposals/open-proposal';
 import { openQuotesOf } from '../../jobs/quotes/job-stage';
-import { OpenQuotes } from '../../jobs/quotes/open-quotes';
 import { SettledQuotes } from '../../jobs/quotes/settled-quotes';
 import { useQuotedJob } from '../../jobs/quotes/use-quoted-job';
+import { JobVisits } from '../../jobs/visits/job-visits';
 import { ArrivalBanners } from '../../jobs/working-day/arrival';
 import { CorrectTimesOffer, useCorrections } from '../../jobs/working-day/correct-times-offer';
 import { PersonMenu } from '../../people/reporting/person-menu';
 import { SafetyAdvice } from '../../places/safety/safety-advice';
 import { BookingReview } from '../../reviews/booking-review';
+import { BookingQuotes } from './booking-quotes';
 import { DisputedBanner, PromptCard, ReasonBanner } from './disagreement';
 import { Headline } from './headline';
 import { JobFacts } from './job-facts';
@@ -53,10 +53,11 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
   const user = useUser();
   const actions = useBookingActions(booking);
   const quotedJob = useQuotedJob(booking);
+  const hasOpenQuote = !!quotedJob && openQuotesOf(quotedJob).length > 0;
   const prompt = promptFor(booking, user.role, useNow());
-  const { footer, buttonCount } = useMainAction(booking, actions, { prompt });
+  const { footer, buttonCount } = useMainAction(booking, actions, { prompt, hasOpenQuote });
   const corrections = useCorrections(booking);
-  const { others, sheet } = useOtherActions(booking, actions, prompt);
+  const { others, sheet } = useOtherActions(booking, actions, { prompt, hasOpenQuote });
 
   // Cancel and the reports are at the foot of the page, and their result is at its top.
   const page = useRef<ScrollView>(null);
@@ -67,9 +68,10 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
 
   const answers = prompt?.answers.filter((event) => actions.open[event]) ?? [];
   const toAccept = booking.openProposals.filter(({ proposedBy }) => proposedBy !== user.id);
-  const hasOpenQuote = !!quotedJob && openQuotesOf(quotedJob).length > 0;
   const placed = buttonCount + answers.length + toAccept.length + Math.min(1, corrections.delays.length);
-  const room = hasOpenQuote ? 0 : Math.max(0, MAX_BUTTONS - placed);
+  const roomForQuotes = Math.max(0, MAX_BUTTONS - placed);
+  const room = hasOpenQuote ? 0 : roomForQuotes;
+  const visits = booking.series && <JobVisits booking={booking} series={booking.series} />;
   const menu = (
     <PersonMenu person={booking[otherParty(user.role)]} bookingId={booking.id} actions={others.slice(room)} />
   );
@@ -94,12 +96,13 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
             <CorrectTimesOffer booking={booking} {...corrections} />
             {prompt && <PromptCard booking={booking} prompt={prompt} actions={actions} />}
             <OpenProposal booking={booking} />
-            {quotedJob && <OpenQuotes job={quotedJob} />}
+            {quotedJob && <BookingQuotes job={quotedJob} room={roomForQuotes} />}
             <WhatNext booking={booking} />
+            {user.role === 'customer' && visits}
             {user.role === 'customer' && <Timeline booking={booking} />}
             <OtherParty booking={booking} />
             <JobFacts booking={booking} />
-            <JobVisits booking={booking} />
+            {user.role === 'tradesperson' && visits}
             {quotedJob && <SettledQuotes job={quotedJob} />}
             {user.role === 'tradesperson' && <Timeline booking={booking} />}
             <BookingReview booking={booking} />

@@ -2,17 +2,20 @@ import type { Booking } from '@tradesman/contract/api/bookings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dotted, useFormats } from '../../../text/formats';
+import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { StatusBadge } from '../../jobs/bookings/status-badge';
 import { useBookingWords } from '../../jobs/bookings/use-booking-words';
+import { useSayPlace } from '../../jobs/visits/use-say-place';
 
 export function Headline({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const { start, zoneNote } = useBookingWords(booking);
   const { status, serviceName, durationMinutes, agreedPrice, priceFrom, currency } = booking;
+  const place = useSayPlace()(booking.series?.place);
   useAnnouncement(t(`status.${status}`));
 
   const amount = agreedPrice ?? priceFrom;
@@ -21,9 +24,12 @@ export function Headline({ booking }: { booking: Booking }): ReactNode {
     t(agreedPrice === null ? 'priceFrom' : 'priceAgreed', { price: formats.money(amount, currency) });
   return (
     <Stack gap={1}>
-      <Stack role="status">
-        <StatusBadge booking={booking} />
-      </Stack>
+      <Row wrap>
+        <Stack role="status">
+          <StatusBadge booking={booking} />
+        </Stack>
+        {!!place && <Text variant="strong">{place}</Text>}
+      </Row>
       <Text variant="title" level={2}>
         {start}
       </Text>

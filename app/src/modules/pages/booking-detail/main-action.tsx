@@ -17,7 +17,7 @@ const FORWARD: OfferedEvent[] = ['confirmed', 'completed'];
 export function useMainAction(
   booking: Booking,
   { open, isSettling }: BookingActions,
-  { prompt, inList }: { prompt?: Prompt; inList?: boolean },
+  { prompt, hasOpenQuote, inList }: { prompt?: Prompt; hasOpenQuote?: boolean; inList?: boolean },
 ): { footer: ReactNode; buttonCount: number } {
   const { role } = useUser();
   const now = useNow();
@@ -39,7 +39,7 @@ export function useMainAction(
     ...(offersSetOff ? [<OnMyWayButton key="setOff" booking={booking} inList={inList} />] : []),
     ...buttonsFor(['started'], canSkipStart && !offersSetOff ? 'secondary' : 'primary'),
     ...buttonsFor(offersSetOff ? [] : FORWARD, 'primary'),
-    ...(onward ? [<Button key="onward" {...onward} grow />] : []),
+    ...(onward && !hasOpenQuote ? [<Button key="onward" {...onward} grow />] : []),
   ];
   const footer =
     isSettling && role === 'tradesperson' ? (

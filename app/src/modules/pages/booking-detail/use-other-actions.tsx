@@ -3,9 +3,11 @@ import { canMove } from '@tradesman/contract/rules/proposals';
 import { canQuoteFrom } from '@tradesman/contract/rules/quotes';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -25,6 +27,7 @@ import type { BookingActions } from '../../jobs/bookings/use-booking-actions';
 import { useOwnJobActions } from '../../jobs/own-jobs/use-own-job-actions';
 import { TimeSheet } from '../../jobs/proposals/time-sheet';
 import { useDoorActions } from '../../jobs/use-door-actions';
+import { useAnotherVisit, useJobEndings } from '../../jobs/visits/use-series-actions';
 
 export interface OtherAction extends Action {
   icon: LucideIcon;
@@ -35,13 +38,15 @@ export interface OtherAction extends Action {
 export function useOtherActions(
   booking: Booking,
   { open }: BookingActions,
-  prompt: Prompt | undefined,
+  { prompt, hasOpenQuote }: { prompt: Prompt | undefined; hasOpenQuote: boolean },
 ): { others: OtherAction[]; sheet: ReactNode } {
-  const { t } = useTranslation(['proposals', 'quotes', 'enquiries']);
+  const { t } = useTranslation(['proposals', 'quotes', 'enquiries', 'visits']);
   const { role } = useUser();
   const now = useNow();
   const online = useOnline();
-  const { again } = useNextSteps(booking);
+  const { onward, again } = useNextSteps(booking);
+  const endings = useJobEndings(booking);
+  const anotherVisit = useAnotherVisit(booking);
   const addToCalendar = useAddToCalendar(booking);
   const door = useDoorActions(booking);
   const own = useOwnJobActions(booking);
@@ -49,7 +54,11 @@ export function useOtherActions(
 
   const unprompted = (event: OfferedEvent): Action | undefined =>
     prompt?.answers.includes(event) ? undefined : open[event];
-  const proposeTime = { label: t('proposeTime'), disabled: !online, onPress: () => setProposing(true) };
+  const proposeTime = {
+    label: t(booking.series?.place?.unit === 'day' ? 'visits:moveDay' : 'proposeTime'),
+    disabled: !online,
+    onPress: () => setProposing(true),
+  };
   const quote = {
     label: t(booking.agreedPrice === null ? 'enquiries:offer.quote' : 'enquiries:offer.extra'),
     onPress: () => router.push(`/pro/quote/${booking.jobId}`),
@@ -61,12 +70,15 @@ export function useOtherActions(
     { icon: Pencil, action: own.edit },
     { icon: Plus, action: own.addVisit },
     { icon: X, action: unprompted('cancelled'), danger: true },
-    { icon: CalendarX, action: own.cancelAll, danger: true },
+    { icon: ArrowRight, action: hasOpenQuote && onward },
     { icon: Repeat, action: again },
     { icon: CalendarClock, action: canMove(booking, now) && proposeTime },
+    { icon: CheckCheck, action: endings.completed },
     { icon: Tag, action: role === 'tradesperson' && canQuoteFrom(booking, now) && quote },
+    { icon: Plus, action: anotherVisit },
     { icon: ClipboardList, action: booking.quoted && wholeJob },
     { icon: CalendarPlus, action: addToCalendar },
+    { icon: CalendarX, action: endings.cancelled, danger: true },
     { icon: UserX, action: report, danger: true },
     ...door.actions.map(({ icon, ...action }) => ({ icon, action })),
   ];
@@ -75,7 +87,7 @@ export function useOtherActions(
     sheet: proposing ? (
       <TimeSheet booking={booking} onClose={() => setProposing(false)} />
     ) : (
-      (own.sheet ?? door.sheet)
+      (endings.sheet ?? own.sheet ?? door.sheet)
     ),
   };
 }

@@ -16,6 +16,7 @@ import { StatusBadge } from '../../jobs/bookings/status-badge';
 import { useBookingActions } from '../../jobs/bookings/use-booking-actions';
 import { useBookingWords } from '../../jobs/bookings/use-booking-words';
 import { DirectionsButton } from '../../jobs/directions-button';
+import { useSayJob } from '../../jobs/week/use-say-job';
 import { ArrivalBadges } from '../../jobs/working-day/arrival';
 import { CorrectTimesOffer, useCorrections } from '../../jobs/working-day/correct-times-offer';
 import { LeaveBadge } from '../../jobs/working-day/leave-badge';
@@ -28,10 +29,11 @@ export function LeadCard({ job, isNext }: { job: Booking; isNext: boolean }): Re
   const formats = useFormats();
   const now = useNow();
   const { zoneNote } = useBookingWords(job);
+  const { title } = useSayJob()(job);
   const actions = useBookingActions(job);
   const { footer } = useMainAction(job, actions, { inList: true });
   const corrections = useCorrections(job);
-  const { localStart, serviceName, addressLine, flat, accessNotes, customer, description } = job;
+  const { localStart, addressLine, flat, accessNotes, customer, description } = job;
   const day = dotted(sectionOf(job, now) !== 'today' && formats.nearDate(localStart, now), zoneNote);
   return (
     <>
@@ -48,7 +50,7 @@ export function LeadCard({ job, isNext }: { job: Booking; isNext: boolean }): Re
             </Text>
           )}
           <Text variant="heading" level="none" numberOfLines={2}>
-            {`${formats.time(localStart)} ${serviceName}`}
+            {`${formats.time(localStart)} ${title}`}
           </Text>
           <Text numberOfLines={2}>
             {dotted(addressLine && streetLine(addressLine), customer.displayName)}

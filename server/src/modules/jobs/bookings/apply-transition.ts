@@ -9,7 +9,8 @@ import { insertEvents } from '../job-events';
 import { recordAnswer } from '../record-answer';
 import { notificationFor } from './notify-party';
 import type { StoredBooking } from './read-bookings';
-import { statusNotification, withLaterVisits } from './status-notifications';
+import { withLaterVisits } from './series-notifications';
+import { statusNotification } from './status-notifications';
 import { updateBookings } from './write-bookings';
 
 export interface Change {

@@ -1,5 +1,5 @@
 import type { Proposal } from '@tradesman/contract/api/bookings';
-import type { JobEvent } from '@tradesman/contract/rules/booking-state';
+import type { EarlierReview, JobEvent } from '@tradesman/contract/rules/booking-state';
 import type { Role } from '@tradesman/contract/rules/roles';
 import {
   expressionBuilder,
@@ -15,6 +15,7 @@ import { notFound } from '../../../http/api-error';
 import { STATUS_HISTORY } from '../job-events';
 import { selectJobs, type StoredJob } from '../read-jobs';
 import { UNREAD_MESSAGES, type UnreadCounts } from '../unread-messages';
+import { EARLIER_JOBS, EARLIER_REVIEW, LATER_MOVES, type LaterMove } from './occasional-facts';
 
 // Few enough to stay well inside the time allowed to one query.
 export const BOOKINGS_PER_STATEMENT = 250;
@@ -28,14 +29,18 @@ export interface StoredProposal extends Pick<
   updatedAt: string;
 }
 
-type Visit = Omit<Selectable<Tables['bookings']>, 'customerId' | 'tradespersonId' | 'nearLat' | 'nearLon'>;
+type Visit = Omit<
+  Selectable<Tables['bookings']>,
+  'customerId' | 'tradespersonId' | 'nearLat' | 'nearLon' | 'bookedAs'
+>;
 
 /** One visit, with all that is known of its job. */
 export interface StoredBooking extends Visit, StoredJob {
   statusHistory: JobEvent[];
   /** The accepted ones and the open ones, oldest first. */
   proposals: StoredProposal[];
-  /** Counted only for a request. */
+  earlierReview?: EarlierReview | null;
+  laterMoves?: LaterMove[] | null;
   earlierJobs?: number | null;
   unreadMessages: UnreadCounts;
 }
@@ -59,24 +64,17 @@ const PROPOSALS = booking
   .$narrowType<{ status: Proposal['status'] }>()
   .orderBy('proposals.seq');
 
-const EARLIER_JOBS = expressionBuilder<Tables, 'jobs'>()
-  .selectFrom('jobs as earlier')
-  .innerJoin('bookings as visit', 'visit.jobId', 'earlier.id')
-  .select(({ fn }) => fn.count<number>('earlier.id').distinct().as('count'))
-  .whereRef('earlier.clientId', '=', 'jobs.clientId')
-  .whereRef('earlier.seq', '<', 'jobs.seq')
-  .where('visit.status', 'in', ['confirmed', 'in_progress', 'completed'])
-  .$asScalar();
-
 export function selectBookings(db: Db): SelectQueryBuilder<Tables, 'jobs' | 'bookings', StoredBooking> {
   return selectJobs(db)
     .innerJoin('bookings', 'bookings.jobId', 'jobs.id')
     .select(['bookings.id', 'bookings.seq', 'bookings.createdAt', 'updatedAt', 'dueAt', 'status', 'active'])
     .select(['slotStart', 'slotEnd', 'slotAgreedAt', 'delayMinutes', 'reportedDelayMinutes', 'setOffAt'])
-    .select(['cancelReason', 'cancelCause', 'cancelSide', 'noShowSide', 'disputed'])
+    .select(['cancelReason', 'cancelCause', 'cancelSide', 'noShowSide', 'disputed', 'series'])
     .select([
       STATUS_HISTORY.as('statusHistory'),
-      booking.case().when('status', '=', 'requested').then(EARLIER_JOBS).end().as('earlierJobs'),
+      EARLIER_JOBS.as('earlierJobs'),
+      EARLIER_REVIEW.as('earlierReview'),
+      LATER_MOVES.as('laterMoves'),
       jsonArrayFrom(PROPOSALS).as('proposals'),
       UNREAD_MESSAGES.as('unreadMessages'),
     ]);

@@ -42,12 +42,29 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
     cancelSide: booking.cancelSide,
     ...(viewer === 'tradesperson' &&
       booking.status === 'requested' && { earlierJobs: booking.earlierJobs ?? 0 }),
+    ...showOtherVisits(booking, now),
     noShow: showNoShow(booking, now),
     disputed: booking.disputed,
     quoted: booking.quoted,
     unreadMessages: unreadBy(viewerId, booking.unreadMessages),
     createdAt: booking.createdAt.toISOString(),
     updatedAt: booking.updatedAt.toISOString(),
+  };
+}
+
+function showOtherVisits(
+  booking: StoredBooking,
+  now: Date,
+): Pick<Booking, 'series' | 'earlierReview' | 'laterMoves'> {
+  if (!booking.series) return {};
+  const { followsOn, isFirstOpen, closesJob, ...series } = booking.series;
+  const moves = (booking.laterMoves ?? [])
+    .filter(({ slotStart }) => slotStart && now < new Date(slotStart))
+    .map(({ bookingId, proposer }) => ({ bookingId, proposedBy: booking[proposer].id ?? booking.clientId }));
+  return {
+    series,
+    earlierReview: booking.earlierReview ?? undefined,
+    ...(isFirstOpen && { laterMoves: moves }),
   };
 }
 

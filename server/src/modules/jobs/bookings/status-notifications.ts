@@ -5,6 +5,7 @@ import type { Role } from '@tradesman/contract/rules/roles';
 import type { AlertTerms } from '../../notifications/notify';
 import { VISIT_TOPICS, type BookingNotification } from './notify-party';
 import type { StoredBooking } from './read-bookings';
+import { wordingForOneVisit } from './series-notifications';
 
 const REPORTED: BookingNotification['wording'] = {
   en: [
@@ -184,7 +185,9 @@ const KINDS: Partial<Record<JobEventKind, NotificationKind>> = {
 
 /** What to say of the event that has just happened to a booking. */
 export function statusNotification(booking: StoredBooking, event: Told): BookingNotification {
-  const wording = WORDING[event === 'nobody_came_yet' && !booking.active ? 'slot_lost' : event];
+  const wording =
+    wordingForOneVisit(booking, event) ??
+    WORDING[event === 'nobody_came_yet' && !booking.active ? 'slot_lost' : event];
   return { kind: KINDS[event] ?? 'status_change', wording, topic: 'status', ...alertTerms(booking, event) };
 }
 
@@ -197,22 +200,6 @@ export function confirmedAtOnceNotification(
   return recipient === 'tradesperson'
     ? { ...terms, kind: 'new_request', wording: WORDING.confirmed_at_once }
     : { ...terms, kind: 'status_change', wording: WORDING.confirmed };
-}
-
-export function withLaterVisits(news: BookingNotification, count: number): BookingNotification {
-  if (count === 0) return news;
-  const { en, fr } = news.wording;
-  const [visits, visites] =
-    count === 1
-      ? ['one later visit', 'un autre rendez-vous']
-      : [`${count} later visits`, `${count} autres rendez-vous`];
-  return {
-    ...news,
-    wording: {
-      en: [en[0], (facts) => `${en[1](facts)} The same goes for ${visits}.`],
-      fr: [fr[0], (facts) => `${fr[1](facts)} Il en va de même pour ${visites}.`],
-    },
-  };
 }
 
 function alertTerms(

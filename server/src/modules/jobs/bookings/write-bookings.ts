@@ -10,8 +10,9 @@ import { insertEvents } from '../job-events';
 import type { StoredJob } from '../read-jobs';
 import { firstReminderAt } from '../reminders/reminder-times';
 import type { StoredBooking } from './read-bookings';
+import { writeSeries } from './write-series';
 
-// Every write to a booking is here, so that its reminders always follow its status and its time.
+// Every write to a booking is here, so that its reminders and its series always follow its status and its time.
 
 export type Slot = Pick<StoredBooking, 'slotStart' | 'slotEnd'>;
 type Changes = Partial<Pick<StoredBooking, 'status' | keyof Slot | keyof typeof NOTHING_YET>>;
@@ -35,12 +36,12 @@ export type Step = Omit<JobEvent, 'at'>;
 
 /**
  * The one way to put a booking in a diary. The last of its first steps gives its status.
- * It reads nothing, so it is safe inside a SERIALIZABLE transaction.
+ * It reads nothing, so it is safe inside a SERIALIZABLE transaction. If the job may have others, `writeSeries` follows.
  */
 export async function addBooking(
   trx: Trx,
   job: StoredJob,
-  { id = randomUUID(), ...slot }: Slot & { id?: string },
+  { id = randomUUID(), ...slot }: Slot & { id?: string; bookedAs?: 'day' | 'look' },
   firstSteps: [Step, ...Step[]],
   now: Date,
 ): Promise<StoredBooking> {
@@ -63,7 +64,16 @@ export async function addBooking(
     .values({ ...visit, ...nearPosition(job), customerId: customer.id, tradespersonId: tradesperson.id })
     .returning(['seq', 'active'])
     .executeTakeFirstOrThrow();
-  return { ...job, ...NOTHING_YET, ...visit, ...added, statusHistory, proposals: [], unreadMessages: [] };
+  return {
+    ...job,
+    ...NOTHING_YET,
+    ...visit,
+    ...added,
+    statusHistory,
+    series: null,
+    proposals: [],
+    unreadMessages: [],
+  };
 }
 
 /** After a job's position has changed. */
@@ -104,7 +114,12 @@ export async function updateBookings(
     .set({ ...changes, updatedAt: now, dueAt: eachDueAt(changed) })
     .where('id', '=', anyOf(idsOf(changed)))
     .execute();
-  return changed;
+  if (!changes.status && !changes.slotEnd) return changed;
+  const series = await writeSeries(
+    trx,
+    changed.filter((booking) => booking.series),
+  );
+  return changed.map((booking) => ({ ...booking, series: series.get(booking.id) ?? null }));
 }
 
 /** Moves each booking on to its next reminder. That changes nothing that a party sees, so `updatedAt` stays. */

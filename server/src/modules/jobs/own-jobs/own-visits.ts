@@ -11,6 +11,7 @@ import { requireChosenTime, requireRoomForVisits, slotOf } from '../bookings/cho
 import { readOwnBooking, selectBookings } from '../bookings/read-bookings';
 import { showBooking } from '../bookings/show-booking';
 import { addBooking, ARRIVAL_UNTOLD } from '../bookings/write-bookings';
+import { writeSeries } from '../bookings/write-series';
 import { stopAwaitingDates } from '../quotes/write-quotes';
 import type { StoredJob } from '../read-jobs';
 import { changeOwnJob, reviseBooking } from './change-own-job';
@@ -29,12 +30,20 @@ export async function addOwnVisits(
   now: Date,
 ): Promise<void> {
   await requireRoomForVisits(trx, job, visits.length);
+  const bookedAs = visits.length > 1 ? 'day' : undefined;
   // One by one, so that each is also checked against those before it.
   for (const visit of visits) {
     const slot = { ...slotOf(visit), id: visit.id };
     await requireChosenTime(trx, { ...job, ...slot }, now);
-    await addBooking(trx, job, slot, [{ kind: 'added', status: 'confirmed', by: job.tradesperson.id }], now);
+    await addBooking(
+      trx,
+      job,
+      { ...slot, bookedAs },
+      [{ kind: 'added', status: 'confirmed', by: job.tradesperson.id }],
+      now,
+    );
   }
+  await writeSeries(trx, [job]);
   await stopAwaitingDates(trx, job.jobId);
 }
 

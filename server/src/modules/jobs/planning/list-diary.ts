@@ -2,7 +2,7 @@ import type { Slot } from '@tradesman/contract/api/availability';
 import type { diaryApi, DiaryItem, DiaryPages } from '@tradesman/contract/api/diary';
 import { LONGEST_VISIT_DAYS } from '@tradesman/contract/rules/booking-horizon';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
-import { dayOfJob, DIARY_STATUSES } from '@tradesman/contract/rules/job-days';
+import { DIARY_STATUSES } from '@tradesman/contract/rules/job-days';
 import type { Translated } from '@tradesman/contract/text/language';
 import { anyOf } from '../../../db/expressions';
 import { inTurn } from '../../../db/in-turn';
@@ -64,20 +64,10 @@ async function readPages({ db, caller, query, now }: Call<typeof diaryApi.list>)
 async function listVisits(db: Db, span: Span, now: Date): Promise<DiaryItem[]> {
   const { zone } = span;
   const bookings = await readBookings(db, span);
-  const visitsOfTheirJobs = await db
-    .selectFrom('bookings')
-    .select(['jobId', ({ fn }) => fn.agg<Date[]>('array_agg', ['slotStart']).as('starts')])
-    .where('jobId', '=', anyOf([...new Set(bookings.map(({ jobId }) => jobId))]))
-    .where('status', '=', anyOf(DIARY_STATUSES))
-    .groupBy('jobId')
-    .execute();
-  const dateOf = (start: Date): string => dateOfDay(zone.dayOf(start.getTime()));
-  const datesByJob = new Map(visitsOfTheirJobs.map(({ jobId, starts }) => [jobId, starts.map(dateOf)]));
   return bookings.map((booking) => ({
     kind: 'booking',
     id: booking.id,
     ...timesOf(zone, booking.slotStart, booking.slotEnd),
-    ...dayOfJob(dateOf(booking.slotStart), datesByJob.get(booking.jobId) ?? []),
     booking: showBooking(booking, 'tradesperson', now),
   }));
 }

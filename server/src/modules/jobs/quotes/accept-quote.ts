@@ -4,6 +4,7 @@ import type { Trx } from '../../../db/schema';
 import { ApiError } from '../../../http/api-error';
 import { refusalOfChosenTime, requireRoomForVisits, slotOf } from '../bookings/chosen-times';
 import { addBooking } from '../bookings/write-bookings';
+import { writeSeries } from '../bookings/write-series';
 import { closeOpenJobs } from '../enquiries/close-enquiry';
 import { findJobIds } from '../enquiries/read-enquiry';
 import { settleEnquiry } from '../enquiries/write-enquiries';
@@ -53,13 +54,26 @@ async function agreeTerms(
     .execute();
 }
 
-async function bookVisits(trx: Trx, job: LoadedJob, { visits }: StoredQuote, now: Date): Promise<void> {
+async function bookVisits(
+  trx: Trx,
+  job: LoadedJob,
+  { visits, lookOnly }: StoredQuote,
+  now: Date,
+): Promise<void> {
   await requireRoomForVisits(trx, job, visits.length);
   const kind = isOwnJob(job) ? 'added' : 'proposal_accepted';
+  const bookedAs = lookOnly ? 'look' : visits.length > 1 ? 'day' : undefined;
   for (const slot of visits.map(slotOf)) {
     if (await refusalOfChosenTime(trx, { ...job, ...slot }, now))
       throw new ApiError('slot_taken', { message: DATES_TAKEN });
-    await addBooking(trx, job, slot, [{ kind, status: 'confirmed', by: job.customer.id }], now);
+    await addBooking(
+      trx,
+      job,
+      { ...slot, bookedAs },
+      [{ kind, status: 'confirmed', by: job.customer.id }],
+      now,
+    );
   }
+  await writeSeries(trx, [job]);
   await stopAwaitingDates(trx, job.jobId);
 }

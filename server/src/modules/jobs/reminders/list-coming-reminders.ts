@@ -2,7 +2,7 @@ import type { ComingReminder, notificationsApi } from '@tradesman/contract/api/n
 import type { Call } from '../../../http/route';
 import { selectBookings } from '../bookings/read-bookings';
 import { reminderFor } from './reminder-notifications';
-import { remindersBefore } from './reminder-times';
+import { isWanted, remindersBefore } from './reminder-times';
 
 // iOS keeps only this many scheduled notifications.
 const MAX_ON_DEVICE = 64;
@@ -24,7 +24,7 @@ export async function listComingReminders({
 
   const items = coming.flatMap((booking) =>
     remindersBefore(booking.slotStart)
-      .filter(({ at }) => at > now && booking.customer.notificationsOn)
+      .filter(({ kind, at }) => at > now && isWanted(kind, booking) && booking.customer.notificationsOn)
       .map((reminder): ComingReminder => {
         const { title, body, bookingId, kind, onceKey } = reminderFor(booking, 'customer', reminder);
         const data = { bookingId, kind, notificationId: null, alertKey: onceKey };

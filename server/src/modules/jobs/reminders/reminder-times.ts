@@ -1,6 +1,7 @@
 import { expiresAt, isOverdue, overdueAt, type TimedBooking } from '@tradesman/contract/rules/booking-state';
 import { isActive } from '@tradesman/contract/rules/booking-status';
 import { HOUR, MINUTE, shift } from '@tradesman/contract/rules/durations';
+import type { StoredSeries } from '../../../db/stored-series';
 
 export type ReminderKind = 'reminder_24h' | 'reminder_2h' | 'request_reminder';
 
@@ -11,6 +12,7 @@ export interface Reminder {
 
 interface Booking extends TimedBooking {
   slotStart: Date;
+  series?: Pick<StoredSeries, 'followsOn'> | null;
 }
 
 const UNANSWERED_FOR = 3 * HOUR;
@@ -26,6 +28,11 @@ export function remindersBefore(slotStart: Date): Reminder[] {
     { kind: 'reminder_24h', at: shift(slotStart, -24 * HOUR) },
     { kind: 'reminder_2h', at: shift(slotStart, -2 * HOUR) },
   ];
+}
+
+/** Consecutive days share the first one's 24-hour reminder. Asked when it is due, as the day before may yet be dropped. */
+export function isWanted(kind: ReminderKind, { series }: Booking): boolean {
+  return !(kind === 'reminder_24h' && series?.followsOn);
 }
 
 /** A booking's `dueAt`, from when its status or start changes. Times already past are skipped. */

@@ -4,7 +4,7 @@ import { notify } from '../../notifications/notify';
 import type { StoredBooking } from '../bookings/read-bookings';
 import { saveDueTimes } from '../bookings/write-bookings';
 import { askWhatHappened, reminderFor } from './reminder-notifications';
-import { dueReminder } from './reminder-times';
+import { dueReminder, isWanted } from './reminder-times';
 
 /** For bookings whose `dueAt` has come. */
 export async function sendReminders(trx: Trx, bookings: StoredBooking[], now: Date): Promise<void> {
@@ -12,7 +12,7 @@ export async function sendReminders(trx: Trx, bookings: StoredBooking[], now: Da
   const reminders = due.flatMap(({ booking, kind }) => {
     if (kind === 'overdue') return ROLES.map((role) => askWhatHappened(booking, role));
     const recipient = kind === 'request_reminder' ? 'tradesperson' : 'customer';
-    return kind && booking[recipient].notificationsOn
+    return kind && isWanted(kind, booking) && booking[recipient].notificationsOn
       ? reminderFor(booking, recipient, { kind, at: now })
       : [];
   });

@@ -1,0 +1,30 @@
+// For a job with more than one visit.
+export const visits = {
+  place: { day: 'Day {{nth}} of {{of}}', visit: 'Visit {{nth}} of {{of}}', look: 'Visit to look' },
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  visits_one: '{{count}} visit',
+  visits_other: '{{count}} visits',
+  others_one: 'And {{count}} other',
+  others_other: 'And {{count}} others',
+  title: 'This job’s visits',
+  thisOne: 'Shown here',
+  mayMove: 'New time proposed',
+  seeAll: 'See all {{total}} visits',
+  needsAnother: 'Needs another visit',
+  addDay: 'Add a day',
+  moveDay: 'Move this day',
+  drop: { day: 'Drop this day', visit: 'Cancel this visit' },
+  cancelled: {
+    day: 'Drop only this day?',
+    visit: 'Cancel only this visit?',
+    message: 'This frees {{when}}. The rest of the job with {{name}} stands.',
+    instead: 'Cancel the whole job instead',
+  },
+  completed: {
+    day: 'Is this day’s work done?',
+    visit: 'Is this visit finished?',
+    message: 'This completes {{when}}. The job for {{name}} goes on.',
+    instead: 'The whole job is finished',
+  },
+} as const;

@@ -1,0 +1,32 @@
+import type { visits as english } from '../en/visits';
+import type { Translation } from '../translation';
+
+export const visits: Translation<typeof english> = {
+  place: { day: 'Jour {{nth}} sur {{of}}', visit: 'Passage {{nth}} sur {{of}}', look: 'Visite pour devis' },
+  days_one: '{{count}} jour',
+  days_other: '{{count}} jours',
+  visits_one: '{{count}} passage',
+  visits_other: '{{count}} passages',
+  others_one: 'Et {{count}} autre',
+  others_other: 'Et {{count}} autres',
+  title: 'Les rendez-vous',
+  thisOne: 'Affiché ici',
+  mayMove: 'Autre créneau proposé',
+  seeAll: 'Voir les {{total}} rendez-vous',
+  needsAnother: 'Prévoir un autre passage',
+  addDay: 'Ajouter une journée',
+  moveDay: 'Déplacer cette journée',
+  drop: { day: 'Annuler cette journée', visit: 'Annuler ce passage' },
+  cancelled: {
+    day: 'Annuler seulement cette journée ?',
+    visit: 'Annuler seulement ce passage ?',
+    message: 'Le créneau du {{when}} est libéré. Le reste de l’intervention avec {{name}} est maintenu.',
+    instead: 'Annuler plutôt toute l’intervention',
+  },
+  completed: {
+    day: 'Cette journée est-elle terminée ?',
+    visit: 'Ce passage est-il terminé ?',
+    message: 'Seul le rendez-vous du {{when}} est terminé. L’intervention pour {{name}} se poursuit.',
+    instead: 'Toute l’intervention est terminée',
+  },
+};

@@ -1,0 +1,54 @@
+import type { EarlierReview } from '@tradesman/contract/rules/booking-state';
+import type { Role } from '@tradesman/contract/rules/roles';
+import { expressionBuilder, sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Tables } from '../../../db/schema';
+
+// What only some of the query's rows of `bookings` need. For the others it is null, and nothing is looked up.
+
+const row = expressionBuilder<Tables, 'bookings' | 'jobs'>();
+
+function onlyIf<Value>(isNeeded: Expression<SqlBool>, value: Expression<Value>): RawBuilder<Value | null> {
+  return sql`case when ${isNeeded} then ${value} end`;
+}
+
+export const EARLIER_JOBS: RawBuilder<number | null> = onlyIf(
+  row('status', '=', 'requested'),
+  row
+    .selectFrom('jobs as earlier')
+    .innerJoin('bookings as visit', 'visit.jobId', 'earlier.id')
+    .select(({ fn }) => fn.count<number>('earlier.id').distinct().as('count'))
+    .whereRef('earlier.clientId', '=', 'jobs.clientId')
+    .whereRef('earlier.seq', '<', 'jobs.seq')
+    .where('visit.status', 'in', ['confirmed', 'in_progress', 'completed'])
+    .$asScalar(),
+);
+
+export const EARLIER_REVIEW: RawBuilder<EarlierReview | null> = onlyIf(
+  row('series', 'is not', null),
+  row
+    .selectFrom('reviews')
+    .select(sql<EarlierReview>`case when hidden then 'hidden' else 'replaceable' end`.as('state'))
+    .whereRef('reviews.jobId', '=', 'bookings.jobId')
+    .where((is) => is.not(is('bookings.id', '=', is.fn.any('visitIds'))))
+    .$asScalar(),
+);
+
+export interface LaterMove {
+  bookingId: string;
+  proposer: Role;
+  slotStart: string | null;
+}
+
+export const LATER_MOVES: RawBuilder<LaterMove[] | null> = onlyIf(
+  sql`(series -> 'isFirstOpen')::boolean`,
+  jsonArrayFrom(
+    row
+      .selectFrom('bookings as later')
+      .innerJoin('proposals', 'bookingId', 'later.id')
+      .select(['bookingId', 'proposer', 'proposals.slotStart'])
+      .whereRef('later.jobId', '=', 'bookings.jobId')
+      .whereRef('later.id', '!=', 'bookings.id')
+      .where((is) => is.and({ 'later.status': 'confirmed', 'proposals.status': 'open', slotGone: false })),
+  ),
+);
