@@ -49,7 +49,7 @@ export function addJob(scene: Scene, job: DemoJob): void {
     ...service,
     ...door,
     id: jobId,
-    clientId: clientIdFor(scene, job),
+    clientId: clientIdFor(scene, customerId, tradesperson.id),
     serviceId,
     serviceName,
     currency: city.currency,
@@ -90,12 +90,12 @@ export function addJob(scene: Scene, job: DemoJob): void {
     });
 }
 
-function clientIdFor({ rows, now }: Scene, { customerId: userId, tradesperson }: DemoJob): string {
+export function clientIdFor({ rows, now }: Scene, userId: string, tradespersonId: string): string {
   const known = rows.clients.find(
-    (client) => client.userId === userId && client.tradespersonId === tradesperson.id,
+    (client) => client.userId === userId && client.tradespersonId === tradespersonId,
   );
   const id = known?.id ?? randomUUID();
-  if (!known) rows.clients.push({ id, userId, tradespersonId: tradesperson.id, createdAt: now });
+  if (!known) rows.clients.push({ id, userId, tradespersonId, createdAt: now });
   return id;
 }
 

@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import { loadDemoAddresses } from './addresses';
 import { CITIES, PARIS } from './cities';
 import { insertRows, noRows } from './demo-rows';
+import { addEnquiries } from './enquiries';
 import { fillInboxes } from './inboxes';
 import { addInsurance } from './insurance';
 import { addJob } from './jobs';
@@ -125,5 +126,6 @@ function addSignIns(scene: Scene, passwordHash: string): DemoTradesperson {
   for (const hour of [9, 14] as const) {
     addJob(scene, { tradesperson, customerId: addCustomer(scene), inWeekdays: 1, hour, status: 'confirmed' });
   }
+  addEnquiries(scene, customerId, tradesperson);
   return tradesperson;
 }
