@@ -42,8 +42,11 @@ export function addEnquiries(scene: Scene, customerId: string, { id, trade }: De
     trade: 'mason',
     description: 'Six metres of garden wall lean and need rebuilding. This job is made up.',
   };
-  const masons = rows.profiles.filter(({ trades, baseLabel }) => trades[0] === 'mason' && baseLabel === city.name);
-  for (const [nth, { userId }] of masons.slice(0, 3).entries()) addAskedJob(scene, wall, userId, WALL_QUOTES[nth]);
+  const masons = rows.profiles.filter(
+    ({ trades, baseLabel }) => trades[0] === 'mason' && baseLabel === city.name,
+  );
+  for (const [nth, { userId }] of masons.slice(0, 3).entries())
+    addAskedJob(scene, wall, userId, WALL_QUOTES[nth]);
 
   const description = 'Replace the bath with a walk-in shower. This job is made up.';
   addAskedJob(scene, { id: randomUUID(), customerId: addCustomer(scene), trade, description }, id);
@@ -62,7 +65,7 @@ function addAskedJob(scene: Scene, enquiry: DemoEnquiry, tradespersonId: string,
     ...city.centre,
     id: jobId,
     clientId: clientIdFor(scene, customerId, tradespersonId),
-    serviceName: 'Job to quote',
+    serviceName: 'Custom job',
     description,
     currency,
     trades: [trade],
@@ -73,10 +76,23 @@ function addAskedJob(scene: Scene, enquiry: DemoEnquiry, tradespersonId: string,
     createdAt: shift(now, -HOUR),
   });
   const lapsesAt = quote ? endsAt : shift(now, AN_ENQUIRY_WAITS);
-  rows.enquiries.push({ ...between, id, jobId, urgent: false, status: 'open', lapsesAt, dueAt: lapsesAt, updatedAt: now });
+  rows.enquiries.push({
+    ...between,
+    id,
+    jobId,
+    urgent: false,
+    status: 'open',
+    lapsesAt,
+    dueAt: lapsesAt,
+    updatedAt: now,
+  });
   if (!quote) return;
 
-  const priced = { currency, pricesIncludeTax: true, lines: quote.lines.map((line) => ({ ...line, taxRate: 20 })) };
+  const priced = {
+    currency,
+    pricesIncludeTax: true,
+    lines: quote.lines.map((line) => ({ ...line, taxRate: 20 })),
+  };
   const at = (inWeekdays: number, hour: number): Date => new Date(startOf(scene, { inWeekdays, hour }));
   rows.quotes.push({
     ...between,

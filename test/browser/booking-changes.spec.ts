@@ -24,6 +24,12 @@ test('the two agree on another time and on a price, and the booking shows both',
   await button(plumber, 'Accept, Wed 13 Jan, 14:00').click();
   await expect(customer.getByRole('heading', { name: 'Wed 13 Jan, 14:00' })).toBeVisible();
 
+  // Until there is a quote, the booking's screen does not read its job.
+  const fetched = await customer.evaluate(() =>
+    performance.getEntriesByType('resource').map(({ name }) => name),
+  );
+  expect(fetched.filter((url) => url.includes('/jobs/'))).toEqual([]);
+
   await button(plumber, 'More options').click();
   await button(plumber, 'Send a quote').click();
   await plumber.getByRole('textbox', { name: 'Price in EUR' }).fill('85,50');

@@ -34,6 +34,7 @@ const VISITS: Record<string, Visit[]> = {
     ['/tradesperson/[id]', 'sorry for the wait', 'tradesperson'],
     ['/book/[id]', 'January 2027', 'tradesperson'],
     ['/booking/[id]', '€1,380.50', 'confirmed'],
+    ['/past-enquiries', 'No enquiry has ended'],
     ['/ask', 'Canal Repairs'],
     ['/help', 'Canal Repairs'],
     ['/job/[id]', 'Accept and book 3 days', 'quoted'],

@@ -54,7 +54,8 @@ test('three people quote for a wall, and the one accepted is booked for three da
   await press(stone, 'Add a line');
   await field(stone, 'What is it for?').fill('Bricks and mortar');
   await press(stone, 'Add “Bricks and mortar”');
-  await field(line(stone, 2), 'Price each').fill('1600');
+  await expect(field(line(stone, 2), 'Price each')).toBeFocused();
+  await stone.keyboard.insertText('1600');
   await press(stone, 'Add a discount');
   await field(line(stone, 3), 'Amount off').fill('100');
   await press(stone, 'Add VAT');
@@ -70,6 +71,7 @@ test('three people quote for a wall, and the one accepted is booked for three da
   await expect(shown(stone, 'This is your unsent draft.')).toBeVisible();
   await expectAccessible(stone);
   await press(stone, 'Send quote · €2,850');
+  await press(stone, /^Garden wall.*Quoted/);
 
   await expect(home.getByRole('tablist', { name: 'Answers' }).getByRole('tab')).toHaveText([
     /Stone & Son€2,850Mon 18 Jan3 daysNew/,

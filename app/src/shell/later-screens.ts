@@ -26,6 +26,7 @@ export { QuoteScreen } from '../modules/jobs/quote-form/quote-screen';
 export { OfferScreen } from '../modules/jobs/quote-form/offer-screen';
 export { AskScreen } from '../modules/pages/ask/ask-screen';
 export { HelpScreen } from '../modules/pages/help-now/help-screen';
+export { EndedEnquiriesScreen } from '../modules/jobs/enquiries/ended-enquiries';
 export { JobScreen } from '../modules/pages/job/job-screen';
 export { BookingsScreen } from '../modules/jobs/bookings/bookings-screen';
 export { AddJobScreen } from '../modules/jobs/own-jobs/add-job-screen';

@@ -1,4 +1,5 @@
 export const enquiries = {
+  title: 'Enquiry',
   ask: {
     offer: 'A bigger job, or not sure?',
     offerHint: 'Ask up to three people for a quote',
@@ -14,7 +15,7 @@ export const enquiries = {
     nobody: 'Choose at least one person to ask.',
     nobodyNear: 'Nobody of this trade serves this address yet.',
     cannotAsk: '{{name}} cannot be asked.',
-    expect: 'Asking is free. They see only your area until you accept a visit.',
+    expect: 'It is free. They see only your area until you book.',
     send_one: 'Send enquiry',
     send_other: 'Send to {{count}} people',
   },
@@ -36,7 +37,7 @@ export const enquiries = {
   },
   customer: {
     waiting:
-      '{{name}} has your enquiry until {{until}}, and may ask a question, offer a visit or quote. We’ll tell you at once.',
+      '{{name}} can ask a question, offer a visit or quote, until {{until}}. We’ll tell you as soon as they do.',
     looking: '{{name}} is coming to look, and can quote afterwards.',
     turnedDown: 'You declined their offer. {{name}} can still send another.',
     awaitsDates: '{{name}} will offer you dates.',
@@ -45,8 +46,7 @@ export const enquiries = {
     lapsed: 'No quote was agreed in time, so this enquiry has ended.',
   },
   tradesperson: {
-    waiting:
-      '{{name}} would like a quote by {{until}} at the latest. To ask a question first, send a message.',
+    waiting: 'To ask {{name}} a question before you quote, send a message. The enquiry ends on {{until}}.',
     looking: 'Your visit to look is booked. You can quote during it or afterwards.',
     turnedDown: '{{name}} declined your offer. You can send another.',
     awaitsDates: '{{name}} is waiting for you to offer dates.',
@@ -103,8 +103,10 @@ export const enquiries = {
   },
   list: {
     open: 'Enquiries and quotes',
+    booked: 'Visits',
     more: 'Show {{hidden}} more',
     ended: 'Past enquiries',
+    noneEnded: 'No enquiry has ended without a booking.',
     endedHint: 'Those that led to no booking',
     asked: 'Asked {{when}}',
     toAnswer: 'To answer',

@@ -2,6 +2,7 @@ import type { enquiries as english } from '../en/enquiries';
 import type { Translation } from '../translation';
 
 export const enquiries: Translation<typeof english> = {
+  title: 'Demande de devis',
   ask: {
     offer: 'De gros travaux, ou un doute ?',
     offerHint: 'Demandez jusqu’à trois devis',
@@ -50,7 +51,7 @@ export const enquiries: Translation<typeof english> = {
   },
   tradesperson: {
     waiting:
-      '{{name}} attend un devis pour le {{until}} au plus tard. Pour poser d’abord une question, envoyez un message.',
+      'Vous avez jusqu’au {{until}} pour répondre. Pour poser d’abord une question à {{name}}, envoyez un message.',
     looking: 'Votre visite est réservée. Vous pourrez établir le devis sur place ou plus tard.',
     turnedDown: '{{name}} a refusé votre offre. Vous pouvez en envoyer une autre.',
     awaitsDates: '{{name}} attend que vous proposiez des dates.',
@@ -108,8 +109,10 @@ export const enquiries: Translation<typeof english> = {
   },
   list: {
     open: 'Demandes et devis',
+    booked: 'Rendez-vous',
     more: 'En afficher {{hidden}} de plus',
     ended: 'Anciennes demandes de devis',
+    noneEnded: 'Aucune demande n’est restée sans réservation.',
     endedHint: 'Celles qui sont restées sans réservation',
     asked: 'Demandé {{when}}',
     toAnswer: 'À traiter',

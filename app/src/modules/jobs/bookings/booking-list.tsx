@@ -5,11 +5,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJobCardsOfTrade } from '../../../data/bookings';
 import { useRefetchFromTop } from '../../../data/cached-lists';
+import { useJobList } from '../../../data/jobs';
 import { useNow, useUser } from '../../../data/session';
 import { keyOf } from '../../../data/use-endpoint';
 import { useFormats } from '../../../text/formats';
 import { ChoiceChips } from '../../../ui/choice-chips';
 import { itemsOf, PagedList, withItems } from '../../../ui/paged-list';
+import { Section } from '../../../ui/section';
 import { EndedEnquiries } from '../enquiries/ended-enquiries';
 import { OpenJobs } from '../enquiries/open-jobs';
 import { BookingCard } from './booking-card';
@@ -18,7 +20,7 @@ import { OverdueLink } from './overdue-link';
 import { UsedTradespeople } from './used-tradespeople';
 
 export function BookingList({ tab }: { tab: 'upcoming' | 'history' }): ReactNode {
-  const { t } = useTranslation('bookings');
+  const { t } = useTranslation(['bookings', 'enquiries']);
   const formats = useFormats();
   const now = useNow();
   const isCustomer = useUser().role === 'customer';
@@ -26,6 +28,8 @@ export function BookingList({ tab }: { tab: 'upcoming' | 'history' }): ReactNode
   const bookings = useJobCardsOfTrade(tab, trade);
   const shown = itemsOf(bookings.data).filter((booking) => !isOverdue(booking, now));
   const refresh = useRefetchFromTop(keyOf(bookingsApi.list, { query: { tab } }));
+  const jobs = useJobList(tab === 'upcoming' ? 'open' : 'ended');
+  const hasOpenJobs = tab === 'upcoming' && itemsOf(jobs.data).length > 0;
 
   const header = (
     <>
@@ -44,16 +48,17 @@ export function BookingList({ tab }: { tab: 'upcoming' | 'history' }): ReactNode
         />
       )}
       {tab === 'upcoming' ? <OpenJobs trade={trade} /> : <EndedEnquiries />}
+      {hasOpenJobs && shown.length > 0 && <Section title={t('enquiries:list.booked')} />}
       {isCustomer && tab === 'history' && <UsedTradespeople trade={trade} />}
     </>
   );
   return (
     <PagedList
       query={withItems(bookings, shown)}
-      onRefresh={refresh}
+      onRefresh={() => Promise.all([refresh(), jobs.refetch()])}
       header={header}
       renderItem={(booking) => <BookingCard booking={booking} />}
-      empty={<NoBookings onShowAll={trade && (() => setTrade(undefined))} />}
+      empty={(!hasOpenJobs || trade) && <NoBookings onShowAll={trade && (() => setTrade(undefined))} />}
     />
   );
 }

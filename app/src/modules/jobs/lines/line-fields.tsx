@@ -1,6 +1,6 @@
 import { amountOf } from '@tradesman/contract/rules/totals';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -26,11 +26,15 @@ export const LineFields = memo(function LineFields({
 }: LineFieldsProps): ReactNode {
   const { t } = useTranslation('lines');
   const formats = useFormats();
-  const { control, getValues } = useFormContext<TypedLines>();
+  const { control, getValues, setFocus } = useFormContext<TypedLines>();
   const [line, currency, chargesTax, formRate] = useWatch({
     control,
     name: [`lines.${index}`, 'currency', 'chargesTax', 'taxRate'],
   });
+  useEffect(() => {
+    if (!getValues(`lines.${index}.unitPrice`)) setFocus(`lines.${index}.unitPrice`);
+  }, [getValues, setFocus, index]);
+
   // A line that has just been removed is drawn once more.
   const [read] = readLines({ ...getValues(), lines: line ? [line] : [] }, formats.language).priced.lines;
   const number = { control, inputMode: 'decimal', selectTextOnFocus: true } as const;

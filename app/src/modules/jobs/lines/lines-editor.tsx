@@ -3,7 +3,7 @@ import { taxName } from '@tradesman/contract/text/priced-lines';
 import Minus from 'lucide-react-native/icons/minus';
 import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUsualPrices } from '../../../data/jobs';
@@ -27,7 +27,7 @@ import { usePricedLines } from './use-priced-lines';
 export function LinesEditor({ onePriceName }: { onePriceName: string }): ReactNode {
   const { t } = useTranslation('lines');
   const { language } = useFormats();
-  const { control, getValues, setValue } = useFormContext<TypedLines>();
+  const { control, getValues, setValue, subscribe, trigger } = useFormContext<TypedLines>();
   const { errors } = useFormState({ control });
   const { fields, append, remove, replace } = useFieldArray({ control, name: 'lines' });
   const [isItemised, currency, chargesTax, rate, includesTax] = useWatch({
@@ -38,6 +38,16 @@ export function LinesEditor({ onePriceName }: { onePriceName: string }): ReactNo
   const [sheet, setSheet] = useState<'line' | 'pricing'>();
   const close = (): void => setSheet(undefined);
   const tax = taxName(currency, language);
+
+  // A fault can be mended in another field, as when a discount is too large for the other lines.
+  const hasFaults = Object.keys(errors).length > 0;
+  useEffect(() => {
+    if (!hasFaults) return undefined;
+    return subscribe({
+      formState: { values: true },
+      callback: ({ type }) => type === 'change' && void trigger(),
+    });
+  }, [hasFaults, subscribe, trigger]);
 
   function add(line: TypedLine): void {
     close();

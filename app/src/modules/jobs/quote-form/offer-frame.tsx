@@ -13,6 +13,7 @@ import { Button } from '../../../ui/button';
 import { FormTextField } from '../../../ui/form-fields';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { useCloseGuard } from '../../../ui/use-close-guard';
 import { useCheckedVisits } from '../../diary/use-checked-visits';
 import { headlineOf } from '../quotes/job-stage';
 import { latestOf, type QuoteKind, type TypedOffer } from './quote-values';
@@ -64,11 +65,11 @@ export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Type
     if (isSent) leave();
   }, [isSent]);
 
-  function startAgain(): void {
+  const startAgain = useCloseGuard(true, () => {
     reset(fresh);
     draft.discard();
     setRestored(false);
-  }
+  });
 
   const isRefused = checked.checks.some(({ data }, index) => data?.refusal || checked.overlapsEarlier(index));
   const hasItsDates =
@@ -91,8 +92,9 @@ export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Type
       </Text>
       <Banner
         message={isRestored && t('restored')}
-        trailing={<Button small variant="quiet" label={t('startAgain')} onPress={startAgain} />}
+        trailing={<Button small variant="quiet" label={t('startAgain')} onPress={startAgain.close} />}
       />
+      {isRestored && startAgain.question}
       <Banner
         tone="waiting"
         message={!isSent && latestOf(job, kind)?.status === 'open' && t(`replacesOpen.${kind}`)}

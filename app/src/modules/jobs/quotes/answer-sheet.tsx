@@ -11,6 +11,7 @@ import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { Outcome } from '../../../ui/outcome';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
+import { useJustChanged } from '../../../ui/use-just-changed';
 import { LinesCard } from '../lines/lines-card';
 import { hasPrice } from './job-stage';
 import { QuoteVisits, ResultingTotal, type QuoteProps } from './quote-terms';
@@ -34,8 +35,10 @@ export function AnswerSheet({ answer, ...props }: SheetProps & { answer: QuoteAn
     jobId: job.id,
     hasWorked: ({ quotes }, { body }) => quotes.find(({ id }) => id === quote.id)?.status === body.status,
   });
-  if (role === 'customer' && failedWith(change.error, 'slot_taken'))
-    return <NewDatesSheet {...props} refusal={change.error.message} />;
+  const datesTaken =
+    role === 'customer' && failedWith(change.error, 'slot_taken') ? change.error.message : null;
+  const isSettling = useJustChanged(datesTaken);
+  if (datesTaken) return <NewDatesSheet {...props} refusal={datesTaken} isSettling={isSettling} />;
 
   const name = job[otherParty(role)].displayName;
   const records = isOwnJob(job) && answer !== 'withdrawn';
@@ -89,12 +92,14 @@ function Consequences({ job, quote }: QuoteProps): ReactNode {
   );
 }
 
-export function NewDatesSheet({
-  job,
-  quote,
-  refusal,
-  onClose,
-}: SheetProps & { refusal?: string }): ReactNode {
+interface NewDatesSheetProps extends SheetProps {
+  /** Why accepting has just failed. */
+  refusal?: string;
+  /** Its button has just taken the place of Accept. */
+  isSettling?: boolean;
+}
+
+export function NewDatesSheet({ job, quote, refusal, isSettling, onClose }: NewDatesSheetProps): ReactNode {
   const { t } = useTranslation('quotes', { keyPrefix: 'newDates' });
   const online = useOnline();
   const ask = useJobChange(quotesApi.askForNewDates);
@@ -104,7 +109,7 @@ export function NewDatesSheet({
       message={t('message', { name: job.tradesperson.displayName })}
       confirmLabel={t('action')}
       busy={ask.isPending}
-      disabled={!online}
+      disabled={!online || isSettling}
       error={ask.error?.message ?? refusal}
       outcome={ask.isSuccess && <Outcome label={t('done')} />}
       onConfirm={() => ask.mutate({ params: { id: quote.id } })}

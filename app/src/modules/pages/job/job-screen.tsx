@@ -3,6 +3,7 @@ import type { Job } from '@tradesman/contract/api/jobs';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useEnquiry, useJob } from '../../../data/jobs';
 import { useUser } from '../../../data/session';
 import { Button } from '../../../ui/button';
@@ -54,6 +55,7 @@ interface WholeJobProps {
 }
 
 function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
+  const { t } = useTranslation('enquiries');
   const { role } = useUser();
   const [shownId, show] = useState(opened.id);
   const sayRating = useSayRating();
@@ -83,7 +85,7 @@ function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
   return (
     <Screen
       back
-      title={job.title}
+      title={job.enquiry?.status === 'open' && !job.enquiry.urgent ? t('title') : job.title}
       onRefresh={query.refetch}
       footer={footer}
       action={<PersonMenu person={job[otherParty(role)]} actions={[...others, ...door.actions]} />}

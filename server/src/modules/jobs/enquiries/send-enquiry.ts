@@ -29,7 +29,7 @@ type Parties = Pick<
 >;
 
 // Not the customer's own words, since a title goes into alerts and calendars.
-const TITLE: Translated = { en: 'Job to quote', fr: 'Travaux sur devis' };
+const TITLE: Translated = { en: 'Custom job', fr: 'Travaux sur devis' };
 const URGENT_TITLE: Translated = { en: 'Urgent call-out', fr: 'Dépannage urgent' };
 const NO_SERVICE = { serviceId: null, priceFrom: null, agreedPrice: null };
 
