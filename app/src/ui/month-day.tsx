@@ -23,7 +23,9 @@ export function MonthDay({ date, selected, marked, ...control }: MonthDayProps):
         >
           {Number(date.slice(8))}
         </Text>
-        {marked && <View style={[styles.dot, { backgroundColor: colors.primary }]} />}
+        {marked && (
+          <View style={[styles.dot, { backgroundColor: selected ? colors.onPrimary : colors.primary }]} />
+        )}
       </View>
     </Touchable>
   );

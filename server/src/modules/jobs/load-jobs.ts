@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { anyOf } from '../../db/expressions';
 import type { Db, Tables } from '../../db/schema';
 import { notFound } from '../../http/api-error';
@@ -35,7 +35,8 @@ export interface LoadedJob extends StoredJob {
 /** Oldest first. */
 export async function loadJobs(db: Db, jobIds: string[], now: Date): Promise<LoadedJob[]> {
   if (jobIds.length === 0) return [];
-  const ids = anyOf(jobIds);
+  // PostgreSQL keeps its plan for one id, but plans these long queries afresh for each list.
+  const ids = jobIds.length === 1 ? sql<string>`${jobIds[0]}` : anyOf(jobIds);
   const jobs = await selectJobs(db)
     .select(['answeredAt', 'createdAt', UNREAD_MESSAGES.as('unreadMessages')])
     .where('id', '=', ids)
@@ -47,7 +48,7 @@ export async function loadJobs(db: Db, jobIds: string[], now: Date): Promise<Loa
     .where('jobId', '=', ids)
     .execute();
   const bookings = await selectBookings(db).where('jobs.id', '=', ids).orderBy('slotStart').execute();
-  const quotes = await readQuotes(db, jobIds, now);
+  const quotes = await readQuotes(db, ids, now);
   for (const enquiry of enquiries)
     if (enquiry.status === 'open' && enquiry.lapsesAt <= now) enquiry.status = 'lapsed';
 

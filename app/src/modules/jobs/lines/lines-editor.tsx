@@ -112,6 +112,7 @@ export function LinesEditor({ onePriceName }: { onePriceName: string }): ReactNo
       )}
       <Banner
         tone="danger"
+        announce={false}
         message={(errors.taxRate ?? errors.currency ?? errors.lines?.root ?? errors.lines)?.message}
       />
       {(isItemised || chargesTax) && <LiveTotals />}

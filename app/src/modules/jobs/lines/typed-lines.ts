@@ -92,8 +92,12 @@ export function readLines(typed: TypedLines, language: Language): LinesReading {
   return { priced: { currency, pricesIncludeTax, lines }, faults };
 }
 
-function asTyped(value: number, language: Language): string {
-  return value.toLocaleString(language, { useGrouping: false, maximumFractionDigits: 4 });
+function asTyped(value: number, language: Language, minimumFractionDigits = 0): string {
+  return value.toLocaleString(language, {
+    useGrouping: false,
+    minimumFractionDigits,
+    maximumFractionDigits: 4,
+  });
 }
 
 export function lineAsTyped(line: Line, formRate: string, language: Language): TypedLine {
@@ -101,7 +105,7 @@ export function lineAsTyped(line: Line, formRate: string, language: Language): T
   return {
     description: line.description,
     quantity: asTyped(line.quantity, language),
-    unitPrice: asTyped(Math.abs(line.unitPrice), language),
+    unitPrice: asTyped(Math.abs(line.unitPrice), language, Number.isInteger(line.unitPrice) ? 0 : 2),
     taxRate: taxRate === formRate || !formRate ? '' : taxRate,
     isDiscount: line.unitPrice < 0,
   };

@@ -3,7 +3,7 @@ import type { Visit } from '@tradesman/contract/api/own-jobs';
 import { positionOf } from '@tradesman/contract/rules/job-position';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useController, useFormContext, useFormState } from 'react-hook-form';
+import { useController, useFormContext, useFormState, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SaveButton } from '../../../editing/save-button';
 import type { FormDraft } from '../../../editing/use-form-draft';
@@ -74,11 +74,17 @@ export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Type
   const isRefused = checked.checks.some(({ data }, index) => data?.refusal || checked.overlapsEarlier(index));
   const hasItsDates =
     checked.slots.length === times.value.length && (kind === 'quote' || times.value.length > 0);
+  // A fault of the lines as a whole has no field to scroll to.
+  const root =
+    errors.root ??
+    (Object.values(errors) as FieldError[])
+      .map((fault) => fault.root ?? fault)
+      .find(({ message }) => message);
   const footer = (
     <>
       <Banner tone="danger" message={job.takesQuotes ? isRefused && t('changeADate') : t('jobClosed')} />
       <SaveButton
-        formState={{ errors, isSubmitting: isSubmitting || isSent, isDirty: false }}
+        formState={{ errors: root ? { root } : errors, isSubmitting: isSubmitting || isSent, isDirty: false }}
         label={sendLabel}
         disabled={!job.takesQuotes || !hasItsDates}
         onPress={() => onSend(checked.slots.map(({ start, end }) => ({ start, end })))}

@@ -32,12 +32,12 @@ export async function answerQuote(call: Call<Api['answer']>): Promise<Job> {
     // An own client may give their answer by word of mouth, for the tradesperson to record.
     const answerer = body.status === 'withdrawn' || isOwnJob(job) ? 'tradesperson' : 'customer';
     if (caller.role !== answerer) throw new ApiError('forbidden');
-    await settleQuote(trx, job, params.id, body.status, now);
+    await (isOwnJob(job) ? recordQuoteAnswer : settleQuote)(trx, job, params.id, body.status, now);
     return readWholeJob(trx, jobId, caller, now);
   });
 }
 
-/** For a job that was read inside the same `changeJob`. */
+/** Answers a quote and tells the other party. For a job that was read inside the same `changeJob`. */
 export async function settleQuote(
   trx: Trx,
   job: LoadedJob,
@@ -45,12 +45,24 @@ export async function settleQuote(
   status: QuoteAnswer,
   now: Date,
 ): Promise<void> {
+  const quote = await recordQuoteAnswer(trx, job, quoteId, status, now);
+  const recipient = status === 'withdrawn' ? 'customer' : 'tradesperson';
+  await notifyParty(trx, job, recipient, answerNotification(status, quote, job), now);
+}
+
+async function recordQuoteAnswer(
+  trx: Trx,
+  job: LoadedJob,
+  quoteId: string,
+  status: QuoteAnswer,
+  now: Date,
+): Promise<StoredQuote> {
   const quote = requireOpen(job, quoteId);
   await trx.updateTable('quotes').set({ status, updatedAt: now }).where('id', '=', quoteId).execute();
   if (status === 'accepted') await acceptQuote(trx, job, quote, now);
-  await restartWait(trx, await loadJob(trx, job.jobId, now), now);
-  const recipient = status === 'withdrawn' ? 'customer' : 'tradesperson';
-  await notifyParty(trx, job, recipient, answerNotification(status, quote, job), now);
+  const leavesEnquiryOpen = job.enquiry?.status === 'open' && (status !== 'accepted' || quote.lookOnly);
+  if (leavesEnquiryOpen) await restartWait(trx, await loadJob(trx, job.jobId, now), now);
+  return quote;
 }
 
 export async function askForNewDates(call: Call<Api['askForNewDates']>): Promise<Job> {

@@ -1,5 +1,4 @@
-import { sql, type Selectable } from 'kysely';
-import { anyOf } from '../../../db/expressions';
+import { sql, type Expression, type Selectable } from 'kysely';
 import type { Db, Tables } from '../../../db/schema';
 
 // prettier-ignore
@@ -18,11 +17,11 @@ const OVERLAPS = sql<boolean>`quotes.status = 'open' and exists (
   where bookings.tradesperson_id = quotes.tradesperson_id and bookings.active
     and tstzrange(slot_start, slot_end) && tstzrange(visit.start, visit."end"))`;
 
-export async function readQuotes(db: Db, jobIds: string[], now: Date): Promise<StoredQuote[]> {
+export async function readQuotes(db: Db, jobIds: Expression<string>, now: Date): Promise<StoredQuote[]> {
   const quotes = await db
     .selectFrom('quotes')
     .select([...QUOTE_COLUMNS, OVERLAPS.as('overlaps')])
-    .where('jobId', '=', anyOf(jobIds))
+    .where('jobId', '=', jobIds)
     .orderBy('seq')
     .execute();
   return quotes.map((quote) =>
