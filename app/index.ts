@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { createEventStreamChannel } from './src/device/event-stream-channel';
 import { phoneAlerts } from './src/device/phone/alerts';
 import { phoneCalendar } from './src/device/phone/calendar';
+import { pickPhoneContact } from './src/device/phone/contacts';
 import { phoneFiles } from './src/device/phone/files';
 import { phoneKeyboard } from './src/device/phone/keyboard';
 import { phoneLocation } from './src/device/phone/location';
@@ -37,6 +38,7 @@ start({
   share: phoneShare,
   composeText: phoneComposeText,
   calendar: phoneCalendar,
+  pickContact: pickPhoneContact,
   photos: phonePhotos,
   maps: phoneMaps,
   alerts: phoneAlerts,

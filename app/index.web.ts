@@ -5,6 +5,7 @@ import { pickLanguage } from '@tradesman/contract/text/language';
 import { enableScreens } from 'react-native-screens';
 import { browserAlerts } from './src/device/browser/alerts';
 import { browserCalendar } from './src/device/browser/calendar';
+import { pickBrowserContact } from './src/device/browser/contacts';
 import { tameDoubleClicks } from './src/device/browser/double-clicks';
 import { browserFiles } from './src/device/browser/files';
 import { opensPastWelcome, uncoverFirstScreen } from './src/device/browser/first-paint';
@@ -43,6 +44,7 @@ start({
   share: browserShare,
   composeText: browserComposeText,
   calendar: browserCalendar,
+  pickContact: pickBrowserContact,
   photos: browserPhotos,
   maps: browserMaps,
   alerts: browserAlerts,

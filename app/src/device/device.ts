@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import type { Alerts } from './alerts';
 import type { Calendar } from './calendar';
+import type { PickContact } from './contacts';
 import type { Files } from './files';
 import type { Keyboard } from './keyboard';
 import type { DeviceLocale } from './locale';
@@ -28,6 +29,8 @@ export interface Device {
   share: Share;
   composeText: ComposeText;
   calendar: Calendar;
+  /** Most browsers have none. */
+  pickContact?: PickContact;
   photos: Photos;
   maps: Maps;
   alerts: Alerts;

@@ -4,6 +4,7 @@ import { availability } from './en/availability';
 import { bookings } from './en/bookings';
 import { business } from './en/business';
 import { calendars } from './en/calendars';
+import { clients } from './en/clients';
 import { common } from './en/common';
 import { day } from './en/day';
 import { door } from './en/door';
@@ -36,6 +37,7 @@ export const english = {
   bookings,
   business,
   calendars,
+  clients,
   common,
   day,
   door,

@@ -4,6 +4,7 @@ import { availability } from './fr/availability';
 import { bookings } from './fr/bookings';
 import { business } from './fr/business';
 import { calendars } from './fr/calendars';
+import { clients } from './fr/clients';
 import { common } from './fr/common';
 import { day } from './fr/day';
 import { door } from './fr/door';
@@ -36,6 +37,7 @@ export const french = {
   bookings,
   business,
   calendars,
+  clients,
   common,
   day,
   door,

@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClients } from '../../../data/clients';
 import { ChangeRow } from '../../../editing/change-row';
-import { dotted } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
@@ -16,7 +15,8 @@ import { itemsOf } from '../../../ui/paged-list';
 import { SearchField } from '../../../ui/search-field';
 import { Sheet } from '../../../ui/sheet';
 import { useDebounced } from '../../../ui/use-debounced';
-import { NewClientSheet } from './new-client-sheet';
+import { ClientListRow } from '../../people/clients/client-list-row';
+import { NewClientSheet } from '../../people/clients/new-client-sheet';
 
 export type ChosenClient = Pick<Client, 'id' | 'name'>;
 
@@ -80,20 +80,14 @@ function ClientSheet({
           ) : (
             <Card divided>
               {clients.map((client) => (
-                <ListRow
-                  strong
-                  key={client.id}
-                  title={client.name}
-                  detail={dotted(client.addressLine, client.phone)}
-                  onPress={() => onPick(client)}
-                />
+                <ClientListRow key={client.id} client={client} onPress={onPick} />
               ))}
             </Card>
           )
         }
       </Loaded>
       <MoreButton query={query} />
-      {adding && <NewClientSheet typed={text.trim()} onAdded={onPick} onClose={() => setAdding(false)} />}
+      {adding && <NewClientSheet typed={text.trim()} onDone={onPick} onClose={() => setAdding(false)} />}
     </Sheet>
   );
 }

@@ -24,6 +24,7 @@ export function OtherParty({ booking, rating }: { booking: Booking | Job; rating
   const formats = useFormats();
   const { id, displayName, photoUrl, phone, deleted } = booking[otherParty(useUser().role)];
   const isTradesperson = id === booking.tradespersonId;
+  const theirScreen = isTradesperson ? `/tradesperson/${id}` : `/pro/client/${booking.clientId}`;
   return (
     <Card divided>
       <Row gap={0} wrap>
@@ -38,7 +39,7 @@ export function OtherParty({ booking, rating }: { booking: Booking | Job; rating
                 : dotted(phone, isOwnJob(booking) && t('ownJobs:ownClient'))
             }
             trailing={null}
-            onPress={isTradesperson && !deleted ? () => router.push(`/tradesperson/${id}`) : undefined}
+            onPress={deleted ? undefined : () => router.push(theirScreen)}
           />
         </Stack>
         <Row padY={3}>

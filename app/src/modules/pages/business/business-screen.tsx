@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,16 +15,28 @@ import { Screen } from '../../../ui/screen';
 import { useCalendarsSummary } from '../../calendars/use-calendars-summary';
 import { LinkCard } from './link-card';
 import { OnCallSwitch } from './on-call-switch';
-import { useHoursSummary, useProfileSummary, useQualificationsSummary } from './use-summaries';
+import {
+  useClientsSummary,
+  useHoursSummary,
+  useProfileSummary,
+  useQualificationsSummary,
+} from './use-summaries';
 
 export function BusinessScreen(): ReactNode {
-  const { t } = useTranslation(['business', 'common']);
+  const { t } = useTranslation(['business', 'clients', 'common']);
   const queries = useQueryClient();
   const ownProfile = useOwnProfile();
   return (
     <Screen title={t('common:tabs.business')} onRefresh={() => queries.invalidateQueries()}>
       <Loaded query={ownProfile}>{(profile) => profile && <LinkCard profile={profile} />}</Loaded>
       <Card divided>
+        <ListRow
+          strong
+          icon={Users}
+          title={t('clients:title')}
+          detail={useClientsSummary()}
+          onPress={() => router.push('/pro/clients')}
+        />
         <ListRow
           strong
           icon={Wrench}

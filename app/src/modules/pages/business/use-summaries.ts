@@ -2,10 +2,18 @@ import { sayRates } from '@tradesman/contract/text/rates';
 import { sayWeek } from '@tradesman/contract/text/working-week';
 import { useTranslation } from 'react-i18next';
 import { useOwnAvailability } from '../../../data/availability';
+import { useClientCount } from '../../../data/clients';
 import { useOwnProfile, useOwnQualifications, useOwnServices } from '../../../data/tradespeople';
 import { dotted, useFormats } from '../../../text/formats';
 
 // Each says nothing until it knows.
+
+export function useClientsSummary(): string | undefined {
+  const { t } = useTranslation('clients');
+  const count = useClientCount();
+  if (count === undefined) return undefined;
+  return count === 0 ? t('bringThemIn') : t('count', { count });
+}
 
 export function useProfileSummary(): string | undefined {
   const { t } = useTranslation('business');

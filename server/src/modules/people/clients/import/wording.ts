@@ -11,11 +11,11 @@ export const NOBODY_IN_IT: Translated = {
 };
 export const NOT_TEXT: Translated = {
   en: 'This is not a CSV or vCard file. In Excel or Numbers, save the sheet as “CSV UTF-8”. Unpack a zip file first.',
-  fr: 'Ce n’est pas un fichier CSV ou vCard. Dans Excel ou Numbers, enregistrez la feuille en « CSV UTF-8 ». Décompressez d’abord un fichier zip.',
+  fr: 'Ce n’est pas un fichier CSV ou vCard. Dans Excel ou Numbers, enregistrez la feuille en « CSV UTF-8 ». Décompressez d’abord un fichier zip.',
 };
 export const NO_HEADINGS: Translated = {
   en: 'No column is headed “Name”. Add a row of headings at the top, such as Name, Phone, E-mail, Address and Notes.',
-  fr: 'Aucune colonne ne s’intitule « Nom ». Ajoutez une ligne d’en-têtes, comme Nom, Téléphone, E-mail, Adresse et Notes.',
+  fr: 'Aucune colonne ne s’intitule « Nom ». Ajoutez une ligne d’en-têtes, comme Nom, Téléphone, E-mail, Adresse et Notes.',
 };
 export const TOO_MANY_ROWS: Translated = {
   en: `This file holds over ${MAX_CLIENTS} people, which is more than you can keep.`,
