@@ -2,6 +2,7 @@
 import 'expo-router/testing-library';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
+import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import { sendSMSAsync } from 'expo-sms';
@@ -10,6 +11,7 @@ import { openCamera, openPicker } from 'react-native-image-crop-picker';
 import { FullWindowOverlay } from 'react-native-screens';
 import { phoneCalendar } from '../../app/src/device/phone/calendar';
 import { phoneComposeText } from '../../app/src/device/phone/compose-text';
+import { pickPhoneContact } from '../../app/src/device/phone/contacts';
 import { phoneFiles } from '../../app/src/device/phone/files';
 import { phonePhotos } from '../../app/src/device/phone/photos';
 import { phoneShare } from '../../app/src/device/phone/share';
@@ -24,6 +26,10 @@ jest.mock('react-native-image-crop-picker', () => ({ openCamera: jest.fn(), open
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn() }));
 jest.mock('expo-calendar/legacy', () => ({ createEventInCalendarAsync: jest.fn() }));
+jest.mock('expo-contacts/legacy', () => ({
+  presentContactPickerAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+}));
 
 const server = useServer();
 
@@ -224,4 +230,28 @@ describe('started by a link', () => {
     startBy(`${server.url}/app/book/${id}?serviceId=${serviceId}&start=2027-01-11T09%3A00%3A00.000Z`);
     await see(/11 Jan.*10:00/);
   });
+});
+
+test('a contact becomes a client, and only Android asks for the permission', async () => {
+  const plumber = await newTradesperson(server);
+  requestPermissionsAsync.mockResolvedValueOnce({ granted: false }).mockResolvedValue({ granted: true });
+  presentContactPickerAsync.mockResolvedValue({
+    name: 'Ann Cole',
+    phoneNumbers: [{ number: '01 99 00 00 01' }, { number: '06 39 98 00 01' }],
+    addresses: [{ street: 'Bât. B\n12 Rue Exemple', city: 'Paris', postalCode: '75004' }],
+  });
+  await openApp(plumber, '/pro/clients', () => ({ pickContact: pickPhoneContact }));
+  await press('New client');
+  if (Platform.OS === 'android') {
+    await press('Choose from contacts');
+    await see(/Allow access to your contacts/);
+  }
+  await press('Choose from contacts');
+  await press('06 39 98 00 01', 'radio');
+  await press('Add client');
+  await see('Your own client');
+  expect((await plumber.get('/me/clients')).items).toMatchObject([
+    { name: 'Ann Cole', phone: '+33639980001', addressLine: 'Bât. B, 12 Rue Exemple, 75004 Paris' },
+  ]);
+  expect(requestPermissionsAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 2 : 0);
 });

@@ -38,11 +38,15 @@ export async function addPhoto(page: Page) {
   await expect(button(page, 'Photo 1 of 1')).toBeVisible();
 }
 
+export async function chooseFile(page: Page, name: string, content: Buffer | string) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
 export async function addCalendarFile(page: Page, buffer: Buffer) {
   await press(page, 'Add a calendar');
   await pick(page, 'radio', 'File');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
-  await chooser.setFiles({ name: 'school.ics', mimeType: 'application/octet-stream', buffer });
+  await chooseFile(page, 'school.ics', buffer);
   await expect(button(page, /^school.ics/)).toBeVisible();
   await press(page, 'Block its times');
 }

@@ -99,9 +99,10 @@ export async function crowdedScene(server: TestServer) {
     appVersion: '1.0.0',
   });
 
+  const { clientId: client } = await tradesperson.get(`/bookings/${confirmed}`);
   await server.travelTo('2027-01-11T07:30Z');
   return {
     people: { customer, tradesperson, operator },
-    ids: { tradesperson: tradesperson.id, confirmed, completed, declined, conversation, quoted },
+    ids: { tradesperson: tradesperson.id, client, confirmed, completed, declined, conversation, quoted },
   };
 }

@@ -6,6 +6,7 @@ import {
   addCalendarFile,
   addPhoto,
   button,
+  chooseFile,
   chooseRueExemple,
   expectStatus,
   field,
@@ -164,6 +165,12 @@ test('every form that creates something gets through a lost reply, with one row 
     await press(page, 'Use this time');
     await expectNoError(page);
     await expect(shown(page, 'Visit 1 of 2')).toBeVisible();
+
+    await go(page, '/pro/import-clients');
+    await chooseFile(page, 'clients.csv', 'Name\nAnn Cole');
+    await press(page, 'Add 1 client');
+    await expect(shown(page, '1 client added')).toBeVisible();
+    await expectOne(page, mason, '/me/clients?q=ann');
 
     await go(page, '/pro/profile');
     await pick(page, 'tab', 'Services');

@@ -117,6 +117,7 @@ test('a known client gains what they lack, and keeps what they have', async () =
   await pro.post('/me/clients', { name: 'Ann Cole', phone: '06 39 98 00 01', note: 'Mine' });
   const file = 'Name,Phone,E-mail,Notes\nANN COLE,0639980001,ann@example.com,Theirs';
   expect(await preview(pro, file)).toMatchObject({ added: 0, completed: 1 });
+  expect(causes((await preview(pro, 'Name,Phone\nAnnie,0639980001')).warnings)).toEqual(['2 same_phone']);
   expect(causes((await bring(pro, file)).skippedRows)).toEqual(['2 known']);
   expect(await clientsOf(pro)).toMatchObject([{ name: 'Ann Cole', email: 'ann@example.com', note: 'Mine' }]);
 });

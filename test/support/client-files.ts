@@ -92,7 +92,7 @@ export const CLIENT_FILES = {
   )),
   'a French sheet with a title, whose phones became numbers': inWindows1252(lines(
     'sep=;', 'Clients;;;;;;;;;', ';;;;;;;;;', 'N° client;NOM;PRENOM;Portable;N° de téléphone;Courriel;Adresse;CP;Ville;Remarques',
-    `1;Lebœuf;Zoé;6,39981234E+08;199001234,00;zoe@example.com;12 Rue de l’Église;75004;Paris;"${NOTE}"`, '', ';;;;;;;;;',
+    `1;Lebœuf;Zoé;6,39981234E+08;199001234,00;zoe@example.com;12 Rue de l’Église;75 004;Paris;"${NOTE}"`, '', '=====', ';;;;;;;;;',
     '2;O’Hare;Ann;-;442079460123;ann@example.com;4 Model Lane;LS1 1AA;Leeds;N/A',
   )),
   'a sheet saved as Unicode text': inUtf16(lines(

@@ -58,7 +58,7 @@ const importReport = z.object({
   skippedRows: z.array(remark.extend({ cause: z.enum(SKIP_CAUSES) })),
   warnings: z
     .array(remark.extend({ cause: z.enum(WARNING_CAUSES) }))
-    .describe('Rows with a detail that could not be taken as it was.'),
+    .describe('Rows that are added, but are worth a look.'),
   format: z.enum(['csv', 'vcard']).describe('Told from the bytes, whichever type they were sent as.'),
   unusedColumns: z
     .array(z.string())

@@ -11,7 +11,7 @@ export const SKIP_CAUSES = [
 ] as const;
 export type SkipCause = (typeof SKIP_CAUSES)[number];
 
-export const WARNING_CAUSES = ['rounded_phone', 'bad_phone', 'bad_email', 'shortened'] as const;
+export const WARNING_CAUSES = ['same_phone', 'rounded_phone', 'bad_phone', 'bad_email', 'shortened'] as const;
 export type WarningCause = (typeof WARNING_CAUSES)[number];
 
 export const ROW_RANGES = /^\d+(-\d+)?(,\d+(-\d+)?)*$/;

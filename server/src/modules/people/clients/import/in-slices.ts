@@ -2,13 +2,17 @@ import { setImmediate } from 'node:timers/promises';
 
 // A large file is worked through a few milliseconds at a time, and other requests are served in between.
 
-const ITEMS_AT_ONCE = 100;
+const MILLISECONDS_AT_ONCE = 2;
 const CHARACTERS_AT_ONCE = 16_384;
 export const LINE_END = /\r{0,2}\n|\r/g;
 
 export async function forEachInSlices<Item>(items: Item[], work: (item: Item) => void): Promise<void> {
-  for (const [index, item] of items.entries()) {
-    if (index % ITEMS_AT_ONCE === 0) await setImmediate();
+  let pauseAt = 0;
+  for (const item of items) {
+    if (performance.now() > pauseAt) {
+      await setImmediate();
+      pauseAt = performance.now() + MILLISECONDS_AT_ONCE;
+    }
     work(item);
   }
 }

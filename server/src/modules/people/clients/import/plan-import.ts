@@ -1,4 +1,5 @@
 import type { SkipCause } from '@tradesman/contract/rules/client-files';
+import { tellingDigits } from '../client-phone';
 import { forEachInSlices } from './in-slices';
 import { KnownPeople, type Person } from './known-people';
 import type { Candidate } from './tidy-entry';
@@ -21,7 +22,11 @@ export async function planImport(
   isLeftOut: (row: number) => boolean,
 ): Promise<Plan> {
   const people = new KnownPeople<Stored | Candidate>();
-  await forEachInSlices(stored, (client) => people.add(client));
+  const storedPhones = new Set<string>();
+  await forEachInSlices(stored, (client) => {
+    people.add(client);
+    if (client.phone) storedPhones.add(tellingDigits(client.phone));
+  });
 
   const added: Plan['added'] = [];
   const skipped: Plan['skipped'] = [];
@@ -31,6 +36,8 @@ export async function planImport(
     const known = people.find(candidate);
     if (!known) {
       people.add(candidate);
+      if (candidate.phone && storedPhones.has(tellingDigits(candidate.phone)))
+        candidate.warnings.add('same_phone');
       return isLeftOut(candidate.row) ? 'left_out' : undefined;
     }
     const gained = DETAILS.filter((detail) => !known[detail] && candidate[detail]);

@@ -7,6 +7,7 @@ type Cell = Column & { text: string };
 
 const NAMES: Holds[] = ['name', 'first', 'last'];
 const STANDS_FOR_NOTHING = /^(#?n\/?a|null|none|nan|aucune?|[-–—?.]+)$/i;
+const POSTCODE_AS_AN_AMOUNT = /^(\d{1,2})[\s,.]?(\d{3})(?:[.,]00?)?$/;
 const GROUP_ORDER = ['work', 'other'];
 
 export function readRow(texts: string[], columns: (Column | undefined)[]): Omit<Entry, 'row'> {
@@ -85,7 +86,12 @@ function addressIn(cells: Cell[]): string {
       .map(firstOf)
       .join('\n'),
   );
-  return toAddressLine({ street, city, region, postalCode });
+  return toAddressLine({
+    street,
+    city,
+    region,
+    postalCode: postalCode?.replace(POSTCODE_AS_AN_AMOUNT, '$1$2'),
+  });
 }
 
 /** Google joins the values that share a label with ` ::: `. */

@@ -24,8 +24,12 @@ export async function readTable(text: string): Promise<{ entries: Entry[]; unuse
   const entries: Entry[] = [];
   const unused = new Set<string>();
   await forEachRow(text, delimiter, (cells, row) => {
-    // This also passes over an empty row, and the header of a second list that was pasted below.
-    if (row <= headerRow || cells.every((cell, index) => !cell || cell === headings[index])) return;
+    // This also passes over an empty row, a row of dashes, and the header of a second list that was pasted below.
+    if (
+      row <= headerRow ||
+      cells.every((cell, index) => !/[\p{L}\p{N}]/u.test(cell) || cell === headings[index])
+    )
+      return;
     for (const [index, heading] of headings.entries())
       if (cells[index] && !columns[index]) unused.add(heading);
     const fault = cells.slice(headings.length).some(Boolean) ? 'extra_cells' : undefined;

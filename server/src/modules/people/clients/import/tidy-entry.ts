@@ -15,7 +15,6 @@ export interface Candidate extends NotedDetails {
 const MAX_OF_A_KIND = 10;
 const LONGEST_CELL = 1000;
 const BETWEEN_PHONES = /:::|[\n;,/|]| - | o[ru] /;
-const BETWEEN_EMAILS = /:::|[\n;]|(?<=@[\w.-]+>?)[\s,/]+(?=\S*@)/;
 const WITH_EXPONENT = /^\+?(\d)(?:[.,](\d+))?E\+?(\d\d?)$/i;
 const AS_AN_AMOUNT = /^([1-9]\d{0,2}(?:[,. ']?\d{3}){2,})(?:[.,]00?)?$/;
 
@@ -49,12 +48,11 @@ export function tidyEntry(entry: Entry, country: CountryCode | undefined): Candi
   }
 
   const [phone = null, ...morePhones] = new Set(valuesIn(entry.phones, splitPhones).flatMap(readPhone));
-  const [email = null, ...moreEmails] = new Set(
-    valuesIn(entry.emails, (cell) => cell.split(BETWEEN_EMAILS)).flatMap(readEmail),
-  );
+  const [email = null, ...moreEmails] = new Set(valuesIn(entry.emails, splitEmails).flatMap(readEmail));
   const company = tidyLine(entry.company);
   const name = tidyLine(entry.name) || company;
   const note = entry.note
+    .slice(0, 3 * CLIENT_LENGTHS.note)
     .normalize()
     .replaceAll(/\r\n?/g, '\n')
     .replaceAll(/[^\P{Cc}\n\t]/gu, '');
@@ -88,6 +86,11 @@ function valuesIn(cells: string[], split: (cell: string) => string[]): string[] 
 function splitPhones(cell: string): string[] {
   const parts = cell.split(BETWEEN_PHONES);
   return parts.every((part) => part.replaceAll(/\D/g, '').length >= 8) ? parts : cell.split(':::');
+}
+
+function splitEmails(cell: string): string[] {
+  const parts = cell.split(/[\s;,]/).filter((part) => part.includes('@'));
+  return parts.length > 1 ? parts : [cell];
 }
 
 /** A spreadsheet writes 0639981234 as `639981234.0` or `6.39981234E+08`. Undefined if it rounded digits away. */

@@ -40,6 +40,10 @@ export const REMARKS: Record<SkipCause | WarningCause, Translated> = {
     en: 'The card is cut off. Export your contacts again.',
     fr: 'La fiche est tronquée. Exportez de nouveau vos contacts.',
   },
+  same_phone: {
+    en: 'One of your clients has this phone number, under another name.',
+    fr: 'Un de vos clients a déjà ce numéro, sous un autre nom.',
+  },
   rounded_phone: {
     en: 'The spreadsheet rounded the phone number, so it is left out. Format that column as text and import again.',
     fr: 'Le tableur a arrondi le numéro, qui est donc ignoré. Mettez cette colonne au format texte et réimportez.',
