@@ -17,7 +17,9 @@ export function readRow(texts: string[], columns: (Column | undefined)[]): Omit<
       if (!column || !text) return [];
       // Na and Null are also names.
       const isName = NAMES.includes(column.holds) && /^\w+$/.test(text);
-      return STANDS_FOR_NOTHING.test(text) && !isName ? [] : { ...column, text: withoutTextMark(text) };
+      return STANDS_FOR_NOTHING.test(text) && !isName
+        ? []
+        : { holds: column.holds, group: column.group, text: withoutTextMark(text) };
     })
     .sort((a, b) => GROUP_ORDER.indexOf(a.group) - GROUP_ORDER.indexOf(b.group));
 
@@ -42,7 +44,9 @@ function withoutTextMark(text: string): string {
 }
 
 function textsIn(cells: Cell[], ...kinds: Holds[]): string[] {
-  return kinds.flatMap((kind) => cells.filter(({ holds }) => holds === kind).map(({ text }) => text));
+  const texts: string[] = [];
+  for (const kind of kinds) for (const { holds, text } of cells) if (holds === kind) texts.push(text);
+  return texts;
 }
 
 function nameIn(cells: Cell[]): string {

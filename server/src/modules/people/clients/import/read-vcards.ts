@@ -15,7 +15,7 @@ interface Property {
 const WANTED =
   /^(?:[\w-]+\.)?(FN|N|NICKNAME|ORG|TEL|EMAIL|ADR|NOTE|VERSION|KIND|X-ADDRESSBOOKSERVER-KIND)(;(?:"[^"]*"|[^":])*)?:(.*)/is;
 // Files that were joined end to end can have a byte order mark, or no line break, between two cards.
-const EDGE = /^(?=.*VCARD)\s*(END:VCARD)?(?:\xEF\xBB\xBF)?(BEGIN:VCARD)?$/i;
+const EDGE = /^\s*(END:VCARD)?(?:\xEF\xBB\xBF)?(BEGIN:VCARD)?$/i;
 const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
 const MAX_LINE_LENGTH = 20_000;
 const MAX_PROPERTIES = 50;
