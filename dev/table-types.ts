@@ -21,6 +21,7 @@ const NARROWER_TYPES = {
   'calendars.problem': 'CalendarProblem | null',
   'client_errors.report': 'JSONColumnType<ErrorReport>',
   'email_addresses.status': "Generated<'unconfirmed' | 'confirmed' | 'disowned'>",
+  'enquiries.reason_by': 'Role | null',
   'enquiries.status': 'EnquiryStatus',
   'job_events.kind': 'JobEventKind',
   'job_events.status': 'BookingStatus',

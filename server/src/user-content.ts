@@ -36,9 +36,9 @@ export interface Removal extends Item {
 /** Runs inside a `changeDiary` of its author, and of the tradesperson concerned. */
 export type RemoveItem = (trx: Trx, removal: Removal, now: Date) => Promise<unknown>;
 
-/** Leaves out the empty ones. */
+/** Leaves out the empty ones, and repeats. */
 export function textItems(kind: ContentKind, id: string, ...texts: (string | null)[]): Item[] {
-  return texts.filter((text) => text?.trim()).map((text) => ({ kind, id, text }));
+  return [...new Set(texts)].filter((text) => text?.trim()).map((text) => ({ kind, id, text }));
 }
 
 export function photoItems(kind: ContentKind, ...ids: (string | null | undefined)[]): Item[] {

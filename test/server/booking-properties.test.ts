@@ -1,7 +1,8 @@
 import { HOUR } from '@tradesman/contract/rules/durations';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { bookingRequest, MONDAY_TEN, newParties, THURSDAY_NOON } from '../support/people';
+import { bookingRequest, MONDAY_TEN, newParties, THURSDAY_NOON, visitAt } from '../support/people';
+import { newQuotedJob } from '../support/quotes';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -32,11 +33,15 @@ test('whatever both parties and the clock do, a booking stays fair and can be cl
   const property = fc.asyncProperty(
     fc.constantFrom(-4, 0, 1),
     fc.array(step, { minLength: 24, maxLength: 24 }),
-    async (firstHour, steps) => {
+    fc.constantFrom('a request', 'a quote'),
+    async (firstHour, steps, origin) => {
       server.clock.stopAt(new Date(THURSDAY_NOON));
       const [customer, tradesperson] = await newParties(server);
       const parties = { customer, tradesperson };
-      let booking = await customer.post('/bookings', bookingRequest(tradesperson));
+      let booking =
+        origin === 'a request'
+          ? await customer.post('/bookings', bookingRequest(tradesperson))
+          : (await newQuotedJob(customer, tradesperson, [visitAt(MONDAY_TEN)])).bookings[0]!;
 
       async function act(role: string, action: string) {
         const [method, end, body] = ACTIONS[action];

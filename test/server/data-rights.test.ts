@@ -176,7 +176,7 @@ test('an export keeps the shape that was released', async () => {
   });
 
   const exported = await customer.get('/me/export');
-  expect(exported.messages).toEqual([{ ...message, bookingId }]);
+  expect(exported.messages).toEqual([{ ...message, bookingId, jobId: exported.jobs[0].id }]);
   expect(exported).toMatchObject({
     exportedAt: THURSDAY_NOON,
     users: await customer.get('/me'),

@@ -10,6 +10,7 @@ import {
   signUp,
 } from '../support/people';
 import { loadTestPlaces } from '../support/places';
+import { enquiryTo, quoteOf } from '../support/quotes';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -79,6 +80,7 @@ test('unanswered requests move from waiting to expired, and say nothing of their
   expect(await listed('requested')).toEqual([
     {
       id: ignored.id,
+      isEnquiry: false,
       tradesperson: expect.objectContaining({ id: plumber.id }),
       serviceName: 'Fix a leak',
       area: '75004 Paris',
@@ -95,6 +97,33 @@ test('unanswered requests move from waiting to expired, and say nothing of their
   await server.travelTo('2027-01-11T11:30Z');
   expect(await listed('requested')).toMatchObject([{ id: proposed.id }]);
   expect(await listed('expired')).toMatchObject([{ id: written.id }, { id: ignored.id }]);
+});
+
+test('an enquiry waits among the requests until it has a quote, and counts as expired without one', async () => {
+  const [operator, customer, mason] = await Promise.all([
+    newOperator(server),
+    newCustomer(server),
+    newTradesperson(server),
+  ]);
+  server.clock.stopAt(afterNoon(DAY));
+  const ask = async () => (await customer.post('/enquiries', enquiryTo([mason]))).jobs[0]!.id;
+  const [questioned, quoted] = [await ask(), await ask()];
+  await mason.post(`/jobs/${questioned}/messages`, { text: 'Brick or stone?' });
+  await mason.post(`/jobs/${quoted}/quotes`, quoteOf(90));
+  const sooner = await newBooking(customer, mason);
+  const later = await newBooking(customer, mason, { slotStart: '2027-01-25T09:00Z' });
+  const listed = async (status: string) =>
+    (await everyPage(operator, `/operator/unanswered-requests?status=${status}`)).filter(
+      ({ tradesperson }) => tradesperson.id === mason.id,
+    );
+
+  const enquiry = { id: questioned, isEnquiry: true, localStart: '2027-01-22T12:00+01:00', replied: true };
+  expect(await listed('requested')).toMatchObject([{ id: sooner.id }, enquiry, { id: later.id }]);
+  await server.travelTo(afterNoon(15 * DAY));
+  expect(await listed('expired')).toMatchObject([enquiry, { id: sooner.id }]);
+  expect((await operator.get('/operator/daily-figures')).days).toContainEqual(
+    expect.objectContaining({ date: '2027-01-08', requests: 4, settled: 2, confirmed: 0 }),
+  );
 });
 
 test('a search counts for its town only when nobody of that trade would come, and for 28 days', async () => {

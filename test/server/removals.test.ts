@@ -4,6 +4,7 @@ import { findInDatabase } from '../support/dump';
 import { inboxOf, newBooking, newCustomer, newOperator, newTradesperson, PARIS } from '../support/people';
 import { uploadPhoto } from '../support/photos';
 import { newQualification } from '../support/qualifications';
+import { accept, enquiryTo, newQuotedJob, quoteOf, THREE_DAYS } from '../support/quotes';
 import { itemsOf, report, uphold } from '../support/reports';
 import { useServer } from './use-server';
 
@@ -49,8 +50,15 @@ test('every kind of text and photo can be reported by who sees it, and removed w
   const review = await customer.post('/reviews', { bookingId: job.id, stars: 1, comment: 'Spiteful review' });
   await pro.put(`/reviews/${review.id}/reply`, { text: 'Rude reply' });
   await pro.patch(`/me/services/${pro.serviceId}`, { name: 'Rude new service' });
+  const [wall] = (await customer.post('/enquiries', enquiryTo([pro]))).jobs;
+  const lines = [{ description: 'Rude line', quantity: 1, unitPrice: 90, taxRate: 0 }];
+  const terms = quoteOf(90, { title: 'Rude title', note: 'Rude note', lines, visits: THREE_DAYS });
+  await pro.post(`/jobs/${wall!.id}/quotes`, terms);
+  await accept(customer, await pro.post(`/jobs/${wall!.id}/quotes`, terms));
+  await pro.patch(`/jobs/${wall!.id}/status`, { status: 'cancelled', reason: 'Rude farewell' });
 
   const reports = [
+    await reported(customer, 'job', wall),
     await reported(pro, 'booking', job),
     await reported(customer, 'booking', declined),
     await reported(customer, 'message', message),
@@ -159,4 +167,62 @@ test('a report of a booking shows operators what its reporter sees, and its phot
   expect([await seesPhoto(operator), await seesPhoto(pro)]).toEqual([true, false]);
   await uphold(operator, made);
   expect(await seesPhoto(operator)).toBe(false);
+});
+
+test('an enquiry with no booking is reported by either party, each for what the other wrote', async () => {
+  const [customer, pro, rival, operator] = await Promise.all([
+    newCustomer(server),
+    newTradesperson(server),
+    newTradesperson(server),
+    newOperator(server),
+  ]);
+  const photoUrls = [await uploadPhoto(customer)];
+  const [job] = (await customer.post('/enquiries', enquiryTo([pro, rival], { photoUrls }))).jobs;
+  await pro.patch(`/jobs/${job!.id}/status`, { status: 'declined', reason: 'Not for the likes of you' });
+  await customer.put(`/me/blocks/${pro.id}`);
+  expect((await report(rival, 'job', job!)).status).toBe(404);
+
+  const kindsIn = async (made) => (await itemsOf(operator, made)).map(({ kind }) => kind);
+  const [ofEnquiry, ofRefusal] = [await reported(pro, 'job', job), await reported(customer, 'job', job)];
+  expect(await kindsIn(ofEnquiry)).toEqual(['description', 'job_photo', 'notifications']);
+  expect(await kindsIn(ofRefusal)).toEqual(['cancel_reason', 'notifications']);
+  for (const made of [ofEnquiry, ofRefusal]) await uphold(operator, made, await itemsOf(operator, made));
+  expect(await customer.get(`/jobs/${job!.id}`)).toMatchObject({
+    description: '',
+    photoUrls: [],
+    enquiry: { status: 'declined', reason: null },
+  });
+});
+
+test('a quote is reported through any of its job’s bookings, and loses its words but no amount', async () => {
+  const [customer, pro, operator] = await Promise.all([
+    newCustomer(server),
+    newTradesperson(server),
+    newOperator(server),
+  ]);
+  const job = await newQuotedJob(customer, pro);
+  const lines = ['Bricks', 'Putting up with you'].map((description) => ({
+    description,
+    quantity: 1.5,
+    unitPrice: 19.99,
+    taxRate: 5.5,
+  }));
+  const extra = await pro.post(`/jobs/${job.id}/quotes`, quoteOf(0, { lines }));
+
+  const made = await reported(customer, 'booking', job.bookings[2]);
+  const items = await itemsOf(operator, made);
+  await uphold(
+    operator,
+    made,
+    items.filter(({ text }) => text === 'Garden wall' || text === 'Putting up with you'),
+  );
+  expect(await customer.get(`/jobs/${job.id}`)).toMatchObject({
+    title: 'Service',
+    agreedPrice: 2850,
+    quotes: [
+      { title: null, total: 2850 },
+      { ...extra, lines: [extra.lines[0], { ...extra.lines[1], description: '—' }] },
+    ],
+  });
+  expect((await pro.send('POST', `/jobs/${job.id}/quotes`, quoteOf(0, { lines }))).code).toBe('invalid');
 });

@@ -9,6 +9,7 @@ import {
   PARIS,
   type Person,
 } from '../support/people';
+import { newQuotedJob } from '../support/quotes';
 import { statusOfMe } from '../support/sign-in';
 import { useServer } from './use-server';
 
@@ -108,6 +109,31 @@ test('a tradesperson’s streets are those of jobs that they confirmed, not of a
   await newBooking(customer, plumber, { slotStart: '2027-01-13T09:00Z', addressLine: '1 Planted Street' });
   const reset = await startReset(plumber);
   expect([await reset('1 Planted Street'), await reset('12 Rue Exemple')]).toEqual(['bad_code', 'done']);
+});
+
+test('an enquiry’s street is its customer’s proof, and a tradesperson’s only for want of better', async () => {
+  const [customer, mason] = await newParties(server);
+  await newQuotedJob(customer, mason);
+  for (const person of [customer, mason]) {
+    const reset = await startReset(person);
+    expect([await reset(), await reset('12 Rue Exemple')]).toEqual(['proof_required', 'done']);
+  }
+
+  const [stranger, painter] = await newParties(server);
+  await newQuotedJob(stranger, painter);
+  await newOwnJob(painter, { addressLine: '4 Model Lane' });
+  await painter.post('/me/clients', { name: 'Mr Okafor', addressLine: 'Paris' });
+  const reset = await startReset(painter);
+  for (const guess of ['12 Rue Exemple', 'Paris']) expect(await reset(guess), guess).toBe('bad_code');
+  expect(await reset('4 Model Lane')).toBe('done');
+});
+
+test('a quoted job’s street counts once the tradesperson has started work there', async () => {
+  const [customer, mason] = await newParties(server);
+  await mason.patch('/me', { phone: '+33639981234' });
+  const { bookings } = await newQuotedJob(customer, mason);
+  await mason.patch(`/bookings/${bookings[0]!.id}/status`, { status: 'in_progress' });
+  expect(await (await startReset(mason))('12 Rue Exemple')).toBe('done');
 });
 
 test('no proof is asked through a confirmed address, or of an account that holds none', async () => {

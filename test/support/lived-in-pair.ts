@@ -62,7 +62,12 @@ export async function livedInPair(server: TestServer) {
 
   const names = `${customer.displayName} and ${pro.displayName}`;
   await pro.patch(`/me/clients/${done.clientId}`, { note: names });
-  await newOwnJob(pro, { clientId: done.clientId, title: names, visits: [visitAt('2027-01-20T09:00Z')] });
+  const byPhone = await newOwnJob(pro, {
+    clientId: done.clientId,
+    title: names,
+    visits: [visitAt('2027-01-20T09:00Z')],
+  });
+  await accept(pro, await pro.post(`/jobs/${byPhone.id}/quotes`, quoteOf(40, { note: names })));
   const ownClient = await pro.post('/me/clients', { name: `regular${n}x`, note: `dog${n}x` });
   await newOwnJob(pro, {
     clientId: ownClient.id,

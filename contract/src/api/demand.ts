@@ -10,12 +10,13 @@ export type UnansweredStatus = (typeof UNANSWERED_STATUSES)[number];
 
 /** It says nothing of the customer, their street or what they wrote. */
 const unansweredRequest = z.object({
-  id: z.string(),
+  id: z.string().describe('The booking’s or, for an enquiry, the job’s.'),
+  isEnquiry: z.boolean(),
   tradesperson: moderatedAccount,
   serviceName: z.string(),
   area: z.string().nullable(),
   requestedAt: instantOut,
-  localStart: localTimeOut,
+  localStart: localTimeOut.describe('At the door. For an enquiry, when it lapses.'),
   timezone: z.string(),
   replied: z.boolean().describe('The tradesperson has sent a message or a proposal.'),
 });
@@ -38,7 +39,7 @@ export const demandApi = {
     method: 'GET',
     path: '/operator/unanswered-requests',
     summary:
-      'List the requests that still wait, soonest to expire first, or those that expired, latest first',
+      'List the requests and enquiries that still wait, soonest to expire first, or those that expired, latest first',
     access: 'operator',
     query: pageQuery.extend({ status: z.enum(UNANSWERED_STATUSES).default('requested') }),
     response: pageOf(unansweredRequest),

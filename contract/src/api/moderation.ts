@@ -70,7 +70,7 @@ const logEntry = z.object({
   targetId: z
     .string()
     .nullable()
-    .describe('The qualification, review, message, booking, photo or profile concerned.'),
+    .describe('The qualification, review, message, booking, job, photo or profile concerned.'),
   detail: z.string().nullable(),
   createdAt: instantOut,
 });

@@ -8,7 +8,7 @@ import { pageOf, pageQuery } from './paging';
 export const REPORT_REASONS = ['abuse', 'fraud', 'spam', 'privacy', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-const kind = z.enum(['message', 'review', 'reply', 'profile', 'booking', 'review_pattern']);
+const kind = z.enum(['message', 'review', 'reply', 'profile', 'booking', 'job', 'review_pattern']);
 export type ReportKind = z.infer<typeof kind>;
 
 const reportTarget = z.object({
@@ -47,7 +47,7 @@ export const reportsApi = {
   create: {
     method: 'POST',
     path: '/reports',
-    summary: 'Report a message, review, reply, profile or booking to the operators',
+    summary: 'Report a message, review, reply, profile, booking or job, with its quotes, to the operators',
     access: 'signed_in',
     body: reportTarget.extend(complaint.shape),
     rateLimit: { max: 30, seconds: 3600 },

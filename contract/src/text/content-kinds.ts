@@ -19,6 +19,9 @@ export const CONTENT_KINDS = {
   address: { en: 'Job address', fr: 'Adresse de l’intervention' },
   access_notes: { en: 'Flat and access notes', fr: 'Appartement et indications d’accès' },
   contact: { en: 'Who opens the door', fr: 'Personne sur place' },
+  quote_title: { en: 'Title of a quote', fr: 'Titre d’un devis' },
+  quote_line: { en: 'Wording of a quote’s line', fr: 'Libellé d’une ligne de devis' },
+  quote_note: { en: 'Note on a quote', fr: 'Note d’un devis' },
   cancel_reason: { en: 'Reason for cancelling or declining', fr: 'Motif d’annulation ou de refus' },
   notifications: { en: 'Names in notifications', fr: 'Noms dans les notifications' },
 } satisfies Record<string, Translated>;

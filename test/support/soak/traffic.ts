@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR, MINUTE } from '@tradesman/contract/rules/durations';
+import type { Job } from '@tradesman/contract/api/jobs';
+import { DAY, HOUR, MINUTE } from '@tradesman/contract/rules/durations';
 import fc from 'fast-check';
-import { bookingRequest, PARIS, type Person, type Tradesperson } from '../people';
+import { bookingRequest, PARIS, visitAt, type Person, type Tradesperson } from '../people';
+import { enquiryTo, quoteOf } from '../quotes';
 import type { Cluster } from './cluster';
 
 export interface Town {
@@ -12,6 +14,18 @@ export interface Town {
 
 export type Ledger = ReturnType<typeof createTraffic>['ledger'];
 
+interface Plan {
+  kind: (typeof KINDS)[number];
+  customer: Person;
+  tradesperson: Tradesperson;
+  rival: Tradesperson;
+  halfHoursAhead: number;
+  life: string[];
+  stars: number;
+  reading: string;
+}
+
+const KINDS = ['request', 'request', 'request', 'request', 'enquiry', 'ownJob'] as const;
 const LIVES = [
   [],
   ['declined'],
@@ -30,11 +44,15 @@ export function createTraffic(cluster: Cluster, { customers, tradespeople }: Tow
     slowestMs: 0,
     statuses: [] as { id: string; status: string }[],
     reviewIds: [] as string[],
+    messageIds: [] as string[],
+    quoteIds: [] as string[],
   };
 
-  const plans = fc.record({
+  const plans = fc.record<Plan>({
+    kind: fc.constantFrom(...KINDS),
     customer: fc.constantFrom(...customers),
     tradesperson: fc.constantFrom(...tradespeople),
+    rival: fc.constantFrom(...tradespeople),
     // Jobs last an hour and start on the half hour, so neighbours overlap too.
     halfHoursAhead: fc.nat(80),
     life: fc.constantFrom(...LIVES),
@@ -66,12 +84,17 @@ export function createTraffic(cluster: Cluster, { customers, tradespeople }: Tow
     }
   }
 
-  async function attemptBooking() {
-    const [plan] = fc.sample(plans, { seed: seed * 1e6 + ledger.attempts++, numRuns: 1, unbiased: true });
-    const { customer, tradesperson, halfHoursAhead, life, stars, reading } = plan!;
-    if (ledger.attempts % 4 === 0) await send(customer, 'GET', reading);
+  const startOf = ({ halfHoursAhead }: Plan, daysLater = 0) =>
+    new Date(cluster.now() + 3 * HOUR + halfHoursAhead * 30 * MINUTE + daysLater * DAY).toISOString();
+  const twoDaysOf = (plan: Plan) => [visitAt(startOf(plan)), visitAt(startOf(plan, 1))];
 
-    const slotStart = new Date(cluster.now() + 3 * HOUR + halfHoursAhead * 30 * MINUTE);
+  function noteVisits(job: Job | undefined) {
+    for (const { id } of job?.bookings ?? []) ledger.statuses.push({ id, status: 'confirmed' });
+  }
+
+  async function request(plan: Plan) {
+    const { customer, tradesperson, life, stars } = plan;
+    const slotStart = startOf(plan);
     const booking = await send(customer, 'POST', '/bookings', bookingRequest(tradesperson, { slotStart }));
     if (!booking) return;
     const { id } = booking;
@@ -86,6 +109,45 @@ export function createTraffic(cluster: Cluster, { customers, tradespeople }: Tow
     const review =
       life.at(-1) === 'completed' && (await send(customer, 'POST', '/reviews', { bookingId: id, stars }));
     if (review) ledger.reviewIds.push(review.id);
+  }
+
+  /** Each of those asked writes and quotes, and the customer accepts every quote at once. */
+  async function enquiry(plan: Plan) {
+    const { customer } = plan;
+    const asked = [...new Set([plan.tradesperson, plan.rival])];
+    const sent = await send(customer, 'POST', '/enquiries', enquiryTo(asked));
+    if (!sent) return;
+
+    const quoteIds: string[] = [];
+    for (const [index, tradesperson] of asked.entries()) {
+      const job = `/jobs/${sent.jobs[index].id}`;
+      const question = await send(tradesperson, 'POST', `${job}/messages`, { text: 'How high is it?' });
+      if (question) ledger.messageIds.push(question.id);
+      const quote = await send(
+        tradesperson,
+        'POST',
+        `${job}/quotes`,
+        quoteOf(900, { visits: twoDaysOf(plan) }),
+      );
+      if (quote) quoteIds.push(quote.id);
+    }
+    ledger.quoteIds.push(...quoteIds);
+    const accepting = quoteIds.map((id) => send(customer, 'PATCH', `/quotes/${id}`, { status: 'accepted' }));
+    (await Promise.all(accepting)).forEach(noteVisits);
+    await send(customer, 'DELETE', `/enquiries/${sent.id}`);
+  }
+
+  async function ownJob(plan: Plan) {
+    const client = await send(plan.tradesperson, 'POST', '/me/clients', { name: 'Mrs Patel' });
+    if (!client) return;
+    const job = { clientId: client.id, title: 'Outside tap', visits: twoDaysOf(plan) };
+    noteVisits(await send(plan.tradesperson, 'POST', '/me/jobs', job));
+  }
+
+  async function attemptBooking() {
+    const plan = fc.sample(plans, { seed: seed * 1e6 + ledger.attempts++, numRuns: 1, unbiased: true })[0]!;
+    if (ledger.attempts % 4 === 0) await send(plan.customer, 'GET', plan.reading);
+    await { request, enquiry, ownJob }[plan.kind](plan);
   }
 
   return { ledger, attemptBooking };

@@ -51,7 +51,10 @@ function RequestCard({ request }: { request: UnansweredRequest }): ReactNode {
     <Card gap={1} label={serviceName}>
       <Text variant="strong">{dotted(serviceName, area)}</Text>
       <Text>
-        {dotted(t('wantedFor', { when: dateAndTime(localStart, now) }), zoneNote(localStart, timezone))}
+        {dotted(
+          t(request.isEnquiry ? 'quoteWantedBy' : 'wantedFor', { when: dateAndTime(localStart, now) }),
+          zoneNote(localStart, timezone),
+        )}
       </Text>
       <Text variant="small" color="muted">
         {t('sent', { when: dateAndTime(onDeviceClock(requestedAt)) })}

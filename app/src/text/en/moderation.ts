@@ -6,6 +6,7 @@ export const moderation = {
     reply: 'Report the reply',
     message: 'Report this message',
     booking: 'Report this booking',
+    job: 'Report this enquiry or quote',
     aMessage: 'Report a message',
     pickMessage: 'Tap the flag beside the message.',
     why: 'What is wrong?',
@@ -20,6 +21,7 @@ export const moderation = {
     reply: 'Reply to a review',
     message: 'Message',
     booking: 'Booking',
+    job: 'Enquiry or quote',
     review_pattern: 'Reviews written',
   },
   reasons: {
@@ -143,6 +145,7 @@ export const moderation = {
     title: 'Unanswered requests',
     lists: { requested: 'Waiting now', expired: 'Expired' },
     wantedFor: 'For {{when}}',
+    quoteWantedBy: 'Quote wanted by {{when}}',
     sent: 'Sent {{when}}',
     replied: 'Sent a message or a proposal',
     none: { requested: 'No request is waiting', expired: 'No request has expired' },

@@ -9,6 +9,7 @@ export const moderation: Translation<typeof english> = {
     reply: 'Signaler la réponse',
     message: 'Signaler ce message',
     booking: 'Signaler cette réservation',
+    job: 'Signaler cette demande ou ce devis',
     aMessage: 'Signaler un message',
     pickMessage: 'Touchez le drapeau à côté du message.',
     why: 'Quel est le problème ?',
@@ -23,6 +24,7 @@ export const moderation: Translation<typeof english> = {
     reply: 'Réponse à un avis',
     message: 'Message',
     booking: 'Réservation',
+    job: 'Demande ou devis',
     review_pattern: 'Avis publiés',
   },
   reasons: {
@@ -151,6 +153,7 @@ export const moderation: Translation<typeof english> = {
     title: 'Demandes sans réponse',
     lists: { requested: 'En attente', expired: 'Expirées' },
     wantedFor: 'Pour {{when}}',
+    quoteWantedBy: 'Devis attendu avant {{when}}',
     sent: 'Envoyée {{when}}',
     replied: 'A envoyé un message ou une proposition',
     none: { requested: 'Aucune demande en attente', expired: 'Aucune demande expirée' },

@@ -36,6 +36,8 @@ export async function callOffWork(
     .select('id')
     .where('id', 'in', selectUnsettled(trx, user, now))
     .where((is) => is.and({ [PARTY_COLUMN[tell]]: otherId }))
+    // The other party may be closing the same jobs, under a lock of their own.
+    .orderBy('seq')
     .execute();
   for (const { id } of unsettled)
     await closeJob(trx, await loadJob(trx, id, now), { status: 'closed', reason: null, tell }, now);

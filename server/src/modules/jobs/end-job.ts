@@ -63,7 +63,7 @@ export async function closeJob(
   { tell, ...outcome }: { status: 'declined' | 'closed'; reason: string | null; tell: Role },
   now: Date,
 ): Promise<void> {
-  await settleEnquiry(trx, job.jobId, outcome, now);
+  await settleEnquiry(trx, job.jobId, { ...outcome, reasonBy: otherParty(tell) }, now);
   await closeQuotes(trx, job.jobId, now);
   if (isUnsettled(job))
     await notifyParty(trx, job, tell, outcome.status === 'declined' ? DECLINED : CLOSED, now);

@@ -1,7 +1,7 @@
 import type { Job, jobsApi } from '@tradesman/contract/api/jobs';
 import type { Page, PageQuery } from '@tradesman/contract/api/paging';
 import type { Role } from '@tradesman/contract/rules/roles';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../../db/schema';
 import { pageBySeq } from '../../http/page-by-seq';
 import type { Call } from '../../http/route';
@@ -12,19 +12,36 @@ import { showWholeJob } from './read-whole-job';
 type Party = { id: string; role: Role };
 type JobIds = SelectQueryBuilder<Tables, 'enquiries', { jobId: string }>;
 
+const MAX_BYTES_OF_A_PAGE = 500_000;
+const BYTES_OF_A_BOOKING = 2000;
+
+/** Roughly, for the query's row of `jobs`. */
+const BYTES_OF_A_JOB = sql<number>`
+  (select coalesce(sum(bytes), 0) from quotes where job_id = jobs.id)
+  + (select count(*) * ${sql.lit(BYTES_OF_A_BOOKING)} from bookings where job_id = jobs.id)`;
+
 export function listJobs(call: Call<typeof jobsApi.list>): Promise<Page<Job>> {
   const { db, caller, query, now } = call;
   const onTab = query.tab === 'open' ? selectUnsettled(db, caller, now) : selectFruitless(db, caller, now);
   return pageOfJobs(call, db.selectFrom('jobs').where('id', 'in', onTab));
 }
 
-/** Latest first. */
+/** Latest first. A page of very large jobs ends early, so that reading it holds nobody else up. */
 export async function pageOfJobs(
   { db, caller, query, now }: { db: Db; caller: Party; query: PageQuery; now: Date },
   listed: SelectQueryBuilder<Tables, 'jobs', object>,
 ): Promise<Page<Job>> {
-  const { items, nextCursor } = await pageBySeq(listed.select(['id', 'seq']), 'desc', query, ({ id }) => id);
-  const jobs = await loadJobs(db, items, now);
+  const sized = listed.select(['id', 'seq', BYTES_OF_A_JOB.as('bytes')]);
+  const asked = await pageBySeq(sized, 'desc', query, (job) => job);
+  let total = 0;
+  const limit = asked.items.filter(({ bytes }) => (total += bytes) <= MAX_BYTES_OF_A_PAGE).length || 1;
+  const { items, nextCursor } =
+    limit < asked.items.length ? await pageBySeq(sized, 'desc', { ...query, limit }, (job) => job) : asked;
+  const jobs = await loadJobs(
+    db,
+    items.map(({ id }) => id),
+    now,
+  );
   return { items: jobs.reverse().map((job) => showWholeJob(job, caller.role, now)), nextCursor };
 }
 

@@ -13,6 +13,7 @@ const ENQUIRY_COLUMNS = [
   'urgent',
   'status',
   'reason',
+  'reasonBy',
   'lapsesAt',
   'dueAt',
   'updatedAt',

@@ -89,6 +89,7 @@ export const personalData: Feature['personalData'] = {
         ...NO_PLACE_OR_DESCRIPTION,
         ...NO_TITLE,
       }),
+      rewordAboutJobs(enteredFor),
       // Own jobs have no other party to keep them. They go last, since their other rows are found through them.
       deleteRows('jobEvents', (id, where) => where('jobId', 'in', enteredBy(id))),
       deleteRows('bookings', (id, where) => where('jobId', 'in', enteredBy(id))),
@@ -134,7 +135,10 @@ export const personalData: Feature['personalData'] = {
         BOTH_PARTIES.map((party) => db.selectFrom('quotes').select(QUOTE_COLUMNS).where(party, '=', userId)),
       ),
     // Their words may name either party. The amounts stay.
-    erase: [emptyRows('quotes', BOTH_PARTIES, WORDLESS_QUOTE)],
+    erase: [
+      emptyRows('quotes', BOTH_PARTIES, WORDLESS_QUOTE),
+      emptyRows('quotes', (id, where) => where('jobId', 'in', enteredFor(id)), WORDLESS_QUOTE),
+    ],
   },
   jobLinks: { ownedBy: ['ownerId'], key: 'jobId', export: ['jobId', 'createdAt'] },
   // Ids, times and prices, which are part of the bare booking and exported with it.

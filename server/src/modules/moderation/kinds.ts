@@ -11,6 +11,7 @@ import {
   removeContact,
   removeDescription,
 } from '../jobs/job-content';
+import { removeLineWording, removeQuoteNote, removeQuoteTitle } from '../jobs/quotes/quote-content';
 import { detachMessagePhoto, readMessage, removeMessageText } from '../messages/message-content';
 import { removeNamesFromNotifications } from '../notifications/personal-data';
 import { removeName, unsetProfilePhoto } from '../people/account/remove-content';
@@ -18,12 +19,13 @@ import { rejectQualification } from '../people/qualifications/verdicts';
 import { removeBio, removeServiceName, removeSkill } from '../people/tradespeople/remove-content';
 import { removePhoto } from '../photos/remove-photos';
 import { removeReply, removeReviewedServiceName, setReviewsHidden } from '../reviews/remove-content';
-import { readAllReviews, readBooking, readProfile, readReply, readReview } from './read-content';
+import { readAllReviews, readBooking, readJob, readProfile, readReply, readReview } from './read-content';
 
 /** How to find the texts and photos in whatever can be reported. */
 export const READERS: Record<ReportKind, ReadContent> = {
   profile: readProfile,
   booking: readBooking,
+  job: readJob,
   message: readMessage,
   review: readReview,
   reply: readReply,
@@ -37,19 +39,20 @@ interface Kind {
   loggedAs?: OperatorAction;
 }
 
+// A job takes its title from a service or a quote, and passes it on.
+const REMOVING_A_TITLE = [
+  removeQuoteTitle,
+  removeBookedServiceName,
+  removeReviewedServiceName,
+  removeNamesFromNotifications,
+];
+
 export const KINDS: Record<ContentKind, Kind> = {
   name: { removal: [removeName, removeNamesFromNotifications] },
   profile_photo: { removal: [unsetProfilePhoto, removePhoto] },
   bio: { removal: [removeBio] },
   skill: { removal: [removeSkill] },
-  service_name: {
-    removal: [
-      removeServiceName,
-      removeBookedServiceName,
-      removeReviewedServiceName,
-      removeNamesFromNotifications,
-    ],
-  },
+  service_name: { removal: [removeServiceName, ...REMOVING_A_TITLE] },
   qualification: { removal: [rejectQualification], loggedAs: 'qualification_rejected' },
   past_work: { removal: [removePhoto] },
   review: {
@@ -68,6 +71,9 @@ export const KINDS: Record<ContentKind, Kind> = {
   address: { removal: [removeAddress] },
   access_notes: { removal: [removeAccessNotes] },
   contact: { removal: [removeContact] },
+  quote_title: { removal: REMOVING_A_TITLE },
+  quote_line: { removal: [removeLineWording] },
+  quote_note: { removal: [removeQuoteNote] },
   cancel_reason: { removal: [removeCancelReason] },
   notifications: { removal: [removeNamesFromNotifications] },
 };

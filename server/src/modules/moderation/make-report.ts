@@ -13,6 +13,8 @@ const ONES_OWN: Translated = {
   fr: 'Vous ne pouvez pas signaler ce que vous avez écrit.',
 };
 
+// Only a job's quotes can be longer, and those cannot be reworded.
+const MAX_EXCERPT_LENGTH = 20_000;
 const MAX_NOTES_LENGTH = sql.lit(5000);
 const BOTH_NOTES = sql<string | null>`case
   when excluded.note is null or strpos(reports.note, excluded.note) > 0 then reports.note
@@ -50,7 +52,10 @@ export function evidenceOf({ authorId, otherPartyId, items }: Content): Evidence
   return {
     subjectId: authorId,
     otherPartyId,
-    excerpt: items.flatMap(({ text }) => text ?? []).join('\n'),
+    excerpt: items
+      .flatMap(({ text }) => text ?? [])
+      .join('\n')
+      .slice(0, MAX_EXCERPT_LENGTH),
     photoIds: items.filter(({ text }) => text === null).map(({ id }) => id),
   };
 }

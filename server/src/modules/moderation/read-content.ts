@@ -1,5 +1,6 @@
+import { sql } from 'kysely';
 import { photoItems, textItems, type ReadContent } from '../../user-content';
-import { readBookingContent } from '../jobs/job-content';
+import { readJobContent } from '../jobs/job-content';
 import { isKnownTo } from '../people/clients/clients';
 import { shownQualifications } from '../people/qualifications/read-qualifications';
 
@@ -45,22 +46,34 @@ export const readProfile: ReadContent = async (db, { targetId: id, viewerId }, n
 };
 
 /** With the viewer's notifications of it, which keep whatever name its author had at the time. */
-export const readBooking: ReadContent = async (db, sought, now) => {
-  const content = await readBookingContent(db, sought, now);
+export const readJob: ReadContent = async (db, sought, now) => {
+  const { targetId: jobId, viewerId } = sought;
+  const content = await readJobContent(db, sought, now);
   const notifications = await db
     .selectFrom('notifications')
     .select('body')
-    .where((where) => where.and({ bookingId: sought.targetId, userId: sought.viewerId }))
+    .where('userId', '=', viewerId)
+    .where(
+      sql<boolean>`(job_id = ${jobId} or booking_id = any(array(select id from bookings where job_id = ${jobId})))`,
+    )
     .where('kind', '!=', 'account')
     .whereRef('body', '!=', 'plainBody')
     .groupBy('body')
     .orderBy((eb) => eb.fn.max('seq'), 'desc')
     .limit(MAX_NOTIFICATIONS_QUOTED)
     .execute();
-  content?.items.push(
-    ...textItems('notifications', sought.targetId, notifications.map(({ body }) => body).join('\n')),
-  );
+  content?.items.push(...textItems('notifications', jobId, notifications.map(({ body }) => body).join('\n')));
   return content;
+};
+
+/** A booking shows its job's quotes too, so it is reported with all of its job. */
+export const readBooking: ReadContent = async (db, { targetId, viewerId }, now) => {
+  const booking = await db
+    .selectFrom('bookings')
+    .select('jobId')
+    .where('id', '=', targetId)
+    .executeTakeFirst();
+  return booking && readJob(db, { targetId: booking.jobId, viewerId }, now);
 };
 
 /** With the name that signs it, which most readers see nowhere else. */

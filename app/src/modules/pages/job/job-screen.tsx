@@ -88,7 +88,9 @@ function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
       title={job.enquiry?.status === 'open' && !job.enquiry.urgent ? t('title') : job.title}
       onRefresh={query.refetch}
       footer={footer}
-      action={<PersonMenu person={job[otherParty(role)]} actions={[...others, ...door.actions]} />}
+      action={
+        <PersonMenu person={job[otherParty(role)]} jobId={job.id} actions={[...others, ...door.actions]} />
+      }
     >
       <Loaded query={query}>{() => null}</Loaded>
       {asked.length > 1 && <AnswerTabs jobs={asked} value={job.id} onChange={show} />}

@@ -31,18 +31,28 @@ interface PersonMenuProps {
   person: Person;
   /** A booking with this person, to offer reporting what they put in it. */
   bookingId?: string;
+  /** The same for a job and its quotes. */
+  jobId?: string;
   onReportMessage?: () => void;
   /** What the screen has no room for. They come first. */
   actions?: MenuAction[];
 }
 
-export function PersonMenu({ person, bookingId, onReportMessage, actions }: PersonMenuProps): ReactNode {
+export function PersonMenu({
+  person,
+  bookingId,
+  jobId,
+  onReportMessage,
+  actions,
+}: PersonMenuProps): ReactNode {
   const { t } = useTranslation('moderation');
-  const [open, setOpen] = useState<'menu' | 'report' | 'reportBooking' | 'block'>();
+  const [open, setOpen] = useState<'menu' | 'report' | 'reportWork' | 'block'>();
   const close = (): void => setOpen(undefined);
   const account = person.id === null ? undefined : { ...person, id: person.id };
   const user = useUserIfAny();
-  if (user?.id === person.id || (person.deleted && !bookingId && !onReportMessage)) return null;
+  const workId = bookingId ?? jobId;
+  const workKind = bookingId ? 'booking' : 'job';
+  if (user?.id === person.id || (person.deleted && !workId && !onReportMessage)) return null;
   if (!account && !actions?.length) return null;
 
   function openOrSignIn(sheet: 'report' | 'block'): void {
@@ -88,8 +98,8 @@ export function PersonMenu({ person, bookingId, onReportMessage, actions }: Pers
                   }}
                 />
               )}
-              {!!bookingId && (
-                <ListRow icon={Flag} title={t('report.booking')} onPress={() => setOpen('reportBooking')} />
+              {!!workId && (
+                <ListRow icon={Flag} title={t(`report.${workKind}`)} onPress={() => setOpen('reportWork')} />
               )}
               {!person.deleted && (
                 <ListRow icon={Flag} title={t('report.profile')} onPress={() => openOrSignIn('report')} />
@@ -104,8 +114,8 @@ export function PersonMenu({ person, bookingId, onReportMessage, actions }: Pers
       {open === 'report' && account && (
         <ReportSheet target={{ kind: 'profile', targetId: account.id }} onClose={close} />
       )}
-      {open === 'reportBooking' && !!bookingId && (
-        <ReportSheet target={{ kind: 'booking', targetId: bookingId }} onClose={close} />
+      {open === 'reportWork' && !!workId && (
+        <ReportSheet target={{ kind: workKind, targetId: workId }} onClose={close} />
       )}
       {open === 'block' && account && <BlockSheet person={account} onClose={close} />}
     </>

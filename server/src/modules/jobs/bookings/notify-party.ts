@@ -52,7 +52,7 @@ export function notificationFor(
     title,
     body: say({
       // After a block, a change of name would be a way to write to the other party.
-      who: about.frozen ? unnamed[other] : about[other].displayName,
+      who: about.frozen || about[other].deleted ? unnamed[other] : about[other].displayName,
       job: NAMED_JOB[language](about.serviceName),
       when,
     }),

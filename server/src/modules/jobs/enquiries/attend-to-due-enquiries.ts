@@ -17,7 +17,7 @@ export async function attendToDueEnquiries({ db }: Context, now: Date): Promise<
   for (;;) {
     const due = await db
       .selectFrom('enquiries')
-      .select(['jobId', 'customerId'])
+      .select(['jobId', 'customerId', 'tradespersonId'])
       .where('dueAt', '<=', now)
       .orderBy('dueAt')
       .limit(ENQUIRIES_PER_BATCH)
@@ -25,10 +25,12 @@ export async function attendToDueEnquiries({ db }: Context, now: Date): Promise<
     if (due.length === 0) return;
 
     await db.transaction().execute(async (trx) => {
-      await lockDiaries(
-        trx,
-        due.map(({ customerId }) => customerId),
-      );
+      // A tradesperson's block, suspension or deletion closes enquiries under their own lock alone.
+      for (const party of ['customerId', 'tradespersonId'] as const)
+        await lockDiaries(
+          trx,
+          due.map((enquiry) => enquiry[party]),
+        );
       const notifications: NewNotification[] = [];
       for (const job of await loadJobs(
         trx,
@@ -46,7 +48,7 @@ async function attendTo(trx: Trx, job: LoadedJob, now: Date): Promise<NewNotific
   if (!enquiry?.dueAt || enquiry.dueAt > now) return [];
   if (enquiry.status === 'lapsed') {
     await settleEnquiry(trx, jobId, { status: 'lapsed' }, now);
-    if (!answeredAt) await recordAnswer(trx, [jobId], 'expired', enquiry.lapsesAt);
+    if (job.quotes.length === 0) await recordAnswer(trx, [jobId], 'expired', enquiry.lapsesAt);
     return ROLES.map((role) => notificationFor(job, role, LAPSED));
   }
 

@@ -4,6 +4,7 @@ import {
   AN_URGENT_ENQUIRY_WAITS,
   type EnquiryStatus,
 } from '@tradesman/contract/rules/enquiries';
+import type { Role } from '@tradesman/contract/rules/roles';
 import type { Trx } from '../../../db/schema';
 import type { LoadedJob, StoredEnquiry } from '../load-jobs';
 import type { StoredJob } from '../read-jobs';
@@ -25,6 +26,7 @@ export async function openEnquiry(
     jobId,
     status: 'open',
     reason: null,
+    reasonBy: null,
     lapsesAt,
     dueAt,
     updatedAt: now,
@@ -71,7 +73,7 @@ function endsOfWait({ enquiry, createdAt, bookings }: LoadedJob, now: Date): Dat
 export async function settleEnquiry(
   trx: Trx,
   jobId: string,
-  outcome: { status: Exclude<EnquiryStatus, 'open'>; reason?: string | null },
+  outcome: { status: Exclude<EnquiryStatus, 'open'>; reason?: string | null; reasonBy?: Role },
   now: Date,
 ): Promise<void> {
   await trx

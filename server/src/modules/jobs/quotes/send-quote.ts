@@ -22,6 +22,7 @@ import { replaceOpenTerms } from '../proposals/propose';
 import { recordAnswer } from '../record-answer';
 import { newQuoteNotification } from './quote-notifications';
 import type { StoredQuote } from './read-quotes';
+import { requireRoomForQuote } from './room-for-quotes';
 import { showQuote } from './show-quote';
 import { replaceOpenQuotes } from './write-quotes';
 
@@ -130,12 +131,15 @@ async function putOnOffer(
   now: Date,
 ): Promise<void> {
   const { lines, visits, agreedTotal: price } = quote;
+  const bytes = Buffer.byteLength(JSON.stringify(quote));
+  await requireRoomForQuote(trx, job, bytes);
   await replaceOpenQuotes(trx, job.jobId, { price: price !== null, visits: visits.length > 0 }, now);
   for (const booking of job.bookings) await replaceOpenTerms(trx, booking, { price, slotStart: null }, now);
   await trx
     .insertInto('quotes')
     .values({
       ...quote,
+      bytes,
       customerId: job.customer.id,
       tradespersonId: job.tradesperson.id,
       lines: JSON.stringify(lines),

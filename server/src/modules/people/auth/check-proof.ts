@@ -1,4 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { sql } from 'kysely';
 import type { Db } from '../../../db/schema';
 import { readExtras } from '../../places/lookup/read-extras';
 import { fold } from '../../places/text/words';
@@ -35,6 +36,13 @@ function isSameNumber(typed: string, stored: string): boolean {
 const allSpellings = ({ addressLine }: { addressLine: string | null }): string[] =>
   addressLine ? [addressLine, ...streetSpellings(addressLine)] : [];
 
+// Anyone can send a tradesperson a request or accept their quote, and so choose its street. So the tradesperson must
+// have confirmed the request themselves, or have gone there.
+const THEY_TOOK_IT_ON = sql<boolean>`(
+  answered_at is not null and not exists (select from enquiries where job_id = jobs.id)
+  or exists (
+    select from job_events where job_id = jobs.id and actor_id = tradesperson_id and kind in ('started', 'completed')))`;
+
 async function streetLinesOf(db: Db, userId: string): Promise<string[]> {
   const saved = (await listAddresses(db, userId)).filter(({ line, city }) => line !== city);
   const booked = await db
@@ -45,8 +53,7 @@ async function streetLinesOf(db: Db, userId: string): Promise<string[]> {
       eb.or([
         eb('customerId', '=', userId),
         eb('tradespersonId', '=', userId).and('customerId', 'is', null),
-        // Anyone can send a tradesperson a request, and so choose its street. So they must have answered it themselves.
-        eb('tradespersonId', '=', userId).and('answer', '=', 'confirmed').and('answeredAt', 'is not', null),
+        eb('tradespersonId', '=', userId).and('answer', '=', 'confirmed').and(THEY_TOOK_IT_ON),
       ]),
     )
     .execute();
