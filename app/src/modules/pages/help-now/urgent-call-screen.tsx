@@ -21,7 +21,7 @@ export function UrgentCallScreen({ job, query }: { job: Job; query: QueryState<u
       back
       title={t('call.title')}
       onRefresh={query.refetch}
-      action={<PersonMenu person={job.customer} />}
+      action={<PersonMenu person={job.customer} jobId={job.id} />}
     >
       <Loaded query={query}>{() => null}</Loaded>
       <JobFacts booking={job} />
