@@ -1,5 +1,5 @@
 import { minutesAfterNoon, newOnCall, offerToCome, ON_CALL_PHONE } from '../support/on-call';
-import { newCustomer, PARIS, PASSWORD } from '../support/people';
+import { inboxOf, newCustomer, PARIS, PASSWORD } from '../support/people';
 import { button, chooseRueExemple, countTaps, expectStatus, field, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis, tradespersonNorthOfParis } from './search-scene';
@@ -14,7 +14,7 @@ test('a lock-out at night: three taps and a sentence to ask, and two taps to ans
   await server.travelTo(pastTen(4));
   const locksmith = (displayName: string, km: number) =>
     newOnCall(server, { displayName, profile: { trades: ['locksmith'], baseLat: PARIS.lat + km / 111.195 } });
-  const [customer, baron, north] = await Promise.all([
+  const [customer, baron, north, city] = await Promise.all([
     customerInParis(server),
     tradespersonNorthOfParis(server, 3, {
       displayName: 'Baron Locks',
@@ -68,6 +68,13 @@ test('a lock-out at night: three taps and a sentence to ask, and two taps to ans
   await expect(button(offer, 'Call Baron Locks')).toBeVisible();
   await expect(phone.getByRole('group', { name: 'City Security' })).toContainText('Has not answered yet');
   await expectAccessible(phone);
+
+  const [alert] = await inboxOf(city);
+  const thirdVan = await openApp(city, `/job/${alert!.jobId}`);
+  await press(thirdVan, 'Decline');
+  await press(thirdVan, 'Yes, decline');
+  await expect(phone.getByRole('group', { name: 'City Security' })).toContainText('Cannot come');
+
   await press(phone, 'Accept Baron Locks');
   await press(phone, 'Yes, come now');
   await expectStatus(phone, 'Confirmed');

@@ -58,6 +58,10 @@ test('loads the demo, offers the clock and the mailbox, and keeps its data over 
   const lapses = async () =>
     (await anonymous.get('/dev/mail')).items.filter(({ subject }) => subject.includes('qualification'));
   await expect.poll(lapses).toMatchObject([{ to: 'plumber@example.com' }]);
+  const onCall = await anonymous.get(
+    '/tradespeople?trade=locksmith&onCall=true&lat=51.5074&lon=-0.1278&radiusKm=50',
+  );
+  expect(onCall.items).toHaveLength(6);
   const { token } = await anonymous.post('/auth/signin', { email, password });
   await first.stop();
 

@@ -53,6 +53,7 @@ export const helpNow = {
       'Offers appear here by themselves until {{time}}. If nobody answers within a few minutes, try calling.',
     state: {
       waiting: 'Has not answered yet',
+      wrote: 'Has written to you',
       offCall: 'Has stopped taking calls',
       ranOut: 'Their offer ran out. They can send another.',
       taken: 'No longer free then. They can offer another time.',

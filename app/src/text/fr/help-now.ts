@@ -56,6 +56,7 @@ export const helpNow: Translation<typeof english> = {
       'Les offres s’affichent ici d’elles-mêmes jusqu’à {{time}}. Sans réponse d’ici quelques minutes, essayez d’appeler.',
     state: {
       waiting: 'N’a pas encore répondu',
+      wrote: 'Vous a écrit',
       offCall: 'N’est plus d’astreinte',
       ranOut: 'Offre expirée. Une autre peut suivre.',
       taken: 'N’est plus libre à cette heure. Une autre offre peut suivre.',

@@ -1,4 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
+import { sayRates } from '@tradesman/contract/text/rates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dotted, useFormats } from '../../../text/formats';
@@ -14,7 +15,7 @@ export function Headline({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const { start, zoneNote } = useBookingWords(booking);
-  const { status, serviceName, durationMinutes, agreedPrice, priceFrom, currency } = booking;
+  const { status, serviceName, durationMinutes, agreedPrice, priceFrom, currency, urgentRates } = booking;
   const place = useSayPlace()(booking.series?.place);
   useAnnouncement(t(`status.${status}`));
 
@@ -22,6 +23,11 @@ export function Headline({ booking }: { booking: Booking }): ReactNode {
   const price =
     amount !== null &&
     t(agreedPrice === null ? 'priceFrom' : 'priceAgreed', { price: formats.money(amount, currency) });
+  // A call-out fee beside a length would read as the price of that much work.
+  const terms =
+    urgentRates?.calloutFee === agreedPrice
+      ? sayRates(urgentRates, formats)
+      : dotted(formats.duration(durationMinutes), price);
   return (
     <Stack gap={1}>
       <Row wrap>
@@ -33,7 +39,7 @@ export function Headline({ booking }: { booking: Booking }): ReactNode {
       <Text variant="title" level={2}>
         {start}
       </Text>
-      <Text color="muted">{dotted(zoneNote, serviceName, formats.duration(durationMinutes), price)}</Text>
+      <Text color="muted">{dotted(zoneNote, serviceName, terms)}</Text>
     </Stack>
   );
 }

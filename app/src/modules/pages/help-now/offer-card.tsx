@@ -17,6 +17,7 @@ import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
 import type { QuoteProps } from '../../jobs/quotes/quote-terms';
+import { MessagesButton } from '../../messages/messages-button';
 import { CallButton } from '../../people/call-button';
 import { useSayRating } from '../../people/use-say-rating';
 import { PersonAvatar } from '../../photos/person-avatar';
@@ -41,7 +42,8 @@ export function OfferCard({ job, isSoonest, onAccept }: OfferCardProps): ReactNo
   const state = stateOfCall(job, useNow());
   const quote = state === 'offered' && lastOfferOf(job);
   const distance = distanceKm !== null && formats.distance(distanceKm);
-  const news = state === 'waiting' && !onCall ? 'offCall' : state;
+  const silence = onCall ? 'waiting' : 'offCall';
+  const news = state === 'waiting' ? (enquiry?.answered ? 'wrote' : silence) : state;
 
   return (
     <Card label={name}>
@@ -67,6 +69,7 @@ export function OfferCard({ job, isSoonest, onAccept }: OfferCardProps): ReactNo
             </Row>
           </Touchable>
         </Stack>
+        {(news === 'wrote' || job.unreadMessages > 0) && <MessagesButton about={job} />}
         <CallButton person={{ name, phone: state === 'declined' ? null : (onCall?.phone ?? null) }} />
       </Row>
       {quote && (
