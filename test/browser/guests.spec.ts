@@ -88,7 +88,9 @@ test('a guest looks around, and their request outlasts Back, a wrong password an
     },
   ]);
   expect((await customer.get('/me')).phone).toBe('+33639981234');
-  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toMatch(/waiting|search-point/);
+  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toMatch(/waiting|typed-email/);
+  await page.goto(`${server.url}/app/`);
+  await expect(button(page, /Near.*12 Rue Exemple/)).toBeVisible();
 });
 
 test('a request outlasts a tradesperson’s account, and is not sent at a price that changed meanwhile', async ({

@@ -1,9 +1,12 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import type { KeyValueStore } from '../device/storage';
 import { useSession } from './session';
+
+const KEPT_AT_SIGN_IN = ['search-point', 'unmet-searches'];
 
 /**
  * State that outlives a restart and goes at sign-out. It is undefined until read, and null if never set.
- * A guest's is only in memory, and goes at sign-in.
+ * A guest's is only in memory, and most of it goes at sign-in.
  */
 export function useStored<Value>(name: string): [Value | null | undefined, (value: Value) => void] {
   const storage = useSession().account?.storage;
@@ -23,4 +26,12 @@ export function useStored<Value>(name: string): [Value | null | undefined, (valu
     storage?.setItem(name, JSON.stringify(value)).catch(() => {});
   }
   return [isError ? null : data, store];
+}
+
+/** So that someone who looked around first is not asked again where they are. */
+export async function keepGuestState(guest: QueryClient, account: KeyValueStore): Promise<void> {
+  for (const name of KEPT_AT_SIGN_IN) {
+    const value = guest.getQueryData(['stored', name]);
+    if (value) await account.setItem(name, JSON.stringify(value));
+  }
 }
