@@ -63,7 +63,16 @@ test('operators see charts of searches with no result, requests and the share co
 
   const page = await openApp(operator);
   await expect(resultsOn(page)).toHaveCount(1);
-  await page.getByRole('checkbox', { name: 'Mason' }).click();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  for (const text of ['xy', 'xyz', 'xyzzy']) {
+    const answered = page.waitForResponse((reply) => new URL(reply.url()).searchParams.get('q') === text);
+    await page.getByRole('textbox').fill(text);
+    await page.clock.runFor(500);
+    await (await answered).finished();
+    await page.clock.runFor(500);
+  }
+  await page.clock.resume();
   await expect
     .poll(async () => (await operator.get('/operator/daily-figures')).days.at(-1))
     .toMatchObject({ appOpenings: 1, searches: 2 });

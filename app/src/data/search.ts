@@ -14,8 +14,10 @@ import {
   type SearchResult,
   type SearchSort,
 } from '@tradesman/contract/api/search';
+import { SECOND } from '@tradesman/contract/rules/durations';
 import type { Box } from '@tradesman/contract/rules/map-grid';
 import type { Trade } from '@tradesman/contract/rules/trades';
+import { useDebounced } from '../ui/use-debounced';
 import { useOnline } from './connection';
 import { useCountUsage } from './use-count-usage';
 import { useSession } from './session';
@@ -23,6 +25,9 @@ import { KEPT_OFFLINE, keyOf, usePages, useRead, type Pages } from './use-endpoi
 
 // Every stored page is fetched again, one after another, each time the app opens.
 const START_KEPT_OFFLINE = { ...KEPT_OFFLINE, meta: { ...KEPT_OFFLINE.meta, keptPages: 3 } };
+
+/** Longer than a pause between two words: "wall" points to a mason, and "wall socket" to an electrician. */
+export const SEARCH_SETTLES_AFTER = 2 * SECOND;
 
 const HALF_AN_EMOJI = /[\ud800-\udbff]$/;
 
@@ -46,7 +51,9 @@ export function useSearch(
   );
   const answered = results.isSuccess && results.fetchStatus === 'idle' && results.isFetchedAfterMount;
   const outcome = results.data?.pages[0]?.items.length ? 'search_with_results' : 'search_without_result';
-  useCountUsage(answered ? outcome : undefined, JSON.stringify({ ...query, sort: undefined }));
+  const text = query.q ?? '';
+  const hasSettled = useDebounced(text, SEARCH_SETTLES_AFTER) === text;
+  useCountUsage(answered && hasSettled ? outcome : undefined, JSON.stringify({ ...query, sort: undefined }));
   return results;
 }
 

@@ -1,13 +1,10 @@
 import { searchApi } from '@tradesman/contract/api/search';
-import { SECOND } from '@tradesman/contract/rules/durations';
 import { dateOf } from '@tradesman/contract/text/local-time';
 import { useEffect, useEffectEvent } from 'react';
+import { SEARCH_SETTLES_AFTER } from '../../data/search';
 import { useSession } from '../../data/session';
 import { useStored } from '../../data/use-stored';
 import type { HomeSearch } from './use-home-search';
-
-// Longer than a pause between two words: "wall" points to a mason, and "wall socket" to an electrician.
-const SETTLES_AFTER = 2 * SECOND;
 
 /** Tells the server of a search that found nobody, once a day for each trade and district. */
 export function useCountUnmetSearch({ text, query, results, understood, isName }: HomeSearch): void {
@@ -29,7 +26,7 @@ export function useCountUnmetSearch({ text, query, results, understood, isName }
   const sought = foundNobody && showsANeed && [trade, lat.toFixed(1), lon.toFixed(1)].join();
   useEffect(() => {
     if (!sought) return undefined;
-    const timer = setTimeout(() => tell(sought), SETTLES_AFTER);
+    const timer = setTimeout(() => tell(sought), SEARCH_SETTLES_AFTER);
     return () => clearTimeout(timer);
   }, [sought, text]);
 }

@@ -16,6 +16,6 @@ export const monitoring = {
     searchesWithoutResult: { title: 'Searches with no result', note: 'Out of {{searches}} made in the app' },
     requests: { title: 'Requests', note: 'By the day they were made' },
     confirmed: { title: 'Share confirmed', note: 'Of the requests that were answered or left to expire' },
-    appOpenings: { title: 'App openings', note: 'Starts of the app while signed in, and sign-ins' },
+    appOpenings: { title: 'App openings', note: 'Starts of the app, with or without an account' },
   },
 } as const;

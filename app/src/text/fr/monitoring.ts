@@ -22,6 +22,6 @@ export const monitoring: Translation<typeof english> = {
     },
     requests: { title: 'Demandes', note: 'Selon leur jour d’envoi' },
     confirmed: { title: 'Taux de confirmation', note: 'Parmi les demandes traitées ou expirées' },
-    appOpenings: { title: 'Ouvertures de l’application', note: 'Lancements avec un compte, et connexions' },
+    appOpenings: { title: 'Ouvertures de l’application', note: 'Lancements, avec ou sans compte' },
   },
 };
