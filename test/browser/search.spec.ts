@@ -149,6 +149,8 @@ test('a sentence finds its trade and its service, and starts the job’s descrip
   await expect(shown(page, 'Boiler repair')).toBeVisible();
 
   await page.goBack();
+  await expect(page.getByRole('textbox', { name: 'Describe the job' })).toHaveCount(0);
+  await expect(box).toHaveValue(sentence);
   await box.fill('Marais Plumbing');
   await expect(shown(page, 'Searching by name.')).toBeVisible();
   await resultsOn(page).click();

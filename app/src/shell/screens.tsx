@@ -4,6 +4,7 @@ import { useCountUsage } from '../data/use-count-usage';
 import { useSession } from '../data/session';
 import { TopBar } from '../ui/top-bar';
 import { later, laterPart } from './later';
+import { useWholeFirstEntry } from './use-whole-first-entry';
 
 const SignInFirst = later('SignInFirst');
 const SuspensionBanner = laterPart('SuspensionBanner');
@@ -16,6 +17,7 @@ const WhileSignedIn = laterPart('WhileSignedIn');
 export function Screens(): ReactNode {
   const { token, user } = useSession().account ?? {};
   useCountUsage('app_opened');
+  useWholeFirstEntry();
   return (
     <>
       <TopBar tone="danger" content={!!user?.suspensionReason && <SuspensionBanner />}>
