@@ -38,7 +38,8 @@ export function Results({ search, controls, empty, showsMap, onMapFail }: Result
   const [isLow] = useState(height / fontScale < ROOM_FOR_FIXED_CONTROLS);
   const showsList = wide || !showsMap;
   const controlsScroll = isLow && showsList;
-  const offersSetup = useSetupOffered();
+  // It would stand between a question and its answer.
+  const offersSetup = useSetupOffered() && !typed;
   const aboutText = (understood.length > 0 || hazardIn(typed) !== null) && (
     <>
       <SafetyAdvice text={typed} position={query} />
@@ -66,7 +67,7 @@ export function Results({ search, controls, empty, showsMap, onMapFail }: Result
                   <>
                     {controlsScroll && controls}
                     {aboutText}
-                    <SetupOffer />
+                    {offersSetup && <SetupOffer />}
                   </>
                 )
               }
