@@ -117,6 +117,8 @@ test('a request outlasts a tradesperson’s account, and is not sent at a price 
   await expectStatus(page, 'Requested');
   await expect(shown(page, DESCRIPTION)).toBeVisible();
   await expect(button(page, 'Photo 1 of 1')).toBeVisible();
+  await press(page, 'Back');
+  await expect(button(page, /Near.*12 Rue Exemple/)).toBeVisible();
 });
 
 test('a link opens despite a token that has ended, and its request outlasts a restart during a reset', async ({

@@ -5,6 +5,7 @@ import { useUrlOnServer } from '../../../data/photos';
 import { useUserIfAny } from '../../../data/session';
 import { SHOWS_OWN_ERRORS } from '../../../data/use-endpoint';
 import { useDevice } from '../../../device/device';
+import { useSearchPoint } from '../../places/use-search-point';
 import type { JobValues } from './booking-values';
 
 interface JobPreparation {
@@ -18,10 +19,13 @@ export function useJobPreparation(carriedPhone: JobValues['phone']): JobPreparat
   const { region } = useDevice().locale;
   const savePhone = useUserChange(accountApi.update, SHOWS_OWN_ERRORS);
   const urlOnServer = useUrlOnServer();
+  const search = useSearchPoint();
   const [asksForPhone] = useState(!user?.phone || !!carriedPhone);
   return {
     asksForPhone,
-    async prepare({ phone, photoUrls }) {
+    async prepare({ address, phone, photoUrls }) {
+      // Someone who came by a link has never told Home where they are.
+      if (search.point === null) search.choose(address);
       if (asksForPhone && (phone || user?.phone)) await savePhone.mutateAsync({ body: { phone, region } });
       return Promise.all(photoUrls.map(urlOnServer));
     },
