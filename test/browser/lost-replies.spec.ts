@@ -234,7 +234,7 @@ test('every form that creates something gets through a lost reply, with one row 
   const cut = cuts.flatMap((changes) => [...changes].map((change) => change.replace(ANY_ID, ':id')));
   // The app sends messages through the job.
   const sentByForms = creatingEndpoints.map(nameOf).filter((name) => name !== 'POST /bookings/:id/messages');
-  expect(cut).toEqual(expect.arrayContaining(sentByForms));
+  expect(sentByForms.filter((name) => !cut.includes(name))).toEqual([]);
 });
 
 test('a signal that stays away doubles neither a booking nor a message', async ({ server, openApp }) => {

@@ -172,6 +172,7 @@ test('the tradesperson records an own client’s answer', async () => {
   const { id } = await newOwnJob(mason);
   const quote = await mason.post(`/jobs/${id}/quotes`, quoteOf(2850, { visits: THREE_DAYS }));
   expect((await accept(mason, quote)).body).toMatchObject({ agreedPrice: 2850, bookings: { length: 4 } });
+  expect(await inboxOf(mason)).toEqual([]);
 });
 
 test('the next quote can start from the tax and the lines of earlier ones, urgent calls aside', async () => {

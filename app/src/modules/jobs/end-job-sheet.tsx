@@ -1,4 +1,3 @@
-import { MAX_REASON_LENGTH } from '@tradesman/contract/api/bookings';
 import { jobsApi, type Job, type JobEnding } from '@tradesman/contract/api/jobs';
 import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { otherParty } from '@tradesman/contract/rules/transitions';
@@ -10,8 +9,8 @@ import { useJobChange } from '../../data/jobs';
 import { useUser } from '../../data/session';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Outcome } from '../../ui/outcome';
-import { TextField } from '../../ui/text-field';
 import { useCloseGuard } from '../../ui/use-close-guard';
+import { ReasonField } from './reason-field';
 
 /** A customer who cancels a job that they are still asking about only stops asking that one person. */
 export function wordingOfEnding(job: Job, ending: JobEnding): JobEnding | 'stopped' {
@@ -55,14 +54,11 @@ export function EndJobSheet({ job, ending, onClose }: EndJobSheetProps): ReactNo
       onClose={guard.close}
     >
       {ending !== 'completed' && !isOwnJob(job) && (
-        <TextField
-          label={t(reasonFault ? 'actions:reason' : 'actions:optionalReason')}
+        <ReasonField
+          isNeeded={!!reasonFault}
           error={reasonFault || null}
           value={reason}
           onChangeText={setReason}
-          maxLength={MAX_REASON_LENGTH}
-          multiline
-          lines={2}
         />
       )}
       {guard.question}

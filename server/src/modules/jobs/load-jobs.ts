@@ -36,7 +36,7 @@ export interface LoadedJob extends StoredJob {
 /** Oldest first. */
 export async function loadJobs(db: Db, jobIds: string[], now: Date): Promise<LoadedJob[]> {
   if (jobIds.length === 0) return [];
-  // PostgreSQL keeps its plan for one id, but plans these long queries afresh for each list.
+  // These queries are slow to plan. With no list's length to guess, PostgreSQL can keep their plans.
   const ids = jobIds.length === 1 ? sql<string>`${jobIds[0]}` : anyOf(jobIds);
   const jobs = await selectJobs(db)
     .select(['answeredAt', 'createdAt', UNREAD_MESSAGES.as('unreadMessages')])

@@ -1,5 +1,5 @@
 import type { ClashCause } from '@tradesman/contract/api/availability';
-import { MAX_REASON_LENGTH, type Booking } from '@tradesman/contract/api/bookings';
+import type { Booking } from '@tradesman/contract/api/bookings';
 import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { CONTESTS } from '@tradesman/contract/rules/booking-status';
 import { contestDeadline, deadlineToAnswer } from '@tradesman/contract/rules/disagreements';
@@ -13,8 +13,8 @@ import { SHOWS_OWN_ERRORS } from '../../../data/use-endpoint';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
-import { TextField } from '../../../ui/text-field';
 import { useCloseGuard } from '../../../ui/use-close-guard';
+import { ReasonField } from '../reason-field';
 import { partEndedBy } from '../visits/part-ended';
 import { useJobEndings } from '../visits/use-series-actions';
 import type { Offer, OfferedEvent } from './offers';
@@ -115,15 +115,12 @@ export function ActionSheet({
         <Banner tone="muted" message={t('onceUntil', facts)} />
       )}
       {ask === 'status' && takesReason(to) && (
-        <TextField
-          label={t(needsReason ? 'reason' : 'optionalReason')}
+        <ReasonField
+          isNeeded={needsReason}
           hint={needsReason && !hasBegun ? t('reasonNeeded') : undefined}
           error={reasonFault}
           value={reason}
           onChangeText={setReason}
-          maxLength={MAX_REASON_LENGTH}
-          multiline
-          lines={2}
         />
       )}
       {guard.question}
