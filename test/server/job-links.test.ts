@@ -9,6 +9,7 @@ import {
   newOwnJob,
   newParties,
   newTradesperson,
+  PASSWORD,
   visitAt,
 } from '../support/people';
 import { enquiryTo, quoteOf, THREE_DAYS } from '../support/quotes';
@@ -55,6 +56,18 @@ test('the page follows a visit from its request to its end', async () => {
   await pro.patch(`${path}/status`, { status: 'completed' });
   expect(await textAt(url)).toContain('Done Today');
   expect(await reloadsIn()).toBeNull();
+});
+
+test('a new password ends its owner’s links and no others, and tells them once', async () => {
+  const { pro, booking, url } = await followedBooking();
+  const shared = await linkOf(pro, booking.jobId);
+  const password = 'a spanner in the works';
+  await pro.put('/me/password', { currentPassword: PASSWORD, password });
+  await pro.put('/me/password', { currentPassword: password, password: PASSWORD });
+  expect(await statusesOf(shared, url, await linkOf(pro, booking.jobId))).toEqual([404, 200, 200]);
+  expect((await inboxOf(pro)).filter(({ kind }) => kind === 'account')).toMatchObject([
+    { title: 'Your links to jobs have ended' },
+  ]);
 });
 
 test('either party’s page holds nothing private, runs nothing, and is not cached, indexed or referred', async () => {

@@ -160,7 +160,7 @@ test('a feed that fails frees no time, and its owner is told once', async () => 
 
 test('feeds that hang hold up no booking, mail or other feed, and a late answer undoes nothing', async () => {
   const [{ plumber, host, calendar }, other] = await Promise.all([subscriber(), subscriber()]);
-  const copies = await Promise.all([1, 2, 3, 4].map(() => plumber.post('/me/calendars', { url: host.url })));
+  const copies = await Promise.all([1, 2, 3, 4].map((copy) => plumber.post('/me/calendars', { url: `${host.url}?${copy}` })));
   const hanging = [];
   host.answer = (_request, response) => hanging.push(response);
   other.host.answer = calendarOf(MORNING);
@@ -232,6 +232,20 @@ test('of seven calendars sent together, five are kept', async () => {
   expect(replies.map(({ status }) => status).sort((a, b) => a - b)).toEqual([
     201, 201, 201, 201, 201, 400, 400,
   ]);
+});
+
+test('an address that is added again stays one calendar, with the new settings, even as the fifth', async () => {
+  const [plumber, host] = await Promise.all([newTradesperson(server), startCalendarHost(calendarOf(FREE_ALL_DAY))]);
+  onTestFinished(host.stop);
+  const add = (settings) => plumber.post('/me/calendars', { url: host.url, ...settings });
+  await Promise.all([1, 2, 3, 4].map(() => uploadCalendar(plumber)));
+  const [first, second] = await Promise.all([add({ name: 'Family' }), add({ name: 'Family' })]);
+  expect(second.id).toBe(first.id);
+  expect(await mondayOf(plumber)).toBe(WHOLE_DAY);
+
+  expect(await add({ allDayBusy: true })).toMatchObject({ id: first.id, name: 'Family' });
+  expect(await mondayOf(plumber)).toBe('');
+  expect(await calendarsOf(plumber)).toHaveLength(5);
 });
 
 test('an address is taken as it is pasted, and anything but an address or a calendar is refused', async () => {

@@ -172,6 +172,25 @@ test('own jobs count in neither reliability nor the operators’ figures, and ou
   expect((await plumber.get('/bookings')).items).toMatchObject([{ status: 'confirmed' }]);
 });
 
+test('when a client deletes their account, the tradesperson is told in time to keep a job taken by phone', async () => {
+  const [customer, plumber] = await newParties(server);
+  const { clientId } = await newBooking(customer, plumber);
+  const visits = [visitAt('2027-01-26T09:00Z'), visitAt('2027-01-25T09:00Z')];
+  const job = await newOwnJob(plumber, { clientId, addressLine: '4 Model Lane', visits });
+  await customer.delete('/me');
+  expect((await inboxOf(plumber)).filter(({ title }) => title.includes('deleted'))).toMatchObject([
+    { bookingId: job.bookings[0]!.id },
+  ]);
+
+  const tenant = await plumber.post('/me/clients', { name: 'Ann Cole' });
+  await plumber.patch(`/me/jobs/${job.id}`, { clientId: tenant.id });
+  await server.travelTo(new Date('2027-01-15T09:00Z'));
+  expect(await plumber.get(`/jobs/${job.id}`)).toMatchObject({
+    addressLine: '4 Model Lane',
+    bookings: [{ status: 'confirmed' }, { status: 'confirmed' }],
+  });
+});
+
 test('it needs no profile, service or hours', async () => {
   const newcomer = await signUp(server, 'tradesperson', 'New Plumber');
   const { bookings } = await newOwnJob(newcomer, { visits: [visitAt('2027-01-07T15:00Z')] });

@@ -32,28 +32,29 @@ const HAS_AN_ADDRESS: Translated = {
 
 export const addCalendar = createOnce(insertCalendar, (call) => findCalendar(call, call.newId));
 
+/** An address that is already there is read again, and takes the settings that come with it. */
 async function insertCalendar(call: Call<Api['add']>): Promise<OutsideCalendar> {
-  const { db, caller, body, query, language, newId: id } = call;
+  const { db, caller, body, query, language, newId } = call;
   const source = Buffer.isBuffer(body) ? body : body.url;
   const url = typeof source === 'string' ? source : null;
   const { name, allDayBusy = false } = Buffer.isBuffer(body) ? query : body;
-  await requireRoom(db, caller.id);
+  await findSameOrRequireRoom(db, caller.id, url);
   const reading = await readForCaller(call, source, allDayBusy);
 
-  const calendar = {
-    id,
-    tradespersonId: caller.id,
-    url,
-    name: name || reading.name || hostOf(url) || UNNAMED[language],
-  };
-  await changeDiary(call, caller.id, async (trx) => {
+  const id = await changeDiary(call, caller.id, async (trx) => {
     await lockCaller(trx, caller);
-    await requireRoom(trx, caller.id);
-    await trx
-      .insertInto('calendars')
-      .values({ ...calendar, ...reading.state })
-      .execute();
+    const same = await findSameOrRequireRoom(trx, caller.id, url);
+    const calendar = {
+      id: same?.id ?? newId,
+      tradespersonId: caller.id,
+      url,
+      name: name || same?.name || reading.name || hostOf(url) || UNNAMED[language],
+      ...reading.state,
+    };
+    if (same) await trx.updateTable('calendars').set(calendar).where('id', '=', same.id).execute();
+    else await trx.insertInto('calendars').values(calendar).execute();
     await replaceCalendarTimes(trx, calendar, reading.times);
+    return calendar.id;
   });
   return showChanged(call, id);
 }
@@ -132,11 +133,17 @@ async function showChanged(owner: Owner, id: string): Promise<OutsideCalendar> {
   return calendar;
 }
 
-async function requireRoom(db: Db, tradespersonId: string): Promise<void> {
+async function findSameOrRequireRoom(
+  db: Db,
+  tradespersonId: string,
+  url: string | null,
+): Promise<Pick<StoredCalendar, 'id' | 'name'> | undefined> {
   const held = await db
     .selectFrom('calendars')
-    .select('id')
+    .select(['id', 'name', 'url'])
     .where('tradespersonId', '=', tradespersonId)
     .execute();
-  if (held.length >= MAX_CALENDARS) throw invalidField('url', TOO_MANY);
+  const same = held.find((calendar) => url !== null && calendar.url === url);
+  if (!same && held.length >= MAX_CALENDARS) throw invalidField('url', TOO_MANY);
+  return same;
 }

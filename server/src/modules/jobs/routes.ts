@@ -26,7 +26,7 @@ import { attendToDueEnquiries } from './enquiries/attend-to-due-enquiries';
 import { closeEnquiry } from './enquiries/close-enquiry';
 import { readEnquiry } from './enquiries/read-enquiry';
 import { sendEnquiry } from './enquiries/send-enquiry';
-import { endIdleLinks } from './links/end-links';
+import { endIdleLinks, endLinksForNewPassword } from './links/end-links';
 import { makeLink } from './links/make-link';
 import { listJobs } from './list-jobs';
 import { addOwnJob } from './own-jobs/add-own-job';
@@ -99,6 +99,7 @@ export const jobs: Feature = {
     route(blocksApi.block, blockUser),
   ],
   afterDiaryChange: [lapseProposals],
+  afterNewPassword: [endLinksForNewPassword],
   everyMinute: [attendToDueBookings, attendToDueEnquiries, endIdleLinks],
   personalData,
 };
