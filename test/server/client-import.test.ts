@@ -25,6 +25,16 @@ test.each(Object.entries(CLIENT_FILES))('%s gives the same clients', async (name
   expect(await bring(pro, CLIENT_FILES['iCloud, vCard 3.0'])).toMatchObject({ added: 0, skipped: 2 });
 });
 
+test.each([
+  ['Mac Roman', 'Ren\x8Ee M\x9Fller', 'Renée Müller'],
+  ['Mac Roman', 'Fran\x8Dois d\xD5Arc', 'François d’Arc'],
+  ['Windows-1252', 'Ren\xE9e O\x92Hare\x92s', 'Renée O’Hare’s'],
+  ['Windows-1252', 'MILO\x8A NOV\xC1K', 'MILOŠ NOVÁK'],
+])('%s is recognised in %j', async (_charset, bytes, name) => {
+  const { clients } = await preview(await newTradesperson(server), Buffer.from(`Name\r${bytes}`, 'latin1'));
+  expect(clients).toMatchObject([{ name }]);
+});
+
 test('a preview stores nothing, and the report gives each row’s cause', async () => {
   const pro = await newTradesperson(server);
   const file = [

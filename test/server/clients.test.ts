@@ -164,3 +164,11 @@ test('a removed client’s jobs keep their name, and a forgotten one leaves no t
     customer: { displayName: 'Former customer' },
   });
 });
+
+test('a detail that is sent blank is cleared', async () => {
+  const pro = await newTradesperson(server);
+  const details = { phone: '0639980042', email: 'ann@example.com', addressLine: 'The Mill', note: 'A dog' };
+  const { id } = await pro.post('/me/clients', { name: 'Ann', ...details });
+  const cleared = await pro.patch(`/me/clients/${id}`, { phone: '', email: ' ', addressLine: '', note: '' });
+  expect(cleared).toMatchObject({ phone: null, email: null, addressLine: null, note: null });
+});

@@ -160,7 +160,9 @@ test('a feed that fails frees no time, and its owner is told once', async () => 
 
 test('feeds that hang hold up no booking, mail or other feed, and a late answer undoes nothing', async () => {
   const [{ plumber, host, calendar }, other] = await Promise.all([subscriber(), subscriber()]);
-  const copies = await Promise.all([1, 2, 3, 4].map((copy) => plumber.post('/me/calendars', { url: `${host.url}?${copy}` })));
+  const copies = await Promise.all(
+    [1, 2, 3, 4].map((copy) => plumber.post('/me/calendars', { url: `${host.url}?${copy}` })),
+  );
   const hanging = [];
   host.answer = (_request, response) => hanging.push(response);
   other.host.answer = calendarOf(MORNING);
@@ -235,7 +237,10 @@ test('of seven calendars sent together, five are kept', async () => {
 });
 
 test('an address that is added again stays one calendar, with the new settings, even as the fifth', async () => {
-  const [plumber, host] = await Promise.all([newTradesperson(server), startCalendarHost(calendarOf(FREE_ALL_DAY))]);
+  const [plumber, host] = await Promise.all([
+    newTradesperson(server),
+    startCalendarHost(calendarOf(FREE_ALL_DAY)),
+  ]);
   onTestFinished(host.stop);
   const add = (settings) => plumber.post('/me/calendars', { url: host.url, ...settings });
   await Promise.all([1, 2, 3, 4].map(() => uploadCalendar(plumber)));

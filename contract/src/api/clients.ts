@@ -14,12 +14,15 @@ export const clientPhone = typedPhone.refine(
   fault({ en: 'This is not a phone number.', fr: 'Ce n’est pas un numéro de téléphone.' }),
 );
 
+const blankAsNull = (typed: string | null): string | null =>
+  typeof typed === 'string' && typed.trim() === '' ? null : typed;
+
 const clientDetails = z.object({
   name: name(1, CLIENT_LENGTHS.name),
   phone: clientPhone
     .nullish()
     .describe('Kept as E.164 if it can be read in the country of your base, and otherwise as it is written.'),
-  email: emailAddress.nullish(),
+  email: z.preprocess(blankAsNull, emailAddress.nullable()).optional(),
   addressLine: line(0, CLIENT_LENGTHS.addressLine).nullish(),
   note: paragraph(0, CLIENT_LENGTHS.note).nullish().describe('Only you see it.'),
   trusted: z.boolean().optional().describe('It takes effect where `autoConfirm` is `trusted`.'),

@@ -99,7 +99,7 @@ export const account = {
   signingIn: 'Signing in',
   password: {
     change: 'Change password',
-    effect: 'Your other devices will be signed out.',
+    effect: 'Your other devices will be signed out, and any links to jobs that you have shared will end.',
     endsFeed:
       'Your calendar feed will stop too. Make a new link afterwards to keep your calendar up to date.',
     changed: 'Password changed',

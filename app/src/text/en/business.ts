@@ -7,6 +7,8 @@ export const business = {
   paused: 'Not taking bookings',
   availability: 'Availability',
   noHours: 'No weekly hours',
+  extraDates_one: 'Extra hours on {{count}} date',
+  extraDates_other: 'Extra hours on {{count}} dates',
   qualifications: 'Qualifications',
   noQualifications: 'None yet',
   held: {

@@ -104,7 +104,8 @@ export const account: Translation<typeof english> = {
   signingIn: 'Connexion',
   password: {
     change: 'Changer de mot de passe',
-    effect: 'Vos autres appareils seront déconnectés.',
+    effect:
+      'Vos autres appareils seront déconnectés, et les liens de suivi que vous avez partagés seront désactivés.',
     endsFeed:
       'Votre abonnement à l’agenda s’arrêtera aussi. Créez ensuite un autre lien pour garder votre agenda à jour.',
     changed: 'Mot de passe modifié',

@@ -10,6 +10,8 @@ export const business: Translation<typeof english> = {
   paused: 'Réservations en pause',
   availability: 'Disponibilités',
   noHours: 'Aucun horaire hebdomadaire',
+  extraDates_one: 'Horaires exceptionnels sur {{count}} date',
+  extraDates_other: 'Horaires exceptionnels sur {{count}} dates',
   qualifications: 'Qualifications',
   noQualifications: 'Aucune pour le moment',
   held: {

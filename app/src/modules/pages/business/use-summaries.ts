@@ -1,8 +1,10 @@
+import { comingExtraHours } from '@tradesman/contract/rules/working-hours';
 import { sayRates } from '@tradesman/contract/text/rates';
 import { sayWeek } from '@tradesman/contract/text/working-week';
 import { useTranslation } from 'react-i18next';
 import { useOwnAvailability } from '../../../data/availability';
 import { useClientCount } from '../../../data/clients';
+import { useOwnToday } from '../../../data/diary';
 import { useOwnProfile, useOwnQualifications, useOwnServices } from '../../../data/tradespeople';
 import { dotted, useFormats } from '../../../text/formats';
 
@@ -33,14 +35,17 @@ export function useProfileSummary(): string | undefined {
 export function useHoursSummary(): string | undefined {
   const { t } = useTranslation('business');
   const formats = useFormats();
-  const rules = useOwnAvailability().data?.rules;
-  if (!rules) return undefined;
-  const week = sayWeek(rules, formats);
-  if (!week[0]) return t('noHours');
-  return dotted(
+  const hours = useOwnAvailability().data;
+  const today = useOwnToday();
+  if (!hours) return undefined;
+  const week = sayWeek(hours.rules, formats);
+  const count = new Set(comingExtraHours(hours, today).map(({ date }) => date)).size;
+  const summary = dotted(
     week.map(({ days }) => days).join(', '),
-    week.length === 1 && week[0].times.replaceAll('\n', ', '),
+    week.length === 1 && week[0]?.times.replaceAll('\n', ', '),
+    count > 0 && t('extraDates', { count }),
   );
+  return summary || t('noHours');
 }
 
 const STATUSES = ['checked', 'self_declared', 'rejected', 'lapsed'] as const;

@@ -1,18 +1,12 @@
 import { clientsApi } from '@tradesman/contract/api/clients';
-import { emailAddress } from '@tradesman/contract/api/fields';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import type * as z from 'zod';
 import { FormTextField } from '../../../ui/form-fields';
 import type { TextFieldProps } from '../../../ui/text-field';
 
-export const clientForm = clientsApi.add.body.omit({ trusted: true }).extend({
-  email: z
-    .string()
-    .transform((typed) => typed.trim() || null)
-    .pipe(emailAddress.nullable()),
-});
+export const clientForm = clientsApi.add.body.omit({ trusted: true });
 
 const FIELDS = {
   name: { autoCapitalize: 'words' },
