@@ -1,6 +1,8 @@
 import { keepPreviousData, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { JobFacts } from '@tradesman/contract/api/bookings';
 import { clientsApi, type Client, type ClientRecord } from '@tradesman/contract/api/clients';
 import type { Job } from '@tradesman/contract/api/jobs';
+import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import {
   keyOf,
   usePages,
@@ -21,6 +23,13 @@ export function useClientCount(): number | undefined {
 
 export function useClient(id: string): UseQueryResult<ClientRecord> {
   return useRead(clientsApi.get, { params: { id } });
+}
+
+/** An own job holds only a number that was noted. Its client may have shared theirs by booking through the app. */
+export function useWithClientPhone<Facts extends JobFacts>(job: Facts): Facts {
+  const enabled = isOwnJob(job) && !job.customer.phone;
+  const phone = useRead(clientsApi.get, { params: { id: job.clientId } }, { enabled }).data?.sharedPhone;
+  return enabled && phone ? { ...job, customer: { ...job.customer, phone } } : job;
 }
 
 export function useClientJobs(id: string): Pages<Job> {

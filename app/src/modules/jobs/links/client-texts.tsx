@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { personAtTheDoor } from '@tradesman/contract/rules/whom-to-call';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWithClientPhone } from '../../../data/clients';
 import { useJobLink } from '../../../data/job-links';
 import { useSession } from '../../../data/session';
 import { useHasLayers } from '../../../ui/layers';
@@ -52,7 +53,7 @@ export function ClientTexts(): ReactNode {
 function TextsOf({ visit, kind, count }: News): ReactNode {
   const link = useJobLink(visit.jobId);
   const text = useTextAbout(visit, kind, count);
-  const { displayName: name, phone } = visit.customer;
+  const { displayName: name, phone } = useWithClientPhone(visit).customer;
   const atTheDoor = personAtTheDoor(visit);
   return (
     <>

@@ -4,6 +4,7 @@ import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { personAtTheDoor } from '@tradesman/contract/rules/whom-to-call';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWithClientPhone } from '../../../data/clients';
 import { useJobLink, useReplaceJobLink } from '../../../data/job-links';
 import { jobIdOf } from '../../../data/jobs';
 import { Button } from '../../../ui/button';
@@ -21,7 +22,7 @@ export function LinkSheet({ job, onClose }: { job: Booking | Job; onClose: () =>
   const link = useJobLink(jobId);
   const text = useTextAbout(job);
   const [replacing, setReplacing] = useState(false);
-  const { displayName: name, phone } = job.customer;
+  const { displayName: name, phone } = useWithClientPhone(job).customer;
   const to = isOwnJob(job) ? { name, phone } : personAtTheDoor(job);
   return (
     <Sheet title={t('title')} onClose={onClose}>

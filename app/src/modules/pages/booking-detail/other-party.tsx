@@ -5,6 +5,7 @@ import { otherParty } from '@tradesman/contract/rules/transitions';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWithClientPhone } from '../../../data/clients';
 import { useUser } from '../../../data/session';
 import { dotted, useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
@@ -22,7 +23,8 @@ const ROOM_FOR_A_LONG_NAME = space(48);
 export function OtherParty({ booking, rating }: { booking: Booking | Job; rating?: string }): ReactNode {
   const { t } = useTranslation(['bookings', 'ownJobs']);
   const formats = useFormats();
-  const { id, displayName, photoUrl, phone, deleted } = booking[otherParty(useUser().role)];
+  const { id, displayName, photoUrl, phone, deleted } =
+    useWithClientPhone(booking)[otherParty(useUser().role)];
   const isTradesperson = id === booking.tradespersonId;
   const theirScreen = isTradesperson ? `/tradesperson/${id}` : `/pro/client/${booking.clientId}`;
   return (

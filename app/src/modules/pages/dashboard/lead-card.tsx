@@ -3,6 +3,7 @@ import { whomToCall } from '@tradesman/contract/rules/whom-to-call';
 import { streetLine } from '@tradesman/contract/text/street';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWithClientPhone } from '../../../data/clients';
 import { useNow } from '../../../data/session';
 import { dotted, useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
@@ -32,6 +33,7 @@ export function LeadCard({ job, isNext }: { job: Booking; isNext: boolean }): Re
   const { title } = useSayJob()(job);
   const actions = useBookingActions(job);
   const { footer } = useMainAction(job, actions, { inList: true });
+  const callee = whomToCall(useWithClientPhone(job), 'tradesperson');
   const corrections = useCorrections(job);
   const { localStart, addressLine, flat, accessNotes, customer, description } = job;
   const day = dotted(sectionOf(job, now) !== 'today' && formats.nearDate(localStart, now), zoneNote);
@@ -40,7 +42,7 @@ export function LeadCard({ job, isNext }: { job: Booking; isNext: boolean }): Re
       <Card gap={2}>
         <Row>
           <Stack grow>{isNext ? <LeaveBadge job={job} /> : <StatusBadge booking={job} />}</Stack>
-          <CallButton person={whomToCall(job, 'tradesperson')} />
+          <CallButton person={callee} />
           <DirectionsButton job={job} />
         </Row>
         <Touchable onPress={() => router.push(`/booking/${job.id}`)} style={{ minHeight: SIZE.touch }}>
