@@ -1,7 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { inboxOf, newBooking, newCustomer, newOwnJob, newParties, visitAt } from '../support/people';
-import { accept, enquiryTo, newQuotedJob, quoteOf, THREE_DAYS } from '../support/quotes';
+import {
+  inboxOf,
+  newBooking,
+  newCustomer,
+  newOwnJob,
+  newParties,
+  newTradesperson,
+  visitAt,
+} from '../support/people';
+import { accept, addVisits, enquiryTo, newQuotedJob, quoteOf, THREE_DAYS } from '../support/quotes';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -116,6 +124,49 @@ test('extra work adds to the agreed price or replaces it, and a proposed price i
     { id: proposed.id, total: 2400, lines: [{ quantity: 1 }] },
   ]);
   expect((await accept(customer, proposed)).body.agreedPrice).toBe(2400);
+});
+
+test('a proposed price outlives its visit, and stays one quote if the completion is undone', async () => {
+  const { customer, mason, booking, job } = await siteVisit();
+  const path = `/bookings/${booking.id}` as const;
+  const proposed = await mason.post(`${path}/proposals`, { price: 2850 });
+  const { quotes } = await customer.get(job);
+  expect(quotes).toMatchObject([{ id: proposed.id, status: 'open', validUntil: '2027-02-10' }]);
+
+  await mason.patch(`${path}/status`, { status: 'completed' });
+  await mason.post(`${path}/undo`);
+  await mason.patch(`${path}/status`, { status: 'completed' });
+  expect((await customer.get('/jobs')).items).toMatchObject([{ quotes }]);
+  expect((await accept(customer, proposed)).body.agreedPrice).toBe(2850);
+});
+
+test('a price proposed at one visit replaces one proposed at another', async () => {
+  const [customer, mason] = await newParties(server);
+  const { bookings } = await newQuotedJob(customer, mason);
+  const first = await mason.post(`/bookings/${bookings[0]!.id}/proposals`, { price: 2400 });
+  const second = await mason.post(`/bookings/${bookings[1]!.id}/proposals`, { price: 3000 });
+  expect((await accept(customer, first)).code).toBe('wrong_status');
+  expect((await accept(customer, second)).body.agreedPrice).toBe(3000);
+});
+
+test('accepting a price proposed at a visit to look closes the rest of the enquiry', async () => {
+  const [customer, mason] = await newParties(server);
+  const rival = await newTradesperson(server);
+  const { jobs } = await customer.post('/enquiries', enquiryTo([mason, rival]));
+  const look = await addVisits(customer, mason, jobs[0]!.id, THREE_DAYS.slice(0, 1), { lookOnly: true });
+  const rivalsQuote = await rival.post(`/jobs/${jobs[1]!.id}/quotes`, quoteOf(900));
+
+  await accept(customer, await mason.post(`/bookings/${look.id}/proposals`, { price: 700 }));
+  expect((await accept(customer, rivalsQuote)).code).toBe('wrong_status');
+  expect((await inboxOf(rival))[0]!.body).toMatch(/^Camille Durand is not going ahead/);
+});
+
+test('a customer is not reminded of a quote whose dates have passed', async () => {
+  const [customer, mason] = await newParties(server);
+  const { jobs } = await customer.post('/enquiries', enquiryTo([mason]));
+  await mason.post(`/jobs/${jobs[0]!.id}/quotes`, quoteOf(900, { visits: [visitAt('2027-01-11T09:00Z')] }));
+  await server.travelTo('2027-02-05T12:00Z');
+  expect(await inboxOf(customer)).toMatchObject([{ title: 'New quote' }]);
 });
 
 test('after a quote without dates the tradesperson offers visits, which leaves the price and any open one alone', async () => {

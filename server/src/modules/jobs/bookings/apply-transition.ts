@@ -6,6 +6,7 @@ import type { Transition } from '@tradesman/contract/rules/transitions';
 import type { Trx } from '../../../db/schema';
 import { dropSupersededAlerts, notify } from '../../notifications/notify';
 import { insertEvents } from '../job-events';
+import { keepProposedPrice } from '../quotes/proposed-prices';
 import { recordAnswer } from '../record-answer';
 import { notificationFor } from './notify-party';
 import type { StoredBooking } from './read-bookings';
@@ -43,6 +44,8 @@ export async function applyTransition(
       answer,
       now,
     );
+  if (transition.to === 'completed')
+    for (const booking of bookings) await keepProposedPrice(trx, booking, now);
 
   const changed = await updateBookings(
     trx,

@@ -6,6 +6,7 @@ import { notify, type NewNotification } from '../../notifications/notify';
 import { notificationFor } from '../bookings/notify-party';
 import { loadJobs, type LoadedJob } from '../load-jobs';
 import { endingSoonNotification } from '../quotes/quote-notifications';
+import { hasLostItsDates } from '../quotes/show-quote';
 import { recordAnswer } from '../record-answer';
 import { LAPSED, STILL_UNANSWERED } from './enquiry-notifications';
 import { setLapse, settleEnquiry } from './write-enquiries';
@@ -53,7 +54,7 @@ async function attendTo(trx: Trx, job: LoadedJob, now: Date): Promise<NewNotific
   }
 
   await setLapse(trx, job, enquiry.lapsesAt, now);
-  const quote = job.quotes.findLast(({ status }) => status === 'open');
+  const quote = job.quotes.findLast((each) => each.status === 'open' && !hasLostItsDates(each, job, now));
   if (quote && customer.notificationsOn)
     return [notificationFor(job, 'customer', endingSoonNotification(quote, job))];
   return !answeredAt && tradesperson.notificationsOn

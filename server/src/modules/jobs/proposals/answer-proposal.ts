@@ -7,11 +7,14 @@ import type { Trx } from '../../../db/schema';
 import { ApiError, notFound } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
 import { applyTransition } from '../bookings/apply-transition';
-import { changeOwnBooking } from '../bookings/change-own-booking';
 import { notifyParty } from '../bookings/notify-party';
 import { readOwnBooking, type StoredBooking, type StoredProposal } from '../bookings/read-bookings';
 import { showBooking } from '../bookings/show-booking';
 import { ARRIVAL_UNTOLD, updateBooking } from '../bookings/write-bookings';
+import { changeJob } from '../change-job';
+import type { LoadedJob } from '../load-jobs';
+import { acceptQuote } from '../quotes/accept-quote';
+import { priceAsQuote } from '../quotes/proposed-prices';
 import { recordAnswer } from '../record-answer';
 import { checkTerms, movedTo } from './check-terms';
 import { proposalNotification } from './proposal-notifications';
@@ -22,10 +25,16 @@ const NOT_OPEN: Translated = {
   fr: 'Cette proposition a déjà reçu une réponse, ou a été retirée ou remplacée.',
 };
 
-export function answerProposal(call: Call<typeof proposalsApi.answer>): Promise<Booking> {
-  const { caller, params, body, now } = call;
+export async function answerProposal(call: Call<typeof proposalsApi.answer>): Promise<Booking> {
+  const { db, caller, params, body, now } = call;
+  const { jobId } = await db
+    .selectFrom('bookings')
+    .select('jobId')
+    .where('id', '=', params.id)
+    .executeTakeFirstOrThrow(notFound);
 
-  return changeOwnBooking(call, call.params.id, async (trx, booking) => {
+  return changeJob(call, { jobId, partyId: caller.id }, async (trx, job) => {
+    const booking = await readOwnBooking(trx, params.id, caller);
     // Any refusal below takes this back.
     await trx
       .updateTable('proposals')
@@ -46,7 +55,7 @@ export function answerProposal(call: Call<typeof proposalsApi.answer>): Promise<
     const changed = await updateBooking(
       trx,
       booking,
-      isAccepted ? await accept(trx, booking, proposal, now) : {},
+      isAccepted ? await accept(trx, job, booking, proposal, now) : {},
       now,
     );
     if (isAccepted && confirmsRequest(showProposal(proposal, booking), booking)) {
@@ -59,20 +68,17 @@ export function answerProposal(call: Call<typeof proposalsApi.answer>): Promise<
   });
 }
 
-/** Saves a price on the job, and gives the changes that a new time makes to the booking. */
+/** Agrees a price, and gives the changes that a new time makes to the booking. */
 async function accept(
   trx: Trx,
+  job: LoadedJob,
   booking: StoredBooking,
   proposal: StoredProposal,
   now: Date,
 ): Promise<Partial<StoredBooking>> {
   await checkTerms(trx, booking, proposal, now);
-  if (proposal.price !== null)
-    await trx
-      .updateTable('jobs')
-      .set({ agreedPrice: proposal.price })
-      .where('id', '=', booking.jobId)
-      .execute();
+  const quote = priceAsQuote(proposal, booking);
+  if (quote) await acceptQuote(trx, job, quote, now);
   if (!proposal.slotStart) return {};
   return {
     ...movedTo(booking, proposal.slotStart),

@@ -11,7 +11,12 @@ import { createOnce } from '../../../http/create-once';
 import type { Call } from '../../../http/route';
 import { changeOwnBooking } from '../bookings/change-own-booking';
 import { notifyParty } from '../bookings/notify-party';
-import { readOwnBooking, type StoredBooking, type StoredProposal } from '../bookings/read-bookings';
+import {
+  readOwnBooking,
+  selectBookings,
+  type StoredBooking,
+  type StoredProposal,
+} from '../bookings/read-bookings';
 import { replaceOpenQuotes } from '../quotes/write-quotes';
 import { checkTerms } from './check-terms';
 import { proposalNotification, topicOf } from './proposal-notifications';
@@ -50,7 +55,7 @@ function insertProposal(call: Call<typeof proposalsApi.propose>): Promise<Propos
     await checkTerms(trx, booking, proposal, now);
 
     const replaced = await replaceOpenTerms(trx, booking, proposal, now);
-    if (price !== null) await replaceOpenQuotes(trx, booking.jobId, { price: true, visits: false }, now);
+    if (price !== null) await replaceOtherPrices(trx, booking, price, now);
     await addProposal(trx, booking, proposal);
     const news = {
       ...proposalNotification('proposed', proposal, booking),
@@ -70,6 +75,22 @@ async function findProposal(
   const times = { slotStart: made.slotStart?.toISOString() ?? null, updatedAt: made.updatedAt.toISOString() };
   const booking = await readOwnBooking(db, params.id, caller);
   return { ...showProposal({ ...made, ...times, status: 'open' }, booking), status: made.status };
+}
+
+/** A job has one open price, whether it was quoted or proposed at another of its visits. */
+async function replaceOtherPrices(
+  trx: Trx,
+  { id, jobId, series }: StoredBooking,
+  price: number,
+  now: Date,
+): Promise<void> {
+  await replaceOpenQuotes(trx, jobId, { price: true, visits: false }, now);
+  if (!series) return;
+  const others = await selectBookings(trx)
+    .where('jobs.id', '=', jobId)
+    .where('bookings.id', '!=', id)
+    .execute();
+  for (const other of others) await replaceOpenTerms(trx, other, { price, slotStart: null }, now);
 }
 
 /** A time replaces the open time, and a price the open price. Of a proposal that held both, the other half stays open. */

@@ -2,6 +2,7 @@ import type { Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../../db/schema';
 import { ApiError } from '../../../http/api-error';
 import type { StoredJob } from '../read-jobs';
+import type { StoredQuote } from './read-quotes';
 
 // A job is read with all of its quotes.
 const MAX_KILOBYTES_OF_A_JOB = 200;
@@ -16,7 +17,10 @@ const ACCOUNT_IS_FULL: Translated = {
   fr: `Votre compte a atteint sa limite de ${MAX_MEGABYTES_OF_AN_ACCOUNT} Mo de devis.`,
 };
 
-export async function requireRoomForQuote(trx: Trx, job: StoredJob, bytes: number): Promise<void> {
+export const bytesOf = (quote: StoredQuote): number => Buffer.byteLength(JSON.stringify(quote));
+
+export async function requireRoomForQuote(trx: Trx, job: StoredJob, quote: StoredQuote): Promise<void> {
+  const bytes = bytesOf(quote);
   const { ofJob, ofAccount } = await trx
     .selectFrom('quotes')
     .select(({ fn }) => [

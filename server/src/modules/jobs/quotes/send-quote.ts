@@ -24,7 +24,7 @@ import { newQuoteNotification } from './quote-notifications';
 import type { StoredQuote } from './read-quotes';
 import { requireRoomForQuote } from './room-for-quotes';
 import { showQuote } from './show-quote';
-import { replaceOpenQuotes } from './write-quotes';
+import { addQuote } from './write-quotes';
 
 type Api = typeof quotesApi;
 type Terms = Received<Api['send']>['body'] | Received<Api['offerVisits']>['body'];
@@ -124,26 +124,9 @@ function expiryOf({ validUntil }: Terms, job: LoadedJob, now: Date): Date {
   return new Date(zone.startOf(lastDay + 1));
 }
 
-async function putOnOffer(
-  trx: Trx,
-  job: LoadedJob,
-  { overlaps, ...quote }: StoredQuote,
-  now: Date,
-): Promise<void> {
-  const { lines, visits, agreedTotal: price } = quote;
-  const bytes = Buffer.byteLength(JSON.stringify(quote));
-  await requireRoomForQuote(trx, job, bytes);
-  await replaceOpenQuotes(trx, job.jobId, { price: price !== null, visits: visits.length > 0 }, now);
-  for (const booking of job.bookings) await replaceOpenTerms(trx, booking, { price, slotStart: null }, now);
-  await trx
-    .insertInto('quotes')
-    .values({
-      ...quote,
-      bytes,
-      customerId: job.customer.id,
-      tradespersonId: job.tradesperson.id,
-      lines: JSON.stringify(lines),
-      visits: JSON.stringify(visits),
-    })
-    .execute();
+async function putOnOffer(trx: Trx, job: LoadedJob, quote: StoredQuote, now: Date): Promise<void> {
+  await requireRoomForQuote(trx, job, quote);
+  for (const booking of job.bookings)
+    await replaceOpenTerms(trx, booking, { price: quote.agreedTotal, slotStart: null }, now);
+  await addQuote(trx, job, quote, now);
 }
