@@ -39,6 +39,14 @@ const call = async (changes = {}) => (await callForHelp(customer, [pro], changes
 const subjectsOf = ({ email }: Person) =>
   server.mailbox.items.filter(({ to }) => to === email).map(({ subject }) => subject);
 
+test('one word is enough for an urgent call, but not for an ordinary enquiry', async () => {
+  expect((await call({ description: 'Flood' })).description).toBe('Flood');
+  for (const changes of [{ description: 'Flood' }, { description: ' ', urgent: true }]) {
+    const { body } = await customer.send('POST', '/enquiries', enquiryTo([pro], changes));
+    expect(Object.keys(body.error.fields)).toEqual(['description']);
+  }
+});
+
 test('the fee and the rate that the customer saw stay on the quote and the booked job', async () => {
   const other = await newOnCall(server, {}, { calloutFee: 45 });
   const { id, jobs } = await callForHelp(customer, [pro, other]);

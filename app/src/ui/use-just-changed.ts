@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 // Well over the gap between the two taps of someone who thinks that the first one missed.
-const SETTLE_MS = 1500;
+export const SETTLE_MS = 1500;
 
 /** True for a moment after the value changes. A control that has just come under the thumb waits that long. */
 export function useJustChanged(value: string | number | null): boolean {

@@ -153,6 +153,9 @@ export const booking = jobFacts.extend({
 });
 export type Booking = z.infer<typeof booking>;
 
+export const MIN_DESCRIPTION = 10;
+export const MAX_DESCRIPTION = 500;
+
 /** What a customer says of a job, with a slot or without. */
 export const jobRequest = z.object({
   addressLine: line(1, 450),
@@ -160,7 +163,7 @@ export const jobRequest = z.object({
   ...doorContact.shape,
   lat: latitude,
   lon: longitude,
-  description: paragraph(10, 500),
+  description: paragraph(MIN_DESCRIPTION, MAX_DESCRIPTION),
   photoUrls: z.array(line(1, 200)).max(MAX_JOB_PHOTOS).nullish(),
 });
 export type JobRequest = z.infer<typeof jobRequest>;

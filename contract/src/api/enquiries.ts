@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { MAX_PEOPLE_ASKED } from '../rules/enquiries';
-import { jobRequest } from './bookings';
+import { fault, tooSmall } from '../text/field-faults';
+import { jobRequest, MAX_DESCRIPTION, MIN_DESCRIPTION } from './bookings';
 import type { Endpoints } from './endpoint';
-import { id, idParam } from './fields';
+import { id, idParam, paragraph } from './fields';
 import { job } from './jobs';
 import { onCall } from './on-call';
 
@@ -27,13 +28,21 @@ export const enquiriesApi = {
     summary: 'Describe a job, without a slot, to up to three people. None learns of the others',
     access: 'customer',
     rateLimit: { max: 30, seconds: 3600 },
-    body: jobRequest.extend({
-      tradespersonIds: z.array(id).min(1).max(MAX_PEOPLE_ASKED),
-      urgent: z
-        .boolean()
-        .optional()
-        .describe('For help now. It goes to those of them who are on call, and is `not_found` if none is.'),
-    }),
+    body: jobRequest
+      .extend({
+        tradespersonIds: z.array(id).min(1).max(MAX_PEOPLE_ASKED),
+        description: paragraph(1, MAX_DESCRIPTION).describe(
+          `At least ${MIN_DESCRIPTION} characters unless it is urgent, when “Gas leak” says enough.`,
+        ),
+        urgent: z
+          .boolean()
+          .optional()
+          .describe('For help now. It goes to those of them who are on call, and is `not_found` if none is.'),
+      })
+      .refine(
+        ({ urgent, description }) => urgent || description.trim().length >= MIN_DESCRIPTION,
+        fault(tooSmall('string', MIN_DESCRIPTION), ['description']),
+      ),
     status: 201,
     response: enquiry,
   },

@@ -89,7 +89,7 @@ function Party({ job }: { job: Job }): ReactNode {
       <Stack gap={0} grow>
         <Text variant="strong">{displayName}</Text>
         <Text variant="small" color="muted">
-          {t(`stage.${stage}`)}
+          {dotted(quote?.adds && say(quote).kind, t(`stage.${stage}`))}
         </Text>
         <UnreadBadge count={job.unreadMessages} />
       </Stack>

@@ -14,6 +14,7 @@ import { FormTextField } from '../../../ui/form-fields';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useCloseGuard } from '../../../ui/use-close-guard';
+import { useJustUncovered } from '../../../ui/use-just-uncovered';
 import { useCheckedVisits } from '../../diary/use-checked-visits';
 import { headlineOf } from '../quotes/job-stage';
 import { latestOf, type QuoteKind, type TypedOffer } from './quote-values';
@@ -45,6 +46,7 @@ export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Type
   const { field: times } = useController({ control, name: 'times' });
   const checked = useCheckedVisits(times.value, positionOf(job) ?? undefined);
   const [isRestored, setRestored] = useState(!!draft.left);
+  const isSettling = useJustUncovered();
 
   const keep = useEffectEvent((values: TypedOffer) =>
     isSent || JSON.stringify(values) === JSON.stringify(fresh)
@@ -86,7 +88,7 @@ export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Type
       <SaveButton
         formState={{ errors: root ? { root } : errors, isSubmitting: isSubmitting || isSent, isDirty: false }}
         label={sendLabel}
-        disabled={!job.takesQuotes || !hasItsDates}
+        disabled={!job.takesQuotes || !hasItsDates || isSettling}
         onPress={() => onSend(checked.slots.map(({ start, end }) => ({ start, end })))}
       />
     </>

@@ -50,7 +50,7 @@ export function AnswerSheet({ answer, ...props }: SheetProps & { answer: QuoteAn
       confirmLabel={records ? t('record.confirm') : t(`${status}.confirm`)}
       danger={status !== 'accepted'}
       busy={change.isPending}
-      disabled={!online}
+      disabled={!online || failedWith(change.error, 'wrong_status')}
       error={change.error?.message}
       outcome={change.isSuccess && <Outcome label={t(`status.${status}`)} />}
       onConfirm={() => change.mutate({ params: { id: quote.id }, body: { status } })}

@@ -14,6 +14,7 @@ import { Button } from '../../../ui/button';
 import { LeaveGuard } from '../../../ui/leave-guard';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { useJustUncovered } from '../../../ui/use-just-uncovered';
 import { useSendEnquiry } from '../../jobs/enquiries/use-send-enquiry';
 import { jobControlOf, jobForm, toJobRequest } from '../booking-calendar/booking-values';
 import { JobFields } from '../booking-calendar/job-fields';
@@ -40,6 +41,7 @@ interface AskFormProps {
 export function AskForm({ firstValues, resumed, searched, trade }: AskFormProps): ReactNode {
   const { t } = useTranslation(['enquiries', 'bookings']);
   const online = useOnline();
+  const isSettling = useJustUncovered();
   const user = useUserIfAny();
   const askForAccount = useAskForAccount<GuestEnquiry>('/ask');
   const { asksForPhone, prepare } = useJobPreparation(resumed?.values.phone);
@@ -84,7 +86,7 @@ export function AskForm({ firstValues, resumed, searched, trade }: AskFormProps)
       <Button
         label={t('ask.send', { count: people.length || 1 })}
         busy={isSubmitting || enquiry.isSuccess}
-        disabled={!online || uploading || people.some(({ obstacle }) => obstacle)}
+        disabled={!online || isSettling || uploading || people.some(({ obstacle }) => obstacle)}
         onPress={send}
       />
     </>

@@ -1,3 +1,4 @@
+import { enquiriesApi } from '@tradesman/contract/api/enquiries';
 import type { Position } from '@tradesman/contract/rules/distance';
 import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
@@ -33,6 +34,8 @@ import { useDescribedTrade } from './use-described-trade';
 
 const LIKELIEST_FIRST = [...new Set<Trade>(['plumber', 'locksmith', 'electrician', ...TRADES])];
 
+const helpForm = jobForm.extend({ description: enquiriesApi.send.body.shape.description });
+
 export interface GuestCall {
   values: JobValues;
   trade: Trade | undefined;
@@ -66,7 +69,7 @@ export function HelpForm({
   const enquiry = useSendEnquiry();
 
   const { control, formState, submitTo, clearErrors } = useSchemaForm(
-    jobForm,
+    helpForm,
     resumed?.values ?? firstValues,
   );
   const { errors, dirtyFields, isSubmitted, isSubmitting } = formState;

@@ -13,6 +13,7 @@ import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { useAnnouncement } from '../../../ui/use-announcement';
+import { useJustUncovered } from '../../../ui/use-just-uncovered';
 import { CloseEnquirySheet } from '../../jobs/enquiries/close-enquiry-sheet';
 import { headlineOf } from '../../jobs/quotes/job-stage';
 import type { QuoteProps } from '../../jobs/quotes/quote-terms';
@@ -40,6 +41,7 @@ export function OffersScreen({
   const formats = useFormats();
   const now = useNow();
   const online = useOnline();
+  const isSettling = useJustUncovered();
   // As it was at the tap, so that nobody confirms terms that arrived afterwards.
   const [accepting, setAccepting] = useState<QuoteProps>();
   const [closing, setClosing] = useState(false);
@@ -66,7 +68,7 @@ export function OffersScreen({
       <Button
         variant="quietDanger"
         label={t('offers.stop')}
-        disabled={!online}
+        disabled={!online || isSettling}
         onPress={() => setClosing(true)}
       />
     ) : (

@@ -23,6 +23,11 @@ const NOT_OPEN: Translated = {
   fr: 'Ce devis n’est plus valable.',
 };
 
+const REPLACED: Translated = {
+  en: 'A newer quote has replaced this one. Look at that one first.',
+  fr: 'Un nouveau devis a remplacé celui-ci. Consultez-le d’abord.',
+};
+
 export async function answerQuote(call: Call<Api['answer']>): Promise<Job> {
   const { db, caller, params, body, now } = call;
   const jobId = await findJobOfQuote(db, params.id);
@@ -97,7 +102,7 @@ async function findJobOfQuote(db: Db, quoteId: string): Promise<string | undefin
 }
 
 function requireOpen({ quotes }: LoadedJob, quoteId: string): StoredQuote {
-  const quote = quotes.find(({ id, status }) => id === quoteId && status === 'open');
-  if (!quote) throw new ApiError('wrong_status', { message: NOT_OPEN });
-  return quote;
+  const quote = quotes.find(({ id }) => id === quoteId);
+  if (quote?.status === 'open') return quote;
+  throw new ApiError('wrong_status', { message: quote?.status === 'replaced' ? REPLACED : NOT_OPEN });
 }
