@@ -158,7 +158,7 @@ test('accepting a price proposed at a visit to look closes the rest of the enqui
 
   await accept(customer, await mason.post(`/bookings/${look.id}/proposals`, { price: 700 }));
   expect((await accept(customer, rivalsQuote)).code).toBe('wrong_status');
-  expect((await inboxOf(rival))[0]!.body).toMatch(/^Camille Durand is not going ahead/);
+  expect((await inboxOf(rival))[0].title).toBe('Job closed');
 });
 
 test('a customer is not reminded of a quote whose dates have passed', async () => {

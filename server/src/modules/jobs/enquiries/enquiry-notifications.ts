@@ -55,8 +55,8 @@ export const DECLINED: BookingNotification = {
 export const CLOSED: BookingNotification = {
   ...ENDED,
   wording: {
-    en: ['Job closed', ({ who }) => `${who} is not going ahead with this job. Nothing more is needed.`],
-    fr: ['Demande close', ({ who }) => `${who} ne donne pas suite. Vous n’avez plus rien à faire.`],
+    en: ['Job closed', ({ job }) => `Nothing more is needed for ${job}: it has been closed.`],
+    fr: ['Demande close', ({ job }) => `Il n’y a plus rien à faire pour ${job} : la demande est close.`],
   },
 };
 
