@@ -82,6 +82,7 @@ export async function setScene(server: Stage) {
       bookingId: completed.id,
       targetId: message.id,
       text: 'Made-up text',
+      answer: 'accept',
       clientId: ownJob.clientId,
       tradespersonIds: [tradesperson.id],
       'POST /jobs/:id/visit-offers visits': [visitAt('2027-01-28T09:00:00Z')],

@@ -53,7 +53,7 @@ export function validRequest(endpoint: Endpoint, { ids, fields }: Examples): Raw
     }
   }
 
-  const params = [...endpoint.path.matchAll(/([\w-]+)\/:(\w+)/g)].map(([, segment = '', name = '']) => [
+  const params = [...endpoint.path.matchAll(/(?<=([\w-]+))\/:(\w+)/g)].map(([, segment = '', name = '']) => [
     name,
     example(name) ?? ids[endpoint.path.split(`/:${name}`)[0]!] ?? ids[segment] ?? NO_SUCH_ID,
   ]);
