@@ -62,7 +62,8 @@ describe('saved addresses', () => {
     const [owner, stranger] = await Promise.all([newCustomer(server), newCustomer(server)]);
     const details = { flat: '3B', accessNotes: 'Door code 4721, then left.' };
     const saved = await owner.post('/me/addresses', { ...HOME, ...details });
-    expect(saved).toEqual({ id: saved.id, ...HOME, ...details, exactPosition: false, isDefault: true });
+    const defaults = { exactPosition: false, isDefault: true, contactName: null, contactPhone: null };
+    expect(saved).toEqual({ id: saved.id, ...HOME, ...details, ...defaults });
 
     expect((await stranger.send('PUT', `/me/addresses/${saved.id}`, HOME)).status).toBe(404);
     expect((await stranger.send('DELETE', `/me/addresses/${saved.id}`)).status).toBe(404);

@@ -143,7 +143,7 @@ test('an enquiry has a conversation, in which the tradesperson’s first message
   const { id, ...seen } = await customer.get(job);
   expect(seen).toMatchObject({ unreadMessages: 1, enquiry: { status: 'open', answered: true } });
   expect(await inboxOf(customer)).toMatchObject([
-    { jobId: id, bookingId: null, body: 'Marais Plumbing wrote to you about “Job to quote”.' },
+    { jobId: id, bookingId: null, body: 'Marais Plumbing wrote to you about “Custom job”.' },
   ]);
   expect(await customer.post(`${job}/messages/read`, { upTo: question.id })).toEqual({ unreadMessages: 0 });
   expect(await inboxOf(customer)).toMatchObject([{ read: true }]);

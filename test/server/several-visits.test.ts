@@ -66,7 +66,7 @@ test('days are numbered afresh as one is moved, added or dropped, and a look or 
   await cancel(mason, second);
   expect(await placesIn(id)).toEqual(['look 1/1', '-', 'day 1/3', 'day 2/3', 'day 3/3', 'visit 4/4']);
   expect((await inboxOf(customer))[0].body).toBe(
-    'Marais Plumbing cancelled the visit on Tuesday 9 March at 08:00. The rest of “Job to quote” stands.',
+    'Marais Plumbing cancelled the visit on Tuesday 9 March at 08:00. The rest of “Custom job” stands.',
   );
 });
 
