@@ -13,7 +13,7 @@ test('a crashed screen offers a way back, and operators see the app’s errors w
   const booking = await newBooking(operator, await newTradesperson(server));
   const page = await openApp(operator, '/bookings');
   const brokenAnswer = `**/bookings/${booking.id}`;
-  await page.route(brokenAnswer, (route) => route.fulfill({ json: { ...booking, statusHistory: null } }));
+  await page.route(brokenAnswer, (route) => route.fulfill({ json: { ...booking, acceptedProposals: null } }));
   await page.route('**/monitoring/*', (route) => route.abort());
   await press(page, /Fix a leak/);
   await expect(shown(page, 'This screen stopped working')).toBeVisible();

@@ -126,10 +126,10 @@ test('over TLS, from an empty database: two people sign up, and a job is booked 
   await timesOffered(home).last().click();
   await field(home, 'Describe the job').fill('Now the bathroom tap drips.');
   await press(home, 'Request booking');
-  // It is stored twice: as the booking on screen, and in a list that has never been opened.
+  // It is stored as the booking on screen, among those that the form checked, and in a list never yet opened.
   await expect
     .poll(() => home.evaluate(() => JSON.stringify(localStorage).match(/bathroom tap/g) ?? []))
-    .toHaveLength(2);
+    .toHaveLength(3);
 });
 
 test('from a shared link with no account to a Requested booking, with nothing typed twice', async () => {

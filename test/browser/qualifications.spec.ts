@@ -65,11 +65,11 @@ test('a profile shows qualifications and measured reliability, and a service lea
     server.clock.stopAt(new Date(THURSDAY_NOON));
     const { id } = await newBooking(customer, plumber, { slotStart: `2027-01-${day}T09:00Z` });
     server.clock.stopAt(new Date('2027-01-07T11:12Z'));
-    for (const status of day === 15
-      ? (['confirmed', 'cancelled'] as const)
-      : (['confirmed', 'in_progress', 'completed'] as const)) {
-      await plumber.patch(`/bookings/${id}/status`, { status });
-    }
+    const moveTo = (status) => plumber.patch(`/bookings/${id}/status`, { status });
+    await moveTo('confirmed');
+    await moveTo(day === 15 ? 'cancelled' : 'in_progress');
+    server.clock.stopAt(new Date(`2027-01-${day}T10:00Z`));
+    if (day < 15) await moveTo('completed');
     if (day === 11)
       await customer.post('/reviews', { bookingId: id, stars: 5, comment: 'On time and tidy.' });
   }

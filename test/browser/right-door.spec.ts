@@ -53,7 +53,7 @@ test('in a town with no street data, a sentence finds a person, a slot is booked
   await press(home, 'Request booking');
   await expectStatus(home, 'Requested');
 
-  await press(van, /Requested.*13:00/);
+  await press(van, /^Fix a leak.*13:00/);
   await press(van, 'Confirm');
   expect(await destinationOfDirections(van)).toBe(ADDRESS);
 
@@ -72,7 +72,7 @@ test('in a town with no street data, a sentence finds a person, a slot is booked
   await press(home, 'Request booking');
 
   await press(van, 'Back');
-  await press(van, /Requested.*16:00/);
+  await press(van, /^Fix a leak.*16:00/);
   await press(van, 'Confirm');
   const [lat, lon] = (await destinationOfDirections(van)).split(',').map(Number);
   expect(lat).toBeGreaterThan(BATH.baseLat);

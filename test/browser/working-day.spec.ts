@@ -81,6 +81,7 @@ test('starting less late than reported offers to correct the later customers’ 
   await expectStatus(day, 'In progress');
   await expect(day.getByRole('button').filter({ hasText: /./ })).toHaveText([
     'Correct their times',
+    /Camille Durand$/,
     'Undo start',
     'Complete',
   ]);

@@ -17,7 +17,10 @@ export function CrashedScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
 
   async function startAfresh(): Promise<void> {
     // A stored answer that breaks the screen would break it again before it could be refetched, for good.
-    if (onlineManager.isOnline()) void queries?.resetQueries({ type: 'inactive' });
+    if (queries && onlineManager.isOnline()) {
+      await queries.resetQueries({ type: 'inactive' });
+      void queries.invalidateQueries();
+    }
     await retry();
   }
 
