@@ -1,6 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { installedChromium } from '../support/chromium';
 
+// A page lives for seconds, which is too short for V8's optimising compilers to pay.
+const LESS_WORK = [
+  '--js-flags=--max-optimized-bytecode-size=0 --no-maglev --single-threaded-gc --min-semi-space-size=32',
+  '--disable-gpu-compositing',
+];
+
 export default defineConfig({
   globalSetup: '../support/template-database.ts',
   fullyParallel: true,
@@ -10,7 +16,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: installedChromium,
+    launchOptions: { ...installedChromium, args: [...installedChromium.args, ...LESS_WORK] },
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,

@@ -55,7 +55,10 @@ export function sayHours(
 }
 
 /** The working days, such as Mon–Fri, with a line for each period. Neighbours with the same hours share an entry. */
-export function sayWeek(rules: readonly AvailabilityRule[], formats: Formats): { days: string; times: string }[] {
+export function sayWeek(
+  rules: readonly AvailabilityRule[],
+  formats: Formats,
+): { days: string; times: string }[] {
   const runs: { first: number; last: number; times: string }[] = [];
   for (const weekday of weekOf(formats)) {
     const times = periodsOn(weekday, rules)
