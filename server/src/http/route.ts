@@ -24,7 +24,8 @@ export type Call<E extends Endpoint> = Context &
 
 /** A stream is sent as it comes, unchecked. */
 type Result<E extends Endpoint> =
-  Readable | (E extends { produces: string } ? string | Buffer | void : Answer<E>);
+  | Readable
+  | (E extends { produces: string } ? string | Buffer | void : Answer<E>);
 
 export interface Route {
   endpoint: Endpoint;
