@@ -1,7 +1,13 @@
 import type { JobEvent } from '@tradesman/contract/rules/booking-state';
-import { expressionBuilder, type InsertQueryBuilder, type InsertResult, type RawBuilder } from 'kysely';
+import {
+  expressionBuilder,
+  type InsertQueryBuilder,
+  type InsertResult,
+  type QueryCreator,
+  type RawBuilder,
+} from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { Tables, Trx } from '../../db/schema';
+import type { Tables } from '../../db/schema';
 
 /** The events of the query's row of `bookings`, oldest first. */
 export const STATUS_HISTORY: RawBuilder<JobEvent[]> = jsonArrayFrom(
@@ -14,7 +20,7 @@ export const STATUS_HISTORY: RawBuilder<JobEvent[]> = jsonArrayFrom(
 );
 
 export function insertEvents(
-  trx: Trx,
+  trx: QueryCreator<Tables>,
   bookings: { id: string; jobId: string }[],
   events: JobEvent[],
 ): InsertQueryBuilder<Tables, 'jobEvents', InsertResult> {

@@ -1,5 +1,5 @@
-import { sql, type Selectable } from 'kysely';
-import { anyOf } from '../../db/expressions';
+import type { Selectable } from 'kysely';
+import { anyOfFew } from '../../db/expressions';
 import type { Db, Tables } from '../../db/schema';
 import { notFound } from '../../http/api-error';
 import { selectBookings, type StoredBooking } from './bookings/read-bookings';
@@ -36,8 +36,7 @@ export interface LoadedJob extends StoredJob {
 /** Oldest first. */
 export async function loadJobs(db: Db, jobIds: string[], now: Date): Promise<LoadedJob[]> {
   if (jobIds.length === 0) return [];
-  // These queries are slow to plan. With no list's length to guess, PostgreSQL can keep their plans.
-  const ids = jobIds.length === 1 ? sql<string>`${jobIds[0]}` : anyOf(jobIds);
+  const ids = anyOfFew(jobIds);
   const jobs = await selectJobs(db)
     .select(['answeredAt', 'createdAt', UNREAD_MESSAGES.as('unreadMessages')])
     .where('id', '=', ids)

@@ -7,6 +7,7 @@ import type { Reading, ToRead } from './read-calendar';
 
 const DEADLINE = 10 * SECOND;
 const MAX_HEAP_MEGABYTES = 256;
+const LARGE_FILE = 4_000_000;
 const OUT_OF_TIME_OR_MEMORY = ['ABORT_ERR', 'ERR_WORKER_OUT_OF_MEMORY'];
 
 const twoAtATime = pLimit(2);
@@ -17,7 +18,9 @@ export function readInThread(script: URL, toRead: ToRead): Promise<Reading> {
   return twoAtATime(async () => {
     const thread = idle.pop() ?? startThread(script);
     const answer = await ask(thread, toRead);
-    rest(thread);
+    // An idle thread would hold on to the heap that a large file grew.
+    if (toRead.bytes.length > LARGE_FILE) void thread.terminate();
+    else rest(thread);
     if (typeof answer === 'string') throw new UnreadableCalendar(answer);
     return answer;
   });

@@ -1,7 +1,7 @@
 import { ROLES } from '@tradesman/contract/rules/roles';
 import type { Trx } from '../../../db/schema';
 import { notify } from '../../notifications/notify';
-import { addJob, type NewJob } from '../add-job';
+import { asStored, insertJob, type JobToAdd, type NewJob } from '../add-job';
 import { notificationFor, notifyParty } from './notify-party';
 import type { StoredBooking } from './read-bookings';
 import { confirmedAtOnceNotification, statusNotification } from './status-notifications';
@@ -16,7 +16,7 @@ const requestedBy = ({ customer }: NewJob): Step => ({
 });
 
 export async function addRequest(trx: Trx, job: NewJob, slot: Slot, now: Date): Promise<StoredBooking> {
-  const booking = await addBooking(trx, await addJob(trx, job, now), slot, [requestedBy(job)], now);
+  const booking = await addJobWithBooking(trx, job, slot, [requestedBy(job)], now);
   await notifyParty(trx, booking, 'tradesperson', statusNotification(booking, 'requested'), now);
   return booking;
 }
@@ -28,12 +28,29 @@ export async function addConfirmedRequest(
   now: Date,
 ): Promise<StoredBooking> {
   // It is a promise to keep. But nobody answered, so it has no `answeredAt` to flatter the time to answer.
-  const promised = await addJob(trx, { ...job, answer: 'confirmed' }, now);
+  const promised: JobToAdd = { ...job, answer: 'confirmed' };
   const confirmed: Step = { kind: 'confirmed_at_once', status: 'confirmed', by: job.tradesperson.id };
-  const booking = await addBooking(trx, promised, slot, [requestedBy(job), confirmed], now);
+  const booking = await addJobWithBooking(trx, promised, slot, [requestedBy(job), confirmed], now);
   const news = ROLES.map((role) =>
     notificationFor(booking, role, confirmedAtOnceNotification(booking, role)),
   );
   await notify(trx, news, now);
   return booking;
+}
+
+/** In one statement. */
+function addJobWithBooking(
+  trx: Trx,
+  job: JobToAdd,
+  slot: Slot,
+  steps: [Step, ...Step[]],
+  now: Date,
+): Promise<StoredBooking> {
+  return addBooking(
+    trx.with('job', () => insertJob(trx, job, now)),
+    asStored(job),
+    slot,
+    steps,
+    now,
+  );
 }

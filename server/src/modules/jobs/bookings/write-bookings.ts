@@ -3,9 +3,9 @@ import type { JobEvent } from '@tradesman/contract/rules/booking-state';
 import { isActive } from '@tradesman/contract/rules/booking-status';
 import { blur } from '@tradesman/contract/rules/distance';
 import { positionOf, type JobPlace } from '@tradesman/contract/rules/job-position';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type QueryCreator, type RawBuilder } from 'kysely';
 import { anyOf } from '../../../db/expressions';
-import type { Trx } from '../../../db/schema';
+import type { Tables, Trx } from '../../../db/schema';
 import { insertEvents } from '../job-events';
 import type { StoredJob } from '../read-jobs';
 import { firstReminderAt } from '../reminders/reminder-times';
@@ -39,7 +39,7 @@ export type Step = Omit<JobEvent, 'at'>;
  * It reads nothing, so it is safe inside a SERIALIZABLE transaction. If the job may have others, `writeSeries` follows.
  */
 export async function addBooking(
-  trx: Trx,
+  trx: QueryCreator<Tables>,
   job: StoredJob,
   { id = randomUUID(), ...slot }: Slot & { id?: string; bookedAs?: 'day' | 'look' },
   firstSteps: [Step, ...Step[]],
@@ -59,7 +59,7 @@ export async function addBooking(
     updatedAt: now,
   };
   const added = await trx
-    .with('history', () => insertEvents(trx, [visit], statusHistory))
+    .with('history', (query) => insertEvents(query, [visit], statusHistory))
     .insertInto('bookings')
     .values({ ...visit, ...nearPosition(job), customerId: customer.id, tradespersonId: tradesperson.id })
     .returning(['seq', 'active'])

@@ -9,11 +9,12 @@ import { changeDiary, lockDiaries } from '../../../db/change-diary';
 import type { Trx } from '../../../db/schema';
 import { ApiError } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
+import { notify, type NewNotification } from '../../notifications/notify';
 import { addCustomerAsClient } from '../../people/clients/clients';
 import { isBookableBy } from '../../people/tradespeople/is-visible';
 import { areaOf } from '../../places/nearest';
 import { addJob, type NewJob } from '../add-job';
-import { notifyParty } from '../bookings/notify-party';
+import { notificationFor } from '../bookings/notify-party';
 import { NOT_BOOKABLE } from '../bookings/request-booking';
 import { describeJob } from '../describe-job';
 import { storedParty } from '../read-jobs';
@@ -51,14 +52,16 @@ export function sendEnquiry(request: Request): Promise<Enquiry> {
     const description = await describeJob(trx, caller.id, body, now);
     const details = { ...description, ...NO_SERVICE, serviceName: (urgent ? URGENT_TITLE : TITLE)[language] };
     const onCall = urgent ? await findOnCall(trx, body.tradespersonIds, caller.id, now) : undefined;
+    const news: NewNotification[] = [];
     for (const tradespersonId of new Set(body.tradespersonIds)) {
       const urgentRates = onCall?.get(tradespersonId) ?? null;
       if (urgent && !urgentRates) continue;
       const parties = await introduce(trx, request, tradespersonId);
       const job = await addJob(trx, { ...details, ...parties, urgentRates, jobId: randomUUID() }, now);
       const enquiry = await openEnquiry(trx, job, { id, customerId: caller.id, urgent }, now);
-      await notifyParty(trx, job, 'tradesperson', newEnquiryNotification(enquiry), now);
+      news.push(notificationFor(job, 'tradesperson', newEnquiryNotification(enquiry)));
     }
+    await notify(trx, news, now);
     return readEnquiry(trx, id, caller.id, now);
   });
 }

@@ -1,5 +1,6 @@
 import type { PushMessage } from '@tradesman/contract/api/notifications';
 import type { NotNull } from 'kysely';
+import { anyOfFew } from '../../../db/expressions';
 import type { Db } from '../../../db/schema';
 import { PUSH_MESSAGE } from '../push-message';
 
@@ -21,7 +22,7 @@ export function readWantedAlerts(db: Db, notificationIds: string[], now: Date): 
     .innerJoin('users as u', 'u.id', 'n.userId')
     .select(['n.id as notificationId', 'n.plainBody', 'n.alertUntil', 'n.alerted', 'n.pushTo'])
     .select(['n.userId', PUSH_MESSAGE.as('message')])
-    .where('n.id', '=', (eb) => eb.fn.any(eb.val(notificationIds)))
+    .where('n.id', '=', anyOfFew(notificationIds))
     .where('n.read', '=', false)
     .where('n.alertUntil', '>', now)
     .where('u.notificationsOn', '=', true)
