@@ -4,8 +4,8 @@ const patient = { testTimeout: 60_000, hookTimeout: 60_000, expect: { poll: { ti
 
 export default defineConfig({
   test: {
-    // Each server holds about ten of PostgreSQL's hundred connections.
-    maxWorkers: 2,
+    // These tests often wait, so three suit even two cores. More could use up PostgreSQL's hundred connections.
+    maxWorkers: 3,
     projects: [
       { test: { name: 'rules', include: ['rules/**/*.test.ts'], isolate: false, ...patient } },
       {

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { installedChromium } from '../support/chromium';
 
@@ -10,7 +11,8 @@ const LESS_WORK = [
 export default defineConfig({
   globalSetup: '../support/template-database.ts',
   fullyParallel: true,
-  workers: 2,
+  // Each has a server, with its share of PostgreSQL's hundred connections.
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,
