@@ -6,13 +6,12 @@ import type { Trx } from '../../../db/schema';
 import { ApiError } from '../../../http/api-error';
 import { createOnce } from '../../../http/create-once';
 import type { Call } from '../../../http/route';
+import { bookVisits } from '../book-visits';
 import { changeOwnBooking } from '../bookings/change-own-booking';
-import { requireChosenTime, requireRoomForVisits, slotOf } from '../bookings/chosen-times';
+import { requireChosenTime, slotOf } from '../bookings/chosen-times';
 import { readOwnBooking, selectBookings } from '../bookings/read-bookings';
 import { showBooking } from '../bookings/show-booking';
-import { addBooking, ARRIVAL_UNTOLD } from '../bookings/write-bookings';
-import { writeSeries } from '../bookings/write-series';
-import { stopAwaitingDates } from '../quotes/write-quotes';
+import { ARRIVAL_UNTOLD } from '../bookings/write-bookings';
 import type { StoredJob } from '../read-jobs';
 import { changeOwnJob, reviseBooking } from './change-own-job';
 
@@ -29,22 +28,7 @@ export async function addOwnVisits(
   visits: (Visit & { id?: string })[],
   now: Date,
 ): Promise<void> {
-  await requireRoomForVisits(trx, job, visits.length);
-  const bookedAs = visits.length > 1 ? 'day' : undefined;
-  // One by one, so that each is also checked against those before it.
-  for (const visit of visits) {
-    const slot = { ...slotOf(visit), id: visit.id };
-    await requireChosenTime(trx, { ...job, ...slot }, now);
-    await addBooking(
-      trx,
-      job,
-      { ...slot, bookedAs },
-      [{ kind: 'added', status: 'confirmed', by: job.tradesperson.id }],
-      now,
-    );
-  }
-  await writeSeries(trx, [job]);
-  await stopAwaitingDates(trx, job.jobId);
+  await bookVisits(trx, job, { visits, kind: 'added', by: job.tradesperson.id }, now);
 }
 
 export const addVisit = createOnce(insertVisit, findVisit);

@@ -34,7 +34,8 @@ export async function answerProposal(call: Call<typeof proposalsApi.answer>): Pr
     .executeTakeFirstOrThrow(notFound);
 
   return changeJob(call, { jobId, partyId: caller.id }, async (trx, job) => {
-    const booking = await readOwnBooking(trx, params.id, caller);
+    const booking = job.bookings.find(({ id }) => id === params.id);
+    if (!booking) throw notFound();
     // Any refusal below takes this back.
     await trx
       .updateTable('proposals')

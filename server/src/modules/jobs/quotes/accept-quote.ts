@@ -2,16 +2,13 @@ import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../../db/schema';
 import { ApiError } from '../../../http/api-error';
-import { refusalOfChosenTime, requireRoomForVisits, slotOf } from '../bookings/chosen-times';
-import { addBooking } from '../bookings/write-bookings';
-import { writeSeries } from '../bookings/write-series';
+import { bookVisits } from '../book-visits';
 import { closeOpenJobs } from '../enquiries/close-enquiry';
 import { findJobIds } from '../enquiries/read-enquiry';
 import { settleEnquiry } from '../enquiries/write-enquiries';
 import type { LoadedJob } from '../load-jobs';
 import { recordAnswer } from '../record-answer';
 import type { StoredQuote } from './read-quotes';
-import { stopAwaitingDates } from './write-quotes';
 
 const DATES_TAKEN: Translated = {
   en: 'These dates are no longer free, so nothing was booked. Ask for new ones.',
@@ -25,7 +22,7 @@ export async function acceptQuote(trx: Trx, job: LoadedJob, quote: StoredQuote, 
   // While an enquiry is open, its visits are only to look.
   const hasVisitForIt =
     (enquiry?.status !== 'open' || quote.lookOnly) && job.bookings.some(({ active }) => active);
-  if (quote.visits.length > 0) await bookVisits(trx, job, quote, now);
+  if (quote.visits.length > 0) await bookQuotedVisits(trx, job, quote, now);
   else if (!hasVisitForIt)
     await trx.updateTable('quotes').set({ awaitsDates: true }).where('id', '=', quote.id).execute();
 
@@ -54,26 +51,13 @@ async function agreeTerms(
     .execute();
 }
 
-async function bookVisits(
+function bookQuotedVisits(
   trx: Trx,
   job: LoadedJob,
   { visits, lookOnly }: StoredQuote,
   now: Date,
 ): Promise<void> {
-  await requireRoomForVisits(trx, job, visits.length);
   const kind = isOwnJob(job) ? 'added' : 'proposal_accepted';
-  const bookedAs = lookOnly ? 'look' : visits.length > 1 ? 'day' : undefined;
-  for (const slot of visits.map(slotOf)) {
-    if (await refusalOfChosenTime(trx, { ...job, ...slot }, now))
-      throw new ApiError('slot_taken', { message: DATES_TAKEN });
-    await addBooking(
-      trx,
-      job,
-      { ...slot, bookedAs },
-      [{ kind, status: 'confirmed', by: job.customer.id }],
-      now,
-    );
-  }
-  await writeSeries(trx, [job]);
-  await stopAwaitingDates(trx, job.jobId);
+  const refusal = new ApiError('slot_taken', { message: DATES_TAKEN });
+  return bookVisits(trx, job, { visits, lookOnly, kind, by: job.customer.id, refusal }, now);
 }
