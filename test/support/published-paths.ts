@@ -3,6 +3,7 @@ import type { authApi } from '@tradesman/contract/api/auth';
 import type { availabilityApi } from '@tradesman/contract/api/availability';
 import type { blocksApi } from '@tradesman/contract/api/blocks';
 import type { bookingsApi } from '@tradesman/contract/api/bookings';
+import type { businessApi } from '@tradesman/contract/api/business';
 import type { busyTimeApi } from '@tradesman/contract/api/busy-time';
 import type { calendarsApi } from '@tradesman/contract/api/calendars';
 import type { clientsApi } from '@tradesman/contract/api/clients';
@@ -11,6 +12,7 @@ import type { demandApi } from '@tradesman/contract/api/demand';
 import type { diaryApi } from '@tradesman/contract/api/diary';
 import type { Answer, Endpoint } from '@tradesman/contract/api/endpoint';
 import type { enquiriesApi } from '@tradesman/contract/api/enquiries';
+import type { invoicesApi } from '@tradesman/contract/api/invoices';
 import type { jobLinksApi } from '@tradesman/contract/api/job-links';
 import type { jobsApi } from '@tradesman/contract/api/jobs';
 import type { mailLinksApi } from '@tradesman/contract/api/mail-links';
@@ -22,6 +24,7 @@ import type { notificationsApi } from '@tradesman/contract/api/notifications';
 import type { outsideCalendarsApi } from '@tradesman/contract/api/outside-calendars';
 import type { onCallApi } from '@tradesman/contract/api/on-call';
 import type { ownJobsApi } from '@tradesman/contract/api/own-jobs';
+import type { papersApi } from '@tradesman/contract/api/papers';
 import type { photosApi } from '@tradesman/contract/api/photos';
 import type { placesApi } from '@tradesman/contract/api/places';
 import type { proposalsApi } from '@tradesman/contract/api/proposals';
@@ -45,6 +48,7 @@ type Published = ValuesOf<
   | typeof blocksApi
   | typeof bookingMessagesApi
   | typeof bookingsApi
+  | typeof businessApi
   | typeof busyTimeApi
   | typeof calendarsApi
   | typeof clientsApi
@@ -52,6 +56,7 @@ type Published = ValuesOf<
   | typeof demandApi
   | typeof diaryApi
   | typeof enquiriesApi
+  | typeof invoicesApi
   | typeof jobLinksApi
   | typeof jobsApi
   | typeof mailLinksApi
@@ -63,6 +68,7 @@ type Published = ValuesOf<
   | typeof outsideCalendarsApi
   | typeof onCallApi
   | typeof ownJobsApi
+  | typeof papersApi
   | typeof photosApi
   | typeof placesApi
   | typeof proposalsApi

@@ -8,7 +8,7 @@ import { emailAddress as email, line, name } from './fields';
 export const RESET_CODE_MINUTES = 10;
 
 const newPassword = z.string().min(8).max(128).describe('A common password is refused.');
-const currentPassword = z.string().min(1).max(128);
+export const currentPassword = z.string().min(1).max(128);
 
 const resetCode = z
   .string()

@@ -6,7 +6,7 @@ import type { Translated } from '../text/language';
 import { line } from './fields';
 
 export const MAX_LINES = 100;
-const MAX_AMOUNT = 100_000_000_000;
+export const MAX_AMOUNT = 100_000_000_000;
 
 const threeDecimals = z.refine<number>(
   (value) => Number(value.toFixed(3)) === value,
@@ -26,7 +26,7 @@ const pricedLine = z.object({
   taxRate: z.number().min(0).max(100).check(threeDecimals).describe('A percentage.'),
 });
 
-/** What a quote is priced by. An object that takes these in must be checked by `addsUp`. */
+/** What a quote or an invoice is priced by. An object that takes these in must be checked by `addsUp`. */
 export const pricedLines = {
   currency: line(3, 3).toUpperCase().refine(isCurrency, fault(NOT_A_CURRENCY)),
   pricesIncludeTax: z.boolean(),
