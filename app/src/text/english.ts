@@ -10,6 +10,7 @@ import { day } from './en/day';
 import { door } from './en/door';
 import { enquiries } from './en/enquiries';
 import { helpNow } from './en/help-now';
+import { invoices } from './en/invoices';
 import { lines } from './en/lines';
 import { messages } from './en/messages';
 import { moderation } from './en/moderation';
@@ -43,6 +44,7 @@ export const english = {
   door,
   enquiries,
   helpNow,
+  invoices,
   lines,
   messages,
   moderation,

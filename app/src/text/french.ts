@@ -10,6 +10,7 @@ import { day } from './fr/day';
 import { door } from './fr/door';
 import { enquiries } from './fr/enquiries';
 import { helpNow } from './fr/help-now';
+import { invoices } from './fr/invoices';
 import { lines } from './fr/lines';
 import { messages } from './fr/messages';
 import { moderation } from './fr/moderation';
@@ -43,6 +44,7 @@ export const french = {
   door,
   enquiries,
   helpNow,
+  invoices,
   lines,
   messages,
   moderation,

@@ -1,0 +1,27 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
+import type { Job } from '@tradesman/contract/api/jobs';
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../data/connection';
+import { jobIdOf } from '../../data/jobs';
+import { useUser } from '../../data/session';
+import type { Action } from '../jobs/bookings/action-button';
+
+/** The way to the invoice form, for a tradesperson whose job can be invoiced. */
+export function useInvoiceAction(job: Booking | Job): (Action & { icon: LucideIcon }) | undefined {
+  const { t } = useTranslation('invoices');
+  const { role } = useUser();
+  const online = useOnline();
+  const { bookings, quotes } = 'quotes' in job ? job : { bookings: [job], quotes: [] };
+  const wasAgreed =
+    bookings.some(({ slotAgreedAt }) => slotAgreedAt) || quotes.some(({ status }) => status === 'accepted');
+  if (role !== 'tradesperson' || !wasAgreed) return undefined;
+  return {
+    label: t('create'),
+    icon: FileText,
+    disabled: !online,
+    onPress: () => router.push(`/pro/invoice/${jobIdOf(job)}`),
+  };
+}

@@ -1,0 +1,3 @@
+export const invoices = {
+  create: 'Create invoice',
+} as const;
