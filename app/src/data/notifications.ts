@@ -38,14 +38,17 @@ export function useAddToInbox(): (message: PushMessage) => void {
   const client = useQueryClient();
   const { clock } = useSession();
   const userId = useUser().id;
-  return ({ title, body, data: { notificationId: id, bookingId, jobId = null, kind } }) => {
+  return ({ title, body, data }) => {
+    const { notificationId: id, bookingId, jobId = null, invoiceId = null, kind, subkind = null } = data;
     if (!id) return;
     const added = {
       id,
       userId,
       bookingId,
       jobId,
+      invoiceId,
       kind,
+      subkind,
       title,
       body,
       read: false,

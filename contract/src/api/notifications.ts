@@ -29,6 +29,26 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
+/** What happened, for a kind that covers several things. A quote or proposal that is accepted is `confirmed`. */
+const NOTIFICATION_SUBKINDS = [
+  'confirmed',
+  'started',
+  'completed',
+  'declined',
+  'cancelled',
+  'expired',
+  'withdrawn',
+  'disputed',
+  'urgent',
+  'door_changed',
+  'client_left',
+] as const;
+export type NotificationSubkind = (typeof NOTIFICATION_SUBKINDS)[number];
+
+const subkind = z
+  .enum(NOTIFICATION_SUBKINDS)
+  .describe('What happened, for a kind that covers several things.');
+
 /** The Android channel that the app creates and the server's pushes name. */
 export const ALERT_CHANNEL_ID = 'bookings';
 
@@ -38,8 +58,10 @@ export const pushMessage = z.object({
   data: z.object({
     bookingId: z.string().nullable(),
     jobId: z.string().nullish().describe('Set for what concerns a whole job.'),
+    invoiceId: z.string().nullish().describe('Set for what concerns an invoice.'),
     notificationId: z.string().nullable().describe('Null when nothing was added to the inbox.'),
     kind: z.enum(NOTIFICATION_KINDS),
+    subkind: subkind.nullish(),
     alertKey: z.string().nullable().describe('A device alerts once for each key. Null asks for no alert.'),
   }),
 });
@@ -50,7 +72,9 @@ const notification = z.object({
   userId: z.string(),
   bookingId: z.string().nullable(),
   jobId: z.string().nullable().describe('Set for what concerns a whole job.'),
+  invoiceId: z.string().nullable().describe('Set for what concerns an invoice.'),
   kind: z.enum(NOTIFICATION_KINDS),
+  subkind: subkind.nullable(),
   title: z.string(),
   body: z.string(),
   read: z.boolean(),

@@ -1,11 +1,10 @@
 import type { PushMessage } from '@tradesman/contract/api/notifications';
 
+type Subject = Pick<PushMessage['data'], 'kind' | 'bookingId' | 'jobId' | 'invoiceId'>;
+
 /** The screen that a notification opens. */
-export function notificationPath({
-  bookingId,
-  jobId,
-  kind,
-}: Pick<PushMessage['data'], 'bookingId' | 'jobId' | 'kind'>): string {
+export function notificationPath({ kind, bookingId, jobId, invoiceId }: Subject): string {
+  if (invoiceId) return `/invoice/${invoiceId}`;
   // An alert from before jobs had ids of their own names only the booking, whose id its job then took.
   if (kind === 'message') return `/messages/${jobId ?? bookingId}`;
   if (bookingId) return `/booking/${bookingId}`;

@@ -13,7 +13,8 @@ export async function listNotifications({
 }: Call<typeof notificationsApi.list>): Promise<Page<Notification>> {
   const own = db
     .selectFrom('notifications')
-    .select(['id', 'seq', 'userId', 'bookingId', 'jobId', 'kind', 'title', 'body', 'read', 'createdAt'])
+    .select(['id', 'seq', 'userId', 'bookingId', 'jobId', 'invoiceId'])
+    .select(['kind', 'subkind', 'title', 'body', 'read', 'createdAt'])
     .where('userId', '=', caller.id);
   return pageBySeq(own, 'desc', query, (row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }

@@ -1,4 +1,8 @@
-import type { NotificationKind, PushMessage } from '@tradesman/contract/api/notifications';
+import type {
+  NotificationKind,
+  NotificationSubkind,
+  PushMessage,
+} from '@tradesman/contract/api/notifications';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/expressions';
@@ -9,11 +13,12 @@ import { PUSH_MESSAGE } from './push-message';
 
 /** In the recipient's language. No part holds a street address. */
 interface Wording {
-  /** Without names or users' text, since it is also the subject of alert mail. */
   title: string;
   body: string;
   /** Only what happened and when: for an unconfirmed address, and for after the other party's deletion. */
   plainBody: string;
+  /** The same for the title, if that holds a name or a user's text. */
+  plainTitle?: string;
 }
 
 /** How long a notification is worth a push or a mail. It stays in the inbox in any case. */
@@ -34,7 +39,10 @@ export interface NewNotification extends Wording, AlertTerms {
   bookingId: string | null;
   /** For what concerns a whole job. */
   jobId?: string;
+  /** The notification then opens that invoice. Give its `jobId` too, by which a purge finds it. */
+  invoiceId?: string;
   kind: NotificationKind;
+  subkind?: NotificationSubkind;
   /** A later notification with the same key is dropped. */
   onceKey?: string;
 }
@@ -56,14 +64,17 @@ export async function notify(trx: Trx, notifications: NewNotification[], now: Da
   const { rows } = await sql<Destinations & { notificationsOn: boolean }>`
     with written as (
       insert into notifications (
-        id, user_id, booking_id, job_id, kind, title, body, plain_body, once_key, topic,
-        created_at, alert_until,
-        urgent, push_to)
-      select gen_random_uuid(), "userId", "bookingId", "jobId", kind, title, body, "plainBody", "onceKey", topic,
+        id, user_id, booking_id, job_id, invoice_id, kind, subkind,
+        title, body, plain_title, plain_body, once_key, topic,
+        created_at, alert_until, urgent,
+        push_to)
+      select gen_random_uuid(), "userId", "bookingId", "jobId", "invoiceId", kind, subkind,
+        title, body, "plainTitle", "plainBody", "onceKey", topic,
         ${now}::timestamptz, least("alertUntil", ${shift(now, LONGEST_ALERT)}), urgent is true,
         array(select s.id from sessions s join push_tokens t on t.session_id = s.id where s.user_id = "userId")
       from json_to_recordset(${JSON.stringify(records)}) as notification (
-        "userId" uuid, "bookingId" uuid, "jobId" uuid, kind text, title text, body text, "plainBody" text,
+        "userId" uuid, "bookingId" uuid, "jobId" uuid, "invoiceId" uuid, kind text, subkind text,
+        title text, body text, "plainTitle" text, "plainBody" text,
         "onceKey" text, topic text, "alertUntil" timestamptz, urgent boolean)
       where (select deletion_requested_at is null from users where id = "userId")
       on conflict (once_key) where once_key is not null do nothing
@@ -96,13 +107,13 @@ export async function dropSupersededAlerts(trx: Trx, notifications: NewNotificat
 /** Brings a user's open screens up to date, with no alert and nothing added to their inbox. */
 export async function sendStreamEvent(
   trx: Trx,
-  { userId, bookingId, jobId, kind, title, body }: Omit<NewNotification, 'plainBody'>,
+  { userId, bookingId, jobId, invoiceId, kind, title, body }: Omit<NewNotification, 'plainBody'>,
 ): Promise<void> {
   if (!userId) return;
   const message: PushMessage = {
     title,
     body,
-    data: { bookingId, jobId, kind, notificationId: null, alertKey: null },
+    data: { bookingId, jobId, invoiceId, kind, notificationId: null, alertKey: null },
   };
   const event: LiveEvent = { userId, message };
   await sql`select pg_notify(${LIVE_CHANNEL}, ${JSON.stringify(event)})`.execute(trx);

@@ -8,6 +8,8 @@ const isAboutWorkOf = (userId: string): RawBuilder<boolean> => sql`(
   booking_id = any(array(select id from bookings where customer_id = ${userId} or tradesperson_id = ${userId}))
   or job_id = any(array(select id from jobs where customer_id = ${userId} or tradesperson_id = ${userId})))`;
 
+const PLAIN_WORDING = { title: sql<string>`coalesce(plain_title, title)`, body: sql<string>`plain_body` };
+
 export const personalData: Feature['personalData'] = {
   notifications: {
     export: (db, userId) =>
@@ -20,7 +22,7 @@ export const personalData: Feature['personalData'] = {
     erase: [
       deleteRows('notifications', ['userId']),
       // What the other parties were told names the person, and may quote them.
-      emptyRows('notifications', isAboutWorkOf, { body: sql.ref('plainBody') }),
+      emptyRows('notifications', isAboutWorkOf, PLAIN_WORDING),
     ],
   },
   pushTokens: {
@@ -47,14 +49,14 @@ export function rewordAboutJobs(jobsOf: (id: string) => Expression<string>): Era
     'notifications',
     (id) => sql`booking_id = any(array(select id from bookings where job_id in ${jobsOf(id)}))
       or job_id = any(array${jobsOf(id)})`,
-    { body: sql.ref('plainBody') },
+    PLAIN_WORDING,
   );
 }
 
 const rewordWithoutNames = emptyRows(
   'notifications',
   (authorId) => sql`user_id <> ${authorId} and kind <> 'account' and ${isAboutWorkOf(authorId)}`,
-  { body: sql.ref('plainBody') },
+  PLAIN_WORDING,
 );
 
 /** What others were told of their bookings with someone holds that person's name and their service's. */

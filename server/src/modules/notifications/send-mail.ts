@@ -11,10 +11,11 @@ type MailKind = 'alert' | 'account' | 'reset_code';
 
 export type Recipient = Selectable<Tables['emailAddresses']> & { language: Language };
 
-/** An unconfirmed address may be a stranger's, so only `fullText` may hold a name or a user's text. */
+/** An unconfirmed address may be a stranger's, so only `fullSubject` and `fullText` may hold a name or a user's text. */
 export interface MailWording {
   subject: string;
   text: string;
+  fullSubject?: string;
   fullText?: string;
 }
 
@@ -83,7 +84,7 @@ export function secondsUntilMailable(db: Db, email: string, now: Date): Promise<
 function compose(
   kind: MailKind,
   { email, status, linkKey, language }: Recipient,
-  { subject, text, fullText = text }: MailWording,
+  { subject, text, fullSubject = subject, fullText = text }: MailWording,
   publicUrl: string,
 ): Mail {
   const linkTo = ({ path }: { path: string }): string => publicUrl + path.replace(':key', linkKey);
@@ -96,5 +97,10 @@ function compose(
     unsubscribeUrl && `${footer.unsubscribe}\n${unsubscribeUrl}`,
     !confirmed && `${footer.disown}\n${linkTo(mailLinksApi.disown)}`,
   ];
-  return { to: email, subject, text: `${paragraphs.filter(Boolean).join('\n\n')}\n`, unsubscribeUrl };
+  return {
+    to: email,
+    subject: confirmed ? fullSubject : subject,
+    text: `${paragraphs.filter(Boolean).join('\n\n')}\n`,
+    unsubscribeUrl,
+  };
 }

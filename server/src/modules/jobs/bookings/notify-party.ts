@@ -1,4 +1,3 @@
-import type { NotificationKind } from '@tradesman/contract/api/notifications';
 import type { Role } from '@tradesman/contract/rules/roles';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import type { Translated } from '@tradesman/contract/text/language';
@@ -19,9 +18,12 @@ interface Facts {
 /** The topics of the alerts that take a visit's time and status for granted. */
 export const VISIT_TOPICS = ['status', 'reminder', 'on_my_way', 'running_late', 'contact'];
 
-export interface BookingNotification extends AlertTerms {
-  kind: NotificationKind;
-  wording: Translated<[title: string, body: (facts: Facts) => string]>;
+type Phrase = string | ((facts: Facts) => string);
+
+export interface BookingNotification
+  extends AlertTerms, Pick<NewNotification, 'kind' | 'subkind' | 'invoiceId'> {
+  /** The title says who did what. The body says which job, and what to do next. */
+  wording: Translated<[title: Phrase, body: (facts: Facts) => string]>;
 }
 
 const WITHOUT_NAMES: Translated<Record<Role | 'job', string>> = {
@@ -45,19 +47,26 @@ export function notificationFor(
   const [title, say] = wording[language];
   const unnamed = WITHOUT_NAMES[language];
   const when = 'slotStart' in about ? sayWhen(about.slotStart, about.timezone, language) : '';
+  const plain = { who: unnamed[other], job: unnamed.job, when };
+  const named = {
+    // After a block, a change of name would be a way to write to the other party.
+    who: about.frozen || about[other].deleted ? plain.who : about[other].displayName,
+    job: NAMED_JOB[language](about.serviceName),
+    when,
+  };
   return {
     ...terms,
     ...('slotStart' in about ? { bookingId: about.id } : { bookingId: null, jobId: about.jobId }),
+    ...(typeof title === 'string' ? { title } : { title: title(named), plainTitle: title(plain) }),
     userId,
-    title,
-    body: say({
-      // After a block, a change of name would be a way to write to the other party.
-      who: about.frozen || about[other].deleted ? unnamed[other] : about[other].displayName,
-      job: NAMED_JOB[language](about.serviceName),
-      when,
-    }),
-    plainBody: say({ who: unnamed[other], job: unnamed.job, when }),
+    body: capitalised(say(named), named),
+    plainBody: capitalised(say(plain), plain),
   };
+}
+
+/** A sentence may open with the job. A name stays as its owner writes it. */
+function capitalised(sentence: string, { job }: Facts): string {
+  return sentence.startsWith(job) ? sentence.charAt(0).toUpperCase() + sentence.slice(1) : sentence;
 }
 
 export function notifyParty(

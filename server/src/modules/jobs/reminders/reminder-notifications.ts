@@ -32,7 +32,7 @@ export function reminderFor(
   booking: StoredBooking,
   recipient: Role,
   { kind, at }: Reminder,
-): Required<Omit<NewNotification, 'jobId' | 'urgent'>> {
+): NewNotification & { onceKey: string } {
   const { id, serviceName, slotStart, timezone } = booking;
   const { id: userId, language } = booking[recipient];
   const words = WORDS[language];

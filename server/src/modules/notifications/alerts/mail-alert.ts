@@ -4,9 +4,19 @@ import { sendMail, type MailWording } from '../send-mail';
 import { MAIL_ALERT } from './queue-alerts';
 import { readWantedAlerts, type Alert } from './wanted-alerts';
 
-const OPEN: Translated<Record<'booking' | 'job' | 'inbox', string>> = {
-  en: { booking: 'Open the booking:', job: 'Open the job:', inbox: 'Open your inbox:' },
-  fr: { booking: 'Ouvrir la réservation :', job: 'Ouvrir l’intervention :', inbox: 'Ouvrir vos alertes :' },
+const OPEN: Translated<Record<'invoice' | 'booking' | 'job' | 'inbox', string>> = {
+  en: {
+    invoice: 'Open the invoice:',
+    booking: 'Open the booking:',
+    job: 'Open the job:',
+    inbox: 'Open your inbox:',
+  },
+  fr: {
+    invoice: 'Ouvrir la facture :',
+    booking: 'Ouvrir la réservation :',
+    job: 'Ouvrir l’intervention :',
+    inbox: 'Ouvrir vos alertes :',
+  },
 };
 
 export const mailAlert: Task<{ notificationId: string }> = {
@@ -22,9 +32,19 @@ export const mailAlert: Task<{ notificationId: string }> = {
   },
 };
 
-function wordAlert({ message, plainBody }: Alert, language: Language, publicUrl: string): MailWording {
-  const { bookingId, jobId } = message.data;
-  const screen = bookingId ? 'booking' : jobId ? 'job' : 'inbox';
-  const link = `${OPEN[language][screen]}\n${[publicUrl, 'app', screen, bookingId ?? jobId].filter(Boolean).join('/')}`;
-  return { subject: message.title, text: `${plainBody}\n\n${link}`, fullText: `${message.body}\n\n${link}` };
+function wordAlert(
+  { message, plainTitle, plainBody }: Alert,
+  language: Language,
+  publicUrl: string,
+): MailWording {
+  const { invoiceId, bookingId, jobId } = message.data;
+  const screen = invoiceId ? 'invoice' : bookingId ? 'booking' : jobId ? 'job' : 'inbox';
+  const url = [publicUrl, 'app', screen, invoiceId ?? bookingId ?? jobId].filter(Boolean).join('/');
+  const link = `${OPEN[language][screen]}\n${url}`;
+  return {
+    subject: plainTitle ?? message.title,
+    text: `${plainBody}\n\n${link}`,
+    fullSubject: message.title,
+    fullText: `${message.body}\n\n${link}`,
+  };
 }

@@ -7,6 +7,7 @@ import { PUSH_MESSAGE } from '../push-message';
 export interface Alert {
   notificationId: string;
   message: PushMessage;
+  plainTitle: string | null;
   plainBody: string;
   alertUntil: Date;
   /** A device has raised it from its stream, or it has been mailed. */
@@ -20,7 +21,14 @@ export function readWantedAlerts(db: Db, notificationIds: string[], now: Date): 
   return db
     .selectFrom('notifications as n')
     .innerJoin('users as u', 'u.id', 'n.userId')
-    .select(['n.id as notificationId', 'n.plainBody', 'n.alertUntil', 'n.alerted', 'n.pushTo'])
+    .select([
+      'n.id as notificationId',
+      'n.plainTitle',
+      'n.plainBody',
+      'n.alertUntil',
+      'n.alerted',
+      'n.pushTo',
+    ])
     .select(['n.userId', PUSH_MESSAGE.as('message')])
     .where('n.id', '=', anyOfFew(notificationIds))
     .where('n.read', '=', false)
