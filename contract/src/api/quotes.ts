@@ -19,7 +19,7 @@ const usualPrices = z.object({
   latest: z
     .object({ currency: z.string(), pricesIncludeTax: z.boolean(), taxRate: z.number() })
     .nullable()
-    .describe('How your latest quote was priced. Null before your first.'),
+    .describe('How your latest quote or invoice was priced. Null before your first.'),
   lines: z
     .array(
       z.object({ description: z.string(), unitPrice: z.number(), taxRate: z.number(), currency: z.string() }),
@@ -81,7 +81,7 @@ export const quotesApi = {
   usualPrices: {
     method: 'GET',
     path: '/me/usual-prices',
-    summary: 'See the tax rate and the lines of your recent quotes, to start the next from',
+    summary: 'See the tax rate and the lines of your recent quotes and invoices, to start the next from',
     access: 'tradesperson',
     response: usualPrices,
   },
