@@ -104,7 +104,7 @@ describe('an open sheet', () => {
     for (const [systemScreen, open] of [
       [openCamera, () => phonePhotos.pick('camera', 1, '')],
       [openPicker, () => phonePhotos.pick('library', 3, '')],
-      [shareAsync, () => phoneFiles.offer({ name: 'a.txt', mediaType: 'text/plain', text: 'a' })],
+      [shareAsync, () => phoneFiles.offer({ name: 'a.txt', mediaType: 'text/plain', content: 'a' })],
       [createEventInCalendarAsync, () => phoneCalendar.offer({ title: 'Fix a leak' })],
     ]) {
       let cancel;

@@ -52,8 +52,8 @@ export function useExportData(): UseMutationResult<void, Error, void> {
     meta: { changesNothingShown: true },
     async mutationFn() {
       const data = await api(dataRightsApi.export, {});
-      const text = JSON.stringify(data, null, 2);
-      await files.offer({ name: 'tradesman-booking-data.json', mediaType: 'application/json', text });
+      const content = JSON.stringify(data, null, 2);
+      await files.offer({ name: 'tradesman-booking-data.json', mediaType: 'application/json', content });
     },
   });
 }

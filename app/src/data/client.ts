@@ -1,6 +1,6 @@
 import { SERVER_TIME_HEADER, type Answer, type Endpoint, type Sent } from '@tradesman/contract/api/endpoint';
 import type { ErrorCode, ErrorReply } from '@tradesman/contract/api/errors';
-import { SECOND } from '@tradesman/contract/rules/durations';
+import { MINUTE, SECOND } from '@tradesman/contract/rules/durations';
 import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
 import type { Language } from '@tradesman/contract/text/language';
 import type { Network } from '../device/network';
@@ -45,6 +45,8 @@ interface Parts {
 }
 
 const TIMEOUT = 20 * SECOND;
+// An archive can hold years of PDFs, each drawn as it is sent.
+const ARCHIVE_TIMEOUT = 15 * MINUTE;
 
 export function createClient(options: ClientOptions): Api {
   return async <E extends Endpoint>(
@@ -72,7 +74,8 @@ async function exchange(
   fetchWith: Network['fetch'],
 ): Promise<{ response: Response; answer: unknown }> {
   const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT);
+  const patience = endpoint.produces === 'application/zip' ? ARCHIVE_TIMEOUT : TIMEOUT;
+  const timer = setTimeout(() => timeout.abort(), patience);
   try {
     const response = await fetchWith(serverUrl + pathOf(endpoint, parts), {
       method: endpoint.method,
@@ -86,7 +89,7 @@ async function exchange(
       signal: timeout.signal,
     });
     const isJson = response.headers.get('content-type')?.startsWith('application/json');
-    return { response, answer: await (isJson ? response.json() : response.text()) };
+    return { response, answer: isJson ? await response.json() : new Uint8Array(await response.arrayBuffer()) };
   } catch {
     throw new ApiFailure('unreachable', unreachableMessage);
   } finally {

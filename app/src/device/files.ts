@@ -1,7 +1,7 @@
-interface TextFile {
+interface OfferedFile {
   name: string;
   mediaType: string;
-  text: string;
+  content: string | Uint8Array<ArrayBuffer>;
 }
 
 export interface PickedFile {
@@ -14,7 +14,7 @@ export interface Files {
   /** Gives nothing if the user backs out. `extensions`, such as `.ics`, are a hint: any file may come back. */
   pick: (wanted: { extensions: string[]; maxBytes: number }) => Promise<PickedFile | undefined>;
   /** Hands a file to the user: a download in a browser, the share sheet on a phone. */
-  offer: (file: TextFile) => Promise<void>;
+  offer: (file: OfferedFile) => Promise<void>;
   /** Removes the app's own copies of what it has offered. */
   forget: () => Promise<void>;
 }

@@ -7,6 +7,6 @@ export const browserCalendar: Calendar = {
     browserFiles.offer({
       name: 'booking.ics',
       mediaType: 'text/calendar',
-      text: toICalendar([event], 'file'),
+      content: toICalendar([event], 'file'),
     }),
 };

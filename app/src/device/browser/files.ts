@@ -8,9 +8,9 @@ export const browserFiles: Files = {
     if (!file) return undefined;
     return { name: file.name, bytes: file.size > maxBytes ? null : new Uint8Array(await file.arrayBuffer()) };
   },
-  async offer({ name, mediaType, text }) {
+  async offer({ name, mediaType, content }) {
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: mediaType }));
+    link.href = URL.createObjectURL(new Blob([content], { type: mediaType }));
     link.download = name;
     link.click();
     // Safari reads the file only after the user has agreed to the download.

@@ -19,10 +19,10 @@ export const phoneFiles: Files = {
       copy.delete();
     }
   },
-  async offer({ name, mediaType, text }) {
+  async offer({ name, mediaType, content }) {
     const file = new File(copies(), name);
     file.create({ intermediates: true, overwrite: true });
-    file.write(text);
+    file.write(content);
     await overOpenSheets(() => shareAsync(file.uri, { mimeType: mediaType }));
   },
   async forget() {
