@@ -89,7 +89,10 @@ async function exchange(
       signal: timeout.signal,
     });
     const isJson = response.headers.get('content-type')?.startsWith('application/json');
-    return { response, answer: isJson ? await response.json() : new Uint8Array(await response.arrayBuffer()) };
+    return {
+      response,
+      answer: isJson ? await response.json() : new Uint8Array(await response.arrayBuffer()),
+    };
   } catch {
     throw new ApiFailure('unreachable', unreachableMessage);
   } finally {

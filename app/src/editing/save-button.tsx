@@ -1,5 +1,6 @@
 import { ERROR_MESSAGES } from '@tradesman/contract/text/error-messages';
 import type { ReactNode } from 'react';
+import type { FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { failedWith } from '../data/client';
 import { useOnline } from '../data/connection';
@@ -24,6 +25,13 @@ export function savingStateOf({
   const [fault] = failedWith(error, 'invalid') ? Object.values(error.fields) : [];
   const errors = error ? { root: { message: fault ?? error.message } } : {};
   return { errors, isDirty: false, isSubmitting: isPending };
+}
+
+/** Has the button say a form's first fault, for one that may have no field to scroll to, such as lines as a whole. */
+export function withFirstFault(errors: SavingState['errors']): SavingState['errors'] {
+  const faults = (Object.values(errors) as FieldError[]).map((fault) => fault.root ?? fault);
+  const root = errors.root ?? faults.find(({ message }) => message);
+  return root ? { root } : errors;
 }
 
 interface SaveButtonProps {

@@ -8,14 +8,14 @@ import { COLORS, RADIUS, space } from './tokens';
 const SIDES = { small: space(26), large: space(56) };
 
 interface QrCodeProps {
-  url: string;
+  text: string;
   label: string;
   size: keyof typeof SIDES;
 }
 
 /** Dark on light in both themes, since some cameras cannot read the reverse. */
-export function QrCode({ url, label, size }: QrCodeProps): ReactNode {
-  const { viewBox, path } = useMemo(() => qrOutline(encode(url, QR_OPTIONS).data), [url]);
+export function QrCode({ text, label, size }: QrCodeProps): ReactNode {
+  const { viewBox, path } = useMemo(() => qrOutline(encode(text, QR_OPTIONS).data), [text]);
   return (
     <View accessible role="img" aria-label={label} style={styles.ground}>
       <Svg width={SIDES[size]} height={SIDES[size]} viewBox={viewBox}>

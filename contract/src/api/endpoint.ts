@@ -65,7 +65,11 @@ export type Sent<E extends Endpoint> = { [Part in keyof E & RequestPart]: z.inpu
 /** The same once checked, with its defaults filled in. */
 export type Received<E extends Endpoint> = { [Part in keyof E & RequestPart]: z.output<E[Part]> };
 
-export type Answer<E extends Endpoint> = E extends { response: z.ZodType } ? z.output<E['response']> : E extends { produces: string } ? Uint8Array<ArrayBuffer> : void;
+export type Answer<E extends Endpoint> = E extends { response: z.ZodType }
+  ? z.output<E['response']>
+  : E extends { produces: string }
+    ? Uint8Array<ArrayBuffer>
+    : void;
 
 /** What an endpoint `produces` when it is a page. */
 export const HTML = 'text/html; charset=utf-8';

@@ -50,6 +50,6 @@ export function sumOf(amounts: number[]): number {
 }
 
 /** Half away from zero, which is what big.js calls half up. */
-function round(amount: Big, currency: string): Big {
+export function round(amount: Big, currency: string): Big {
   return amount.round(decimalsOf(currency), Big.roundHalfUp);
 }

@@ -22,6 +22,8 @@ export interface Formats {
   /** 0 is Sunday. */
   firstWeekday: number;
   weekdayName: (weekday: number, width: 'narrow' | 'short' | 'long') => string;
+  /** January, as within a sentence. */
+  monthName: (date: string) => string;
   /** January 2027 */
   monthTitle: (date: string) => string;
   /** Monday 11 January */
@@ -125,6 +127,7 @@ export function createFormats(language: Language, locale: Locale): Formats {
     language,
     firstWeekday: firstWeekdayIn(locale.region),
     weekdayName: (weekday, width) => capitalised(weekdays[width](A_SUNDAY + weekday * DAY)),
+    monthName: dayFormat({ month: 'long' }),
     monthTitle: (date) => capitalised(monthTitle(date)),
     longDate: (date) => capitalised(longDate(date)),
     shortDate,

@@ -71,8 +71,6 @@ export const quotes = {
     saveQuote: 'Save quote',
     sendOffer: 'Send offer',
     saveOffer: 'Save offer',
-    restored: 'This is your unsent draft.',
-    startAgain: 'Start again',
     jobClosed: 'This job is closed, so nothing more can be offered for it.',
     changeADate: 'One of these dates cannot be offered. Change it or remove it.',
     replacesOpen: { quote: 'This replaces your open quote.', offer: 'This replaces your open offer.' },

@@ -1,6 +1,7 @@
 export const ui = {
   back: 'Back',
   close: 'Close',
+  draft: { restored: 'This is your unsent draft.', startAgain: 'Start again' },
   notNow: 'Not now',
   save: 'Save',
   remove: 'Remove',

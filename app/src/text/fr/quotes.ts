@@ -74,8 +74,6 @@ export const quotes: Translation<typeof english> = {
     saveQuote: 'Enregistrer le devis',
     sendOffer: 'Envoyer la proposition',
     saveOffer: 'Enregistrer la proposition',
-    restored: 'Voici votre brouillon.',
-    startAgain: 'Recommencer',
     jobClosed: 'Cette intervention est close : plus rien ne peut être proposé.',
     changeADate: 'L’une de ces dates ne peut pas être proposée. Changez-la ou retirez-la.',
     replacesOpen: {

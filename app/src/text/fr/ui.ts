@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const ui: Translation<typeof english> = {
   back: 'Retour',
   close: 'Fermer',
+  draft: { restored: 'Voici votre brouillon.', startAgain: 'Recommencer' },
   notNow: 'Pas maintenant',
   save: 'Enregistrer',
   remove: 'Retirer',

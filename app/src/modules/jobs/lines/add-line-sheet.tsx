@@ -30,7 +30,7 @@ interface AddLineSheetProps {
   onClose: () => void;
 }
 
-/** Starts a line from an earlier quote, from a service, or from what is typed. */
+/** Starts a line from an earlier quote or invoice, from a service, or from what is typed. */
 export function AddLineSheet({ onAdd, onClose }: AddLineSheetProps): ReactNode {
   const { t } = useTranslation('lines');
   const formats = useFormats();

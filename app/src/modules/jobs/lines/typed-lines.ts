@@ -2,7 +2,7 @@ import type { UsualPrices } from '@tradesman/contract/api/quotes';
 import type { Line, PricedLines } from '@tradesman/contract/rules/totals';
 import type { FieldFaults } from '@tradesman/contract/text/field-faults';
 import type { Language, Translated } from '@tradesman/contract/text/language';
-import { readPrice } from '@tradesman/contract/text/typed-price';
+import { readPrice, type PriceReading } from '@tradesman/contract/text/typed-price';
 
 export interface TypedLine {
   description: string;
@@ -49,9 +49,13 @@ function withoutThousands(typed: string, language: Language): string {
 }
 
 /** `1,5`, `1.5` or `20 %`. */
-function readNumber(typed: string, language: Language, most: number): number | undefined {
+export function readNumber(typed: string, language: Language, most: number): number | undefined {
   const text = withoutThousands(typed, language).replace(/[\s%]/g, '').replace(',', '.');
   return /^(\d+\.?\d*|\.\d+)$/.test(text) && Number(text) <= most ? Number(text) : undefined;
+}
+
+export function readAmount(typed: string, currency: string, language: Language): PriceReading {
+  return readPrice(withoutThousands(typed, language), currency, language);
 }
 
 export interface LinesReading {
@@ -67,11 +71,7 @@ export function readLines(typed: TypedLines, language: Language): LinesReading {
   if (readRate(typed.taxRate) === undefined) faults.taxRate = NOT_A_RATE;
 
   const lines = typed.lines.flatMap((line, index): Line[] => {
-    const price = readPrice(
-      withoutThousands(line.unitPrice.replace(MINUS, '$1'), language),
-      currency,
-      language,
-    );
+    const price = readAmount(line.unitPrice.replace(MINUS, '$1'), currency, language);
     const quantity = readNumber(line.quantity, language, Number.MAX_SAFE_INTEGER);
     const ownRate = line.taxRate.trim();
     const taxRate = readRate(ownRate || typed.taxRate);
@@ -92,6 +92,16 @@ export function readLines(typed: TypedLines, language: Language): LinesReading {
   return { priced: { currency, pricesIncludeTax, lines }, faults };
 }
 
+/** `onePriceName` describes a lone price, for which nobody is asked to write a line. */
+export function linesToSend(typed: TypedLines, language: Language, onePriceName: string): PricedLines {
+  const { priced } = readLines(typed, language);
+  const lines = priced.lines.map((line) => ({
+    ...line,
+    description: line.description || (typed.isItemised ? '' : onePriceName),
+  }));
+  return { ...priced, lines };
+}
+
 function asTyped(value: number, language: Language, minimumFractionDigits = 0): string {
   return value.toLocaleString(language, {
     useGrouping: false,
@@ -100,18 +110,22 @@ function asTyped(value: number, language: Language, minimumFractionDigits = 0): 
   });
 }
 
+export function amountAsTyped(amount: number, language: Language): string {
+  return asTyped(amount, language, Number.isInteger(amount) ? 0 : 2);
+}
+
 export function lineAsTyped(line: Line, formRate: string, language: Language): TypedLine {
   const taxRate = asTyped(line.taxRate, language);
   return {
     description: line.description,
     quantity: asTyped(line.quantity, language),
-    unitPrice: asTyped(Math.abs(line.unitPrice), language, Number.isInteger(line.unitPrice) ? 0 : 2),
+    unitPrice: amountAsTyped(Math.abs(line.unitPrice), language),
     taxRate: taxRate === formRate || !formRate ? '' : taxRate,
     isDiscount: line.unitPrice < 0,
   };
 }
 
-/** One price to fill in, taxed as the latest quote was. */
+/** One price to fill in, taxed as the latest quote or invoice was. */
 export function blankLines(
   currency: string,
   latest: Omit<NonNullable<UsualPrices['latest']>, 'currency'> | null,

@@ -16,11 +16,19 @@ import { showToast } from '../../../ui/toast';
 import { ReadyText } from './ready-text';
 import { useTextAbout } from './use-text-about';
 
-export function LinkSheet({ job, onClose }: { job: Booking | Job; onClose: () => void }): ReactNode {
+interface LinkSheetProps {
+  job: Booking | Job;
+  /** Goes with the link, in place of the job's latest news. */
+  message?: string;
+  onClose: () => void;
+}
+
+export function LinkSheet({ job, message, onClose }: LinkSheetProps): ReactNode {
   const { t } = useTranslation('door', { keyPrefix: 'link' });
   const jobId = jobIdOf(job);
   const link = useJobLink(jobId);
-  const text = useTextAbout(job);
+  const news = useTextAbout(job);
+  const text = message ?? news;
   const [replacing, setReplacing] = useState(false);
   const { displayName: name, phone } = useWithClientPhone(job).customer;
   const to = isOwnJob(job) ? { name, phone } : personAtTheDoor(job);

@@ -2,18 +2,17 @@ import type { Job } from '@tradesman/contract/api/jobs';
 import type { Visit } from '@tradesman/contract/api/own-jobs';
 import { positionOf } from '@tradesman/contract/rules/job-position';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useController, useFormContext, useFormState, type FieldError } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useController, useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SaveButton } from '../../../editing/save-button';
+import { KeptDraft } from '../../../editing/kept-draft';
+import { SaveButton, withFirstFault } from '../../../editing/save-button';
 import type { FormDraft } from '../../../editing/use-form-draft';
 import { dotted } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
 import { FormTextField } from '../../../ui/form-fields';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
-import { useCloseGuard } from '../../../ui/use-close-guard';
 import { useJustUncovered } from '../../../ui/use-just-uncovered';
 import { useCheckedVisits } from '../../diary/use-checked-visits';
 import { headlineOf } from '../quotes/job-stage';
@@ -41,52 +40,25 @@ interface OfferFrameProps<Typed> {
 export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Typed>): ReactNode {
   const { job, kind, title, datesHint, sendLabel, fresh, draft, isSent, onSend, price, children } = props;
   const { t } = useTranslation('quotes', { keyPrefix: 'form' });
-  const { control, subscribe, reset } = useFormContext<TypedOffer>();
+  const { control } = useFormContext<TypedOffer>();
   const { errors, isSubmitting } = useFormState({ control });
   const { field: times } = useController({ control, name: 'times' });
   const checked = useCheckedVisits(times.value, positionOf(job) ?? undefined);
-  const [isRestored, setRestored] = useState(!!draft.left);
   const isSettling = useJustUncovered();
 
-  const keep = useEffectEvent((values: TypedOffer) =>
-    isSent || JSON.stringify(values) === JSON.stringify(fresh)
-      ? draft.discard()
-      : draft.keep(values as Typed),
-  );
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) }),
-    [subscribe],
-  );
-
-  const leave = useEffectEvent(() => {
-    draft.discard();
+  function leave(): void {
     if (router.canGoBack()) router.back();
     else router.replace(`/job/${job.id}`);
-  });
-  useEffect(() => {
-    if (isSent) leave();
-  }, [isSent]);
-
-  const startAgain = useCloseGuard(true, () => {
-    reset(fresh);
-    draft.discard();
-    setRestored(false);
-  });
+  }
 
   const isRefused = checked.checks.some(({ data }, index) => data?.refusal || checked.overlapsEarlier(index));
   const hasItsDates =
     checked.slots.length === times.value.length && (kind === 'quote' || times.value.length > 0);
-  // A fault of the lines as a whole has no field to scroll to.
-  const root =
-    errors.root ??
-    (Object.values(errors) as FieldError[])
-      .map((fault) => fault.root ?? fault)
-      .find(({ message }) => message);
   const footer = (
     <>
       <Banner tone="danger" message={job.takesQuotes ? isRefused && t('changeADate') : t('jobClosed')} />
       <SaveButton
-        formState={{ errors: root ? { root } : errors, isSubmitting: isSubmitting || isSent, isDirty: false }}
+        formState={{ errors: withFirstFault(errors), isSubmitting: isSubmitting || isSent, isDirty: false }}
         label={sendLabel}
         disabled={!job.takesQuotes || !hasItsDates || isSettling}
         onPress={() => onSend(checked.slots.map(({ start, end }) => ({ start, end })))}
@@ -98,11 +70,7 @@ export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Type
       <Text color="muted" numberOfLines={3}>
         {dotted(job.customer.displayName, headlineOf(job))}
       </Text>
-      <Banner
-        message={isRestored && t('restored')}
-        trailing={<Button small variant="quiet" label={t('startAgain')} onPress={startAgain.close} />}
-      />
-      {isRestored && startAgain.question}
+      <KeptDraft draft={draft} fresh={fresh} isSent={isSent} onSent={leave} />
       <Banner
         tone="waiting"
         message={!isSent && latestOf(job, kind)?.status === 'open' && t(`replacesOpen.${kind}`)}

@@ -4,7 +4,7 @@ import { faultsFrom } from '@tradesman/contract/text/field-faults';
 import type { Language } from '@tradesman/contract/text/language';
 import * as z from 'zod';
 import { visitTimeOf, type VisitTime } from '../../diary/visit-sheet';
-import { linesAsTyped, readLines, type TypedLines } from '../lines/typed-lines';
+import { linesAsTyped, linesToSend, readLines, type TypedLines } from '../lines/typed-lines';
 import { hasPrice } from '../quotes/job-stage';
 
 /** What a quote and an offer of visits both hold. The times become visits once the diary has checked them. */
@@ -66,13 +66,9 @@ export function quoteForm(
     .custom<TypedQuote>()
     .superRefine(faultsFrom((typed) => readLines(typed, language).faults))
     .transform((typed): z.input<typeof quotesApi.send.body> => {
-      const { title, note, validUntil, effect, lookOnly, isItemised } = typed;
-      const { priced } = readLines(typed, language);
-      const lines = priced.lines.map((line) => ({
-        ...line,
-        description: line.description || (isItemised ? '' : nameOf(typed)),
-      }));
-      return { ...priced, lines, title, note, validUntil, lookOnly, adds: effect === 'adds' };
+      const { title, note, validUntil, effect, lookOnly } = typed;
+      const priced = linesToSend(typed, language, nameOf(typed));
+      return { ...priced, title, note, validUntil, lookOnly, adds: effect === 'adds' };
     })
     .pipe(quotesApi.send.body);
 }

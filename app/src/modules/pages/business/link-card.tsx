@@ -18,7 +18,7 @@ export function LinkCard({ profile }: { profile: Profile }): ReactNode {
   return (
     <Card divided>
       <Row style={PULLED_IN}>
-        <QrCode url={profile.pageUrl} label={t('qrCode')} size="small" />
+        <QrCode text={profile.pageUrl} label={t('qrCode')} size="small" />
         <Stack gap={0} grow>
           <ListRow title={t('title')} detail={t('purpose')} onPress={() => router.push('/pro/link')} />
           <Row style={[PULLED_IN, { marginTop: -space(3) }]}>

@@ -60,7 +60,7 @@ function OwnLink({ profile }: { profile: Profile }): ReactNode {
       <Banner tone="waiting" message={suspensionReason ? t('suspended') : !isBookable && t('notBookable')} />
       <Card>
         <Stack align="center" gap={2}>
-          <QrCode url={profile.pageUrl} label={t('qrCode')} size="large" />
+          <QrCode text={profile.pageUrl} label={t('qrCode')} size="large" />
           <Text variant="smallStrong" align="center" selectable>
             {profile.pageUrl}
           </Text>

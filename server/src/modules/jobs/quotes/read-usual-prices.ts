@@ -41,19 +41,17 @@ export async function readUsualPrices({
 }
 
 function latestQuotes(db: Db, tradespersonId: string): Promise<Paper[]> {
-  return (
-    db
-      .selectFrom('quotes')
-      .leftJoin('enquiries', 'enquiries.jobId', 'quotes.jobId')
-      .select(['currency', 'pricesIncludeTax', 'lines', 'quotes.createdAt'])
-      .where('quotes.tradespersonId', '=', tradespersonId)
-      .where(sql<boolean>`lines <> '[]'`)
-      // An urgent call has prices of its own.
-      .where('urgent', 'is not', true)
-      .orderBy('quotes.seq', 'desc')
-      .limit(READ_OF_EACH_KIND)
-      .execute()
-  );
+  return db
+    .selectFrom('quotes')
+    .leftJoin('enquiries', 'enquiries.jobId', 'quotes.jobId')
+    .select(['currency', 'pricesIncludeTax', 'lines', 'quotes.createdAt'])
+    .where('quotes.tradespersonId', '=', tradespersonId)
+    .where(sql<boolean>`lines <> '[]'`)
+    // An urgent call has prices of its own.
+    .where('urgent', 'is not', true)
+    .orderBy('quotes.seq', 'desc')
+    .limit(READ_OF_EACH_KIND)
+    .execute();
 }
 
 /** Without deposits and the lines that deduct them, which suit no other job. */
