@@ -1,4 +1,5 @@
 import type { Feature } from './feature';
+import { billing } from './modules/billing/routes';
 import { calendars } from './modules/calendars/routes';
 import { dataRights } from './modules/data-rights/routes';
 import { diary } from './modules/diary/routes';
@@ -35,6 +36,7 @@ const product: Feature[] = [
   jobs,
   clientsAndTheirJobs,
   messages,
+  billing,
   calendars,
   reviews,
   qualifications,

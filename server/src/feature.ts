@@ -9,6 +9,8 @@ import type { Route } from './http/route';
 export interface Hooks {
   afterDiaryChange: AfterDiaryChange[];
   afterNewPassword: ((trx: Trx, userId: string, now: Date) => Promise<void>)[];
+  /** These take a client's id in place of a user's. */
+  forgettingAClient: EraseStep[];
 }
 
 /** Every way into a module, or into one part of a large module. Each `routes.ts` exports one. */

@@ -12,7 +12,7 @@ const server = useServer();
 const UNFILTERED_ROUTES =
   /\/(operator\/.*|reports|monitoring\/.*|me\/(addresses|busy|calendars|clients|jobs|push-token).*)$/;
 const UNFILTERED_FIELDS =
-  /^(email|password|currentPassword|code|proof|token|number|phone|contactPhone|region|timezone|currency|photoUrls?|baseLabel|addressLine)$/;
+  /^(email|password|currentPassword|code|proof|token|number|phone|contactPhone|region|timezone|currency|photoUrls?|baseLabel|address|iban|addressLine)$/;
 
 const isText = (schema) =>
   (schema.type === 'string' && !schema.format && !schema.enum) ||

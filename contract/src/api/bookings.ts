@@ -134,6 +134,8 @@ export const booking = jobFacts.extend({
   noShow: noShow.nullable().describe('A report that can still be disputed, or that has been.'),
   disputed: z.boolean().describe('The parties disagree on what happened, so it never counts as kept.'),
   quoted: z.boolean().describe('Its job has had a quote or an offer of visits.'),
+  invoiced: z.boolean().describe('Its job has had an invoice.'),
+  visitInvoiced: z.boolean().optional().describe('An invoice that still stands bills this visit’s work.'),
   series: series.optional().describe('Only if its job has other visits.'),
   laterMoves: z
     .array(z.object({ bookingId: z.string(), proposedBy: z.string() }))

@@ -3,6 +3,8 @@ import { currentPassword } from './auth';
 import type { Endpoints } from './endpoint';
 import { line, name, paragraph } from './fields';
 
+export const MAX_PAYMENT_URL_LENGTH = 500;
+
 export const seller = z.object({
   legalName: z.string(),
   address: z.string().nullable(),
@@ -12,7 +14,7 @@ export const seller = z.object({
 export type Seller = z.infer<typeof seller>;
 
 export const waysToPay = z.object({
-  iban: z.string().nullable(),
+  iban: z.string().nullable().describe('In capitals, without spaces.'),
   paymentNote: z.string().nullable().describe('Such as a sort code and an account number.'),
   paymentUrl: z.string().nullable(),
 });
@@ -47,7 +49,7 @@ export const businessApi = {
       legalNotes: paragraph(0, 2000).nullish(),
       iban: line(0, 60).nullish(),
       paymentNote: paragraph(0, 500).nullish(),
-      paymentUrl: line(0, 500).nullish(),
+      paymentUrl: line(0, MAX_PAYMENT_URL_LENGTH).nullish().describe('`https://` may be left out.'),
       currentPassword,
     }),
     response: business,

@@ -19,7 +19,7 @@ export const invoiceSummary = pricedLinesOut.omit({ lines: true }).extend({
   deposit: z.boolean(),
   number: z.string().describe('Ends in its serial. Credit notes have a series of their own.'),
   status: z.enum(['unpaid', 'overdue', 'paid', 'credited']).describe('A credit note is `credited` too.'),
-  paid: z.number(),
+  paid: z.number().describe('Once it is credited, this no longer counts as takings.'),
   due: z.number().describe('What is left to pay: 0 once it is paid or credited.'),
   issuedOn: dateOut,
   dueDate: dateOut,
@@ -82,6 +82,9 @@ const writing = {
   response: invoice,
 } as const;
 
+// These publish no text, and a suspension must not keep anyone from settling up.
+const settling = { ...writing, openToSuspended: true } as const;
+
 export const invoicesApi = {
   issue: {
     ...writing,
@@ -115,11 +118,12 @@ export const invoicesApi = {
     access: 'signed_in',
     query: pageQuery.extend({
       unpaid: queryFlag.optional().describe('True keeps those with something due, the earliest due first.'),
+      clientId: id.optional().describe('Keeps those to one of your clients.'),
     }),
     response: pageOf(listedInvoice),
   },
   credit: {
-    ...writing,
+    ...settling,
     method: 'POST',
     path: '/invoices/:id/credit',
     summary: 'Cancel an invoice with a credit note',
@@ -127,7 +131,7 @@ export const invoicesApi = {
     status: 201,
   },
   recordPayment: {
-    ...writing,
+    ...settling,
     method: 'POST',
     path: '/invoices/:id/payments',
     summary: 'Record that an invoice was paid, in part or whole',
@@ -140,14 +144,14 @@ export const invoicesApi = {
     status: 201,
   },
   removePayment: {
-    ...writing,
+    ...settling,
     method: 'DELETE',
     path: '/invoices/:id/payments/:paymentId',
     summary: 'Remove a payment that was recorded by mistake',
     params: idParam.extend({ paymentId: id }),
   },
   sayPaid: {
-    ...writing,
+    ...settling,
     method: 'PUT',
     path: '/invoices/:id/said-paid',
     summary: 'Tell the tradesperson that you have paid',
@@ -155,7 +159,7 @@ export const invoicesApi = {
     params: idParam,
   },
   unsayPaid: {
-    ...writing,
+    ...settling,
     method: 'DELETE',
     path: '/invoices/:id/said-paid',
     summary: 'Take that back or, as the tradesperson, say that nothing has arrived',

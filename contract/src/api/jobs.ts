@@ -4,6 +4,7 @@ import { QUOTE_STATUSES } from '../rules/quotes';
 import { booking, jobFacts, MAX_REASON_LENGTH } from './bookings';
 import type { Endpoints } from './endpoint';
 import { dateOut, doorContact, idParam, instantOut, line, localTimeOut } from './fields';
+import { invoiceSummary } from './invoices';
 import { urgentRates } from './on-call';
 import { pageOf, pageQuery } from './paging';
 import { pricedLinesOut } from './priced-lines';
@@ -53,10 +54,12 @@ export const job = jobFacts.extend({
   enquiry: enquiry.nullable().describe('For a job that was asked for without a slot.'),
   bookings: z.array(booking).describe('Its visits, soonest first.'),
   quotes: z.array(quote).describe('Oldest first. A price proposed on a booking is a quote of one line.'),
+  invoices: z.array(invoiceSummary).describe('Its invoices and credit notes, oldest first.'),
   awaitsDates: z
     .boolean()
     .describe('A quote has been accepted, and the tradesperson has yet to offer visits.'),
   takesQuotes: z.boolean(),
+  takesInvoices: z.boolean(),
   unreadMessages: z.number(),
   endings: z.array(ending).describe('What the caller can now set its status to.'),
   createdAt: instantOut,
@@ -83,7 +86,7 @@ export const jobsApi = {
   get: {
     method: 'GET',
     path: '/jobs/:id',
-    summary: 'Read one of your jobs, with its bookings and quotes',
+    summary: 'Read one of your jobs, with its bookings, quotes and invoices',
     access: 'signed_in',
     params: idParam,
     response: job,

@@ -27,6 +27,7 @@ export interface BookingState extends TimedBooking {
   frozen: boolean;
   reviewed: boolean;
   earlierReview?: EarlierReview | null;
+  visitInvoiced?: boolean | null;
 }
 
 export type EarlierReview = 'replaceable' | 'hidden';

@@ -47,6 +47,7 @@ export const canUndoCompletion: Condition = (booking, now) => {
   return (
     bothRemain(booking) &&
     !isVisitReviewed(booking) &&
+    !booking.visitInvoiced &&
     now < shift(new Date(last.at), TIME_TO_UNDO_COMPLETION)
   );
 };

@@ -89,6 +89,7 @@ export async function setScene(server: Stage) {
       'POST /me/jobs visits': [visitAt('2027-01-26T09:00:00Z')],
       'PUT /me/visits/:id start': '2027-01-27T09:00:00Z',
       'PUT /me/visits/:id end': '2027-01-27T10:00:00Z',
+      'POST /invoices/:id/payments amount': 0.01,
       'POST /auth/reset/confirm code': '00000000',
       'PUT /me/push-token token': `ExponentPushToken[${customer.id}]`,
       'PATCH /bookings/:id/status status': 'in_progress',

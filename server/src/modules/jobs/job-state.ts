@@ -1,11 +1,17 @@
 import type { JobEnding } from '@tradesman/contract/api/jobs';
 import { canMeet } from '@tradesman/contract/rules/disagreements';
 import { AN_URGENT_ENQUIRY_WAITS, isUrgentCall } from '@tradesman/contract/rules/enquiries';
+import { canInvoice, MAX_INVOICES_OF_A_JOB } from '@tradesman/contract/rules/invoices';
 import { canQuoteFrom } from '@tradesman/contract/rules/quotes';
 import type { Role } from '@tradesman/contract/rules/roles';
 import { openTransitions, type Transition } from '@tradesman/contract/rules/transitions';
 import type { StoredBooking } from './bookings/read-bookings';
 import type { LoadedJob } from './load-jobs';
+
+// The bill and one correction. Any more would be a way to write to someone after a block.
+const MAX_INVOICES_WHILE_FROZEN = 2;
+
+export type NoInvoiceCause = 'not_agreed' | 'client_gone' | 'frozen' | 'full';
 
 /** A job that was turned down or called off takes none, so that a quote is no way to pester someone. */
 export function takesQuotes(job: LoadedJob, now: Date): boolean {
@@ -14,6 +20,15 @@ export function takesQuotes(job: LoadedJob, now: Date): boolean {
   // A last offer keeps an urgent call open beyond its hour, but only for that offer.
   if (isUrgentCall(job)) return now.getTime() < job.createdAt.getTime() + AN_URGENT_ENQUIRY_WAITS;
   return isUnsettled(job) || job.bookings.some((booking) => canQuoteFrom(booking, now));
+}
+
+export function whyNoInvoice(job: LoadedJob): NoInvoiceCause | undefined {
+  const issued = job.invoices.filter(({ kind }) => kind === 'invoice');
+  if (!canInvoice(job)) return 'not_agreed';
+  if (job.customer.deleted) return 'client_gone';
+  if (job.frozen && issued.filter(({ whileFrozen }) => whileFrozen).length >= MAX_INVOICES_WHILE_FROZEN)
+    return 'frozen';
+  return issued.length >= MAX_INVOICES_OF_A_JOB ? 'full' : undefined;
 }
 
 export function awaitsDates({ quotes }: LoadedJob): boolean {

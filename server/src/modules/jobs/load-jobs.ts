@@ -3,6 +3,7 @@ import { anyOfFew } from '../../db/expressions';
 import type { Db, Tables } from '../../db/schema';
 import { notFound } from '../../http/api-error';
 import { selectBookings, type StoredBooking } from './bookings/read-bookings';
+import { readInvoiceSummaries, type StoredInvoiceSummary } from './invoice-summaries';
 import { readQuotes, type StoredQuote } from './quotes/read-quotes';
 import { selectJobs, type StoredJob } from './read-jobs';
 import { UNREAD_MESSAGES, type UnreadCounts } from './unread-messages';
@@ -30,6 +31,8 @@ export interface LoadedJob extends StoredJob {
   bookings: StoredBooking[];
   /** Oldest first. */
   quotes: StoredQuote[];
+  /** With its credit notes, oldest first. */
+  invoices: StoredInvoiceSummary[];
   unreadMessages: UnreadCounts;
 }
 
@@ -49,6 +52,7 @@ export async function loadJobs(db: Db, jobIds: string[], now: Date): Promise<Loa
     .execute();
   const bookings = await selectBookings(db).where('jobs.id', '=', ids).orderBy('slotStart').execute();
   const quotes = await readQuotes(db, ids, now);
+  const invoices = await readInvoiceSummaries(db, ids);
   for (const enquiry of enquiries)
     if (enquiry.status === 'open' && enquiry.lapsesAt <= now) enquiry.status = 'lapsed';
 
@@ -59,6 +63,7 @@ export async function loadJobs(db: Db, jobIds: string[], now: Date): Promise<Loa
       enquiry: enquiries.find(isOfJob),
       bookings: bookings.filter(isOfJob),
       quotes: quotes.filter(isOfJob),
+      invoices: invoices.filter(isOfJob),
     };
   });
 }

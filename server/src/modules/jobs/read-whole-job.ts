@@ -5,7 +5,8 @@ import type { Caller } from '../../http/access';
 import { notFound } from '../../http/api-error';
 import { zoneNamed } from '../../time/zone';
 import { showBooking } from './bookings/show-booking';
-import { awaitsDates, endingsOpenTo, takesQuotes } from './job-state';
+import { showInvoiceSummary } from './invoice-summaries';
+import { awaitsDates, endingsOpenTo, takesQuotes, whyNoInvoice } from './job-state';
 import { loadJobs, type LoadedJob } from './load-jobs';
 import { showQuotes } from './quotes/show-quote';
 import { showJob } from './show-job';
@@ -46,8 +47,10 @@ export function showWholeJob(job: LoadedJob, viewer: Role, now: Date): Job {
       : null,
     bookings: bookings.map((booking) => showBooking(booking, viewer, now)),
     quotes: showQuotes(job, now),
+    invoices: job.invoices.map((invoice) => showInvoiceSummary(invoice, now)),
     awaitsDates: awaitsDates(job),
     takesQuotes: takesQuotes(job, now),
+    takesInvoices: !whyNoInvoice(job),
     unreadMessages: unreadBy(job[viewer].id, job.unreadMessages),
     endings: endingsOpenTo(viewer, job, now),
     createdAt: createdAt.toISOString(),

@@ -1,8 +1,10 @@
 import { accountApi } from '@tradesman/contract/api/account';
 import { authApi } from '@tradesman/contract/api/auth';
 import { bookingsApi } from '@tradesman/contract/api/bookings';
+import { businessApi } from '@tradesman/contract/api/business';
 import type { Answer, Endpoint } from '@tradesman/contract/api/endpoint';
 import { enquiriesApi } from '@tradesman/contract/api/enquiries';
+import { invoicesApi } from '@tradesman/contract/api/invoices';
 import { jobsApi } from '@tradesman/contract/api/jobs';
 import { bookingMessagesApi, messagesApi } from '@tradesman/contract/api/messages';
 import { qualificationsApi } from '@tradesman/contract/api/qualifications';
@@ -20,7 +22,7 @@ import type { Route } from '../../http/route';
 import { findOffensiveWord, plainWords } from './offensive-words';
 import { reportReviewPattern } from './review-patterns';
 
-/** The fields that other people will read. A job's address is left out: nobody chooses their street's name. */
+/** The fields that other people will read. Addresses are left out: nobody chooses their street's name. */
 const PUBLISHED = new Map([
   fieldsOf(authApi.signUp, 'displayName'),
   fieldsOf(accountApi.update, 'displayName'),
@@ -36,6 +38,8 @@ const PUBLISHED = new Map([
   fieldsOf(jobsApi.end, 'reason'),
   fieldsOf(quotesApi.send, 'title', 'note', 'lines'),
   fieldsOf(quotesApi.offerVisits, 'title', 'note'),
+  fieldsOf(invoicesApi.issue, 'note', 'lines'),
+  fieldsOf(businessApi.save, 'legalName', 'taxId', 'legalNotes', 'paymentNote', 'paymentUrl'),
   fieldsOf(messagesApi.send, 'text'),
   fieldsOf(bookingMessagesApi.send, 'text'),
   fieldsOf(reviewsApi.create, 'comment'),

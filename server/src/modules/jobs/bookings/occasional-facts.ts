@@ -34,6 +34,14 @@ export const EARLIER_REVIEW: RawBuilder<EarlierReview | null> = onlyIf(
     .$asScalar(),
 );
 
+/** Null too for a job that has no invoice. */
+export const VISIT_INVOICED: RawBuilder<boolean | null> = onlyIf(
+  row('status', '!=', 'requested'),
+  sql<boolean>`(
+    select bool_or(counterpart_id is null and bookings.id = any(visit_ids))
+    from invoices where invoices.job_id = bookings.job_id)`,
+);
+
 export interface LaterMove {
   bookingId: string;
   proposer: Role;

@@ -15,7 +15,13 @@ import { notFound } from '../../../http/api-error';
 import { STATUS_HISTORY } from '../job-events';
 import { selectJobs, type StoredJob } from '../read-jobs';
 import { UNREAD_MESSAGES, type UnreadCounts } from '../unread-messages';
-import { EARLIER_JOBS, EARLIER_REVIEW, LATER_MOVES, type LaterMove } from './occasional-facts';
+import {
+  EARLIER_JOBS,
+  EARLIER_REVIEW,
+  LATER_MOVES,
+  VISIT_INVOICED,
+  type LaterMove,
+} from './occasional-facts';
 
 // Few enough to stay well inside the time allowed to one query.
 export const BOOKINGS_PER_STATEMENT = 250;
@@ -42,6 +48,8 @@ export interface StoredBooking extends Visit, StoredJob {
   earlierReview?: EarlierReview | null;
   laterMoves?: LaterMove[] | null;
   earlierJobs?: number | null;
+  /** Not set until its job has an invoice. */
+  visitInvoiced?: boolean | null;
   unreadMessages: UnreadCounts;
 }
 
@@ -75,6 +83,7 @@ export function selectBookings(db: Db): SelectQueryBuilder<Tables, 'jobs' | 'boo
       EARLIER_JOBS.as('earlierJobs'),
       EARLIER_REVIEW.as('earlierReview'),
       LATER_MOVES.as('laterMoves'),
+      VISIT_INVOICED.as('visitInvoiced'),
       jsonArrayFrom(PROPOSALS).as('proposals'),
       UNREAD_MESSAGES.as('unreadMessages'),
     ]);

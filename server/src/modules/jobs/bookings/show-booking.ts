@@ -46,6 +46,8 @@ export function showBooking(booking: StoredBooking, viewer: Role, now: Date): Bo
     noShow: showNoShow(booking, now),
     disputed: booking.disputed,
     quoted: booking.quoted,
+    invoiced: typeof booking.visitInvoiced === 'boolean',
+    ...(booking.visitInvoiced && { visitInvoiced: true }),
     unreadMessages: unreadBy(viewerId, booking.unreadMessages),
     createdAt: booking.createdAt.toISOString(),
     updatedAt: booking.updatedAt.toISOString(),

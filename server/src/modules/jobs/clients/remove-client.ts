@@ -31,7 +31,9 @@ export function removeClient(call: Call<typeof clientsApi.remove>): Promise<void
       .executeTakeFirst();
     if (openJob) throw new ApiError('wrong_status', { message: HAS_AN_OPEN_JOB });
 
-    if (query.forget) for (const step of FORGETTING_A_CLIENT) await eraseAll(trx, params.id, step);
+    if (query.forget)
+      for (const step of [...call.forgettingAClient, ...FORGETTING_A_CLIENT])
+        await eraseAll(trx, params.id, step);
     await removeRecord(trx, params.id, query.forget ? FORMER_NAME.customer[language] : undefined);
   });
 }

@@ -5,12 +5,13 @@ import { roleIn } from '../read-jobs';
 
 const LINK_LASTS = DAYS_A_LINK_LASTS * DAY;
 
-/** A visit that is to come and a quote that is open count as activity until they are over. */
-export function linksEndAt({ createdAt, enquiry, bookings, quotes }: LoadedJob): Date {
+/** A visit that is to come, a quote that is open and the time to pay count as activity until they are over. */
+export function linksEndAt({ createdAt, enquiry, bookings, quotes, invoices }: LoadedJob): Date {
   const activity = [
     enquiry?.updatedAt ?? createdAt,
     ...bookings.flatMap(({ active, updatedAt, slotEnd }) => (active ? [updatedAt, slotEnd] : updatedAt)),
     ...quotes.map(({ status, updatedAt, expiresAt }) => (status === 'open' ? expiresAt : updatedAt)),
+    ...invoices.flatMap(({ due, updatedAt, overdueAt }) => (due > 0 ? [updatedAt, overdueAt] : updatedAt)),
   ];
   return shift(new Date(Math.max(...activity.map(Number))), LINK_LASTS);
 }

@@ -35,6 +35,16 @@ const CHANGED = {
       'Votre compte Tradesman Booking a un nouveau mot de passe. Si vous ne l’avez pas choisi, réinitialisez-le sans attendre avec « Mot de passe oublié ? » dans l’application.',
     ],
   },
+  waysToPay: {
+    en: [
+      'Your payment details were changed',
+      'Your Tradesman Booking invoices now give other details for paying you. If you did not change them, reset your password now with “Forgot your password?” in the app, then correct them.',
+    ],
+    fr: [
+      'Vos coordonnées de paiement ont été modifiées',
+      'Vos factures Tradesman Booking indiquent désormais d’autres coordonnées de paiement. Si vous ne les avez pas modifiées, réinitialisez sans attendre votre mot de passe avec « Mot de passe oublié ? » dans l’application, puis corrigez-les.',
+    ],
+  },
 } satisfies Record<string, typeof CONFIRM>;
 
 const HELP: Translated = {
