@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createLogger } from '@tradesman/server/adapters/logger';
 import { createSmtpMailer } from '@tradesman/server/adapters/smtp-mailer';
-import { simpleParser } from 'mailparser';
+import { simpleParser, type Attachment } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 interface ReceivedMail {
@@ -10,6 +10,7 @@ interface ReceivedMail {
   text: string;
   /** Unfolded, by lower-case name. */
   headers: Record<string, string>;
+  attachments: Attachment[];
 }
 
 /** A real SMTP server on loopback. After `stop`, `start` brings it back on the same port. */
@@ -19,7 +20,7 @@ export async function startSmtpInbox(options = {}) {
   let smtp: any;
 
   async function keep(stream: any, { envelope }: any) {
-    const { subject = '', text = '', headerLines } = await simpleParser(stream);
+    const { subject = '', text = '', headerLines, attachments } = await simpleParser(stream);
     const headers = headerLines.map(({ key, line }: any) => [
       key,
       line
@@ -28,7 +29,7 @@ export async function startSmtpInbox(options = {}) {
         .trim(),
     ]);
     const to = envelope.rcptTo.map(({ address }: any) => address).join(', ');
-    items.push({ to, subject, text, headers: Object.fromEntries(headers) });
+    items.push({ to, subject, text, attachments, headers: Object.fromEntries(headers) });
   }
 
   async function start() {

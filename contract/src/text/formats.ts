@@ -158,7 +158,7 @@ export function createFormats(language: Language, locale: Locale): Formats {
 }
 
 /** For days and months that stand as headings: French gives them no capital of their own. */
-function capitalised(words: string): string {
+export function capitalised(words: string): string {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 

@@ -1,8 +1,15 @@
+export interface Attachment {
+  /** Its ending gives the media type. */
+  filename: string;
+  content: Buffer;
+}
+
 export interface Mail {
   to: string;
   subject: string;
   text: string;
   unsubscribeUrl?: string;
+  attachments?: Attachment[];
 }
 
 export interface Mailer {

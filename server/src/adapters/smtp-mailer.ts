@@ -29,13 +29,14 @@ export function createSmtpMailer({ smtpUrl, from, publicUrl }: SmtpSettings, log
   });
 
   return {
-    async send({ to, subject, text, unsubscribeUrl }) {
+    async send({ to, subject, text, unsubscribeUrl, attachments }) {
       try {
         await transport.sendMail({
           from,
           to: { name: '', address: to },
           subject,
           text,
+          attachments,
           headers: { 'Auto-Submitted': 'auto-generated' },
           ...(unsubscribeUrl && { list: { unsubscribe: unsubscribeUrl, unsubscribePost: true } }),
         });

@@ -13,7 +13,10 @@ export function visitorFormats(request: FastifyRequest, language: Language): For
   const named = new RegExp(`\\b${language}-([a-z]{2})\\b`, 'i').exec(
     request.headers['accept-language'] ?? '',
   );
-  const region = named?.[1]?.toUpperCase() ?? USUAL_REGION[language];
+  return regionalFormats(language, named?.[1]?.toUpperCase());
+}
+
+export function regionalFormats(language: Language, region = USUAL_REGION[language]): Formats {
   const tag = `${language}-${region}`;
   let formats = built.get(tag);
   if (!formats) {

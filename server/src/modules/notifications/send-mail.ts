@@ -2,7 +2,7 @@ import type { RateLimit } from '@tradesman/contract/api/endpoint';
 import { mailLinksApi } from '@tradesman/contract/api/mail-links';
 import type { Language, Translated } from '@tradesman/contract/text/language';
 import type { Selectable } from 'kysely';
-import type { Mail } from '../../adapters/mailer';
+import type { Attachment, Mail } from '../../adapters/mailer';
 import type { Context } from '../../context';
 import type { Db, Tables } from '../../db/schema';
 import { giveUseBack, secondsUntilRoom, takeUse } from '../../http/rate-limit';
@@ -17,6 +17,8 @@ export interface MailWording {
   text: string;
   fullSubject?: string;
   fullText?: string;
+  /** Called only for a confirmed address. */
+  attach?: () => Promise<Attachment[]>;
 }
 
 // For an unconfirmed address, whichever accounts give it. Alerts stop early, to leave room for a confirming link.
@@ -66,10 +68,12 @@ export async function sendMail(
   const wording = await write(recipient);
   if (!wording) return;
 
-  const allowance = recipient.status === 'confirmed' ? null : ALLOWANCE[kind];
+  const confirmed = recipient.status === 'confirmed';
+  const attachments = confirmed ? await wording.attach?.() : undefined;
+  const allowance = confirmed ? null : ALLOWANCE[kind];
   if (allowance && !(await takeUse(db, mailsTo(recipient.email), allowance, clock.now()))) return;
   try {
-    await mailer.send(compose(kind, recipient, wording, settings.publicUrl));
+    await mailer.send({ ...compose(kind, recipient, wording, settings.publicUrl), attachments });
   } catch (error) {
     if (allowance) await giveUseBack(db, mailsTo(recipient.email));
     throw error;

@@ -16,7 +16,7 @@ export function proposedPrices(booking: StoredBooking, now: Date): StoredQuote[]
 
 /** A quote of one line that replaces the agreed price. */
 export function priceAsQuote(
-  { id, price, status, updatedAt }: StoredProposal,
+  { id, price, status, bookingStatus, updatedAt }: StoredProposal,
   booking: StoredBooking,
 ): StoredQuote | undefined {
   if (price === null) return undefined;
@@ -38,6 +38,7 @@ export function priceAsQuote(
     overlaps: false,
     newDatesAsked: false,
     awaitsDates: false,
+    streetShared: bookingStatus !== 'requested' && !booking.contactEnded,
     expiresAt: new Date(zone.startOf(standsFrom + DAYS_A_QUOTE_STANDS + 1)),
     createdAt: new Date(updatedAt),
     updatedAt: new Date(updatedAt),

@@ -4,7 +4,7 @@ import type { Db, Tables } from '../../../db/schema';
 // prettier-ignore
 export const QUOTE_COLUMNS = [
   'id', 'jobId', 'title', 'note', 'currency', 'pricesIncludeTax', 'lines', 'visits', 'lookOnly', 'adds', 'agreedTotal',
-  'status', 'newDatesAsked', 'awaitsDates', 'expiresAt', 'createdAt', 'updatedAt',
+  'status', 'newDatesAsked', 'awaitsDates', 'streetShared', 'expiresAt', 'createdAt', 'updatedAt',
 ] as const;
 
 export interface StoredQuote extends Pick<Selectable<Tables['quotes']>, (typeof QUOTE_COLUMNS)[number]> {

@@ -3,6 +3,7 @@ import type { Quote } from '@tradesman/contract/api/jobs';
 import type { Visit } from '@tradesman/contract/api/own-jobs';
 import type { quotesApi } from '@tradesman/contract/api/quotes';
 import { CHOOSABLE_DAYS_AHEAD } from '@tradesman/contract/rules/booking-horizon';
+import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { shift } from '@tradesman/contract/rules/durations';
 import { isUrgentCall } from '@tradesman/contract/rules/enquiries';
 import { AN_URGENT_QUOTE_STANDS, DAYS_A_QUOTE_STANDS } from '@tradesman/contract/rules/quotes';
@@ -20,6 +21,7 @@ import { takesQuotes } from '../job-state';
 import type { LoadedJob } from '../load-jobs';
 import { replaceOpenTerms } from '../proposals/propose';
 import { recordAnswer } from '../record-answer';
+import { showJob } from '../show-job';
 import { newQuoteNotification } from './quote-notifications';
 import type { StoredQuote } from './read-quotes';
 import { requireRoomForQuote } from './room-for-quotes';
@@ -73,6 +75,7 @@ export function sendQuote(call: Call<Api['send']> | Call<Api['offerVisits']>): P
       overlaps: false,
       newDatesAsked: false,
       awaitsDates: false,
+      streetShared: isOwnJob(job) || !!showJob(job, job.bookings, 'tradesperson', now).addressLine,
       expiresAt: expiryOf(body, job, now),
       createdAt: now,
       updatedAt: now,
