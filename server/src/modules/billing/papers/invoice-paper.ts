@@ -1,0 +1,40 @@
+import type { Invoice } from '@tradesman/contract/api/invoices';
+import type { Language } from '@tradesman/contract/text/language';
+import { customsOf, type Paper } from './paper';
+import { sayPayment } from './say-payment';
+import { PAPER_WORDING } from './wording';
+
+/** An invoice or a credit note as it was issued. Only the box under its total follows what has been paid. */
+export function invoicePaper(invoice: Invoice & { language: Language }): Paper {
+  const { number, createdAt, seller, title, note, deposit, counterpart, language } = invoice;
+  const words = PAPER_WORDING[language];
+  const customs = customsOf(invoice.currency, language);
+  const issued = { label: words.issued, date: invoice.issuedOn };
+  const client = { name: invoice.clientName, address: invoice.clientAddress };
+  const common = { ...customs, number, createdAt, seller, client, title, note, price: invoice, visits: [] };
+
+  if (invoice.kind === 'credit_note')
+    return {
+      ...common,
+      kind: words.creditNote,
+      dates: [issued],
+      terms: counterpart ? [words.cancels(counterpart.number)] : [],
+      totalLabel: words.totalCredited,
+      payment: null,
+      outcome: null,
+    };
+  return {
+    ...common,
+    kind: deposit ? words.deposit : words.invoice,
+    dates: [issued, { label: words.due, date: invoice.dueDate }],
+    terms: deposit ? [words.isDeposit] : [],
+    payment: sayPayment(invoice, customs.formats),
+    outcome: outcomeOf(invoice, language),
+  };
+}
+
+function outcomeOf({ counterpart, due }: Invoice, language: Language): Paper['outcome'] {
+  const { credited, paid } = PAPER_WORDING[language].outcome;
+  if (counterpart) return { tone: 'danger', text: credited(counterpart.number) };
+  return due === 0 ? { tone: 'good', text: paid } : null;
+}
