@@ -15,10 +15,11 @@ export async function fillInboxes(trx: Trx, customerEmail: string): Promise<void
     .execute();
   for (const booking of bookings.sort((a, b) => a.updatedAt.getTime() - b.updatedAt.getTime())) {
     const { status } = booking;
+    const recipient = status === 'requested' ? 'tradesperson' : 'customer';
     const { supersedes, userId, ...notification } = notificationFor(
       booking,
-      status === 'requested' ? 'tradesperson' : 'customer',
-      statusNotification(booking, status === 'in_progress' ? 'started' : status),
+      recipient,
+      statusNotification(booking, status === 'in_progress' ? 'started' : status, recipient),
     );
     if (!userId) continue;
     await trx

@@ -84,5 +84,5 @@ test('own clients get ready-made texts, and one accepts a quote through the link
   await expect(doorstep.getByRole('status')).toHaveText(
     'The quote is accepted. Marais Plumbing has been told.',
   );
-  await expect(shown(page, 'Quote accepted')).toBeVisible();
+  await expect(shown(page, 'Mrs Patel accepted your quote')).toBeVisible();
 });

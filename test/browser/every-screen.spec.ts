@@ -22,7 +22,7 @@ const VISITS: Record<string, Visit[]> = {
     ['/', 'Next free'],
     ['/bookings', 'Proposal to answer'],
     ['/overdue', 'No past booking is still open'],
-    ['/inbox', 'New proposal'],
+    ['/inbox', 'proposed a new'],
     ['/account', 'Marie-Charlotte'],
     ['/account/address', 'Choose an address'],
     ['/account/addresses', 'Boulevard'],

@@ -37,7 +37,7 @@ test('acceptance check 6: Confirm shows on the customer’s open screen, and a n
 
   const acknowledged = home.waitForResponse(/\/alerted$/);
   await van.getByRole('button', { name: /^Confirm/ }).click();
-  await expect(alertOn(home, 'Booking confirmed')).toBeVisible();
+  await expect(alertOn(home, 'Marais Plumbing confirmed your booking')).toBeVisible();
   await expectStatus(home, 'Confirmed');
   expect((await acknowledged).ok()).toBe(true);
 
@@ -45,7 +45,7 @@ test('acceptance check 6: Confirm shows on the customer’s open screen, and a n
   await home.getByRole('tab', { name: 'Inbox, 1 unread' }).click();
   await expect(home.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
   await expectAccessible(home);
-  await home.getByRole('button', { name: /Booking confirmed New/ }).press('Enter');
+  await home.getByRole('button', { name: /confirmed your booking.* New/ }).press('Enter');
   await expect(home).toHaveURL(`${server.url}/app/booking/${id}`);
 });
 
@@ -60,10 +60,10 @@ test('acceptance check 7: the customer is reminded when the clock passes 24 hour
   await expectOpenChannels(server, customer, 1);
 
   await server.travelTo(Date.parse(MONDAY_TEN) - 24 * HOUR);
-  await alertOn(page, 'Your appointment is tomorrow at 10:00.').getByRole('button').click();
+  await alertOn(page, 'Marais Plumbing is due tomorrow at 10:00').getByRole('button').click();
   await expect(page).toHaveURL(`${server.url}/app/booking/${id}`);
   await press(page, 'Back');
-  await expect(page.getByRole('button', { name: /^Appointment reminder/ })).toHaveCount(1);
+  await expect(page.getByRole('button', { name: /is due tomorrow.* New/ })).toHaveCount(1);
 });
 
 test('the parties write to each other live, and nothing is lost offline or after a lost reply', async ({
@@ -142,7 +142,7 @@ test('news shows above an open sheet, which waits behind the screen that it lead
   await field(page, 'Name').fill('Gas safe');
   await expectOpenChannels(server, plumber, 1);
   await newBooking(customer, plumber);
-  await press(page, /^New request/);
+  await press(page, /sent you a request/);
   await expectStatus(page, 'Requested');
   await press(page, 'Back');
   await expect(field(page, 'Name')).toHaveValue('Gas safe');

@@ -178,7 +178,7 @@ test('restarted a week later with no network, the app loads and shows its lists 
   await press(page, 'Back');
 
   await pick(page, 'tab', /^Inbox/);
-  await expect(button(page, /^Job completed/)).toBeVisible();
+  await expect(button(page, /finished the work/)).toBeVisible();
   await pick(page, 'tab', 'Search');
   await press(page, /^Marais Plumbing/);
   await expect(button(page, 'Book')).toBeDisabled();

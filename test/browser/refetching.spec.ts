@@ -72,7 +72,7 @@ test('after the lists have been scrolled, a change refetches only what it altere
   await pick(page, 'tab', 'History');
   await expect(button(page, /Cancelled.*Mon 18 Jan, 10:00/)).toBeVisible();
   await pick(page, 'tab', /^Inbox/);
-  await expect(button(page.getByRole('main'), /New message/)).toBeAttached();
+  await expect(button(page.getByRole('main'), /sent you a message/)).toBeAttached();
 });
 
 for (const [screen, expected] of [
@@ -98,7 +98,7 @@ for (const [screen, expected] of [
     expect(bytes).toBeLessThan(5000);
     expect(await customer.get('/notifications/unread')).toEqual({ count: 0 });
     await expect(page.getByRole('main')).toContainText(
-      screen === 'inbox' ? 'New message' : /One.*Two.*Three.*Four.*Five|Five.*Four.*Three.*Two.*One/,
+      screen === 'inbox' ? 'sent you a message' : /One.*Two.*Three.*Four.*Five|Five.*Four.*Three.*Two.*One/,
     );
   });
 }

@@ -58,7 +58,9 @@ test('a reminder is mailed with its date, unless it was held up until after the 
   await queueRunsDry();
   await server.travelTo(Date.parse(MONDAY_TEN) - 24 * HOUR);
   await queueRunsDry();
-  expect(mailTo(customer)[1]!.text).toMatch(/^Your appointment is on Monday 11 January at 10:00\./);
+  expect(mailTo(customer)[1]!.text).toMatch(
+    /^Make sure someone is there on Monday 11 January at 10:00 for the job\./,
+  );
 
   await openStream(server, customer);
   await minutesPass(22 * 60);
@@ -74,9 +76,9 @@ test('without a phone, mail says only what happened and when, and its unsubscrib
   await queueRunsDry();
   const [{ subject, text, headers }] = mailTo(plumber) as [any];
   const unsubscribeUrl = headers['list-unsubscribe'].slice(1, -1);
-  expect(subject).toBe('New request');
+  expect(subject).toBe('The customer sent you a request');
   expect(text.trim().split(/\n+/)).toEqual([
-    'The customer requested the job on Monday 11 January at 10:00.',
+    'Confirm or decline the job on Monday 11 January at 10:00.',
     'Open the booking:',
     `${server.url}/app/booking/${booking.id}`,
     expect.stringContaining('confirm this address'),
@@ -120,7 +122,7 @@ test('each registered phone gets one push and no mail, and its receipt is read a
   }
   for (const { received } of phones) {
     expect(received).toMatchObject([
-      { title: 'New request', channelId: 'bookings', data: { bookingId: booking.id } },
+      { title: 'Camille Durand sent you a request', channelId: 'bookings', data: { bookingId: booking.id } },
     ]);
   }
   expect(mailTo(plumber)).toEqual([]);
@@ -238,8 +240,14 @@ test('with the mail and push servers down and then back, bookings go on and ever
   expo.down = false;
   await minutesPass(5);
   await queueRunsDry();
-  expect(phone.received.map(({ title }) => title)).toEqual(['New request', 'New request']);
-  expect(mailTo(customer).map(({ subject }) => subject)).toEqual(['Booking confirmed', 'Booking confirmed']);
+  expect(phone.received.map(({ title }) => title)).toEqual([
+    'Camille Durand sent you a request',
+    'Camille Durand sent you a request',
+  ]);
+  expect(mailTo(customer).map(({ subject }) => subject)).toEqual([
+    'The tradesperson confirmed your booking',
+    'The tradesperson confirmed your booking',
+  ]);
 });
 
 test('an alert outlasts a mail server that will not relay for us', async () => {

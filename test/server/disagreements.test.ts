@@ -39,7 +39,7 @@ describe('a slip', () => {
     expect((await customer.send('POST', `${path}/undo`)).code).toBe('forbidden');
     expect([await undo(), await undo()]).toEqual(['confirmed', 'wrong_status']);
 
-    expect((await inboxOf(customer))[0].title).toBe('Job not started yet');
+    expect((await inboxOf(customer))[0].title).toBe('Marais Plumbing had not started after all');
     const { statusHistory, delayMinutes } = await read();
     expect(statusHistory.slice(2)).toMatchObject([
       { kind: 'started', by: plumber.id },
@@ -192,5 +192,5 @@ test('a blocked person reaches the blocker through neither a reason nor a new na
   await plumber.patch('/me', { displayName: 'I know where you live' });
   await set(plumber, 'cancelled');
   expect((await read()).cancelReason).toBeNull();
-  expect((await inboxOf(customer))[0].body).toMatch(/^The tradesperson cancelled/);
+  expect((await inboxOf(customer))[0].title).toMatch(/^The tradesperson cancelled/);
 });

@@ -48,7 +48,7 @@ test('whoever gave the address changes the contact, and the tradesperson is told
   await Promise.all([customer.put(path, ARTHUR), customer.put(path, ARTHUR)]);
   expect(await pro.get(`/bookings/${id}`)).toMatchObject(ARTHUR);
   const inbox = await inboxOf(pro);
-  expect(inbox.filter(({ title }) => title === 'Change at the door')).toHaveLength(1);
+  expect(inbox.filter(({ subkind }) => subkind === 'door_changed')).toHaveLength(1);
   expect(JSON.stringify(inbox)).not.toContain('Arthur');
 
   expect((await pro.send('PUT', path, {})).code).toBe('forbidden');

@@ -44,8 +44,9 @@ describe('confirming', () => {
     await confirmEmail(server, plumber);
     expect((await pressButton(notMe)).status).toBe(404);
     await newBooking(customer, plumber);
-    const { text } = (await mailTo(server, plumber.email)).at(-1)!;
-    expect(text).toMatch(/^Camille Durand requested “Fix a leak” on Monday/);
+    const { subject, text } = (await mailTo(server, plumber.email)).at(-1)!;
+    expect(subject).toBe('Camille Durand sent you a request');
+    expect(text).toMatch(/^Confirm or decline “Fix a leak” on Monday/);
     expect(text).not.toContain('This is not me');
   });
 });

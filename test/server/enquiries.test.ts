@@ -38,7 +38,9 @@ test('each person asked gets a job of their own, without the door or a trace of 
   for (const secret of [enquiry.id, masons[1].id, 'Rue Exemple', 'Code 1234'])
     expect(everything).not.toContain(secret);
   expect((await masons[0].send('GET', paths[1]!)).code).toBe('not_found');
-  expect(await inboxOf(masons[0])).toMatchObject([{ title: 'New enquiry', jobId: enquiry.jobs[0]!.id }]);
+  expect(await inboxOf(masons[0])).toMatchObject([
+    { title: 'Camille Durand asked you for a quote', jobId: enquiry.jobs[0]!.id },
+  ]);
 });
 
 test('an enquiry reaches everyone or nobody, and a customer has at most five open', async () => {
@@ -75,7 +77,7 @@ test('accepting one quote closes the rest, unless it is only a visit to look', a
   expect((await accept(customer, dearer)).code).toBe('wrong_status');
   expect((await masons[0].get(paths[0]!)).bookings).toMatchObject([{ status: 'cancelled' }]);
   expect(await titlesIn(masons[0])).toContain('Job closed');
-  expect(await titlesIn(masons[2])).toEqual(['New enquiry']);
+  expect(await titlesIn(masons[2])).toEqual(['Camille Durand asked you for a quote']);
   expect((await masons[2].get('/jobs?tab=ended')).items).toMatchObject([
     { enquiry: { reason: 'Busy until June' } },
   ]);
@@ -112,8 +114,11 @@ test('an enquiry reminds, and lapses after 14 days without a quote', async () =>
   const { customer, masons, statuses, paths } = await askThree();
   await masons[0].post(`${paths[0]!}/quotes`, quoteOf(2850));
   await server.travelTo(afterNoon(DAY));
-  expect(await titlesIn(masons[0])).toEqual(['New enquiry']);
-  expect(await titlesIn(masons[1])).toEqual(['Enquiry still waiting', 'New enquiry']);
+  expect(await titlesIn(masons[0])).toEqual(['Camille Durand asked you for a quote']);
+  expect(await titlesIn(masons[1])).toEqual([
+    'Camille Durand is waiting for your quote',
+    'Camille Durand asked you for a quote',
+  ]);
 
   server.clock.stopAt(afterNoon(14 * DAY));
   expect(await statuses()).toEqual(['open', 'lapsed', 'lapsed']);
@@ -122,8 +127,8 @@ test('an enquiry reminds, and lapses after 14 days without a quote', async () =>
   expect((await titlesIn(customer)).toSorted()).toEqual([
     'Enquiry ended',
     'Enquiry ended',
-    'New quote',
-    'Quote still waiting',
+    'Marais Plumbing is waiting for your answer',
+    'Marais Plumbing sent you their quote',
   ]);
   await server.travelTo(afterNoon(31 * DAY));
   expect(await statuses()).toEqual(['lapsed', 'lapsed', 'lapsed']);

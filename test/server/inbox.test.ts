@@ -12,7 +12,10 @@ test('the inbox pages newest first, counts the unread, and marks them read up to
 
   const first = await customer.get('/notifications?limit=2');
   const second = await customer.get(`/notifications?limit=2&cursor=${first.nextCursor}`);
-  expect(first.items.map(({ title }) => title)).toEqual(['Job completed', 'Job started']);
+  expect(first.items.map(({ title }) => title)).toEqual([
+    'Marais Plumbing finished the work',
+    'Marais Plumbing started work',
+  ]);
   expect(second).toMatchObject({
     items: [
       {
@@ -47,9 +50,11 @@ test('every device of the recipient hears, nobody else does, and a sign-out ends
   for (const stream of [onPhone, onTablet]) {
     await expect
       .poll(() => stream.messages)
-      .toMatchObject([{ title: 'New request', data: { bookingId: id } }]);
+      .toMatchObject([{ title: 'Camille Durand sent you a request', data: { bookingId: id } }]);
   }
-  await expect.poll(() => customers.messages).toMatchObject([{ title: 'Booking confirmed' }]);
+  await expect
+    .poll(() => customers.messages)
+    .toMatchObject([{ title: 'Marais Plumbing confirmed your booking' }]);
 
   await tablet.post('/auth/signout');
   await expect.poll(() => onTablet.ended).toBe(true);
@@ -81,4 +86,28 @@ test('with notifications off, news still reaches the inbox and the screen, but a
 
   await expect.poll(() => stream.messages).toMatchObject([{ data: { alertKey: null } }]);
   expect(await inboxOf(customer)).toHaveLength(1);
+});
+
+test('each change of status says who made it and what to do next, under a subkind of its own', async () => {
+  const [customer, plumber] = await newParties(server);
+  const latest = async () => {
+    const { kind, subkind, title, body } = (await inboxOf(customer))[0];
+    return `${kind} ${subkind} | ${title} | ${body}`;
+  };
+  const declined = await newBooking(customer, plumber);
+  await plumber.patch(`/bookings/${declined.id}/status`, { status: 'declined' });
+  expect(await latest()).toBe(
+    'status_change declined | Marais Plumbing declined your request | They cannot take “Fix a leak” on Monday 11 January at 10:00. You can send the job to someone else.',
+  );
+  await newBooking(customer, plumber, { status: 'completed' });
+  expect(await latest()).toBe(
+    'status_change completed | Marais Plumbing finished the work | “Fix a leak” is done. Leave a review to say how it went.',
+  );
+
+  await customer.patch('/me', { language: 'fr' });
+  const cancelled = await newBooking(customer, plumber, { status: 'confirmed' });
+  await plumber.patch(`/bookings/${cancelled.id}/status`, { status: 'cancelled' });
+  expect(await latest()).toBe(
+    'status_change cancelled | Marais Plumbing a annulé la réservation | L’intervention «\u00a0Fix a leak\u00a0» n’aura pas lieu le lundi 11 janvier à 10:00. Vous pouvez faire appel à un autre artisan.',
+  );
 });

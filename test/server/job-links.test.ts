@@ -199,7 +199,7 @@ describe('an own client', () => {
     for (const page of [...taps, await answer(url, quote, 'decline')])
       expect(page.text).toMatch(/The quote is accepted\..*Wed 10 Mar 08:00–16:00 Confirmed/);
     expect(await read()).toMatchObject({ agreedPrice: 2386.88, bookings: { length: 4 } });
-    expect(await inboxOf(pro)).toMatchObject([{ body: expect.stringContaining('Mrs Patel accepted') }]);
+    expect(await inboxOf(pro)).toMatchObject([{ title: 'Mrs Patel accepted your quote' }]);
   });
 
   test('agrees to nothing by answering a replaced quote, and can decline the new one', async () => {
@@ -210,7 +210,7 @@ describe('an own client', () => {
     expect(text).not.toContain('2,850');
     expect((await answer(url, dearer, 'decline')).text).toContain('The quote is declined.');
     expect(await read()).toMatchObject({ agreedPrice: null, bookings: { length: 1 } });
-    expect(await titles()).toEqual(['Quote declined']);
+    expect(await titles()).toEqual(['Mrs Patel declined your quote']);
   });
 
   test('sees what extra work brings the job to', async () => {
@@ -232,7 +232,7 @@ describe('an own client', () => {
     await answer(url, quote, 'other-dates');
     expect((await answer(url, quote, 'other-dates')).text).toContain('You have asked for other dates.');
     expect(await read()).toMatchObject({ quotes: [{ status: 'open' }], bookings: { length: 1 } });
-    expect(await titles()).toEqual(['New dates wanted']);
+    expect(await titles()).toEqual(['Mrs Patel asked for other dates']);
   });
 
   test('can answer neither an expired quote nor another job’s, and loses the link with the job', async () => {

@@ -125,7 +125,7 @@ test('a deletion stops messages at once, and the purge takes them and the name i
   await server.travelTo(afterNoon(30 * DAY));
   await expect.poll(async () => textsOf(await plumber.get(messages))).toEqual([]);
   const inbox = JSON.stringify(await plumber.get('/notifications'));
-  expect(inbox).toContain('The customer wrote to you');
+  expect(inbox).toContain('The customer sent you a message');
   expect(inbox).not.toContain('Camille');
 });
 
@@ -143,13 +143,15 @@ test('an enquiry has a conversation, in which the tradesperson’s first message
   const { id, ...seen } = await customer.get(job);
   expect(seen).toMatchObject({ unreadMessages: 1, enquiry: { status: 'open', answered: true } });
   expect(await inboxOf(customer)).toMatchObject([
-    { jobId: id, bookingId: null, body: 'Marais Plumbing wrote to you about “Custom job”.' },
+    { jobId: id, bookingId: null, title: 'Marais Plumbing sent you a message' },
   ]);
   expect(await customer.post(`${job}/messages/read`, { upTo: question.id })).toEqual({ unreadMessages: 0 });
   expect(await inboxOf(customer)).toMatchObject([{ read: true }]);
 
   await server.travelTo(afterNoon(DAY));
-  expect((await inboxOf(plumber)).map(({ title }) => title)).not.toContain('Enquiry still waiting');
+  expect((await inboxOf(plumber)).map(({ title }) => title)).not.toContain(
+    'Camille Durand is waiting for your quote',
+  );
 });
 
 test('every visit of a job leads to its one conversation, and a notification names the next', async () => {

@@ -137,7 +137,9 @@ test('an own job for a customer with an account tells and shows them nothing, an
   expect((await plumber.send('POST', `${path}/proposals`, { price: 90 })).code).toBe('wrong_status');
   await server.travelTo('2027-01-12T10:30Z');
   expect((await plumber.send('POST', `${path}/no-show`)).code).toBe('wrong_status');
-  expect((await inboxOf(customer)).map(({ title }) => title)).toEqual(['Request expired']);
+  expect((await inboxOf(customer)).map(({ title }) => title)).toEqual([
+    'Marais Plumbing did not answer in time',
+  ]);
 });
 
 test('a delay passes through an own job to the customers after it', async () => {

@@ -135,8 +135,13 @@ describe('confirming at once', () => {
     expect((await plumber.get(`/bookings/${booking.id}`)).addressLine).toBe('12 Rue Exemple, 75004 Paris');
 
     await server.travelTo(Date.parse(MONDAY_TEN) - DAY);
-    expect(await inboxOf(plumber)).toMatchObject([{ kind: 'new_request', title: 'New booking' }]);
-    expect(await inboxOf(customer)).toMatchObject([{ kind: 'reminder_24h' }, { title: 'Booking confirmed' }]);
+    expect(await inboxOf(plumber)).toMatchObject([
+      { kind: 'new_request', title: 'Camille Durand booked you' },
+    ]);
+    expect(await inboxOf(customer)).toMatchObject([
+      { kind: 'reminder_24h' },
+      { title: 'Marais Plumbing confirmed your booking' },
+    ]);
   });
 
   test('is for those whom the tradesperson chose, as the profile tells each of them', async () => {

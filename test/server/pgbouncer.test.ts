@@ -28,8 +28,10 @@ test('behind session pooling, a server migrates, books, streams and mails, with 
   const [customer, plumber] = await newParties(server);
   const stream = await openStream(server, plumber);
   await newBooking(customer, plumber, { status: 'confirmed' });
-  await expect.poll(() => stream.messages).toMatchObject([{ title: 'New request' }]);
-  await expect.poll(() => server.mailbox.items.map(({ subject }) => subject)).toContain('Booking confirmed');
+  await expect.poll(() => stream.messages).toMatchObject([{ title: 'Camille Durand sent you a request' }]);
+  await expect
+    .poll(() => server.mailbox.items.map(({ subject }) => subject))
+    .toContain('The tradesperson confirmed your booking');
   expect((await sql`show statement_timeout`.execute(server.db)).rows).toEqual([
     { statementTimeout: '2100ms' },
   ]);

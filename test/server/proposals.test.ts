@@ -90,9 +90,7 @@ test('the tradesperson proposes prices until the job is completed, each replacin
     agreedPrice: null,
   });
   expect((await answer(customer, await propose(plumber, { price: 85.5 }))).body.agreedPrice).toBe(85.5);
-  expect((await inboxOf(plumber))[0].body).toBe(
-    'Camille Durand accepted a price of €85.50 for “Fix a leak”.',
-  );
+  expect((await inboxOf(plumber))[0].body).toBe('You agreed on a price of €85.50 for “Fix a leak”.');
 
   const lapsed = await propose(plumber, { price: 200 });
   await plumber.patch(`${path}/status`, { status: 'completed' });
@@ -132,8 +130,8 @@ test('accepting the tradesperson’s time confirms a request, and they are told 
   });
   expect((await inboxOf(plumber)).slice(0, -before.length)).toMatchObject([
     {
-      title: 'Booking confirmed',
-      body: 'Camille Durand accepted your proposal, which confirms “Fix a leak” on Wednesday 13 January at 10:00.',
+      title: 'Camille Durand accepted the new time',
+      body: '“Fix a leak” on Wednesday 13 January at 10:00 is confirmed.',
     },
   ]);
   // The time that the customer took is no part of the tradesperson's time to answer.
@@ -224,7 +222,7 @@ test('a time and a price are open side by side, and only their proposer withdraw
   expect((await answer(plumber, time)).code).toBe('wrong_status');
   expect((await answer(plumber, price, 'withdrawn')).body.openProposal).toBeNull();
   expect((await inboxOf(customer))[0].body).toBe(
-    'Marais Plumbing no longer proposes a price of €90.00 for “Fix a leak”.',
+    'They had proposed a price of €90.00. Nothing changes for “Fix a leak”.',
   );
 });
 
@@ -260,15 +258,15 @@ test('a proposal whose slot goes is off offer for good, and both parties are tol
       lapsedProposal: { id: time.body.id, cause: 'slot_gone' },
     });
     expect(
-      (await inboxOf(party)).filter(({ title }) => title === 'Proposed time no longer free'),
+      (await inboxOf(party)).filter(({ title }) => title === 'The proposed time is no longer free'),
     ).toMatchObject([
       {
-        body: 'The proposal of a visit on Wednesday 13 January at 10:00 has ended, as that time is no longer free. The booking for “Fix a leak” stays on Monday 11 January at 10:00.',
+        body: '“Fix a leak” stays on Monday 11 January at 10:00. You can propose another time.',
       },
     ]);
   }
   expect((await answer(customer, time, 'withdrawn')).body.lapsedProposal).toBeNull();
-  expect((await inboxOf(plumber))[0].title).toBe('Proposed time no longer free');
+  expect((await inboxOf(plumber))[0].title).toBe('The proposed time is no longer free');
 });
 
 test('a proposed time can be accepted until it comes, and has lapsed from then', async () => {

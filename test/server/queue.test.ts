@@ -10,7 +10,9 @@ import { useServer } from './use-server';
 const expo = await startExpoPushService();
 afterAll(() => expo.stop());
 const mailRequest = vi.fn(async () => {});
-const mailer = { send: async ({ subject }) => (subject === 'New request' ? mailRequest() : undefined) };
+const mailer = {
+  send: async ({ subject }) => (subject === 'The customer sent you a request' ? mailRequest() : undefined),
+};
 const server = useServer({ mailer, push: expo.push });
 
 const queueRunsDry = () => expect.poll(() => dueTasks(server)).toEqual([]);

@@ -81,7 +81,7 @@ test('a quote outlives its visit, replaces the open one, and books every day whe
   expect((await accept(customer, second)).code).toBe('wrong_status');
   expect((await customer.get('/jobs')).items).toEqual([]);
   expect((await inboxOf(mason))[0]!.body).toBe(
-    'Camille Durand accepted a quote of €2,850.00, with 3 visits, the first on Monday 8 March at 08:00.',
+    'You agreed on €2,850.00, with 3 visits, the first on Monday 8 March at 08:00.',
   );
 });
 
@@ -96,7 +96,9 @@ test('a quote holds no time: once a day has gone, accepting changes nothing and 
 
   await customer.put(`/quotes/${quote.id}/new-dates`);
   await customer.put(`/quotes/${quote.id}/new-dates`);
-  expect((await inboxOf(mason)).filter(({ title }) => title === 'New dates wanted')).toHaveLength(1);
+  expect(
+    (await inboxOf(mason)).filter(({ title }) => title === 'Camille Durand asked for other dates'),
+  ).toHaveLength(1);
 });
 
 test('a quote stands until the end of its last day at the door', async () => {
@@ -166,7 +168,7 @@ test('a customer is not reminded of a quote whose dates have passed', async () =
   const { jobs } = await customer.post('/enquiries', enquiryTo([mason]));
   await mason.post(`/jobs/${jobs[0]!.id}/quotes`, quoteOf(900, { visits: [visitAt('2027-01-11T09:00Z')] }));
   await server.travelTo('2027-02-05T12:00Z');
-  expect(await inboxOf(customer)).toMatchObject([{ title: 'New quote' }]);
+  expect(await inboxOf(customer)).toMatchObject([{ title: 'Marais Plumbing sent you their quote' }]);
 });
 
 test('after a quote without dates the tradesperson offers visits, which leaves the price and any open one alone', async () => {
@@ -205,7 +207,7 @@ test('a job is cancelled whole, or finished early, with one notification', async
   expect(bookings.map(({ status }) => status)).toEqual(['cancelled', 'cancelled', 'cancelled']);
   expect((await inboxOf(mason)).filter(({ kind }) => kind === 'status_change')).toMatchObject([
     {
-      body: 'Camille Durand cancelled “Garden wall” on Monday 8 March at 08:00. The same goes for 2 later visits.',
+      body: '“Garden wall” on Monday 8 March at 08:00 is off. The same goes for 2 later visits.',
     },
   ]);
 

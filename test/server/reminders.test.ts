@@ -57,9 +57,7 @@ test('a reminder that fell due while notifications were off is not sent later', 
   await runJobAt(24);
   await customer.patch('/me', { notificationsOn: true, language: 'fr' });
   await runJobAt(23, 2);
-  expect(await remindersOf(customer, 'body')).toEqual([
-    'Fix a leak · Votre rendez-vous a lieu aujourd’hui à 10:00.',
-  ]);
+  expect(await remindersOf(customer, 'title')).toEqual(['Marais Plumbing vient aujourd’hui à 10:00']);
 });
 
 test('reminders follow a move, and a move back repeats none', async () => {
@@ -83,10 +81,10 @@ test('reminders follow a move, and a move back repeats none', async () => {
   await runJobAt(24);
   await moveLaterBy(5);
   await runJobAt(19, 2, -3);
-  expect(await remindersOf(customer, 'body')).toEqual([
-    'Fix a leak · Your appointment is tomorrow at 10:00.',
-    'Fix a leak · Your appointment is tomorrow at 15:00.',
-    'Fix a leak · Your appointment is today at 15:00.',
+  expect(await remindersOf(customer, 'title')).toEqual([
+    'Marais Plumbing is due tomorrow at 10:00',
+    'Marais Plumbing is due tomorrow at 15:00',
+    'Marais Plumbing is due today at 15:00',
   ]);
 });
 

@@ -145,7 +145,10 @@ test('a name that is left only in a notification can be reported and removed', a
   const notices = await itemsOf(operator, made, 'notifications');
   expect(notices[0].text).toContain('Camille is watching you');
   await uphold(operator, made, notices);
-  expect((await inboxOf(pro)).at(-1).body).toMatch(/^The customer requested the job/);
+  expect((await inboxOf(pro)).at(-1)).toMatchObject({
+    title: 'The customer sent you a request',
+    body: expect.stringMatching(/^Confirm or decline the job/),
+  });
 });
 
 test('a report of a booking shows operators what its reporter sees, and its photos while it is open', async () => {

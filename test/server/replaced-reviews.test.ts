@@ -52,9 +52,12 @@ test('after a later visit the review is replaced once, with its rating, and take
   expect(await published()).toMatchObject([{ id, stars: 5, reply: null }]);
   expect(await plumber.get(`/tradespeople/${plumber.id}`)).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
   const news = (await inboxOf(plumber)).filter(({ kind }) => kind === 'review');
-  expect(news.map(({ title }) => title)).toEqual(['Review updated', 'New review']);
+  expect(news.map(({ title }) => title)).toEqual([
+    'Camille Durand updated their review',
+    'Camille Durand left you a review',
+  ]);
   await plumber.put(`/reviews/${id}/reply`, { text: 'Thank you.' });
-  expect((await inboxOf(customer))[0].title).toBe('Reply to your review');
+  expect((await inboxOf(customer))[0].title).toBe('Marais Plumbing replied to your review');
 });
 
 test('only a visit that the review speaks of can no longer be undone', async () => {

@@ -57,7 +57,7 @@ test('a review shows on the profile and its booking, with a first name and initi
   expect(await profile('/reviews')).toEqual({ items: [shown], nextCursor: null });
   expect(await plumber.get(`/bookings/${bookingId}/review`)).toEqual({ review: shown });
   expect(await customer.get(`/bookings/${bookingId}`)).toMatchObject({ reviewed: true });
-  expect(await reviewNews(plumber)).toMatchObject([{ bookingId, title: 'New review' }]);
+  expect(await reviewNews(plumber)).toMatchObject([{ bookingId, title: 'Camille Durand left you a review' }]);
   await expectRating(4, [0, 0, 0, 1, 0]);
 });
 
@@ -124,7 +124,7 @@ test('a review has one reply, by its tradesperson alone, and its author is told 
     await plumber.put(path, { text });
     expect((await profile('/reviews')).items).toMatchObject([{ reply: text }]);
   }
-  expect(await reviewNews(customer)).toMatchObject([{ title: 'Reply to your review' }]);
+  expect(await reviewNews(customer)).toMatchObject([{ title: 'Marais Plumbing replied to your review' }]);
 });
 
 test('the rating follows a review that is hidden and shown again', async () => {

@@ -66,7 +66,7 @@ test('days are numbered afresh as one is moved, added or dropped, and a look or 
   await cancel(mason, second);
   expect(await placesIn(id)).toEqual(['look 1/1', '-', 'day 1/3', 'day 2/3', 'day 3/3', 'visit 4/4']);
   expect((await inboxOf(customer))[0].body).toBe(
-    'Marais Plumbing cancelled the visit on Tuesday 9 March at 08:00. The rest of “Custom job” stands.',
+    'The visit on Tuesday 9 March at 08:00 is off, but the rest of “Custom job” stands.',
   );
 });
 
@@ -81,14 +81,14 @@ test('a job is one card, in Upcoming while a visit is open and then in History',
   expect(await cardsOn('upcoming&overdue=false')).toEqual([between.id, days[1].id]);
 
   await complete(mason, days[0]);
-  expect((await inboxOf(customer))[0].title).toBe('Visit completed');
+  expect((await inboxOf(customer))[0].title).toBe('Marais Plumbing finished this visit');
   await cancel(mason, days[2]);
   await cancel(customer, between);
   expect([await cardsOn('upcoming'), await cardsOn('history')]).toEqual([[days[1].id], [between.id]]);
   expect([await offeredFor(days[0]), await offeredFor(days[2])]).toEqual([[], []]);
 
   await complete(mason, days[1]);
-  expect((await inboxOf(customer))[0].title).toBe('Job completed');
+  expect((await inboxOf(customer))[0].title).toBe('Marais Plumbing finished the work');
   expect([await cardsOn('upcoming'), await cardsOn('history')]).toEqual([[], [days[1].id, between.id]]);
   expect((await customer.get('/bookings?tab=history')).items).toHaveLength(4);
   expect([await offeredFor(days[1]), await offeredFor(days[2])]).toEqual([['review', 'again'], ['again']]);
@@ -103,7 +103,7 @@ test('a job can be sent elsewhere if it was called off or its last day missed, b
   const early = await newQuotedJob(customer, mason);
   await mason.patch(`/bookings/${early.bookings[0].id}/status`, { status: 'in_progress' });
   await mason.patch(`/jobs/${early.id}/status`, { status: 'completed' });
-  expect((await inboxOf(customer))[0].title).toBe('Job completed');
+  expect((await inboxOf(customer))[0].title).toBe('Marais Plumbing finished the work');
   expect(await offeredFor(early.bookings[2])).toEqual(['again']);
 
   const [first, last] = (await newQuotedJob(customer, mason, ['01-11', '01-12'].map(dayOn))).bookings;

@@ -23,14 +23,12 @@ async function mailedAt(instant = server.clock.now().getTime()) {
   server.clock.stopAt(new Date(instant));
   await passQueueTime(server, MINUTE);
   await expect.poll(() => dueTasks(server)).toEqual([]);
-  const subjects = async (person) => {
-    const titles = (await inboxOf(person)).map(({ title }) => title);
-    return server.mailbox.items
-      .filter(({ to, subject }) => to === person.email && titles.includes(subject))
+  const subjects = (person) =>
+    server.mailbox.items
+      .filter(({ to, unsubscribeUrl }) => to === person.email && unsubscribeUrl)
       .map(({ subject }) => subject)
       .sort();
-  };
-  return { customer: await subjects(customer), plumber: await subjects(plumber) };
+  return { customer: subjects(customer), plumber: subjects(plumber) };
 }
 
 async function setOffLate() {
@@ -44,16 +42,26 @@ async function setOffLate() {
 test('what is still true goes out, with only the latest delay', async () => {
   await setOffLate();
   expect(await mailedAt()).toEqual({
-    customer: ['Booking confirmed', 'On the way', 'Reminder: starting soon', 'Running late'],
+    customer: [
+      'The tradesperson confirmed your booking',
+      'The tradesperson is due today at 10:00',
+      'The tradesperson is on the way',
+      'The tradesperson is running late',
+    ],
     plumber: [],
   });
-  expect(server.mailbox.items.findLast(({ subject }) => subject === 'Running late')!.text).toContain('10:30');
+  expect(
+    server.mailbox.items.findLast(({ subject }) => subject === 'The tradesperson is running late')!.text,
+  ).toContain('10:30');
 });
 
 test('after three days off, a message is still mailed, but nothing about the past visit', async () => {
   await setOffLate();
   await plumber.post(`${path}/messages`, { text: 'I left my wrench under the sink.' });
-  expect(await mailedAt(START + 3 * DAY)).toEqual({ customer: ['New message'], plumber: [] });
+  expect(await mailedAt(START + 3 * DAY)).toEqual({
+    customer: ['The tradesperson sent you a message'],
+    plumber: [],
+  });
 });
 
 test('a request is not mailed after its start', async () => {
@@ -64,7 +72,7 @@ test('a cancellation supersedes the alerts of both parties, and leaves their inb
   await setOffLate();
   await plumber.post(`${path}/proposals`, { price: 90 });
   await customer.patch(`${path}/status`, { status: 'cancelled', reason: 'It has stopped dripping.' });
-  expect(await mailedAt()).toEqual({ customer: [], plumber: ['Booking cancelled'] });
+  expect(await mailedAt()).toEqual({ customer: [], plumber: ['The customer cancelled the booking'] });
   expect(await inboxOf(customer)).toHaveLength(6);
 });
 
@@ -73,8 +81,8 @@ test('an answer supersedes a request and its reminder, and no other booking’s'
   await server.travelTo(START - DAY - HOUR);
   await confirm();
   expect(await mailedAt()).toEqual({
-    customer: ['Booking confirmed'],
-    plumber: ['New request', 'Request still waiting'],
+    customer: ['The tradesperson confirmed your booking'],
+    plumber: ['The customer is waiting for your answer', 'The customer sent you a request'],
   });
 });
 
@@ -82,14 +90,17 @@ test('a move supersedes all that gave the old time', async () => {
   await setOffLate();
   const { id } = await customer.post(`${path}/proposals`, { slotStart: new Date(START + DAY) });
   await plumber.patch(`${path}/proposals/${id}`, { status: 'accepted' });
-  expect(await mailedAt()).toEqual({ customer: ['Proposal accepted'], plumber: [] });
+  expect(await mailedAt()).toEqual({ customer: ['The tradesperson accepted the new time'], plumber: [] });
 });
 
 test('a proposed time that is withdrawn is not mailed, and silences no price', async () => {
   await plumber.post(`${path}/proposals`, { price: 90 });
   const { id } = await plumber.post(`${path}/proposals`, { slotStart: new Date(START + DAY) });
   await plumber.patch(`${path}/proposals/${id}`, { status: 'withdrawn' });
-  expect((await mailedAt()).customer).toEqual(['New proposal', 'Proposal withdrawn']);
+  expect((await mailedAt()).customer).toEqual([
+    'The tradesperson proposed a new price',
+    'The tradesperson withdrew the new time',
+  ]);
 });
 
 test('a withdrawn no-show report is not mailed', async () => {
@@ -97,7 +108,7 @@ test('a withdrawn no-show report is not mailed', async () => {
   await server.travelTo(START + 2 * HOUR);
   await customer.post(`${path}/no-show`);
   await customer.delete(`${path}/no-show`);
-  expect(await mailedAt()).toEqual({ customer: [], plumber: ['Report withdrawn'] });
+  expect(await mailedAt()).toEqual({ customer: [], plumber: ['The customer withdrew their report'] });
 });
 
 test('a suspension that has been lifted is not mailed', async () => {

@@ -45,10 +45,12 @@ describe('database 1, filled by commit 74f0b73', () => {
 
   test('gives the same answers to the same tokens, with at most new fields', async () => {
     expect(release.answers.length).toBeGreaterThan(50);
+    // A reminder that is still to come is worded afresh at each read.
+    const withoutWording = (item) => (item.message ? { ...item, message: item.message.data } : item);
     // The next test has the two things that today's rules change.
     const unchanged = (body) => ({
       ...body,
-      items: body.items?.filter(({ id }) => id !== ids.pendingNoShow),
+      items: body.items?.filter(({ id }) => id !== ids.pendingNoShow).map(withoutWording),
       reliability: body.reliability?.timeToAnswer,
     });
     for (const { who, path, body } of release.answers)

@@ -160,21 +160,19 @@ test('an open stream holds back neither the push nor the mail of a call, an offe
   const pushes = () => phone.received.map(({ title, body }) => `${title}: ${body}`);
 
   const { jobs } = await callForHelp(customer, [pro, unreachable]);
-  await expect
-    .poll(pushes)
-    .toEqual(['Urgent call: Camille Durand needs help now. Say when you can be there.']);
-  await expect.poll(() => subjectsOf(unreachable)).toContain('Urgent call');
+  await expect.poll(pushes).toEqual(['Camille Durand needs urgent help: Say when you can be there.']);
+  await expect.poll(() => subjectsOf(unreachable)).toContain('The customer needs urgent help');
 
   const offer = await offerToCome(pro, jobs[0]!, minutesAfterNoon(35));
-  await expect.poll(() => subjectsOf(customer)).toContain('Someone can come');
+  await expect.poll(() => subjectsOf(customer)).toContain('The tradesperson can be there by 12:35');
   expect((await inboxOf(customer))[0]!.body).toBe(
-    'Marais Plumbing can be there by 12:35, for €60.00 and then €50.00 an hour.',
+    'The call-out is €60.00, then €50.00 an hour. Accept to book them.',
   );
 
   await accept(customer, offer);
   await expect
     .poll(pushes)
-    .toContain('Urgent call accepted: Camille Durand expects you by 12:35. Open the job for the address.');
+    .toContain('Camille Durand expects you by 12:35: Your offer was accepted. Open the job for the address.');
 });
 
 test('an urgent alert goes ahead of those already queued, however they were batched', async () => {

@@ -28,8 +28,8 @@ test('a delay reaches each customer with their own time, until the slack has abs
 
   expect(await newsFor(second)).toHaveLength(3);
   expect(await newsFor(third)).toEqual([
-    'Marais Plumbing now expects to be on time for “Fix a leak” on Monday 11 January at 13:00.',
-    'Marais Plumbing now expects to arrive at 13:18 for “Fix a leak” on Monday 11 January at 13:00.',
+    'Expect them on Monday 11 January at 13:00 for “Fix a leak”, as booked.',
+    'Expect them at 13:18 for “Fix a leak”, which was due on Monday 11 January at 13:00.',
   ]);
   expect(await plumber.get(second.path)).toMatchObject({
     status: 'confirmed',
@@ -51,7 +51,7 @@ test('"on my way" is told once, and news of the arrival ends with the start or a
   for (const { path } of [first, first, second]) await plumber.post(`${path}/on-my-way`);
   await plumber.put(`${first.path}/delay`, { minutes: 30 });
   expect(await newsFor(first, 'on_my_way')).toEqual([
-    'Marais Plumbing is on the way for “Fix a leak” on Monday 11 January at 09:00.',
+    'Be ready to let them in for “Fix a leak” on Monday 11 January at 09:00.',
   ]);
   expect((await first.customer.get(first.path)).localSetOff).toBe('2027-01-11T08:30+01:00');
 
@@ -88,7 +88,7 @@ test('a delay reported for a later job outlasts a wrong one that is taken back',
   await plumber.put(`${third.path}/delay`, { minutes: 20 });
   await plumber.put(`${second.path}/delay`, { minutes: 120 });
   await plumber.put(`${second.path}/delay`, { minutes: 0 });
-  expect((await newsFor(third)).map((text) => /arrive at (\S+)/.exec(text)?.[1])).toEqual([
+  expect((await newsFor(third)).map((text) => /them at (\S+)/.exec(text)?.[1])).toEqual([
     '13:20',
     '13:54',
     '13:20',
@@ -112,7 +112,7 @@ test('after a start that is less late than reported, the later customers can be 
     { id: second.id, delayMinutes: 4 },
     { id: third.id, delayMinutes: 10 },
   ]);
-  expect((await newsFor(second))[0]).toContain('now expects to arrive at 10:34');
+  expect((await newsFor(second))[0]).toContain('Expect them at 10:34');
   expect(await newsFor(first)).toHaveLength(1);
   expect((await correct()).body.told).toEqual([]);
 });

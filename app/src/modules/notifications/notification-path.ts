@@ -7,6 +7,8 @@ export function notificationPath({ kind, bookingId, jobId, invoiceId }: Subject)
   if (invoiceId) return `/invoice/${invoiceId}`;
   // An alert from before jobs had ids of their own names only the booking, whose id its job then took.
   if (kind === 'message') return `/messages/${jobId ?? bookingId}`;
+  if (kind === 'problem') return `/problem/${jobId}`;
+  if (kind === 'due_again') return `/again/${bookingId}`;
   if (bookingId) return `/booking/${bookingId}`;
   if (jobId) return `/job/${jobId}`;
   if (kind === 'calendar') return '/pro/calendars';

@@ -9,11 +9,11 @@ const WORDS: Translated<Record<Occasion, { title: string; sentence: string }>> =
   en: {
     failed: {
       title: 'A calendar could not be read',
-      sentence: 'Its last times stay blocked, but new events are missed until we can read it again.',
+      sentence: 'Check its link. Until it works, its last times stay blocked but new events are missed.',
     },
     unreadable_event: {
       title: 'An event could not be read',
-      sentence: 'That event blocks no time. The calendar’s other events still do.',
+      sentence: 'Add that event as busy time. The others still block their times.',
     },
     running_out: {
       title: 'A calendar file is running out',
@@ -24,11 +24,11 @@ const WORDS: Translated<Record<Occasion, { title: string; sentence: string }>> =
     failed: {
       title: 'Un agenda n’a pas pu être lu',
       sentence:
-        'Ses dernières plages restent bloquées, mais les nouveaux événements manquent tant qu’il reste illisible.',
+        'Vérifiez son lien. D’ici là, ses dernières plages restent bloquées, mais les nouveaux événements manquent.',
     },
     unreadable_event: {
       title: 'Un événement n’a pas pu être lu',
-      sentence: 'Cet événement ne bloque aucun créneau, contrairement aux autres de l’agenda.',
+      sentence: 'Bloquez vous-même le créneau de cet événement. Les autres restent pris en compte.',
     },
     running_out: {
       title: 'Un fichier d’agenda arrive à son terme',

@@ -11,16 +11,17 @@ import { readWholeJob } from './read-whole-job';
 // It names nobody at the door, since an inbox outlasts the time for which they are shared.
 const CONTACT_CHANGED: BookingNotification = {
   kind: 'status_change',
+  subkind: 'door_changed',
   topic: 'contact',
   supersedes: ['contact'],
   wording: {
     en: [
-      'Change at the door',
-      ({ who, job, when }) => `${who} changed who opens the door for ${job} ${when}.`,
+      ({ who }) => `${who} changed who opens the door`,
+      ({ job, when }) => `See who will let you in ${when} for ${job}.`,
     ],
     fr: [
-      'Changement sur place',
-      ({ who, job, when }) => `${who} a changé la personne sur place pour ${job} prévue ${when}.`,
+      ({ who }) => `${who} a changé la personne sur place`,
+      ({ job, when }) => `Voyez qui vous ouvrira ${when} pour ${job}.`,
     ],
   },
 };

@@ -12,10 +12,10 @@ const ONE_ALERT_EVERY = 10 * MINUTE;
 const NEW_MESSAGE: BookingNotification = {
   kind: 'message',
   wording: {
-    en: ['New message', ({ who, job, when }) => `${who} wrote to you about ${job}${when && ` ${when}`}.`],
+    en: [({ who }) => `${who} sent you a message`, ({ job }) => `It is about ${job}. Open it to reply.`],
     fr: [
-      'Nouveau message',
-      ({ who, job, when }) => `${who} vous a écrit au sujet de ${job}${when && ` prévue ${when}`}.`,
+      ({ who }) => `${who} vous a écrit`,
+      ({ job }) => `Son message concerne ${job}. Ouvrez-le pour répondre.`,
     ],
   },
 };

@@ -51,18 +51,19 @@ export const readJob: ReadContent = async (db, sought, now) => {
   const content = await readJobContent(db, sought, now);
   const notifications = await db
     .selectFrom('notifications')
-    .select('body')
+    .select(['title', 'body'])
     .where('userId', '=', viewerId)
     .where(
       sql<boolean>`(job_id = ${jobId} or booking_id = any(array(select id from bookings where job_id = ${jobId})))`,
     )
     .where('kind', '!=', 'account')
-    .whereRef('body', '!=', 'plainBody')
-    .groupBy('body')
+    .where(sql<boolean>`(title <> plain_title or body <> plain_body)`)
+    .groupBy(['title', 'body'])
     .orderBy((eb) => eb.fn.max('seq'), 'desc')
     .limit(MAX_NOTIFICATIONS_QUOTED)
     .execute();
-  content?.items.push(...textItems('notifications', jobId, notifications.map(({ body }) => body).join('\n')));
+  const quoted = notifications.map(({ title, body }) => `${title} · ${body}`).join('\n');
+  content?.items.push(...textItems('notifications', jobId, quoted));
   return content;
 };
 

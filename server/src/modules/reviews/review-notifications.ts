@@ -3,23 +3,23 @@ import type { BookingNotification } from '../jobs/bookings/notify-party';
 export const REVIEWED: BookingNotification = {
   kind: 'review',
   wording: {
-    en: ['New review', ({ who, job }) => `${who} reviewed ${job}.`],
-    fr: ['Nouvel avis', ({ who, job }) => `${who} a donné son avis sur ${job}.`],
+    en: [({ who }) => `${who} left you a review`, ({ job }) => `See what they thought of ${job}.`],
+    fr: [({ who }) => `${who} vous a laissé un avis`, ({ job }) => `Découvrez sa note pour ${job}.`],
   },
 };
 
 export const REPLACED: BookingNotification = {
   kind: 'review',
   wording: {
-    en: ['Review updated', ({ who, job }) => `${who} replaced their review of ${job}.`],
-    fr: ['Avis mis à jour', ({ who, job }) => `${who} a remplacé son avis sur ${job}.`],
+    en: [({ who }) => `${who} updated their review`, ({ job }) => `See what they now think of ${job}.`],
+    fr: [({ who }) => `${who} a modifié son avis`, ({ job }) => `Découvrez sa nouvelle note pour ${job}.`],
   },
 };
 
 export const REPLIED: BookingNotification = {
   kind: 'review',
   wording: {
-    en: ['Reply to your review', ({ who, job }) => `${who} replied to your review of ${job}.`],
-    fr: ['Réponse à votre avis', ({ who, job }) => `${who} a répondu à votre avis sur ${job}.`],
+    en: [({ who }) => `${who} replied to your review`, ({ job }) => `Read what they said about ${job}.`],
+    fr: [({ who }) => `${who} a répondu à votre avis`, ({ job }) => `Lisez sa réponse au sujet de ${job}.`],
   },
 };

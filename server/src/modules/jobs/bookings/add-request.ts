@@ -17,7 +17,8 @@ const requestedBy = ({ customer }: NewJob): Step => ({
 
 export async function addRequest(trx: Trx, job: NewJob, slot: Slot, now: Date): Promise<StoredBooking> {
   const booking = await addJobWithBooking(trx, job, slot, [requestedBy(job)], now);
-  await notifyParty(trx, booking, 'tradesperson', statusNotification(booking, 'requested'), now);
+  const news = statusNotification(booking, 'requested', 'tradesperson');
+  await notifyParty(trx, booking, 'tradesperson', news, now);
   return booking;
 }
 

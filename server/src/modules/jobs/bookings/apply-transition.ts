@@ -10,7 +10,6 @@ import { keepProposedPrice } from '../quotes/proposed-prices';
 import { recordAnswer } from '../record-answer';
 import { notificationFor } from './notify-party';
 import type { StoredBooking } from './read-bookings';
-import { withLaterVisits } from './series-notifications';
 import { statusNotification } from './status-notifications';
 import { updateBookings } from './write-bookings';
 
@@ -55,9 +54,12 @@ export async function applyTransition(
   );
   const notifications = changed.flatMap((booking) => {
     const ofJob = changed.filter(({ jobId }) => jobId === booking.jobId);
-    const news = withLaterVisits(statusNotification(booking, transition.event), ofJob.length - 1);
     return ROLES.filter((role) => booking[role].id !== by).map((role) => ({
-      ...notificationFor(booking, role, news),
+      ...notificationFor(
+        booking,
+        role,
+        statusNotification(booking, transition.event, role, ofJob.length - 1),
+      ),
       speaksForJob: booking === ofJob[0],
     }));
   });

@@ -1,6 +1,6 @@
 import type { Role } from '@tradesman/contract/rules/roles';
 import { otherParty } from '@tradesman/contract/rules/transitions';
-import type { Translated } from '@tradesman/contract/text/language';
+import type { Language, Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../../db/schema';
 import { sayWhen } from '../../../time/say-when';
 import { notify, type AlertTerms, type NewNotification } from '../../notifications/notify';
@@ -18,12 +18,14 @@ interface Facts {
 /** The topics of the alerts that take a visit's time and status for granted. */
 export const VISIT_TOPICS = ['status', 'reminder', 'on_my_way', 'running_late', 'contact'];
 
-type Phrase = string | ((facts: Facts) => string);
+type Say = (facts: Facts) => string;
+
+/** The title says who did what. The body says which job, and what to do next. */
+export type Wording = Translated<[title: string | Say, body: Say]>;
 
 export interface BookingNotification
   extends AlertTerms, Pick<NewNotification, 'kind' | 'subkind' | 'invoiceId'> {
-  /** The title says who did what. The body says which job, and what to do next. */
-  wording: Translated<[title: Phrase, body: (facts: Facts) => string]>;
+  wording: Wording;
 }
 
 const WITHOUT_NAMES: Translated<Record<Role | 'job', string>> = {
@@ -67,6 +69,16 @@ export function notificationFor(
 /** A sentence may open with the job. A name stays as its owner writes it. */
 function capitalised(sentence: string, { job }: Facts): string {
   return sentence.startsWith(job) ? sentence.charAt(0).toUpperCase() + sentence.slice(1) : sentence;
+}
+
+/** Adds to the body those sentences that apply. */
+export function followedBy(wording: Wording, ...sentences: (Translated | false)[]): Wording {
+  function inLanguage(language: Language): Wording[Language] {
+    const [title, say] = wording[language];
+    const added = sentences.flatMap((sentence) => (sentence ? sentence[language] : []));
+    return [title, (facts) => [say(facts), ...added].join(' ')];
+  }
+  return { en: inLanguage('en'), fr: inLanguage('fr') };
 }
 
 export function notifyParty(

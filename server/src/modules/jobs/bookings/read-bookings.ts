@@ -42,6 +42,7 @@ type Visit = Omit<
 
 /** One visit, with all that is known of its job. */
 export interface StoredBooking extends Visit, StoredJob {
+  bookedAs?: Tables['bookings']['bookedAs'];
   statusHistory: JobEvent[];
   /** The accepted ones and the open ones, oldest first. */
   proposals: StoredProposal[];
@@ -77,7 +78,7 @@ export function selectBookings(db: Db): SelectQueryBuilder<Tables, 'jobs' | 'boo
     .innerJoin('bookings', 'bookings.jobId', 'jobs.id')
     .select(['bookings.id', 'bookings.seq', 'bookings.createdAt', 'updatedAt', 'dueAt', 'status', 'active'])
     .select(['slotStart', 'slotEnd', 'slotAgreedAt', 'delayMinutes', 'reportedDelayMinutes', 'setOffAt'])
-    .select(['cancelReason', 'cancelCause', 'cancelSide', 'noShowSide', 'disputed', 'series'])
+    .select(['cancelReason', 'cancelCause', 'cancelSide', 'noShowSide', 'disputed', 'series', 'bookedAs'])
     .select([
       STATUS_HISTORY.as('statusHistory'),
       EARLIER_JOBS.as('earlierJobs'),

@@ -12,17 +12,21 @@ export function newEnquiryNotification({ urgent, lapsesAt }: StoredEnquiry): Boo
     topic: 'enquiry',
     alertUntil: lapsesAt,
     urgent,
+    ...(urgent && { subkind: 'urgent' }),
     wording: urgent
       ? {
-          en: ['Urgent call', ({ who }) => `${who} needs help now. Say when you can be there.`],
+          en: [({ who }) => `${who} needs urgent help`, () => 'Say when you can be there.'],
           fr: [
-            'Appel urgent',
-            ({ who }) => `${who} a besoin d’aide tout de suite. Indiquez quand vous pouvez venir.`,
+            ({ who }) => `${who} a besoin d’un dépannage urgent`,
+            () => 'Indiquez quand vous pouvez venir.',
           ],
         }
       : {
-          en: ['New enquiry', ({ who }) => `${who} asks you to quote for a job.`],
-          fr: ['Nouvelle demande de devis', ({ who }) => `${who} vous demande un devis.`],
+          en: [({ who }) => `${who} asked you for a quote`, () => 'Send a price, ask a question or decline.'],
+          fr: [
+            ({ who }) => `${who} vous demande un devis`,
+            () => 'Envoyez un prix, posez une question ou refusez.',
+          ],
         },
   };
 }
@@ -32,41 +36,35 @@ export const STILL_UNANSWERED: BookingNotification = {
   topic: 'enquiry',
   supersedes: ['enquiry'],
   wording: {
-    en: [
-      'Enquiry still waiting',
-      ({ who }) => `${who} is waiting for your answer. Quote, ask a question or decline.`,
-    ],
-    fr: [
-      'Demande de devis en attente',
-      ({ who }) => `${who} attend votre réponse. Envoyez un devis, posez une question ou refusez.`,
-    ],
+    en: [({ who }) => `${who} is waiting for your quote`, () => 'Answer before their enquiry ends.'],
+    fr: [({ who }) => `${who} attend votre devis`, () => 'Répondez avant que sa demande n’expire.'],
   },
 };
 
 export const DECLINED: BookingNotification = {
   ...ENDED,
+  subkind: 'declined',
   wording: {
-    en: ['Enquiry declined', ({ who }) => `${who} cannot take on your job.`],
-    fr: ['Demande refusée', ({ who }) => `${who} ne peut pas se charger de votre demande.`],
+    en: [({ who }) => `${who} cannot take on your job`, () => 'You can ask someone else.'],
+    fr: [({ who }) => `${who} ne peut pas donner suite`, () => 'Vous pouvez faire appel à un autre artisan.'],
   },
 };
 
 // The same for a block, a deletion and the choice of someone else, so that it gives none of them away.
 export const CLOSED: BookingNotification = {
   ...ENDED,
+  subkind: 'withdrawn',
   wording: {
-    en: ['Job closed', ({ job }) => `Nothing more is needed for ${job}: it has been closed.`],
-    fr: ['Demande close', ({ job }) => `Il n’y a plus rien à faire pour ${job} : la demande est close.`],
+    en: ['Job closed', ({ job }) => `Nothing more is needed for ${job}.`],
+    fr: ['Demande close', ({ job }) => `Il n’y a plus rien à faire pour ${job}.`],
   },
 };
 
 export const LAPSED: BookingNotification = {
   ...ENDED,
+  subkind: 'expired',
   wording: {
-    en: ['Enquiry ended', ({ who }) => `${who} and you agreed no quote in time, so the enquiry has ended.`],
-    fr: [
-      'Demande expirée',
-      ({ who }) => `${who} et vous n’avez convenu d’aucun devis à temps : la demande a expiré.`,
-    ],
+    en: ['Enquiry ended', ({ who }) => `${who} and you did not agree on a quote in time.`],
+    fr: ['Demande expirée', ({ who }) => `${who} et vous n’avez convenu d’aucun devis à temps.`],
   },
 };

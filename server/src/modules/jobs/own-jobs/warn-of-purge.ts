@@ -31,7 +31,7 @@ export async function warnOfPurge(trx: Trx, leaverId: string, now: Date): Promis
     .execute();
   const warnings = nextVisits.map(({ language, ...about }): NewNotification => {
     const [title, body] = CLIENT_HAS_LEFT[language];
-    return { ...about, kind: 'status_change', title, body, plainBody: body };
+    return { ...about, kind: 'status_change', subkind: 'client_left', title, body, plainBody: body };
   });
   await notify(trx, warnings, now);
 }

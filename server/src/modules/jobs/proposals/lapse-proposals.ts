@@ -36,7 +36,7 @@ export async function lapseProposals(trx: Trx, tradespersonIds: string[], now: D
     const proposal = proposalsOnOffer(booking, now).find(({ slotStart }) => slotStart);
     if (!proposal || !(await refusalOfTime(trx, booking, proposal, now))) continue;
     await trx.updateTable('proposals').set({ slotGone: true }).where('id', '=', proposal.id).execute();
-    const news = slotGoneNotification(proposal, booking);
+    const news = slotGoneNotification(proposal);
     await notify(
       trx,
       ROLES.map((role) => notificationFor(booking, role, news)),

@@ -2,7 +2,7 @@ import { moneyFormat } from '@tradesman/contract/rules/money';
 import type { Language, Translated } from '@tradesman/contract/text/language';
 import { sayWhen } from '../../../time/say-when';
 import type { AlertTerms } from '../../notifications/notify';
-import { VISIT_TOPICS, type BookingNotification } from '../bookings/notify-party';
+import { VISIT_TOPICS, type BookingNotification, type Wording } from '../bookings/notify-party';
 import type { StoredBooking, StoredProposal } from '../bookings/read-bookings';
 
 const TERMS: Translated<{ time: string; price: string; and: string }> = {
@@ -12,14 +12,48 @@ const TERMS: Translated<{ time: string; price: string; and: string }> = {
 
 type Outcome = 'proposed' | 'accepted' | 'declined' | 'withdrawn';
 
-const OUTCOMES: Record<Outcome, Translated<[title: string, verb: string]>> = {
-  proposed: { en: ['New proposal', 'proposes'], fr: ['Nouvelle proposition', 'propose'] },
-  accepted: { en: ['Proposal accepted', 'accepted'], fr: ['Proposition acceptée', 'a accepté'] },
-  declined: { en: ['Proposal declined', 'declined'], fr: ['Proposition déclinée', 'a décliné'] },
-  withdrawn: {
-    en: ['Proposal withdrawn', 'no longer proposes'],
-    fr: ['Proposition retirée', 'renonce à proposer'],
-  },
+/** `change` is "time" or "price", and `terms` gives them in full. */
+const OUTCOMES: Record<Outcome, (change: Translated, terms: Translated) => Wording> = {
+  proposed: (change, terms) => ({
+    en: [
+      ({ who }) => `${who} proposed a new ${change.en}`,
+      ({ job }) => `Accept or decline ${terms.en} for ${job}.`,
+    ],
+    fr: [
+      ({ who }) => `${who} propose un changement ${change.fr}`,
+      ({ job }) => `Acceptez ou refusez ${terms.fr} pour ${job}.`,
+    ],
+  }),
+  accepted: (change, terms) => ({
+    en: [
+      ({ who }) => `${who} accepted the new ${change.en}`,
+      ({ job }) => `You agreed on ${terms.en} for ${job}.`,
+    ],
+    fr: [
+      ({ who }) => `${who} a accepté le changement ${change.fr}`,
+      ({ job }) => `Vous avez convenu d’${terms.fr} pour ${job}.`,
+    ],
+  }),
+  declined: (change, terms) => ({
+    en: [
+      ({ who }) => `${who} declined the new ${change.en}`,
+      ({ job }) => `You had proposed ${terms.en}. Nothing changes for ${job}.`,
+    ],
+    fr: [
+      ({ who }) => `${who} a refusé le changement ${change.fr}`,
+      ({ job }) => `Vous aviez proposé ${terms.fr}. Rien ne change pour ${job}.`,
+    ],
+  }),
+  withdrawn: (change, terms) => ({
+    en: [
+      ({ who }) => `${who} withdrew the new ${change.en}`,
+      ({ job }) => `They had proposed ${terms.en}. Nothing changes for ${job}.`,
+    ],
+    fr: [
+      ({ who }) => `${who} renonce au changement ${change.fr}`,
+      ({ job }) => `Il s’agissait d’${terms.fr}. Rien ne change pour ${job}.`,
+    ],
+  }),
 };
 
 export function proposalNotification(
@@ -27,32 +61,29 @@ export function proposalNotification(
   proposal: StoredProposal,
   booking: StoredBooking,
 ): BookingNotification {
-  const { en, fr } = OUTCOMES[outcome];
+  const terms = { en: sayTerms(proposal, booking, 'en'), fr: sayTerms(proposal, booking, 'fr') };
   return {
     kind: 'proposal',
+    ...(outcome !== 'proposed' && { subkind: outcome === 'accepted' ? 'confirmed' : outcome }),
     ...alertTerms(outcome, proposal),
-    wording: {
-      en: [en[0], ({ who, job }) => `${who} ${en[1]} ${sayTerms(proposal, booking, 'en')} for ${job}.`],
-      fr: [fr[0], ({ who, job }) => `${who} ${fr[1]} ${sayTerms(proposal, booking, 'fr')} pour ${job}.`],
-    },
+    wording: OUTCOMES[outcome](sayChange(proposal), terms),
   };
 }
 
-export function slotGoneNotification(proposal: StoredProposal, booking: StoredBooking): BookingNotification {
+export function slotGoneNotification(proposal: StoredProposal): BookingNotification {
   return {
     kind: 'proposal',
+    subkind: 'expired',
     ...alertTerms('proposed', proposal),
     supersedes: [topicOf(proposal)],
     wording: {
       en: [
-        'Proposed time no longer free',
-        ({ job, when }) =>
-          `The proposal of ${sayTerms(proposal, booking, 'en')} has ended, as that time is no longer free. The booking for ${job} stays ${when}.`,
+        'The proposed time is no longer free',
+        ({ job, when }) => `${job} stays ${when}. You can propose another time.`,
       ],
       fr: [
         'Le créneau proposé n’est plus libre',
-        ({ job, when }) =>
-          `La proposition d’${sayTerms(proposal, booking, 'fr')} ne tient plus, car ce créneau n’est plus libre. La réservation de ${job} reste prévue ${when}.`,
+        ({ job, when }) => `${job} reste prévue ${when}. Vous pouvez proposer un autre horaire.`,
       ],
     },
   };
@@ -61,6 +92,13 @@ export function slotGoneNotification(proposal: StoredProposal, booking: StoredBo
 /** A time and a price can both be open, so news of one must not silence the other. */
 export function topicOf({ slotStart }: StoredProposal): string {
   return slotStart ? 'proposed_time' : 'proposed_price';
+}
+
+function sayChange({ slotStart, price }: StoredProposal): Translated {
+  if (!slotStart) return { en: 'price', fr: 'de prix' };
+  return price === null
+    ? { en: 'time', fr: 'd’horaire' }
+    : { en: 'time and price', fr: 'd’horaire et de prix' };
 }
 
 function sayTerms(

@@ -15,15 +15,20 @@ const DATES_TAKEN: Translated = {
   fr: 'Ces dates ne sont plus libres : rien n’a été réservé. Demandez-en d’autres.',
 };
 
+/** Whether the work would have no visit once this quote is accepted. */
+export function leavesDatesToAgree({ enquiry, bookings }: LoadedJob, quote: StoredQuote): boolean {
+  // While an enquiry is open, its visits are only to look.
+  const hasVisitForIt =
+    (enquiry?.status !== 'open' || quote.lookOnly) && bookings.some(({ active }) => active);
+  return quote.visits.length === 0 && !hasVisitForIt;
+}
+
 /** A refusal takes the whole transaction back, so every visit is booked or none. */
 export async function acceptQuote(trx: Trx, job: LoadedJob, quote: StoredQuote, now: Date): Promise<void> {
   const { jobId, enquiry, customer } = job;
   await agreeTerms(trx, job, quote);
-  // While an enquiry is open, its visits are only to look.
-  const hasVisitForIt =
-    (enquiry?.status !== 'open' || quote.lookOnly) && job.bookings.some(({ active }) => active);
   if (quote.visits.length > 0) await bookQuotedVisits(trx, job, quote, now);
-  else if (!hasVisitForIt)
+  if (leavesDatesToAgree(job, quote))
     await trx.updateTable('quotes').set({ awaitsDates: true }).where('id', '=', quote.id).execute();
 
   if (!enquiry || !customer.id) return;

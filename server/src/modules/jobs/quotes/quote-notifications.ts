@@ -3,55 +3,60 @@ import { moneyFormat } from '@tradesman/contract/rules/money';
 import { totalsOf } from '@tradesman/contract/rules/totals';
 import type { Language, Translated } from '@tradesman/contract/text/language';
 import { sayWhen } from '../../../time/say-when';
-import type { BookingNotification } from '../bookings/notify-party';
+import { followedBy, type BookingNotification, type Wording } from '../bookings/notify-party';
 import type { LoadedJob } from '../load-jobs';
+import { leavesDatesToAgree } from './accept-quote';
 import type { StoredQuote } from './read-quotes';
 import { wordUrgentAcceptance, wordUrgentOffer } from './urgent-notifications';
 
 export type QuoteAnswer = 'accepted' | 'declined' | 'withdrawn';
 
-/** The title for a quote, the title for an offer of visits alone, and a sentence around its terms. */
-type Words = Translated<[string, string, (who: string, terms: string) => string]>;
+/** `offer` is "quote" or "offer", and `terms` gives its price and visits. */
+type Words = (offer: Translated, terms: Translated) => Wording;
 
-const NEW: Words = {
-  en: ['New quote', 'Visit offered', (who, terms) => `${who} offers ${terms}.`],
-  fr: ['Nouveau devis', 'Rendez-vous proposé', (who, terms) => `${who} propose ${terms}.`],
-};
-const ENDING_SOON: Words = {
+const NEW: Words = (offer, terms) => ({
   en: [
-    'Quote still waiting',
-    'Offer still waiting',
-    (who, terms) => `${who} still offers ${terms}. Answer before it expires.`,
+    ({ who }) => `${who} sent you their ${offer.en}`,
+    () => `It is for ${terms.en}. Accept or decline it.`,
   ],
   fr: [
-    'Devis en attente',
-    'Proposition en attente',
-    (who, terms) => `${who} propose toujours ${terms}. Répondez avant son expiration.`,
+    ({ who }) => `${who} vous a envoyé son ${offer.fr}`,
+    () => `La proposition porte sur ${terms.fr}. Acceptez-la ou refusez-la.`,
   ],
-};
+});
+const ENDING_SOON: Words = (offer, terms) => ({
+  en: [
+    ({ who }) => `${who} is waiting for your answer`,
+    () => `Their ${offer.en} is for ${terms.en}. Answer before it expires.`,
+  ],
+  fr: [
+    ({ who }) => `${who} attend votre réponse`,
+    () => `Son ${offer.fr} porte sur ${terms.fr}. Répondez avant son expiration.`,
+  ],
+});
 const ANSWERED: Record<QuoteAnswer, Words> = {
-  accepted: {
-    en: ['Quote accepted', 'Visit accepted', (who, terms) => `${who} accepted ${terms}.`],
-    fr: ['Devis accepté', 'Rendez-vous accepté', (who, terms) => `${who} a accepté ${terms}.`],
-  },
-  declined: {
-    en: ['Quote declined', 'Visit declined', (who, terms) => `${who} declined ${terms}.`],
-    fr: ['Devis refusé', 'Rendez-vous refusé', (who, terms) => `${who} a refusé ${terms}.`],
-  },
-  withdrawn: {
-    en: ['Quote withdrawn', 'Offer withdrawn', (who, terms) => `${who} no longer offers ${terms}.`],
-    fr: ['Devis retiré', 'Proposition retirée', (who, terms) => `${who} renonce à proposer ${terms}.`],
-  },
+  accepted: (offer, terms) => ({
+    en: [({ who }) => `${who} accepted your ${offer.en}`, () => `You agreed on ${terms.en}.`],
+    fr: [({ who }) => `${who} a accepté votre ${offer.fr}`, () => `Votre accord porte sur ${terms.fr}.`],
+  }),
+  declined: (offer, terms) => ({
+    en: [({ who }) => `${who} declined your ${offer.en}`, () => `It was for ${terms.en}.`],
+    fr: [({ who }) => `${who} a refusé votre ${offer.fr}`, () => `Vous aviez proposé ${terms.fr}.`],
+  }),
+  withdrawn: (offer, terms) => ({
+    en: [({ who }) => `${who} withdrew their ${offer.en}`, () => `It was for ${terms.en}.`],
+    fr: [({ who }) => `${who} a retiré son ${offer.fr}`, () => `La proposition portait sur ${terms.fr}.`],
+  }),
 };
 
-const TERMS: Translated<{ price: string; with: string; visits: (count: number, when: string) => string }> = {
+const OFFER_DATES: Translated = { en: 'Now offer dates for the work.', fr: 'Proposez maintenant des dates.' };
+
+const TERMS: Translated<{ with: string; visits: (count: number, when: string) => string }> = {
   en: {
-    price: 'a quote of',
     with: ', with ',
     visits: (count, when) => (count === 1 ? `a visit ${when}` : `${count} visits, the first ${when}`),
   },
   fr: {
-    price: 'un devis de',
     with: ', avec ',
     visits: (count, when) =>
       count === 1 ? `un rendez-vous ${when}` : `${count} rendez-vous, le premier ${when}`,
@@ -63,6 +68,7 @@ export function newQuoteNotification(quote: StoredQuote, job: LoadedJob): Bookin
   return {
     ...whileOpen(quote),
     urgent,
+    ...(urgent && { subkind: 'urgent' }),
     wording: (urgent && wordUrgentOffer(quote, job)) || word(NEW, quote, job),
   };
 }
@@ -78,15 +84,22 @@ export function answerNotification(
 ): BookingNotification {
   const urgent = isUrgentCall(job) && answer === 'accepted';
   const wording = (urgent && wordUrgentAcceptance(quote, job)) || word(ANSWERED[answer], quote, job);
-  return { kind: 'quote', supersedes: [topicOf(quote)], urgent, wording };
+  const needsDates = answer === 'accepted' && leavesDatesToAgree(job, quote);
+  return {
+    kind: 'quote',
+    subkind: answer === 'accepted' ? 'confirmed' : answer,
+    supersedes: [topicOf(quote)],
+    urgent,
+    wording: followedBy(wording, needsDates && OFFER_DATES),
+  };
 }
 
 export const NEW_DATES_ASKED: BookingNotification = {
   kind: 'quote',
   topic: 'enquiry',
   wording: {
-    en: ['New dates wanted', ({ who, job }) => `${who} asks for other dates for ${job}.`],
-    fr: ['Autres dates demandées', ({ who, job }) => `${who} demande d’autres dates pour ${job}.`],
+    en: [({ who }) => `${who} asked for other dates`, ({ job }) => `Offer new ones for ${job}.`],
+    fr: [({ who }) => `${who} demande d’autres dates`, ({ job }) => `Proposez-en de nouvelles pour ${job}.`],
   },
 };
 
@@ -97,23 +110,16 @@ function whileOpen(quote: StoredQuote): Omit<BookingNotification, 'wording'> {
 
 const topicOf = ({ lines }: StoredQuote): string => (lines.length > 0 ? 'quote' : 'visit_offer');
 
-function word(words: Words, quote: StoredQuote, job: LoadedJob): BookingNotification['wording'] {
-  const inLanguage = (language: Language): BookingNotification['wording'][Language] => {
-    const [ofQuote, ofVisits, say] = words[language];
-    return [
-      quote.lines.length > 0 ? ofQuote : ofVisits,
-      ({ who }) => say(who, sayTerms(quote, job, language)),
-    ];
-  };
-  return { en: inLanguage('en'), fr: inLanguage('fr') };
+function word(words: Words, quote: StoredQuote, job: LoadedJob): Wording {
+  const offer = quote.lines.length > 0 ? { en: 'quote', fr: 'devis' } : { en: 'offer', fr: 'offre' };
+  return words(offer, { en: sayTerms(quote, job, 'en'), fr: sayTerms(quote, job, 'fr') });
 }
 
 function sayTerms(quote: StoredQuote, { timezone }: LoadedJob, language: Language): string {
   const { lines, visits, currency } = quote;
   const words = TERMS[language];
   return [
-    lines.length > 0 &&
-      `${words.price} ${totalsOf(quote).total.toLocaleString(language, moneyFormat(currency))}`,
+    lines.length > 0 && totalsOf(quote).total.toLocaleString(language, moneyFormat(currency)),
     visits[0] && words.visits(visits.length, sayWhen(new Date(visits[0].start), timezone, language)),
   ]
     .filter(Boolean)

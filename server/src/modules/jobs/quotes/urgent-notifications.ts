@@ -2,14 +2,13 @@ import { LATEST_ARRIVAL } from '@tradesman/contract/rules/enquiries';
 import { moneyFormat } from '@tradesman/contract/rules/money';
 import type { Language } from '@tradesman/contract/text/language';
 import { zoneNamed } from '../../../time/zone';
-import type { BookingNotification } from '../bookings/notify-party';
+import type { Wording } from '../bookings/notify-party';
 import type { LoadedJob } from '../load-jobs';
 import type { StoredQuote } from './read-quotes';
 
 // Each gives nothing for a quote that lacks what its sentence needs. That is then worded like any other.
-type Wording = BookingNotification['wording'] | undefined;
 
-export function wordUrgentOffer(quote: StoredQuote, job: LoadedJob): Wording {
+export function wordUrgentOffer(quote: StoredQuote, job: LoadedJob): Wording | undefined {
   const { agreedTotal, currency } = quote;
   const rates = job.urgentRates;
   const time = timeOfArrival(quote, job);
@@ -19,24 +18,27 @@ export function wordUrgentOffer(quote: StoredQuote, job: LoadedJob): Wording {
     rates.hourlyRate.toLocaleString(language, moneyFormat(rates.currency));
   return {
     en: [
-      'Someone can come',
-      ({ who }) => `${who} can be there by ${time}, for ${price('en')} and then ${rate('en')} an hour.`,
+      ({ who }) => `${who} can be there by ${time}`,
+      () => `The call-out is ${price('en')}, then ${rate('en')} an hour. Accept to book them.`,
     ],
     fr: [
-      'Un artisan peut venir',
-      ({ who }) => `${who} peut être là à ${time}, pour ${price('fr')} puis ${rate('fr')} de l’heure.`,
+      ({ who }) => `${who} peut être là à ${time}`,
+      () => `Le déplacement coûte ${price('fr')}, puis ${rate('fr')} de l’heure. Acceptez pour réserver.`,
     ],
   };
 }
 
-export function wordUrgentAcceptance(quote: StoredQuote, job: LoadedJob): Wording {
+export function wordUrgentAcceptance(quote: StoredQuote, job: LoadedJob): Wording | undefined {
   const time = timeOfArrival(quote, job);
   if (!time) return undefined;
   return {
-    en: ['Urgent call accepted', ({ who }) => `${who} expects you by ${time}. Open the job for the address.`],
+    en: [
+      ({ who }) => `${who} expects you by ${time}`,
+      () => 'Your offer was accepted. Open the job for the address.',
+    ],
     fr: [
-      'Dépannage accepté',
-      ({ who }) => `${who} vous attend à ${time}. Ouvrez l’intervention pour voir l’adresse.`,
+      ({ who }) => `${who} vous attend à ${time}`,
+      () => 'Votre offre est acceptée. Ouvrez l’intervention pour voir l’adresse.',
     ],
   };
 }

@@ -1,52 +1,51 @@
 import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
 import type { Role } from '@tradesman/contract/rules/roles';
-import type { Translated } from '@tradesman/contract/text/language';
+import type { Language } from '@tradesman/contract/text/language';
 import { sayWhen } from '../../../time/say-when';
 import { zoneNamed } from '../../../time/zone';
 import type { NewNotification } from '../../notifications/notify';
-import { notificationFor, type BookingNotification } from '../bookings/notify-party';
+import { notificationFor, type Wording } from '../bookings/notify-party';
 import type { StoredBooking } from '../bookings/read-bookings';
-import { reminderKey, type Reminder, type ReminderKind } from './reminder-times';
+import { reminderKey, type Reminder } from './reminder-times';
 
-type Words = Record<ReminderKind, string> & Record<'appointment' | 'request', (when: string) => string>;
-
-const WORDS: Translated<Words> = {
-  en: {
-    reminder_24h: 'Appointment reminder',
-    reminder_2h: 'Reminder: starting soon',
-    request_reminder: 'Request still waiting',
-    appointment: (when) => `Your appointment is ${when}.`,
-    request: (when) => `Confirm or decline the job ${when} before the request expires.`,
-  },
-  fr: {
-    reminder_24h: 'Rappel de rendez-vous',
-    reminder_2h: 'Rappel : c’est bientôt l’heure',
-    request_reminder: 'Demande en attente',
-    appointment: (when) => `Votre rendez-vous a lieu ${when}.`,
-    request: (when) => `Confirmez ou refusez l’intervention prévue ${when} avant que la demande n’expire.`,
-  },
+const STILL_WAITING: Wording = {
+  en: [
+    ({ who }) => `${who} is waiting for your answer`,
+    ({ job, when }) => `Confirm or decline ${job} ${when} before the request expires.`,
+  ],
+  fr: [
+    ({ who }) => `${who} attend votre réponse`,
+    ({ job, when }) => `Confirmez ou refusez ${job} prévue ${when} avant que la demande n’expire.`,
+  ],
 };
+
+/** The title says "tomorrow at 10:00". It may be read days later, so the body gives the date. */
+function wordVisit({ slotStart, timezone }: StoredBooking, at: Date): Wording {
+  const soon = (language: Language): string => sayWhen(slotStart, timezone, language, at);
+  return {
+    en: [
+      ({ who }) => `${who} is due ${soon('en')}`,
+      ({ job, when }) => `Make sure someone is there ${when} for ${job}.`,
+    ],
+    fr: [
+      ({ who }) => `${who} vient ${soon('fr')}`,
+      ({ job, when }) => `Prévoyez quelqu’un sur place ${when} pour ${job}.`,
+    ],
+  };
+}
 
 export function reminderFor(
   booking: StoredBooking,
   recipient: Role,
   { kind, at }: Reminder,
 ): NewNotification & { onceKey: string } {
-  const { id, serviceName, slotStart, timezone } = booking;
-  const { id: userId, language } = booking[recipient];
-  const words = WORDS[language];
-  const say = kind === 'request_reminder' ? words.request : words.appointment;
+  const { id, slotStart, timezone } = booking;
+  const wording = kind === 'request_reminder' ? STILL_WAITING : wordVisit(booking, at);
   const zone = zoneNamed(timezone);
   const dayOfVisit = new Date(zone.startOf(zone.dayOf(slotStart.getTime())));
   return {
-    userId,
-    bookingId: id,
-    kind,
-    title: words[kind],
-    body: `${serviceName} · ${say(sayWhen(slotStart, timezone, language, at))}`,
-    // Mail may be read days later, so it gives the date.
-    plainBody: say(sayWhen(slotStart, timezone, language)),
+    ...notificationFor(booking, recipient, { kind, wording }),
     onceKey: reminderKey(kind, id, slotStart),
     // "Tomorrow" stops being true at midnight.
     alertUntil: at < dayOfVisit ? dayOfVisit : slotStart,
@@ -55,15 +54,11 @@ export function reminderFor(
   };
 }
 
-const WHAT_HAPPENED: BookingNotification['wording'] = {
-  en: [
-    'What happened?',
-    ({ job, when }) => `Your booking for ${job} ${when} is still open. Say whether the work was done.`,
-  ],
+const WHAT_HAPPENED: Wording = {
+  en: ['What happened?', ({ job, when }) => `${job} ${when} was left open. Say whether the work was done.`],
   fr: [
-    'Que s’est-il passé ?',
-    ({ job, when }) =>
-      `La réservation de ${job} prévue ${when} est toujours ouverte. Indiquez si le travail a été fait.`,
+    'Que s’est-il passé ?',
+    ({ job, when }) => `${job} prévue ${when} est restée ouverte. Indiquez si le travail a été fait.`,
   ],
 };
 

@@ -1,6 +1,6 @@
 import { MINUTE, shift } from '@tradesman/contract/rules/durations';
 import type { Translated } from '@tradesman/contract/text/language';
-import type { BookingNotification } from '../bookings/notify-party';
+import type { BookingNotification, Wording } from '../bookings/notify-party';
 import type { StoredBooking } from '../bookings/read-bookings';
 import { localExpected } from './show-arrival';
 
@@ -13,24 +13,36 @@ export const ON_MY_WAY: BookingNotification = {
   kind: 'on_my_way',
   topic: 'on_my_way',
   wording: {
-    en: ['On the way', ({ who, job, when }) => `${who} is on the way for ${job} ${when}.`],
-    fr: ['En route', ({ who, job, when }) => `${who} est en route pour ${job} prévue ${when}.`],
+    en: [
+      ({ who }) => `${who} is on the way`,
+      ({ job, when }) => `Be ready to let them in for ${job} ${when}.`,
+    ],
+    fr: [
+      ({ who }) => `${who} est en route`,
+      ({ job, when }) => `Préparez-vous à lui ouvrir pour ${job} prévue ${when}.`,
+    ],
   },
 };
 
-const BACK_ON_TIME: BookingNotification['wording'] = {
-  en: ['Back on time', ({ who, job, when }) => `${who} now expects to be on time for ${job} ${when}.`],
+const BACK_ON_TIME: Wording = {
+  en: [
+    ({ who }) => `${who} is back on time`,
+    ({ job, when }) => `Expect them ${when} for ${job}, as booked.`,
+  ],
   fr: [
-    'Retard rattrapé',
-    ({ who, job, when }) => `${who} pense finalement être à l’heure pour ${job} prévue ${when}.`,
+    ({ who }) => `${who} a rattrapé son retard`,
+    ({ job, when }) => `Rendez-vous ${when} pour ${job}, comme prévu.`,
   ],
 };
 
-const expectedAt = (time: string): BookingNotification['wording'] => ({
-  en: ['Running late', ({ who, job, when }) => `${who} now expects to arrive at ${time} for ${job} ${when}.`],
+const expectedAt = (time: string): Wording => ({
+  en: [
+    ({ who }) => `${who} is running late`,
+    ({ job, when }) => `Expect them at ${time} for ${job}, which was due ${when}.`,
+  ],
   fr: [
-    'Retard annoncé',
-    ({ who, job, when }) => `${who} pense arriver à ${time} pour ${job} prévue ${when}.`,
+    ({ who }) => `${who} a du retard`,
+    ({ job, when }) => `Comptez sur son arrivée à ${time} pour ${job} prévue ${when}.`,
   ],
 });
 

@@ -17,7 +17,7 @@ const WORDS: Translated<Record<Occasion, { title: string; sentence: string }>> =
     },
     lapsed: {
       title: 'A qualification has expired',
-      sentence: 'It has left your profile until you add its renewal.',
+      sentence: 'Add its renewal to put it back on your profile.',
     },
   },
   fr: {
@@ -33,9 +33,15 @@ const WORDS: Translated<Record<Occasion, { title: string; sentence: string }>> =
     },
     lapsed: {
       title: 'Une qualification a expiré',
-      sentence: 'Elle reviendra sur votre profil une fois son renouvellement ajouté.',
+      sentence: 'Ajoutez son renouvellement pour la remettre sur votre profil.',
     },
   },
+};
+
+const SUBKINDS: Partial<Record<Occasion, NewNotification['subkind']>> = {
+  checked: 'confirmed',
+  rejected: 'declined',
+  lapsed: 'expired',
 };
 
 interface Subject {
@@ -52,6 +58,7 @@ export function qualificationNotification(occasion: Occasion, subject: Subject):
     userId: subject.tradespersonId,
     bookingId: null,
     kind: 'qualification',
+    subkind: SUBKINDS[occasion],
     title,
     body: [subject.title, subject.rejectionReason, sentence].filter(Boolean).join(' · '),
     plainBody: sentence,
