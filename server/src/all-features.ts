@@ -20,6 +20,7 @@ import { qualifications } from './modules/people/qualifications/routes';
 import { tradespeople } from './modules/people/tradespeople/routes';
 import { photos } from './modules/photos/routes';
 import { places } from './modules/places/routes';
+import { problems } from './modules/problems/routes';
 import { reviews } from './modules/reviews/routes';
 import { search } from './modules/search/routes';
 
@@ -39,6 +40,7 @@ const product: Feature[] = [
   billing,
   calendars,
   reviews,
+  problems,
   qualifications,
   blocks,
   moderation,

@@ -1,3 +1,4 @@
+import type { Selectable } from 'kysely';
 import type { MinuteStep } from './background/minute-job';
 import type { Task } from './background/queue';
 import type { AfterDiaryChange } from './db/change-diary';
@@ -9,6 +10,7 @@ import type { Route } from './http/route';
 export interface Hooks {
   afterDiaryChange: AfterDiaryChange[];
   afterNewPassword: ((trx: Trx, userId: string, now: Date) => Promise<void>)[];
+  afterProblemStep: ((trx: Trx, problem: Selectable<Tables['problems']>, now: Date) => Promise<void>)[];
   /** These take a client's id in place of a user's. */
   forgettingAClient: EraseStep[];
 }

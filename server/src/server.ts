@@ -27,6 +27,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
     streams,
     afterDiaryChange: features.flatMap((feature) => feature.afterDiaryChange ?? []),
     afterNewPassword: features.flatMap((feature) => feature.afterNewPassword ?? []),
+    afterProblemStep: features.flatMap((feature) => feature.afterProblemStep ?? []),
     forgettingAClient: features.flatMap((feature) => feature.forgettingAClient ?? []),
   };
 

@@ -36,6 +36,9 @@ export interface Removal extends Item {
 /** Runs inside a `changeDiary` of its author, and of the tradesperson concerned. */
 export type RemoveItem = (trx: Trx, removal: Removal, now: Date) => Promise<unknown>;
 
+/** Takes a photo out of the rows that hold it, for an operator or for its owner. */
+export type DetachPhoto = (trx: Trx, photo: { id: string; author: { id: string } }) => Promise<unknown>;
+
 /** Leaves out the empty ones, and repeats. */
 export function textItems(kind: ContentKind, id: string, ...texts: (string | null)[]): Item[] {
   return [...new Set(texts)].filter((text) => text?.trim()).map((text) => ({ kind, id, text }));

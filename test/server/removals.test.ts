@@ -38,6 +38,12 @@ test('every kind of text and photo can be reported by who sees it, and removed w
     contactName: 'Rude contact',
     photoUrls: [photos[0]],
   });
+  photos.push(await uploadPhoto(customer));
+  await customer.post('/problems', {
+    bookingId: job.id,
+    description: 'Rude problem',
+    photoUrls: photos.slice(-1),
+  });
   const declined = await newBooking(customer, pro, {
     slotStart: '2027-01-12T09:00Z',
     photoUrls: [photos[0]],

@@ -61,6 +61,8 @@ export async function livedInPair(server: TestServer) {
   await pro.put(`/reviews/${review.id}/reply`, { text: `Thank you, ${customer.displayName}` });
 
   const names = `${customer.displayName} and ${pro.displayName}`;
+  const problemPhoto = await uploadPhoto(customer);
+  await customer.post('/problems', { bookingId: done.id, description: names, photoUrls: [problemPhoto] });
   await pro.patch(`/me/clients/${done.clientId}`, { note: names });
   const byPhone = await newOwnJob(pro, {
     clientId: done.clientId,
@@ -131,6 +133,7 @@ export async function livedInPair(server: TestServer) {
         idOf(portrait),
         idOf(jobPhoto),
         idOf(sentPhoto),
+        idOf(problemPhoto),
       ],
       withheld: [
         customer.email,

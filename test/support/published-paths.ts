@@ -27,6 +27,7 @@ import type { ownJobsApi } from '@tradesman/contract/api/own-jobs';
 import type { papersApi } from '@tradesman/contract/api/papers';
 import type { photosApi } from '@tradesman/contract/api/photos';
 import type { placesApi } from '@tradesman/contract/api/places';
+import type { problemsApi } from '@tradesman/contract/api/problems';
 import type { proposalsApi } from '@tradesman/contract/api/proposals';
 import type { publicPagesApi } from '@tradesman/contract/api/public-pages';
 import type { qualificationsApi } from '@tradesman/contract/api/qualifications';
@@ -71,6 +72,7 @@ type Published = ValuesOf<
   | typeof papersApi
   | typeof photosApi
   | typeof placesApi
+  | typeof problemsApi
   | typeof proposalsApi
   | typeof publicPagesApi
   | typeof qualificationsApi

@@ -11,6 +11,7 @@ import type { noShowsApi } from '@tradesman/contract/api/no-shows';
 import type { NotificationKind, notificationsApi } from '@tradesman/contract/api/notifications';
 import type { onCallApi } from '@tradesman/contract/api/on-call';
 import type { ownJobsApi } from '@tradesman/contract/api/own-jobs';
+import type { problemsApi } from '@tradesman/contract/api/problems';
 import type { proposalsApi } from '@tradesman/contract/api/proposals';
 import type { reviewsApi } from '@tradesman/contract/api/reviews';
 import type { savedAddressesApi } from '@tradesman/contract/api/saved-addresses';
@@ -32,6 +33,7 @@ type Path = PathsOf<
   | typeof notificationsApi
   | typeof onCallApi
   | typeof ownJobsApi
+  | typeof problemsApi
   | typeof proposalsApi
   | typeof reviewsApi
   | typeof savedAddressesApi
@@ -46,6 +48,7 @@ const AROUND_A_BOOKING: Path[] = [
   '/bookings/:id/slots',
   '/jobs/:id',
   '/jobs/:id/messages',
+  '/jobs/:id/problems',
   '/me/clashes',
   '/me/time-check',
   '/me/tradespeople',

@@ -37,6 +37,7 @@ export { ImportClientsScreen } from '../modules/people/clients/import-clients-sc
 export { ClientScreen } from '../modules/pages/client/client-screen';
 export { LinkScreen } from '../modules/pages/business/link-screen';
 export { SharedLinkScreen } from '../modules/pages/tradesperson/shared-link-screen';
+export { ProblemScreen } from '../modules/pages/problem-screen';
 export { ResendScreen } from '../modules/pages/resend-screen';
 export { CalendarFeedScreen } from '../modules/calendars/calendar-feed-screen';
 export { CalendarsScreen } from '../modules/calendars/calendars-screen';

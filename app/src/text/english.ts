@@ -21,6 +21,7 @@ import { visits } from './en/visits';
 import { week } from './en/week';
 import { photos } from './en/photos';
 import { places } from './en/places';
+import { problems } from './en/problems';
 import { proposals } from './en/proposals';
 import { qualifications } from './en/qualifications';
 import { quotes } from './en/quotes';
@@ -53,6 +54,7 @@ export const english = {
   ownJobs,
   photos,
   places,
+  problems,
   proposals,
   qualifications,
   quotes,

@@ -21,6 +21,7 @@ import { visits } from './fr/visits';
 import { week } from './fr/week';
 import { photos } from './fr/photos';
 import { places } from './fr/places';
+import { problems } from './fr/problems';
 import { proposals } from './fr/proposals';
 import { qualifications } from './fr/qualifications';
 import { quotes } from './fr/quotes';
@@ -53,6 +54,7 @@ export const french = {
   ownJobs,
   photos,
   places,
+  problems,
   proposals,
   qualifications,
   quotes,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { BOOKING_STATUSES, JOB_EVENT_KINDS } from '../rules/booking-status';
+import { PROBLEM_STATUSES } from '../rules/problems';
 import { LAPSE_CAUSES } from '../rules/proposals';
 import { ROLES } from '../rules/roles';
 import { TRADES } from '../rules/trades';
@@ -92,6 +93,10 @@ export const jobFacts = z.object({
   photoUrls: z.array(z.string()),
   frozen: z.boolean().describe('After a block or a suspension, it takes no proposal, message or delay.'),
   reviewed: z.boolean(),
+  problemStatus: z
+    .enum(PROBLEM_STATUSES)
+    .optional()
+    .describe('Of the job’s latest problem, if it has had one.'),
 });
 export type JobFacts = z.infer<typeof jobFacts>;
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
-import { instantOut, queryFlag } from './fields';
+import { idParam, instantOut, queryFlag } from './fields';
 
 export const dataRightsApi = {
   export: {
@@ -11,6 +11,14 @@ export const dataRightsApi = {
     rateLimit: { max: 20, seconds: 3600 },
     compressed: false,
     response: z.looseObject({ exportedAt: instantOut }).describe('With one more key for each kind of data.'),
+  },
+  deletePhoto: {
+    method: 'DELETE',
+    path: '/photos/:id',
+    summary: 'Delete your own photo of a job, a message or a problem, from wherever you sent it',
+    access: 'signed_in',
+    openToSuspended: true,
+    params: idParam,
   },
   deleteAccount: {
     method: 'DELETE',

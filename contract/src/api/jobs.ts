@@ -59,6 +59,7 @@ export const job = jobFacts.extend({
     .boolean()
     .describe('A quote has been accepted, and the tradesperson has yet to offer visits.'),
   takesQuotes: z.boolean(),
+  takesVisits: z.boolean().describe('An offer of visits alone, which an unsettled problem also allows.'),
   takesInvoices: z.boolean(),
   unreadMessages: z.number(),
   endings: z.array(ending).describe('What the caller can now set its status to.'),

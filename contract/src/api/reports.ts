@@ -8,11 +8,11 @@ import { pageOf, pageQuery } from './paging';
 export const REPORT_REASONS = ['abuse', 'fraud', 'spam', 'privacy', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-const kind = z.enum(['message', 'review', 'reply', 'profile', 'booking', 'job', 'review_pattern']);
+const kind = z.enum(['message', 'review', 'reply', 'profile', 'booking', 'job', 'review_pattern', 'problem']);
 export type ReportKind = z.infer<typeof kind>;
 
 const reportTarget = z.object({
-  kind: kind.exclude(['review_pattern']),
+  kind: kind.exclude(['review_pattern', 'problem']),
   targetId: id.describe('For a reply, its review. For a profile, its user.'),
 });
 export type ReportTarget = z.infer<typeof reportTarget>;
@@ -83,7 +83,9 @@ export const reportsApi = {
         .max(500)
         .default([])
         .describe('The keys of the items to remove if it is upheld.'),
-      reason: line(0, 300).optional().describe('The author of what is removed is told it.'),
+      reason: line(0, 300)
+        .optional()
+        .describe('The author of what is removed is told it, and so are both parties to a problem.'),
     }),
   },
 } satisfies Endpoints;

@@ -14,6 +14,8 @@ export const CONTENT_KINDS = {
   reply: { en: 'Reply to a review', fr: 'Réponse à un avis' },
   message: { en: 'Message', fr: 'Message' },
   message_photo: { en: 'Photo in a message', fr: 'Photo d’un message' },
+  problem: { en: 'Description of a problem', fr: 'Description d’un problème' },
+  problem_photo: { en: 'Photo of a problem', fr: 'Photo d’un problème' },
   description: { en: 'Job description', fr: 'Description des travaux' },
   job_photo: { en: 'Job photo', fr: 'Photo des travaux' },
   address: { en: 'Job address', fr: 'Adresse de l’intervention' },

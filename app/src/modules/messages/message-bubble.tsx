@@ -32,7 +32,7 @@ export function MessageBubble({ message, own, otherName }: MessageBubbleProps): 
       ]}
     >
       <Stack gap={0} style={photoUrls.length > 0 && styles.asWideAsPhotos}>
-        <PhotoStrip urls={photoUrls} large={photoUrls.length === 1} />
+        <PhotoStrip urls={photoUrls} large={photoUrls.length === 1} deletable={own} />
         <Stack
           accessible
           role="article"

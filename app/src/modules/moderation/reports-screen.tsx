@@ -1,7 +1,7 @@
 import type { Report } from '@tradesman/contract/api/reports';
 import Flag from 'lucide-react-native/icons/flag';
 import Quote from 'lucide-react-native/icons/quote';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenReports } from '../../data/operator';
 import { useSteadyList } from '../../data/use-steady-list';
@@ -21,6 +21,8 @@ import { Text } from '../../ui/text';
 import { PhotoStrip } from '../photos/photo-strip';
 import { AccountSummary } from './account-summary';
 import { DismissSheet } from './dismiss-sheet';
+import { JobTimelineButton } from './job-timeline';
+import { ProblemDecisionSheet } from './problem-decision-sheet';
 import { SuspensionButton } from './suspension-button';
 import { UpholdSheet } from './uphold-sheet';
 
@@ -39,19 +41,16 @@ export function ReportsScreen(): ReactNode {
 }
 
 function ReportCard({ report, isDecided }: { report: Report; isDecided: boolean }): ReactNode {
-  const { t } = useTranslation('moderation');
-  const [asked, setAsked] = useState<'dismiss' | 'uphold'>();
+  const { t } = useTranslation(['moderation', 'problems']);
+  const [asked, setAsked] = useState<'dismissed' | 'upheld'>();
   const [decision, setDecision] = useState<'report_dismissed' | 'report_upheld'>();
-  const close = (): void => setAsked(undefined);
   const when = useFormats().dateAndTime(onDeviceClock(report.createdAt));
   const { kind, reporter, subject, mostReviewed } = report;
+  const isProblem = kind === 'problem';
+  const reason = reporter ? t(`reasons.${report.reason}`) : t('reports.pattern');
   return (
     <Card gap={2} label={dotted(t(`kinds.${kind}`), subject.displayName)}>
-      <Badge
-        tone="waiting"
-        icon={Flag}
-        label={reporter ? t(`reasons.${report.reason}`) : t('reports.pattern')}
-      />
+      <Badge tone="waiting" icon={Flag} label={isProblem ? t('reports.problem') : reason} />
       <AccountSummary account={subject} />
       <Banner tone="muted" icon={Quote} title={t(`kinds.${kind}`)} message={report.excerpt} />
       <PhotoStrip urls={report.photoUrls} />
@@ -62,9 +61,15 @@ function ReportCard({ report, isDecided }: { report: Report; isDecided: boolean 
         </Stack>
       )}
       <Text variant="small" color="muted">
-        {dotted(reporter ? t('reports.by', { name: reporter.displayName }) : t('reports.byServer'), when)}
+        {dotted(
+          reporter
+            ? t(isProblem ? 'problems:operator.raisedBy' : 'reports.by', { name: reporter.displayName })
+            : t('reports.byServer'),
+          when,
+        )}
       </Text>
       {!!report.note && <Text>{report.note}</Text>}
+      {isProblem && <JobTimelineButton problemId={report.targetId} />}
       <SuspensionButton account={subject} />
       {decision || isDecided ? (
         <Outcome small tone="muted" label={t(decision ? `log.actions.${decision}` : 'operator.decided')} />
@@ -75,17 +80,32 @@ function ReportCard({ report, isDecided }: { report: Report; isDecided: boolean 
             grow
             variant="secondary"
             label={t('reports.dismiss.action')}
-            onPress={() => setAsked('dismiss')}
+            onPress={() => setAsked('dismissed')}
           />
-          <Button small grow label={t('reports.uphold.action')} onPress={() => setAsked('uphold')} />
+          <Button small grow label={t('reports.uphold.action')} onPress={() => setAsked('upheld')} />
         </Row>
       )}
-      {asked === 'dismiss' && (
-        <DismissSheet reportId={report.id} onDone={() => setDecision('report_dismissed')} onClose={close} />
-      )}
-      {asked === 'uphold' && (
-        <UpholdSheet report={report} onDone={() => setDecision('report_upheld')} onClose={close} />
+      {asked && (
+        <DecisionSheet
+          report={report}
+          outcome={asked}
+          onDone={() => setDecision(`report_${asked}`)}
+          onClose={() => setAsked(undefined)}
+        />
       )}
     </Card>
+  );
+}
+
+function DecisionSheet({
+  report,
+  outcome,
+  ...sheet
+}: ComponentProps<typeof ProblemDecisionSheet>): ReactNode {
+  if (report.kind === 'problem') return <ProblemDecisionSheet report={report} outcome={outcome} {...sheet} />;
+  return outcome === 'upheld' ? (
+    <UpholdSheet report={report} {...sheet} />
+  ) : (
+    <DismissSheet reportId={report.id} {...sheet} />
   );
 }

@@ -12,12 +12,21 @@ interface PhotoStripProps {
   scroll?: boolean;
   large?: boolean;
   onRemove?: (url: string) => void;
+  /** They are the user's own and already sent, so each can be deleted once it is open. */
+  deletable?: boolean;
   /** Further tiles. */
   children?: ReactNode;
 }
 
 /** Thumbnails that open full screen. */
-export function PhotoStrip({ urls, scroll, large, onRemove, children }: PhotoStripProps): ReactNode {
+export function PhotoStrip({
+  urls,
+  scroll,
+  large,
+  onRemove,
+  deletable,
+  children,
+}: PhotoStripProps): ReactNode {
   const { t } = useTranslation('photos');
   const [opened, setOpened] = useState<number>();
   if (urls.length === 0 && !children) return null;
@@ -44,7 +53,7 @@ export function PhotoStrip({ urls, scroll, large, onRemove, children }: PhotoStr
     <>
       {scroll ? <SideScroll>{tiles}</SideScroll> : tiles}
       {opened !== undefined && (
-        <PhotoViewer urls={urls} first={opened} onClose={() => setOpened(undefined)} />
+        <PhotoViewer urls={urls} first={opened} deletable={deletable} onClose={() => setOpened(undefined)} />
       )}
     </>
   );

@@ -10,20 +10,23 @@ import { Overlay } from '../../ui/overlay';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/tokens';
+import { DeletePhotoButton } from './delete-photo-button';
 import { StoredPhoto } from './stored-photo';
 
 interface PhotoViewerProps {
   urls: readonly string[];
   first: number;
+  deletable?: boolean;
   onClose: () => void;
 }
 
-export function PhotoViewer({ urls, first, onClose }: PhotoViewerProps): ReactNode {
+export function PhotoViewer({ urls, first, deletable, onClose }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation(['photos', 'ui']);
   const colors = useColors();
   const { width } = useWindowDimensions();
   const pager = useRef<ScrollView>(null);
   const [shown, setShown] = useState(first);
+  const shownUrl = urls[shown];
   const turnTo = (index: number): void => pager.current?.scrollTo({ x: index * width, animated: false });
   const turnBy = (step: number): void => turnTo((shown + step + urls.length) % urls.length);
   const nameOf = (index: number): string => t('nth', { number: index + 1, total: urls.length });
@@ -35,6 +38,7 @@ export function PhotoViewer({ urls, first, onClose }: PhotoViewerProps): ReactNo
           <Text variant="strong" color="onPhoto" aria-live="polite" grow>
             {nameOf(shown)}
           </Text>
+          {deletable && !!shownUrl && <DeletePhotoButton url={shownUrl} onDeleted={onClose} />}
           <IconButton icon={X} variant="onPhoto" label={t('ui:close')} onPress={onClose} />
         </Row>
         <ScrollView

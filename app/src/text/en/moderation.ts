@@ -23,6 +23,7 @@ export const moderation = {
     booking: 'Booking',
     job: 'Enquiry or quote',
     review_pattern: 'Reviews written',
+    problem: 'What the customer says',
   },
   reasons: {
     abuse: 'Abusive or threatening',
@@ -74,6 +75,7 @@ export const moderation = {
     by: 'Reported by {{name}}',
     byServer: 'Reported automatically',
     pattern: 'Unusually many reviews',
+    problem: 'A problem with a job',
     mostReviewed: 'Most often reviewed',
     uphold: {
       action: 'Uphold',

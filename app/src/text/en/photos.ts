@@ -28,6 +28,11 @@ export const photos = {
     message: 'It will be deleted from your profile.',
     confirm: 'Remove photo',
   },
+  deletion: {
+    action: 'Delete photo',
+    title: 'Delete this photo?',
+    message: 'It is deleted for good, for you and for everyone you sent it to.',
+  },
   profile: {
     label: 'Profile photo',
     add: 'Add a profile photo',

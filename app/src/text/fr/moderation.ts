@@ -26,6 +26,7 @@ export const moderation: Translation<typeof english> = {
     booking: 'Réservation',
     job: 'Demande ou devis',
     review_pattern: 'Avis publiés',
+    problem: 'Ce que dit le client',
   },
   reasons: {
     abuse: 'Insultes ou menaces',
@@ -77,6 +78,7 @@ export const moderation: Translation<typeof english> = {
     by: 'Signalé par {{name}}',
     byServer: 'Signalé automatiquement',
     pattern: 'Nombre d’avis inhabituel',
+    problem: 'Problème avec une intervention',
     mostReviewed: 'Artisan le plus souvent noté',
     uphold: {
       action: 'Retenir',

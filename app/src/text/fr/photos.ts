@@ -31,6 +31,11 @@ export const photos: Translation<typeof english> = {
     message: 'Elle sera supprimée de votre profil.',
     confirm: 'Retirer la photo',
   },
+  deletion: {
+    action: 'Supprimer la photo',
+    title: 'Supprimer cette photo ?',
+    message: 'Elle sera supprimée définitivement, pour vous comme pour ses destinataires.',
+  },
   profile: {
     label: 'Photo de profil',
     add: 'Ajouter une photo de profil',

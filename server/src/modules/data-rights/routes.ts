@@ -3,6 +3,7 @@ import type { MinuteStep } from '../../background/minute-job';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
 import { deleteAccount } from './delete-account';
+import { deletePhoto } from './delete-photo';
 import { personalTables } from './personal-tables';
 import { purgeDueAccounts } from './purge-due-accounts';
 import { streamExport } from './stream-export';
@@ -16,6 +17,7 @@ export function dataRights(features: Feature[]): Feature {
   return {
     routes: [
       route(dataRightsApi.export, async (call) => streamExport(call, tables)),
+      route(dataRightsApi.deletePhoto, deletePhoto),
       route(dataRightsApi.deleteAccount, deleteAccount),
     ],
     everyMinute: [purge],

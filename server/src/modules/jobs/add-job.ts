@@ -3,7 +3,10 @@ import type { InsertQueryBuilder, InsertResult } from 'kysely';
 import type { Tables, Trx } from '../../db/schema';
 import type { StoredJob } from './read-jobs';
 
-export type NewJob = Omit<StoredJob, 'reviewed' | 'quoted' | 'frozen' | 'contactEnded' | 'addressLabel'>;
+export type NewJob = Omit<
+  StoredJob,
+  'reviewed' | 'quoted' | 'problems' | 'frozen' | 'contactEnded' | 'addressLabel'
+>;
 
 export type JobToAdd = NewJob & { idempotencyKey?: string; answer?: JobAnswer };
 
@@ -25,5 +28,13 @@ export function insertJob(
 }
 
 export function asStored(job: NewJob): StoredJob {
-  return { ...job, reviewed: false, quoted: false, frozen: false, contactEnded: false, addressLabel: null };
+  return {
+    ...job,
+    reviewed: false,
+    quoted: false,
+    problems: [],
+    frozen: false,
+    contactEnded: false,
+    addressLabel: null,
+  };
 }

@@ -3,7 +3,14 @@ import { otherParty } from '@tradesman/contract/rules/transitions';
 import { sql, type Updateable } from 'kysely';
 import { emptyRows, eraseAll } from '../../db/erase-rows';
 import type { Tables } from '../../db/schema';
-import { photoItems, textItems, type Item, type ReadContent, type RemoveItem } from '../../user-content';
+import {
+  photoItems,
+  textItems,
+  type DetachPhoto,
+  type Item,
+  type ReadContent,
+  type RemoveItem,
+} from '../../user-content';
 import { UNNAMED_SERVICE } from '../people/tradespeople/remove-content';
 import { photoIdIn } from '../photos/photo-url';
 import { selectBookings } from './bookings/read-bookings';
@@ -77,7 +84,7 @@ export const removeCancelReason: RemoveItem = async (trx, { id: jobId, text }, n
 };
 
 /** A job that was sent on to someone else shares its photos. */
-export const detachJobPhoto: RemoveItem = (trx, { id, author }) =>
+export const detachJobPhoto: DetachPhoto = (trx, { id, author }) =>
   trx
     .updateTable('jobs')
     .set({ photoIds: sql`array_remove(photo_ids, ${id})` })

@@ -2,6 +2,7 @@ import type { JobEnding } from '@tradesman/contract/api/jobs';
 import { canMeet } from '@tradesman/contract/rules/disagreements';
 import { AN_URGENT_ENQUIRY_WAITS, isUrgentCall } from '@tradesman/contract/rules/enquiries';
 import { canInvoice, MAX_INVOICES_OF_A_JOB } from '@tradesman/contract/rules/invoices';
+import { isUnsettledProblem } from '@tradesman/contract/rules/problems';
 import { canQuoteFrom } from '@tradesman/contract/rules/quotes';
 import type { Role } from '@tradesman/contract/rules/roles';
 import { openTransitions, type Transition } from '@tradesman/contract/rules/transitions';
@@ -14,9 +15,13 @@ const MAX_INVOICES_WHILE_FROZEN = 2;
 export type NoInvoiceCause = 'not_agreed' | 'client_gone' | 'frozen' | 'full';
 
 /** A job that was turned down or called off takes none, so that a quote is no way to pester someone. */
-export function takesQuotes(job: LoadedJob, now: Date): boolean {
+function takesOffers(job: LoadedJob): boolean {
   if (!canMeet(job) || job.contactEnded) return false;
-  if (job.enquiry?.status === 'declined' || job.enquiry?.status === 'closed') return false;
+  return job.enquiry?.status !== 'declined' && job.enquiry?.status !== 'closed';
+}
+
+export function takesQuotes(job: LoadedJob, now: Date): boolean {
+  if (!takesOffers(job)) return false;
   // A last offer keeps an urgent call open beyond its hour, but only for that offer.
   if (isUrgentCall(job)) return now.getTime() < job.createdAt.getTime() + AN_URGENT_ENQUIRY_WAITS;
   return isUnsettled(job) || job.bookings.some((booking) => canQuoteFrom(booking, now));
@@ -29,6 +34,12 @@ export function whyNoInvoice(job: LoadedJob): NoInvoiceCause | undefined {
   if (job.frozen && issued.filter(({ whileFrozen }) => whileFrozen).length >= MAX_INVOICES_WHILE_FROZEN)
     return 'frozen';
   return issued.length >= MAX_INVOICES_OF_A_JOB ? 'full' : undefined;
+}
+
+/** While a problem is unsettled, a job of any age takes a return visit at no change of price. */
+export function takesVisits(job: LoadedJob, now: Date): boolean {
+  const hasProblem = job.problems.some(({ status, shared }) => shared && isUnsettledProblem(status));
+  return hasProblem ? takesOffers(job) : takesQuotes(job, now);
 }
 
 export function awaitsDates({ quotes }: LoadedJob): boolean {

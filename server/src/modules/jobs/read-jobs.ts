@@ -2,7 +2,7 @@ import type { Position } from '@tradesman/contract/rules/distance';
 import type { Role } from '@tradesman/contract/rules/roles';
 import type { Language } from '@tradesman/contract/text/language';
 import { expressionBuilder, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { IdOrColumn } from '../../db/expressions';
 import type { Db, Tables } from '../../db/schema';
 import { addressLabelOf } from '../people/account/address-label';
@@ -42,6 +42,8 @@ export interface StoredJob extends JobDetails {
   addressLabel: string | null;
   reviewed: boolean;
   quoted: boolean;
+  /** Oldest first. */
+  problems: Pick<Selectable<Tables['problems']>, 'id' | 'status' | 'shared'>[];
   /** After a block or a suspension, what was not cancelled can be finished, but not moved, repriced or discussed. */
   frozen: boolean;
 }
@@ -63,6 +65,11 @@ export function selectJobs(db: Db): SelectQueryBuilder<Tables, 'jobs', StoredJob
         .where('userId', '=', tradespersonId);
       const review = eb.selectFrom('reviews').select('id').whereRef('reviews.jobId', '=', 'jobs.id');
       const quote = eb.selectFrom('quotes').select('id').whereRef('quotes.jobId', '=', 'jobs.id');
+      const problems = eb
+        .selectFrom('problems')
+        .select(['id', 'status', 'shared'])
+        .whereRef('problems.jobId', '=', 'jobs.id')
+        .orderBy('problems.seq');
       const suspended = eb
         .selectFrom('users')
         .select('id')
@@ -80,6 +87,7 @@ export function selectJobs(db: Db): SelectQueryBuilder<Tables, 'jobs', StoredJob
         }).as('addressLabel'),
         eb.exists(review).$castTo<boolean>().as('reviewed'),
         eb.exists(quote).$castTo<boolean>().as('quoted'),
+        jsonArrayFrom(problems).as('problems'),
         eb
           .or([blockedBetween(customerId, tradespersonId), eb.exists(suspended)])
           .$castTo<boolean>()

@@ -6,7 +6,7 @@ import { notFound } from '../../http/api-error';
 import { zoneNamed } from '../../time/zone';
 import { showBooking } from './bookings/show-booking';
 import { showInvoiceSummary } from './invoice-summaries';
-import { awaitsDates, endingsOpenTo, takesQuotes, whyNoInvoice } from './job-state';
+import { awaitsDates, endingsOpenTo, takesQuotes, takesVisits, whyNoInvoice } from './job-state';
 import { loadJobs, type LoadedJob } from './load-jobs';
 import { showQuotes } from './quotes/show-quote';
 import { showJob } from './show-job';
@@ -50,6 +50,7 @@ export function showWholeJob(job: LoadedJob, viewer: Role, now: Date): Job {
     invoices: job.invoices.map((invoice) => showInvoiceSummary(invoice, now)),
     awaitsDates: awaitsDates(job),
     takesQuotes: takesQuotes(job, now),
+    takesVisits: takesVisits(job, now),
     takesInvoices: !whyNoInvoice(job),
     unreadMessages: unreadBy(job[viewer].id, job.unreadMessages),
     endings: endingsOpenTo(viewer, job, now),

@@ -58,6 +58,7 @@ export function showJob(job: StoredJob, bookings: StoredBooking[], viewer: Role,
     photoUrls: customer.deleted ? [] : job.photoIds.map((id) => photoUrl(id)),
     frozen: job.frozen,
     reviewed: job.reviewed,
+    problemStatus: job.problems.findLast(({ shared }) => shared || viewer === 'customer')?.status,
   };
 }
 

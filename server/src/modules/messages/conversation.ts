@@ -25,6 +25,7 @@ const hasGoneOnAfter = (since: Date): RawBuilder<boolean> => sql`(
   exists (select from bookings where job_id = jobs.id and active)
   or exists (select from job_events where job_id = jobs.id and at > ${since})
   or exists (select from invoices where job_id = jobs.id and (due > 0 or updated_at > ${since}))
+  or exists (select from problems where job_id = jobs.id and shared and (unsettled or updated_at > ${since}))
   or exists (
     select from enquiries where job_id = jobs.id
       and case when status in ('open', 'lapsed') then lapses_at else updated_at end > ${since})

@@ -1,5 +1,11 @@
 import { sql } from 'kysely';
-import { photoItems, textItems, type ReadContent, type RemoveItem } from '../../user-content';
+import {
+  photoItems,
+  textItems,
+  type DetachPhoto,
+  type ReadContent,
+  type RemoveItem,
+} from '../../user-content';
 import { messageHolds } from '../photos/message-photos';
 
 export const readMessage: ReadContent = async (db, { targetId: id, viewerId }) => {
@@ -21,9 +27,17 @@ export const removeMessageText: RemoveItem = (trx, { id }) =>
   trx.updateTable('messages').set({ text: '' }).where('id', '=', id).execute();
 
 /** The same photo may have been sent to several people. */
-export const detachMessagePhoto: RemoveItem = (trx, { id }) =>
-  trx
-    .updateTable('messages')
-    .set({ photoIds: sql`array_remove(photo_ids, ${id})` })
-    .where(messageHolds(id))
-    .execute();
+const detachingPhoto =
+  ({ bySender }: { bySender: boolean }): DetachPhoto =>
+  (trx, { id }) =>
+    trx
+      .updateTable('messages')
+      .set({
+        photoIds: sql`array_remove(photo_ids, ${id})`,
+        emptiedBySender: sql`${bySender} and text = '' and cardinality(photo_ids) = 1`,
+      })
+      .where(messageHolds(id))
+      .execute();
+
+export const detachMessagePhoto = detachingPhoto({ bySender: false });
+export const takeBackMessagePhoto = detachingPhoto({ bySender: true });

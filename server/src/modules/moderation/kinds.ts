@@ -18,6 +18,7 @@ import { removeName, unsetProfilePhoto } from '../people/account/remove-content'
 import { rejectQualification } from '../people/qualifications/verdicts';
 import { removeBio, removeServiceName, removeSkill } from '../people/tradespeople/remove-content';
 import { removePhoto } from '../photos/remove-photos';
+import { detachProblemPhoto, removeProblemText } from '../problems/problem-content';
 import { removeReply, removeReviewedServiceName, setReviewsHidden } from '../reviews/remove-content';
 import { readAllReviews, readBooking, readJob, readProfile, readReply, readReview } from './read-content';
 
@@ -30,6 +31,8 @@ export const READERS: Record<ReportKind, ReadContent> = {
   review: readReview,
   reply: readReply,
   review_pattern: readAllReviews,
+  // It is about the tradesperson's work, and not about anything that they wrote.
+  problem: async () => undefined,
 };
 
 interface Kind {
@@ -46,6 +49,9 @@ const REMOVING_A_TITLE = [
   removeReviewedServiceName,
   removeNamesFromNotifications,
 ];
+
+// One photo may have been sent in both ways.
+const REMOVING_A_SENT_PHOTO = [detachMessagePhoto, detachProblemPhoto, removePhoto];
 
 export const KINDS: Record<ContentKind, Kind> = {
   name: { removal: [removeName, removeNamesFromNotifications] },
@@ -65,7 +71,9 @@ export const KINDS: Record<ContentKind, Kind> = {
   },
   reply: { removal: [removeReply], loggedAs: 'reply_removed' },
   message: { removal: [removeMessageText] },
-  message_photo: { removal: [detachMessagePhoto, removePhoto] },
+  message_photo: { removal: REMOVING_A_SENT_PHOTO },
+  problem: { removal: [removeProblemText] },
+  problem_photo: { removal: REMOVING_A_SENT_PHOTO },
   description: { removal: [removeDescription] },
   job_photo: { removal: [detachJobPhoto, removePhoto] },
   address: { removal: [removeAddress] },

@@ -18,9 +18,9 @@ const REMOVABLE = sql<boolean>`coalesce((
 const MOST_REVIEWED = sql<StoredAccount | null>`
   case when kind = 'review_pattern' then ${accountIn('reports.otherPartyId')} end`;
 
-/** Nobody judges a report about themselves, or about a run of reviews of their own work. */
+/** Nobody judges a report about themselves, a run of reviews of their own work, or a problem that they raised. */
 export function isForOperator(id: string): RawBuilder<boolean> {
-  return sql`(subject_id <> ${id} and (kind <> 'review_pattern' or other_party_id <> ${id}))`;
+  return sql`(subject_id <> ${id} and (kind not in ('review_pattern', 'problem') or other_party_id <> ${id}))`;
 }
 
 export async function listReports(call: Call<typeof reportsApi.list>): Promise<Page<Report>> {

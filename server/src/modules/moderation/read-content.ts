@@ -3,6 +3,7 @@ import { photoItems, textItems, type ReadContent } from '../../user-content';
 import { readJobContent } from '../jobs/job-content';
 import { isKnownTo } from '../people/clients/clients';
 import { shownQualifications } from '../people/qualifications/read-qualifications';
+import { readProblemItems } from '../problems/problem-content';
 
 const MAX_NOTIFICATIONS_QUOTED = 20;
 
@@ -49,6 +50,7 @@ export const readProfile: ReadContent = async (db, { targetId: id, viewerId }, n
 export const readJob: ReadContent = async (db, sought, now) => {
   const { targetId: jobId, viewerId } = sought;
   const content = await readJobContent(db, sought, now);
+  content?.items.push(...(await readProblemItems(db, jobId, viewerId)));
   const notifications = await db
     .selectFrom('notifications')
     .select(['title', 'body'])

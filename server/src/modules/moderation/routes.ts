@@ -14,6 +14,7 @@ import { makeReport } from './make-report';
 import { hideAllReviews, moderateReview } from './moderate-review';
 import { forgetOverdueReports, listReports } from './open-reports';
 import { personalData } from './personal-data';
+import { queueProblem } from './queue-problem';
 import { setSuspension } from './set-suspension';
 import { listReportedItems, settleReport } from './settle-report';
 
@@ -37,5 +38,6 @@ export const moderation: Feature = {
     route(demandApi.listUnmetSearches, listUnmetSearches),
   ],
   everyMinute: [forgetOverdueReports],
+  afterProblemStep: [queueProblem],
   personalData,
 };

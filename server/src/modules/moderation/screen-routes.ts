@@ -7,6 +7,7 @@ import { enquiriesApi } from '@tradesman/contract/api/enquiries';
 import { invoicesApi } from '@tradesman/contract/api/invoices';
 import { jobsApi } from '@tradesman/contract/api/jobs';
 import { bookingMessagesApi, messagesApi } from '@tradesman/contract/api/messages';
+import { problemsApi } from '@tradesman/contract/api/problems';
 import { qualificationsApi } from '@tradesman/contract/api/qualifications';
 import { quotesApi } from '@tradesman/contract/api/quotes';
 import { reviewsApi } from '@tradesman/contract/api/reviews';
@@ -42,6 +43,7 @@ const PUBLISHED = new Map([
   fieldsOf(businessApi.save, 'legalName', 'taxId', 'legalNotes', 'paymentNote', 'paymentUrl'),
   fieldsOf(messagesApi.send, 'text'),
   fieldsOf(bookingMessagesApi.send, 'text'),
+  fieldsOf(problemsApi.raise, 'description'),
   fieldsOf(reviewsApi.create, 'comment'),
   fieldsOf(reviewsApi.reply, 'text'),
 ]);

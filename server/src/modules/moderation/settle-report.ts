@@ -9,6 +9,7 @@ import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import type { Item, Removal } from '../../user-content';
 import { photoUrl } from '../photos/photo-url';
+import { decideProblem } from '../problems/change-problem';
 import { recordAction } from './action-log';
 import { tellDecision } from './decision-notifications';
 import { KINDS, READERS } from './kinds';
@@ -55,11 +56,15 @@ export async function settleReport(call: Settling): Promise<void> {
     await trx.deleteFrom('reports').where('id', '=', id).returning('id').executeTakeFirstOrThrow(notOpen);
 
     const action = `report_${body.outcome}` as const;
-    const detail = body.outcome === 'upheld' ? excerpt : null;
+    const isProblem = report.kind === 'problem';
+    const detail =
+      [body.outcome === 'upheld' && excerpt, isProblem && body.reason].filter(Boolean).join('\n') || null;
     await recordAction(trx, call, { action, reporterId, subjectId, otherPartyId, targetId, detail });
     if (body.outcome === 'upheld' && body.remove.length > 0)
       await removeChosen(trx, report, call, alsoChange);
-    if (reporterId) await tellDecision(trx, reporterId, { action }, now);
+    if (isProblem)
+      await decideProblem(trx, call, { problemId: targetId, outcome: body.outcome, note: body.reason });
+    else if (reporterId) await tellDecision(trx, reporterId, { action }, now);
   });
 }
 

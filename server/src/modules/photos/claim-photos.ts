@@ -34,7 +34,7 @@ export async function claimPhotos(
 
   const { rows } = await sql`
     update photos set use = ${use}, expires_at = ${expiryFrom(now)}
-    where id = any(${ids}) and owner_id = ${ownerId} and (use is null or use = ${use})
+    where id = any(${ids}) and owner_id = ${ownerId} and not deleted and (use is null or use = ${use})
     returning id`.execute(db);
   if (rows.length < ids.length) throw invalidField(field, NOT_YOURS);
   return ids;

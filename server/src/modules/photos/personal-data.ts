@@ -9,7 +9,10 @@ const PHOTOS_PER_BATCH = 20;
 export const personalData: Feature['personalData'] = {
   photos: {
     export(db, userId) {
-      const photos = db.selectFrom('photos').select(['id', 'use', 'createdAt']).where('ownerId', '=', userId);
+      const photos = db
+        .selectFrom('photos')
+        .select(['id', 'use', 'createdAt'])
+        .where((is) => is.and({ ownerId: userId, deleted: false }));
       return rowsInPages([photos], { show: ({ id, ...photo }) => ({ url: photoUrl(id), ...photo }) });
     },
     erase: [deleteRows('photos', ['ownerId'], PHOTOS_PER_BATCH)],

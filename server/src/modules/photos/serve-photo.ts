@@ -3,10 +3,10 @@ import { sql } from 'kysely';
 import { admit } from '../../http/access';
 import { ApiError, notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { messageHolds } from './message-photos';
+import { IS_REPORTED } from './deleted-photos';
+import { messageHolds, PROBLEM_HOLDS_PHOTO } from './message-photos';
 
 const IS_PUBLIC = sql`use in ('profile', 'past_work') and owner.suspension_reason is null`;
-const IS_REPORTED = sql`exists (select from reports where subject_id = owner_id and photos.id = any(photo_ids))`;
 // The driver reads many short rows twice as fast as one long one, for which it keeps growing its buffer.
 const PIECE_BYTES = 24_000;
 
@@ -28,11 +28,13 @@ export async function servePhoto(call: Call<typeof photosApi.get>): Promise<Buff
             where customer_id = owner_id and tradesperson_id = ${readerId} and photos.id = any(photo_ids))
           or use = 'message' and exists (
             select from messages where recipient_id = ${readerId} and ${messageHolds(params.id)})
+          or use = 'message' and exists (
+            select from problems where tradesperson_id = ${readerId} and shared and ${PROBLEM_HOLDS_PHOTO})
           or (use not in ('job', 'message') or ${IS_REPORTED}) and ${readerIsOperator}
         then ${sql.ref(query.size === 'full' ? 'image' : 'thumbnail')} end as bytes
       from photos join users owner on owner.id = owner_id
       where photos.id = ${params.id}
-        and (owner.deletion_requested_at is null or ${IS_REPORTED} and ${readerIsOperator}))
+        and (owner.deletion_requested_at is null and not photos.deleted or ${IS_REPORTED} and ${readerIsOperator}))
     select is_public, substring(bytes from start for ${PIECE_BYTES}::integer) as piece
     from photo left join generate_series(1, length(bytes), ${PIECE_BYTES}) as start on true
     order by start`.execute(db);

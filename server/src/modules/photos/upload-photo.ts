@@ -21,12 +21,12 @@ const TOO_MANY_UNUSED: Translated = {
   fr: `Vous avez envoyé ${MAX_UNUSED} photos sans les utiliser. Réessayez demain.`,
 };
 const ACCOUNT_FULL: Translated = {
-  en: `Your account has reached its limit of ${MAX_STORED} photos.`,
-  fr: `Votre compte a atteint sa limite de ${MAX_STORED} photos.`,
+  en: `Your account has reached its limit of ${MAX_STORED} photos. To make room, open one that you sent and delete it.`,
+  fr: `Votre compte a atteint sa limite de ${MAX_STORED} photos. Pour faire de la place, ouvrez une photo envoyée et supprimez-la.`,
 };
 const OUT_OF_ROOM: Translated = {
-  en: `Your account has reached its limit of ${MAX_MEGABYTES} MB of photos.`,
-  fr: `Votre compte a atteint sa limite de ${MAX_MEGABYTES} Mo de photos.`,
+  en: `Your account has reached its limit of ${MAX_MEGABYTES} MB of photos. To make room, open one that you sent and delete it.`,
+  fr: `Votre compte a atteint sa limite de ${MAX_MEGABYTES} Mo de photos. Pour faire de la place, ouvrez une photo envoyée et supprimez-la.`,
 };
 
 export const uploadPhoto = createOnce(insertPhoto, async ({ db, newId }) => {

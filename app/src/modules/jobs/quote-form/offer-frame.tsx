@@ -51,16 +51,17 @@ export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Type
     else router.replace(`/job/${job.id}`);
   }
 
+  const isOpen = kind === 'quote' ? job.takesQuotes : job.takesVisits;
   const isRefused = checked.checks.some(({ data }, index) => data?.refusal || checked.overlapsEarlier(index));
   const hasItsDates =
     checked.slots.length === times.value.length && (kind === 'quote' || times.value.length > 0);
   const footer = (
     <>
-      <Banner tone="danger" message={job.takesQuotes ? isRefused && t('changeADate') : t('jobClosed')} />
+      <Banner tone="danger" message={isOpen ? isRefused && t('changeADate') : t('jobClosed')} />
       <SaveButton
         formState={{ errors: withFirstFault(errors), isSubmitting: isSubmitting || isSent, isDirty: false }}
         label={sendLabel}
-        disabled={!job.takesQuotes || !hasItsDates || isSettling}
+        disabled={!isOpen || !hasItsDates || isSettling}
         onPress={() => onSend(checked.slots.map(({ start, end }) => ({ start, end })))}
       />
     </>

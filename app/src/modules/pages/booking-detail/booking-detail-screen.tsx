@@ -24,6 +24,8 @@ import { ArrivalBanners } from '../../jobs/working-day/arrival';
 import { CorrectTimesOffer, useCorrections } from '../../jobs/working-day/correct-times-offer';
 import { PersonMenu } from '../../people/reporting/person-menu';
 import { SafetyAdvice } from '../../places/safety/safety-advice';
+import { BookingProblem } from '../../problems/problem-rows';
+import { useProblemActions } from '../../problems/use-problem-actions';
 import { BookingReview } from '../../reviews/booking-review';
 import { BookingQuotes } from './booking-quotes';
 import { DisputedBanner, PromptCard, ReasonBanner } from './disagreement';
@@ -58,6 +60,7 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
   const { footer, buttonCount } = useMainAction(booking, actions, { prompt, hasOpenQuote });
   const corrections = useCorrections(booking);
   const { others, sheet } = useOtherActions(booking, actions, { prompt, hasOpenQuote });
+  const problem = useProblemActions(booking);
 
   // Cancel and the reports are at the foot of the page, and their result is at its top.
   const page = useRef<ScrollView>(null);
@@ -73,7 +76,11 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
   const room = hasOpenQuote ? 0 : roomForQuotes;
   const visits = booking.series && <JobVisits booking={booking} series={booking.series} />;
   const menu = (
-    <PersonMenu person={booking[otherParty(user.role)]} bookingId={booking.id} actions={others.slice(room)} />
+    <PersonMenu
+      person={booking[otherParty(user.role)]}
+      bookingId={booking.id}
+      actions={[...others.slice(room), ...problem.actions]}
+    />
   );
   return (
     <Screen
@@ -89,6 +96,7 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
           <>
             <Headline booking={booking} />
             {booking.earlierJobs !== undefined && <RequestFacts request={booking} />}
+            <BookingProblem booking={booking} />
             <ReasonBanner booking={booking} />
             <DisputedBanner booking={booking} />
             <ClashBanner booking={booking} />
@@ -116,6 +124,7 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
             </Stack>
             {actions.question}
             {sheet}
+            {problem.sheet}
           </>
         )}
       </Loaded>

@@ -20,6 +20,7 @@ import { hasContact } from '../../places/address';
 export function JobFacts({ booking }: { booking: Booking | Job }): ReactNode {
   const { addressLine, lat, flat, accessNotes, description, photoUrls } = booking;
   const formats = useFormats();
+  const { role } = useUser();
   const access = dotted(flat, accessNotes);
   const hasPlace = !!addressLine || lat !== null;
   // An own job needs none of these, and none is left once a customer's data has been purged.
@@ -33,7 +34,7 @@ export function JobFacts({ booking }: { booking: Booking | Job }): ReactNode {
       {booking.urgentRates && <ListRow icon={Siren} title={sayRates(booking.urgentRates, formats)} />}
       {photoUrls.length > 0 && (
         <Stack padY={3}>
-          <PhotoStrip urls={photoUrls} />
+          <PhotoStrip urls={photoUrls} deletable={role === 'customer'} />
         </Stack>
       )}
     </Card>

@@ -1,25 +1,16 @@
 import type { Booking, Proposal } from '@tradesman/contract/api/bookings';
-import {
-  ACTIVE_STATUSES,
-  CONTESTS,
-  isActive,
-  type BookingStatus,
-  type JobEventKind,
-} from '@tradesman/contract/rules/booking-status';
+import { ACTIVE_STATUSES, isActive, type BookingStatus } from '@tradesman/contract/rules/booking-status';
 import { actorOf } from '@tradesman/contract/rules/disagreements';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow, useUser } from '../../../data/session';
 import { dotted, useFormats } from '../../../text/formats';
-import { Card } from '../../../ui/card';
-import { Stack } from '../../../ui/stack';
+import { lookOf, StepList, type Step } from '../../jobs/bookings/step-list';
 import { useBookingWords } from '../../jobs/bookings/use-booking-words';
-import { TimelineStep, type Step } from './timeline-step';
 
 type PastEvent = Booking['statusHistory'][number];
 
 const WAY_TO_COMPLETION: BookingStatus[] = [...ACTIVE_STATUSES, 'completed'];
-const UNDOINGS: JobEventKind[] = ['start_undone', 'completion_undone', 'no_show_withdrawn'];
 
 export function Timeline({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation(['actions', 'bookings', 'proposals']);
@@ -64,21 +55,7 @@ export function Timeline({ booking }: { booking: Booking }): ReactNode {
     ...toCome.map((status): Step => ({ kind: 'toCome', label: t(`bookings:status.${status}`) })),
   ];
 
-  return (
-    <Card divided>
-      <Stack gap={0} padY={1} role="list" aria-label={t('bookings:detail.timeline')}>
-        {steps.map((step, index) => (
-          <TimelineStep key={index} step={step} isFirst={index === 0} next={steps[index + 1]} />
-        ))}
-      </Stack>
-    </Card>
-  );
-}
-
-function lookOf({ kind, status }: PastEvent): Step['kind'] {
-  if (UNDOINGS.includes(kind)) return 'undone';
-  if (CONTESTS.some((contest) => contest === kind)) return 'contested';
-  return WAY_TO_COMPLETION.includes(status) ? 'done' : 'ended';
+  return <StepList label={t('bookings:detail.timeline')} steps={steps} />;
 }
 
 /** Of events at the very same instant, it follows the one whose status it was accepted in. */

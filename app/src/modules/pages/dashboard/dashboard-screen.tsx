@@ -24,6 +24,7 @@ import { Text } from '../../../ui/text';
 import { OverdueLink } from '../../jobs/bookings/overdue-link';
 import { OpenJobs } from '../../jobs/enquiries/open-jobs';
 import { SetupChecklist } from '../../people/pro-setup/setup-checklist';
+import { UnsettledProblems } from '../../problems/problem-rows';
 import { UrgentCalls } from '../help-now/urgent-calls';
 import { leadingJobs, nextJobOf, sectionOf } from './day-plan';
 import { JobLine } from './job-line';
@@ -97,6 +98,7 @@ export function DashboardScreen(): ReactNode {
             {/* They wait for the jobs, the first of which would push them down. */}
             {(jobs.data || jobs.error) && <Requests query={requests} aboveTheDay={hasMoreToday} />}
             <Today jobs={today} leads={leads} next={next} busy={busy} />
+            <UnsettledProblems />
             <OpenJobs withoutUrgentCalls />
             <OverdueLink />
           </>

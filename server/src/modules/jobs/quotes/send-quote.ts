@@ -17,7 +17,7 @@ import { requireChosenTime, slotOf } from '../bookings/chosen-times';
 import { notifyParty } from '../bookings/notify-party';
 import { changeJob } from '../change-job';
 import { setLapse } from '../enquiries/write-enquiries';
-import { takesQuotes } from '../job-state';
+import { takesQuotes, takesVisits } from '../job-state';
 import type { LoadedJob } from '../load-jobs';
 import { replaceOpenTerms } from '../proposals/propose';
 import { recordAnswer } from '../record-answer';
@@ -60,7 +60,8 @@ export function sendQuote(call: Call<Api['send']> | Call<Api['offerVisits']>): P
   return changeJob(call, { jobId: params.id, partyId: caller.id }, async (trx, job) => {
     const sentBefore = job.quotes.find((quote) => quote.id === id);
     if (sentBefore) return showQuote(sentBefore, job, now);
-    if (!takesQuotes(job, now)) throw new ApiError('wrong_status', { message: TAKES_NO_QUOTE });
+    const takesIt = 'lines' in body ? takesQuotes : takesVisits;
+    if (!takesIt(job, now)) throw new ApiError('wrong_status', { message: TAKES_NO_QUOTE });
     if (job.quotes.length >= MAX_QUOTES_OF_A_JOB) throw new ApiError('wrong_status', { message: TOO_MANY });
 
     const quote: StoredQuote = {

@@ -1,12 +1,16 @@
+import type { JobEvent } from '@tradesman/contract/rules/booking-state';
+import { CONTESTS, isActive, type JobEventKind } from '@tradesman/contract/rules/booking-status';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
 import Scale from 'lucide-react-native/icons/scale';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
@@ -14,7 +18,7 @@ import { Text } from '../../../ui/text';
 import { RADIUS, space, useColors, type ColorName } from '../../../ui/tokens';
 
 export interface Step {
-  kind: 'done' | 'agreed' | 'undone' | 'contested' | 'ended' | 'toCome';
+  kind: 'done' | 'agreed' | 'undone' | 'flagged' | 'contested' | 'ended' | 'toCome';
   label: string;
   who?: string;
   time?: string;
@@ -25,10 +29,31 @@ const DOTS: Record<Step['kind'], { edge: ColorName; ground: ColorName; icon?: Lu
     done: { edge: 'primary', ground: 'primary', icon: Check, ink: 'onPrimary' },
     agreed: { edge: 'primary', ground: 'primaryTint', icon: ArrowRight, ink: 'primary' },
     undone: { edge: 'muted', ground: 'mutedTint', icon: Undo2, ink: 'muted' },
+    flagged: { edge: 'waiting', ground: 'waitingTint', icon: Flag, ink: 'waiting' },
     contested: { edge: 'waiting', ground: 'waitingTint', icon: Scale, ink: 'waiting' },
     ended: { edge: 'danger', ground: 'danger', icon: X, ink: 'onPrimary' },
     toCome: { edge: 'outline', ground: 'card' },
   };
+
+const UNDOINGS: JobEventKind[] = ['start_undone', 'completion_undone', 'no_show_withdrawn'];
+
+export function lookOf({ kind, status }: Pick<JobEvent, 'kind' | 'status'>): Step['kind'] {
+  if (UNDOINGS.includes(kind)) return 'undone';
+  if (CONTESTS.some((contest) => contest === kind)) return 'contested';
+  return isActive(status) || status === 'completed' ? 'done' : 'ended';
+}
+
+export function StepList({ label, steps }: { label: string; steps: Step[] }): ReactNode {
+  return (
+    <Card divided>
+      <Stack gap={0} padY={1} role="list" aria-label={label}>
+        {steps.map((step, index) => (
+          <TimelineStep key={index} step={step} isFirst={index === 0} next={steps[index + 1]} />
+        ))}
+      </Stack>
+    </Card>
+  );
+}
 
 interface TimelineStepProps {
   step: Step;
@@ -36,7 +61,7 @@ interface TimelineStepProps {
   next?: Step;
 }
 
-export function TimelineStep({ step, isFirst, next }: TimelineStepProps): ReactNode {
+function TimelineStep({ step, isFirst, next }: TimelineStepProps): ReactNode {
   const { t } = useTranslation('bookings');
   const colors = useColors();
   const { kind, label, who, time } = step;

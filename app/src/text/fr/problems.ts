@@ -1,0 +1,96 @@
+import type { problems as english } from '../en/problems';
+import type { Translation } from '../translation';
+
+export const problems: Translation<typeof english> = {
+  title: 'Problème',
+  see: 'Voir le problème',
+  onBooking: 'Un problème avec cette intervention',
+  list: 'Problèmes à régler',
+  earlier: 'Problème précédent',
+  none: 'Aucun problème n’a été déclaré pour cette intervention',
+  noRefund: 'Nous ne détenons aucun fonds et ne pouvons imposer aucun remboursement.',
+  operatorsSee:
+    'Un opérateur verra le problème et ses photos, ainsi que la description de l’intervention, ses rendez-vous, devis et factures. Il ne verra ni l’adresse ni vos messages.',
+  raise: {
+    action: 'Déclarer un problème',
+    another: 'Déclarer un autre problème',
+    intro: '{{name}} le lira en premier, et vous pourrez de nouveau vous écrire.',
+    straightOn:
+      'La messagerie de cette intervention est fermée : votre problème ira directement à un opérateur.',
+    what: 'Qu’est-ce qui ne va pas ?',
+    example: 'Le raccord sous l’évier s’est remis à goutter.',
+    ifUnsettled: 'S’il n’est pas réglé dans {{days}} jours',
+    send: 'Envoyer',
+  },
+  status: {
+    open: 'En cours',
+    referred: 'Chez un opérateur',
+    settled: 'Réglé',
+    upheld: 'Retenu',
+    dismissed: 'Non retenu',
+    lapsed: 'Clos',
+  },
+  next: {
+    customer: {
+      talk: 'Écrivez à {{name}} pour le régler ensemble.',
+      possible: '{{name}} peut vous écrire ou proposer de repasser.',
+      offered: '{{name}} propose de repasser. Acceptez si cela vous convient.',
+      booked: 'Un nouveau passage est prévu. Indiquez ensuite si le problème est réglé.',
+      done: 'Le nouveau passage a-t-il suffi ? Si oui, marquez le problème comme réglé.',
+    },
+    tradesperson: {
+      talk: 'Écrivez à {{name}} pour le régler ensemble.',
+      possible: 'Écrivez à {{name}} ou proposez de repasser.',
+      offered: '{{name}} doit répondre à votre proposition de repasser.',
+      booked: 'Votre nouveau passage est prévu.',
+      done: '{{name}} doit indiquer si le problème est réglé.',
+    },
+    referred: 'Un opérateur va l’examiner et vous faire part de sa décision.',
+    settled: 'Il n’y a plus rien à faire.',
+    upheld: 'Un opérateur a jugé la réclamation fondée. Elle est portée au compte de l’artisan.',
+    dismissed: 'Un opérateur n’a pas retenu la réclamation.',
+    lapsed: 'Il a été clos à la suite de la suppression d’un compte.',
+  },
+  note: 'Note de l’opérateur',
+  timeline: 'Ce qui s’est passé',
+  step: {
+    raised: 'Problème déclaré',
+    warned: 'Rappel envoyé',
+    reopened: 'Problème rouvert',
+    referred: 'Transmis à un opérateur',
+    settled: 'Problème réglé',
+    upheld: 'Retenu par un opérateur',
+    dismissed: 'Classé par un opérateur',
+    lapsed: 'Problème clos',
+  },
+  offerVisit: 'Proposer de repasser',
+  settle: 'Marquer comme réglé',
+  reopen: 'Finalement, il n’est pas réglé',
+  refer: {
+    action: 'Transmettre à un opérateur',
+    question: 'Transmettre à un opérateur ?',
+    from: 'Faute d’accord, chacun pourra le transmettre à un opérateur à partir de cette date : {{when}}.',
+    byItself: 'S’il n’est pas réglé, il sera transmis à un opérateur le {{date}}.',
+  },
+  operator: {
+    raisedBy: 'Déclaré par {{name}}',
+    timeline: 'Historique de l’intervention',
+    visit: 'Rendez-vous du {{when}}',
+    sent: 'Envoi',
+    papers: {
+      invoice: 'Facture {{number}}',
+      credit_note: 'Avoir {{number}}',
+      payment: 'Paiement de {{number}}',
+    },
+    upheld: {
+      question: 'Retenir ce problème ?',
+      consequence: 'Il sera clos, et retenu contre {{name}}.',
+    },
+    dismissed: {
+      question: 'Écarter ce problème ?',
+      consequence: 'Il sera clos, sans être retenu contre {{name}}.',
+    },
+    told: 'Les deux parties sont prévenues, sauf un artisan qui a bloqué le client.',
+    note: 'Note aux deux parties (facultatif)',
+  },
+};
