@@ -11,7 +11,7 @@ import type { StoredAccount } from './stored-account';
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
 // Raise this when a stored answer changes shape, so that no screen is handed an old one.
-const FORMAT = 4;
+const FORMAT = 5;
 
 // Android cannot read back a stored value of over 2 MB.
 const MAX_CHARACTERS = 900_000;

@@ -11,7 +11,7 @@ import { readsAlteredBy } from './what-changed';
 export type ReadIn = 'inbox' | 'chat' | undefined;
 
 export function refetchAfterPush(client: QueryClient, api: Api, { data }: PushMessage, readIn: ReadIn): void {
-  const { kind, bookingId: id, jobId, notificationId } = data;
+  const { kind, bookingId: id, jobId, invoiceId, notificationId } = data;
   function recountInbox(): void {
     if (notificationId && !readIn) void refetch(client, { queryKey: keyOf(notificationsApi.countUnread) });
   }
@@ -22,11 +22,11 @@ export function refetchAfterPush(client: QueryClient, api: Api, { data }: PushMe
   }
 
   const altered = readsAlteredBy(kind);
-  if (!altered || !id) return void refetch(client);
-  void readBookingAgain(client, api, id);
+  if (!altered || !(id ?? invoiceId)) return void refetch(client);
+  if (id) void readBookingAgain(client, api, id);
   recountInbox();
   for (const path of altered) {
-    const isOfTheBooking = path.startsWith('/bookings/:id');
+    const isOfTheBooking = id && path.startsWith('/bookings/:id');
     void refetch(client, { queryKey: isOfTheBooking ? [path, { params: { id } }] : [path] });
   }
 }

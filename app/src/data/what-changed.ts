@@ -2,9 +2,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { accountApi } from '@tradesman/contract/api/account';
 import type { availabilityApi } from '@tradesman/contract/api/availability';
 import type { bookingsApi } from '@tradesman/contract/api/bookings';
+import type { businessApi } from '@tradesman/contract/api/business';
 import type { busyTimeApi } from '@tradesman/contract/api/busy-time';
 import type { diaryApi } from '@tradesman/contract/api/diary';
 import type { Endpoint, Endpoints } from '@tradesman/contract/api/endpoint';
+import type { enquiriesApi } from '@tradesman/contract/api/enquiries';
+import type { invoicesApi } from '@tradesman/contract/api/invoices';
 import type { jobsApi } from '@tradesman/contract/api/jobs';
 import type { messagesApi } from '@tradesman/contract/api/messages';
 import type { noShowsApi } from '@tradesman/contract/api/no-shows';
@@ -25,8 +28,11 @@ type Path = PathsOf<
   | typeof accountApi
   | typeof availabilityApi
   | typeof bookingsApi
+  | typeof businessApi
   | typeof busyTimeApi
   | typeof diaryApi
+  | typeof enquiriesApi
+  | typeof invoicesApi
   | typeof jobsApi
   | typeof messagesApi
   | typeof noShowsApi
@@ -56,6 +62,7 @@ const AROUND_A_BOOKING: Path[] = [
   '/tradespeople/:id',
   '/tradespeople/:id/slots',
 ];
+const MONEY: Path[] = ['/enquiries/:id', '/invoices/:id', '/jobs/:id', '/me/invoices', '/me/takings'];
 const PLANNING: Path[] = ['/me/best-times', '/me/diary', '/me/time-check'];
 const REVIEWS: Path[] = [
   '/bookings/:id/review',
@@ -76,6 +83,8 @@ const ALTERED_BY_KIND: Partial<Record<NotificationKind, Path[]>> = {
   on_my_way: ['/notifications/reminders'],
   running_late: ['/notifications/reminders'],
   review: REVIEWS,
+  invoice: ['/bookings/:id', ...MONEY],
+  payment: MONEY,
 };
 
 // The first seven answer with their booking, so it is not read again.
@@ -88,6 +97,9 @@ const ALTERED_BY_OWN_CHANGE: Partial<Record<Path, Path[]>> = {
   '/bookings/:id/on-my-way': [],
   '/me/visits/:id': AROUND_A_BOOKING,
   '/bookings/:id/proposals': ['/bookings/:id'],
+  '/invoices/:id/payments': MONEY,
+  '/invoices/:id/payments/:paymentId': MONEY,
+  '/invoices/:id/said-paid': MONEY,
   '/jobs/:id/messages': ['/jobs/:id/messages'],
   '/jobs/:id/messages/read': ['/notifications/unread'],
   '/notifications/read': ['/notifications/unread'],
@@ -97,8 +109,10 @@ const ALTERED_BY_OWN_CHANGE: Partial<Record<Path, Path[]>> = {
   '/me/addresses': ['/me/addresses'],
   '/me/addresses/:id': ['/me/addresses'],
   '/me/availability': ['/me/availability', ...PLANNING, '/me/clashes', '/me/profile'],
+  '/me/business': ['/invoices/:id'],
   '/me/busy': ['/me/busy', '/me/clashes', ...PLANNING],
   '/me/busy/:id': ['/me/busy', '/me/clashes', ...PLANNING],
+  '/me/first-invoice-number': ['/me/business'],
   '/me/page': [],
   '/me/services': ['/me/services'],
   '/me/services/:id': ['/me/services'],

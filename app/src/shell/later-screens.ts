@@ -24,6 +24,10 @@ export { BookingCalendarScreen } from '../modules/pages/booking-calendar/booking
 export { BookingDetailScreen } from '../modules/pages/booking-detail/booking-detail-screen';
 export { QuoteScreen } from '../modules/jobs/quote-form/quote-screen';
 export { OfferScreen } from '../modules/jobs/quote-form/offer-screen';
+export { BusinessDetailsScreen } from '../modules/billing/business-details-screen';
+export { InvoiceFormScreen } from '../modules/billing/form/invoice-form-screen';
+export { InvoiceScreen } from '../modules/billing/invoice/invoice-screen';
+export { InvoicesScreen } from '../modules/billing/takings/invoices-screen';
 export { AskScreen } from '../modules/pages/ask/ask-screen';
 export { HelpScreen } from '../modules/pages/help-now/help-screen';
 export { EndedEnquiriesScreen } from '../modules/jobs/enquiries/ended-enquiries';

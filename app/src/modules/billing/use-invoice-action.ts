@@ -1,5 +1,6 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import type { Job } from '@tradesman/contract/api/jobs';
+import { canInvoice } from '@tradesman/contract/rules/invoices';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -14,10 +15,11 @@ export function useInvoiceAction(job: Booking | Job): (Action & { icon: LucideIc
   const { t } = useTranslation('invoices');
   const { role } = useUser();
   const online = useOnline();
-  const { bookings, quotes } = 'quotes' in job ? job : { bookings: [job], quotes: [] };
-  const wasAgreed =
-    bookings.some(({ slotAgreedAt }) => slotAgreedAt) || quotes.some(({ status }) => status === 'accepted');
-  if (role !== 'tradesperson' || !wasAgreed) return undefined;
+  const takesOne =
+    'takesInvoices' in job
+      ? job.takesInvoices
+      : !job.customer.deleted && canInvoice({ bookings: [job], quotes: [] });
+  if (role !== 'tradesperson' || !takesOne) return undefined;
   return {
     label: t('create'),
     icon: FileText,

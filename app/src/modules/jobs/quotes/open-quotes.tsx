@@ -17,6 +17,7 @@ import { SendQuoteOffer } from '../links/send-quote-offer';
 import { openQuotesOf } from './job-stage';
 import { QuoteButtons } from './quote-buttons';
 import { QuoteTerms, type QuoteProps } from './quote-terms';
+import { useQuotePdf } from './use-quote-pdf';
 import { useQuoteQuestion, type Ask } from './use-quote-question';
 import { useQuoteWords } from './use-quote-words';
 
@@ -48,6 +49,7 @@ function OpenQuote({ job, quote, ask, children }: QuoteProps & { ask: Ask; child
   const { role } = useUser();
   const online = useOnline();
   const { kind } = useQuoteWords()(quote);
+  const pdf = useQuotePdf(quote);
   const { visits, datesTaken, newDatesAsked, localUpdatedAt, expiresAt } = quote;
   const name = job[otherParty(role)].displayName;
 
@@ -67,6 +69,7 @@ function OpenQuote({ job, quote, ask, children }: QuoteProps & { ask: Ask; child
         <Text variant="small" color="muted">
           {t('validUntil', { until })}
         </Text>
+        {pdf}
         {role === 'customer' && visits.length > 0 && !datesTaken && !newDatesAsked && (
           <Button
             small

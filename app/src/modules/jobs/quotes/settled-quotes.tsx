@@ -7,11 +7,13 @@ import { dotted, useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
+import { Row } from '../../../ui/row';
 import { Section } from '../../../ui/section';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { hasPrice } from './job-stage';
 import { QuoteTerms, type QuoteProps } from './quote-terms';
+import { useQuotePdf } from './use-quote-pdf';
 import { useQuoteWords } from './use-quote-words';
 
 /** A row for each quote that is no longer open, latest first. Visits that were accepted show as bookings instead. */
@@ -37,6 +39,7 @@ function SettledQuote({ job, quote }: QuoteProps): ReactNode {
   const { t } = useTranslation('quotes');
   const formats = useFormats();
   const { kind, total, start } = useQuoteWords()(quote);
+  const pdf = useQuotePdf(quote);
   const [reading, setReading] = useState(false);
   const { status, validUntil, localUpdatedAt } = quote;
   const fate = dotted(
@@ -55,7 +58,10 @@ function SettledQuote({ job, quote }: QuoteProps): ReactNode {
       />
       {reading && (
         <Sheet title={dotted(kind, quote.title)} onClose={() => setReading(false)}>
-          <Text color="muted">{fate}</Text>
+          <Row justify="between">
+            <Text color="muted">{fate}</Text>
+            {pdf}
+          </Row>
           <QuoteTerms job={job} quote={quote} />
         </Sheet>
       )}

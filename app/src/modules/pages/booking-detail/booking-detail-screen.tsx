@@ -11,6 +11,8 @@ import { Button } from '../../../ui/button';
 import { Loaded, type QueryState } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
+import { BookingInvoices } from '../../billing/invoice-cards';
+import { useInvoiceAction } from '../../billing/use-invoice-action';
 import { ClashBanner } from '../../diary/request-clash';
 import { promptFor } from '../../jobs/bookings/offers';
 import { RequestFacts } from '../../jobs/bookings/request-facts';
@@ -58,6 +60,7 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
   const hasOpenQuote = !!quotedJob && openQuotesOf(quotedJob).length > 0;
   const prompt = promptFor(booking, user.role, useNow());
   const { footer, buttonCount } = useMainAction(booking, actions, { prompt, hasOpenQuote });
+  const invoice = useInvoiceAction(booking);
   const corrections = useCorrections(booking);
   const { others, sheet } = useOtherActions(booking, actions, { prompt, hasOpenQuote });
   const problem = useProblemActions(booking);
@@ -79,7 +82,7 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
     <PersonMenu
       person={booking[otherParty(user.role)]}
       bookingId={booking.id}
-      actions={[...others.slice(room), ...problem.actions]}
+      actions={[...(invoice ? [invoice] : []), ...others.slice(room), ...problem.actions]}
     />
   );
   return (
@@ -105,6 +108,7 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
             {prompt && <PromptCard booking={booking} prompt={prompt} actions={actions} />}
             <OpenProposal booking={booking} />
             {quotedJob && <BookingQuotes job={quotedJob} room={roomForQuotes} />}
+            <BookingInvoices booking={booking} />
             <WhatNext booking={booking} />
             {user.role === 'customer' && visits}
             {user.role === 'customer' && <Timeline booking={booking} />}

@@ -16,6 +16,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { ListRow } from '../../../ui/list-row';
 import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
+import { OwedByClient } from '../../billing/invoice-cards';
 import type { ClientFieldName } from '../../people/clients/client-fields';
 import { EditClientSheet } from '../../people/clients/edit-client-sheet';
 import { ClientCard } from './client-card';
@@ -64,6 +65,7 @@ export function ClientScreen(): ReactNode {
                 <TrustedSwitch client={client} />
               </Card>
             )}
+            <OwedByClient clientId={id} />
             <ClientJobs clientId={id} />
             <RemoveClient client={client} />
             {editing && (

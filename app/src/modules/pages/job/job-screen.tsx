@@ -10,6 +10,8 @@ import { Button } from '../../../ui/button';
 import { Loaded, type QueryState } from '../../../ui/loaded';
 import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
+import { JobInvoices } from '../../billing/invoice-cards';
+import { useInvoiceAction } from '../../billing/use-invoice-action';
 import { AnswerTabs } from '../../jobs/enquiries/answer-tabs';
 import { openQuotesOf } from '../../jobs/quotes/job-stage';
 import { OpenQuotes } from '../../jobs/quotes/open-quotes';
@@ -64,6 +66,7 @@ function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
   const { ask, question } = useQuoteQuestion();
   const { main, wayOut, others, sheet } = useJobActions(job, asked);
   const door = useDoorActions(job);
+  const inMenu = [useInvoiceAction(job) ?? [], others, door.actions].flat();
 
   const toAnswer = role === 'customer' ? openQuotesOf(job)[0] : undefined;
   const footer = toAnswer ? (
@@ -88,15 +91,14 @@ function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
       title={job.enquiry?.status === 'open' && !job.enquiry.urgent ? t('title') : job.title}
       onRefresh={query.refetch}
       footer={footer}
-      action={
-        <PersonMenu person={job[otherParty(role)]} jobId={job.id} actions={[...others, ...door.actions]} />
-      }
+      action={<PersonMenu person={job[otherParty(role)]} jobId={job.id} actions={inMenu} />}
     >
       <Loaded query={query}>{() => null}</Loaded>
       {asked.length > 1 && <AnswerTabs jobs={asked} value={job.id} onChange={show} />}
       <OtherParty booking={job} rating={answer && sayRating(answer.standing)} />
       <StageBanner job={job} />
       <OpenQuotes job={job} inFooter={toAnswer} />
+      <JobInvoices job={job} />
       <BookedVisits job={job} />
       <JobFacts booking={job} />
       <SettledQuotes job={job} />

@@ -7,6 +7,7 @@ import { useSend } from '../../../data/use-endpoint';
 import { RemoveSheet } from '../../../editing/remove-sheet';
 import { Button } from '../../../ui/button';
 import { SwitchRow } from '../../../ui/switch-row';
+import { OwnInvoicesOffer } from './own-invoices-offer';
 
 interface DeleteAccountButtonProps {
   variant: 'danger' | 'quietDanger';
@@ -47,6 +48,7 @@ export function DeleteAccountButton({ variant, onDeleted }: DeleteAccountButtonP
           onConfirm={() => deletion.mutate({ query: { eraseReviews } })}
           onClose={() => setAsking(false)}
         >
+          <OwnInvoicesOffer />
           {role === 'customer' && (
             <SwitchRow label={t('deletion.eraseReviews')} value={eraseReviews} onChange={setEraseReviews} />
           )}
