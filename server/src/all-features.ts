@@ -11,6 +11,7 @@ import { screenRoutes } from './modules/moderation/screen-routes';
 import { monitoring } from './modules/monitoring/routes';
 import { serviceInfo } from './modules/monitoring/service-info/routes';
 import { notifications } from './modules/notifications/routes';
+import { logbook } from './modules/pages/logbook/routes';
 import { pages } from './modules/pages/routes';
 import { account } from './modules/people/account/routes';
 import { auth } from './modules/people/auth/routes';
@@ -23,6 +24,7 @@ import { places } from './modules/places/routes';
 import { problems } from './modules/problems/routes';
 import { reviews } from './modules/reviews/routes';
 import { search } from './modules/search/routes';
+import { workRecords } from './modules/work-records/routes';
 
 // The minute job takes their steps in this order.
 const product: Feature[] = [
@@ -40,11 +42,13 @@ const product: Feature[] = [
   billing,
   calendars,
   reviews,
+  workRecords,
   problems,
   qualifications,
   blocks,
   moderation,
   pages,
+  logbook,
   notifications,
   search,
   monitoring,

@@ -15,6 +15,7 @@ import type { enquiriesApi } from '@tradesman/contract/api/enquiries';
 import type { invoicesApi } from '@tradesman/contract/api/invoices';
 import type { jobLinksApi } from '@tradesman/contract/api/job-links';
 import type { jobsApi } from '@tradesman/contract/api/jobs';
+import type { logbookApi } from '@tradesman/contract/api/logbook';
 import type { mailLinksApi } from '@tradesman/contract/api/mail-links';
 import type { bookingMessagesApi, messagesApi } from '@tradesman/contract/api/messages';
 import type { moderationApi } from '@tradesman/contract/api/moderation';
@@ -38,6 +39,7 @@ import type { savedAddressesApi } from '@tradesman/contract/api/saved-addresses'
 import type { searchApi } from '@tradesman/contract/api/search';
 import type { serviceInfoApi } from '@tradesman/contract/api/service-info';
 import type { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
+import type { workRecordsApi } from '@tradesman/contract/api/work-records';
 import type { workingDayApi } from '@tradesman/contract/api/working-day';
 import type * as z from 'zod';
 
@@ -60,6 +62,7 @@ type Published = ValuesOf<
   | typeof invoicesApi
   | typeof jobLinksApi
   | typeof jobsApi
+  | typeof logbookApi
   | typeof mailLinksApi
   | typeof messagesApi
   | typeof moderationApi
@@ -84,6 +87,7 @@ type Published = ValuesOf<
   | typeof serviceInfoApi
   | typeof tradespeopleApi
   | typeof workingDayApi
+  | typeof workRecordsApi
 >;
 
 export type Method = Endpoint['method'];

@@ -3,7 +3,7 @@ import { user } from './account';
 import type { Endpoints } from './endpoint';
 import { idParam, line } from './fields';
 
-export type PhotoUse = 'job' | 'message' | 'profile' | 'past_work' | 'qualification';
+export type PhotoUse = 'job' | 'message' | 'work' | 'profile' | 'past_work' | 'qualification';
 
 export const MAX_PAST_WORK_PHOTOS = 12;
 
@@ -30,7 +30,7 @@ export const photosApi = {
     method: 'GET',
     path: '/photos/:id',
     summary:
-      'Get a photo. Those of profiles and past work need no token. A job’s and a message’s are for the two ' +
+      'Get a photo. Those of profiles and past work need no token. A job’s, its record’s and a message’s are for the two ' +
       'parties, and a qualification’s for its owner and operators',
     access: 'anyone',
     params: idParam,

@@ -44,6 +44,7 @@ export async function setScene(server: Stage) {
     status: 'completed',
     slotStart: '2027-01-12T09:00:00Z',
   });
+  await tradesperson.put(`/jobs/${completed.jobId}/work-record`, { dueAgainMonths: 12 });
   const message = await tradesperson.post(`/bookings/${confirmed.id}/messages`, { text: 'See you then.' });
   const ownJob = await newOwnJob(tradesperson, { visits: [visitAt('2027-01-25T09:00:00Z')] });
 
@@ -90,6 +91,8 @@ export async function setScene(server: Stage) {
       'PUT /me/visits/:id start': '2027-01-27T09:00:00Z',
       'PUT /me/visits/:id end': '2027-01-27T10:00:00Z',
       'POST /invoices/:id/payments amount': 0.01,
+      'PUT /jobs/:id/work-record id': completed.jobId,
+      'PUT /jobs/:id/work-record/reminder id': completed.jobId,
       'POST /auth/reset/confirm code': '00000000',
       'PUT /me/push-token token': `ExponentPushToken[${customer.id}]`,
       'PATCH /bookings/:id/status status': 'in_progress',

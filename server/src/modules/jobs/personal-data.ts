@@ -49,10 +49,10 @@ const enteredBy = (userId: string): Expression<string> =>
   OWN_JOBS.where('tradespersonId', '=', userId).$asScalar();
 
 /** The jobs that tradespeople entered themselves for a client who has this account. */
-const enteredFor = (userId: string): Expression<string> =>
+export const enteredFor = (userId: string): Expression<string> =>
   OWN_JOBS.innerJoin('clients', 'clients.id', 'clientId').where('userId', '=', userId).$asScalar();
 
-const ownJobsOf = (clientId: string): Expression<string> =>
+export const ownJobsOf = (clientId: string): Expression<string> =>
   OWN_JOBS.where('clientId', '=', clientId).$asScalar();
 
 /** These take a client's id in place of a user's. The times and amounts stay. */

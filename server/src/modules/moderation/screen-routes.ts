@@ -12,6 +12,7 @@ import { qualificationsApi } from '@tradesman/contract/api/qualifications';
 import { quotesApi } from '@tradesman/contract/api/quotes';
 import { reviewsApi } from '@tradesman/contract/api/reviews';
 import { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
+import { workRecordsApi } from '@tradesman/contract/api/work-records';
 import { fault } from '@tradesman/contract/text/field-faults';
 import type { Translated } from '@tradesman/contract/text/language';
 import type * as z from 'zod';
@@ -41,6 +42,7 @@ const PUBLISHED = new Map([
   fieldsOf(quotesApi.offerVisits, 'title', 'note'),
   fieldsOf(invoicesApi.issue, 'note', 'lines'),
   fieldsOf(businessApi.save, 'legalName', 'taxId', 'legalNotes', 'paymentNote', 'paymentUrl'),
+  fieldsOf(workRecordsApi.save, 'note'),
   fieldsOf(messagesApi.send, 'text'),
   fieldsOf(bookingMessagesApi.send, 'text'),
   fieldsOf(problemsApi.raise, 'description'),

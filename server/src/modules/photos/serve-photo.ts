@@ -5,6 +5,7 @@ import { ApiError, notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { IS_REPORTED } from './deleted-photos';
 import { messageHolds, PROBLEM_HOLDS_PHOTO } from './message-photos';
+import { isOfWorkDoneFor } from './work-photos';
 
 const IS_PUBLIC = sql`use in ('profile', 'past_work') and owner.suspension_reason is null`;
 // The driver reads many short rows twice as fast as one long one, for which it keeps growing its buffer.
@@ -30,7 +31,8 @@ export async function servePhoto(call: Call<typeof photosApi.get>): Promise<Buff
             select from messages where recipient_id = ${readerId} and ${messageHolds(params.id)})
           or use = 'message' and exists (
             select from problems where tradesperson_id = ${readerId} and shared and ${PROBLEM_HOLDS_PHOTO})
-          or (use not in ('job', 'message') or ${IS_REPORTED}) and ${readerIsOperator}
+          or use = 'work' and ${isOfWorkDoneFor(readerId, params.id)}
+          or (use not in ('job', 'message', 'work') or ${IS_REPORTED}) and ${readerIsOperator}
         then ${sql.ref(query.size === 'full' ? 'image' : 'thumbnail')} end as bytes
       from photos join users owner on owner.id = owner_id
       where photos.id = ${params.id}

@@ -14,7 +14,7 @@ export function isVisible(tradespersonId: IdOrColumn): RawBuilder<boolean> {
 /** A guest has no `customerId`, and so no blocks. */
 export function isBookableBy(
   tradespersonId: IdOrColumn,
-  customerId: string | undefined,
+  customerId: IdOrColumn | undefined,
 ): RawBuilder<boolean> {
   if (!customerId) return isVisible(tradespersonId);
   return sql<boolean>`(${isVisible(tradespersonId)} and not ${blockedBetween(tradespersonId, customerId)})`;

@@ -1,0 +1,51 @@
+import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
+import { TRADE_NAMES } from '@tradesman/contract/text/trade-names';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../../db/schema';
+import type { Caller } from '../../../http/access';
+import { wordsOf } from '../../places/text/words';
+import { homeOf, type Home } from './read-homes';
+
+type Condition = RawBuilder<boolean>;
+
+/** For a query whose rows have `job_id` and `trades`. */
+export function isAtAddressAndOfTrade(
+  { address, trade }: { address?: string; trade?: Trade },
+  homes: Home[],
+): Condition {
+  const isThere = address ? sql`job_id = any(${homeOf(homes, address)?.jobIds ?? []})` : sql`true`;
+  return sql`${isThere} and ${trade ? sql`${trade} = any(trades)` : sql`true`}`;
+}
+
+/** Whether each typed word begins a word of the query's `entry`, among those that this viewer can see. */
+export async function hasTypedWords(db: Db, typed: string | undefined, { role }: Caller): Promise<Condition[]> {
+  if (!typed) return [];
+  const { rows } = await sql<{ word: string }>`
+    select distinct word from string_to_table(plain_words(${typed}), ' ') as word`.execute(db);
+  return rows.map(({ word }) => (role === 'customer' ? customerSees(word) : tradespersonSees(word)));
+}
+
+function customerSees(word: string): Condition {
+  const start = `% ${word}%`;
+  return sql`(words like ${start} or personal_words like ${start} or trades && ${tradesNamed(word)} or (
+    select display_words like ${start} from users where id = entry.tradesperson_id and deletion_requested_at is null))`;
+}
+
+/** Not their trade, which every one of their jobs has. */
+function tradespersonSees(word: string): Condition {
+  const start = `% ${word}%`;
+  return sql`(words like ${start} or case
+    when entry.customer_id is not null then (
+      select personal_words like ${start} or display_words like ${start}
+      from users where id = entry.customer_id and deletion_requested_at is null)
+    else personal_words like ${start} or (
+      select coalesce(' ' || name_words, (
+        select display_words from users where id = clients.user_id and deletion_requested_at is null)) like ${start}
+      from clients where id = entry.client_id) end)`;
+}
+
+function tradesNamed(start: string): Trade[] {
+  return TRADES.filter((trade) =>
+    Object.values(TRADE_NAMES).some((names) => wordsOf(names[trade]).some((word) => word.startsWith(start))),
+  );
+}

@@ -1,0 +1,59 @@
+import { date } from '@tradesman/contract/api/fields';
+import type { DueJob, logbookApi } from '@tradesman/contract/api/logbook';
+import type { Page } from '@tradesman/contract/api/paging';
+import { addDays, dateOf } from '@tradesman/contract/text/local-time';
+import { sql, type RawBuilder } from 'kysely';
+import * as z from 'zod';
+import { readCursor, toPage } from '../../../http/paging';
+import type { Call } from '../../../http/route';
+import { CLIENT_NAME } from '../../people/clients/clients';
+import { isBookedAgain, LAST_COMPLETED_VISIT, LATER_SITES } from '../../work-records/due-again';
+import { isAtAddressAndOfTrade } from './filters';
+import { homeOf, readHomes } from './read-homes';
+
+const SORT_KEY = z.tuple([date, z.int()]);
+const DAYS_SHOWN_AFTERWARDS = 180;
+const READ_AT_ONCE = 50;
+
+const OWN_CLIENT_NAME = sql<string | null>`(
+  select ${CLIENT_NAME} from clients where id = jobs.client_id and jobs.customer_id is null)`;
+
+export async function listDueAgain({
+  db,
+  caller,
+  query,
+  now,
+}: Call<typeof logbookApi.dueAgain>): Promise<Page<DueJob>> {
+  const earliest = addDays(dateOf(now.toISOString()), -DAYS_SHOWN_AFTERWARDS);
+  const [fromDate, fromSeq] = readCursor(query.cursor, SORT_KEY) ?? [earliest, 0];
+  const homes = await readHomes(db, caller);
+  const records = db
+    .selectFrom('workRecords')
+    .innerJoin('jobs', 'jobs.id', 'jobId')
+    .select(['id', 'workRecords.seq', 'dueOn as date', 'serviceName as title', 'addressLine', 'flat', 'lat', 'lon'])
+    .select([LAST_COMPLETED_VISIT.as('bookingId'), LATER_SITES.as('laterSites'), OWN_CLIENT_NAME.as('clientName')])
+    .where((is) => is.and({ remindedId: caller.id, reminderOn: true }))
+    .where(isAtAddressAndOfTrade(query, homes))
+    .where(LAST_COMPLETED_VISIT, 'is not', null)
+    .where('dueOn', 'is not', null)
+    .$narrowType<{ date: string; bookingId: string }>()
+    .orderBy('dueOn')
+    .orderBy('workRecords.seq')
+    .limit(READ_AT_ONCE);
+
+  // Only here is it known which have been booked again, so it reads on until the page is full.
+  const due = [];
+  let last: { date: string; seq: number } | undefined = { date: fromDate, seq: fromSeq };
+  while (last && due.length <= query.limit) {
+    const isLater: RawBuilder<boolean> = sql`(due_on, work_records.seq) > (${last.date}::date, ${last.seq}::bigint)`;
+    const batch = await records.where(isLater).execute();
+    due.push(...batch.filter((record) => !isBookedAgain(record)));
+    last = batch[READ_AT_ONCE - 1];
+  }
+  return toPage(
+    due,
+    query.limit,
+    (record) => [record.date, record.seq],
+    (record) => ({ ...record, addressLabel: homeOf(homes, record.id)?.label ?? null }),
+  );
+}

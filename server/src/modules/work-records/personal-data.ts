@@ -1,0 +1,66 @@
+import { sql, type RawBuilder } from 'kysely';
+import { deleteRows, emptyRows, type EraseStep } from '../../db/erase-rows';
+import { anyOf } from '../../db/expressions';
+import { rowsInPages } from '../../db/in-pages';
+import type { Feature } from '../../feature';
+import { enteredFor, ownJobsOf } from '../jobs/personal-data';
+import { photoUrl } from '../photos/photo-url';
+import { RECORD_HAS_PHOTOS, removeOrphanedWorkPhotos } from '../photos/work-photos';
+import { LAST_COMPLETED_VISIT } from './due-again';
+
+type Records = (id: string) => RawBuilder<boolean>;
+
+// Photos are slow to delete.
+const RECORDS_PER_BATCH = 3;
+
+const erasePhotos =
+  (records: Records): EraseStep =>
+  async (trx, id) => {
+    const batch = await trx
+      .selectFrom('workRecords')
+      .select(['jobId', 'photoIds'])
+      .where(records(id))
+      .where(RECORD_HAS_PHOTOS)
+      .limit(RECORDS_PER_BATCH)
+      .execute();
+    await trx
+      .updateTable('workRecords')
+      .set({ photoIds: [] })
+      .where('jobId', '=', anyOf(batch.map(({ jobId }) => jobId)))
+      .execute();
+    await removeOrphanedWorkPhotos(
+      trx,
+      batch.flatMap(({ photoIds }) => photoIds),
+    );
+    return batch.length < RECORDS_PER_BATCH ? undefined : 'more';
+  };
+
+const erasing = (records: Records): EraseStep[] => [erasePhotos(records), deleteRows('workRecords', records)];
+
+export const forgettingAClient = erasing((clientId) => sql`job_id in ${ownJobsOf(clientId)}`);
+
+export const personalData: Feature['personalData'] = {
+  workRecords: {
+    export(db, userId) {
+      const all = db
+        .selectFrom('workRecords')
+        .innerJoin('jobs', 'jobs.id', 'jobId')
+        .leftJoin('users as customer', 'customer.id', 'workRecords.customerId')
+        .select(['jobId', 'note', 'workRecords.photoIds', 'dueAgainMonths', 'dueOn', 'workRecords.createdAt'])
+        .select(sql<boolean | null>`case when reminded_id = ${userId} then reminder_on end`.as('reminderOn'));
+      const received = all.where('workRecords.customerId', '=', userId).where(LAST_COMPLETED_VISIT, 'is not', null);
+      const written = all.where('workRecords.tradespersonId', '=', userId).where('deletionRequestedAt', 'is', null);
+      return rowsInPages([received, written], {
+        key: 'workRecords.seq',
+        show: ({ photoIds, ...record }) => ({ ...record, photoUrls: photoIds.map(photoUrl) }),
+      });
+    },
+    erase: [
+      // A note or a photo of someone's home is their data too.
+      ...erasing((id) => sql`customer_id = ${id}`),
+      ...erasing((id) => sql`job_id in ${enteredFor(id)}`),
+      // The note may name its author. The customer keeps the date, since the work will still be due.
+      emptyRows('workRecords', ['tradespersonId'], { note: null, photoIds: [] }),
+    ],
+  },
+};
