@@ -171,6 +171,7 @@ test('acceptance check 9: a request whose start passes unconfirmed shows Expired
   await expect(shown(page, 'No bookings yet — find a tradesperson.')).toBeVisible();
   await page.getByRole('tab', { name: 'History' }).click();
   await expect(button(page, /Fix a leak Expired/)).toBeVisible();
+  await press(page, 'Trade, All trades');
   await page.getByRole('radio', { name: 'Mason' }).click();
   await expect(shown(page, 'No bookings for this trade.')).toBeVisible();
 });
@@ -188,7 +189,9 @@ test('acceptance check 10: Book again opens the calendar on the same tradesperso
   await newBooking(customer, plumber, { status: 'completed', serviceId: boiler.id });
   const page = await openApp(customer, '/bookings');
   await page.getByRole('tab', { name: 'History' }).click();
+  await press(page, 'Used before');
   await expect(button(page, /Marais Plumbing Plumber · 1 job/)).toBeVisible();
+  await press(page, 'Close');
   await expectAccessible(page);
 
   const taps = await countTaps(page);

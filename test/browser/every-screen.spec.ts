@@ -39,6 +39,7 @@ const VISITS: Record<string, Visit[]> = {
     ['/help', 'Canal Repairs'],
     ['/job/[id]', 'Accept and book 3 days', 'quoted'],
     ['/resend/[id]', 'Canal Repairs', 'declined'],
+    ['/again/[id]', 'Completed', 'completed'],
     ['/review/[id]', 'How did it go?', 'completed'],
   ],
   tradesperson: [
@@ -51,6 +52,7 @@ const VISITS: Record<string, Visit[]> = {
     ['/job/[id]', 'Revise', 'quoted'],
     ['/pro/quote/[id]', 'Subtotal', 'quoted'],
     ['/pro/offer/[id]', 'A free visit', 'quoted'],
+    ['/pro/work/[id]', 'Due again in', 'completed'],
     ['/pro/availability', 'Weekly hours'],
     ['/pro/busy', 'Dentist'],
     ['/business', 'Your booking link'],

@@ -171,6 +171,7 @@ test('restarted a week later with no network, the app loads and shows its lists 
   await expect(button(page, 'Cancel booking')).toBeDisabled();
   await press(page, 'Back');
   await pick(page, 'tab', 'History');
+  await press(page, 'Trade, All trades');
   await pick(page, 'radio', 'Plumber');
   await press(page, /^Fix a leak Completed/);
   await expect(shown(page, DESCRIPTION)).toBeVisible();

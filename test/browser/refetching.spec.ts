@@ -62,7 +62,7 @@ test('after the lists have been scrolled, a change refetches only what it altere
     [
       ...forAnyNotification,
       '/bookings/…',
-      '/bookings?tab=history&perJob=true',
+      '/me/logbook',
       '/bookings?tab=upcoming&overdue=false&perJob=true',
       '/bookings?tab=upcoming&overdue=false&perJob=true&cursor=…',
     ].toSorted(),

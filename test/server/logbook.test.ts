@@ -37,7 +37,9 @@ const invoice = (jobId: string, amount: number, changes = {}) =>
 
 /** Read one to a page. */
 async function found(person: Person, filters = {}): Promise<string[]> {
-  const { items, nextCursor: cursor } = await person.get(`/me/logbook?limit=1&${new URLSearchParams(filters)}`);
+  const { items, nextCursor: cursor } = await person.get(
+    `/me/logbook?limit=1&${new URLSearchParams(filters)}`,
+  );
   return [...items.map(({ id }) => id), ...(cursor ? await found(person, { ...filters, cursor }) : [])];
 }
 
@@ -85,7 +87,8 @@ test('a search matches the starts of words, whatever their case and accents', as
     expect(await found(customer, { q }), q).toEqual([leak.id]);
   for (const q of ['garage 7', 'zoe', 'hare', 'ohare', 'électricien', 'electrician box'])
     expect(await found(customer, { q }), q).toEqual([fuses.id]);
-  for (const q of ['eak', 'leak garage', 'l_ak', 'camille']) expect(await found(customer, { q }), q).toEqual([]);
+  for (const q of ['eak', 'leak garage', 'l_ak', 'camille'])
+    expect(await found(customer, { q }), q).toEqual([]);
   expect(await found(customer, { q: ' % ' })).toEqual([fuses.id, leak.id]);
   expect(await found(customer, { trade: 'plumber' })).toEqual([leak.id]);
 });
@@ -152,5 +155,7 @@ test('each year adds up all that matches, by the clock at the door, and each cur
     { year: 2027, completedJobs: 3, totals: [{ currency: 'EUR', amount: 0.3, jobs: 2 }, pounds] },
   ]);
   await pro.put(`/jobs/${abroad.id}/work-record`, { note: 'In Dover.' });
-  expect((await pro.get('/me/logbook?q=dover')).years).toEqual([{ year: 2027, completedJobs: 1, totals: [pounds] }]);
+  expect((await pro.get('/me/logbook?q=dover')).years).toEqual([
+    { year: 2027, completedJobs: 1, totals: [pounds] },
+  ]);
 });

@@ -34,7 +34,8 @@ beforeEach(async () => {
 
 const save = (record, jobId = done.jobId) => pro.send('PUT', `/jobs/${jobId}/work-record`, record);
 const read = (person: Person) => person.get(`/jobs/${done.jobId}/work-record`);
-const told = async (person: Person, kind: string) => (await inboxOf(person)).filter((one) => one.kind === kind);
+const told = async (person: Person, kind: string) =>
+  (await inboxOf(person)).filter((one) => one.kind === kind);
 const dueFor = async (person: Person) => (await person.get('/me/due-again')).items;
 const sees = async (person: Person, url: string) => (await person.send('GET', url)).status === 200;
 const idOf = (url: string) => url.split('/').pop()!;
@@ -62,7 +63,11 @@ test('the customer sees the record and its corrections, and is told once', async
 });
 
 test('a photo is for the two parties, and is deleted once no record holds it', async () => {
-  const [url, stranger, operator] = await Promise.all([uploadPhoto(pro), newCustomer(server), newOperator(server)]);
+  const [url, stranger, operator] = await Promise.all([
+    uploadPhoto(pro),
+    newCustomer(server),
+    newOperator(server),
+  ]);
   const other = await ownJobDone();
   await save({ photoUrls: [url] });
   await save({ photoUrls: [url] }, other.id);
@@ -76,20 +81,35 @@ test('a photo is for the two parties, and is deleted once no record holds it', a
 });
 
 test.each([
-  ['undone', () => pro.post(`/bookings/${done.id}/undo`, {}), () => pro.patch(`/bookings/${done.id}/status`, { status: 'completed' })],
-  ['contested', () => customer.post(`/bookings/${done.id}/no-show`), () => pro.post(`/bookings/${done.id}/no-show/dispute`)],
-])('while Complete is %s, the record is kept from the customer and cannot change', async (_, reopen, restore) => {
-  const url = await uploadPhoto(pro);
-  await save({ note: 'New trap.', photoUrls: [url], dueAgainMonths: 1 });
-  server.clock.stopAt(new Date(done.slotEnd));
-  await reopen();
-  expect([await read(customer), await sees(customer, url), await dueFor(customer)]).toEqual([EMPTY, false, []]);
-  expect((await customer.get('/me/logbook?q=trap')).items).toEqual([]);
-  expect(JSON.stringify(await customer.get('/me/export'))).not.toContain('New trap');
-  expect((await save({ note: 'I was there.' })).code).toBe('wrong_status');
-  await restore();
-  expect(await read(customer)).toMatchObject({ note: 'New trap.', photoUrls: [url] });
-});
+  [
+    'undone',
+    () => pro.post(`/bookings/${done.id}/undo`, {}),
+    () => pro.patch(`/bookings/${done.id}/status`, { status: 'completed' }),
+  ],
+  [
+    'contested',
+    () => customer.post(`/bookings/${done.id}/no-show`),
+    () => pro.post(`/bookings/${done.id}/no-show/dispute`),
+  ],
+])(
+  'while Complete is %s, the record is kept from the customer and cannot change',
+  async (_, reopen, restore) => {
+    const url = await uploadPhoto(pro);
+    await save({ note: 'New trap.', photoUrls: [url], dueAgainMonths: 1 });
+    server.clock.stopAt(new Date(done.slotEnd));
+    await reopen();
+    expect([await read(customer), await sees(customer, url), await dueFor(customer)]).toEqual([
+      EMPTY,
+      false,
+      [],
+    ]);
+    expect((await customer.get('/me/logbook?q=trap')).items).toEqual([]);
+    expect(JSON.stringify(await customer.get('/me/export'))).not.toContain('New trap');
+    expect((await save({ note: 'I was there.' })).code).toBe('wrong_status');
+    await restore();
+    expect(await read(customer)).toMatchObject({ note: 'New trap.', photoUrls: [url] });
+  },
+);
 
 test('after a block the record stays as it was, and the reminder offers someone else', async () => {
   await save({ note: 'New trap.', dueAgainMonths: 1 });
@@ -126,7 +146,11 @@ test('the reminder comes once, in the daytime, however many servers run', async 
 test.each([
   ['notifications are off', () => customer.patch('/me', { notificationsOn: false }), 1],
   ['it is turned off', () => customer.put(`/jobs/${done.jobId}/work-record/reminder`, { on: false }), 0],
-  ['it is booked again', () => newBooking(customer, pro, { slotStart: '2027-02-08T09:00Z', addressLine: '12, r. exemple' }), 0],
+  [
+    'it is booked again',
+    () => newBooking(customer, pro, { slotStart: '2027-02-08T09:00Z', addressLine: '12, r. exemple' }),
+    0,
+  ],
 ])('no reminder comes when %s, even after a correction', async (_, stop, listed) => {
   await save({ dueAgainMonths: 2 });
   await stop();
@@ -144,7 +168,14 @@ test('other work, another address and a request that fell through do not count a
   const again = await newBooking(customer, pro, { slotStart: '2027-02-10T09:00Z' });
   await pro.patch(`/bookings/${again.id}/status`, { status: 'declined' });
   expect(await dueFor(customer)).toEqual([
-    { id: done.jobId, bookingId: done.id, title: 'Fix a leak', date: '2027-02-11', clientName: null, addressLabel: null },
+    {
+      id: done.jobId,
+      bookingId: done.id,
+      title: 'Fix a leak',
+      date: '2027-02-11',
+      clientName: null,
+      addressLabel: null,
+    },
   ]);
   expect((await pro.send('PUT', `/jobs/${done.jobId}/work-record/reminder`, { on: false })).status).toBe(404);
 });

@@ -2,6 +2,7 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 import type { Booking, BookingTab } from '@tradesman/contract/api/bookings';
 import type { Received } from '@tradesman/contract/api/endpoint';
 import type { Job, jobsApi } from '@tradesman/contract/api/jobs';
+import type { PastJob } from '@tradesman/contract/api/logbook';
 import { overdueAt } from '@tradesman/contract/rules/booking-state';
 import { isActive, type BookingStatus } from '@tradesman/contract/rules/booking-status';
 import { editLists, only, pagesOf, refetch } from './cached-lists';
@@ -50,9 +51,10 @@ export function showInLists(client: QueryClient, booking: Booking, now: Date): v
     const belongs = belongsIn(list, booking, now);
     const isMissing = belongs && !(queryOf(list).perJob && ofJob.length > 0);
     const hasMoved = listed ? !belongs || listed.slotStart !== booking.slotStart : isMissing;
-    if (listed && JSON.stringify(listed) !== JSON.stringify(booking)) {
+    const card = { ...booking, entry: (listed as PastJob | undefined)?.entry };
+    if (listed && JSON.stringify(listed) !== JSON.stringify(card)) {
       editLists<Booking>(client, only(list), (items) =>
-        items.map((item) => (item.id === booking.id ? booking : item)),
+        items.map((item) => (item.id === booking.id ? card : item)),
       );
     }
     if (hasMoved || ofJob.some(isOutdatedBy(booking))) void refetch(client, only(list));
@@ -73,11 +75,14 @@ function belongsIn(list: Query, booking: Booking, now: Date): boolean {
 }
 
 function queryOf(list: Query): Received<typeof entryApi.listBookings>['query'] {
-  return (list.queryKey[1] as Received<typeof entryApi.listBookings>).query;
+  const { query } = list.queryKey[1] as Received<typeof entryApi.listBookings>;
+  return list.queryKey[0] === entryApi.listPastJobs.path ? { ...query, tab: 'history', perJob: true } : query;
 }
 
 function cachedLists(client: QueryClient): Query[] {
-  return client.getQueryCache().findAll({ queryKey: [entryApi.listBookings.path] });
+  return [entryApi.listBookings, entryApi.listPastJobs].flatMap(({ path }) =>
+    client.getQueryCache().findAll({ queryKey: [path] }),
+  );
 }
 
 function bookingsIn(list: Query): Booking[] {

@@ -12,6 +12,7 @@ import {
   type UsedTradesperson,
 } from '@tradesman/contract/api/bookings';
 import type { Answer, Endpoint, Sent } from '@tradesman/contract/api/endpoint';
+import { logbookApi } from '@tradesman/contract/api/logbook';
 import { isActive } from '@tradesman/contract/rules/booking-status';
 import type { Trade } from '@tradesman/contract/rules/trades';
 import { useTranslation } from 'react-i18next';
@@ -88,7 +89,10 @@ export async function readBookingAgain(client: QueryClient, api: Api, id: string
   // A read that is under way may have started before the change.
   await client.cancelQueries({ queryKey });
   await client.prefetchQuery({ ...KEPT_OFFLINE, queryKey, queryFn: () => api(bookingsApi.get, sent) });
-  if (client.getQueryState(queryKey)?.error) await refetch(client, { queryKey: keyOf(bookingsApi.list) });
+  if (!client.getQueryState(queryKey)?.error) return;
+  await Promise.all(
+    [bookingsApi.list, logbookApi.list].map((list) => refetch(client, { queryKey: keyOf(list) })),
+  );
 }
 
 function useShowAtOnce(): (booking: Booking) => void {

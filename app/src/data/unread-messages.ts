@@ -3,6 +3,7 @@ import { bookingsApi } from '@tradesman/contract/api/bookings';
 import { diaryApi } from '@tradesman/contract/api/diary';
 import { enquiriesApi } from '@tradesman/contract/api/enquiries';
 import { jobsApi } from '@tradesman/contract/api/jobs';
+import { logbookApi } from '@tradesman/contract/api/logbook';
 import { only, refetch } from './cached-lists';
 
 const HOLDING_A_COUNT = [
@@ -12,6 +13,7 @@ const HOLDING_A_COUNT = [
   enquiriesApi.get,
   jobsApi.get,
   jobsApi.list,
+  logbookApi.list,
 ];
 
 type JobOrBooking = { id?: string; jobId?: string; unreadMessages?: number };

@@ -9,6 +9,7 @@ import type { Endpoint, Endpoints } from '@tradesman/contract/api/endpoint';
 import type { enquiriesApi } from '@tradesman/contract/api/enquiries';
 import type { invoicesApi } from '@tradesman/contract/api/invoices';
 import type { jobsApi } from '@tradesman/contract/api/jobs';
+import type { logbookApi } from '@tradesman/contract/api/logbook';
 import type { messagesApi } from '@tradesman/contract/api/messages';
 import type { noShowsApi } from '@tradesman/contract/api/no-shows';
 import type { NotificationKind, notificationsApi } from '@tradesman/contract/api/notifications';
@@ -34,6 +35,7 @@ type Path = PathsOf<
   | typeof enquiriesApi
   | typeof invoicesApi
   | typeof jobsApi
+  | typeof logbookApi
   | typeof messagesApi
   | typeof noShowsApi
   | typeof notificationsApi
@@ -62,7 +64,14 @@ const AROUND_A_BOOKING: Path[] = [
   '/tradespeople/:id',
   '/tradespeople/:id/slots',
 ];
-const MONEY: Path[] = ['/enquiries/:id', '/invoices/:id', '/jobs/:id', '/me/invoices', '/me/takings'];
+const MONEY: Path[] = [
+  '/me/logbook',
+  '/enquiries/:id',
+  '/invoices/:id',
+  '/jobs/:id',
+  '/me/invoices',
+  '/me/takings',
+];
 const PLANNING: Path[] = ['/me/best-times', '/me/diary', '/me/time-check'];
 const REVIEWS: Path[] = [
   '/bookings/:id/review',

@@ -12,6 +12,7 @@ import { enquiries } from './en/enquiries';
 import { helpNow } from './en/help-now';
 import { invoices } from './en/invoices';
 import { lines } from './en/lines';
+import { logbook } from './en/logbook';
 import { messages } from './en/messages';
 import { moderation } from './en/moderation';
 import { monitoring } from './en/monitoring';
@@ -47,6 +48,7 @@ export const english = {
   helpNow,
   invoices,
   lines,
+  logbook,
   messages,
   moderation,
   monitoring,

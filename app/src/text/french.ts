@@ -12,6 +12,7 @@ import { enquiries } from './fr/enquiries';
 import { helpNow } from './fr/help-now';
 import { invoices } from './fr/invoices';
 import { lines } from './fr/lines';
+import { logbook } from './fr/logbook';
 import { messages } from './fr/messages';
 import { moderation } from './fr/moderation';
 import { monitoring } from './fr/monitoring';
@@ -47,6 +48,7 @@ export const french = {
   helpNow,
   invoices,
   lines,
+  logbook,
   messages,
   moderation,
   monitoring,

@@ -9,6 +9,7 @@ import { Touchable, type TouchableProps } from './touchable';
 interface ChipProps extends Pick<TouchableProps, 'onPress' | 'disabled' | 'aria-label'> {
   label: string;
   icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
   selected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
   /** A control's corners in place of a pill's: for times, and for chips that open a sheet. */
@@ -18,6 +19,7 @@ interface ChipProps extends Pick<TouchableProps, 'onPress' | 'disabled' | 'aria-
 export function Chip({
   label,
   icon,
+  trailingIcon,
   selected = false,
   role = 'button',
   square,
@@ -43,6 +45,7 @@ export function Chip({
       <Text variant="smallStrong" color={ink} align="center">
         {label}
       </Text>
+      {trailingIcon && <Icon icon={trailingIcon} size="small" color={ink} />}
     </Touchable>
   );
 }

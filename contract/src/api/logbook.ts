@@ -68,7 +68,8 @@ export const logbookApi = {
   list: {
     method: 'GET',
     path: '/me/logbook',
-    summary: 'List your past jobs, latest first, each by its closing visit, with what was done and what it cost',
+    summary:
+      'List your past jobs, latest first, each by its closing visit, with what was done and what it cost',
     access: 'signed_in',
     query: filters.extend({
       q: line(0, MAX_LOGBOOK_SEARCH).optional().describe('Each of its words must begin a word of the job.'),
@@ -78,7 +79,8 @@ export const logbookApi = {
   dueAgain: {
     method: 'GET',
     path: '/me/due-again',
-    summary: 'List the jobs that you asked for or entered yourself, and have yet to book again, soonest due first',
+    summary:
+      'List the jobs that you asked for or entered yourself, and have yet to book again, soonest due first',
     access: 'signed_in',
     query: filters,
     response: pageOf(dueJob),

@@ -36,10 +36,10 @@ export const bookings = {
     checkHours: 'Check your hours',
     emptyForTrade: 'No bookings for this trade.',
     showAll: 'Show all trades',
+    usedShort: 'Used before',
     used: 'Tradespeople you have used',
     jobs_one: '{{count}} job',
     jobs_other: '{{count}} jobs',
-    past: 'Past bookings',
   },
   calendar: {
     service: 'Service',

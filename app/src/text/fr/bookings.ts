@@ -39,10 +39,10 @@ export const bookings: Translation<typeof english> = {
     checkHours: 'Vérifier vos horaires',
     emptyForTrade: 'Aucune réservation pour ce métier.',
     showAll: 'Afficher tous les métiers',
+    usedShort: 'Vos artisans',
     used: 'Vos artisans',
     jobs_one: '{{count}} intervention',
     jobs_other: '{{count}} interventions',
-    past: 'Réservations passées',
   },
   calendar: {
     service: 'Prestation',

@@ -19,7 +19,17 @@ export interface ReadDoor extends Door {
 
 // One of the two may only have been placed at the centre of its town.
 const SAME_TOWN_KM = 5;
-const WORDS_FOR_A_FLAT = new Set(['flat', 'apartment', 'apt', 'appartement', 'appart', 'appt', 'app', 'no', 'n']);
+const WORDS_FOR_A_FLAT = new Set([
+  'flat',
+  'apartment',
+  'apt',
+  'appartement',
+  'appart',
+  'appt',
+  'app',
+  'no',
+  'n',
+]);
 
 export function readDoor<Given extends Door>(door: Given): Given & ReadDoor {
   const parts = door.addressLine.split(',').map((part) => wordsOf(part));

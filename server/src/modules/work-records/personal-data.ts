@@ -48,8 +48,12 @@ export const personalData: Feature['personalData'] = {
         .leftJoin('users as customer', 'customer.id', 'workRecords.customerId')
         .select(['jobId', 'note', 'workRecords.photoIds', 'dueAgainMonths', 'dueOn', 'workRecords.createdAt'])
         .select(sql<boolean | null>`case when reminded_id = ${userId} then reminder_on end`.as('reminderOn'));
-      const received = all.where('workRecords.customerId', '=', userId).where(LAST_COMPLETED_VISIT, 'is not', null);
-      const written = all.where('workRecords.tradespersonId', '=', userId).where('deletionRequestedAt', 'is', null);
+      const received = all
+        .where('workRecords.customerId', '=', userId)
+        .where(LAST_COMPLETED_VISIT, 'is not', null);
+      const written = all
+        .where('workRecords.tradespersonId', '=', userId)
+        .where('deletionRequestedAt', 'is', null);
       return rowsInPages([received, written], {
         key: 'workRecords.seq',
         show: ({ photoIds, ...record }) => ({ ...record, photoUrls: photoIds.map(photoUrl) }),

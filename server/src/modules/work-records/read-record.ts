@@ -18,7 +18,11 @@ export function workOnShow({ note, photoIds }: Work, { customer, tradesperson }:
   return customer.deleted ? NO_WORK : { note, photoIds: tradesperson.deleted ? [] : photoIds };
 }
 
-export async function readRecord(db: Db, jobId: string, viewer: Pick<Caller, 'id' | 'role'>): Promise<WorkRecord> {
+export async function readRecord(
+  db: Db,
+  jobId: string,
+  viewer: Pick<Caller, 'id' | 'role'>,
+): Promise<WorkRecord> {
   const job = await selectJobs(db)
     .where('id', '=', jobId)
     .where(PARTY_COLUMN[viewer.role], '=', viewer.id)

@@ -15,7 +15,10 @@ export const BOOK_AGAIN: BookingNotification = {
   kind: 'due_again',
   wording: {
     en: [({ job }) => `Time to book ${job} again`, ({ who }) => `${who} did it last: choose a free time.`],
-    fr: [({ job }) => `Pensez à renouveler ${job}`, ({ who }) => `${who} peut revenir : choisissez un créneau.`],
+    fr: [
+      ({ job }) => `Pensez à renouveler ${job}`,
+      ({ who }) => `${who} peut revenir : choisissez un créneau.`,
+    ],
   },
 };
 

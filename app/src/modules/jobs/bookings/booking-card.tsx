@@ -1,27 +1,21 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { dotted } from '../../../text/formats';
 import { Card } from '../../../ui/card';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { PersonAvatar } from '../../photos/person-avatar';
-import { useSayPlace } from '../visits/use-say-place';
+import { useSayExtent } from '../visits/use-say-extent';
 import { VisitStatuses } from '../visits/visit-statuses';
 import { BookingSummary } from './booking-summary';
 import { NextSteps } from './next-steps';
 import { useBookingWords } from './use-booking-words';
 
 export function BookingCard({ booking, children }: { booking: Booking; children?: ReactNode }): ReactNode {
-  const { t } = useTranslation('visits');
   const { other, when } = useBookingWords(booking);
-  const sayPlace = useSayPlace();
   const { series } = booking;
-  const whole = series?.open === 0 && series.place;
-  const extent = whole
-    ? t(whole.unit === 'day' ? 'days' : 'visits', { count: whole.of })
-    : sayPlace(series?.place);
+  const extent = useSayExtent(series);
   return (
     <Card>
       <BookingSummary booking={booking}>

@@ -4,28 +4,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJobList } from '../../../data/jobs';
 import { useUser } from '../../../data/session';
-import { Card } from '../../../ui/card';
+import { Chip } from '../../../ui/chip';
 import { EmptyState } from '../../../ui/empty-state';
-import { ListRow } from '../../../ui/list-row';
 import { itemsOf, PagedList } from '../../../ui/paged-list';
 import { Screen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
 import { EnquiryCard, groupJobs } from './enquiry-card';
 
-/** One row for History, however many enquiries came to nothing. */
+/** One chip for History, however many enquiries came to nothing. */
 export function EndedEnquiries(): ReactNode {
   const { t } = useTranslation('enquiries', { keyPrefix: 'list' });
   const { data } = useJobList('ended');
   if (itemsOf(data).length === 0) return null;
-  return (
-    <Card divided>
-      <ListRow
-        icon={MessagesSquare}
-        title={t('ended')}
-        detail={t('endedHint')}
-        onPress={() => router.push('/past-enquiries')}
-      />
-    </Card>
-  );
+  return <Chip label={t('ended')} onPress={() => router.push('/past-enquiries')} />;
 }
 
 export function EndedEnquiriesScreen(): ReactNode {
@@ -36,6 +27,7 @@ export function EndedEnquiriesScreen(): ReactNode {
     <Screen back scroll={false} title={t('ended')}>
       <PagedList
         query={{ ...query, data: query.data && { pages: [{ items: groups }] } }}
+        header={groups.length > 0 && <Text color="muted">{t('endedHint')}</Text>}
         renderItem={(group) => <EnquiryCard group={group} />}
         empty={<EmptyState icon={MessagesSquare} title={t('noneEnded')} />}
       />

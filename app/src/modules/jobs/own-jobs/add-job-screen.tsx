@@ -1,3 +1,4 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
 import { diaryApi } from '@tradesman/contract/api/diary';
 import { NO_SITE, ownJobsApi, type JobSite } from '@tradesman/contract/api/own-jobs';
 import { positionOf } from '@tradesman/contract/rules/job-position';
@@ -8,10 +9,11 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
+import { useBooking } from '../../../data/bookings';
 import { useJobChange } from '../../../data/jobs';
 import { useClientPlaces } from '../../../data/planning';
 import { useNow } from '../../../data/session';
-import { useOwnProfile } from '../../../data/tradespeople';
+import { useOwnProfile, useOwnServices } from '../../../data/tradespeople';
 import { useStored } from '../../../data/use-stored';
 import { SaveButton, savingStateOf } from '../../../editing/save-button';
 import { useFormats } from '../../../text/formats';
@@ -33,15 +35,19 @@ import { WorkRow, type Work } from './work-row';
 const { date, startTime } = diaryApi.checkTime.query.shape;
 const gapInLink = z.object({ date, startTime });
 
-/** Its link may name a `clientId`, and a `date` with a `startTime`. */
+/** Its link may name a `clientId` or an earlier booking to start `from`, and a `date` with a `startTime`. */
 export function AddJobScreen(): ReactNode {
   const { t } = useTranslation(['ownJobs', 'tradespeople']);
   const profile = useOwnProfile();
-  if (profile.data) return <JobForm timezone={profile.data.timezone} />;
+  const { from } = useLocalSearchParams<{ from?: string }>();
+  const earlier = useBooking(from);
+  const awaitsEarlier = !!from && !earlier.data;
+  if (profile.data && !awaitsEarlier)
+    return <JobForm timezone={profile.data.timezone} earlier={earlier.data} />;
   const action = { label: t('tradespeople:checklist.profile'), onPress: () => router.push('/pro/profile') };
   return (
     <Screen back title={t('add')}>
-      <Loaded query={profile}>
+      <Loaded<unknown> query={awaitsEarlier ? earlier : profile}>
         {() => (
           <EmptyState
             icon={MapPin}
@@ -55,17 +61,27 @@ export function AddJobScreen(): ReactNode {
   );
 }
 
-function JobForm({ timezone }: { timezone: string }): ReactNode {
+function workOf({ serviceName: title, durationMinutes, serviceId }: Booking): Work {
+  return { title, durationMinutes, serviceId: serviceId ?? undefined };
+}
+
+function siteOf({ addressLine, flat, accessNotes, lat, lon, exactPosition }: Booking): JobSite {
+  return { addressLine, flat, accessNotes, lat, lon, exactPosition };
+}
+
+function JobForm({ timezone, earlier }: { timezone: string; earlier: Booking | undefined }): ReactNode {
   const { t } = useTranslation(['ownJobs', 'door']);
   const formats = useFormats();
   const now = useNow();
   const zoneNote = useZoneNote();
   const link = useLocalSearchParams<{ clientId?: string }>();
+  const clientId = earlier?.clientId ?? link.clientId;
+  const services = useOwnServices().data?.items;
   const [client, setClient] = useState<ChosenClient | undefined>(
-    link.clientId ? { id: link.clientId, name: '' } : undefined,
+    clientId ? { id: clientId, name: '' } : undefined,
   );
-  const [work, setWork] = useState<Work>();
-  const [chosenSite, setSite] = useState<JobSite>();
+  const [work, setWork] = useState(earlier && workOf(earlier));
+  const [chosenSite, setSite] = useState(earlier?.addressLine ? siteOf(earlier) : undefined);
   const [description, setDescription] = useState('');
   const [sendsLink, setSendsLink] = useStored<boolean>('sends-job-links');
   const history = useClientPlaces(client?.id);
@@ -91,7 +107,8 @@ function JobForm({ timezone }: { timezone: string }): ReactNode {
       ...site,
       clientId: client.id,
       title: work.title,
-      serviceId: work.serviceId,
+      // An earlier job's service may have been removed since.
+      serviceId: services?.every(({ id }) => id !== work.serviceId) ? undefined : work.serviceId,
       description,
       visits: plan.slots.map(({ start, end }) => ({ start, end })),
     };

@@ -22,6 +22,7 @@ import { ArrivalBadges } from '../../jobs/working-day/arrival';
 import { CorrectTimesOffer, useCorrections } from '../../jobs/working-day/correct-times-offer';
 import { LeaveBadge } from '../../jobs/working-day/leave-badge';
 import { OnMyWayButton } from '../../jobs/working-day/on-my-way-button';
+import { AfterWorkRows } from '../booking-detail/after-work';
 
 // Below this, in points at normal text size, a button beside the job would squeeze its name.
 const SIDE_BY_SIDE_FROM = 360;
@@ -85,6 +86,7 @@ export function JobLine({ job, isNext }: { job: Booking; isNext: boolean }): Rea
           {isNext && isNarrow && <LeaveBadge job={job} />}
           <ArrivalBadges booking={job} />
           <AwaitingYou booking={job} />
+          <AfterWorkRows booking={job} />
           {question}
         </Stack>
       </TimedLine>

@@ -22,6 +22,7 @@ import { ArrivalBadges } from '../../jobs/working-day/arrival';
 import { CorrectTimesOffer, useCorrections } from '../../jobs/working-day/correct-times-offer';
 import { LeaveBadge } from '../../jobs/working-day/leave-badge';
 import { CallButton } from '../../people/call-button';
+import { AfterWorkRows } from '../booking-detail/after-work';
 import { useMainAction } from '../booking-detail/main-action';
 import { sectionOf } from './day-plan';
 
@@ -70,6 +71,7 @@ export function LeadCard({ job, isNext }: { job: Booking; isNext: boolean }): Re
         {/* Below the buttons, since tapping those makes these come and go. */}
         <ArrivalBadges booking={job} />
         <AwaitingYou booking={job} />
+        <AfterWorkRows booking={job} />
         {actions.question}
       </Card>
       <CorrectTimesOffer booking={job} {...corrections} />

@@ -18,7 +18,11 @@ export function isAtAddressAndOfTrade(
 }
 
 /** Whether each typed word begins a word of the query's `entry`, among those that this viewer can see. */
-export async function hasTypedWords(db: Db, typed: string | undefined, { role }: Caller): Promise<Condition[]> {
+export async function hasTypedWords(
+  db: Db,
+  typed: string | undefined,
+  { role }: Caller,
+): Promise<Condition[]> {
   if (!typed) return [];
   const { rows } = await sql<{ word: string }>`
     select distinct word from string_to_table(plain_words(${typed}), ' ') as word`.execute(db);

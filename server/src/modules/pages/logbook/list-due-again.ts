@@ -30,8 +30,21 @@ export async function listDueAgain({
   const records = db
     .selectFrom('workRecords')
     .innerJoin('jobs', 'jobs.id', 'jobId')
-    .select(['id', 'workRecords.seq', 'dueOn as date', 'serviceName as title', 'addressLine', 'flat', 'lat', 'lon'])
-    .select([LAST_COMPLETED_VISIT.as('bookingId'), LATER_SITES.as('laterSites'), OWN_CLIENT_NAME.as('clientName')])
+    .select([
+      'id',
+      'workRecords.seq',
+      'dueOn as date',
+      'serviceName as title',
+      'addressLine',
+      'flat',
+      'lat',
+      'lon',
+    ])
+    .select([
+      LAST_COMPLETED_VISIT.as('bookingId'),
+      LATER_SITES.as('laterSites'),
+      OWN_CLIENT_NAME.as('clientName'),
+    ])
     .where((is) => is.and({ remindedId: caller.id, reminderOn: true }))
     .where(isAtAddressAndOfTrade(query, homes))
     .where(LAST_COMPLETED_VISIT, 'is not', null)

@@ -12,28 +12,26 @@ import { useFormats } from '../../../text/formats';
 import { ChoiceChips } from '../../../ui/choice-chips';
 import { itemsOf, PagedList, withItems } from '../../../ui/paged-list';
 import { Section } from '../../../ui/section';
-import { EndedEnquiries } from '../enquiries/ended-enquiries';
 import { OpenJobs } from '../enquiries/open-jobs';
 import { BookingCard } from './booking-card';
 import { NoBookings } from './no-bookings';
 import { OverdueLink } from './overdue-link';
-import { UsedTradespeople } from './used-tradespeople';
 
-export function BookingList({ tab }: { tab: 'upcoming' | 'history' }): ReactNode {
+export function UpcomingList(): ReactNode {
   const { t } = useTranslation(['bookings', 'enquiries']);
   const formats = useFormats();
   const now = useNow();
   const isCustomer = useUser().role === 'customer';
   const [trade, setTrade] = useState<Trade>();
-  const bookings = useJobCardsOfTrade(tab, trade);
+  const bookings = useJobCardsOfTrade('upcoming', trade);
   const shown = itemsOf(bookings.data).filter((booking) => !isOverdue(booking, now));
-  const refresh = useRefetchFromTop(keyOf(bookingsApi.list, { query: { tab } }));
-  const jobs = useJobList(tab === 'upcoming' ? 'open' : 'ended');
-  const hasOpenJobs = tab === 'upcoming' && itemsOf(jobs.data).length > 0;
+  const refresh = useRefetchFromTop(keyOf(bookingsApi.list, { query: { tab: 'upcoming' } }));
+  const jobs = useJobList('open');
+  const hasOpenJobs = itemsOf(jobs.data).length > 0;
 
   const header = (
     <>
-      {tab === 'upcoming' && <OverdueLink />}
+      <OverdueLink />
       {isCustomer && (
         <ChoiceChips
           label={t('list.trade')}
@@ -47,9 +45,8 @@ export function BookingList({ tab }: { tab: 'upcoming' | 'history' }): ReactNode
           onChange={(value) => setTrade(value ?? undefined)}
         />
       )}
-      {tab === 'upcoming' ? <OpenJobs trade={trade} /> : <EndedEnquiries />}
+      <OpenJobs trade={trade} />
       {hasOpenJobs && shown.length > 0 && <Section title={t('enquiries:list.booked')} />}
-      {isCustomer && tab === 'history' && <UsedTradespeople trade={trade} />}
     </>
   );
   return (

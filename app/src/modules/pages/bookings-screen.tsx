@@ -3,16 +3,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useOnline } from '../../../data/connection';
-import { useUser } from '../../../data/session';
-import { Button } from '../../../ui/button';
-import { Screen } from '../../../ui/screen';
-import { SegmentedControl } from '../../../ui/segmented-control';
-import { Stack } from '../../../ui/stack';
-import { SIZE, space } from '../../../ui/tokens';
-import { useWide } from '../../../ui/use-wide';
-import { Week } from '../week/week';
-import { BookingList } from './booking-list';
+import { useOnline } from '../../data/connection';
+import { useUser } from '../../data/session';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Stack } from '../../ui/stack';
+import { SIZE, space } from '../../ui/tokens';
+import { useWide } from '../../ui/use-wide';
+import { UpcomingList } from '../jobs/bookings/upcoming-list';
+import { Week } from '../jobs/week/week';
+import { Logbook } from './logbook/logbook';
 
 const SEGMENTS = {
   customer: ['upcoming', 'history'],
@@ -52,7 +53,7 @@ export function BookingsScreen(): ReactNode {
         <Week />
       ) : (
         <Stack grow style={styles.column}>
-          <BookingList tab={segment} />
+          {segment === 'upcoming' ? <UpcomingList /> : <Logbook />}
         </Stack>
       )}
     </Screen>

@@ -1,0 +1,86 @@
+import type { LogbookAddress } from '@tradesman/contract/api/logbook';
+import { TRADES } from '@tradesman/contract/rules/trades';
+import { streetLine } from '@tradesman/contract/text/street';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import House from 'lucide-react-native/icons/house';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LogbookFilters } from '../../../data/logbook';
+import { dotted, useFormats } from '../../../text/formats';
+import { Chip } from '../../../ui/chip';
+import type { Choice } from '../../../ui/choice';
+import { SelectSheet } from '../../../ui/select-sheet';
+
+interface FilterChipsProps {
+  addresses: LogbookAddress[];
+  chosen: LogbookFilters;
+  onChange: (chosen: LogbookFilters) => void;
+}
+
+export function FilterChips({ addresses, chosen, onChange }: FilterChipsProps): ReactNode {
+  const { t } = useTranslation(['logbook', 'bookings']);
+  const formats = useFormats();
+  return (
+    <>
+      {(addresses.length > 1 || !!chosen.address) && (
+        <FilterChip
+          icon={chosen.address ? House : undefined}
+          label={t('address')}
+          all={t('allAddresses')}
+          options={addresses.map(({ id, label, addressLine, flat }) => ({
+            value: id,
+            label: label ?? streetLine(addressLine),
+            hint: dotted(flat, addressLine),
+          }))}
+          value={chosen.address}
+          onChange={(address) => onChange({ ...chosen, address })}
+        />
+      )}
+      <FilterChip
+        label={t('bookings:list.trade')}
+        all={t('allTrades')}
+        options={TRADES.map((value) => ({ value, label: formats.trades([value]) }))}
+        value={chosen.trade}
+        onChange={(trade) => onChange({ ...chosen, trade })}
+      />
+    </>
+  );
+}
+
+interface FilterChipProps<Value extends string> {
+  icon?: LucideIcon;
+  label: string;
+  /** Names the choice of no filter. */
+  all: string;
+  options: Choice<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+function FilterChip<Value extends string>(props: FilterChipProps<Value>): ReactNode {
+  const { icon, label, all, options, value, onChange } = props;
+  const [open, setOpen] = useState(false);
+  const shown = options.find((option) => option.value === value)?.label ?? all;
+  return (
+    <>
+      <Chip
+        icon={icon}
+        trailingIcon={ChevronDown}
+        label={shown}
+        aria-label={`${label}, ${shown}`}
+        selected={!!value}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <SelectSheet<Value | null>
+          label={label}
+          options={[{ value: null, label: all }, ...options]}
+          value={value ?? null}
+          onChange={(picked) => onChange(picked ?? undefined)}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import type { JobCost, PastJob } from '@tradesman/contract/api/logbook';
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import Image from 'lucide-react-native/icons/image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { dotted, useFormats } from '../../../text/formats';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Row } from '../../../ui/row';
+import { Stack } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/tokens';
+import { BookingSummary } from '../../jobs/bookings/booking-summary';
+import { useNextSteps } from '../../jobs/bookings/next-steps';
+import { useBookingWords } from '../../jobs/bookings/use-booking-words';
+import { useSayExtent } from '../../jobs/visits/use-say-extent';
+import { VisitStatuses } from '../../jobs/visits/visit-statuses';
+import { Icon } from '../../../ui/icon';
+
+export function PastJobCard({ job, namesAddress }: { job: PastJob; namesAddress: boolean }): ReactNode {
+  const { t } = useTranslation('logbook');
+  const formats = useFormats();
+  const { other, when } = useBookingWords(job);
+  const { status, series, entry } = job;
+  const { note, photoCount, costs, invoiceIds } = entry;
+  const extent = useSayExtent(series);
+  const date = status === 'completed' ? formats.shortDate(job.localStart) : when;
+  const invoices = {
+    icon: FileText,
+    label: t('invoices', { count: invoiceIds.length }),
+    // The booking lists them all.
+    onPress: () => router.push(invoiceIds.length > 1 ? `/booking/${job.id}` : `/invoice/${invoiceIds[0]}`),
+  };
+  const actions = [...(invoiceIds.length > 0 ? [invoices] : []), ...Object.values(useNextSteps(job, true))];
+  return (
+    <Card gap={1}>
+      <BookingSummary booking={job}>
+        <Text variant="small" color="muted">
+          {dotted(other.displayName, date, extent, namesAddress && job.addressLabel)}
+        </Text>
+        {!!note && <Text numberOfLines={3}>{note}</Text>}
+        {series?.nearby.some((visit) => visit.status !== status) && <VisitStatuses series={series} />}
+        {photoCount + costs.length > 0 && (
+          <Row gap={1.5}>
+            {photoCount > 0 && (
+              <>
+                <Icon icon={Image} />
+                <Text variant="small" color="muted">
+                  {t('photos', { count: photoCount })}
+                </Text>
+              </>
+            )}
+            <Stack gap={0} grow>
+              {costs.map((cost) => (
+                <Cost key={cost.currency} {...cost} />
+              ))}
+            </Stack>
+          </Row>
+        )}
+      </BookingSummary>
+      {actions.length > 0 && (
+        <Row wrap gap={0} style={styles.actions}>
+          {actions.map((action) => (
+            <Button key={action.label} {...action} small variant="quiet" />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+function Cost({ amount, currency, due }: JobCost): ReactNode {
+  const { t } = useTranslation('logbook', { keyPrefix: 'cost' });
+  const formats = useFormats();
+  function standing(): string {
+    if (due === null) return t('agreed');
+    if (due === 0) return t('paid');
+    return due === amount ? t('due') : t('partDue', { amount: formats.money(due, currency) });
+  }
+  return (
+    <Text variant="strong" align="right">
+      {formats.money(amount, currency)}{' '}
+      <Text variant="small" color={due ? 'waiting' : 'muted'}>
+        {standing()}
+      </Text>
+    </Text>
+  );
+}
+
+// The buttons' words line up with the card's, and their touch area takes in its padding.
+const styles = StyleSheet.create({ actions: { marginHorizontal: -space(2), marginBottom: -space(3) } });

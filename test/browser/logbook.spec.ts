@@ -1,0 +1,37 @@
+import { MONDAY_TEN, newBooking, newParties } from '../support/people';
+import { addPhoto, button, field, pick, press } from './controls';
+import { expect, expectAccessible, shown, test } from './fixtures';
+
+test('what was done goes from the Dashboard to the logbook, which finds it and books it again', async ({
+  server,
+  openApp,
+}) => {
+  const [customer, plumber] = await newParties(server);
+  await newBooking(customer, plumber, { status: 'completed', addressLine: '8 Avenue Émile, Paris' });
+  await newBooking(customer, plumber, { status: 'in_progress' });
+  await server.travelTo(MONDAY_TEN);
+  const [van, home] = await Promise.all([openApp(plumber), openApp(customer, '/bookings')]);
+  await pick(home, 'tab', 'History');
+
+  await press(van, /^Complete/);
+  await press(van, /^Add a note or photos/);
+  await field(van, 'Note of the work').fill('The stopcock is behind the fridge.');
+  await addPhoto(van);
+  await pick(van, 'radio', '3 months');
+  await press(van, 'Save');
+  await expect(button(van, 'Create invoice')).toBeVisible();
+
+  const cards = button(home, /^Fix a leak Completed/);
+  await expect(cards).toHaveText([/stopcock.*1 photo/, /Marais Plumbing/]);
+  await expect(button(home, 'Fix a leak is due in April')).toBeVisible();
+  await expectAccessible(home);
+  await field(home, 'Search past jobs').fill('stopc');
+  await expect(cards).toHaveText([/stopcock/]);
+  await press(home, 'Address, All addresses');
+  await pick(home, 'radio', /^8 Avenue Émile/);
+  await expect(shown(home, 'No past job matches.')).toBeVisible();
+  await press(home, 'Show all jobs');
+
+  await press(home, 'Book again, Fix a leak');
+  await expect(home.getByRole('heading', { name: 'Marais Plumbing' })).toBeVisible();
+});
