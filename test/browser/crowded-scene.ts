@@ -59,6 +59,10 @@ export async function crowdedScene(server: TestServer) {
   await book('2027-01-12T09:00Z', 'requested');
   await book('2027-01-13T09:00Z', 'confirmed');
   const completed = await book('2027-01-08T08:00Z', 'completed');
+  const { jobId: troubled } = await customer.post('/problems', {
+    bookingId: completed,
+    description: 'The kitchen circuit keeps tripping.',
+  });
   const declined = await book('2027-01-14T09:00Z', 'requested');
   await tradesperson.patch(`/bookings/${declined}/status`, { status: 'declined' });
   const { jobId: conversation } = await customer.get(`/bookings/${confirmed}`);
@@ -103,6 +107,15 @@ export async function crowdedScene(server: TestServer) {
   await server.travelTo('2027-01-11T07:30Z');
   return {
     people: { customer, tradesperson, operator },
-    ids: { tradesperson: tradesperson.id, client, confirmed, completed, declined, conversation, quoted },
+    ids: {
+      tradesperson: tradesperson.id,
+      client,
+      confirmed,
+      completed,
+      declined,
+      conversation,
+      troubled,
+      quoted,
+    },
   };
 }

@@ -40,6 +40,7 @@ const VISITS: Record<string, Visit[]> = {
     ['/job/[id]', 'Accept and book 3 days', 'quoted'],
     ['/resend/[id]', 'Canal Repairs', 'declined'],
     ['/again/[id]', 'Completed', 'completed'],
+    ['/problem/[id]', 'keeps tripping', 'troubled'],
     ['/review/[id]', 'How did it go?', 'completed'],
   ],
   tradesperson: [

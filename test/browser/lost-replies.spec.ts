@@ -100,6 +100,12 @@ test('every form that creates something gets through a lost reply, with one row 
     await expect(button(page, 'Submit review')).toBeHidden();
     await expectOne(page, customer, `/tradespeople/${plumber.id}/reviews`);
 
+    await press(page, 'More options');
+    await press(page, 'Raise a problem');
+    await field(page, 'What is wrong?').fill('The joint drips again.');
+    await press(page, 'Send');
+    await expectOne(page, customer, '/problems');
+
     const van = await openApp(plumber, `/booking/${id}`);
     cuts.push(await cutReplies(van));
     // The repeat is refused, and the app reads why.

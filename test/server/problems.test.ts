@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { findInDatabase } from '../support/dump';
 import { afterNoon, inboxOf, newBooking, newOperator, newParties, visitAt } from '../support/people';
 import { uploadPhoto } from '../support/photos';
-import { accept, complete, quoteOf } from '../support/quotes';
+import { accept, complete, newQuotedJob, quoteOf } from '../support/quotes';
 import { signInAgain } from '../support/sign-in';
 import { useServer } from './use-server';
 
@@ -82,6 +82,17 @@ test('a problem reopens the conversation and allows a free return visit, which a
     'Camille Durand raised a problem',
     'Camille Durand says the problem is settled',
   ]);
+});
+
+test('a job that was called off half done takes a return visit once it has a problem', async () => {
+  const [customer, pro] = await newParties(server);
+  const { id, bookings } = await newQuotedJob(customer, pro);
+  await complete(pro, bookings[0]);
+  await customer.patch(`/jobs/${id}/status`, { status: 'cancelled' });
+  const offer = async () => (await pro.send('POST', `/jobs/${id}/visit-offers`, visitOn(9))).status;
+  expect(await offer()).toBe(409);
+  await customer.post('/problems', { bookingId: bookings[0].id, description: WORDS });
+  expect(await offer()).toBe(201);
 });
 
 test('it needs a completion within the last year', async () => {

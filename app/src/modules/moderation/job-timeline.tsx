@@ -5,25 +5,19 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJobTimeline } from '../../data/problems';
 import { dotted, useFormats } from '../../text/formats';
-import { Button } from '../../ui/button';
+import { ListRow } from '../../ui/list-row';
 import { Loaded } from '../../ui/loaded';
 import { Section } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
 import { lookOf, StepList, type Step } from '../jobs/bookings/step-list';
 import { STEP_LOOKS } from '../problems/problem-steps';
 
-export function JobTimelineButton({ problemId }: { problemId: string }): ReactNode {
+export function JobTimelineRow({ problemId }: { problemId: string }): ReactNode {
   const { t } = useTranslation('problems');
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Button
-        small
-        variant="secondary"
-        icon={ListOrdered}
-        label={t('operator.timeline')}
-        onPress={() => setOpen(true)}
-      />
+      <ListRow strong icon={ListOrdered} title={t('operator.timeline')} onPress={() => setOpen(true)} />
       {isOpen && (
         <Sheet tall title={t('operator.timeline')} onClose={() => setOpen(false)}>
           <JobTimeline problemId={problemId} />

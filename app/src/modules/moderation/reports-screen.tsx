@@ -21,7 +21,7 @@ import { Text } from '../../ui/text';
 import { PhotoStrip } from '../photos/photo-strip';
 import { AccountSummary } from './account-summary';
 import { DismissSheet } from './dismiss-sheet';
-import { JobTimelineButton } from './job-timeline';
+import { JobTimelineRow } from './job-timeline';
 import { ProblemDecisionSheet } from './problem-decision-sheet';
 import { SuspensionButton } from './suspension-button';
 import { UpholdSheet } from './uphold-sheet';
@@ -69,7 +69,7 @@ function ReportCard({ report, isDecided }: { report: Report; isDecided: boolean 
         )}
       </Text>
       {!!report.note && <Text>{report.note}</Text>}
-      {isProblem && <JobTimelineButton problemId={report.targetId} />}
+      {isProblem && <JobTimelineRow problemId={report.targetId} />}
       <SuspensionButton account={subject} />
       {decision || isDecided ? (
         <Outcome small tone="muted" label={t(decision ? `log.actions.${decision}` : 'operator.decided')} />

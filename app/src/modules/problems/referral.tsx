@@ -1,4 +1,5 @@
 import type { Problem } from '@tradesman/contract/api/problems';
+import { isUnsettledProblem } from '@tradesman/contract/rules/problems';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
@@ -23,16 +24,20 @@ export function Referral({ problem }: { problem: Problem }): ReactNode {
   if (status === 'settled' || status === 'lapsed') return null;
 
   const isTooSoon = status === 'open' && now < new Date(localReferableAt);
-  const sentences = [
+  const dates = [
     isTooSoon && t('refer.from', { when: formats.dateAndTime(localReferableAt) }),
     localReferralAt && t('refer.byItself', { date: formats.longDate(localReferralAt) }),
-    t('noRefund'),
   ];
+  const paragraphs = [dates, [isUnsettledProblem(status) && t('operatorsSee'), t('noRefund')]]
+    .map((parts) => parts.filter(Boolean).join(' '))
+    .filter(Boolean);
   return (
-    <Stack gap={1}>
-      <Text variant="small" color="muted">
-        {sentences.filter(Boolean).join(' ')}
-      </Text>
+    <Stack gap={2}>
+      {paragraphs.map((paragraph) => (
+        <Text key={paragraph} variant="small" color="muted">
+          {paragraph}
+        </Text>
+      ))}
       {changes.includes('referred') && (
         <Button
           variant="quiet"

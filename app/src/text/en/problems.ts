@@ -11,7 +11,7 @@ export const problems = {
   raise: {
     action: 'Raise a problem',
     another: 'Raise another problem',
-    intro: '{{name}} will read this first, and you can write to each other again.',
+    intro: '{{name}} will read this first, and you can write to each other.',
     straightOn: 'Messages are closed for this job, so this goes straight to an operator.',
     what: 'What is wrong?',
     example: 'The joint under the sink has started to drip again.',
@@ -41,7 +41,7 @@ export const problems = {
       booked: 'Your return visit is booked.',
       done: 'Waiting for {{name}} to say whether it is settled.',
     },
-    referred: 'An operator will look at it and tell you what they decide.',
+    referred: 'An operator will look at it. Their decision will show here.',
     settled: 'There is nothing more to do.',
     upheld: 'An operator agreed with the complaint, and it counts against the tradesperson’s account.',
     dismissed: 'An operator did not uphold the complaint.',
@@ -69,7 +69,7 @@ export const problems = {
     byItself: 'Unless it is settled, it goes to an operator on {{date}}.',
   },
   operator: {
-    raisedBy: 'Raised by {{name}}',
+    raisedBy: 'Customer: {{name}}',
     timeline: 'The job’s timeline',
     visit: 'Visit of {{when}}',
     sent: 'Sent',

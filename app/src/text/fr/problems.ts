@@ -14,7 +14,7 @@ export const problems: Translation<typeof english> = {
   raise: {
     action: 'Déclarer un problème',
     another: 'Déclarer un autre problème',
-    intro: '{{name}} le lira en premier, et vous pourrez de nouveau vous écrire.',
+    intro: '{{name}} le lira en premier, et vous pourrez vous écrire.',
     straightOn:
       'La messagerie de cette intervention est fermée : votre problème ira directement à un opérateur.',
     what: 'Qu’est-ce qui ne va pas ?',
@@ -24,7 +24,7 @@ export const problems: Translation<typeof english> = {
   },
   status: {
     open: 'En cours',
-    referred: 'Chez un opérateur',
+    referred: 'Transmis à un opérateur',
     settled: 'Réglé',
     upheld: 'Retenu',
     dismissed: 'Non retenu',
@@ -45,9 +45,9 @@ export const problems: Translation<typeof english> = {
       booked: 'Votre nouveau passage est prévu.',
       done: '{{name}} doit indiquer si le problème est réglé.',
     },
-    referred: 'Un opérateur va l’examiner et vous faire part de sa décision.',
+    referred: 'Un opérateur va l’examiner. Sa décision s’affichera ici.',
     settled: 'Il n’y a plus rien à faire.',
-    upheld: 'Un opérateur a jugé la réclamation fondée. Elle est portée au compte de l’artisan.',
+    upheld: 'Un opérateur a jugé la réclamation fondée. Elle est retenue contre l’artisan.',
     dismissed: 'Un opérateur n’a pas retenu la réclamation.',
     lapsed: 'Il a été clos à la suite de la suppression d’un compte.',
   },
@@ -69,11 +69,11 @@ export const problems: Translation<typeof english> = {
   refer: {
     action: 'Transmettre à un opérateur',
     question: 'Transmettre à un opérateur ?',
-    from: 'Faute d’accord, chacun pourra le transmettre à un opérateur à partir de cette date : {{when}}.',
+    from: 'Faute d’accord, chacun pourra le transmettre à un opérateur à partir du {{when}}.',
     byItself: 'S’il n’est pas réglé, il sera transmis à un opérateur le {{date}}.',
   },
   operator: {
-    raisedBy: 'Déclaré par {{name}}',
+    raisedBy: 'Client : {{name}}',
     timeline: 'Historique de l’intervention',
     visit: 'Rendez-vous du {{when}}',
     sent: 'Envoi',

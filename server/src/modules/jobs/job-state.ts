@@ -14,14 +14,12 @@ const MAX_INVOICES_WHILE_FROZEN = 2;
 
 export type NoInvoiceCause = 'not_agreed' | 'client_gone' | 'frozen' | 'full';
 
-/** A job that was turned down or called off takes none, so that a quote is no way to pester someone. */
-function takesOffers(job: LoadedJob): boolean {
-  if (!canMeet(job) || job.contactEnded) return false;
-  return job.enquiry?.status !== 'declined' && job.enquiry?.status !== 'closed';
-}
+const areInContact = (job: LoadedJob): boolean => canMeet(job) && !job.contactEnded;
 
+/** A job that was turned down or called off takes none, so that a quote is no way to pester someone. */
 export function takesQuotes(job: LoadedJob, now: Date): boolean {
-  if (!takesOffers(job)) return false;
+  if (!areInContact(job)) return false;
+  if (job.enquiry?.status === 'declined' || job.enquiry?.status === 'closed') return false;
   // A last offer keeps an urgent call open beyond its hour, but only for that offer.
   if (isUrgentCall(job)) return now.getTime() < job.createdAt.getTime() + AN_URGENT_ENQUIRY_WAITS;
   return isUnsettled(job) || job.bookings.some((booking) => canQuoteFrom(booking, now));
@@ -36,10 +34,12 @@ export function whyNoInvoice(job: LoadedJob): NoInvoiceCause | undefined {
   return issued.length >= MAX_INVOICES_OF_A_JOB ? 'full' : undefined;
 }
 
-/** While a problem is unsettled, a job of any age takes a return visit at no change of price. */
+/** While a problem is unsettled, work that was agreed takes a return visit, however and whenever it ended. */
 export function takesVisits(job: LoadedJob, now: Date): boolean {
   const hasProblem = job.problems.some(({ status, shared }) => shared && isUnsettledProblem(status));
-  return hasProblem ? takesOffers(job) : takesQuotes(job, now);
+  const wasAgreed =
+    !job.enquiry || job.quotes.some(({ status, lookOnly }) => status === 'accepted' && !lookOnly);
+  return (hasProblem && wasAgreed && areInContact(job)) || takesQuotes(job, now);
 }
 
 export function awaitsDates({ quotes }: LoadedJob): boolean {

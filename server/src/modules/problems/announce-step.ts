@@ -1,7 +1,6 @@
 import { canMeet } from '@tradesman/contract/rules/disagreements';
 import type { Role } from '@tradesman/contract/rules/roles';
 import type { Trx } from '../../db/schema';
-import { notificationFor } from '../jobs/bookings/notify-party';
 import { notify, type NewNotification } from '../notifications/notify';
 import { hasBlocked } from '../people/blocks/blocks';
 import { stepNotification } from './problem-notifications';
@@ -9,18 +8,15 @@ import type { Step } from './take-step';
 
 /** Tells the parties who did not take the step themselves. */
 export async function announceStep(trx: Trx, step: Step, now: Date): Promise<void> {
-  const toCustomer = step.by === 'customer' ? [] : [wordFor('customer', step)];
+  const toCustomer = step.by === 'customer' ? [] : [stepNotification(step, 'customer')];
   const toTradesperson = step.by === 'tradesperson' ? [] : await newsForTradesperson(trx, step);
   await notify(trx, [...toCustomer, ...toTradesperson], now);
 }
 
-const wordFor = (role: Role, { job, kind, by }: Step): NewNotification =>
-  notificationFor(job, role, stepNotification({ kind, by }, role));
-
 /** One who cannot talk to the customer hears only the operator's decision, and one who blocked them hears nothing. */
 async function newsForTradesperson(trx: Trx, step: Step): Promise<NewNotification[]> {
   const { problem, job, kind, operatorNote } = step;
-  const news = wordFor('tradesperson', step);
+  const news = stepNotification(step, 'tradesperson');
   if (problem.shared && canMeet(job)) return [news];
   const isDecision = kind === 'upheld' || kind === 'dismissed';
   if (!isDecision || (await hasBlocked(trx, problem.tradespersonId, problem.customerId))) return [];

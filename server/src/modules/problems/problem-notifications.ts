@@ -1,9 +1,9 @@
-import type { ProblemStep } from '@tradesman/contract/api/problems';
 import { DAYS_OF_WARNING as DAYS, type ProblemStepKind } from '@tradesman/contract/rules/problems';
 import type { Role } from '@tradesman/contract/rules/roles';
-import type { BookingNotification } from '../jobs/bookings/notify-party';
-
-type Wording = BookingNotification['wording'];
+import type { Translated } from '@tradesman/contract/text/language';
+import { followedBy, notificationFor, type Wording } from '../jobs/bookings/notify-party';
+import type { NewNotification } from '../notifications/notify';
+import type { Step } from './take-step';
 
 const WORDING: Record<ProblemStepKind, Wording> = {
   raised: {
@@ -92,11 +92,26 @@ const REFERRED_BY_A_PARTY: Wording = {
   fr: [({ who }) => `${who} a transmis un problème à un opérateur`, WORDING.referred.fr[1]],
 };
 
-export function stepNotification(step: Omit<ProblemStep, 'at'>, recipient: Role): BookingNotification {
-  return { kind: 'problem', topic: 'problem', supersedes: ['problem'], wording: wordingOf(step, recipient) };
+const READ_THE_NOTE: Translated = {
+  en: 'Open it to read the operator’s note.',
+  fr: 'Ouvrez le problème pour lire la note de l’opérateur.',
+};
+
+export function stepNotification(step: Step, recipient: Role): NewNotification {
+  const { job, problem, operatorNote } = step;
+  const wording = followedBy(
+    wordingOf(step, recipient),
+    !!operatorNote && (problem.shared || recipient === 'customer') && READ_THE_NOTE,
+  );
+  return notificationFor(job, recipient, {
+    kind: 'problem',
+    topic: 'problem',
+    supersedes: ['problem'],
+    wording,
+  });
 }
 
-function wordingOf({ kind, by }: Omit<ProblemStep, 'at'>, recipient: Role): Wording {
+function wordingOf({ kind, by }: Step, recipient: Role): Wording {
   if (kind === 'warned' && recipient === 'customer') return CUSTOMER_WARNED;
   return kind === 'referred' && by ? REFERRED_BY_A_PARTY : WORDING[kind];
 }
