@@ -1,6 +1,7 @@
 import { CONTENT_KINDS } from '@tradesman/contract/text/content-kinds';
 import { expect, test } from 'vitest';
 import { findInDatabase } from '../support/dump';
+import { credit, newInvoice, saveBusiness } from '../support/invoices';
 import { inboxOf, newBooking, newCustomer, newOperator, newTradesperson, PARIS } from '../support/people';
 import { uploadPhoto } from '../support/photos';
 import { newQualification } from '../support/qualifications';
@@ -44,6 +45,9 @@ test('every kind of text and photo can be reported by who sees it, and removed w
     description: 'Rude problem',
     photoUrls: photos.slice(-1),
   });
+  await saveBusiness(pro, { legalName: 'Rude firm', address: 'Rude yard', paymentNote: 'Rude bank' });
+  const billed = [{ description: 'Rude charge', quantity: 1, unitPrice: 90, taxRate: 0 }];
+  await credit(pro, await newInvoice(pro, job.jobId, 90, { lines: billed, note: 'Rude demand' }));
   const declined = await newBooking(customer, pro, {
     slotStart: '2027-01-12T09:00Z',
     photoUrls: [photos[0]],
@@ -66,6 +70,7 @@ test('every kind of text and photo can be reported by who sees it, and removed w
   const reports = [
     await reported(customer, 'job', wall),
     await reported(pro, 'booking', job),
+    await reported(customer, 'booking', job),
     await reported(customer, 'booking', declined),
     await reported(customer, 'message', message),
     await reported(customer, 'reply', review),

@@ -1,4 +1,5 @@
 import { eventAt, uploadCalendar } from './calendar';
+import { newInvoice, pay, saveBusiness } from './invoices';
 import { mailedLink } from './mail';
 import { goOnCall } from './on-call';
 import {
@@ -90,6 +91,9 @@ export async function livedInPair(server: TestServer) {
     slotStart: '2027-01-12T09:00Z',
   });
   await pro.patch(`/bookings/${dropped.id}/status`, { status: 'cancelled', reason: names });
+  await saveBusiness(pro, { legalName: `firm${n}x`, address: `yard${n}x`, paymentNote: `account${n}x` });
+  for (const jobId of [dropped.jobId, byPhone.id])
+    await pay(pro, await newInvoice(pro, jobId, 90, { note: names, lines }), 30);
   const upcoming = await newBooking(customer, pro, {
     ...job,
     status: 'confirmed',
@@ -156,6 +160,9 @@ export async function livedInPair(server: TestServer) {
         `Ambroise${n}`,
         `Quillet${n}`,
         `bio${n}x`,
+        `firm${n}x`,
+        `yard${n}x`,
+        `account${n}x`,
         `skill${n}x`,
         ...Object.values(base).map(digits),
         idOf(proPortrait),

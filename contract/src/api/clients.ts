@@ -171,7 +171,7 @@ export const clientsApi = {
     query: z.object({
       forget: queryFlag
         .optional()
-        .describe('Also takes their name and details off the jobs that you entered.'),
+        .describe('Also takes their name and details off the jobs that you entered, and off their invoices.'),
     }),
   },
 } satisfies Endpoints;

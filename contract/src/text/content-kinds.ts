@@ -24,6 +24,9 @@ export const CONTENT_KINDS = {
   quote_title: { en: 'Title of a quote', fr: 'Titre d’un devis' },
   quote_line: { en: 'Wording of a quote’s line', fr: 'Libellé d’une ligne de devis' },
   quote_note: { en: 'Note on a quote', fr: 'Note d’un devis' },
+  invoice_text: { en: 'Title, line or note of an invoice', fr: 'Titre, ligne ou note d’une facture' },
+  invoice_client: { en: 'Name or address on an invoice', fr: 'Nom ou adresse sur une facture' },
+  business_detail: { en: 'Business or payment detail', fr: 'Coordonnées d’entreprise ou de paiement' },
   cancel_reason: { en: 'Reason for cancelling or declining', fr: 'Motif d’annulation ou de refus' },
   notifications: { en: 'Names in notifications', fr: 'Noms dans les notifications' },
 } satisfies Record<string, Translated>;

@@ -63,7 +63,7 @@ export const clients = {
     forgetQuestion: 'Forget {{name}}?',
     askedToBeForgotten: 'They asked to be forgotten',
     forgetHint:
-      'Their name, addresses and descriptions go from their jobs too, for good. Times and amounts stay.',
+      'Their name, addresses and descriptions go from their jobs and invoices too, for good. Times and amounts stay. First save any invoice that you must keep.',
   },
   import: {
     open: 'Import',

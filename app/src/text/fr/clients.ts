@@ -69,7 +69,7 @@ export const clients: Translation<typeof english> = {
     forgetQuestion: 'Oublier {{name}} ?',
     askedToBeForgotten: 'Ce client demande à être oublié',
     forgetHint:
-      'Son nom, ses adresses et les descriptions disparaissent aussi de ses interventions, pour de bon. Les horaires et les montants restent.',
+      'Son nom, ses adresses et les descriptions disparaissent aussi de ses interventions et de ses factures, pour de bon. Les horaires et les montants restent. Enregistrez d’abord les factures à conserver.',
   },
   import: {
     open: 'Importer',

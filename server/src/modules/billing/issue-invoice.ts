@@ -15,6 +15,7 @@ import { readZone } from '../people/tradespeople/zone-of';
 import { changeBooks } from './change-books';
 import { issuedNotification } from './invoice-notifications';
 import { takeNumber } from './numbering';
+import { hasAnyWayToPay } from './read-business';
 import { readInvoice } from './read-invoices';
 import { nextTimeToRemind } from './remind-of-overdue';
 import { requireInvoiceable, takeRoom } from './room-for-invoices';
@@ -106,7 +107,7 @@ async function copyParties(trx: Trx, job: LoadedJob, now: Date): Promise<Parties
   return {
     seller: business?.seller ?? null,
     sellerName: business?.seller?.legalName ?? shown.tradesperson.displayName,
-    waysToPay: business?.waysToPay ?? null,
+    waysToPay: hasAnyWayToPay(business?.waysToPay) ? business.waysToPay : null,
     clientName: shown.customer.displayName,
     clientAddress: addressOnPaper(shown),
   };

@@ -2,6 +2,7 @@ import { invoicesApi } from '@tradesman/contract/api/invoices';
 import { deleteRows, emptyRows, type EraseStep } from '../../db/erase-rows';
 import { rowsInPages } from '../../db/in-pages';
 import type { Feature } from '../../feature';
+import { NO_WORDS } from '../jobs/quotes/quote-content';
 import { WORDLESS_QUOTE } from '../jobs/quotes/write-quotes';
 import { PARTY_COLUMN } from '../jobs/read-jobs';
 import { readBusiness } from './read-business';
@@ -9,7 +10,7 @@ import { selectInvoices } from './read-invoices';
 import { showInvoice } from './show-invoice';
 
 // An invoice's words may name either party. Its number, dates, amounts and payments stay.
-const WORDLESS = { title: '—', note: null, lines: WORDLESS_QUOTE.lines };
+const WORDLESS = { title: NO_WORDS, note: null, lines: WORDLESS_QUOTE.lines };
 const NO_CLIENT = { ...WORDLESS, clientName: null, clientAddress: null };
 const NO_SELLER = { ...WORDLESS, seller: null, sellerName: null, waysToPay: null };
 

@@ -4,8 +4,8 @@ import type { Db } from '../../db/schema';
 export const NO_DETAILS = { address: null, taxId: null, legalNotes: null };
 const NO_WAY_TO_PAY: WaysToPay = { iban: null, paymentNote: null, paymentUrl: null };
 
-export function hasAnyWayToPay(waysToPay: WaysToPay): boolean {
-  return Object.values(waysToPay).some(Boolean);
+export function hasAnyWayToPay(waysToPay: WaysToPay | null | undefined): waysToPay is WaysToPay {
+  return Object.values(waysToPay ?? {}).some(Boolean);
 }
 
 export async function readBusiness(db: Db, userId: string): Promise<Business> {

@@ -55,7 +55,7 @@ export function showInvoice(stored: StoredInvoice, now: Date, language?: Languag
 }
 
 function howToPay({ waysToPay, currency, due, number }: StoredInvoice, name: string): Invoice['howToPay'] {
-  if (!waysToPay || !hasAnyWayToPay(waysToPay)) return null;
+  if (!hasAnyWayToPay(waysToPay)) return null;
   const { iban, paymentUrl } = waysToPay;
   return {
     ...waysToPay,

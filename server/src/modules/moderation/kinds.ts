@@ -3,6 +3,13 @@ import type { ReportKind } from '@tradesman/contract/api/reports';
 import type { ContentKind } from '@tradesman/contract/text/content-kinds';
 import type { ReadContent, RemoveItem } from '../../user-content';
 import {
+  removeBusinessDetail,
+  removeClientAddress,
+  removeClientName,
+  removeInvoicedTitle,
+  removeInvoiceText,
+} from '../billing/invoice-content';
+import {
   detachJobPhoto,
   removeAccessNotes,
   removeAddress,
@@ -46,6 +53,7 @@ interface Kind {
 const REMOVING_A_TITLE = [
   removeQuoteTitle,
   removeBookedServiceName,
+  removeInvoicedTitle,
   removeReviewedServiceName,
   removeNamesFromNotifications,
 ];
@@ -54,7 +62,7 @@ const REMOVING_A_TITLE = [
 const REMOVING_A_SENT_PHOTO = [detachMessagePhoto, detachProblemPhoto, removePhoto];
 
 export const KINDS: Record<ContentKind, Kind> = {
-  name: { removal: [removeName, removeNamesFromNotifications] },
+  name: { removal: [removeName, removeClientName, removeBusinessDetail, removeNamesFromNotifications] },
   profile_photo: { removal: [unsetProfilePhoto, removePhoto] },
   bio: { removal: [removeBio] },
   skill: { removal: [removeSkill] },
@@ -76,12 +84,15 @@ export const KINDS: Record<ContentKind, Kind> = {
   problem_photo: { removal: REMOVING_A_SENT_PHOTO },
   description: { removal: [removeDescription] },
   job_photo: { removal: [detachJobPhoto, removePhoto] },
-  address: { removal: [removeAddress] },
-  access_notes: { removal: [removeAccessNotes] },
+  address: { removal: [removeAddress, removeClientAddress] },
+  access_notes: { removal: [removeAccessNotes, removeClientAddress] },
   contact: { removal: [removeContact] },
   quote_title: { removal: REMOVING_A_TITLE },
   quote_line: { removal: [removeLineWording] },
   quote_note: { removal: [removeQuoteNote] },
+  invoice_text: { removal: [removeInvoiceText] },
+  invoice_client: { removal: [removeClientName, removeClientAddress] },
+  business_detail: { removal: [removeBusinessDetail] },
   cancel_reason: { removal: [removeCancelReason] },
   notifications: { removal: [removeNamesFromNotifications] },
 };

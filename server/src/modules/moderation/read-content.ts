@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { photoItems, textItems, type ReadContent } from '../../user-content';
+import { readInvoiceItems } from '../billing/invoice-content';
 import { readJobContent } from '../jobs/job-content';
 import { isKnownTo } from '../people/clients/clients';
 import { shownQualifications } from '../people/qualifications/read-qualifications';
@@ -51,6 +52,7 @@ export const readJob: ReadContent = async (db, sought, now) => {
   const { targetId: jobId, viewerId } = sought;
   const content = await readJobContent(db, sought, now);
   content?.items.push(...(await readProblemItems(db, jobId, viewerId)));
+  content?.items.push(...(await readInvoiceItems(db, jobId, content.authorId)));
   const notifications = await db
     .selectFrom('notifications')
     .select(['title', 'body'])

@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { textItems, type Item, type RemoveItem } from '../../../user-content';
 import type { LoadedJob } from '../load-jobs';
 
-const NO_WORDS = '—';
+export const NO_WORDS = '—';
 
 /** The words of a job's quotes, latest first. One that replaces another repeats most of it, so they go by the job. */
 export function quoteItems({ jobId, quotes }: LoadedJob): Item[] {
@@ -30,15 +30,17 @@ export const removeQuoteNote: RemoveItem = (trx, { id: jobId, text }) =>
     .where((is) => is.and({ jobId, note: text }))
     .execute();
 
-/** The line keeps its quantity, price and tax, so no total changes. */
 export const removeLineWording: RemoveItem = (trx, { id: jobId, text }) =>
   trx
     .updateTable('quotes')
-    .set({
-      lines: sql<string>`to_jsonb(array(
-        select case when line ->> 'description' = ${text}
-          then line || jsonb_build_object('description', ${NO_WORDS}::text) else line end
-        from jsonb_array_elements(lines) line))`,
-    })
+    .set({ lines: linesWithout(text) })
     .where('jobId', '=', jobId)
     .execute();
+
+/** The line keeps its quantity, price and tax, so no total changes. */
+export function linesWithout(wording: string | null): RawBuilder<string> {
+  return sql`to_jsonb(array(
+    select case when line ->> 'description' = ${wording}
+      then line || jsonb_build_object('description', ${NO_WORDS}::text) else line end
+    from jsonb_array_elements(lines) line))`;
+}
