@@ -99,7 +99,8 @@ test('an own client’s deposit is corrected and part paid, and the rest makes u
   await press(page, 'Part, or another day');
   await field(page, 'Amount in EUR').fill('100,50');
   await press(page, 'Save');
-  await expect(shown(page, '€199.50 left to pay')).toBeVisible();
+  await expectStatus(page, 'Part paid');
+  await expect(page.getByRole('heading', { name: '€199.50' })).toBeVisible();
   await press(page, 'Remove the payment of €100.50');
   await press(page, 'Remove it');
   await expect(button(page, 'Remove it')).toBeHidden();

@@ -23,7 +23,7 @@ interface InvoiceCardProps {
 }
 
 export function InvoiceCard({ invoice, title, detail }: InvoiceCardProps): ReactNode {
-  const { name, total, standing } = useInvoiceWords(invoice);
+  const { name, amount, standing } = useInvoiceWords(invoice);
   return (
     <Card gap={1} onPress={() => router.push(`/invoice/${invoice.id}`)}>
       <Row align="start" gap={3}>
@@ -31,7 +31,7 @@ export function InvoiceCard({ invoice, title, detail }: InvoiceCardProps): React
           {title ?? name}
         </Text>
         <Text variant="strong" color={invoice.status === 'credited' ? 'muted' : 'text'}>
-          {total}
+          {amount}
         </Text>
       </Row>
       {!!detail && (
@@ -39,8 +39,8 @@ export function InvoiceCard({ invoice, title, detail }: InvoiceCardProps): React
           {detail}
         </Text>
       )}
-      <Row>
-        <Text variant="small" color="muted" grow>
+      <Row wrap justify="between">
+        <Text variant="small" color="muted">
           {standing}
         </Text>
         <InvoiceStatus invoice={invoice} />

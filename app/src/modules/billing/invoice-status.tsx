@@ -13,6 +13,7 @@ import type { Tone } from '../../ui/tokens';
 
 const LOOKS = {
   unpaid: { tone: 'waiting', icon: Clock },
+  partPaid: { tone: 'waiting', icon: Clock },
   overdue: { tone: 'danger', icon: CircleAlert },
   saidPaid: { tone: 'indigo', icon: Send },
   paid: { tone: 'good', icon: Check },
@@ -20,9 +21,10 @@ const LOOKS = {
   credit_note: { tone: 'muted', icon: Undo2 },
 } satisfies Record<string, { tone: Tone; icon: LucideIcon }>;
 
-function stateOf({ kind, status, due, saidPaidAt }: InvoiceSummary): keyof typeof LOOKS {
+function stateOf({ kind, status, paid, due, saidPaidAt }: InvoiceSummary): keyof typeof LOOKS {
   if (kind === 'credit_note') return kind;
-  return due > 0 && saidPaidAt ? 'saidPaid' : status;
+  if (due > 0 && saidPaidAt) return 'saidPaid';
+  return status === 'unpaid' && paid > 0 ? 'partPaid' : status;
 }
 
 export function InvoiceStatus({ invoice }: { invoice: InvoiceSummary }): ReactNode {

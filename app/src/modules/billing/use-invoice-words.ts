@@ -5,8 +5,9 @@ import { dotted, useFormats } from '../../text/formats';
 interface InvoiceWords {
   /** Its kind and its number. */
   name: string;
-  total: string;
-  /** What is left of it and when that is due or, once nothing is, when it was issued. */
+  /** Its total or, if it is part paid, what is left. */
+  amount: string;
+  /** When that is due or, once nothing is, when it was issued. */
   standing: string;
 }
 
@@ -17,11 +18,11 @@ export function useInvoiceWords(invoice: InvoiceSummary): InvoiceWords {
   const paper = kind === 'invoice' && deposit ? 'deposit' : kind;
   return {
     name: t(`name.${paper}`, { number }),
-    total: money(total, currency),
+    amount: money(due || total, currency),
     standing:
       due > 0
         ? dotted(
-            paid > 0 && t('left', { amount: money(due, currency) }),
+            paid > 0 && t('leftOf', { total: money(total, currency) }),
             t('dueOn', { date: dateWithYear(dueDate) }),
           )
         : t('issuedOn', { date: dateWithYear(issuedOn) }),

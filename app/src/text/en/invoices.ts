@@ -7,6 +7,7 @@ export const invoices = {
   },
   status: {
     unpaid: 'Unpaid',
+    partPaid: 'Part paid',
     overdue: 'Overdue',
     saidPaid: 'Payment to confirm',
     paid: 'Paid',
@@ -16,6 +17,7 @@ export const invoices = {
   from: 'From {{name}}',
   to: 'To {{name}}',
   left: '{{amount}} left to pay',
+  leftOf: 'Left to pay of {{total}}',
   dueOn: 'Due on {{date}}',
   issuedOn: 'Issued on {{date}}',
   overAgreed: 'With this invoice, the job comes to {{invoiced}}. That is more than the {{agreed}} agreed.',

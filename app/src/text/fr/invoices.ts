@@ -6,6 +6,7 @@ export const invoices: Translation<typeof english> = {
   name: { invoice: 'Facture {{number}}', deposit: 'Acompte {{number}}', credit_note: 'Avoir {{number}}' },
   status: {
     unpaid: 'À régler',
+    partPaid: 'Payée en partie',
     overdue: 'En retard',
     saidPaid: 'Paiement annoncé',
     paid: 'Payée',
@@ -15,6 +16,7 @@ export const invoices: Translation<typeof english> = {
   from: 'Émetteur : {{name}}',
   to: 'Pour {{name}}',
   left: 'Reste {{amount}} à payer',
+  leftOf: 'Reste dû sur {{total}}',
   dueOn: 'Échéance le {{date}}',
   issuedOn: 'En date du {{date}}',
   overAgreed:

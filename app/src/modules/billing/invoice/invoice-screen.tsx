@@ -102,7 +102,7 @@ function WholeInvoice({ invoice, query }: { invoice: Invoice; query: QueryState<
 function Headline({ invoice }: { invoice: Invoice }): ReactNode {
   const { t } = useTranslation('invoices');
   const { role } = useUser();
-  const { total, standing } = useInvoiceWords(invoice);
+  const { amount, standing } = useInvoiceWords(invoice);
   const pdf = usePdfButton('invoice', invoice.id, invoice.number);
   return (
     <Stack gap={1}>
@@ -115,7 +115,7 @@ function Headline({ invoice }: { invoice: Invoice }): ReactNode {
         </TitleAction>
       </Row>
       <Text variant="title" level={2}>
-        {total}
+        {amount}
       </Text>
       <Text variant="strong">
         {role === 'customer'

@@ -11,6 +11,7 @@ import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Text } from '../../../ui/text';
 import { useJustChanged } from '../../../ui/use-just-changed';
+import { useJustUncovered } from '../../../ui/use-just-uncovered';
 
 /** The customer's "I have paid", and the way back from it. */
 export function SayPaidButton({ invoice }: { invoice: Invoice }): ReactNode {
@@ -20,7 +21,8 @@ export function SayPaidButton({ invoice }: { invoice: Invoice }): ReactNode {
   const unsay = useInvoiceChange(invoicesApi.unsayPaid);
   const change = hasSaid ? unsay : say;
   const online = useOnline();
-  const isSettling = useJustChanged(invoice.saidPaidAt);
+  const isUncovered = useJustUncovered();
+  const isSettling = useJustChanged(invoice.saidPaidAt) || isUncovered;
   return (
     <>
       {hasSaid && (

@@ -10,11 +10,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../data/connection';
 import { useUser } from '../../../data/session';
+import { useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import type { Action } from '../../jobs/bookings/action-button';
 import { LinkSheet } from '../../jobs/links/link-sheet';
-import { useInvoiceWords } from '../use-invoice-words';
 import { CreditSheet } from './credit-sheet';
 
 interface IssuerActions {
@@ -30,7 +30,7 @@ export function useIssuerActions(invoice: Invoice, job: Job | undefined): Issuer
   const { t } = useTranslation(['invoices', 'door']);
   const { role } = useUser();
   const disabled = !useOnline();
-  const { total } = useInvoiceWords(invoice);
+  const total = useFormats().money(invoice.total, invoice.currency);
   const [open, setOpen] = useState<'send' | 'credit' | 'correct'>();
   const close = (): void => setOpen(undefined);
   if (role !== 'tradesperson' || !job) return { actions: [] };
