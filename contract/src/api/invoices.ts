@@ -37,6 +37,8 @@ export type ListedInvoice = z.infer<typeof listedInvoice>;
 const invoice = listedInvoice.extend({
   lines: pricedLinesOut.shape.lines,
   note: z.string().nullable(),
+  language: z.enum(LANGUAGES).describe('Of its PDF.'),
+  clientId: z.string(),
   customerId: z.string().nullable(),
   tradespersonId: z.string(),
   seller,

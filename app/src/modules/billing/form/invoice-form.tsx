@@ -3,6 +3,7 @@ import { invoicesApi, type Invoice } from '@tradesman/contract/api/invoices';
 import type { Job } from '@tradesman/contract/api/jobs';
 import type { UsualPrices } from '@tradesman/contract/api/quotes';
 import { isActive } from '@tradesman/contract/rules/booking-status';
+import { DAY } from '@tradesman/contract/rules/durations';
 import { DAYS_TO_PAY, overAgreed, stands } from '@tradesman/contract/rules/invoices';
 import { nextInvoice } from '@tradesman/contract/rules/next-invoice';
 import { totalsOf } from '@tradesman/contract/rules/totals';
@@ -139,9 +140,9 @@ function useFreshValues({ job, business, latest, cancelled }: InvoiceFormProps, 
       depositAs: 'percent',
       percent: '30',
       amount: '',
-      daysToPay: DAYS_TO_PAY,
+      daysToPay: cancelled ? (Date.parse(cancelled.dueDate) - Date.parse(cancelled.issuedOn)) / DAY : DAYS_TO_PAY,
       note: cancelled?.note ?? '',
-      language,
+      language: cancelled?.language ?? language,
       firstNumber: String(business.firstInvoiceNumber),
     };
   });

@@ -37,6 +37,8 @@ export function useIssuerActions(invoice: Invoice, job: Job | undefined): Issuer
 
   const { id, kind, number, status, due } = invoice;
   const isCancelled = status === 'credited';
+  // An own job may have gone to another client since.
+  const isOnLink = isOwnJob(job) && job.clientId === invoice.clientId;
   const openCorrection = (): void => router.replace(`/pro/invoice/${job.id}?corrects=${id}`);
   const send = { icon: Share2, label: t('send.action'), disabled, onPress: () => setOpen('send') };
   const correct = {
@@ -63,11 +65,11 @@ export function useIssuerActions(invoice: Invoice, job: Job | undefined): Issuer
   };
   return {
     actions: [
-      isOwnJob(job) && send,
+      isOnLink && send,
       kind === 'invoice' && job.takesInvoices && correct,
       !isCancelled && credit,
     ].filter((action) => action !== false),
-    offer: isOwnJob(job) && due > 0 && (
+    offer: isOnLink && due > 0 && (
       <Banner
         icon={Share2}
         message={t('send.offer', { name: invoice.clientName })}

@@ -25,16 +25,18 @@ interface OpenQuotesProps {
   job: Job;
   /** One whose buttons the screen has in its footer. */
   inFooter?: Quote;
+  /** A booking has no room for one more labelled button. */
+  onBooking?: boolean;
 }
 
 /** The quote and the offer of visits that wait for an answer, each in full and with its buttons. */
-export function OpenQuotes({ job, inFooter }: OpenQuotesProps): ReactNode {
+export function OpenQuotes({ job, inFooter, onBooking }: OpenQuotesProps): ReactNode {
   const { ask, question } = useQuoteQuestion();
   return (
     <>
       <SendQuoteOffer job={job} />
       {openQuotesOf(job).map((quote) => (
-        <OpenQuote key={quote.id} job={job} quote={quote} ask={ask}>
+        <OpenQuote key={quote.id} job={job} quote={quote} ask={ask} onBooking={onBooking}>
           {quote !== inFooter && <QuoteButtons job={job} quote={quote} ask={ask} />}
         </OpenQuote>
       ))}
@@ -43,13 +45,15 @@ export function OpenQuotes({ job, inFooter }: OpenQuotesProps): ReactNode {
   );
 }
 
-function OpenQuote({ job, quote, ask, children }: QuoteProps & { ask: Ask; children: ReactNode }): ReactNode {
+type OpenQuoteProps = QuoteProps & Pick<OpenQuotesProps, 'onBooking'> & { ask: Ask; children: ReactNode };
+
+function OpenQuote({ job, quote, ask, onBooking, children }: OpenQuoteProps): ReactNode {
   const { t } = useTranslation('quotes');
   const formats = useFormats();
   const { role } = useUser();
   const online = useOnline();
   const { kind } = useQuoteWords()(quote);
-  const pdf = useQuotePdf(quote);
+  const pdf = useQuotePdf(quote, onBooking ? 'icon' : 'link');
   const { visits, datesTaken, newDatesAsked, localUpdatedAt, expiresAt } = quote;
   const name = job[otherParty(role)].displayName;
 

@@ -43,7 +43,7 @@ export function BookingQuotes({ job, room }: { job: Job; room: number }): ReactN
   );
   return (
     <>
-      {allFit ? <OpenQuotes job={job} /> : quotes.map(inBrief)}
+      {allFit ? <OpenQuotes job={job} onBooking /> : quotes.map(inBrief)}
       {question}
     </>
   );
