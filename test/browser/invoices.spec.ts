@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { IBAN } from '../support/invoices';
 import { newBooking, newOwnJob, newParties, newTradesperson, PASSWORD } from '../support/people';
-import { accept, quoteOf } from '../support/quotes';
+import { accept, complete, quoteOf } from '../support/quotes';
 import { button, countTaps, expectStatus, field, pick, press } from './controls';
 import { expect, shown, test } from './fixtures';
 
@@ -67,7 +67,7 @@ test('an own client’s deposit is corrected and part paid, and the rest makes u
   openApp,
 }) => {
   const mason = await newTradesperson(server);
-  const { id } = await newOwnJob(mason);
+  const { id, bookings } = await newOwnJob(mason);
   await accept(mason, await mason.post(`/jobs/${id}/quotes`, quoteOf(1000, { pricesIncludeTax: false })));
   const page = await openApp(mason, `/job/${id}`);
   async function choose(action: string) {
@@ -105,8 +105,9 @@ test('an own client’s deposit is corrected and part paid, and the rest makes u
   await press(page, 'Remove it');
   await expect(button(page, 'Remove it')).toBeHidden();
 
-  await press(page, 'Back');
-  await choose('Create invoice');
+  await complete(mason, bookings[0]);
+  await press(page, /See the job$/);
+  await press(page, 'Create invoice');
   await press(page, 'Issue invoice · €900');
   await expectStatus(page, 'Unpaid');
   expect((await mason.get(`/jobs/${id}`)).invoices).toMatchObject([

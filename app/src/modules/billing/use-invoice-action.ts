@@ -1,12 +1,12 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import type { Job } from '@tradesman/contract/api/jobs';
-import { canInvoice } from '@tradesman/contract/rules/invoices';
+import { canInvoice, stands } from '@tradesman/contract/rules/invoices';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
-import { jobIdOf } from '../../data/jobs';
+import { jobIdOf, useJob } from '../../data/jobs';
 import { useUser } from '../../data/session';
 import type { Action } from '../jobs/bookings/action-button';
 
@@ -26,4 +26,10 @@ export function useInvoiceAction(job: Booking | Job): (Action & { icon: LucideIc
     disabled: !online,
     onPress: () => router.push(`/pro/invoice/${jobIdOf(job)}`),
   };
+}
+
+/** Whether its job has had no invoice that stands, deposits aside. */
+export function useAwaitsInvoice({ jobId, invoiced, status }: Booking): boolean {
+  const invoices = useJob(jobId, invoiced && status === 'completed').data?.invoices ?? [];
+  return !invoiced || (invoices.length > 0 && invoices.filter(stands).every(({ deposit }) => deposit));
 }

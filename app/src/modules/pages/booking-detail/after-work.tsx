@@ -6,7 +6,7 @@ import { Card } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { Stack } from '../../../ui/stack';
 import { useJustChanged } from '../../../ui/use-just-changed';
-import { useInvoiceAction } from '../../billing/use-invoice-action';
+import { useAwaitsInvoice, useInvoiceAction } from '../../billing/use-invoice-action';
 import { endsWork, useRecordOf } from '../../work-records/use-record-of';
 import { WorkDone } from '../../work-records/work-done';
 
@@ -19,6 +19,7 @@ function useOffers(booking: Booking): {
   const { t } = useTranslation('logbook', { keyPrefix: 'record' });
   const { record, edit } = useRecordOf(booking);
   const bill = useInvoiceAction(booking);
+  const awaitsInvoice = useAwaitsInvoice(booking);
   const isOver = endsWork(booking);
   // They may appear just where Complete was tapped.
   const isNew = useJustChanged(booking.status);
@@ -36,7 +37,7 @@ function useOffers(booking: Booking): {
       />
     ),
     toBill:
-      bill && !booking.invoiced ? (
+      bill && awaitsInvoice ? (
         <ListRow
           strong
           icon={bill.icon}
