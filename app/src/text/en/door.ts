@@ -18,7 +18,7 @@ export const door = {
     shows:
       'It shows who is coming, when, and any delay, with no account. It shows no address, price or message.',
     showsClient:
-      'With no account, {{name}} can follow the visits, answer your quotes and book you again. It shows no address or notes.',
+      'With no account, {{name}} can follow the visits, answer your quotes, read your invoices and book you again. It shows no address or notes.',
     replace: 'Replace the link',
     replaceTitle: 'Replace the link?',
     replaceMessage: 'The link that you have already sent stops working at once.',

@@ -21,7 +21,7 @@ export const door: Translation<typeof english> = {
     shows:
       'Il indique qui vient, quand, et tout retard, sans compte. Il ne montre ni adresse, ni prix, ni message.',
     showsClient:
-      'Sans compte, {{name}} peut suivre les rendez-vous, répondre à vos devis et réserver de nouveau. Le lien ne montre ni adresse ni notes.',
+      'Sans compte, {{name}} peut suivre les rendez-vous, répondre à vos devis, lire vos factures et réserver de nouveau. Le lien ne montre ni adresse ni notes.',
     replace: 'Remplacer le lien',
     replaceTitle: 'Remplacer le lien ?',
     replaceMessage: 'Le lien déjà envoyé cesse aussitôt de fonctionner.',
