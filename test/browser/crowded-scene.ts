@@ -1,3 +1,4 @@
+import { newInvoice, pay, saveBusiness } from '../support/invoices';
 import { newBooking, newCustomer, newOperator, newTradesperson, PARIS } from '../support/people';
 import { uploadPhoto } from '../support/photos';
 import { judge, newQualification } from '../support/qualifications';
@@ -103,6 +104,10 @@ export async function crowdedScene(server: TestServer) {
     appVersion: '1.0.0',
   });
 
+  await saveBusiness(tradesperson, { paymentUrl: 'payments.a-rather-long-business-name.example.com/pay' });
+  const invoice = await newInvoice(tradesperson, troubled, 0, { lines, pricesIncludeTax: false });
+  await pay(tradesperson, invoice, 12345.67);
+
   const { clientId: client } = await tradesperson.get(`/bookings/${confirmed}`);
   await server.travelTo('2027-01-11T07:30Z');
   return {
@@ -116,6 +121,7 @@ export async function crowdedScene(server: TestServer) {
       conversation,
       troubled,
       quoted,
+      invoice: invoice.id,
     },
   };
 }

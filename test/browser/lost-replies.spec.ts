@@ -172,6 +172,18 @@ test('every form that creates something gets through a lost reply, with one row 
     await expectNoError(page);
     await expect(shown(page, 'Visit 1 of 2')).toBeVisible();
 
+    await press(page, 'More options');
+    await press(page, 'Create invoice');
+    await press(page, /^Issue invoice/);
+    await press(page, /^Cash/);
+    await expectStatus(page, 'Paid');
+    await expectOne(page, mason, '/me/invoices');
+    await press(page, 'More options');
+    await press(page, 'Cancel with a credit note');
+    await press(page, 'Issue credit note');
+    await expectNoError(page);
+    expect((await mason.get('/me/invoices')).items).toMatchObject([{ number: 'CN-1' }, { paid: 70 }]);
+
     await go(page, '/pro/import-clients');
     await chooseFile(page, 'clients.csv', 'Name\nAnn Cole');
     await press(page, 'Add 1 client');

@@ -49,6 +49,9 @@ function NextInvoice({ jobId, cancelled }: { jobId: string; cancelled?: Invoice 
 /** A draft is out of date once the job has another paper or another price. */
 function WithDraft(props: Omit<InvoiceFormProps, 'draft'>): ReactNode {
   const { id, invoices, agreedPrice } = props.job;
-  const draft = useFormDraft<TypedInvoice>(`invoice.${props.cancelled?.id ?? id}`, `${invoices.length} ${agreedPrice}`);
+  const draft = useFormDraft<TypedInvoice>(
+    `invoice.${props.cancelled?.id ?? id}`,
+    `${invoices.length} ${agreedPrice}`,
+  );
   return draft.left === undefined ? <Screen back>{null}</Screen> : <InvoiceForm {...props} draft={draft} />;
 }

@@ -140,7 +140,9 @@ function useFreshValues({ job, business, latest, cancelled }: InvoiceFormProps, 
       depositAs: 'percent',
       percent: '30',
       amount: '',
-      daysToPay: cancelled ? (Date.parse(cancelled.dueDate) - Date.parse(cancelled.issuedOn)) / DAY : DAYS_TO_PAY,
+      daysToPay: cancelled
+        ? (Date.parse(cancelled.dueDate) - Date.parse(cancelled.issuedOn)) / DAY
+        : DAYS_TO_PAY,
       note: cancelled?.note ?? '',
       language: cancelled?.language ?? language,
       firstNumber: String(business.firstInvoiceNumber),

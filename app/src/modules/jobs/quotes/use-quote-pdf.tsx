@@ -15,5 +15,13 @@ export function useQuotePdf(quote: Quote, look: 'link' | 'icon' = 'link'): React
   if (!hasPrice(quote)) return null;
   if (look === 'link') return <Button {...pdf} />;
   const { label, busy, disabled, onPress } = pdf;
-  return <IconButton variant="tinted" icon={FileDown} label={label} disabled={busy || disabled} onPress={onPress} />;
+  return (
+    <IconButton
+      variant="tinted"
+      icon={FileDown}
+      label={label}
+      disabled={busy || disabled}
+      onPress={onPress}
+    />
+  );
 }
