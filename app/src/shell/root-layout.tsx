@@ -2,7 +2,7 @@ import { DefaultTheme, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { SessionQueries } from '../data/session-queries';
-import { Toasts } from '../ui/toast';
+import { OverScreens } from '../ui/overlay';
 import { useColors } from '../ui/tokens';
 import { OfflineFrame } from './offline-frame';
 import { Screens } from './screens';
@@ -21,7 +21,7 @@ export function RootLayout(): ReactNode {
         <OfflineFrame>
           <Screens />
         </OfflineFrame>
-        <Toasts />
+        <OverScreens />
       </ThemeProvider>
     </SessionQueries>
   );

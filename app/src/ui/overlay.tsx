@@ -4,7 +4,8 @@ import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useDevice } from '../device/device';
-import { useLayer } from './layers';
+import { useHasLayers, useLayer } from './layers';
+import { noteTap, shieldLastTap, TapShield } from './tap-shield';
 import { ToastPlace } from './toast';
 
 /** True around an overlay that must show even while its screen is behind another. */
@@ -20,10 +21,13 @@ interface OverlayProps {
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const inFront = useIsFocused() || use(OverAnyScreen);
   const { isTopmost, isAside } = useLayer(inFront);
+  useLayoutEffect(() => shieldLastTap, []);
   const content = (
     <SafeAreaProvider onAccessibilityEscape={onClose}>
-      {children}
-      {isTopmost && <ToastPlace />}
+      <View style={styles.fill} onStartShouldSetResponderCapture={noteTap}>
+        {children}
+      </View>
+      {isTopmost && <OnTop />}
     </SafeAreaProvider>
   );
 
@@ -52,6 +56,20 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
       <KeyboardDismissal />
       {content}
     </Modal>
+  );
+}
+
+/** Mounted once, after every screen. */
+export function OverScreens(): ReactNode {
+  return !useHasLayers() && <OnTop />;
+}
+
+function OnTop(): ReactNode {
+  return (
+    <>
+      <TapShield />
+      <ToastPlace />
+    </>
   );
 }
 

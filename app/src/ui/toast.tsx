@@ -11,7 +11,6 @@ import Toast, {
   type ToastShowParams,
 } from 'react-native-toast-message';
 import { Icon } from './icon';
-import { useHasLayers } from './layers';
 import { Stack } from './stack';
 import { Text } from './text';
 import { RADIUS, SIZE, space, useColors } from './tokens';
@@ -52,11 +51,6 @@ function showCurrent(): void {
 const draw = (toast: ToastConfigParams<ToastExtras>): ReactNode =>
   toast.isVisible && <ToastCard {...toast} />;
 const config: ToastConfig = { success: draw, error: draw, info: draw };
-
-/** Mounted once, after every screen. */
-export function Toasts(): ReactNode {
-  return !useHasLayers() && <ToastPlace />;
-}
 
 /**
  * There is one at a time: in the topmost overlay, or else over the screens. It takes over a toast that is still due,
