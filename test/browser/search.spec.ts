@@ -38,10 +38,14 @@ test('a new customer is asked for a location, which outlives a restart', async (
   const page = await openApp(await newCustomer(server));
   await expect(page.getByRole('button', { name: 'Set up your profile' })).toBeVisible();
   await page.getByRole('button', { name: 'Not now' }).click();
+  const lastTrade = page.getByRole('checkbox', { name: 'Other' });
+  await expect(lastTrade).toBeInViewport({ ratio: 1 });
 
   await page.getByRole('button', { name: 'Choose a location' }).click();
   await chooseRueExemple(page);
   await expect(resultsOn(page)).toHaveCount(1);
+  await page.getByRole('button', { name: 'Scroll to see more' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Carpenter' })).toBeInViewport({ ratio: 0.9 });
 
   await page.reload();
   await expect(page.getByRole('button', { name: 'Near: 12 Rue Exemple, Paris' })).toBeVisible();
@@ -141,7 +145,7 @@ test('a sentence finds its trade and its service, and starts the job’s descrip
   await expect(resultsOn(page)).toHaveText([/Marais Plumbing.*Fix a leak/]);
   await expectAccessible(page);
 
-  const sentence = 'No hot water & the boiler’s 100% dead?';
+  const sentence = `${'We are at home all of this week. '.repeat(12)}No hot water & the boiler’s 100% dead?`;
   await box.fill(sentence);
   await expect(resultsOn(page)).toHaveText([/Boiler repair · 4 h.*from €95/]);
   await page.getByRole('button', { name: 'Next free tomorrow, 09:00' }).click();

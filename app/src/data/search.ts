@@ -31,6 +31,10 @@ export const SEARCH_SETTLES_AFTER = 2 * SECOND;
 
 const HALF_AN_EMOJI = /[\ud800-\udbff]$/;
 
+export function searchablePart(text: string): string {
+  return text.slice(0, MAX_SEARCH_TEXT).replace(HALF_AN_EMOJI, '');
+}
+
 export type SearchPages = UseInfiniteQueryResult<InfiniteData<SearchPage>>;
 
 export function useSearch(
@@ -70,7 +74,7 @@ export function useJobReading(texts: string[], area: SearchFilters): UseQueryRes
     staleTime: 'static',
     async queryFn(): Promise<JobReading> {
       for (const whole of texts.filter(Boolean)) {
-        const q = whole.slice(0, MAX_SEARCH_TEXT).replace(HALF_AN_EMOJI, '');
+        const q = searchablePart(whole);
         const { understood, readAs } = await api(searchApi.list, { query: { ...area, q, limit: 1 } });
         if (readAs === 'job' || readAs === 'trade') return { text: q, trades: understood.trades };
       }

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { type LayoutRectangle, type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from './chip';
 import type { Choice, ChoiceValue } from './choice';
 import { Field, type FieldProps } from './field';
-import { SideScroll } from './side-scroll';
+import { SideScroll, type SideScroller } from './side-scroll';
 import { space } from './tokens';
 import { useWide } from './use-wide';
 
@@ -21,22 +21,18 @@ interface ChipGroupProps<Value extends ChoiceValue> extends ChipLayoutProps {
 
 export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value>): ReactNode {
   const { options, chipRole, isSelected, onPress, layout: wanted = 'wrap', ...field } = props;
-  // A mouse cannot scroll sideways.
+  // A wide window has room to show them all.
   const layout = useWide() && wanted === 'scroll' ? 'wrap' : wanted;
   const { fontScale, width } = useWindowDimensions();
   const longest = Math.max(...options.map((option) => option.label.length)) * fontScale;
   const columns = longest <= 6 ? 4 : longest <= 10 ? 3 : 2;
-  const scroller = useRef<ScrollView>(null);
-  const scrolledBy = useRef(0);
+  const scroller = useRef<SideScroller>(null);
   const places = useRef(new Map<Value, LayoutRectangle>());
   const selected = options.find(({ value }) => isSelected(value))?.value;
 
   function bringSelectedIntoView(): void {
     const chip = selected === undefined ? undefined : places.current.get(selected);
-    if (!chip) return;
-    const left = chip.x - scrolledBy.current;
-    if (left < 0 || left + chip.width > width - space(4))
-      scroller.current?.scrollTo({ x: Math.max(0, chip.x - space(8)), animated: false });
+    if (chip) scroller.current?.reveal(chip);
   }
   const onSelect = useEffectEvent(bringSelectedIntoView);
   useEffect(() => onSelect(), [selected]);
@@ -56,7 +52,7 @@ export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value
           }}
           style={[
             layout === 'wrap' && styles.wrapped,
-            layout === 'scroll' && { maxWidth: width - space(16) },
+            layout === 'scroll' && { maxWidth: width - space(20) },
             layout === 'grid' && { width: `${100 / columns}%`, padding: space(1) },
           ]}
         >
@@ -76,10 +72,7 @@ export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value
   return (
     <Field {...field}>
       {layout === 'scroll' ? (
-        <SideScroll
-          ref={scroller}
-          onScroll={({ nativeEvent }) => (scrolledBy.current = nativeEvent.contentOffset.x)}
-        >
+        <SideScroll ref={scroller}>
           {chips}
         </SideScroll>
       ) : (

@@ -9,7 +9,8 @@ import { pageOf, pageQuery } from './paging';
 export const SEARCH_SORTS = ['distance', 'rating', 'earliest'] as const;
 export type SearchSort = (typeof SEARCH_SORTS)[number];
 
-export const MAX_SEARCH_TEXT = 200;
+/** As long as a job's description, which the text may become. */
+export const MAX_SEARCH_TEXT = 500;
 
 /** The widest that the app offers. */
 export const WIDEST_RADIUS_KM = 50;

@@ -52,7 +52,7 @@ export function HomeScreen(): ReactNode {
     <Stack>
       {heading}
       <SearchBox text={search.text} onChange={search.setText} />
-      <TradeChips search={search} />
+      <TradeChips search={search} hasRoom={!point} />
       <Row gap={1} justify="between" wrap>
         <Row gap={2} wrap>
           <FilterButton {...picks} />

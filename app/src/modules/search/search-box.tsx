@@ -1,4 +1,3 @@
-import { MAX_SEARCH_TEXT } from '@tradesman/contract/api/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +13,6 @@ export function SearchBox({ text, onChange }: { text: string; onChange: (text: s
       placeholder={t('box.placeholder')}
       value={text}
       onChangeText={onChange}
-      maxLength={MAX_SEARCH_TEXT}
       trailing={!!text && <IconButton icon={X} label={t('box.clear')} onPress={() => onChange('')} />}
     />
   );

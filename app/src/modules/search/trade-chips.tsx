@@ -23,7 +23,7 @@ export const TRADE_ICONS: Record<Trade, LucideIcon> = {
 };
 
 /** The trades on show: the chosen one, or else those understood. A tap chooses one, and a second tap lets it go. */
-export function TradeChips({ search }: { search: HomeSearch }): ReactNode {
+export function TradeChips({ search, hasRoom }: { search: HomeSearch; hasRoom: boolean }): ReactNode {
   const { criteria, understood, isName, chooseTrade } = search;
   const { t } = useTranslation(['search', 'common']);
   return (
@@ -31,7 +31,7 @@ export function TradeChips({ search }: { search: HomeSearch }): ReactNode {
       chipRole="checkbox"
       label={t('trade')}
       hideLabel
-      layout="scroll"
+      layout={hasRoom ? 'wrap' : 'scroll'}
       options={TRADES.map((value) => ({
         value,
         label: t(`common:trades.${value}`),

@@ -2,7 +2,7 @@ import type { SearchFilters, SearchSort } from '@tradesman/contract/api/search';
 import type { Position } from '@tradesman/contract/rules/distance';
 import type { Trade } from '@tradesman/contract/rules/trades';
 import { useState } from 'react';
-import { useSearch, type SearchPages } from '../../data/search';
+import { searchablePart, useSearch, type SearchPages } from '../../data/search';
 import { useDebounced } from '../../ui/use-debounced';
 import { FIRST_CRITERIA, type CriteriaProps } from './criteria';
 
@@ -34,7 +34,7 @@ export function useHomeSearch(point: Position | null | undefined): HomeSearch {
   const [leftOut, setLeftOut] = useState<{ text: string; describesJob: boolean }>();
   const isLeftOut = !!criteria.trade && typed === leftOut?.text;
 
-  const q = isLeftOut ? undefined : typed || undefined;
+  const q = isLeftOut ? undefined : searchablePart(typed) || undefined;
   const query = { ...criteria, q, lat: point?.lat ?? NaN, lon: point?.lon ?? NaN };
   const results = useSearch(query, { enabled: !!point });
   const page = q ? results.data?.pages[0] : undefined;

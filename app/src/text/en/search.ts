@@ -57,7 +57,7 @@ export const search = {
     change: 'Change location',
   },
   setup: {
-    why: 'Add your name, phone number and address once, and each booking takes only a few taps.',
+    why: 'Save your address once, and each booking takes only a few taps.',
     start: 'Set up your profile',
     skip: 'Not now',
   },

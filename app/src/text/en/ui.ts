@@ -6,6 +6,8 @@ export const ui = {
   save: 'Save',
   remove: 'Remove',
   showMore: 'Show more',
+  scrollOn: 'Scroll to see more',
+  scrollToStart: 'Scroll to the start',
   cannotOpen: 'No app on this device can open that link.',
   openSettings: 'Open Settings',
   loading: 'Loading',

@@ -62,7 +62,7 @@ export const search: Translation<typeof english> = {
     change: 'Changer de lieu',
   },
   setup: {
-    why: 'Indiquez une fois vos nom, téléphone et adresse, puis réservez en quelques gestes.',
+    why: 'Enregistrez votre adresse une fois, puis réservez en quelques gestes.',
     start: 'Compléter mon profil',
     skip: 'Plus tard',
   },

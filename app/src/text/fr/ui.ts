@@ -9,6 +9,8 @@ export const ui: Translation<typeof english> = {
   save: 'Enregistrer',
   remove: 'Retirer',
   showMore: 'Afficher plus',
+  scrollOn: 'Faire défiler la suite',
+  scrollToStart: 'Revenir au début',
   cannotOpen: 'Aucune application de cet appareil ne peut ouvrir ce lien.',
   openSettings: 'Réglages',
   loading: 'Chargement',
