@@ -1,7 +1,7 @@
 import { toOneLine } from '@tradesman/contract/text/one-line';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { newBooking, newCustomer, newParties, newTradesperson, PASSWORD } from '../support/people';
+import { bookingRequest, newBooking, newCustomer, newParties, newTradesperson, PASSWORD } from '../support/people';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -10,7 +10,8 @@ test('a name with a break or a direction control, or with nothing to see, is ref
   const customer = await newCustomer(server);
   const broken = ['Ann\nSmith', 'Ann\u2028Smith', 'Ann\u001b[0m', 'Ann\u202ehtimS', '\u2067Ann'];
   const invisible = ['\u200b', '\u200d', '\u3164', '\u2800 \ufe0f', '\u0301'];
-  for (const displayName of [...broken, ...invisible]) {
+  const blank = ['\u{1d159}', '\ufffc \u{13441}', '\u{e0002}', '\ufff0\ue000'];
+  for (const displayName of [...broken, ...invisible, ...blank]) {
     const signUp = { email: 'ann@example.com', password: PASSWORD, role: 'customer', displayName };
     for (const { body } of [
       await customer.send('PATCH', '/me', { displayName }),
@@ -72,4 +73,13 @@ test('any text becomes a line without control or direction characters, and keeps
     expect(toOneLine(line)).toBe(line);
   });
   fc.assert(property, { seed: 1, numRuns: 1000 });
+});
+
+test('whatever Unicode says may draw nothing is not a line of text, nor a description', async () => {
+  const ignorable = Array.from({ length: 0x110000 }, (_, code) => String.fromCodePoint(code)).filter((each) => /\p{Default_Ignorable_Code_Point}/u.test(each));
+  expect(ignorable.filter(toOneLine)).toEqual([]);
+
+  const [customer, pro] = await newParties(server);
+  const request = bookingRequest(pro, { description: '\u{1d159}\u200b'.repeat(10) });
+  expect((await customer.send('POST', '/bookings', request)).body.error.fields).toHaveProperty('description');
 });

@@ -36,12 +36,12 @@ export function name(min: number, max: number): z.ZodString {
     .max(max);
 }
 
-/** Free text, kept exactly as typed. Spaces around it do not count towards `min`. */
+/** Free text, kept exactly as typed. Spaces around it do not count towards `min`, nor does a text with nothing to see. */
 export function paragraph(min: number, max: number): z.ZodString {
   const trimmed = z.string().trim().min(min);
   return storableText
     .max(max)
-    .refine((value) => trimmed.safeParse(value).success, fault(tooSmall('string', min)))
+    .refine((value) => trimmed.safeParse(toOneLine(value) && value).success, fault(tooSmall('string', min)))
     .meta({ minLength: min });
 }
 

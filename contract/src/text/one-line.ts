@@ -4,7 +4,9 @@ const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
 // Direction marks, zero-width spaces and fillers. Joiners, variation selectors and tags are not among them:
 // Persian and Indic names and many emoji are spelt with those.
 const BLANKS = /[\u00ad\u061c\u115f\u1160\u200b\u200e\u200f\u2060-\u206f\u2800\u3164\ufeff\uffa0]/g;
-const VISIBLE = /[^\p{Z}\p{M}\p{Cf}]/u;
+// Besides spaces, marks and controls: code points with no agreed glyph, and the few symbols and letters that are blank
+// by design, such as the null notehead of music.
+const VISIBLE = /[^\p{Z}\p{M}\p{C}\u303f\ufffc\u{13441}\u{13442}\u{1d159}]/u;
 
 /** The text on one line, safe to put in a sentence. It is empty if nothing in it can be seen. */
 export function toOneLine(text: string): string {
