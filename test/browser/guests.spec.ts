@@ -8,7 +8,7 @@ import {
   newTradesperson,
   PASSWORD,
 } from '../support/people';
-import { addPhoto, button, chooseRueExemple, expectStatus, field, pick, press } from './controls';
+import { addPhoto, button, chooseRueExemple, expectStatus, field, pick, press, tapTwice } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 const DESCRIPTION = 'The pipe under the kitchen sink drips.';
@@ -51,10 +51,14 @@ test('a guest looks around, and their request outlasts Back, a wrong password an
   await press(page, 'Add a flat number or access notes');
   await field(page, 'Flat or floor').fill('3B');
   await field(page, 'Access notes').fill('Door code 4721');
+  await field(page, 'Describe the job').fill(DESCRIPTION);
   await press(page, 'Won’t be there?');
   await field(page, 'Their name').fill('Arthur');
-  await press(page, 'Save');
-  await field(page, 'Describe the job').fill(DESCRIPTION);
+  // “Request booking” lies beneath.
+  await tapTwice(button(page, 'Save'));
+  await field(page, 'Phone number (optional)').fill('12345');
+  await press(page, 'Request booking');
+  await expect(shown(page, 'Check this number')).toBeVisible();
   await field(page, 'Phone number (optional)').fill('+33 6 39 98 12 34');
   await addPhoto(page);
   await press(page, 'Request booking');
@@ -119,6 +123,14 @@ test('a request outlasts a tradesperson’s account, and is not sent at a price 
   await expect(button(page, 'Photo 1 of 1')).toBeVisible();
   await press(page, 'Back');
   await expect(button(page, /Near.*12 Rue Exemple/)).toBeVisible();
+});
+
+test('Back from a form that a link opened leads to the tradesperson', async ({ server, openApp }) => {
+  const plumber = await newTradesperson(server);
+  const page = await openApp(null, linkToMondayTen(plumber));
+  await expect(button(page, 'Request booking')).toBeVisible();
+  await press(page, 'Back');
+  await expect(page).toHaveURL(`${server.url}/app/tradesperson/${plumber.id}`);
 });
 
 test('a link opens despite a token that has ended, and its request outlasts a restart during a reset', async ({

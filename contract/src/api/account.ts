@@ -23,6 +23,14 @@ export const user = z.object({
 });
 export type User = z.infer<typeof user>;
 
+const phoneAsTyped = z.object({
+  phone: typedPhone.nullish().describe('As people type it. Empty or null removes it.'),
+  region: line(0, 3)
+    .toUpperCase()
+    .nullish()
+    .describe('The device’s country, such as GB, for a phone number without its country code.'),
+});
+
 export const accountApi = {
   get: { method: 'GET', path: '/me', summary: 'Read your account', access: 'signed_in', response: user },
   update: {
@@ -33,14 +41,18 @@ export const accountApi = {
     openToSuspended: true,
     body: z.object({
       displayName: name(1, MAX_NAME_LENGTH).optional(),
-      phone: typedPhone.nullish().describe('As people type it. Empty or null removes it.'),
-      region: line(0, 3)
-        .toUpperCase()
-        .nullish()
-        .describe('The device’s country, such as GB, for a phone number without its country code.'),
+      ...phoneAsTyped.shape,
       notificationsOn: z.boolean().optional(),
       language: z.enum(LANGUAGES).optional().describe('For notifications and mail.'),
     }),
     response: user,
+  },
+  checkPhone: {
+    method: 'POST',
+    path: '/phone-check',
+    summary: 'Learn whether an account would take this phone number. Nothing is stored or looked up',
+    access: 'anyone',
+    rateLimit: { max: 3000, seconds: 3600 },
+    body: phoneAsTyped,
   },
 } satisfies Endpoints;

@@ -1,7 +1,6 @@
 import type { Job } from '@tradesman/contract/api/jobs';
 import type { Visit } from '@tradesman/contract/api/own-jobs';
 import { positionOf } from '@tradesman/contract/rules/job-position';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController, useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import type { FormDraft } from '../../../editing/use-form-draft';
 import { dotted } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
 import { FormTextField } from '../../../ui/form-fields';
+import { goBackOr } from '../../../ui/go-back';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useJustUncovered } from '../../../ui/use-just-uncovered';
@@ -46,11 +46,6 @@ export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Type
   const checked = useCheckedVisits(times.value, positionOf(job) ?? undefined);
   const isSettling = useJustUncovered();
 
-  function leave(): void {
-    if (router.canGoBack()) router.back();
-    else router.replace(`/job/${job.id}`);
-  }
-
   const isOpen = kind === 'quote' ? job.takesQuotes : job.takesVisits;
   const isRefused = checked.checks.some(({ data }, index) => data?.refusal || checked.overlapsEarlier(index));
   const hasItsDates =
@@ -71,7 +66,7 @@ export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Type
       <Text color="muted" numberOfLines={3}>
         {dotted(job.customer.displayName, headlineOf(job))}
       </Text>
-      <KeptDraft draft={draft} fresh={fresh} isSent={isSent} onSent={leave} />
+      <KeptDraft draft={draft} fresh={fresh} isSent={isSent} onSent={() => goBackOr(`/job/${job.id}`)} />
       <Banner
         tone="waiting"
         message={!isSent && latestOf(job, kind)?.status === 'open' && t(`replacesOpen.${kind}`)}

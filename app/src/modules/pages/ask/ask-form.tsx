@@ -36,9 +36,10 @@ interface AskFormProps {
   /** Where to look for people until the job has an address. */
   searched: Position | null;
   trade: Trade | undefined;
+  onBack: () => void;
 }
 
-export function AskForm({ firstValues, resumed, searched, trade }: AskFormProps): ReactNode {
+export function AskForm({ firstValues, resumed, searched, trade, onBack }: AskFormProps): ReactNode {
   const { t } = useTranslation(['enquiries', 'bookings']);
   const online = useOnline();
   const isSettling = useJustUncovered();
@@ -92,7 +93,7 @@ export function AskForm({ firstValues, resumed, searched, trade }: AskFormProps)
     </>
   );
   return (
-    <Screen back title={t('ask.title')} footer={footer}>
+    <Screen back={onBack} title={t('ask.title')} footer={footer}>
       <PeopleField people={people} near={address ?? searched} trade={trade} onChange={ids.onChange} />
       <JobFields control={jobControlOf(control)} asksForPhone={asksForPhone} onUploading={setUploading} />
       <LeaveGuard

@@ -7,6 +7,7 @@ import { failedWith } from '../../../data/client';
 import { useJob } from '../../../data/jobs';
 import { useUserIfAny } from '../../../data/session';
 import { useTradespeople } from '../../../data/tradespeople';
+import { goBackOr } from '../../../ui/go-back';
 import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
 import { useSearchPoint } from '../../places/use-search-point';
@@ -32,11 +33,12 @@ export function AskScreen(): ReactNode {
   if (user?.role === 'tradesperson') return <CustomersOnlyScreen tradespersonId={to} />;
   if (failedWith(profile?.error, 'not_found') && !profile.data) return <GoneScreen />;
 
+  const goBack = (): void => goBackOr(to ? `/tradesperson/${to}` : '/');
   const ownReads = user ? [addresses, from ? earlier : undefined] : [];
   const awaited = [profile, ...ownReads].find((query) => query && !query.data);
   if (awaited || searched === undefined || resumed === undefined) {
     return (
-      <Screen back title={t('ask.title')}>
+      <Screen back={goBack} title={t('ask.title')}>
         {awaited && <Loaded<unknown> query={awaited}>{() => null}</Loaded>}
       </Screen>
     );
@@ -47,7 +49,7 @@ export function AskScreen(): ReactNode {
     searched,
   });
   return (
-    <AskForm
+    <AskForm onBack={goBack}
       firstValues={{ ...firstJobValues(address, earlier.data, description), tradespersonIds }}
       resumed={resumed}
       searched={searched}

@@ -5,6 +5,7 @@ import { useBooking } from '../../../data/bookings';
 import { failedWith } from '../../../data/client';
 import { useSession, useUserIfAny } from '../../../data/session';
 import { useTradesperson } from '../../../data/tradespeople';
+import { goBackOr } from '../../../ui/go-back';
 import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
 import { useSearchPoint } from '../../places/use-search-point';
@@ -45,7 +46,7 @@ function Calendar({ params: { id, from, ...wishes } }: { params: Params }): Reac
   if (hasGone && !tradesperson) return <GoneScreen />;
   if (awaited || !tradesperson || searched === undefined || resumed === undefined) {
     return (
-      <Screen back title={tradesperson?.displayName}>
+      <Screen back={() => goBackOr(`/tradesperson/${id}`)} title={tradesperson?.displayName}>
         {awaited && <Loaded<unknown> query={awaited}>{() => null}</Loaded>}
       </Screen>
     );

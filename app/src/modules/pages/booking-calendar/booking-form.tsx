@@ -14,6 +14,7 @@ import { dotted, useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { FormChoiceChips } from '../../../ui/form-fields';
+import { goBackOr } from '../../../ui/go-back';
 import { LeaveGuard } from '../../../ui/leave-guard';
 import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
@@ -189,7 +190,7 @@ export function BookingForm(props: BookingFormProps): ReactNode {
   );
   return (
     <Screen
-      back
+      back={() => goBackOr(`/tradesperson/${tradesperson.id}`)}
       title={tradesperson.displayName}
       scrollRef={scroller}
       footer={footer}

@@ -1,6 +1,9 @@
+import { accountApi } from '@tradesman/contract/api/account';
 import { router, useFocusEffect } from 'expo-router';
 import { useState } from 'react';
+import { useSession } from '../../../data/session';
 import { useWaitingRequest } from '../../../data/waiting-request';
+import { useDevice } from '../../../device/device';
 import type { JobValues } from './booking-values';
 
 /** All that a form needs in order to carry on after signing in. */
@@ -33,13 +36,17 @@ export function useResumedRequest<Form extends GuestForm>(path: string): Resumed
 /** Leaves a guest's request waiting, and asks for an account. It stops waiting once its form is in front again. */
 export function useAskForAccount<Form extends GuestForm>(
   path: string,
-): (form: Form, summary: string) => void {
+): (form: Form, summary: string) => Promise<void> {
+  const { api } = useSession();
+  const { region } = useDevice().locale;
   const waiting = useWaitingRequest<Form>();
   const [forget] = useState(() => waiting.forget);
   useFocusEffect(forget);
 
-  return (form, summary) => {
-    const { photoUrls } = form.values;
+  return async (form, summary) => {
+    const { phone, photoUrls } = form.values;
+    // The one field that only the server can judge. Its fault should not wait until an account has been made.
+    if (phone) await api(accountApi.checkPhone, { body: { phone, region } });
     waiting.keep({ path, summary, photoUrls, form: { ...form, values: { ...form.values, photoUrls: [] } } });
     router.navigate('/sign-up');
   };

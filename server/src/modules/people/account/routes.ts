@@ -21,6 +21,7 @@ export const account: Feature = {
   routes: [
     route(accountApi.get, ({ db, caller }) => readUser(db, caller.id)),
     route(withCheck(accountApi.update, readablePhone), updateAccount),
+    route(withCheck(accountApi.checkPhone, readablePhone), async () => {}),
     route(photosApi.setProfilePhoto, setProfilePhoto),
     route(savedAddressesApi.list, async ({ db, caller }) => ({ items: await listAddresses(db, caller.id) })),
     route(savedAddressesApi.add, addAddress),
