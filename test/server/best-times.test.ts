@@ -36,7 +36,7 @@ test('a time beside a near job comes first with its reason, and the soonest last
       {
         localStart: '2027-01-07T15:00+01:00',
         addedMinutes: 61,
-        previous: { place: 'Outside tap' },
+        previous: { place: 'Mrs Patel' },
         soonest: true,
       },
     ],
@@ -115,4 +115,11 @@ test('a time that cannot be reached comes with the first that can, if the visit 
   expect(await check(60)).toMatchObject({ clash: 'unreachable', reachableFrom: '2027-01-11T10:15+01:00' });
   for (const minutes of [75, 90])
     expect(await check(minutes)).toMatchObject({ clash: 'unreachable', reachableFrom: null });
+});
+
+test('a job that shows only its town is named by its client', async () => {
+  const [customer, plumber] = await newParties(server, DRIVES);
+  await newBooking(customer, plumber, NORTH);
+  const places = (await bestTimes(plumber, FURTHER_NORTH)).items.flatMap(({ previous, next }) => (previous ?? next)?.place ?? []);
+  expect(new Set(places)).toEqual(new Set(['Camille Durand']));
 });

@@ -72,7 +72,7 @@ const timeCheck = slot.extend({
 export type TimeCheck = z.infer<typeof timeCheck>;
 
 const neighbour = z.object({
-  place: z.string().describe('Its street, or its area while you cannot see the address.'),
+  place: z.string().describe('Its street, or its client’s name if you can see no street.'),
   minutesAway: z.number(),
 });
 

@@ -45,7 +45,7 @@ export const ownJobs = {
     after: 'After {{place}}, {{away}}',
     before: 'Before {{place}}, {{away}}',
     between: 'Between {{one}} and {{other}}',
-    betweenTwo: 'Between two jobs in {{place}}',
+    betweenTwo: 'Between two jobs ({{place}})',
     away: '{{time}} away',
     closeBy: 'close by',
     firstTrip: 'Starts a round in that area',

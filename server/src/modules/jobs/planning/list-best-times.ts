@@ -8,6 +8,7 @@ import type { Call } from '../../../http/route';
 import type { Visit } from '../../diary/free-starts';
 import { rankTimes } from '../../diary/rank-times';
 import { toSlot } from '../../diary/to-slot';
+import { fold } from '../../places/text/words';
 import { selectBookings } from '../bookings/read-bookings';
 import { showJob } from '../show-job';
 import { readPlan } from './read-plan';
@@ -52,6 +53,9 @@ export async function listBestTimes({
   };
 }
 
-function placeName({ addressLine, area, serviceName }: JobFacts): string {
-  return streetName(addressLine ?? '') || area || serviceName;
+/** Its street. A town, which is all that some jobs show, would not tell one job from the next. */
+function placeName({ addressLine, area, customer }: JobFacts): string {
+  const street = streetName(addressLine ?? '');
+  const isOnlyTown = fold(area ?? '').includes(fold(street));
+  return isOnlyTown ? customer.displayName : street;
 }
