@@ -176,3 +176,15 @@ test('a request tells the tradesperson how many jobs the customer has had with t
   await newBooking(customer, mason, { status: 'completed' });
   expect(await earlierJobs('2027-01-13T09:00Z')).toBe(2);
 });
+
+test('the job’s card tells of a no-show on another day, for as long as it can be disputed', async () => {
+  const [first, second] = (await newQuotedJob(customer, mason)).bookings;
+  server.clock.stopAt(new Date(first.slotEnd));
+  await customer.post(`/bookings/${first.id}/no-show`);
+  expect((await mason.get('/bookings?tab=upcoming&perJob=true')).items).toMatchObject([
+    { id: second.id, series: { noShows: [{ bookingId: first.id, side: 'tradesperson' }] } },
+  ]);
+
+  server.clock.stopAt(new Date('2027-03-10T15:00Z'));
+  expect((await mason.get(`/bookings/${second.id}`)).series.noShows).toEqual([]);
+});

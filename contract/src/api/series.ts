@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { BOOKING_STATUSES } from '../rules/booking-status';
+import { ROLES } from '../rules/roles';
 import { localTimeOut } from './fields';
 
 const place = z
@@ -25,6 +26,10 @@ export const series = z.object({
   open: z.number().describe('Those to come or in progress.'),
   completed: z.number().describe('Not counting a visit to look.'),
   nearby: z.array(visitInSeries).describe('Up to five visits in order, with this one among them.'),
+  noShows: z
+    .array(z.object({ bookingId: z.string(), side: z.enum(ROLES) }))
+    .optional()
+    .describe('The visits with a no-show report that can still be disputed, and who is said to have been absent.'),
   revision: z.number().describe('Rises whenever one of the visits is added, moves or changes status.'),
 });
 export type Series = z.infer<typeof series>;

@@ -18,10 +18,10 @@ export function AwaitingYou({
 }): ReactNode {
   const { t } = useTranslation('bookings');
   const { id, role } = useUser();
-  const { unreadMessages, openProposals, noShow } = booking;
+  const { unreadMessages, openProposals, noShow, series } = booking;
   const proposals = [...openProposals, ...((forWholeJob && booking.laterMoves) || [])];
   const hasProposal = proposals.some(({ proposedBy }) => proposedBy !== id);
-  const hasClaim = noShow?.side === role && !!noShow.localDeadline;
+  const hasClaim = (noShow?.side === role && !!noShow.localDeadline) || (!!forWholeJob && !!series?.noShows?.some(({ side }) => side === role));
   if (!hasProposal && !hasClaim && unreadMessages === 0) return null;
   return (
     <Row wrap gap={1}>

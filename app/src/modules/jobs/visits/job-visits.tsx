@@ -11,11 +11,16 @@ import { VisitRow } from './visit-row';
 
 /** On a booking's screen: the visits around it, each of which opens in its place. */
 export function JobVisits({ booking, series }: { booking: Booking; series: Series }): ReactNode {
-  const { t } = useTranslation('visits');
-  const { nearby, total } = series;
+  const { t } = useTranslation(['visits', 'bookings']);
+  const { nearby, total, noShows } = series;
   const mayMove = useJob(booking.jobId).data?.bookings.filter(({ openProposals }) =>
     openProposals.some(({ slotStart }) => slotStart),
   );
+
+  function noteOn(visitId: string): string | undefined {
+    if (noShows?.some(({ bookingId }) => bookingId === visitId)) return t('bookings:awaiting.claim');
+    return mayMove?.some(({ id }) => id === visitId) ? t('mayMove') : undefined;
+  }
   return (
     <Section title={t('title')}>
       <Card divided>
@@ -26,7 +31,7 @@ export function JobVisits({ booking, series }: { booking: Booking; series: Serie
             <VisitRow
               key={visit.id}
               visit={visit}
-              note={mayMove?.some(({ id }) => id === visit.id) && t('mayMove')}
+              note={noteOn(visit.id)}
               onPress={() => router.setParams({ id: visit.id })}
             />
           ),

@@ -42,6 +42,23 @@ export const VISIT_INVOICED: RawBuilder<boolean | null> = onlyIf(
     from invoices where invoices.job_id = bookings.job_id)`,
 );
 
+export interface ReportedVisit {
+  bookingId: string;
+  side: Role;
+  slotEnd: string;
+  at: string;
+}
+
+export const REPORTED_VISITS: RawBuilder<ReportedVisit[] | null> = onlyIf(
+  row('series', 'is not', null),
+  sql`(
+    select json_agg(json_build_object(
+      'bookingId', missed.id, 'side', missed.no_show_side, 'slotEnd', missed.slot_end,
+      'at', (select max(at) from job_events where booking_id = missed.id)))
+    from bookings missed
+    where missed.job_id = bookings.job_id and missed.cancel_cause = 'no_show' and missed.no_show_side is not null)`,
+);
+
 export interface LaterMove {
   bookingId: string;
   proposer: Role;

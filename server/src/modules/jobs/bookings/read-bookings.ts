@@ -19,8 +19,10 @@ import {
   EARLIER_JOBS,
   EARLIER_REVIEW,
   LATER_MOVES,
+  REPORTED_VISITS,
   VISIT_INVOICED,
   type LaterMove,
+  type ReportedVisit,
 } from './occasional-facts';
 
 // Few enough to stay well inside the time allowed to one query.
@@ -48,6 +50,7 @@ export interface StoredBooking extends Visit, StoredJob {
   proposals: StoredProposal[];
   earlierReview?: EarlierReview | null;
   laterMoves?: LaterMove[] | null;
+  reportedVisits?: ReportedVisit[] | null;
   earlierJobs?: number | null;
   /** Not set until its job has an invoice. */
   visitInvoiced?: boolean | null;
@@ -84,6 +87,7 @@ export function selectBookings(db: Db): SelectQueryBuilder<Tables, 'jobs' | 'boo
       EARLIER_JOBS.as('earlierJobs'),
       EARLIER_REVIEW.as('earlierReview'),
       LATER_MOVES.as('laterMoves'),
+      REPORTED_VISITS.as('reportedVisits'),
       VISIT_INVOICED.as('visitInvoiced'),
       jsonArrayFrom(PROPOSALS).as('proposals'),
       UNREAD_MESSAGES.as('unreadMessages'),

@@ -63,8 +63,11 @@ function showOtherVisits(
   const moves = (booking.laterMoves ?? [])
     .filter(({ slotStart }) => slotStart && now < new Date(slotStart))
     .map(({ bookingId, proposer }) => ({ bookingId, proposedBy: booking[proposer].id ?? booking.clientId }));
+  const noShows = booking.reportedVisits
+    ?.filter(({ at, slotEnd }) => now < contestDeadline({ at }, { slotEnd }))
+    .map(({ bookingId, side }) => ({ bookingId, side }));
   return {
-    series,
+    series: { ...series, noShows },
     earlierReview: booking.earlierReview ?? undefined,
     ...(isFirstOpen && { laterMoves: moves }),
   };
