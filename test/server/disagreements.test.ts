@@ -194,3 +194,21 @@ test('a blocked person reaches the blocker through neither a reason nor a new na
   expect((await read()).cancelReason).toBeNull();
   expect((await inboxOf(customer))[0].title).toMatch(/^The tradesperson cancelled/);
 });
+
+test('a refusal that is only a matter of time says so', async () => {
+  const { customer, plumber, path, report } = await visit();
+  const refusal = async (who: Person, end: string) => (await who.send('POST', `${path}/${end}`)).body.error;
+  at('2027-01-11T08:30Z');
+  await plumber.put(`${path}/delay`, { minutes: 20 });
+  at(SLOT_END);
+  expect(await refusal(customer, 'no-show')).toMatchObject({
+    code: 'wrong_status',
+    message: 'It is too early to report a missed appointment. You can once its time is over, today at 11:20.',
+  });
+
+  at('2027-01-11T10:20Z');
+  expect(await report(customer)).toBe('cancelled');
+  expect((await refusal(customer, 'no-show')).message).toBe('The booking’s status does not allow this.');
+  at('2027-01-14T10:00Z');
+  expect((await refusal(plumber, 'no-show/dispute')).message).toBe('The time allowed for this has passed.');
+});

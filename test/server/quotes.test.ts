@@ -254,3 +254,22 @@ test('the next quote can start from the tax and the lines of earlier ones, urgen
     ],
   });
 });
+
+test.each([
+  ['closes with the job’s only visit', 'confirmed', {}, 'closed'],
+  ['closes with a request that is withdrawn', 'requested', {}, 'closed'],
+  ['stays if it offers dates of its own', 'confirmed', { visits: THREE_DAYS }, 'open'],
+])('an open quote %s', async (_, status, terms, expected) => {
+  const { customer, mason, booking, job } = await siteVisit(status);
+  await mason.post(`${job}/quotes`, quoteOf(200, terms));
+  await customer.patch(`/bookings/${booking.id}/status`, { status: 'cancelled' });
+  expect((await customer.get(job)).quotes).toMatchObject([{ status: expected }]);
+});
+
+test('an open quote outlasts a cancelled return, since the first visit was made', async () => {
+  const { customer, mason, booking, job } = await siteVisit('completed');
+  const next = await addVisits(customer, mason, booking.jobId, THREE_DAYS.slice(0, 1));
+  const quote = await mason.post(`${job}/quotes`, quoteOf(200));
+  await mason.patch(`/bookings/${next.id}/status`, { status: 'cancelled' });
+  expect((await accept(customer, quote)).status).toBe(200);
+});

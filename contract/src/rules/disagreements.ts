@@ -52,12 +52,16 @@ export const canUndoCompletion: Condition = (booking, now) => {
   );
 };
 
+export function reportableFrom({ slotEnd, delayMinutes }: BookingState): Date {
+  return shift(new Date(slotEnd), delayMinutes * MINUTE);
+}
+
 export const canReportNoShow =
   (reporter: Role): Condition =>
   (booking, now) =>
     !isOwnJob(booking) &&
     hasReportLeft(booking, reporter) &&
-    now >= shift(new Date(booking.slotEnd), booking.delayMinutes * MINUTE);
+    now >= reportableFrom(booking);
 
 /** Withdrawing a report gives the earlier status back. */
 export const canWithdrawReport =

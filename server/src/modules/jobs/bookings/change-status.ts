@@ -10,10 +10,12 @@ import {
 import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
+import { closeQuotesWithVisit } from '../quotes/close-with-visit';
 import { applyTransition } from './apply-transition';
 import { changeOwnBooking } from './change-own-booking';
 import { overlapsAnother } from './chosen-times';
 import { showBooking } from './show-booking';
+import { whyNotNow } from './why-not-now';
 
 const SLOT_GONE: Translated = {
   en: 'Another booking has taken this one’s time, so it cannot be opened again.',
@@ -37,7 +39,8 @@ export function changeStatus(
     const ofRole = transitionsOf(caller.role, ask).filter((transition) => !to || transition.to === to);
     if (ofRole.length === 0) throw new ApiError('forbidden');
     const open = ofRole.filter((transition) => isOpen(transition, booking, now));
-    if (open.length === 0 || (from && from !== booking.status)) throw new ApiError('wrong_status');
+    if (from && from !== booking.status) throw new ApiError('wrong_status');
+    if (open.length === 0) throw new ApiError('wrong_status', { message: whyNotNow(ofRole, booking, now) });
 
     const needsSlotBack = (transition: Transition): boolean => !booking.active && isActive(transition.to);
     const hasLostSlot = open.some(needsSlotBack) && (await overlapsAnother(trx, booking));
@@ -49,6 +52,9 @@ export function changeStatus(
     const keptReason = reason && takesReason(transition.to) && !booking.frozen ? reason : null;
     const change = { transition, by: caller.id, reason: keptReason };
     const [changed = booking] = await applyTransition(trx, [booking], change, now);
+    // A no-show leaves quotes open, since its report can be withdrawn.
+    const isDropped = transition.event === 'cancelled' || transition.event === 'declined';
+    if (isDropped && booking.quoted) await closeQuotesWithVisit(trx, booking.jobId, now);
     return showBooking(changed, caller.role, now);
   });
 }
