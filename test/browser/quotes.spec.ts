@@ -157,12 +157,15 @@ test('an own client’s answer is recorded, and extra work shows the total that 
   const page = await openApp(plumber, `/booking/${bookings[0].id}`);
   async function recordAcceptance(total: string) {
     await press(page, /^Save quote/);
+    await expect(shown(page, /Your quote is ready to read and answer\. Follow/)).toBeVisible();
+    await press(page, 'Close');
     await press(page, /^Record their answer/);
     await press(page, 'Save their answer');
     await expect(shown(page, `${total} agreed`)).toBeVisible();
   }
 
   await press(page, 'More options');
+  await expect(page.getByRole('dialog').getByRole('button').last()).toHaveText('Cancel booking');
   await press(page, 'Send a quote');
   await press(page, 'Save quote');
   await expect(shown(page, 'Enter a price.')).toBeVisible();

@@ -2,6 +2,7 @@ import { bookingsApi, type Booking } from '@tradesman/contract/api/bookings';
 import type { Answer, Endpoint, Sent } from '@tradesman/contract/api/endpoint';
 import { jobsApi, type Job } from '@tradesman/contract/api/jobs';
 import { ownJobsApi } from '@tradesman/contract/api/own-jobs';
+import { quotesApi } from '@tradesman/contract/api/quotes';
 import { workingDayApi } from '@tradesman/contract/api/working-day';
 import { isOwnJob, overdueAt } from '@tradesman/contract/rules/booking-state';
 import type { Api } from '../../../data/client';
@@ -9,7 +10,7 @@ import type { NewsKind } from './use-text-about';
 
 export interface News {
   kind: NewsKind;
-  visit: Booking;
+  about: Booking | Job;
   /** How many visits it concerns, from that one on. */
   count?: number;
 }
@@ -24,11 +25,13 @@ const after = <E extends Endpoint>(endpoint: E, find: FindNews<E>): [Endpoint, F
 const NEWS = new Map([
   // A change of length alone leaves `slotAgreedAt` as it was.
   after(ownJobsApi.moveVisit, (visit) =>
-    visit.slotAgreedAt === visit.updatedAt ? [{ kind: 'moved', visit }] : [],
+    visit.slotAgreedAt === visit.updatedAt ? [{ kind: 'moved', about: visit }] : [],
   ),
   after(bookingsApi.changeStatus, (visit) => justCancelled({ bookings: [visit] })),
   after(jobsApi.end, (job, { body }) => (body.status === 'cancelled' ? justCancelled(job) : [])),
-  after(workingDayApi.setOff, (visit) => [{ kind: 'onTheWay', visit }]),
+  after(quotesApi.send, newQuote),
+  after(quotesApi.offerVisits, newQuote),
+  after(workingDayApi.setOff, (visit) => [{ kind: 'onTheWay', about: visit }]),
   after(workingDayApi.reportDelay, newArrivals),
   after(workingDayApi.correctLaterDelays, newArrivals),
 ]);
@@ -41,7 +44,7 @@ export async function newsForClients(
   api: Api,
 ): Promise<News[]> {
   const news = (await NEWS.get(change)?.(answer as never, sent as never, api)) ?? [];
-  return news.filter(({ visit }) => isOwnJob(visit));
+  return news.filter(({ about }) => isOwnJob(about));
 }
 
 /** Nobody needs to hear of a visit that is tidied away days after its time. */
@@ -53,7 +56,11 @@ function justCancelled({ bookings }: Pick<Job, 'bookings'>): News[] {
       Date.parse(visit.updatedAt) === changedAt &&
       changedAt < overdueAt(visit).getTime(),
   );
-  return visits.slice(0, 1).map((visit) => ({ kind: 'cancelled', visit, count: visits.length }));
+  return visits.slice(0, 1).map((visit) => ({ kind: 'cancelled', about: visit, count: visits.length }));
+}
+
+async function newQuote(_quote: unknown, { params }: { params: { id: string } }, api: Api): Promise<News[]> {
+  return [{ kind: 'quoted', about: await api(jobsApi.get, { params }) }];
 }
 
 async function newArrivals(
@@ -69,5 +76,5 @@ async function newArrivals(
       ({ id, status, localExpected }) => localExpected || (id === params.id && status === 'confirmed'),
     );
   }
-  return visits.map((visit) => ({ kind: visit.localExpected ? 'late' : 'onTime', visit }));
+  return visits.map((visit) => ({ kind: visit.localExpected ? 'late' : 'onTime', about: visit }));
 }

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWithClientPhone } from '../../../data/clients';
 import { useJobLink } from '../../../data/job-links';
+import { jobIdOf } from '../../../data/jobs';
 import { useSession } from '../../../data/session';
 import { useHasLayers } from '../../../ui/layers';
 import { Sheet } from '../../../ui/sheet';
@@ -44,17 +45,17 @@ export function ClientTexts(): ReactNode {
     <Sheet title={t('title', { count: shown.length })} onClose={() => setShown(undefined)}>
       <Text color="muted">{t('why')}</Text>
       {shown.map((news) => (
-        <TextsOf key={news.visit.id} {...news} />
+        <TextsOf key={news.about.id} {...news} />
       ))}
     </Sheet>
   );
 }
 
-function TextsOf({ visit, kind, count }: News): ReactNode {
-  const link = useJobLink(visit.jobId);
-  const text = useTextAbout(visit, kind, count);
-  const { displayName: name, phone } = useWithClientPhone(visit).customer;
-  const atTheDoor = personAtTheDoor(visit);
+function TextsOf({ about, kind, count }: News): ReactNode {
+  const link = useJobLink(jobIdOf(about));
+  const text = useTextAbout(about, kind, count);
+  const { displayName: name, phone } = useWithClientPhone(about).customer;
+  const atTheDoor = personAtTheDoor(about);
   return (
     <>
       <ReadyText to={{ name, phone }} text={text} url={link.data?.url} busy={link.isLoading} />
