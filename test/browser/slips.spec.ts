@@ -119,3 +119,15 @@ test('bookings that nobody closed are listed apart, offline too, and ask what ha
   await press(page, /^Fix a leak.*Tue 12 Jan/);
   await expect(button(page, 'The work was done')).toBeDisabled();
 });
+
+test('a past booking with a price to answer keeps to three labelled buttons', async ({ server, openApp }) => {
+  const [customer, plumber] = await newParties(server);
+  const { id } = await newBooking(customer, plumber, { status: 'confirmed' });
+  await plumber.post(`/bookings/${id}/proposals`, { price: 90 });
+  await server.travelTo('2027-01-13T07:00Z');
+  const page = await openApp(customer, `/booking/${id}`);
+  await expect(button(page, /^Accept, €90/)).toHaveText('');
+  await press(page, /^Accept, €90/);
+  await press(page, 'Accept');
+  await expect(shown(page, '€90 agreed')).toBeVisible();
+});

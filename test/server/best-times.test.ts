@@ -120,6 +120,8 @@ test('a time that cannot be reached comes with the first that can, if the visit 
 test('a job that shows only its town is named by its client', async () => {
   const [customer, plumber] = await newParties(server, DRIVES);
   await newBooking(customer, plumber, NORTH);
-  const places = (await bestTimes(plumber, FURTHER_NORTH)).items.flatMap(({ previous, next }) => (previous ?? next)?.place ?? []);
+  const places = (await bestTimes(plumber, FURTHER_NORTH)).items.flatMap(
+    ({ previous, next }) => (previous ?? next)?.place ?? [],
+  );
   expect(new Set(places)).toEqual(new Set(['Camille Durand']));
 });

@@ -1,7 +1,14 @@
 import { toOneLine } from '@tradesman/contract/text/one-line';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { bookingRequest, newBooking, newCustomer, newParties, newTradesperson, PASSWORD } from '../support/people';
+import {
+  bookingRequest,
+  newBooking,
+  newCustomer,
+  newParties,
+  newTradesperson,
+  PASSWORD,
+} from '../support/people';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -76,7 +83,9 @@ test('any text becomes a line without control or direction characters, and keeps
 });
 
 test('whatever Unicode says may draw nothing is not a line of text, nor a description', async () => {
-  const ignorable = Array.from({ length: 0x110000 }, (_, code) => String.fromCodePoint(code)).filter((each) => /\p{Default_Ignorable_Code_Point}/u.test(each));
+  const ignorable = Array.from({ length: 0x110000 }, (_, code) => String.fromCodePoint(code)).filter((each) =>
+    /\p{Default_Ignorable_Code_Point}/u.test(each),
+  );
   expect(ignorable.filter(toOneLine)).toEqual([]);
 
   const [customer, pro] = await newParties(server);

@@ -70,15 +70,7 @@ export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value
     </View>
   );
   return (
-    <Field {...field}>
-      {layout === 'scroll' ? (
-        <SideScroll ref={scroller}>
-          {chips}
-        </SideScroll>
-      ) : (
-        chips
-      )}
-    </Field>
+    <Field {...field}>{layout === 'scroll' ? <SideScroll ref={scroller}>{chips}</SideScroll> : chips}</Field>
   );
 }
 

@@ -58,7 +58,9 @@ export function SideScroll({ children, ref }: { children: ReactNode; ref?: Ref<S
             variant="tinted"
             icon={isAtEnd ? ChevronLeft : ChevronRight}
             label={t(isAtEnd ? 'scrollToStart' : 'scrollOn')}
-            onPress={() => scroller.current?.scrollTo({ x: isAtEnd ? 0 : scrolledBy.current + inView - SIZE.touch })}
+            onPress={() =>
+              scroller.current?.scrollTo({ x: isAtEnd ? 0 : scrolledBy.current + inView - SIZE.touch })
+            }
           />
         </View>
       )}

@@ -29,7 +29,9 @@ export const series = z.object({
   noShows: z
     .array(z.object({ bookingId: z.string(), side: z.enum(ROLES) }))
     .optional()
-    .describe('The visits with a no-show report that can still be disputed, and who is said to have been absent.'),
+    .describe(
+      'The visits with a no-show report that can still be disputed, and who is said to have been absent.',
+    ),
   revision: z.number().describe('Rises whenever one of the visits is added, moves or changes status.'),
 });
 export type Series = z.infer<typeof series>;

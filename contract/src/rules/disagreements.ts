@@ -59,9 +59,7 @@ export function reportableFrom({ slotEnd, delayMinutes }: BookingState): Date {
 export const canReportNoShow =
   (reporter: Role): Condition =>
   (booking, now) =>
-    !isOwnJob(booking) &&
-    hasReportLeft(booking, reporter) &&
-    now >= reportableFrom(booking);
+    !isOwnJob(booking) && hasReportLeft(booking, reporter) && now >= reportableFrom(booking);
 
 /** Withdrawing a report gives the earlier status back. */
 export const canWithdrawReport =

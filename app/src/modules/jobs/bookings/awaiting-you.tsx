@@ -21,7 +21,9 @@ export function AwaitingYou({
   const { unreadMessages, openProposals, noShow, series } = booking;
   const proposals = [...openProposals, ...((forWholeJob && booking.laterMoves) || [])];
   const hasProposal = proposals.some(({ proposedBy }) => proposedBy !== id);
-  const hasClaim = (noShow?.side === role && !!noShow.localDeadline) || (!!forWholeJob && !!series?.noShows?.some(({ side }) => side === role));
+  const hasClaim =
+    (noShow?.side === role && !!noShow.localDeadline) ||
+    (!!forWholeJob && !!series?.noShows?.some(({ side }) => side === role));
   if (!hasProposal && !hasClaim && unreadMessages === 0) return null;
   return (
     <Row wrap gap={1}>

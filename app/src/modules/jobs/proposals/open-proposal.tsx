@@ -1,6 +1,7 @@
 import type { Booking, Proposal } from '@tradesman/contract/api/bookings';
 import { proposalsApi } from '@tradesman/contract/api/proposals';
 import { confirmsRequest, type LapseCause } from '@tradesman/contract/rules/proposals';
+import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,10 @@ import { useJustChanged } from '../../../ui/use-just-changed';
 import { useBookingWords } from '../bookings/use-booking-words';
 
 /** The time and the price that are on offer, and a time that was until it lapsed. */
-export function OpenProposal({ booking }: { booking: Booking }): ReactNode {
+export function OpenProposal({
+  booking,
+  compact,
+}: Pick<ProposalCardProps, 'booking' | 'compact'>): ReactNode {
   const { openProposals, acceptedProposals, lapsedProposal } = booking;
   // Those on show at a tap on Accept keep their places, or a second tap would accept the other.
   const [kept, keep] = useState<string[]>([]);
@@ -34,6 +38,7 @@ export function OpenProposal({ booking }: { booking: Booking }): ReactNode {
           key={proposal.id}
           booking={booking}
           proposal={proposal}
+          compact={compact}
           isSettling={isSettling}
           onAccept={() => keep(ids)}
         />
@@ -49,31 +54,46 @@ interface ProposalCardProps {
   booking: Booking;
   proposal: Proposal;
   lapse?: LapseCause;
+  /** The booking has no room for another labelled button, so Accept is a tick that asks first. */
+  compact?: boolean;
   /** The terms on show have just changed, so a tap was meant for others. */
   isSettling?: boolean;
   onAccept?: () => void;
 }
 
-function ProposalCard({ booking, proposal, lapse, isSettling, onAccept }: ProposalCardProps): ReactNode {
+function ProposalCard({
+  booking,
+  proposal,
+  lapse,
+  compact,
+  isSettling,
+  onAccept,
+}: ProposalCardProps): ReactNode {
   const { t } = useTranslation('proposals');
   const formats = useFormats();
   const online = useOnline();
   const { id: otherId, displayName: name } = useBookingWords(booking).other;
   const answer = useBookingChange(proposalsApi.answer);
-  const [asking, setAsking] = useState(false);
+  const [asking, setAsking] = useState<'toAccept' | 'toEnd'>();
 
   const { id: proposalId, proposedBy, localStart, price } = proposal;
   const isTheirs = proposedBy === otherId;
   const isAccepted = proposal.status === 'accepted';
+  const canAccept = isTheirs && !lapse && !isAccepted;
   const ending = isTheirs ? 'declined' : 'withdrawn';
   const terms = dotted(
     localStart && formats.dateAndTime(localStart),
     localStart && formats.zoneNote(localStart, booking.timezone),
     price !== null && formats.money(price, booking.currency),
   );
-  const close = (): void => setAsking(false);
+  const close = (): void => setAsking(undefined);
   const send = (status: 'accepted' | typeof ending): void =>
     answer.mutate({ params: { id: booking.id, proposalId }, body: { status } }, { onSettled: close });
+
+  function accept(): void {
+    onAccept?.();
+    send('accepted');
+  }
 
   function explain(): [overline: string, note?: string] {
     if (lapse) return [t('lapsed.title'), t(`lapsed.${lapse}`)];
@@ -107,24 +127,40 @@ function ProposalCard({ booking, proposal, lapse, isSettling, onAccept }: Propos
             icon={X}
             label={`${t(`${ending}.action`)}, ${terms}`}
             disabled={!online || answer.isPending}
-            onPress={() => (lapse ? send(ending) : setAsking(true))}
+            onPress={() => (lapse ? send(ending) : setAsking('toEnd'))}
+          />
+        )}
+        {canAccept && compact && (
+          <IconButton
+            variant="primary"
+            icon={Check}
+            label={`${t('accept')}, ${terms}`}
+            disabled={!online || isSettling}
+            onPress={() => setAsking('toAccept')}
           />
         )}
       </Row>
       {isAccepted && <Outcome label={t('accepted')} />}
-      {isTheirs && !lapse && !isAccepted && (
+      {canAccept && !compact && (
         <Button
           label={t('accept')}
           spokenLabel={`${t('accept')}, ${terms}`}
           busy={answer.isPending && !asking}
           disabled={!online || isSettling}
-          onPress={() => {
-            onAccept?.();
-            send('accepted');
-          }}
+          onPress={accept}
         />
       )}
-      {asking && (
+      {asking === 'toAccept' && (
+        <ConfirmSheet
+          title={overline}
+          message={terms}
+          confirmLabel={t('accept')}
+          busy={answer.isPending}
+          onConfirm={accept}
+          onClose={close}
+        />
+      )}
+      {asking === 'toEnd' && (
         <ConfirmSheet
           danger
           title={t(`${ending}.title`)}

@@ -49,7 +49,8 @@ export function AskScreen(): ReactNode {
     searched,
   });
   return (
-    <AskForm onBack={goBack}
+    <AskForm
+      onBack={goBack}
       firstValues={{ ...firstJobValues(address, earlier.data, description), tradespersonIds }}
       resumed={resumed}
       searched={searched}

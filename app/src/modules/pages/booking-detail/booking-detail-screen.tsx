@@ -24,7 +24,7 @@ import { useQuotedJob } from '../../jobs/quotes/use-quoted-job';
 import { JobVisits } from '../../jobs/visits/job-visits';
 import { ArrivalBanners } from '../../jobs/working-day/arrival';
 import { CorrectTimesOffer, useCorrections } from '../../jobs/working-day/correct-times-offer';
-import { PersonMenu } from '../../people/reporting/person-menu';
+import { dangerLast, PersonMenu } from '../../people/reporting/person-menu';
 import { SafetyAdvice } from '../../places/safety/safety-advice';
 import { BookingProblem } from '../../problems/problem-rows';
 import { useProblemActions } from '../../problems/use-problem-actions';
@@ -106,7 +106,7 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
             <ArrivalBanners booking={booking} />
             <CorrectTimesOffer booking={booking} {...corrections} />
             {prompt && <PromptCard booking={booking} prompt={prompt} actions={actions} />}
-            <OpenProposal booking={booking} />
+            <OpenProposal booking={booking} compact={placed > MAX_BUTTONS} />
             {quotedJob && <BookingQuotes job={quotedJob} room={roomForQuotes} />}
             <BookingInvoices booking={booking} />
             <WhatNext booking={booking} />
@@ -119,12 +119,9 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
             {user.role === 'tradesperson' && <Timeline booking={booking} />}
             <BookingReview booking={booking} />
             <Stack gap={2}>
-              {others
-                .slice(0, room)
-                .sort((a, b) => Number(!!a.danger) - Number(!!b.danger))
-                .map(({ icon: _, danger, ...action }) => (
-                  <Button key={action.label} {...action} variant={danger ? 'quietDanger' : 'secondary'} />
-                ))}
+              {dangerLast(others.slice(0, room)).map(({ icon: _, danger, ...action }) => (
+                <Button key={action.label} {...action} variant={danger ? 'quietDanger' : 'secondary'} />
+              ))}
             </Stack>
             {actions.question}
             {sheet}

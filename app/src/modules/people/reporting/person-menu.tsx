@@ -38,6 +38,10 @@ interface PersonMenuProps {
   actions?: MenuAction[];
 }
 
+export function dangerLast<Action extends MenuAction>(actions: Action[]): Action[] {
+  return [...actions.filter(({ danger }) => !danger), ...actions.filter(({ danger }) => danger)];
+}
+
 export function PersonMenu({
   person,
   bookingId,
@@ -71,7 +75,7 @@ export function PersonMenu({
         <Sheet title={person.displayName} onClose={close}>
           {!!actions?.length && (
             <Card divided>
-              {actions.map(({ label, icon, danger, disabled, onPress }) => (
+              {dangerLast(actions).map(({ label, icon, danger, disabled, onPress }) => (
                 <ListRow
                   key={label}
                   icon={icon}
