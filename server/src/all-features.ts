@@ -1,4 +1,5 @@
 import type { Feature } from './feature';
+import { papers } from './modules/billing/papers/routes';
 import { billing } from './modules/billing/routes';
 import { calendars } from './modules/calendars/routes';
 import { dataRights } from './modules/data-rights/routes';
@@ -40,6 +41,7 @@ const product: Feature[] = [
   clientsAndTheirJobs,
   messages,
   billing,
+  papers,
   calendars,
   reviews,
   workRecords,

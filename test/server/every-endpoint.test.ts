@@ -27,6 +27,8 @@ const OPEN_TO_ANYONE = [
   'GET /j/:token',
   'GET /j/:token/quotes/:id/:answer',
   'POST /j/:token/quotes/:id/:answer',
+  'GET /j/:token/quotes/:id/pdf',
+  'GET /j/:token/invoices/:id/pdf',
   'GET /robots.txt',
   'GET /sitemap.xml',
   'GET /.well-known/apple-app-site-association',

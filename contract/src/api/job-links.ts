@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { HTML, type Endpoints } from './endpoint';
 import { id, idParam, queryFlag } from './fields';
+import { PDF } from './papers';
 
 export const DAYS_A_LINK_LASTS = 90;
 
@@ -23,6 +24,13 @@ const answering = {
   ...page,
   path: '/j/:token/quotes/:id/:answer',
   params: z.object({ token, id, answer: quoteAnswer }),
+} as const;
+const paper = {
+  method: 'GET',
+  access: 'anyone',
+  rateLimit: { max: 120, seconds: 60 },
+  params: z.object({ token, id }),
+  produces: PDF,
 } as const;
 
 export const jobLinksApi = {
@@ -53,5 +61,15 @@ export const jobLinksApi = {
     ...answering,
     method: 'POST',
     summary: 'Take that answer, and redirect to the job’s page, which says what came of it',
+  },
+  quotePdf: {
+    ...paper,
+    path: '/j/:token/quotes/:id/pdf',
+    summary: 'Give an own client a quote as a PDF, without their street',
+  },
+  invoicePdf: {
+    ...paper,
+    path: '/j/:token/invoices/:id/pdf',
+    summary: 'The same for an invoice or a credit note',
   },
 } satisfies Endpoints;

@@ -12,6 +12,10 @@ const MAX_PER_RUN = 200;
 // The next run carries on, so that its reminders are not late.
 const MAX_TIME_PER_RUN = 30 * SECOND;
 
+export function purgeTime(deletedAt: Date): Date {
+  return shift(deletedAt, PURGE_AFTER);
+}
+
 export async function purgeDueAccounts({ db, log }: Context, steps: EraseStep[], now: Date): Promise<void> {
   const timeUp = AbortSignal.timeout(MAX_TIME_PER_RUN);
   const due = await db

@@ -4,6 +4,7 @@ import type { Feature } from '../../feature';
 import { route } from '../../http/route';
 import { deleteAccount } from './delete-account';
 import { deletePhoto } from './delete-photo';
+import { mailInvoices } from './mail-invoices';
 import { personalTables } from './personal-tables';
 import { purgeDueAccounts } from './purge-due-accounts';
 import { streamExport } from './stream-export';
@@ -21,5 +22,6 @@ export function dataRights(features: Feature[]): Feature {
       route(dataRightsApi.deleteAccount, deleteAccount),
     ],
     everyMinute: [purge],
+    tasks: [mailInvoices],
   };
 }

@@ -6,6 +6,7 @@ import { notFound } from '../../http/api-error';
 import { route } from '../../http/route';
 import { serveAndroidAppLinks, serveAppleAppLinks } from './app-links';
 import { confirmAnswer, takeAnswer } from './job-page/answer-through-link';
+import { serveLinkedInvoice, serveLinkedQuote } from './job-page/papers';
 import { serveJobPage } from './job-page/serve-job-page';
 import { findOwner } from './public-page/find-owner';
 import { serveCards } from './public-page/serve-cards';
@@ -27,6 +28,8 @@ export const pages: Feature = {
     route(jobLinksApi.page, serveJobPage),
     route(jobLinksApi.confirmAnswer, confirmAnswer),
     route(jobLinksApi.answer, takeAnswer),
+    route(jobLinksApi.quotePdf, serveLinkedQuote),
+    route(jobLinksApi.invoicePdf, serveLinkedInvoice),
     route(publicPagesApi.robots, serveRobots),
     route(publicPagesApi.sitemap, serveSitemap),
     route(publicPagesApi.appleAppLinks, serveAppleAppLinks),

@@ -1,4 +1,4 @@
-import type { Invoice } from '@tradesman/contract/api/invoices';
+import type { Invoice, InvoiceSummary } from '@tradesman/contract/api/invoices';
 import type { Language } from '@tradesman/contract/text/language';
 import { customsOf, type Paper } from './paper';
 import { sayPayment } from './say-payment';
@@ -9,14 +9,25 @@ export function invoicePaper(invoice: Invoice & { language: Language }): Paper {
   const { number, createdAt, seller, title, note, deposit, counterpart, language } = invoice;
   const words = PAPER_WORDING[language];
   const customs = customsOf(invoice.currency, language);
+  const kind = kindInWords(invoice, language);
   const issued = { label: words.issued, date: invoice.issuedOn };
   const client = { name: invoice.clientName, address: invoice.clientAddress };
-  const common = { ...customs, number, createdAt, seller, client, title, note, price: invoice, visits: [] };
+  const common = {
+    ...customs,
+    kind,
+    number,
+    createdAt,
+    seller,
+    client,
+    title,
+    note,
+    price: invoice,
+    visits: [],
+  };
 
   if (invoice.kind === 'credit_note')
     return {
       ...common,
-      kind: words.creditNote,
       dates: [issued],
       terms: counterpart ? [words.cancels(counterpart.number)] : [],
       totalLabel: words.totalCredited,
@@ -25,12 +36,17 @@ export function invoicePaper(invoice: Invoice & { language: Language }): Paper {
     };
   return {
     ...common,
-    kind: deposit ? words.deposit : words.invoice,
     dates: [issued, { label: words.due, date: invoice.dueDate }],
     terms: deposit ? [words.isDeposit] : [],
     payment: sayPayment(invoice, customs.formats),
     outcome: outcomeOf(invoice, language),
   };
+}
+
+export function kindInWords({ kind, deposit }: InvoiceSummary, language: Language): string {
+  const words = PAPER_WORDING[language];
+  if (kind === 'credit_note') return words.creditNote;
+  return deposit ? words.deposit : words.invoice;
 }
 
 function outcomeOf({ counterpart, due }: Invoice, language: Language): Paper['outcome'] {

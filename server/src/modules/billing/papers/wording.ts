@@ -34,7 +34,7 @@ const en = {
   visits: 'Visits',
   note: 'Note',
 
-  howToPay: 'How to pay',
+  payment: 'Payment',
   payBy: (amount: string, date: string): string => `${amount} to pay by ${date}`,
   alreadyPaid: (amount: string): string => `Already paid: ${amount}`,
   accountHolder: 'Account holder',
@@ -90,7 +90,7 @@ export const PAPER_WORDING: Translated<typeof en> = {
     visits: 'Rendez-vous',
     note: 'Remarque',
 
-    howToPay: 'Règlement',
+    payment: 'Règlement',
     payBy: (amount, date) => `${amount} à régler au plus tard le ${date}`,
     alreadyPaid: (amount) => `Déjà réglé : ${amount}`,
     accountHolder: 'Titulaire du compte',

@@ -8,9 +8,14 @@ import { proposedPrices } from './proposed-prices';
 import type { StoredQuote } from './read-quotes';
 
 export function showQuotes(job: LoadedJob, now: Date): Quote[] {
-  return [...job.bookings.flatMap((booking) => proposedPrices(booking, now)), ...job.quotes]
-    .sort((a, b) => a.createdAt.getTime() - b.createdAt.getTime())
-    .map((quote) => showQuote(quote, job, now));
+  return allQuotesOf(job, now).map((quote) => showQuote(quote, job, now));
+}
+
+/** Oldest first, with the prices proposed on its bookings. */
+export function allQuotesOf(job: LoadedJob, now: Date): StoredQuote[] {
+  return [...job.bookings.flatMap((booking) => proposedPrices(booking, now)), ...job.quotes].sort(
+    (a, b) => a.createdAt.getTime() - b.createdAt.getTime(),
+  );
 }
 
 export function showQuote(quote: StoredQuote, job: LoadedJob, now: Date): Quote {

@@ -3,10 +3,13 @@ import type { Quote } from '@tradesman/contract/api/jobs';
 import { dotted } from '@tradesman/contract/text/formats';
 import { html, type Content, type Html } from '../../../html/html';
 import { icon } from '../../../html/icon';
+import { sayHours } from '../../../time/say-hours';
+import { effectOnPrice } from '../../billing/papers/quote-paper';
+import { PAPER_WORDING } from '../../billing/papers/wording';
 import { badge } from './badge';
 import type { View } from './link-handler';
 import { answersTo, haveDatesGone } from './open-answers';
-import { hours } from './visits';
+import { pdfLink } from './papers';
 
 const TONES = { open: 'waiting', accepted: 'good', declined: 'danger', expired: 'muted' } as const;
 
@@ -31,7 +34,8 @@ export function quoteSection(quote: Shown, view: View): Html {
       <h2>${quoteTitle(quote, view)}</h2>
       ${badge(TONES[quote.status], words.quoteStatus[quote.status])}
     </div>
-    ${quoteTerms(quote, view)} ${answersTo(quote, now).map(choice)}
+    ${quoteTerms(quote, view)} ${quote.lines.length > 0 && pdfLink('quotes', quote.id, view)}
+    ${answersTo(quote, now).map(choice)}
   </section>`;
 }
 
@@ -46,7 +50,7 @@ export function quoteTerms(quote: Quote, view: View): Html {
     html`<li class="row">
       ${icon('calendar')}
       <b class="grow">${formats.shortDate(visit.localStart)}</b>
-      <span class="small">${hours(visit, view)}</span>
+      <span class="small">${sayHours(visit, formats)}</span>
     </li>`;
   return html`${[
     lines.length > 0 && price(quote, view),
@@ -54,14 +58,14 @@ export function quoteTerms(quote: Quote, view: View): Html {
       html`<ul class="card divided">
         ${visits.map(day)}
       </ul>`,
-    lookOnly && html`<p>${words.lookOnly}</p>`,
+    lookOnly && html`<p>${PAPER_WORDING[formats.language].lookOnly}</p>`,
     note && html`<p class="lines" dir="auto">${note.trim()}</p>`,
     status === 'open' && html`<p class="small">${words.validUntil(formats.dateWithYear(validUntil))}</p>`,
   ]}`;
 }
 
 function price(quote: Quote, { job, words, formats }: View): Html {
-  const { lines, pricesIncludeTax, adds, agreedTotal } = quote;
+  const { lines, pricesIncludeTax } = quote;
   const money = (amount: number): string => formats.exactMoney(amount, quote.currency);
   const row = (label: Content, amount: Content, details: (string | false)[] = []): Html =>
     html`<li class="row">
@@ -83,20 +87,12 @@ function price(quote: Quote, { job, words, formats }: View): Html {
     added.map(({ rate, tax }) => row(words.tax(formats.taxRate(rate)), money(tax))),
     row(html`<b class="heading">${words.total}</b>`, html`<b class="heading">${money(quote.total)}</b>`, [
       ...included.map(({ rate, tax }) => words.includesTax(money(tax), formats.taxRate(rate))),
-      adds && agreedTotal !== null && words.addsUpTo(money(agreedTotal)),
-      !adds && followsAgreedPrice(quote, job) && words.replacesPrice,
+      effectOnPrice(quote, job.quotes, formats),
     ]),
   ];
   return html`<ul class="card divided">
     ${rows}
   </ul>`;
-}
-
-function followsAgreedPrice({ id }: Quote, { quotes }: View['job']): boolean {
-  const first = quotes.find(
-    (quote) => quote.id === id || (quote.status === 'accepted' && quote.agreedTotal !== null),
-  );
-  return first?.id !== id;
 }
 
 /** What came of an answer, or what stands in its way. It is read from the quote, so a reload never misleads. */

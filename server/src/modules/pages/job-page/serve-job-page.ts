@@ -12,6 +12,7 @@ import { zoneNamed } from '../../../time/zone';
 import { showBooking } from '../../jobs/bookings/show-booking';
 import { pageUrlOf } from '../../people/tradespeople/page-address';
 import { photoUrl } from '../../photos/photo-url';
+import { invoiceSections } from './invoices';
 import { linkHandler, type View } from './link-handler';
 import { quotesBehind } from './open-answers';
 import { outcome, quoteSection, quotesToShow } from './quotes';
@@ -25,6 +26,7 @@ export const serveJobPage = linkHandler(async (call: PageCall, view) => {
   const visits = job.bookings.map((booking) => showBooking(booking, 'customer', now));
   const quotes = quotesBehind(view, now);
   const shown = quotesToShow(quotes);
+  const invoices = await invoiceSections(call.db, view);
 
   const reloadIn = query.still ? undefined : timeToReload(visits, now);
   if (reloadIn) reply.header('refresh', reloadIn / SECOND);
@@ -33,7 +35,9 @@ export const serveJobPage = linkHandler(async (call: PageCall, view) => {
     quotes.map((quote) => (quote.id === query.quote || quote.status === 'open') && outcome(quote, view)),
     visitInHand(visits, view),
     shown.map((quote) => quote.status === 'open' && quoteSection(quote, view)),
+    invoices.unpaid,
     allVisits(visits, view),
+    invoices.settled,
     shown.map((quote) => quote.status !== 'open' && quoteSection(quote, view)),
     view.isForClient && (await forNextTime(call, view)),
     freshness(!!reloadIn, view),

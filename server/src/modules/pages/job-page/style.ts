@@ -37,6 +37,19 @@ export const JOB_PAGE_STYLE = css`
   .danger {
     background: var(--danger);
   }
+  .pdf {
+    gap: ${space(2)}px;
+  }
+  .to-copy {
+    -webkit-user-select: all;
+    user-select: all;
+  }
+  .code {
+    flex: none;
+    width: ${space(40)}px;
+    border-radius: ${space(1)}px;
+    background: white;
+  }
   form {
     animation: untouchable ${SECOND_TAP_MS}ms;
   }

@@ -3,14 +3,13 @@ import type { Tone } from '@tradesman/contract/look/tokens';
 import { isActive } from '@tradesman/contract/rules/booking-status';
 import { minutesBetween } from '@tradesman/contract/rules/durations';
 import { DIARY_STATUSES } from '@tradesman/contract/rules/job-days';
-import { dateOf } from '@tradesman/contract/text/local-time';
 import { html, type Content, type Html } from '../../../html/html';
+import { sayHours } from '../../../time/say-hours';
 import { isUnsettled } from '../../jobs/job-state';
 import { badge } from './badge';
 import type { View } from './link-handler';
 
 type Standing = keyof View['words']['standing'];
-type Times = Pick<Booking, 'localStart' | 'localEnd'>;
 
 const TONES: Record<Standing, Tone> = {
   requested: 'waiting',
@@ -47,7 +46,7 @@ export function visitInHand(visits: Booking[], view: View): Html {
     <h2>
       ${formats.nearDate(localExpected ?? localStart, now)}<br />
       <span class="title"
-        >${localExpected ? words.expected(formats.time(localExpected)) : hours(visit, view)}</span
+        >${localExpected ? words.expected(formats.time(localExpected)) : sayHours(visit, formats)}</span
       >
     </h2>
     ${sentences.length > 0 && html`<p>${sentences.join(' ')}</p>`}
@@ -64,20 +63,13 @@ export function allVisits(visits: Booking[], view: View): Content {
           html`<li class="row wrap between">
             <div>
               <b>${view.formats.nearDate(visit.localStart, view.now)}</b>
-              <p class="small">${hours(visit, view)}</p>
+              <p class="small">${sayHours(visit, view.formats)}</p>
             </div>
             ${badges(visit, view)}
           </li>`,
       )}
     </ul>
   </section>`;
-}
-
-/** 09:00–10:00, with the last day if that is another. */
-export function hours({ localStart, localEnd }: Times, { formats }: View): string {
-  const end =
-    dateOf(localEnd) === dateOf(localStart) ? formats.time(localEnd) : formats.dateAndTime(localEnd);
-  return `${formats.time(localStart)}–${end}`;
 }
 
 function badges(visit: Booking, { words }: View): Html {

@@ -31,8 +31,7 @@ export async function drawPaper(paper: Paper): Promise<Buffer> {
   drawSection(sheet, words.note, paper.note);
   drawPayment(sheet, paper);
   drawOutcome(sheet, paper);
-  sheet.y += GAP;
-  if (seller.legalNotes) sheet.flow(seller.legalNotes, STYLES.small);
+  if (seller.legalNotes) drawLegalNotes(sheet, seller.legalNotes);
 
   const across = { x: 0, width: sheet.width };
   return sheet.finish((page, pages) => [
@@ -56,4 +55,11 @@ function drawOutcome(sheet: Sheet, { outcome }: Paper): void {
   sheet.y += GAP;
   const style = { ...STYLES.strong, color: tone };
   sheet.card([[{ x: GAP, width: sheet.width - 2 * GAP, paragraphs: [[text, style]] }]], { tint: tone });
+}
+
+/** At the foot of the last page. */
+function drawLegalNotes(sheet: Sheet, notes: string): void {
+  const height = sheet.heightOf([{ x: 0, width: sheet.width, paragraphs: [[notes, STYLES.small, 1]] }]);
+  sheet.y = Math.max(sheet.y + GAP, sheet.pdf.page.maxY() - height);
+  sheet.flow(notes, STYLES.small);
 }

@@ -35,16 +35,14 @@ async function open(weight: string): Promise<Font> {
 /** Letters that the font lacks are spelt in Latin ones between brackets. Any other sign that it lacks becomes �. */
 export function printable(text: string, font: Font): string {
   const has = (sign: string): boolean => font.hasGlyphForCodePoint(sign.codePointAt(0) ?? 0);
-  const spell = (letter: string): string => anyAscii(letter).slice(0, LONGEST_SYLLABLE);
+  const spell = (letter: string): string =>
+    has(letter) ? letter : `[${anyAscii(letter).slice(0, LONGEST_SYLLABLE) || UNKNOWN}]`;
   return text
     .replaceAll(INVISIBLE, '')
     .normalize()
     .replaceAll(/\r\n?|[\u2028\u2029]/g, '\n')
     .replaceAll(/[^\P{Cc}\n]|\u3000/gu, ' ')
     .replaceAll(PILED_ACCENTS, `$1${UNKNOWN}`)
-    .replaceAll(/\p{L}[\p{L}\p{M}]*/gu, (word) => {
-      const letters = Array.from(word);
-      return letters.every(has) ? word : `[${letters.map(spell).join('') || UNKNOWN}]`;
-    })
+    .replaceAll(/\p{L}[\p{L}\p{M}]*/gu, (word) => Array.from(word, spell).join('').replaceAll('][', ''))
     .replaceAll(/\P{ASCII}/gu, (sign) => (has(sign) ? sign : UNKNOWN));
 }

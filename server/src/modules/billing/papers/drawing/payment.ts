@@ -17,7 +17,7 @@ export function drawPayment(sheet: Sheet, { payment, formats }: Paper): void {
 
   const rows = [
     across(
-      [words.howToPay, STYLES.label],
+      [words.payment, STYLES.label],
       [request, { ...STYLES.strong, size: 11 }, 3],
       [alreadyPaid, STYLES.muted],
     ),

@@ -110,8 +110,8 @@ export class Sheet {
     this.pdf.lineWidth(0.75).fillColor(color).strokeColor(color);
     this.pdf.roundedRect(MARGIN, top, this.width, height, CORNER)[tint ? 'fill' : 'stroke']();
     this.y += CARD_PADDING;
-    this.#write(beside, this.y);
     for (const columns of rows) this.row(columns);
+    this.#write(beside, top + CARD_PADDING);
     this.y = top + height;
     return top + CARD_PADDING;
   }
