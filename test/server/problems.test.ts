@@ -31,7 +31,13 @@ async function completedJob(day = 0) {
   const queued = async (person = operator) =>
     (await person.get('/operator/reports?limit=100')).items.filter(({ subject }) => subject.id === pro.id);
   return {
-    ...{ customer, pro, operator, booking, job, latest, queued },
+    customer,
+    pro,
+    operator,
+    booking,
+    job,
+    latest,
+    queued,
     raise: (changes = {}) =>
       customer.send('POST', '/problems', { bookingId: booking.id, description: WORDS, ...changes }),
     set: async (person, status) => person.send('PATCH', `/problems/${(await latest()).id}`, { status }),
@@ -112,7 +118,7 @@ test('it needs a completion within the last year', async () => {
 test('a job has one problem at a time and three in all, and settling can be taken back twice', async () => {
   const { customer, job, raise, set } = await completedJob();
   const race = await Promise.all([raise(), raise()]);
-  expect(race.map(({ status }) => status).sort()).toEqual([201, 409]);
+  expect(race.map(({ status }) => status).sort((a, b) => a - b)).toEqual([201, 409]);
   const reopenings = [];
   for (let times = 0; times < 3; times++) {
     await set(customer, 'settled');

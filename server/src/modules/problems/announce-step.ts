@@ -1,5 +1,4 @@
 import { canMeet } from '@tradesman/contract/rules/disagreements';
-import type { Role } from '@tradesman/contract/rules/roles';
 import type { Trx } from '../../db/schema';
 import { notify, type NewNotification } from '../notifications/notify';
 import { hasBlocked } from '../people/blocks/blocks';
