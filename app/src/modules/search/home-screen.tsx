@@ -48,11 +48,16 @@ export function HomeScreen(): ReactNode {
       {(wide || view !== 'map') && <Text variant="title">{t('title')}</Text>}
     </Stack>
   );
-  const controls = (
-    <Stack>
+  const question = (
+    <>
       {heading}
       <SearchBox text={search.text} onChange={search.setText} />
       <TradeChips search={search} hasRoom={!point} />
+    </>
+  );
+  const controls = (
+    <Stack>
+      {question}
       <Row gap={1} justify="between" wrap>
         <Row gap={2} wrap>
           <FilterButton {...picks} />
@@ -83,7 +88,7 @@ export function HomeScreen(): ReactNode {
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
           <Stack padX={4} padY={2}>
-            {point === null ? controls : heading}
+            {point === null ? question : heading}
             <SafetyAdvice text={search.typed} position={null} />
             {point === null ? <LocationPrompt onPress={() => setChoosingPlace(true)} /> : <Skeleton avatar />}
             <SetupOffer />

@@ -2,9 +2,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../ui/empty-state';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
+import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -37,11 +39,12 @@ export function LocationLine({ point, onPress }: LocationLineProps): ReactNode {
 export function LocationPrompt({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation('search');
   return (
-    <EmptyState
-      icon={MapPin}
-      title={t('location.question')}
-      message={t('location.why')}
-      action={{ label: t('location.choose'), onPress }}
-    />
+    <Card>
+      <Stack gap={1}>
+        <Text variant="heading">{t('location.question')}</Text>
+        <Text color="muted">{t('location.why')}</Text>
+      </Stack>
+      <Button icon={MapPin} label={t('location.choose')} onPress={onPress} />
+    </Card>
   );
 }
