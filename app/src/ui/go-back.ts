@@ -1,11 +1,7 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 
-/** A screen opened from a link has nothing behind it, so it leads to the screen that it is usually opened from. */
-export function goBackOr(usualOpener: Href): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(usualOpener);
-}
-
+/** A screen opened from a link has nothing behind it, so it leads home. */
 export function goBack(): void {
-  goBackOr('/');
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
 }

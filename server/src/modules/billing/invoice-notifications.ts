@@ -50,6 +50,7 @@ export function creditedNotification({ number, paid, currency }: InvoiceSummary)
   const amount = sayMoney(paid, currency);
   return {
     kind: 'invoice',
+    subkind: 'withdrawn',
     wording: {
       en: [
         ({ who }) => `${who} cancelled invoice ${number}`,
@@ -102,6 +103,7 @@ export function paymentRemovedNotification(
   const left = sayMoney(sumOf([due, removed]), currency);
   return {
     kind: 'payment',
+    subkind: 'withdrawn',
     wording: {
       en: [
         ({ who }) => `${who} removed a payment`,
@@ -136,6 +138,7 @@ export function notPaidYetNotification({ number, due, currency }: InvoiceSummary
   const amount = sayMoney(due, currency);
   return {
     kind: 'payment',
+    subkind: 'withdrawn',
     wording: {
       en: [
         ({ who }) => `${who} has not paid after all`,
@@ -153,6 +156,7 @@ export function notArrivedNotification({ number, due, currency }: InvoiceSummary
   const amount = sayMoney(due, currency);
   return {
     kind: 'payment',
+    subkind: 'disputed',
     wording: {
       en: [
         ({ who }) => `${who} has not received your payment`,

@@ -92,6 +92,12 @@ const REFERRED_BY_A_PARTY: Wording = {
   fr: [({ who }) => `${who} a transmis un problème à un opérateur`, WORDING.referred.fr[1]],
 };
 
+const SUBKINDS: Partial<Record<ProblemStepKind, NewNotification['subkind']>> = {
+  settled: 'completed',
+  dismissed: 'withdrawn',
+  lapsed: 'expired',
+};
+
 const READ_THE_NOTE: Translated = {
   en: 'Open it to read the operator’s note.',
   fr: 'Ouvrez le problème pour lire la note de l’opérateur.',
@@ -105,6 +111,7 @@ export function stepNotification(step: Step, recipient: Role): NewNotification {
   );
   return notificationFor(job, recipient, {
     kind: 'problem',
+    subkind: SUBKINDS[step.kind],
     topic: 'problem',
     supersedes: ['problem'],
     wording,
