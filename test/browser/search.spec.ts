@@ -52,6 +52,8 @@ test('a new customer is asked for a location, which outlives a restart', async (
   await expect(page.getByRole('button', { name: 'Set up your profile' })).toBeHidden();
   await page.getByRole('button', { name: 'Next free today, 14:00' }).click();
   await expect(page.getByRole('button', { name: /Today, 14:00–15:00/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(resultsOn(page)).toHaveCount(1);
 });
 
 test('trades, words, filters and sorts narrow and order the results', async ({ server, openApp }) => {

@@ -11,6 +11,7 @@ const OPEN_TO_ANYONE = [
   'GET /health',
   'GET /settings',
   'POST /unmet-searches',
+  'POST /phone-check',
   'POST /auth/signup',
   'POST /auth/signin',
   'POST /auth/signout/finish',

@@ -24,7 +24,12 @@ export function SetupOffer(): ReactNode {
     <Card>
       <Text color="muted">{t('setup.why')}</Text>
       <Row gap={2} wrap>
-        <Button small variant="secondary" label={t('setup.start')} onPress={() => router.push('/profile-setup')} />
+        <Button
+          small
+          variant="secondary"
+          label={t('setup.start')}
+          onPress={() => router.push('/profile-setup')}
+        />
         <Button small variant="quiet" label={t('setup.skip')} onPress={() => setSkipped(true)} />
       </Row>
     </Card>

@@ -10,7 +10,7 @@ import type { FormDraft } from '../../../editing/use-form-draft';
 import { dotted } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
 import { FormTextField } from '../../../ui/form-fields';
-import { goBackOr } from '../../../ui/go-back';
+import { goBack } from '../../../ui/go-back';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useJustUncovered } from '../../../ui/use-just-uncovered';
@@ -66,7 +66,7 @@ export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Type
       <Text color="muted" numberOfLines={3}>
         {dotted(job.customer.displayName, headlineOf(job))}
       </Text>
-      <KeptDraft draft={draft} fresh={fresh} isSent={isSent} onSent={() => goBackOr(`/job/${job.id}`)} />
+      <KeptDraft draft={draft} fresh={fresh} isSent={isSent} onSent={goBack} />
       <Banner
         tone="waiting"
         message={!isSent && latestOf(job, kind)?.status === 'open' && t(`replacesOpen.${kind}`)}

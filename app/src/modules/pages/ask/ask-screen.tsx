@@ -7,7 +7,6 @@ import { failedWith } from '../../../data/client';
 import { useJob } from '../../../data/jobs';
 import { useUserIfAny } from '../../../data/session';
 import { useTradespeople } from '../../../data/tradespeople';
-import { goBackOr } from '../../../ui/go-back';
 import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
 import { useSearchPoint } from '../../places/use-search-point';
@@ -15,6 +14,7 @@ import { firstAddress, firstJobValues } from '../booking-calendar/booking-values
 import { CustomersOnlyScreen } from '../booking-calendar/customers-only-screen';
 import { useResumedRequest } from '../booking-calendar/use-guest-request';
 import { GoneScreen } from '../tradesperson/gone-screen';
+import { useBackToProfile } from '../tradesperson/use-back-to-profile';
 import { AskForm, type GuestEnquiry } from './ask-form';
 
 /** `to` is a first person to ask, and `from` an earlier job to start from. */
@@ -30,10 +30,10 @@ export function AskScreen(): ReactNode {
   const addresses = useSavedAddresses();
   const earlier = useJob(from, from !== '');
   const { point: searched } = useSearchPoint();
+  const goBack = useBackToProfile(to);
   if (user?.role === 'tradesperson') return <CustomersOnlyScreen tradespersonId={to} />;
   if (failedWith(profile?.error, 'not_found') && !profile.data) return <GoneScreen />;
 
-  const goBack = (): void => goBackOr(to ? `/tradesperson/${to}` : '/');
   const ownReads = user ? [addresses, from ? earlier : undefined] : [];
   const awaited = [profile, ...ownReads].find((query) => query && !query.data);
   if (awaited || searched === undefined || resumed === undefined) {

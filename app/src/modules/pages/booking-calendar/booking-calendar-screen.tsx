@@ -5,12 +5,12 @@ import { useBooking } from '../../../data/bookings';
 import { failedWith } from '../../../data/client';
 import { useSession, useUserIfAny } from '../../../data/session';
 import { useTradesperson } from '../../../data/tradespeople';
-import { goBackOr } from '../../../ui/go-back';
 import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
 import { useSearchPoint } from '../../places/use-search-point';
 import type { BookingWishes } from '../tradesperson/booking-wishes';
 import { GoneScreen } from '../tradesperson/gone-screen';
+import { useBackToProfile } from '../tradesperson/use-back-to-profile';
 import { BookingForm } from './booking-form';
 import { firstValues, type CarriedJob, type GuestBooking } from './booking-values';
 import { CustomersOnlyScreen } from './customers-only-screen';
@@ -32,6 +32,7 @@ function Calendar({ params: { id, from, ...wishes } }: { params: Params }): Reac
   const addresses = useSavedAddresses();
   const earlier = useBooking(from);
   const { point: searched } = useSearchPoint();
+  const goBack = useBackToProfile(id);
   const [carried, setCarried] = useState<CarriedJob>();
 
   function turnTo(otherId: string, serviceId: string | undefined, job: CarriedJob): void {
@@ -46,7 +47,7 @@ function Calendar({ params: { id, from, ...wishes } }: { params: Params }): Reac
   if (hasGone && !tradesperson) return <GoneScreen />;
   if (awaited || !tradesperson || searched === undefined || resumed === undefined) {
     return (
-      <Screen back={() => goBackOr(`/tradesperson/${id}`)} title={tradesperson?.displayName}>
+      <Screen back={goBack} title={tradesperson?.displayName}>
         {awaited && <Loaded<unknown> query={awaited}>{() => null}</Loaded>}
       </Screen>
     );

@@ -14,7 +14,6 @@ import { dotted, useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { FormChoiceChips } from '../../../ui/form-fields';
-import { goBackOr } from '../../../ui/go-back';
 import { LeaveGuard } from '../../../ui/leave-guard';
 import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
@@ -23,6 +22,7 @@ import { Skeleton } from '../../../ui/skeleton';
 import { SlotPicker } from '../../diary/slot-picker';
 import { ServiceRows } from '../../people/service-rows';
 import { NoSlots } from '../tradesperson/next-free-times';
+import { useBackToProfile } from '../tradesperson/use-back-to-profile';
 import { useOfferedSlots } from '../tradesperson/use-offered-slots';
 import {
   bookingForm,
@@ -61,6 +61,7 @@ export function BookingForm(props: BookingFormProps): ReactNode {
   const user = useUserIfAny();
   const request = useRequestBooking();
   const askForAccount = useAskForAccount<GuestBooking>(`/book/${tradesperson.id}`);
+  const goBack = useBackToProfile(tradesperson.id);
   const scroller = useRef<ScrollView>(null);
   const { asksForPhone, prepare } = useJobPreparation(carried?.phone);
   const [uploading, setUploading] = useState(false);
@@ -190,7 +191,7 @@ export function BookingForm(props: BookingFormProps): ReactNode {
   );
   return (
     <Screen
-      back={() => goBackOr(`/tradesperson/${tradesperson.id}`)}
+      back={goBack}
       title={tradesperson.displayName}
       scrollRef={scroller}
       footer={footer}
