@@ -88,7 +88,7 @@ test.each([
   ],
   [
     'contested',
-    () => customer.post(`/bookings/${done.id}/no-show`),
+    () => server.travelTo(done.slotEnd).then(() => customer.post(`/bookings/${done.id}/no-show`)),
     () => pro.post(`/bookings/${done.id}/no-show/dispute`),
   ],
 ])(
@@ -96,8 +96,7 @@ test.each([
   async (_, reopen, restore) => {
     const url = await uploadPhoto(pro);
     await save({ note: 'New trap.', photoUrls: [url], dueAgainMonths: 1 });
-    server.clock.stopAt(new Date(done.slotEnd));
-    await reopen();
+      await reopen();
     expect([await read(customer), await sees(customer, url), await dueFor(customer)]).toEqual([
       EMPTY,
       false,

@@ -28,7 +28,7 @@ export const workRecordsApi = {
     ...ofAJob,
     method: 'GET',
     path: '/jobs/:id/work-record',
-    summary: 'Read what was done at a job. For the customer it is empty unless a visit is completed',
+    summary: 'Read what was done at a job. It is empty unless a visit is completed',
     access: 'signed_in',
   },
   save: {

@@ -6,7 +6,7 @@ import type { Feature } from '../../feature';
 import { enteredFor, ownJobsOf } from '../jobs/personal-data';
 import { photoUrl } from '../photos/photo-url';
 import { RECORD_HAS_PHOTOS, removeOrphanedWorkPhotos } from '../photos/work-photos';
-import { LAST_COMPLETED_VISIT } from './due-again';
+import { lastCompletedVisit } from './due-again';
 
 type Records = (id: string) => RawBuilder<boolean>;
 
@@ -50,7 +50,7 @@ export const personalData: Feature['personalData'] = {
         .select(sql<boolean | null>`case when reminded_id = ${userId} then reminder_on end`.as('reminderOn'));
       const received = all
         .where('workRecords.customerId', '=', userId)
-        .where(LAST_COMPLETED_VISIT, 'is not', null);
+        .where(lastCompletedVisit('id'), 'is not', null);
       const written = all
         .where('workRecords.tradespersonId', '=', userId)
         .where('deletionRequestedAt', 'is', null);

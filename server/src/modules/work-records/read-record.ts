@@ -1,10 +1,11 @@
-import type { WorkRecord } from '@tradesman/contract/api/work-records';
+import type { DueAgain, WorkRecord } from '@tradesman/contract/api/work-records';
 import type { Db } from '../../db/schema';
 import type { Caller } from '../../http/access';
 import { notFound } from '../../http/api-error';
 import { PARTY_COLUMN, selectJobs, type StoredJob } from '../jobs/read-jobs';
 import { photoUrl } from '../photos/photo-url';
-import { IS_BOOKABLE, isBookedAgain, LAST_COMPLETED_VISIT, LATER_SITES } from './due-again';
+import { notBookedAgain } from './booked-again';
+import { lastCompletedVisit, selectDueWork } from './due-again';
 
 export interface Work {
   note: string | null;
@@ -30,23 +31,24 @@ export async function readRecord(
   const record = await db
     .selectFrom('workRecords')
     .innerJoin('jobs', 'jobs.id', 'jobId')
-    .select(['note', 'workRecords.photoIds', 'dueAgainMonths', 'dueOn', 'remindedId', 'reminderOn'])
-    .select([LAST_COMPLETED_VISIT.as('visitId'), IS_BOOKABLE.as('bookable'), LATER_SITES.as('laterSites')])
+    .select(['note', 'workRecords.photoIds'])
+    .where('jobId', '=', jobId)
+    .where(lastCompletedVisit('id'), 'is not', null)
+    .executeTakeFirst();
+  const { note, photoIds } = workOnShow(record ?? NO_WORK, job);
+  const dueAgain = record ? await readDueAgain(db, jobId, viewer.id) : null;
+  return { note, photoUrls: photoIds.map(photoUrl), dueAgain };
+}
+
+async function readDueAgain(db: Db, jobId: string, viewerId: string): Promise<DueAgain | null> {
+  const due = await selectDueWork(db)
+    .select(['dueAgainMonths as months', 'remindedId'])
     .where('jobId', '=', jobId)
     .executeTakeFirst();
-  if (!record || (!record.visitId && viewer.role === 'customer'))
-    return { note: null, photoUrls: [], dueAgain: null };
-
-  const { dueAgainMonths: months, dueOn: date, bookable, laterSites } = record;
-  const { note, photoIds } = workOnShow(record, job);
-  // What a customer books elsewhere is no business of the tradesperson's.
-  const reminder =
-    record.remindedId === viewer.id
-      ? { reminderOn: record.reminderOn, bookedAgain: isBookedAgain({ ...job, laterSites }) }
-      : { reminderOn: null, bookedAgain: null };
-  return {
-    note,
-    photoUrls: photoIds.map(photoUrl),
-    dueAgain: months && date ? { months, date, bookable, ...reminder } : null,
-  };
+  if (!due?.months) return null;
+  const { months, dueOn: date, bookable, reminderOn } = due;
+  // What a customer turns off or books elsewhere is no business of the tradesperson's.
+  if (due.remindedId !== viewerId) return { months, date, bookable, reminderOn: null, bookedAgain: null };
+  const bookedAgain = (await notBookedAgain(db, [due])).length === 0;
+  return { months, date, bookable, reminderOn, bookedAgain };
 }

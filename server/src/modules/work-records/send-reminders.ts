@@ -8,7 +8,8 @@ import { zoneNamed } from '../../time/zone';
 import { notificationFor } from '../jobs/bookings/notify-party';
 import { BOOKINGS_PER_STATEMENT, selectBookings } from '../jobs/bookings/read-bookings';
 import { notify } from '../notifications/notify';
-import { IS_BOOKABLE, isBookedAgain, LAST_COMPLETED_VISIT, LATER_SITES } from './due-again';
+import { notBookedAgain } from './booked-again';
+import { selectDueWork } from './due-again';
 import { ADD_OWN_JOB_AGAIN, BOOK_AGAIN, BOOK_SOMEONE_ELSE } from './record-notifications';
 import { endOfNight } from './reminder-times';
 
@@ -20,14 +21,12 @@ async function remindBatch(trx: Trx, now: Date): Promise<number> {
   const claimed = await trx
     .selectFrom('workRecords')
     .innerJoin('jobs', 'jobs.id', 'jobId')
-    .select(['jobId', 'dueOn', 'reminderOn', 'timezone', 'addressLine', 'flat', 'lat', 'lon'])
-    .select([LAST_COMPLETED_VISIT.as('visitId'), IS_BOOKABLE.as('bookable'), LATER_SITES.as('laterSites')])
+    .select(['jobId', 'timezone'])
     .where(
       sql<boolean>`job_id = any(array(
         select job_id from work_records where remind_at <= ${now}
         limit ${sql.lit(BOOKINGS_PER_STATEMENT)} for no key update skip locked))`,
     )
-    .$narrowType<{ dueOn: string }>()
     .execute();
   if (claimed.length === 0) return 0;
 
@@ -39,11 +38,17 @@ async function remindBatch(trx: Trx, now: Date): Promise<number> {
       as later (id, at)
     where job_id = later.id`.execute(trx);
 
-  const due = records.filter((record) => !record.next && record.reminderOn && !isBookedAgain(record));
+  await remindOf(trx, records.filter(({ next }) => !next).map(({ jobId }) => jobId), now);
+  return claimed.length;
+}
+
+async function remindOf(trx: Trx, jobIds: string[], now: Date): Promise<void> {
+  const wanted = await selectDueWork(trx).where('jobId', '=', anyOf(jobIds)).where('reminderOn', '=', true).execute();
+  const due = await notBookedAgain(trx, wanted);
   const visits = await selectBookings(trx)
-    .where('bookings.id', '=', anyOf(due.flatMap(({ visitId }) => visitId ?? [])))
+    .where('bookings.id', '=', anyOf(due.map(({ visitId }) => visitId)))
     .execute();
-  const reminders = due.flatMap(({ jobId, visitId, dueOn, bookable }) => {
+  const reminders = due.flatMap(({ id: jobId, visitId, dueOn, bookable }) => {
     const visit = visits.find(({ id }) => id === visitId);
     if (!visit) return [];
     const recipient = isOwnJob(visit) ? 'tradesperson' : 'customer';
@@ -52,5 +57,4 @@ async function remindBatch(trx: Trx, now: Date): Promise<number> {
     return { ...notificationFor(visit, recipient, news), jobId, onceKey: `due_again:${jobId}:${dueOn}` };
   });
   await notify(trx, reminders, now);
-  return claimed.length;
 }

@@ -31,21 +31,14 @@ export async function hasTypedWords(
 
 function customerSees(word: string): Condition {
   const start = `% ${word}%`;
-  return sql`(words like ${start} or personal_words like ${start} or trades && ${tradesNamed(word)} or (
+  return sql`(words like ${start} or trades && ${tradesNamed(word)} or (
     select display_words like ${start} from users where id = entry.tradesperson_id and deletion_requested_at is null))`;
 }
 
 /** Not their trade, which every one of their jobs has. */
 function tradespersonSees(word: string): Condition {
   const start = `% ${word}%`;
-  return sql`(words like ${start} or case
-    when entry.customer_id is not null then (
-      select personal_words like ${start} or display_words like ${start}
-      from users where id = entry.customer_id and deletion_requested_at is null)
-    else personal_words like ${start} or (
-      select coalesce(' ' || name_words, (
-        select display_words from users where id = clients.user_id and deletion_requested_at is null)) like ${start}
-      from clients where id = entry.client_id) end)`;
+  return sql`(words like ${start} or client_words like ${start})`;
 }
 
 function tradesNamed(start: string): Trade[] {

@@ -7,7 +7,8 @@ import * as z from 'zod';
 import { readCursor, toPage } from '../../../http/paging';
 import type { Call } from '../../../http/route';
 import { CLIENT_NAME } from '../../people/clients/clients';
-import { isBookedAgain, LAST_COMPLETED_VISIT, LATER_SITES } from '../../work-records/due-again';
+import { notBookedAgain } from '../../work-records/booked-again';
+import { selectDueWork } from '../../work-records/due-again';
 import { isAtAddressAndOfTrade } from './filters';
 import { homeOf, readHomes } from './read-homes';
 
@@ -27,46 +28,27 @@ export async function listDueAgain({
   const earliest = addDays(dateOf(now.toISOString()), -DAYS_SHOWN_AFTERWARDS);
   const [fromDate, fromSeq] = readCursor(query.cursor, SORT_KEY) ?? [earliest, 0];
   const homes = await readHomes(db, caller);
-  const records = db
-    .selectFrom('workRecords')
-    .innerJoin('jobs', 'jobs.id', 'jobId')
-    .select([
-      'id',
-      'workRecords.seq',
-      'dueOn as date',
-      'serviceName as title',
-      'addressLine',
-      'flat',
-      'lat',
-      'lon',
-    ])
-    .select([
-      LAST_COMPLETED_VISIT.as('bookingId'),
-      LATER_SITES.as('laterSites'),
-      OWN_CLIENT_NAME.as('clientName'),
-    ])
+  const records = selectDueWork(db)
+    .select(['workRecords.seq', OWN_CLIENT_NAME.as('clientName')])
     .where((is) => is.and({ remindedId: caller.id, reminderOn: true }))
     .where(isAtAddressAndOfTrade(query, homes))
-    .where(LAST_COMPLETED_VISIT, 'is not', null)
-    .where('dueOn', 'is not', null)
-    .$narrowType<{ date: string; bookingId: string }>()
     .orderBy('dueOn')
     .orderBy('workRecords.seq')
     .limit(READ_AT_ONCE);
 
   // Only here is it known which have been booked again, so it reads on until the page is full.
   const due = [];
-  let last: { date: string; seq: number } | undefined = { date: fromDate, seq: fromSeq };
+  let last: { dueOn: string; seq: number } | undefined = { dueOn: fromDate, seq: fromSeq };
   while (last && due.length <= query.limit) {
-    const isLater: RawBuilder<boolean> = sql`(due_on, work_records.seq) > (${last.date}::date, ${last.seq}::bigint)`;
+    const isLater: RawBuilder<boolean> = sql`(due_on, work_records.seq) > (${last.dueOn}::date, ${last.seq}::bigint)`;
     const batch = await records.where(isLater).execute();
-    due.push(...batch.filter((record) => !isBookedAgain(record)));
+    due.push(...(await notBookedAgain(db, batch)));
     last = batch[READ_AT_ONCE - 1];
   }
   return toPage(
     due,
     query.limit,
-    (record) => [record.date, record.seq],
-    (record) => ({ ...record, addressLabel: homeOf(homes, record.id)?.label ?? null }),
+    (record) => [record.dueOn, record.seq],
+    ({ id, visitId, serviceName, clientName, dueOn }) => ({ id, bookingId: visitId, title: serviceName, clientName, date: dueOn, addressLabel: homeOf(homes, id)?.label ?? null }),
   );
 }

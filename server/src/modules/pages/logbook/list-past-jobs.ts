@@ -33,7 +33,7 @@ const YEARS = sql`(
         json_agg(json_build_object('currency', currency, 'amount', amount, 'jobs', jobs) order by jobs desc, currency)
           as totals
       from (
-        select year, cost ->> 'currency' as currency, sum((cost -> 'amount')::numeric) as amount, count(*) as jobs
+        select year, (cost ->> 'currency') collate "C" as currency, sum((cost -> 'amount')::numeric) as amount, count(*) as jobs
         from (select year, jsonb_array_elements(costs) as cost from matching) as costs
         group by 1, 2) as by_currency
       group by year) as priced using (year)) as summed)`;
