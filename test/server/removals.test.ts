@@ -48,6 +48,8 @@ test('every kind of text and photo can be reported by who sees it, and removed w
   await saveBusiness(pro, { legalName: 'Rude firm', address: 'Rude yard', paymentNote: 'Rude bank' });
   const billed = [{ description: 'Rude charge', quantity: 1, unitPrice: 90, taxRate: 0 }];
   await credit(pro, await newInvoice(pro, job.jobId, 90, { lines: billed, note: 'Rude demand' }));
+  photos.push(await uploadPhoto(pro));
+  await pro.put(`/jobs/${job.jobId}/work-record`, { note: 'Rude record', photoUrls: photos.slice(-1) });
   const declined = await newBooking(customer, pro, {
     slotStart: '2027-01-12T09:00Z',
     photoUrls: [photos[0]],

@@ -96,7 +96,7 @@ test.each([
   async (_, reopen, restore) => {
     const url = await uploadPhoto(pro);
     await save({ note: 'New trap.', photoUrls: [url], dueAgainMonths: 1 });
-      await reopen();
+    await reopen();
     expect([await read(customer), await sees(customer, url), await dueFor(customer)]).toEqual([
       EMPTY,
       false,

@@ -12,7 +12,7 @@ import {
   visitAt,
 } from './people';
 import { uploadPhoto } from './photos';
-import { accept, enquiryTo, quoteOf } from './quotes';
+import { accept, complete, enquiryTo, quoteOf } from './quotes';
 import type { TestServer } from './test-server';
 
 let pairs = 0;
@@ -65,12 +65,21 @@ export async function livedInPair(server: TestServer) {
   const problemPhoto = await uploadPhoto(customer);
   await customer.post('/problems', { bookingId: done.id, description: names, photoUrls: [problemPhoto] });
   await pro.patch(`/me/clients/${done.clientId}`, { note: names });
+  const workPhoto = await uploadPhoto(pro);
+  await pro.put(`/jobs/${done.jobId}/work-record`, {
+    note: names,
+    photoUrls: [workPhoto],
+    dueAgainMonths: 12,
+  });
   const byPhone = await newOwnJob(pro, {
     clientId: done.clientId,
     title: names,
     visits: [visitAt('2027-01-20T09:00Z')],
   });
   await accept(pro, await pro.post(`/jobs/${byPhone.id}/quotes`, quoteOf(40, { note: names })));
+  const inPassing = await newOwnJob(pro, { clientId: done.clientId, visits: [visitAt('2027-01-19T09:00Z')] });
+  await complete(pro, inPassing.bookings[0]!);
+  await pro.put(`/jobs/${inPassing.id}/work-record`, { note: names, photoUrls: [workPhoto] });
   const ownClient = await pro.post('/me/clients', { name: `regular${n}x`, note: `dog${n}x` });
   await newOwnJob(pro, {
     clientId: ownClient.id,
@@ -137,6 +146,7 @@ export async function livedInPair(server: TestServer) {
         idOf(portrait),
         idOf(jobPhoto),
         idOf(sentPhoto),
+        idOf(workPhoto),
         idOf(problemPhoto),
       ],
       withheld: [
@@ -166,6 +176,7 @@ export async function livedInPair(server: TestServer) {
         `skill${n}x`,
         ...Object.values(base).map(digits),
         idOf(proPortrait),
+        idOf(workPhoto),
       ],
       withheld: [
         pro.email,

@@ -27,6 +27,8 @@ export const CONTENT_KINDS = {
   invoice_text: { en: 'Title, line or note of an invoice', fr: 'Titre, ligne ou note d’une facture' },
   invoice_client: { en: 'Name or address on an invoice', fr: 'Nom ou adresse sur une facture' },
   business_detail: { en: 'Business or payment detail', fr: 'Coordonnées d’entreprise ou de paiement' },
+  work_note: { en: 'Note of the work done', fr: 'Compte rendu des travaux' },
+  work_photo: { en: 'Photo of the work done', fr: 'Photo d’un compte rendu' },
   cancel_reason: { en: 'Reason for cancelling or declining', fr: 'Motif d’annulation ou de refus' },
   notifications: { en: 'Names in notifications', fr: 'Noms dans les notifications' },
 } satisfies Record<string, Translated>;

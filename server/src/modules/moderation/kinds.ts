@@ -27,6 +27,7 @@ import { removeBio, removeServiceName, removeSkill } from '../people/tradespeopl
 import { removePhoto } from '../photos/remove-photos';
 import { detachProblemPhoto, removeProblemText } from '../problems/problem-content';
 import { removeReply, removeReviewedServiceName, setReviewsHidden } from '../reviews/remove-content';
+import { detachWorkPhoto, removeWorkNote } from '../work-records/record-content';
 import { readAllReviews, readBooking, readJob, readProfile, readReply, readReview } from './read-content';
 
 /** How to find the texts and photos in whatever can be reported. */
@@ -93,6 +94,8 @@ export const KINDS: Record<ContentKind, Kind> = {
   invoice_text: { removal: [removeInvoiceText] },
   invoice_client: { removal: [removeClientName, removeClientAddress] },
   business_detail: { removal: [removeBusinessDetail] },
+  work_note: { removal: [removeWorkNote] },
+  work_photo: { removal: [detachWorkPhoto, removePhoto] },
   cancel_reason: { removal: [removeCancelReason] },
   notifications: { removal: [removeNamesFromNotifications] },
 };

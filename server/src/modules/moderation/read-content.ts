@@ -4,6 +4,7 @@ import { readInvoiceItems } from '../billing/invoice-content';
 import { readJobContent } from '../jobs/job-content';
 import { isKnownTo } from '../people/clients/clients';
 import { shownQualifications } from '../people/qualifications/read-qualifications';
+import { recordItems } from '../work-records/record-content';
 import { readProblemItems } from '../problems/problem-content';
 
 const MAX_NOTIFICATIONS_QUOTED = 20;
@@ -51,6 +52,7 @@ export const readProfile: ReadContent = async (db, { targetId: id, viewerId }, n
 export const readJob: ReadContent = async (db, sought, now) => {
   const { targetId: jobId, viewerId } = sought;
   const content = await readJobContent(db, sought, now);
+  content?.items.push(...(await recordItems(db, jobId, viewerId)));
   content?.items.push(...(await readProblemItems(db, jobId, viewerId)));
   content?.items.push(...(await readInvoiceItems(db, jobId, content.authorId)));
   const notifications = await db

@@ -15,7 +15,9 @@ export async function notBookedAgain<Due extends DueWork>(db: Db, dueWork: Due[]
   return dueWork.filter((due) => {
     const dueAt = doorOf(due);
     // A job that the tradesperson entered may have no address, and is then taken to be at the same one.
-    return !laterJobs.some(({ job, door }) => (!door || !dueAt || isSameDoor(door, dueAt)) && repeats(job, due));
+    return !laterJobs.some(
+      ({ job, door }) => (!door || !dueAt || isSameDoor(door, dueAt)) && repeats(job, due),
+    );
   });
 }
 
@@ -45,7 +47,10 @@ function repeats(job: LaterJob, due: DueWork): boolean {
 /** Once the service or its tradesperson has gone, any job of the trade counts, if it was asked for near the date. */
 function standsIn({ trades, createdAt }: LaterJob, due: DueWork): boolean {
   if (due.bookable && due.hasService) return false;
-  return createdAt >= shift(new Date(due.dueOn), -NEAR_THE_DATE) && trades.some((trade) => due.trades.includes(trade));
+  return (
+    createdAt >= shift(new Date(due.dueOn), -NEAR_THE_DATE) &&
+    trades.some((trade) => due.trades.includes(trade))
+  );
 }
 
 function doorOf({ addressLine, flat, lat, lon }: JobOfWork): ReadDoor | undefined {

@@ -4,7 +4,18 @@ import type { Db, Tables } from '../../db/schema';
 import { isBookableBy } from '../people/tradespeople/is-visible';
 
 /** Who had what done, and where. */
-export const WORK_COLUMNS = ['jobs.id', 'jobs.customerId', 'clientId', 'serviceId', 'serviceName', 'trades', 'jobs.addressLine', 'flat', 'lat', 'lon'] as const;
+export const WORK_COLUMNS = [
+  'jobs.id',
+  'jobs.customerId',
+  'clientId',
+  'serviceId',
+  'serviceName',
+  'trades',
+  'jobs.addressLine',
+  'flat',
+  'lat',
+  'lon',
+] as const;
 
 export interface JobOfWork {
   id: string;

@@ -38,12 +38,19 @@ async function remindBatch(trx: Trx, now: Date): Promise<number> {
       as later (id, at)
     where job_id = later.id`.execute(trx);
 
-  await remindOf(trx, records.filter(({ next }) => !next).map(({ jobId }) => jobId), now);
+  await remindOf(
+    trx,
+    records.filter(({ next }) => !next).map(({ jobId }) => jobId),
+    now,
+  );
   return claimed.length;
 }
 
 async function remindOf(trx: Trx, jobIds: string[], now: Date): Promise<void> {
-  const wanted = await selectDueWork(trx).where('jobId', '=', anyOf(jobIds)).where('reminderOn', '=', true).execute();
+  const wanted = await selectDueWork(trx)
+    .where('jobId', '=', anyOf(jobIds))
+    .where('reminderOn', '=', true)
+    .execute();
   const due = await notBookedAgain(trx, wanted);
   const visits = await selectBookings(trx)
     .where('bookings.id', '=', anyOf(due.map(({ visitId }) => visitId)))

@@ -29,6 +29,7 @@ import { SafetyAdvice } from '../../places/safety/safety-advice';
 import { BookingProblem } from '../../problems/problem-rows';
 import { useProblemActions } from '../../problems/use-problem-actions';
 import { BookingReview } from '../../reviews/booking-review';
+import { AfterWork } from './after-work';
 import { BookingQuotes } from './booking-quotes';
 import { DisputedBanner, PromptCard, ReasonBanner } from './disagreement';
 import { Headline } from './headline';
@@ -110,6 +111,7 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
             {quotedJob && <BookingQuotes job={quotedJob} room={roomForQuotes} />}
             <BookingInvoices booking={booking} />
             <WhatNext booking={booking} />
+            <AfterWork booking={booking} />
             {user.role === 'customer' && visits}
             {user.role === 'customer' && <Timeline booking={booking} />}
             <OtherParty booking={booking} />

@@ -49,6 +49,13 @@ export async function listDueAgain({
     due,
     query.limit,
     (record) => [record.dueOn, record.seq],
-    ({ id, visitId, serviceName, clientName, dueOn }) => ({ id, bookingId: visitId, title: serviceName, clientName, date: dueOn, addressLabel: homeOf(homes, id)?.label ?? null }),
+    ({ id, visitId, serviceName, clientName, dueOn }) => ({
+      id,
+      bookingId: visitId,
+      title: serviceName,
+      clientName,
+      date: dueOn,
+      addressLabel: homeOf(homes, id)?.label ?? null,
+    }),
   );
 }
