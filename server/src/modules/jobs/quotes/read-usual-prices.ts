@@ -10,8 +10,8 @@ const HAS_WORDS = /[\p{L}\p{N}]/u;
 
 interface Paper extends PricedLines {
   createdAt: Date;
-  /** It started from a price, which decided whether its own prices include tax. */
-  followsAPrice?: boolean;
+  /** The job's price then decided whether its prices include tax, and not a habit. */
+  startedFromPrice?: boolean;
 }
 
 export async function readUsualPrices({
@@ -33,7 +33,7 @@ export async function readUsualPrices({
   const [latest] = papers;
   if (!latest) return { latest: null, lines: [] };
   const taxRate = latest.lines.find((line) => line.taxRate > 0)?.taxRate ?? 0;
-  const { pricesIncludeTax } = papers.find(({ followsAPrice }) => !followsAPrice) ?? latest;
+  const { pricesIncludeTax } = papers.find(({ startedFromPrice }) => !startedFromPrice) ?? latest;
   return {
     latest: { currency: latest.currency, pricesIncludeTax, taxRate },
     lines: [...lines.values()].slice(0, LINES_GIVEN),
@@ -60,7 +60,7 @@ async function latestInvoices(db: Db, tradespersonId: string): Promise<Paper[]> 
     .selectFrom('invoices')
     .innerJoin('jobs', 'jobs.id', 'invoices.jobId')
     .select(['invoices.currency', 'pricesIncludeTax', 'lines', 'invoices.createdAt'])
-    .select(sql<boolean>`coalesce(agreed_price, price_from) is not null`.as('followsAPrice'))
+    .select(sql<boolean>`coalesce(agreed_price, price_from) is not null`.as('startedFromPrice'))
     .where('invoices.tradespersonId', '=', tradespersonId)
     .where('invoices.kind', '=', 'invoice')
     .where('deposit', '=', false)
