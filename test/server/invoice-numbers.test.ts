@@ -28,7 +28,7 @@ test('numbers have no gap or repeat while servers race, requests are refused and
     expect(replies[1].body).toEqual(replies[0].body);
     if (nth % 3 === 1) {
       const credits = await onBoth(pro, ({ send }) => send('POST', `/invoices/${replies[0].body.id}/credit`));
-      expect(credits.map(({ status }) => status).sort()).toEqual([201, 409]);
+      expect(credits.map(({ status }) => status).sort((a, b) => a - b)).toEqual([201, 409]);
     }
     return replies[0].status;
   });
@@ -75,7 +75,7 @@ test('racing payments never pass what is due, and one removed twice is taken off
     replies
       .flat()
       .map(({ status }) => status)
-      .sort(),
+      .sort((a, b) => a - b),
   ).toEqual([201, 201, 400, 400, 400, 400]);
 
   const { payments } = await pro.get(path);

@@ -38,13 +38,14 @@ export function emptyRows<Table extends keyof Tables>(
   table: Table,
   rows: Rows<Table>,
   values: Values<Updateable<Tables[Table]>>,
+  batchSize = BATCH_SIZE,
 ): EraseStep {
   const columns = sql.join(Object.keys(values).map((column) => sql.ref(column)));
   const emptied = sql.join(Object.values(values));
   const update = sql`update ${sql.table(table)} set (${columns}) = row(${emptied})`;
   return (trx, userId) => {
     const left = sql<SqlBool>`(${conditionFor(rows, userId)}) and (${columns}) is distinct from (${emptied})`;
-    return changeBatch(trx, table, left, update, BATCH_SIZE);
+    return changeBatch(trx, table, left, update, batchSize);
   };
 }
 

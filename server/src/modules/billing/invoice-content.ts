@@ -1,10 +1,10 @@
 import { UNNAMED } from '@tradesman/contract/text/account-names';
 import { sql, type RawBuilder } from 'kysely';
-import { emptyRows, eraseAll } from '../../db/erase-rows';
 import type { Db } from '../../db/schema';
 import { textItems, type Item, type RemoveItem } from '../../user-content';
 import { linesWithout, NO_WORDS } from '../jobs/quotes/quote-content';
 import { UNNAMED_SERVICE } from '../people/tradespeople/remove-content';
+import { rewriteInvoices } from './rewrite-invoices';
 
 // An operator's removal, like an erasure, changes an issued invoice's words and never its amounts.
 
@@ -27,7 +27,7 @@ export async function readInvoiceItems(db: Db, jobId: string, authorId: string):
     .selectFrom('businesses')
     .select('seller')
     .where('userId', '=', authorId)
-    .where(({ exists }) => exists(db.selectFrom('quotes').select('id').where('jobId', '=', jobId)))
+    .where((is) => is.exists(db.selectFrom('quotes').select('id').where('jobId', '=', jobId)))
     .executeTakeFirst();
   const details = invoices.flatMap(({ sellerName, seller, waysToPay }) =>
     Object.values({ sellerName, ...seller, ...waysToPay }),
@@ -55,12 +55,10 @@ export const removeInvoiceText: RemoveItem = (trx, { id: jobId, text }) =>
     .execute();
 
 export const removeInvoicedTitle: RemoveItem = (trx, { author, text }) =>
-  eraseAll(
+  rewriteInvoices(
     trx,
-    author.id,
-    emptyRows('invoices', (id, where) => where('tradespersonId', '=', id).and('title', '=', text), {
-      title: UNNAMED_SERVICE[author.language],
-    }),
+    { tradespersonId: author.id, title: text ?? '' },
+    { title: UNNAMED_SERVICE[author.language] },
   );
 
 /** From every one of its author's papers, since a false bank account is a danger to all of their clients. */
@@ -72,7 +70,7 @@ export const removeBusinessDetail: RemoveItem = async (trx, { author, text }) =>
   const details = { seller: without('seller'), waysToPay: without('waysToPay') };
   await trx.updateTable('businesses').set(details).where('userId', '=', author.id).execute();
   const sellerName = replacing('sellerName', text, unnamed);
-  await eraseAll(trx, author.id, emptyRows('invoices', ['tradespersonId'], { ...details, sellerName }));
+  await rewriteInvoices(trx, { tradespersonId: author.id }, { ...details, sellerName });
 };
 
 export const removeClientName: RemoveItem = (trx, { author, text }) =>

@@ -1,6 +1,8 @@
 import { invoicesApi } from '@tradesman/contract/api/invoices';
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import { deleteRows, emptyRows, type EraseStep } from '../../db/erase-rows';
 import { rowsInPages } from '../../db/in-pages';
+import type { Tables } from '../../db/schema';
 import type { Feature } from '../../feature';
 import { NO_WORDS } from '../jobs/quotes/quote-content';
 import { WORDLESS_QUOTE } from '../jobs/quotes/write-quotes';
@@ -11,15 +13,29 @@ import { showInvoice } from './show-invoice';
 
 // An invoice's words may name either party. Its number, dates, amounts and payments stay.
 const WORDLESS = { title: NO_WORDS, note: null, lines: WORDLESS_QUOTE.lines };
-const NO_CLIENT = { ...WORDLESS, clientName: null, clientAddress: null };
-const NO_SELLER = { ...WORDLESS, seller: null, sellerName: null, waysToPay: null };
+// Each may have a hundred lines.
+const INVOICES_PER_STATEMENT = 100;
+
+const invoice = expressionBuilder<Tables, 'invoices'>();
+
+const eraseSeller: EraseStep = emptyRows(
+  'invoices',
+  (userId) => invoice('tradespersonId', '=', userId).and('sellerName', 'is not', null),
+  { ...WORDLESS, seller: null, sellerName: null, waysToPay: null },
+  INVOICES_PER_STATEMENT,
+);
+
+function eraseClient(isTheirs: (id: string) => Expression<SqlBool>): EraseStep {
+  return emptyRows(
+    'invoices',
+    (id) => invoice('clientName', 'is not', null).and(isTheirs(id)),
+    { ...WORDLESS, clientName: null, clientAddress: null },
+    INVOICES_PER_STATEMENT,
+  );
+}
 
 /** As for their jobs, it leaves alone what they booked from an account of their own. */
-export const forgetClient: EraseStep = emptyRows(
-  'invoices',
-  (clientId, where) => where.and({ clientId, customerId: null }),
-  NO_CLIENT,
-);
+export const forgetClient: EraseStep = eraseClient((clientId) => invoice.and({ clientId, customerId: null }));
 
 export const personalData: Feature['personalData'] = {
   businesses: { ownedBy: ['userId'], export: readBusiness },
@@ -31,18 +47,19 @@ export const personalData: Feature['personalData'] = {
       ),
     erase: [
       // Those of own jobs have no other party to keep them.
-      deleteRows('invoices', (tradespersonId, where) => where.and({ tradespersonId, customerId: null })),
-      emptyRows('invoices', ['tradespersonId'], NO_SELLER),
-      // By their client's records, which also finds the jobs that were entered for them.
-      emptyRows(
+      deleteRows(
         'invoices',
-        (userId, where) =>
-          where(
-            'clientId',
-            'in',
-            where.selectFrom('clients').select('clients.id').where('userId', '=', userId),
-          ),
-        NO_CLIENT,
+        (tradespersonId) => invoice.and({ tradespersonId, customerId: null }),
+        INVOICES_PER_STATEMENT,
+      ),
+      eraseSeller,
+      // Going by the records kept of them also finds the jobs that were entered for them.
+      eraseClient((userId) =>
+        invoice(
+          'clientId',
+          'in',
+          invoice.selectFrom('clients').select('clients.id').where('userId', '=', userId),
+        ),
       ),
     ],
   },

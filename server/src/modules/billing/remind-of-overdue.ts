@@ -34,7 +34,7 @@ export function remindOfOverdueInvoices({ db }: Context, now: Date): Promise<voi
       const overdue = await trx
         .selectFrom('invoices')
         .select(INVOICE_SUMMARY_COLUMNS)
-        .select(({ ref }) => zoneNameOf(ref('invoices.tradespersonId')).as('timezone'))
+        .select((eb) => zoneNameOf(eb.ref('invoices.tradespersonId')).as('timezone'))
         .where((is) => is('due', '>', is.lit(0)))
         .where('remindAt', '<=', now)
         .limit(BATCH)

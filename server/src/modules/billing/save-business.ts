@@ -10,6 +10,7 @@ import { presentAddress } from '../people/account/email-addresses';
 import { requireCurrentPassword, wrongCurrentPassword } from '../people/auth/check-password';
 import { changeBooks } from './change-books';
 import { hasAnyWayToPay, readBusiness } from './read-business';
+import { rewriteInvoices } from './rewrite-invoices';
 import { readWaysToPay } from './typed-ways-to-pay';
 
 const WAYS_TO_PAY_CHANGED: Translated<[title: string, body: string]> = {
@@ -58,13 +59,9 @@ async function completeInvoices(
   seller: Seller,
   waysToPay: WaysToPay | null,
 ): Promise<void> {
-  const issued = trx.updateTable('invoices').where('tradespersonId', '=', tradespersonId);
-  await issued.set({ seller, sellerName: seller.legalName }).where('seller', 'is', null).execute();
+  await rewriteInvoices(trx, { tradespersonId, seller: null }, { seller, sellerName: seller.legalName });
   if (waysToPay)
-    await issued
-      .set({ waysToPay })
-      .where((is) => is.and({ kind: 'invoice', waysToPay: null }))
-      .execute();
+    await rewriteInvoices(trx, { tradespersonId, kind: 'invoice', waysToPay: null }, { waysToPay });
 }
 
 /** The mail goes out even when alerts are off, since an intruder could have turned them off. */
