@@ -3,13 +3,16 @@ import { copyFile, readdir, readFile } from 'node:fs/promises';
 import { request as httpsRequest } from 'node:https';
 import { join } from 'node:path';
 import { connect } from 'node:tls';
+import { DAY, shift } from '@tradesman/contract/rules/durations';
 import { freePort } from '@tradesman/dev/ports';
 import { requireWebApp } from '@tradesman/server/http/web-app';
 import { Agent, fetch } from 'undici';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { AS_CALENDAR, calendarOf, eventAt } from '../support/calendar';
 import { startCalendarHost } from '../support/calendar-host';
-import { PASSWORD } from '../support/people';
+import { newInvoice } from '../support/invoices';
+import { invoicePdf } from '../support/pdf';
+import { newOwnJob, newTradesperson, PASSWORD, visitAt } from '../support/people';
 import {
   prepareSite,
   runProductionServer,
@@ -148,6 +151,12 @@ describe('two servers started together on an empty database, one with TLS and on
       .toContainEqual(
         expect.objectContaining({ to: 'first@example.com', text: expect.stringMatching(/\d{8}/) }),
       );
+  });
+
+  test('an invoice is drawn with the fonts that are installed', async () => {
+    const pro = await newTradesperson({ url: proxiedUrl }, { displayName: 'Юрий Ёлкин' });
+    const job = await newOwnJob(pro, { visits: [visitAt(shift(new Date(), DAY).toISOString())] });
+    expect((await invoicePdf(pro, await newInvoice(pro, job.id))).text).toContain('Юрий Ёлкин Invoice');
   });
 
   test('a calendar file is read, and no calendar is fetched from this machine', async () => {

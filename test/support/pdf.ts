@@ -3,6 +3,8 @@ import sharp from 'sharp';
 import { getDocumentProxy, getMeta, renderPageAsImage } from 'unpdf';
 import type { Person } from './people';
 
+// unpdf is held at 1.1, since the PDF.js in 1.4 draws no text on Node 20.
+
 /** Reads it with PDF.js. Each run of white space in `text` is one plain space. */
 export async function readPdf(bytes: Uint8Array) {
   const pdf = await getDocumentProxy(new Uint8Array(bytes));

@@ -70,7 +70,7 @@ function howToPay({ request, alreadyPaid, details, note, link, code }: PaymentIn
 
 function transferCode(code: boolean[][], { formats }: View): Html {
   const { viewBox, path } = qrOutline(code);
-  return html`<figure class="row">
+  return html`<figure class="stack">
     <svg class="code" viewBox="${viewBox}" aria-hidden="true"><path d="${path}" /></svg>
     <figcaption class="small">${PAPER_WORDING[formats.language].scan}</figcaption>
   </figure>`;

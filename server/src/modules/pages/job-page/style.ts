@@ -44,9 +44,12 @@ export const JOB_PAGE_STYLE = css`
     -webkit-user-select: all;
     user-select: all;
   }
+  figure {
+    justify-items: center;
+    text-align: center;
+  }
   .code {
-    flex: none;
-    width: ${space(40)}px;
+    width: ${space(44)}px;
     border-radius: ${space(1)}px;
     background: white;
   }
