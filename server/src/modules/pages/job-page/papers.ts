@@ -46,7 +46,7 @@ function paperHandler(
     const link = await openLink(db, params.token, now);
     const paper = link?.isForClient && (await find(call, link));
     if (!paper)
-      return void (await reply.type(HTML).send(renderDeadLink(reply, language, WORDING[language].ended)));
+      return reply.type(HTML).send(renderDeadLink(reply, language, WORDING[language].ended));
 
     const { area, tradesperson } = link.job;
     const client = { ...paper.client, address: area };

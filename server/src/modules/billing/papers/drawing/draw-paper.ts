@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { COLORS } from '@tradesman/contract/look/tokens';
 import type { Paper } from '../paper';
 import { PAPER_WORDING } from '../wording';
@@ -28,7 +29,9 @@ export async function drawPaper(paper: Paper): Promise<Buffer> {
   await drawLines(sheet, paper, roomForTotals(paper));
   drawTotals(sheet, paper);
   drawSection(sheet, words.visits, paper.visits.join('\n'));
+  await letOthersRun();
   drawSection(sheet, words.note, paper.note);
+  await letOthersRun();
   drawPayment(sheet, paper);
   drawOutcome(sheet, paper);
   if (seller.legalNotes) drawLegalNotes(sheet, seller.legalNotes);

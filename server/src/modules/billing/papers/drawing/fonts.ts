@@ -8,6 +8,8 @@ export type Fonts = Record<'regular' | 'strong', Font>;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 // No language stacks more, and a tower of them would cover the lines above.
 const PILED_ACCENTS = /(\p{M}{4})\p{M}+/gu;
+// The font has it, but a long note in it would hold the server up for most of a second.
+const SLOW_TO_SHAPE = /\p{Script=Devanagari}/u;
 const LONGEST_SYLLABLE = 6;
 const UNKNOWN = '\ufffd';
 
@@ -34,7 +36,7 @@ async function open(weight: string): Promise<Font> {
 
 /** Letters that the font lacks are spelt in Latin ones between brackets. Any other sign that it lacks becomes �. */
 export function printable(text: string, font: Font): string {
-  const has = (sign: string): boolean => font.hasGlyphForCodePoint(sign.codePointAt(0) ?? 0);
+  const has = (sign: string): boolean => !SLOW_TO_SHAPE.test(sign) && font.hasGlyphForCodePoint(sign.codePointAt(0) ?? 0);
   const spell = (letter: string): string =>
     has(letter) ? letter : `[${anyAscii(letter).slice(0, LONGEST_SYLLABLE) || UNKNOWN}]`;
   return text
