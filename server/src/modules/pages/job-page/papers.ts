@@ -45,8 +45,7 @@ function paperHandler(
     const { db, params, reply, language, now } = call;
     const link = await openLink(db, params.token, now);
     const paper = link?.isForClient && (await find(call, link));
-    if (!paper)
-      return reply.type(HTML).send(renderDeadLink(reply, language, WORDING[language].ended));
+    if (!paper) return reply.type(HTML).send(renderDeadLink(reply, language, WORDING[language].ended));
 
     const { area, tradesperson } = link.job;
     const client = { ...paper.client, address: area };

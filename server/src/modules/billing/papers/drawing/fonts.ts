@@ -36,7 +36,8 @@ async function open(weight: string): Promise<Font> {
 
 /** Letters that the font lacks are spelt in Latin ones between brackets. Any other sign that it lacks becomes �. */
 export function printable(text: string, font: Font): string {
-  const has = (sign: string): boolean => !SLOW_TO_SHAPE.test(sign) && font.hasGlyphForCodePoint(sign.codePointAt(0) ?? 0);
+  const has = (sign: string): boolean =>
+    !SLOW_TO_SHAPE.test(sign) && font.hasGlyphForCodePoint(sign.codePointAt(0) ?? 0);
   const spell = (letter: string): string =>
     has(letter) ? letter : `[${anyAscii(letter).slice(0, LONGEST_SYLLABLE) || UNKNOWN}]`;
   return text
