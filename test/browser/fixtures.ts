@@ -2,9 +2,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 import {
   test as base,
   expect,
-  type BrowserContext,
   type BrowserContextOptions,
   type Page,
+  type WebError,
 } from '@playwright/test';
 import { mapStyle } from '@tradesman/dev/stand-ins/map-style';
 import { landTile } from '@tradesman/dev/stand-ins/map-tiles';
@@ -13,6 +13,7 @@ import { BUILT_APP } from '../support/built-app';
 import type { Person } from '../support/people';
 import { startSharedServer, type SharedServer } from '../support/shared-server';
 import type { Overrides, TestServer } from '../support/test-server';
+import { lendPhones, type Loan, type Phones } from './phones';
 
 export { expect };
 
@@ -27,6 +28,7 @@ interface WorkerFixtures {
   /** A file that sets these gets workers of its own. */
   serverSettings: Overrides['settings'];
   sharedServer: SharedServer;
+  borrowPhone: Phones;
 }
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
@@ -49,33 +51,33 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
+  borrowPhone: [
+    ({ browser, sharedServer }, provide) => provide(lendPhones(browser, sharedServer.url)),
+    { scope: 'worker' },
+  ],
+
   async server({ sharedServer }, provide) {
     await provide(sharedServer);
     await sharedServer.reset();
     sharedServer.checkLog();
   },
 
-  async openApp({ browser, server }, provide) {
-    const phones: BrowserContext[] = [];
+  async openApp({ borrowPhone, server }, provide) {
+    const loans: Loan[] = [];
     const uncaught: Error[] = [];
-    await provide(async (person, path = '/', device = {}) => {
-      const localStorage = person
-        ? [
-            { name: 'token', value: person.token },
-            { name: 'account.user', value: JSON.stringify(await person.get('/me')) },
-          ]
-        : [];
-      const phone = await browser.newContext({
-        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
-        ...device,
-      });
-      phones.push(phone);
-      phone.on('weberror', (failure) => uncaught.push(failure.error()));
-      const page = await phone.newPage();
+    const noteUncaught = (failure: WebError) => uncaught.push(failure.error());
+    await provide(async (person, path = '/', device) => {
+      const stored = person && { token: person.token, 'account.user': JSON.stringify(await person.get('/me')) };
+      const loan = await borrowPhone(stored ?? {}, device);
+      loans.push(loan);
+      const page = await loan.context.on('weberror', noteUncaught).newPage();
       await page.goto(`${server.url}/app${path}`);
       return page;
     });
-    await Promise.all(phones.map((phone) => phone.close()));
+    for (const { context, giveBack } of loans) {
+      await giveBack();
+      context.off('weberror', noteUncaught);
+    }
     expect(uncaught).toEqual([]);
   },
 });

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { chromium, expect, test, type BrowserContext, type Page } from '@playwright/test';
 import { DAY } from '@tradesman/contract/rules/durations';
 import { migrate } from '@tradesman/server/db/migrate';
-import { installedChromium } from '../support/chromium';
+import { thriftyChromium } from '../support/chromium';
 import { PARIS, PASSWORD } from '../support/people';
 import { loadTestPlaces } from '../support/places';
 import { prepareSite, runProductionServer, type Site } from '../support/production-server';
@@ -50,8 +50,8 @@ test.afterAll(async () => {
 /** A browser that keeps its storage on disk. An uncaught error or a breach of the content security policy is a fault. */
 async function switchOnPhoneOf(owner: string) {
   const phone = await chromium.launchPersistentContext(join(site.folder, owner), {
-    ...installedChromium,
-    args: [...installedChromium.args, site.chromiumArgument],
+    ...thriftyChromium,
+    args: [...thriftyChromium.args, site.chromiumArgument],
     serviceWorkers: 'allow',
   });
   phones.push(phone);

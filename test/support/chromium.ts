@@ -16,3 +16,16 @@ export const installedChromium = {
   // Keeps the browser from calling any host but this one.
   args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost', '--disable-quic'],
 };
+
+/** The same, tuned to spend the least on tests. It is no use for timing the app. */
+export const thriftyChromium = {
+  ...installedChromium,
+  args: [
+    ...installedChromium.args,
+    // A page lives for seconds, which is too short for V8's optimising compilers to pay.
+    '--js-flags=--no-turbofan --no-maglev --no-flush-bytecode --single-threaded-gc --min-semi-space-size=32',
+    // A context's pages then share what V8 has compiled.
+    '--process-per-site',
+    '--disable-gpu-compositing',
+  ],
+};
