@@ -8,10 +8,11 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import appJson from './app.json' with { type: 'json' };
 import { copyMapFiles } from './copy-map-files.mjs';
+import { minifyScripts } from './minify-scripts.mjs';
 import { firstPaint } from './web-page/first-paint.mjs';
 import { HOME_SCREEN_TAGS, manifestOf } from './web-page/home-screen.mjs';
 
-execSync('expo export --platform web', {
+execSync('expo export --platform web --no-minify --source-maps', {
   stdio: 'inherit',
   // The built app talks to the server that serves it, whatever address is set for phones.
   env: {
@@ -22,6 +23,8 @@ execSync('expo export --platform web', {
     EXPO_OFFLINE: '1',
   },
 });
+
+await minifyScripts('dist/_expo/static/js/web', 'source-maps');
 
 // The export has taken along the development server's copy, from public/.
 await rm('dist/app', { recursive: true, force: true });

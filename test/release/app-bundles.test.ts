@@ -10,18 +10,14 @@ const HERMES_MAGIC = 'c61fbc03c103191f';
 let folder: string;
 beforeAll(async () => {
   folder = await mkdtemp(join(tmpdir(), 'tradesman-'));
-  const exportTo = (name: string, platforms: string[], settings = {}) =>
-    expo(APP_FOLDER, ['export', ...platforms, '--source-maps', '--output-dir', join(folder, name)], settings);
-  // Exported with no address, as `npm run build` does, the web app is quick to take from that build's cache.
-  await Promise.all([
-    exportTo('phones', ['-p', 'ios', '-p', 'android'], { EXPO_PUBLIC_API_URL: SERVER_URL }),
-    exportTo('web', ['-p', 'web']),
-  ]);
+  await expo(APP_FOLDER, ['export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', folder], {
+    EXPO_PUBLIC_API_URL: SERVER_URL,
+  });
 }, 900_000);
 afterAll(() => rm(folder, { recursive: true }));
 
 async function filesOf(platform: string, extension: string) {
-  const scripts = join(folder, platform === 'web' ? 'web' : 'phones', '_expo/static/js', platform);
+  const scripts = platform === 'web' ? join(APP_FOLDER, 'source-maps') : join(folder, '_expo/static/js', platform);
   const names = (await readdir(scripts)).filter((name) => name.endsWith(extension));
   return Promise.all(names.map((name) => readFile(join(scripts, name))));
 }
