@@ -10,9 +10,9 @@ const HERMES_MAGIC = 'c61fbc03c103191f';
 let folder: string;
 beforeAll(async () => {
   folder = await mkdtemp(join(tmpdir(), 'tradesman-'));
-  await expo(APP_FOLDER, ['export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', folder], {
-    EXPO_PUBLIC_API_URL: SERVER_URL,
-  });
+  // Other tests keep the cores busy, and each further worker would have to warm up a Babel of its own.
+  const options = ['-p', 'ios', '-p', 'android', '--max-workers', '1', '--source-maps'];
+  await expo(APP_FOLDER, ['export', ...options, '--output-dir', folder], { EXPO_PUBLIC_API_URL: SERVER_URL });
 }, 900_000);
 afterAll(() => rm(folder, { recursive: true }));
 

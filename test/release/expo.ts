@@ -13,6 +13,8 @@ export function expo(cwd: string, args: string[], settings = {}) {
     env: {
       ...process.env,
       NODE_ENV: 'production',
+      // Babel makes much short-lived garbage.
+      NODE_OPTIONS: '--max-semi-space-size=128',
       CI: '1',
       EXPO_NO_DOTENV: '1',
       EXPO_NO_TELEMETRY: '1',
