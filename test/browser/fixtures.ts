@@ -1,11 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import {
-  test as base,
-  expect,
-  type BrowserContextOptions,
-  type Page,
-  type WebError,
-} from '@playwright/test';
+import { test as base, expect, type BrowserContextOptions, type Page, type WebError } from '@playwright/test';
 import { mapStyle } from '@tradesman/dev/stand-ins/map-style';
 import { landTile } from '@tradesman/dev/stand-ins/map-tiles';
 import { serveWebApp } from '@tradesman/server/http/web-app';
@@ -67,7 +61,10 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     const uncaught: Error[] = [];
     const noteUncaught = (failure: WebError) => uncaught.push(failure.error());
     await provide(async (person, path = '/', device) => {
-      const stored = person && { token: person.token, 'account.user': JSON.stringify(await person.get('/me')) };
+      const stored = person && {
+        token: person.token,
+        'account.user': JSON.stringify(await person.get('/me')),
+      };
       const loan = await borrowPhone(stored ?? {}, device);
       loans.push(loan);
       const page = await loan.context.on('weberror', noteUncaught).newPage();

@@ -17,7 +17,8 @@ beforeAll(async () => {
 afterAll(() => rm(folder, { recursive: true }));
 
 async function filesOf(platform: string, extension: string) {
-  const scripts = platform === 'web' ? join(APP_FOLDER, 'source-maps') : join(folder, '_expo/static/js', platform);
+  const scripts =
+    platform === 'web' ? join(APP_FOLDER, 'source-maps') : join(folder, '_expo/static/js', platform);
   const names = (await readdir(scripts)).filter((name) => name.endsWith(extension));
   return Promise.all(names.map((name) => readFile(join(scripts, name))));
 }
