@@ -37,7 +37,7 @@ test('a second tap does nothing, and Start and Complete are undone where they we
   await expect(button(day, /^Complete.*10:00/)).toBeVisible();
   await answer(day, /^Start.*11:00/, 'is still in progress', 'Start now');
   await press(day, /^Undo.*11:00/);
-  await answer(day, /^Complete.*10:00/, 'moves to History', 'Mark as completed');
+  await tapTwice(button(day, /^Complete.*10:00/));
   await tapTwice(button(day, /^Undo.*10:00/));
   await expect(button(day, /^Complete.*10:00/)).toBeVisible();
   expect(await statuses()).toEqual(['in_progress', 'confirmed']);

@@ -40,8 +40,8 @@ const dueFor = async (person: Person) => (await person.get('/me/due-again')).ite
 const sees = async (person: Person, url: string) => (await person.send('GET', url)).status === 200;
 const idOf = (url: string) => url.split('/').pop()!;
 
-async function ownJobDone() {
-  const job = await newOwnJob(pro);
+async function ownJobDone(changes = {}) {
+  const job = await newOwnJob(pro, changes);
   await complete(pro, job.bookings[0]);
   return job;
 }
@@ -190,6 +190,15 @@ test('an own job reminds the tradesperson, until they forget the client', async 
   await pro.delete(`/me/clients/${job.clientId}?forget=true`);
   expect(await dueFor(pro)).toEqual([]);
   expect(await findInDatabase(server.db, ['gnome', idOf(url)])).toEqual([]);
+});
+
+test('a customer’s purge also erases the records of jobs that were entered for them', async () => {
+  const [job, url] = [await ownJobDone({ clientId: done.clientId }), await uploadPhoto(pro)];
+  await save({ note: 'Key under the heron.', photoUrls: [url] }, job.id);
+  await customer.delete('/me');
+  expect((await save({ note: 'Behind the heron.' }, job.id)).status).toBe(404);
+  await server.travelTo(afterNoon(8 * DAY));
+  expect(await findInDatabase(server.db, ['heron', idOf(url)])).toEqual([]);
 });
 
 test('once the tradesperson is purged, the customer keeps only the date', async () => {

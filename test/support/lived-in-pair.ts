@@ -12,7 +12,7 @@ import {
   visitAt,
 } from './people';
 import { uploadPhoto } from './photos';
-import { accept, complete, enquiryTo, quoteOf } from './quotes';
+import { accept, enquiryTo, quoteOf } from './quotes';
 import type { TestServer } from './test-server';
 
 let pairs = 0;
@@ -77,9 +77,6 @@ export async function livedInPair(server: TestServer) {
     visits: [visitAt('2027-01-20T09:00Z')],
   });
   await accept(pro, await pro.post(`/jobs/${byPhone.id}/quotes`, quoteOf(40, { note: names })));
-  const inPassing = await newOwnJob(pro, { clientId: done.clientId, visits: [visitAt('2027-01-19T09:00Z')] });
-  await complete(pro, inPassing.bookings[0]!);
-  await pro.put(`/jobs/${inPassing.id}/work-record`, { note: names, photoUrls: [workPhoto] });
   const ownClient = await pro.post('/me/clients', { name: `regular${n}x`, note: `dog${n}x` });
   await newOwnJob(pro, {
     clientId: ownClient.id,

@@ -4,7 +4,7 @@ import { calendarOf, eventAt } from '../calendar';
 import { inputSchema, nameOf, type RawRequest } from './endpoints';
 
 export interface Examples {
-  /** By the path segment that comes before the id, `bookings`, or by all of them: `/me/jobs`. */
+  /** By the path segment that comes before the id, `bookings`, by all of them, `/me/jobs`, or by the whole path. */
   ids: Record<string, string>;
   /** For the fields whose schema does not say enough, by name or as `METHOD /path name`. */
   fields: Record<string, unknown>;
@@ -55,7 +55,7 @@ export function validRequest(endpoint: Endpoint, { ids, fields }: Examples): Raw
 
   const params = [...endpoint.path.matchAll(/(?<=([\w-]+))\/:(\w+)/g)].map(([, segment = '', name = '']) => [
     name,
-    example(name) ?? ids[endpoint.path.split(`/:${name}`)[0]!] ?? ids[segment] ?? NO_SUCH_ID,
+    example(name) ?? ids[endpoint.path] ?? ids[endpoint.path.split(`/:${name}`)[0]!] ?? ids[segment] ?? NO_SUCH_ID,
   ]);
   return {
     params: Object.fromEntries(params),

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { Booking } from '@tradesman/contract/api/bookings';
-import { isEarlyToStart } from '@tradesman/contract/rules/booking-state';
+import { isEarlyToStart, isOverdue } from '@tradesman/contract/rules/booking-state';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listedInProgress } from '../../../data/booking-lists';
@@ -49,9 +49,12 @@ export function useBookingActions(booking: Booking): BookingActions {
     const { ask, event } = offer;
     const unfinished = event === 'started' ? listedInProgress(client, booking.id) : undefined;
     const isPlainStart = event === 'started' && !unfinished && !isEarlyToStart(booking, now);
+    // It can be undone where it was tapped.
+    const isPlainComplete =
+      event === 'completed' && role === 'tradesperson' && now >= new Date(booking.slotStart) && !partEndedBy(event, booking) && !isOverdue(booking, now);
     setPressed(event);
     if (event === 'confirmed') void confirm(offer);
-    else if (isPlainStart || ask === 'undo') send(offer);
+    else if (isPlainStart || isPlainComplete || ask === 'undo') send(offer);
     else setAsked({ offer, booking, unfinished });
   }
 

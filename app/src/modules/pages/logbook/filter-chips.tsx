@@ -27,7 +27,7 @@ export function FilterChips({ addresses, chosen, onChange }: FilterChipsProps): 
         <FilterChip
           icon={chosen.address ? House : undefined}
           label={t('address')}
-          all={t('allAddresses')}
+          all={t('allAddresses')} shortAll={t('address')}
           options={addresses.map(({ id, label, addressLine, flat }) => ({
             value: id,
             label: label ?? streetLine(addressLine),
@@ -53,13 +53,15 @@ interface FilterChipProps<Value extends string> {
   label: string;
   /** Names the choice of no filter. */
   all: string;
+  /** In its place on the chip, so that three chips fit a row. */
+  shortAll?: string;
   options: Choice<Value>[];
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
 }
 
 function FilterChip<Value extends string>(props: FilterChipProps<Value>): ReactNode {
-  const { icon, label, all, options, value, onChange } = props;
+  const { icon, label, all, shortAll, options, value, onChange } = props;
   const [open, setOpen] = useState(false);
   const shown = options.find((option) => option.value === value)?.label ?? all;
   return (
@@ -67,7 +69,7 @@ function FilterChip<Value extends string>(props: FilterChipProps<Value>): ReactN
       <Chip
         icon={icon}
         trailingIcon={ChevronDown}
-        label={shown}
+        label={value ? shown : (shortAll ?? all)}
         aria-label={`${label}, ${shown}`}
         selected={!!value}
         onPress={() => setOpen(true)}

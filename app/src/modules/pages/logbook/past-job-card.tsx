@@ -11,13 +11,12 @@ import { Card } from '../../../ui/card';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import { space } from '../../../ui/tokens';
+import { SIZE, space } from '../../../ui/tokens';
 import { BookingSummary } from '../../jobs/bookings/booking-summary';
 import { useNextSteps } from '../../jobs/bookings/next-steps';
 import { useBookingWords } from '../../jobs/bookings/use-booking-words';
 import { useSayExtent } from '../../jobs/visits/use-say-extent';
 import { VisitStatuses } from '../../jobs/visits/visit-statuses';
-import { Icon } from '../../../ui/icon';
 
 export function PastJobCard({ job, namesAddress }: { job: PastJob; namesAddress: boolean }): ReactNode {
   const { t } = useTranslation('logbook');
@@ -33,38 +32,29 @@ export function PastJobCard({ job, namesAddress }: { job: PastJob; namesAddress:
     // The booking lists them all.
     onPress: () => router.push(invoiceIds.length > 1 ? `/booking/${job.id}` : `/invoice/${invoiceIds[0]}`),
   };
-  const actions = [...(invoiceIds.length > 0 ? [invoices] : []), ...Object.values(useNextSteps(job, true))];
+  const photos = { icon: Image, label: t('photos', { count: photoCount }), onPress: () => router.push(`/booking/${job.id}`) };
+  const actions = [...(invoiceIds.length > 0 ? [invoices] : []), ...(photoCount > 0 ? [photos] : []), ...Object.values(useNextSteps(job, true))];
   return (
-    <Card gap={1}>
+    <Card gap={0}>
       <BookingSummary booking={job}>
         <Text variant="small" color="muted">
           {dotted(other.displayName, date, extent, namesAddress && job.addressLabel)}
         </Text>
         {!!note && <Text numberOfLines={3}>{note}</Text>}
         {series?.nearby.some((visit) => visit.status !== status) && <VisitStatuses series={series} />}
-        {photoCount + costs.length > 0 && (
-          <Row gap={1.5}>
-            {photoCount > 0 && (
-              <>
-                <Icon icon={Image} />
-                <Text variant="small" color="muted">
-                  {t('photos', { count: photoCount })}
-                </Text>
-              </>
-            )}
-            <Stack gap={0} grow>
-              {costs.map((cost) => (
-                <Cost key={cost.currency} {...cost} />
-              ))}
-            </Stack>
-          </Row>
-        )}
       </BookingSummary>
-      {actions.length > 0 && (
-        <Row wrap gap={0} style={styles.actions}>
-          {actions.map((action) => (
-            <Button key={action.label} {...action} small variant="quiet" />
-          ))}
+      {actions.length + costs.length > 0 && (
+        <Row align="start" style={styles.foot}>
+          <Row wrap grow gap={0}>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} small variant="quiet" />
+            ))}
+          </Row>
+          <Stack gap={0} justify="center" style={styles.costs}>
+            {costs.map((cost) => (
+              <Cost key={cost.currency} {...cost} />
+            ))}
+          </Stack>
         </Row>
       )}
     </Card>
@@ -90,4 +80,4 @@ function Cost({ amount, currency, due }: JobCost): ReactNode {
 }
 
 // The buttons' words line up with the card's, and their touch area takes in its padding.
-const styles = StyleSheet.create({ actions: { marginHorizontal: -space(2), marginBottom: -space(3) } });
+const styles = StyleSheet.create({ foot: { marginStart: -space(2), marginBottom: -space(3) }, costs: { minHeight: SIZE.touch, maxWidth: '50%' } });

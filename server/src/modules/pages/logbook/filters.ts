@@ -3,6 +3,7 @@ import { TRADE_NAMES } from '@tradesman/contract/text/trade-names';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../../db/schema';
 import type { Caller } from '../../../http/access';
+import { notFound } from '../../../http/api-error';
 import { wordsOf } from '../../places/text/words';
 import { homeOf, type Home } from './read-homes';
 
@@ -13,7 +14,9 @@ export function isAtAddressAndOfTrade(
   { address, trade }: { address?: string; trade?: Trade },
   homes: Home[],
 ): Condition {
-  const isThere = address ? sql`job_id = any(${homeOf(homes, address)?.jobIds ?? []})` : sql`true`;
+  const home = address && homeOf(homes, address);
+  if (address && !home) throw notFound();
+  const isThere = home ? sql`job_id = any(${home.jobIds})` : sql`true`;
   return sql`${isThere} and ${trade ? sql`${trade} = any(trades)` : sql`true`}`;
 }
 

@@ -13,6 +13,8 @@ import { isAtAddressAndOfTrade } from './filters';
 import { homeOf, readHomes } from './read-homes';
 
 const SORT_KEY = z.tuple([date, z.int()]);
+// A yearly job shows from the day that it is done.
+const DAYS_SHOWN_AHEAD = 400;
 const DAYS_SHOWN_AFTERWARDS = 180;
 const READ_AT_ONCE = 50;
 
@@ -25,13 +27,14 @@ export async function listDueAgain({
   query,
   now,
 }: Call<typeof logbookApi.dueAgain>): Promise<Page<DueJob>> {
-  const earliest = addDays(dateOf(now.toISOString()), -DAYS_SHOWN_AFTERWARDS);
-  const [fromDate, fromSeq] = readCursor(query.cursor, SORT_KEY) ?? [earliest, 0];
+  const today = dateOf(now.toISOString());
+  const [fromDate, fromSeq] = readCursor(query.cursor, SORT_KEY) ?? [addDays(today, -DAYS_SHOWN_AFTERWARDS), 0];
   const homes = await readHomes(db, caller);
   const records = selectDueWork(db)
     .select(['workRecords.seq', OWN_CLIENT_NAME.as('clientName')])
     .where((is) => is.and({ remindedId: caller.id, reminderOn: true }))
     .where(isAtAddressAndOfTrade(query, homes))
+    .where('dueOn', '<=', addDays(today, DAYS_SHOWN_AHEAD))
     .orderBy('dueOn')
     .orderBy('workRecords.seq')
     .limit(READ_AT_ONCE);

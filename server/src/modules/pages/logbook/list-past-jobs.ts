@@ -66,7 +66,7 @@ export async function listPastJobs(call: Listing): Promise<LogbookPage> {
         entry: { ...entry, note, photoCount: photoIds.length, addressId },
       };
     });
-  return { ...page, items, years: years ?? [], addresses: homes };
+  return { ...page, items, years: years ?? [], addresses: homes.filter(({ hasPastJob }) => hasPastJob) };
 }
 
 /** One pass over the caller's entries gives both a page's ids, with one to spare, and the totals of them all. */

@@ -8,11 +8,12 @@ import { isSameDoor, readDoor, type Door, type ReadDoor } from '../../places/sam
 /** One door, however it was typed. Its id is its first job's. */
 export interface Home extends LogbookAddress {
   jobIds: string[];
+  hasPastJob: boolean;
 }
 
-type Spelling = Door & Pick<Home, 'label' | 'jobIds'>;
+type Spelling = Door & Pick<Home, 'label' | 'jobIds' | 'hasPastJob'>;
 
-/** Where a customer's past jobs were, the earliest first. A tradesperson has none, since most are hidden from them. */
+/** Where a customer's jobs are, the earliest first. A tradesperson has none, since most are hidden from them. */
 export async function readHomes(db: Db, { id, role }: Caller): Promise<Home[]> {
   if (role !== 'customer') return [];
   const label = addressLabelOf(id, {
@@ -22,10 +23,11 @@ export async function readHomes(db: Db, { id, role }: Caller): Promise<Home[]> {
     lon: sql`typed.lon`,
   });
   const { rows } = await sql<Spelling>`
-    select address_line, flat, lat, lon, job_ids, ${label} as label from (
-      select address_line, flat, lat, lon, array_agg(id order by jobs.seq) as job_ids, min(jobs.seq) as first
-      from logbook_entries entry join jobs on id = job_id
-      where entry.customer_id = ${id} and address_line is not null
+    select address_line, flat, lat, lon, job_ids, has_past_job, ${label} as label from (
+      select address_line, flat, lat, lon, array_agg(id order by jobs.seq) as job_ids, min(jobs.seq) as first,
+        count(job_id) > 0 as has_past_job
+      from jobs left join logbook_entries entry on job_id = id and entry.customer_id = ${id}
+      where jobs.customer_id = ${id} and address_line is not null
       group by address_line, flat, lat, lon) as typed
     order by first`.execute(db);
 
@@ -37,6 +39,7 @@ export async function readHomes(db: Db, { id, role }: Caller): Promise<Home[]> {
       continue;
     }
     home.jobIds.push(...spelling.jobIds);
+    home.hasPastJob ||= spelling.hasPastJob;
     home.label ??= spelling.label;
     // Once it has a flat, it takes no other.
     if (!home.unit) [home.flat, home.unit] = [spelling.flat, spelling.unit];
