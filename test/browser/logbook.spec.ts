@@ -22,7 +22,8 @@ test('what was done goes from the Dashboard to the logbook, which finds it and b
   await expect(button(van, 'Create invoice')).toBeVisible();
 
   const cards = button(home, /^Fix a leak Completed/);
-  await expect(cards).toHaveText([/stopcock.*1 photo/, /Marais Plumbing/]);
+  await expect(cards).toHaveText([/stopcock/, /Marais Plumbing/]);
+  await expect(button(home, '1 photo')).toBeVisible();
   await expect(button(home, 'Fix a leak is due in April')).toBeVisible();
   await expectAccessible(home);
   await field(home, 'Search past jobs').fill('stopc');

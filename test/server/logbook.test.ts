@@ -125,7 +125,7 @@ test('the same door typed in several ways is one address, under its saved label'
   const { addresses } = await customer.get('/me/logbook');
   expect(addresses.map(({ label }) => label)).toEqual([null, 'Dad’s', null, null, null]);
   for (const [index, { id }] of addresses.entries())
-    expect(await found(customer, { address: id })).toHaveLength(doors[index].length);
+    expect(await found(customer, { addressId: id })).toHaveLength(doors[index].length);
 });
 
 test('a cost is the invoices less credit notes, or else the agreed price', async () => {

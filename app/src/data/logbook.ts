@@ -11,7 +11,7 @@ import { KEPT_OFFLINE, usePages, type ListOptions, type Pages } from './use-endp
 export interface LogbookFilters {
   q?: string;
   trade?: Trade;
-  address?: string;
+  addressId?: string;
 }
 
 type Logbook = UseInfiniteQueryResult<InfiniteData<LogbookPage>>;
@@ -22,13 +22,13 @@ export function useWholeLogbook(options?: ListOptions): Logbook {
 
 /** Until the server answers, and offline, it shows the matches among those that have been read, without totals. */
 export function useLogbook(filters: LogbookFilters): Logbook {
-  const { q = '', trade, address } = filters;
+  const { q = '', trade, addressId } = filters;
   const whole = useWholeLogbook().data;
   const other = otherParty(useUser().role);
   const online = useOnline();
 
   function matches({ entry, ...job }: PastJob): boolean {
-    if ((trade && !job.trades.includes(trade)) || (address && entry.addressId !== address)) return false;
+    if ((trade && !job.trades.includes(trade)) || (addressId && entry.addressId !== addressId)) return false;
     const words = wordsIn([job.serviceName, job.description, entry.note, job[other].displayName].join(' '));
     return wordsIn(q).every((typed) => words.some((word) => word.startsWith(typed)));
   }
@@ -42,6 +42,6 @@ export function useLogbook(filters: LogbookFilters): Logbook {
 
 const wordsIn = (text: string): string[] => text.split(/[\s'’(/-]+/).map(fold);
 
-export function useDueAgain({ trade, address }: LogbookFilters): Pages<DueJob> {
-  return usePages(logbookApi.dueAgain, { query: { trade, address, limit: 2 } }, KEPT_OFFLINE);
+export function useDueAgain({ trade, addressId }: LogbookFilters): Pages<DueJob> {
+  return usePages(logbookApi.dueAgain, { query: { trade, addressId, limit: 2 } }, KEPT_OFFLINE);
 }

@@ -61,7 +61,7 @@ export type DueJob = z.infer<typeof dueJob>;
 
 const filters = pageQuery.extend({
   trade: z.enum(TRADES).optional(),
-  address: id.optional().describe('The id of one of the logbook’s `addresses`.'),
+  addressId: id.optional().describe('The id of one of the logbook’s `addresses`.'),
 });
 
 export const logbookApi = {

@@ -83,6 +83,7 @@ export async function setScene(server: Stage) {
       serviceId: tradesperson.serviceId,
       slotStart: '2027-01-13T09:00:00Z',
       bookingId: completed.id,
+      addressId: completed.jobId,
       targetId: message.id,
       text: 'Made-up text',
       answer: 'accept',

@@ -55,7 +55,11 @@ export function validRequest(endpoint: Endpoint, { ids, fields }: Examples): Raw
 
   const params = [...endpoint.path.matchAll(/(?<=([\w-]+))\/:(\w+)/g)].map(([, segment = '', name = '']) => [
     name,
-    example(name) ?? ids[endpoint.path] ?? ids[endpoint.path.split(`/:${name}`)[0]!] ?? ids[segment] ?? NO_SUCH_ID,
+    example(name) ??
+      ids[endpoint.path] ??
+      ids[endpoint.path.split(`/:${name}`)[0]!] ??
+      ids[segment] ??
+      NO_SUCH_ID,
   ]);
   return {
     params: Object.fromEntries(params),

@@ -15,12 +15,12 @@ export const logbook = {
   cost: { agreed: 'agreed', paid: 'paid', due: 'due', partDue: '{{amount}} due' },
   dueIn: 'is due in {{month}}',
   wasDueIn: 'was due in {{month}}',
+  bookAgain: 'Book again',
   addJob: 'Add job',
   moreDue: 'More that is due',
   record: {
     title: 'What was done',
     add: 'Add a note or photos',
-    addShort: 'Add a note',
     addHint: 'And say when it is due again',
     edit: 'Edit',
     editSpoken: 'Edit what was done',

@@ -18,12 +18,12 @@ export const logbook: Translation<typeof english> = {
   cost: { agreed: 'prix convenu', paid: 'payé', due: 'à payer', partDue: 'reste {{amount}}' },
   dueIn: 'à prévoir en {{month}}',
   wasDueIn: 'à prévoir depuis {{month}}',
+  bookAgain: 'Réserver',
   addJob: 'Planifier',
   moreDue: 'Autres travaux à prévoir',
   record: {
     title: 'Compte rendu',
     add: 'Ajouter une note ou des photos',
-    addShort: 'Ajouter une note',
     addHint: 'Et indiquer quand revenir',
     edit: 'Modifier',
     editSpoken: 'Modifier le compte rendu',

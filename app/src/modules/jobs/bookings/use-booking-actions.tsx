@@ -51,7 +51,11 @@ export function useBookingActions(booking: Booking): BookingActions {
     const isPlainStart = event === 'started' && !unfinished && !isEarlyToStart(booking, now);
     // It can be undone where it was tapped.
     const isPlainComplete =
-      event === 'completed' && role === 'tradesperson' && now >= new Date(booking.slotStart) && !partEndedBy(event, booking) && !isOverdue(booking, now);
+      event === 'completed' &&
+      role === 'tradesperson' &&
+      now >= new Date(booking.slotStart) &&
+      !partEndedBy(event, booking) &&
+      !isOverdue(booking, now);
     setPressed(event);
     if (event === 'confirmed') void confirm(offer);
     else if (isPlainStart || isPlainComplete || ask === 'undo') send(offer);

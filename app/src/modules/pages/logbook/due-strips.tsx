@@ -42,14 +42,14 @@ export function DueStrips({
 
 /** Its words open the earlier job, where the reminder can be turned off. */
 function DueStrip({ job, whose }: { job: DueJob; whose: string | null }): ReactNode {
-  const { t } = useTranslation(['logbook', 'bookings']);
+  const { t } = useTranslation('logbook');
   const colors = useColors();
   const now = useNow();
   const online = useOnline();
   const { bookingId, title, date, clientName } = job;
   const isPast = date.slice(0, 7) < onDeviceClock(now).slice(0, 7);
   const due = t(isPast ? 'wasDueIn' : 'dueIn', { month: useSayMonth(date) });
-  const label = clientName ? t('addJob') : t('bookings:bookAgain');
+  const label = clientName ? t('addJob') : t('bookAgain');
   return (
     <Row gap={1} style={[styles.strip, { backgroundColor: colors.primaryTint }]}>
       <Touchable style={styles.words} onPress={() => router.push(`/booking/${bookingId}`)}>

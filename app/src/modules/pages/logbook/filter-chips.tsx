@@ -23,18 +23,19 @@ export function FilterChips({ addresses, chosen, onChange }: FilterChipsProps): 
   const formats = useFormats();
   return (
     <>
-      {(addresses.length > 1 || !!chosen.address) && (
+      {(addresses.length > 1 || !!chosen.addressId) && (
         <FilterChip
-          icon={chosen.address ? House : undefined}
+          icon={chosen.addressId ? House : undefined}
           label={t('address')}
-          all={t('allAddresses')} shortAll={t('address')}
+          all={t('allAddresses')}
+          shortAll={t('address')}
           options={addresses.map(({ id, label, addressLine, flat }) => ({
             value: id,
             label: label ?? streetLine(addressLine),
             hint: dotted(flat, addressLine),
           }))}
-          value={chosen.address}
-          onChange={(address) => onChange({ ...chosen, address })}
+          value={chosen.addressId}
+          onChange={(addressId) => onChange({ ...chosen, addressId })}
         />
       )}
       <FilterChip

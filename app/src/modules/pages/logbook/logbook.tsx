@@ -37,7 +37,7 @@ export function Logbook(): ReactNode {
   const whole = useWholeLogbook().data?.pages[0];
   const years = pastJobs.data?.pages[0]?.years ?? [];
   const addresses = whole?.addresses ?? [];
-  const namesAddress = addresses.length > 1 && !chosen.address;
+  const namesAddress = addresses.length > 1 && !chosen.addressId;
   const isBlank = whole?.items.length === 0 && !typed && !chosen.trade;
 
   function showAll(): void {
@@ -71,7 +71,7 @@ export function Logbook(): ReactNode {
     </>
   );
   const empty =
-    q || chosen.address ? (
+    q || chosen.addressId ? (
       <EmptyState icon={Search} title={t('noMatch')} action={{ label: t('showAll'), onPress: showAll }} />
     ) : (
       <NoBookings onShowAll={chosen.trade && showAll} />

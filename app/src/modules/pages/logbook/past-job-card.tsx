@@ -12,11 +12,18 @@ import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { SIZE, space } from '../../../ui/tokens';
+import type { Action } from '../../jobs/bookings/action-button';
 import { BookingSummary } from '../../jobs/bookings/booking-summary';
 import { useNextSteps } from '../../jobs/bookings/next-steps';
 import { useBookingWords } from '../../jobs/bookings/use-booking-words';
 import { useSayExtent } from '../../jobs/visits/use-say-extent';
 import { VisitStatuses } from '../../jobs/visits/visit-statuses';
+
+const FIT_BESIDE_COST = 2;
+
+const toButton = (action: Action): ReactNode => (
+  <Button key={action.label} {...action} small variant="quiet" />
+);
 
 export function PastJobCard({ job, namesAddress }: { job: PastJob; namesAddress: boolean }): ReactNode {
   const { t } = useTranslation('logbook');
@@ -32,8 +39,17 @@ export function PastJobCard({ job, namesAddress }: { job: PastJob; namesAddress:
     // The booking lists them all.
     onPress: () => router.push(invoiceIds.length > 1 ? `/booking/${job.id}` : `/invoice/${invoiceIds[0]}`),
   };
-  const photos = { icon: Image, label: t('photos', { count: photoCount }), onPress: () => router.push(`/booking/${job.id}`) };
-  const actions = [...(invoiceIds.length > 0 ? [invoices] : []), ...(photoCount > 0 ? [photos] : []), ...Object.values(useNextSteps(job, true))];
+  const photos = {
+    icon: Image,
+    label: t('photos', { count: photoCount }),
+    onPress: () => router.push(`/booking/${job.id}`),
+  };
+  const kept = [...(invoiceIds.length > 0 ? [invoices] : []), ...(photoCount > 0 ? [photos] : [])].map(
+    toButton,
+  );
+  const steps = Object.values(useNextSteps(job, true)).map(toButton);
+  const [beside, below] =
+    kept.length + steps.length <= FIT_BESIDE_COST ? [[...kept, ...steps], []] : [kept, steps];
   return (
     <Card gap={0}>
       <BookingSummary booking={job}>
@@ -43,19 +59,22 @@ export function PastJobCard({ job, namesAddress }: { job: PastJob; namesAddress:
         {!!note && <Text numberOfLines={3}>{note}</Text>}
         {series?.nearby.some((visit) => visit.status !== status) && <VisitStatuses series={series} />}
       </BookingSummary>
-      {actions.length + costs.length > 0 && (
-        <Row align="start" style={styles.foot}>
-          <Row wrap grow gap={0}>
-            {actions.map((action) => (
-              <Button key={action.label} {...action} small variant="quiet" />
-            ))}
+      {beside.length + costs.length > 0 && (
+        <Stack gap={0} style={styles.foot}>
+          <Row align="start">
+            <Row wrap grow gap={0}>
+              {beside}
+            </Row>
+            <Stack gap={0} justify="center" style={styles.costs}>
+              {costs.map((cost) => (
+                <Cost key={cost.currency} {...cost} />
+              ))}
+            </Stack>
           </Row>
-          <Stack gap={0} justify="center" style={styles.costs}>
-            {costs.map((cost) => (
-              <Cost key={cost.currency} {...cost} />
-            ))}
-          </Stack>
-        </Row>
+          <Row wrap gap={0}>
+            {below}
+          </Row>
+        </Stack>
       )}
     </Card>
   );
@@ -80,4 +99,7 @@ function Cost({ amount, currency, due }: JobCost): ReactNode {
 }
 
 // The buttons' words line up with the card's, and their touch area takes in its padding.
-const styles = StyleSheet.create({ foot: { marginStart: -space(2), marginBottom: -space(3) }, costs: { minHeight: SIZE.touch, maxWidth: '50%' } });
+const styles = StyleSheet.create({
+  foot: { marginStart: -space(2), marginBottom: -space(3) },
+  costs: { minHeight: SIZE.touch, maxWidth: '50%' },
+});

@@ -11,11 +11,11 @@ type Condition = RawBuilder<boolean>;
 
 /** For a query whose rows have `job_id` and `trades`. */
 export function isAtAddressAndOfTrade(
-  { address, trade }: { address?: string; trade?: Trade },
+  { addressId, trade }: { addressId?: string; trade?: Trade },
   homes: Home[],
 ): Condition {
-  const home = address && homeOf(homes, address);
-  if (address && !home) throw notFound();
+  const home = addressId && homeOf(homes, addressId);
+  if (addressId && !home) throw notFound();
   const isThere = home ? sql`job_id = any(${home.jobIds})` : sql`true`;
   return sql`${isThere} and ${trade ? sql`${trade} = any(trades)` : sql`true`}`;
 }

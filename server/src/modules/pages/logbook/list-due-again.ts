@@ -28,7 +28,10 @@ export async function listDueAgain({
   now,
 }: Call<typeof logbookApi.dueAgain>): Promise<Page<DueJob>> {
   const today = dateOf(now.toISOString());
-  const [fromDate, fromSeq] = readCursor(query.cursor, SORT_KEY) ?? [addDays(today, -DAYS_SHOWN_AFTERWARDS), 0];
+  const [fromDate, fromSeq] = readCursor(query.cursor, SORT_KEY) ?? [
+    addDays(today, -DAYS_SHOWN_AFTERWARDS),
+    0,
+  ];
   const homes = await readHomes(db, caller);
   const records = selectDueWork(db)
     .select(['workRecords.seq', OWN_CLIENT_NAME.as('clientName')])
