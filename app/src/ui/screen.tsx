@@ -3,6 +3,7 @@ import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../device/device';
 import { SCROLLER_TAB_INDEX } from './browser-keys';
+import { bringSheetsBack } from './layers';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { Stack } from './stack';
 import { SIZE, space, useColors } from './tokens';
@@ -42,6 +43,7 @@ export function Screen(props: ScreenProps): ReactNode {
   return (
     <keyboard.ShrinkingView
       role="main"
+      onTouchStart={bringSheetsBack}
       enabled={!scroll}
       spare={footer ? insets.bottom : 0}
       style={[

@@ -1,6 +1,6 @@
 import { toAddressLine } from '@tradesman/contract/text/address-line';
 // The newer API's picker gives only an id, and reading that needs access to the whole address book on iOS too.
-import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
+import { presentContactPickerAsync, requestPermissionsAsync, type Contact } from 'expo-contacts/legacy';
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { overOpenSheets } from '../../ui/layers';
@@ -16,11 +16,17 @@ export const pickPhoneContact: PickContact = async () => {
   const photos = new Directory(Paths.cache, 'Contacts');
   if (photos.exists) photos.delete();
 
-  const { name, company, phoneNumbers = [], emails, addresses } = contact;
+  const { phoneNumbers = [], emails, addresses } = contact;
   return {
-    name: name || (company ?? ''),
+    name: nameOf(contact),
     phones: phoneNumbers.flatMap(({ number }) => number ?? []),
     email: emails?.[0]?.email ?? '',
     addressLine: toAddressLine(addresses?.[0] ?? {}),
   };
 };
+
+/** Whatever its type says, the picker on iOS gives no `name`, only the parts. */
+function nameOf({ name, namePrefix, firstName, middleName, lastName, nickname, company }: Contact): string {
+  const inParts = [namePrefix, firstName, middleName, lastName].filter(Boolean).join(' ');
+  return [name, inParts, nickname, company].find(Boolean) ?? '';
+}

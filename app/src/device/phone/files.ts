@@ -3,12 +3,13 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { overOpenSheets } from '../../ui/layers';
 import type { Files } from '../files';
+import { onceForTwoTaps } from './two-taps';
 
 // A copy outlives the share sheet, since on Android the chosen app may read it later.
 const copies = (): Directory => new Directory(Paths.cache, 'offered');
 
 export const phoneFiles: Files = {
-  async pick({ maxBytes }) {
+  pick: onceForTwoTaps(async ({ maxBytes }) => {
     // The picker filters only by media type, and would grey out a file that its source has labelled wrongly.
     const picked = (await overOpenSheets(() => getDocumentAsync())).assets?.[0];
     if (!picked) return undefined;
@@ -18,7 +19,7 @@ export const phoneFiles: Files = {
     } finally {
       copy.delete();
     }
-  },
+  }),
   async offer({ name, mediaType, content }) {
     const file = new File(copies(), name);
     file.create({ intermediates: true, overwrite: true });

@@ -5,6 +5,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../ui/card';
+import { dial } from '../../../ui/dial';
 import { ListRow } from '../../../ui/list-row';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
@@ -36,7 +37,7 @@ export function ClientCard({ client }: { client: ClientRecord }): ReactNode {
           icon={Phone}
           title={sharedPhone}
           detail={t('sharedPhone')}
-          onPress={() => openLink(`tel:${sharedPhone}`)}
+          onPress={() => dial(sharedPhone)}
         />
       )}
       {!!email && <ListRow icon={Mail} title={email} onPress={() => openLink(`mailto:${email}`)} />}

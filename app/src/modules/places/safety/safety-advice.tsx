@@ -6,13 +6,13 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCountryAt } from '../../../data/places';
 import { Button } from '../../../ui/button';
+import { dial } from '../../../ui/dial';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { RADIUS, useColors } from '../../../ui/tokens';
 import { useAnnouncement } from '../../../ui/use-announcement';
-import { useOpenLink } from '../../../ui/use-open-link';
 import { emergencyNumberIn } from './emergency-numbers';
 
 interface SafetyAdviceProps {
@@ -26,7 +26,6 @@ interface SafetyAdviceProps {
 export function SafetyAdvice({ text, position }: SafetyAdviceProps): ReactNode {
   const { t } = useTranslation('search', { keyPrefix: 'safety' });
   const colors = useColors();
-  const openLink = useOpenLink();
   const hazard = useMemo(() => hazardIn(text), [text]);
   const number = emergencyNumberIn(useCountryAt(hazard && position));
   useAnnouncement(hazard && `${t(`${hazard}.title`)}. ${t(`${hazard}.advice`)}`);
@@ -48,12 +47,7 @@ export function SafetyAdvice({ text, position }: SafetyAdviceProps): ReactNode {
       </Row>
       <Text>{t(`${hazard}.advice`)}</Text>
       {number ? (
-        <Button
-          variant="danger"
-          icon={Phone}
-          label={t('call', { number })}
-          onPress={() => openLink(`tel:${number}`, number)}
-        />
+        <Button variant="danger" icon={Phone} label={t('call', { number })} onPress={() => dial(number)} />
       ) : (
         <Text variant="strong">{t('callLocalNumber')}</Text>
       )}
