@@ -1,23 +1,35 @@
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
-import { act, render } from '@testing-library/react-native';
-import { getMockContext } from 'expo-router/testing-library';
+import { render } from '@testing-library/react-native';
 import type { Device } from '../../app/src/device/device';
 import { createEventStreamChannel } from '../../app/src/device/event-stream-channel';
+import { phoneAlerts } from '../../app/src/device/phone/alerts';
+import { phoneCalendar } from '../../app/src/device/phone/calendar';
+import { phoneComposeText } from '../../app/src/device/phone/compose-text';
+import { pickPhoneContact } from '../../app/src/device/phone/contacts';
+import { phoneFiles } from '../../app/src/device/phone/files';
 import { phoneKeyboard } from '../../app/src/device/phone/keyboard';
+import { phoneLocation } from '../../app/src/device/phone/location';
+import { createPhoneNetwork } from '../../app/src/device/phone/network';
+import { phonePhotos } from '../../app/src/device/phone/photos';
+import { phoneSecrets } from '../../app/src/device/phone/secrets';
+import { phoneShare } from '../../app/src/device/phone/share';
 import { Root } from '../../app/src/root';
-import { nodeFetch } from './node-fetch';
+import { phoneFetch } from './native/network';
+import { disk } from './native/storage';
+import { launch, linking } from './native/system-screens';
+import { server } from './server';
 
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-
-const routes = getMockContext(join(__dirname, '../../app/src/app'));
-
-// Expo's own stand-in for the native module hashes everything to ''.
-jest.mock('expo-crypto', () => ({
-  ...jest.requireActual('expo-crypto'),
-  digestStringAsync: async (algorithm: string, text: string) =>
-    jest.requireActual('node:crypto').hash(algorithm, text),
-}));
+// As Metro's `require.context`.
+const ROUTES = join(__dirname, '../../app/src/app');
+const routeFiles = readdirSync(ROUTES, { recursive: true, encoding: 'utf8' }).filter((file) =>
+  /\.tsx?$/.test(file),
+);
+const routes = Object.assign((file: string) => require(join(ROUTES, file)), {
+  keys: () => routeFiles.map((file) => `./${file}`),
+});
 
 // The query cache's five-minute timers would keep Jest from ending.
 timeoutManager.setTimeoutProvider({
@@ -27,100 +39,45 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 
-function memoryStore() {
-  const items = new Map<string, string>();
-  return {
-    items,
-    getItem: async (key: string) => items.get(key) ?? null,
-    setItem: async (key: string, value: string) => void items.set(key, value),
-    removeItem: async (key: string) => void items.delete(key),
-    getAllKeys: async () => [...items.keys()],
-  };
-}
+export const LOCALE = {
+  languageTags: ['en-GB'],
+  region: 'FR',
+  currency: 'EUR',
+  timezone: 'Europe/Paris',
+  uses24HourClock: true,
+};
 
-/** A phone in Paris, made of stand-ins. What it stores outlives a run of the app. */
-export function newPhone(serverUrl: string) {
-  const [storage, secrets] = [memoryStore(), memoryStore()];
-  const shownAlerts: any[] = [];
-  const alarms = new Map<string, any>();
-  const watchers = new Set<(online: boolean) => void>();
-  let online = true;
-  let tappedAlert: any;
-
+/** Starts the app from cold, on a phone in Paris. */
+export function startApp(changes: Partial<Device> = {}) {
   const device: Device = {
-    serverUrl,
-    locale: {
-      languageTags: ['en-GB'],
-      region: 'FR',
-      currency: 'EUR',
-      timezone: 'Europe/Paris',
-      uses24HourClock: true,
-    },
-    storage,
-    secrets,
-    network: {
-      fetch: (url, init) => (online ? nodeFetch(url, init) : Promise.reject(new Error('No network.'))),
-      watchOnline(onChange) {
-        watchers.add(onChange);
-        onChange(online);
-        return () => watchers.delete(onChange);
-      },
-    },
+    serverUrl: server.url,
+    locale: LOCALE,
+    network: { ...createPhoneNetwork(server.url), fetch: phoneFetch },
     createPushChannel: createEventStreamChannel,
+    alerts: phoneAlerts,
+    calendar: phoneCalendar,
+    composeText: phoneComposeText,
+    files: phoneFiles,
     keyboard: phoneKeyboard,
-    openSettings: jest.fn(),
-    location: { locate: async () => ({ lat: 48.86, lon: 2.35 }), geocode: async () => undefined },
-    alerts: {
-      permission: async () => 'granted',
-      askPermission: async () => {},
-      show: async (_key, message) => void shownAlerts.push(message),
-      whileClosed: {
-        pushToken: async () => null,
-        alarms: {
-          pending: async () => [...alarms.keys()],
-          set: async (key, message) => void alarms.set(key, message),
-          cancel: async (key) => void alarms.delete(key),
-        },
-      },
-      onTap(listener) {
-        if (tappedAlert) listener(tappedAlert.data);
-        tappedAlert = undefined;
-        return () => {};
-      },
-      forget: async () => alarms.clear(),
-    },
-    photos: {
-      sources: ['camera', 'library'],
-      pick: async () => ({ jpegs: [] }),
-      send: nodeFetch,
-      forget: async () => {},
-    },
-    files: { offer: async () => {}, forget: async () => {} },
-    share: async () => 'shared',
-    composeText: async () => {},
-    calendar: { offer: async () => {} },
+    location: phoneLocation,
+    openSettings: linking.openSettings,
+    pickContact: pickPhoneContact,
+    secrets: phoneSecrets,
+    share: phoneShare,
+    storage: AsyncStorage,
+    // These need XMLHttpRequest, a map's server and Hermes.
+    photos: { ...phonePhotos, send: phoneFetch },
     maps: { MapView: () => null },
     monitoring: { platform: 'ios', appVersion: '1.0.0', watchUncaught: () => () => {} },
+    ...changes,
   };
+  render(<Root device={device} routes={routes} />);
+}
 
-  return {
-    device,
-    storage,
-    secrets,
-    shownAlerts,
-    alarms,
-    keepSignedIn({ token, user }) {
-      secrets.items.set('token', token);
-      storage.items.set('account.user', JSON.stringify(user));
-    },
-    /** Starts the app from cold, by its icon or by a tap on an alert. */
-    startApp({ byAlert, ...adapters }: Partial<Device> & { byAlert?: object } = {}) {
-      tappedAlert = byAlert;
-      render(<Root device={{ ...device, ...adapters }} routes={routes} />);
-    },
-    setOnline(value: boolean) {
-      online = value;
-      act(() => watchers.forEach((onChange) => onChange(value)));
-    },
-  };
+/** Starts the app by a link to `path`, with the person already signed in. */
+export function openApp({ token, user }, path = '/', changes: Partial<Device> = {}) {
+  disk.secrets.set('token', token);
+  disk.storage.set('account.user', JSON.stringify(user));
+  launch.url = `tradesman:/${path}`;
+  startApp(changes);
 }

@@ -1,13 +1,10 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import { phoneMaps } from '../../app/src/device/phone/maps';
-import { TextProvider } from '../../app/src/text/text-provider';
-import { see } from './controls';
-import { nodeFetch } from './node-fetch';
-
-jest.mock('@maplibre/maplibre-react-native', () => ({ Map: 'Map', Camera: 'Camera' }));
+import { phoneMaps } from '../../../app/src/device/phone/maps';
+import { TextProvider } from '../../../app/src/text/text-provider';
+import { see } from '../controls';
+import { linking } from '../native/system-screens';
 
 let origin: string;
 let hangsOn: string | undefined;
@@ -35,14 +32,10 @@ const mapServer = createServer(({ url }, response) => {
 });
 
 beforeAll(async () => {
-  Object.assign(globalThis, { fetch: nodeFetch, IS_REACT_ACT_ENVIRONMENT: false });
   await once(mapServer.listen(0, '127.0.0.1'), 'listening');
   origin = `http://127.0.0.1:${mapServer.address().port}`;
 });
-afterEach(() => {
-  hangsOn = undefined;
-  jest.useRealTimers();
-});
+afterEach(() => void (hangsOn = undefined));
 afterAll(() => mapServer.close().closeAllConnections());
 
 function showMap(path = '/style') {
@@ -61,11 +54,10 @@ function showMap(path = '/style') {
 }
 
 test('the credit of each source shows without a tap, with its links to the web', async () => {
-  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   showMap();
   await see('© Street Makers | Hills & Dales');
   fireEvent.press(screen.getByRole('link'));
-  expect(openUrl).toHaveBeenCalledWith('https://streets.example/copyright');
+  expect(linking.openURL).toHaveBeenCalledWith('https://streets.example/copyright');
 });
 
 test.each(['/style', '/planet', '/tiles/0/0/0'])(
@@ -84,5 +76,5 @@ test.each(['/style', '/planet', '/tiles/0/0/0'])(
 
 test('the map fails when its style is missing', async () => {
   const onFail = showMap('/gone');
-  await waitFor(() => expect(onFail).toHaveBeenCalled(), { timeout: 10_000 });
+  await waitFor(() => expect(onFail).toHaveBeenCalled());
 });
