@@ -26,6 +26,7 @@ import {
   KEPT_OFFLINE,
   keyOf,
   POLLED,
+  readOf,
   SHOWS_OWN_ERRORS,
   usePages,
   useRead,
@@ -43,25 +44,23 @@ export function useBookings(tab: BookingTab, options?: ListOptions & { enabled?:
   return usePages(bookingsApi.list, { query: onTab(tab) }, { ...KEPT_OFFLINE, ...options });
 }
 
+const UPCOMING_JOBS = { ...onTab('upcoming'), perJob: true };
+
 /** One booking for each job, as the Bookings tab lists them. */
-export function useJobCards(tab: BookingTab, options?: ListOptions): Pages<Booking> {
-  return usePages(
-    bookingsApi.list,
-    { query: { ...onTab(tab), perJob: true } },
-    { ...KEPT_OFFLINE, ...options },
-  );
+export function useUpcomingJobs(options?: ListOptions): Pages<Booking> {
+  return usePages(bookingsApi.list, { query: UPCOMING_JOBS }, { ...KEPT_OFFLINE, ...options });
 }
 
 /** Until the server answers, and offline, it shows those that the whole list holds. */
-export function useJobCardsOfTrade(tab: BookingTab, trade?: Trade): Pages<Booking> {
-  const all = useJobCards(tab).data;
+export function useUpcomingJobsOfTrade(trade?: Trade): Pages<Booking> {
+  const all = useUpcomingJobs().data;
   const items = all?.pages
     .flatMap((page) => page.items)
     .filter(({ trades }) => !trade || trades.includes(trade));
   const placeholderData = items && { pages: [{ items, nextCursor: null }], pageParams: [null] };
   return usePages(
     bookingsApi.list,
-    { query: { ...onTab(tab), perJob: true, trade } },
+    { query: { ...UPCOMING_JOBS, trade } },
     { ...KEPT_OFFLINE, placeholderData },
   );
 }
@@ -84,11 +83,10 @@ export function useBooking(
 
 /** Whether or not its screen is open, since the lists show it too. */
 export async function readBookingAgain(client: QueryClient, api: Api, id: string): Promise<void> {
-  const sent = { params: { id } };
-  const queryKey = keyOf(bookingsApi.get, sent);
+  const { queryKey, queryFn } = readOf(api, bookingsApi.get, { params: { id } });
   // A read that is under way may have started before the change.
   await client.cancelQueries({ queryKey });
-  await client.prefetchQuery({ ...KEPT_OFFLINE, queryKey, queryFn: () => api(bookingsApi.get, sent) });
+  await client.prefetchQuery({ ...KEPT_OFFLINE, queryKey, queryFn });
   if (!client.getQueryState(queryKey)?.error) return;
   await Promise.all(
     [bookingsApi.list, logbookApi.list].map((list) => refetch(client, { queryKey: keyOf(list) })),

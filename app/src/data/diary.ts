@@ -4,7 +4,7 @@ import { addDays, dateOf, todayAt } from '@tradesman/contract/text/local-time';
 import { useEffect } from 'react';
 import { onDeviceClock } from '../text/device-clock';
 import { useFormats } from '../text/formats';
-import { addMonths, startOfWeek } from '../ui/month-days';
+import { lastDayOf, startOfWeek } from '../ui/month-days';
 import { cachedDay, forgetWeeksBefore } from './cached-weeks';
 import { useNow, useUser } from './session';
 import { KEPT_OFFLINE, useRead } from './use-endpoint';
@@ -23,7 +23,7 @@ export function useWeek(date: string): UseQueryResult<DiaryPages> {
 
 export function useMonth(month: string): UseQueryResult<DiaryPages> {
   return useRead(diaryApi.list, {
-    query: { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) },
+    query: { from: `${month}-01`, to: lastDayOf(month) },
   });
 }
 

@@ -4,15 +4,15 @@ import { isOverdue } from '@tradesman/contract/rules/booking-state';
 import { SECOND } from '@tradesman/contract/rules/durations';
 import { useMemo } from 'react';
 import { itemsOf, withItems, type PagedQueryState } from '../ui/paged-list';
-import { useJobCards } from './bookings';
+import { useUpcomingJobs } from './bookings';
 import { useNow, useSession } from './session';
-import { KEPT_OFFLINE, keyOf, usePages, type ListOptions } from './use-endpoint';
+import { KEPT_OFFLINE, readOf, usePages, type ListOptions } from './use-endpoint';
 import { useSteadyList, type SteadyList } from './use-steady-list';
 
 /** Those still open a day after their end. It adds those that have become so since the lists were read, as offline. */
 export function useOverdueBookings(options?: ListOptions): PagedQueryState<Booking> {
   const now = useNow();
-  const upcoming = useJobCards('upcoming', { unseen: true }).data;
+  const upcoming = useUpcomingJobs({ unseen: true }).data;
   const overdue = usePages(
     bookingsApi.list,
     { query: { tab: 'jobs', overdue: true } },
@@ -34,8 +34,7 @@ export function useSteadyBookings(query: PagedQueryState<Booking>): SteadyList<B
   const reads = useQueries({
     queries: shown.filter(list.hasLeft).map(({ id }) => ({
       ...KEPT_OFFLINE,
-      queryKey: keyOf(bookingsApi.get, { params: { id } }),
-      queryFn: () => api(bookingsApi.get, { params: { id } }),
+      ...readOf(api, bookingsApi.get, { params: { id } }),
       // Most leave because of an answer that has just come.
       staleTime: 5 * SECOND,
     })),

@@ -10,7 +10,7 @@ import { blur, type Position } from '@tradesman/contract/rules/distance';
 import { HOUR, MINUTE } from '@tradesman/contract/rules/durations';
 import { useDevice } from '../device/device';
 import { useSession } from './session';
-import { keyOf, useRead } from './use-endpoint';
+import { readOf, useRead } from './use-endpoint';
 
 // Offline, a request must fail and not wait, so that the device's geocoder can be asked instead.
 const SUGGESTIONS = { staleTime: MINUTE, networkMode: 'always' } as const;
@@ -60,13 +60,10 @@ export function usePlaceLookUp(): PlaceLookUp {
       () => [],
     );
   return {
-    suggestionsFor(text, near) {
-      const sent = searchFor(text, near);
-      const queryKey = keyOf(placesApi.geocode, sent);
-      return placesIn(
-        client.fetchQuery({ ...SUGGESTIONS, queryKey, queryFn: () => api(placesApi.geocode, sent) }),
-      );
-    },
+    suggestionsFor: (text, near) =>
+      placesIn(
+        client.fetchQuery({ ...SUGGESTIONS, ...readOf(api, placesApi.geocode, searchFor(text, near)) }),
+      ),
     at: async ({ lat, lon }) => (await placesIn(api(placesApi.reverseGeocode, { query: { lat, lon } })))[0],
   };
 }

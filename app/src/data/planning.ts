@@ -3,7 +3,7 @@ import { diaryApi, type BestTimes, type PlannedVisit, type TimeCheck } from '@tr
 import type { Sent } from '@tradesman/contract/api/endpoint';
 import { ownJobsApi, type ClientPlaces } from '@tradesman/contract/api/own-jobs';
 import { useSession } from './session';
-import { keyOf, useRead } from './use-endpoint';
+import { readOf, useRead } from './use-endpoint';
 
 /** What stands in the way of each time that the tradesperson has picked. */
 export function useTimeChecks(
@@ -12,8 +12,7 @@ export function useTimeChecks(
   const { api } = useSession();
   return useQueries({
     queries: picked.map((query) => ({
-      queryKey: keyOf(diaryApi.checkTime, { query }),
-      queryFn: () => api(diaryApi.checkTime, { query }),
+      ...readOf(api, diaryApi.checkTime, { query }),
       gcTime: 0,
     })),
   });

@@ -9,7 +9,15 @@ import {
 } from '@tradesman/contract/api/tradespeople';
 import { failedWith } from './client';
 import { useSession } from './session';
-import { KEPT_OFFLINE, keyOf, useRead, useSend, type Sender, type SHOWS_OWN_ERRORS } from './use-endpoint';
+import {
+  KEPT_OFFLINE,
+  keyOf,
+  readOf,
+  useRead,
+  useSend,
+  type Sender,
+  type SHOWS_OWN_ERRORS,
+} from './use-endpoint';
 
 export function useTradesperson(id: string): UseQueryResult<Tradesperson> {
   return useRead(tradespeopleApi.get, { params: { id } }, KEPT_OFFLINE);
@@ -20,8 +28,7 @@ export function useTradespeople(ids: string[]): UseQueryResult<Tradesperson>[] {
   return useQueries({
     queries: ids.map((id) => ({
       ...KEPT_OFFLINE,
-      queryKey: keyOf(tradespeopleApi.get, { params: { id } }),
-      queryFn: () => api(tradespeopleApi.get, { params: { id } }),
+      ...readOf(api, tradespeopleApi.get, { params: { id } }),
     })),
   });
 }

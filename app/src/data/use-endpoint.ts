@@ -15,6 +15,7 @@ import { needsToken, type Answer, type Endpoint, type Sent } from '@tradesman/co
 import type { Page } from '@tradesman/contract/api/paging';
 import { SECOND } from '@tradesman/contract/rules/durations';
 import { useKeepPlaceIn } from './cached-lists';
+import type { Api } from './client';
 import { useSeeThrough, type RepeatOptions } from './lost-replies';
 import { useSession } from './session';
 import { useInFront } from './use-in-front';
@@ -33,6 +34,15 @@ export function keyOf<E extends Endpoint>(endpoint: E, sent?: Sent<E>): QueryKey
   return sent ? [endpoint.path, sent] : [endpoint.path];
 }
 
+/** A read's key and function, for where `useRead` will not do: several reads at once, or one outside a render. */
+export function readOf<E extends Endpoint>(
+  api: Api,
+  endpoint: E,
+  sent: Sent<E>,
+): { queryKey: QueryKey; queryFn: () => Promise<Answer<E>> } {
+  return { queryKey: keyOf(endpoint, sent), queryFn: () => api(endpoint, sent) };
+}
+
 /** A screen that guests see too leaves out the reads that need an account. */
 function useOffForGuests(endpoint: Endpoint): { enabled?: false } {
   return !useSession().account && needsToken(endpoint) ? { enabled: false } : {};
@@ -45,8 +55,7 @@ export function useRead<E extends Endpoint>(
 ): UseQueryResult<Answer<E>> {
   const { api } = useSession();
   return useQuery({
-    queryKey: keyOf(endpoint, sent),
-    queryFn: () => api(endpoint, sent),
+    ...readOf(api, endpoint, sent),
     // Screens stay mounted behind the one in front. They rest there, and refetch on return.
     subscribed: useInFront(),
     ...options,

@@ -1,4 +1,4 @@
-import { useJobCards } from './bookings';
+import { useUpcomingJobs } from './bookings';
 import { useWeeksKeptOffline } from './diary';
 import { useWholeLogbook } from './logbook';
 import { useNotifications } from './notifications';
@@ -6,7 +6,7 @@ import { useOverdueBookings } from './open-bookings';
 
 /** Keeps these lists current while other screens are in front, since the network may be gone when they are opened. */
 export function useReadyForOffline(): void {
-  useJobCards('upcoming', { unseen: true });
+  useUpcomingJobs({ unseen: true });
   useWholeLogbook({ unseen: true });
   useOverdueBookings({ unseen: true });
   useWeeksKeptOffline();

@@ -8,7 +8,7 @@ interface ChangeRowProps extends Pick<
   'icon' | 'title' | 'detail' | 'onPress'
 > {
   /** Tells screen readers what the icon shows. */
-  label: string;
+  label?: string;
 }
 
 /** A choice that has been made, and that a press reopens. */

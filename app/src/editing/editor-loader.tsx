@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { Loaded, type QueryState } from '../ui/loaded';
-import { Screen } from '../ui/screen';
+import type { QueryState } from '../ui/loaded';
+import { LoadingScreen } from '../ui/loading-screen';
 
 interface EditorLoaderProps<Data> {
   title: string;
@@ -13,13 +13,7 @@ export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps
   const [opened, setOpened] = useState(false);
   const isFresh = query.isFetchedAfterMount && !query.isFetching;
   const data = opened || isFresh || query.isPaused ? query.data : undefined;
-  if (data === undefined) {
-    return (
-      <Screen back title={title}>
-        <Loaded query={{ ...query, data }}>{() => null}</Loaded>
-      </Screen>
-    );
-  }
+  if (data === undefined) return <LoadingScreen title={title} query={{ ...query, data }} />;
   if (!opened) setOpened(true);
   return children(data);
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { useCloseGuard } from '../ui/use-close-guard';
-import type { FormDraft } from './use-form-draft';
+import type { FormDraft } from './with-draft';
 
 interface KeptDraftProps<Typed> {
   draft: FormDraft<Typed>;

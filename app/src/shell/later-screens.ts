@@ -60,7 +60,7 @@ export { OperatorScreen } from '../modules/moderation/operator-screen';
 export { ReportsScreen } from '../modules/moderation/reports-screen';
 export { UnansweredScreen } from '../modules/moderation/unanswered-screen';
 export { UnmetScreen } from '../modules/moderation/unmet-screen';
-export { EditBusinessScreen } from '../modules/people/pro-setup/edit-business-screen';
+export { ProfileAndServicesScreen } from '../modules/people/pro-setup/profile-and-services-screen';
 export { QualificationsScreen } from '../modules/people/qualifications/qualifications-screen';
 export { ReviewScreen } from '../modules/reviews/review-screen';
 export { TradespersonScreen } from '../modules/pages/tradesperson/tradesperson-screen';

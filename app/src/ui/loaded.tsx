@@ -13,7 +13,8 @@ export interface QueryState<Data> {
 interface LoadedProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactNode;
-  children: (data: Data) => ReactNode;
+  /** Without it, only the wait or the failure shows. */
+  children?: (data: Data) => ReactNode;
 }
 
 /** A skeleton, then the content. A failure offers Retry, and leaves whatever was already shown. */
@@ -24,7 +25,7 @@ export function Loaded<Data>({ query, skeleton = <Skeleton />, children }: Loade
   return (
     <>
       {error && !isPaused && <ErrorState compact error={error} onRetry={refetch} />}
-      {children(data)}
+      {children?.(data)}
     </>
   );
 }

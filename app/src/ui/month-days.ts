@@ -12,6 +12,10 @@ export function addMonths(month: string, months: number): string {
   return monthOf(first.toISOString());
 }
 
+export function lastDayOf(month: string): string {
+  return addDays(`${addMonths(month, 1)}-01`, -1);
+}
+
 /** Weekdays count from 0 for Sunday. */
 export function weekdayOf(date: string): number {
   return new Date(date).getUTCDay();

@@ -86,7 +86,7 @@ export function itemsOf<Item extends { id: string }>(data: Pages<Item> | undefin
 }
 
 /** The same query, showing these items in place of its own. */
-export function withItems<Item>(query: PagedQueryState<Item>, items: Item[]): PagedQueryState<Item> {
+export function withItems<Item>(query: PagedQueryState<unknown>, items: Item[]): PagedQueryState<Item> {
   return { ...query, data: query.data && { pages: [{ items }] } };
 }
 

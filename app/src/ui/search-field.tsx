@@ -1,8 +1,20 @@
 import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './icon-button';
 import { TextField, type TextFieldProps } from './text-field';
 
-export function SearchField(props: TextFieldProps): ReactNode {
+interface SearchFieldProps extends TextFieldProps {
+  /** Shows a cross that empties it. */
+  clearable?: boolean;
+}
+
+/** A label that is hidden serves as the placeholder. */
+export function SearchField({ clearable, ...props }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation('ui');
+  const { label, hideLabel, value, onChangeText } = props;
+  const cross = <IconButton icon={X} label={t('clearSearch')} onPress={() => onChangeText?.('')} />;
   return (
     <TextField
       icon={Search}
@@ -10,6 +22,8 @@ export function SearchField(props: TextFieldProps): ReactNode {
       autoComplete="off"
       autoCorrect={false}
       returnKeyType="search"
+      placeholder={hideLabel ? label : undefined}
+      trailing={clearable && !!value && cross}
       {...props}
     />
   );

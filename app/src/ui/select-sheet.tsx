@@ -60,13 +60,7 @@ function Options<Value extends ChoiceValue>(
     <>
       {searchable && (
         <Stack padX={4} padY={1}>
-          <SearchField
-            label={t('search')}
-            hideLabel
-            placeholder={t('search')}
-            value={query}
-            onChangeText={search}
-          />
+          <SearchField label={t('search')} hideLabel value={query} onChangeText={search} />
         </Stack>
       )}
       <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">

@@ -6,6 +6,10 @@ export interface ServiceArea {
   serviceRadiusKm: number;
 }
 
-export function serves({ baseLat, baseLon, serviceRadiusKm }: ServiceArea, position: Position): boolean {
-  return haversineKm({ lat: baseLat, lon: baseLon }, position) <= serviceRadiusKm;
+export function baseOf({ baseLat: lat, baseLon: lon }: ServiceArea): Position {
+  return { lat, lon };
+}
+
+export function serves(area: ServiceArea, position: Position): boolean {
+  return haversineKm(baseOf(area), position) <= area.serviceRadiusKm;
 }

@@ -2,16 +2,15 @@ import type { Booking } from '@tradesman/contract/api/bookings';
 import type { Job } from '@tradesman/contract/api/jobs';
 import { canInvoice, stands } from '@tradesman/contract/rules/invoices';
 import { router } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
 import { jobIdOf, useJob } from '../../data/jobs';
 import { useUser } from '../../data/session';
-import type { Action } from '../jobs/bookings/action-button';
+import type { MenuAction } from '../people/reporting/person-menu';
 
 /** The way to the invoice form, for a tradesperson whose job can be invoiced. */
-export function useInvoiceAction(job: Booking | Job): (Action & { icon: LucideIcon }) | undefined {
+export function useInvoiceAction(job: Booking | Job): MenuAction | undefined {
   const { t } = useTranslation('invoices');
   const { role } = useUser();
   const online = useOnline();

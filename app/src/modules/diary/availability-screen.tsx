@@ -30,7 +30,7 @@ import { ClashList } from './clash-list';
 import { FormExtraHours } from './extra-hours';
 import { FormTravelField } from './travel-field';
 import { useSayNotice } from './use-say-notice';
-import { useZoneNote } from './use-zone-note';
+import { useOwnZoneNote } from './use-zone-note';
 import { FormWeeklyHours } from './weekly-hours';
 
 const BUFFERS = [0, 10, 15, 30, 45, 60];
@@ -81,7 +81,7 @@ function AvailabilityEditor({ saved }: { saved: OwnAvailability }): ReactNode {
       footer={<SaveButton formState={form.formState} onPress={submit} />}
     >
       <ClashList />
-      <Section title={t('weeklyHours')} hint={useZoneNote()}>
+      <Section title={t('weeklyHours')} hint={useOwnZoneNote()}>
         <Banner message={saved.neverSaved && rules.length > 0 && t('suggested')} />
         <FormWeeklyHours control={control} name="rules" />
         <FormExtraHours control={control} name="extraHours" blockedDates={blockedDates} />

@@ -12,7 +12,7 @@ import { Screen } from '../../ui/screen';
 import { BusyCard } from './busy-card';
 import { BusySheet } from './busy-sheet';
 import { ClashList } from './clash-list';
-import { useZoneNote } from './use-zone-note';
+import { useOwnZoneNote } from './use-zone-note';
 
 export function BusyScreen(): ReactNode {
   const { t } = useTranslation(['availability', 'tradespeople']);
@@ -25,7 +25,7 @@ export function BusyScreen(): ReactNode {
       back
       scroll={false}
       title={t('busy.title')}
-      overline={useZoneNote()}
+      overline={useOwnZoneNote()}
       footer={
         needsProfile ? (
           <Button label={t('tradespeople:checklist.profile')} onPress={() => router.push('/pro/profile')} />

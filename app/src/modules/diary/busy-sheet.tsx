@@ -20,7 +20,7 @@ import { asPicked, busyForm, runAfterTap, type BusyPeriod } from './busy-form';
 import { endAfter } from './periods';
 import { RemoveBusyButton } from './remove-busy-button';
 import { FormTimeField, TimeField } from './time-field';
-import { useZoneNote } from './use-zone-note';
+import { useOwnZoneNote } from './use-zone-note';
 
 const AFTERNOON = { start: '13:00', end: '17:00' };
 // An end that was refused may be right for another day or start.
@@ -37,7 +37,7 @@ export function BusySheet({ saved, period = saved, onClose }: BusySheetProps): R
   const { t } = useTranslation('availability', { keyPrefix: 'busy' });
   const plannable = usePlannableDates();
   const now = useNow();
-  const zoneNote = useZoneNote();
+  const zoneNote = useOwnZoneNote();
   const { control, formState, getValues, setValue, submitTo } = useSchemaForm(busyForm, {
     length: 'part',
     dates: [addDays(plannable.min, onDeviceClock(now) < `${plannable.min}T${AFTERNOON.end}` ? 0 : 1)],

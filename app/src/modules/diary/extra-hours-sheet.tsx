@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { SaveSheet } from '../../editing/save-sheet';
 import { Field } from '../../ui/field';
+import { weekdayOf } from '../../ui/month-days';
 import { MonthGrid } from '../../ui/month-grid';
 import { Row } from '../../ui/row';
 import { usePlannableDates } from '../people/pro-setup/use-plannable-dates';
@@ -26,7 +27,7 @@ export function ExtraHoursSheet({ blockedDates, onDone, onClose }: ExtraHoursShe
   const { t } = useTranslation('availability');
   const plannable = usePlannableDates();
   const { control, formState, handleSubmit, getValues, setValue } = useSchemaForm(extraHours, {
-    date: addDays(plannable.min, SATURDAY - new Date(plannable.min).getUTCDay()),
+    date: addDays(plannable.min, SATURDAY - weekdayOf(plannable.min)),
     ...MORNING,
   });
   const { field: date } = useController({ control, name: 'date' });

@@ -2,10 +2,14 @@ import { useOwnProfile } from '../../data/tradespeople';
 import { useDevice } from '../../device/device';
 import { useFormats } from '../../text/formats';
 
-/** "Paris time", when the tradesperson's own zone is not the device's. */
-export function useZoneNote(): string | undefined {
+/** "Paris time", when that zone is not the device's. */
+export function useZoneNote(timezone: string | undefined): string | undefined {
   const formats = useFormats();
   const { locale } = useDevice();
-  const timezone = useOwnProfile().data?.timezone ?? locale.timezone;
-  return timezone === locale.timezone ? undefined : formats.zoneTime(timezone);
+  return timezone && timezone !== locale.timezone ? formats.zoneTime(timezone) : undefined;
+}
+
+/** The same, for the tradesperson's own zone. */
+export function useOwnZoneNote(): string | undefined {
+  return useZoneNote(useOwnProfile().data?.timezone);
 }

@@ -3,24 +3,21 @@ import type { Job } from '@tradesman/contract/api/jobs';
 import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { isActive } from '@tradesman/contract/rules/booking-status';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
 import Share2 from 'lucide-react-native/icons/share-2';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
 import { useUser } from '../../data/session';
+import type { MenuAction } from '../people/reporting/person-menu';
 import { hasContact } from '../places/address';
-import type { Action } from './bookings/action-button';
 import { JobContactSheet } from './job-contact';
 import { LinkSheet } from './links/link-sheet';
 
 const SHEETS = { link: LinkSheet, contact: JobContactSheet };
 
-type DoorAction = Action & { icon: LucideIcon };
-
 /** For whoever is at the door. A screen opened with `?share=link` starts with the link's sheet. */
-export function useDoorActions(job: Booking | Job): { actions: DoorAction[]; sheet: ReactNode } {
+export function useDoorActions(job: Booking | Job): { actions: MenuAction[]; sheet: ReactNode } {
   const { t } = useTranslation('door');
   const { role } = useUser();
   const online = useOnline();
@@ -33,7 +30,7 @@ export function useDoorActions(job: Booking | Job): { actions: DoorAction[]; she
   }
 
   const isUnderWay = 'status' in job ? isActive(job.status) : job.takesQuotes;
-  const actions: DoorAction[] = [];
+  const actions: MenuAction[] = [];
   if (isUnderWay || isOwnJob(job))
     actions.push({
       icon: Share2,

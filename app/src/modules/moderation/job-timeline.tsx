@@ -9,8 +9,8 @@ import { ListRow } from '../../ui/list-row';
 import { Loaded } from '../../ui/loaded';
 import { Section } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
-import { lookOf, StepList, type Step } from '../jobs/bookings/step-list';
-import { STEP_LOOKS } from '../problems/problem-steps';
+import { stepKindOf, StepList, type Step } from '../jobs/bookings/step-list';
+import { PROBLEM_STEP_KINDS } from '../problems/problem-steps';
 
 export function JobTimelineRow({ problemId }: { problemId: string }): ReactNode {
   const { t } = useTranslation('problems');
@@ -35,10 +35,10 @@ function JobTimeline({ problemId }: { problemId: string }): ReactNode {
     const who = entry.by ? UNNAMED[entry.by][language] : undefined;
     switch (entry.about) {
       case 'problem':
-        return { kind: STEP_LOOKS[entry.kind], label: t(`step.${entry.kind}`), who };
+        return { kind: PROBLEM_STEP_KINDS[entry.kind], label: t(`step.${entry.kind}`), who };
       case 'visit':
         return {
-          kind: lookOf(entry),
+          kind: stepKindOf(entry),
           label: t(`actions:step.${entry.kind}`),
           who: dotted(who, t('operator.visit', { when: dateAndTime(entry.localStart) }), entry.reason),
         };

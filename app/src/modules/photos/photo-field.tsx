@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { bindToForm } from '../../ui/form-fields';
 import { PhotoEditor, type PhotoEditorProps } from './photo-editor';
 
 interface PhotoFieldProps extends Omit<PhotoEditorProps, 'urls' | 'onAdd' | 'onRemove'> {
@@ -17,3 +18,5 @@ export function PhotoField({ value, onChange, ...editor }: PhotoFieldProps): Rea
     />
   );
 }
+
+export const FormPhotoField = bindToForm(PhotoField);

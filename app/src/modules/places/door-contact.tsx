@@ -27,11 +27,7 @@ export function DoorContactRow({ contact, isPast, trailing, onChange }: ContactR
   const { contactName: name, contactPhone: detail } = contact;
   const coming = name ? t('named', { name }) : t('unnamed');
   const row = { icon: User, title: isPast ? dotted(t('past'), name) : coming, detail };
-  return onChange ? (
-    <ChangeRow {...row} label="" onPress={onChange} />
-  ) : (
-    <ListRow {...row} trailing={trailing} />
-  );
+  return onChange ? <ChangeRow {...row} onPress={onChange} /> : <ListRow {...row} trailing={trailing} />;
 }
 
 interface ContactSheetProps {

@@ -23,7 +23,6 @@ export function TownSheet({ firstText = '', near, onPick, onClose }: TownSheetPr
       <SearchField
         label={t('search')}
         hideLabel
-        placeholder={t('search')}
         value={text}
         onChangeText={setText}
         maxLength={MAX_ADDRESS_QUERY_LENGTH}

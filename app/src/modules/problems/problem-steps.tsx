@@ -6,7 +6,7 @@ import { useNow, useUser } from '../../data/session';
 import { useFormats } from '../../text/formats';
 import { StepList, type Step } from '../jobs/bookings/step-list';
 
-export const STEP_LOOKS: Record<ProblemStepKind, Step['kind']> = {
+export const PROBLEM_STEP_KINDS: Record<ProblemStepKind, Step['kind']> = {
   raised: 'flagged',
   warned: 'flagged',
   reopened: 'undone',
@@ -23,7 +23,7 @@ export function ProblemSteps({ problem }: { problem: Problem }): ReactNode {
   const { role } = useUser();
   const now = useNow();
   const steps = problem.steps.map(({ kind, by, localAt }): Step => ({
-    kind: STEP_LOOKS[kind],
+    kind: PROBLEM_STEP_KINDS[kind],
     label: t(`step.${kind}`),
     time: formats.dateAndTime(localAt, now),
     ...(by && { who: by === role ? t('actions:byYou') : t('actions:by', { name: problem.otherName }) }),

@@ -12,12 +12,10 @@ import { SHOWS_OWN_ERRORS, useSend } from '../../data/use-endpoint';
 import { useSchemaForm } from '../../data/use-schema-form';
 import { SaveSheet } from '../../editing/save-sheet';
 import { Banner } from '../../ui/banner';
-import { bindToForm, FormTextField } from '../../ui/form-fields';
+import { FormTextField } from '../../ui/form-fields';
 import { Text } from '../../ui/text';
-import { PhotoField } from '../photos/photo-field';
+import { FormPhotoField } from '../photos/photo-field';
 import { SafetyAdvice } from '../places/safety/safety-advice';
-
-const FormPhotos = bindToForm(PhotoField);
 
 export function RaiseProblemSheet({
   booking,
@@ -63,7 +61,7 @@ export function RaiseProblemSheet({
         lines={4}
       />
       <SafetyAdvice text={description} position={positionOf(booking)} />
-      <FormPhotos
+      <FormPhotoField
         control={control}
         name="photoUrls"
         compact

@@ -1,17 +1,16 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { canRaiseProblemFrom } from '@tradesman/contract/rules/problems';
 import { router } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../data/connection';
 import { useNow, useUser } from '../../data/session';
-import type { Action } from '../jobs/bookings/action-button';
+import type { MenuAction } from '../people/reporting/person-menu';
 import { RaiseProblemSheet } from './raise-problem-sheet';
 
 interface ProblemActions {
-  actions: (Action & { icon: LucideIcon })[];
+  actions: MenuAction[];
   sheet: ReactNode;
 }
 

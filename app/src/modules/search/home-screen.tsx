@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { SearchField } from '../../ui/search-field';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
@@ -17,7 +18,6 @@ import { HelpNowButton } from './help-now-button';
 import { LocationLine, LocationPrompt } from './location-line';
 import { NoResults } from './no-results';
 import { Results } from './results';
-import { SearchBox } from './search-box';
 import { SetupOffer } from './setup-offer';
 import { SortButton } from './sort-button';
 import { TradeChips } from './trade-chips';
@@ -51,7 +51,14 @@ export function HomeScreen(): ReactNode {
   const question = (
     <>
       {heading}
-      <SearchBox text={search.text} onChange={search.setText} />
+      <SearchField
+        clearable
+        hideLabel
+        label={t('box.label')}
+        placeholder={t('box.placeholder')}
+        value={search.text}
+        onChangeText={search.setText}
+      />
       <TradeChips search={search} hasRoom={!point} />
     </>
   );

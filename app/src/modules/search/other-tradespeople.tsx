@@ -1,4 +1,3 @@
-import type { SearchFilters } from '@tradesman/contract/api/search';
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
 import type { Position } from '@tradesman/contract/rules/distance';
 import type { Trade } from '@tradesman/contract/rules/trades';
@@ -6,6 +5,7 @@ import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { allAround } from '../../data/on-call';
 import { useJobReading, useSearch, type JobReading } from '../../data/search';
 import { useSession } from '../../data/session';
 import { useFormats } from '../../text/formats';
@@ -15,9 +15,8 @@ import { Loaded } from '../../ui/loaded';
 import { PagedList } from '../../ui/paged-list';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { tradeChoices } from '../people/trade-choices';
 import { ResultCard } from './result-card';
-
-const around = ({ lat, lon }: Position): SearchFilters => ({ lat, lon, radiusKm: 50 });
 
 /** Without a service, none of theirs is the same job. */
 export type ChooseOther = (tradespersonId: string, serviceId: string | undefined) => void;
@@ -32,12 +31,12 @@ interface OtherTradespeopleProps {
 
 /** Who else of a job's own trade could take it, soonest first. */
 export function OtherTradespeople({ job, ...props }: OtherTradespeopleProps): ReactNode {
-  const reading = useJobReading([job.serviceName ?? '', job.description], around(props.near));
+  const reading = useJobReading([job.serviceName ?? '', job.description], allAround(props.near));
   return reading.data ? (
     <Others {...props} reading={reading.data} />
   ) : (
     <Stack padX={4} padY={2}>
-      <Loaded query={reading}>{() => null}</Loaded>
+      <Loaded query={reading} />
     </Stack>
   );
 }
@@ -49,7 +48,7 @@ function Others(props: Omit<OtherTradespeopleProps, 'job'> & { reading: JobReadi
   const { skipWelcome } = useSession();
   const [trade, setTrade] = useState(tradeOfJob(reading.trades, insteadOf.trades));
   const search = useSearch(
-    { ...around(near), trade, q: reading.text, sort: 'earliest' },
+    { ...allAround(near), trade, q: reading.text, sort: 'earliest' },
     { enabled: !!trade },
   );
   const pages = search.data?.pages.map(({ items }) => ({
@@ -66,7 +65,7 @@ function Others(props: Omit<OtherTradespeopleProps, 'job'> & { reading: JobReadi
   const chips = trades.length > 1 && (
     <ChoiceChips
       label={t('others.whichTrade')}
-      options={trades.map((value) => ({ value, label: formats.trades([value]) }))}
+      options={tradeChoices(formats, trades)}
       value={trade}
       onChange={setTrade}
     />

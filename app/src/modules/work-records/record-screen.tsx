@@ -9,15 +9,13 @@ import { useSchemaForm } from '../../data/use-schema-form';
 import { useRecordChange } from '../../data/work-records';
 import { SaveButton } from '../../editing/save-button';
 import { withChosen } from '../../editing/with-chosen';
-import { bindToForm, FormChoiceChips, FormTextField } from '../../ui/form-fields';
+import { FormChoiceChips, FormTextField } from '../../ui/form-fields';
 import { LeaveGuard } from '../../ui/leave-guard';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { showToast } from '../../ui/toast';
-import { PhotoField } from '../photos/photo-field';
+import { FormPhotoField } from '../photos/photo-field';
 import { WithRecord } from './with-record';
-
-const FormPhotoField = bindToForm(PhotoField);
 
 const USUAL_MONTHS = [1, 3, 6, 12, 24, 60];
 

@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import { useBooking } from '../../data/bookings';
 import { useWorkRecord } from '../../data/work-records';
 import { EditorLoader } from '../../editing/editor-loader';
-import { Loaded } from '../../ui/loaded';
-import { Screen } from '../../ui/screen';
+import { LoadingScreen } from '../../ui/loading-screen';
 
 interface WithRecordProps {
   title: string;
@@ -18,13 +17,7 @@ export function WithRecord({ title, children }: WithRecordProps): ReactNode {
   const query = useBooking(useLocalSearchParams<{ id: string }>().id);
   const booking = query.data;
   const recordQuery = useWorkRecord(booking?.jobId);
-  if (!booking) {
-    return (
-      <Screen back title={title}>
-        <Loaded query={query}>{() => null}</Loaded>
-      </Screen>
-    );
-  }
+  if (!booking) return <LoadingScreen title={title} query={query} />;
   return (
     <EditorLoader title={title} query={recordQuery}>
       {(record) => children(booking, record)}

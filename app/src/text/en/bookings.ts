@@ -52,7 +52,6 @@ export const bookings = {
     timeGone: 'That time is no longer free for this job. Choose another.',
     change: 'Change',
     describe: 'Describe the job',
-    photos: 'Photos',
     phone: 'Phone number (optional)',
     phoneHint:
       'So they can call from the door. It is saved to your account, and shared once the booking is confirmed.',

@@ -1,6 +1,5 @@
 export const logbook = {
   search: 'Search past jobs',
-  clear: 'Clear the search',
   address: 'Address',
   allAddresses: 'All addresses',
   allTrades: 'All trades',

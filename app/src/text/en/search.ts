@@ -3,7 +3,6 @@ export const search = {
   box: {
     label: 'Search by job, skill or name',
     placeholder: 'Dripping tap, no power, locked out…',
-    clear: 'Clear the search',
   },
   trade: 'Trade',
   understood: {

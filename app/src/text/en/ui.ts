@@ -18,6 +18,7 @@ export const ui = {
   conceal: 'Hide characters',
   choose: 'Choose',
   search: 'Search',
+  clearSearch: 'Clear the search',
   noMatch: 'Nothing matches. Try fewer letters.',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',

@@ -55,7 +55,6 @@ export const bookings: Translation<typeof english> = {
     timeGone: 'Ce créneau n’est plus libre pour cette intervention. Choisissez-en un autre.',
     change: 'Modifier',
     describe: 'Décrivez l’intervention',
-    photos: 'Photos',
     phone: 'Numéro de téléphone (facultatif)',
     phoneHint:
       'Pour vous joindre en arrivant. Il est enregistré sur votre compte et communiqué après confirmation.',

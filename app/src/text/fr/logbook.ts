@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const logbook: Translation<typeof english> = {
   search: 'Rechercher une intervention',
-  clear: 'Effacer la recherche',
   address: 'Adresse',
   allAddresses: 'Toutes adresses',
   allTrades: 'Tous métiers',

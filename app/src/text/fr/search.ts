@@ -6,7 +6,6 @@ export const search: Translation<typeof english> = {
   box: {
     label: 'Rechercher des travaux, une compétence ou un nom',
     placeholder: 'Robinet qui fuit, porte claquée…',
-    clear: 'Effacer la recherche',
   },
   trade: 'Métier',
   understood: {

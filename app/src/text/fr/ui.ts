@@ -21,6 +21,7 @@ export const ui: Translation<typeof english> = {
   conceal: 'Masquer les caractères',
   choose: 'Choisir',
   search: 'Rechercher',
+  clearSearch: 'Effacer la recherche',
   noMatch: 'Aucun résultat. Essayez avec moins de lettres.',
   previousMonth: 'Mois précédent',
   nextMonth: 'Mois suivant',

@@ -1,4 +1,4 @@
 import { later } from '../../../shell/later';
 import { onlyFor } from '../../../shell/only-for';
 
-export default onlyFor('tradesperson', later('EditBusinessScreen'));
+export default onlyFor('tradesperson', later('ProfileAndServicesScreen'));

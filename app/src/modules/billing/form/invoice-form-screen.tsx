@@ -1,14 +1,12 @@
-import type { Business } from '@tradesman/contract/api/business';
 import type { Invoice } from '@tradesman/contract/api/invoices';
-import type { Job } from '@tradesman/contract/api/jobs';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBusiness, useInvoice } from '../../../data/invoices';
-import { useJob, useUsualPrices } from '../../../data/jobs';
+import { useJob } from '../../../data/jobs';
 import { EditorLoader } from '../../../editing/editor-loader';
-import { useFormDraft } from '../../../editing/use-form-draft';
-import { Screen } from '../../../ui/screen';
+import { WithDraft } from '../../../editing/with-draft';
+import { WithUsualPrices } from '../../jobs/lines/with-usual-prices';
 import { InvoiceForm, type InvoiceFormProps } from './invoice-form';
 import type { TypedInvoice } from './invoice-values';
 
@@ -29,29 +27,32 @@ function Correction({ invoiceId }: { invoiceId: string }): ReactNode {
 
 function NextInvoice({ jobId, cancelled }: { jobId: string; cancelled?: Invoice }): ReactNode {
   const title = useTranslation('invoices').t('form.title');
-  const queries = { job: useJob(jobId), business: useBusiness(), usual: useUsualPrices() };
-  const withUsualPrices = (job: Job, business: Business): ReactNode => (
-    <EditorLoader title={title} query={{ ...queries.usual, isFetchedAfterMount: true }}>
-      {({ latest }) => <WithDraft {...{ job, business, latest, cancelled }} />}
-    </EditorLoader>
-  );
+  const jobQuery = useJob(jobId);
+  const businessQuery = useBusiness();
   return (
-    <EditorLoader title={title} query={queries.job}>
-      {(job) => (
-        <EditorLoader title={title} query={queries.business}>
-          {(business) => withUsualPrices(job, business)}
+    <WithUsualPrices title={title}>
+      {({ latest }) => (
+        <EditorLoader title={title} query={jobQuery}>
+          {(job) => (
+            <EditorLoader title={title} query={businessQuery}>
+              {(business) => <FormWithDraft {...{ job, business, latest, cancelled }} />}
+            </EditorLoader>
+          )}
         </EditorLoader>
       )}
-    </EditorLoader>
+    </WithUsualPrices>
   );
 }
 
 /** A draft is out of date once the job has another paper or another price. */
-function WithDraft(props: Omit<InvoiceFormProps, 'draft'>): ReactNode {
+function FormWithDraft(props: Omit<InvoiceFormProps, 'draft'>): ReactNode {
   const { id, invoices, agreedPrice } = props.job;
-  const draft = useFormDraft<TypedInvoice>(
-    `invoice.${props.cancelled?.id ?? id}`,
-    `${invoices.length} ${agreedPrice}`,
+  return (
+    <WithDraft<TypedInvoice>
+      name={`invoice.${props.cancelled?.id ?? id}`}
+      basis={`${invoices.length} ${agreedPrice}`}
+    >
+      {(draft) => <InvoiceForm {...props} draft={draft} />}
+    </WithDraft>
   );
-  return draft.left === undefined ? <Screen back>{null}</Screen> : <InvoiceForm {...props} draft={draft} />;
 }

@@ -18,7 +18,7 @@ import { useSchemaForm } from '../../../data/use-schema-form';
 import { useLikelyCurrency } from '../../../editing/currency-field';
 import { KeptDraft } from '../../../editing/kept-draft';
 import { SaveButton, withFirstFault } from '../../../editing/save-button';
-import type { FormDraft } from '../../../editing/use-form-draft';
+import type { FormDraft } from '../../../editing/with-draft';
 import { dotted, useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
 import { Screen } from '../../../ui/screen';

@@ -13,6 +13,7 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { Loaded, type QueryState } from '../../../ui/loaded';
+import { LoadingScreen } from '../../../ui/loading-screen';
 import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { TitleAction } from '../../../ui/section';
@@ -34,11 +35,7 @@ import { usePayingFooter } from './use-paying-footer';
 export function InvoiceScreen(): ReactNode {
   const query = useInvoice(useLocalSearchParams<{ id: string }>().id);
   if (query.data) return <WholeInvoice key={query.data.id} invoice={query.data} query={query} />;
-  return (
-    <Screen back onRefresh={query.refetch}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <LoadingScreen query={query} onRefresh={query.refetch} />;
 }
 
 function WholeInvoice({ invoice, query }: { invoice: Invoice; query: QueryState<Invoice> }): ReactNode {

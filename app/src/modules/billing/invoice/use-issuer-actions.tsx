@@ -2,7 +2,6 @@ import type { Invoice } from '@tradesman/contract/api/invoices';
 import type { Job } from '@tradesman/contract/api/jobs';
 import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { router } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -13,13 +12,13 @@ import { useUser } from '../../../data/session';
 import { useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
-import type { Action } from '../../jobs/bookings/action-button';
 import { LinkSheet } from '../../jobs/links/link-sheet';
+import type { MenuAction } from '../../people/reporting/person-menu';
 import { CreditSheet } from './credit-sheet';
 
 interface IssuerActions {
   /** For the menu. */
-  actions: (Action & { icon: LucideIcon; danger?: boolean })[];
+  actions: MenuAction[];
   /** An own client learns of an invoice only through their link. */
   offer?: ReactNode;
   sheet?: ReactNode;

@@ -1,5 +1,4 @@
-import { addDays } from '@tradesman/contract/text/local-time';
-import { addMonths, monthOf } from '../../../ui/month-days';
+import { addMonths, lastDayOf, monthOf } from '../../../ui/month-days';
 
 export const PERIODS = [
   'thisMonth',
@@ -25,5 +24,5 @@ export function datesOf(period: Period, today: string): { from: string; to: stri
   const { months, back } = SPANS[period];
   const monthsIntoIt = (Number(today.slice(5, 7)) - 1) % months;
   const first = addMonths(monthOf(today), -monthsIntoIt - back * months);
-  return { from: `${first}-01`, to: addDays(`${addMonths(first, months)}-01`, -1) };
+  return { from: `${first}-01`, to: lastDayOf(addMonths(first, months - 1)) };
 }

@@ -37,7 +37,7 @@ const DOTS: Record<Step['kind'], { edge: ColorName; ground: ColorName; icon?: Lu
 
 const UNDOINGS: JobEventKind[] = ['start_undone', 'completion_undone', 'no_show_withdrawn'];
 
-export function lookOf({ kind, status }: Pick<JobEvent, 'kind' | 'status'>): Step['kind'] {
+export function stepKindOf({ kind, status }: Pick<JobEvent, 'kind' | 'status'>): Step['kind'] {
   if (UNDOINGS.includes(kind)) return 'undone';
   if (CONTESTS.some((contest) => contest === kind)) return 'contested';
   return isActive(status) || status === 'completed' ? 'done' : 'ended';

@@ -1,9 +1,9 @@
 import { bookingsApi } from '@tradesman/contract/api/bookings';
 import { isOverdue } from '@tradesman/contract/rules/booking-state';
-import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
+import type { Trade } from '@tradesman/contract/rules/trades';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useJobCardsOfTrade } from '../../../data/bookings';
+import { useUpcomingJobsOfTrade } from '../../../data/bookings';
 import { useRefetchFromTop } from '../../../data/cached-lists';
 import { useJobList } from '../../../data/jobs';
 import { useNow, useUser } from '../../../data/session';
@@ -12,6 +12,7 @@ import { useFormats } from '../../../text/formats';
 import { ChoiceChips } from '../../../ui/choice-chips';
 import { itemsOf, PagedList, withItems } from '../../../ui/paged-list';
 import { Section } from '../../../ui/section';
+import { tradeChoices } from '../../people/trade-choices';
 import { OpenJobs } from '../enquiries/open-jobs';
 import { BookingCard } from './booking-card';
 import { NoBookings } from './no-bookings';
@@ -23,7 +24,7 @@ export function UpcomingList(): ReactNode {
   const now = useNow();
   const isCustomer = useUser().role === 'customer';
   const [trade, setTrade] = useState<Trade>();
-  const bookings = useJobCardsOfTrade('upcoming', trade);
+  const bookings = useUpcomingJobsOfTrade(trade);
   const shown = itemsOf(bookings.data).filter((booking) => !isOverdue(booking, now));
   const refresh = useRefetchFromTop(keyOf(bookingsApi.list, { query: { tab: 'upcoming' } }));
   const jobs = useJobList('open');
@@ -37,10 +38,7 @@ export function UpcomingList(): ReactNode {
           label={t('list.trade')}
           hideLabel
           layout="scroll"
-          options={[
-            { value: null, label: t('list.allTrades') },
-            ...TRADES.map((value) => ({ value, label: formats.trades([value]) })),
-          ]}
+          options={[{ value: null, label: t('list.allTrades') }, ...tradeChoices(formats)]}
           value={trade ?? null}
           onChange={(value) => setTrade(value ?? undefined)}
         />

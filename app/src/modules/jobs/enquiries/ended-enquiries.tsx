@@ -6,7 +6,7 @@ import { useJobList } from '../../../data/jobs';
 import { useUser } from '../../../data/session';
 import { Chip } from '../../../ui/chip';
 import { EmptyState } from '../../../ui/empty-state';
-import { itemsOf, PagedList } from '../../../ui/paged-list';
+import { itemsOf, PagedList, withItems } from '../../../ui/paged-list';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { EnquiryCard, groupJobs } from './enquiry-card';
@@ -26,7 +26,7 @@ export function EndedEnquiriesScreen(): ReactNode {
   return (
     <Screen back scroll={false} title={t('ended')}>
       <PagedList
-        query={{ ...query, data: query.data && { pages: [{ items: groups }] } }}
+        query={withItems(query, groups)}
         header={groups.length > 0 && <Text color="muted">{t('endedHint')}</Text>}
         renderItem={(group) => <EnquiryCard group={group} />}
         empty={<EmptyState icon={MessagesSquare} title={t('noneEnded')} />}

@@ -8,13 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../data/connection';
 import { useSession, useUser } from '../../../data/session';
 import { useDownload } from '../../../data/use-download';
-import { keyOf } from '../../../data/use-endpoint';
+import { readOf } from '../../../data/use-endpoint';
 import { useInFront } from '../../../data/use-in-front';
 import type { Button } from '../../../ui/button';
 import { showToast } from '../../../ui/toast';
 import { useBusy } from '../../../ui/use-busy';
-
-const BUSINESS = keyOf(businessApi.get, {});
 
 /** A tradesperson who has given no business details is asked for them first, and the PDF follows on their return. */
 export function usePdfButton(
@@ -23,26 +21,21 @@ export function usePdfButton(
   fileName: string,
 ): ComponentProps<typeof Button> {
   const { t } = useTranslation('invoices');
-  const { api } = useSession();
+  const details = readOf(useSession().api, businessApi.get, {});
   const { role, suspensionReason } = useUser();
   const client = useQueryClient();
   const download = useDownload(papersApi[paper], `${fileName}.pdf`);
   const awaitsDetails = useRef(false);
 
   const [isChecking, open] = useBusy(async () => {
-    if (role === 'tradesperson' && !suspensionReason) {
-      const business = await client.fetchQuery({
-        queryKey: BUSINESS,
-        queryFn: () => api(businessApi.get, {}),
-      });
-      awaitsDetails.current = business.legalName === null;
-    }
+    if (role === 'tradesperson' && !suspensionReason)
+      awaitsDetails.current = (await client.fetchQuery(details)).legalName === null;
     if (awaitsDetails.current) router.push('/pro/business-details?for=pdf');
     else download.mutate({ params: { id } });
   });
 
   const onReturn = useEffectEvent(() => {
-    if (awaitsDetails.current && client.getQueryData<Business>(BUSINESS)?.legalName)
+    if (awaitsDetails.current && client.getQueryData<Business>(details.queryKey)?.legalName)
       download.mutate({ params: { id } });
     awaitsDetails.current = false;
   });

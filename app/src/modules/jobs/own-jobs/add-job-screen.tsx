@@ -1,6 +1,6 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { diaryApi } from '@tradesman/contract/api/diary';
-import { NO_SITE, ownJobsApi, type JobSite } from '@tradesman/contract/api/own-jobs';
+import { NO_SITE, ownJobsApi } from '@tradesman/contract/api/own-jobs';
 import { positionOf } from '@tradesman/contract/rules/job-position';
 import { DEFAULT_SLOT_MINUTES } from '@tradesman/contract/rules/working-hours';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -24,10 +24,10 @@ import { LeaveGuard } from '../../../ui/leave-guard';
 import { Loaded } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
 import { SwitchRow } from '../../../ui/switch-row';
-import { useZoneNote } from '../../diary/use-zone-note';
+import { useOwnZoneNote } from '../../diary/use-zone-note';
 import { ClientRow, type ChosenClient } from './client-row';
 import { NotesRow } from './notes-row';
-import { SiteRow } from './site-row';
+import { siteOf, SiteRow } from './site-row';
 import { useVisitPlan } from './use-visit-plan';
 import { VisitChoice } from './visit-choice';
 import { WorkRow, type Work } from './work-row';
@@ -65,15 +65,11 @@ function workOf({ serviceName: title, durationMinutes, serviceId }: Booking): Wo
   return { title, durationMinutes, serviceId: serviceId ?? undefined };
 }
 
-function siteOf({ addressLine, flat, accessNotes, lat, lon, exactPosition }: Booking): JobSite {
-  return { addressLine, flat, accessNotes, lat, lon, exactPosition };
-}
-
 function JobForm({ timezone, earlier }: { timezone: string; earlier: Booking | undefined }): ReactNode {
   const { t } = useTranslation(['ownJobs', 'door']);
   const formats = useFormats();
   const now = useNow();
-  const zoneNote = useZoneNote();
+  const zoneNote = useOwnZoneNote();
   const link = useLocalSearchParams<{ clientId?: string }>();
   const clientId = earlier?.clientId ?? link.clientId;
   const services = useOwnServices().data?.items;

@@ -65,7 +65,6 @@ function ClientSheet({
       <SearchField
         label={t('search')}
         hideLabel
-        placeholder={t('search')}
         value={text}
         onChangeText={setText}
         maxLength={100}

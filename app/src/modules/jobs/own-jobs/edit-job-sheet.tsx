@@ -12,7 +12,7 @@ import { Card } from '../../../ui/card';
 import { FormTextField } from '../../../ui/form-fields';
 import { ClientRow, type ChosenClient } from './client-row';
 import { NotesRow } from './notes-row';
-import { SiteRow } from './site-row';
+import { siteOf, SiteRow } from './site-row';
 
 const jobForm = z
   .object({
@@ -25,12 +25,11 @@ const jobForm = z
 
 export function EditJobSheet({ booking, onClose }: { booking: Booking; onClose: () => void }): ReactNode {
   const { t } = useTranslation('ownJobs');
-  const { addressLine, flat, accessNotes, lat, lon, exactPosition } = booking;
   const { control, formState, submitTo } = useSchemaForm(jobForm, {
     title: booking.serviceName,
     description: booking.description,
     client: { id: booking.clientId, name: booking.customer.displayName },
-    site: { addressLine, flat, accessNotes, lat, lon, exactPosition },
+    site: siteOf(booking),
   });
   const { field: client } = useController({ control, name: 'client' });
   const { field: site } = useController({ control, name: 'site' });

@@ -30,7 +30,7 @@ export function NotesRow({ notes, onChange }: NotesRowProps): ReactNode {
   return (
     <>
       {noted ? (
-        <ChangeRow {...row} label="" title={t('title')} detail={noted} />
+        <ChangeRow {...row} title={t('title')} detail={noted} />
       ) : (
         <ListRow {...row} title={t('add')} />
       )}

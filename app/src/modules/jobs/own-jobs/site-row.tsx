@@ -1,6 +1,8 @@
+import type { Booking } from '@tradesman/contract/api/bookings';
 import { NO_SITE, type JobSite } from '@tradesman/contract/api/own-jobs';
 import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { baseOf } from '@tradesman/contract/rules/service-area';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../../data/tradespeople';
@@ -48,7 +50,7 @@ export function SiteRow({ site, known, onChange }: SiteRowProps): ReactNode {
       {picking && (
         <AddressSheet
           title={t('label')}
-          near={profile ? { lat: profile.baseLat, lon: profile.baseLon } : undefined}
+          near={profile ? baseOf(profile) : undefined}
           onPick={(address) => pick(siteAt(address))}
           onClose={() => setPicking(false)}
         >
@@ -71,6 +73,10 @@ export function SiteRow({ site, known, onChange }: SiteRowProps): ReactNode {
       )}
     </>
   );
+}
+
+export function siteOf({ addressLine, flat, accessNotes, lat, lon, exactPosition }: Booking): JobSite {
+  return { addressLine, flat, accessNotes, lat, lon, exactPosition };
 }
 
 function siteAt(address: Address): JobSite {

@@ -93,9 +93,7 @@ export function DaysSheet({ startsWith, position, onChoose, onClose }: DaysSheet
       <Text variant="small" color="muted">
         {isFull ? t('most', { most: MAX_VISITS_AT_ONCE }) : t('legend')}
       </Text>
-      <Loaded query={diary} skeleton={null}>
-        {() => null}
-      </Loaded>
+      <Loaded query={diary} skeleton={null} />
       <PickedVisits value={visits} checked={checked} onChange={setVisits} />
     </Sheet>
   );

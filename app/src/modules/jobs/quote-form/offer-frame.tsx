@@ -6,7 +6,7 @@ import { useController, useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeptDraft } from '../../../editing/kept-draft';
 import { SaveButton, withFirstFault } from '../../../editing/save-button';
-import type { FormDraft } from '../../../editing/use-form-draft';
+import type { FormDraft } from '../../../editing/with-draft';
 import { dotted } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
 import { FormTextField } from '../../../ui/form-fields';
@@ -43,7 +43,7 @@ export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Type
   const { control } = useFormContext<TypedOffer>();
   const { errors, isSubmitting } = useFormState({ control });
   const { field: times } = useController({ control, name: 'times' });
-  const checked = useCheckedVisits(times.value, positionOf(job) ?? undefined);
+  const checked = useCheckedVisits(times.value, positionOf(job));
   const isSettling = useJustUncovered();
 
   const isOpen = kind === 'quote' ? job.takesQuotes : job.takesVisits;

@@ -10,11 +10,10 @@ import { useJob } from '../../../data/jobs';
 import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { useSchemaForm } from '../../../data/use-schema-form';
 import { EditorLoader } from '../../../editing/editor-loader';
-import type { FormDraft } from '../../../editing/use-form-draft';
+import { WithDraft, type FormDraft } from '../../../editing/with-draft';
 import { visitsWantedBy } from '../quotes/job-stage';
 import { OfferFrame } from './offer-frame';
-import { firstOffer, offerForm, type TypedOffer } from './quote-values';
-import { WithDraft } from './with-draft';
+import { draftOf, firstOffer, offerForm, type TypedOffer } from './quote-values';
 
 /** Visits at no change of price: one to look, the dates of an accepted quote, or a return. */
 export function OfferScreen(): ReactNode {
@@ -22,7 +21,7 @@ export function OfferScreen(): ReactNode {
   return (
     <EditorLoader title="" query={job}>
       {(loaded) => (
-        <WithDraft<TypedOffer> job={loaded} kind="offer">
+        <WithDraft<TypedOffer> {...draftOf(loaded, 'offer')}>
           {(draft) => <OfferForm job={loaded} draft={draft} />}
         </WithDraft>
       )}

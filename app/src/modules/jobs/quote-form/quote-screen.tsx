@@ -7,40 +7,40 @@ import { useState, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOwnToday } from '../../../data/diary';
-import { useJob, useUsualPrices } from '../../../data/jobs';
+import { useJob } from '../../../data/jobs';
 import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { useSchemaForm } from '../../../data/use-schema-form';
 import { useLikelyCurrency } from '../../../editing/currency-field';
 import { EditorLoader } from '../../../editing/editor-loader';
-import type { FormDraft } from '../../../editing/use-form-draft';
+import { WithDraft, type FormDraft } from '../../../editing/with-draft';
 import { dotted, useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
 import { FormRadioGroup, FormSwitchRow, FormTextField } from '../../../ui/form-fields';
 import { LinesEditor } from '../lines/lines-editor';
 import { blankLines, readLines } from '../lines/typed-lines';
+import { WithUsualPrices } from '../lines/with-usual-prices';
 import { ResultingTotal } from '../quotes/quote-terms';
 import { FormLastDayField } from './last-day-field';
 import { OfferFrame } from './offer-frame';
-import { firstQuote, quoteForm, type TypedQuote } from './quote-values';
-import { WithDraft } from './with-draft';
+import { draftOf, firstQuote, quoteForm, type TypedQuote } from './quote-values';
 
 export function QuoteScreen(): ReactNode {
   const { t } = useTranslation('quotes');
   const job = useJob(useLocalSearchParams<{ id: string }>().id);
-  const usual = useUsualPrices();
+
   const title = t('kind.quote');
   return (
-    <EditorLoader title={title} query={job}>
-      {(loaded) => (
-        <EditorLoader title={title} query={{ ...usual, isFetchedAfterMount: true }}>
-          {({ latest }) => (
-            <WithDraft<TypedQuote> job={loaded} kind="quote">
+    <WithUsualPrices title={title}>
+      {({ latest }) => (
+        <EditorLoader title={title} query={job}>
+          {(loaded) => (
+            <WithDraft<TypedQuote> {...draftOf(loaded, 'quote')}>
               {(draft) => <QuoteForm job={loaded} latest={latest} draft={draft} />}
             </WithDraft>
           )}
         </EditorLoader>
       )}
-    </EditorLoader>
+    </WithUsualPrices>
   );
 }
 

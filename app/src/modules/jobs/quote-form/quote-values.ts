@@ -3,6 +3,7 @@ import { quotesApi } from '@tradesman/contract/api/quotes';
 import { faultsFrom } from '@tradesman/contract/text/field-faults';
 import type { Language } from '@tradesman/contract/text/language';
 import * as z from 'zod';
+import type { DraftIdentity } from '../../../editing/with-draft';
 import { visitTimeOf, type VisitTime } from '../../diary/visit-sheet';
 import { linesAsTyped, linesToSend, readLines, type TypedLines } from '../lines/typed-lines';
 import { hasPrice } from '../quotes/job-stage';
@@ -25,6 +26,11 @@ export type QuoteKind = 'quote' | 'offer';
 
 export function latestOf(job: Job, kind: QuoteKind): Quote | undefined {
   return job.quotes.filter((quote) => hasPrice(quote) === (kind === 'quote')).at(-1);
+}
+
+/** A draft from before the job's latest quote was sent after all, or overtaken on another device. */
+export function draftOf(job: Job, kind: QuoteKind): DraftIdentity {
+  return { name: `${kind}.${job.id}`, basis: latestOf(job, kind)?.id ?? '' };
 }
 
 /** A form starts from the latest of its kind, unless that was accepted: what follows then is something new. */

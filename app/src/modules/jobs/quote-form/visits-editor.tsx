@@ -13,7 +13,7 @@ import { Row } from '../../../ui/row';
 import { Section } from '../../../ui/section';
 import { USUAL_DAY } from '../../diary/periods';
 import { byStart } from '../../diary/use-checked-visits';
-import { useZoneNote } from '../../diary/use-zone-note';
+import { useOwnZoneNote } from '../../diary/use-zone-note';
 import { VisitSheet, visitTimeOf, type VisitTime } from '../../diary/visit-sheet';
 import { useNextVisit } from '../own-jobs/use-next-visit';
 import { DaysSheet } from './days-sheet';
@@ -28,11 +28,11 @@ export function VisitsEditor({
   const { value, onChange } = visits;
   const { t } = useTranslation(['quotes', 'ownJobs']);
   const today = useOwnToday();
-  const zoneNote = useZoneNote();
+  const zoneNote = useOwnZoneNote();
   const nextVisit = useNextVisit();
   const [picking, setPicking] = useState<'days' | { visit: VisitTime; others: VisitTime[] }>();
   const close = (): void => setPicking(undefined);
-  const position = positionOf(job) ?? undefined;
+  const position = positionOf(job);
   const last = value.at(-1) ?? {
     date: today,
     startTime: USUAL_DAY.startTime,

@@ -1,5 +1,7 @@
 import type { Job, Quote } from '@tradesman/contract/api/jobs';
 import { isActive } from '@tradesman/contract/rules/booking-status';
+import { minutesBetween } from '@tradesman/contract/rules/durations';
+import { addMinutes } from '@tradesman/contract/text/local-time';
 
 /** Where a job stands, apart from its bookings. */
 export type Stage =
@@ -18,6 +20,10 @@ export type Stage =
 /** One without a price offers visits alone. */
 export function hasPrice(quote: Quote): boolean {
   return quote.lines.length > 0;
+}
+
+export function localExpiryOf({ localUpdatedAt, expiresAt }: Quote): string {
+  return addMinutes(localUpdatedAt, minutesBetween(localUpdatedAt, expiresAt));
 }
 
 /** A price and an offer of visits can both be open. The price comes first. */

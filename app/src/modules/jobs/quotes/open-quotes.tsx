@@ -1,8 +1,6 @@
 import type { Job, Quote } from '@tradesman/contract/api/jobs';
 import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { otherParty } from '@tradesman/contract/rules/transitions';
-import { addMinutes } from '@tradesman/contract/text/local-time';
-import { minutesBetween } from '@tradesman/contract/rules/durations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../data/connection';
@@ -14,7 +12,7 @@ import { Row } from '../../../ui/row';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { SendQuoteOffer } from '../links/send-quote-offer';
-import { openQuotesOf } from './job-stage';
+import { localExpiryOf, openQuotesOf } from './job-stage';
 import { QuoteButtons } from './quote-buttons';
 import { QuoteTerms, type QuoteProps } from './quote-terms';
 import { useQuotePdf } from './use-quote-pdf';
@@ -54,12 +52,12 @@ function OpenQuote({ job, quote, ask, onBooking, children }: OpenQuoteProps): Re
   const online = useOnline();
   const { kind } = useQuoteWords()(quote);
   const pdf = useQuotePdf(quote, onBooking ? 'icon' : 'link');
-  const { visits, datesTaken, newDatesAsked, localUpdatedAt, expiresAt } = quote;
+  const { visits, datesTaken, newDatesAsked } = quote;
   const name = job[otherParty(role)].displayName;
 
   const standsForMinutes = job.enquiry?.urgent && job.enquiry.status === 'open';
   const until = standsForMinutes
-    ? formats.dateAndTime(addMinutes(localUpdatedAt, minutesBetween(localUpdatedAt, expiresAt)))
+    ? formats.dateAndTime(localExpiryOf(quote))
     : formats.dateWithYear(quote.validUntil);
   const awaitsAnswer = role === 'tradesperson' && !isOwnJob(job) && !datesTaken && !newDatesAsked;
   return (

@@ -6,7 +6,7 @@ import { Icon } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { saySlot } from '../../diary/time-verdict';
 import { STATUS_LOOKS } from '../bookings/status-badge';
-import { useSayPlace } from './use-say-place';
+import { useSayPlaceInSeries } from './use-say-place-in-series';
 
 interface VisitRowProps {
   visit: VisitInSeries;
@@ -16,7 +16,7 @@ interface VisitRowProps {
 
 export function VisitRow({ visit, note, onPress }: VisitRowProps): ReactNode {
   const { t } = useTranslation('bookings');
-  const place = useSayPlace()(visit.place);
+  const place = useSayPlaceInSeries()(visit.place);
   const { icon, tone } = STATUS_LOOKS[visit.status];
   return (
     <ListRow

@@ -16,7 +16,7 @@ import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { SIZE, space } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
-import { useZoneNote } from '../../diary/use-zone-note';
+import { useOwnZoneNote } from '../../diary/use-zone-note';
 
 const DAYS_EITHER_WAY = 2 * 365;
 
@@ -35,7 +35,7 @@ export function WeekHeading({ date, today, onChange }: WeekHeadingProps): ReactN
   const thisWeek = startOfWeek(today, formats.firstWeekday);
   const title = formats.dateRange(first, addDays(first, 6));
   const year = date.slice(0, 4);
-  const note = dotted(!today.startsWith(year) && year, useZoneNote());
+  const note = dotted(!today.startsWith(year) && year, useOwnZoneNote());
 
   function turn(days: number): void {
     const start = addDays(first, days);

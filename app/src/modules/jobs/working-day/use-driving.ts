@@ -1,5 +1,6 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { addedDriving, type AddedDriving } from '@tradesman/contract/rules/added-driving';
+import { baseOf } from '@tradesman/contract/rules/service-area';
 import { dateOf } from '@tradesman/contract/text/local-time';
 import { useOwnAvailability } from '../../../data/availability';
 import { useWeek } from '../../../data/diary';
@@ -18,6 +19,6 @@ export function useDriving(booking: Booking): AddedDriving<Booking> | undefined 
   const round = week.items
     .flatMap((item) => (item.kind === 'booking' && dateOf(item.localStart) === date ? item.booking : []))
     .filter(({ id, status }) => id !== booking.id && status !== 'requested');
-  const base = { lat: profile.baseLat, lon: profile.baseLon };
+  const base = baseOf(profile);
   return addedDriving(asStop(booking), round.map(asStop), { base, travelKmh });
 }

@@ -7,8 +7,7 @@ import { failedWith } from '../../../data/client';
 import { useJob } from '../../../data/jobs';
 import { useUserIfAny } from '../../../data/session';
 import { useTradespeople } from '../../../data/tradespeople';
-import { Loaded } from '../../../ui/loaded';
-import { Screen } from '../../../ui/screen';
+import { LoadingScreen } from '../../../ui/loading-screen';
 import { useSearchPoint } from '../../places/use-search-point';
 import { firstAddress, firstJobValues } from '../booking-calendar/booking-values';
 import { CustomersOnlyScreen } from '../booking-calendar/customers-only-screen';
@@ -36,13 +35,8 @@ export function AskScreen(): ReactNode {
 
   const ownReads = user ? [addresses, from ? earlier : undefined] : [];
   const awaited = [profile, ...ownReads].find((query) => query && !query.data);
-  if (awaited || searched === undefined || resumed === undefined) {
-    return (
-      <Screen back={goBack} title={t('ask.title')}>
-        {awaited && <Loaded<unknown> query={awaited}>{() => null}</Loaded>}
-      </Screen>
-    );
-  }
+  if (awaited || searched === undefined || resumed === undefined)
+    return <LoadingScreen back={goBack} title={t('ask.title')} query={awaited} />;
   const address = firstAddress(profile?.data, {
     earlier: earlier.data,
     saved: addresses.data?.items ?? [],

@@ -16,6 +16,7 @@ import { PagedList } from '../../../ui/paged-list';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { TickBox } from '../../../ui/tick-box';
+import { tradeChoices } from '../../people/trade-choices';
 import { useSayRating } from '../../people/use-say-rating';
 import { PersonAvatar } from '../../photos/person-avatar';
 
@@ -66,7 +67,7 @@ export function PeopleSheet({ near, startsWith, value, onChange, onClose }: Peop
         hideLabel
         layout="scroll"
         label={t('ask.trade')}
-        options={trades.map((each) => ({ value: each, label: formats.trades([each]) }))}
+        options={tradeChoices(formats, trades)}
         value={trade}
         onChange={setTrade}
       />

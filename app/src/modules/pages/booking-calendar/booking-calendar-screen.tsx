@@ -5,8 +5,7 @@ import { useBooking } from '../../../data/bookings';
 import { failedWith } from '../../../data/client';
 import { useSession, useUserIfAny } from '../../../data/session';
 import { useTradesperson } from '../../../data/tradespeople';
-import { Loaded } from '../../../ui/loaded';
-import { Screen } from '../../../ui/screen';
+import { LoadingScreen } from '../../../ui/loading-screen';
 import { useSearchPoint } from '../../places/use-search-point';
 import type { BookingWishes } from '../tradesperson/booking-wishes';
 import { GoneScreen } from '../tradesperson/gone-screen';
@@ -45,13 +44,8 @@ function Calendar({ params: { id, from, ...wishes } }: { params: Params }): Reac
   const tradesperson = profile.data;
   const hasGone = failedWith(profile.error, 'not_found');
   if (hasGone && !tradesperson) return <GoneScreen />;
-  if (awaited || !tradesperson || searched === undefined || resumed === undefined) {
-    return (
-      <Screen back={goBack} title={tradesperson?.displayName}>
-        {awaited && <Loaded<unknown> query={awaited}>{() => null}</Loaded>}
-      </Screen>
-    );
-  }
+  if (awaited || !tradesperson || searched === undefined || resumed === undefined)
+    return <LoadingScreen back={goBack} title={tradesperson?.displayName} query={awaited} />;
   const saved = addresses.data?.items ?? [];
   const known = { ...wishes, earlier: earlier.data, carried, saved, searched };
   return (

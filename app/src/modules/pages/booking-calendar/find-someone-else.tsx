@@ -1,4 +1,5 @@
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
+import { baseOf } from '@tradesman/contract/rules/service-area';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +25,7 @@ export function FindSomeoneElse(props: FindSomeoneElseProps): ReactNode {
   const [address, description] = useWatch({ control, name: ['address', 'description'] });
   const [looking, setLooking] = useState(false);
   const close = (): void => setLooking(false);
-  const near = address ?? point ?? { lat: insteadOf.baseLat, lon: insteadOf.baseLon };
+  const near = address ?? point ?? baseOf(insteadOf);
   return (
     <>
       <Button variant={variant} label={t('others.find')} onPress={() => setLooking(true)} />

@@ -1,5 +1,5 @@
 import type { DoorContact } from '@tradesman/contract/api/fields';
-import { serves, type ServiceArea } from '@tradesman/contract/rules/service-area';
+import { baseOf, serves, type ServiceArea } from '@tradesman/contract/rules/service-area';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, useState, type ReactNode } from 'react';
@@ -108,7 +108,7 @@ export const JobAddress = memo(function JobAddress({ control, serviceArea }: Job
       {picking && (
         <AddressSheet
           title={label}
-          near={serviceArea && { lat: serviceArea.baseLat, lon: serviceArea.baseLon }}
+          near={serviceArea && baseOf(serviceArea)}
           onPick={change}
           onClose={() => setPicking(false)}
         />

@@ -1,10 +1,10 @@
 import { MAX_JOB_PHOTOS } from '@tradesman/contract/api/bookings';
-import type { ServiceArea } from '@tradesman/contract/rules/service-area';
+import { baseOf, type ServiceArea } from '@tradesman/contract/rules/service-area';
 import { memo, type ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../ui/form-fields';
-import { PhotoField } from '../../photos/photo-field';
+import { FormPhotoField } from '../../photos/photo-field';
 import { SafetyAdvice } from '../../places/safety/safety-advice';
 import type { JobControl } from './booking-values';
 import { JobAddress } from './job-address';
@@ -20,21 +20,18 @@ export const JobFields = memo(function JobFields(props: JobFieldsProps): ReactNo
   const { control, serviceArea, asksForPhone, onUploading } = props;
   const { t } = useTranslation('bookings', { keyPrefix: 'calendar' });
   const [address, description] = useWatch({ control, name: ['address', 'description'] });
-  const photos = useController({ control, name: 'photoUrls' });
-  const base = serviceArea && { lat: serviceArea.baseLat, lon: serviceArea.baseLon };
+  const base = serviceArea && baseOf(serviceArea);
   return (
     <>
       <JobAddress control={control} serviceArea={serviceArea} />
       <FormTextField control={control} name="description" label={t('describe')} multiline />
       <SafetyAdvice text={description} position={address ?? base} />
-      <PhotoField
+      <FormPhotoField
+        control={control}
+        name="photoUrls"
         compact
-        label={t('photos')}
         max={MAX_JOB_PHOTOS}
-        value={photos.field.value ?? []}
-        onChange={photos.field.onChange}
         onBusyChange={onUploading}
-        error={photos.fieldState.error?.message}
       />
       {asksForPhone && <PhoneField control={control} />}
     </>

@@ -2,8 +2,9 @@ import type { Slot } from '@tradesman/contract/api/availability';
 import type { Booking } from '@tradesman/contract/api/bookings';
 import type { Service } from '@tradesman/contract/api/tradespeople';
 import { termsDiffer } from '@tradesman/contract/rules/service-terms';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useBookings } from '../../../data/bookings';
+import { useReadOn } from '../../../data/use-read-on';
 import { fold } from '../../../text/fold';
 import { itemsOf } from '../../../ui/paged-list';
 import { addressText, type Address } from '../../places/address';
@@ -46,15 +47,12 @@ export function useDoubts(chosen: Chosen, seenAsGuest: Service | undefined): Dou
 }
 
 function useOtherBooking({ service, slot, address }: Chosen): { other?: Booking; isKnown: boolean } {
-  const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = useBookings('upcoming');
-  const upcoming = itemsOf(data);
+  const list = useBookings('upcoming');
+  const upcoming = itemsOf(list.data);
   const lastStart = upcoming.at(-1)?.slotStart ?? '';
-  const readsOn = hasNextPage && fetchStatus === 'idle' && !isError && !!slot && lastStart < slot.end;
-  useEffect(() => {
-    if (readsOn) void fetchNextPage();
-  }, [readsOn, data, fetchNextPage]);
+  const readsOn = useReadOn(list, !!slot && lastStart < slot.end);
 
-  const isKnown = isError || (!!data && fetchStatus === 'idle' && !readsOn);
+  const isKnown = list.isError || (!!list.data && list.fetchStatus === 'idle' && !readsOn);
   if (!service || !slot || !address) return { isKnown };
   const other = upcoming.find(
     (booking) =>

@@ -1,4 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
+import { positionOf } from '@tradesman/contract/rules/job-position';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
@@ -9,6 +10,7 @@ import { useNow, useUser } from '../../../data/session';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Loaded, type QueryState } from '../../../ui/loaded';
+import { LoadingScreen } from '../../../ui/loading-screen';
 import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
 import { BookingInvoices } from '../../billing/invoice-cards';
@@ -33,7 +35,7 @@ import { AfterWork } from './after-work';
 import { BookingQuotes } from './booking-quotes';
 import { DisputedBanner, PromptCard, ReasonBanner } from './disagreement';
 import { Headline } from './headline';
-import { JobFacts } from './job-facts';
+import { JobDetails } from './job-details';
 import { useMainAction } from './main-action';
 import { OtherParty } from './other-party';
 import { Timeline } from './timeline';
@@ -46,11 +48,7 @@ export function BookingDetailScreen(): ReactNode {
   const { t } = useTranslation('bookings');
   const query = useBooking(useLocalSearchParams<{ id: string }>().id);
   if (query.data) return <BookingDetail key={query.data.id} booking={query.data} query={query} />;
-  return (
-    <Screen back title={t('detail.title')} onRefresh={query.refetch}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <LoadingScreen title={t('detail.title')} query={query} onRefresh={query.refetch} />;
 }
 
 function BookingDetail({ booking, query }: { booking: Booking; query: QueryState<Booking> }): ReactNode {
@@ -114,8 +112,8 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
             <AfterWork booking={booking} />
             {user.role === 'customer' && visits}
             {user.role === 'customer' && <Timeline booking={booking} />}
-            <OtherParty booking={booking} />
-            <JobFacts booking={booking} />
+            <OtherParty job={booking} />
+            <JobDetails job={booking} />
             {user.role === 'tradesperson' && visits}
             {quotedJob && <SettledQuotes job={quotedJob} />}
             {user.role === 'tradesperson' && <Timeline booking={booking} />}
@@ -138,11 +136,11 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
 /** For a customer who can only wait for the answer. On the form, the keyboard may have hidden the safety advice. */
 function WhatNext({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('bookings', { keyPrefix: 'next' });
-  const { status, openProposal, tradesperson, description, lat, lon } = booking;
+  const { status, openProposal, tradesperson, description } = booking;
   if (useUser().role !== 'customer' || status !== 'requested' || openProposal) return null;
   return (
     <>
-      <SafetyAdvice text={description} position={lat === null || lon === null ? null : { lat, lon }} />
+      <SafetyAdvice text={description} position={positionOf(booking)} />
       <Banner
         title={t('title')}
         message={`${t('answer', { name: tradesperson.displayName })} ${t('otherwise')}`}

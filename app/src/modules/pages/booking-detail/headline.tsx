@@ -9,14 +9,14 @@ import { Text } from '../../../ui/text';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { StatusBadge } from '../../jobs/bookings/status-badge';
 import { useBookingWords } from '../../jobs/bookings/use-booking-words';
-import { useSayPlace } from '../../jobs/visits/use-say-place';
+import { useSayPlaceInSeries } from '../../jobs/visits/use-say-place-in-series';
 
 export function Headline({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const { start, zoneNote } = useBookingWords(booking);
   const { status, serviceName, durationMinutes, agreedPrice, priceFrom, currency, urgentRates } = booking;
-  const place = useSayPlace()(booking.series?.place);
+  const place = useSayPlaceInSeries()(booking.series?.place);
   useAnnouncement(t(`status.${status}`));
 
   const amount = agreedPrice ?? priceFrom;

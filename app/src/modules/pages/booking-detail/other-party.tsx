@@ -20,13 +20,12 @@ import { PersonAvatar } from '../../photos/person-avatar';
 // On a narrow phone, the buttons move below a name that needs this much.
 const ROOM_FOR_A_LONG_NAME = space(48);
 
-export function OtherParty({ booking, rating }: { booking: Booking | Job; rating?: string }): ReactNode {
+export function OtherParty({ job, rating }: { job: Booking | Job; rating?: string }): ReactNode {
   const { t } = useTranslation(['bookings', 'ownJobs']);
   const formats = useFormats();
-  const { id, displayName, photoUrl, phone, deleted } =
-    useWithClientPhone(booking)[otherParty(useUser().role)];
-  const isTradesperson = id === booking.tradespersonId;
-  const theirScreen = isTradesperson ? `/tradesperson/${id}` : `/pro/client/${booking.clientId}`;
+  const { id, displayName, photoUrl, phone, deleted } = useWithClientPhone(job)[otherParty(useUser().role)];
+  const isTradesperson = id === job.tradespersonId;
+  const theirScreen = isTradesperson ? `/tradesperson/${id}` : `/pro/client/${job.clientId}`;
   return (
     <Card divided>
       <Row gap={0} wrap>
@@ -37,15 +36,15 @@ export function OtherParty({ booking, rating }: { booking: Booking | Job; rating
             title={displayName}
             detail={
               isTradesperson
-                ? dotted(rating, formats.trades(booking.trades))
-                : dotted(phone, isOwnJob(booking) && t('ownJobs:ownClient'))
+                ? dotted(rating, formats.trades(job.trades))
+                : dotted(phone, isOwnJob(job) && t('ownJobs:ownClient'))
             }
             trailing={null}
             onPress={deleted ? undefined : () => router.push(theirScreen)}
           />
         </Stack>
         <Row padY={3}>
-          {!deleted && !isOwnJob(booking) && <MessagesButton about={booking} />}
+          {!deleted && !isOwnJob(job) && <MessagesButton about={job} />}
           <CallButton person={{ name: displayName, phone }} />
         </Row>
       </Row>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow, useUser } from '../../../data/session';
 import { dotted, useFormats } from '../../../text/formats';
-import { lookOf, StepList, type Step } from '../../jobs/bookings/step-list';
+import { stepKindOf, StepList, type Step } from '../../jobs/bookings/step-list';
 import { useBookingWords } from '../../jobs/bookings/use-booking-words';
 
 type PastEvent = Booking['statusHistory'][number];
@@ -28,7 +28,7 @@ export function Timeline({ booking }: { booking: Booking }): ReactNode {
     return actor || isTheirs ? t('by', { name }) : undefined;
   }
   const happening = (event: PastEvent): Step => ({
-    kind: lookOf(event),
+    kind: stepKindOf(event),
     time: formats.dateAndTime(event.localAt, now),
     label: t(`step.${event.kind}`),
     who: whoDid(event),

@@ -2,7 +2,6 @@ import type { Booking } from '@tradesman/contract/api/bookings';
 import { canMove } from '@tradesman/contract/rules/proposals';
 import { canQuoteFrom } from '@tradesman/contract/rules/quotes';
 import { router } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -28,18 +27,14 @@ import { useOwnJobActions } from '../../jobs/own-jobs/use-own-job-actions';
 import { TimeSheet } from '../../jobs/proposals/time-sheet';
 import { useDoorActions } from '../../jobs/use-door-actions';
 import { useAnotherVisit, useJobEndings } from '../../jobs/visits/use-series-actions';
-
-export interface OtherAction extends Action {
-  icon: LucideIcon;
-  danger?: boolean;
-}
+import type { MenuAction } from '../../people/reporting/person-menu';
 
 /** All that is neither the main action nor an answer to the prompt. Those that most deserve a button come first. */
 export function useOtherActions(
   booking: Booking,
   { open }: BookingActions,
   { prompt, hasOpenQuote }: { prompt: Prompt | undefined; hasOpenQuote: boolean },
-): { others: OtherAction[]; sheet: ReactNode } {
+): { others: MenuAction[]; sheet: ReactNode } {
   const { t } = useTranslation(['proposals', 'quotes', 'enquiries', 'visits']);
   const { role } = useUser();
   const now = useNow();

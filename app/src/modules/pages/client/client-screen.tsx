@@ -81,7 +81,7 @@ export function ClientScreen(): ReactNode {
 function NoteRow({ client: { note }, onPress }: { client: ClientRecord; onPress: () => void }): ReactNode {
   const { t } = useTranslation('clients');
   return note ? (
-    <ChangeRow icon={FileText} label="" title={t('notes')} detail={note} onPress={onPress} />
+    <ChangeRow icon={FileText} title={t('notes')} detail={note} onPress={onPress} />
   ) : (
     <ListRow icon={FileText} title={t('addNote')} detail={t('noteHint')} onPress={onPress} />
   );

@@ -13,9 +13,10 @@ import { Outcome } from '../../../ui/outcome';
 import { Text } from '../../../ui/text';
 import { useJustChanged } from '../../../ui/use-just-changed';
 import { EndJobSheet } from '../../jobs/end-job-sheet';
+import { localExpiryOf } from '../../jobs/quotes/job-stage';
 import { useQuoteQuestion } from '../../jobs/quotes/use-quote-question';
 import { ArrivalChoice } from './arrival-choice';
-import { agreedVisitOf, isOver, lastOfferOf, localExpiryOf, stateOfCall } from './call-state';
+import { agreedVisitOf, isOver, lastOfferOf, stateOfCall } from './call-state';
 
 /** What a tradesperson can do about an urgent call, or what has come of it. */
 export function CallAnswer({ job }: { job: Job }): ReactNode {

@@ -1,7 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import type { Job, Quote } from '@tradesman/contract/api/jobs';
-import { minutesBetween } from '@tradesman/contract/rules/durations';
-import { addMinutes } from '@tradesman/contract/text/local-time';
 import { useState } from 'react';
 import { openQuotesOf } from '../../jobs/quotes/job-stage';
 
@@ -36,10 +34,6 @@ export function isOver(state: CallState): state is 'agreed' | 'declined' | 'clos
 
 export function lastOfferOf(job: Job): Quote | undefined {
   return openQuotesOf(job)[0] ?? job.quotes.at(-1);
-}
-
-export function localExpiryOf({ localUpdatedAt, expiresAt }: Quote): string {
-  return addMinutes(localUpdatedAt, minutesBetween(localUpdatedAt, expiresAt));
 }
 
 export function agreedVisitOf(jobs: Job[]): Booking | undefined {

@@ -19,6 +19,7 @@ import { Text } from '../../../ui/text';
 import { showToast } from '../../../ui/toast';
 import { useDebounced } from '../../../ui/use-debounced';
 import { useSendEnquiry } from '../../jobs/enquiries/use-send-enquiry';
+import { tradeChoices } from '../../people/trade-choices';
 import { SafetyAdvice } from '../../places/safety/safety-advice';
 import { jobForm, toJobRequest, type JobValues } from '../booking-calendar/booking-values';
 import { JobAddress } from '../booking-calendar/job-address';
@@ -147,10 +148,7 @@ export function HelpForm({
         hideLabel
         layout="scroll"
         label={t('ask.trade')}
-        options={LIKELIEST_FIRST.map((value) => ({
-          value,
-          label: formats.trades([value]),
-        }))}
+        options={tradeChoices(formats, LIKELIEST_FIRST)}
         value={trade}
         onChange={pickTrade}
       />

@@ -16,12 +16,13 @@ import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
+import { localExpiryOf } from '../../jobs/quotes/job-stage';
 import type { QuoteProps } from '../../jobs/quotes/quote-terms';
 import { MessagesButton } from '../../messages/messages-button';
 import { CallButton } from '../../people/call-button';
 import { useSayRating } from '../../people/use-say-rating';
 import { PersonAvatar } from '../../photos/person-avatar';
-import { lastOfferOf, localExpiryOf, stateOfCall } from './call-state';
+import { lastOfferOf, stateOfCall } from './call-state';
 import { OfferTerms } from './offer-terms';
 
 interface OfferCardProps {

@@ -82,7 +82,7 @@ export function OffersScreen({
 
   return (
     <Screen back title={t('title')} onRefresh={query.refetch} footer={footer}>
-      <Loaded query={query}>{() => null}</Loaded>
+      <Loaded query={query} />
       {phase !== 'closed' && <SafetyAdvice text={description} position={position} />}
       <Stack gap={0.5} role="status">
         <Text variant="title" level={2}>

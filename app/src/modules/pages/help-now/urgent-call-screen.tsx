@@ -6,7 +6,7 @@ import { Card } from '../../../ui/card';
 import { Loaded, type QueryState } from '../../../ui/loaded';
 import { Screen } from '../../../ui/screen';
 import { PersonMenu } from '../../people/reporting/person-menu';
-import { JobFacts } from '../booking-detail/job-facts';
+import { JobDetails } from '../booking-detail/job-details';
 import { OtherParty } from '../booking-detail/other-party';
 import { CallAnswer } from './call-answer';
 import { agreedVisitOf } from './call-state';
@@ -23,9 +23,9 @@ export function UrgentCallScreen({ job, query }: { job: Job; query: QueryState<u
       onRefresh={query.refetch}
       action={<PersonMenu person={job.customer} jobId={job.id} />}
     >
-      <Loaded query={query}>{() => null}</Loaded>
-      <JobFacts booking={job} />
-      <OtherParty booking={job} />
+      <Loaded query={query} />
+      <JobDetails job={job} />
+      <OtherParty job={job} />
       <Card>
         <CallAnswer job={job} />
       </Card>

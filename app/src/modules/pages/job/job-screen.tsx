@@ -8,6 +8,7 @@ import { useEnquiry, useJob } from '../../../data/jobs';
 import { useUser } from '../../../data/session';
 import { Button } from '../../../ui/button';
 import { Loaded, type QueryState } from '../../../ui/loaded';
+import { LoadingScreen } from '../../../ui/loading-screen';
 import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { JobInvoices } from '../../billing/invoice-cards';
@@ -21,7 +22,7 @@ import { useQuoteQuestion } from '../../jobs/quotes/use-quote-question';
 import { useDoorActions } from '../../jobs/use-door-actions';
 import { PersonMenu } from '../../people/reporting/person-menu';
 import { useSayRating } from '../../people/use-say-rating';
-import { JobFacts } from '../booking-detail/job-facts';
+import { JobDetails } from '../booking-detail/job-details';
 import { OtherParty } from '../booking-detail/other-party';
 import { useIsHelpNow } from '../help-now/call-state';
 import { OffersScreen } from '../help-now/offers-screen';
@@ -42,11 +43,7 @@ export function JobScreen(): ReactNode {
   if (isHelpNow && job.data) return <UrgentCallScreen job={job.data} query={query} />;
   if (job.data && query.data)
     return <WholeJob key={id} opened={job.data} asked={enquiry.data?.jobs ?? []} query={query} />;
-  return (
-    <Screen back onRefresh={query.refetch}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <LoadingScreen query={query} onRefresh={query.refetch} />;
 }
 
 interface WholeJobProps {
@@ -93,14 +90,14 @@ function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
       footer={footer}
       action={<PersonMenu person={job[otherParty(role)]} jobId={job.id} actions={inMenu} />}
     >
-      <Loaded query={query}>{() => null}</Loaded>
+      <Loaded query={query} />
       {asked.length > 1 && <AnswerTabs jobs={asked} value={job.id} onChange={show} />}
-      <OtherParty booking={job} rating={answer && sayRating(answer.standing)} />
+      <OtherParty job={job} rating={answer && sayRating(answer.standing)} />
       <StageBanner job={job} />
       <OpenQuotes job={job} inFooter={toAnswer} />
       <JobInvoices job={job} />
       <BookedVisits job={job} />
-      <JobFacts booking={job} />
+      <JobDetails job={job} />
       <SettledQuotes job={job} />
       {wayOut && (
         <Button

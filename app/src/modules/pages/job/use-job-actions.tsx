@@ -12,15 +12,15 @@ import { useUser } from '../../../data/session';
 import { EndJobSheet, wordingOfEnding } from '../../jobs/end-job-sheet';
 import { CloseEnquirySheet } from '../../jobs/enquiries/close-enquiry-sheet';
 import { hasPrice, openQuotesOf, stageOf, visitsWantedBy } from '../../jobs/quotes/job-stage';
-import type { OtherAction } from '../booking-detail/use-other-actions';
+import type { MenuAction } from '../../people/reporting/person-menu';
 
 interface JobActions {
   /** For the footer, the likeliest last. */
-  main: OtherAction[];
+  main: MenuAction[];
   /** Ends an open enquiry. It stands at the foot of the page, out of the thumb's way. */
-  wayOut?: OtherAction;
+  wayOut?: MenuAction;
   /** For the menu. */
-  others: OtherAction[];
+  others: MenuAction[];
   sheet: ReactNode;
 }
 
@@ -32,7 +32,7 @@ export function useJobActions(job: Job, asked: Job[]): JobActions {
   const [sheet, setSheet] = useState<ReactNode>();
   const close = (): void => setSheet(null);
 
-  function ending(status: JobEnding): OtherAction {
+  function ending(status: JobEnding): MenuAction {
     const wording = wordingOfEnding(job, status);
     return {
       label: t(`end.${wording}.action`),
@@ -53,7 +53,7 @@ export function useJobActions(job: Job, asked: Job[]): JobActions {
       icon: Users,
       onPress: () => router.push(`/ask?from=${job.id}`),
     };
-    const closing = (id: string): OtherAction => ({
+    const closing = (id: string): MenuAction => ({
       label: t('close.action'),
       icon: X,
       disabled: !online,

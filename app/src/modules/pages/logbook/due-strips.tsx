@@ -11,6 +11,7 @@ import { onDeviceClock } from '../../../text/device-clock';
 import { dotted } from '../../../text/formats';
 import { Button } from '../../../ui/button';
 import { Icon } from '../../../ui/icon';
+import { monthOf } from '../../../ui/month-days';
 import { MoreButton } from '../../../ui/more-button';
 import { itemsOf } from '../../../ui/paged-list';
 import { Row } from '../../../ui/row';
@@ -47,7 +48,7 @@ function DueStrip({ job, whose }: { job: DueJob; whose: string | null }): ReactN
   const now = useNow();
   const online = useOnline();
   const { bookingId, title, date, clientName } = job;
-  const isPast = date.slice(0, 7) < onDeviceClock(now).slice(0, 7);
+  const isPast = monthOf(date) < monthOf(onDeviceClock(now));
   const due = t(isPast ? 'wasDueIn' : 'dueIn', { month: useSayMonth(date) });
   const label = clientName ? t('addJob') : t('bookAgain');
   return (

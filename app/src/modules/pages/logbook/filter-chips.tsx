@@ -1,5 +1,4 @@
 import type { LogbookAddress } from '@tradesman/contract/api/logbook';
-import { TRADES } from '@tradesman/contract/rules/trades';
 import { streetLine } from '@tradesman/contract/text/street';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -11,6 +10,7 @@ import { dotted, useFormats } from '../../../text/formats';
 import { Chip } from '../../../ui/chip';
 import type { Choice } from '../../../ui/choice';
 import { SelectSheet } from '../../../ui/select-sheet';
+import { tradeChoices } from '../../people/trade-choices';
 
 interface FilterChipsProps {
   addresses: LogbookAddress[];
@@ -41,7 +41,7 @@ export function FilterChips({ addresses, chosen, onChange }: FilterChipsProps): 
       <FilterChip
         label={t('bookings:list.trade')}
         all={t('allTrades')}
-        options={TRADES.map((value) => ({ value, label: formats.trades([value]) }))}
+        options={tradeChoices(formats)}
         value={chosen.trade}
         onChange={(trade) => onChange({ ...chosen, trade })}
       />

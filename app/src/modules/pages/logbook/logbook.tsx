@@ -1,6 +1,5 @@
 import { logbookApi, MAX_LOGBOOK_SEARCH } from '@tradesman/contract/api/logbook';
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefetchFromTop } from '../../../data/cached-lists';
@@ -9,7 +8,6 @@ import { useDueAgain, useLogbook, useWholeLogbook, type LogbookFilters } from '.
 import { useUser } from '../../../data/session';
 import { keyOf } from '../../../data/use-endpoint';
 import { EmptyState } from '../../../ui/empty-state';
-import { IconButton } from '../../../ui/icon-button';
 import { PagedList } from '../../../ui/paged-list';
 import { Row } from '../../../ui/row';
 import { SearchField } from '../../../ui/search-field';
@@ -51,11 +49,10 @@ export function Logbook(): ReactNode {
         <SearchField
           label={t('search')}
           hideLabel
-          placeholder={t('search')}
           value={typed}
           onChangeText={setTyped}
           maxLength={MAX_LOGBOOK_SEARCH}
-          trailing={!!typed && <IconButton icon={X} label={t('clear')} onPress={() => setTyped('')} />}
+          clearable
         />
       )}
       {isCustomer && !isBlank ? (

@@ -1,6 +1,7 @@
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
 import { haversineKm, roundKm, type Position } from '@tradesman/contract/rules/distance';
 import { LONGEST_TITLE, serviceToBook } from '@tradesman/contract/rules/profile';
+import { baseOf } from '@tradesman/contract/rules/service-area';
 import { sayRates } from '@tradesman/contract/text/rates';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -37,7 +38,7 @@ export function ProfileDetails({ tradesperson, from, serviceId, onBook }: Profil
   const { t } = useTranslation(['tradespeople', 'helpNow']);
   const formats = useFormats();
   const { id, displayName, photoUrl, trades, bio, skills, services, serviceRadiusKm: km } = tradesperson;
-  const base = { lat: tradesperson.baseLat, lon: tradesperson.baseLon };
+  const base = baseOf(tradesperson);
   const distance = from && formats.distance(roundKm(haversineKm(from, base)));
   const service = serviceToBook(services, serviceId);
   return (

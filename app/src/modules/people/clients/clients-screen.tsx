@@ -40,14 +40,7 @@ export function ClientsScreen(): ReactNode {
       footer={<Button icon={UserPlus} label={t('new')} onPress={() => setAdding(true)} />}
     >
       <Stack padX={4} padY={1}>
-        <SearchField
-          hideLabel
-          label={t('search')}
-          placeholder={t('search')}
-          value={text}
-          onChangeText={setText}
-          maxLength={100}
-        />
+        <SearchField hideLabel label={t('search')} value={text} onChangeText={setText} maxLength={100} />
       </Stack>
       <PagedList
         // A new search starts from the top.

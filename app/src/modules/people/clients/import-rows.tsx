@@ -1,6 +1,4 @@
 import type { ImportPreview, RowRemark } from '@tradesman/contract/api/clients';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -8,11 +6,11 @@ import { dotted } from '../../../text/formats';
 import { SCROLLER_TAB_INDEX } from '../../../ui/browser-keys';
 import { Button } from '../../../ui/button';
 import { Divider } from '../../../ui/divider';
-import { Icon } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
+import { TickBox } from '../../../ui/tick-box';
 import { space } from '../../../ui/tokens';
 
 interface PeopleToAddProps {
@@ -41,13 +39,7 @@ export function PeopleToAdd({ header, people, leftOut, onChange }: PeopleToAddPr
           aria-checked={!leftOut.has(row)}
           title={name}
           detail={dotted(phone, email, addressLine)}
-          trailing={
-            leftOut.has(row) ? (
-              <Icon icon={Square} size="large" />
-            ) : (
-              <Icon icon={SquareCheck} size="large" color="primary" />
-            )
-          }
+          trailing={<TickBox ticked={!leftOut.has(row)} />}
           onPress={() => toggle(row)}
         />
       )}

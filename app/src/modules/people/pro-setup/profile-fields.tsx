@@ -1,5 +1,4 @@
 import { DEFAULT_SERVICE_RADIUS_KM } from '@tradesman/contract/api/tradespeople';
-import { TRADES } from '@tradesman/contract/rules/trades';
 import { memo, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { FormMultiChoiceChips, FormSelectField, FormSwitchRow, FormTextField } f
 import { Section } from '../../../ui/section';
 import { ProfilePhotoField } from '../../photos/profile-photo-field';
 import { ContactFields } from '../account/contact-fields';
+import { tradeChoices } from '../trade-choices';
 import { BaseFields } from './base-fields';
 import type { TypedProfile } from './profile-form';
 import { RateFields } from './rate-fields';
@@ -34,7 +34,7 @@ export const ProfileFields = memo(function ProfileFields({
         control={control}
         name="trades"
         label={t('edit.trades')}
-        options={TRADES.map((value) => ({ value, label: formats.trades([value]) }))}
+        options={tradeChoices(formats)}
       />
       <FormTextField
         multiline

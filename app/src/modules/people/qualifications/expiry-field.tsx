@@ -1,11 +1,10 @@
-import { addDays } from '@tradesman/contract/text/local-time';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../text/formats';
 import { Button } from '../../../ui/button';
 import { bindToForm } from '../../../ui/form-fields';
-import { monthOf, addMonths } from '../../../ui/month-days';
+import { addMonths, lastDayOf, monthOf } from '../../../ui/month-days';
 import { MonthGrid } from '../../../ui/month-grid';
 import { PickerField } from '../../../ui/picker-field';
 import { SelectField } from '../../../ui/select-field';
@@ -62,7 +61,7 @@ function ExpiryField({ value, onChange, error }: ExpiryFieldProps): ReactNode {
           <MonthGrid
             key={month}
             min={`${month}-01`}
-            max={addDays(`${addMonths(month, 1)}-01`, -1)}
+            max={lastDayOf(month)}
             selected={value ? [value] : []}
             isDisabled={(date) => date < today}
             onSelect={pick}

@@ -19,7 +19,7 @@ interface Person {
   deleted?: boolean;
 }
 
-interface MenuAction {
+export interface MenuAction {
   label: string;
   icon: LucideIcon;
   danger?: boolean;

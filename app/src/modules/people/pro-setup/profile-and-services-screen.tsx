@@ -26,16 +26,16 @@ import { useLacksHours } from './use-setup-steps';
 
 const TABS = ['profile', 'services', 'work'] as const;
 
-export function EditBusinessScreen(): ReactNode {
+export function ProfileAndServicesScreen(): ReactNode {
   const { t } = useTranslation('tradespeople');
   return (
     <EditorLoader title={t('edit.title')} query={useOwnProfile()}>
-      {(saved) => <BusinessEditor saved={saved} />}
+      {(saved) => <ProfileEditor saved={saved} />}
     </EditorLoader>
   );
 }
 
-function BusinessEditor({ saved }: { saved: Profile | null }): ReactNode {
+function ProfileEditor({ saved }: { saved: Profile | null }): ReactNode {
   const { t } = useTranslation(['tradespeople', 'qualifications']);
   const params = useLocalSearchParams();
   const [tab, setTab] = useState(TABS.find((name) => name === params.tab) ?? 'profile');

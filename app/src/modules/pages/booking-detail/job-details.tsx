@@ -17,21 +17,21 @@ import { JobContactRow } from '../../jobs/job-contact';
 import { PhotoStrip } from '../../photos/photo-strip';
 import { hasContact } from '../../places/address';
 
-export function JobFacts({ booking }: { booking: Booking | Job }): ReactNode {
-  const { addressLine, lat, flat, accessNotes, description, photoUrls } = booking;
+export function JobDetails({ job }: { job: Booking | Job }): ReactNode {
+  const { addressLine, lat, flat, accessNotes, description, photoUrls } = job;
   const formats = useFormats();
   const { role } = useUser();
   const access = dotted(flat, accessNotes);
   const hasPlace = !!addressLine || lat !== null;
   // An own job needs none of these, and none is left once a customer's data has been purged.
-  if (!hasPlace && !access && !description && !hasContact(booking)) return null;
+  if (!hasPlace && !access && !description && !hasContact(job)) return null;
   return (
     <Card divided>
-      {hasPlace && <Place booking={booking} />}
-      {hasContact(booking) && <JobContactRow job={booking} />}
+      {hasPlace && <Place job={job} />}
+      {hasContact(job) && <JobContactRow job={job} />}
       {!!access && <ListRow icon={KeyRound} title={access} />}
       {!!description && <ListRow icon={FileText} title={description} />}
-      {booking.urgentRates && <ListRow icon={Siren} title={sayRates(booking.urgentRates, formats)} />}
+      {job.urgentRates && <ListRow icon={Siren} title={sayRates(job.urgentRates, formats)} />}
       {photoUrls.length > 0 && (
         <Stack padY={3}>
           <PhotoStrip urls={photoUrls} deletable={role === 'customer'} />
@@ -41,12 +41,12 @@ export function JobFacts({ booking }: { booking: Booking | Job }): ReactNode {
   );
 }
 
-function Place({ booking }: { booking: Booking | Job }): ReactNode {
+function Place({ job }: { job: Booking | Job }): ReactNode {
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const { role } = useUser();
-  const { addressLine, addressLabel, area, distanceKm } = booking;
-  const isRequest = 'status' in booking && booking.status === 'requested';
+  const { addressLine, addressLabel, area, distanceKm } = job;
+  const isRequest = 'status' in job && job.status === 'requested';
   if (!addressLine) {
     return (
       <ListRow
@@ -57,7 +57,7 @@ function Place({ booking }: { booking: Booking | Job }): ReactNode {
       />
     );
   }
-  const directions = role === 'tradesperson' && <DirectionsButton job={booking} />;
+  const directions = role === 'tradesperson' && <DirectionsButton job={job} />;
   return (
     <ListRow
       icon={MapPin}
