@@ -25,9 +25,8 @@ export async function readHomes(db: Db, { id, role }: Caller): Promise<Home[]> {
   const { rows } = await sql<Spelling>`
     select address_line, flat, lat, lon, job_ids, has_past_job, ${label} as label from (
       select address_line, flat, lat, lon, array_agg(id order by jobs.seq) as job_ids, min(jobs.seq) as first,
-        count(job_id) > 0 as has_past_job
-      from jobs left join logbook_entries entry on job_id = id and entry.customer_id = ${id}
-      where jobs.customer_id = ${id} and address_line is not null
+        count((select job_id from logbook_entries where job_id = jobs.id)) > 0 as has_past_job
+      from jobs where customer_id = ${id} and address_line is not null
       group by address_line, flat, lat, lon) as typed
     order by first`.execute(db);
 
