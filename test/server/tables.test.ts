@@ -18,7 +18,7 @@ const SOURCES = import.meta.glob('../../server/src/modules/*/**/*.ts', {
 });
 const ROUTES = import.meta.glob('../../server/src/modules/**/routes.ts', { eager: true });
 const WRITE =
-  /(?:insertInto|updateTable|deleteFrom|deleteRows|emptyRows)\(\s*'(\w+)|(?:insert into|delete from) (\w+)|update (\w+)(?: \w+)?\s+set/g;
+  /(?:insertInto|updateTable|deleteFrom|deleteRows|emptyRows|erasePhotosIn)\(\s*'(\w+)|(?:insert into|delete from) (\w+)|update (\w+)(?: \w+)?\s+set/g;
 
 const moduleOf = (path: string) => path.split('/modules/')[1]!.split('/')[0];
 const camelCase = (name: string) => name.replaceAll(/_(.)/g, (_, letter) => letter.toUpperCase());

@@ -68,17 +68,19 @@ export type OwnAvailability = z.infer<typeof ownAvailability>;
 
 type DateRange = { from: string; to: string };
 
-export const dateRangeLimits = [
-  z.refine<DateRange>(
-    ({ from, to }) => !(Date.parse(to) < Date.parse(from)),
-    fault(
-      {
-        en: 'The last day cannot come before the first.',
-        fr: 'Le dernier jour ne peut pas précéder le premier.',
-      },
-      ['to'],
-    ),
+export const datesInOrder = z.refine<DateRange>(
+  ({ from, to }) => !(Date.parse(to) < Date.parse(from)),
+  fault(
+    {
+      en: 'The last day cannot come before the first.',
+      fr: 'Le dernier jour ne peut pas précéder le premier.',
+    },
+    ['to'],
   ),
+);
+
+export const dateRangeLimits = [
+  datesInOrder,
   z.refine<DateRange>(
     ({ from, to }) => !(Date.parse(to) - Date.parse(from) >= MAX_DAYS_ASKED * DAY),
     fault(

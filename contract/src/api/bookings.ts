@@ -18,6 +18,7 @@ import {
   longitude,
   paragraph,
   queryFlag,
+  uploadedPhoto,
 } from './fields';
 import { urgentRates } from './on-call';
 import { pageOf, pageQuery } from './paging';
@@ -171,7 +172,7 @@ export const jobRequest = z.object({
   lat: latitude,
   lon: longitude,
   description: paragraph(MIN_DESCRIPTION, MAX_DESCRIPTION),
-  photoUrls: z.array(line(1, 200)).max(MAX_JOB_PHOTOS).nullish(),
+  photoUrls: z.array(uploadedPhoto).max(MAX_JOB_PHOTOS).nullish(),
 });
 export type JobRequest = z.infer<typeof jobRequest>;
 

@@ -152,3 +152,5 @@ export function queryNumber<Schema extends z.ZodType>(schema: Schema): z.ZodType
 
 /** A yes or no in a query string. */
 export const queryFlag = z.union([z.boolean(), z.stringbool()]);
+
+export const uploadedPhoto = line(1, 200).describe('The `url` of one of your own uploads.');

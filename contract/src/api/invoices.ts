@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LANGUAGES } from '../text/language';
+import { datesInOrder } from './availability';
 import { seller, waysToPay } from './business';
 import type { Endpoints } from './endpoint';
 import { date, dateOut, id, idParam, instantOut, paragraph, queryFlag } from './fields';
@@ -181,7 +182,7 @@ export const invoicesApi = {
     summary: 'Get a row for each invoice and credit note that you issued between two dates, both included',
     access: 'tradesperson',
     rateLimit: { max: 120, seconds: 3600 },
-    query: z.object({ from: date, to: date }),
+    query: z.object({ from: date, to: date }).check(datesInOrder),
     produces: 'text/csv; charset=utf-8',
   },
 } satisfies Endpoints;

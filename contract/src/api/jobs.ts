@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ENQUIRY_STATUSES } from '../rules/enquiries';
 import { QUOTE_STATUSES } from '../rules/quotes';
+import { slot } from './availability';
 import { booking, jobFacts, MAX_REASON_LENGTH } from './bookings';
 import type { Endpoints } from './endpoint';
 import { dateOut, doorContact, idParam, instantOut, line, localTimeOut } from './fields';
@@ -15,9 +16,7 @@ export const quote = pricedLinesOut.extend({
   status: z.enum(QUOTE_STATUSES).describe('`closed` when its job or its enquiry ended first.'),
   title: z.string().nullable(),
   note: z.string().nullable(),
-  visits: z.array(
-    z.object({ start: instantOut, end: instantOut, localStart: localTimeOut, localEnd: localTimeOut }),
-  ),
+  visits: z.array(slot),
   lookOnly: z.boolean(),
   adds: z.boolean(),
   agreedTotal: z

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { fault } from '../text/field-faults';
 import type { Endpoints } from './endpoint';
-import { id, idParam, instantOut, line, paragraph } from './fields';
+import { id, idParam, instantOut, paragraph, uploadedPhoto } from './fields';
 import { pageOf, pageQuery } from './paging';
 
 export const MAX_MESSAGE_PHOTOS = 4;
@@ -19,7 +19,7 @@ export type Message = z.infer<typeof message>;
 const newMessage = z
   .object({
     text: paragraph(0, 2000).nullish(),
-    photoUrls: z.array(line(1, 200)).max(MAX_MESSAGE_PHOTOS).nullish().describe('Your own uploads.'),
+    photoUrls: z.array(uploadedPhoto).max(MAX_MESSAGE_PHOTOS).nullish(),
     id: id.nullish().describe('Chosen by the sender, so that sending again after a lost reply adds nothing.'),
   })
   .refine(

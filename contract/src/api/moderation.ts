@@ -6,7 +6,7 @@ import type { Endpoints } from './endpoint';
 import { idParam, instantOut, line } from './fields';
 import { pageOf, pageQuery } from './paging';
 
-export const OPERATOR_ACTIONS = [
+const OPERATOR_ACTIONS = [
   'operator_granted',
   'operator_revoked',
   'qualification_checked',

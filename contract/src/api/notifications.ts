@@ -3,7 +3,7 @@ import type { Endpoints } from './endpoint';
 import { id, idParam, instantOut } from './fields';
 import { pageOf, pageQuery } from './paging';
 
-export const NOTIFICATION_KINDS = [
+const NOTIFICATION_KINDS = [
   'new_request',
   'status_change',
   'reminder_24h',

@@ -1,13 +1,12 @@
 import * as z from 'zod';
 import { user } from './account';
 import type { Endpoints } from './endpoint';
-import { idParam, line } from './fields';
+import { idParam, uploadedPhoto } from './fields';
 
 export type PhotoUse = 'job' | 'message' | 'work' | 'profile' | 'past_work' | 'qualification';
 
 export const MAX_PAST_WORK_PHOTOS = 12;
 
-const uploadedPhoto = line(1, 200).describe('The `url` of one of your own uploads.');
 const pastWork = z.object({ photoUrls: z.array(z.string()) });
 export type PastWork = z.infer<typeof pastWork>;
 

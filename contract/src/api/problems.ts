@@ -4,7 +4,7 @@ import { PROBLEM_STATUSES, PROBLEM_STEPS } from '../rules/problems';
 import { QUOTE_STATUSES } from '../rules/quotes';
 import { ROLES } from '../rules/roles';
 import type { Endpoints } from './endpoint';
-import { id, idParam, instantOut, line, localTimeOut, paragraph } from './fields';
+import { id, idParam, instantOut, localTimeOut, paragraph, uploadedPhoto } from './fields';
 import { pageOf, pageQuery } from './paging';
 
 export const MAX_PROBLEM_PHOTOS = 4;
@@ -80,7 +80,7 @@ export const problemsApi = {
     body: z.object({
       bookingId: id,
       description: paragraph(10, 2000),
-      photoUrls: z.array(line(1, 200)).max(MAX_PROBLEM_PHOTOS).nullish().describe('Your own uploads.'),
+      photoUrls: z.array(uploadedPhoto).max(MAX_PROBLEM_PHOTOS).nullish(),
     }),
     status: 201,
     response: problem,

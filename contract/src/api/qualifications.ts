@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
-import { date, dateOut, idParam, line } from './fields';
+import { date, dateOut, idParam, line, uploadedPhoto } from './fields';
 import { pageOf, pageQuery } from './paging';
 
 export const QUALIFICATION_KINDS = ['licence', 'certificate', 'insurance'] as const;
@@ -14,7 +14,7 @@ export const qualificationInput = z.object({
   issuer: line(1, 100),
   number: line(1, 60),
   expiresOn: date.nullable().describe('Its last valid day, or null if it never expires.'),
-  photoUrl: line(1, 200).describe('One of your own uploads.'),
+  photoUrl: uploadedPhoto,
 });
 
 /** All that customers see of one. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Endpoints } from './endpoint';
-import { dateOut, idParam, line, paragraph } from './fields';
+import { dateOut, idParam, paragraph, uploadedPhoto } from './fields';
 
 export const MAX_WORK_PHOTOS = 6;
 const MAX_MONTHS = 120;
@@ -40,7 +40,7 @@ export const workRecordsApi = {
     rateLimit: { max: 120, seconds: 3600 },
     body: z.object({
       note: paragraph(0, 2000).nullish(),
-      photoUrls: z.array(line(1, 200)).max(MAX_WORK_PHOTOS).nullish(),
+      photoUrls: z.array(uploadedPhoto).max(MAX_WORK_PHOTOS).nullish(),
       dueAgainMonths: z.int().min(1).max(MAX_MONTHS).nullish(),
     }),
   },

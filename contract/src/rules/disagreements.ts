@@ -5,7 +5,7 @@ import type { Role } from './roles';
 
 // When a slip can be undone, and when what one party records can be contested by the other.
 
-export const TIME_TO_CONTEST = 48 * HOUR;
+const TIME_TO_CONTEST = 48 * HOUR;
 const TIME_TO_UNDO_COMPLETION = DAY;
 // A withdrawn report can be made again, but not endlessly.
 const MAX_REPORTS = 2;

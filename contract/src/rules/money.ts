@@ -63,3 +63,9 @@ export function tooManyDecimals(currency: string): Translated {
         fr: `Un montant en ${currency} a ${most} décimales au plus.`,
       };
 }
+
+/** For a sentence that the server writes, which knows a reader's language but not their region. */
+export function sayMoney(amount: number, currency: string): Translated {
+  const format = moneyFormat(currency);
+  return { en: amount.toLocaleString('en', format), fr: amount.toLocaleString('fr', format) };
+}

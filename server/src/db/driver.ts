@@ -3,6 +3,8 @@ import pg from 'pg';
 import { DatabaseUnavailable } from './unavailable';
 import { WaitingLine } from './waiting-line';
 
+export const UNIQUE_VIOLATION = '23505';
+
 /** The SQLSTATE of an error that PostgreSQL itself reported. */
 export function sqlState(error: unknown): string | undefined {
   return error instanceof pg.DatabaseError ? error.code : undefined;

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@tradesman/contract/api/errors';
+import type { FieldFaults } from '@tradesman/contract/text/field-faults';
 import type { Translated } from '@tradesman/contract/text/language';
 
 interface Details {
@@ -20,6 +21,11 @@ export class ApiError extends Error {
 
 export function invalidField(field: string, message: Translated): ApiError {
   return new ApiError('invalid', { message, fields: { [field]: message } });
+}
+
+/** Refuses the first of them, if there is one. */
+export function refuseFaults(faults: FieldFaults): void {
+  for (const [field, message] of Object.entries(faults)) if (message) throw invalidField(field, message);
 }
 
 /** Fits Kysely's `executeTakeFirstOrThrow`. */

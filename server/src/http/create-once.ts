@@ -1,9 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { KeyHeader } from '@tradesman/contract/api/endpoint';
-import { sqlState } from '../db/driver';
+import { sqlState, UNIQUE_VIOLATION } from '../db/driver';
 import { ApiError } from './api-error';
-
-const UNIQUE_VIOLATION = '23505';
 
 /** Given to the handler of an endpoint that `creates` something. */
 export interface Creation {

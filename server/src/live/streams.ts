@@ -18,10 +18,10 @@ interface Stream {
 const MAX_STREAMS_PER_USER = 20;
 const MAX_UNREAD_BYTES = 64 * 1024;
 
-/** The event streams open on this server. A message is only a sendStreamEvent, so closing a stream is always safe. */
+/** The event streams open on this server. A message only says what to read again, so closing a stream is always safe. */
 export class Streams {
   readonly #byUser = new Map<string, Set<Stream>>();
-  /** BookingNotification of a sign-out comes on its own connection, so it can overtake a stream that is still opening. */
+  /** News of a sign-out comes on its own connection, so it can overtake a stream that is still opening. */
   readonly #justEnded = new Set<string>();
   readonly #stop = new AbortController();
   readonly #heartbeat = setInterval(

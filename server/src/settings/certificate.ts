@@ -17,7 +17,7 @@ export function readCertificate(files: CertificateFiles): SecureContextOptions {
   return { cert, key, minVersion: 'TLSv1.2' };
 }
 
-/** Serves a renewed certificate to new connections. It polls, which also notifications a link that now leads elsewhere. */
+/** Serves a renewed certificate to new connections. It polls, which also notices a link that now leads elsewhere. */
 export function followRenewals(server: Server, files: CertificateFiles, log: Logger): void {
   function reload(): void {
     try {

@@ -43,6 +43,10 @@ export class Zone {
     return Math.floor((instant + this.offsetAt(instant)) / DAY);
   }
 
+  dateAt(instant: Date): string {
+    return dateOfDay(this.dayOf(instant.getTime()));
+  }
+
   startOf(day: number): number {
     return this.#startByDay.get(day) ?? remember(this.#startByDay, day, this.instantOf(day, 0));
   }

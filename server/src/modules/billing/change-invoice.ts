@@ -4,12 +4,11 @@ import { notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { changeBooks } from './change-books';
 import { isInvoiceOf, readInvoice } from './read-invoices';
-import type { WholeInvoice } from './show-invoice';
 
 /** Changes one of the caller's invoices. Answers with it as it then stands, or with the paper whose id `change` gives. */
 export async function changeInvoice(
   { db, caller, params, language, now }: Call<typeof invoicesApi.get>,
-  change: (trx: Trx, invoice: WholeInvoice) => Promise<string | void>,
+  change: (trx: Trx, invoice: Invoice) => Promise<string | void>,
 ): Promise<Invoice> {
   const parties = await db
     .selectFrom('invoices')
@@ -19,7 +18,7 @@ export async function changeInvoice(
     .where(isInvoiceOf(caller.id))
     .executeTakeFirstOrThrow(notFound);
   return changeBooks(db, parties, async (trx) => {
-    const read = (id: string): Promise<WholeInvoice> => readInvoice(trx, id, caller.id, now, language);
+    const read = (id: string): Promise<Invoice> => readInvoice(trx, id, caller.id, now, language);
     return read((await change(trx, await read(params.id))) ?? params.id);
   });
 }

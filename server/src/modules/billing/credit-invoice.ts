@@ -3,11 +3,11 @@ import type { Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../db/schema';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
+import { readToday } from '../people/tradespeople/zone-of';
 import { changeInvoice } from './change-invoice';
 import { creditedNotification } from './invoice-notifications';
 import { takeNumber } from './numbering';
 import { tell } from './tell-party';
-import { readToday } from './today';
 
 // prettier-ignore
 const SAME_AS_ITS_INVOICE = [

@@ -1,5 +1,5 @@
 import type { InvoiceSummary } from '@tradesman/contract/api/invoices';
-import { moneyFormat } from '@tradesman/contract/rules/money';
+import { sayMoney } from '@tradesman/contract/rules/money';
 import type { Role } from '@tradesman/contract/rules/roles';
 import { sumOf } from '@tradesman/contract/rules/totals';
 import { withFirstOfMonth } from '@tradesman/contract/text/first-of-month';
@@ -9,11 +9,6 @@ import type { BookingNotification } from '../jobs/bookings/notify-party';
 // Each takes the invoice as it stood before what it tells of.
 
 const DAY_FORMAT: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'long', timeZone: 'UTC' };
-
-export function sayMoney(amount: number, currency: string): Translated {
-  const format = moneyFormat(currency);
-  return { en: amount.toLocaleString('en', format), fr: amount.toLocaleString('fr', format) };
-}
 
 function sayDay(date: string): Translated {
   const say = (locale: string): string => new Date(date).toLocaleDateString(locale, DAY_FORMAT);

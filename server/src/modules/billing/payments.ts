@@ -1,13 +1,13 @@
 import type { Invoice, invoicesApi } from '@tradesman/contract/api/invoices';
 import { HOUR, shift } from '@tradesman/contract/rules/durations';
-import { isExact, tooManyDecimals } from '@tradesman/contract/rules/money';
+import { isExact, sayMoney, tooManyDecimals } from '@tradesman/contract/rules/money';
 import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError, invalidField } from '../../http/api-error';
 import type { Call } from '../../http/route';
+import { readToday } from '../people/tradespeople/zone-of';
 import { changeInvoice } from './change-invoice';
-import { paymentNotification, paymentRemovedNotification, sayMoney } from './invoice-notifications';
+import { paymentNotification, paymentRemovedNotification } from './invoice-notifications';
 import { tellSparingly } from './tell-party';
-import { readToday } from './today';
 
 type Api = typeof invoicesApi;
 

@@ -1,10 +1,11 @@
+import type { Invoice } from '@tradesman/contract/api/invoices';
 import type { Language } from '@tradesman/contract/text/language';
 import { expressionBuilder, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db, Tables } from '../../db/schema';
 import { notFound } from '../../http/api-error';
 import { INVOICE_SUMMARY_COLUMNS } from '../jobs/invoice-summaries';
-import { showInvoice, type StoredInvoice, type StoredListedInvoice, type WholeInvoice } from './show-invoice';
+import { showInvoice, type StoredInvoice, type StoredListedInvoice } from './show-invoice';
 
 const invoice = expressionBuilder<Tables, 'invoices'>();
 
@@ -61,7 +62,7 @@ export async function readInvoice(
   viewerId: string,
   now: Date,
   language?: Language,
-): Promise<WholeInvoice> {
+): Promise<Invoice> {
   const stored = await selectInvoices(db)
     .where('id', '=', id)
     .where(isInvoiceOf(viewerId))

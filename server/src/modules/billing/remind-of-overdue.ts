@@ -3,7 +3,8 @@ import { inBatches } from '../../background/in-batches';
 import type { Context } from '../../context';
 import { anyOf } from '../../db/expressions';
 import type { Trx } from '../../db/schema';
-import { zoneNamed, type Zone } from '../../time/zone';
+import { nextDaytime } from '../../time/daytime';
+import { zoneNamed } from '../../time/zone';
 import {
   INVOICE_SUMMARY_COLUMNS,
   showInvoiceSummary,
@@ -16,16 +17,7 @@ import { overdueNotification } from './invoice-notifications';
 import { aboutInvoice } from './tell-party';
 
 const BATCH = 100;
-const DAY_STARTS = 8 * 60;
-const DAY_ENDS = 21 * 60;
-
-/** That instant or, at night, the morning after it. */
-export function nextTimeToRemind(zone: Zone, from: Date): Date {
-  const instant = from.getTime();
-  const day = zone.dayOf(instant);
-  const isEvening = instant >= zone.instantOf(day, DAY_ENDS);
-  return new Date(Math.max(instant, zone.instantOf(isEvening ? day + 1 : day, DAY_STARTS)));
-}
+export const HOURS_TO_REMIND = { start: 8 * 60, end: 21 * 60 };
 
 /** A row's lock keeps other servers off it, and makes a payment wait, which then ends the alert. */
 export function remindOfOverdueInvoices({ db }: Context, now: Date): Promise<void> {
@@ -44,7 +36,7 @@ export function remindOfOverdueInvoices({ db }: Context, now: Date): Promise<voi
 
       for (const timezone of new Set(overdue.map((invoice) => invoice.timezone))) {
         const invoices = overdue.filter((invoice) => invoice.timezone === timezone);
-        const next = nextTimeToRemind(zoneNamed(timezone), now);
+        const next = nextDaytime(HOURS_TO_REMIND, zoneNamed(timezone), now);
         const isNight = next > now;
         await trx
           .updateTable('invoices')

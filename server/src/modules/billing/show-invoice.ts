@@ -25,8 +25,6 @@ export interface StoredInvoice
   billedSoFar: Billed[];
 }
 
-export type WholeInvoice = Invoice & Columns<'language' | 'clientId'>;
-
 export function showListedInvoice(
   invoice: StoredListedInvoice,
   now: Date,
@@ -40,7 +38,7 @@ export function showListedInvoice(
   };
 }
 
-export function showInvoice(stored: StoredInvoice, now: Date, language?: Language): WholeInvoice {
+export function showInvoice(stored: StoredInvoice, now: Date, language?: Language): Invoice {
   const { waysToPay, agreed, billedSoFar, ...invoice } = stored;
   const listed = showListedInvoice(invoice, now, language);
   return {

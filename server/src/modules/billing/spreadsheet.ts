@@ -4,7 +4,7 @@ import type { Translated } from '@tradesman/contract/text/language';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { inPages } from '../../db/in-pages';
 import type { Tables } from '../../db/schema';
-import { invalidField } from '../../http/api-error';
+import { asDownload } from '../../http/download';
 import type { Call } from '../../http/route';
 import { selectListedInvoices } from './read-invoices';
 import { showListedInvoice, type StoredListedInvoice } from './show-invoice';
@@ -16,14 +16,10 @@ type Row = StoredListedInvoice & Settlement & { seq: number };
 const MAX_RATES_WITH_COLUMNS = 20;
 
 const FILE_NAME: Translated = { en: 'invoices', fr: 'factures' };
-const BACKWARDS: Translated = {
-  en: 'The last day cannot come before the first.',
-  fr: 'Le dernier jour ne peut pas précéder le premier.',
-};
 
 export async function streamSpreadsheet(call: Call<typeof invoicesApi.spreadsheet>): Promise<Readable> {
   const { db, caller, query, language, reply, now } = call;
-  if (query.to < query.from) throw invalidField('to', BACKWARDS);
+
   const invoices = selectListedInvoices(db)
     .where('tradespersonId', '=', caller.id)
     .where((is) => is.between('issuedOn', query.from, query.to));
@@ -40,11 +36,8 @@ export async function streamSpreadsheet(call: Call<typeof invoicesApi.spreadshee
       (row) => invoiceLine({ ...row, ...showListedInvoice(row, now, language) }, layout),
     );
   }
-  reply.header(
-    'content-disposition',
-    `attachment; filename="${FILE_NAME[language]}-${query.from}-${query.to}.csv"`,
-  );
-  return Readable.from(lines(), { objectMode: false });
+  const filename = `${FILE_NAME[language]}-${query.from}-${query.to}.csv`;
+  return asDownload(reply, { filename, content: Readable.from(lines(), { objectMode: false }) });
 }
 
 /** The most used first. */

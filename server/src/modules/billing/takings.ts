@@ -2,7 +2,7 @@ import type { invoicesApi, Takings } from '@tradesman/contract/api/invoices';
 import { sql } from 'kysely';
 import { Temporal } from 'temporal-polyfill';
 import type { Call } from '../../http/route';
-import { readToday } from './today';
+import { readToday } from '../people/tradespeople/zone-of';
 
 const MONTHS_SHOWN = 12;
 

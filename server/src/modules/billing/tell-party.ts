@@ -1,13 +1,13 @@
 import type { RateLimit } from '@tradesman/contract/api/endpoint';
+import type { Invoice } from '@tradesman/contract/api/invoices';
 import type { Role } from '@tradesman/contract/rules/roles';
 import type { Trx } from '../../db/schema';
 import { takeUse } from '../../http/rate-limit';
 import { notificationFor, type BookingNotification } from '../jobs/bookings/notify-party';
 import { selectJobs, type StoredJob } from '../jobs/read-jobs';
 import { dropSupersededAlerts, notify, sendStreamEvent, type NewNotification } from '../notifications/notify';
-import type { WholeInvoice } from './show-invoice';
 
-type About = Pick<WholeInvoice, 'id' | 'jobId' | 'clientId'>;
+type About = Pick<Invoice, 'id' | 'jobId' | 'clientId'>;
 
 const NOTICES_OF_AN_INVOICE: RateLimit = { max: 3, seconds: 24 * 3600 };
 

@@ -8,7 +8,7 @@ import { changeDiary } from '../../db/change-diary';
 import type { IdOrColumn } from '../../db/expressions';
 import type { Db, Tables } from '../../db/schema';
 import type { Call } from '../../http/route';
-import { dateOfDay, zoneNamed } from '../../time/zone';
+import { zoneNamed } from '../../time/zone';
 
 const NO_HOURS: Availability = {
   slotMinutes: DEFAULT_SLOT_MINUTES,
@@ -42,7 +42,7 @@ export type ShownHours = Pick<Tradesperson, 'hours' | 'extraHours' | 'noticeMinu
 
 export function showHours(saved: Availability | null, timezone: string, now: Date): ShownHours {
   const hours = saved ?? NO_HOURS;
-  const today = dateOfDay(zoneNamed(timezone).dayOf(now.getTime()));
+  const today = zoneNamed(timezone).dateAt(now);
   return {
     hours: hours.rules,
     extraHours: comingExtraHours(hours, today),

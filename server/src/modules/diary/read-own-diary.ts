@@ -3,7 +3,6 @@ import { hasHours } from '@tradesman/contract/rules/working-hours';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/schema';
-import { dateOfDay } from '../../time/zone';
 import { zoneNameOf } from '../people/tradespeople/zone-of';
 import type { Diary } from './free-starts';
 import { readHours } from './hours';
@@ -37,5 +36,5 @@ export async function readOwnDiary(
     ])
     .executeTakeFirstOrThrow();
   const diary = toDiary({ ...hours, ...taken, timezone });
-  return { ...diary, base, hasHours: hasHours(hours, dateOfDay(diary.zone.dayOf(now.getTime()))) };
+  return { ...diary, base, hasHours: hasHours(hours, diary.zone.dateAt(now)) };
 }

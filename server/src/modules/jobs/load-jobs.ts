@@ -1,3 +1,4 @@
+import type { Role } from '@tradesman/contract/rules/roles';
 import type { Selectable } from 'kysely';
 import { anyOfFew } from '../../db/expressions';
 import type { Db, Tables } from '../../db/schema';
@@ -71,5 +72,17 @@ export async function loadJobs(db: Db, jobIds: string[], now: Date): Promise<Loa
 export async function loadJob(db: Db, jobId: string, now: Date): Promise<LoadedJob> {
   const [job] = await loadJobs(db, [jobId], now);
   if (!job) throw notFound();
+  return job;
+}
+
+/** Not found, unless the caller is one of its parties. */
+export async function loadJobOf(
+  db: Db,
+  jobId: string,
+  caller: { id: string; role: Role },
+  now: Date,
+): Promise<LoadedJob> {
+  const job = await loadJob(db, jobId, now);
+  if (job[caller.role].id !== caller.id) throw notFound();
   return job;
 }

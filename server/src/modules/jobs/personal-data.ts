@@ -6,6 +6,7 @@ import type { Feature } from '../../feature';
 import { rewordAboutJobs } from '../notifications/personal-data';
 import { comesAfter, hasParty, selectBookings, type StoredBooking } from './bookings/read-bookings';
 import { showBooking } from './bookings/show-booking';
+import { NO_WORDS } from './quotes/quote-content';
 import { QUOTE_COLUMNS } from './quotes/read-quotes';
 import { WORDLESS_QUOTE } from './quotes/write-quotes';
 import { PARTY_COLUMN, roleIn, selectJobs } from './read-jobs';
@@ -27,7 +28,7 @@ const NO_PLACE_OR_DESCRIPTION = {
 
 const NO_PLACE_OR_REASON = { nearLat: null, nearLon: null, cancelReason: null };
 
-const NO_TITLE = { serviceName: '—' };
+const NO_TITLE = { serviceName: NO_WORDS };
 
 const BOTH_PARTIES = Object.values(PARTY_COLUMN);
 
@@ -55,16 +56,22 @@ export const enteredFor = (userId: string): Expression<string> =>
 export const ownJobsOf = (clientId: string): Expression<string> =>
   OWN_JOBS.where('clientId', '=', clientId).$asScalar();
 
-/** These take a client's id in place of a user's. The times and amounts stay. */
-export const FORGETTING_A_CLIENT: EraseStep[] = [
-  emptyRows('jobs', (id, where) => where('id', 'in', ownJobsOf(id)), {
-    ...NO_PLACE_OR_DESCRIPTION,
-    ...NO_TITLE,
-  }),
-  emptyRows('bookings', (id, where) => where('jobId', 'in', ownJobsOf(id)), NO_PLACE_OR_REASON),
-  emptyRows('quotes', (id, where) => where('jobId', 'in', ownJobsOf(id)), WORDLESS_QUOTE),
+/** Takes a client off the jobs that were entered for them. The times and amounts stay. */
+function emptyingOwnJobs(jobsOf: (id: string) => Expression<string>): EraseStep[] {
+  return [
+    emptyRows('jobs', (id, where) => where('id', 'in', jobsOf(id)), {
+      ...NO_PLACE_OR_DESCRIPTION,
+      ...NO_TITLE,
+    }),
+    emptyRows('bookings', (id, where) => where('jobId', 'in', jobsOf(id)), NO_PLACE_OR_REASON),
+    emptyRows('quotes', (id, where) => where('jobId', 'in', jobsOf(id)), WORDLESS_QUOTE),
+    rewordAboutJobs(jobsOf),
+  ];
+}
+
+export const forgettingAClient = [
+  ...emptyingOwnJobs(ownJobsOf),
   deleteRows('jobLinks', (id, where) => where('jobId', 'in', ownJobsOf(id))),
-  rewordAboutJobs(ownJobsOf),
 ];
 
 export const personalData: Feature['personalData'] = {
@@ -85,11 +92,7 @@ export const personalData: Feature['personalData'] = {
       emptyRows('jobs', ['customerId'], NO_PLACE_OR_DESCRIPTION),
       // A quote may have given the job a title that names them.
       emptyRows('jobs', (id, where) => where('id', 'in', retitledFor(id)), NO_TITLE),
-      emptyRows('jobs', (id, where) => where('id', 'in', enteredFor(id)), {
-        ...NO_PLACE_OR_DESCRIPTION,
-        ...NO_TITLE,
-      }),
-      rewordAboutJobs(enteredFor),
+      ...emptyingOwnJobs(enteredFor),
       // Own jobs have no other party to keep them. They go last, since their other rows are found through them.
       deleteRows('jobEvents', (id, where) => where('jobId', 'in', enteredBy(id))),
       deleteRows('bookings', (id, where) => where('jobId', 'in', enteredBy(id))),
@@ -113,7 +116,6 @@ export const personalData: Feature['personalData'] = {
       // Whoever wrote a reason, it may name the person.
       emptyRows('bookings', ['tradespersonId'], { cancelReason: null }),
       emptyRows('bookings', ['customerId'], NO_PLACE_OR_REASON),
-      emptyRows('bookings', (id, where) => where('jobId', 'in', enteredFor(id)), NO_PLACE_OR_REASON),
     ],
   },
   enquiries: {
@@ -135,10 +137,7 @@ export const personalData: Feature['personalData'] = {
         BOTH_PARTIES.map((party) => db.selectFrom('quotes').select(QUOTE_COLUMNS).where(party, '=', userId)),
       ),
     // Their words may name either party. The amounts stay.
-    erase: [
-      emptyRows('quotes', BOTH_PARTIES, WORDLESS_QUOTE),
-      emptyRows('quotes', (id, where) => where('jobId', 'in', enteredFor(id)), WORDLESS_QUOTE),
-    ],
+    erase: [emptyRows('quotes', BOTH_PARTIES, WORDLESS_QUOTE)],
   },
   jobLinks: { ownedBy: ['ownerId'], key: 'jobId', export: ['jobId', 'createdAt'] },
   // Ids, times and prices, which are part of the bare booking and exported with it.

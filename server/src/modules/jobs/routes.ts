@@ -33,7 +33,7 @@ import { addOwnJob } from './own-jobs/add-own-job';
 import { editOwnJob } from './own-jobs/edit-own-job';
 import { listClientPlaces } from './own-jobs/list-client-places';
 import { addVisit, moveVisit } from './own-jobs/own-visits';
-import { personalData } from './personal-data';
+import { forgettingAClient, personalData } from './personal-data';
 import { checkTime } from './planning/check-time';
 import { listArrivals } from './planning/list-arrivals';
 import { listBestTimes } from './planning/list-best-times';
@@ -101,5 +101,6 @@ export const jobs: Feature = {
   afterDiaryChange: [lapseProposals],
   afterNewPassword: [endLinksForNewPassword],
   everyMinute: [attendToDueBookings, attendToDueEnquiries, endIdleLinks],
+  forgettingAClient,
   personalData,
 };

@@ -6,7 +6,7 @@ import {
   type ReadContent,
   type RemoveItem,
 } from '../../user-content';
-import { messageHolds } from '../photos/message-photos';
+import { holdsPhoto } from '../photos/held-photos';
 
 export const readMessage: ReadContent = async (db, { targetId: id, viewerId }) => {
   const message = await db
@@ -36,7 +36,7 @@ const detachingPhoto =
         photoIds: sql`array_remove(photo_ids, ${id})`,
         emptiedBySender: sql`${bySender} and text = '' and cardinality(photo_ids) = 1`,
       })
-      .where(messageHolds(id))
+      .where(holdsPhoto('messages', id))
       .execute();
 
 export const detachMessagePhoto = detachingPhoto({ bySender: false });

@@ -2,7 +2,7 @@ import { deleteRows, type EraseStep } from '../../db/erase-rows';
 import { rowsInPages } from '../../db/in-pages';
 import type { Feature } from '../../feature';
 import { firstBookingOf } from '../jobs/bookings/read-bookings';
-import { MESSAGE_HAS_PHOTOS, removeOrphanedMessagePhotos } from '../photos/message-photos';
+import { hasPhotos, removeOrphanedPhotos } from '../photos/held-photos';
 import { photoUrl } from '../photos/photo-url';
 
 // Photos are slow to delete.
@@ -14,10 +14,10 @@ const eraseReceivedPhotos: EraseStep = async (trx, userId) => {
     .selectFrom('messages')
     .select('id')
     .where('recipientId', '=', userId)
-    .where(MESSAGE_HAS_PHOTOS)
+    .where(hasPhotos('messages'))
     .limit(MESSAGES_PER_BATCH);
   const erased = await trx.deleteFrom('messages').where('id', 'in', batch).returning('photoIds').execute();
-  await removeOrphanedMessagePhotos(
+  await removeOrphanedPhotos(
     trx,
     erased.flatMap(({ photoIds }) => photoIds),
   );

@@ -59,7 +59,7 @@ function insertMessage(call: Sending): Promise<Message> {
       .returning(MESSAGE_COLUMNS)
       .executeTakeFirst();
     if (added) {
-      await refusePastLimit(trx, caller.id);
+      await refusePastAllowance(trx, caller.id);
       if (caller.role === 'tradesperson') await recordReplyToEnquiry(trx, job.jobId, now);
       await announceMessage(trx, { job, recipient, bookingId: via.bookingId }, now);
       return showMessage(added, language);
@@ -74,7 +74,7 @@ function insertMessage(call: Sending): Promise<Message> {
   });
 }
 
-async function refusePastLimit(trx: Trx, senderId: string): Promise<void> {
+async function refusePastAllowance(trx: Trx, senderId: string): Promise<void> {
   const { held } = await trx
     .selectFrom('messages')
     .select(({ fn }) => fn.sum<number>('bytes').as('held'))

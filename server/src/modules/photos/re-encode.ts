@@ -17,7 +17,7 @@ const MAX_MEGAPIXELS = { baseline: 64, progressive: 25, progressiveInFullColour:
 const JPEG_AS_IT_COMES = { optimiseCoding: false };
 
 // Two at a time bounds the memory, and leaves half of Node's worker threads for passwords and files.
-const inTurn = pLimit(2);
+const twoAtATime = pLimit(2);
 const oneAtATime = pLimit(1);
 const MAX_WAITING = 64;
 // No upload is read twice.
@@ -46,9 +46,9 @@ export async function reEncode(upload: Buffer): Promise<Encoded> {
   // Checked first, so that none of sharp's other decoders ever sees an upload.
   if (!JPEG_START.equals(upload.subarray(0, JPEG_START.length)))
     throw new ApiError('unsupported_type', { message: NOT_JPEG });
-  if (inTurn.pendingCount >= MAX_WAITING) throw new ApiError('rate_limited', { retryAfterSeconds: 5 });
+  if (twoAtATime.pendingCount >= MAX_WAITING) throw new ApiError('rate_limited', { retryAfterSeconds: 5 });
 
-  return inTurn(async () => {
+  return twoAtATime(async () => {
     const header = await sharp(upload, { failOn: 'error', limitInputPixels: false })
       .metadata()
       .catch(refuseDamaged);

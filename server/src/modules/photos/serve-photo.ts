@@ -4,8 +4,7 @@ import { admit } from '../../http/access';
 import { ApiError, notFound } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { IS_REPORTED } from './deleted-photos';
-import { messageHolds, PROBLEM_HOLDS_PHOTO } from './message-photos';
-import { isOfWorkDoneFor } from './work-photos';
+import { holdsPhoto } from './held-photos';
 
 const IS_PUBLIC = sql`use in ('profile', 'past_work') and owner.suspension_reason is null`;
 // The driver reads many short rows twice as fast as one long one, for which it keeps growing its buffer.
@@ -28,10 +27,15 @@ export async function servePhoto(call: Call<typeof photosApi.get>): Promise<Buff
             select from jobs
             where customer_id = owner_id and tradesperson_id = ${readerId} and photos.id = any(photo_ids))
           or use = 'message' and exists (
-            select from messages where recipient_id = ${readerId} and ${messageHolds(params.id)})
+            select from messages where recipient_id = ${readerId} and ${holdsPhoto('messages', params.id)})
           or use = 'message' and exists (
-            select from problems where tradesperson_id = ${readerId} and shared and ${PROBLEM_HOLDS_PHOTO})
-          or use = 'work' and ${isOfWorkDoneFor(readerId, params.id)}
+            select from problems
+            where customer_id = owner_id and tradesperson_id = ${readerId} and shared
+              and ${holdsPhoto('problems', params.id)})
+          or use = 'work' and exists (
+            select from work_records join bookings using (job_id)
+            where work_records.customer_id = ${readerId} and status = 'completed'
+              and ${holdsPhoto('workRecords', params.id)})
           or (use not in ('job', 'message', 'work') or ${IS_REPORTED}) and ${readerIsOperator}
         then ${sql.ref(query.size === 'full' ? 'image' : 'thumbnail')} end as bytes
       from photos join users owner on owner.id = owner_id

@@ -1,9 +1,8 @@
 import type { Page } from '@tradesman/contract/api/paging';
 import type { JobsProblems, Problem, problemsApi } from '@tradesman/contract/api/problems';
-import { notFound } from '../../http/api-error';
 import { pageBySeq } from '../../http/page-by-seq';
 import type { Call } from '../../http/route';
-import { loadJob, loadJobs } from '../jobs/load-jobs';
+import { loadJobOf, loadJobs } from '../jobs/load-jobs';
 import { refusalOfProblem } from './raise-problem';
 import { selectProblemsOf } from './read-problems';
 import { showProblem } from './show-problem';
@@ -25,8 +24,7 @@ export async function listUnsettledProblems(call: Call<typeof problemsApi.list>)
 
 export async function listProblemsOfJob(call: Call<typeof problemsApi.ofJob>): Promise<JobsProblems> {
   const { db, caller, params, now } = call;
-  const job = await loadJob(db, params.id, now);
-  if (job[caller.role].id !== caller.id) throw notFound();
+  const job = await loadJobOf(db, params.id, caller, now);
   const problems = await selectProblemsOf(db, caller)
     .where('jobId', '=', job.jobId)
     .orderBy('seq', 'desc')

@@ -1,23 +1,10 @@
 import { sql } from 'kysely';
-import { emptyRows, type EraseStep } from '../../db/erase-rows';
+import { emptyRows } from '../../db/erase-rows';
 import { rowsInPages } from '../../db/in-pages';
 import type { Feature } from '../../feature';
-import { removeOrphanedMessagePhotos } from '../photos/message-photos';
+import { erasePhotosIn } from '../photos/held-photos';
 import { photoUrl } from '../photos/photo-url';
-import { CUSTOMER_REMAINS, selectProblems, selectProblemsOf } from './read-problems';
-
-/** One problem's at a time, since photos are slow to delete. */
-const erasePhotos: EraseStep = async (trx, userId) => {
-  const problem = await selectProblems(trx)
-    .where((is) => is.or({ customerId: userId, tradespersonId: userId }))
-    .where(sql<boolean>`photo_ids <> '{}'`)
-    .limit(1)
-    .executeTakeFirst();
-  if (!problem) return undefined;
-  await trx.updateTable('problems').set({ photoIds: [] }).where('id', '=', problem.id).execute();
-  await removeOrphanedMessagePhotos(trx, problem.photoIds);
-  return 'more';
-};
+import { CUSTOMER_REMAINS, selectProblemsOf } from './read-problems';
 
 export const personalData: Feature['personalData'] = {
   problems: {
@@ -40,7 +27,7 @@ export const personalData: Feature['personalData'] = {
       ),
     // The words and photos may tell of either party. The other keeps the bare steps.
     erase: [
-      erasePhotos,
+      erasePhotosIn('problems', (id) => sql`customer_id = ${id} or tradesperson_id = ${id}`),
       emptyRows('problems', ['customerId', 'tradespersonId'], { description: '', operatorNote: null }),
     ],
   },

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { photoItems, textItems, type DetachPhoto, type Item, type RemoveItem } from '../../user-content';
+import { holdsPhoto } from '../photos/held-photos';
 import { CUSTOMER_REMAINS, selectProblemsOf } from './read-problems';
 
 /** The customer's words and photos in a job's problems, if this viewer is its tradesperson. */
@@ -25,5 +26,5 @@ export const detachProblemPhoto: DetachPhoto = (trx, { id, author }) =>
     .updateTable('problems')
     .set({ photoIds: sql`array_remove(photo_ids, ${id})` })
     .where('customerId', '=', author.id)
-    .where(sql<boolean>`${id} = any(photo_ids)`)
+    .where(holdsPhoto('problems', id))
     .execute();

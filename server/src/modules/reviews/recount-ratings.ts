@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { anyOf } from '../../db/expressions';
 import type { Trx } from '../../db/schema';
-import { saveRatings } from '../people/tradespeople/own-profile';
+import { saveRatings } from '../people/tradespeople/ratings';
 
 const BY_STARS = [1, 2, 3, 4, 5].map((stars) => sql`count(*) filter (where stars = ${sql.lit(stars)})`);
 

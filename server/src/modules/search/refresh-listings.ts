@@ -4,6 +4,7 @@ import type { Trx } from '../../db/schema';
 import type { Listings } from '../../db/tables';
 import { diaryForSlots, toDiary, type StoredDiary } from '../diary/read-diary';
 import { isVisible } from '../people/tradespeople/is-visible';
+import { MEAN_RATING } from '../people/tradespeople/ratings';
 import { bandOf, chordOfRadius, pointInSpace } from './geometry';
 import { listStarts } from './listed-starts';
 import { indexedForm, listedWords, wordsIn } from './search-words';
@@ -45,7 +46,7 @@ async function readSources(trx: Trx, ids: string[], now: Date): Promise<Source[]
   const id = sql.ref<string>('profiles.user_id');
   const { rows } = await sql<Source>`
     select user_id as tradesperson_id, base_lat as lat, base_lon as lon, service_radius_km, trades, timezone,
-      rating_sum::float8 / greatest(rating_count, 1) as rating_avg, rating_count,
+      coalesce(${MEAN_RATING}, 0) as rating_avg, rating_count,
       coalesce(checked_until, 'epoch') as checked_until, on_call_until,
       display_name, skills || service_names as skills_and_services, shortest_minutes, longest_minutes,
       ${diaryForSlots(id, now)} as diary

@@ -1,41 +1,15 @@
 import { sql, type RawBuilder } from 'kysely';
 import { deleteRows, emptyRows, type EraseStep } from '../../db/erase-rows';
-import { anyOf } from '../../db/expressions';
 import { rowsInPages } from '../../db/in-pages';
 import type { Feature } from '../../feature';
 import { enteredFor, ownJobsOf } from '../jobs/personal-data';
+import { erasePhotosIn } from '../photos/held-photos';
 import { photoUrl } from '../photos/photo-url';
-import { RECORD_HAS_PHOTOS, removeOrphanedWorkPhotos } from '../photos/work-photos';
 import { lastCompletedVisit } from './due-again';
 
-type Records = (id: string) => RawBuilder<boolean>;
-
-// Photos are slow to delete.
-const RECORDS_PER_BATCH = 3;
-
-const erasePhotos =
-  (records: Records): EraseStep =>
-  async (trx, id) => {
-    const batch = await trx
-      .selectFrom('workRecords')
-      .select(['jobId', 'photoIds'])
-      .where(records(id))
-      .where(RECORD_HAS_PHOTOS)
-      .limit(RECORDS_PER_BATCH)
-      .execute();
-    await trx
-      .updateTable('workRecords')
-      .set({ photoIds: [] })
-      .where('jobId', '=', anyOf(batch.map(({ jobId }) => jobId)))
-      .execute();
-    await removeOrphanedWorkPhotos(
-      trx,
-      batch.flatMap(({ photoIds }) => photoIds),
-    );
-    return batch.length < RECORDS_PER_BATCH ? undefined : 'more';
-  };
-
-const erasing = (records: Records): EraseStep[] => [erasePhotos(records), deleteRows('workRecords', records)];
+function erasing(records: (id: string) => RawBuilder<boolean>): EraseStep[] {
+  return [erasePhotosIn('workRecords', records), deleteRows('workRecords', records)];
+}
 
 export const forgettingAClient = erasing((clientId) => sql`job_id in ${ownJobsOf(clientId)}`);
 

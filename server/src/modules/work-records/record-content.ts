@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../../db/schema';
 import { photoItems, textItems, type Item, type RemoveItem } from '../../user-content';
-import { recordHolds } from '../photos/work-photos';
+import { holdsPhoto } from '../photos/held-photos';
 
 /** What a job's record has put before its customer. Undoing Complete does not hide it from a report. */
 export async function recordItems(db: Db, jobId: string, customerId: string): Promise<Item[]> {
@@ -21,5 +21,5 @@ export const detachWorkPhoto: RemoveItem = (trx, { id }) =>
   trx
     .updateTable('workRecords')
     .set({ photoIds: sql`array_remove(photo_ids, ${id})` })
-    .where(recordHolds(id))
+    .where(holdsPhoto('workRecords', id))
     .execute();

@@ -4,17 +4,17 @@ import { canMeet } from '@tradesman/contract/rules/disagreements';
 import type { Translated } from '@tradesman/contract/text/language';
 import { lockDiaries } from '../../db/change-diary';
 import type { Trx } from '../../db/schema';
-import { ApiError, notFound } from '../../http/api-error';
+import { ApiError } from '../../http/api-error';
 import { lockCaller } from '../../http/lock-caller';
 import type { Call } from '../../http/route';
 import { zoneNamed } from '../../time/zone';
 import { notificationFor } from '../jobs/bookings/notify-party';
 import type { StoredBooking } from '../jobs/bookings/read-bookings';
-import { loadJob } from '../jobs/load-jobs';
+import { loadJobOf } from '../jobs/load-jobs';
 import { notify, sendStreamEvent } from '../notifications/notify';
 import { requireClient } from '../people/clients/clients';
 import { claimPhotos } from '../photos/claim-photos';
-import { removeOrphanedWorkPhotos } from '../photos/work-photos';
+import { removeOrphanedPhotos } from '../photos/held-photos';
 import { NO_WORK, readRecord } from './read-record';
 import { WORK_RECORDED } from './record-notifications';
 import { dueDateAfter, reminderTimeFor } from './reminder-times';
@@ -36,8 +36,7 @@ export function saveRecord(call: Saving): Promise<WorkRecord> {
   return db.transaction().execute(async (trx) => {
     await lockDiaries(trx, [caller.id]);
     await lockCaller(trx, caller);
-    const job = await loadJob(trx, params.id, now);
-    if (job.tradesperson.id !== caller.id) throw notFound();
+    const job = await loadJobOf(trx, params.id, caller, now);
     if (!canMeet(job)) throw new ApiError('wrong_status', { message: CLOSED });
     await requireClient(trx, caller.id, job.clientId);
     const visit = job.bookings.findLast(({ status }) => status === 'completed');
@@ -70,7 +69,7 @@ async function writeRecord(trx: Trx, visit: StoredBooking, { caller, body, now }
     .values({ ...changes, jobId, customerId: visit.customer.id, tradespersonId: caller.id, createdAt: now })
     .onConflict((conflict) => conflict.column('jobId').doUpdateSet(changes))
     .execute();
-  await removeOrphanedWorkPhotos(trx, before?.photoIds ?? []);
+  await removeOrphanedPhotos(trx, before?.photoIds ?? []);
 
   // A correction only brings the customer's open screens up to date.
   const news = { ...notificationFor(visit, 'customer', WORK_RECORDED), jobId };

@@ -5,7 +5,7 @@ import { sayPayment } from './say-payment';
 import { PAPER_WORDING } from './wording';
 
 /** An invoice or a credit note as it was issued. Only the box under its total follows what has been paid. */
-export function invoicePaper(invoice: Invoice & { language: Language }): Paper {
+export function invoicePaper(invoice: Invoice): Paper {
   const { number, createdAt, seller, title, note, deposit, counterpart, language } = invoice;
   const words = PAPER_WORDING[language];
   const customs = customsOf(invoice.currency, language);

@@ -1,4 +1,3 @@
-import type { FastifyReply } from 'fastify';
 import type { Attachment } from '../../../adapters/mailer';
 import { inTurn } from '../../../db/in-turn';
 import { drawPaper } from './drawing/draw-paper';
@@ -10,12 +9,4 @@ export async function print(paper: Paper, asker: string): Promise<Attachment> {
     filename: fileNameOf(paper),
     content: await inTurn(`papers for ${asker}`, () => drawPaper(paper)),
   };
-}
-
-export function asDownload<Content>(
-  reply: FastifyReply,
-  file: { filename: string; content: Content },
-): Content {
-  reply.header('content-disposition', `attachment; filename="${file.filename}"`);
-  return file.content;
 }

@@ -5,7 +5,7 @@ import type { Formats } from '@tradesman/contract/text/formats';
 import type { Language } from '@tradesman/contract/text/language';
 import { sayRates } from '@tradesman/contract/text/rates';
 import type { Db } from '../../../db/schema';
-import { sayHours } from '../../../time/say-hours';
+import { saySpan } from '../../../time/say-span';
 import { zoneNamed } from '../../../time/zone';
 import type { LoadedJob } from '../../jobs/load-jobs';
 import type { StoredQuote } from '../../jobs/quotes/read-quotes';
@@ -57,7 +57,7 @@ export async function quotePaper(
     title: quote.title ?? job.serviceName,
     terms: terms.flatMap((sentence) => sentence || []),
     price: quote,
-    visits: quote.visits.map((visit) => `${formats.longDate(visit.localStart)}, ${sayHours(visit, formats)}`),
+    visits: quote.visits.map((visit) => `${formats.longDate(visit.localStart)}, ${saySpan(visit, formats)}`),
     note: quote.note,
     payment: null,
     outcome:

@@ -1,10 +1,11 @@
 import type { papersApi } from '@tradesman/contract/api/papers';
 import { notFound } from '../../../http/api-error';
+import { asDownload } from '../../../http/download';
 import type { Call } from '../../../http/route';
-import { loadJob } from '../../jobs/load-jobs';
+import { loadJobOf } from '../../jobs/load-jobs';
 import { readInvoice } from '../read-invoices';
 import { invoicePaper } from './invoice-paper';
-import { asDownload, print } from './print';
+import { print } from './print';
 import { quotePaper } from './quote-paper';
 
 export async function serveInvoice(call: Call<typeof papersApi.invoice>): Promise<Buffer> {
@@ -27,8 +28,8 @@ export async function serveQuote(call: Call<typeof papersApi.quote>): Promise<Bu
     .unionAll(proposedPrice)
     .executeTakeFirstOrThrow(notFound);
 
-  const job = await loadJob(db, jobId, now);
-  const paper = job[caller.role].id === caller.id && (await quotePaper(call, job, params.id, caller.role));
+  const job = await loadJobOf(db, jobId, caller, now);
+  const paper = await quotePaper(call, job, params.id, caller.role);
   if (!paper) throw notFound();
   return asDownload(reply, await print(paper, caller.id));
 }

@@ -2,11 +2,12 @@ import { Readable } from 'node:stream';
 import type { papersApi } from '@tradesman/contract/api/papers';
 import { makeZip } from 'client-zip';
 import { rowsInPages } from '../../../db/in-pages';
+import { asDownload } from '../../../http/download';
 import type { Call } from '../../../http/route';
 import { PARTY_COLUMN } from '../../jobs/read-jobs';
 import { readInvoice } from '../read-invoices';
 import { invoicePaper } from './invoice-paper';
-import { asDownload, print } from './print';
+import { print } from './print';
 import { PAPER_WORDING } from './wording';
 
 type ZipCall = Call<typeof papersApi.allInvoices>;

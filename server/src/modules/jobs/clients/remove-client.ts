@@ -9,7 +9,6 @@ import type { Call } from '../../../http/route';
 import { requireClient } from '../../people/clients/clients';
 import { removeRecord } from '../../people/clients/save-client';
 import { selectUnsettled } from '../list-jobs';
-import { FORGETTING_A_CLIENT } from '../personal-data';
 
 const HAS_AN_OPEN_JOB: Translated = {
   en: 'This client has a job that is still open. Complete or cancel it first.',
@@ -31,9 +30,7 @@ export function removeClient(call: Call<typeof clientsApi.remove>): Promise<void
       .executeTakeFirst();
     if (openJob) throw new ApiError('wrong_status', { message: HAS_AN_OPEN_JOB });
 
-    if (query.forget)
-      for (const step of [...call.forgettingAClient, ...FORGETTING_A_CLIENT])
-        await eraseAll(trx, params.id, step);
+    if (query.forget) for (const step of call.forgettingAClient) await eraseAll(trx, params.id, step);
     await removeRecord(trx, params.id, query.forget ? FORMER_NAME.customer[language] : undefined);
   });
 }

@@ -2,7 +2,7 @@ import type { BookingNotification } from '../bookings/notify-party';
 import type { StoredEnquiry } from '../load-jobs';
 
 /** The topics of the alerts that take a job's enquiry or quote to be open. */
-export const OPEN_TOPICS = ['enquiry', 'quote', 'visit_offer'];
+const OPEN_TOPICS = ['enquiry', 'quote', 'visit_offer'];
 
 const ENDED = { kind: 'enquiry', supersedes: OPEN_TOPICS } as const;
 

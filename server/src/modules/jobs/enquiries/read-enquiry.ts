@@ -4,6 +4,7 @@ import { anyOf } from '../../../db/expressions';
 import type { Db } from '../../../db/schema';
 import { notFound } from '../../../http/api-error';
 import { onCallFor, showOnCall } from '../../people/tradespeople/on-call';
+import { MEAN_RATING } from '../../people/tradespeople/ratings';
 import { loadJobs } from '../load-jobs';
 import { showWholeJob } from '../read-whole-job';
 
@@ -21,7 +22,7 @@ export async function readEnquiry(db: Db, id: string, customerId: string, now: D
   if (jobs.length === 0) throw notFound();
   const profiles = await db
     .selectFrom('profiles')
-    .select(['userId', 'ratingSum', 'ratingCount', 'checkedUntil'])
+    .select(['userId', MEAN_RATING.as('ratingAvg'), 'ratingCount', 'checkedUntil'])
     .select(onCallFor(sql.ref('profiles.user_id'), customerId, now).as('onCall'))
     .where('userId', '=', anyOf(jobs.map(({ tradesperson }) => tradesperson.id)))
     .execute();
@@ -30,12 +31,11 @@ export async function readEnquiry(db: Db, id: string, customerId: string, now: D
     id,
     jobs: jobs.map((job) => {
       const {
-        ratingSum = 0,
+        ratingAvg = null,
         ratingCount = 0,
         checkedUntil,
         onCall,
       } = profiles.find(({ userId }) => userId === job.tradesperson.id) ?? {};
-      const ratingAvg = ratingCount > 0 ? ratingSum / ratingCount : null;
       const checked = !!checkedUntil && checkedUntil > now;
       return {
         ...showWholeJob(job, 'customer', now),

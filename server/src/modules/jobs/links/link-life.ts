@@ -6,7 +6,7 @@ import { roleIn } from '../read-jobs';
 const LINK_LASTS = DAYS_A_LINK_LASTS * DAY;
 
 /** A visit that is to come, a quote that is open and the time to pay count as activity until they are over. */
-export function linksEndAt({ createdAt, enquiry, bookings, quotes, invoices }: LoadedJob): Date {
+function linksEndAt({ createdAt, enquiry, bookings, quotes, invoices }: LoadedJob): Date {
   const activity = [
     enquiry?.updatedAt ?? createdAt,
     ...bookings.flatMap(({ active, updatedAt, slotEnd }) => (active ? [updatedAt, slotEnd] : updatedAt)),

@@ -4,7 +4,7 @@ import type { Translated } from '@tradesman/contract/text/language';
 import { sql } from 'kysely';
 import { ApiError, notFound } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
-import { loadJob } from '../load-jobs';
+import { loadJobOf } from '../load-jobs';
 import { linkWorks, nextCheck } from './link-life';
 
 const TOKEN_BYTES = 16;
@@ -25,8 +25,7 @@ export async function makeLink(
   requestId?: string,
 ): Promise<{ url: string }> {
   const { db, caller, params, settings, now } = call;
-  const job = await loadJob(db, params.id, now);
-  if (job[caller.role].id !== caller.id) throw notFound();
+  const job = await loadJobOf(db, params.id, caller, now);
   if (!linkWorks(job, caller.id, now)) throw new ApiError('wrong_status', { message: NOTHING_TO_FOLLOW });
 
   const own = { jobId: job.jobId, ownerId: caller.id };

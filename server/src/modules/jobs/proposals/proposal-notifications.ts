@@ -1,4 +1,4 @@
-import { moneyFormat } from '@tradesman/contract/rules/money';
+import { sayMoney } from '@tradesman/contract/rules/money';
 import type { Language, Translated } from '@tradesman/contract/text/language';
 import { sayWhen } from '../../../time/say-when';
 import type { AlertTerms } from '../../notifications/notify';
@@ -109,7 +109,7 @@ function sayTerms(
   const words = TERMS[language];
   return [
     slotStart && `${words.time} ${sayWhen(new Date(slotStart), timezone, language)}`,
-    price !== null && `${words.price} ${price.toLocaleString(language, moneyFormat(currency))}`,
+    price !== null && `${words.price} ${sayMoney(price, currency)[language]}`,
   ]
     .filter(Boolean)
     .join(words.and);

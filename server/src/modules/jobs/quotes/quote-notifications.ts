@@ -1,5 +1,5 @@
 import { isUrgentCall } from '@tradesman/contract/rules/enquiries';
-import { moneyFormat } from '@tradesman/contract/rules/money';
+import { sayMoney } from '@tradesman/contract/rules/money';
 import { totalsOf } from '@tradesman/contract/rules/totals';
 import type { Language, Translated } from '@tradesman/contract/text/language';
 import { sayWhen } from '../../../time/say-when';
@@ -119,7 +119,7 @@ function sayTerms(quote: StoredQuote, { timezone }: LoadedJob, language: Languag
   const { lines, visits, currency } = quote;
   const words = TERMS[language];
   return [
-    lines.length > 0 && totalsOf(quote).total.toLocaleString(language, moneyFormat(currency)),
+    lines.length > 0 && sayMoney(totalsOf(quote).total, currency)[language],
     visits[0] && words.visits(visits.length, sayWhen(new Date(visits[0].start), timezone, language)),
   ]
     .filter(Boolean)

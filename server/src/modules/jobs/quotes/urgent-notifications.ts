@@ -1,6 +1,5 @@
 import { LATEST_ARRIVAL } from '@tradesman/contract/rules/enquiries';
-import { moneyFormat } from '@tradesman/contract/rules/money';
-import type { Language } from '@tradesman/contract/text/language';
+import { sayMoney } from '@tradesman/contract/rules/money';
 import { zoneNamed } from '../../../time/zone';
 import type { Wording } from '../bookings/notify-party';
 import type { LoadedJob } from '../load-jobs';
@@ -13,17 +12,15 @@ export function wordUrgentOffer(quote: StoredQuote, job: LoadedJob): Wording | u
   const rates = job.urgentRates;
   const time = timeOfArrival(quote, job);
   if (!time || !rates || agreedTotal === null) return undefined;
-  const price = (language: Language): string => agreedTotal.toLocaleString(language, moneyFormat(currency));
-  const rate = (language: Language): string =>
-    rates.hourlyRate.toLocaleString(language, moneyFormat(rates.currency));
+  const [price, rate] = [sayMoney(agreedTotal, currency), sayMoney(rates.hourlyRate, rates.currency)];
   return {
     en: [
       ({ who }) => `${who} can be there by ${time}`,
-      () => `The call-out is ${price('en')}, then ${rate('en')} an hour. Accept to book them.`,
+      () => `The call-out is ${price.en}, then ${rate.en} an hour. Accept to book them.`,
     ],
     fr: [
       ({ who }) => `${who} peut être là à ${time}`,
-      () => `Le déplacement coûte ${price('fr')}, puis ${rate('fr')} de l’heure. Acceptez pour réserver.`,
+      () => `Le déplacement coûte ${price.fr}, puis ${rate.fr} de l’heure. Acceptez pour réserver.`,
     ],
   };
 }

@@ -3,7 +3,7 @@ import type { Quote } from '@tradesman/contract/api/jobs';
 import { dotted } from '@tradesman/contract/text/formats';
 import { html, type Content, type Html } from '../../../html/html';
 import { icon } from '../../../html/icon';
-import { sayHours } from '../../../time/say-hours';
+import { saySpan } from '../../../time/say-span';
 import { effectOnPrice } from '../../billing/papers/quote-paper';
 import { PAPER_WORDING } from '../../billing/papers/wording';
 import { badge } from './badge';
@@ -50,7 +50,7 @@ export function quoteTerms(quote: Quote, view: View): Html {
     html`<li class="row">
       ${icon('calendar')}
       <b class="grow">${formats.shortDate(visit.localStart)}</b>
-      <span class="small">${sayHours(visit, formats)}</span>
+      <span class="small">${saySpan(visit, formats)}</span>
     </li>`;
   return html`${[
     lines.length > 0 && price(quote, view),

@@ -4,7 +4,7 @@ import { isActive } from '@tradesman/contract/rules/booking-status';
 import { minutesBetween } from '@tradesman/contract/rules/durations';
 import { DIARY_STATUSES } from '@tradesman/contract/rules/job-days';
 import { html, type Content, type Html } from '../../../html/html';
-import { sayHours } from '../../../time/say-hours';
+import { saySpan } from '../../../time/say-span';
 import { isUnsettled } from '../../jobs/job-state';
 import { badge } from './badge';
 import type { View } from './link-handler';
@@ -46,7 +46,7 @@ export function visitInHand(visits: Booking[], view: View): Html {
     <h2>
       ${formats.nearDate(localExpected ?? localStart, now)}<br />
       <span class="title"
-        >${localExpected ? words.expected(formats.time(localExpected)) : sayHours(visit, formats)}</span
+        >${localExpected ? words.expected(formats.time(localExpected)) : saySpan(visit, formats)}</span
       >
     </h2>
     ${sentences.length > 0 && html`<p>${sentences.join(' ')}</p>`}
@@ -63,7 +63,7 @@ export function allVisits(visits: Booking[], view: View): Content {
           html`<li class="row wrap between">
             <div>
               <b>${view.formats.nearDate(visit.localStart, view.now)}</b>
-              <p class="small">${sayHours(visit, view.formats)}</p>
+              <p class="small">${saySpan(visit, view.formats)}</p>
             </div>
             ${badges(visit, view)}
           </li>`,

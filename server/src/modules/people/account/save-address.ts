@@ -7,6 +7,7 @@ import type { Translated } from '@tradesman/contract/text/language';
 import { sql } from 'kysely';
 import { invalidField, notFound } from '../../../http/api-error';
 import { createOnce } from '../../../http/create-once';
+import { lockCaller } from '../../../http/lock-caller';
 import type { Call } from '../../../http/route';
 import { listAddresses } from './list-addresses';
 
@@ -43,7 +44,7 @@ export function saveAddress(call: Call<Api['add']> | Call<Api['replace']>): Prom
 
   return db.transaction().execute(async (trx) => {
     // One change at a time for each person, so that the cap holds and only one address is preferred.
-    await trx.selectFrom('users').select('id').where('id', '=', caller.id).forNoKeyUpdate().execute();
+    await lockCaller(trx, caller);
 
     const updateOwn = trx.updateTable('savedAddresses').where('userId', '=', caller.id);
     const write =

@@ -1,14 +1,12 @@
 import type { User } from '@tradesman/contract/api/account';
 import type { authApi } from '@tradesman/contract/api/auth';
-import { sqlState } from '../../../db/driver';
+import { sqlState, UNIQUE_VIOLATION } from '../../../db/driver';
 import type { Call } from '../../../http/route';
 import { adoptAddress, presentAddress } from '../account/email-addresses';
 import { readUser } from '../account/read-user';
 import { requireCurrentPassword, wrongCurrentPassword } from './check-password';
 import { dropResetCodes } from './reset-codes';
 import { emailTaken } from './sign-up';
-
-const UNIQUE_VIOLATION = '23505';
 
 export async function changeEmail(call: Call<typeof authApi.changeEmail>): Promise<User> {
   const { db, caller, body, now } = call;

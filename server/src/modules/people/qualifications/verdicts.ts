@@ -3,10 +3,9 @@ import type { Language, Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../../db/schema';
 import { ApiError } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
-import { dateOfDay } from '../../../time/zone';
 import type { RemoveItem } from '../../../user-content';
 import { notify } from '../../notifications/notify';
-import { readZone } from '../tradespeople/zone-of';
+import { readToday } from '../tradespeople/zone-of';
 import { qualificationNotification } from './qualification-notifications';
 import { toQualification } from './read-qualifications';
 import { refreshBadge } from './refresh-badge';
@@ -23,7 +22,7 @@ export async function recordVerdict(
   owner: { id: string; language: Language },
   { params, body, now }: Call<typeof qualificationsApi.judge>,
 ): Promise<Qualification> {
-  const today = dateOfDay((await readZone(trx, owner.id)).dayOf(now.getTime()));
+  const today = await readToday(trx, owner.id, now);
   const verdict =
     body.status === 'checked'
       ? { checkedOn: today, rejectionReason: null }

@@ -4,13 +4,14 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Settings } from '../../../context';
 import { changeDiary } from '../../../db/change-diary';
 import type { IdOrColumn } from '../../../db/expressions';
-import type { Db, Trx } from '../../../db/schema';
+import type { Db } from '../../../db/schema';
 import { notFound } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
 import type { BodyCheck } from '../../../http/with-check';
 import { knownZoneName } from '../../../time/zone-name';
 import { refreshBadge } from '../qualifications/refresh-badge';
 import { pageUrlOf, type PageOwner } from './page-address';
+import { MEAN_RATING } from './ratings';
 import { ratesAfter } from './stated-rates';
 
 export const knownZone: BodyCheck<{ timezone: string }> = {
@@ -30,7 +31,7 @@ export function slotMinutesOf(tradespersonId: IdOrColumn): RawBuilder<number> {
 export const PROFILE_COLUMNS = sql`
   user_id, bio, trades, skills, base_lat, base_lon, service_radius_km, timezone, active, page_code,
   callout_fee, hourly_rate, rates_currency as currency,
-  rating_sum::float8 / nullif(rating_count, 0) as rating_avg, rating_count,
+  ${MEAN_RATING} as rating_avg, rating_count,
   ${slotMinutesOf(sql.ref('user_id'))} as slot_minutes`;
 
 export async function readOwnProfile(db: Db, userId: string, { publicUrl }: Settings): Promise<Profile> {
@@ -66,15 +67,4 @@ export async function updatePage(call: Call<typeof tradespeopleApi.updatePage>):
   if (Object.keys(body).length > 0)
     await db.updateTable('profiles').set(body).where('userId', '=', caller.id).execute();
   return readOwnProfile(db, caller.id, settings);
-}
-
-/** As the reviews module has counted them. */
-export async function saveRatings(
-  trx: Trx,
-  ratings: { id: string; stars: number; reviews: number; reviewers: number }[],
-): Promise<void> {
-  await sql`
-    update profiles set rating_sum = stars, rating_count = reviews, reviewer_count = reviewers
-    from json_to_recordset(${JSON.stringify(ratings)}) as rating (id uuid, stars int, reviews int, reviewers int)
-    where user_id = rating.id`.execute(trx);
 }

@@ -7,7 +7,7 @@ import {
 import type { Translated } from '@tradesman/contract/text/language';
 import { changeDiary } from '../../../db/change-diary';
 import type { Db } from '../../../db/schema';
-import { invalidField, notFound } from '../../../http/api-error';
+import { invalidField, notFound, refuseFaults } from '../../../http/api-error';
 import { createOnce } from '../../../http/create-once';
 import type { Call } from '../../../http/route';
 import { slotMinutesOf } from './own-profile';
@@ -53,8 +53,7 @@ export function editService(call: Call<Api['editService']>): Promise<Service> {
     const saved = (await listServices(trx, caller.id)).find(({ id }) => id === params.id);
     if (!saved) throw notFound();
     const edited = { ...saved, ...body };
-    for (const [field, message] of Object.entries(servicePriceFaults(edited, saved)))
-      if (message) throw invalidField(field, message);
+    refuseFaults(servicePriceFaults(edited, saved));
 
     return trx
       .updateTable('services')

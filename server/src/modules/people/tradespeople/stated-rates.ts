@@ -1,6 +1,6 @@
 import { rateFaults, type StatedRates } from '@tradesman/contract/rules/rates';
 import type { Trx } from '../../../db/schema';
-import { invalidField } from '../../../http/api-error';
+import { refuseFaults } from '../../../http/api-error';
 
 /** A profile's rates after a save, which keeps whatever it leaves out. */
 export async function ratesAfter(trx: Trx, userId: string, sent: Partial<StatedRates>): Promise<StatedRates> {
@@ -20,7 +20,6 @@ export async function ratesAfter(trx: Trx, userId: string, sent: Partial<StatedR
   const { calloutFee = saved.calloutFee, hourlyRate = saved.hourlyRate } = sent;
   const currency = (calloutFee ?? hourlyRate) === null ? null : (sent.currency ?? saved.currency);
   const rates = { calloutFee, hourlyRate, currency };
-  for (const [field, message] of Object.entries(rateFaults(rates)))
-    if (message) throw invalidField(field, message);
+  refuseFaults(rateFaults(rates));
   return rates;
 }

@@ -59,12 +59,7 @@ function releaseRegionInStreetName(query: QueryWord[], likenesses: number[], wor
 }
 
 /** "Paris 11e" stands for 75011. Where we hold no such postcode, it is still Paris, not 11 Rue de Paris. */
-export function claimDistrict(
-  query: QueryWord[],
-  likenesses: number[],
-  words: PlaceWord[],
-  place: Candidate,
-): void {
+function claimDistrict(query: QueryWord[], likenesses: number[], words: PlaceWord[], place: Candidate): void {
   const town = words.findLast(({ part }) => part === (place.kind === 'street' ? 'city' : 'name'));
   if (!town?.match || namesStreet(query, town.match.at, town.match.at)) return;
   const at = town.match.at + 1;

@@ -1,3 +1,5 @@
+import { capitalised } from '@tradesman/contract/text/formats';
+
 const ENGLISH_SPEAKING = new Set('AU CA GB IE NZ US ZA'.split(' '));
 const ENGLISH_SMALL_WORDS = /^(and|of|on|the|upon)$/;
 const OTHER_SMALL_WORDS =
@@ -5,8 +7,6 @@ const OTHER_SMALL_WORDS =
 const FRENCH_STREET = /^(rue |chemin |rang |(avenue|boulevard|place|route) d(e |es |u |['’]))/;
 // Compass points, kinds of numbered road, Roman numerals and the "12A" of "Route 12A".
 const KEPT_IN_CAPITALS = /^([ns][ew]|us|sr|cr|fm|mlk|jfk|x{0,2}(ix|iv|v?i{0,3})|\d+[a-df-z])$/;
-
-const capitalised = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1);
 
 /** "E 9th St" for "E 9TH ST". A name that has both capitals and small letters is left as its source wrote it. */
 export function inOrdinaryCapitals(name: string, countryCode: string | null): string {

@@ -2,7 +2,7 @@ import type { Formats } from '@tradesman/contract/text/formats';
 import { dateOf } from '@tradesman/contract/text/local-time';
 
 /** 09:00–10:00, with the last day if that is another. */
-export function sayHours(
+export function saySpan(
   { localStart, localEnd }: { localStart: string; localEnd: string },
   formats: Formats,
 ): string {
