@@ -3,13 +3,12 @@ import { SERVER_TIME_HEADER } from '@tradesman/contract/api/endpoint';
 import { createCalendarFetcher } from '@tradesman/server/adapters/calendar-fetcher';
 import { createLogger } from '@tradesman/server/adapters/logger';
 import type { Mail } from '@tradesman/server/adapters/mailer';
-import { everyMinute, runMinuteJob } from '@tradesman/server/background/minute-job';
 import type { Settings } from '@tradesman/server/context';
 import { slowHash } from '@tradesman/server/modules/people/auth/slow-hash';
 import { prepareThread } from '@tradesman/server/modules/calendars/reader/read-in-thread';
 import { createServer, type Server } from '@tradesman/server/server';
 import { calendarThread, isPublicOrLoopback } from './calendars';
-import { keepDemoOnCall } from './demo/on-call';
+import { runDemo } from './demo/run-demo';
 import { addDevRoutes } from './dev-routes';
 import { Mailbox } from './stand-ins/mailbox';
 import { mapStyle } from './stand-ins/map-style';
@@ -17,7 +16,10 @@ import { MovableClock } from './stand-ins/movable-clock';
 import { noPush } from './stand-ins/no-push';
 
 /** The real server, handed stand-ins for the clock, mail and push. */
-export async function createDevServer(settings: Settings, appUrl: string | undefined): Promise<Server> {
+export async function createDevServer(
+  settings: Settings,
+  { appUrl, withDemo }: { appUrl: string | undefined; withDemo: boolean },
+): Promise<Server> {
   const clock = new MovableClock();
   const mailbox = new Mailbox(print);
   const server = await createServer({
@@ -31,9 +33,8 @@ export async function createDevServer(settings: Settings, appUrl: string | undef
     hashPassword: slowHash,
   });
   prepareThread(calendarThread);
-  const tendDemo = (): Promise<void> => runMinuteJob(server.context, [keepDemoOnCall]);
-  server.http.addHook('preClose', everyMinute(tendDemo));
-  addDevRoutes({ ...server, runMinuteJob: () => server.runMinuteJob().then(tendDemo) }, clock, mailbox);
+  const refreshDemo = withDemo ? runDemo(server) : () => Promise.resolve();
+  addDevRoutes({ ...server, runMinuteJob: () => refreshDemo().then(server.runMinuteJob) }, clock, mailbox);
 
   // In development Metro serves the app, from another port.
   server.http.register(cors, {

@@ -40,11 +40,15 @@ async function exists(url: string): Promise<boolean> {
 async function mark(db: Db): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('dev mark'))`.execute(db);
   const tables = (await db.introspection.getTables()).map((table) => table.name);
-  if (tables.includes('dev_mark')) return;
-  if (tables.includes('users') && (await sql`select from users limit 1`.execute(db)).rows.length > 0) {
+  if (
+    !tables.includes('dev_mark') &&
+    tables.includes('users') &&
+    (await sql`select from users limit 1`.execute(db)).rows.length > 0
+  ) {
     throw new SetupProblem(
       'This database has users and was not made for development, so it is left alone. Set DATABASE_URL to another (see README.md).',
     );
   }
-  await sql`create table dev_mark as select false as has_demo`.execute(db);
+  await sql`create table if not exists dev_mark as select false as has_demo`.execute(db);
+  await sql`alter table dev_mark add column if not exists memory jsonb`.execute(db);
 }

@@ -1,6 +1,7 @@
 import { loadBundledTowns } from '@tradesman/server/modules/places/bundled-towns';
 import type { Server } from '@tradesman/server/server';
-import { DEMO_SIGN_INS, loadDemo } from './demo/load-demo';
+import { loadDemo } from './demo/load-demo';
+import { DEMO_SIGN_INS } from './demo/sign-ins';
 import { createDevServer } from './dev-server';
 import { findPostgres } from './postgres';
 import { prepareDatabase } from './prepare-database';
@@ -28,7 +29,7 @@ export async function prepareServer(serverUrl: string, appUrl: string | undefine
       privacyUrl: env.PRIVACY_URL || null,
       contactEmail: env.CONTACT_EMAIL || null,
     },
-    appUrl,
+    { appUrl, withDemo },
   );
 }
 
@@ -38,8 +39,10 @@ export function printHints(): void {
   if (withDemo) printSignIns();
 }
 
-function printSignIns({ customer, tradesperson, password } = DEMO_SIGN_INS): void {
+function printSignIns({ customer, tradesperson, operator, password } = DEMO_SIGN_INS): void {
   console.log(`The demo's people, jobs and reviews are made up. Sign in as:
   Customer:     ${customer} / ${password}
-  Tradesperson: ${tradesperson} / ${password}`);
+  Tradesperson: ${tradesperson} / ${password}
+  Operator:     ${operator} / ${password}
+The demo's other tradespeople answer by themselves. Message “now” to one whom you have booked, and they do the job.`);
 }

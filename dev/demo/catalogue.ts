@@ -80,14 +80,3 @@ export const CATALOGUE: Record<Trade, { firm: string; skills: string[]; offers: 
     ],
   },
 };
-
-export const VERDICTS: { weight: number; value: { stars: number; comment: string | null } }[] = [
-  { weight: 8, value: { stars: 5, comment: 'On time, tidy, and cost what was quoted.' } },
-  { weight: 8, value: { stars: 5, comment: 'Explained the problem clearly and put it right in one visit.' } },
-  { weight: 8, value: { stars: 5, comment: 'Careful work. We have already booked the next job.' } },
-  { weight: 6, value: { stars: 5, comment: null } },
-  { weight: 7, value: { stars: 4, comment: 'Good work, though it took a little longer than planned.' } },
-  { weight: 6, value: { stars: 4, comment: 'Friendly and fairly priced.' } },
-  { weight: 3, value: { stars: 3, comment: 'The job is done, but we were left to clean up.' } },
-  { weight: 1, value: { stars: 2, comment: 'Came an hour late and had to come back for a part.' } },
-];

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { dateOfDay, zoneNamed } from '@tradesman/server/time/zone';
-import sharp from 'sharp';
+import { drawCertificate } from './drawings';
 import type { Scene } from './people';
 
-const blankPage = await sharp({ create: { width: 210, height: 297, channels: 3, background: 'beige' } })
-  .jpeg()
-  .toBuffer();
+const certificate = await drawCertificate();
 
 export function addInsurance(
   { rows, city, now }: Scene,
@@ -21,8 +19,8 @@ export function addInsurance(
     ownerId: tradespersonId,
     use: 'qualification',
     createdAt: now,
-    thumbnail: blankPage,
-    image: blankPage,
+    thumbnail: certificate,
+    image: certificate,
   });
   rows.qualifications.push({
     tradespersonId,

@@ -1,55 +1,65 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR, MINUTE } from '@tradesman/contract/rules/durations';
+import { DAY, HOUR, MINUTE, shift } from '@tradesman/contract/rules/durations';
 import { nearPosition } from '@tradesman/server/modules/jobs/bookings/write-bookings';
-import { firstReminderAt } from '@tradesman/server/modules/jobs/reminders/reminder-times';
 import { weekdayOf, zoneNamed } from '@tradesman/server/time/zone';
-import { VERDICTS } from './catalogue';
 import { somewhereNear } from './cities';
+import { opinionOf } from './opinions';
 import type { DemoTradesperson, Scene } from './people';
 
 const STEPS = ['requested', 'confirmed', 'in_progress', 'completed'] as const;
 
-interface DemoJob {
-  customerId: string;
-  tradesperson: DemoTradesperson;
-  /** Weekdays from today, and never 0. */
-  inWeekdays: number;
-  /** Every service fits from these two in everyone's hours, with time to travel between them. */
-  hour: 9 | 14;
-  status: 'requested' | 'confirmed' | 'completed';
-  reviewed?: boolean;
+/** One job for each of these customers, about a fortnight apart. */
+export function addReviewedJobs(scene: Scene, tradesperson: DemoTradesperson, customerIds: string[]): void {
+  const clientIds = new Map<string, string>();
+  for (const [nth, customerId] of customerIds.entries()) {
+    const weekdaysAgo = 9 * (customerIds.length - nth) + scene.city.faker.number.int(7);
+    const start = morningIn(scene, -weekdaysAgo);
+    const createdAt = shift(start, -2 * DAY);
+    const clientId = clientIds.get(customerId) ?? randomUUID();
+    if (!clientIds.has(customerId))
+      scene.rows.clients.push({
+        id: clientId,
+        userId: customerId,
+        tradespersonId: tradesperson.id,
+        createdAt,
+      });
+    clientIds.set(customerId, clientId);
+    addReviewedJob(scene, tradesperson, { customerId, clientId, createdAt, start });
+  }
 }
 
-export function addJob(scene: Scene, job: DemoJob): void {
-  const { rows, city, now } = scene;
-  const { helpers, number } = city.faker;
-  const { customerId, tradesperson, status, reviewed = false } = job;
+function addReviewedJob(
+  { rows, city }: Scene,
+  tradesperson: DemoTradesperson,
+  {
+    customerId,
+    clientId,
+    createdAt,
+    start,
+  }: { customerId: string; clientId: string; createdAt: Date; start: Date },
+): void {
+  const { helpers, number, datatype } = city.faker;
   const {
     id: serviceId,
     name: serviceName,
     durationMinutes,
     ...service
   } = helpers.arrayElement(tradesperson.services);
-
-  const start = startOf(scene, job);
-  const end = start + durationMinutes * MINUTE;
-  const requested = Math.min(start - 2 * DAY, now.getTime() - 2 * HOUR);
   const at = {
-    requested: new Date(requested),
-    confirmed: new Date(requested + number.int({ min: 2, max: 90 }) * MINUTE),
-    in_progress: new Date(start),
-    completed: new Date(end),
+    requested: createdAt,
+    confirmed: shift(createdAt, number.int({ min: 2, max: 90 }) * MINUTE),
+    in_progress: start,
+    completed: shift(start, durationMinutes * MINUTE),
   };
   const [jobId, bookingId] = [randomUUID(), randomUUID()];
   const between = { customerId, tradespersonId: tradesperson.id };
-  const confirmedAt = status === 'requested' ? null : at.confirmed;
   const door = somewhereNear(city, tradesperson.base, 4);
   rows.jobs.push({
     ...between,
     ...service,
     ...door,
     id: jobId,
-    clientId: clientIdFor(scene, customerId, tradesperson.id),
+    clientId,
     serviceId,
     serviceName,
     currency: city.currency,
@@ -57,57 +67,57 @@ export function addJob(scene: Scene, job: DemoJob): void {
     timezone: city.timezone,
     addressLine: `${number.int({ min: 1, max: 90 })} ${city.street}, ${city.name}`,
     area: city.name,
-    answer: confirmedAt && 'confirmed',
-    answeredAt: confirmedAt,
-    createdAt: at.requested,
+    answer: 'confirmed',
+    answeredAt: at.confirmed,
+    createdAt,
   });
   rows.bookings.push({
     ...between,
     ...nearPosition(door),
     id: bookingId,
     jobId,
-    slotStart: at.in_progress,
+    slotStart: start,
     slotEnd: at.completed,
-    slotAgreedAt: confirmedAt,
-    dueAt: firstReminderAt({ status, slotStart: at.in_progress, slotEnd: at.completed }, now),
-    status,
-    createdAt: at.requested,
-    updatedAt: at[status],
+    slotAgreedAt: at.confirmed,
+    status: 'completed',
+    createdAt,
+    updatedAt: at.completed,
   });
-  for (const step of STEPS.slice(0, STEPS.indexOf(status) + 1)) {
+  for (const step of STEPS) {
     const actorId = step === 'requested' ? customerId : tradesperson.id;
     const kind = step === 'in_progress' ? 'started' : step;
     rows.jobEvents.push({ jobId, bookingId, kind, status: step, at: at[step], actorId });
   }
-  if (reviewed)
-    rows.reviews.push({
-      ...between,
-      ...helpers.weightedArrayElement(VERDICTS),
-      jobId,
-      visitIds: [bookingId],
-      serviceName,
-      createdAt: at.completed,
-    });
+
+  const lately = rows.reviews.slice(-5).map(({ comment }) => comment);
+  const { reply, ...opinion } = opinionOf(city, serviceName, lately.join());
+  const isAnswered = datatype.boolean(opinion.stars < 4 ? 0.8 : 0.2);
+  rows.reviews.push({
+    ...between,
+    ...opinion,
+    ...(isAnswered && { reply, firstRepliedAt: shift(at.completed, DAY) }),
+    jobId,
+    visitIds: [bookingId],
+    serviceName,
+    createdAt: shift(at.completed, 6 * HOUR),
+  });
 }
 
-export function clientIdFor({ rows, now }: Scene, userId: string, tradespersonId: string): string {
-  const known = rows.clients.find(
-    (client) => client.userId === userId && client.tradespersonId === tradespersonId,
-  );
-  const id = known?.id ?? randomUUID();
-  if (!known) rows.clients.push({ id, userId, tradespersonId, createdAt: now });
-  return id;
+/** So that not everyone is next free at the same time. */
+export function addBusyMornings(scene: Scene, tradespersonId: string): void {
+  for (const weekdays of scene.city.faker.helpers.arrayElements([1, 2, 3, 4], { min: 0, max: 3 })) {
+    const startsAt = morningIn(scene, weekdays);
+    scene.rows.busyTimes.push({ tradespersonId, startsAt, endsAt: shift(startsAt, 2 * HOUR) });
+  }
 }
 
-export function startOf(
-  { city, now }: Scene,
-  { inWeekdays, hour }: { inWeekdays: number; hour: number },
-): number {
+/** Nine o'clock, from when every service fits in everyone's hours. */
+function morningIn({ city, now }: Scene, weekdays: number): Date {
   const zone = zoneNamed(city.timezone);
   let day = zone.dayOf(now.getTime());
-  for (let left = Math.abs(inWeekdays); left > 0;) {
-    day += Math.sign(inWeekdays);
+  for (let left = Math.abs(weekdays); left > 0;) {
+    day += Math.sign(weekdays);
     if (weekdayOf(day) >= 1 && weekdayOf(day) <= 5) left--;
   }
-  return zone.instantOf(day, hour * 60);
+  return new Date(zone.instantOf(day, 9 * 60));
 }

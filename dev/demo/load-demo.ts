@@ -1,131 +1,61 @@
-import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
+import { randomUUID } from 'node:crypto';
 import { withPatientDatabase } from '@tradesman/server/db/database';
 import type { Trx } from '@tradesman/server/db/schema';
+import type { ApiError } from '@tradesman/server/http/api-error';
 import { slowHash } from '@tradesman/server/modules/people/auth/slow-hash';
-import { refreshBadge } from '@tradesman/server/modules/people/qualifications/refresh-badge';
-import { recountRatings } from '@tradesman/server/modules/reviews/recount-ratings';
-import { refreshListings } from '@tradesman/server/modules/search/refresh-listings';
 import { sql } from 'kysely';
 import { loadDemoAddresses } from './addresses';
-import { CITIES, PARIS } from './cities';
-import { insertRows, noRows } from './demo-rows';
-import { addEnquiries } from './enquiries';
-import { fillInboxes } from './inboxes';
-import { addInsurance } from './insurance';
-import { addJob } from './jobs';
-import { putOnCall } from './on-call';
-import { addOwnJobs } from './own-jobs';
-import { addCustomer, addTradesperson, type DemoTradesperson, type Scene } from './people';
+import { loadCrowd } from './crowd';
+import { keepOnCall } from './on-call';
+import { DEMO_SIGN_INS, loadOperator } from './sign-ins';
+import { dayOf } from './stories/stage';
+import { tellStories, type Memory } from './stories/tell-stories';
 
-export const DEMO_SIGN_INS = {
-  customer: 'customer@example.com',
-  tradesperson: 'plumber@example.com',
-  password: 'made-up-demo',
-};
+/** Loads the demo, or brings it up to `now`. It gives the steps that the product refused, which are left out. */
+export function loadDemo(databaseUrl: string, now: Date): Promise<ApiError[]> {
+  return inOneTransaction(databaseUrl, async (trx) => {
+    const { rows } = await sql<{
+      hasDemo: boolean;
+      memory: Memory | null;
+    }>`select * from dev_mark for update`.execute(trx);
+    const memory = rows[0]?.memory ?? (await loadPeople(trx, !!rows[0]?.hasDemo, now));
+    if (!rows[0]?.hasDemo) await loadDemoAddresses(databaseUrl);
+    const refusals = memory.day === dayOf(now) ? [] : await tellStories(trx, memory, now);
+    await keepOnCall(trx, memory.plumberId, now);
+    await sql`update dev_mark set has_demo = true, memory = ${JSON.stringify(memory)}`.execute(trx);
+    return refusals;
+  });
+}
 
-const TRADESPEOPLE_PER_TRADE_AND_CITY = 14;
-const TRADES_ON_CALL: Trade[] = ['plumber', 'electrician', 'locksmith'];
-
-/** Fills the database with made-up people and jobs, the first time only. */
-export async function loadDemo(databaseUrl: string, now: Date): Promise<void> {
-  await withPatientDatabase(databaseUrl, (db) =>
-    db.transaction().execute(async (trx) => {
-      const { numAffectedRows } = await sql`update dev_mark set has_demo = true where not has_demo`.execute(
-        trx,
-      );
-      if (!numAffectedRows) return;
-      await loadDemoAddresses(databaseUrl);
-      await loadPeople(trx, now);
-      await fillInboxes(trx, DEMO_SIGN_INS.customer);
+/** The operations' own transactions join this one, so that Ctrl-C leaves no story half told. */
+function inOneTransaction<T>(databaseUrl: string, work: (trx: Trx) => Promise<T>): Promise<T> {
+  return withPatientDatabase(databaseUrl, (db) =>
+    db.transaction().execute((trx) => {
+      const joined = { setIsolationLevel: () => joined, execute: (inner: typeof work) => inner(trx) };
+      return work(Object.assign(trx, { transaction: () => joined, connection: () => joined }));
     }),
   );
 }
 
-async function loadPeople(trx: Trx, now: Date): Promise<void> {
-  const rows = noRows();
-  for (const [seed, city] of CITIES.entries()) {
-    city.faker.seed(seed);
-    populate({ rows, city, now });
-  }
-  const inParis = { rows, city: PARIS, now };
-  const plumber = addSignIns(inParis, await slowHash(DEMO_SIGN_INS.password));
-  await insertRows(trx, rows);
-  await addOwnJobs(trx, inParis, plumber);
-  await sql`
-    insert into email_addresses (user_id, email, status)
-    select id, email, 'confirmed' from users where email in (${DEMO_SIGN_INS.customer}, ${DEMO_SIGN_INS.tradesperson})
-  `.execute(trx);
-  for (const { tradespersonId } of rows.qualifications) await refreshBadge(trx, tradespersonId);
-  const tradespersonIds = rows.profiles.map((profile) => profile.userId);
-  await recountRatings(trx, tradespersonIds);
-  await refreshListings(trx, tradespersonIds, now);
-}
+/** A database from an earlier release has the crowd already. */
+async function loadPeople(trx: Trx, hasCrowd: boolean, now: Date): Promise<Memory> {
+  const passwordHash = await slowHash(DEMO_SIGN_INS.password);
+  if (!hasCrowd) await loadCrowd(trx, passwordHash, now);
 
-function populate(scene: Scene): void {
-  const { helpers, number } = scene.city.faker;
-  const customers = Array.from({ length: 60 }, () => addCustomer(scene));
-  const anyCustomer = (): string => helpers.arrayElement(customers);
-  for (const trade of TRADES) {
-    for (let count = 0; count < TRADESPEOPLE_PER_TRADE_AND_CITY; count++) {
-      const tradesperson = addTradesperson(scene, trade, 15);
-      if (count % 3 === 0) addInsurance(scene, tradesperson.id, { checked: count > 0 });
-      if (count < 6 && TRADES_ON_CALL.includes(trade)) putOnCall(scene, tradesperson.id, count);
-      addReviewedJobs(scene, tradesperson, number.int(14), anyCustomer);
-      for (const inWeekdays of helpers.arrayElements([1, 2, 3, 4], { min: 0, max: 3 })) {
-        addJob(scene, { tradesperson, customerId: anyCustomer(), inWeekdays, hour: 9, status: 'confirmed' });
-      }
-    }
-  }
-}
-
-function addReviewedJobs(
-  scene: Scene,
-  tradesperson: DemoTradesperson,
-  count: number,
-  customer: () => string,
-): void {
-  for (let past = 1; past <= count; past++) {
-    addJob(scene, {
-      tradesperson,
-      customerId: customer(),
-      inWeekdays: -7 * past,
-      hour: 9,
-      status: 'completed',
-      reviewed: true,
-    });
-  }
-}
-
-/** The two accounts to try, with something to see on each of their screens. */
-function addSignIns(scene: Scene, passwordHash: string): DemoTradesperson {
-  const customerId = addCustomer(scene, {
-    displayName: 'Camille Durand',
-    email: DEMO_SIGN_INS.customer,
-    passwordHash,
-  });
-  const tradesperson = addTradesperson(scene, 'plumber', 0.8, {
-    displayName: 'Marais Plumbing',
-    email: DEMO_SIGN_INS.tradesperson,
-    passwordHash,
-  });
-
-  scene.rows.savedAddresses.push({
-    userId: customerId,
-    label: 'Home',
-    line: `12 ${PARIS.street}`,
-    city: PARIS.name,
-    postcode: '75004',
-    ...PARIS.centre,
-  });
-  addInsurance(scene, tradesperson.id, { checked: true });
-  putOnCall(scene, tradesperson.id, 3);
-  addReviewedJobs(scene, tradesperson, 28, () => addCustomer(scene));
-  addJob(scene, { tradesperson, customerId, inWeekdays: -3, hour: 14, status: 'completed' });
-  addJob(scene, { tradesperson, customerId, inWeekdays: 2, hour: 9, status: 'confirmed' });
-  addJob(scene, { tradesperson, customerId, inWeekdays: 3, hour: 14, status: 'requested' });
-  for (const hour of [9, 14] as const) {
-    addJob(scene, { tradesperson, customerId: addCustomer(scene), inWeekdays: 1, hour, status: 'confirmed' });
-  }
-  addEnquiries(scene, customerId, tradesperson);
-  return tradesperson;
+  // From here on they are known by their ids, so someone who signs up with a freed address is left alone.
+  const { customer, tradesperson, operator } = DEMO_SIGN_INS;
+  const users = await trx
+    .selectFrom('users')
+    .select(['id', 'email'])
+    .where('email', 'in', [customer, tradesperson, operator])
+    .execute();
+  const idOf = (email: string): string | undefined => users.find((user) => user.email === email)?.id;
+  if (!idOf(operator)) await loadOperator(trx, passwordHash, now);
+  const nobody = randomUUID();
+  return {
+    customerId: idOf(customer) ?? nobody,
+    plumberId: idOf(tradesperson) ?? nobody,
+    chaptersTold: [],
+    ownVisits: [],
+  };
 }

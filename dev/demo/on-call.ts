@@ -1,9 +1,10 @@
 import { HOUR, shift } from '@tradesman/contract/rules/durations';
 import { LONGEST_ON_CALL } from '@tradesman/contract/rules/enquiries';
-import type { Context } from '@tradesman/server/context';
-import { changeDiary } from '@tradesman/server/db/change-diary';
+import { lockDiaries } from '@tradesman/server/db/change-diary';
 import { anyOf } from '@tradesman/server/db/expressions';
-import type { Scene } from './people';
+import type { Trx } from '@tradesman/server/db/schema';
+import { refreshListings } from '@tradesman/server/modules/search/refresh-listings';
+import { madeUpPeople, type Scene } from './people';
 
 const lastWholeHourOnCall = (now: Date): Date => shift(now, LONGEST_ON_CALL - (now.getTime() % HOUR));
 
@@ -24,19 +25,23 @@ export function putOnCall({ rows, city, now }: Scene, tradespersonId: string, st
   );
 }
 
-/** Made-up people cannot sign in to go on call again, so this does it for them, wherever the clock stands. */
-export async function keepDemoOnCall(context: Context, now: Date): Promise<void> {
+/** Puts them on call again, wherever the clock stands. The plumber drops out once the developer has chosen otherwise. */
+export async function keepOnCall(trx: Trx, plumberId: string, now: Date): Promise<void> {
   const onCallUntil = lastWholeHourOnCall(now);
-  const due = await context.db
+  const theDemosEnding = trx
     .selectFrom('profiles')
-    .innerJoin('users', 'users.id', 'profiles.userId')
+    .select('onCallUntil')
+    .where('userId', 'in', madeUpPeople(trx));
+  const due = await trx
+    .selectFrom('profiles')
     .select('userId')
-    .where((is) => is.and({ email: null, deletionRequestedAt: null }))
+    .where((is) => is('userId', 'in', madeUpPeople(trx)).or('userId', '=', plumberId))
+    .where('onCallUntil', 'in', theDemosEnding)
     .where('onCallUntil', '<>', onCallUntil)
     .execute();
   const ids = due.map(({ userId }) => userId);
   if (ids.length === 0) return;
-  await changeDiary({ ...context, now }, ids, (trx) =>
-    trx.updateTable('profiles').set({ onCallUntil }).where('userId', '=', anyOf(ids)).execute(),
-  );
+  await lockDiaries(trx, ids);
+  await trx.updateTable('profiles').set({ onCallUntil }).where('userId', '=', anyOf(ids)).execute();
+  await refreshListings(trx, ids, now);
 }
