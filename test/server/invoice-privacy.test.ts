@@ -120,6 +120,24 @@ test.each([false, true])(
   },
 );
 
+test('a client whose invoiced job went to another can be removed, and still be forgotten', async () => {
+  const pro = await newTradesperson(server);
+  const client = await pro.post('/me/clients', { name: 'Ottoline Frayne' });
+  const job = await newOwnJob(pro, { clientId: client.id });
+  const invoice = await newInvoice(pro, job.id, 120, { dueDate: '2027-01-07' });
+  await server.travelTo(afterNoon(DAY));
+  expect(await findInDatabase(server.db, ['Ottoline'])).toContain('public.notifications: Ottoline');
+
+  const heir = await pro.post('/me/clients', { name: 'Ann Cole' });
+  await pro.patch(`/me/jobs/${job.id}`, { clientId: heir.id });
+  await pro.delete(`/me/clients/${client.id}`);
+  expect((await pro.get('/me/clients')).items).toMatchObject([{ id: heir.id }]);
+  expect((await pro.get(`/invoices/${invoice.id}`)).clientName).toBe('Ottoline Frayne');
+
+  await pro.delete(`/me/clients/${invoice.clientId}?forget=true`);
+  expect(await findInDatabase(server.db, ['Ottoline'])).toEqual([]);
+});
+
 test('what an operator removes leaves the invoices that copied it, and no amount changes', async () => {
   const { customer, pro, jobIds } = await invoicedPair('four');
   const [operator, books] = [await newOperator(server), await booksOf(pro)];

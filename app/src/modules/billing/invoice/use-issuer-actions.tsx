@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../data/connection';
@@ -54,6 +55,14 @@ export function useIssuerActions(invoice: Invoice, job: Job | undefined): Issuer
     onPress: () => setOpen('credit'),
   };
 
+  // No booking leads to an earlier client's record, where they can be forgotten.
+  const openClient = {
+    icon: UserRound,
+    label: invoice.clientName,
+    disabled,
+    onPress: () => router.push(`/pro/client/${invoice.clientId}`),
+  };
+
   const hello = t('door:texts.hello', { tradesperson: job.tradesperson.displayName });
   const sheets = {
     send: (
@@ -66,6 +75,7 @@ export function useIssuerActions(invoice: Invoice, job: Job | undefined): Issuer
     actions: [
       isOnLink && send,
       kind === 'invoice' && job.takesInvoices && correct,
+      job.clientId !== invoice.clientId && openClient,
       !isCancelled && credit,
     ].filter((action) => action !== false),
     offer: isOnLink && due > 0 && (

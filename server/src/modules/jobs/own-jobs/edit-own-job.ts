@@ -1,6 +1,10 @@
 import type { Job } from '@tradesman/contract/api/jobs';
 import type { ownJobsApi } from '@tradesman/contract/api/own-jobs';
+import { sql } from 'kysely';
+import { eraseAll } from '../../../db/erase-rows';
+import type { Trx } from '../../../db/schema';
 import type { Call } from '../../../http/route';
+import { rewordAboutJobs } from '../../notifications/personal-data';
 import { requireClient } from '../../people/clients/clients';
 import { selectBookings } from '../bookings/read-bookings';
 import { followJob } from '../bookings/write-bookings';
@@ -22,8 +26,7 @@ export function editOwnJob(call: Call<typeof ownJobsApi.edit>): Promise<Job> {
       .where('id', '=', jobId)
       .execute();
     await followJob(trx, { ...details, jobId });
-    // The earlier client could otherwise answer the new one's quotes.
-    if (clientId !== job.clientId) await endLinks(trx, jobId);
+    if (clientId !== job.clientId) await leaveEarlierClient(trx, jobId);
 
     const active = await selectBookings(trx)
       .where((is) => is.and({ 'jobs.id': jobId, active: true }))
@@ -31,4 +34,14 @@ export function editOwnJob(call: Call<typeof ownJobsApi.edit>): Promise<Job> {
     for (const booking of active) await reviseBooking(trx, booking, 'edited', {}, now);
     return readWholeJob(trx, jobId, caller, now);
   });
+}
+
+/** They could otherwise answer the new client's quotes, and forgetting them would not find what names them here. */
+async function leaveEarlierClient(trx: Trx, jobId: string): Promise<void> {
+  await endLinks(trx, jobId);
+  await eraseAll(
+    trx,
+    jobId,
+    rewordAboutJobs((id) => sql`(select ${id}::uuid)`),
+  );
 }
