@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
-import { newCustomer, newTradesperson, PASSWORD, THURSDAY_NOON } from '../support/people';
+import { newCustomer, newOwnJob, newTradesperson, PASSWORD, THURSDAY_NOON } from '../support/people';
+import { quoteOf } from '../support/quotes';
 import { startRequest } from '../support/raw-request';
 import { useServer } from './use-server';
 
@@ -99,4 +100,20 @@ test.each(['application/json', 'application/x-www-form-urlencoded'])(
 test.each(['/nowhere', '/%zz'])('answers %s with not_found, under the usual headers', async (path) => {
   const { status, code, headers } = await server.anonymous.send('GET', path);
   expect([status, code, headers.get('x-content-type-options')]).toEqual([404, 'not_found', 'nosniff']);
+});
+
+test.each(['quotes', 'invoices'])('takes the longest of %s in any letters, and no more', async (papers) => {
+  const pro = await newTradesperson(server);
+  const path = `/jobs/${(await newOwnJob(pro)).id}/${papers}`;
+  const lines = Array(100).fill({
+    description: '🧱'.repeat(200),
+    quantity: 1.125,
+    unitPrice: 9.99,
+    taxRate: 5.5,
+  });
+  const longest = quoteOf(0, { lines, note: '🧱'.repeat(2000) });
+  const escaped = Buffer.from(JSON.stringify(longest).replaceAll('🧱', '\\ud83e\\uddf1'));
+  for (const body of [longest, escaped])
+    expect((await pro.send('POST', path, body, { 'content-type': 'application/json' })).status).toBe(201);
+  expect((await pro.send('POST', path, { padding: 'x'.repeat(330_000) })).code).toBe('too_large');
 });

@@ -18,6 +18,8 @@ export interface Endpoint {
   /** Named in lower case. */
   headers?: z.ZodObject;
   body?: z.ZodType;
+  /** For a body that can be within its own limits and still over the usual 64 kB. */
+  maxJsonBytes?: number;
   /** For a body of raw bytes. With `body` as well, a caller sends either. */
   upload?: Upload;
   /** Counted by account, or without one by network address: see `networkLimitOf`. */

@@ -5,7 +5,7 @@ import { seller, waysToPay } from './business';
 import type { Endpoints } from './endpoint';
 import { date, dateOut, id, idParam, instantOut, paragraph, queryFlag } from './fields';
 import { pageOf, pageQuery } from './paging';
-import { addsUp, MAX_AMOUNT, pricedLines, pricedLinesOut } from './priced-lines';
+import { addsUp, MAX_AMOUNT, MAX_PRICED_BODY_BYTES, pricedLines, pricedLinesOut } from './priced-lines';
 
 export const PAYMENT_METHODS = ['cash', 'transfer', 'other'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
@@ -95,6 +95,7 @@ export const invoicesApi = {
     path: '/jobs/:id/invoices',
     summary: 'Issue an invoice for a job with a confirmed booking or an accepted quote. It never changes',
     params: idParam,
+    maxJsonBytes: MAX_PRICED_BODY_BYTES,
     body: z
       .object({
         ...pricedLines,

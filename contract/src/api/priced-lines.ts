@@ -8,6 +8,9 @@ import { line } from './fields';
 export const MAX_LINES = 100;
 export const MAX_AMOUNT = 100_000_000_000;
 
+/** Room for the most lines and the longest note, even if each character is sent as two `\u` escapes. */
+export const MAX_PRICED_BODY_BYTES = 320 * 1024;
+
 const threeDecimals = z.refine<number>(
   (value) => Number(value.toFixed(3)) === value,
   fault({ en: 'Use 3 decimals at most.', fr: 'Indiquez 3 décimales au plus.' }),

@@ -3,7 +3,7 @@ import type { Endpoints } from './endpoint';
 import { date, idParam, line, paragraph } from './fields';
 import { job, quote } from './jobs';
 import { MAX_VISITS_AT_ONCE, visit } from './own-jobs';
-import { addsUp, pricedLines } from './priced-lines';
+import { addsUp, MAX_PRICED_BODY_BYTES, pricedLines } from './priced-lines';
 
 const terms = z.object({
   visits: z.array(visit).max(MAX_VISITS_AT_ONCE).nullish(),
@@ -36,6 +36,7 @@ export const quotesApi = {
     access: 'tradesperson',
     rateLimit: { max: 120, seconds: 3600 },
     params: idParam,
+    maxJsonBytes: MAX_PRICED_BODY_BYTES,
     body: terms
       .extend({
         ...pricedLines,

@@ -17,6 +17,9 @@ declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller | null;
   }
+  interface FastifyContextConfig {
+    maxJsonBytes?: number;
+  }
 }
 
 /** A request's way through the server: access, rate limit, schemas, the handler, and the answer's schema. */
@@ -38,7 +41,8 @@ export function bindRoute(http: FastifyInstance, context: Context, { endpoint, h
       url: endpoint.path,
       ...compressionOf(endpoint),
       errorHandler: endpoint.produces === HTML ? sendPageError : undefined,
-      bodyLimit: endpoint.upload?.maxBytes,
+      bodyLimit: endpoint.upload?.maxBytes ?? endpoint.maxJsonBytes,
+      config: { maxJsonBytes: endpoint.maxJsonBytes },
       // Before the body is read, so that a stranger cannot make us hold one.
       async onRequest(request) {
         const { authorization } = request.headers;

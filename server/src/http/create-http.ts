@@ -76,9 +76,10 @@ function acceptOnlyJson(http: FastifyInstance): void {
   http.removeAllContentTypeParsers();
   // Many clients declare a type on every request, even one with nothing to send.
   http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    const { maxJsonBytes = MAX_JSON_BYTES } = request.routeOptions.config;
     if (body === '') done(null, undefined);
     // A route that also takes a file lets a far larger body in.
-    else if (body.length > MAX_JSON_BYTES) done(new ApiError('too_large'));
+    else if (body.length > maxJsonBytes) done(new ApiError('too_large'));
     else void parseJson(request, body, done);
   });
   http.addContentTypeParser<string>('*', { parseAs: 'string' }, ({ is404 }, body, done) =>
