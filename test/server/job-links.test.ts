@@ -185,8 +185,8 @@ describe('an own client', () => {
     });
     const { text, source } = await openPage(url);
     expect(text).toContain(
-      'Labour 2.5 × €450.00 €1,125.00 Bricks €1,000.00 ' +
-        'Before VAT €2,125.00 VAT at 5.5% €61.88 VAT at 20% €200.00 Total €2,386.88 ' +
+      'Labour 2.5 × €450 · 5.5% VAT €1,125.00 Bricks 20% VAT €1,000.00 ' +
+        'Subtotal €2,125.00 5.5% VAT €61.88 20% VAT €200.00 Total €2,386.88 ' +
         'Mon 8 Mar 08:00–16:00 Tue 9 Mar 08:00–16:00 Wed 10 Mar 08:00–16:00 Skip included. Valid until 6 Feb 2027',
     );
     expect(source).toContain(`href="${(await pro.get('/me/profile')).pageUrl}"`);
@@ -202,11 +202,16 @@ describe('an own client', () => {
     expect(await inboxOf(pro)).toMatchObject([{ title: 'Mrs Patel accepted your quote' }]);
   });
 
+  test('reads of tax, and not VAT, on a quote in dollars', async () => {
+    const { url } = await quotedJob({ currency: 'USD' });
+    expect(await textAt(url)).toContain('Includes US$475.00 tax');
+  });
+
   test('agrees to nothing by answering a replaced quote, and can decline the new one', async () => {
     const { quote, url, send, read, titles } = await quotedJob();
     const dearer = await send(3300);
     const { text } = await answer(url, quote, 'accept');
-    expect(text).toMatch(/has been replaced.*Includes €550.00 VAT at 20% €3,300.00/);
+    expect(text).toMatch(/has been replaced.*Includes €550.00 VAT €3,300.00/);
     expect(text).not.toContain('2,850');
     expect((await answer(url, dearer, 'decline')).text).toContain('The quote is declined.');
     expect(await read()).toMatchObject({ agreedPrice: null, bookings: { length: 1 } });

@@ -1,6 +1,7 @@
 import type { LinkAnswer } from '@tradesman/contract/api/job-links';
 import type { Quote } from '@tradesman/contract/api/jobs';
 import { dotted } from '@tradesman/contract/text/formats';
+import { sayLines } from '@tradesman/contract/text/priced-lines';
 import { html, type Content, type Html } from '../../../html/html';
 import { icon } from '../../../html/icon';
 import { saySpan } from '../../../time/say-span';
@@ -64,34 +65,20 @@ export function quoteTerms(quote: Quote, view: View): Html {
   ]}`;
 }
 
-function price(quote: Quote, { job, words, formats }: View): Html {
-  const { lines, pricesIncludeTax } = quote;
-  const money = (amount: number): string => formats.exactMoney(amount, quote.currency);
-  const row = (label: Content, amount: Content, details: (string | false)[] = []): Html =>
+function price(quote: Quote, { job, formats }: View): Html {
+  const { lines, steps, total } = sayLines(quote, formats);
+  const row = (label: Content, amount: Content, ...details: (string | false)[]): Html =>
     html`<li class="row">
       <div class="grow">
         ${label} ${details.map((detail) => detail && html`<p class="small">${detail}</p>`)}
       </div>
       <span class="whole">${amount}</span>
     </li>`;
+  const strong = (text: string): Html => html`<b class="heading">${text}</b>`;
 
-  const taxes = quote.taxes.filter(({ rate }) => rate > 0);
-  const [included, added] = pricesIncludeTax ? [taxes, []] : [[], taxes];
-  const rows = [
-    lines.map(({ description, quantity, unitPrice, amount }) =>
-      row(description, money(amount), [
-        quantity !== 1 && `${formats.quantity(quantity)} × ${money(unitPrice)}`,
-      ]),
-    ),
-    added.length > 0 && row(words.beforeTax, money(quote.net)),
-    added.map(({ rate, tax }) => row(words.tax(formats.taxRate(rate)), money(tax))),
-    row(html`<b class="heading">${words.total}</b>`, html`<b class="heading">${money(quote.total)}</b>`, [
-      ...included.map(({ rate, tax }) => words.includesTax(money(tax), formats.taxRate(rate))),
-      effectOnPrice(quote, job.quotes, formats),
-    ]),
-  ];
   return html`<ul class="card divided">
-    ${rows}
+    ${[...lines, ...steps].map(({ label, amount, detail }) => row(label, amount, detail))}
+    ${row(strong(total.label), strong(total.amount), total.detail, effectOnPrice(quote, job.quotes, formats))}
   </ul>`;
 }
 
