@@ -54,7 +54,7 @@ export const REPORTED_VISITS: RawBuilder<ReportedVisit[] | null> = onlyIf(
   sql`(
     select json_agg(json_build_object(
       'bookingId', missed.id, 'side', missed.no_show_side, 'slotEnd', missed.slot_end,
-      'at', (select max(at) from job_events where booking_id = missed.id)))
+      'at', (select max(at) from job_events where job_id = missed.job_id and booking_id = missed.id)))
     from bookings missed
     where missed.job_id = bookings.job_id and missed.cancel_cause = 'no_show' and missed.no_show_side is not null)`,
 );
