@@ -1,4 +1,3 @@
-import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
 import type { Role } from '@tradesman/contract/rules/roles';
 import type { Language } from '@tradesman/contract/text/language';
@@ -68,8 +67,6 @@ export function askWhatHappened(booking: StoredBooking, recipient: Role): NewNot
   const question = notificationFor(booking, recipient, { kind: 'overdue', wording: WHAT_HAPPENED, ...terms });
   return {
     ...question,
-    // An own job's title may name its client, whose purge would not look here.
-    ...(isOwnJob(booking) && { body: question.plainBody }),
     onceKey: `${reminderKey('overdue', booking.id, booking.slotStart)}:${recipient.charAt(0)}`,
   };
 }
