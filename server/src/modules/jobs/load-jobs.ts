@@ -86,3 +86,12 @@ export async function loadJobOf(
   if (job[caller.role].id !== caller.id) throw notFound();
   return job;
 }
+
+export async function jobIdOfBooking(db: Db, bookingId: string): Promise<string> {
+  const { jobId } = await db
+    .selectFrom('bookings')
+    .select('jobId')
+    .where('id', '=', bookingId)
+    .executeTakeFirstOrThrow(notFound);
+  return jobId;
+}

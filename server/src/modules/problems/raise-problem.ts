@@ -7,11 +7,11 @@ import {
 } from '@tradesman/contract/rules/problems';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../db/schema';
-import { ApiError, notFound } from '../../http/api-error';
+import { ApiError } from '../../http/api-error';
 import { lockCaller } from '../../http/lock-caller';
 import type { Call } from '../../http/route';
 import { changeJob } from '../jobs/change-job';
-import { loadJob, type LoadedJob } from '../jobs/load-jobs';
+import { jobIdOfBooking, loadJob, type LoadedJob } from '../jobs/load-jobs';
 import { claimPhotos } from '../photos/claim-photos';
 import { PROBLEM_COLUMNS, readProblem, type StoredProblem } from './read-problems';
 import { showProblem } from './show-problem';
@@ -40,11 +40,7 @@ const ACCOUNT_IS_FULL: Translated = {
 
 export async function raiseProblem(call: Raising): Promise<Problem> {
   const { db, caller, body, newId, now } = call;
-  const { jobId } = await db
-    .selectFrom('bookings')
-    .select('jobId')
-    .where('id', '=', body.bookingId)
-    .executeTakeFirstOrThrow(notFound);
+  const jobId = await jobIdOfBooking(db, body.bookingId);
   return changeJob(call, { jobId, partyId: caller.id }, async (trx, job) => {
     const isRepeat = job.problems.some(({ id }) => id === newId);
     const problem = await (isRepeat ? readProblem(trx, newId) : addProblem(trx, call, job));

@@ -12,7 +12,7 @@ import { readOwnBooking, type StoredBooking, type StoredProposal } from '../book
 import { showBooking } from '../bookings/show-booking';
 import { ARRIVAL_UNTOLD, updateBooking } from '../bookings/write-bookings';
 import { changeJob } from '../change-job';
-import type { LoadedJob } from '../load-jobs';
+import { jobIdOfBooking, type LoadedJob } from '../load-jobs';
 import { acceptQuote } from '../quotes/accept-quote';
 import { priceAsQuote } from '../quotes/proposed-prices';
 import { recordAnswer } from '../record-answer';
@@ -27,11 +27,7 @@ const NOT_OPEN: Translated = {
 
 export async function answerProposal(call: Call<typeof proposalsApi.answer>): Promise<Booking> {
   const { db, caller, params, body, now } = call;
-  const { jobId } = await db
-    .selectFrom('bookings')
-    .select('jobId')
-    .where('id', '=', params.id)
-    .executeTakeFirstOrThrow(notFound);
+  const jobId = await jobIdOfBooking(db, params.id);
 
   return changeJob(call, { jobId, partyId: caller.id }, async (trx, job) => {
     const booking = job.bookings.find(({ id }) => id === params.id);
