@@ -51,6 +51,9 @@ describe('a typed price', () => {
     ['12.345', 'KWD', 12.345],
     ['0,750', 'KWD', 0.75],
     ['70€50', 'EUR', 70.5],
+    ['80 eur', 'EUR', 80],
+    ['80,-', 'EUR', 80],
+    ['CHF 1’250.–', 'CHF', 1250],
     ['1,200.500', 'KWD', 1200.5],
   ])('%j in %s is %j', (typed, currency, amount) => {
     expect(readPrice(typed, currency, 'en')).toEqual({ amount });
@@ -66,6 +69,7 @@ describe('a typed price', () => {
     ['¥10.5', 'JPY', 'no decimals'],
     ['10000.500', 'JPY', 'no decimals'],
     ['12.3456', 'KWD', 'at most 3 decimals'],
+    ['80 USD', 'EUR', 'such as 70'],
     ['seventy', 'EUR', 'such as 70'],
     ['-5', 'EUR', 'such as 70'],
     ['1e3', 'EUR', 'such as 70'],

@@ -24,6 +24,8 @@ test('a payment is exact, no more than is due, and not in the future', async () 
   expect(await refusal({ amount: 119.91 })).toBe('This is more than the €119.90 that is due.');
   expect(await refusal({ amount: 1.005 })).toBe('An amount in EUR has at most 2 decimals.');
   expect(await refusal({ amount: 1, paidOn: '2027-01-08' })).toBe('Choose today or an earlier day.');
+  const nothing = await pro.send('POST', `/invoices/${invoice.id}/payments`, { amount: 0 });
+  expect(nothing.body.error.fields).toEqual({ amount: 'Enter more than 0.' });
 
   expect(await pay(pro, invoice, 119.9)).toMatchObject({ status: 'paid', due: 0 });
   expect(await refusal({ amount: 1 })).toBe('Nothing is due on this invoice.');
@@ -138,14 +140,29 @@ describe('“I have paid”', () => {
 describe('the reminder of an overdue invoice', () => {
   const MORNING_AFTER = '2027-01-22T07:00Z';
 
-  test('waits for the morning, also after downtime, and goes to the tradesperson of an own client', async () => {
-    const pro = await newTradesperson(server);
-    const invoice = await pay(pro, await newInvoice(pro, (await newOwnJob(pro)).id), 20);
-    for (const night of ['2027-01-22T06:59Z', '2027-01-22T20:00Z', '2027-01-23T02:00Z'])
-      await server.travelTo(night);
+  test.each([MORNING_AFTER, '2027-01-25T00:00Z'])(
+    'waits for the morning, then reaches the tradesperson of an own client at the next run, as at %s',
+    async (instant) => {
+      const pro = await newTradesperson(server);
+      const invoice = await pay(pro, await newInvoice(pro, (await newOwnJob(pro)).id), 20);
+      await server.travelTo('2027-01-22T06:59Z');
+      expect(await noticesOf(pro, invoice)).toEqual([]);
+      for (const run of [instant, '2027-01-26T12:00Z']) {
+        await server.travelTo(run);
+        expect(await noticesOf(pro, invoice)).toMatchObject([{ title: 'Mrs Patel still owes you €100.00' }]);
+      }
+    },
+  );
+
+  test('waits for the morning after a payment is removed at night', async () => {
+    const { pro, invoice } = await newInvoicedJob(server);
+    const { payments } = await pay(pro, invoice, 120);
+    await server.travelTo('2027-01-22T21:00Z');
+    await pro.delete(`/invoices/${invoice.id}/payments/${payments[0]!.id}`);
+    await server.travelTo('2027-01-23T06:59Z');
     expect(await noticesOf(pro, invoice)).toEqual([]);
     await server.travelTo('2027-01-23T07:00Z');
-    expect(await noticesOf(pro, invoice)).toMatchObject([{ title: 'Mrs Patel still owes you €100.00' }]);
+    expect(await noticesOf(pro, invoice)).toHaveLength(1);
   });
 
   test('is not for what is paid or credited, nor while a payment is being corrected', async () => {

@@ -64,7 +64,9 @@ function describe(issue: Issue): Translated {
         : { en: `Choose one of: ${choices}.`, fr: `Choisissez parmi : ${choices}.` };
     }
     case 'too_small':
-      return tooSmall(issue.origin, Number(issue.minimum));
+      return issue.inclusive === false
+        ? { en: `Enter more than ${issue.minimum}.`, fr: `Saisissez plus de ${issue.minimum}.` }
+        : tooSmall(issue.origin, Number(issue.minimum));
     case 'too_big':
       return tooBig(issue.origin, Number(issue.maximum));
     default:

@@ -3,6 +3,7 @@ import type { Language, Translated } from './language';
 
 const SPACES_AND_SYMBOLS = /[\s'’€£$¥₹]/g;
 const SYMBOL_AS_POINT = /(\d)\s*[€£$]\s*(?=\d)/;
+const DASH_FOR_NO_CENTS = /(\d)[.,][-–]+$/;
 // Digits, perhaps in groups of three, then perhaps the other separator and the decimals.
 const PRICE = /^(\d*|\d{1,3}([.,])\d{3}(?:\2\d{3})*)(?:([.,])(\d*))?$/;
 const THOUSANDS = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
@@ -18,9 +19,15 @@ export interface PriceReading {
   fault?: Translated;
 }
 
-/** A price as people type it, whatever their keypad: `70,50`, `€70.50`, `70€50`, `1 200`. */
+/** A price as people type it, whatever their keypad: `70,50`, `€70.50`, `70€50`, `1 200`, `CHF 70.-`. */
 export function readPrice(typed: string, currency: string, language: Language): PriceReading {
-  const text = typed.replace(SYMBOL_AS_POINT, '$1,').replace(SPACES_AND_SYMBOLS, '');
+  // The currency's own code counts as a symbol.
+  const text = typed
+    .toUpperCase()
+    .replace(currency, '€')
+    .replace(SYMBOL_AS_POINT, '$1,')
+    .replace(SPACES_AND_SYMBOLS, '')
+    .replace(DASH_FOR_NO_CENTS, '$1');
   if (text === '') return { amount: null };
   const allowed = decimalsOf(currency);
 

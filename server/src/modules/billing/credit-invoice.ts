@@ -19,10 +19,15 @@ const ALREADY_CREDITED: Translated = {
   en: 'A credit note has already cancelled this invoice.',
   fr: 'Un avoir a déjà annulé cette facture.',
 };
+const IS_CREDIT_NOTE: Translated = {
+  en: 'A credit note cannot be cancelled. Issue a new invoice instead.',
+  fr: 'Un avoir ne peut pas être annulé. Émettez plutôt une nouvelle facture.',
+};
 
 export function creditInvoice(call: Call<typeof invoicesApi.credit>): Promise<Invoice> {
   const { newId, now } = call;
   return changeInvoice(call, async (trx, invoice) => {
+    if (invoice.kind === 'credit_note') throw new ApiError('wrong_status', { message: IS_CREDIT_NOTE });
     if (invoice.counterpart?.id === newId) return newId;
     if (invoice.counterpart) throw new ApiError('wrong_status', { message: ALREADY_CREDITED });
     await addCreditNote(trx, { id: newId, counterpartId: invoice.id }, now);

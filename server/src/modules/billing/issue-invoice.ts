@@ -8,7 +8,6 @@ import type { Tables, Trx } from '../../db/schema';
 import { invalidField, notFound } from '../../http/api-error';
 import { lockCaller } from '../../http/lock-caller';
 import type { Call } from '../../http/route';
-import { nextDaytime } from '../../time/daytime';
 import { dateOfDay, dayOfDate, type Zone } from '../../time/zone';
 import { loadJob, type LoadedJob } from '../jobs/load-jobs';
 import { showJob } from '../jobs/show-job';
@@ -18,7 +17,7 @@ import { issuedNotification } from './invoice-notifications';
 import { takeNumber } from './numbering';
 import { hasAnyWayToPay } from './read-business';
 import { readInvoice } from './read-invoices';
-import { HOURS_TO_REMIND } from './remind-of-overdue';
+import { nextTimeToRemind } from './remind-of-overdue';
 import { requireInvoiceable, takeRoom } from './room-for-invoices';
 import { tell } from './tell-party';
 
@@ -93,7 +92,7 @@ function datesOf(dueDate: string | null | undefined, zone: Zone, now: Date): Dat
     issuedOn: dateOfDay(today),
     dueDate: dateOfDay(dueDay),
     overdueAt,
-    remindAt: nextDaytime(HOURS_TO_REMIND, zone, overdueAt),
+    remindAt: nextTimeToRemind(zone, overdueAt),
   };
 }
 

@@ -4,9 +4,10 @@ import { isExact, sayMoney, tooManyDecimals } from '@tradesman/contract/rules/mo
 import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError, invalidField } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { readToday } from '../people/tradespeople/zone-of';
+import { readToday, readZone } from '../people/tradespeople/zone-of';
 import { changeInvoice } from './change-invoice';
 import { paymentNotification, paymentRemovedNotification } from './invoice-notifications';
+import { nextTimeToRemind } from './remind-of-overdue';
 import { tellSparingly } from './tell-party';
 
 type Api = typeof invoicesApi;
@@ -71,7 +72,7 @@ function requirePayable({ currency, due, payments }: Invoice, amount: number): v
 }
 
 export function removePayment(call: Call<Api['removePayment']>): Promise<Invoice> {
-  const { params, now } = call;
+  const { caller, params, now } = call;
   return changeInvoice(call, async (trx, invoice) => {
     const payment = invoice.payments.find(({ id }) => id === params.paymentId);
     if (!payment) return;
@@ -80,7 +81,7 @@ export function removePayment(call: Call<Api['removePayment']>): Promise<Invoice
     await update.set((eb) => ({ paid: eb('paid', '-', payment.amount), updatedAt: now })).execute();
     if (invoice.counterpart) return;
 
-    const remindAt = shift(now, TIME_TO_CORRECT);
+    const remindAt = nextTimeToRemind(await readZone(trx, caller.id), shift(now, TIME_TO_CORRECT));
     await update.set({ remindAt }).where('remindAt', '<', remindAt).execute();
     await tellSparingly(trx, 'customer', invoice, paymentRemovedNotification(invoice, payment.amount), now);
   });

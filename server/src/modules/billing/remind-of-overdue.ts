@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { anyOf } from '../../db/expressions';
 import type { Trx } from '../../db/schema';
 import { nextDaytime } from '../../time/daytime';
-import { zoneNamed } from '../../time/zone';
+import type { Zone } from '../../time/zone';
 import {
   INVOICE_SUMMARY_COLUMNS,
   showInvoiceSummary,
@@ -12,12 +12,15 @@ import {
 } from '../jobs/invoice-summaries';
 import { selectJobs } from '../jobs/read-jobs';
 import { notify } from '../notifications/notify';
-import { zoneNameOf } from '../people/tradespeople/zone-of';
 import { overdueNotification } from './invoice-notifications';
 import { aboutInvoice } from './tell-party';
 
 const BATCH = 100;
-export const HOURS_TO_REMIND = { start: 8 * 60, end: 21 * 60 };
+const DAYTIME = { start: 8 * 60, end: 21 * 60 };
+
+export function nextTimeToRemind(zone: Zone, from: Date): Date {
+  return nextDaytime(DAYTIME, zone, from);
+}
 
 /** A row's lock keeps other servers off it, and makes a payment wait, which then ends the alert. */
 export function remindOfOverdueInvoices({ db }: Context, now: Date): Promise<void> {
@@ -26,25 +29,20 @@ export function remindOfOverdueInvoices({ db }: Context, now: Date): Promise<voi
       const overdue = await trx
         .selectFrom('invoices')
         .select(INVOICE_SUMMARY_COLUMNS)
-        .select((eb) => zoneNameOf(eb.ref('invoices.tradespersonId')).as('timezone'))
         .where((is) => is('due', '>', is.lit(0)))
         .where('remindAt', '<=', now)
         .limit(BATCH)
         .forNoKeyUpdate()
         .skipLocked()
         .execute();
+      if (overdue.length === 0) return 0;
 
-      for (const timezone of new Set(overdue.map((invoice) => invoice.timezone))) {
-        const invoices = overdue.filter((invoice) => invoice.timezone === timezone);
-        const next = nextDaytime(HOURS_TO_REMIND, zoneNamed(timezone), now);
-        const isNight = next > now;
-        await trx
-          .updateTable('invoices')
-          .set({ remindAt: isNight ? next : null })
-          .where('id', '=', anyOf(invoices.map(({ id }) => id)))
-          .execute();
-        if (!isNight) await remind(trx, invoices, now);
-      }
+      await trx
+        .updateTable('invoices')
+        .set({ remindAt: null })
+        .where('id', '=', anyOf(overdue.map(({ id }) => id)))
+        .execute();
+      await remind(trx, overdue, now);
       return overdue.length;
     }),
   );

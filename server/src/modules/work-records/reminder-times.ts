@@ -14,11 +14,6 @@ export function dueDateAfter(visitStart: Date, months: number, zone: Zone): stri
 export function reminderTimeFor(dueOn: string, zone: Zone, now: Date): Date | null {
   const dueDay = dayOfDate(dueOn);
   if (dueDay < zone.dayOf(now.getTime())) return null;
-  return new Date(zone.instantOf(dueDay - DAYS_AHEAD, DAYTIME.start));
-}
-
-/** Null in the daytime. */
-export function endOfNight(zone: Zone, now: Date): Date | null {
-  const morning = nextDaytime(DAYTIME, zone, now);
-  return now < morning ? morning : null;
+  const onTime = zone.startOf(dueDay - DAYS_AHEAD);
+  return nextDaytime(DAYTIME, zone, new Date(Math.max(onTime, now.getTime())));
 }

@@ -83,14 +83,16 @@ export function PastJobCard({ job, namesAddress }: { job: PastJob; namesAddress:
 function Cost({ amount, currency, due }: JobCost): ReactNode {
   const { t } = useTranslation('logbook', { keyPrefix: 'cost' });
   const formats = useFormats();
+  const isPartPaid = !!due && due !== amount;
   function standing(): string {
     if (due === null) return t('agreed');
     if (due === 0) return t('paid');
-    return due === amount ? t('due') : t('partDue', { amount: formats.money(due, currency) });
+    return isPartPaid ? t('partDue', { amount: formats.money(due, currency) }) : t('due');
   }
   return (
     <Text variant="strong" align="right">
-      {formats.money(amount, currency)}{' '}
+      {formats.money(amount, currency)}
+      {isPartPaid ? '\n' : ' '}
       <Text variant="small" color={due ? 'waiting' : 'muted'}>
         {standing()}
       </Text>
