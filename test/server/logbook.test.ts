@@ -25,7 +25,8 @@ beforeEach(async () => {
 // Whatever a test did, the stored entries are those that the tables give.
 afterEach(async () => {
   const { rows } = await sql`
-    (table logbook_entries except table past_jobs) union all (table past_jobs except table logbook_entries)`.execute(
+    select job_id from logbook_entries stored full join past_jobs fresh using (job_id)
+    where to_jsonb(stored) - '{currency,amount,other_costs}'::text[] is distinct from to_jsonb(fresh)`.execute(
     server.db,
   );
   expect(rows).toEqual([]);
@@ -148,10 +149,19 @@ test('each year adds up all that matches, by the clock at the door, and each cur
   await ownJobAt('2027-06-01T09:00Z', 0.1);
   await ownJobAt('2027-06-02T09:00Z', 0.2);
   const abroad = await ownJobAt('2027-06-03T09:00Z', 50, 'GBP');
-  await ownJobAt('2027-12-31T23:30Z', 7);
+  const newYear = await ownJobAt('2027-12-31T23:30Z', 10);
+  await invoice(newYear.id, 7);
+  await invoice(newYear.id, 3, { currency: 'GBP' });
   const pounds = { currency: 'GBP', amount: 50, jobs: 1 };
   expect((await pro.get('/me/logbook?limit=1')).years).toEqual([
-    { year: 2028, completedJobs: 1, totals: [{ currency: 'EUR', amount: 7, jobs: 1 }] },
+    {
+      year: 2028,
+      completedJobs: 1,
+      totals: [
+        { currency: 'EUR', amount: 7, jobs: 1 },
+        { ...pounds, amount: 3 },
+      ],
+    },
     { year: 2027, completedJobs: 3, totals: [{ currency: 'EUR', amount: 0.3, jobs: 2 }, pounds] },
   ]);
   await pro.put(`/jobs/${abroad.id}/work-record`, { note: 'In Dover.' });

@@ -125,7 +125,7 @@ test('after a block the record stays as it was, and the reminder offers someone 
 
 test('the reminder comes once, also after downtime, however many servers run', async () => {
   const second = await startTestServer({ settings: { databaseUrl: server.databaseUrl } });
-  onTestFinished(second.stop);
+  onTestFinished(() => second.stop());
   const remindersAt = async (instant: string) => {
     await Promise.all([server, second].map((each) => each.travelTo(instant)));
     return told(customer, 'due_again');

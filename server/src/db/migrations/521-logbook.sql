@@ -54,7 +54,11 @@ create table logbook_entries (
   words text collate "C" not null,
   client_words text collate "C" not null,
   costs jsonb not null,
-  invoice_ids uuid[] not null
+  invoice_ids uuid[] not null,
+  -- Nearly every job has one cost at most, and plain columns add up faster than JSON.
+  currency text collate "C" generated always as (costs -> 0 ->> 'currency') stored,
+  amount numeric generated always as ((costs -> 0 -> 'amount')::numeric) stored,
+  other_costs jsonb generated always as (nullif(costs - 0, '[]')) stored
 );
 insert into logbook_entries select * from past_jobs;
 alter table logbook_entries add primary key (job_id);

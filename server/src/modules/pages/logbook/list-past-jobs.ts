@@ -33,8 +33,11 @@ const YEARS = sql`(
         json_agg(json_build_object('currency', currency, 'amount', amount, 'jobs', jobs) order by jobs desc, currency)
           as totals
       from (
-        select year, (cost ->> 'currency') collate "C" as currency, sum((cost -> 'amount')::numeric) as amount, count(*) as jobs
-        from (select year, jsonb_array_elements(costs) as cost from matching) as costs
+        select year, currency, sum(amount) as amount, count(*) as jobs from (
+          select year, currency, amount from matching where currency is not null
+          union all
+          select year, cost.* from matching, jsonb_to_recordset(other_costs) as cost (currency text, amount numeric)
+          where other_costs is not null) as costs
         group by 1, 2) as by_currency
       group by year) as priced using (year)) as summed)`;
 
@@ -83,7 +86,7 @@ async function findMatches(
   ];
   const { rows } = await sql<{ bookingIds: string[]; years: LogbookYear[] | null }>`
     with matching as (
-      select booking_id, slot_start, seq, year, completed, costs
+      select booking_id, slot_start, seq, year, completed, currency, amount, other_costs
       from logbook_entries entry where ${sql.join(conditions, sql` and `)})
     select ${after ? sql`null` : YEARS} as years, array(
       select booking_id from matching order by slot_start desc, seq desc limit ${query.limit + 1}
