@@ -39,9 +39,9 @@ test('a known client’s job takes five taps at the best time, and is then chang
   await press(page, 'Use it anyway');
   await expect(shown(page, 'Visit 1 of 2')).toBeVisible();
 
-  await press(page, 'Change time or length');
+  await press(page, 'Change time or duration');
   await press(page, 'Thursday 14 January');
-  await press(page, 'Length, 1 h');
+  await press(page, 'Duration, 1 h');
   await pick(page, 'radio', '2 h');
   await press(page, 'Use this time');
   await expect(shown(page, 'Your visit has moved to Thu 14 Jan, 10:15.')).toBeVisible();

@@ -80,7 +80,7 @@ const VISITS: Record<string, Visit[]> = {
     ['/operator/log', 'Review hidden'],
     ['/operator/reports', 'I was on time.'],
     ['/operator/unanswered', 'Replace a consumer unit'],
-    ['/operator/unmet', 'No trade has been missed yet'],
+    ['/operator/unmet', 'No such search so far'],
   ],
 };
 

@@ -31,7 +31,7 @@ test('a lock-out at night: three taps and a sentence to ask, and two taps to ans
 
   await pick(van, 'switch', /^Taking urgent calls/);
   await expect(shown(van, 'Your alerts are switched off')).toBeVisible();
-  await press(van, 'Switch on');
+  await press(van, 'Turn on');
   await expect(field(van, 'Hourly rate')).toHaveValue('55.00');
   await field(van, 'Call-out fee').fill('72,50');
   await press(van, 'Start taking calls');
@@ -119,7 +119,7 @@ test('a guest learns at once who is on call, signs in last, and sees an offer an
   await offerToCome(plumber, (await plumber.get('/jobs')).items[0]!, minutesAfterNoon(30));
   await server.travelTo(minutesAfterNoon(15));
   await page.reload();
-  await expect(shown(page, 'Their offer ran out.')).toBeVisible();
+  await expect(shown(page, 'Their offer has expired.')).toBeVisible();
   await server.travelTo(minutesAfterNoon(60));
   await page.reload();
   await press(page, 'Find someone else');

@@ -96,7 +96,7 @@ test('an own client’s deposit is corrected and part paid, and the rest makes u
   await expect(shown(page, 'more than the €1,200 agreed')).toBeVisible();
   await field(page, 'Price in EUR').fill('300');
   await press(page, 'Issue deposit · €300');
-  await press(page, 'Part, or another day');
+  await press(page, 'Other amount or day');
   await field(page, 'Amount in EUR').fill('100,50');
   await press(page, 'Save');
   await expectStatus(page, 'Part paid');

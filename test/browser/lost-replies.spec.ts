@@ -127,7 +127,7 @@ test('every form that creates something gets through a lost reply, with one row 
 
     await go(van, `/job/${id}`);
     await press(van, 'Offer to look');
-    await press(van, 'Pick whole days');
+    await press(van, 'Choose whole days');
     await press(van, /Monday,? 25 January/);
     await press(van, 'Use this day');
     await press(van, 'Send offer');

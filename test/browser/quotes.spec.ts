@@ -64,7 +64,7 @@ test('three people quote for a wall, and the one accepted is booked for three da
   await press(stone, 'Done');
   await expect(shown(stone, 'Includes €475.00 VAT')).toBeVisible();
   await field(stone, 'Title (optional)').fill('Garden wall');
-  await press(stone, 'Pick whole days');
+  await press(stone, 'Choose whole days');
   for (const day of [18, 19, 20]) await press(stone, new RegExp(`day,? ${day} January`));
   await press(stone, 'Use these 3 days');
   await stone.reload();
@@ -86,7 +86,7 @@ test('three people quote for a wall, and the one accepted is booked for three da
   await expect(shown(home, 'nothing was booked')).toBeVisible();
   await press(home, 'Ask for new dates');
   await press(stone, 'Change the dates');
-  await press(stone, 'Pick whole days');
+  await press(stone, 'Choose whole days');
   await press(stone, /18 January, something in your diary/);
   await press(stone, /day,? 21 January/);
   await press(stone, 'Use these 3 days');

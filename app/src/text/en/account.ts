@@ -21,7 +21,7 @@ export const account = {
       detail: 'With an account, you can follow each job until it is done.',
     },
     inbox: {
-      title: 'Your news will be here',
+      title: 'Your notifications will be here',
       detail: 'With an account, you get confirmations, reminders and messages.',
     },
     account: {
@@ -117,7 +117,7 @@ export const account = {
     isDisowned:
       'Whoever reads {{email}} says that this account is not theirs. Until you correct it, you get no e-mails and cannot reset your password.',
     whyConfirm:
-      'Open the link that we mail you, and you will get every alert in full. If the address is mistyped, correct it below.',
+      'Open the link that we e-mail you, and you will get every alert in full. If the address is mistyped, correct it below.',
     sendLink: 'Send me the link',
     linkSent: 'A link to confirm it is on its way to {{email}}.',
   },

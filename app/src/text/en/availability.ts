@@ -12,7 +12,7 @@ export const availability = {
   useFor: 'Use these hours on',
   done: 'Done',
   slotLength: 'Slot length',
-  slotLengthHint: 'The time from one start that customers can pick to the next.',
+  slotLengthHint: 'The time from one start that customers can choose to the next.',
   extra: {
     title: 'Extra hours',
     hint: 'They add to your weekly hours, on this date only.',
@@ -35,7 +35,7 @@ export const availability = {
     hints: {
       nobody: 'You confirm or decline each request.',
       trusted: 'Those you mark as trusted in Clients. Others wait for your answer.',
-      everyone: 'Anyone who books a free slot has it, and sees your phone number.',
+      everyone: 'Anyone who books a free slot gets it at once, and sees your phone number.',
     },
   },
   betweenJobs: 'Between jobs',

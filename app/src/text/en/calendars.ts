@@ -28,7 +28,7 @@ export const calendars = {
   chooseFile: 'Choose a file',
   chooseAnother: 'Choose another file',
   noFile: 'Choose a file first.',
-  cannotOpen: 'That file could not be opened. Save it on this device, then try again.',
+  cannotOpen: 'This file could not be opened. Save it on this device, then try again.',
   name: 'Name (optional)',
   nameExample: 'Such as Family',
   allDay: 'All-day events always block',

@@ -86,7 +86,7 @@ export const clients = {
     },
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
-    cannotOpen: 'This file could not be opened. Save it on this device and try again.',
+    cannotOpen: 'This file could not be opened. Save it on this device, then try again.',
     tooLarge: 'This file is over {{megabytes}} MB. Export it without photos, or in several parts.',
     tabs: { toAdd: 'New ({{rows}})', skippedRows: 'Skipped ({{rows}})', warnings: 'To check ({{rows}})' },
     place: { csv: 'Row {{row}}', vcard: 'Card {{row}}' },

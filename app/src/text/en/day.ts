@@ -104,7 +104,7 @@ export const day = {
     subscribe: 'Open in my calendar',
     cannotSubscribe: 'No app on this device subscribes to calendars. Copy the link instead.',
     on: 'Your feed is on, with a link made on {{date}}. If you have lost or shared it, replace it.',
-    consequence: 'The present link stops working at once, and calendars that use it stop updating.',
+    consequence: 'The current link stops working at once, and calendars that use it stop updating.',
     replace: { action: 'Replace the link', title: 'Replace the link?', confirm: 'Replace it' },
     turnOff: { action: 'Turn the feed off', title: 'Turn the feed off?', confirm: 'Turn it off' },
   },

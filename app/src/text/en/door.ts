@@ -8,7 +8,7 @@ export const door = {
     past: 'At the door',
     name: 'Their name',
     phone: 'Their phone number',
-    hint: 'Such as a tenant or a parent. The tradesperson can ring them once a booking is confirmed.',
+    hint: 'Such as a tenant or a parent. The tradesperson can call them once a booking is confirmed.',
     remove: 'Remove this person',
     change: 'Change who opens the door',
   },

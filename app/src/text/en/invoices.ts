@@ -34,7 +34,7 @@ export const invoices = {
     corrects: '{{number}} is cancelled. Correct its lines, and issue them as a new invoice.',
     deposit: {
       title: 'Deposit on {{agreed}}',
-      hint: 'It is taken off the final invoice for you.',
+      hint: 'It is taken off the final invoice automatically.',
       as: { percent: 'A percentage', amount: 'An amount' },
       field: { percent: 'Deposit in %', amount: 'Deposit in {{currency}}' },
     },
@@ -65,7 +65,7 @@ export const invoices = {
     reference: 'Reference',
     copy: 'Copy',
     copied: 'Copied',
-    cannotCopy: 'This device would not copy it.',
+    cannotCopy: 'It could not be copied on this device.',
     code: 'QR code for the transfer',
     codeHint: 'Scan it with a banking app to fill in the account, the amount and the reference.',
     noWay: {
@@ -79,7 +79,7 @@ export const invoices = {
     takeBack: 'I have not paid yet',
     told: '{{name}} has been told, and will confirm when it arrives.',
     says: '{{name}} says that they have paid.',
-    notArrived: 'Not arrived',
+    notArrived: 'Not received',
     notArrivedTitle: 'Has nothing arrived?',
     notArrivedMessage: '{{name}} will be told. A transfer can take a few working days.',
     notArrivedConfirm: 'Say that nothing has arrived',
@@ -87,7 +87,7 @@ export const invoices = {
   record: {
     received: 'Received {{amount}} today?',
     spoken: '{{method}}, record {{amount}} as received',
-    other: 'Part, or another day',
+    other: 'Other amount or day',
     paidInFull: 'Paid in full',
     title: 'Record a payment',
     amount: 'Amount in {{currency}}',

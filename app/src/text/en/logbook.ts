@@ -15,8 +15,8 @@ export const logbook = {
   dueIn: 'is due in {{month}}',
   wasDueIn: 'was due in {{month}}',
   bookAgain: 'Book again',
-  addJob: 'Add job',
-  moreDue: 'More that is due',
+  addJob: 'Add a job',
+  moreDue: 'Show more jobs that are due',
   record: {
     title: 'What was done',
     add: 'Add a note or photos',
@@ -40,4 +40,4 @@ export const logbook = {
     bookedAgain: 'Booked again',
     remindMe: 'Remind me',
   },
-};
+} as const;

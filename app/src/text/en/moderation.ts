@@ -160,7 +160,7 @@ export const moderation = {
     searches_one: '{{count}} search',
     searches_other: '{{count}} searches',
     anyTrade: 'No trade chosen',
-    none: 'No trade has been missed yet',
+    none: 'No such search so far',
     noneHint: 'When someone looks for a trade that nobody offers near them, their town appears here.',
   },
   charts: { title: 'Daily charts' },

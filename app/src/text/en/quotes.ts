@@ -56,13 +56,12 @@ export const quotes = {
   newDates: {
     action: 'Ask for new dates',
     title: 'Ask for new dates?',
-    message:
-      'We’ll ask {{name}} to send this again with other dates. You can say in a message which suit you.',
+    message: 'We’ll ask {{name}} to send this again with new dates. You can say in a message which suit you.',
     done: 'New dates asked for',
     taken: 'These dates are no longer all free.',
     asked: {
       customer: 'You have asked {{name}} for new dates.',
-      tradesperson: '{{name}} asks for other dates.',
+      tradesperson: '{{name}} has asked for new dates.',
     },
   },
   form: {
@@ -88,7 +87,7 @@ export const quotes = {
       visit: 'It is booked when it is accepted. The price does not change.',
     },
     days: {
-      pick: 'Pick whole days',
+      pick: 'Choose whole days',
       use_one: 'Use this day',
       use_other: 'Use these {{count}} days',
       useNone: 'No dates for now',

@@ -28,10 +28,10 @@ export const account: Translation<typeof english> = {
       detail: 'Avec un compte, vous recevez confirmations, rappels et messages.',
     },
     account: {
-      title: 'Vous visitez sans compte',
+      title: 'Vous naviguez sans compte',
       detail: 'Il n’en faut un que pour réserver, ou pour recevoir des réservations en tant qu’artisan.',
     },
-    link: { title: 'Cette page demande votre compte', detail: 'Elle s’ouvrira dès votre connexion.' },
+    link: { title: 'Connectez-vous pour voir cette page', detail: 'Elle s’ouvrira dès votre connexion.' },
   },
   waitingRequest: {
     sentNext: 'Plus qu’une étape. Votre demande partira dès votre connexion.',

@@ -85,7 +85,7 @@ export const availability: Translation<typeof english> = {
     part: 'Quelques heures',
     days: 'Journées entières',
     daysHint: 'Touchez le premier jour, puis le dernier.',
-    note: 'Mémo',
+    note: 'Note',
     notePlaceholder: 'Visible par vous uniquement',
     block: 'Bloquer cette période',
     remove: 'Retirer {{when}}',

@@ -41,16 +41,16 @@ export const calendars: Translation<typeof english> = {
 
   read: 'Lu {{when}}',
   fileUntil: 'Fichier, jusqu’au {{date}}',
-  busyTimes_one: '{{count}} plage bloquée à venir',
-  busyTimes_other: '{{count}} plages bloquées à venir',
-  noBusyTimes: 'Aucune plage bloquée à venir',
+  busyTimes_one: '{{count}} indisponibilité à venir',
+  busyTimes_other: '{{count}} indisponibilités à venir',
+  noBusyTimes: 'Aucune indisponibilité à venir',
   clashes_one: '{{count}} réservation en conflit',
   clashes_other: '{{count}} réservations en conflit',
   failed: 'Lecture impossible. Ses dernières plages restent bloquées.',
   newFile: {
     running_out: 'Ce fichier ne bloque rien après le {{date}}. Importez-en un plus récent.',
     zone_changed:
-      'Votre fuseau horaire a changé. Réimportez le fichier pour que les journées entières tombent juste.',
+      'Votre fuseau horaire a changé. Réimportez le fichier pour que les journées entières soient bien placées.',
   },
   unreadable_one: '{{count}} événement n’a pas pu être lu et ne bloque rien.',
   unreadable_other: '{{count}} événements n’ont pas pu être lus et ne bloquent rien.',

@@ -62,14 +62,14 @@ export const clients: Translation<typeof english> = {
     action: 'Retirer ce client',
     question: 'Retirer {{name}} ?',
     ownClient:
-      'Ses coordonnées et vos notes sont effacées pour de bon. Ses interventions passées restent dans votre historique.',
+      'Ses coordonnées et vos notes sont effacées définitivement. Ses interventions passées restent dans votre historique.',
     customer:
-      'Vos notes à son sujet sont effacées pour de bon. Ses réservations restent, et ce client peut encore réserver.',
+      'Vos notes à son sujet sont effacées définitivement. Ses réservations restent, et ce client peut encore réserver.',
     forget: 'Oublier ce client',
     forgetQuestion: 'Oublier {{name}} ?',
     askedToBeForgotten: 'Ce client demande à être oublié',
     forgetHint:
-      'Son nom, ses adresses et les descriptions disparaissent aussi de ses interventions et de ses factures, pour de bon. Les horaires et les montants restent. Enregistrez d’abord les factures à conserver.',
+      'Son nom, ses adresses et les descriptions disparaissent aussi, définitivement, de ses interventions et de ses factures. Les horaires et les montants restent. Enregistrez d’abord les factures à conserver.',
   },
   import: {
     open: 'Importer',
@@ -93,7 +93,7 @@ export const clients: Translation<typeof english> = {
     },
     choose: 'Choisir un fichier',
     chooseAnother: 'Choisir un autre fichier',
-    cannotOpen: 'Ce fichier n’a pas pu être ouvert. Enregistrez-le sur cet appareil et réessayez.',
+    cannotOpen: 'Ce fichier n’a pas pu être ouvert. Enregistrez-le sur cet appareil, puis réessayez.',
     tooLarge: 'Ce fichier dépasse {{megabytes}} Mo. Exportez-le sans les photos, ou en plusieurs parties.',
     tabs: {
       toAdd: 'Nouveaux ({{rows}})',

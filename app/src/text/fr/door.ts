@@ -21,7 +21,7 @@ export const door: Translation<typeof english> = {
     shows:
       'Il indique qui vient, quand, et tout retard, sans compte. Il ne montre ni adresse, ni prix, ni message.',
     showsClient:
-      'Sans compte, {{name}} peut suivre les rendez-vous, répondre à vos devis, lire vos factures et réserver de nouveau. Le lien ne montre ni adresse ni notes.',
+      'Sans compte, {{name}} peut suivre les rendez-vous, répondre à vos devis, lire vos factures et réserver à nouveau. Le lien ne montre ni adresse ni notes.',
     replace: 'Remplacer le lien',
     replaceTitle: 'Remplacer le lien ?',
     replaceMessage: 'Le lien déjà envoyé cesse aussitôt de fonctionner.',
@@ -35,7 +35,7 @@ export const door: Translation<typeof english> = {
   tell: {
     title_one: 'Prévenez votre client',
     title_other: 'Prévenez vos clients',
-    why: 'Nous n’écrivons jamais à vos propres clients. Ce message part de votre téléphone, et vous pouvez d’abord le modifier.',
+    why: 'Nous n’écrivons jamais à vos clients directs. Ce message part de votre téléphone, et vous pouvez d’abord le modifier.',
     to: 'Pour {{name}}',
     text: 'SMS à {{name}}',
     share: 'Partager',

@@ -94,9 +94,9 @@ export const helpNow: Translation<typeof english> = {
   call: {
     title: 'Appel urgent',
     when: 'Quand pouvez-vous être sur place ?',
-    fromBase: 'À environ {{journey}} de votre base',
+    fromBase: 'À environ {{journey}} de votre point de départ',
     fromJob: 'À environ {{journey}} de votre intervention qui finit à {{time}}',
-    noGap: 'Votre agenda n’a aucun creux dans les 12 prochaines heures.',
+    noGap: 'Votre agenda n’a aucun créneau libre dans les 12 prochaines heures.',
     busyThen: 'Vous avez marqué une partie de ce créneau comme indisponible.',
     offer: 'Proposer {{time}}',
     offerToCome: 'Proposer de venir',
@@ -135,6 +135,6 @@ export const helpNow: Translation<typeof english> = {
     title: 'Vos tarifs (facultatif)',
     hint: 'Toutes taxes comprises. Ils figurent sur votre profil et sont proposés pour vos astreintes.',
     calloutFee: 'Déplacement',
-    hourlyRate: 'Taux horaire',
+    hourlyRate: 'Tarif horaire',
   },
 };

@@ -23,7 +23,7 @@ export const invoices: Translation<typeof english> = {
     'Avec cette facture, le total atteint {{invoiced}}. C’est plus que le prix convenu de {{agreed}}.',
   counterpart: { invoice: 'Annulée par l’avoir {{number}}', credit_note: 'Annule la facture {{number}}' },
   openJob: 'Voir l’intervention',
-  owedByClient: 'Reste à régler',
+  owedByClient: 'Reste à payer',
   method: { cash: 'Espèces', transfer: 'Virement', other: 'Autre moyen' },
   form: {
     title: 'Nouvelle facture',
@@ -53,11 +53,11 @@ export const invoices: Translation<typeof english> = {
       language: 'Langue du PDF',
       firstNumber: 'Numéro de votre première facture',
       firstNumberHint:
-        'Reprenez après votre dernière facture émise ailleurs. Les suivantes se suivent sans rupture.',
+        'Reprenez après votre dernière facture émise ailleurs. La numérotation continue ensuite sans rupture.',
     },
   },
   pay: {
-    title: { customer: 'Comment payer', tradesperson: 'Comment vous régler' },
+    title: { customer: 'Comment payer', tradesperson: 'Comment vous payer' },
     direct: 'Vous payez l’artisan directement. Votre argent ne passe jamais par nous.',
     online: 'Payer en ligne',
     holder: 'Bénéficiaire',
@@ -66,7 +66,7 @@ export const invoices: Translation<typeof english> = {
     reference: 'Référence',
     copy: 'Copier',
     copied: 'Copié',
-    cannotCopy: 'Cet appareil a refusé la copie.',
+    cannotCopy: 'La copie a échoué sur cet appareil.',
     code: 'QR code du virement',
     codeHint: 'Scannez-le avec une application bancaire pour remplir le compte, le montant et la référence.',
     noWay: {

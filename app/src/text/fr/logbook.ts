@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const logbook: Translation<typeof english> = {
   search: 'Rechercher une intervention',
   address: 'Adresse',
-  allAddresses: 'Toutes adresses',
+  allAddresses: 'Toutes les adresses',
   allTrades: 'Tous métiers',
   noMatch: 'Aucune intervention passée ne correspond.',
   showAll: 'Tout afficher',

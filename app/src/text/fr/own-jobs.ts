@@ -7,7 +7,7 @@ export const ownJobs: Translation<typeof english> = {
   addFor_one: 'Ajouter pour {{when}}',
   addFor_other: 'Ajouter {{count}} rendez-vous',
   edit: 'Modifier l’intervention',
-  done: 'Valider',
+  done: 'Terminé',
   length: 'Durée',
   ownClient: 'Client direct',
   needsProfile: 'Indiquez d’abord votre point de départ',

@@ -6,7 +6,7 @@ export const sharing: Translation<typeof english> = {
   copied: 'Copié, prêt à être collé',
   failed: 'Le lien n’a pas pu être partagé',
   title: 'Votre lien de réservation',
-  purpose: 'Pour vos habitués, vos cartes et le camion',
+  purpose: 'Pour vos habitués, vos cartes et votre camionnette',
   qrCode: 'QR code de votre lien de réservation',
   whatItShows: 'Il montre à tous vos tarifs, vos créneaux libres et vos avis, sans rien installer.',
   shareLink: 'Partager mon lien',
