@@ -105,4 +105,8 @@ test('Account changes notifications, e-mail and password, and exports the result
     users: { email, notificationsOn: false },
   });
   expect((await server.anonymous.send('POST', '/auth/signin', { email, password })).status).toBe(200);
+
+  await page.evaluate('URL.createObjectURL = undefined');
+  await press(page, 'Export my data');
+  await expect(shown(page, 'This device could not save or share the file.')).toBeVisible();
 });

@@ -10,9 +10,9 @@ import { calendarsApi } from '@tradesman/contract/api/calendars';
 import { dataRightsApi } from '@tradesman/contract/api/data-rights';
 import type { Endpoint } from '@tradesman/contract/api/endpoint';
 import { savedAddressesApi, type SavedAddress } from '@tradesman/contract/api/saved-addresses';
-import { useDevice } from '../device/device';
 import { useFormats } from '../text/formats';
 import { useSession, useUser, useUserIfAny } from './session';
+import { useOfferFile } from './use-download';
 import { KEPT_OFFLINE, keyOf, useRead, useSend, type Sender } from './use-endpoint';
 
 /** Refreshes the stored user like any query, and tells the server which language to write notifications in. */
@@ -47,13 +47,13 @@ export function useCalendarFeed(): UseQueryResult<{ createdAt: string | null }> 
 
 export function useExportData(): UseMutationResult<void, Error, void> {
   const { api } = useSession();
-  const { files } = useDevice();
+  const offer = useOfferFile();
   return useMutation({
     meta: { changesNothingShown: true },
     async mutationFn() {
       const data = await api(dataRightsApi.export, {});
       const content = JSON.stringify(data, null, 2);
-      await files.offer({ name: 'tradesman-booking-data.json', mediaType: 'application/json', content });
+      await offer({ name: 'tradesman-booking-data.json', mediaType: 'application/json', content });
     },
   });
 }

@@ -20,6 +20,7 @@ import type { proposalsApi } from '@tradesman/contract/api/proposals';
 import type { reviewsApi } from '@tradesman/contract/api/reviews';
 import type { savedAddressesApi } from '@tradesman/contract/api/saved-addresses';
 import type { tradespeopleApi } from '@tradesman/contract/api/tradespeople';
+import type { workRecordsApi } from '@tradesman/contract/api/work-records';
 import type { workingDayApi } from '@tradesman/contract/api/working-day';
 import { refetch } from './cached-lists';
 
@@ -47,6 +48,7 @@ type Path = PathsOf<
   | typeof savedAddressesApi
   | typeof tradespeopleApi
   | typeof workingDayApi
+  | typeof workRecordsApi
 >;
 
 // These tables say which reads a change can alter. A change that they leave out refetches everything.
@@ -111,6 +113,7 @@ const ALTERED_BY_OWN_CHANGE: Partial<Record<Path, Path[]>> = {
   '/invoices/:id/said-paid': MONEY,
   '/jobs/:id/messages': ['/jobs/:id/messages'],
   '/jobs/:id/messages/read': ['/notifications/unread'],
+  '/jobs/:id/work-record/reminder': ['/me/due-again'],
   '/notifications/read': ['/notifications/unread'],
   '/reviews': ['/bookings/:id', ...REVIEWS],
   '/reviews/:id/reply': REVIEWS,

@@ -37,7 +37,8 @@ export function useDraft(jobId: string, conversation: Message[]): Draft {
 
   function keep(part: string, value: string): void {
     const key = `${part}.${jobId}`;
-    void (value ? storage.setItem(key, value) : storage.removeItem(key));
+    // A full disk must not stop the message.
+    (value ? storage.setItem(key, value) : storage.removeItem(key)).catch(() => {});
   }
 
   function change(changes: Partial<Contents>): void {

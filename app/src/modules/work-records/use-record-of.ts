@@ -18,12 +18,12 @@ export function endsWork({ status, series }: Booking): boolean {
   return status === 'completed' && !series?.open && series?.place?.unit !== 'look';
 }
 
-export function useRecordOf(booking: Booking): RecordOfBooking {
+export function useRecordOf(booking: Booking, enabled = true): RecordOfBooking {
   const { role } = useUser();
   const online = useOnline();
   const { jobId, status, series } = booking;
   const hasWork = status === 'completed' || !!series?.completed;
-  const { data } = useWorkRecord(hasWork ? jobId : undefined);
+  const { data } = useWorkRecord(hasWork && enabled ? jobId : undefined);
   const canWrite = hasWork && role === 'tradesperson' && canMeet(booking);
   return {
     record: data?.note || data?.photoUrls.length || data?.dueAgain ? data : undefined,

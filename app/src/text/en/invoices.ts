@@ -191,6 +191,5 @@ export const invoices = {
     pdf: 'PDF',
     quote: 'quote-{{date}}',
     invoices: 'invoices',
-    cannotSave: 'This device could not save or share the file.',
   },
 } as const;

@@ -9,6 +9,7 @@ export const ui = {
   scrollOn: 'Scroll to see more',
   scrollToStart: 'Scroll to the start',
   cannotOpen: 'No app on this device can open that link.',
+  cannotSave: 'This device could not save or share the file.',
   openSettings: 'Open Settings',
   loading: 'Loading',
   retry: 'Retry',

@@ -194,6 +194,5 @@ export const invoices: Translation<typeof english> = {
     pdf: 'PDF',
     quote: 'devis-{{date}}',
     invoices: 'factures',
-    cannotSave: 'Cet appareil n’a pas pu enregistrer ou partager le fichier.',
   },
 };

@@ -12,6 +12,7 @@ export const ui: Translation<typeof english> = {
   scrollOn: 'Faire défiler la suite',
   scrollToStart: 'Revenir au début',
   cannotOpen: 'Aucune application de cet appareil ne peut ouvrir ce lien.',
+  cannotSave: 'Cet appareil n’a pas pu enregistrer ou partager le fichier.',
   openSettings: 'Réglages',
   loading: 'Chargement',
   retry: 'Réessayer',

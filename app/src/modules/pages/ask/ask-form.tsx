@@ -1,7 +1,7 @@
 import { enquiriesApi } from '@tradesman/contract/api/enquiries';
 import type { Position } from '@tradesman/contract/rules/distance';
 import type { Trade } from '@tradesman/contract/rules/trades';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
@@ -18,7 +18,7 @@ import { useJustUncovered } from '../../../ui/use-just-uncovered';
 import { useSendEnquiry } from '../../jobs/enquiries/use-send-enquiry';
 import { jobControlOf, jobForm, toJobRequest } from '../booking-calendar/booking-values';
 import { JobFields } from '../booking-calendar/job-fields';
-import { useAskForAccount, type Resumed } from '../booking-calendar/use-guest-request';
+import { useAskForAccount, useSendOnResuming, type Resumed } from '../booking-calendar/use-guest-request';
 import { useJobPreparation } from '../booking-calendar/use-job-preparation';
 import { PeopleField } from './people-field';
 import { useAskedPeople } from './use-asked-people';
@@ -64,9 +64,7 @@ export function AskForm({ firstValues, resumed, searched, trade, onBack }: AskFo
     await enquiry.mutateAsync({ body: toJobRequest({ ...values, photoUrls }) });
   });
 
-  // The guest has pressed the button already.
-  const resume = useEffectEvent(() => user && resumed?.sendsAtOnce && online && send());
-  useEffect(() => void resume(), []);
+  useSendOnResuming(resumed, send);
   // A person may have been refused because of the address.
   useEffect(() => clearErrors('tradespersonIds'), [clearErrors, address?.lat, address?.lon]);
   const obstacles = people.flatMap(({ name, obstacle }, index) => {

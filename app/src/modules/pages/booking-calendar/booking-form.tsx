@@ -1,14 +1,9 @@
-import type { Slot } from '@tradesman/contract/api/availability';
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
-import { router } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { useRequestBooking } from '../../../data/bookings';
-import { failedWith } from '../../../data/client';
 import { useOnline } from '../../../data/connection';
-import { useUserIfAny } from '../../../data/session';
 import { useSchemaForm } from '../../../data/use-schema-form';
 import { dotted, useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
@@ -27,18 +22,17 @@ import { useOfferedSlots } from '../tradesperson/use-offered-slots';
 import {
   bookingForm,
   jobControlOf,
-  toRequest,
   type BookingValues,
   type CarriedJob,
   type GuestBooking,
 } from './booking-values';
 import { ChosenSlot } from './chosen-slot';
-import { DoubtsSheet, TermsChanged } from './doubts-sheet';
+import { TermsChanged } from './doubts-sheet';
 import { FindSomeoneElse } from './find-someone-else';
 import { JobFields } from './job-fields';
-import { useDoubts } from './use-doubts';
-import { useAskForAccount, type Resumed } from './use-guest-request';
+import type { Resumed } from './use-guest-request';
 import { useJobPreparation } from './use-job-preparation';
+import { useSendBooking } from './use-send-booking';
 import { WhatToExpect } from './what-to-expect';
 
 interface BookingFormProps {
@@ -58,21 +52,15 @@ export function BookingForm(props: BookingFormProps): ReactNode {
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const online = useOnline();
-  const user = useUserIfAny();
-  const request = useRequestBooking();
-  const askForAccount = useAskForAccount<GuestBooking>(`/book/${tradesperson.id}`);
   const goBack = useBackToProfile(tradesperson.id);
   const scroller = useRef<ScrollView>(null);
   const { asksForPhone, prepare } = useJobPreparation(carried?.phone);
   const [uploading, setUploading] = useState(false);
   const [changingTime, setChangingTime] = useState(false);
-  const [asking, setAsking] = useState(false);
-  const [sentSlot, setSentSlot] = useState<Slot>();
-  const { control, formState, submitTo, getValues, setValue } = useSchemaForm(bookingForm, {
-    ...firstValues,
-    ...carried,
-  });
-  const { errors, dirtyFields } = formState;
+
+  const form = useSchemaForm(bookingForm, { ...firstValues, ...carried });
+  const { control } = form;
+  const { errors, dirtyFields } = form.formState;
   const address = useWatch({ control, name: 'address' });
   const { value: serviceId, onChange: setServiceId } = useController({ control, name: 'serviceId' }).field;
   const { field: start } = useController({ control, name: 'slotStart' });
@@ -83,61 +71,10 @@ export function BookingForm(props: BookingFormProps): ReactNode {
   const service = tradesperson.services.find(({ id }) => id === serviceId);
   const free = useOfferedSlots(tradesperson.id, service?.id, address);
   const bookable = props.bookable && free.data?.whyNone !== 'not_bookable';
-  // A request takes its own slot off the list, even if its reply is lost and it has to be sent again.
-  const maybeTaken = request.variables?.serviceId === serviceId ? sentSlot : undefined;
-  const slot = [...(free.data?.slots ?? []), maybeTaken].find((offered) => offered?.start === start.value);
   const isOnOffer = bookable && !!service;
+  const sender = useSendBooking(form, { tradesperson, service, address, free, isOnOffer, resumed, prepare });
+  const { slot, doubts, dropQuestion } = sender;
   const isFolded = isOnOffer && !!slot && !changingTime;
-  const doubts = useDoubts({ service, slot, address }, resumed?.seen);
-  const isInDoubt = !!(doubts.change ?? doubts.otherBooking);
-
-  // After a render, so that the guard below has let go.
-  const bookedId = request.data?.id;
-  useEffect(() => {
-    if (bookedId) router.replace(`/booking/${bookedId}`);
-  }, [bookedId]);
-
-  async function send(values: BookingValues): Promise<void> {
-    if (!service) return;
-    if (!user) {
-      const when = slot && formats.dateAndTime(slot.localStart);
-      return askForAccount({ values, seen: service }, dotted(tradesperson.displayName, when));
-    }
-    const photoUrls = await prepare(values);
-    setValue('photoUrls', photoUrls);
-    setSentSlot(slot);
-    await request.mutateAsync(toRequest({ ...values, photoUrls }, service), { onError: recoverFrom });
-  }
-
-  function recoverFrom(error: Error): void {
-    if (failedWith(error, 'slot_taken', 'slot_not_offered')) setValue('slotStart', '');
-    if (!failedWith(error, 'offer_changed')) return;
-    // Any refusal has the profile and slots read again, which brings the new terms to ask about.
-    setSentSlot(undefined);
-    setAsking(true);
-  }
-
-  const sendOrAsk = submitTo(async (values) => {
-    // Nobody should make an account for a time that is known to have gone.
-    if (!isInDoubt && (user || slot)) await send(values);
-    else if (slot) setAsking(true);
-    else setValue('slotStart', '', { shouldValidate: true });
-  });
-
-  // The guest has pressed the button already. If their time or service has gone since, the form says so instead.
-  const sendsAtOnce = !!user && !!resumed?.sendsAtOnce;
-  const [resuming, setResuming] = useState(sendsAtOnce);
-  if (resuming && (!online || (free.isFetched && doubts.areKnown))) setResuming(false);
-  const resume = useEffectEvent(() => sendsAtOnce && online && isOnOffer && slot && sendOrAsk());
-  useEffect(() => {
-    if (!resuming) resume();
-  }, [resuming]);
-
-  function acceptAndSend(): void {
-    doubts.accept();
-    setAsking(false);
-    submitTo(send)();
-  }
 
   // Folding or unfolding the calendar moves everything below it.
   useEffect(() => {
@@ -148,24 +85,21 @@ export function BookingForm(props: BookingFormProps): ReactNode {
     (chosen: string): void => {
       setStart(chosen);
       setChangingTime(false);
-      setAsking(false);
+      dropQuestion();
     },
-    [setStart],
+    [setStart, dropQuestion],
   );
 
   const serviceName = doubts.seen?.name ?? props.earlierServiceName;
   function turnTo(otherId: string, fittingId: string | undefined): void {
-    const { tradespersonId, serviceId, slotStart, ...values } = getValues();
+    const { tradespersonId, serviceId, slotStart, ...values } = form.getValues();
     onTurnTo(otherId, fittingId, { values, serviceName });
   }
 
   const isTimeGone =
     isOnOffer && !!start.value && !slot && !!free.data?.slots.length && !free.isPlaceholderData;
   const noTime = isTimeGone ? t('calendar.timeGone') : errors.slotStart && t('calendar.chooseTime');
-  // Once the form itself shows what has changed, the server's refusal would only repeat it.
-  const isExplained = !isOnOffer || (doubts.change && failedWith(request.error, 'offer_changed'));
-  const refusal = isExplained ? undefined : errors.root?.message;
-  const problem = refusal ?? noTime ?? (errors.address && t('address.needed'));
+  const problem = sender.refusal ?? noTime ?? (errors.address && t('address.needed'));
   const footer = (
     <>
       <Banner tone="danger" message={problem} />
@@ -182,9 +116,9 @@ export function BookingForm(props: BookingFormProps): ReactNode {
       ) : (
         <Button
           label={t(tradesperson.confirmsAtOnce ? 'calendar.book' : 'calendar.request')}
-          busy={resuming || formState.isSubmitting || !!bookedId}
+          busy={sender.isBusy}
           disabled={!online || uploading}
-          onPress={sendOrAsk}
+          onPress={sender.submit}
         />
       )}
     </>
@@ -250,11 +184,9 @@ export function BookingForm(props: BookingFormProps): ReactNode {
         asksForPhone={asksForPhone}
         onUploading={setUploading}
       />
-      {asking && isInDoubt && slot && (
-        <DoubtsSheet doubts={doubts} onAccept={acceptAndSend} onClose={() => setAsking(false)} />
-      )}
+      {sender.question}
       <LeaveGuard
-        when={!bookedId && !!(dirtyFields.description || dirtyFields.photoUrls || carried?.description)}
+        when={!sender.isSent && !!(dirtyFields.description || dirtyFields.photoUrls || carried?.description)}
       />
     </Screen>
   );

@@ -1,7 +1,8 @@
 import { accountApi } from '@tradesman/contract/api/account';
 import { router, useFocusEffect } from 'expo-router';
-import { useState } from 'react';
-import { useSession } from '../../../data/session';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useOnline } from '../../../data/connection';
+import { useSession, useUserIfAny } from '../../../data/session';
 import { useWaitingRequest } from '../../../data/waiting-request';
 import { useDevice } from '../../../device/device';
 import type { JobValues } from './booking-values';
@@ -31,6 +32,27 @@ export function useResumedRequest<Form extends GuestForm>(path: string): Resumed
     );
   }
   return resumed && resumed.path !== path ? null : resumed;
+}
+
+/**
+ * Sends a request whose button its guest pressed before signing in, as soon as the form is ready. Offline it is left
+ * for them to send. True until either has happened.
+ */
+export function useSendOnResuming(
+  resumed: Resumed<GuestForm> | null,
+  send: () => unknown,
+  isReady = true,
+): boolean {
+  const online = useOnline();
+  const isDue = !!useUserIfAny() && !!resumed?.sendsAtOnce;
+  const [isWaiting, setWaiting] = useState(isDue);
+  if (isWaiting && (isReady || !online)) setWaiting(false);
+
+  const resume = useEffectEvent(() => isDue && online && send());
+  useEffect(() => {
+    if (!isWaiting) resume();
+  }, [isWaiting]);
+  return isWaiting;
 }
 
 /** Leaves a guest's request waiting, and asks for an account. It stops waiting once its form is in front again. */

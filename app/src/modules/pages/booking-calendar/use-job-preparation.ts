@@ -8,7 +8,7 @@ import { useDevice } from '../../../device/device';
 import { useSearchPoint } from '../../places/use-search-point';
 import type { JobValues } from './booking-values';
 
-interface JobPreparation {
+export interface JobPreparation {
   asksForPhone: boolean;
   /** Saves the phone number, uploads the photos picked as a guest, and gives every photo's URL on the server. */
   prepare: (values: JobValues) => Promise<string[]>;

@@ -11,18 +11,18 @@ import { endsWork, useRecordOf } from '../../work-records/use-record-of';
 import { WorkDone } from '../../work-records/work-done';
 
 /** What a tradesperson may still do once the work is over: record it, and bill it. */
-function useOffers(booking: Booking): {
+function useRowsAfterWork(booking: Booking): {
   toRecord?: ReactElement;
   toBill?: ReactElement;
   isRecorded: boolean;
 } {
   const { t } = useTranslation('logbook', { keyPrefix: 'record' });
-  const { record, edit } = useRecordOf(booking);
+  const isOver = endsWork(booking);
+  const { record, edit } = useRecordOf(booking, isOver);
   const bill = useInvoiceAction(booking);
   const awaitsInvoice = useAwaitsInvoice(booking);
-  const isOver = endsWork(booking);
   // They may appear just where Complete was tapped.
-  const isNew = useJustChanged(booking.status);
+  const isSettling = useJustChanged(booking.status);
   const isRecorded = !!record;
   if (!isOver) return { isRecorded };
   return {
@@ -32,7 +32,7 @@ function useOffers(booking: Booking): {
         icon={NotebookPen}
         title={t(isRecorded ? 'editSpoken' : 'add')}
         detail={t(isRecorded ? 'saved' : 'addHint')}
-        disabled={edit.disabled || isNew}
+        disabled={edit.disabled || isSettling}
         onPress={edit.onPress}
       />
     ),
@@ -42,7 +42,7 @@ function useOffers(booking: Booking): {
           strong
           icon={bill.icon}
           title={bill.label}
-          disabled={bill.disabled || isNew}
+          disabled={bill.disabled || isSettling}
           onPress={bill.onPress}
         />
       ) : undefined,
@@ -51,7 +51,7 @@ function useOffers(booking: Booking): {
 
 /** On a booking's screen, where the record itself takes the place of its offer. */
 export function AfterWork({ booking }: { booking: Booking }): ReactNode {
-  const { toRecord, toBill, isRecorded } = useOffers(booking);
+  const { toRecord, toBill, isRecorded } = useRowsAfterWork(booking);
   const toAdd = !isRecorded && toRecord;
   return (
     <>
@@ -68,7 +68,7 @@ export function AfterWork({ booking }: { booking: Booking }): ReactNode {
 
 /** At the foot of a Dashboard's card, below its buttons. */
 export function AfterWorkRows({ booking }: { booking: Booking }): ReactNode {
-  const { toRecord, toBill } = useOffers(booking);
+  const { toRecord, toBill } = useRowsAfterWork(booking);
   if (!toRecord && !toBill) return null;
   return (
     <Stack gap={0}>

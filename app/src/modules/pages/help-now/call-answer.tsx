@@ -26,7 +26,7 @@ export function CallAnswer({ job }: { job: Job }): ReactNode {
   const { ask, question } = useQuoteQuestion();
   const [declining, setDeclining] = useState(false);
   const state = stateOfCall(job, useNow());
-  const isNew = useJustChanged(state);
+  const isSettling = useJustChanged(state);
   const quote = lastOfferOf(job);
   const name = job.customer.displayName;
   const time = quote?.visits[0] && t('thereBy', { time: formats.time(quote.visits[0].localStart) });
@@ -61,7 +61,7 @@ export function CallAnswer({ job }: { job: Job }): ReactNode {
           <Button
             variant="secondary"
             label={t('withdraw')}
-            disabled={!online || isNew}
+            disabled={!online || isSettling}
             onPress={() => ask({ job, quote, answer: 'withdrawn' })}
           />
         </>

@@ -1,7 +1,7 @@
 import { enquiriesApi } from '@tradesman/contract/api/enquiries';
 import type { Position } from '@tradesman/contract/rules/distance';
 import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../data/connection';
@@ -24,7 +24,7 @@ import { SafetyAdvice } from '../../places/safety/safety-advice';
 import { jobForm, toJobRequest, type JobValues } from '../booking-calendar/booking-values';
 import { JobAddress } from '../booking-calendar/job-address';
 import { PhoneField } from '../booking-calendar/job-fields';
-import { useAskForAccount, type Resumed } from '../booking-calendar/use-guest-request';
+import { useAskForAccount, useSendOnResuming, type Resumed } from '../booking-calendar/use-guest-request';
 import { useJobPreparation } from '../booking-calendar/use-job-preparation';
 import { CallUnderWay } from './call-under-way';
 import { EarliestSlots } from './earliest-slots';
@@ -104,11 +104,7 @@ export function HelpForm({
       if (count > 0) showToast('info', t('ask.passedOver', { count }));
     })();
 
-  // The guest has pressed the button already.
-  const resume = useEffectEvent(
-    () => user && resumed?.sendsAtOnce && online && sendTo(resumed.tradespersonIds),
-  );
-  useEffect(() => void resume(), []);
+  useSendOnResuming(resumed, () => resumed && sendTo(resumed.tradespersonIds));
 
   // A refusal may have been of the people chosen. It outlasts their leaving the list, which it explains.
   const firstChosen = chosenIds[0];
