@@ -25,7 +25,7 @@ const EMBLEMS: Record<Trade, string[]> = {
 
 // prettier-ignore
 const COLOURS = [
-  ['#14407a', '#ffffff'], ['#ffd23f', '#22252b'], ['#b8372b', '#fff3e2'], ['#dff1fb', '#12618f'], ['#22252b', '#f7b538'],
+  ['#14407a', '#ffffff'], ['#ffd23f', '#22252b'], ['#dff1fb', '#12618f'], ['#b8372b', '#fff3e2'], ['#22252b', '#f7b538'],
   ['#2c6e49', '#f1f7e7'], ['#fbe8d8', '#a8481c'], ['#55368c', '#f3ecff'], ['#e86a1c', '#ffffff'], ['#0f8b8d', '#ffffff'],
 ];
 

@@ -89,8 +89,7 @@ function addReviewedJob(
     rows.jobEvents.push({ jobId, bookingId, kind, status: step, at: at[step], actorId });
   }
 
-  const lately = rows.reviews.slice(-5).map(({ comment }) => comment);
-  const { reply, ...opinion } = opinionOf(city, serviceName, lately.join());
+  const { reply, ...opinion } = opinionOf(city, serviceName, rows.reviews.slice(-4));
   const isAnswered = datatype.boolean(opinion.stars < 4 ? 0.8 : 0.2);
   rows.reviews.push({
     ...between,

@@ -71,14 +71,15 @@ export const VERDICTS = [
   ] },
 ];
 
-/** A review in the city's language that repeats no sentence of `lately`, and what the tradesperson might reply. */
+/** A review in the city's language that repeats no sentence of the `latest`, and what the tradesperson might reply. */
 export function opinionOf(
   { faker: { helpers }, language }: City,
   serviceName: string,
-  lately = '',
+  latest: { comment?: string | null }[],
 ): { stars: number; comment: string | null; reply: string } {
   const { stars, remarks } = helpers.weightedArrayElement(VERDICTS.map((value) => ({ ...value, value })));
-  const isFresh = (sentence?: Translated): boolean => !!sentence && !lately.includes(sentence[language]);
+  const isFresh = (sentence?: Translated): boolean =>
+    !!sentence && !latest.some(({ comment }) => comment?.includes(sentence[language]));
   const [remark, another] = helpers.shuffle(remarks.filter(isFresh));
   const result = [RESULTS[serviceName]].find(isFresh);
   const isPleased = stars >= 4;

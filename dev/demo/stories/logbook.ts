@@ -1,15 +1,12 @@
 import { invoicesApi } from '@tradesman/contract/api/invoices';
 import { photosApi } from '@tradesman/contract/api/photos';
-import { reviewsApi } from '@tradesman/contract/api/reviews';
 import { workRecordsApi } from '@tradesman/contract/api/work-records';
 import type { Trade } from '@tradesman/contract/rules/trades';
-import { PARIS } from '../cities';
 import { drawPhoto, type Photo } from '../drawings';
-import { opinionOf } from '../opinions';
 import { DADS, HOME } from '../sign-ins';
 import { priced, recordPayment, type Item } from '../trade-habits';
 import { at, type Stage, type Story } from './stage';
-import { book, work, type Door } from './steps';
+import { book, review, work, type Door } from './steps';
 
 interface PastJob {
   daysAgo: number;
@@ -66,7 +63,5 @@ async function* pastJob(stage: Stage, job: PastJob): Story {
 
   yield at(day + 8, 18);
   await recordPayment(tradesperson, invoice);
-  await customer.send(reviewsApi.create, {
-    body: { ...opinionOf(PARIS, booking.serviceName), bookingId: booking.id },
-  });
+  await review(customer, booking);
 }

@@ -3,12 +3,14 @@ import { bookingsApi, type Booking, type JobRequest } from '@tradesman/contract/
 import { clientsApi } from '@tradesman/contract/api/clients';
 import type { Job } from '@tradesman/contract/api/jobs';
 import { ownJobsApi, type Visit } from '@tradesman/contract/api/own-jobs';
+import { reviewsApi } from '@tradesman/contract/api/reviews';
 import { MINUTE, shift } from '@tradesman/contract/rules/durations';
 import { listServices } from '@tradesman/server/modules/people/tradespeople/services';
 import { dateOfDay } from '@tradesman/server/time/zone';
 import type { Actor } from '../actor';
 import { CATALOGUE } from '../catalogue';
 import { PARIS } from '../cities';
+import { opinionOf } from '../opinions';
 import { at, earlier, nthOf, type Stage, type Story } from './stage';
 
 export type Door = Omit<JobRequest, 'description'>;
@@ -72,6 +74,13 @@ export async function* work(
   }
   yield new Date(visit.slotEnd);
   await tradesperson.send(bookingsApi.changeStatus, { params: visit, body: { status: 'completed' } });
+}
+
+export async function review(customer: Actor, booking: Booking): Promise<void> {
+  const params = booking.tradesperson;
+  const { items } = await customer.send(reviewsApi.list, { params, query: { limit: 4 } });
+  const opinion = opinionOf(PARIS, booking.serviceName, items);
+  await customer.send(reviewsApi.create, { body: { ...opinion, bookingId: booking.id } });
 }
 
 /** A job that the plumber took by phone, for a client with no account. */

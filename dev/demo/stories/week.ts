@@ -1,11 +1,8 @@
 import { busyTimeApi } from '@tradesman/contract/api/busy-time';
-import { reviewsApi } from '@tradesman/contract/api/reviews';
 import { weekdayOf } from '@tradesman/server/time/zone';
-import { PARIS } from '../cities';
-import { opinionOf } from '../opinions';
 import { visitFrom } from '../trade-habits';
 import { at, nthOf, type Stage, type Story } from './stage';
-import { addOwnJob, book, someDoor, work } from './steps';
+import { addOwnJob, book, review, someDoor, work } from './steps';
 
 type Entry = (stage: Stage, day: number) => Story;
 
@@ -32,8 +29,7 @@ const booked = (hour: number): Entry =>
     yield* work(tradesperson, booking);
     if (hour < 12) return;
     yield at(day, 19.5);
-    const body = { ...opinionOf(PARIS, booking.serviceName), bookingId: booking.id };
-    await customer.send(reviewsApi.create, { body });
+    await review(customer, booking);
   };
 
 const own = (hour: number, hours: number, days = 1): Entry =>
