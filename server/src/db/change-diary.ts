@@ -24,7 +24,7 @@ export function changeDiary<T>(
   whose: string | string[],
   change: (trx: Trx, alsoChange: AlsoChange) => Promise<T>,
 ): Promise<T> {
-  return inTurn(String(whose), () =>
+  const transact = (): Promise<T> =>
     db.transaction().execute(async (trx) => {
       const changed = new Set<string>();
       const alsoChange: AlsoChange = (userIds) => {
@@ -35,8 +35,8 @@ export function changeDiary<T>(
       const outcome = await change(trx, alsoChange);
       for (const step of afterDiaryChange) await step(trx, [...changed], now);
       return outcome;
-    }),
-  );
+    });
+  return whose.length > 0 ? inTurn(String(whose), transact) : transact();
 }
 
 /** Keeps diaries still until the transaction ends. Always taking the locks in order of id rules out a deadlock. */

@@ -1,4 +1,5 @@
 import { isOpen, TRANSITIONS } from '@tradesman/contract/rules/transitions';
+import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { changeDiary, lockDiaries } from '../../db/change-diary';
 import { anyOf } from '../../db/expressions';
@@ -10,6 +11,8 @@ import { sendReminders } from './reminders/send-reminders';
 type Due = { id: string; tradespersonId: string };
 
 const FOUND_AT_ONCE = 20_000;
+// Enough that neither this server nor the database waits for the other, and few enough to leave requests the pool.
+const BATCHES_AT_ONCE = 3;
 
 /**
  * A booking's `dueAt` says only when to look at it, and the rules then say what is due. Each batch holds its diaries
@@ -19,7 +22,10 @@ export async function attendToDueBookings(context: Context, now: Date): Promise<
   for (;;) {
     const due = await findDue(context.db, now);
     if (due.length === 0) return;
-    while (due.length > 0) await attendTo(context, due.splice(0, BOOKINGS_PER_STATEMENT), now);
+    const batches: Due[][] = [];
+    while (due.length > 0) batches.push(due.splice(0, BOOKINGS_PER_STATEMENT));
+    const limit = pLimit(BATCHES_AT_ONCE);
+    await limit.map(batches, (batch) => attendTo(context, batch, now)).finally(limit.clearQueue);
   }
 }
 

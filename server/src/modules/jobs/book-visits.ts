@@ -1,8 +1,8 @@
 import type { Visit } from '@tradesman/contract/api/own-jobs';
 import type { Trx } from '../../db/schema';
 import type { ApiError } from '../../http/api-error';
-import { refusalOfChosenTime, requireRoomForVisits, slotOf } from './bookings/chosen-times';
-import { addBooking, type Step } from './bookings/write-bookings';
+import { refusalsOfChosenTimes, requireRoomForVisits, slotOf } from './bookings/chosen-times';
+import { insertBookings, type NewSlot, type Step } from './bookings/write-bookings';
 import { writeSeries } from './bookings/write-series';
 import type { LoadedJob } from './load-jobs';
 import { stopAwaitingDates } from './quotes/write-quotes';
@@ -24,13 +24,10 @@ export async function bookVisits(
 ): Promise<void> {
   await requireRoomForVisits(trx, job, visits.length);
   const bookedAs = lookOnly ? 'look' : visits.length > 1 ? 'day' : undefined;
-  // One by one, so that each is also checked against those before it.
-  for (const visit of visits) {
-    const slot = { ...slotOf(visit), id: visit.id };
-    const fault = await refusalOfChosenTime(trx, { ...job, ...slot }, now);
-    if (fault) throw refusal ?? fault;
-    await addBooking(trx, job, { ...slot, bookedAs }, [{ kind, by, status: 'confirmed' }], now);
-  }
+  const slots = visits.map((visit): NewSlot => ({ id: visit.id, bookedAs, ...slotOf(visit) }));
+  const fault = (await refusalsOfChosenTimes(trx, job, slots, now)).find(Boolean);
+  if (fault) throw refusal ?? fault;
+  if (slots.length > 0) await insertBookings(trx, job, slots, [{ kind, by, status: 'confirmed' }], now).execute();
   await writeSeries(trx, [job]);
   await stopAwaitingDates(trx, job.jobId);
 }

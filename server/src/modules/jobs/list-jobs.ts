@@ -73,7 +73,8 @@ function selectFruitless(db: Db, { id, role }: Party, now: Date): JobIds {
     .where((is) =>
       is.or([
         is('jobId', 'in', selectUnsettled(db, { id, role }, now)),
-        is.exists(is.selectFrom('bookings').select('bookings.id').whereRef('jobId', '=', 'enquiries.jobId')),
+        // The offset keeps PostgreSQL from hashing every booking that there is.
+        sql<boolean>`exists (select from bookings where job_id = enquiries.job_id offset 0)`,
       ]),
     );
   return own.select('jobId').where(unit, 'not in', fruitful);

@@ -3,7 +3,7 @@ import type { Selectable } from 'kysely';
 import { anyOfFew } from '../../db/expressions';
 import type { Db, Tables } from '../../db/schema';
 import { notFound } from '../../http/api-error';
-import { selectBookings, type StoredBooking } from './bookings/read-bookings';
+import { VISIT_FACTS, type StoredBooking } from './bookings/read-bookings';
 import { readInvoiceSummaries, type StoredInvoiceSummary } from './invoice-summaries';
 import { readQuotes, type StoredQuote } from './quotes/read-quotes';
 import { selectJobs, type StoredJob } from './read-jobs';
@@ -51,18 +51,20 @@ export async function loadJobs(db: Db, jobIds: string[], now: Date): Promise<Loa
     .select(ENQUIRY_COLUMNS)
     .where('jobId', '=', ids)
     .execute();
-  const bookings = await selectBookings(db).where('jobs.id', '=', ids).orderBy('slotStart').execute();
+  const visits = await db.selectFrom('jobs').innerJoin('bookings', 'bookings.jobId', 'jobs.id').select([...VISIT_FACTS, 'jobId']).where('jobs.id', '=', ids).orderBy('slotStart').execute();
   const quotes = await readQuotes(db, ids, now);
   const invoices = await readInvoiceSummaries(db, ids);
   for (const enquiry of enquiries)
     if (enquiry.status === 'open' && enquiry.lapsesAt <= now) enquiry.status = 'lapsed';
 
-  return jobs.map((job) => {
+  return jobs.map(({ answeredAt, unreadMessages, ...job }) => {
     const isOfJob = ({ jobId }: { jobId: string }): boolean => jobId === job.jobId;
     return {
+      answeredAt,
+      unreadMessages,
       ...job,
       enquiry: enquiries.find(isOfJob),
-      bookings: bookings.filter(isOfJob),
+      bookings: visits.filter(isOfJob).map((visit) => ({ unreadMessages, ...job, ...visit })),
       quotes: quotes.filter(isOfJob),
       invoices: invoices.filter(isOfJob),
     };

@@ -50,50 +50,44 @@ export interface StoredJob extends JobDetails {
 
 export const PARTY_COLUMN = { customer: 'customerId', tradesperson: 'tradespersonId' } as const;
 
+const row = expressionBuilder<Tables, 'jobs'>();
+const [customerId, tradespersonId] = [row.ref('jobs.customerId').$notNull(), row.ref('jobs.tradespersonId')];
+
+const BASE = row.selectFrom('profiles').select(['baseLat as lat', 'baseLon as lon']).where('userId', '=', tradespersonId);
+const REVIEW = row.selectFrom('reviews').select('id').whereRef('reviews.jobId', '=', 'jobs.id');
+const QUOTES = row.selectFrom('quotes').select('id').whereRef('quotes.jobId', '=', 'jobs.id');
+const PROBLEMS = row
+  .selectFrom('problems')
+  .select(['id', 'status', 'shared'])
+  .whereRef('problems.jobId', '=', 'jobs.id')
+  .orderBy('problems.seq');
+const SUSPENDED_PARTIES = row
+  .selectFrom('users')
+  .select('id')
+  .where('users.id', 'in', [customerId, tradespersonId])
+  .where('suspensionReason', 'is not', null);
+
+const JOB_FACTS = [
+  row.fn.coalesce(storedParty(customerId), clientAsParty(row.ref('jobs.clientId'))).as('customer'),
+  storedParty(tradespersonId).as('tradesperson'),
+  jsonObjectFrom(BASE).as('base'),
+  addressLabelOf(customerId, {
+    addressLine: row.ref('jobs.addressLine'),
+    flat: row.ref('jobs.flat'),
+    lat: row.ref('jobs.lat'),
+    lon: row.ref('jobs.lon'),
+  }).as('addressLabel'),
+  row.exists(REVIEW).$castTo<boolean>().as('reviewed'),
+  row.exists(QUOTES).$castTo<boolean>().as('quoted'),
+  jsonArrayFrom(PROBLEMS).as('problems'),
+  row
+    .or([blockedBetween(customerId, tradespersonId), row.exists(SUSPENDED_PARTIES)])
+    .$castTo<boolean>()
+    .as('frozen'),
+] as const;
+
 export function selectJobs(db: Db): SelectQueryBuilder<Tables, 'jobs', StoredJob> {
-  return db
-    .selectFrom('jobs')
-    .select([...JOB_COLUMNS, 'jobs.id as jobId', 'clientId'])
-    .select((eb) => {
-      const [customerId, tradespersonId] = [
-        eb.ref('jobs.customerId').$notNull(),
-        eb.ref('jobs.tradespersonId'),
-      ];
-      const base = eb
-        .selectFrom('profiles')
-        .select(['baseLat as lat', 'baseLon as lon'])
-        .where('userId', '=', tradespersonId);
-      const review = eb.selectFrom('reviews').select('id').whereRef('reviews.jobId', '=', 'jobs.id');
-      const quote = eb.selectFrom('quotes').select('id').whereRef('quotes.jobId', '=', 'jobs.id');
-      const problems = eb
-        .selectFrom('problems')
-        .select(['id', 'status', 'shared'])
-        .whereRef('problems.jobId', '=', 'jobs.id')
-        .orderBy('problems.seq');
-      const suspended = eb
-        .selectFrom('users')
-        .select('id')
-        .where('users.id', 'in', [customerId, tradespersonId])
-        .where('suspensionReason', 'is not', null);
-      return [
-        eb.fn.coalesce(storedParty(customerId), clientAsParty(eb.ref('jobs.clientId'))).as('customer'),
-        storedParty(tradespersonId).as('tradesperson'),
-        jsonObjectFrom(base).as('base'),
-        addressLabelOf(customerId, {
-          addressLine: eb.ref('jobs.addressLine'),
-          flat: eb.ref('jobs.flat'),
-          lat: eb.ref('jobs.lat'),
-          lon: eb.ref('jobs.lon'),
-        }).as('addressLabel'),
-        eb.exists(review).$castTo<boolean>().as('reviewed'),
-        eb.exists(quote).$castTo<boolean>().as('quoted'),
-        jsonArrayFrom(problems).as('problems'),
-        eb
-          .or([blockedBetween(customerId, tradespersonId), eb.exists(suspended)])
-          .$castTo<boolean>()
-          .as('frozen'),
-      ];
-    });
+  return db.selectFrom('jobs').select([...JOB_COLUMNS, 'jobs.id as jobId', 'clientId', ...JOB_FACTS]);
 }
 
 export function storedParty(userId: IdOrColumn): RawBuilder<StoredParty> {

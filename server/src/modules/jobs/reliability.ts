@@ -28,9 +28,17 @@ interface Visit extends Pick<
 
 /** Of the confirmed visits whose time has passed, apart from those that fell through on the customer's side. */
 async function readJobsKept(db: Db, tradespersonId: string, now: Date): Promise<Reliability['jobsKept']> {
-  const promised = await db
+  const jobs = db
     .selectFrom('jobs')
-    .innerJoin('bookings', 'jobId', 'jobs.id')
+    .select(['id', 'seq', 'clientId'])
+    .where((is) => is.and({ tradespersonId, answer: 'confirmed' }))
+    .orderBy('seq', 'desc');
+  // With a plain join, a plan that was made for a few jobs would read every visit of thousands before it sorts them.
+  const promised = await db
+    .selectFrom(jobs.as('jobs'))
+    .crossJoinLateral((job) =>
+      job.selectFrom('bookings').selectAll().whereRef('jobId', '=', 'jobs.id').orderBy('bookings.seq').as('bookings'),
+    )
     .crossJoinLateral((visit) =>
       visit
         .selectFrom('jobEvents')
@@ -44,8 +52,6 @@ async function readJobsKept(db: Db, tradespersonId: string, now: Date): Promise<
     )
     .select(['jobId', 'clientId', 'status', 'slotStart', 'slotEnd', 'cancelCause', 'cancelSide', 'disputed'])
     .select(['kind', 'at'])
-    .where('jobs.tradespersonId', '=', tradespersonId)
-    .where('answer', '=', 'confirmed')
     .where('slotEnd', '<=', now)
     .where('cancelSide', 'is distinct from', 'customer')
     .orderBy('jobs.seq', 'desc')

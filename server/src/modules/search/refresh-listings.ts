@@ -1,5 +1,6 @@
 import type { Trade } from '@tradesman/contract/rules/trades';
 import { sql, type Insertable } from 'kysely';
+import { anyOfFew } from '../../db/expressions';
 import type { Trx } from '../../db/schema';
 import type { Listings } from '../../db/tables';
 import { diaryForSlots, toDiary, type StoredDiary } from '../diary/read-diary';
@@ -55,7 +56,7 @@ async function readSources(trx: Trx, ids: string[], now: Date): Promise<Source[]
         select array_agg(name order by seq) as service_names,
           min(duration_minutes) as shortest_minutes, max(duration_minutes) as longest_minutes
         from services where tradesperson_id = user_id) offered
-    where user_id = any(${ids}) and ${isVisible(id)}`.execute(trx);
+    where user_id = ${anyOfFew(ids)} and ${isVisible(id)}`.execute(trx);
   return rows;
 }
 

@@ -37,13 +37,15 @@ const DIARY_IS_FULL: Translated = {
 };
 
 /** A booking that is being moved has an id, so that it does not clash with itself. */
-interface ChosenTime extends Slot {
+interface Chooser {
   id?: string;
   customer: { id: string | null };
   tradesperson: { id: string };
   timezone: string;
   enquiry?: { urgent: boolean; status: EnquiryStatus };
 }
+
+type ChosenTime = Chooser & Slot;
 
 export function slotOf({ start, end }: Visit): Slot {
   const toMinute = (instant: string): Date => new Date(Math.floor(Date.parse(instant) / MINUTE) * MINUTE);
@@ -62,33 +64,48 @@ export async function requireChosenTime(db: Db, visit: ChosenTime, now: Date): P
   if (refusal) throw refusal;
 }
 
-/** A time that the tradesperson chooses may lie anywhere in the next year, but never over an active booking. */
-export async function refusalOfChosenTime(
-  db: Db,
-  visit: ChosenTime,
-  now: Date,
-): Promise<ApiError | undefined> {
-  const zone = zoneNamed(visit.timezone);
-  if (hasPassed(visit, now)) return new ApiError('slot_not_offered', { message: TIME_HAS_PASSED });
-  if (zone.dayOf(visit.slotStart.getTime()) > zone.dayOf(now.getTime()) + CHOOSABLE_DAYS_AHEAD)
-    return new ApiError('slot_not_offered', { message: TOO_FAR_AHEAD });
-  return (await overlapsAnother(db, visit)) ? new ApiError('slot_taken', { message: OVERLAPS }) : undefined;
+export async function refusalOfChosenTime(db: Db, visit: ChosenTime, now: Date): Promise<ApiError | undefined> {
+  return (await refusalsOfChosenTimes(db, visit, [visit], now))[0];
 }
 
-export async function overlapsAnother(
+/**
+ * A time that the tradesperson chooses may lie anywhere in the next year, but never over an active booking, nor over
+ * one that comes before it in the list.
+ */
+export async function refusalsOfChosenTimes(
   db: Db,
-  { id, tradesperson, slotStart, slotEnd }: ChosenTime,
-): Promise<boolean> {
-  const other = await db
+  chooser: Chooser,
+  slots: Slot[],
+  now: Date,
+): Promise<(ApiError | undefined)[]> {
+  const zone = zoneNamed(chooser.timezone);
+  const booked = await readBookedAmong(db, chooser, slots);
+  return slots.map(({ slotStart, slotEnd }, index) => {
+    if (hasPassed({ ...chooser, slotStart, slotEnd }, now))
+      return new ApiError('slot_not_offered', { message: TIME_HAS_PASSED });
+    if (zone.dayOf(slotStart.getTime()) > zone.dayOf(now.getTime()) + CHOOSABLE_DAYS_AHEAD)
+      return new ApiError('slot_not_offered', { message: TOO_FAR_AHEAD });
+    const taken = [...booked, ...slots.slice(0, index)];
+    const overlaps = taken.some((other) => other.slotStart < slotEnd && other.slotEnd > slotStart);
+    return overlaps ? new ApiError('slot_taken', { message: OVERLAPS }) : undefined;
+  });
+}
+
+export async function overlapsAnother(db: Db, visit: ChosenTime): Promise<boolean> {
+  return (await readBookedAmong(db, visit, [visit])).length > 0;
+}
+
+/** The active bookings that take any of the time from the first of these slots to the last. */
+async function readBookedAmong(db: Db, { id, tradesperson }: Chooser, slots: Slot[]): Promise<Slot[]> {
+  if (slots.length === 0) return [];
+  return db
     .selectFrom('bookings')
-    .select('id')
-    .where((is) => is.and({ tradespersonId: tradesperson.id, active: true }))
+    .select(['slotStart', 'slotEnd'])
+    .where((is) => is.and([is('tradespersonId', '=', tradesperson.id), is.ref('active')]))
     .where('id', 'is distinct from', id ?? null)
-    .where('slotStart', '<', slotEnd)
-    .where('slotEnd', '>', slotStart)
-    .limit(1)
-    .executeTakeFirst();
-  return other !== undefined;
+    .where('slotStart', '<', new Date(Math.max(...slots.map(({ slotEnd }) => slotEnd.getTime()))))
+    .where('slotEnd', '>', new Date(Math.min(...slots.map(({ slotStart }) => slotStart.getTime()))))
+    .execute();
 }
 
 export async function requireRoomForVisits(db: Db, job: StoredJob, more: number): Promise<void> {

@@ -57,10 +57,10 @@ export function notificationFor(
     when,
   };
   return {
+    userId,
     ...terms,
     ...('slotStart' in about ? { bookingId: about.id } : { bookingId: null, jobId: about.jobId }),
     ...(typeof title === 'string' ? { title } : { title: title(named), plainTitle: title(plain) }),
-    userId,
     body: capitalised(say(named), named),
     plainBody: capitalised(say(plain), plain),
   };

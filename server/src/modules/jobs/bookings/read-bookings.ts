@@ -76,22 +76,29 @@ const PROPOSALS = booking
   .$narrowType<{ status: Proposal['status'] }>()
   .orderBy('proposals.seq');
 
+// prettier-ignore
+export const BOOKING_COLUMNS = [
+  'bookings.id', 'bookings.seq', 'bookings.createdAt', 'updatedAt', 'dueAt', 'status', 'active', 'slotStart', 'slotEnd',
+  'slotAgreedAt', 'delayMinutes', 'reportedDelayMinutes', 'setOffAt', 'cancelReason', 'cancelCause', 'cancelSide',
+  'noShowSide', 'disputed', 'series', 'bookedAs',
+] as const;
+
+/** What a booking does not share with its job's others, for a query of `bookings` and `jobs`. */
+export const VISIT_FACTS = [
+  ...BOOKING_COLUMNS,
+  STATUS_HISTORY.as('statusHistory'),
+  EARLIER_JOBS.as('earlierJobs'),
+  EARLIER_REVIEW.as('earlierReview'),
+  LATER_MOVES.as('laterMoves'),
+  REPORTED_VISITS.as('reportedVisits'),
+  VISIT_INVOICED.as('visitInvoiced'),
+  jsonArrayFrom(PROPOSALS).as('proposals'),
+] as const;
+
 export function selectBookings(db: Db): SelectQueryBuilder<Tables, 'jobs' | 'bookings', StoredBooking> {
   return selectJobs(db)
     .innerJoin('bookings', 'bookings.jobId', 'jobs.id')
-    .select(['bookings.id', 'bookings.seq', 'bookings.createdAt', 'updatedAt', 'dueAt', 'status', 'active'])
-    .select(['slotStart', 'slotEnd', 'slotAgreedAt', 'delayMinutes', 'reportedDelayMinutes', 'setOffAt'])
-    .select(['cancelReason', 'cancelCause', 'cancelSide', 'noShowSide', 'disputed', 'series', 'bookedAs'])
-    .select([
-      STATUS_HISTORY.as('statusHistory'),
-      EARLIER_JOBS.as('earlierJobs'),
-      EARLIER_REVIEW.as('earlierReview'),
-      LATER_MOVES.as('laterMoves'),
-      REPORTED_VISITS.as('reportedVisits'),
-      VISIT_INVOICED.as('visitInvoiced'),
-      jsonArrayFrom(PROPOSALS).as('proposals'),
-      UNREAD_MESSAGES.as('unreadMessages'),
-    ]);
+    .select([...VISIT_FACTS, UNREAD_MESSAGES.as('unreadMessages')]);
 }
 
 export function readOwnBooking(db: Db, bookingId: string, caller: { id: string }): Promise<StoredBooking> {

@@ -3,78 +3,75 @@ import type { JobEvent } from '@tradesman/contract/rules/booking-state';
 import { isActive } from '@tradesman/contract/rules/booking-status';
 import { blur } from '@tradesman/contract/rules/distance';
 import { positionOf, type JobPlace } from '@tradesman/contract/rules/job-position';
-import { sql, type QueryCreator, type RawBuilder } from 'kysely';
+import { sql, type InsertQueryBuilder, type InsertResult, type QueryCreator, type RawBuilder } from 'kysely';
 import { anyOf } from '../../../db/expressions';
 import type { Tables, Trx } from '../../../db/schema';
 import { insertEvents } from '../job-events';
 import type { StoredJob } from '../read-jobs';
 import { firstReminderAt } from '../reminders/reminder-times';
-import type { StoredBooking } from './read-bookings';
+import { BOOKING_COLUMNS, type StoredBooking } from './read-bookings';
 import { writeSeries } from './write-series';
 
 // Every write to a booking is here, so that its reminders and its series always follow its status and its time.
 
 export type Slot = Pick<StoredBooking, 'slotStart' | 'slotEnd'>;
-type Changes = Partial<Pick<StoredBooking, 'status' | keyof Slot | keyof typeof NOTHING_YET>>;
+type Ending = 'cancelReason' | 'cancelCause' | 'cancelSide' | 'noShowSide' | 'disputed';
+type Changes = Partial<Pick<StoredBooking, 'status' | keyof Slot | 'slotAgreedAt' | keyof typeof ARRIVAL_UNTOLD | Ending>>;
 
 export type BookingChanges = Omit<Changes, 'status'>;
 
 /** What was said of the arrival does not hold for a new start. */
 export const ARRIVAL_UNTOLD = { delayMinutes: 0, reportedDelayMinutes: 0, setOffAt: null };
 
-const NOTHING_YET = {
-  ...ARRIVAL_UNTOLD,
-  slotAgreedAt: null,
-  cancelReason: null,
-  cancelCause: null,
-  cancelSide: null,
-  noShowSide: null,
-  disputed: false,
-};
-
 export type Step = Omit<JobEvent, 'at'>;
+export type NewSlot = Slot & { id?: string; bookedAs?: 'day' | 'look' };
 
 /**
- * The one way to put a booking in a diary. The last of its first steps gives its status.
- * It reads nothing, so it is safe inside a SERIALIZABLE transaction. If the job may have others, `writeSeries` follows.
+ * The one way to put bookings in a diary. The last of their first steps gives their status.
+ * It reads nothing, so it is safe inside a SERIALIZABLE transaction. If the job may have several, `writeSeries` follows.
  */
+export function insertBookings(
+  trx: QueryCreator<Tables>,
+  job: StoredJob,
+  slots: NewSlot[],
+  firstSteps: [Step, ...Step[]],
+  now: Date,
+): InsertQueryBuilder<Tables, 'bookings', InsertResult> {
+  const { status } = firstSteps.at(-1) ?? firstSteps[0];
+  const visits = slots.map(({ id = randomUUID(), ...slot }) => ({
+    id,
+    ...slot,
+    ...nearPosition(job),
+    jobId: job.jobId,
+    customerId: job.customer.id,
+    tradespersonId: job.tradesperson.id,
+    status,
+    slotAgreedAt: status === 'confirmed' ? now : null,
+    dueAt: firstReminderAt({ status, ...slot }, now),
+    createdAt: now,
+    updatedAt: now,
+  }));
+  return trx
+    .with('history', (query) => insertEvents(query, visits, takenAt(firstSteps, now)))
+    .insertInto('bookings')
+    .values(visits);
+}
+
+/** The same for a new job's only booking, which it gives as stored. */
 export async function addBooking(
   trx: QueryCreator<Tables>,
   job: StoredJob,
-  { id = randomUUID(), ...slot }: Slot & { id?: string; bookedAs?: 'day' | 'look' },
+  slot: Slot,
   firstSteps: [Step, ...Step[]],
   now: Date,
 ): Promise<StoredBooking> {
-  const { jobId, customer, tradesperson } = job;
-  const { status } = firstSteps.at(-1) ?? firstSteps[0];
-  const statusHistory = firstSteps.map((step) => ({ ...step, at: now.toISOString() }));
-  const visit = {
-    ...slot,
-    id,
-    jobId,
-    status,
-    slotAgreedAt: status === 'confirmed' ? now : null,
-    dueAt: firstReminderAt({ ...slot, status }, now),
-    createdAt: now,
-    updatedAt: now,
-  };
-  const added = await trx
-    .with('history', (query) => insertEvents(query, [visit], statusHistory))
-    .insertInto('bookings')
-    .values({ ...visit, ...nearPosition(job), customerId: customer.id, tradespersonId: tradesperson.id })
-    .returning(['seq', 'active'])
+  const added = await insertBookings(trx, job, [slot], firstSteps, now)
+    .returning(BOOKING_COLUMNS)
     .executeTakeFirstOrThrow();
-  return {
-    ...job,
-    ...NOTHING_YET,
-    ...visit,
-    ...added,
-    statusHistory,
-    series: null,
-    proposals: [],
-    unreadMessages: [],
-  };
+  return { statusHistory: takenAt(firstSteps, now), proposals: [], unreadMessages: [], ...job, ...added };
 }
+
+const takenAt = (steps: Step[], now: Date): JobEvent[] => steps.map((step) => ({ ...step, at: now.toISOString() }));
 
 /** After a job's position has changed. */
 export async function followJob(trx: Trx, job: JobPlace & { jobId: string }): Promise<void> {

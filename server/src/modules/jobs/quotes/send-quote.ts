@@ -13,7 +13,7 @@ import type { Trx } from '../../../db/schema';
 import { ApiError, invalidField } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
 import { dayOfDate, zoneNamed } from '../../../time/zone';
-import { requireChosenTime, slotOf } from '../bookings/chosen-times';
+import { refusalsOfChosenTimes, slotOf } from '../bookings/chosen-times';
 import { notifyParty } from '../bookings/notify-party';
 import { changeJob } from '../change-job';
 import { setLapse } from '../enquiries/write-enquiries';
@@ -107,8 +107,9 @@ function priceOf(terms: Terms, { agreedPrice, currency }: LoadedJob): Price {
 /** Gives them in order, to the minute. */
 async function checkVisits(trx: Trx, job: LoadedJob, visits: Visit[], now: Date): Promise<Visit[]> {
   const slots = visits.map(slotOf).sort((a, b) => a.slotStart.getTime() - b.slotStart.getTime());
+  const refusals = await refusalsOfChosenTimes(trx, job, slots, now);
   for (const [index, slot] of slots.entries()) {
-    await requireChosenTime(trx, { ...job, ...slot }, now);
+    if (refusals[index]) throw refusals[index];
     const next = slots[index + 1];
     if (next && next.slotStart < slot.slotEnd) throw invalidField('visits', OVERLAPS);
   }

@@ -44,8 +44,8 @@ export function reminderFor(
   const zone = zoneNamed(timezone);
   const dayOfVisit = new Date(zone.startOf(zone.dayOf(slotStart.getTime())));
   return {
-    ...notificationFor(booking, recipient, { kind, wording }),
     onceKey: reminderKey(kind, id, slotStart),
+    ...notificationFor(booking, recipient, { kind, wording }),
     // "Tomorrow" stops being true at midnight.
     alertUntil: at < dayOfVisit ? dayOfVisit : slotStart,
     topic: 'reminder',

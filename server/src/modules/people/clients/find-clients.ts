@@ -16,8 +16,7 @@ const LOOKS_LIKE_A_NUMBER = /^(?=.*\d)[\d\s+()./\p{Pd}]+$/u;
 const MOST_OF_A_NUMBER = 6;
 const MAX_ALIKE = 3;
 
-const NAME_WORDS = sql<string>`coalesce(
-  name_words, (select plain_words(display_name) collate "C" from users where id = clients.user_id))`;
+const NAME_WORDS = sql<string>`coalesce(name_words, (select plain_name from users where id = clients.user_id))`;
 
 export async function listClients(call: Call<Api['list']> & SharedPhones): Promise<Answer<Api['list']>> {
   const { db, caller, query } = call;
