@@ -1,12 +1,20 @@
 import type { Endpoint } from '@tradesman/contract/api/endpoint';
 import { errorReply } from '@tradesman/contract/api/errors';
 import fc from 'fast-check';
+import { newParties } from '../people';
 import { badImage, badJson, badValue, badValueLike } from './bad-values';
 import { call, endpoints, inputSchema, nameOf, PARTS, type RawRequest } from './endpoints';
-import { setScene, type Stage } from './scene';
+import { setScene, type Scene, type Stage } from './scene';
+import { SITUATIONS } from './situations';
 import { validRequest } from './valid-request';
 
-/** Sends every endpoint its valid request with one thing spoiled, `perEndpoint` times, and notes each wrong answer. */
+// They need the settings of a published app, a mailed code or another server.
+const NEVER_ACCEPTED = /^GET \/\.well-known\/|\/auth\/reset\/confirm$|\/calendars\/:id\/read$/;
+
+/**
+ * Sends every endpoint its valid request with one thing spoiled, `perEndpoint` times, and notes each wrong answer.
+ * It is a fault too if the unspoiled request is refused, since bad input then never got past the first checks.
+ */
 export async function sendBadInput(server: Stage, seed: number, perEndpoint: number) {
   const statuses: number[] = [];
   const faults: string[] = [];
@@ -14,21 +22,34 @@ export async function sendBadInput(server: Stage, seed: number, perEndpoint: num
 
   for (const [index, endpoint] of endpoints.entries()) {
     const takesInput = endpoint.upload ?? PARTS.some((part) => endpoint[part]);
-    const requests = fc.sample(spoiled(endpoint, validRequest(endpoint, scene)), {
+    const { valid, callers } = await arrange(server, scene, endpoint);
+    const requests = fc.sample(spoiled(endpoint, valid), {
       seed: seed * 1000 + index,
       numRuns: takesInput ? perEndpoint : 2,
       unbiased: true,
     });
-    const callers = scene.callersOf(endpoint);
-    for (const [turn, request] of requests.entries()) {
+    let isReached = NEVER_ACCEPTED.test(nameOf(endpoint));
+    for (const [turn, request] of [...requests, valid, valid].entries()) {
+      if (request === valid && isReached) break;
       const { status, body } = await call(server, endpoint, request, callers[turn % callers.length]?.token);
       statuses.push(status);
+      isReached ||= status < 300;
       if (status >= 500 || (status >= 400 && !errorReply.safeParse(body).success))
         faults.push(`${status} from ${nameOf(endpoint)} ${JSON.stringify(request).slice(0, 600)}`);
     }
+    if (!isReached) faults.push(`${nameOf(endpoint)} accepted nothing: give it a line in situations.ts`);
     if (endpoint.method !== 'GET' && !(await scene.isIntact())) scene = await setScene(server);
   }
   return { statuses, faults };
+}
+
+async function arrange(server: Stage, scene: Scene, endpoint: Endpoint) {
+  const situation = SITUATIONS[nameOf(endpoint)];
+  const { caller, ...fields } = (await situation?.(...(await newParties(server)), server)) ?? {};
+  return {
+    valid: validRequest(endpoint, { ...scene, fields: { ...scene.fields, ...fields } }),
+    callers: caller ? [caller] : scene.callersOf(endpoint),
+  };
 }
 
 function spoiled(endpoint: Endpoint, valid: RawRequest): fc.Arbitrary<RawRequest> {

@@ -27,7 +27,8 @@ export async function bookVisits(
   const slots = visits.map((visit): NewSlot => ({ id: visit.id, bookedAs, ...slotOf(visit) }));
   const fault = (await refusalsOfChosenTimes(trx, job, slots, now)).find(Boolean);
   if (fault) throw refusal ?? fault;
-  if (slots.length > 0) await insertBookings(trx, job, slots, [{ kind, by, status: 'confirmed' }], now).execute();
+  if (slots.length > 0)
+    await insertBookings(trx, job, slots, [{ kind, by, status: 'confirmed' }], now).execute();
   await writeSeries(trx, [job]);
   await stopAwaitingDates(trx, job.jobId);
 }

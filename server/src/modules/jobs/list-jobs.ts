@@ -68,14 +68,12 @@ function selectFruitless(db: Db, { id, role }: Party, now: Date): JobIds {
   // A customer's enquiry ends when all of its jobs have. A tradesperson knows only of their own.
   const unit = role === 'customer' ? 'id' : 'jobId';
   const own = db.selectFrom('enquiries').where(PARTY_COLUMN[role], '=', id);
-  const fruitful = own
-    .select(unit)
-    .where((is) =>
-      is.or([
-        is('jobId', 'in', selectUnsettled(db, { id, role }, now)),
-        // The offset keeps PostgreSQL from hashing every booking that there is.
-        sql<boolean>`exists (select from bookings where job_id = enquiries.job_id offset 0)`,
-      ]),
-    );
+  const fruitful = own.select(unit).where((is) =>
+    is.or([
+      is('jobId', 'in', selectUnsettled(db, { id, role }, now)),
+      // The offset keeps PostgreSQL from hashing every booking that there is.
+      sql<boolean>`exists (select from bookings where job_id = enquiries.job_id offset 0)`,
+    ]),
+  );
   return own.select('jobId').where(unit, 'not in', fruitful);
 }

@@ -51,7 +51,13 @@ export async function loadJobs(db: Db, jobIds: string[], now: Date): Promise<Loa
     .select(ENQUIRY_COLUMNS)
     .where('jobId', '=', ids)
     .execute();
-  const visits = await db.selectFrom('jobs').innerJoin('bookings', 'bookings.jobId', 'jobs.id').select([...VISIT_FACTS, 'jobId']).where('jobs.id', '=', ids).orderBy('slotStart').execute();
+  const visits = await db
+    .selectFrom('jobs')
+    .innerJoin('bookings', 'bookings.jobId', 'jobs.id')
+    .select([...VISIT_FACTS, 'jobId'])
+    .where('jobs.id', '=', ids)
+    .orderBy('slotStart')
+    .execute();
   const quotes = await readQuotes(db, ids, now);
   const invoices = await readInvoiceSummaries(db, ids);
   for (const enquiry of enquiries)

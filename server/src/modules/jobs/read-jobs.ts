@@ -53,7 +53,10 @@ export const PARTY_COLUMN = { customer: 'customerId', tradesperson: 'tradesperso
 const row = expressionBuilder<Tables, 'jobs'>();
 const [customerId, tradespersonId] = [row.ref('jobs.customerId').$notNull(), row.ref('jobs.tradespersonId')];
 
-const BASE = row.selectFrom('profiles').select(['baseLat as lat', 'baseLon as lon']).where('userId', '=', tradespersonId);
+const BASE = row
+  .selectFrom('profiles')
+  .select(['baseLat as lat', 'baseLon as lon'])
+  .where('userId', '=', tradespersonId);
 const REVIEW = row.selectFrom('reviews').select('id').whereRef('reviews.jobId', '=', 'jobs.id');
 const QUOTES = row.selectFrom('quotes').select('id').whereRef('quotes.jobId', '=', 'jobs.id');
 const PROBLEMS = row

@@ -37,7 +37,12 @@ async function readJobsKept(db: Db, tradespersonId: string, now: Date): Promise<
   const promised = await db
     .selectFrom(jobs.as('jobs'))
     .crossJoinLateral((job) =>
-      job.selectFrom('bookings').selectAll().whereRef('jobId', '=', 'jobs.id').orderBy('bookings.seq').as('bookings'),
+      job
+        .selectFrom('bookings')
+        .selectAll()
+        .whereRef('jobId', '=', 'jobs.id')
+        .orderBy('bookings.seq')
+        .as('bookings'),
     )
     .crossJoinLateral((visit) =>
       visit

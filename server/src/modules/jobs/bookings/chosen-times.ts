@@ -64,7 +64,11 @@ export async function requireChosenTime(db: Db, visit: ChosenTime, now: Date): P
   if (refusal) throw refusal;
 }
 
-export async function refusalOfChosenTime(db: Db, visit: ChosenTime, now: Date): Promise<ApiError | undefined> {
+export async function refusalOfChosenTime(
+  db: Db,
+  visit: ChosenTime,
+  now: Date,
+): Promise<ApiError | undefined> {
   return (await refusalsOfChosenTimes(db, visit, [visit], now))[0];
 }
 

@@ -16,7 +16,9 @@ import { writeSeries } from './write-series';
 
 export type Slot = Pick<StoredBooking, 'slotStart' | 'slotEnd'>;
 type Ending = 'cancelReason' | 'cancelCause' | 'cancelSide' | 'noShowSide' | 'disputed';
-type Changes = Partial<Pick<StoredBooking, 'status' | keyof Slot | 'slotAgreedAt' | keyof typeof ARRIVAL_UNTOLD | Ending>>;
+type Changes = Partial<
+  Pick<StoredBooking, 'status' | keyof Slot | 'slotAgreedAt' | keyof typeof ARRIVAL_UNTOLD | Ending>
+>;
 
 export type BookingChanges = Omit<Changes, 'status'>;
 
@@ -71,7 +73,8 @@ export async function addBooking(
   return { statusHistory: takenAt(firstSteps, now), proposals: [], unreadMessages: [], ...job, ...added };
 }
 
-const takenAt = (steps: Step[], now: Date): JobEvent[] => steps.map((step) => ({ ...step, at: now.toISOString() }));
+const takenAt = (steps: Step[], now: Date): JobEvent[] =>
+  steps.map((step) => ({ ...step, at: now.toISOString() }));
 
 /** After a job's position has changed. */
 export async function followJob(trx: Trx, job: JobPlace & { jobId: string }): Promise<void> {
