@@ -109,9 +109,8 @@ test('it starts from the quotes that stand, less each invoice that stands', () =
 
 test('a "from" price and a proposed one include the usual tax', () => {
   expect(nextInvoice({ ...NEW_JOB, priceFrom: 70 }, HABITS)).toEqual(inEuros(line('Garden wall', 70)));
-  const proposed = accepting(NEW_JOB, inEuros(line('Garden wall', 95, 0)));
-  const bookings = [{ status: 'cancelled', acceptedProposals: [{ id: '0' }] }];
-  expect(linesOf({ ...proposed, bookings })).toEqual([line('Garden wall', 95)]);
+  const proposed = accepting(NEW_JOB, { ...inEuros(line('Garden wall', 95, 0)), proposed: true });
+  expect(linesOf(proposed)).toEqual([line('Garden wall', 95)]);
 });
 
 test('without an agreed price, only a deposit leaves something to start from', () => {
@@ -138,7 +137,7 @@ test.each([
   const job = {
     ...accepting(NEW_JOB, inEuros(line('Call-out', 60))),
     urgentRates: { calloutFee: 60, hourlyRate: 50, currency: 'EUR' },
-    bookings: [{ status: 'completed', statusHistory, durationMinutes: 60, acceptedProposals: [] }],
+    bookings: [{ status: 'completed', statusHistory, durationMinutes: 60 }],
   };
   expect(linesOf(job)).toEqual([line('Call-out', 60), line('Hours of work', 50, 20, hours)]);
   expect(linesOf(accepting(job, inEuros(line('All in', 200)), false))).toEqual([line('All in', 200)]);

@@ -1,7 +1,8 @@
+import { nextInvoice } from '@tradesman/contract/rules/next-invoice';
 import { expect, test } from 'vitest';
 import { newInvoice } from '../support/invoices';
 import { afterNoon, newBooking, newOwnJob, newParties } from '../support/people';
-import { quoteOf } from '../support/quotes';
+import { accept, complete, quoteOf } from '../support/quotes';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -31,3 +32,22 @@ test('the usual tax and lines come from invoices as well as quotes', async () =>
     lines: [tap, { description: 'Labour', unitPrice: 300 }],
   });
 });
+
+test.each(['before', 'after'])(
+  'a proposed price accepted %s Complete is invoiced with the usual tax',
+  async (when) => {
+    const [customer, plumber] = await newParties(server);
+    const booking = await newBooking(customer, plumber, { status: 'confirmed' });
+    await plumber.post(`/jobs/${booking.jobId}/quotes`, quoteOf(300));
+    const proposed = await plumber.post(`/bookings/${booking.id}/proposals`, { price: 95 });
+    if (when === 'before') await accept(customer, proposed);
+    await complete(plumber, booking);
+    if (when === 'after') await accept(customer, proposed);
+
+    const { latest } = await plumber.get('/me/usual-prices');
+    const job = await plumber.get(`/jobs/${booking.jobId}`);
+    expect(nextInvoice(job, { ...latest!, language: 'en' })?.lines).toMatchObject([
+      { unitPrice: 95, taxRate: 20 },
+    ]);
+  },
+);

@@ -19,6 +19,7 @@ export const quote = pricedLinesOut.extend({
   visits: z.array(slot),
   lookOnly: z.boolean(),
   adds: z.boolean(),
+  proposed: z.boolean().describe('It began as a price proposed on a booking, which says nothing of tax.'),
   agreedTotal: z
     .number()
     .nullable()

@@ -100,9 +100,8 @@ function isFixedPrice({ agreedPrice }: Job, parts: PricedLines[]): boolean {
 
 /** The accepted quotes that make up the agreed total, found from the last one back. A bare price is one line. */
 function agreedParts(job: Job, habits: Habits): PricedLines[] {
-  const proposed = job.bookings.flatMap(({ acceptedProposals }) => acceptedProposals.map(({ id }) => id));
   const latestFirst = job.quotes
-    .filter(({ id, status }) => status === 'accepted' && !proposed.includes(id))
+    .filter(({ status, proposed }) => status === 'accepted' && !proposed)
     .reverse();
 
   const quotes: Quote[] = [];

@@ -36,6 +36,7 @@ export function priceAsQuote(
     adds: false,
     lookOnly: false,
     overlaps: false,
+    proposed: true,
     newDatesAsked: false,
     awaitsDates: false,
     streetShared: bookingStatus !== 'requested' && !booking.contactEnded,

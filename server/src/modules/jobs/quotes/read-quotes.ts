@@ -10,7 +10,11 @@ export const QUOTE_COLUMNS = [
 export interface StoredQuote extends Pick<Selectable<Tables['quotes']>, (typeof QUOTE_COLUMNS)[number]> {
   /** It is open, and an active booking has taken part of one of its visits. */
   overlaps: boolean;
+  proposed?: boolean;
 }
+
+/** Of the query's row of `quotes`. A proposed price that outlives its visit keeps its id. */
+export const WAS_PROPOSED = sql<boolean>`(select count(*) > 0 from proposals where proposals.id = quotes.id)`;
 
 const OVERLAPS = sql<boolean>`quotes.status = 'open' and exists (
   select from jsonb_to_recordset(visits) as visit (start timestamptz, "end" timestamptz), bookings
@@ -20,7 +24,7 @@ const OVERLAPS = sql<boolean>`quotes.status = 'open' and exists (
 export async function readQuotes(db: Db, jobIds: Expression<string>, now: Date): Promise<StoredQuote[]> {
   const quotes = await db
     .selectFrom('quotes')
-    .select([...QUOTE_COLUMNS, OVERLAPS.as('overlaps')])
+    .select([...QUOTE_COLUMNS, OVERLAPS.as('overlaps'), WAS_PROPOSED.as('proposed')])
     .where('jobId', '=', jobIds)
     .orderBy('seq')
     .execute();

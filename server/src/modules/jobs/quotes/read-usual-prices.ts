@@ -3,6 +3,7 @@ import type { PricedLines } from '@tradesman/contract/rules/totals';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/schema';
 import type { Call } from '../../../http/route';
+import { WAS_PROPOSED } from './read-quotes';
 
 const READ_OF_EACH_KIND = 50;
 const LINES_GIVEN = 200;
@@ -46,7 +47,7 @@ function latestQuotes(db: Db, tradespersonId: string): Promise<Paper[]> {
     .leftJoin('enquiries', 'enquiries.jobId', 'quotes.jobId')
     .select(['currency', 'pricesIncludeTax', 'lines', 'quotes.createdAt'])
     .where('quotes.tradespersonId', '=', tradespersonId)
-    .where(sql<boolean>`lines <> '[]'`)
+    .where(sql<boolean>`lines <> '[]' and not ${WAS_PROPOSED}`)
     // An urgent call has prices of its own.
     .where('urgent', 'is not', true)
     .orderBy('quotes.seq', 'desc')

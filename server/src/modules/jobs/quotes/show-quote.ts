@@ -26,6 +26,7 @@ export function showQuote(quote: StoredQuote, job: LoadedJob, now: Date): Quote 
     ...totalsOf(quote),
     lines: lines.map((line) => ({ ...line, amount: amountOf(line, quote.currency) })),
     visits: visits.map(({ start, end }) => toSlot(zone, Date.parse(start), Date.parse(end))),
+    proposed: quote.proposed ?? false,
     urgentRates: job.urgentRates,
     datesTaken: status === 'open' && hasLostItsDates(quote, job, now),
     validUntil: dateOfDay(zone.dayOf(expiresAt.getTime() - 1)),

@@ -12,7 +12,7 @@ export const WORDLESS_QUOTE = {
 };
 
 export async function addQuote(trx: Trx, job: StoredJob, quote: StoredQuote, now: Date): Promise<void> {
-  const { overlaps, lines, visits, ...columns } = quote;
+  const { overlaps, proposed, lines, visits, ...columns } = quote;
   await replaceOpenQuotes(trx, job.jobId, { price: lines.length > 0, visits: visits.length > 0 }, now);
   await trx
     .insertInto('quotes')
