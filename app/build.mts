@@ -1,4 +1,5 @@
 // Builds the browser app into dist/, with its first paint, a service worker and compressed copies of its files.
+// Its arguments go to `expo export`.
 import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
@@ -12,10 +13,11 @@ import { minifyScripts } from './minify-scripts.mjs';
 import { firstPaint } from './web-page/first-paint.mjs';
 import { HOME_SCREEN_TAGS, manifestOf } from './web-page/home-screen.mjs';
 
-execSync('expo export --platform web --no-minify --source-maps', {
+execSync(`expo export --platform web --no-minify --source-maps ${process.argv.slice(2).join(' ')}`, {
   stdio: 'inherit',
   // The built app talks to the server that serves it, whatever address is set for phones.
   env: {
+    NODE_OPTIONS: '--max-semi-space-size=128',
     ...process.env,
     EXPO_PUBLIC_API_URL: '',
     EXPO_NO_DOTENV: '1',

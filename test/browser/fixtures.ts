@@ -1,17 +1,21 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { test as base, expect, type BrowserContextOptions, type Page, type WebError } from '@playwright/test';
 import { mapStyle } from '@tradesman/dev/stand-ins/map-style';
 import { landTile } from '@tradesman/dev/stand-ins/map-tiles';
+import type { Settings } from '@tradesman/server/context';
 import { serveWebApp } from '@tradesman/server/http/web-app';
 import { BUILT_APP } from '../support/built-app';
 import type { Person } from '../support/people';
 import { startSharedServer, type SharedServer } from '../support/shared-server';
-import type { Overrides, TestServer } from '../support/test-server';
+import type { TestServer } from '../support/test-server';
 import { lendPhones, type Loan, type Phones } from './phones';
 
 export { expect };
 
 interface Fixtures {
+  /** Only the settings that a running server reads afresh. */
+  serverSettings: Partial<Pick<Settings, 'termsUrl' | 'privacyUrl' | 'contactEmail'>>;
   /** The real server with the built app. Each test finds it at `THURSDAY_NOON`, with no accounts and no mail. */
   server: TestServer;
   /** Opens the app on a phone of its own, signed in as `person` unless that is null. */
@@ -19,21 +23,19 @@ interface Fixtures {
 }
 
 interface WorkerFixtures {
-  /** A file that sets these gets workers of its own. */
-  serverSettings: Overrides['settings'];
   sharedServer: SharedServer;
   borrowPhone: Phones;
 }
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
-  serverSettings: [{}, { option: true, scope: 'worker' }],
+  serverSettings: [{}, { option: true }],
 
   sharedServer: [
-    async ({ serverSettings }, provide) => {
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
       // The first tile blocks this process while it indexes every coast, which could time out a test's queries.
       landTile({ zoom: 0, x: 0, y: 0 });
       const server = await startSharedServer({
-        settings: serverSettings,
         prepare({ http, context }) {
           serveWebApp(http, BUILT_APP);
           http.register(mapStyle, { db: context.db });
@@ -50,7 +52,8 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  async server({ sharedServer }, provide) {
+  async server({ sharedServer, serverSettings }, provide) {
+    Object.assign(sharedServer.settings, serverSettings);
     await provide(sharedServer);
     await sharedServer.reset();
     sharedServer.checkLog();
@@ -60,7 +63,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     const loans: Loan[] = [];
     const uncaught: Error[] = [];
     const noteUncaught = (failure: WebError) => uncaught.push(failure.error());
-    await provide(async (person, path = '/', device) => {
+    await provide(async (person, path = '/', { viewport, ...device } = {}) => {
       const stored = person && {
         token: person.token,
         'account.user': JSON.stringify(await person.get('/me')),
@@ -68,6 +71,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       const loan = await borrowPhone(stored ?? {}, device);
       loans.push(loan);
       const page = await loan.context.on('weberror', noteUncaught).newPage();
+      if (viewport) await page.setViewportSize(viewport);
       await page.goto(`${server.url}/app${path}`);
       return page;
     });
@@ -85,14 +89,18 @@ export function shown(page: Page, text: string | RegExp) {
 }
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
+declare const axe: typeof import('axe-core');
 
 export async function expectAccessible(page: Page, onlyRule?: string) {
-  // Each check would otherwise send the page axe's whole source again, twice.
-  const axeSource = (await page.evaluate(() => 'axe' in window)) ? 'null' : undefined;
-  // Legacy mode saves opening a second page for each check, which only frames need.
-  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode();
-  // Describing every element that passes takes longer than checking it.
-  axe.options({ resultTypes: ['violations'] });
-  const { violations } = await (onlyRule ? axe.withRules(onlyRule) : axe.withTags(WCAG_AA)).analyze();
-  expect(violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))).toEqual([]);
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(AXE);
+  const faults = await page.evaluate(
+    async (runOnly) => {
+      // Describing every element that passes takes longer than checking it.
+      const { violations } = await axe.run({ runOnly, resultTypes: ['violations'], selectors: false });
+      return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+    },
+    onlyRule ? [onlyRule] : WCAG_AA,
+  );
+  expect(faults).toEqual([]);
 }

@@ -32,7 +32,7 @@ export function lendPhones(browser: Browser, origin: string) {
   }
 
   async function wipe({ context, keeper }: Phone) {
-    await Promise.all(context.pages().map((page) => page !== keeper && page.close()));
+    for (const page of context.pages()) if (page !== keeper) await page.close();
     await context.setOffline(false);
     const devTools = await context.newCDPSession(keeper);
     await devTools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
@@ -64,8 +64,8 @@ export function lendPhones(browser: Browser, origin: string) {
     return { context, giveBack: () => context.close() };
   }
 
-  return (stored: Stored, device?: BrowserContextOptions) =>
-    device ? lendSpecial(stored, device) : lendUsual(stored);
+  return (stored: Stored, device: BrowserContextOptions = {}) =>
+    Object.keys(device).length > 0 ? lendSpecial(stored, device) : lendUsual(stored);
 }
 
 function onCall(target: any, methods: RegExp, listener: () => void) {

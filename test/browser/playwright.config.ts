@@ -3,6 +3,7 @@ import { thriftyChromium } from '../support/chromium';
 
 export default defineConfig({
   globalSetup: '../support/template-database.ts',
+  fullyParallel: true,
   // These tests often wait, so three suit even two cores. Each has a server, with a dozen of PostgreSQL's connections.
   workers: 3,
   forbidOnly: true,

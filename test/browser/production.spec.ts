@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { chromium, expect, test, type BrowserContext, type Page } from '@playwright/test';
+import { chromium, type BrowserContext, type Page } from '@playwright/test';
 import { DAY } from '@tradesman/contract/rules/durations';
 import { migrate } from '@tradesman/server/db/migrate';
 import { thriftyChromium } from '../support/chromium';
@@ -16,7 +16,7 @@ import {
   press,
   timesOffered,
 } from './controls';
-import { shown } from './fixtures';
+import { expect, shown, test } from './fixtures';
 
 const DESCRIPTION = 'The pipe under the kitchen sink drips.';
 

@@ -2,7 +2,7 @@ import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { APP_FOLDER, expo } from './expo';
+import { APP_FOLDER, expo, hermesBytecodeOf } from './expo';
 
 const SERVER_URL = 'https://booking.example';
 const HERMES_MAGIC = 'c61fbc03c103191f';
@@ -10,27 +10,36 @@ const HERMES_MAGIC = 'c61fbc03c103191f';
 let folder: string;
 beforeAll(async () => {
   folder = await mkdtemp(join(tmpdir(), 'tradesman-'));
+  // As in a build by Xcode or Gradle, Metro's script is not minified, and Hermes compiles it afterwards.
+  const asForHermes = ['-p', 'ios', '-p', 'android', '--no-minify', '--no-bytecode', '--source-maps'];
   // Other tests keep the cores busy, and each further worker would have to warm up a Babel of its own.
-  const options = ['-p', 'ios', '-p', 'android', '--max-workers', '1', '--source-maps'];
-  await expo(APP_FOLDER, ['export', ...options, '--output-dir', folder], { EXPO_PUBLIC_API_URL: SERVER_URL });
+  await expo(APP_FOLDER, ['export', ...asForHermes, '--max-workers', '1', '--output-dir', folder], {
+    EXPO_PUBLIC_API_URL: SERVER_URL,
+  });
 }, 900_000);
 afterAll(() => rm(folder, { recursive: true }));
 
-async function filesOf(platform: string, extension: string) {
+async function pathsOf(platform: string, extension: string) {
   const scripts =
     platform === 'web' ? join(APP_FOLDER, 'source-maps') : join(folder, '_expo/static/js', platform);
   const names = (await readdir(scripts)).filter((name) => name.endsWith(extension));
-  return Promise.all(names.map((name) => readFile(join(scripts, name))));
+  return names.map((name) => join(scripts, name));
+}
+
+async function mapsOf(platform: string) {
+  const paths = await pathsOf(platform, '.map');
+  return Promise.all(paths.map(async (path) => JSON.parse(await readFile(path, 'utf8'))));
 }
 
 async function sourcesOf(platform: string): Promise<string[]> {
-  return (await filesOf(platform, '.map')).flatMap((map) => JSON.parse(String(map)).sources);
+  return (await mapsOf(platform)).flatMap((map) => map.sources);
 }
 
 test.each(['ios', 'android'])(
-  'the %s bundle is Hermes bytecode, with the server’s address',
+  'the %s bundle compiles to Hermes bytecode, with the server’s address',
   async (platform) => {
-    const [bundle] = await filesOf(platform, '.hbc');
+    const [script] = await pathsOf(platform, '.js');
+    const bundle = await hermesBytecodeOf(script);
     expect(bundle.subarray(0, 8).toString('hex')).toBe(HERMES_MAGIC);
     expect(bundle.includes(SERVER_URL)).toBe(true);
   },
@@ -62,7 +71,7 @@ test('only the phones’ bundles hold the keyboard controller and Reanimated', a
 });
 
 test('the web app’s entry holds no screen but Welcome, no schema, and every sentence that it asks for', async () => {
-  const maps = (await filesOf('web', '.map')).map((map) => JSON.parse(String(map)));
+  const maps = await mapsOf('web');
   const entry = maps.find(({ sources }) => sources.includes('/app/index.web.ts'));
   const found = (pattern: RegExp, texts: string[] = entry.sources) =>
     [...new Set(texts.flatMap((text) => text.match(pattern) ?? []))].sort();

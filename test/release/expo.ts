@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
@@ -22,4 +23,13 @@ export function expo(cwd: string, args: string[], settings = {}) {
       ...settings,
     },
   });
+}
+
+const HERMESC = { darwin: 'osx-bin/hermesc', linux: 'linux64-bin/hermesc', win32: 'win64-bin/hermesc.exe' };
+
+/** By React Native's own compiler, without its optimiser, which takes five times as long as the rest. */
+export async function hermesBytecodeOf(script: string) {
+  const compiler = createRequire(APP_FOLDER).resolve(`hermes-compiler/hermesc/${HERMESC[process.platform]}`);
+  await promisify(execFile)(compiler, ['-emit-binary', '-O0', '-w', '-out', `${script}.hbc`, script]);
+  return readFile(`${script}.hbc`);
 }

@@ -13,13 +13,11 @@ const KEY = { 'idempotency-key': 'only-once' };
 const HOME = { line: '12 Rue Exemple', city: 'Paris', ...PARIS };
 
 async function countRows() {
-  const counts = {};
-  for (const table of await tableNames(server.db)) {
+  const counts = (await tableNames(server.db))
     // Background work adds to these in its own time.
-    if (!table.startsWith('public.') || /rate_limits|worker_heartbeats/.test(table)) continue;
-    counts[table] = (await sql`select count(*) from ${sql.table(table)}`.execute(server.db)).rows;
-  }
-  return counts;
+    .filter((table) => table.startsWith('public.') && !/rate_limits|worker_heartbeats/.test(table))
+    .map((table) => `(select count(*) from ${table}) as "${table}"`);
+  return (await sql.raw(`select ${counts.join(', ')}`).execute(server.db)).rows;
 }
 
 test.each(creatingEndpoints.map((endpoint) => [nameOf(endpoint), endpoint] as const))(

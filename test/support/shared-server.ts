@@ -25,6 +25,7 @@ export async function startSharedServer({ prepare, ...overrides }: Overrides) {
       prepare?.(built);
     },
   });
+  const usualSettings = { ...server.settings };
 
   async function reset() {
     // A request carries on after its caller has hung up, and must not write into the next test's data.
@@ -32,6 +33,7 @@ export async function startSharedServer({ prepare, ...overrides }: Overrides) {
     writes.length = 0;
     await emptyQueue(server);
     await emptyTables(server.db);
+    Object.assign(server.settings, usualSettings);
     server.mailbox.items.length = 0;
     server.clock.stopAt(new Date(THURSDAY_NOON));
   }

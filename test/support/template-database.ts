@@ -1,5 +1,7 @@
-import { createDatabase, databaseName, dropDatabase, withDatabaseName } from '@tradesman/dev/postgres';
+import { databaseName, dropDatabase, withDatabaseName } from '@tradesman/dev/postgres';
+import { withPatientDatabase } from '@tradesman/server/db/database';
 import { migrate } from '@tradesman/server/db/migrate';
+import { sql } from 'kysely';
 import { createEmptyDatabase, scratchName } from './empty-database';
 import { loadTestPlaces } from './places';
 
@@ -19,7 +21,12 @@ export default async function createTemplate() {
 
 export async function copyTemplate() {
   const template = process.env.TEMPLATE_DATABASE_URL!;
-  const url = withDatabaseName(template, scratchName());
-  await createDatabase(url, databaseName(template));
+  const name = scratchName();
+  const url = withDatabaseName(template, name);
+  await withPatientDatabase(withDatabaseName(url, 'postgres'), async (db) => {
+    await sql.raw(`create database ${name} template ${databaseName(template)}`).execute(db);
+    // No test stops PostgreSQL, so none need wait for its disk.
+    await sql.raw(`alter database ${name} set synchronous_commit = off`).execute(db);
+  });
   return url;
 }

@@ -61,6 +61,7 @@ export async function startTestServer({ prepare, now = THURSDAY_NOON, ...overrid
 
   return {
     url,
+    settings,
     databaseUrl: settings.databaseUrl,
     db: server.context.db,
     clock,
