@@ -25,7 +25,11 @@ export function expo(cwd: string, args: string[], settings = {}) {
   });
 }
 
-const HERMESC = { darwin: 'osx-bin/hermesc', linux: 'linux64-bin/hermesc', win32: 'win64-bin/hermesc.exe' };
+const HERMESC: Record<string, string> = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
 
 /** By React Native's own compiler, without its optimiser, which takes five times as long as the rest. */
 export async function hermesBytecodeOf(script: string) {
