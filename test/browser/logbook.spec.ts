@@ -1,3 +1,4 @@
+import { newInvoice } from '../support/invoices';
 import { MONDAY_TEN, newBooking, newParties } from '../support/people';
 import { addPhoto, button, field, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
@@ -8,7 +9,7 @@ test('what was done goes from the Dashboard to the logbook, which finds it and b
 }) => {
   const [customer, plumber] = await newParties(server);
   await newBooking(customer, plumber, { status: 'completed', addressLine: '8 Avenue Émile, Paris' });
-  await newBooking(customer, plumber, { status: 'in_progress' });
+  const { jobId } = await newBooking(customer, plumber, { status: 'in_progress' });
   await server.travelTo(MONDAY_TEN);
   const [van, home] = await Promise.all([openApp(plumber), openApp(customer, '/bookings')]);
   await pick(home, 'tab', 'History');
@@ -26,6 +27,12 @@ test('what was done goes from the Dashboard to the logbook, which finds it and b
   await expect(button(home, '1 photo')).toBeVisible();
   await expect(button(home, 'Fix a leak is due in April')).toBeVisible();
   await expectAccessible(home);
+
+  // Beside Leave review and Book again, the card has room for one more button.
+  await newInvoice(plumber, jobId);
+  await expect(button(home, 'Invoice')).toBeVisible();
+  await expect(button(home, '1 photo')).toBeHidden();
+
   await field(home, 'Search past jobs').fill('stopc');
   await expect(cards).toHaveText([/stopcock/]);
   await press(home, 'Address, All addresses');

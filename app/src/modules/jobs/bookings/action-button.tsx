@@ -3,6 +3,9 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Button } from '../../../ui/button';
 import { useBookingWords } from './use-booking-words';
 
+/** Labelled ones, on a card or a booking. The rest of its actions are in the booking's menu. */
+export const MAX_BUTTONS = 3;
+
 /** Something that can be done with a booking, from a button or from its menu. */
 export interface Action {
   label: string;

@@ -16,6 +16,7 @@ import { Stack } from '../../../ui/stack';
 import { BookingInvoices } from '../../billing/invoice-cards';
 import { useInvoiceAction } from '../../billing/use-invoice-action';
 import { ClashBanner } from '../../diary/request-clash';
+import { MAX_BUTTONS } from '../../jobs/bookings/action-button';
 import { promptFor } from '../../jobs/bookings/offers';
 import { RequestFacts } from '../../jobs/bookings/request-facts';
 import { useBookingActions } from '../../jobs/bookings/use-booking-actions';
@@ -40,9 +41,6 @@ import { useMainAction } from './main-action';
 import { OtherParty } from './other-party';
 import { Timeline } from './timeline';
 import { useOtherActions } from './use-other-actions';
-
-// The rest of a booking's actions are in its menu.
-const MAX_BUTTONS = 3;
 
 export function BookingDetailScreen(): ReactNode {
   const { t } = useTranslation('bookings');

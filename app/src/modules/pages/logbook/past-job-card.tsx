@@ -12,7 +12,7 @@ import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { SIZE, space } from '../../../ui/tokens';
-import type { Action } from '../../jobs/bookings/action-button';
+import { MAX_BUTTONS, type Action } from '../../jobs/bookings/action-button';
 import { BookingSummary } from '../../jobs/bookings/booking-summary';
 import { useNextSteps } from '../../jobs/bookings/next-steps';
 import { useBookingWords } from '../../jobs/bookings/use-booking-words';
@@ -44,10 +44,11 @@ export function PastJobCard({ job, namesAddress }: { job: PastJob; namesAddress:
     label: t('photos', { count: photoCount }),
     onPress: () => router.push(`/booking/${job.id}`),
   };
-  const kept = [...(invoiceIds.length > 0 ? [invoices] : []), ...(photoCount > 0 ? [photos] : [])].map(
-    toButton,
-  );
   const steps = Object.values(useNextSteps(job, true)).map(toButton);
+  // The photos give way first, since the card itself opens the same screen.
+  const kept = [...(invoiceIds.length > 0 ? [invoices] : []), ...(photoCount > 0 ? [photos] : [])]
+    .slice(0, MAX_BUTTONS - steps.length)
+    .map(toButton);
   const [beside, below] =
     kept.length + steps.length <= FIT_BESIDE_COST ? [[...kept, ...steps], []] : [kept, steps];
   return (
