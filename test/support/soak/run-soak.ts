@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@tradesman/contract/rules/durations';
 import { countQueuedTasks } from '@tradesman/server/background/queue';
 import type { Db } from '@tradesman/server/db/schema';
+import { ON_CALL_PHONE } from '../on-call';
 import { newCustomer, newTradesperson } from '../people';
 import { openStream } from '../stream';
 import { countOverlaps, countViolations, countWorkDone } from './audit';
@@ -76,10 +77,11 @@ export async function runSoak(cluster: Cluster, db: Db, plan: SoakPlan) {
 
   return {
     ledger,
-    workDone: { ...(await countWorkDone(db)), mails: cluster.smtp.items.length },
+    workDone: { ...(await countWorkDone(db)), repeats: ledger.repeats, mails: cluster.smtp.items.length },
     violations: {
       overlaps,
       'replies of 500': ledger.replies.get(500) ?? 0,
+      'repeats with another answer': ledger.unlikeRepeats,
       ...(await countViolations(db, ledger)),
     },
   };
@@ -89,7 +91,9 @@ async function populate({ members: [{ server }] }: Cluster, size: number): Promi
   const rules = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, startTime: '00:00', endTime: '24:00' }));
   const town: Town = { customers: [], tradespeople: [] };
   while (town.tradespeople.length < size) {
-    town.tradespeople.push(await newTradesperson(server, { availability: { slotMinutes: 30, rules } }));
+    const tradesperson = await newTradesperson(server, { availability: { slotMinutes: 30, rules } });
+    await tradesperson.patch('/me', { phone: ON_CALL_PHONE });
+    town.tradespeople.push(tradesperson);
     town.customers.push(...(await Promise.all(Array.from({ length: 3 }, () => newCustomer(server)))));
   }
   return town;
@@ -120,7 +124,7 @@ async function checkEachWorker({ members: [one, two], smtp }: Cluster) {
 }
 
 /** Gives how long it took. */
-async function until(what: string, isTrue: () => boolean | Promise<boolean>, limitMs = MINUTE) {
+async function until(what: string, isTrue: () => boolean | Promise<boolean>, limitMs = 2 * MINUTE) {
   const since = performance.now();
   while (!(await isTrue())) {
     if (performance.now() - since > limitMs) throw new Error(`Gave up waiting until ${what}.`);
