@@ -20,7 +20,11 @@ export async function followUp(callers: Callers, plan: Aftermath, completed: Vis
 }
 
 /** Two invoices race for their numbers. Two payments, which come to more than is due, race with any credit note. */
-async function bill({ ledger, send }: Callers, { customer, tradesperson, sequel }: Aftermath, { jobId }: Visit) {
+async function bill(
+  { ledger, send }: Callers,
+  { customer, tradesperson, sequel }: Aftermath,
+  { jobId }: Visit,
+) {
   async function issue(path: string, body?: object) {
     const paper = await send(tradesperson, 'POST', path, body);
     if (paper) ledger.numbers.push({ id: paper.id, number: paper.number });
@@ -50,17 +54,26 @@ async function bill({ ledger, send }: Callers, { customer, tradesperson, sequel 
 
 async function recordWork({ ledger, send }: Callers, { tradesperson }: Aftermath, { jobId }: Visit) {
   const record = { note: 'Replaced the trap.', dueAgainMonths: 1 };
-  if (await send(tradesperson, 'PUT', `/jobs/${jobId}/work-record`, record)) ledger.recordedJobIds.push(jobId);
+  if (await send(tradesperson, 'PUT', `/jobs/${jobId}/work-record`, record))
+    ledger.recordedJobIds.push(jobId);
 }
 
 async function review({ send }: Callers, { customer, stars }: Aftermath, { id: bookingId }: Visit) {
   if (customer) await send(customer, 'POST', '/reviews', { bookingId, stars });
 }
 
-async function complain({ ledger, send }: Callers, { customer, sequel, stars }: Aftermath, { id: bookingId }: Visit) {
+async function complain(
+  { ledger, send }: Callers,
+  { customer, sequel, stars }: Aftermath,
+  { id: bookingId }: Visit,
+) {
   if (!customer || sequel !== 'problem') return;
   const problem = await send(customer, 'POST', '/problems', { bookingId, description: 'It drips again.' });
   // The others are left for the minute job to send to the operators.
-  if (problem && stars > 2 && (await send(customer, 'PATCH', `/problems/${problem.id}`, { status: 'settled' })))
+  if (
+    problem &&
+    stars > 2 &&
+    (await send(customer, 'PATCH', `/problems/${problem.id}`, { status: 'settled' }))
+  )
     ledger.settledProblemIds.push(problem.id);
 }

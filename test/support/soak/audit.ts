@@ -30,9 +30,18 @@ export function countViolations(db: Db, ledger: Ledger) {
 }
 
 const EVERY_ID = sql.join(
-  ['bookings', 'jobs', 'clients', 'enquiries', 'quotes', 'messages', 'reviews', 'invoices', 'payments', 'problems'].map(
-    (table) => sql`select id from ${sql.table(table)}`,
-  ),
+  [
+    'bookings',
+    'jobs',
+    'clients',
+    'enquiries',
+    'quotes',
+    'messages',
+    'reviews',
+    'invoices',
+    'payments',
+    'problems',
+  ].map((table) => sql`select id from ${sql.table(table)}`),
   sql` union all `,
 );
 
