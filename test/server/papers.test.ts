@@ -39,6 +39,7 @@ describe('an invoice', () => {
       [
         'Marais Plumbing SARL 3 Rue du Modèle 75003 Paris Tax ID: FR40123456789 Invoice INV-2',
         'For Camille Durand 12 Rue Exemple, 75004 Paris Issued 7 Jan 2027 Due 21 Jan 2027 Fix a leak',
+        'Date of the work: 7 Jan 2027',
         'Description Qty Unit price VAT Amount',
         'Labour 2.5 €550.00 10% €1,375.00 Tap 1 €129.90 20% €129.90 Discount 1 -€15.00 10% -€15.00',
         'Total before VAT €1,489.90 10% VAT on €1,360.00 €136.00 20% VAT on €129.90 €25.98',
@@ -70,6 +71,14 @@ describe('an invoice', () => {
     expect(pages[0].size).toEqual([612, 792]);
     await saveBusiness(pro, { taxId: '12-3456789' });
     expect((await invoicePdf(pro, invoice)).text).not.toMatch(/tax|VAT|%/i);
+  });
+
+  test('that is issued later gives the day of the visit, which a deposit does not', async () => {
+    const { pro, jobId } = await newInvoicedJob(server);
+    server.clock.stopAt(afterNoon(30 * DAY));
+    const invoice = await newInvoice(pro, jobId, 50, { language: 'fr' });
+    expect((await invoicePdf(pro, invoice)).text).toContain('Date de l’intervention : 11 janv. 2027');
+    expect((await newInvoice(pro, jobId, 50, { deposit: true })).workedOn).toBeNull();
   });
 
   test('keeps its bytes when its parties and the date change', async () => {

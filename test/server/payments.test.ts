@@ -115,6 +115,30 @@ test('takings count money once when an invoice is credited and issued again, and
   ]);
 });
 
+test('a correction keeps what was paid, with its dates, once and up to its own total', async () => {
+  const { customer, pro, jobId, invoice } = await newInvoicedJob(server);
+  await pay(pro, invoice, 40.1, { method: 'cash', paidOn: '2026-12-30' });
+  await credit(pro, await pay(pro, invoice, 60.2, { method: 'transfer' }));
+  const correct = (total, changes = {}) => newInvoice(pro, jobId, total, { keepPayments: true, ...changes });
+
+  expect((await correct(90, { currency: 'CHF' })).paid).toBe(0);
+  expect((await correct(0)).payments).toEqual([]);
+  expect(await correct(90)).toMatchObject({
+    status: 'paid',
+    payments: [
+      { amount: 40.1, method: 'cash', paidOn: '2026-12-30' },
+      { amount: 49.9, method: 'transfer', paidOn: '2027-01-07' },
+    ],
+  });
+  expect(await pro.get(`/invoices/${invoice.id}`)).toMatchObject({ paid: 10.3, payments: [{ amount: 10.3 }] });
+  const [euros] = (await pro.get('/me/takings')).items;
+  expect(euros!.months.slice(-2).map(({ paid }) => paid)).toEqual([40.1, 49.9]);
+
+  const extra = await correct(25);
+  expect(await noticesOf(customer, extra)).toMatchObject([{ body: expect.stringContaining('Pay €14.70') }]);
+  expect((await spreadsheetOf(pro)).map(({ Paid }) => Paid).join(' ')).toBe('0.00 0.00 0.00 0.00 90.00 10.30');
+});
+
 describe('“I have paid”', () => {
   test('tells the tradesperson once, who records the money or says that it has not come', async () => {
     const { customer, pro, invoice } = await newInvoicedJob(server);

@@ -39,6 +39,7 @@ const invoice = listedInvoice.extend({
   lines: pricedLinesOut.shape.lines,
   note: z.string().nullable(),
   language: z.enum(LANGUAGES).describe('Of its PDF.'),
+  workedOn: dateOut.nullable().describe('The day of the last visit that it bills. A deposit has none.'),
   clientId: z.string(),
   customerId: z.string().nullable(),
   tradespersonId: z.string(),
@@ -101,6 +102,7 @@ export const invoicesApi = {
         ...pricedLines,
         dueDate: date.nullish().describe('14 days from now by default.'),
         deposit: z.boolean().optional(),
+        keepPayments: z.boolean().optional().describe('True moves to it what was paid on the job’s cancelled invoices, up to its total.'),
         note: paragraph(0, 2000).nullish(),
         language: z.enum(LANGUAGES).optional().describe('Of its PDF: your own by default.'),
       })

@@ -17,23 +17,23 @@ function sayDay(date: string): Translated {
 
 export function issuedNotification({
   deposit,
-  total,
+  due,
   currency,
   dueDate,
 }: InvoiceSummary): BookingNotification {
-  const [amount, day] = [sayMoney(total, currency), sayDay(dueDate)];
+  const [amount, day] = [sayMoney(due, currency), sayDay(dueDate)];
   return {
     kind: 'invoice',
     wording: {
       en: [
         ({ who }) => `${who} ${deposit ? 'asks for a deposit' : 'sent you an invoice'}`,
         ({ job }) =>
-          total > 0 ? `Pay ${amount.en} for ${job} by ${day.en}.` : `There is nothing to pay for ${job}.`,
+          due > 0 ? `Pay ${amount.en} for ${job} by ${day.en}.` : `There is nothing to pay for ${job}.`,
       ],
       fr: [
         ({ who }) => `${who} ${deposit ? 'demande un acompte' : 'vous envoie une facture'}`,
         ({ job }) =>
-          total > 0
+          due > 0
             ? `Réglez ${amount.fr} pour ${job} d’ici le ${day.fr}.`
             : `Il n’y a rien à régler pour ${job}.`,
       ],

@@ -19,6 +19,7 @@ import { hasAnyWayToPay } from './read-business';
 import { readInvoice } from './read-invoices';
 import { nextTimeToRemind } from './remind-of-overdue';
 import { requireInvoiceable, takeRoom } from './room-for-invoices';
+import { takeOverPayments } from './take-over-payments';
 import { tell } from './tell-party';
 
 type IssueCall = Call<typeof invoicesApi.issue>;
@@ -55,9 +56,11 @@ export async function issueInvoice(call: IssueCall): Promise<Invoice> {
 async function addInvoice(trx: Trx, job: LoadedJob, { caller, body, newId, now }: IssueCall): Promise<void> {
   const { taxes, ...totals } = totalsOf(body);
   const deposit = body.deposit ?? false;
+  const zone = await readZone(trx, caller.id);
+  const visits = visitsBilled(job, deposit);
   const invoice = {
     ...totals,
-    ...datesOf(body.dueDate, await readZone(trx, caller.id), now),
+    ...datesOf(body.dueDate, zone, now),
     ...(await copyParties(trx, job, now)),
     id: newId,
     jobId: job.jobId,
@@ -67,7 +70,8 @@ async function addInvoice(trx: Trx, job: LoadedJob, { caller, body, newId, now }
     kind: 'invoice' as const,
     number: await takeNumber(trx, caller.id, 'invoice'),
     deposit,
-    visitIds: visitsBilled(job, deposit),
+    visitIds: visits.map(({ id }) => id),
+    workedOn: deposit ? null : lastDayOf(visits, zone, now),
     whileFrozen: job.frozen,
     language: body.language ?? job.tradesperson.language,
     title: job.serviceName,
@@ -81,6 +85,7 @@ async function addInvoice(trx: Trx, job: LoadedJob, { caller, body, newId, now }
   };
   await takeRoom(trx, caller.id, Buffer.byteLength(JSON.stringify(invoice)));
   await trx.insertInto('invoices').values(invoice).execute();
+  if (body.keepPayments) await takeOverPayments(trx, invoice);
 }
 
 function datesOf(dueDate: string | null | undefined, zone: Zone, now: Date): Dates {
@@ -118,8 +123,13 @@ export function addressOnPaper({ flat, addressLine, area }: JobFacts): string | 
 }
 
 /** A deposit asked for during a visit is not yet the bill for it. */
-function visitsBilled({ bookings }: LoadedJob, deposit: boolean): string[] {
+function visitsBilled({ bookings }: LoadedJob, deposit: boolean): LoadedJob['bookings'] {
   return bookings
-    .filter(({ status }) => status === 'completed' || (status === 'in_progress' && !deposit))
-    .map(({ id }) => id);
+    .filter(({ status }) => status === 'completed' || (status === 'in_progress' && !deposit));
+}
+
+/** A visit may have been made ahead of its slot. */
+function lastDayOf(visits: LoadedJob['bookings'], zone: Zone, now: Date): string | null {
+  const starts = visits.map(({ slotStart }) => Math.min(slotStart.getTime(), now.getTime()));
+  return starts.length > 0 ? zone.dateAt(new Date(Math.max(...starts))) : null;
 }

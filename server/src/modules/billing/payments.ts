@@ -12,7 +12,7 @@ import { tellSparingly } from './tell-party';
 
 type Api = typeof invoicesApi;
 
-const MAX_PAYMENTS = 100;
+export const MAX_PAYMENTS = 100;
 // A payment is often removed only to be entered again, and no reminder should come in between.
 const TIME_TO_CORRECT = HOUR;
 

@@ -42,7 +42,7 @@ export function selectListedInvoices(db: Db): SelectQueryBuilder<Tables, 'invoic
 export function selectInvoices(db: Db): SelectQueryBuilder<Tables, 'invoices', StoredInvoice> {
   return selectListedInvoices(db)
     .select(['customerId', 'tradespersonId', 'seller', 'waysToPay', 'clientAddress'])
-    .select(['lines', 'note', 'createdAt'])
+    .select(['lines', 'note', 'workedOn', 'createdAt'])
     .select([
       jsonArrayFrom(PAYMENTS).as('payments'),
       jsonObjectFrom(COUNTERPART).as('counterpart'),

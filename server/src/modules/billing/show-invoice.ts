@@ -18,7 +18,7 @@ export interface StoredInvoice
   extends
     StoredListedInvoice,
     Columns<'customerId' | 'tradespersonId' | 'seller' | 'waysToPay' | 'clientAddress'>,
-    Columns<'lines' | 'note' | 'createdAt'>,
+    Columns<'lines' | 'note' | 'workedOn' | 'createdAt'>,
     Pick<Invoice, 'payments' | 'counterpart'> {
   agreed: AgreedPrice;
   /** The job's invoices that stand, up to this one. */

@@ -6,7 +6,7 @@ import { readToday } from '../people/tradespeople/zone-of';
 
 const MONTHS_SHOWN = 12;
 
-/** What was paid on a credited invoice is left out: it is refunded, or recorded again on the invoice that replaces it. */
+/** What was paid on a credited invoice is left out: it is refunded, or moves to the invoice that replaces it. */
 export async function readTakings({
   db,
   caller,

@@ -29,6 +29,7 @@ import { LinesEditor } from '../../jobs/lines/lines-editor';
 import { blankLines, linesAsTyped } from '../../jobs/lines/typed-lines';
 import { OverAgreedBanner } from '../over-agreed-banner';
 import { DepositFields } from './deposit-fields';
+import { EarlierPayments } from './earlier-payments';
 import { InvoiceOptions } from './invoice-options';
 import { firstNumberOf, invoiceForm, readInvoice, type Basis, type TypedInvoice } from './invoice-values';
 
@@ -75,7 +76,8 @@ export function InvoiceForm(props: InvoiceFormProps): ReactNode {
 
   const isSubmitting = formState.isSubmitting || issue.isSuccess;
   // Once it is on its way, the job's invoices may already hold this one.
-  const earlier = (isSubmitting ? basis.job : job).invoices.filter(stands);
+  const shownJob = isSubmitting ? basis.job : job;
+  const earlier = shownJob.invoices.filter(stands);
   const footer = (
     <>
       <Banner tone="danger" message={!job.takesInvoices && !isSubmitting && t('takesNone')} />
@@ -119,6 +121,7 @@ export function InvoiceForm(props: InvoiceFormProps): ReactNode {
         ) : (
           <LinesEditor onePriceName={job.title} />
         )}
+        <EarlierPayments job={shownJob} currency={totals.currency} total={totals.total} />
         <InvoiceOptions today={today} isFirst={!business.hasInvoiced} />
         <Text variant="small" color="muted">
           {t('isFinal')}
@@ -143,6 +146,7 @@ function useFreshValues({ job, business, latest, cancelled }: InvoiceFormProps, 
       daysToPay: cancelled
         ? (Date.parse(cancelled.dueDate) - Date.parse(cancelled.issuedOn)) / DAY
         : DAYS_TO_PAY,
+      keepPayments: true,
       note: cancelled?.note ?? '',
       language: cancelled?.language ?? language,
       firstNumber: String(business.firstInvoiceNumber),

@@ -23,6 +23,7 @@ export interface TypedInvoice extends TypedLines {
   percent: string;
   amount: string;
   daysToPay: number;
+  keepPayments: boolean;
   note: string;
   /** Of the paper. What is typed is read in the app's own. */
   language: Language;
@@ -79,9 +80,9 @@ export function invoiceForm(basis: Basis): z.ZodType<z.output<typeof invoicesApi
       })),
     )
     .transform((typed): z.input<typeof invoicesApi.issue.body> => {
-      const { kind, daysToPay, note, language } = typed;
+      const { kind, daysToPay, keepPayments, note, language } = typed;
       const dueDate = daysToPay === DAYS_TO_PAY ? null : addDays(basis.today, daysToPay);
-      return { ...readInvoice(typed, basis).priced, deposit: kind === 'deposit', dueDate, note, language };
+      return { ...readInvoice(typed, basis).priced, deposit: kind === 'deposit', dueDate, keepPayments, note, language };
     })
     .pipe(invoicesApi.issue.body);
 }

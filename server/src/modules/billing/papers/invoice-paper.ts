@@ -6,7 +6,7 @@ import { PAPER_WORDING } from './wording';
 
 /** An invoice or a credit note as it was issued. Only the box under its total follows what has been paid. */
 export function invoicePaper(invoice: Invoice): Paper {
-  const { number, createdAt, seller, title, note, deposit, counterpart, language } = invoice;
+  const { number, createdAt, seller, title, note, deposit, workedOn, counterpart, language } = invoice;
   const words = PAPER_WORDING[language];
   const customs = customsOf(invoice.currency, language);
   const kind = kindInWords(invoice, language);
@@ -34,10 +34,11 @@ export function invoicePaper(invoice: Invoice): Paper {
       payment: null,
       outcome: null,
     };
+  const work = workedOn ? [words.workedOn(customs.formats.dateWithYear(workedOn))] : [];
   return {
     ...common,
     dates: [issued, { label: words.due, date: invoice.dueDate }],
-    terms: deposit ? [words.isDeposit] : [],
+    terms: deposit ? [words.isDeposit] : work,
     payment: sayPayment(invoice, customs.formats),
     outcome: outcomeOf(invoice, language),
   };

@@ -26,6 +26,7 @@ const en = {
   totalWithTax: 'Total',
   totalCredited: 'Total credited',
 
+  workedOn: (date: string): string => `Date of the work: ${date}`,
   isDeposit: 'This is a deposit towards the price of the job.',
   cancels: (number: string): string => `This credit note cancels invoice ${number}.`,
   addsUpTo: (total: string): string => `With what was agreed before, the job comes to ${total}.`,
@@ -82,6 +83,7 @@ export const PAPER_WORDING: Translated<typeof en> = {
     totalWithTax: 'Total TTC',
     totalCredited: 'Total de l’avoir',
 
+    workedOn: (date) => `Date de l’intervention : ${date}`,
     isDeposit: 'Il s’agit d’un acompte sur le prix de l’intervention.',
     cancels: (number) => `Cet avoir annule la facture ${number}.`,
     addsUpTo: (total) => `Avec ce qui était déjà convenu, le total est de ${total}.`,

@@ -1,0 +1,2 @@
+-- The day of the last visit that an invoice bills. A deposit has none.
+alter table invoices add column worked_on date;
