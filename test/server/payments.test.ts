@@ -130,13 +130,18 @@ test('a correction keeps what was paid, with its dates, once and up to its own t
       { amount: 49.9, method: 'transfer', paidOn: '2027-01-07' },
     ],
   });
-  expect(await pro.get(`/invoices/${invoice.id}`)).toMatchObject({ paid: 10.3, payments: [{ amount: 10.3 }] });
+  expect(await pro.get(`/invoices/${invoice.id}`)).toMatchObject({
+    paid: 10.3,
+    payments: [{ amount: 10.3 }],
+  });
   const [euros] = (await pro.get('/me/takings')).items;
   expect(euros!.months.slice(-2).map(({ paid }) => paid)).toEqual([40.1, 49.9]);
 
   const extra = await correct(25);
   expect(await noticesOf(customer, extra)).toMatchObject([{ body: expect.stringContaining('Pay €14.70') }]);
-  expect((await spreadsheetOf(pro)).map(({ Paid }) => Paid).join(' ')).toBe('0.00 0.00 0.00 0.00 90.00 10.30');
+  expect((await spreadsheetOf(pro)).map(({ Paid }) => Paid).join(' ')).toBe(
+    '0.00 0.00 0.00 0.00 90.00 10.30',
+  );
 });
 
 describe('“I have paid”', () => {

@@ -7,6 +7,7 @@ import {
   type ListedInvoice,
   type Takings,
 } from '@tradesman/contract/api/invoices';
+import { failedWith } from './client';
 import {
   KEPT_OFFLINE,
   keyOf,
@@ -18,6 +19,7 @@ import {
   type Sender,
   type SHOWS_OWN_ERRORS,
 } from './use-endpoint';
+import { refetchAfterChange } from './what-changed';
 
 export function useInvoice(id: string): UseQueryResult<Invoice> {
   return useRead(invoicesApi.get, { params: { id } }, { ...KEPT_OFFLINE, ...POLLED });
@@ -46,6 +48,10 @@ export function useInvoiceChange<E extends Endpoint & Pick<typeof invoicesApi.ge
     onSuccess(answer) {
       const invoice = answer as Invoice;
       client.setQueryData(keyOf(invoicesApi.get, { params: { id: invoice.id } }), invoice);
+    },
+    onError(error) {
+      // An amount is also refused when another device has just recorded a payment.
+      if (failedWith(error, 'invalid')) refetchAfterChange(client, endpoint);
     },
   });
 }

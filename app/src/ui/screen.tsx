@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useLayoutEffect } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../device/device';
@@ -6,6 +6,7 @@ import { SCROLLER_TAB_INDEX } from './browser-keys';
 import { bringSheetsBack } from './layers';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { Stack } from './stack';
+import { forgetTap, noteTap, shieldLastTap } from './tap-shield';
 import { SIZE, space, useColors } from './tokens';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
@@ -27,9 +28,11 @@ export function Screen(props: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { keyboard } = useDevice();
   const refreshControl = usePullToRefresh(onRefresh);
+  useLayoutEffect(() => shieldLastTap, []);
   const column = [styles.column, { maxWidth: wide ? SIZE.wideColumn : SIZE.column }];
   const foot = footer && (
     <View
+      onStartShouldSetResponderCapture={noteTap}
       style={[
         styles.footer,
         { backgroundColor: colors.card, borderColor: colors.line, paddingBottom: insets.bottom },
@@ -44,6 +47,7 @@ export function Screen(props: ScreenProps): ReactNode {
     <keyboard.ShrinkingView
       role="main"
       onTouchStart={bringSheetsBack}
+      onStartShouldSetResponderCapture={forgetTap}
       enabled={!scroll}
       spare={footer ? insets.bottom : 0}
       style={[

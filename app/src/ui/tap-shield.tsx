@@ -3,8 +3,8 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { space } from './tokens';
 import { SETTLE_MS } from './use-just-changed';
 
-// A second tap on a sheet's button would reach whatever lies there once the sheet has closed, which may send a
-// request. So that spot takes no tap for a moment, while the rest of the screen works at once.
+// A second tap on a sheet's button, or a screen's main one, would reach whatever lies there once that has closed, which
+// may send a request. So that spot takes no tap for a moment, while the rest of the screen works at once.
 
 /** A thumb lands this near to where it just was. */
 const REACH = space(8);
@@ -29,9 +29,15 @@ function shield(spot: Spot | undefined): void {
   for (const onChange of watchers) onChange();
 }
 
-/** For an overlay's `onStartShouldSetResponderCapture`. It leaves the tap to whatever was tapped. */
+/** For `onStartShouldSetResponderCapture`. It leaves the tap to whatever was tapped. */
 export function noteTap({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): false {
   lastTapped = { left: pageX - REACH, top: pageY - REACH };
+  return false;
+}
+
+/** The same, for a part whose taps need no shield. */
+export function forgetTap(): false {
+  lastTapped = undefined;
   return false;
 }
 

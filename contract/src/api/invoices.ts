@@ -102,7 +102,10 @@ export const invoicesApi = {
         ...pricedLines,
         dueDate: date.nullish().describe('14 days from now by default.'),
         deposit: z.boolean().optional(),
-        keepPayments: z.boolean().optional().describe('True moves to it what was paid on the job’s cancelled invoices, up to its total.'),
+        keepPayments: z
+          .boolean()
+          .optional()
+          .describe('True moves to it what was paid on the job’s cancelled invoices, up to its total.'),
         note: paragraph(0, 2000).nullish(),
         language: z.enum(LANGUAGES).optional().describe('Of its PDF: your own by default.'),
       })

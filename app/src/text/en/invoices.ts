@@ -32,11 +32,11 @@ export const invoices = {
     isFinal: 'An issued invoice cannot be changed. To correct one, you cancel it with a credit note.',
     takesNone: 'This job cannot be invoiced.',
     corrects: '{{number}} is cancelled. Correct its lines, and issue them as a new invoice.',
-earlierPayments: {
-count: 'Count the {{paid}} already paid',
-unlessRefunded: 'It was paid on a cancelled invoice. Turn this off if you refunded it.',
-tooMuch: 'That is {{excess}} more than this invoice. Refund the difference.',
-},
+    earlierPayments: {
+      count: 'Count the {{paid}} already paid',
+      unlessRefunded: 'It was paid on a cancelled invoice. Turn this off if you refunded it.',
+      tooMuch: 'That is {{excess}} more than this invoice. Refund the difference.',
+    },
     deposit: {
       title: 'Deposit on {{agreed}}',
       hint: 'It is taken off the final invoice automatically.',
@@ -122,7 +122,7 @@ tooMuch: 'That is {{excess}} more than this invoice. Refund the difference.',
     consequence:
       'A credit note for {{total}} cancels it now, which cannot be undone. A new invoice then opens with the same lines.',
     confirm: 'Cancel it and correct',
-hasPayments: 'The {{paid}} already paid moves to the new invoice when you issue it.',
+    hasPayments: 'The {{paid}} already paid moves to the new invoice when you issue it.',
   },
   send: {
     action: 'Send a link',

@@ -25,5 +25,6 @@ export const lines = {
     short: 'Tax %',
     included: 'Prices include {{rate}}% {{tax}}',
     onTop: '{{rate}}% {{tax}} is added',
+    byLine: { included: 'Prices include {{tax}}', onTop: 'Prices are before {{tax}}' },
   },
 } as const;

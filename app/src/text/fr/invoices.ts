@@ -32,11 +32,11 @@ export const invoices: Translation<typeof english> = {
     isFinal: 'Une facture émise ne peut plus être modifiée. Pour la corriger, on l’annule par un avoir.',
     takesNone: 'Cette intervention ne peut pas être facturée.',
     corrects: 'La facture {{number}} est annulée. Corrigez ses lignes, puis émettez-en une nouvelle.',
-earlierPayments: {
-count: 'Reporter le paiement de {{paid}}',
-unlessRefunded: 'Il vient d’une facture annulée. Désactivez ce report si vous l’avez remboursé.',
-tooMuch: 'Il dépasse cette facture de {{excess}}. Remboursez la différence.',
-},
+    earlierPayments: {
+      count: 'Reporter le paiement de {{paid}}',
+      unlessRefunded: 'Il vient d’une facture annulée. Désactivez ce report si vous l’avez remboursé.',
+      tooMuch: 'Il dépasse cette facture de {{excess}}. Remboursez la différence.',
+    },
     deposit: {
       title: 'Acompte sur {{agreed}}',
       hint: 'Il sera déduit automatiquement de la facture finale.',
@@ -123,7 +123,7 @@ tooMuch: 'Il dépasse cette facture de {{excess}}. Remboursez la différence.',
     consequence:
       'Un avoir de {{total}} l’annule dès maintenant, et c’est définitif. Une nouvelle facture s’ouvre ensuite avec les mêmes lignes.',
     confirm: 'L’annuler et corriger',
-hasPayments: 'La somme de {{paid}} déjà réglée sera reportée sur la nouvelle facture, à son émission.',
+    hasPayments: 'La somme de {{paid}} déjà réglée sera reportée sur la nouvelle facture, à son émission.',
   },
   send: {
     action: 'Envoyer un lien',

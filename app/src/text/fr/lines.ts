@@ -28,5 +28,6 @@ export const lines: Translation<typeof english> = {
     short: 'Taux %',
     included: 'Prix avec {{rate}} % de {{tax}} incluse',
     onTop: '{{rate}} % de {{tax}} en sus',
+    byLine: { included: 'Prix avec {{tax}} incluse', onTop: 'Prix hors {{tax}}' },
   },
 };

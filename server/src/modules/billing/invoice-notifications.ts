@@ -15,12 +15,7 @@ function sayDay(date: string): Translated {
   return { en: say('en-GB'), fr: withFirstOfMonth(say('fr'), 'fr') };
 }
 
-export function issuedNotification({
-  deposit,
-  due,
-  currency,
-  dueDate,
-}: InvoiceSummary): BookingNotification {
+export function issuedNotification({ deposit, due, currency, dueDate }: InvoiceSummary): BookingNotification {
   const [amount, day] = [sayMoney(due, currency), sayDay(dueDate)];
   return {
     kind: 'invoice',

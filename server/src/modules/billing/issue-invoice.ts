@@ -124,8 +124,7 @@ export function addressOnPaper({ flat, addressLine, area }: JobFacts): string | 
 
 /** A deposit asked for during a visit is not yet the bill for it. */
 function visitsBilled({ bookings }: LoadedJob, deposit: boolean): LoadedJob['bookings'] {
-  return bookings
-    .filter(({ status }) => status === 'completed' || (status === 'in_progress' && !deposit));
+  return bookings.filter(({ status }) => status === 'completed' || (status === 'in_progress' && !deposit));
 }
 
 /** A visit may have been made ahead of its slot. */

@@ -28,7 +28,11 @@ export async function takeOverPayments(
   for (const payment of payments) {
     if (room === 0) break;
     const moved = Math.min(payment.amount, room);
-    await trx.updateTable('payments').set({ invoiceId: id, amount: moved }).where('id', '=', payment.id).execute();
+    await trx
+      .updateTable('payments')
+      .set({ invoiceId: id, amount: moved })
+      .where('id', '=', payment.id)
+      .execute();
     room = sumOf([room, -moved]);
 
     if (moved < payment.amount) {

@@ -29,7 +29,11 @@ export function EarlierPayments({ job, currency, total }: EarlierPaymentsProps):
         control={control}
         name="keepPayments"
         label={t('count', { paid: money(paid, currency) })}
-        hint={paid > total ? t('tooMuch', { excess: money(sumOf([paid, -total]), currency) }) : t('unlessRefunded')}
+        hint={
+          total > 0 && paid > total
+            ? t('tooMuch', { excess: money(sumOf([paid, -total]), currency) })
+            : t('unlessRefunded')
+        }
       />
     </Card>
   );

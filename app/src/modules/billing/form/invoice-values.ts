@@ -82,7 +82,14 @@ export function invoiceForm(basis: Basis): z.ZodType<z.output<typeof invoicesApi
     .transform((typed): z.input<typeof invoicesApi.issue.body> => {
       const { kind, daysToPay, keepPayments, note, language } = typed;
       const dueDate = daysToPay === DAYS_TO_PAY ? null : addDays(basis.today, daysToPay);
-      return { ...readInvoice(typed, basis).priced, deposit: kind === 'deposit', dueDate, keepPayments, note, language };
+      return {
+        ...readInvoice(typed, basis).priced,
+        deposit: kind === 'deposit',
+        dueDate,
+        keepPayments,
+        note,
+        language,
+      };
     })
     .pipe(invoicesApi.issue.body);
 }

@@ -29,7 +29,10 @@ export function CreditSheet({ invoice, purpose, onIssued, onClose }: CreditSheet
       onConfirm={() => credit.mutate({ params: { id } }, { onSuccess: onIssued })}
       onClose={onClose}
     >
-      <Banner tone="waiting" message={paid > 0 && t(`${purpose}.hasPayments`, { paid: money(paid, currency) })} />
+      <Banner
+        tone="waiting"
+        message={paid > 0 && t(`${purpose}.hasPayments`, { paid: money(paid, currency) })}
+      />
     </RemoveSheet>
   );
 }

@@ -30,9 +30,9 @@ export function LinesEditor({ onePriceName }: { onePriceName: string }): ReactNo
   const { control, getValues, setValue, subscribe, trigger } = useFormContext<TypedLines>();
   const { errors } = useFormState({ control });
   const { fields, append, remove, replace } = useFieldArray({ control, name: 'lines' });
-  const [isItemised, currency, chargesTax, rate, includesTax] = useWatch({
+  const [isItemised, currency, chargesTax] = useWatch({
     control,
-    name: ['isItemised', 'currency', 'chargesTax', 'taxRate', 'pricesIncludeTax'],
+    name: ['isItemised', 'currency', 'chargesTax'],
   });
   const isFirstEver = useUsualPrices().data?.latest === null;
   const [sheet, setSheet] = useState<'line' | 'pricing'>();
@@ -97,19 +97,7 @@ export function LinesEditor({ onePriceName }: { onePriceName: string }): ReactNo
           <Chip square icon={Percent} label={t('tax.add', { tax })} onPress={() => setSheet('pricing')} />
         )}
       </Row>
-      {chargesTax && (
-        <Card divided>
-          <ChangeRow
-            icon={Percent}
-            label={t('tax.rate')}
-            title={t(includesTax ? 'tax.included' : 'tax.onTop', {
-              tax,
-              rate: rate.replace('%', '').trim() || '…',
-            })}
-            onPress={() => setSheet('pricing')}
-          />
-        </Card>
-      )}
+      {chargesTax && <TaxRow tax={tax} onPress={() => setSheet('pricing')} />}
       <Banner
         tone="danger"
         announce={false}
@@ -119,6 +107,25 @@ export function LinesEditor({ onePriceName }: { onePriceName: string }): ReactNo
       {sheet === 'line' && <AddLineSheet onAdd={add} onClose={close} />}
       {sheet === 'pricing' && <PricingSheet onClose={close} />}
     </Section>
+  );
+}
+
+function TaxRow({ tax, onPress }: { tax: string; onPress: () => void }): ReactNode {
+  const { t } = useTranslation('lines', { keyPrefix: 'tax' });
+  const { control } = useFormContext<TypedLines>();
+  const [rate, includesTax] = useWatch({ control, name: ['taxRate', 'pricesIncludeTax'] });
+  const ratesDiffer = useWatch({
+    control,
+    compute: ({ lines, taxRate }: TypedLines) => lines.some((line) => ![taxRate, ''].includes(line.taxRate)),
+  });
+  const how = includesTax ? 'included' : 'onTop';
+  const title = ratesDiffer
+    ? t(`byLine.${how}`, { tax })
+    : t(how, { tax, rate: rate.replace('%', '').trim() || '…' });
+  return (
+    <Card divided>
+      <ChangeRow icon={Percent} label={t('rate')} title={title} onPress={onPress} />
+    </Card>
   );
 }
 
