@@ -1,4 +1,5 @@
 // Jest loads the whole app afresh for each test file, which takes seconds. So this is the only one.
+import { moveClockBy, PHONE_TIME } from '../support/phone-clock';
 import './native/install';
 import { readdirSync } from 'node:fs';
 import { join, parse } from 'node:path';
@@ -6,6 +7,7 @@ import Toast from 'react-native-toast-message';
 import './controls';
 import { useServer } from './server';
 
+moveClockBy(PHONE_TIME - Date.now());
 // React records a stack for each element, and Jest's limit makes that a hundred frames.
 Error.stackTraceLimit = 10;
 // React Native's preset makes this a mock, which remembers each of React's calls.

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { newCustomer, newParties, PARIS } from '../support/people';
-import { button, expectStatus, field, pick, press } from './controls';
+import { button, expectStatus, field, pick, press, takeOverClock } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 const searchBox = (page: Page) => field(page, 'Search for an address');
@@ -58,8 +58,7 @@ test('Home searches near the device, a saved address or a town, asking once typi
   await expect(near).toContainText('3 Quai Exemple');
 
   await near.click();
-  await page.clock.install({ time: 0 });
-  await page.clock.pauseAt(Date.now());
+  await page.clock.pauseAt((await takeOverClock(page)) + 60_000);
   const asked = page.waitForRequest(/geocode\?/);
   await searchBox(page).pressSequentially('springf');
   await page.clock.resume();

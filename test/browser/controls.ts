@@ -12,13 +12,32 @@ export const press = (within: Within, name: Name) => button(within, name).last()
 export const pick = (within: Within, role: 'radio' | 'checkbox' | 'tab' | 'switch', name: Name) =>
   within.getByRole(role, { name, exact: true }).click();
 
+const BETWEEN_TAPS_MS = 650;
+
 /** On the same spot, as a thumb does that thinks it has missed. */
 export async function tapTwice(control: Locator) {
   const page = control.page();
+  await control.click({ trial: true });
+  // However busy the machine, a timer that is longer than the pause ends after the second tap.
+  const timers = await page.evaluateHandle((pause) => {
+    const real = window.setTimeout;
+    const { promise: tapped, resolve } = Promise.withResolvers();
+    window.setTimeout = (action, ms, ...rest) =>
+      real(ms > pause ? () => tapped.then(() => action(...rest)) : action, ms, ...rest);
+    return { release: () => resolve((window.setTimeout = real)) };
+  }, BETWEEN_TAPS_MS);
   await control.click();
-  await page.waitForTimeout(650);
+  await page.waitForTimeout(BETWEEN_TAPS_MS);
   await page.mouse.down();
   await page.mouse.up();
+  await timers.evaluate(({ release }) => release());
+}
+
+/** Hands the page's time to `page.clock` as it stands, and gives that time. Do not load the page again afterwards. */
+export async function takeOverClock(page: Page) {
+  const time = await page.evaluate(() => Date.now());
+  await page.clock.install({ time });
+  return time;
 }
 
 export const field = (within: Within, label: string) => within.getByLabel(label, { exact: true });

@@ -7,6 +7,7 @@ import type { Settings } from '@tradesman/server/context';
 import { serveWebApp } from '@tradesman/server/http/web-app';
 import { BUILT_APP } from '../support/built-app';
 import type { Person } from '../support/people';
+import { moveClockBy, PHONE_TIME } from '../support/phone-clock';
 import { startSharedServer, type SharedServer } from '../support/shared-server';
 import type { TestServer } from '../support/test-server';
 import { lendPhones, type Loan, type Phones } from './phones';
@@ -72,6 +73,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       loans.push(loan);
       const page = await loan.context.on('weberror', noteUncaught).newPage();
       if (viewport) await page.setViewportSize(viewport);
+      await page.addInitScript(moveClockBy, PHONE_TIME - Date.now());
       await page.goto(`${server.url}/app${path}`);
       return page;
     });

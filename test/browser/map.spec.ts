@@ -2,6 +2,7 @@ import type { Page, Route } from '@playwright/test';
 import { LAND_COLOR } from '@tradesman/dev/stand-ins/map-style';
 import sharp from 'sharp';
 import { newCustomer, newTradesperson } from '../support/people';
+import { takeOverClock } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis, resultsOn, tradespersonNorthOfParis } from './search-scene';
 
@@ -70,7 +71,7 @@ test('the list shows when the map’s server hangs, and a map that has loaded st
 }) => {
   await tradespersonNorthOfParis(server, 1);
   const page = await openApp(await customerInParis(server));
-  await page.clock.install();
+  await takeOverClock(page);
 
   for (const part of [/style\.json/, /\/dev\/map\/(land|towns)\//]) {
     const asked = new Promise((resolve) => void page.route(part, resolve));

@@ -1,7 +1,7 @@
 import { findInDatabase } from '../support/dump';
 import { newBooking, newOperator, newTradesperson, signUp } from '../support/people';
 import { loadTestPlaces } from '../support/places';
-import { chooseRueExemple, press } from './controls';
+import { chooseRueExemple, press, takeOverClock } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis, resultsOn } from './search-scene';
 
@@ -63,8 +63,7 @@ test('operators see charts of searches with no result, requests and the share co
 
   const page = await openApp(operator);
   await expect(resultsOn(page)).toHaveCount(1);
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.clock.pauseAt((await takeOverClock(page)) + 60_000);
   for (const text of ['xy', 'xyz', 'xyzzy']) {
     const answered = page.waitForResponse((reply) => new URL(reply.url()).searchParams.get('q') === text);
     await page.getByRole('textbox').fill(text);
@@ -77,13 +76,13 @@ test('operators see charts of searches with no result, requests and the share co
     .poll(async () => (await operator.get('/operator/daily-figures')).days.at(-1))
     .toMatchObject({ appOpenings: 1, searches: 2 });
 
-  await page.goto(`${server.url}/app/operator/charts`);
-  const chart = (name: string) => page.getByRole('group', { name, exact: true });
+  const desk = await openApp(operator, '/operator/charts');
+  const chart = (name: string) => desk.getByRole('group', { name, exact: true });
   await expect(chart('Searches with no result')).toContainText('1Out of 2');
   await expect(chart('Share confirmed')).toContainText('50%');
   await press(chart('Requests'), 'Show each day');
   await expect(chart('Requests').getByRole('listitem').first()).toHaveText('Thu 7 Jan2');
-  await expectAccessible(page);
+  await expectAccessible(desk);
 });
 
 test('operators see where a set-up stopped, and each trade that a guest missed, once', async ({
@@ -100,7 +99,7 @@ test('operators see where a set-up stopped, and each trade that a guest missed, 
   await chooseRueExemple(guest);
   await expect(resultsOn(guest)).toHaveCount(1);
 
-  await guest.clock.install();
+  await takeOverClock(guest);
   for (const text of ['crumbling mortar', 'xyzzy', 'crumbling mortar and bricks', 'locked out']) {
     await guest.getByRole('textbox').fill('');
     await expect(resultsOn(guest)).toHaveCount(1);

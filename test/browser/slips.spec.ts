@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { newBooking, newParties } from '../support/people';
-import { button, expectStatus, pick, press, tapTwice } from './controls';
+import { button, expectStatus, pick, press, takeOverClock, tapTwice } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 async function answer(page: Page, action: string | RegExp, warning: string | RegExp, yes: string) {
@@ -110,7 +110,7 @@ test('bookings that nobody closed are listed apart, offline too, and ask what ha
 
   // Tuesday's becomes overdue with no server to say so.
   await page.context().setOffline(true);
-  await page.clock.setSystemTime(Date.now() + 4 * 3600_000);
+  await page.clock.setSystemTime((await takeOverClock(page)) + 4 * 3600_000);
   await press(page, 'Back');
   await pick(page, 'tab', 'Bookings');
   await pick(page, 'tab', 'Upcoming');

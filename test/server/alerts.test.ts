@@ -13,7 +13,7 @@ import {
   type Person,
   type Tradesperson,
 } from '../support/people';
-import { dueTasks, failedTasks, passQueueTime } from '../support/queue';
+import { failedTasks, passQueueTime, queueRunsDry } from '../support/queue';
 import { signInAgain } from '../support/sign-in';
 import { mailerFor, startSmtpInbox } from '../support/smtp-inbox';
 import { openStream } from '../support/stream';
@@ -39,12 +39,14 @@ beforeEach(async () => {
 
 const mailTo = ({ email }: Person) =>
   smtp.items.filter(({ to, subject }) => to === email && subject !== 'Confirm your e-mail address');
-const queueRunsDry = () => expect.poll(() => dueTasks(server)).toEqual([]);
 
 async function minutesPass(minutes: number) {
+  // A task that is under way would not be brought forward.
+  await queueRunsDry(server);
   server.clock.stopAt(new Date(server.clock.now().getTime() + minutes * MINUTE));
   await passQueueTime(server, minutes * MINUTE);
   await server.travelTo(server.clock.now());
+  await queueRunsDry(server);
 }
 
 function notifyAll(people: Person[], body = 'News.') {
@@ -55,25 +57,23 @@ function notifyAll(people: Person[], body = 'News.') {
 
 test('a reminder is mailed with its date, unless it was held up until after the start', async () => {
   await newBooking(customer, plumber, { status: 'confirmed' });
-  await queueRunsDry();
+  await queueRunsDry(server);
   await server.travelTo(Date.parse(MONDAY_TEN) - 24 * HOUR);
-  await queueRunsDry();
+  await queueRunsDry(server);
   expect(mailTo(customer)[1]!.text).toMatch(
     /^Make sure someone is there on Monday 11 January at 10:00 for the job\./,
   );
 
   await openStream(server, customer);
   await minutesPass(22 * 60);
-  await queueRunsDry();
   await minutesPass(2 * 60);
-  await queueRunsDry();
   expect((await inboxOf(customer))[0].kind).toBe('reminder_2h');
   expect(mailTo(customer)).toHaveLength(2);
 });
 
 test('without a phone, mail says only what happened and when, and its unsubscribe works', async () => {
   const booking = await newBooking(customer, plumber);
-  await queueRunsDry();
+  await queueRunsDry(server);
   const [{ subject, text, headers }] = mailTo(plumber) as [any];
   const unsubscribeUrl = headers['list-unsubscribe'].slice(1, -1);
   expect(subject).toBe('The customer sent you a request');
@@ -100,7 +100,7 @@ test('without a phone, mail says only what happened and when, and its unsubscrib
   expect((await server.anonymous.send('POST', `/unsubscribe/${customer.id}`)).status).toBe(404);
 
   await customer.patch(`/bookings/${booking.id}/status`, { status: 'cancelled' });
-  await queueRunsDry();
+  await queueRunsDry(server);
   expect(mailTo(plumber)).toHaveLength(1);
   expect(await inboxOf(plumber)).toHaveLength(2);
 });
@@ -108,7 +108,7 @@ test('without a phone, mail says only what happened and when, and its unsubscrib
 test('each registered phone gets one push and no mail, and its receipt is read after 15 minutes', async () => {
   const phones = [await expo.phoneOf(plumber), await expo.phoneOf(await signInAgain(server, plumber))];
   const booking = await newBooking(customer, plumber);
-  await queueRunsDry();
+  await queueRunsDry(server);
   const timesAsked = () =>
     expo.receiptsAskedFor.filter((id) => id === phones[0]!.received[0].ticketId).length;
   for (const [minutes, asked] of [
@@ -117,7 +117,6 @@ test('each registered phone gets one push and no mail, and its receipt is read a
     [60, 1],
   ] as const) {
     await minutesPass(minutes);
-    await queueRunsDry();
     expect(timesAsked()).toBe(asked);
   }
   for (const { received } of phones) {
@@ -138,14 +137,13 @@ test('a device that alerted from its stream gets no push, and does not silence a
     await person.post(`/notifications/${streams[index]!.messages[0].data.notificationId}/alerted`);
   }
   await minutesPass(2);
-  await queueRunsDry();
   expect([inHand.received.length, inTheVan.received.length, mailTo(customer).length]).toEqual([0, 1, 0]);
 });
 
 test('a stream that stays silent holds an alert back for a minute, and a closed one not at all', async () => {
   const stream = await openStream(server, customer);
   await notifyAll([customer]);
-  await queueRunsDry();
+  await queueRunsDry(server);
   expect(mailTo(customer)).toEqual([]);
   await minutesPass(1);
   await expect.poll(() => mailTo(customer)).toHaveLength(1);
@@ -163,7 +161,6 @@ test('a message that is read in time is not mailed', async () => {
   const message = await plumber.post(`/bookings/${id}/messages`, { text: 'Which floor?' });
   await customer.post(`/bookings/${id}/messages/read`, { upTo: message.id });
   await minutesPass(1);
-  await queueRunsDry();
   expect(mailTo(customer)).toEqual([]);
 });
 
@@ -175,14 +172,11 @@ test.each([
 ])('after %o, that alert and the next arrive as %o', async (fault, expected) => {
   const phone = await expo.phoneOf(customer, fault);
   await notifyAll([customer]);
-  await queueRunsDry();
   await minutesPass(15);
-  await queueRunsDry();
 
   phone.ticketError = phone.receiptError = undefined;
   await notifyAll([customer]);
   await minutesPass(5);
-  await queueRunsDry();
   expect({ mails: mailTo(customer).length, pushes: phone.received.length }).toEqual(expected);
 });
 
@@ -192,7 +186,7 @@ test('mail takes over when Expo refuses our access token', async ({ onTestFinish
   onTestFinished(() => void (expo.accessToken = accessToken));
   expo.accessToken = 'replaced';
   await notifyAll([customer]);
-  await queueRunsDry();
+  await queueRunsDry(server);
   expect(mailTo(customer)).toHaveLength(1);
 });
 
@@ -202,7 +196,7 @@ test('a phone’s token ends at sign-out, and moves to whoever signs in on it ne
   await notifyAll([customer]);
   await plumber.post('/auth/signout');
   await notifyAll([plumber]);
-  await queueRunsDry();
+  await queueRunsDry(server);
   expect([phone.received.length, mailTo(customer).length, mailTo(plumber).length]).toEqual([0, 1, 1]);
   expect((await customer.send('PUT', '/me/push-token', { token: 'not a token' })).code).toBe('invalid');
 });
@@ -210,7 +204,7 @@ test('a phone’s token ends at sign-out, and moves to whoever signs in on it ne
 test('many long alerts at once stay within Expo’s limits', async () => {
   const phone = await expo.phoneOf(customer);
   await notifyAll(Array(130).fill(customer), '🔧\u0001'.repeat(2000));
-  await queueRunsDry();
+  await queueRunsDry(server);
   expect(new Set(phone.received.map(({ data }) => data.alertKey)).size).toBe(130);
   expect(phone.received).toHaveLength(130);
 });
@@ -221,7 +215,7 @@ test('another app’s token or a dead address costs nobody else their alert', as
   await expo.phoneOf(customer, { project: 'theirs' });
   const phone = await expo.phoneOf(plumber);
   await notifyAll([gone, customer, plumber, reachable]);
-  await queueRunsDry();
+  await queueRunsDry(server);
   expect([phone.received.length, mailTo(reachable).length]).toEqual([1, 1]);
 });
 
@@ -233,13 +227,12 @@ test('with the mail and push servers down and then back, bookings go on and ever
     const slotStart = new Date(Date.parse(MONDAY_TEN) + hours * HOUR);
     expect((await newBooking(customer, plumber, { status, slotStart })).status).toBe(status);
   }
-  await queueRunsDry();
+  await queueRunsDry(server);
   expect((await failedTasks(server)).length).toBeGreaterThanOrEqual(4);
 
   await smtp.start();
   expo.down = false;
   await minutesPass(5);
-  await queueRunsDry();
   expect(phone.received.map(({ title }) => title)).toEqual([
     'Camille Durand sent you a request',
     'Camille Durand sent you a request',
@@ -253,12 +246,11 @@ test('with the mail and push servers down and then back, bookings go on and ever
 test('an alert outlasts a mail server that will not relay for us', async () => {
   refusedAddresses.set(customer.email, [554, '5.7.1 Relay access denied']);
   await notifyAll([customer]);
-  await queueRunsDry();
+  await queueRunsDry(server);
   expect(mailTo(customer)).toEqual([]);
 
   refusedAddresses.delete(customer.email);
   await minutesPass(5);
-  await queueRunsDry();
   expect(mailTo(customer)).toHaveLength(1);
 });
 
@@ -269,10 +261,9 @@ test.each([
   await expo.phoneOf(customer, { ticketError: 'DeviceNotRegistered' });
   await expo.phoneOf(await signInAgain(server, customer), traits);
   await notifyAll([customer]);
-  await queueRunsDry();
+  await queueRunsDry(server);
   expect(mailTo(customer)).toEqual([]);
   await minutesPass(15);
-  await queueRunsDry();
   expect(mailTo(customer)).toHaveLength(mails);
 });
 
@@ -280,7 +271,7 @@ test('a receipt that is not ready is asked for again', async () => {
   await expo.phoneOf(customer, { receiptError: 'DeviceNotRegistered' });
   await notifyAll([customer]);
   for (const ready of [false, true]) {
-    await queueRunsDry();
+    await queueRunsDry(server);
     expect(mailTo(customer)).toEqual([]);
     expo.receiptsReady = ready;
     await minutesPass(15);
@@ -291,10 +282,10 @@ test('a receipt that is not ready is asked for again', async () => {
 test('a push expires when it stops being true: “tomorrow” at midnight, and “today” at the start', async () => {
   const phone = await expo.phoneOf(customer);
   await newBooking(customer, plumber, { status: 'confirmed' });
-  await queueRunsDry();
+  await queueRunsDry(server);
   for (const hoursBefore of [24, 2]) {
     await server.travelTo(Date.parse(MONDAY_TEN) - hoursBefore * HOUR);
-    await queueRunsDry();
+    await queueRunsDry(server);
   }
   expect(phone.received.map(({ data, ttl }) => [data.kind, ttl / 3600])).toEqual([
     ['status_change', 95],

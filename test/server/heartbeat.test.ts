@@ -1,10 +1,11 @@
 import { SECOND } from '@tradesman/contract/rules/durations';
 import { HEARTBEAT_SECONDS } from '@tradesman/contract/rules/heartbeat';
-import { expect, test, vi } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { newCustomer } from '../support/people';
 import { useServer } from './use-server';
 
 vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'], shouldAdvanceTime: true });
+afterAll(() => void vi.useRealTimers());
 const server = useServer();
 
 test('a stream with no news carries a comment at once, and at each heartbeat', async () => {

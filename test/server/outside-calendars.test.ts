@@ -15,7 +15,7 @@ import {
   PARIS,
   THURSDAY_NOON,
 } from '../support/people';
-import { dueTasks } from '../support/queue';
+import { queueRunsDry } from '../support/queue';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -43,7 +43,7 @@ async function subscriber(...parts: string[]) {
 
 async function passMinutes(minutes: number) {
   await server.travelTo(server.clock.now().getTime() + minutes * MINUTE);
-  await expect.poll(() => dueTasks(server)).toEqual([]);
+  await queueRunsDry(server);
 }
 
 const calendarsOf = async (plumber) => (await plumber.get('/me/calendars')).items;

@@ -2,6 +2,7 @@ import { MINUTE } from '@tradesman/contract/rules/durations';
 import { afterAll, expect, test, vi } from 'vitest';
 import { findInDatabase } from '../support/dump';
 import { afterNoon, newCustomer, PASSWORD } from '../support/people';
+import { failedTasks, passQueueTime, queueRunsDry } from '../support/queue';
 import { statusOfMe } from '../support/sign-in';
 import { mailerFor, startSmtpInbox } from '../support/smtp-inbox';
 import { openStream } from '../support/stream';
@@ -105,6 +106,7 @@ test('an unknown address gets the same answers and no mail', async () => {
 
   const wrong = anotherCode((await nextMail(email)).code);
   expect((await confirm('nobody@example.com', wrong)).body).toEqual((await confirm(email, wrong)).body);
+  await queueRunsDry(server);
   expect(inbox.items.map(({ to }) => to)).not.toContain('nobody@example.com');
 });
 
@@ -147,7 +149,9 @@ test('the answer does not wait for the mail server, and the mail follows once th
   const { email } = await newCustomer(server);
   await inbox.stop();
   expect((await post('/auth/reset', { email })).status).toBe(202);
-  await vi.waitUntil(async () => (await findInDatabase(server.db, ['"last_error":"'])).length > 0, 15_000);
+  await queueRunsDry(server);
+  expect(await failedTasks(server)).not.toEqual([]);
   await inbox.start();
+  await passQueueTime(server, MINUTE);
   expect((await confirm(email, (await nextMail(email)).code)).status).toBe(204);
 });

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { DAY, shift } from '@tradesman/contract/rules/durations';
 import { claimPhotos } from '@tradesman/server/modules/photos/claim-photos';
 import { reEncode } from '@tradesman/server/modules/photos/re-encode';
@@ -15,6 +15,9 @@ let customer: Person;
 beforeAll(async () => void (customer = await newCustomer(server)));
 
 const jpeg = await picture().jpeg().toBuffer();
+
+/** The same bytes at each run. */
+const noise = (outputLength: number) => createHash('shake256', { outputLength }).update('noise').digest();
 
 async function served(upload: Buffer, query = '') {
   const { url } = await customer.post('/photos', upload);
@@ -56,7 +59,7 @@ test('a large progressive CMYK photo is served smaller and in sRGB, and has a sq
 
 test('a photo of many kilobytes is served byte for byte as it was stored', async () => {
   const raw = { width: 600, height: 600, channels: 3 } as const;
-  const upload = await sharp(randomBytes(600 * 600 * 3), { raw })
+  const upload = await sharp(noise(600 * 600 * 3), { raw })
     .jpeg()
     .toBuffer();
   const { image } = await reEncode(upload);
@@ -68,7 +71,7 @@ test('a photo of many kilobytes is served byte for byte as it was stored', async
 
 test('a photo of noise, which re-encoding would double, is stored in at most 500 kB', async () => {
   const raw = { width: 2048, height: 1536, channels: 3 } as const;
-  const upload = await sharp(randomBytes(2048 * 1536 * 3), { raw })
+  const upload = await sharp(noise(2048 * 1536 * 3), { raw })
     .jpeg({ quality: 30 })
     .toBuffer();
   const { size, width, height } = await (await served(upload)).metadata();
@@ -155,7 +158,7 @@ test('an account holds at most 200 MB of photos, even when they arrive together'
       ownerId: hoarder.id,
       use: 'job',
       thumbnail: Buffer.alloc(0),
-      createdAt: new Date(),
+      createdAt: server.clock.now(),
     } as const;
     await server.db
       .insertInto('photos')

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { startExpoPushService } from '../support/expo-push-service';
 import { newBooking, newParties, THURSDAY_NOON } from '../support/people';
-import { dueTasks, failedTasks, passQueueTime } from '../support/queue';
+import { failedTasks, passQueueTime, queueRunsDry } from '../support/queue';
 import { useServer } from './use-server';
 
 const expo = await startExpoPushService();
@@ -15,7 +15,6 @@ const mailer = {
 };
 const server = useServer({ mailer, push: expo.push });
 
-const queueRunsDry = () => expect.poll(() => dueTasks(server)).toEqual([]);
 const queueMail = async () => newBooking(...(await newParties(server)));
 
 afterEach(() => {
@@ -46,7 +45,7 @@ test('a slow task is left to its server', async () => {
   expect((await untouched.execute(server.db)).rows).toHaveLength(1);
 
   finish();
-  await queueRunsDry();
+  await queueRunsDry(server);
   expect(mailRequest).toHaveBeenCalledOnce();
 });
 
@@ -62,7 +61,7 @@ test('a task that a dead server held is done by another after two minutes', asyn
   expect(mailRequest).not.toHaveBeenCalled();
 
   await server.travelTo(THURSDAY_NOON);
-  await queueRunsDry();
+  await queueRunsDry(server);
   expect(mailRequest).toHaveBeenCalledOnce();
 });
 
@@ -75,7 +74,7 @@ test('a stalled mail server holds up no push', async () => {
   await expect.poll(() => phone.received).toHaveLength(1);
 
   finish();
-  await queueRunsDry();
+  await queueRunsDry(server);
   expect(mailRequest).toHaveBeenCalledTimes(5);
 });
 

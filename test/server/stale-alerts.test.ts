@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@tradesman/contract/rules/durations';
 import { beforeEach, expect, test } from 'vitest';
 import { inboxOf, MONDAY_TEN, newBooking, newOperator, newParties } from '../support/people';
-import { dueTasks, passQueueTime } from '../support/queue';
+import { passQueueTime, queueRunsDry } from '../support/queue';
 import { openStream } from '../support/stream';
 import { useServer } from './use-server';
 
@@ -22,7 +22,7 @@ const confirm = () => plumber.patch(`${path}/status`, { status: 'confirmed' });
 async function mailedAt(instant = server.clock.now().getTime()) {
   server.clock.stopAt(new Date(instant));
   await passQueueTime(server, MINUTE);
-  await expect.poll(() => dueTasks(server)).toEqual([]);
+  await queueRunsDry(server);
   const subjects = (person) =>
     server.mailbox.items
       .filter(({ to, unsubscribeUrl }) => to === person.email && unsubscribeUrl)

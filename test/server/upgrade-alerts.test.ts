@@ -5,7 +5,7 @@ import { migrate } from '@tradesman/server/db/migrate';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { readRelease, restoreRelease } from '../releases/open-release';
-import { dueTasks } from '../support/queue';
+import { queueRunsDry } from '../support/queue';
 import { startTestServer } from '../support/test-server';
 
 test('of a backlog of alerts in database 1, those still true go out, and receipts are still read', async () => {
@@ -26,7 +26,7 @@ test('of a backlog of alerts in database 1, those still true go out, and receipt
   const push = { ...noPush, getPushNotificationReceiptsAsync };
   const server = await startTestServer({ now: release.now, push, settings: { databaseUrl } });
   onTestFinished(() => server.stop());
-  await expect.poll(() => dueTasks(server)).toEqual([]);
+  await queueRunsDry(server);
 
   const subjectsAbout = (id) =>
     server.mailbox.items.filter(({ text }) => text.includes(id)).map(({ subject }) => subject);

@@ -1,11 +1,10 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Person } from './people';
-import { dueTasks } from './queue';
+import { queueRunsDry } from './queue';
 import type { TestServer } from './test-server';
 
 /** All that the address has been sent, oldest first, once the queue has run dry. */
 export async function mailTo(server: TestServer, email: string) {
-  while ((await dueTasks(server)).length > 0) await sleep(20);
+  await queueRunsDry(server);
   return server.mailbox.items.filter(({ to }) => to === email);
 }
 

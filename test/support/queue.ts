@@ -10,8 +10,10 @@ async function tasksWhere({ db }: Server, condition) {
   return rows;
 }
 
-/** The tasks that are running or ready to. */
-export const dueTasks = (server: Server) => tasksWhere(server, sql`run_at <= now()`);
+/** Waits until no task is running or ready to. */
+export async function queueRunsDry(server: Server) {
+  while ((await tasksWhere(server, sql`run_at <= now()`)).length > 0) await sleep(20);
+}
 
 export const failedTasks = (server: Server) => tasksWhere(server, sql`last_error is not null`);
 

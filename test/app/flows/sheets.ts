@@ -69,7 +69,7 @@ describe('an open sheet', () => {
     await beginQualification();
     const touchScreen = () => fireEvent(screen.getAllByText('Qualifications', EVEN_HIDDEN)[0], 'touchStart');
     system.shareSheet.show.mockReturnValueOnce(new Promise(() => {}));
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+    jest.useFakeTimers({ now: Date.now(), doNotFake: ['nextTick', 'setImmediate'] });
     await act(async () => void phoneShare({ text: 'Hello' }));
     touchScreen();
     expect(showsSheet()).toBe(!isIos);
