@@ -1,5 +1,5 @@
 import { json } from 'node:stream/consumers';
-import { newBooking, newCustomer, newTradesperson, PARIS, PASSWORD } from '../support/people';
+import { newBooking, newCustomer, newParties, newTradesperson, PARIS, PASSWORD } from '../support/people';
 import { statusOfMe } from '../support/sign-in';
 import { chooseRueExemple, field, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
@@ -8,7 +8,7 @@ test('acceptance check 12: deletion signs the customer out, and the tradesperson
   server,
   openApp,
 }) => {
-  const [customer, pro] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const [customer, pro] = await newParties(server);
   const done = await newBooking(customer, pro, { status: 'completed' });
   await customer.post('/reviews', { bookingId: done.id, stars: 4, comment: 'Tidy work.' });
   const upcoming = await newBooking(customer, pro, { status: 'confirmed' });

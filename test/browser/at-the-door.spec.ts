@@ -1,16 +1,10 @@
 import type { Page } from '@playwright/test';
 import { newOwnJob, newParties, newTradesperson, PARIS, visitAt } from '../support/people';
 import { quoteOf, THREE_DAYS } from '../support/quotes';
-import { button, expectStatus, field, pick, press } from './controls';
+import { button, expectStatus, field, handedOver, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
-/** Presses a button that leads to another app, and gives the address that it opened. */
-async function handedOver(page: Page, name: string) {
-  await expect(button(page, name)).not.toHaveAttribute('aria-busy', 'true');
-  await page.evaluate(() => void (window.open = (url) => void (window['opened'] = url)));
-  await press(page, name);
-  return decodeURIComponent(await page.evaluate(() => window['opened']));
-}
+const textFrom = (page: Page, name: string) => handedOver(page, name).then(decodeURIComponent);
 
 test('a customer books for their father, changes who opens the door, and texts them a link', async ({
   server,
@@ -34,7 +28,7 @@ test('a customer books for their father, changes who opens the door, and texts t
   await field(page, 'Their phone number').fill('06 39 98 00 88');
   await press(page, 'Save');
   await press(page, 'Share a link');
-  const sms = await handedOver(page, 'Text Nadia');
+  const sms = await textFrom(page, 'Text Nadia');
   expect(sms).toMatch(/^sms:0639980088.body=Visit from Marais Plumbing: Thu,? 7 Jan, 16:00\./);
   await expectAccessible(page);
 
@@ -66,15 +60,15 @@ test('own clients get ready-made texts, and one accepts a quote through the link
   await press(page, 'I’m running late');
   await pick(page, 'radio', '13:00');
   await press(page, 'Save the new time');
-  const sms = await handedOver(page, 'Text Mrs Patel');
+  const sms = await textFrom(page, 'Text Mrs Patel');
   expect(sms).toMatch(/^sms:\+33639980042.body=Hello, this is Marais Plumbing\..* arrive at 13:00\./);
-  expect(await handedOver(page, 'Text Ines')).toMatch(/^sms:0639980055.* arrive at 14:00\.$/);
+  expect(await textFrom(page, 'Text Ines')).toMatch(/^sms:0639980055.* arrive at 14:00\.$/);
   await expect(button(page.getByRole('group', { name: 'To Mr Okafor' }), 'Share')).toBeVisible();
   const url = sms.split(' ').at(-1);
 
   await page.goto(`${server.url}/app/booking/${first.bookings[0].id}`);
   await press(page, 'On my way');
-  expect(await handedOver(page, 'Text Mrs Patel')).toContain(`I am on my way. Follow the job here: ${url}`);
+  expect(await textFrom(page, 'Text Mrs Patel')).toContain(`I am on my way. Follow the job here: ${url}`);
 
   await pro.post(`/jobs/${first.id}/quotes`, quoteOf(2850, { visits: THREE_DAYS }));
   await doorstep.goto(url);

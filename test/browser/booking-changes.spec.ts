@@ -1,10 +1,10 @@
-import { newBooking, newCustomer, newTradesperson } from '../support/people';
+import { newBooking, newCustomer, newParties, newTradesperson } from '../support/people';
 import { uploadPhoto } from '../support/photos';
 import { button, expectStatus } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 async function confirmedJob(server: { url: string }) {
-  const parties = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const parties = await newParties(server);
   const { id } = await newBooking(...parties, { status: 'confirmed' });
   return { parties, path: `/booking/${id}` };
 }

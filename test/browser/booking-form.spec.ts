@@ -1,9 +1,7 @@
-import { newCustomer, newTradesperson, PARIS } from '../support/people';
+import { DESCRIPTION, newCustomer, newTradesperson, PARIS } from '../support/people';
 import type { TestServer } from '../support/test-server';
 import { button, chooseRueExemple, expectStatus, field, pick, press, timesOffered } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
-
-const DESCRIPTION = 'The pipe under the kitchen sink drips.';
 
 async function customerWithDoorCode(server: TestServer) {
   const customer = await newCustomer(server);

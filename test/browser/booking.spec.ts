@@ -1,11 +1,17 @@
 import type { Locator, Page } from '@playwright/test';
-import { MONDAY_TEN, newBooking, newCustomer, newTradesperson } from '../support/people';
+import {
+  DESCRIPTION,
+  MONDAY_TEN,
+  newBooking,
+  newCustomer,
+  newParties,
+  newTradesperson,
+} from '../support/people';
 import { button, countTaps, expectStatus, pick, press, timesOffered } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis } from './search-scene';
 
 const MONDAY_MORNINGS = { availability: { rules: [{ weekday: 1, startTime: '09:00', endTime: '12:00' }] } };
-const DESCRIPTION = 'The pipe under the kitchen sink drips.';
 
 async function fillInTenOClock(page: Page) {
   await page.getByRole('radio', { name: '10:00' }).click();
@@ -132,7 +138,7 @@ test('the tradesperson confirms in one tap, starts and completes, while the cust
   server,
   openApp,
 }) => {
-  const [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const [customer, plumber] = await newParties(server);
   await plumber.patch('/me', { phone: '+33639981234' });
   const { id } = await newBooking(customer, plumber);
   const [detail, dashboard] = await Promise.all([openApp(customer, `/booking/${id}`), openApp(plumber)]);
@@ -180,7 +186,7 @@ test('acceptance check 10: Book again opens the calendar on the same tradesperso
   server,
   openApp,
 }) => {
-  const [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const [customer, plumber] = await newParties(server);
   const boiler = await plumber.post('/me/services', {
     name: 'Boiler service',
     currency: 'EUR',

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { calendarOf, event, eventsIn } from '../support/calendar';
 import { startCalendarHost } from '../support/calendar-host';
-import { newBooking, newCustomer, newParties, newTradesperson } from '../support/people';
+import { newBooking, newParties } from '../support/people';
 import { addCalendarFile, button, expectStatus, field, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
@@ -9,7 +9,7 @@ test('the customer saves a booking to a calendar, and the tradesperson follows i
   server,
   openApp,
 }) => {
-  const parties = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const parties = await newParties(server);
   const { id, addressLine } = await newBooking(...parties, { status: 'confirmed' });
   const [customer, plumber] = await Promise.all([
     openApp(parties[0], `/booking/${id}`),

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { PASSWORD } from '../support/people';
 import { documentPhoto } from '../support/qualifications';
 
 type Within = Page | Locator;
@@ -41,6 +42,25 @@ export async function takeOverClock(page: Page) {
 }
 
 export const field = (within: Within, label: string) => within.getByLabel(label, { exact: true });
+
+export async function signIn(page: Page, { email }: { email: string }, password = PASSWORD) {
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill(password);
+  await press(page, 'Sign in');
+}
+
+/** Presses a button that leads to another app, and gives its address without opening it. */
+export async function handedOver(page: Page, name: string) {
+  await expect(button(page, name)).not.toHaveAttribute('aria-busy', 'true');
+  const opened = await page.evaluateHandle(() => {
+    const urls: string[] = [];
+    window.open = (url) => (urls.push(String(url)), null);
+    return urls;
+  });
+  await press(page, name);
+  await expect.poll(() => opened.jsonValue()).toHaveLength(1);
+  return (await opened.jsonValue())[0]!;
+}
 
 /** In the open address sheet. */
 export async function chooseRueExemple(page: Page) {

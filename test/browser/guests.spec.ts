@@ -1,17 +1,26 @@
 import type { Page } from '@playwright/test';
 import { mailedResetCode } from '../support/mail';
 import {
+  DESCRIPTION,
   MONDAY_TEN,
   newBooking,
   newCustomer,
   newParties,
   newTradesperson,
-  PASSWORD,
 } from '../support/people';
-import { addPhoto, button, chooseRueExemple, expectStatus, field, pick, press, tapTwice } from './controls';
+import {
+  addPhoto,
+  button,
+  chooseRueExemple,
+  expectStatus,
+  field,
+  pick,
+  press,
+  signIn,
+  tapTwice,
+} from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
-const DESCRIPTION = 'The pipe under the kitchen sink drips.';
 const linkToMondayTen = ({ id, serviceId }) => `/book/${id}?serviceId=${serviceId}&start=${MONDAY_TEN}`;
 
 async function describeJob(page: Page) {
@@ -19,12 +28,6 @@ async function describeJob(page: Page) {
   await chooseRueExemple(page);
   await field(page, 'Describe the job').fill(DESCRIPTION);
   await addPhoto(page);
-}
-
-async function signIn(page: Page, { email }, password = PASSWORD) {
-  await field(page, 'E-mail').fill(email);
-  await field(page, 'Password').fill(password);
-  await press(page, 'Sign in');
 }
 
 test('a guest looks around, and their request outlasts Back, a wrong password and a slot taken meanwhile', async ({

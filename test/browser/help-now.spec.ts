@@ -1,6 +1,6 @@
 import { minutesAfterNoon, newOnCall, offerToCome, ON_CALL_PHONE } from '../support/on-call';
-import { inboxOf, newCustomer, PARIS, PASSWORD } from '../support/people';
-import { button, chooseRueExemple, countTaps, expectStatus, field, pick, press } from './controls';
+import { inboxOf, newCustomer, PARIS } from '../support/people';
+import { button, chooseRueExemple, countTaps, expectStatus, field, pick, press, signIn } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis, tradespersonNorthOfParis } from './search-scene';
 
@@ -111,9 +111,7 @@ test('a guest learns at once who is on call, signs in last, and sees an offer an
   await press(page, 'Ask for help');
   await press(page, 'I already have an account');
   await expect(button(page, 'Forgot your password?')).toBeVisible();
-  await field(page, 'E-mail').fill(customer.email);
-  await field(page, 'Password').fill(PASSWORD);
-  await press(page, 'Sign in');
+  await signIn(page, customer);
   await expect(shown(page, 'Waiting for answers')).toBeVisible();
 
   await offerToCome(plumber, (await plumber.get('/jobs')).items[0]!, minutesAfterNoon(30));

@@ -1,4 +1,4 @@
-import { newBooking, newCustomer, newTradesperson } from '../support/people';
+import { newBooking, newParties, newTradesperson } from '../support/people';
 import { button, field, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis } from './search-scene';
@@ -7,7 +7,7 @@ test('a 503 shows a toast and keeps the list, and Retry brings it up to date', a
   server,
   openApp,
 }) => {
-  const [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const [customer, plumber] = await newParties(server);
   await newBooking(customer, plumber);
   const page = await openApp(customer, '/bookings');
   const cards = button(page, /^Fix a leak Requested/);
@@ -30,7 +30,7 @@ test('a 503 shows a toast and keeps the list, and Retry brings it up to date', a
 });
 
 test('a double click counts once, whatever comes under the pointer', async ({ server, openApp }) => {
-  const [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const [customer, plumber] = await newParties(server);
   await newBooking(customer, plumber);
   const page = await openApp(plumber);
   let changes = 0;

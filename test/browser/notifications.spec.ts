@@ -1,19 +1,11 @@
 import { HOUR } from '@tradesman/contract/rules/durations';
 import type { Page } from '@playwright/test';
 import { mailedLink } from '../support/mail';
-import {
-  MONDAY_TEN,
-  newBooking,
-  newCustomer,
-  newTradesperson,
-  PASSWORD,
-  type Person,
-} from '../support/people';
+import { MONDAY_TEN, newBooking, newParties, type Person } from '../support/people';
 import type { TestServer } from '../support/test-server';
-import { expectStatus, field, press } from './controls';
+import { expectStatus, field, press, signIn } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
-const newParties = (server: TestServer) => Promise.all([newCustomer(server), newTradesperson(server)]);
 const alertOn = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text });
 
 function expectOpenChannels(server: TestServer, person: Person, count: number) {
@@ -119,9 +111,7 @@ test('alert mail opens its booking after signing in, and its other link unsubscr
 
   const page = await openApp(null, bookingUrl.replace(`${server.url}/app`, ''));
   await press(page, 'Sign in');
-  await field(page, 'E-mail').fill(plumber.email);
-  await field(page, 'Password').fill(PASSWORD);
-  await press(page, 'Sign in');
+  await signIn(page, plumber);
   await expect(shown(page, description)).toBeVisible();
   await expect(page).toHaveURL(({ origin, pathname }) => origin + pathname === bookingUrl);
 

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { newCustomer, newTradesperson, PARIS } from '../support/people';
+import { newParties, PARIS } from '../support/people';
 import { picture } from '../support/photos';
 import { button, expectStatus, field, press, timesOffered } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
@@ -17,7 +17,7 @@ test('a job’s photos are compressed, survive a failed upload, and open upright
   server,
   openApp,
 }) => {
-  const [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const [customer, plumber] = await newParties(server);
   await customer.post('/me/addresses', { line: '12 Rue Exemple', city: 'Paris', ...PARIS });
   const page = await openApp(customer, `/book/${plumber.id}`);
   await timesOffered(page).first().click();
@@ -56,7 +56,7 @@ test('a job’s photos are compressed, survive a failed upload, and open upright
 });
 
 test('a tradesperson’s profile photo and past work show to customers', async ({ server, openApp }) => {
-  const [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const [customer, plumber] = await newParties(server);
   const [small, large] = await Promise.all([
     picture(200, 200).jpeg().toBuffer(),
     picture(800, 600).jpeg().toBuffer(),

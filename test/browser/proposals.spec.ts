@@ -1,4 +1,4 @@
-import { newBooking, newCustomer, newTradesperson } from '../support/people';
+import { newBooking, newCustomer, newParties, newTradesperson } from '../support/people';
 import { button, expectStatus, pick, tapTwice } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
@@ -6,7 +6,7 @@ test('a tradesperson offers an evening for a request, and accepting it confirms 
   server,
   openApp,
 }) => {
-  const parties = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const parties = await newParties(server);
   const { id } = await newBooking(...parties);
   const [customer, plumber] = await Promise.all(parties.map((party) => openApp(party, `/booking/${id}`)));
 

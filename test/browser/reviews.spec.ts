@@ -1,4 +1,4 @@
-import { newBooking, newCustomer, newTradesperson } from '../support/people';
+import { newBooking, newParties } from '../support/people';
 import { button, field, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
@@ -6,7 +6,7 @@ test('acceptance check 8: after 4 stars the profile shows the review, and Leave 
   server,
   openApp,
 }) => {
-  const [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const [customer, plumber] = await newParties(server);
   const booking = await newBooking(customer, plumber, { status: 'completed' });
   const page = await openApp(customer, `/booking/${booking.id}`);
   await press(page, 'Leave review');
@@ -36,7 +36,7 @@ test('acceptance check 8: after 4 stars the profile shows the review, and Leave 
 });
 
 test('a pull brings in a new review, and the tradesperson replies to it', async ({ server, openApp }) => {
-  const [customer, plumber] = await Promise.all([newCustomer(server), newTradesperson(server)]);
+  const [customer, plumber] = await newParties(server);
   const booking = await newBooking(customer, plumber, { status: 'completed' });
   const page = await openApp(customer, `/tradesperson/${plumber.id}`);
   await expect(shown(page, 'Only a customer whose job was completed')).toBeVisible();

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { newCustomer, newTradesperson } from '../support/people';
-import { expectStatus, field, pick, press } from './controls';
+import { expectStatus, field, handedOver, pick, press } from './controls';
 import { expect, shown, test } from './fixtures';
 import { resultsOn } from './search-scene';
 
@@ -10,16 +10,8 @@ const IN_ENGLAND = { timezoneId: 'Europe/London' };
 const SENTENCE = 'My kitchen tap won’t stop dripping';
 const ADDRESS = '5 Mill Street, Bath BA1 1AA';
 
-/** Reads the link that Directions opens, without following it. */
 async function destinationOfDirections(page: Page) {
-  const opened = await page.evaluateHandle(() => {
-    const links: string[] = [];
-    window.open = (url) => (links.push(String(url)), null);
-    return links;
-  });
-  await press(page, 'Directions');
-  await expect.poll(() => opened.jsonValue()).toHaveLength(1);
-  return new URL((await opened.jsonValue())[0]!).searchParams.get('destination')!;
+  return new URL(await handedOver(page, 'Directions')).searchParams.get('destination')!;
 }
 
 test('in a town with no street data, a sentence finds a person, a slot is booked, and Directions lead to the door', async ({

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { newBooking, newCustomer, PARIS } from '../support/people';
-import { chooseRueExemple } from './controls';
+import { chooseRueExemple, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis, resultsOn, tradespersonNorthOfParis } from './search-scene';
 
@@ -157,6 +157,13 @@ test('a sentence finds its trade and its service, and starts the job’s descrip
   await page.goBack();
   await expect(page.getByRole('textbox', { name: 'Describe the job' })).toHaveCount(0);
   await expect(box).toHaveValue(sentence);
+
+  await resultsOn(page).click();
+  await press(page, 'Book');
+  await expect(page.getByRole('textbox', { name: 'Describe the job' })).toHaveValue(sentence);
+  await page.goBack();
+  await expect(page.getByRole('textbox', { name: 'Describe the job' })).toHaveCount(0);
+  await page.goBack();
   await box.fill('Marais Plumbing');
   await expect(shown(page, 'Searching by name.')).toBeVisible();
   await resultsOn(page).click();

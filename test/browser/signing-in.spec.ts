@@ -1,7 +1,7 @@
 import { mailedLink, mailedResetCode } from '../support/mail';
 import { newCustomer, PASSWORD } from '../support/people';
 import { statusOfMe } from '../support/sign-in';
-import { field, press } from './controls';
+import { field, press, signIn } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
 test.use({
@@ -114,9 +114,7 @@ test('a mistyped address is disowned, corrected, and confirmed where someone els
 
   await laptop.goto(await mailedLink(server, 'camille@example.com', '?token='));
   await press(laptop, 'Use another account');
-  await field(laptop, 'E-mail').fill('camille@example.com');
-  await field(laptop, 'Password').fill(PASSWORD);
-  await press(laptop, 'Sign in');
+  await signIn(laptop, { email: 'camille@example.com' });
   await expect(shown(laptop, 'Your e-mail is confirmed')).toBeVisible();
   await expectAccessible(laptop);
   await press(laptop, 'Go to the app');

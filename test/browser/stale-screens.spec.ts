@@ -1,9 +1,17 @@
 import type { Page } from '@playwright/test';
-import { MONDAY_TEN, newBooking, newCustomer, newParties, newTradesperson, PARIS } from '../support/people';
+import {
+  DESCRIPTION,
+  markSuspended,
+  MONDAY_TEN,
+  newBooking,
+  newCustomer,
+  newParties,
+  newTradesperson,
+  PARIS,
+} from '../support/people';
 import { button, expectStatus, field, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
-const DESCRIPTION = 'The pipe under the kitchen sink drips.';
 const REFIT = { name: 'Bathroom refit', priceFrom: 900, currency: 'EUR', durationMinutes: 30 };
 
 /** Ready to request Monday at 10:00. */
@@ -58,11 +66,7 @@ test('a removed service and a suspension are each named, with a way on', async (
   await expect(shown(page, 'no longer offered')).toBeHidden();
   await expect(button(page, /^Time, Mon 11 Jan, 10:00–10:30/)).toBeVisible();
 
-  await server.db
-    .updateTable('users')
-    .set({ suspensionReason: 'Spam' })
-    .where('id', '=', plumber.id)
-    .execute();
+  await markSuspended(server, plumber);
   await press(page, 'Request booking');
   await expect(button(page, 'Find someone else')).toBeVisible();
   await expect(shown(page, 'This tradesperson is not taking bookings.')).toBeInViewport();

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { everyId } from '../support/paging';
 import {
   bookingRequest,
   MONDAY_TEN,
@@ -110,20 +111,11 @@ test('lists are paged by tab and trade, and name the tradespeople used', async (
     await book(mason, 14, 'completed'),
   ];
 
-  async function idsAt(path: string, reader = customer) {
-    const ids = [];
-    for (let cursor = ''; cursor !== null;) {
-      const page = await reader.get(`${path}&limit=1&cursor=${cursor}`);
-      ids.push(...page.items.map((item) => item.id));
-      cursor = page.nextCursor;
-    }
-    return ids;
-  }
-  expect(await idsAt('/bookings?tab=upcoming')).toEqual([early, tied, late]);
-  expect(await idsAt('/bookings?tab=history')).toEqual(done.toReversed());
-  expect(await idsAt('/bookings?tab=upcoming&trade=mason')).toEqual([tied]);
-  expect(await idsAt('/bookings?tab=requests', plumber)).toEqual([early]);
-  expect(await idsAt('/bookings?tab=jobs', plumber)).toEqual([late]);
-  expect(await idsAt('/me/tradespeople?')).toEqual([mason.id, plumber.id]);
+  expect(await everyId(customer, '/bookings?tab=upcoming')).toEqual([early, tied, late]);
+  expect(await everyId(customer, '/bookings?tab=history')).toEqual(done.toReversed());
+  expect(await everyId(customer, '/bookings?tab=upcoming&trade=mason')).toEqual([tied]);
+  expect(await everyId(plumber, '/bookings?tab=requests')).toEqual([early]);
+  expect(await everyId(plumber, '/bookings?tab=jobs')).toEqual([late]);
+  expect(await everyId(customer, '/me/tradespeople?')).toEqual([mason.id, plumber.id]);
   expect((await customer.get('/me/tradespeople?trade=plumber')).items).toMatchObject([{ completedJobs: 2 }]);
 });

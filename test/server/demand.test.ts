@@ -1,5 +1,6 @@
 import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
 import { beforeAll, expect, test } from 'vitest';
+import { everyPage } from '../support/paging';
 import {
   afterNoon,
   newBooking,
@@ -15,12 +16,6 @@ import { useServer } from './use-server';
 
 const server = useServer();
 beforeAll(() => loadTestPlaces(server.databaseUrl));
-
-/** One item at a time, so that every list's paging is tried too. */
-async function everyPage(operator, path: string, cursor = '') {
-  const { items, nextCursor } = await operator.get(`${path}&limit=1&cursor=${cursor}`);
-  return nextCursor ? [...items, ...(await everyPage(operator, path, nextCursor))] : items;
-}
 
 test('accounts are listed newest first, with the steps that each tradesperson has left', async () => {
   const operator = await newOperator(server);

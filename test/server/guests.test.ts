@@ -3,7 +3,7 @@ import { call, endpoints, nameOf } from '../support/every-endpoint/endpoints';
 import { setScene } from '../support/every-endpoint/scene';
 import { validRequest } from '../support/every-endpoint/valid-request';
 import { livedInPair } from '../support/lived-in-pair';
-import { newParties, PARIS } from '../support/people';
+import { markSuspended, newParties, PARIS } from '../support/people';
 import { useServer } from './use-server';
 
 const server = useServer({ settings: { limitRequestRates: true } });
@@ -57,11 +57,7 @@ test('a block hides a tradesperson from that account, and not from guests', asyn
 
 test('a guest finds nothing of a suspended tradesperson, or of a customer', async () => {
   const [customer, plumber] = await newParties(server);
-  await server.db
-    .updateTable('users')
-    .set({ suspensionReason: 'Spam' })
-    .where('id', '=', plumber.id)
-    .execute();
+  await markSuspended(server, plumber);
   for (const { id } of [plumber, customer]) {
     for (const part of ['', '/reviews', '/stars', '/past-work'])
       expect((await server.anonymous.send('GET', `/tradespeople/${id}${part}`)).status).toBe(404);

@@ -4,6 +4,7 @@ import { credit, newInvoice, newInvoicedJob } from '../support/invoices';
 import { inboxOf, newOwnJob, newTradesperson } from '../support/people';
 import { quoteOf } from '../support/quotes';
 import { startServerProcess, type ServerProcess } from '../support/server-process';
+import { times } from '../support/times';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -12,7 +13,6 @@ beforeAll(async () => void (other = await startServerProcess(server.databaseUrl)
 afterAll(() => other.stop());
 
 const onBoth = (person, send) => Promise.all([person, other.as(person)].map(send)) as Promise<any[]>;
-const times = (count, work) => Promise.all(Array.from({ length: count }, (_, nth) => work(nth)));
 const series = (letters, count) => Array.from({ length: count }, (_, nth) => `${letters}-${nth + 1}`);
 
 test('numbers have no gap or repeat while servers race, requests are refused and replies are lost', async () => {

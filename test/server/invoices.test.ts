@@ -1,8 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { DAY } from '@tradesman/contract/rules/durations';
 import { openTransitions } from '@tradesman/contract/rules/transitions';
 import { describe, expect, test } from 'vitest';
 import { credit, newInvoice, newInvoicedJob, pay, spreadsheetOf } from '../support/invoices';
+import { readJsonLines } from '../support/json-lines';
+import { everyPage } from '../support/paging';
 import {
   afterNoon,
   inboxOf,
@@ -53,11 +54,9 @@ test('both parties read an invoice, find it on the job, and the customer is told
 test('the money cases come out the same in an invoice, its credit note and the spreadsheet', async () => {
   const pro = await newTradesperson(server);
   const job = await newOwnJob(pro);
-  const cases = readFileSync(new URL('money-cases.jsonl', import.meta.url), 'utf8')
-    .trim()
-    .split('\n');
+  const cases = readJsonLines(new URL('money-cases.jsonl', import.meta.url));
   const rows = [];
-  for (const { name, net, tax, total, ...priced } of cases.map((line) => JSON.parse(line))) {
+  for (const { name, net, tax, total, ...priced } of cases) {
     const invoice = await pro.post(`/jobs/${job.id}/invoices`, priced);
     expect(invoice, name).toMatchObject({ net, tax, total, due: total });
     expect(await credit(pro, invoice), name).toMatchObject({ net, tax, total, due: 0 });
@@ -122,13 +121,8 @@ test('lists come in pages: the latest first, or what is unpaid by its due date',
   const own = await newOwnJob(pro);
   await credit(pro, await newInvoice(pro, own.id));
 
-  async function numbers(person, query, cursor = '') {
-    const { items, nextCursor } = await person.get(`/me/invoices?limit=2&${query}&cursor=${cursor}`);
-    return [
-      ...items.map(({ number }) => number),
-      ...(nextCursor ? await numbers(person, query, nextCursor) : []),
-    ];
-  }
+  const numbers = async (person, query) =>
+    (await everyPage(person, `/me/invoices?${query}`)).map(({ number }) => number);
   expect(await numbers(customer, '')).toEqual(['INV-4', 'INV-3', 'INV-2', 'INV-1']);
   expect(await numbers(pro, 'unpaid=true')).toEqual(['INV-3', 'INV-2', 'INV-4']);
   expect(await numbers(pro, `clientId=${own.clientId}`)).toEqual(['CN-1', 'INV-5']);

@@ -1,6 +1,6 @@
 import { DAY } from '@tradesman/contract/rules/durations';
 import { describe, expect, test } from 'vitest';
-import { openPage } from '../support/open-page';
+import { linkOf, openPage } from '../support/open-page';
 import {
   afterNoon,
   inboxOf,
@@ -17,7 +17,6 @@ import { useServer } from './use-server';
 
 const server = useServer();
 
-const linkOf = async (party, jobId) => (await party.put(`/jobs/${jobId}/link`)).url;
 const textAt = async (url, language?) => (await openPage(url, language)).text;
 const statusesOf = (...urls) => Promise.all(urls.map(async (url) => (await openPage(url)).status));
 const answer = (url, { id }, given) => openPage(`${url}/quotes/${id}/${given}`, 'en-GB', 'POST');

@@ -10,7 +10,7 @@ import {
   visitAt,
   type Person,
 } from '../support/people';
-import { uploadPhoto } from '../support/photos';
+import { statusesOf, uploadPhoto } from '../support/photos';
 import { accept, enquiryTo, newQuotedJob, quoteOf, THREE_DAYS } from '../support/quotes';
 import { useServer } from './use-server';
 
@@ -71,10 +71,9 @@ test('an enquiry’s photos are for those asked, until its customer leaves', asy
   const photo = await uploadPhoto(customer);
   await customer.post('/enquiries', enquiryTo([mason], { photoUrls: [photo] }));
   await server.travelTo(afterNoon(2 * DAY));
-  const statusFor = async (person: Person) => (await person.send('GET', photo)).status;
-  expect([await statusFor(mason), await statusFor(rival)]).toEqual([200, 404]);
+  expect(await statusesOf(photo, mason, rival)).toEqual([200, 404]);
   await customer.delete('/me');
-  expect(await statusFor(mason)).toBe(404);
+  expect(await statusesOf(photo, mason)).toEqual([404]);
 });
 
 test.each(EVERY_PARTING)('a %s’s %s ends a job with no booking, and one with ten', async (role, cause) => {

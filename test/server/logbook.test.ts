@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { newInvoice } from '../support/invoices';
+import { everyId } from '../support/paging';
 import {
   newBooking,
   newCustomer,
@@ -33,16 +35,9 @@ afterEach(async () => {
 });
 
 const done = (changes = {}, by = pro) => newBooking(customer, by, { status: 'completed', ...changes });
-const invoice = (jobId: string, amount: number, changes = {}) =>
-  pro.post(`/jobs/${jobId}/invoices`, quoteOf(amount, changes));
 
-/** Read one to a page. */
-async function found(person: Person, filters = {}): Promise<string[]> {
-  const { items, nextCursor: cursor } = await person.get(
-    `/me/logbook?limit=1&${new URLSearchParams(filters)}`,
-  );
-  return [...items.map(({ id }) => id), ...(cursor ? await found(person, { ...filters, cursor }) : [])];
-}
+const found = (person: Person, filters = {}) =>
+  everyId(person, `/me/logbook?${new URLSearchParams(filters)}`);
 
 async function ownJobAt(start: string, price: number, currency = 'EUR') {
   const job = await newOwnJob(pro, { visits: [visitAt(start)] });
@@ -82,7 +77,9 @@ test('a search matches the starts of words, whatever their case and accents', as
   const leak = await done({ description: 'Une fuite sous l’évier.' });
   const fuses = await done({ slotStart: '2027-01-12T09:00Z' }, sparks);
   await sparks.put(`/jobs/${fuses.jobId}/work-record`, { note: 'The garage is on circuit 7.' });
-  await invoice(leak.jobId, 0, { lines: [{ description: 'Siphon', quantity: 1, unitPrice: 9, taxRate: 0 }] });
+  await newInvoice(pro, leak.jobId, 0, {
+    lines: [{ description: 'Siphon', quantity: 1, unitPrice: 9, taxRate: 0 }],
+  });
 
   for (const q of ['LEAK', 'evier', "l'évi", 'siph', 'marais fuite', 'plombier'])
     expect(await found(customer, { q }), q).toEqual([leak.id]);
@@ -135,7 +132,7 @@ test('a cost is the invoices less credit notes, or else the agreed price', async
   expect(await costs()).toEqual([]);
   await accept(customer, await pro.post(`/jobs/${jobId}/quotes`, quoteOf(100)));
   expect(await costs()).toEqual([{ currency: 'EUR', amount: 100, due: null }]);
-  const [deposit, rest] = [await invoice(jobId, 30.1), await invoice(jobId, 80.2)];
+  const [deposit, rest] = [await newInvoice(pro, jobId, 30.1), await newInvoice(pro, jobId, 80.2)];
   await pro.post(`/invoices/${deposit.id}/payments`, { amount: 30.1 });
   expect(await costs()).toEqual([{ currency: 'EUR', amount: 110.3, due: 80.2 }]);
   await pro.post(`/invoices/${rest.id}/credit`);
@@ -150,8 +147,8 @@ test('each year adds up all that matches, by the clock at the door, and each cur
   await ownJobAt('2027-06-02T09:00Z', 0.2);
   const abroad = await ownJobAt('2027-06-03T09:00Z', 50, 'GBP');
   const newYear = await ownJobAt('2027-12-31T23:30Z', 10);
-  await invoice(newYear.id, 7);
-  await invoice(newYear.id, 3, { currency: 'GBP' });
+  await newInvoice(pro, newYear.id, 7);
+  await newInvoice(pro, newYear.id, 3, { currency: 'GBP' });
   const pounds = { currency: 'GBP', amount: 50, jobs: 1 };
   expect((await pro.get('/me/logbook?limit=1')).years).toEqual([
     {

@@ -9,7 +9,7 @@ import {
   newParties,
   newTradesperson,
 } from '../support/people';
-import { uploadPhoto } from '../support/photos';
+import { statusesOf, uploadPhoto } from '../support/photos';
 import { enquiryTo } from '../support/quotes';
 import { itemsOf, report, uphold } from '../support/reports';
 import { useServer } from './use-server';
@@ -22,8 +22,6 @@ async function newConversation() {
   const { jobs } = await customer.post('/enquiries', enquiryTo([mason, rival]));
   return { customer, mason, rival, messages: `/jobs/${jobs[0]!.id}/messages` as const };
 }
-const statusesOf = (photo: string, ...readers) =>
-  Promise.all(readers.map(async (reader) => (await reader.send('GET', photo)).status));
 
 test('a photo needs no text, is kept, exported, and seen by the two parties alone', async () => {
   const { customer, mason, rival, messages } = await newConversation();

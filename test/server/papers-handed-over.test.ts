@@ -4,7 +4,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { findInDatabase } from '../support/dump';
 import { credit, newInvoice, newInvoicedJob, pay, saveBusiness } from '../support/invoices';
 import { confirmEmail, mailTo } from '../support/mail';
-import { openPage } from '../support/open-page';
+import { linkOf, openPage } from '../support/open-page';
 import { fetchPdf, invoicePdf, quotePdf, readPdf } from '../support/pdf';
 import {
   afterNoon,
@@ -21,7 +21,6 @@ import { useServer } from './use-server';
 
 const server = useServer();
 
-const linkOf = async (party, jobId) => (await party.put(`/jobs/${jobId}/link`)).url;
 const statusOf = async (url) => (await openPage(url)).status;
 
 describe('a link', () => {

@@ -4,6 +4,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { mailedResetCode } from '../support/mail';
 import { afterNoon, newCustomer, PASSWORD } from '../support/people';
 import { startTestServer } from '../support/test-server';
+import { times } from '../support/times';
 import { useServer } from './use-server';
 
 // As in development, request rates are not limited. The test plays the proxy that names each caller's address.
@@ -12,8 +13,6 @@ const server = useServer({ settings });
 
 const signIn = (from: string, email: string, password: string, via = server) =>
   via.anonymous.send('POST', '/auth/signin', { email, password }, { 'x-forwarded-for': from });
-const times = <T>(count: number, work: (index: number) => Promise<T>) =>
-  Promise.all(Array.from({ length: count }, (_, index) => work(index)));
 /** Sets the scene without the cost of hashing hundreds of passwords. */
 const guessedEarlier = (network: string, email: string) =>
   countWrongGuess(server.db, { network, email }, server.clock.now());

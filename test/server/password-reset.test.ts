@@ -6,6 +6,7 @@ import { failedTasks, passQueueTime, queueRunsDry } from '../support/queue';
 import { statusOfMe } from '../support/sign-in';
 import { mailerFor, startSmtpInbox } from '../support/smtp-inbox';
 import { openStream } from '../support/stream';
+import { times } from '../support/times';
 import { useServer } from './use-server';
 
 const inbox = await startSmtpInbox();
@@ -29,8 +30,6 @@ const confirmFrom = (network: string, email: string, code: string) =>
     { email, code, password: NEW_PASSWORD },
     { 'x-forwarded-for': network },
   );
-const times = <T>(count: number, work: (index: number) => Promise<T>) =>
-  Promise.all(Array.from({ length: count }, (_, index) => work(index)));
 const anotherCode = (code: string) => code.slice(0, 7) + (code.endsWith('0') ? '1' : '0');
 
 async function nextMail(email: string) {

@@ -1,16 +1,12 @@
 import { expect, test } from 'vitest';
 import { findInDatabase } from '../support/dump';
 import { newBooking, newOperator, newParties, THURSDAY_NOON } from '../support/people';
-import { uploadPhoto } from '../support/photos';
+import { photoIdOf, statusesOf, uploadPhoto } from '../support/photos';
 import { report, uphold } from '../support/reports';
 import { useServer } from './use-server';
 
 const server = useServer();
-const tracesOf = (...photos: string[]) =>
-  findInDatabase(
-    server.db,
-    photos.map((url) => url.split('/').pop()!),
-  );
+const tracesOf = (...photos: string[]) => findInDatabase(server.db, photos.map(photoIdOf));
 
 test('its owner alone deletes a photo of a job, a message or a problem, from wherever it was sent', async () => {
   const [customer, pro] = await newParties(server);
@@ -39,8 +35,7 @@ test('deleting a reported photo hides it from all but the operators, until the r
   await pro.delete(photo);
   await server.travelTo(THURSDAY_NOON);
 
-  const replies = await Promise.all([pro, customer, operator].map((reader) => reader.send('GET', photo)));
-  expect(replies.map(({ status }) => status)).toEqual([404, 404, 200]);
+  expect(await statusesOf(photo, pro, customer, operator)).toEqual([404, 404, 200]);
   expect((await pro.send('POST', messages, { photoUrls: [photo] })).code).toBe('invalid');
   expect((await pro.get('/me/export')).photos).toEqual([]);
   await uphold(operator, made.body);

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { findInDatabase } from '../support/dump';
 import { afterNoon, inboxOf, newBooking, newOperator, newParties, visitAt } from '../support/people';
-import { uploadPhoto } from '../support/photos';
+import { photoIdOf, uploadPhoto } from '../support/photos';
 import { accept, complete, newQuotedJob, quoteOf } from '../support/quotes';
 import { signInAgain } from '../support/sign-in';
 import { useServer } from './use-server';
@@ -295,7 +295,7 @@ test.each(['customer', 'pro'] as const)(
     expect(await queued()).toMatchObject([{ excerpt: description }]);
     for (const day of [33, 34]) await onDay(day);
     expect((await latest(other)).status).toBe('lapsed');
-    expect(await findInDatabase(server.db, [description, photo.split('/').pop()!])).toEqual([]);
+    expect(await findInDatabase(server.db, [description, photoIdOf(photo)])).toEqual([]);
   },
 );
 

@@ -4,6 +4,7 @@ import { openPage } from '../support/open-page';
 import { newBooking, newCustomer, newOperator, newParties, newTradesperson } from '../support/people';
 import { documentPhoto, judge, newQualification } from '../support/qualifications';
 import { startTestServer } from '../support/test-server';
+import { times } from '../support/times';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -94,16 +95,15 @@ test('it follows the visitor’s language and region, and else its owner’s lan
 
 test('the fullest profile stays under 30 kB, and its text stays text', async () => {
   const typed = (length, start = '') => `${start}"></script><i>`.padEnd(length, ' très long');
-  const each = (count, add) => Promise.all(Array.from({ length: count }, (_, index) => add(index)));
   const customer = await newCustomer(server, typed(80));
   const pro = await newTradesperson(server, {
     displayName: typed(80),
-    profile: { bio: typed(2000), skills: await each(30, (index) => typed(60, index)) },
+    profile: { bio: typed(2000), skills: await times(30, (index) => typed(60, index)) },
     service: { name: typed(100) },
   });
-  await each(49, () => pro.post('/me/services', { name: typed(100), priceFrom: 9999.99, currency: 'EUR' }));
-  await each(20, () => newQualification(pro, { title: typed(100), issuer: typed(100) }));
-  await each(12, () => addPastWork(pro));
+  await times(49, () => pro.post('/me/services', { name: typed(100), priceFrom: 9999.99, currency: 'EUR' }));
+  await times(20, () => newQualification(pro, { title: typed(100), issuer: typed(100) }));
+  await times(12, () => addPastWork(pro));
   for (const day of [11, 12, 13, 14, 15, 18]) {
     const { id } = await newReview(customer, pro, day, typed(1000));
     await pro.put(`/reviews/${id}/reply`, { text: typed(1000) });

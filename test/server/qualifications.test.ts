@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import { inboxOf, newCustomer, newOperator, newTradesperson, PARIS, type Person } from '../support/people';
+import { statusesOf } from '../support/photos';
 import { documentPhoto, judge, newQualification } from '../support/qualifications';
 import { useServer } from './use-server';
 
@@ -165,10 +166,8 @@ test('its photo is for its owner and operators, and goes when it is replaced or 
   const [plumber, rival] = [await newTradesperson(server), await newTradesperson(server)];
   const added = await newQualification(plumber);
   const path = `/me/qualifications/${added.id}`;
-  const statuses = (url, ...askers) =>
-    Promise.all(askers.map(async (asker) => (await asker.send('GET', url)).status));
 
-  expect(await statuses(added.photoUrl, plumber, operator, customer, rival, server.anonymous)).toEqual([
+  expect(await statusesOf(added.photoUrl, plumber, operator, customer, rival, server.anonymous)).toEqual([
     200, 200, 404, 404, 401,
   ]);
   expect((await rival.send('POST', '/me/qualifications', added)).code).toBe('invalid');
@@ -177,9 +176,9 @@ test('its photo is for its owner and operators, and goes when it is replaced or 
 
   const { url } = await plumber.post('/photos', await documentPhoto());
   await judge(operator, await plumber.put(path, { ...added, photoUrl: url }));
-  expect(await statuses(added.photoUrl, plumber)).toEqual([404]);
+  expect(await statusesOf(added.photoUrl, plumber)).toEqual([404]);
 
   await plumber.delete(path);
-  expect(await statuses(url, plumber)).toEqual([404]);
+  expect(await statusesOf(url, plumber)).toEqual([404]);
   expect(await hasBadge(plumber)).toBe(false);
 });

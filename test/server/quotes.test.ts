@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import { readJsonLines } from '../support/json-lines';
 import {
   inboxOf,
   newBooking,
@@ -8,16 +8,14 @@ import {
   newParties,
   newTradesperson,
   visitAt,
+  type Person,
 } from '../support/people';
 import { accept, addVisits, enquiryTo, newQuotedJob, quoteOf, THREE_DAYS } from '../support/quotes';
 import { useServer } from './use-server';
 
 const server = useServer();
 
-const moneyCases = readFileSync(new URL('money-cases.jsonl', import.meta.url), 'utf8')
-  .trim()
-  .split('\n')
-  .map((line) => JSON.parse(line));
+const moneyCases = readJsonLines(new URL('money-cases.jsonl', import.meta.url));
 
 async function siteVisit(status = 'in_progress') {
   const [customer, mason] = await newParties(server);
@@ -212,16 +210,17 @@ test('a job is cancelled whole, or finished early, with one notification', async
   ]);
 
   const job = await newQuotedJob(customer, mason);
-  const finish = (person = mason) => person.send('PATCH', `/jobs/${job.id}/status`, { status: 'completed' });
+  const finish = (person: Person = mason) =>
+    person.send('PATCH', `/jobs/${job.id}/status`, { status: 'completed' });
   expect((await finish()).code).toBe('wrong_status');
   await mason.patch(`/bookings/${job.bookings[0]!.id}/status`, { status: 'in_progress' });
-  expect((await finish({ ...mason, ...customer })).code).toBe('forbidden');
+  expect((await finish(customer)).code).toBe('forbidden');
   const notNeeded = { status: 'cancelled', cancelSide: null };
   expect((await finish()).body.bookings).toMatchObject([{ status: 'completed' }, notNeeded, notNeeded]);
 });
 
 test('the tradesperson records an own client’s answer', async () => {
-  const [, mason] = await newParties(server);
+  const mason = await newTradesperson(server);
   const { id } = await newOwnJob(mason);
   const quote = await mason.post(`/jobs/${id}/quotes`, quoteOf(2850, { visits: THREE_DAYS }));
   expect((await accept(mason, quote)).body).toMatchObject({ agreedPrice: 2850, bookings: { length: 4 } });

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { findInDatabase } from '../support/dump';
 import { credit, newInvoice, saveBusiness } from '../support/invoices';
 import { inboxOf, newBooking, newCustomer, newOperator, newTradesperson, PARIS } from '../support/people';
-import { uploadPhoto } from '../support/photos';
+import { photoIdOf, uploadPhoto } from '../support/photos';
 import { newQualification } from '../support/qualifications';
 import { accept, enquiryTo, newQuotedJob, quoteOf, THREE_DAYS } from '../support/quotes';
 import { itemsOf, report, uphold } from '../support/reports';
@@ -89,7 +89,7 @@ test('every kind of text and photo can be reported by who sees it, and removed w
   }
 
   expect(removedKinds).toEqual(new Set(Object.keys(CONTENT_KINDS)));
-  const left = await findInDatabase(server.db, ['rude ', ...photos.map((url) => url.split('/').pop()!)]);
+  const left = await findInDatabase(server.db, ['rude ', ...photos.map(photoIdOf)]);
   expect(left.filter((found) => !found.startsWith('public.operator_actions'))).toEqual([]);
   expect(await customer.get(`/tradespeople/${pro.id}`)).toMatchObject({
     displayName: 'Tradesperson',

@@ -1,5 +1,6 @@
 import { canBookAgain, canReview, canSendElsewhere } from '@tradesman/contract/rules/after-a-booking';
 import { beforeEach, expect, test } from 'vitest';
+import { everyId } from '../support/paging';
 import { inboxOf, newBooking, newParties, visitAt, type Person, type Tradesperson } from '../support/people';
 import { addVisits, complete, enquiryTo, newQuotedJob, quoteOf, THREE_DAYS } from '../support/quotes';
 import { useServer } from './use-server';
@@ -22,11 +23,7 @@ async function placesIn(jobId: string) {
   return places.map((place) => (place ? `${place.unit} ${place.nth}/${place.of}` : '-'));
 }
 
-/** The ids of the cards, read one to a page. */
-async function cardsOn(tab: string, cursor = '') {
-  const { items, nextCursor } = await customer.get(`/bookings?tab=${tab}&perJob=true&limit=1${cursor}`);
-  return [...items.map(({ id }) => id), ...(nextCursor ? await cardsOn(tab, `&cursor=${nextCursor}`) : [])];
-}
+const cardsOn = (tab: string) => everyId(customer, `/bookings?tab=${tab}&perJob=true`);
 
 async function offeredFor({ id }) {
   const booking = await customer.get(`/bookings/${id}`);

@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { readJsonLines } from '../support/json-lines';
 import { newBooking, newCustomer, newTradesperson, PARIS, signUp, type Person } from '../support/people';
 import { useServer } from './use-server';
 
@@ -15,10 +15,7 @@ async function timesOnMonday(plumber, more = '', asker = customer) {
   return slots.map((slot) => slot.localStart.slice(11, 16));
 }
 
-const calendarCases = readFileSync(new URL('slot-cases.jsonl', import.meta.url), 'utf8')
-  .trim()
-  .split('\n')
-  .map((line) => JSON.parse(line));
+const calendarCases = readJsonLines(new URL('slot-cases.jsonl', import.meta.url));
 
 test.each(calendarCases)(
   '$name',

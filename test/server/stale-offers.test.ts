@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { bookingRequest, newParties } from '../support/people';
+import { bookingRequest, markSuspended, newParties } from '../support/people';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -45,11 +45,7 @@ test('a refusal says whether the service or the tradesperson has gone', async ()
     message: 'This service is no longer offered.',
   });
 
-  await server.db
-    .updateTable('users')
-    .set({ suspensionReason: 'Spam' })
-    .where('id', '=', plumber.id)
-    .execute();
+  await markSuspended(server, plumber);
   expect(await refusalOf(keptId)).toEqual({
     code: 'not_found',
     message: 'This tradesperson is not taking bookings.',

@@ -1,18 +1,13 @@
-import { dropDatabase } from '@tradesman/dev/postgres';
-import { migrate } from '@tradesman/server/db/migrate';
-import { expect, onTestFinished, test } from 'vitest';
-import { readRelease, restoreRelease } from '../releases/open-release';
+import { expect, test } from 'vitest';
+import { readRelease } from '../releases/open-release';
 import { client } from '../support/client';
-import { startTestServer } from '../support/test-server';
 import { plainScan } from './search-plain-scan';
+import { upgradedServer } from './upgraded';
 
 test('the listings of database 1 answer as the plain scan does, before the minute job and after', async () => {
-  const { people, now, ...release } = readRelease(1);
-  const databaseUrl = await restoreRelease(release);
-  onTestFinished(() => dropDatabase(databaseUrl));
-  await migrate(databaseUrl);
-  const server = await startTestServer({ now, settings: { databaseUrl } });
-  onTestFinished(() => server.stop());
+  const release = readRelease(1);
+  const { people, now } = release;
+  const server = await upgradedServer(release);
 
   async function expectRightAnswers() {
     for (const [filters, who, service] of [

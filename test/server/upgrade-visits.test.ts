@@ -1,20 +1,15 @@
-import { dropDatabase } from '@tradesman/dev/postgres';
-import { migrate } from '@tradesman/server/db/migrate';
-import { expect, onTestFinished, test } from 'vitest';
-import { readRelease, restoreRelease } from '../releases/open-release';
+import { expect, test } from 'vitest';
+import { readRelease } from '../releases/open-release';
 import { client } from '../support/client';
-import { startTestServer } from '../support/test-server';
+import { upgradedServer } from './upgraded';
 
-const { sql: dump, people, bookingIds: ids, now } = readRelease(1);
+const release = readRelease(1);
+const ids = release.bookingIds;
 
 /** The plumber of database 1, upgraded after these changes to its rows. */
 async function plumberAfter(changes: string) {
-  const databaseUrl = await restoreRelease({ sql: `${dump}; set search_path = public; ${changes}` });
-  onTestFinished(() => dropDatabase(databaseUrl));
-  await migrate(databaseUrl);
-  const server = await startTestServer({ now, settings: { databaseUrl } });
-  onTestFinished(() => server.stop());
-  return client(server.url, people.plumber.token);
+  const server = await upgradedServer(release, changes);
+  return client(server.url, release.people.plumber.token);
 }
 
 test('a delay that database 1 carried over is taken back with its cause, and one that was reported stays', async () => {

@@ -2,17 +2,19 @@ import { dropDatabase } from '@tradesman/dev/postgres';
 import { withPatientDatabase } from '@tradesman/server/db/database';
 import { migrate } from '@tradesman/server/db/migrate';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { readRelease, restoreRelease } from '../releases/open-release';
 import { client } from '../support/client';
 import { findInDatabase, tableNames } from '../support/dump';
 import { confirmEmail } from '../support/mail';
 import { inboxOf, newBooking, newCustomer, PASSWORD } from '../support/people';
 import { startTestServer, type TestServer } from '../support/test-server';
+import { upgradedDatabase } from './upgraded';
+
+const release = readRelease(1);
 
 // Its tests follow one another on one database, with the clock moving on.
 describe('database 1, filled by commit 74f0b73', () => {
-  const release = readRelease(1);
   const ids = release.bookingIds;
   const people: Record<string, any> = {};
   const emptyTables: string[] = [];
@@ -179,23 +181,21 @@ describe('database 1, filled by commit 74f0b73', () => {
 });
 
 test('names that database 1 let in become one visible line, and real ones stay', async () => {
-  const { sql: dump, people } = readRelease(1);
+  const { people } = release;
   const names = [
     [people.customer.id, 'Camille\r\n\u202eDurand', 'Camille Durand'],
     [people.plumber.id, '\u200b\u200d', 'Tradesperson'],
     [people.mason.id, 'علی\u200cرضا 👩\u200d🔧', 'علی\u200cرضا 👩\u200d🔧'],
   ];
-  const databaseUrl = await restoreRelease({
-    sql: `${dump}; set search_path = public;
-      ${names.map(([id, name]) => `update users set display_name = '${name}' where id = '${id}';`).join('')}
+  const databaseUrl = await upgradedDatabase(
+    release,
+    `${names.map(([id, name]) => `update users set display_name = '${name}' where id = '${id}';`).join('')}
       update profiles set skills = '{\u202eGas,\u202e}';
       update services set name = '\u202e' || name;
       update qualifications set title = '\u202e', issuer = '\u202e' || issuer;
       update bookings set service_name = '\u202e' || service_name, flat = '\u202e' || flat;
       update notifications set body = '\u202e' || body;`,
-  });
-  onTestFinished(() => dropDatabase(databaseUrl));
-  await migrate(databaseUrl);
+  );
 
   await withPatientDatabase(databaseUrl, async (db) => {
     expect(await findInDatabase(db, ['\u202e'])).toEqual([]);
@@ -206,21 +206,20 @@ test('names that database 1 let in become one visible line, and real ones stay',
 });
 
 test('a reply to a customer who had just deleted their account in database 1 goes', async () => {
-  const { sql: dump, people, now } = readRelease(1);
-  expect(dump).toContain('Thank you!');
-  const databaseUrl = await restoreRelease({
-    sql: `${dump}; update public.users set deletion_requested_at = '${now}' where id = '${people.customer.id}'`,
-  });
-  onTestFinished(() => dropDatabase(databaseUrl));
-  await migrate(databaseUrl);
+  const { people, now } = release;
+  expect(release.sql).toContain('Thank you!');
+  const databaseUrl = await upgradedDatabase(
+    release,
+    `update public.users set deletion_requested_at = '${now}' where id = '${people.customer.id}'`,
+  );
   expect(await withPatientDatabase(databaseUrl, (db) => findInDatabase(db, ['Thank you!']))).toEqual([]);
 });
 
 test('database 1’s repeated reports join, its removed replies stay so, and its runs of reviews are reported', async () => {
-  const { sql: dump, people, bookingIds } = readRelease(1);
-  const databaseUrl = await restoreRelease({
-    sql: `${dump}; set search_path = public;
-      insert into reports (reporter_id, subject_id, kind, target_id, excerpt, reason, note, created_at)
+  const { people, bookingIds } = release;
+  const databaseUrl = await upgradedDatabase(
+    release,
+    `insert into reports (reporter_id, subject_id, kind, target_id, excerpt, reason, note, created_at)
         select reporter_id, subject_id, kind, target_id, excerpt, reason, added, created_at
         from reports, unnest('{Again,Still}'::text[]) as added;
       update reviews set reply = null;
@@ -229,9 +228,7 @@ test('database 1’s repeated reports join, its removed replies stay so, and its
       insert into reviews (booking_id, customer_id, tradesperson_id, service_name, stars, created_at)
         select id, '${people.suspended.id}', '${people.plumber.id}', service_name, 5, created_at
         from bookings where not reviewed limit 10;`,
-  });
-  onTestFinished(() => dropDatabase(databaseUrl));
-  await migrate(databaseUrl);
+  );
 
   await withPatientDatabase(databaseUrl, async (db) => {
     expect(await db.selectFrom('reports').selectAll().orderBy('seq').execute()).toMatchObject([

@@ -13,7 +13,7 @@ import {
   type Person,
   type Tradesperson,
 } from '../support/people';
-import { uploadPhoto } from '../support/photos';
+import { photoIdOf, uploadPhoto } from '../support/photos';
 import { complete } from '../support/quotes';
 import { startTestServer } from '../support/test-server';
 import { useServer } from './use-server';
@@ -38,7 +38,6 @@ const told = async (person: Person, kind: string) =>
   (await inboxOf(person)).filter((one) => one.kind === kind);
 const dueFor = async (person: Person) => (await person.get('/me/due-again')).items;
 const sees = async (person: Person, url: string) => (await person.send('GET', url)).status === 200;
-const idOf = (url: string) => url.split('/').pop()!;
 
 async function ownJobDone(changes = {}) {
   const job = await newOwnJob(pro, changes);
@@ -76,7 +75,7 @@ test('a photo is for the two parties, and is deleted once no record holds it', a
   await save({});
   expect(await viewers()).toEqual([true, false, false, false]);
   await save({}, other.id);
-  expect(await findInDatabase(server.db, [idOf(url)])).toEqual([]);
+  expect(await findInDatabase(server.db, [photoIdOf(url)])).toEqual([]);
   expect((await save({ photoUrls: [await uploadPhoto(customer)] })).code).toBe('invalid');
 });
 
@@ -196,7 +195,7 @@ test('an own job reminds the tradesperson, until they forget the client', async 
 
   await pro.delete(`/me/clients/${job.clientId}?forget=true`);
   expect(await dueFor(pro)).toEqual([]);
-  expect(await findInDatabase(server.db, ['gnome', idOf(url)])).toEqual([]);
+  expect(await findInDatabase(server.db, ['gnome', photoIdOf(url)])).toEqual([]);
 });
 
 test('a customer’s purge also erases the records of jobs that were entered for them', async () => {
@@ -205,7 +204,7 @@ test('a customer’s purge also erases the records of jobs that were entered for
   await customer.delete('/me');
   expect((await save({ note: 'Behind the heron.' }, job.id)).status).toBe(404);
   await server.travelTo(afterNoon(8 * DAY));
-  expect(await findInDatabase(server.db, ['heron', idOf(url)])).toEqual([]);
+  expect(await findInDatabase(server.db, ['heron', photoIdOf(url)])).toEqual([]);
 });
 
 test('once the tradesperson is purged, the customer keeps only the date', async () => {

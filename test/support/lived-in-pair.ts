@@ -11,7 +11,7 @@ import {
   PASSWORD,
   visitAt,
 } from './people';
-import { uploadPhoto } from './photos';
+import { photoIdOf, uploadPhoto } from './photos';
 import { accept, enquiryTo, quoteOf } from './quotes';
 import type { TestServer } from './test-server';
 
@@ -130,7 +130,6 @@ export async function livedInPair(server: TestServer) {
     await server.anonymous.post('/auth/reset', { email: person.email });
   }
 
-  const idOf = (photoUrl: string) => photoUrl.split('/').pop()!;
   const digits = (degrees: number) => degrees.toFixed(5);
   return {
     upcoming,
@@ -140,11 +139,11 @@ export async function livedInPair(server: TestServer) {
         `Ottoline${n}`,
         `Vasseur${n}`,
         job.description,
-        idOf(portrait),
-        idOf(jobPhoto),
-        idOf(sentPhoto),
-        idOf(workPhoto),
-        idOf(problemPhoto),
+        photoIdOf(portrait),
+        photoIdOf(jobPhoto),
+        photoIdOf(sentPhoto),
+        photoIdOf(workPhoto),
+        photoIdOf(problemPhoto),
       ],
       withheld: [
         customer.email,
@@ -172,8 +171,8 @@ export async function livedInPair(server: TestServer) {
         `account${n}x`,
         `skill${n}x`,
         ...Object.values(base).map(digits),
-        idOf(proPortrait),
-        idOf(workPhoto),
+        photoIdOf(proPortrait),
+        photoIdOf(workPhoto),
       ],
       withheld: [
         pro.email,
@@ -186,7 +185,7 @@ export async function livedInPair(server: TestServer) {
         `dog${n}x`,
         `lane${n}x`,
         licence.number,
-        idOf(licencePhoto),
+        photoIdOf(licencePhoto),
       ],
     },
   };

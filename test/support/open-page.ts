@@ -1,3 +1,5 @@
+import type { Person } from './people';
+
 /** Fetches one of the server's pages as a browser would, and gives its words too. */
 export async function openPage(url: string, languages = 'en-GB', method = 'GET') {
   const response = await fetch(url, {
@@ -11,3 +13,5 @@ export async function openPage(url: string, languages = 'en-GB', method = 'GET')
     .replaceAll(/\s+/g, ' ');
   return { status: response.status, url: response.url, headers: response.headers, source, text };
 }
+
+export const linkOf = async (party: Person, jobId: string) => (await party.put(`/jobs/${jobId}/link`)).url;

@@ -14,3 +14,10 @@ export function picture(width = 400, height = 300) {
 export async function uploadPhoto(person: Person) {
   return (await person.post('/photos', await picture().jpeg().toBuffer())).url;
 }
+
+export const photoIdOf = (url: string) => url.split('/').pop()!;
+
+/** The status with which each reader is answered when they ask for the photo. */
+export function statusesOf(url: string, ...readers: Pick<Person, 'send'>[]) {
+  return Promise.all(readers.map(async (reader) => (await reader.send('GET', url)).status));
+}
