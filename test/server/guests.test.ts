@@ -25,7 +25,8 @@ test('no endpoint gives a guest a phone number, an address, an e-mail address or
     description,
     ...photoUrls,
   ]);
-  const secrets = [...customer.withheld, ...tradesperson.withheld, ...bookings, customer.id];
+  const unpublished = tradesperson.shown.filter((trace) => !tradesperson.published.includes(trace));
+  const secrets = [...customer.withheld, ...tradesperson.withheld, ...unpublished, ...bookings, customer.id];
 
   let everything = '';
   for (const endpoint of endpoints) {
@@ -39,8 +40,8 @@ test('no endpoint gives a guest a phone number, an address, an e-mail address or
     if (endpoint.access === 'guest') expect.soft(reply, nameOf(endpoint)).not.toMatch(/@example\.|\+33\d/);
     everything += reply;
   }
-  for (const shown of [...tradesperson.shown, 'Tidy work.', `<title>${tradesperson.displayName}`])
-    expect(everything).toContain(shown);
+  const published = [...tradesperson.published, 'Tidy work.', `<title>${tradesperson.displayName}`];
+  expect(published.filter((trace) => !everything.includes(trace))).toEqual([]);
 });
 
 test('a block hides a tradesperson from that account, and not from guests', async () => {

@@ -20,6 +20,7 @@ let pairs = 0;
 /**
  * A customer and a tradesperson who have used every feature that stores personal data. Each comes with the traces
  * they left: those `shown` to the other, and those `withheld` once their jobs are long over.
+ * Some of what the tradesperson shows is also `published`, for anyone to see.
  */
 export async function livedInPair(server: TestServer) {
   const n = ++pairs;
@@ -131,6 +132,14 @@ export async function livedInPair(server: TestServer) {
   }
 
   const digits = (degrees: number) => degrees.toFixed(5);
+  const published = [
+    `Ambroise${n}`,
+    `Quillet${n}`,
+    `bio${n}x`,
+    `skill${n}x`,
+    ...Object.values(base).map(digits),
+    photoIdOf(proPortrait),
+  ];
   return {
     upcoming,
     customer: {
@@ -162,18 +171,8 @@ export async function livedInPair(server: TestServer) {
     },
     tradesperson: {
       ...pro,
-      shown: [
-        `Ambroise${n}`,
-        `Quillet${n}`,
-        `bio${n}x`,
-        `firm${n}x`,
-        `yard${n}x`,
-        `account${n}x`,
-        `skill${n}x`,
-        ...Object.values(base).map(digits),
-        photoIdOf(proPortrait),
-        photoIdOf(workPhoto),
-      ],
+      published,
+      shown: [...published, `firm${n}x`, `yard${n}x`, `account${n}x`, photoIdOf(workPhoto)],
       withheld: [
         pro.email,
         `former-tradesperson${n}@`,
