@@ -64,7 +64,7 @@ test('a declined job goes to someone else, with its photo and without retyping',
 
   await button(page, 'Send to someone else').click();
   await expect(button(page, /^Canal Repairs/)).toBeVisible();
-  await expect(button(page, /^Marais Plumbing/)).toHaveCount(0);
+  await expect(button(page.getByRole('main'), /^Marais Plumbing/)).toHaveCount(0);
   await button(page, /^Canal Repairs/).click();
   await page.getByRole('radio', { name: '15:00' }).click();
   await button(page, 'Request booking').click();

@@ -50,7 +50,7 @@ test('in a town with no street data, a sentence finds a person, a slot is booked
   expect(await destinationOfDirections(van)).toBe(ADDRESS);
 
   // For a second visit the customer does place the pin, north-west of the centre.
-  await press(home, /^Avon & Sons/);
+  await press(home, /^Avon & Sons.*Plumber/);
   await press(home, 'Book');
   await pick(home, 'radio', '16:00');
   await press(home, 'Place the pin');
