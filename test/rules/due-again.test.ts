@@ -1,5 +1,5 @@
 import { HOUR } from '@tradesman/contract/rules/durations';
-import { dueDateAfter, endOfNight } from '@tradesman/server/modules/work-records/reminder-times';
+import { dueDateAfter, reminderTimeFor } from '@tradesman/server/modules/work-records/reminder-times';
 import { zoneNamed } from '@tradesman/server/time/zone';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -12,9 +12,10 @@ const instants = fc.date({ min: new Date('2027-01-01'), max: new Date('2029-01-0
 test('a reminder goes out between 10:00 and 19:00 at the door, and waits one night at most', () => {
   fc.assert(
     fc.property(zones, instants, (zone, now) => {
-      const sentAt = endOfNight(zone, now) ?? now;
+      const soonestFrom = (from: Date) => reminderTimeFor(zone.dateAt(from), zone, from)!;
+      const sentAt = soonestFrom(now);
       expect(zone.localTime(sentAt.getTime())).toMatch(/T1[0-8]:/);
-      expect(endOfNight(zone, sentAt)).toBeNull();
+      expect(soonestFrom(sentAt)).toEqual(sentAt);
       expect(sentAt.getTime() - now.getTime()).toBeLessThanOrEqual(16 * HOUR);
     }),
     { seed: 1 },
