@@ -61,6 +61,14 @@ test('the customer sees the record and its corrections, and is told once', async
   ]);
 });
 
+test('correcting the note keeps the day on which the job is due again', async () => {
+  await save({ note: 'New tap.', dueAgainMonths: 12 });
+  expect((await save({ note: 'New trap.', dueAgainMonths: 12 })).body).toMatchObject({
+    note: 'New trap.',
+    dueAgain: { months: 12, date: '2028-01-11' },
+  });
+});
+
 test('a photo is for the two parties, and is deleted once no record holds it', async () => {
   const [url, stranger, operator] = await Promise.all([
     uploadPhoto(pro),

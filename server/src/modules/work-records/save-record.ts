@@ -64,11 +64,14 @@ async function writeRecord(trx: Trx, visit: StoredBooking, { caller, body, now }
 
   const keepsItsDate = given.dueAgainMonths === before?.dueAgainMonths;
   const changes = { ...given, ...(!keepsItsDate && datesFor(given.dueAgainMonths, visit, now)) };
-  await trx
-    .insertInto('workRecords')
-    .values({ ...changes, jobId, customerId: visit.customer.id, tradespersonId: caller.id, createdAt: now })
-    .onConflict((conflict) => conflict.column('jobId').doUpdateSet(changes))
-    .execute();
+  const parties = { customerId: visit.customer.id, tradespersonId: caller.id };
+  // Not an upsert, whose new row would be refused for having months and no date.
+  if (before) await trx.updateTable('workRecords').set(changes).where('jobId', '=', jobId).execute();
+  else
+    await trx
+      .insertInto('workRecords')
+      .values({ jobId, ...parties, ...changes, createdAt: now })
+      .execute();
   await removeOrphanedPhotos(trx, before?.photoIds ?? []);
 
   // A correction only brings the customer's open screens up to date.
