@@ -1,5 +1,7 @@
 import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import { mailedLink } from '../support/mail';
+import { newCustomer } from '../support/people';
 import { crowdedScene, type CrowdedScene } from './crowded-scene';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
@@ -84,6 +86,8 @@ const VISITS: Record<string, Visit[]> = {
   ],
 };
 
+const NARROW = { width: 320, height: 2000 };
+
 /** As the browser's own Back does, which saves loading the app again. */
 function navigate(page: Page, path: string) {
   return page.evaluate((url) => {
@@ -104,6 +108,28 @@ function stickingOut(page: Page) {
       })
       .map((node) => node.ariaLabel ?? node.textContent);
   });
+}
+
+/** Short words, prices and times that are split over two lines, with the room that very large text leaves. */
+async function brokenWhenZoomed(page: Page) {
+  await page.setViewportSize({ ...NARROW, width: 220 });
+  const broken = await page.evaluate(async () => {
+    await new Promise((laidOut) => requestAnimationFrame(() => requestIdleCallback(laidOut)));
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const range = new Range();
+    const words = [];
+    while (texts.nextNode()) {
+      for (const { 0: word, index } of texts.currentNode.textContent!.matchAll(/[\p{L}\d€,.:]+/gu)) {
+        range.setStart(texts.currentNode, index);
+        range.setEnd(texts.currentNode, index + word.length);
+        const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+        if (word.length <= 10 && lines.size > 1) words.push(word);
+      }
+    }
+    return words;
+  });
+  await page.setViewportSize(NARROW);
+  return broken;
 }
 
 async function switchTheme(page: Page) {
@@ -131,7 +157,7 @@ for (const [role, visits] of Object.entries(VISITS)) {
     openApp,
   }) => {
     const scene = role === 'visitor' ? undefined : await crowdedScene(server);
-    const page = await openApp(scene?.people[role] ?? null, '/', { viewport: { width: 320, height: 2000 } });
+    const page = await openApp(scene?.people[role] ?? null, '/', { viewport: NARROW });
     await expect(page.getByRole('heading').first()).toBeVisible();
 
     for (const [route, text, id] of visits) {
@@ -143,7 +169,20 @@ for (const [role, visits] of Object.entries(VISITS)) {
         await expectAccessible(page);
         await switchTheme(page);
         await expectAccessible(page, 'color-contrast');
+        if (role === 'customer') expect.soft(await brokenWhenZoomed(page)).toEqual([]);
       });
     }
   });
 }
+
+test('the server’s short pages are accessible in both themes', async ({ server, page }) => {
+  const notMe = await mailedLink(server, (await newCustomer(server)).email, '/not-me/');
+  for (const path of [notMe, '/p/nobody', '/j/ended', '/app/missing.html']) {
+    await page.goto(new URL(path, server.url).href);
+    await expect(page.getByRole('heading')).toBeVisible();
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await expectAccessible(page);
+    }
+  }
+});

@@ -20,7 +20,7 @@ export function ChangeRow({ label, ...row }: ChangeRowProps): ReactNode {
       {...row}
       strong
       aria-label={[label, row.title, row.detail, change].filter(Boolean).join(', ')}
-      trailing={
+      aside={
         row.onPress && (
           <Text variant="smallStrong" color="primary">
             {change}

@@ -9,6 +9,7 @@ import { Stack } from './stack';
 import { Text } from './text';
 import { RADIUS, type Tone, useColors } from './tokens';
 import { useAnnouncement } from './use-announcement';
+import { useCramped } from './use-cramped';
 
 const ICONS: Partial<Record<Tone, LucideIcon>> = {
   danger: CircleAlert,
@@ -40,6 +41,7 @@ export function Banner(props: BannerProps): ReactNode {
     announce = banner || tone === 'danger',
   } = props;
   const colors = useColors();
+  const isCramped = useCramped();
   useAnnouncement(announce && typeof message === 'string' ? message : null);
   if (!message) return null;
   return (
@@ -58,8 +60,9 @@ export function Banner(props: BannerProps): ReactNode {
         <Text variant="small" color={tone}>
           {message}
         </Text>
+        {isCramped && !!trailing && <Row justify="end">{trailing}</Row>}
       </Stack>
-      {trailing}
+      {!isCramped && trailing}
     </Row>
   );
 }

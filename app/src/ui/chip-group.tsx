@@ -5,6 +5,7 @@ import type { Choice, ChoiceValue } from './choice';
 import { Field, type FieldProps } from './field';
 import { SideScroll, type SideScroller } from './side-scroll';
 import { space } from './tokens';
+import { useCramped } from './use-cramped';
 import { useWide } from './use-wide';
 
 export interface ChipLayoutProps extends FieldProps {
@@ -25,7 +26,7 @@ export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value
   const layout = useWide() && wanted === 'scroll' ? 'wrap' : wanted;
   const { fontScale, width } = useWindowDimensions();
   const longest = Math.max(...options.map((option) => option.label.length)) * fontScale;
-  const columns = longest <= 6 ? 4 : longest <= 10 ? 3 : 2;
+  const columns = useCramped() || longest > 10 ? 2 : longest > 6 ? 3 : 4;
   const scroller = useRef<SideScroller>(null);
   const places = useRef(new Map<Value, LayoutRectangle>());
   const selected = options.find(({ value }) => isSelected(value))?.value;
@@ -60,7 +61,6 @@ export function ChipGroup<Value extends ChoiceValue>(props: ChipGroupProps<Value
             role={chipRole}
             label={label}
             icon={icon}
-
             square={layout === 'grid'}
             selected={isSelected(value)}
             onPress={() => onPress(value)}

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { Columns } from './columns';
 import { Icon } from './icon';
 import { Row } from './row';
 import { TitleAction } from './section';
@@ -31,12 +32,12 @@ export function Field({
   return (
     <Stack gap={1.5} grow={grow}>
       {action ? (
-        <Row>
+        <Columns>
           <Text variant="smallStrong" grow>
             {label}
           </Text>
           <TitleAction>{action}</TitleAction>
-        </Row>
+        </Columns>
       ) : (
         !hideLabel && <Text variant="smallStrong">{label}</Text>
       )}

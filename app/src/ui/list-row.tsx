@@ -3,17 +3,21 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
+import { Row } from './row';
 import { Stack } from './stack';
 import { Text } from './text';
 import { SIZE, space } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
+import { useCramped } from './use-cramped';
 
 interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'disabled'> {
   title: string;
   detail?: string | null;
   icon?: LucideIcon;
   leading?: ReactNode;
-  /** A row that can be pressed ends in a chevron unless it has this, which must then not be a control. */
+  /** Words at its end, such as a price. With large text they go below the title. */
+  aside?: ReactNode;
+  /** A row that can be pressed ends in a chevron unless it has this or an aside, which must then not be a control. */
   trailing?: ReactNode;
   strong?: boolean;
   danger?: boolean;
@@ -21,10 +25,23 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'ari
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
-  const { title, detail, icon, leading, trailing, strong = !!detail, danger, onPress, ...control } = props;
+  const {
+    title,
+    detail,
+    icon,
+    leading,
+    aside,
+    trailing,
+    strong = !!detail,
+    danger,
+    onPress,
+    ...control
+  } = props;
+  const isCramped = useCramped();
+  const chevron = onPress && aside === undefined && <Icon icon={ChevronRight} />;
   const content = (
     <>
-      {icon ? <Icon icon={icon} color={danger ? 'danger' : 'muted'} /> : leading}
+      {icon && !isCramped ? <Icon icon={icon} color={danger ? 'danger' : 'muted'} /> : leading}
       <Stack gap={0} grow>
         <Text variant={strong ? 'strong' : 'body'} color={danger ? 'danger' : 'text'}>
           {title}
@@ -34,8 +51,10 @@ export function ListRow(props: ListRowProps): ReactNode {
             {detail}
           </Text>
         )}
+        {isCramped && !!aside && <Row>{aside}</Row>}
       </Stack>
-      {trailing === undefined ? onPress && <Icon icon={ChevronRight} /> : trailing}
+      {!isCramped && aside}
+      {trailing === undefined ? chevron : trailing}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

@@ -6,6 +6,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { space } from './tokens';
 import { Touchable } from './touchable';
+import { useCramped } from './use-cramped';
 import { useFieldBox } from './use-field-box';
 
 interface PickerFieldProps extends FieldProps {
@@ -22,6 +23,7 @@ interface PickerFieldProps extends FieldProps {
 export function PickerField(props: PickerFieldProps): ReactNode {
   const { text, placeholder, icon, actionLabel, onPress, ...field } = props;
   const box = useFieldBox({ faulty: !!field.error });
+  const isCramped = useCramped();
   const shown = text || placeholder;
   return (
     <Field {...field}>
@@ -35,7 +37,7 @@ export function PickerField(props: PickerFieldProps): ReactNode {
         <Text grow color={text ? 'text' : 'muted'}>
           {shown}
         </Text>
-        {actionLabel ? (
+        {actionLabel && !isCramped ? (
           <Text variant="smallStrong" color="primary">
             {actionLabel}
           </Text>

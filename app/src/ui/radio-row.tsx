@@ -22,7 +22,6 @@ export function RadioRow({ option, checked, onPress }: RadioRowProps): ReactNode
       title={option.label}
       detail={option.hint}
       icon={option.icon}
-
       onPress={onPress}
       trailing={<View style={[styles.ring, ring]} />}
     />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Row } from './row';
+import { Columns } from './columns';
 import { Stack } from './stack';
 import { Text } from './text';
 import { space } from './tokens';
@@ -16,12 +16,12 @@ export function Section({ title, hint, action, children }: SectionProps): ReactN
   return (
     <Stack>
       <Stack gap={1}>
-        <Row>
+        <Columns>
           <Text variant="heading" grow>
             {title}
           </Text>
           {action && <TitleAction>{action}</TitleAction>}
-        </Row>
+        </Columns>
         {!!hint && (
           <Text variant="small" color="muted">
             {hint}
@@ -35,5 +35,5 @@ export function Section({ title, hint, action, children }: SectionProps): ReactN
 
 /** Its touch area reaches into the gaps around it, so nothing moves when it comes or goes. */
 export function TitleAction({ children }: { children: ReactNode }): ReactNode {
-  return <Stack style={{ marginVertical: -space(3) }}>{children}</Stack>;
+  return <Stack style={{ marginVertical: -space(3), maxWidth: '100%' }}>{children}</Stack>;
 }

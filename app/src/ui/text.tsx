@@ -15,6 +15,9 @@ interface TextProps extends NativeTextProps {
 
 const LEVELS: Partial<Record<keyof typeof TYPE, 1 | 2>> = { title: 1, heading: 2 };
 
+// As on both systems, a title grows less than the text below it. Twice its size would break most names.
+const LARGEST_TITLE = 1.5;
+
 const colorOf = stylePerValue((color: string) => ({ color }));
 const alignOf = stylePerValue((textAlign: TextProps['align']) => ({ textAlign }));
 
@@ -31,6 +34,7 @@ export function Text({
   return (
     <NativeText
       {...(level !== 'none' && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={variant === 'title' ? LARGEST_TITLE : undefined}
       style={[
         styles[variant],
         grow ? styles.grow : styles.wrap,

@@ -86,7 +86,15 @@ export const BASE_STYLE = css`
     gap: ${space(3)}px;
   }
   .grow {
-    flex: 1;
+    flex: 1 1 5rem;
+  }
+  header.row,
+  .row:has(> .grow) {
+    flex-wrap: wrap;
+    row-gap: ${space(1)}px;
+  }
+  header.row > :last-child {
+    flex: 1 1 10rem;
   }
   .card {
     padding: ${space(4)}px;

@@ -21,7 +21,7 @@ export function ServiceRows({ services, onPress }: ServiceRowsProps): ReactNode 
           title={service.name}
           detail={formats.duration(service.durationMinutes)}
           onPress={onPress && (() => onPress(service))}
-          trailing={<ServicePrice service={service} />}
+          aside={<ServicePrice service={service} />}
         />
       ))}
     </Card>

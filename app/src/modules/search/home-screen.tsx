@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Banner } from '../../ui/banner';
+import { Columns } from '../../ui/columns';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
@@ -9,6 +10,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { useCramped } from '../../ui/use-cramped';
 import { useWide } from '../../ui/use-wide';
 import { AddressSheet } from '../places/address-sheet';
 import { SafetyAdvice } from '../places/safety/safety-advice';
@@ -29,6 +31,7 @@ const VIEWS = ['list', 'map'] as const;
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('search');
   const wide = useWide();
+  const isCramped = useCramped();
   const { point, choose } = useSearchPoint();
   const [choosingPlace, setChoosingPlace] = useState(false);
   const search = useHomeSearch(point);
@@ -39,12 +42,12 @@ export function HomeScreen(): ReactNode {
 
   const heading = (
     <Stack gap={0}>
-      <Row gap={1}>
+      <Columns gap={1}>
         <Stack grow>
           <LocationLine point={point} onPress={() => setChoosingPlace(true)} />
         </Stack>
         <HelpNowButton search={search} />
-      </Row>
+      </Columns>
       {(wide || view !== 'map') && <Text variant="title">{t('title')}</Text>}
     </Stack>
   );
@@ -59,7 +62,7 @@ export function HomeScreen(): ReactNode {
         value={search.text}
         onChangeText={search.setText}
       />
-      <TradeChips search={search} hasRoom={!point} />
+      <TradeChips search={search} hasRoom={!point && !isCramped} />
     </>
   );
   const controls = (

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { dotted, useFormats } from '../../text/formats';
 import { Card } from '../../ui/card';
+import { Columns } from '../../ui/columns';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
@@ -61,7 +62,7 @@ export const ResultCard = memo(function ResultCard({
         onPress={onPress ?? openProfile}
         style={styles.toCardEdges}
       >
-        <Row gap={3}>
+        <Columns gap={3}>
           <PersonAvatar name={displayName} photoUrl={photoUrl} size="medium" />
           <Stack gap={0.5} grow>
             <Row gap={1}>
@@ -81,11 +82,11 @@ export const ResultCard = memo(function ResultCard({
               </Text>
             </Row>
           </Stack>
-        </Row>
-        <Row align="start">
+        </Columns>
+        <Columns align="start">
           <Text grow>{offer}</Text>
           <ServicePrice service={service} />
-        </Row>
+        </Columns>
       </Touchable>
       {result.onCall && <OnCallLine person={result} />}
       <NextFreeStrip result={result} onPress={onPress ?? openCalendar} />

@@ -105,7 +105,7 @@ function Headline({ invoice }: { invoice: Invoice }): ReactNode {
   const pdf = usePdfButton('invoice', invoice.id, invoice.number);
   return (
     <Stack gap={1}>
-      <Row justify="between">
+      <Row justify="between" wrap>
         <Stack role="status">
           <InvoiceStatus invoice={invoice} />
         </Stack>

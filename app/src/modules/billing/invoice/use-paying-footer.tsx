@@ -8,6 +8,7 @@ import { useInvoiceChange } from '../../../data/invoices';
 import { useUser } from '../../../data/session';
 import { useFormats } from '../../../text/formats';
 import { Button } from '../../../ui/button';
+import { Columns } from '../../../ui/columns';
 import { Outcome } from '../../../ui/outcome';
 import { Row } from '../../../ui/row';
 import { Text } from '../../../ui/text';
@@ -56,7 +57,7 @@ function RecordButtons({ invoice, onOther }: { invoice: Invoice; onOther: () => 
         </Text>
         <Button small variant="quiet" label={t('record.other')} disabled={disabled} onPress={onOther} />
       </Row>
-      <Row gap={3} align="stretch">
+      <Columns gap={3} align="stretch">
         {IN_ONE_TAP.map(({ method, icon }) => (
           <Button
             key={method}
@@ -69,7 +70,7 @@ function RecordButtons({ invoice, onOther }: { invoice: Invoice; onOther: () => 
             onPress={() => record.mutate({ params: { id }, body: { amount: due, method } })}
           />
         ))}
-      </Row>
+      </Columns>
     </>
   );
 }

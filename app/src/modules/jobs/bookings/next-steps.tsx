@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../data/connection';
 import { useNow, useUser } from '../../../data/session';
 import { Button } from '../../../ui/button';
-import { Row } from '../../../ui/row';
+import { Columns } from '../../../ui/columns';
 import type { Action } from './action-button';
 
 /** What a customer can do once a booking has closed. `onward` is to review the job, or else to send it elsewhere. */
@@ -39,10 +39,10 @@ export function NextSteps({ booking }: { booking: Booking }): ReactNode {
   const steps = Object.values(useNextSteps(booking, true));
   if (steps.length === 0) return null;
   return (
-    <Row align="stretch">
+    <Columns align="stretch">
       {steps.map((step) => (
         <Button key={step.label} {...step} small grow variant="secondary" />
       ))}
-    </Row>
+    </Columns>
   );
 }

@@ -11,11 +11,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../ui/card';
+import { Columns } from '../../../ui/columns';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { RADIUS, space, useColors, type ColorName } from '../../../ui/tokens';
+import { useCramped } from '../../../ui/use-cramped';
 
 export interface Step {
   kind: 'done' | 'agreed' | 'undone' | 'flagged' | 'contested' | 'ended' | 'toCome';
@@ -64,6 +66,7 @@ interface TimelineStepProps {
 function TimelineStep({ step, isFirst, next }: TimelineStepProps): ReactNode {
   const { t } = useTranslation('bookings');
   const colors = useColors();
+  const isCramped = useCramped();
   const { kind, label, who, time } = step;
   const { edge, ground, icon, ink } = DOTS[kind];
   const lineTo = (to: Step | undefined): ReactNode => (
@@ -89,7 +92,7 @@ function TimelineStep({ step, isFirst, next }: TimelineStepProps): ReactNode {
         {lineTo(next)}
       </Stack>
       <Stack gap={0} grow padY={who ? 1.5 : 2.5}>
-        <Row>
+        <Columns>
           <Text
             grow
             variant={kind === 'done' || kind === 'ended' ? 'strong' : 'body'}
@@ -98,11 +101,11 @@ function TimelineStep({ step, isFirst, next }: TimelineStepProps): ReactNode {
             {label}
           </Text>
           {!!time && (
-            <Text variant="small" color="muted" align="right" style={styles.time}>
+            <Text variant="small" color="muted" style={!isCramped && styles.time}>
               {time}
             </Text>
           )}
-        </Row>
+        </Columns>
         {!!who && (
           <Text variant="small" color="muted">
             {who}
@@ -116,5 +119,5 @@ function TimelineStep({ step, isFirst, next }: TimelineStepProps): ReactNode {
 const styles = StyleSheet.create({
   line: { flex: 1, width: space(0.5) },
   dot: { width: space(6), height: space(6), borderWidth: space(0.5), borderRadius: RADIUS.round },
-  time: { maxWidth: '55%' },
+  time: { maxWidth: '55%', textAlign: 'right' },
 });

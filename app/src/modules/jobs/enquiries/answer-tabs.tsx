@@ -9,6 +9,7 @@ import { StarIcon } from '../../../ui/stars';
 import { Text } from '../../../ui/text';
 import { RADIUS, space, useColors } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
+import { useCramped } from '../../../ui/use-cramped';
 import { openQuotesOf, stageOf } from '../quotes/job-stage';
 import { useQuoteWords } from '../quotes/use-quote-words';
 
@@ -24,12 +25,13 @@ interface AnswerTabsProps {
 export function AnswerTabs({ jobs, value, onChange }: AnswerTabsProps): ReactNode {
   const { t } = useTranslation('enquiries');
   const colors = useColors();
+  const inColumns = !useCramped();
   const hasDates = jobs.some((job) => openQuotesOf(job).length > 0);
   return (
     <View
       role="tablist"
       aria-label={t('answers')}
-      style={[styles.track, { backgroundColor: colors.mutedTint }]}
+      style={[styles.track, inColumns && styles.columns, { backgroundColor: colors.mutedTint }]}
     >
       {jobs.map((job) => (
         <Touchable
@@ -38,7 +40,8 @@ export function AnswerTabs({ jobs, value, onChange }: AnswerTabsProps): ReactNod
           aria-selected={job.id === value}
           onPress={() => onChange(job.id)}
           style={[
-            styles.column,
+            styles.tab,
+            inColumns ? styles.column : styles.line,
             job.id === value && { backgroundColor: colors.card, borderColor: colors.outline },
           ]}
         >
@@ -62,8 +65,8 @@ function Answer({ job, hasDates }: { job: AskedJob; hasDates: boolean }): ReactN
   const small = { variant: 'small', color: 'muted', align: 'center' } as const;
   return (
     <>
-      <Stack gap={1} style={styles.top}>
-        <Text variant="smallStrong" align="center" numberOfLines={1}>
+      <Stack gap={1} justify="between" style={styles.top}>
+        <Text variant="smallStrong" align="center" numberOfLines={2}>
           {job.tradesperson.displayName}
         </Text>
         <Text
@@ -89,15 +92,16 @@ function Answer({ job, hasDates }: { job: AskedJob; hasDates: boolean }): ReactN
 const INSET = 3;
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: INSET, borderRadius: RADIUS.control },
-  column: {
-    flex: 1,
-    gap: space(1),
+  columns: { flexDirection: 'row' },
+  column: { flex: 1, gap: space(1) },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space(4) },
+  track: { padding: INSET, borderRadius: RADIUS.control },
+  tab: {
     paddingHorizontal: space(1),
     paddingVertical: space(2.5),
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: 'transparent',
     borderRadius: RADIUS.control - INSET,
   },
-  top: { flexGrow: 1 },
+  top: { flexGrow: 1, width: '100%' },
 });

@@ -13,6 +13,7 @@ import { Card } from '../../../ui/card';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
+import { useCramped } from '../../../ui/use-cramped';
 import { PersonAvatar } from '../../photos/person-avatar';
 import { headlineOf, openQuotesOf, stageOf, type Stage } from '../quotes/job-stage';
 import { useQuoteWords } from '../quotes/use-quote-words';
@@ -83,6 +84,8 @@ function Party({ job }: { job: Job }): ReactNode {
   const { displayName, photoUrl } = job[otherParty(useUser().role)];
   const [quote] = openQuotesOf(job);
   const stage = stageOf(job);
+  const isCramped = useCramped();
+  const total = quote && <Text variant="strong">{say(quote).total}</Text>;
   return (
     <Row gap={3}>
       <PersonAvatar name={displayName} photoUrl={photoUrl} size="small" />
@@ -91,9 +94,10 @@ function Party({ job }: { job: Job }): ReactNode {
         <Text variant="small" color="muted">
           {dotted(quote?.adds && say(quote).kind, t(`stage.${stage}`))}
         </Text>
+        {isCramped && total}
         <UnreadBadge count={job.unreadMessages} />
       </Stack>
-      {quote && <Text variant="strong">{say(quote).total}</Text>}
+      {!isCramped && total}
     </Row>
   );
 }

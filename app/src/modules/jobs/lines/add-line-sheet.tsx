@@ -72,7 +72,7 @@ export function AddLineSheet({ onAdd, onClose }: AddLineSheetProps): ReactNode {
       {(!!typed || matches.length > 0) && (
         <Card divided>
           {!!typed && (
-            <ListRow strong icon={Plus} title={t('addTyped', { typed })} trailing={null} onPress={addTyped} />
+            <ListRow strong icon={Plus} title={t('addTyped', { typed })} aside={null} onPress={addTyped} />
           )}
           {matches.map((known, index) => (
             <ListRow

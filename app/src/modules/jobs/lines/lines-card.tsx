@@ -3,8 +3,8 @@ import { sayLines, type AmountRow } from '@tradesman/contract/text/priced-lines'
 import type { ReactNode } from 'react';
 import { useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
+import { Columns } from '../../../ui/columns';
 import { Divider } from '../../../ui/divider';
-import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 
@@ -31,14 +31,14 @@ export function LinesCard({ priced, totalsOnly }: LinesCardProps): ReactNode {
 function Amount({ label, detail, amount, variant }: AmountRow & { variant?: 'heading' }): ReactNode {
   return (
     <Stack gap={0} accessible>
-      <Row align="start" gap={3}>
+      <Columns align="start" gap={3}>
         <Text variant={variant} level="none" grow>
           {label}
         </Text>
         <Text variant={variant} level="none" align="right">
           {amount}
         </Text>
-      </Row>
+      </Columns>
       {!!detail && (
         <Text variant="small" color="muted">
           {detail}

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../data/connection';
 import { useUser } from '../../../data/session';
 import { Button } from '../../../ui/button';
+import { ButtonPair } from '../../../ui/button-pair';
 import { Outcome } from '../../../ui/outcome';
-import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import type { Action } from '../bookings/action-button';
 import { hasPrice } from './job-stage';
@@ -33,15 +33,14 @@ export function QuoteButtons({ job, quote, ask }: QuoteProps & { ask: Ask }): Re
     return (
       <Stack gap={2}>
         {isOwnJob(job) && <Button {...asking('accepted', t('record.action'))} />}
-        <Row gap={3} align="stretch">
-          <Button variant="secondary" {...asking('withdrawn', t('withdrawn.action'))} />
+        <ButtonPair lesser={asking('withdrawn', t('withdrawn.action'))}>
           <Button
             grow
             variant={needsDates ? 'primary' : 'secondary'}
             label={t(needsDates ? 'changeDates' : 'revise')}
             onPress={() => router.push(`/pro/${hasPrice(quote) ? 'quote' : 'offer'}/${job.id}`)}
           />
-        </Row>
+        </ButtonPair>
       </Stack>
     );
   }
@@ -51,8 +50,7 @@ export function QuoteButtons({ job, quote, ask }: QuoteProps & { ask: Ask }): Re
     ? asking('newDates', t('newDates.action'))
     : asking('accepted', count > 0 ? t('accepted.andBook', { count }) : t('accepted.action'));
   return (
-    <Row gap={3} align="stretch">
-      <Button variant="secondary" {...asking('declined', t('declined.action'))} />
+    <ButtonPair lesser={asking('declined', t('declined.action'))}>
       {quote.datesTaken && quote.newDatesAsked ? (
         <Stack grow>
           <Outcome silent tone="waiting" icon={Clock} label={t('newDates.done')} />
@@ -60,6 +58,6 @@ export function QuoteButtons({ job, quote, ask }: QuoteProps & { ask: Ask }): Re
       ) : (
         <Button grow {...onward} />
       )}
-    </Row>
+    </ButtonPair>
   );
 }

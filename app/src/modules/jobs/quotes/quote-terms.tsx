@@ -44,7 +44,7 @@ export function QuoteVisits({ job, quote }: QuoteProps): ReactNode {
           icon={Calendar}
           title={formats.shortDate(localStart)}
           detail={formats.zoneNote(localStart, job.timezone)}
-          trailing={
+          aside={
             <Text variant="small" color="muted" align="right">
               {formats.time(localStart)}–
               {dateOf(localStart) === dateOf(localEnd)

@@ -5,6 +5,7 @@ import { otherParty } from '@tradesman/contract/rules/transitions';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useWithClientPhone } from '../../../data/clients';
 import { useUser } from '../../../data/session';
 import { dotted, useFormats } from '../../../text/formats';
@@ -25,11 +26,13 @@ export function OtherParty({ job, rating }: { job: Booking | Job; rating?: strin
   const formats = useFormats();
   const { id, displayName, photoUrl, phone, deleted } = useWithClientPhone(job)[otherParty(useUser().role)];
   const isTradesperson = id === job.tradespersonId;
+  const { fontScale } = useWindowDimensions();
+  const roomForName = Math.min(displayName.length * space(2) * fontScale, ROOM_FOR_A_LONG_NAME);
   const theirScreen = isTradesperson ? `/tradesperson/${id}` : `/pro/client/${job.clientId}`;
   return (
     <Card divided>
       <Row gap={0} wrap>
-        <Stack grow style={{ minWidth: Math.min(displayName.length * space(2), ROOM_FOR_A_LONG_NAME) }}>
+        <Stack grow style={{ minWidth: roomForName }}>
           <ListRow
             strong
             leading={<PersonAvatar name={displayName} photoUrl={photoUrl} size="small" />}

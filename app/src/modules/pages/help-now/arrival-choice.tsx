@@ -10,9 +10,9 @@ import { useSend } from '../../../data/use-endpoint';
 import { dotted, useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
+import { ButtonPair } from '../../../ui/button-pair';
 import { ChoiceChips } from '../../../ui/choice-chips';
 import { Loaded } from '../../../ui/loaded';
-import { Row } from '../../../ui/row';
 import { Skeleton } from '../../../ui/skeleton';
 
 /** A time and a tap make a quote for the call-out fee, with its visit. */
@@ -69,8 +69,7 @@ export function ArrivalChoice({ job, onDecline }: { job: Job; onDecline: () => v
           );
         }}
       </Loaded>
-      <Row gap={3} align="stretch">
-        <Button variant="secondary" label={t('decline')} disabled={!online} onPress={onDecline} />
+      <ButtonPair lesser={{ label: t('decline'), disabled: !online, onPress: onDecline }}>
         <Button
           grow
           label={chosen ? t('offer', { time: formats.time(chosen.localStart) }) : t('offerToCome')}
@@ -78,7 +77,7 @@ export function ArrivalChoice({ job, onDecline }: { job: Job; onDecline: () => v
           disabled={!online || !chosen || usual.isLoading}
           onPress={() => chosen && send(chosen)}
         />
-      </Row>
+      </ButtonPair>
       <Banner announce tone="waiting" message={chosen?.busy && t('busyThen')} />
     </>
   );

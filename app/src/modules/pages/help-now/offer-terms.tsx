@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
-import { Row } from '../../../ui/row';
+import { Columns } from '../../../ui/columns';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { LinesCard } from '../../jobs/lines/lines-card';
@@ -22,7 +22,7 @@ export function OfferTerms({ job: { urgentRates: rates }, quote }: QuoteProps): 
   const total = hasPrice(quote) ? formats.money(quote.total, quote.currency) : fee;
   return (
     <>
-      <Row align="start">
+      <Columns align="start">
         <Figure label={t('thereBy')} value={time} />
         {!!total && <Figure label={t(total === fee ? 'callOut' : 'quoted')} value={total} />}
         {rates && (
@@ -31,7 +31,7 @@ export function OfferTerms({ job: { urgentRates: rates }, quote }: QuoteProps): 
             value={t('anHour', { rate: formats.money(rates.hourlyRate, rates.currency) })}
           />
         )}
-      </Row>
+      </Columns>
       {total !== fee && (
         <>
           <Banner tone="waiting" message={fee && t('otherFee', { fee })} />

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { useEnquiry, useJob } from '../../../data/jobs';
 import { useUser } from '../../../data/session';
 import { Button } from '../../../ui/button';
+import { Columns } from '../../../ui/columns';
 import { Loaded, type QueryState } from '../../../ui/loaded';
 import { LoadingScreen } from '../../../ui/loading-screen';
-import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { JobInvoices } from '../../billing/invoice-cards';
 import { useInvoiceAction } from '../../billing/use-invoice-action';
@@ -70,7 +70,7 @@ function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
     <QuoteButtons job={job} quote={toAnswer} ask={ask} />
   ) : (
     main.length > 0 && (
-      <Row gap={3} align="stretch">
+      <Columns gap={3} align="stretch">
         {main.map(({ icon: _, ...action }, index) => (
           <Button
             key={action.label}
@@ -79,7 +79,7 @@ function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
             variant={index < main.length - 1 ? 'secondary' : 'primary'}
           />
         ))}
-      </Row>
+      </Columns>
     )
   );
   return (

@@ -10,11 +10,11 @@ import type { Pages } from '../../../data/use-endpoint';
 import { onDeviceClock } from '../../../text/device-clock';
 import { dotted } from '../../../text/formats';
 import { Button } from '../../../ui/button';
+import { Columns } from '../../../ui/columns';
 import { Icon } from '../../../ui/icon';
 import { monthOf } from '../../../ui/month-days';
 import { MoreButton } from '../../../ui/more-button';
 import { itemsOf } from '../../../ui/paged-list';
-import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { RADIUS, SIZE, space, useColors } from '../../../ui/tokens';
@@ -52,7 +52,7 @@ function DueStrip({ job, whose }: { job: DueJob; whose: string | null }): ReactN
   const due = t(isPast ? 'wasDueIn' : 'dueIn', { month: useSayMonth(date) });
   const label = clientName ? t('addJob') : t('bookAgain');
   return (
-    <Row gap={1} style={[styles.strip, { backgroundColor: colors.primaryTint }]}>
+    <Columns gap={1} style={[styles.strip, { backgroundColor: colors.primaryTint }]}>
       <Touchable style={styles.words} onPress={() => router.push(`/booking/${bookingId}`)}>
         <Icon icon={BellRing} color="primary" />
         <Text variant="small" color="primary" grow>
@@ -70,7 +70,7 @@ function DueStrip({ job, whose }: { job: DueJob; whose: string | null }): ReactN
         disabled={!online}
         onPress={() => router.push(`/again/${bookingId}`)}
       />
-    </Row>
+    </Columns>
   );
 }
 

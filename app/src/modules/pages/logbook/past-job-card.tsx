@@ -8,10 +8,12 @@ import { StyleSheet } from 'react-native';
 import { dotted, useFormats } from '../../../text/formats';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { Columns } from '../../../ui/columns';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { SIZE, space } from '../../../ui/tokens';
+import { useCramped } from '../../../ui/use-cramped';
 import { MAX_BUTTONS, type Action } from '../../jobs/bookings/action-button';
 import { BookingSummary } from '../../jobs/bookings/booking-summary';
 import { useNextSteps } from '../../jobs/bookings/next-steps';
@@ -28,6 +30,7 @@ const toButton = (action: Action): ReactNode => (
 export function PastJobCard({ job, namesAddress }: { job: PastJob; namesAddress: boolean }): ReactNode {
   const { t } = useTranslation('logbook');
   const formats = useFormats();
+  const isCramped = useCramped();
   const { other, when } = useBookingWords(job);
   const { status, series, entry } = job;
   const { note, photoCount, costs, invoiceIds } = entry;
@@ -62,16 +65,16 @@ export function PastJobCard({ job, namesAddress }: { job: PastJob; namesAddress:
       </BookingSummary>
       {beside.length + costs.length > 0 && (
         <Stack gap={0} style={styles.foot}>
-          <Row align="start">
+          <Columns align="start">
             <Row wrap grow gap={0}>
               {beside}
             </Row>
-            <Stack gap={0} justify="center" style={styles.costs}>
+            <Stack gap={0} justify="center" style={isCramped ? styles.costsBelow : styles.costs}>
               {costs.map((cost) => (
                 <Cost key={cost.currency} {...cost} />
               ))}
             </Stack>
-          </Row>
+          </Columns>
           <Row wrap gap={0}>
             {below}
           </Row>
@@ -104,5 +107,6 @@ function Cost({ amount, currency, due }: JobCost): ReactNode {
 // The buttons' words line up with the card's, and their touch area takes in its padding.
 const styles = StyleSheet.create({
   foot: { marginStart: -space(2), marginBottom: -space(3) },
+  costsBelow: { marginStart: space(2), marginBottom: space(3) },
   costs: { minHeight: SIZE.touch, maxWidth: '50%' },
 });

@@ -10,8 +10,8 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../../data/session';
 import { dotted, useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
+import { Columns } from '../../../ui/columns';
 import { Loaded } from '../../../ui/loaded';
-import { Row } from '../../../ui/row';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { RADIUS, space, useColors } from '../../../ui/tokens';
@@ -39,7 +39,7 @@ export function NextFreeTimes({ service, near, onPress }: NextFreeTimesProps): R
           whyNone ? (
             <NoSlots why={whyNone} />
           ) : (
-            <Row align="stretch">
+            <Columns align="stretch">
               {slots.map((slot) => (
                 <Touchable
                   key={slot.start}
@@ -54,7 +54,7 @@ export function NextFreeTimes({ service, near, onPress }: NextFreeTimesProps): R
                   </Text>
                 </Touchable>
               ))}
-            </Row>
+            </Columns>
           )
         }
       </Loaded>

@@ -10,6 +10,7 @@ import { ServiceAreaMap } from '../../../map/service-area-map';
 import { useFormats, dotted } from '../../../text/formats';
 import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
+import { Columns } from '../../../ui/columns';
 import { Row } from '../../../ui/row';
 import { Section } from '../../../ui/section';
 import { Stack } from '../../../ui/stack';
@@ -43,7 +44,7 @@ export function ProfileDetails({ tradesperson, from, serviceId, onBook }: Profil
   const service = serviceToBook(services, serviceId);
   return (
     <>
-      <Row gap={3}>
+      <Columns gap={3}>
         <PersonAvatar name={displayName} photoUrl={photoUrl} size="large" />
         <Stack gap={0} grow>
           <Text variant={displayName.length > LONGEST_TITLE ? 'heading' : 'title'} level={1}>
@@ -53,7 +54,7 @@ export function ProfileDetails({ tradesperson, from, serviceId, onBook }: Profil
             {dotted(formats.trades(trades), distance, t('travels', { km }))}
           </Text>
         </Stack>
-      </Row>
+      </Columns>
       <ProfileFigures tradesperson={tradesperson} />
       <OnCallLine person={tradesperson} />
       {onBook && tradesperson.onCall && (

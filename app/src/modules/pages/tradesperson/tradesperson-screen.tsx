@@ -10,8 +10,8 @@ import { useUserIfAny } from '../../../data/session';
 import { useTradesperson } from '../../../data/tradespeople';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
+import { ButtonPair } from '../../../ui/button-pair';
 import { Loaded } from '../../../ui/loaded';
-import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { Skeleton } from '../../../ui/skeleton';
 import type { BookingWishes } from './booking-wishes';
@@ -36,16 +36,11 @@ export function TradespersonScreen(): ReactNode {
 
   if (failedWith(query.error, 'not_found')) return <GoneScreen />;
 
+  const ask = (): void => router.push({ pathname: '/ask', params: { to: id, description } });
   const footer = canBook ? (
-    <Row gap={3} align="stretch">
-      <Button
-        variant="secondary"
-        label={t('enquiries:ask.title')}
-        disabled={!online}
-        onPress={() => router.push({ pathname: '/ask', params: { to: id, description } })}
-      />
+    <ButtonPair lesser={{ label: t('enquiries:ask.title'), disabled: !online, onPress: ask }}>
       <Button grow label={t('book')} disabled={!online} onPress={() => book()} />
-    </Row>
+    </ButtonPair>
   ) : (
     query.data?.bookable === false && <Banner tone="muted" message={t('notBookable')} />
   );

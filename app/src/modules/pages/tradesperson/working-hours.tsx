@@ -27,7 +27,7 @@ export function WorkingHours({ tradesperson }: { tradesperson: Tradesperson }): 
     <Section title={t('hours')} hint={dotted(zoneNote, notice)}>
       <Card divided>
         {rows.map(({ days, times }) => (
-          <ListRow key={days} title={days} trailing={<Text align="right">{times}</Text>} />
+          <ListRow key={days} title={days} aside={<Text align="right">{times}</Text>} />
         ))}
       </Card>
     </Section>

@@ -39,7 +39,7 @@ function BlockedCard({ person, isUnblocked }: { person: BlockedPerson; isUnblock
         strong
         title={person.displayName}
         detail={t('blocked.since', { date })}
-        trailing={
+        aside={
           isUnblocked || unblock.isSuccess ? (
             <Outcome small label={t('block.lifted')} />
           ) : (

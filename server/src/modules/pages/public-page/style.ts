@@ -31,6 +31,9 @@ export const PROFILE_STYLE = css`
     grid-template-columns: repeat(3, 1fr);
     gap: ${space(2)}px;
   }
+  .times {
+    grid-template-columns: repeat(auto-fill, minmax(max(5rem, 30%), 1fr));
+  }
   .times a {
     display: grid;
     grid-template-rows: 1fr auto;
