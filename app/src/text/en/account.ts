@@ -110,7 +110,6 @@ export const account = {
     title: 'Your e-mail address',
     unconfirmed: 'Confirm your e-mail',
     disowned: 'Correct your e-mail',
-    check: 'Check',
     later: 'Hide this reminder',
     isConfirmed: '{{email}} is confirmed.',
     isUnconfirmed: '{{email}} is not confirmed yet',

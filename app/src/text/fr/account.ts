@@ -116,7 +116,6 @@ export const account: Translation<typeof english> = {
     title: 'Votre adresse e-mail',
     unconfirmed: 'Confirmez votre e-mail',
     disowned: 'Corrigez votre e-mail',
-    check: 'Voir',
     later: 'Masquer ce rappel',
     isConfirmed: 'L’adresse {{email}} est confirmée.',
     isUnconfirmed: 'L’adresse {{email}} n’est pas encore confirmée',
