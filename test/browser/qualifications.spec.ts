@@ -80,8 +80,8 @@ test('a profile shows qualifications and measured reliability, and a service lea
     `/tradesperson/${plumber.id}?lat=${PARIS.lat + 0.0072}&lon=${PARIS.lon}`,
   );
   await expect(shown(page, 'Plumber · 0.8 km · travels 25 km')).toBeVisible();
-  await expect(shown(page, /Kept 4 of 5\s*appointments/)).toBeVisible();
-  await expect(shown(page, /12 min\s*to answer\s*5 requests/)).toBeVisible();
+  await expect(shown(page, 'Kept 4 of 5 appointments')).toBeVisible();
+  await expect(shown(page, 'Usually answers within 12 min · 5 requests')).toBeVisible();
   await expect(shown(page, 'Gas certificate, checked on 7 Jan 2027')).toBeVisible();
   await expect(shown(page, 'Public liability, self-declared')).toBeVisible();
   await expectAccessible(page);

@@ -1,12 +1,13 @@
 import type { Tradesperson } from '@tradesman/contract/api/tradespeople';
 import { roughly } from '@tradesman/contract/rules/profile';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
-import { Divider } from '../../../ui/divider';
+import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/row';
-import { Stack } from '../../../ui/stack';
 import { StarIcon } from '../../../ui/stars';
 import { Text } from '../../../ui/text';
 
@@ -20,53 +21,44 @@ export function ProfileFigures({ tradesperson }: { tradesperson: Tradesperson })
     reliability: { jobsKept, timeToAnswer },
   } = tradesperson;
   return (
-    <Card>
-      <Row align="start">
-        {ratingAvg === null ? (
-          <Figure value={t('new')} caption={t('noReviews')} />
-        ) : (
-          <Figure
-            icon={<StarIcon />}
-            value={formats.rating(ratingAvg)}
-            caption={t('reviews', { count: ratingCount })}
-          />
-        )}
-        {jobsKept && (
-          <>
-            <Divider vertical />
-            <Figure
-              value={t('kept', {
-                kept: Math.round(jobsKept.share * jobsKept.sampleSize),
-                all: jobsKept.sampleSize,
-              })}
-              caption={t('appointments')}
-            />
-          </>
-        )}
-        {timeToAnswer && (
-          <>
-            <Divider vertical />
-            <Figure
-              value={formats.duration(roughly(timeToAnswer.medianMinutes))}
-              caption={`${t('toAnswer')}\n${t('requests', { count: timeToAnswer.sampleSize })}`}
-            />
-          </>
-        )}
-      </Row>
+    <Card gap={2}>
+      {ratingAvg === null ? (
+        <Figure icon={<StarIcon lit={false} size="medium" />} value={t('new')} sample={t('noReviews')} />
+      ) : (
+        <Figure
+          icon={<StarIcon size="medium" />}
+          value={formats.rating(ratingAvg)}
+          sample={t('reviews', { count: ratingCount })}
+        />
+      )}
+      {jobsKept && (
+        <Figure
+          icon={<Icon icon={CalendarCheck} color="primary" />}
+          value={t('kept', {
+            kept: Math.round(jobsKept.share * jobsKept.sampleSize),
+            all: jobsKept.sampleSize,
+          })}
+        />
+      )}
+      {timeToAnswer && (
+        <Figure
+          icon={<Icon icon={Clock} color="primary" />}
+          value={t('answers', { duration: formats.duration(roughly(timeToAnswer.medianMinutes)) })}
+          sample={t('requests', { count: timeToAnswer.sampleSize })}
+        />
+      )}
     </Card>
   );
 }
 
-function Figure({ icon, value, caption }: { icon?: ReactNode; value: string; caption: string }): ReactNode {
+function Figure({ icon, value, sample }: { icon: ReactNode; value: string; sample?: string }): ReactNode {
   return (
-    <Stack accessible grow gap={0} align="center">
-      <Row gap={1}>
-        {icon}
-        <Text variant="strong">{value}</Text>
-      </Row>
-      <Text variant="small" color="muted" align="center">
-        {caption}
+    <Row accessible gap={3}>
+      {icon}
+      <Text grow>
+        {value}
+        {!!sample && <Text variant="small" color="muted">{` · ${sample}`}</Text>}
       </Text>
-    </Stack>
+    </Row>
   );
 }
