@@ -29,7 +29,7 @@ test('a question on an enquiry is answered with a photo, through a restart and a
   await press(van, 'Close');
   await press(van, 'Open the job');
   await press(van, 'More options');
-  await press(van, 'Report this enquiry, quote or invoice');
+  await press(van, 'Report this job');
   await pick(van, 'radio', 'Spam');
   await press(van, 'Send report');
   await expect(shown(van, 'An operator will look into it.')).toBeVisible();

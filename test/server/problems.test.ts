@@ -262,7 +262,7 @@ test('a tradesperson whom the customer blocked hears the decision, and nothing t
   await customer.put(`/me/blocks/${pro.id}`);
   await raise();
   await decide('upheld', 'Poor work.');
-  expect((await inboxOf(pro))[0].body).toBe('We agree with the complaint about “Fix a leak”. Poor work.');
+  expect((await inboxOf(pro))[0].body).toBe('We agree that there is a problem with “Fix a leak”. Poor work.');
 });
 
 test('after a lifted block the two can talk, but no return visit brings the address back', async () => {

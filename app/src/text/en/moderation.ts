@@ -6,7 +6,7 @@ export const moderation = {
     reply: 'Report the reply',
     message: 'Report this message',
     booking: 'Report this booking',
-    job: 'Report this enquiry, quote or invoice',
+    job: 'Report this job',
     aMessage: 'Report a message',
     pickMessage: 'Tap the flag beside the message.',
     why: 'What is wrong?',

@@ -9,7 +9,7 @@ export const moderation: Translation<typeof english> = {
     reply: 'Signaler la réponse',
     message: 'Signaler ce message',
     booking: 'Signaler cette réservation',
-    job: 'Signaler cette demande, ce devis ou cette facture',
+    job: 'Signaler cette intervention',
     aMessage: 'Signaler un message',
     pickMessage: 'Touchez le drapeau à côté du message.',
     why: 'Quel est le problème ?',

@@ -51,17 +51,17 @@ const WORDING: Record<ProblemStepKind, Wording> = {
     ],
   },
   upheld: {
-    en: ['An operator upheld a problem', ({ job }) => `We agree with the complaint about ${job}.`],
+    en: ['An operator upheld a problem', ({ job }) => `We agree that there is a problem with ${job}.`],
     fr: [
       'Un opérateur a retenu un problème',
-      ({ job }) => `La réclamation concernant ${job} nous paraît fondée.`,
+      ({ job }) => `Nous reconnaissons le problème concernant ${job}.`,
     ],
   },
   dismissed: {
-    en: ['An operator closed a problem', ({ job }) => `We did not uphold the complaint about ${job}.`],
+    en: ['An operator closed a problem', ({ job }) => `We did not uphold the problem raised about ${job}.`],
     fr: [
       'Un opérateur a classé un problème',
-      ({ job }) => `Nous n’avons pas retenu la réclamation concernant ${job}.`,
+      ({ job }) => `Nous n’avons pas retenu le problème concernant ${job}.`,
     ],
   },
   lapsed: {
