@@ -17,6 +17,7 @@ export const DEMO_SIGN_INS = {
 
 export const HOME = {
   ...PARIS.centre,
+  exactPosition: true,
   label: 'Home',
   postcode: '75004',
   addressLine: '12 Rue Exemple, Paris',
@@ -27,6 +28,7 @@ export const HOME = {
 export const DADS = {
   lat: 48.86,
   lon: 2.38,
+  exactPosition: true,
   label: 'Dad’s',
   postcode: '75011',
   addressLine: '8 Avenue Saint-Exemple, Paris',
