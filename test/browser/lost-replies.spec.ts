@@ -80,6 +80,7 @@ test('every form that creates something gets through a lost reply, with one row 
     await press(page, 'Send report');
     await expectNoError(page);
 
+    await press(page, 'More options');
     await press(page, 'Share a link');
     await press(page, 'Replace the link');
     await press(page, 'Replace it');

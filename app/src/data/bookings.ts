@@ -66,7 +66,7 @@ export function useUpcomingJobsOfTrade(trade?: Trade): Pages<Booking> {
 }
 
 export function useUsedTradespeople(trade?: Trade): Pages<UsedTradesperson> {
-  return usePages(bookingsApi.usedTradespeople, { query: { trade, limit: 3 } }, KEPT_OFFLINE);
+  return usePages(bookingsApi.usedTradespeople, { query: { trade } }, KEPT_OFFLINE);
 }
 
 /** A booking that a list holds opens at once, and offline. */

@@ -86,7 +86,7 @@ function ToastCard({
         <Stack gap={0} grow>
           <Text variant="smallStrong">{text1}</Text>
           {!!detail && (
-            <Text variant="small" color="muted" numberOfLines={onPress ? 1 : 3}>
+            <Text variant="small" color="muted" numberOfLines={3}>
               {detail}
             </Text>
           )}

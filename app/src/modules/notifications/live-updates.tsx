@@ -40,6 +40,6 @@ function open(notification: PushMessage['data']): void {
   router.navigate(notificationPath(notification));
 }
 
-function showInApp({ title, body, data }: PushMessage): void {
-  showToast('info', title, { detail: body, onPress: () => open(data) });
+function showInApp({ title, data }: PushMessage): void {
+  showToast('info', title, { onPress: () => open(data) });
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useWhileOnCall } from '../../data/on-call';
 import { dotted, useFormats } from '../../text/formats';
 import { Banner } from '../../ui/banner';
+import { Text } from '../../ui/text';
 import { CallButton } from './call-button';
 
 interface Person {
@@ -14,22 +15,28 @@ interface Person {
   onCall: OnCall | null;
 }
 
-/** Draws nothing unless they are taking urgent calls. */
-export function OnCallLine({ person }: { person: Person }): ReactNode {
+/** Draws nothing unless they are taking urgent calls. In a list it is `quiet`, so that the next free time stands out. */
+export function OnCallLine({ person, quiet }: { person: Person; quiet?: boolean }): ReactNode {
   const { t } = useTranslation('helpNow');
   const formats = useFormats();
   const onCall = useWhileOnCall(person.onCall);
   if (!onCall) return null;
   const { localUntil, phone } = onCall;
-  return (
+  const until = dotted(
+    t('onCallUntil', { time: formats.time(localUntil) }),
+    formats.zoneNote(localUntil, person.timezone),
+  );
+  const rates = sayRates(onCall, formats);
+  return quiet ? (
+    <Text variant="small" color="muted">
+      {dotted(until, rates)}
+    </Text>
+  ) : (
     <Banner
       tone="waiting"
       icon={Siren}
-      title={dotted(
-        t('onCallUntil', { time: formats.time(localUntil) }),
-        formats.zoneNote(localUntil, person.timezone),
-      )}
-      message={sayRates(onCall, formats)}
+      title={until}
+      message={rates}
       trailing={<CallButton person={{ name: person.displayName, phone }} />}
     />
   );

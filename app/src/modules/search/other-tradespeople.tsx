@@ -24,6 +24,8 @@ export type ChooseOther = (tradespersonId: string, serviceId: string | undefined
 interface OtherTradespeopleProps {
   insteadOf: Pick<Tradesperson, 'id' | 'trades'>;
   job: { serviceName?: string; description: string };
+  /** The job was done and is due again, so its description and photos stay behind. */
+  isDone?: boolean;
   near: Position;
   onChoose: ChooseOther;
   onOpenSearch?: () => void;
@@ -42,7 +44,7 @@ export function OtherTradespeople({ job, ...props }: OtherTradespeopleProps): Re
 }
 
 function Others(props: Omit<OtherTradespeopleProps, 'job'> & { reading: JobReading }): ReactNode {
-  const { insteadOf, reading, near, onChoose, onOpenSearch } = props;
+  const { insteadOf, reading, isDone, near, onChoose, onOpenSearch } = props;
   const { t } = useTranslation('bookings');
   const formats = useFormats();
   const { skipWelcome } = useSession();
@@ -76,7 +78,11 @@ function Others(props: Omit<OtherTradespeopleProps, 'job'> & { reading: JobReadi
       header={
         <>
           {chips}
-          {trade && <Text color="muted">{t('others.hint')}</Text>}
+          {trade && (
+            <Text color="muted">
+              {isDone ? t('others.soonest') : `${t('others.carried')} ${t('others.soonest')}`}
+            </Text>
+          )}
         </>
       }
       renderItem={(result) => (

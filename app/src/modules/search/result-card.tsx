@@ -88,7 +88,7 @@ export const ResultCard = memo(function ResultCard({
           <ServicePrice service={service} />
         </Columns>
       </Touchable>
-      {result.onCall && <OnCallLine person={result} />}
+      {result.onCall && <OnCallLine quiet person={result} />}
       <NextFreeStrip result={result} onPress={onPress ?? openCalendar} />
     </Card>
   );

@@ -11,7 +11,6 @@ import { SafetyAdvice } from '../places/safety/safety-advice';
 import { AskOffer } from './ask-offer';
 import { ResultCard } from './result-card';
 import { ResultsMap } from './results-map';
-import { SetupOffer, useSetupOffered } from './setup-offer';
 import { UnderstoodLine } from './understood-line';
 import type { HomeSearch } from './use-home-search';
 
@@ -38,8 +37,6 @@ export function Results({ search, controls, empty, showsMap, onMapFail }: Result
   const [isLow] = useState(height / fontScale < ROOM_FOR_FIXED_CONTROLS);
   const showsList = wide || !showsMap;
   const controlsScroll = isLow && showsList;
-  // It would stand between a question and its answer.
-  const offersSetup = useSetupOffered() && !typed;
   const aboutText = (understood.length > 0 || hazardIn(typed) !== null) && (
     <>
       <SafetyAdvice text={typed} position={query} />
@@ -63,11 +60,10 @@ export function Results({ search, controls, empty, showsMap, onMapFail }: Result
               key={controlsScroll ? undefined : JSON.stringify(query)}
               query={results}
               header={
-                (controlsScroll || aboutText || offersSetup) && (
+                (controlsScroll || aboutText) && (
                   <>
                     {controlsScroll && controls}
                     {aboutText}
-                    {offersSetup && <SetupOffer />}
                   </>
                 )
               }

@@ -8,18 +8,12 @@ import { Card } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 
-const SKIPPED = 'setup-skipped';
-
-/** Profile setup is offered until there is a saved address, or the customer says no. */
-export function useSetupOffered(): boolean {
-  const [skipped] = useStored<true>(SKIPPED);
-  return useSavedAddresses().data?.items.length === 0 && skipped === null;
-}
-
+/** Shown before the first search, until there is a saved address or the customer says no. */
 export function SetupOffer(): ReactNode {
   const { t } = useTranslation('search');
-  const [, setSkipped] = useStored<true>(SKIPPED);
-  if (!useSetupOffered()) return null;
+  const [skipped, setSkipped] = useStored<true>('setup-skipped');
+  const hasNoAddress = useSavedAddresses().data?.items.length === 0;
+  if (!hasNoAddress || skipped !== null) return null;
   return (
     <Card>
       <Text color="muted">{t('setup.why')}</Text>

@@ -28,7 +28,7 @@ export const bookings = {
     upcoming: 'Upcoming',
     history: 'History',
     trade: 'Trade',
-    allTrades: 'All',
+    allTrades: 'All trades',
     empty: 'No bookings yet — find a tradesperson.',
     find: 'Find a tradesperson',
     emptyForPro: 'No bookings yet.',
@@ -96,7 +96,8 @@ export const bookings = {
   others: {
     find: 'Find someone else',
     whichTrade: 'Which trade does this job need?',
-    hint: 'Your address, description and photos go with the job. These can come soonest.',
+    carried: 'Your address, description and photos go with the job.',
+    soonest: 'These can come soonest.',
     empty: 'Nobody else of this trade serves this address yet.',
     search: 'Open search',
   },

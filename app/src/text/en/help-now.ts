@@ -18,8 +18,7 @@ export const helpNow = {
     passedOver_one: '{{count}} person had just stopped taking calls.',
     passedOver_other: '{{count}} people had just stopped taking calls.',
     nobody: 'Nobody is on call for this near you',
-    nobodyHint:
-      'You can book the earliest slot instead. Your landlord or home insurer may also have an emergency line.',
+    nobodyHint: 'If it cannot wait, your landlord or home insurer may have an emergency line.',
     earliest: 'The earliest slots',
     noSlots: 'Nobody of this trade serves this address yet.',
     underWay: 'You asked for help at {{time}}.',

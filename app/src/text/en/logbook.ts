@@ -2,7 +2,6 @@ export const logbook = {
   search: 'Search past jobs',
   address: 'Address',
   allAddresses: 'All addresses',
-  allTrades: 'All trades',
   noMatch: 'No past job matches.',
   showAll: 'Show all jobs',
   total_one: '{{amount}} on {{count}} job',

@@ -31,7 +31,7 @@ export const bookings: Translation<typeof english> = {
     upcoming: 'À venir',
     history: 'Historique',
     trade: 'Métier',
-    allTrades: 'Tous',
+    allTrades: 'Tous métiers',
     empty: 'Aucune réservation — trouvez un artisan.',
     find: 'Trouver un artisan',
     emptyForPro: 'Aucune réservation pour l’instant.',
@@ -101,7 +101,8 @@ export const bookings: Translation<typeof english> = {
   others: {
     find: 'Trouver un autre artisan',
     whichTrade: 'De quel métier relève cette intervention ?',
-    hint: 'Votre adresse, votre description et vos photos sont reprises. Voici qui peut venir au plus tôt.',
+    carried: 'Votre adresse, votre description et vos photos sont reprises.',
+    soonest: 'Voici qui peut venir au plus tôt.',
     empty: 'Aucun autre artisan de ce métier ne dessert encore cette adresse.',
     search: 'Ouvrir la recherche',
   },

@@ -22,7 +22,7 @@ export const helpNow: Translation<typeof english> = {
     passedOver_other: '{{count}} artisans venaient de finir leur astreinte.',
     nobody: 'Personne n’est d’astreinte près de chez vous',
     nobodyHint:
-      'Vous pouvez réserver le premier créneau libre. Votre bailleur ou votre assureur a peut-être aussi un numéro d’urgence.',
+      'Si cela ne peut pas attendre, votre bailleur ou votre assureur a peut-être un numéro d’urgence.',
     earliest: 'Les premiers créneaux libres',
     noSlots: 'Aucun artisan de ce métier ne dessert encore cette adresse.',
     underWay: 'Vous avez demandé de l’aide à {{time}}.',

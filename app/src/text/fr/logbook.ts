@@ -5,7 +5,6 @@ export const logbook: Translation<typeof english> = {
   search: 'Rechercher une intervention',
   address: 'Adresse',
   allAddresses: 'Toutes les adresses',
-  allTrades: 'Tous métiers',
   noMatch: 'Aucune intervention passée ne correspond.',
   showAll: 'Tout afficher',
   total_one: '{{amount}} pour {{count}} intervention',

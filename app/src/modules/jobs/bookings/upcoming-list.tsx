@@ -8,19 +8,17 @@ import { useRefetchFromTop } from '../../../data/cached-lists';
 import { useJobList } from '../../../data/jobs';
 import { useNow, useUser } from '../../../data/session';
 import { keyOf } from '../../../data/use-endpoint';
-import { useFormats } from '../../../text/formats';
-import { ChoiceChips } from '../../../ui/choice-chips';
 import { itemsOf, PagedList, withItems } from '../../../ui/paged-list';
+import { Row } from '../../../ui/row';
 import { Section } from '../../../ui/section';
-import { tradeChoices } from '../../people/trade-choices';
 import { OpenJobs } from '../enquiries/open-jobs';
 import { BookingCard } from './booking-card';
 import { NoBookings } from './no-bookings';
 import { OverdueLink } from './overdue-link';
+import { TradeFilter } from './trade-filter';
 
 export function UpcomingList(): ReactNode {
   const { t } = useTranslation(['bookings', 'enquiries']);
-  const formats = useFormats();
   const now = useNow();
   const isCustomer = useUser().role === 'customer';
   const [trade, setTrade] = useState<Trade>();
@@ -29,19 +27,15 @@ export function UpcomingList(): ReactNode {
   const refresh = useRefetchFromTop(keyOf(bookingsApi.list, { query: { tab: 'upcoming' } }));
   const jobs = useJobList('open');
   const hasOpenJobs = itemsOf(jobs.data).length > 0;
+  const isBlank = !trade && !hasOpenJobs && shown.length === 0;
 
   const header = (
     <>
       <OverdueLink />
-      {isCustomer && (
-        <ChoiceChips
-          label={t('list.trade')}
-          hideLabel
-          layout="scroll"
-          options={[{ value: null, label: t('list.allTrades') }, ...tradeChoices(formats)]}
-          value={trade ?? null}
-          onChange={(value) => setTrade(value ?? undefined)}
-        />
+      {isCustomer && !isBlank && (
+        <Row>
+          <TradeFilter value={trade} onChange={setTrade} />
+        </Row>
       )}
       <OpenJobs trade={trade} />
       {hasOpenJobs && shown.length > 0 && <Section title={t('enquiries:list.booked')} />}

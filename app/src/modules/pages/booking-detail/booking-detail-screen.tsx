@@ -59,7 +59,7 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
   const { footer, buttonCount } = useMainAction(booking, actions, { prompt, hasOpenQuote });
   const invoice = useInvoiceAction(booking);
   const corrections = useCorrections(booking);
-  const { others, sheet } = useOtherActions(booking, actions, { prompt, hasOpenQuote });
+  const { others, menuOnly, sheet } = useOtherActions(booking, actions, { prompt, hasOpenQuote });
   const problem = useProblemActions(booking);
 
   // Cancel and the reports are at the foot of the page, and their result is at its top.
@@ -79,7 +79,7 @@ function BookingDetail({ booking, query }: { booking: Booking; query: QueryState
     <PersonMenu
       person={booking[otherParty(user.role)]}
       bookingId={booking.id}
-      actions={[...(invoice ? [invoice] : []), ...others.slice(room), ...problem.actions]}
+      actions={[...(invoice ? [invoice] : []), ...others.slice(room), ...menuOnly, ...problem.actions]}
     />
   );
   return (

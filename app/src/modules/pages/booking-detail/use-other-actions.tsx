@@ -1,4 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
+import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { canMove } from '@tradesman/contract/rules/proposals';
 import { canQuoteFrom } from '@tradesman/contract/rules/quotes';
 import { router } from 'expo-router';
@@ -28,13 +29,14 @@ import { TimeSheet } from '../../jobs/proposals/time-sheet';
 import { useDoorActions } from '../../jobs/use-door-actions';
 import { useAnotherVisit, useJobEndings } from '../../jobs/visits/use-series-actions';
 import type { MenuAction } from '../../people/reporting/person-menu';
+import { hasContact } from '../../places/address';
 
 /** All that is neither the main action nor an answer to the prompt. Those that most deserve a button come first. */
 export function useOtherActions(
   booking: Booking,
   { open }: BookingActions,
   { prompt, hasOpenQuote }: { prompt: Prompt | undefined; hasOpenQuote: boolean },
-): { others: MenuAction[]; sheet: ReactNode } {
+): { others: MenuAction[]; menuOnly: MenuAction[]; sheet: ReactNode } {
   const { t } = useTranslation(['proposals', 'quotes', 'enquiries', 'visits']);
   const { role } = useUser();
   const now = useNow();
@@ -75,10 +77,13 @@ export function useOtherActions(
     { icon: CalendarPlus, action: addToCalendar },
     { icon: CalendarX, action: endings.cancelled, danger: true },
     { icon: UserX, action: report, danger: true },
-    ...door.actions.map(({ icon, ...action }) => ({ icon, action })),
   ];
+  const others = candidates.flatMap(({ action, ...look }) => (action ? { ...action, ...look } : []));
+  // A link earns a button only where whoever is at the door has no account.
+  const needsLink = isOwnJob(booking) || hasContact(booking);
   return {
-    others: candidates.flatMap(({ action, ...look }) => (action ? { ...action, ...look } : [])),
+    others: needsLink ? [...others, ...door.actions] : others,
+    menuOnly: needsLink ? [] : door.actions,
     sheet: proposing ? (
       <TimeSheet booking={booking} onClose={() => setProposing(false)} />
     ) : (

@@ -30,7 +30,7 @@ export function EarliestSlots({ near, address, trade, description }: EarliestSlo
   }
 
   return (
-    <Section title={t('earliest')}>
+    <Section title={t('earliest')} hint={t('nobodyHint')}>
       <Loaded query={useEarliestNear(near, trade)}>
         {({ items }) =>
           items.length === 0 ? (

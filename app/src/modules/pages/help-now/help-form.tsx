@@ -119,7 +119,7 @@ export function HelpForm({
     t(trade ? 'ask.chooseSomeone' : 'ask.chooseTrade');
   const problem = errors.root?.message ?? (errors.address ? t('bookings:address.needed') : unchosen);
   const footer = isNobody ? (
-    <Banner announce tone="waiting" title={t('ask.nobody')} message={t('ask.nobodyHint')} />
+    <Banner announce tone="waiting" message={t('ask.nobody')} />
   ) : (
     <>
       <Banner tone="danger" message={problem} />

@@ -1,16 +1,12 @@
 import type { LogbookAddress } from '@tradesman/contract/api/logbook';
 import { streetLine } from '@tradesman/contract/text/street';
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import House from 'lucide-react-native/icons/house';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LogbookFilters } from '../../../data/logbook';
-import { dotted, useFormats } from '../../../text/formats';
-import { Chip } from '../../../ui/chip';
-import type { Choice } from '../../../ui/choice';
-import { SelectSheet } from '../../../ui/select-sheet';
-import { tradeChoices } from '../../people/trade-choices';
+import { dotted } from '../../../text/formats';
+import { FilterChip } from '../../../ui/filter-chip';
+import { TradeFilter } from '../../jobs/bookings/trade-filter';
 
 interface FilterChipsProps {
   addresses: LogbookAddress[];
@@ -19,8 +15,7 @@ interface FilterChipsProps {
 }
 
 export function FilterChips({ addresses, chosen, onChange }: FilterChipsProps): ReactNode {
-  const { t } = useTranslation(['logbook', 'bookings']);
-  const formats = useFormats();
+  const { t } = useTranslation('logbook');
   return (
     <>
       {(addresses.length > 1 || !!chosen.addressId) && (
@@ -38,52 +33,7 @@ export function FilterChips({ addresses, chosen, onChange }: FilterChipsProps): 
           onChange={(addressId) => onChange({ ...chosen, addressId })}
         />
       )}
-      <FilterChip
-        label={t('bookings:list.trade')}
-        all={t('allTrades')}
-        options={tradeChoices(formats)}
-        value={chosen.trade}
-        onChange={(trade) => onChange({ ...chosen, trade })}
-      />
-    </>
-  );
-}
-
-interface FilterChipProps<Value extends string> {
-  icon?: LucideIcon;
-  label: string;
-  /** Names the choice of no filter. */
-  all: string;
-  /** In its place on the chip, so that three chips fit a row. */
-  shortAll?: string;
-  options: Choice<Value>[];
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
-}
-
-function FilterChip<Value extends string>(props: FilterChipProps<Value>): ReactNode {
-  const { icon, label, all, shortAll, options, value, onChange } = props;
-  const [open, setOpen] = useState(false);
-  const shown = options.find((option) => option.value === value)?.label ?? all;
-  return (
-    <>
-      <Chip
-        icon={icon}
-        trailingIcon={ChevronDown}
-        label={value ? shown : (shortAll ?? all)}
-        aria-label={`${label}, ${shown}`}
-        selected={!!value}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <SelectSheet<Value | null>
-          label={label}
-          options={[{ value: null, label: all }, ...options]}
-          value={value ?? null}
-          onChange={(picked) => onChange(picked ?? undefined)}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      <TradeFilter value={chosen.trade} onChange={(trade) => onChange({ ...chosen, trade })} />
     </>
   );
 }
