@@ -105,8 +105,7 @@ test('a mistyped address is disowned, corrected, and confirmed where someone els
 
   await laptop.goto(await mailedLink(server, customer.email, '/not-me/'));
   await press(laptop, 'This is not me');
-  await expect(shown(phone, 'Correct your e-mail')).toBeVisible();
-  await press(phone, 'Check');
+  await press(phone, /^Correct your e-mail/);
   await field(phone, 'E-mail').fill('Camille <camille@example.com>');
   await field(phone, 'Current password').fill(PASSWORD);
   await press(phone, 'Save');
