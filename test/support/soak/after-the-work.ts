@@ -42,6 +42,8 @@ async function bill(
     customer && send(customer, 'PUT', `${path}/said-paid`),
     sequel === 'credited' && issue(`${path}/credit`),
   ]);
+  // For less than was paid, so that a payment is split between the two.
+  if (sequel === 'credited') await issue(`/jobs/${jobId}/invoices`, quoteOf(60, { keepPayments: true }));
   const paid = answers.find(Boolean);
   if (!paid) return;
 

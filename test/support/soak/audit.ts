@@ -106,9 +106,9 @@ const WRONG_BOOKS: Questions = {
   'numbers taken without their invoice': sql`
     select from businesses
     where invoices_issued + credit_notes_issued <> (select count(*) from invoices where tradesperson_id = user_id)`,
-  // Each job is sent one deposit and one final invoice, and no invoice the same amount twice.
+  // No job is sent the same invoice twice, and no invoice the same payment.
   'doubled invoices or payments': sql`
-    select from invoices group by job_id, kind, deposit having count(*) > 1
+    select from invoices group by job_id, kind, deposit, total having count(*) > 1
     union all select from payments group by invoice_id, amount having count(*) > 1`,
   'invoices whose paid is not the sum of their payments': sql`
     select from invoices i where paid <> (select coalesce(sum(amount), 0) from payments where invoice_id = i.id)`,
