@@ -48,6 +48,7 @@ test('in a town with no street data, a sentence finds a person, a slot is booked
   await press(van, /^Fix a leak.*13:00/);
   await press(van, 'Confirm');
   expect(await destinationOfDirections(van)).toBe(ADDRESS);
+  await expectStatus(home, 'Confirmed');
 
   // For a second visit the customer does place the pin, north-west of the centre.
   await press(home, /^Avon & Sons.*Plumber/);

@@ -7,14 +7,14 @@ import { useServer } from './use-server';
 const server = useServer();
 
 function register(token: string, send: typeof fetch = fetch) {
-  const heard = { bodies: [] as string[], gaps: 0, statuses: [] as number[] };
+  const heard = { titles: [] as string[], gaps: 0, statuses: [] as number[] };
   async function noteStatus(url: string, init?: RequestInit) {
     const response = await send(url, init);
     heard.statuses.push(response.status);
     return response;
   }
   const channel = createEventStreamChannel({ serverUrl: server.url, network: { fetch: noteStatus }, token });
-  channel.onMessage(({ body }) => heard.bodies.push(body));
+  channel.onMessage(({ title }) => heard.titles.push(title));
   channel.onGap(() => heard.gaps++);
   const close = channel.register();
   onTestFinished(close);
@@ -32,7 +32,7 @@ test('the app’s channel reconnects when the server may have missed events, and
     where datname = current_database() and query in ('listen live', 'select')`.execute(server.db);
   await expect.poll(() => heard.gaps).toBe(2);
   await newBooking(customer, plumber);
-  await expect.poll(() => heard.bodies).toEqual([expect.stringContaining('Zoë 🔧 requested')]);
+  await expect.poll(() => heard.titles).toEqual(['Zoë 🔧 sent you a request']);
 });
 
 test('a refused token counts as a gap, so that the refetch signs the device out', async () => {
