@@ -8,6 +8,7 @@ import type { Route } from './http/route';
 
 /** How a change in a lower module reaches a higher one. Each runs inside the transaction of that change. */
 export interface Hooks {
+  afterClientMerge: ((trx: Trx, mergedId: string, intoId: string) => Promise<void>)[];
   afterDiaryChange: AfterDiaryChange[];
   afterNewPassword: ((trx: Trx, userId: string, now: Date) => Promise<void>)[];
   afterProblemStep: ((trx: Trx, problem: Selectable<Tables['problems']>, now: Date) => Promise<void>)[];

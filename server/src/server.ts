@@ -25,6 +25,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
     ...dependencies,
     db,
     streams,
+    afterClientMerge: features.flatMap((feature) => feature.afterClientMerge ?? []),
     afterDiaryChange: features.flatMap((feature) => feature.afterDiaryChange ?? []),
     afterNewPassword: features.flatMap((feature) => feature.afterNewPassword ?? []),
     afterProblemStep: features.flatMap((feature) => feature.afterProblemStep ?? []),

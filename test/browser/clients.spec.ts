@@ -44,11 +44,12 @@ test('a file is previewed, imported without those unticked, and searched', async
   await expect(button(page, 'Choose from contacts')).toBeHidden();
 });
 
-test('a booking leads to its client, who is noted, trusted or forgotten', async ({ server, openApp }) => {
+test('a booking leads to its client, who is noted, trusted, merged or forgotten', async ({ server, openApp }) => {
   const [customer, plumber] = await newParties(server);
   const { id, clientId } = await newBooking(customer, plumber);
   const [done] = (await newOwnJob(plumber, { visits: [visitAt(THURSDAY_NOON)] })).bookings;
   await plumber.patch(`/bookings/${done.id}/status`, { status: 'completed' });
+  await plumber.post('/me/clients', { name: 'Mme Durand', addressLine: 'The Mill' });
 
   const page = await openApp(plumber, `/booking/${id}`);
   await press(page, 'Camille Durand');
@@ -81,4 +82,13 @@ test('a booking leads to its client, who is noted, trusted or forgotten', async 
   await expect(button(page, /^Camille Roy/)).toBeVisible();
   await expect(button(page, /^Mrs Patel/)).toBeHidden();
   expect((await plumber.get(`/bookings/${done.id}`)).customer.displayName).toBe('Former customer');
+
+  await press(page, /^Mme Durand/);
+  await press(page, 'Merge with another record');
+  await press(page.getByRole('dialog'), /^Camille Roy/);
+  await expectAccessible(page);
+  await press(page, 'Merge');
+  await expect(button(page, /^Notes, Side gate\sMme Durand/)).toBeVisible();
+  await press(page, 'Back');
+  await expect(button(page, /The Mill/)).toHaveText(/Camille Roy/);
 });

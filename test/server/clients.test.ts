@@ -1,6 +1,7 @@
 import { DAY } from '@tradesman/contract/rules/durations';
 import { expect, test } from 'vitest';
 import { findInDatabase } from '../support/dump';
+import { newInvoice } from '../support/invoices';
 import {
   afterNoon,
   newBooking,
@@ -163,6 +164,47 @@ test('a removed client’s jobs keep their name, and a forgotten one leaves no t
     lat: null,
     customer: { displayName: 'Former customer' },
   });
+});
+
+test('an own client who later books is merged into their account’s record, and neither side learns more', async () => {
+  const [customer, pro] = await newParties(server);
+  const noted = { phone: '+33199000042', addressLine: 'The Mill', note: 'A dog', trusted: true };
+  const own = await pro.post('/me/clients', { name: 'Mme Durand', ...noted });
+  const ownJob = await newOwnJob(pro, { clientId: own.id, visits: [visitAt('2027-01-12T09:00:00Z')] });
+  const invoice = await newInvoice(pro, ownJob.id);
+  const request = await newBooking(customer, pro);
+  const record = `/me/clients/${request.clientId}` as const;
+  await pro.patch(record, { addressLine: 'The Forge', note: 'Side gate' });
+
+  await pro.post(`/me/clients/${own.id}/merge`, { intoId: request.clientId });
+  expect(await find(pro)).toEqual(['Camille Durand']);
+  expect(await pro.get(record)).toMatchObject({
+    ...noted,
+    addressLine: 'The Forge',
+    note: 'Side gate\nA dog\nMme Durand\nThe Mill',
+    email: null,
+    sharedPhone: null,
+  });
+  expect((await pro.get(`${record}/jobs`)).items).toMatchObject([{ id: request.jobId }, { id: ownJob.id }]);
+  expect((await pro.get(`/me/invoices?clientId=${request.clientId}`)).items).toMatchObject([
+    { id: invoice.id, clientName: 'Mme Durand' },
+  ]);
+  for (const path of [`/jobs/${ownJob.id}`, `/invoices/${invoice.id}`])
+    expect((await customer.send('GET', path)).status).toBe(404);
+});
+
+test('a merge that would lose an account’s record, the only record or some notes changes nothing', async () => {
+  const [customer, pro] = await newParties(server);
+  const { clientId: booked } = await newBooking(customer, pro);
+  const { clientId: own } = await newOwnJob(pro, { visits: [visitAt('2027-01-12T09:00:00Z')] });
+  await pro.patch(`/me/clients/${booked}`, { note: 'a'.repeat(1000) });
+  await pro.patch(`/me/clients/${own}`, { note: 'b'.repeat(1000) });
+  const refusal = async (id, intoId) =>
+    (await pro.send('POST', `/me/clients/${id}/merge`, { intoId })).body.error.message;
+  expect(await refusal(booked, own)).toMatch('has an account');
+  expect(await refusal(own, own.toUpperCase())).toMatch('another record');
+  expect(await refusal(own, booked)).toMatch('too long');
+  for (const id of [own, booked]) expect((await pro.get(`/me/clients/${id}/jobs`)).items).toHaveLength(1);
 });
 
 test('a detail that is sent blank is cleared', async () => {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { MAX_CLIENTS_FILE_BYTES, ROW_RANGES, SKIP_CAUSES, WARNING_CAUSES } from '../rules/client-files';
 import { fault } from '../text/field-faults';
 import type { Endpoints } from './endpoint';
-import { emailAddress, idParam, line, name, paragraph, queryFlag, typedPhone } from './fields';
+import { emailAddress, id, idParam, line, name, paragraph, queryFlag, typedPhone } from './fields';
 import { job } from './jobs';
 import { pageOf, pageQuery } from './paging';
 
@@ -160,6 +160,14 @@ export const clientsApi = {
     }),
     status: 201,
     response: importReport,
+  },
+  merge: {
+    method: 'POST',
+    path: '/me/clients/:id/merge',
+    summary: 'Move the details, jobs and invoices of a client without an account into another record, and delete theirs',
+    access: 'tradesperson',
+    params: idParam,
+    body: z.object({ intoId: id.describe('The record that stays. It may be that of a customer.') }),
   },
   remove: {
     method: 'DELETE',

@@ -47,6 +47,7 @@ export async function setScene(server: Stage) {
   await tradesperson.put(`/jobs/${completed.jobId}/work-record`, { dueAgainMonths: 12 });
   const message = await tradesperson.post(`/bookings/${confirmed.id}/messages`, { text: 'See you then.' });
   const ownJob = await newOwnJob(tradesperson, { visits: [visitAt('2027-01-25T09:00:00Z')] });
+  const twin = await tradesperson.post('/me/clients', { name: 'Priya Patel' });
 
   const examples: Examples = {
     ids: {
@@ -55,6 +56,7 @@ export async function setScene(server: Stage) {
       jobs: confirmed.jobId,
       '/jobs/:id/work-record': completed.jobId,
       '/jobs/:id/work-record/reminder': completed.jobId,
+      '/me/clients/:id/merge': twin.id,
       '/me/jobs': ownJob.id,
       visits: ownJob.bookings[0]!.id,
       blocks: tradesperson.id,
@@ -88,6 +90,7 @@ export async function setScene(server: Stage) {
       text: 'Made-up text',
       answer: 'accept',
       clientId: ownJob.clientId,
+      intoId: ownJob.clientId,
       tradespersonIds: [tradesperson.id],
       'POST /jobs/:id/visit-offers visits': [visitAt('2027-01-28T09:00:00Z')],
       'POST /me/jobs visits': [visitAt('2027-01-26T09:00:00Z')],

@@ -45,13 +45,21 @@ export const clients = {
   },
   trusted: {
     label: 'Trusted',
-    noAccount:
-      'A mark for yourself. It can confirm requests at once only for clients who book through the app.',
     hints: {
       nobody: 'To have their requests confirmed at once, also choose “Trusted clients” in Availability.',
       trusted: 'A trusted client’s requests are confirmed at once, without waiting for you.',
       everyone: 'This changes nothing while you confirm everyone’s requests at once.',
     },
+  },
+  merge: {
+    action: 'Merge with another record',
+    which: 'Which record is the same person?',
+    question: 'Merge these two records?',
+    consequence:
+      'The details, notes, jobs and invoices of {{merged}} move to the record of {{kept}}. This cannot be undone.',
+    withAccount:
+      'Their app shows none of this. If they delete their account, their name and details are erased from all of it.',
+    confirm: 'Merge',
   },
   remove: {
     action: 'Remove client',

@@ -49,14 +49,22 @@ export const clients: Translation<typeof english> = {
   },
   trusted: {
     label: 'De confiance',
-    noAccount:
-      'Un repère pour vous. La confirmation immédiate ne concerne que ceux qui réservent dans l’application.',
     hints: {
       nobody:
         'Pour confirmer aussitôt ses demandes, choisissez aussi « Les clients de confiance » dans Disponibilités.',
       trusted: 'Les demandes d’un client de confiance sont confirmées aussitôt, sans vous attendre.',
       everyone: 'Sans effet tant que toutes les demandes sont confirmées aussitôt.',
     },
+  },
+  merge: {
+    action: 'Fusionner avec une autre fiche',
+    which: 'Quelle est son autre fiche ?',
+    question: 'Fusionner ces deux fiches ?',
+    consequence:
+      'Les coordonnées, notes, interventions et factures de la fiche « {{merged}} » passeront sur la fiche « {{kept}} ». C’est définitif.',
+    withAccount:
+      'Son application n’en montrera rien. Si cette personne supprime son compte, son nom et ses coordonnées en seront effacés.',
+    confirm: 'Fusionner',
   },
   remove: {
     action: 'Retirer ce client',

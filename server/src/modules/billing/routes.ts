@@ -5,6 +5,7 @@ import { route } from '../../http/route';
 import { creditInvoice } from './credit-invoice';
 import { issueInvoice } from './issue-invoice';
 import { listInvoices } from './list-invoices';
+import { moveInvoices } from './move-invoices';
 import { setFirstNumber } from './numbering';
 import { recordPayment, removePayment } from './payments';
 import { forgetClient, personalData } from './personal-data';
@@ -34,6 +35,7 @@ export const billing: Feature = {
     route(invoicesApi.takings, readTakings),
     route(invoicesApi.spreadsheet, streamSpreadsheet),
   ],
+  afterClientMerge: [moveInvoices],
   everyMinute: [remindOfOverdueInvoices],
   forgettingAClient: [forgetClient],
   personalData,

@@ -21,6 +21,7 @@ import type { ClientFieldName } from '../../people/clients/client-fields';
 import { EditClientSheet } from '../../people/clients/edit-client-sheet';
 import { ClientCard } from './client-card';
 import { ClientJobs } from './client-jobs';
+import { MergeClient } from './merge-client';
 import { RemoveClient } from './remove-client';
 import { TrustedSwitch } from './trusted-switch';
 
@@ -62,11 +63,12 @@ export function ClientScreen(): ReactNode {
             ) : (
               <Card divided>
                 <NoteRow client={client} onPress={() => setEditing(['note'])} />
-                <TrustedSwitch client={client} />
+                {!!client.userId && <TrustedSwitch client={client} />}
               </Card>
             )}
             <OwedByClient clientId={id} />
             <ClientJobs clientId={id} />
+            {!client.removed && <MergeClient client={client} />}
             <RemoveClient client={client} />
             {editing && (
               <EditClientSheet client={client} fields={editing} onClose={() => setEditing(undefined)} />

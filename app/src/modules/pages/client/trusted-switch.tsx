@@ -7,7 +7,7 @@ import { useEditClient } from '../../../data/clients';
 import { useOnline } from '../../../data/connection';
 import { SwitchRow } from '../../../ui/switch-row';
 
-export function TrustedSwitch({ client: { id, userId, trusted } }: { client: Client }): ReactNode {
+export function TrustedSwitch({ client: { id, trusted } }: { client: Client }): ReactNode {
   const { t } = useTranslation('clients', { keyPrefix: 'trusted' });
   const online = useOnline();
   const autoConfirm = useOwnAvailability().data?.autoConfirm ?? 'nobody';
@@ -16,7 +16,7 @@ export function TrustedSwitch({ client: { id, userId, trusted } }: { client: Cli
     <SwitchRow
       icon={ShieldCheck}
       label={t('label')}
-      hint={userId ? t(`hints.${autoConfirm}`) : t('noAccount')}
+      hint={t(`hints.${autoConfirm}`)}
       value={edit.isPending ? !!edit.variables.body.trusted : trusted}
       disabled={!online}
       onChange={(value) => edit.isPending || edit.mutate({ params: { id }, body: { trusted: value } })}

@@ -5,6 +5,7 @@ import { listAlike, listClients } from '../../people/clients/find-clients';
 import { importClients, previewImport } from '../../people/clients/import/import-clients';
 import { readClientRecord } from '../../people/clients/read-clients';
 import { listClientJobs } from './list-client-jobs';
+import { mergeClient } from './merge-client';
 import { removeClient } from './remove-client';
 import { withSharedPhones } from './shared-phones';
 
@@ -16,6 +17,7 @@ export const clientsAndTheirJobs: Feature = {
     route(clientsApi.jobs, listClientJobs),
     route(clientsApi.previewImport, withSharedPhones(previewImport)),
     route(clientsApi.import, withSharedPhones(importClients)),
+    route(clientsApi.merge, mergeClient),
     route(clientsApi.remove, removeClient),
   ],
 };
