@@ -84,10 +84,10 @@ async function followChecklist(page: Page) {
   await field(page, 'Service name').fill('Fix a leak');
   await press(page, 'Save');
   await press(page, 'Set your hours');
-  await pick(page, 'radio', /^By bike/);
+  await press(page, 'Save');
   await Promise.all([
     page.waitForResponse((reply) => reply.request().method() === 'PUT' && reply.ok()),
-    press(page, 'Save'),
+    press(page, /^By bike/),
   ]);
 }
 

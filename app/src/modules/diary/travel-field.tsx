@@ -5,9 +5,13 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import Trees from 'lucide-react-native/icons/trees';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../ui/card';
 import type { Choice } from '../../ui/choice';
 import { bindToForm } from '../../ui/form-fields';
-import { RadioGroup } from '../../ui/radio-group';
+import { ListRow } from '../../ui/list-row';
+import { SelectField } from '../../ui/select-field';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
 
 // Slower than the speedometer, since they are applied to a straight line.
 const WAYS = [
@@ -17,24 +21,48 @@ const WAYS = [
   { name: 'country', kmh: 45, icon: Trees },
 ] as const;
 
+type Speed = number | null;
+
 interface TravelFieldProps {
-  /** Undefined until the question has been answered. */
-  value: number | null | undefined;
-  onChange: (kmh: number | null) => void;
-  error?: string;
+  value: Speed | undefined;
+  onChange: (kmh: Speed) => void;
+}
+
+function useWays(kmh?: Speed): Choice<Speed>[] {
+  const { t } = useTranslation('availability', { keyPrefix: 'travel' });
+  const ways: Choice<Speed>[] = [
+    ...WAYS.map((way) => ({ value: way.kmh, label: t(way.name), hint: t('speed', { kmh: way.kmh }), icon: way.icon })),
+    { value: null, label: t('none'), icon: TimerOff },
+  ];
+  // The API takes any speed.
+  if (kmh && !WAYS.some((way) => way.kmh === kmh)) ways.push({ value: kmh, label: t('own'), hint: t('speed', { kmh }) });
+  return ways;
 }
 
 function TravelField(field: TravelFieldProps): ReactNode {
   const { t } = useTranslation('availability', { keyPrefix: 'travel' });
-  const options: Choice<number | null>[] = [
-    ...WAYS.map(({ name, kmh, icon }) => ({ value: kmh, label: t(name), hint: t('speed', { kmh }), icon })),
-    { value: null, label: t('none'), icon: TimerOff },
-  ];
-  // The API takes any speed.
-  if (field.value && !WAYS.some(({ kmh }) => kmh === field.value)) {
-    options.push({ value: field.value, label: t('own'), hint: t('speed', { kmh: field.value }) });
-  }
-  return <RadioGroup label={t('label')} options={options} {...field} />;
+  return <SelectField label={t('label')} options={useWays(field.value)} {...field} />;
 }
 
 export const FormTravelField = bindToForm(TravelField);
+
+interface TravelSheetProps {
+  onAnswer: (kmh: Speed) => void;
+  onClose: () => void;
+}
+
+/** The last question of the set-up. It has no default, since a wrong speed would offer times that cannot be kept. */
+export function TravelSheet({ onAnswer, onClose }: TravelSheetProps): ReactNode {
+  const { t } = useTranslation('availability', { keyPrefix: 'travel' });
+  const ways = useWays();
+  return (
+    <Sheet title={t('label')} onClose={onClose}>
+      <Text color="muted">{t('hint')}</Text>
+      <Card divided>
+        {ways.map(({ value, label, hint, icon }) => (
+          <ListRow strong key={label} icon={icon} title={label} detail={hint} onPress={() => onAnswer(value)} />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}

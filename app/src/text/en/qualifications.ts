@@ -1,6 +1,5 @@
 export const qualifications = {
   title: 'Qualifications',
-  hint: 'Licences, certificates and insurance',
   none: 'No qualifications yet',
   noneHint: 'Add a licence, certificate or insurance. Once we have checked it, you get a badge in search.',
   add: 'Add a qualification',

@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const qualifications: Translation<typeof english> = {
   title: 'Qualifications',
-  hint: 'Agréments, certificats et assurances',
   none: 'Aucune qualification',
   noneHint:
     'Ajoutez un agrément, un certificat ou une assurance. Après notre vérification, un badge vous distingue dans la recherche.',

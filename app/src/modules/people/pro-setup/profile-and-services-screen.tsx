@@ -1,6 +1,5 @@
 import type { Profile, Service } from '@tradesman/contract/api/tradespeople';
 import { router, useLocalSearchParams } from 'expo-router';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Eye from 'lucide-react-native/icons/eye';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -10,10 +9,8 @@ import { useOwnProfile, useOwnServices } from '../../../data/tradespeople';
 import { EditorLoader } from '../../../editing/editor-loader';
 import { SaveButton } from '../../../editing/save-button';
 import { Button } from '../../../ui/button';
-import { Card } from '../../../ui/card';
 import { IconButton } from '../../../ui/icon-button';
 import { LeaveGuard } from '../../../ui/leave-guard';
-import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { showToast } from '../../../ui/toast';
@@ -36,7 +33,7 @@ export function ProfileAndServicesScreen(): ReactNode {
 }
 
 function ProfileEditor({ saved }: { saved: Profile | null }): ReactNode {
-  const { t } = useTranslation(['tradespeople', 'qualifications']);
+  const { t } = useTranslation('tradespeople');
   const params = useLocalSearchParams();
   const [tab, setTab] = useState(TABS.find((name) => name === params.tab) ?? 'profile');
   const [editing, setEditing] = useState<{ saved?: Service }>();
@@ -82,15 +79,7 @@ function ProfileEditor({ saved }: { saved: Profile | null }): ReactNode {
       />
       {tab === 'profile' && (
         <FormProvider {...form}>
-          <ProfileFields control={form.control} getValues={form.getValues} />
-          <Card divided>
-            <ListRow
-              icon={BadgeCheck}
-              title={t('qualifications:title')}
-              detail={t('qualifications:hint')}
-              onPress={() => router.push('/pro/qualifications')}
-            />
-          </Card>
+          <ProfileFields control={form.control} getValues={form.getValues} isFirst={!saved} />
         </FormProvider>
       )}
       {tab === 'services' && <OwnServices onEdit={(service) => setEditing({ saved: service })} />}
