@@ -57,6 +57,7 @@ type Path = PathsOf<
 const AROUND_A_BOOKING: Path[] = [
   '/bookings/:id/slots',
   '/jobs/:id',
+  '/jobs/:id/arrivals',
   '/jobs/:id/messages',
   '/jobs/:id/problems',
   '/me/clashes',

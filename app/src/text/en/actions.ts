@@ -49,6 +49,7 @@ export const actions = {
       message: 'Its time is freed. The app sends {{name}} nothing.',
       confirm: 'Yes, cancel it',
     },
+    startedOwn: { title: 'Start this job now?', message: 'It is booked for {{when}}.', confirm: 'Start now' },
     completedOwn: {
       title: 'Is this visit finished?',
       message: 'The booking moves to History.',

@@ -30,7 +30,7 @@ export const ownJobs = {
     label: 'Job address',
     add: 'Add an address',
     why: 'Optional. It finds the times with the least driving.',
-    notOnMap: 'Not on the map, so no travel is allowed for',
+    notOnMap: 'Not on the map, so travel time is not counted',
     known: 'This client’s addresses',
     none: 'Leave the address out',
   },

@@ -11,6 +11,8 @@ export const week = {
   from: 'From “{{name}}”',
   readAgo: 'read {{time}} ago',
   readOn: 'read on {{when}}',
+  outsideEvent:
+    'An event in your calendar “{{name}}” keeps customers from booking this time. To free the time, move the event or mark it as free in that calendar.',
   travel: '{{time}} of travel',
   tightTravel: '{{time}} of travel does not fit',
   free: 'Free {{when}}',

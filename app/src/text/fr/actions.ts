@@ -51,6 +51,8 @@ export const actions: Translation<typeof english> = {
       message: 'Le créneau sera libéré. L’application n’envoie rien à {{name}}.',
       confirm: 'Oui, annuler',
     },
+    startedOwn: {
+ title: 'Commencer maintenant ?', message: 'Cette intervention est prévue le {{when}}.', confirm: 'Commencer maintenant' },
     completedOwn: {
       title: 'Ce rendez-vous est-il terminé ?',
       message: 'Il passera dans l’historique.',

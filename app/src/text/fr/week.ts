@@ -14,6 +14,8 @@ export const week: Translation<typeof english> = {
   from: 'Agenda « {{name}} »',
   readAgo: 'lu il y a {{time}}',
   readOn: 'lu le {{when}}',
+  outsideEvent:
+    'Un événement de votre agenda « {{name}} » empêche les clients de réserver ce créneau. Pour le libérer, déplacez l’événement ou marquez-le comme disponible dans cet agenda.',
   travel: '{{time}} de trajet',
   tightTravel: 'Trop juste pour {{time}} de trajet',
   free: 'Libre {{when}}',

@@ -35,12 +35,12 @@ type Wording =
   | Exclude<OfferedEvent, 'start_undone' | 'completion_undone'>
   | 'cancelledLate'
   | 'cancelledOwn'
+  | 'startedOwn'
   | 'completedOwn'
   | 'wasThereAndWorked';
 
 function wordingOf({ event, to }: Offer, isOwn: boolean, hasBegun: boolean): Wording {
-  if (event === 'cancelled' && isOwn) return 'cancelledOwn';
-  if (event === 'completed' && isOwn) return 'completedOwn';
+  if (isOwn && (event === 'cancelled' || event === 'started' || event === 'completed')) return `${event}Own`;
   if (event === 'cancelled' && hasBegun) return 'cancelledLate';
   return event === 'was_there' && to !== 'cancelled' ? 'wasThereAndWorked' : (event as Wording);
 }

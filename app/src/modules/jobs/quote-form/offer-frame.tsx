@@ -15,7 +15,7 @@ import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useJustUncovered } from '../../../ui/use-just-uncovered';
 import { useCheckedVisits } from '../../diary/use-checked-visits';
-import { headlineOf } from '../quotes/job-stage';
+import { headlineOf, visitsWantedBy } from '../quotes/job-stage';
 import { latestOf, type QuoteKind, type TypedOffer } from './quote-values';
 import { VisitsEditor } from './visits-editor';
 
@@ -75,6 +75,7 @@ export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Type
       <VisitsEditor
         job={job}
         hint={datesHint}
+        offersWholeDays={kind === 'quote' || visitsWantedBy(job) !== 'look'}
         value={times.value}
         checked={checked}
         onChange={times.onChange}

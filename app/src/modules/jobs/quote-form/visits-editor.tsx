@@ -19,12 +19,19 @@ import { useNextVisit } from '../own-jobs/use-next-visit';
 import { DaysSheet } from './days-sheet';
 import { PickedVisits, type PickedVisitsProps } from './picked-visits';
 
+interface VisitsEditorProps extends PickedVisitsProps {
+  job: Job;
+  hint: string;
+  offersWholeDays: boolean;
+}
+
 /** Whole days or single visits, each with what stands in its way. */
 export function VisitsEditor({
   job,
   hint,
+  offersWholeDays,
   ...visits
-}: PickedVisitsProps & { job: Job; hint: string }): ReactNode {
+}: VisitsEditorProps): ReactNode {
   const { value, onChange } = visits;
   const { t } = useTranslation(['quotes', 'ownJobs']);
   const today = useOwnToday();
@@ -51,7 +58,7 @@ export function VisitsEditor({
         onEdit={(visit) => setPicking({ visit, others: value.filter((other) => other !== visit) })}
       />
       <Row wrap>
-        <Chip square icon={CalendarDays} label={t('form.days.pick')} onPress={() => setPicking('days')} />
+        {offersWholeDays && <Chip square icon={CalendarDays} label={t('form.days.pick')} onPress={() => setPicking('days')} />}
         <Chip
           square
           icon={Clock}

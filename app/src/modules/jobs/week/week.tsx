@@ -1,4 +1,3 @@
-import type { BusyTime } from '@tradesman/contract/api/busy-time';
 import type { DiaryItem } from '@tradesman/contract/api/diary';
 import { addDays } from '@tradesman/contract/text/local-time';
 import { router } from 'expo-router';
@@ -16,8 +15,8 @@ import { Text } from '../../../ui/text';
 import { RADIUS, space, useColors } from '../../../ui/tokens';
 import { usePullToRefresh } from '../../../ui/use-pull-to-refresh';
 import { useWide } from '../../../ui/use-wide';
-import { BusySheet } from '../../diary/busy-sheet';
 import { agendaOf } from './agenda';
+import { BusyItemSheet, type BusyItem } from './busy-item-sheet';
 import { DayAgenda, type DayAgendaProps } from './day-agenda';
 import { GapSheet, type Gap } from './gap-sheet';
 import { WeekHeading } from './week-heading';
@@ -31,7 +30,7 @@ export function Week(): ReactNode {
   const isWide = useWide();
   const [chosenDate, choose] = useState<string>();
   const [gap, setGap] = useState<Gap>();
-  const [busyTime, setBusyTime] = useState<BusyTime>();
+  const [busyItem, setBusyItem] = useState<BusyItem>();
   const date = chosenDate ?? today;
   const week = useWeek(date);
   const travelKmh = useOwnAvailability().data?.travelKmh ?? null;
@@ -49,8 +48,8 @@ export function Week(): ReactNode {
   const goTo = (other: string): void => choose(other === today ? undefined : other);
 
   function open(item: DiaryItem): void {
-    if (item.kind === 'busy') setBusyTime(item);
-    else router.push(item.kind === 'booking' ? `/booking/${item.id}` : '/pro/calendars');
+    if (item.kind === 'booking') router.push(`/booking/${item.id}`);
+    else setBusyItem(item);
   }
 
   const shared = { today, travelKmh, onOpen: open, onFill: setGap };
@@ -76,7 +75,7 @@ export function Week(): ReactNode {
         }
       </Loaded>
       {gap && <GapSheet {...gap} onClose={() => setGap(undefined)} />}
-      {busyTime && <BusySheet saved={busyTime} onClose={() => setBusyTime(undefined)} />}
+      {busyItem && <BusyItemSheet item={busyItem} onClose={() => setBusyItem(undefined)} />}
     </ScrollView>
   );
 }

@@ -1,6 +1,5 @@
 import type { Booking } from '@tradesman/contract/api/bookings';
 import { isAwaited, nextStop, type Pace } from '@tradesman/contract/rules/working-day';
-import { router } from 'expo-router';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnAvailability } from '../../../data/availability';
@@ -9,7 +8,7 @@ import { useNow } from '../../../data/session';
 import { Button } from '../../../ui/button';
 import { Section } from '../../../ui/section';
 import { Stack } from '../../../ui/stack';
-import { BusySheet } from '../../diary/busy-sheet';
+import { BusyItemSheet } from '../../jobs/week/busy-item-sheet';
 import { ItemCard } from '../../jobs/week/item-card';
 import { Journey } from '../../jobs/week/journey';
 import { TimedLine, useSayInterval } from '../../jobs/week/timed-line';
@@ -77,12 +76,11 @@ export function Today({ jobs, leads, next, busy }: TodayProps): ReactNode {
 
 function BusyLine({ item, ...interval }: BusyEntry): ReactNode {
   const { when, times } = useSayInterval()(interval);
-  const [editing, setEditing] = useState(false);
-  const open = (): void => (item.kind === 'busy' ? setEditing(true) : router.push('/pro/calendars'));
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <TimedLine times={times}>
-      <ItemCard item={item} when={when} showsWhen={false} onPress={open} />
-      {editing && item.kind === 'busy' && <BusySheet saved={item} onClose={() => setEditing(false)} />}
+      <ItemCard item={item} when={when} showsWhen={false} onPress={() => setIsOpen(true)} />
+      {isOpen && <BusyItemSheet item={item} onClose={() => setIsOpen(false)} />}
     </TimedLine>
   );
 }
