@@ -44,7 +44,10 @@ test('a file is previewed, imported without those unticked, and searched', async
   await expect(button(page, 'Choose from contacts')).toBeHidden();
 });
 
-test('a booking leads to its client, who is noted, trusted, merged or forgotten', async ({ server, openApp }) => {
+test('a booking leads to its client, who is noted, trusted, merged or forgotten', async ({
+  server,
+  openApp,
+}) => {
   const [customer, plumber] = await newParties(server);
   const { id, clientId } = await newBooking(customer, plumber);
   const [done] = (await newOwnJob(plumber, { visits: [visitAt(THURSDAY_NOON)] })).bookings;

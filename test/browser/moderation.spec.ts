@@ -137,6 +137,7 @@ test('an operator checks qualifications, settles a report, undoes it, and finds 
   await press(page, /^Reports/);
   await expect(shown(page, '1/5 · Buy my pills.')).toBeVisible();
   await expectAccessible(page);
+  await press(page, 'More options');
   await decide(page, 'Suspend account', 'Repeated adverts.');
   await press(authorsPhone, 'See why');
   await expect(shown(authorsPhone, /^Repeated adverts/)).toBeVisible();
@@ -157,8 +158,10 @@ test('an operator checks qualifications, settles a report, undoes it, and finds 
   await expect(shown(page, 'Marais Plumbing')).toBeVisible();
   await field(page, 'Name or whole e-mail address').fill('custom');
   await expect(shown(page, 'Customer · Joined 7 Jan 2027 · 1 report upheld')).toBeVisible();
+  await press(page, 'More options');
+  await expectAccessible(page);
   await decide(page, 'Restore account', 'The account had been stolen.');
-  await expect(page.getByRole('button', { name: 'Suspend account' })).toBeVisible();
+  await expect(shown(page, /^Repeated adverts/)).toBeHidden();
   await expect(shown(authorsPhone, /^Repeated adverts/)).toBeHidden();
 
   await press(page, 'Back');

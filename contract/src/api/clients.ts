@@ -164,7 +164,8 @@ export const clientsApi = {
   merge: {
     method: 'POST',
     path: '/me/clients/:id/merge',
-    summary: 'Move the details, jobs and invoices of a client without an account into another record, and delete theirs',
+    summary:
+      'Move the details, jobs and invoices of a client without an account into another record, and delete theirs',
     access: 'tradesperson',
     params: idParam,
     body: z.object({ intoId: id.describe('The record that stays. It may be that of a customer.') }),

@@ -74,7 +74,12 @@ function AvailabilityEditor({ saved }: { saved: OwnAvailability }): ReactNode {
       back
       title={t('title')}
       scrollRef={scroller}
-      footer={<SaveButton formState={form.formState} onPress={travelKmh === undefined ? () => setAskingTravel(true) : submit} />}
+      footer={
+        <SaveButton
+          formState={form.formState}
+          onPress={travelKmh === undefined ? () => setAskingTravel(true) : submit}
+        />
+      }
     >
       <ClashList />
       <Section title={t('weeklyHours')} hint={useOwnZoneNote()}>

@@ -10,7 +10,10 @@ import { RemoveBusyButton } from './remove-busy-button';
 
 const isMidnight = (localTime: string): boolean => localTime.includes('T00:00');
 
-export function sayWhen({ localStart, localEnd }: Pick<BusyTime, 'localStart' | 'localEnd'>, formats: Formats): string {
+export function sayWhen(
+  { localStart, localEnd }: Pick<BusyTime, 'localStart' | 'localEnd'>,
+  formats: Formats,
+): string {
   const firstDay = dateOf(localStart);
   const lastDay = addDays(dateOf(localEnd), isMidnight(localEnd) ? -1 : 0);
   if (isMidnight(localStart) && isMidnight(localEnd)) {

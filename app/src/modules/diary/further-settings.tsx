@@ -24,21 +24,22 @@ export function FurtherSettings({ saved }: { saved: Availability }): ReactNode {
   const sayNotice = useSayNotice();
   const { control } = useFormContext<Availability>();
   const autoConfirm = useWatch({ control, name: 'autoConfirm' });
-  return (<>
-        <Card divided>
-          <ListRow
-            icon={CalendarClock}
-            title={t('busy.title')}
-            detail={t('busy.hint')}
-            onPress={() => router.push('/pro/busy')}
-          />
-          <ListRow
-            icon={CalendarDays}
-            title={t('calendars:title')}
-            detail={t('calendars:hint')}
-            onPress={() => router.push('/pro/calendars')}
-          />
-        </Card>
+  return (
+    <>
+      <Card divided>
+        <ListRow
+          icon={CalendarClock}
+          title={t('busy.title')}
+          detail={t('busy.hint')}
+          onPress={() => router.push('/pro/busy')}
+        />
+        <ListRow
+          icon={CalendarDays}
+          title={t('calendars:title')}
+          detail={t('calendars:hint')}
+          onPress={() => router.push('/pro/calendars')}
+        />
+      </Card>
       <Section title={t('newBookings')}>
         <FormSelectField
           control={control}
@@ -74,5 +75,6 @@ export function FurtherSettings({ saved }: { saved: Availability }): ReactNode {
         />
         <FormTravelField control={control} name="travelKmh" />
       </Section>
-</>);
+    </>
+  );
 }

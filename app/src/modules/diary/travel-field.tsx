@@ -31,11 +31,17 @@ interface TravelFieldProps {
 function useWays(kmh?: Speed): Choice<Speed>[] {
   const { t } = useTranslation('availability', { keyPrefix: 'travel' });
   const ways: Choice<Speed>[] = [
-    ...WAYS.map((way) => ({ value: way.kmh, label: t(way.name), hint: t('speed', { kmh: way.kmh }), icon: way.icon })),
+    ...WAYS.map((way) => ({
+      value: way.kmh,
+      label: t(way.name),
+      hint: t('speed', { kmh: way.kmh }),
+      icon: way.icon,
+    })),
     { value: null, label: t('none'), icon: TimerOff },
   ];
   // The API takes any speed.
-  if (kmh && !WAYS.some((way) => way.kmh === kmh)) ways.push({ value: kmh, label: t('own'), hint: t('speed', { kmh }) });
+  if (kmh && !WAYS.some((way) => way.kmh === kmh))
+    ways.push({ value: kmh, label: t('own'), hint: t('speed', { kmh }) });
   return ways;
 }
 
@@ -60,7 +66,14 @@ export function TravelSheet({ onAnswer, onClose }: TravelSheetProps): ReactNode 
       <Text color="muted">{t('hint')}</Text>
       <Card divided>
         {ways.map(({ value, label, hint, icon }) => (
-          <ListRow strong key={label} icon={icon} title={label} detail={hint} onPress={() => onAnswer(value)} />
+          <ListRow
+            strong
+            key={label}
+            icon={icon}
+            title={label}
+            detail={hint}
+            onPress={() => onAnswer(value)}
+          />
         ))}
       </Card>
     </Sheet>

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { dotted, useFormats } from '../../text/formats';
 import { Banner } from '../../ui/banner';
 import { ListRow } from '../../ui/list-row';
+import { Row } from '../../ui/row';
+import { Stack } from '../../ui/stack';
 import { PersonAvatar } from '../photos/person-avatar';
 
 interface AccountSummaryProps {
@@ -14,30 +16,42 @@ interface AccountSummaryProps {
   kind?: string;
   note?: string;
   hasProfile?: boolean;
+  menu?: ReactNode;
 }
 
-export function AccountSummary({ account, kind, note, hasProfile = true }: AccountSummaryProps): ReactNode {
+export function AccountSummary({
+  account,
+  kind,
+  note,
+  hasProfile = true,
+  menu,
+}: AccountSummaryProps): ReactNode {
   const { t } = useTranslation('moderation');
   const { language } = useFormats();
   const { id, role, displayName, photoUrl, isOperator, deleted, upheldReports } = account;
   return (
     <>
-      <ListRow
-        strong
-        leading={<PersonAvatar name={displayName} photoUrl={photoUrl} size="small" />}
-        title={displayName}
-        detail={dotted(
-          kind || UNNAMED[role][language],
-          isOperator && t('operator.title'),
-          note,
-          upheldReports > 0 && t('accounts.upheld', { count: upheldReports }),
-        )}
-        onPress={
-          role === 'tradesperson' && hasProfile && !deleted
-            ? () => router.push(`/tradesperson/${id}`)
-            : undefined
-        }
-      />
+      <Row gap={1}>
+        <Stack grow>
+          <ListRow
+            strong
+            leading={<PersonAvatar name={displayName} photoUrl={photoUrl} size="small" />}
+            title={displayName}
+            detail={dotted(
+              kind || UNNAMED[role][language],
+              isOperator && t('operator.title'),
+              note,
+              upheldReports > 0 && t('accounts.upheld', { count: upheldReports }),
+            )}
+            onPress={
+              role === 'tradesperson' && hasProfile && !deleted
+                ? () => router.push(`/tradesperson/${id}`)
+                : undefined
+            }
+          />
+        </Stack>
+        {menu}
+      </Row>
       <Banner
         tone="danger"
         announce={false}

@@ -8,15 +8,13 @@ import { useFormats } from '../../text/formats';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { PagedList } from '../../ui/paged-list';
-import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { useDebounced } from '../../ui/use-debounced';
+import { AccountMenu } from './account-menu';
 import { AccountSummary } from './account-summary';
-import { HideReviewsButton } from './hide-reviews-button';
 import { SetupSummary } from './setup-summary';
-import { SuspensionButton } from './suspension-button';
 
 export function AccountsScreen(): ReactNode {
   const { t } = useTranslation('moderation');
@@ -60,12 +58,9 @@ function AccountCard({ account }: { account: FoundAccount }): ReactNode {
         hasProfile={!setup?.stepsLeft.includes('profile')}
         kind={trades(setup?.trades ?? [])}
         note={t('accounts.joined', { date: dateWithYear(onDeviceClock(joinedAt)) })}
+        menu={<AccountMenu account={account} />}
       />
       {setup && !suspensionReason && <SetupSummary {...setup} />}
-      <Row wrap>
-        <HideReviewsButton account={account} />
-        <SuspensionButton account={account} />
-      </Row>
     </Card>
   );
 }

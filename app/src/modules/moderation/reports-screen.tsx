@@ -19,11 +19,11 @@ import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { PhotoStrip } from '../photos/photo-strip';
+import { AccountMenu } from './account-menu';
 import { AccountSummary } from './account-summary';
 import { DismissSheet } from './dismiss-sheet';
 import { JobTimelineRow } from './job-timeline';
 import { ProblemDecisionSheet } from './problem-decision-sheet';
-import { SuspensionButton } from './suspension-button';
 import { UpholdSheet } from './uphold-sheet';
 
 export function ReportsScreen(): ReactNode {
@@ -51,7 +51,7 @@ function ReportCard({ report, isDecided }: { report: Report; isDecided: boolean 
   return (
     <Card gap={2} label={dotted(t(`kinds.${kind}`), subject.displayName)}>
       <Badge tone="waiting" icon={Flag} label={isProblem ? t('reports.problem') : reason} />
-      <AccountSummary account={subject} />
+      <AccountSummary account={subject} menu={<AccountMenu account={subject} />} />
       <Banner tone="muted" icon={Quote} title={t(`kinds.${kind}`)} message={report.excerpt} />
       <PhotoStrip urls={report.photoUrls} />
       {mostReviewed && (
@@ -70,7 +70,6 @@ function ReportCard({ report, isDecided }: { report: Report; isDecided: boolean 
       </Text>
       {!!report.note && <Text>{report.note}</Text>}
       {isProblem && <JobTimelineRow problemId={report.targetId} />}
-      <SuspensionButton account={subject} />
       {decision || isDecided ? (
         <Outcome small tone="muted" label={t(decision ? `log.actions.${decision}` : 'operator.decided')} />
       ) : (

@@ -52,7 +52,10 @@ export const actions: Translation<typeof english> = {
       confirm: 'Oui, annuler',
     },
     startedOwn: {
- title: 'Commencer maintenant ?', message: 'Cette intervention est prévue le {{when}}.', confirm: 'Commencer maintenant' },
+      title: 'Commencer maintenant ?',
+      message: 'Cette intervention est prévue le {{when}}.',
+      confirm: 'Commencer maintenant',
+    },
     completedOwn: {
       title: 'Ce rendez-vous est-il terminé ?',
       message: 'Il passera dans l’historique.',

@@ -26,12 +26,7 @@ interface VisitsEditorProps extends PickedVisitsProps {
 }
 
 /** Whole days or single visits, each with what stands in its way. */
-export function VisitsEditor({
-  job,
-  hint,
-  offersWholeDays,
-  ...visits
-}: VisitsEditorProps): ReactNode {
+export function VisitsEditor({ job, hint, offersWholeDays, ...visits }: VisitsEditorProps): ReactNode {
   const { value, onChange } = visits;
   const { t } = useTranslation(['quotes', 'ownJobs']);
   const today = useOwnToday();
@@ -58,7 +53,9 @@ export function VisitsEditor({
         onEdit={(visit) => setPicking({ visit, others: value.filter((other) => other !== visit) })}
       />
       <Row wrap>
-        {offersWholeDays && <Chip square icon={CalendarDays} label={t('form.days.pick')} onPress={() => setPicking('days')} />}
+        {offersWholeDays && (
+          <Chip square icon={CalendarDays} label={t('form.days.pick')} onPress={() => setPicking('days')} />
+        )}
         <Chip
           square
           icon={Clock}

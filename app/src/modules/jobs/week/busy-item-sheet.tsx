@@ -29,7 +29,12 @@ export function BusyItemSheet({ item, onClose }: { item: BusyItem; onClose: () =
     <Sheet title={sayWhen(item, formats)} onClose={onClose}>
       <Text color="muted">{t('outsideEvent', { name: item.calendar.name })}</Text>
       <Card divided>
-        <ListRow icon={CalendarDays} title={t('calendars:title')} disabled={!online} onPress={openCalendars} />
+        <ListRow
+          icon={CalendarDays}
+          title={t('calendars:title')}
+          disabled={!online}
+          onPress={openCalendars}
+        />
       </Card>
     </Sheet>
   );

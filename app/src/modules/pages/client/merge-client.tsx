@@ -47,7 +47,9 @@ function MergeSheet({ client, other, onClose }: MergeSheetProps): ReactNode {
       confirmLabel={t('confirm')}
       busy={merge.isPending}
       error={merge.error?.message}
-      onConfirm={() => merge.mutate({ params: { id: merged.id }, body: { intoId: kept.id } }, { onSuccess: showKept })}
+      onConfirm={() =>
+        merge.mutate({ params: { id: merged.id }, body: { intoId: kept.id } }, { onSuccess: showKept })
+      }
       onClose={onClose}
     >
       {!!kept.userId && <Text color="muted">{t('withAccount')}</Text>}

@@ -17,7 +17,10 @@ import { FormZoneField } from './zone-field';
 
 const RADII_KM = [1, 2, 5, 10, 15, 20, 25, 30, 40, 50, 75, 100];
 
-interface ProfileFieldsProps extends Pick<UseFormReturn<TypedProfile, unknown, unknown>, 'control' | 'getValues'> {
+interface ProfileFieldsProps extends Pick<
+  UseFormReturn<TypedProfile, unknown, unknown>,
+  'control' | 'getValues'
+> {
   /** Set-up leaves out what can wait. */
   isFirst: boolean;
 }
@@ -66,13 +69,21 @@ export const ProfileFields = memo(function ProfileFields({
         />
         <FormZoneField control={control} name="timezone" />
       </Section>
-{!isFirst && (<>
-      <Section title={t('helpNow:rates.title')} hint={t('helpNow:rates.hint')}>
-        <RateFields />
-      </Section>
-      <Card divided>
-        <FormSwitchRow control={control} name="active" label={t('edit.active')} hint={t('edit.activeHint')} />
-      </Card></>)}
+      {!isFirst && (
+        <>
+          <Section title={t('helpNow:rates.title')} hint={t('helpNow:rates.hint')}>
+            <RateFields />
+          </Section>
+          <Card divided>
+            <FormSwitchRow
+              control={control}
+              name="active"
+              label={t('edit.active')}
+              hint={t('edit.activeHint')}
+            />
+          </Card>
+        </>
+      )}
     </>
   );
 });
