@@ -44,9 +44,9 @@ test('the checklist leads from an empty account to being bookable', async ({ ser
   await press(page, /Wednesday,? 13 January/);
   await press(page, 'Done');
   await press(page, 'Save');
-  await expect(page.getByRole('dialog', { name: 'How do you travel?' })).toBeVisible();
+  await pick(page.getByRole('dialog'), 'radio', /^By bike/);
   await expectAccessible(page);
-  await press(page, /^By bike/);
+  await press(page, 'Save');
   await expect(shown(page, 'Customers can find and book you')).toBeVisible();
   await expect(shown(page, '3 of 4 steps done')).toBeVisible();
 

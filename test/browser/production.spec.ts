@@ -85,9 +85,10 @@ async function followChecklist(page: Page) {
   await press(page, 'Save');
   await press(page, 'Set your hours');
   await press(page, 'Save');
+  await pick(page, 'radio', /^By bike/);
   await Promise.all([
     page.waitForResponse((reply) => reply.request().method() === 'PUT' && reply.ok()),
-    press(page, /^By bike/),
+    press(page, 'Save'),
   ]);
 }
 

@@ -3,12 +3,12 @@ import Building from 'lucide-react-native/icons/building';
 import Footprints from 'lucide-react-native/icons/footprints';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import Trees from 'lucide-react-native/icons/trees';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../ui/card';
+import { Button } from '../../ui/button';
 import type { Choice } from '../../ui/choice';
 import { bindToForm } from '../../ui/form-fields';
-import { ListRow } from '../../ui/list-row';
+import { RadioGroup } from '../../ui/radio-group';
 import { SelectField } from '../../ui/select-field';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -59,23 +59,15 @@ interface TravelSheetProps {
 
 /** The last question of the set-up. It has no default, since a wrong speed would offer times that cannot be kept. */
 export function TravelSheet({ onAnswer, onClose }: TravelSheetProps): ReactNode {
-  const { t } = useTranslation('availability', { keyPrefix: 'travel' });
-  const ways = useWays();
+  const { t } = useTranslation(['availability', 'ui']);
+  const [kmh, setKmh] = useState<Speed>();
+  const save = (
+    <Button label={t('ui:save')} disabled={kmh === undefined} onPress={() => kmh !== undefined && onAnswer(kmh)} />
+  );
   return (
-    <Sheet title={t('label')} onClose={onClose}>
-      <Text color="muted">{t('hint')}</Text>
-      <Card divided>
-        {ways.map(({ value, label, hint, icon }) => (
-          <ListRow
-            strong
-            key={label}
-            icon={icon}
-            title={label}
-            detail={hint}
-            onPress={() => onAnswer(value)}
-          />
-        ))}
-      </Card>
+    <Sheet title={t('betweenJobs')} footer={save} onClose={onClose}>
+      <Text color="muted">{t('travel.hint')}</Text>
+      <RadioGroup label={t('travel.label')} options={useWays()} value={kmh} onChange={setKmh} />
     </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import { SHOWS_OWN_ERRORS, useSend } from '../../../data/use-endpoint';
 import { Button } from '../../../ui/button';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { Text } from '../../../ui/text';
+import { useJustChanged } from '../../../ui/use-just-changed';
 import { ClientSheet } from '../../people/clients/client-sheet';
 
 /** For someone who has two records, as an own client does once they book with an account. */
@@ -13,6 +14,7 @@ export function MergeClient({ client }: { client: Client }): ReactNode {
   const { t } = useTranslation('clients', { keyPrefix: 'merge' });
   const [other, setOther] = useState<Client | 'toPick'>();
   const close = (): void => setOther(undefined);
+  const isSettling = useJustChanged(typeof other === 'object' ? other.id : null);
   // Two accounts are two people.
   const mayBeTheSame = ({ id, userId }: Client): boolean => id !== client.id && !(userId && client.userId);
   return (
@@ -21,7 +23,7 @@ export function MergeClient({ client }: { client: Client }): ReactNode {
       {other === 'toPick' && (
         <ClientSheet title={t('which')} only={mayBeTheSame} onPick={setOther} onClose={close} />
       )}
-      {typeof other === 'object' && <MergeSheet client={client} other={other} onClose={close} />}
+      {typeof other === 'object' && <MergeSheet client={client} other={other} isSettling={isSettling} onClose={close} />}
     </>
   );
 }
@@ -29,10 +31,11 @@ export function MergeClient({ client }: { client: Client }): ReactNode {
 interface MergeSheetProps {
   client: Client;
   other: Client;
+  isSettling: boolean;
   onClose: () => void;
 }
 
-function MergeSheet({ client, other, onClose }: MergeSheetProps): ReactNode {
+function MergeSheet({ client, other, isSettling, onClose }: MergeSheetProps): ReactNode {
   const { t } = useTranslation('clients', { keyPrefix: 'merge' });
   const [merged, kept] = other.userId ? [client, other] : [other, client];
   const merge = useSend(clientsApi.merge, SHOWS_OWN_ERRORS);
@@ -46,6 +49,7 @@ function MergeSheet({ client, other, onClose }: MergeSheetProps): ReactNode {
       message={t('consequence', { merged: merged.name, kept: kept.name })}
       confirmLabel={t('confirm')}
       busy={merge.isPending}
+      disabled={isSettling}
       error={merge.error?.message}
       onConfirm={() =>
         merge.mutate({ params: { id: merged.id }, body: { intoId: kept.id } }, { onSuccess: showKept })
