@@ -58,7 +58,7 @@ test('three people quote for a wall, and the one accepted is booked for three da
   await stone.keyboard.insertText('1600');
   await press(stone, 'Add a discount');
   await field(line(stone, 3), 'Amount off').fill('100');
-  await press(stone, 'Add VAT');
+  await press(stone, 'Tax and currency');
   await pick(stone, 'switch', /^I charge VAT/);
   await stone.getByRole('textbox', { name: 'Rate in %' }).fill('20');
   await press(stone, 'Done');

@@ -117,6 +117,10 @@ test('ten requests leave the whole day in sight on a small phone, and say who as
     'Mrs Patel · Your own client',
   ]);
 
+  await press(day, /Busy, From “/);
+  await expect(day.getByRole('dialog', { name: 'Mon 11 Jan, 17:00–17:30' })).toContainText('move the event');
+  await press(day, 'Close');
+
   await press(day, /^10 requests/);
   await expect(button(day, /^Confirm, /)).toHaveCount(10);
   await press(day, /Mon 11 Jan, 15:00.*Hugo Lefort · booked you twice/);

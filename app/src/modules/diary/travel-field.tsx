@@ -62,7 +62,11 @@ export function TravelSheet({ onAnswer, onClose }: TravelSheetProps): ReactNode 
   const { t } = useTranslation(['availability', 'ui']);
   const [kmh, setKmh] = useState<Speed>();
   const save = (
-    <Button label={t('ui:save')} disabled={kmh === undefined} onPress={() => kmh !== undefined && onAnswer(kmh)} />
+    <Button
+      label={t('ui:save')}
+      disabled={kmh === undefined}
+      onPress={() => kmh !== undefined && onAnswer(kmh)}
+    />
   );
   return (
     <Sheet title={t('betweenJobs')} footer={save} onClose={onClose}>

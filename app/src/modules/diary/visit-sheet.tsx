@@ -50,14 +50,20 @@ export function VisitSheet(props: VisitSheetProps): ReactNode {
   } = props;
   const { t } = useTranslation(['ownJobs', 'proposals']);
   const today = useOwnToday();
-  const [time, setTime] = useState(startsWith);
-  const [source, setSource] = useState<'any' | 'best'>('any');
-  const best = useBestTimes({ ...about, durationMinutes: time.durationMinutes }, source === 'best');
+  const [opening] = useState(startsWith);
+  const [chosen, setChosen] = useState<VisitTime>();
+  const [source, setSource] = useState<'any' | 'best'>();
+  const { durationMinutes } = chosen ?? opening;
+  const best = useBestTimes({ ...about, durationMinutes }, source === 'best');
+  const firstBest = source === 'best' && best.data?.items[0];
+  const time = chosen ?? (firstBest ? visitTimeOf(firstBest) : opening);
   const [check] = useTimeChecks([{ ...about, ...time }]);
   const checked = check?.data;
+  // The opening time is a guess. If it is taken, the best times are offered in its place.
+  if (checked && !source) setSource(offersBestTimes && !chosen && checked.refusal ? 'best' : 'any');
 
   function change(changes: Partial<VisitTime>): void {
-    setTime({ ...time, ...changes });
+    setChosen({ ...time, ...changes });
     if (sending.error) sending.reset();
   }
 
@@ -75,7 +81,7 @@ export function VisitSheet(props: VisitSheetProps): ReactNode {
       {offersBestTimes && (
         <SegmentedControl
           label={t('proposals:chooseFrom')}
-          value={source}
+          value={source ?? 'any'}
           options={
             [
               { value: 'any', label: t('proposals:anyTime.title') },
@@ -85,7 +91,7 @@ export function VisitSheet(props: VisitSheetProps): ReactNode {
           onChange={setSource}
         />
       )}
-      {source === 'any' ? (
+      {source !== 'best' ? (
         <AnyTimePicker today={today} value={time} onChange={change} />
       ) : (
         <BestTimeList
@@ -93,13 +99,13 @@ export function VisitSheet(props: VisitSheetProps): ReactNode {
           value={best.data?.items.find(({ localStart }) =>
             localStart.startsWith(`${time.date}T${time.startTime}`),
           )}
-          onChange={(chosen) => change(visitTimeOf(chosen))}
+          onChange={(slot) => change(visitTimeOf(slot))}
         />
       )}
       <DurationField
         label={t('length')}
-        value={time.durationMinutes}
-        onChange={(durationMinutes) => change({ durationMinutes })}
+        value={durationMinutes}
+        onChange={(minutes) => change({ durationMinutes: minutes })}
       />
     </SaveSheet>
   );

@@ -1,6 +1,5 @@
 export const lines = {
   title: 'Price',
-  options: 'Options',
   done: 'Done',
   onePrice: 'Price in {{currency}}',
   add: 'Add a line',
@@ -17,7 +16,6 @@ export const lines = {
   amountOff: 'Amount off',
   tax: {
     title: 'Tax and currency',
-    add: 'Add {{tax}}',
     charges: 'I charge {{tax}}',
     remembered: 'This is remembered for next time.',
     includes: 'The prices that I type include {{tax}}',

@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const lines: Translation<typeof english> = {
   title: 'Prix',
-  options: 'Options',
   done: 'Terminé',
   onePrice: 'Prix en {{currency}}',
   add: 'Ajouter une ligne',
@@ -20,7 +19,6 @@ export const lines: Translation<typeof english> = {
   amountOff: 'À déduire',
   tax: {
     title: 'Taxe et devise',
-    add: 'Ajouter la {{tax}}',
     charges: 'Je facture la {{tax}}',
     remembered: 'Ce choix est retenu pour la prochaine fois.',
     includes: 'Les prix que je saisis incluent la {{tax}}',

@@ -6,7 +6,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useUsualPrices } from '../../../data/jobs';
 import { ChangeRow } from '../../../editing/change-row';
 import { useFormats } from '../../../text/formats';
 import { Banner } from '../../../ui/banner';
@@ -34,7 +33,6 @@ export function LinesEditor({ onePriceName }: { onePriceName: string }): ReactNo
     control,
     name: ['isItemised', 'currency', 'chargesTax'],
   });
-  const isFirstEver = useUsualPrices().data?.latest === null;
   const [sheet, setSheet] = useState<'line' | 'pricing'>();
   const close = (): void => setSheet(undefined);
   const tax = taxName(currency, language);
@@ -63,7 +61,11 @@ export function LinesEditor({ onePriceName }: { onePriceName: string }): ReactNo
   return (
     <Section
       title={t('title')}
-      action={<Button small variant="quiet" label={t('options')} onPress={() => setSheet('pricing')} />}
+      action={
+        !chargesTax && (
+          <Button small variant="quiet" label={t('tax.title')} onPress={() => setSheet('pricing')} />
+        )
+      }
     >
       {isItemised ? (
         fields.map(({ id, isDiscount }, index) => (
@@ -92,9 +94,6 @@ export function LinesEditor({ onePriceName }: { onePriceName: string }): ReactNo
             disabled={!hasRoom}
             onPress={() => add({ ...BLANK_LINE, description: t('discount'), isDiscount: true })}
           />
-        )}
-        {isFirstEver && !chargesTax && (
-          <Chip square icon={Percent} label={t('tax.add', { tax })} onPress={() => setSheet('pricing')} />
         )}
       </Row>
       {chargesTax && <TaxRow tax={tax} onPress={() => setSheet('pricing')} />}

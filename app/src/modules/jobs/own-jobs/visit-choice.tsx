@@ -48,23 +48,21 @@ export function VisitChoice({ plan, timezone }: { plan: VisitPlan; timezone: str
       ) : (
         <BestTimeList query={plan.best} value={chosenBest} onChange={plan.chooseBest} />
       )}
-      <Row align="stretch">
+      <Row wrap justify="center">
         {!isByHand && (
           <Button
             small
-            grow
             variant="quiet"
             label={t('visit.anyOther')}
             onPress={() => setPicking({ visit: visits[0] ?? next, others: [] })}
           />
         )}
         {picked.length === 1 && (
-          <Button small grow variant="quiet" label={t('best.show')} onPress={() => plan.setPicked([])} />
+          <Button small variant="quiet" label={t('best.show')} onPress={() => plan.setPicked([])} />
         )}
         {visits.length > 0 && visits.length < MAX_VISITS_AT_ONCE && (
           <Button
             small
-            grow
             variant="quiet"
             icon={Plus}
             label={t('visit.add')}

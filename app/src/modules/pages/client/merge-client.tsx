@@ -23,7 +23,9 @@ export function MergeClient({ client }: { client: Client }): ReactNode {
       {other === 'toPick' && (
         <ClientSheet title={t('which')} only={mayBeTheSame} onPick={setOther} onClose={close} />
       )}
-      {typeof other === 'object' && <MergeSheet client={client} other={other} isSettling={isSettling} onClose={close} />}
+      {typeof other === 'object' && (
+        <MergeSheet client={client} other={other} isSettling={isSettling} onClose={close} />
+      )}
     </>
   );
 }

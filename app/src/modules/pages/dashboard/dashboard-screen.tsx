@@ -9,11 +9,11 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookings } from '../../../data/bookings';
+import { useOwnToday } from '../../../data/diary';
 import { useSteadyBookings } from '../../../data/open-bookings';
 import { useNow } from '../../../data/session';
 import { useWhileInSight } from '../../../data/use-while-in-sight';
 import { dotted, useFormats } from '../../../text/formats';
-import { onDeviceClock } from '../../../text/device-clock';
 import { Card } from '../../../ui/card';
 import { IconButton } from '../../../ui/icon-button';
 import { ListRow } from '../../../ui/list-row';
@@ -41,6 +41,7 @@ export function DashboardScreen(): ReactNode {
   const { t } = useTranslation(['day', 'availability']);
   const formats = useFormats();
   const now = useNow();
+  const date = useOwnToday();
   const queries = useQueryClient();
   const requests = useSteadyBookings(useBookings('requests'));
   const jobs = useSteadyBookings(useJobs());
@@ -76,7 +77,7 @@ export function DashboardScreen(): ReactNode {
   return (
     <Screen
       title={t('title')}
-      overline={formats.longDate(onDeviceClock(now))}
+      overline={formats.longDate(date)}
       scroll={false}
       action={
         <IconButton
