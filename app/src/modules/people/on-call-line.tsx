@@ -29,7 +29,7 @@ export function OnCallLine({ person, quiet }: { person: Person; quiet?: boolean 
   const rates = sayRates(onCall, formats);
   return quiet ? (
     <Text variant="small" color="muted">
-      {dotted(until, rates)}
+      {`${until}\n${rates}`}
     </Text>
   ) : (
     <Banner

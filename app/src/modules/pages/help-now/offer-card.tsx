@@ -11,6 +11,7 @@ import { dotted, useFormats } from '../../../text/formats';
 import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { Columns } from '../../../ui/columns';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
@@ -54,7 +55,7 @@ export function OfferCard({ job, isSoonest, onAccept }: OfferCardProps): ReactNo
             aria-label={dotted(name, sayRating(standing), distance)}
             onPress={() => router.push(`/tradesperson/${id}`)}
           >
-            <Row gap={3}>
+            <Columns gap={3}>
               <PersonAvatar name={name} photoUrl={tradesperson.photoUrl} size="medium" />
               <Stack gap={0.5} grow>
                 <Row gap={1}>
@@ -67,7 +68,7 @@ export function OfferCard({ job, isSoonest, onAccept }: OfferCardProps): ReactNo
                   {dotted(sayRating({ ...standing, checked: false }), distance)}
                 </Text>
               </Stack>
-            </Row>
+            </Columns>
           </Touchable>
         </Stack>
         {(news === 'wrote' || job.unreadMessages > 0) && <MessagesButton about={job} />}

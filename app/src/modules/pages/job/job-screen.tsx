@@ -14,7 +14,7 @@ import { Screen } from '../../../ui/screen';
 import { JobInvoices } from '../../billing/invoice-cards';
 import { useInvoiceAction } from '../../billing/use-invoice-action';
 import { AnswerTabs } from '../../jobs/enquiries/answer-tabs';
-import { openQuotesOf } from '../../jobs/quotes/job-stage';
+import { openQuotesOf, stageOf } from '../../jobs/quotes/job-stage';
 import { OpenQuotes } from '../../jobs/quotes/open-quotes';
 import { QuoteButtons } from '../../jobs/quotes/quote-buttons';
 import { SettledQuotes } from '../../jobs/quotes/settled-quotes';
@@ -65,6 +65,8 @@ function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
   const door = useDoorActions(job);
   const inMenu = [useInvoiceAction(job) ?? [], others, door.actions].flat();
 
+  // A tradesperson who has yet to answer needs the place and the problem first.
+  const detailsLead = role === 'tradesperson' && stageOf(job) === 'waiting';
   const toAnswer = role === 'customer' ? openQuotesOf(job)[0] : undefined;
   const footer = toAnswer ? (
     <QuoteButtons job={job} quote={toAnswer} ask={ask} />
@@ -93,11 +95,12 @@ function WholeJob({ opened, asked, query }: WholeJobProps): ReactNode {
       <Loaded query={query} />
       {asked.length > 1 && <AnswerTabs jobs={asked} value={job.id} onChange={show} />}
       <OtherParty job={job} rating={answer && sayRating(answer.standing)} />
+      {detailsLead && <JobDetails job={job} />}
       <StageBanner job={job} />
       <OpenQuotes job={job} inFooter={toAnswer} />
       <JobInvoices job={job} />
       <BookedVisits job={job} />
-      <JobDetails job={job} />
+      {!detailsLead && <JobDetails job={job} />}
       <SettledQuotes job={job} />
       {wayOut && (
         <Button
