@@ -21,7 +21,6 @@ import { useBookingWords } from '../../jobs/bookings/use-booking-words';
 import { useSayExtent } from '../../jobs/visits/use-say-extent';
 import { VisitStatuses } from '../../jobs/visits/visit-statuses';
 
-const MOST_BUTTONS = 3;
 const FIT_BESIDE_COST = 2;
 
 const toButton = (action: Action): ReactNode => (
