@@ -4,6 +4,7 @@ import type { ChoiceValue, OneChoiceProps } from './choice';
 import { Text } from './text';
 import { RADIUS, SIZE, space, useColors } from './tokens';
 import { Touchable } from './touchable';
+import { useCramped } from './use-cramped';
 
 interface SegmentedControlProps<Value extends ChoiceValue> extends OneChoiceProps<Value> {
   /** Only as wide as its labels. It needs this in a row, which Yoga would otherwise have it fill. */
@@ -13,8 +14,9 @@ interface SegmentedControlProps<Value extends ChoiceValue> extends OneChoiceProp
 export function SegmentedControl<Value extends ChoiceValue>(props: SegmentedControlProps<Value>): ReactNode {
   const { label, options, value, onChange, compact } = props;
   const colors = useColors();
+  const wraps = useCramped() && !compact;
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, { backgroundColor: colors.mutedTint }]}>
+    <View role="tablist" aria-label={label} style={[styles.track, wraps && styles.wrap, { backgroundColor: colors.mutedTint }]}>
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -43,6 +45,7 @@ const INSET = 3;
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADIUS.control },
+  wrap: { flexWrap: 'wrap' },
   segment: { flexShrink: 1, minHeight: SIZE.touch, minWidth: SIZE.touch, padding: INSET },
   grow: { flexGrow: 1 },
   face: {

@@ -37,14 +37,8 @@ function WeeklyHours({ value: rules, onChange, error }: WeeklyHoursProps): React
               strong
               title={formats.weekdayName(weekday, 'long')}
               onPress={() => setOpened(weekday)}
-              trailing={
-                <>
-                  <Text align="right" color={hours ? 'text' : 'muted'}>
-                    {hours || t('dayOff')}
-                  </Text>
-                  <Icon icon={ChevronRight} />
-                </>
-              }
+              aside={<Text align="right" color={hours ? 'text' : 'muted'}>{hours || t('dayOff')}</Text>}
+              trailing={<Icon icon={ChevronRight} />}
             />
           );
         })}

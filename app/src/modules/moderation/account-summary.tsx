@@ -43,6 +43,7 @@ export function AccountSummary({
               note,
               upheldReports > 0 && t('accounts.upheld', { count: upheldReports }),
             )}
+            trailing={menu ? null : undefined}
             onPress={
               role === 'tradesperson' && hasProfile && !deleted
                 ? () => router.push(`/tradesperson/${id}`)

@@ -6,10 +6,12 @@ import { StyleSheet } from 'react-native';
 import { useOnline } from '../../data/connection';
 import { useUser } from '../../data/session';
 import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Stack } from '../../ui/stack';
 import { SIZE, space } from '../../ui/tokens';
+import { useCramped } from '../../ui/use-cramped';
 import { useWide } from '../../ui/use-wide';
 import { UpcomingList } from '../jobs/bookings/upcoming-list';
 import { Week } from '../jobs/week/week';
@@ -21,26 +23,14 @@ const SEGMENTS = {
 } as const;
 
 export function BookingsScreen(): ReactNode {
-  const { t } = useTranslation(['bookings', 'ownJobs']);
+  const { t } = useTranslation('bookings');
   const { role } = useUser();
-  const online = useOnline();
   const isWide = useWide();
   const keepsDiary = role === 'tradesperson';
   const [segment, setSegment] = useState<(typeof SEGMENTS.tradesperson)[number]>(SEGMENTS[role][0]);
 
-  const addButton = keepsDiary && (
-    <Stack padX={2}>
-      <Button
-        icon={Plus}
-        label={t('list.add')}
-        spokenLabel={t('ownJobs:add')}
-        disabled={!online}
-        onPress={() => router.push('/pro/add-job')}
-      />
-    </Stack>
-  );
   return (
-    <Screen title={t('list.title')} scroll={false} wide={keepsDiary && isWide} action={addButton}>
+    <Screen title={t('list.title')} scroll={false} wide={keepsDiary && isWide} action={keepsDiary && <AddJobButton />}>
       <Stack padX={4} style={[styles.column, styles.segments]}>
         <SegmentedControl
           label={t('list.title')}
@@ -57,6 +47,17 @@ export function BookingsScreen(): ReactNode {
         </Stack>
       )}
     </Screen>
+  );
+}
+
+function AddJobButton(): ReactNode {
+  const { t } = useTranslation(['bookings', 'ownJobs']);
+  const control = { icon: Plus, disabled: !useOnline(), onPress: () => router.push('/pro/add-job') };
+  if (useCramped()) return <IconButton {...control} label={t('ownJobs:add')} />;
+  return (
+    <Stack padX={2}>
+      <Button {...control} label={t('list.add')} spokenLabel={t('ownJobs:add')} />
+    </Stack>
   );
 }
 

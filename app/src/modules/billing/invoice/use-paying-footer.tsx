@@ -10,7 +10,6 @@ import { useFormats } from '../../../text/formats';
 import { Button } from '../../../ui/button';
 import { Columns } from '../../../ui/columns';
 import { Outcome } from '../../../ui/outcome';
-import { Row } from '../../../ui/row';
 import { Text } from '../../../ui/text';
 import { useJustUncovered } from '../../../ui/use-just-uncovered';
 import { PaymentSheet } from './payment-sheet';
@@ -51,12 +50,12 @@ function RecordButtons({ invoice, onOther }: { invoice: Invoice; onOther: () => 
   const disabled = useJustUncovered() || !online || record.isPending;
   return (
     <>
-      <Row justify="between">
+      <Columns gap={0}>
         <Text variant="smallStrong" grow>
           {t('record.received', { amount })}
         </Text>
         <Button small variant="quiet" label={t('record.other')} disabled={disabled} onPress={onOther} />
-      </Row>
+      </Columns>
       <Columns gap={3} align="stretch">
         {IN_ONE_TAP.map(({ method, icon }) => (
           <Button

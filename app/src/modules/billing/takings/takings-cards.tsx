@@ -98,14 +98,8 @@ export function OwedRow({ takings, onPress }: { takings: Takings; onPress?: () =
       strong
       title={owed > 0 ? t('toCome', { amount }) : t('nothingOwed')}
       detail={owed > 0 ? t('invoices', { count: unpaidInvoices }) : null}
-      trailing={
-        <Row>
-          {overdueInvoices > 0 && (
-            <Badge tone="waiting" icon={Clock} label={t('overdue', { count: overdueInvoices })} />
-          )}
-          {onPress && <Icon icon={ChevronRight} />}
-        </Row>
-      }
+      aside={overdueInvoices > 0 && <Badge tone="waiting" icon={Clock} label={t('overdue', { count: overdueInvoices })} />}
+      trailing={onPress && <Icon icon={ChevronRight} />}
       onPress={onPress}
     />
   );

@@ -79,7 +79,7 @@ export function AddLineSheet({ onAdd, onClose }: AddLineSheetProps): ReactNode {
               key={index}
               icon={known.taxRate === undefined ? Wrench : RotateCcw}
               title={known.description}
-              trailing={
+              aside={
                 known.unitPrice !== null && (
                   <Text variant="strong">{formats.money(known.unitPrice, known.currency)}</Text>
                 )

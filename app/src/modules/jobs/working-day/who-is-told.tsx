@@ -26,7 +26,7 @@ export function WhoIsTold({ delays }: { delays: Delay<Booking>[] }): ReactNode {
           key={job.id}
           title={job.customer.displayName}
           detail={dotted(formats.time(job.localStart), job.serviceName, isOwnJob(job) && t('notTold'))}
-          trailing={
+          aside={
             <Text variant="strong" color={minutes === 0 ? 'good' : 'waiting'}>
               {minutes === 0 ? t('onTime') : formats.time(addMinutes(job.localStart, minutes))}
             </Text>
