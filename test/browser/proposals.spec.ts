@@ -50,4 +50,10 @@ test('a proposal whose slot goes says so on an open screen, and cannot be accept
   await newBooking(rival, plumber, { slotStart });
   await expect(shown(page, 'That time is no longer free, so the booking keeps its own.')).toBeVisible();
   await expect(button(page, /^Accept/)).toBeHidden();
+
+  await button(page, 'Propose another time').click();
+  await expect(button(page, 'Send proposal')).toBeVisible();
+  await plumber.patch(`/bookings/${id}/status`, { status: 'cancelled' });
+  await expect(button(page, 'Send proposal')).toBeHidden();
+  await expectStatus(page, 'Cancelled');
 });

@@ -48,6 +48,9 @@ export function useOtherActions(
   const door = useDoorActions(booking);
   const own = useOwnJobActions(booking);
   const [proposing, setProposing] = useState(false);
+  const isMovable = canMove(booking, now);
+  // The other party may end the booking while the sheet is open. The screen behind it says what happened.
+  if (proposing && !isMovable) setProposing(false);
 
   const unprompted = (event: OfferedEvent): Action | undefined =>
     prompt?.answers.includes(event) ? undefined : open[event];
@@ -69,7 +72,7 @@ export function useOtherActions(
     { icon: X, action: unprompted('cancelled'), danger: true },
     { icon: ArrowRight, action: hasOpenQuote && onward },
     { icon: Repeat, action: again },
-    { icon: CalendarClock, action: canMove(booking, now) && proposeTime },
+    { icon: CalendarClock, action: isMovable && proposeTime },
     { icon: CheckCheck, action: endings.completed },
     { icon: Tag, action: role === 'tradesperson' && canQuoteFrom(booking, now) && quote },
     { icon: Plus, action: anotherVisit },
