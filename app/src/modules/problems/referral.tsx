@@ -26,7 +26,7 @@ export function Referral({ problem }: { problem: Problem }): ReactNode {
   const isTooSoon = status === 'open' && now < new Date(localReferableAt);
   const dates = [
     isTooSoon && t('refer.from', { when: formats.dateAndTime(localReferableAt) }),
-    localReferralAt && t('refer.byItself', { date: formats.longDate(localReferralAt) }),
+    localReferralAt && t('refer.byItself', { date: formats.shortDate(localReferralAt) }),
   ];
   const paragraphs = [dates, [isUnsettledProblem(status) && t('operatorsSee'), t('noRefund')]]
     .map((parts) => parts.filter(Boolean).join(' '))
