@@ -16,7 +16,11 @@ export function SegmentedControl<Value extends ChoiceValue>(props: SegmentedCont
   const colors = useColors();
   const wraps = useCramped() && !compact;
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, wraps && styles.wrap, { backgroundColor: colors.mutedTint }]}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, wraps && styles.wrap, { backgroundColor: colors.mutedTint }]}
+    >
       {options.map((option) => {
         const selected = option.value === value;
         return (

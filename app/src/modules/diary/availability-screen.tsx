@@ -66,7 +66,7 @@ function AvailabilityEditor({ saved }: { saved: OwnAvailability }): ReactNode {
   function saveWithSpeed(kmh: number | null): void {
     setAskingTravel(false);
     form.setValue('travelKmh', kmh);
-    void submit();
+    submit();
   }
 
   return (

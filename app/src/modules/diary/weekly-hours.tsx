@@ -37,7 +37,11 @@ function WeeklyHours({ value: rules, onChange, error }: WeeklyHoursProps): React
               strong
               title={formats.weekdayName(weekday, 'long')}
               onPress={() => setOpened(weekday)}
-              aside={<Text align="right" color={hours ? 'text' : 'muted'}>{hours || t('dayOff')}</Text>}
+              aside={
+                <Text align="right" color={hours ? 'text' : 'muted'}>
+                  {hours || t('dayOff')}
+                </Text>
+              }
               trailing={<Icon icon={ChevronRight} />}
             />
           );

@@ -30,7 +30,12 @@ export function BookingsScreen(): ReactNode {
   const [segment, setSegment] = useState<(typeof SEGMENTS.tradesperson)[number]>(SEGMENTS[role][0]);
 
   return (
-    <Screen title={t('list.title')} scroll={false} wide={keepsDiary && isWide} action={keepsDiary && <AddJobButton />}>
+    <Screen
+      title={t('list.title')}
+      scroll={false}
+      wide={keepsDiary && isWide}
+      action={keepsDiary && <AddJobButton />}
+    >
       <Stack padX={4} style={[styles.column, styles.segments]}>
         <SegmentedControl
           label={t('list.title')}

@@ -98,7 +98,11 @@ export function OwedRow({ takings, onPress }: { takings: Takings; onPress?: () =
       strong
       title={owed > 0 ? t('toCome', { amount }) : t('nothingOwed')}
       detail={owed > 0 ? t('invoices', { count: unpaidInvoices }) : null}
-      aside={overdueInvoices > 0 && <Badge tone="waiting" icon={Clock} label={t('overdue', { count: overdueInvoices })} />}
+      aside={
+        overdueInvoices > 0 && (
+          <Badge tone="waiting" icon={Clock} label={t('overdue', { count: overdueInvoices })} />
+        )
+      }
       trailing={onPress && <Icon icon={ChevronRight} />}
       onPress={onPress}
     />
