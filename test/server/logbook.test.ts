@@ -85,7 +85,9 @@ test('a search matches the starts of words, whatever their case and accents', as
     expect(await found(customer, { q }), q).toEqual([leak.id]);
   for (const q of ['garage 7', 'zoe', 'hare', 'ohare', 'électricien', 'electrician box'])
     expect(await found(customer, { q }), q).toEqual([fuses.id]);
-  for (const q of ['eak', 'leak garage', 'l_ak', 'camille'])
+  for (const q of ['siphons', 'Who fixed the leaks?', 'qui a changé le siphon'])
+    expect(await found(customer, { q }), q).toEqual([leak.id]);
+  for (const q of ['eak', 'who fitted the boiler', 'leak garage', 'l_ak', 'camille'])
     expect(await found(customer, { q }), q).toEqual([]);
   expect(await found(customer, { q: ' % ' })).toEqual([fuses.id, leak.id]);
   expect(await found(customer, { trade: 'plumber' })).toEqual([leak.id]);

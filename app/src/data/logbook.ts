@@ -1,5 +1,6 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { logbookApi, type DueJob, type LogbookPage, type PastJob } from '@tradesman/contract/api/logbook';
+import { keyWordsOf } from '@tradesman/contract/rules/logbook-search';
 import type { Trade } from '@tradesman/contract/rules/trades';
 import { otherParty } from '@tradesman/contract/rules/transitions';
 import { fold } from '../text/fold';
@@ -26,11 +27,12 @@ export function useLogbook(filters: LogbookFilters): Logbook {
   const whole = useWholeLogbook().data;
   const other = otherParty(useUser().role);
   const online = useOnline();
+  const sought = wordsIn(keyWordsOf(q));
 
   function matches({ entry, ...job }: PastJob): boolean {
     if ((trade && !job.trades.includes(trade)) || (addressId && entry.addressId !== addressId)) return false;
     const words = wordsIn([job.serviceName, job.description, entry.note, job[other].displayName].join(' '));
-    return wordsIn(q).every((typed) => words.some((word) => word.startsWith(typed)));
+    return sought.every((beginning) => words.some((word) => word.startsWith(beginning)));
   }
   function placeholderData(): InfiniteData<LogbookPage, null> | undefined {
     const items = itemsOf(whole).filter(matches);

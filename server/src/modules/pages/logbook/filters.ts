@@ -1,3 +1,4 @@
+import { keyWordsOf } from '@tradesman/contract/rules/logbook-search';
 import { TRADES, type Trade } from '@tradesman/contract/rules/trades';
 import { TRADE_NAMES } from '@tradesman/contract/text/trade-names';
 import { sql, type RawBuilder } from 'kysely';
@@ -20,7 +21,7 @@ export function isAtAddressAndOfTrade(
   return sql`${isThere} and ${trade ? sql`${trade} = any(trades)` : sql`true`}`;
 }
 
-/** Whether each typed word begins a word of the query's `entry`, among those that this viewer can see. */
+/** Whether each key word begins a word of the query's `entry`, among those that this viewer can see. */
 export async function hasTypedWords(
   db: Db,
   typed: string | undefined,
@@ -28,7 +29,7 @@ export async function hasTypedWords(
 ): Promise<Condition[]> {
   if (!typed) return [];
   const { rows } = await sql<{ word: string }>`
-    select distinct word from string_to_table(plain_words(${typed}), ' ') as word`.execute(db);
+    select distinct word from string_to_table(plain_words(${keyWordsOf(typed)}), ' ') as word`.execute(db);
   return rows.map(({ word }) => (role === 'customer' ? customerSees(word) : tradespersonSees(word)));
 }
 
