@@ -169,6 +169,16 @@ describe('Undo of Complete', () => {
     expect(await undo(pro, booking)).toBe(200);
   });
 
+  test('is refused with its cause, and suggests a credit note only where one would help', async () => {
+    const { customer, pro, booking } = await newInvoicedJob(server);
+    const why = async () => (await pro.send('POST', `/bookings/${booking.id}/undo`, {})).body.error.message;
+    expect(await why()).toContain('credit note');
+    await customer.post('/reviews', { bookingId: booking.id, stars: 4 });
+    expect(await why()).toContain('has reviewed');
+    server.clock.stopAt(afterNoon(2 * DAY));
+    expect(await why()).toBe('The time allowed for this has passed.');
+  });
+
   test.each([
     ['confirmed', false, 200],
     ['in_progress', true, 200],

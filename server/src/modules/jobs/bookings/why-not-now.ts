@@ -8,8 +8,16 @@ const TOO_LATE: Translated = {
   en: 'The time allowed for this has passed.',
   fr: 'Le délai pour le faire est écoulé.',
 };
+const REVIEWED: Translated = {
+  en: 'This cannot be undone, because the customer has reviewed the job.',
+  fr: 'Impossible de revenir en arrière : le client a laissé un avis sur l’intervention.',
+};
+const INVOICED: Translated = {
+  en: 'This visit has been invoiced. Cancel the invoice with a credit note first.',
+  fr: 'Ce rendez-vous a été facturé. Annulez d’abord la facture par un avoir.',
+};
 
-/** Names the cause where only the clock keeps all these transitions closed. */
+/** Names the cause where only the clock, an invoice or a review keeps all these transitions closed. */
 export function whyNotNow(closed: Transition[], booking: StoredBooking, now: Date): Translated | undefined {
   const from = reportableFrom(booking);
   if (now < from && closed.some((each) => each.ask === 'report' && isOpen(each, booking, from))) {
@@ -19,5 +27,10 @@ export function whyNotNow(closed: Transition[], booking: StoredBooking, now: Dat
       fr: `Il est trop tôt pour signaler une absence. Ce sera possible à la fin du rendez-vous, ${when('fr')}.`,
     };
   }
-  return closed.some((each) => isOpen(each, booking, booking.updatedAt)) ? TOO_LATE : undefined;
+  const wouldOpen = (otherwise: Partial<StoredBooking>, at = now): boolean =>
+    closed.some((each) => isOpen(each, { ...booking, ...otherwise }, at));
+  const untouched = { visitInvoiced: false, reviewed: false };
+  if (wouldOpen({ visitInvoiced: false })) return INVOICED;
+  if (wouldOpen(untouched)) return REVIEWED;
+  return wouldOpen(untouched, booking.updatedAt) ? TOO_LATE : undefined;
 }
