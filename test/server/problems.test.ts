@@ -239,6 +239,24 @@ test.each(Object.entries(PARTINGS))(
   },
 );
 
+test('a block ends the offer of a return visit, and does not say that the job is closed', async () => {
+  const { customer, pro, job, raise } = await completedJob();
+  await raise();
+  await pro.post(`${job}/visit-offers`, visitOn(9));
+  const toldBefore = (await inboxOf(pro)).length;
+  await customer.put(`/me/blocks/${pro.id}`);
+  expect((await inboxOf(pro)).slice(0, -toldBefore)).toMatchObject([{ title: 'Offer closed' }]);
+});
+
+test('news of a job whose title has been purged calls it “the job”', async () => {
+  const { customer, pro, job, raise } = await completedJob();
+  await accept(customer, await pro.post(`${job}/quotes`, { ...quoteOf(90), title: 'New boiler' }));
+  await pro.delete('/me');
+  await raise();
+  for (const day of [8, 30, 31]) await onDay(day);
+  expect((await inboxOf(customer))[0].body).toContain('The account behind the job was deleted');
+});
+
 test('it reaches nobody who blocked its author, even once the block is lifted', async () => {
   const { customer, pro, booking, job, raise, set, decide } = await completedJob(40);
   await pro.put(`/me/blocks/${customer.id}`);

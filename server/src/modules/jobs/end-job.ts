@@ -1,15 +1,16 @@
 import type { Job, jobsApi } from '@tradesman/contract/api/jobs';
+import { DIARY_STATUSES } from '@tradesman/contract/rules/job-days';
 import type { Role } from '@tradesman/contract/rules/roles';
 import { otherParty, TRANSITIONS, transitionsOf } from '@tradesman/contract/rules/transitions';
 import type { Trx } from '../../db/schema';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { applyTransition } from './bookings/apply-transition';
-import { notifyParty } from './bookings/notify-party';
+import { notifyParty, type BookingNotification } from './bookings/notify-party';
 import { changeJob } from './change-job';
-import { CLOSED, DECLINED } from './enquiries/enquiry-notifications';
+import { CLOSED, DECLINED, OFFER_CLOSED } from './enquiries/enquiry-notifications';
 import { settleEnquiry } from './enquiries/write-enquiries';
-import { cancellationOf, endingsOpenTo, isUnsettled } from './job-state';
+import { awaitsDates, cancellationOf, endingsOpenTo, isUnsettled } from './job-state';
 import type { LoadedJob } from './load-jobs';
 import { closeQuotes, stopAwaitingDates } from './quotes/write-quotes';
 import { readWholeJob } from './read-whole-job';
@@ -66,7 +67,14 @@ export async function closeJob(
   await settleEnquiry(trx, job.jobId, { ...outcome, reasonBy: otherParty(tell) }, now);
   await closeQuotes(trx, job.jobId, now);
   if (isUnsettled(job))
-    await notifyParty(trx, job, tell, outcome.status === 'declined' ? DECLINED : CLOSED, now);
+    await notifyParty(trx, job, tell, outcome.status === 'declined' ? DECLINED : newsOfClosing(job), now);
+}
+
+/** A job with a visit may still have a bill or a problem to settle, so the end of an offer is not the end of the job. */
+function newsOfClosing(job: LoadedJob): BookingNotification {
+  const wasOnlyAnOffer = job.enquiry?.status !== 'open' && !awaitsDates(job);
+  const hasVisit = job.bookings.some(({ status }) => DIARY_STATUSES.includes(status));
+  return wasOnlyAnOffer && hasVisit ? OFFER_CLOSED : CLOSED;
 }
 
 async function finishEarly(trx: Trx, job: LoadedJob, now: Date): Promise<void> {

@@ -4,6 +4,7 @@ import type { Language, Translated } from '@tradesman/contract/text/language';
 import type { Trx } from '../../../db/schema';
 import { sayWhen } from '../../../time/say-when';
 import { notify, type AlertTerms, type NewNotification } from '../../notifications/notify';
+import { NO_WORDS } from '../quotes/quote-content';
 import type { StoredJob } from '../read-jobs';
 import type { StoredBooking } from './read-bookings';
 
@@ -53,7 +54,7 @@ export function notificationFor(
   const named = {
     // After a block, a change of name would be a way to write to the other party.
     who: about.frozen || about[other].deleted ? plain.who : about[other].displayName,
-    job: NAMED_JOB[language](about.serviceName),
+    job: about.serviceName === NO_WORDS ? plain.job : NAMED_JOB[language](about.serviceName),
     when,
   };
   return {

@@ -60,6 +60,15 @@ export const CLOSED: BookingNotification = {
   },
 };
 
+export const OFFER_CLOSED: BookingNotification = {
+  ...CLOSED,
+  kind: 'quote',
+  wording: {
+    en: ['Offer closed', ({ job }) => `What was on offer for ${job} can no longer be accepted.`],
+    fr: ['Offre close', ({ job }) => `La proposition faite pour ${job} ne peut plus être acceptée.`],
+  },
+};
+
 export const LAPSED: BookingNotification = {
   ...ENDED,
   subkind: 'expired',
