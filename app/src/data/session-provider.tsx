@@ -21,8 +21,13 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
 
   useWatchConnection();
   useEffect(() => {
-    loadAccount(device).then(setAccount, () => setAccount(null));
-  }, [device]);
+    async function resume(): Promise<StoredAccount | null> {
+      const stored = await loadAccount(device);
+      if (stored) await clock.resumeFrom(stored.storage);
+      return stored;
+    }
+    resume().then(setAccount, () => setAccount(null));
+  }, [clock, device]);
 
   const session = useMemo((): Session => {
     // A late reply for an earlier sign-in must not touch the present one.
@@ -48,7 +53,11 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
       clock,
       isWelcomeDue: !account && !skippedWelcome,
       skipWelcome: () => setSkippedWelcome(true),
-      signIn: async (signedIn) => setAccount(await saveAccount(device, signedIn)),
+      async signIn(signedIn) {
+        const saved = await saveAccount(device, signedIn);
+        clock.keepIn(saved.storage);
+        setAccount(saved);
+      },
       async signOut() {
         api(entryApi.signOut, {}).catch(() => {});
         // That request may never arrive, and the app may be closed before it is known to have failed.
