@@ -195,6 +195,24 @@ test('a blocked person reaches the blocker through neither a reason nor a new na
   expect((await inboxOf(customer))[0].title).toMatch(/^The tradesperson cancelled/);
 });
 
+test('after a block, undoing an early Complete and Start cancels the visit that was still to come', async () => {
+  const { customer, plumber, undo } = await visit('completed');
+  await customer.put(`/me/blocks/${plumber.id}`);
+  expect([await undo(), await undo()]).toEqual(['in_progress', 'cancelled']);
+  expect((await customer.get('/notifications/reminders')).items).toEqual([]);
+});
+
+test.each([
+  ['in_progress', 'confirmed'],
+  ['completed', 'in_progress'],
+])('a blocked tradesperson goes back from %s only once, since each step alerts', async (status, before) => {
+  const { customer, plumber, set, undo } = await visit();
+  at(SLOT_END);
+  await customer.put(`/me/blocks/${plumber.id}`);
+  for (const step of new Set(['in_progress', status])) await set(plumber, step);
+  expect([await undo(), await set(plumber, status), await undo()]).toEqual([before, status, 'wrong_status']);
+});
+
 test('a refusal that is only a matter of time says so', async () => {
   const { customer, plumber, path, report } = await visit();
   const refusal = async (who: Person, end: string) => (await who.send('POST', `${path}/${end}`)).body.error;

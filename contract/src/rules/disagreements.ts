@@ -41,6 +41,11 @@ export function deadlineToAnswer(booking: BookingState, party: Role): Date | und
   return actorOf(record, booking) === party ? withdrawalDeadline(record) : contestDeadline(record, booking);
 }
 
+/** Each undo alerts the customer, so after a block it must not be possible without end. */
+export function hasUndoLeft(booking: BookingState, kind: 'start_undone' | 'completion_undone'): boolean {
+  return !booking.frozen || countEvents(booking, 'tradesperson', [kind]) === 0;
+}
+
 export const canUndoCompletion: Condition = (booking, now) => {
   const last = booking.statusHistory.at(-1);
   if (last?.kind !== 'completed' || actorOf(last, booking) !== 'tradesperson') return false;
@@ -48,6 +53,7 @@ export const canUndoCompletion: Condition = (booking, now) => {
     bothRemain(booking) &&
     !isVisitReviewed(booking) &&
     !booking.visitInvoiced &&
+    hasUndoLeft(booking, 'completion_undone') &&
     now < shift(new Date(last.at), TIME_TO_UNDO_COMPLETION)
   );
 };

@@ -9,6 +9,7 @@ import {
   canSayWorkWasDone,
   canUndoCompletion,
   canWithdrawReport,
+  hasUndoLeft,
 } from './disagreements';
 import { DAY, shift } from './durations';
 import type { Role } from './roles';
@@ -41,6 +42,10 @@ const needsNoStart: Condition = (booking, now) =>
 const nobodyCame: Condition = (booking, now) => canSayNobodyCame(booking, now) && hasBegun(booking, now);
 const nobodyCameYet: Condition = (booking, now) => canSayNobodyCame(booking, now) && !hasBegun(booking, now);
 const canStillCome: Condition = (booking, now) => nobodyCameYet(booking, now) && canMeet(booking);
+/** A block or a suspension would have cancelled this visit, had it not been started early. */
+const wasSparedBySlip: Condition = (booking, now) => booking.frozen && !hasBegun(booking, now);
+const canUndoStart: Condition = (booking, now) =>
+  !wasSparedBySlip(booking, now) && hasUndoLeft(booking, 'start_undone');
 
 const AGREED = ['confirmed', 'in_progress'] as const;
 const WORKED = ['in_progress', 'completed'] as const;
@@ -70,7 +75,8 @@ export const TRANSITIONS = {
   callOff:           { ask: 'status',   actor: 'system',       from: ACTIVE_STATUSES, to: 'cancelled',   event: 'called_off' },
 
   // Slips.
-  undoStart:         { ask: 'undo',     actor: 'tradesperson', from: ['in_progress'], to: 'confirmed',   event: 'start_undone' },
+  undoStart:         { ask: 'undo',     actor: 'tradesperson', from: ['in_progress'], to: 'confirmed',   event: 'start_undone', when: canUndoStart },
+  undoAndCancel:     { ask: 'undo',     actor: 'tradesperson', from: ['in_progress'], to: 'cancelled',   event: 'cancelled', blames: 'tradesperson', when: wasSparedBySlip },
   undoComplete:      { ask: 'undo',     actor: 'tradesperson', from: ['completed'],   to: 'in_progress', event: 'completion_undone', when: canUndoCompletion },
 
   // "Nobody came" contests a Start or a Complete. Otherwise a report is a plain no-show.

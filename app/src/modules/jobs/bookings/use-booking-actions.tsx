@@ -56,9 +56,10 @@ export function useBookingActions(booking: Booking): BookingActions {
       now >= new Date(booking.slotStart) &&
       !partEndedBy(event, booking) &&
       !isOverdue(booking, now);
+    const isPlainUndo = ask === 'undo' && event !== 'cancelled';
     setPressed(event);
     if (event === 'confirmed') void confirm(offer);
-    else if (isPlainStart || isPlainComplete || ask === 'undo') send(offer);
+    else if (isPlainStart || isPlainComplete || isPlainUndo) send(offer);
     else setAsked({ offer, booking, unfinished });
   }
 
