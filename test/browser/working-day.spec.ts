@@ -1,7 +1,6 @@
 import { busyMonday } from '../support/busy-monday';
 import { eventAt, uploadCalendar } from '../support/calendar';
 import { newBooking, newOwnJob, visitAt } from '../support/people';
-import { moveClockBy, PHONE_TIME } from '../support/phone-clock';
 import { button, expectStatus, press, tapTwice } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
@@ -46,9 +45,8 @@ test('a tradesperson runs late and sets off from the dashboard, reads the day of
   await expect(button(day, 'I’m running late')).toBeDisabled();
   await day.context().setOffline(false);
 
-  // A fresh start with the server out of reach has only the device's own clock and what it stored.
+  // A fresh start with the server out of reach has only what it stored, on a device whose clock is days behind.
   await expect.poll(() => day.evaluate(() => JSON.stringify(localStorage))).toContain('T08:30+01:00');
-  await day.addInitScript(moveClockBy, server.clock.now().getTime() - PHONE_TIME);
   await day.route(
     (url) => !url.pathname.startsWith('/app'),
     (request) => request.abort(),

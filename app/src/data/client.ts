@@ -54,9 +54,11 @@ export function createClient(options: ClientOptions): Api {
     sent: Sent<E>,
     fetchWith = options.network.fetch,
   ): Promise<Answer<E>> => {
+    const askedAt = Date.now();
     const { response, answer } = await exchange(options, endpoint, sent as Parts, fetchWith);
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
-    if (serverTime) options.onServerTime(serverTime);
+    // A reply that waited while the phone slept gives a time that has long passed.
+    if (serverTime && Date.now() - askedAt < TIMEOUT) options.onServerTime(serverTime);
     if (response.ok) return answer as Answer<E>;
 
     // A proxy in front of a stopped server answers with a page of its own.

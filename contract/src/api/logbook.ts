@@ -72,7 +72,9 @@ export const logbookApi = {
       'List your past jobs, latest first, each by its closing visit, with what was done and what it cost',
     access: 'signed_in',
     query: filters.extend({
-      q: line(0, MAX_LOGBOOK_SEARCH).optional().describe('Words or a question. Each key word, less its ending, must begin a word of the job.'),
+      q: line(0, MAX_LOGBOOK_SEARCH)
+        .optional()
+        .describe('Words or a question. Each key word, less its ending, must begin a word of the job.'),
     }),
     response: logbookPage,
   },

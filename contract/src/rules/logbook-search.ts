@@ -2,13 +2,15 @@
 
 const listOf = (words: string): Set<string> => new Set(words.split(/\s+/));
 
-const SMALL_WORDS = listOf(`a an the my our this that it i we me us who what when where which how much did do does
+const SMALL_WORDS =
+  listOf(`a an the my our this that it i we me us who what when where which how much did do does
   is was were has have had got get last time cost of to for from in on at by with and
   un une le la les de du des mon ma mes notre nos ce cet cette il je nous moi qui que quoi quand ou quel quelle
   combien ai est ete avait ont dernier derniere fois coute au aux en dans sur chez par pour avec et`);
 
 /** "Who fitted the boiler" must find a job whose note says that it was installed. */
-const WHAT_WAS_DONE = listOf(`fitted installed put fixed repaired mended replaced changed serviced checked built
+const WHAT_WAS_DONE =
+  listOf(`fitted installed put fixed repaired mended replaced changed serviced checked built
   made done came looked worked
   pose installe mis repare depanne remplace change revise entretenu verifie construit fait refait venu venue`);
 
