@@ -128,9 +128,8 @@ test('every form that creates something gets through a lost reply, with one row 
 
     await go(van, `/job/${id}`);
     await press(van, 'Offer to look');
-    await press(van, 'Choose whole days');
-    await press(van, /Monday,? 25 January/);
-    await press(van, 'Use this day');
+    await press(van, 'Add a visit');
+    await press(van, 'Use this time');
     await press(van, 'Send offer');
     await press(van, 'Send a quote');
     await field(van, 'Price in EUR').fill('4000');
