@@ -17,7 +17,7 @@ import { failedTasks, passQueueTime, queueRunsDry } from '../support/queue';
 import { signInAgain } from '../support/sign-in';
 import { mailerFor, startSmtpInbox } from '../support/smtp-inbox';
 import { openStream } from '../support/stream';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
 const refusedAddresses = new Map<string, [number, string]>();
 const smtp = await startSmtpInbox({
@@ -29,7 +29,7 @@ const smtp = await startSmtpInbox({
 });
 const expo = await startExpoPushService();
 afterAll(() => Promise.all([smtp.stop(), expo.stop()]));
-const server = useServer({ push: expo.push, mailer: mailerFor(smtp.url) });
+const server = useOwnServer({ push: expo.push, mailer: mailerFor(smtp.url) });
 
 let customer: Person;
 let plumber: Tradesperson;

@@ -18,9 +18,9 @@ import {
 } from '../support/people';
 import { enquiryTo, quoteOf } from '../support/quotes';
 import { startServerProcess, type ServerProcess } from '../support/server-process';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
-const first = useServer();
+const first = useOwnServer();
 let second: ServerProcess;
 /** 64 customers, on the two servers in turn. */
 let crowd: ReturnType<typeof client>[];

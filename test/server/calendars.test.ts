@@ -3,10 +3,10 @@ import { eventsIn } from '../support/calendar';
 import { findInDatabase } from '../support/dump';
 import { watchLog } from '../support/log-watch';
 import { newBooking, newCustomer, newParties, PASSWORD, type Person } from '../support/people';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
 const watch = watchLog();
-const server = useServer({ log: watch.log, prepare: ({ http }) => watch.noteRequestsTo(http) });
+const server = useOwnServer({ log: watch.log, prepare: ({ http }) => watch.noteRequestsTo(http) });
 const ADDRESS = 'Flat 2, 8 Example Road; rear door';
 
 const feedOf = async (person: Person): Promise<string> => (await person.post('/me/calendar-feed')).url;

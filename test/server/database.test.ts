@@ -5,9 +5,9 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { newCustomer } from '../support/people';
 import { startTestServer } from '../support/test-server';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
-const server = useServer();
+const server = useOwnServer();
 
 test('columns come in camel case, in nested rows too', async () => {
   const { rows } = await sql`

@@ -12,9 +12,9 @@ import {
 } from '../support/people';
 import { loadTestPlaces } from '../support/places';
 import { enquiryTo, quoteOf } from '../support/quotes';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
-const server = useServer();
+const server = useOwnServer();
 beforeAll(() => loadTestPlaces(server.databaseUrl));
 
 test('accounts are listed newest first, with the steps that each tradesperson has left', async () => {

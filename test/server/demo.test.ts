@@ -9,9 +9,9 @@ import { dateOfDay, weekdayOf } from '@tradesman/server/time/zone';
 import { beforeAll, expect, test } from 'vitest';
 import { client } from '../support/client';
 import { newBooking, newCustomer, newTradesperson, THURSDAY_NOON } from '../support/people';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
-const server = useServer();
+const server = useOwnServer();
 const JOB = { ...HOME, description: 'Something needs mending.' };
 
 beforeAll(async () => {

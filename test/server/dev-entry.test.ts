@@ -7,9 +7,9 @@ import { expect, onTestFinished, test } from 'vitest';
 import { client } from '../support/client';
 import { newCustomer } from '../support/people';
 import { copyTemplate } from '../support/template-database';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
-const server = useServer();
+const server = useOwnServer();
 
 /** Runs `dev:server` until it is ready or has given up. */
 async function startDev(env: object) {

@@ -6,9 +6,9 @@ import { confirmEmail, mailedLink, mailTo, tokenIn } from '../support/mail';
 import { afterNoon, inboxOf, newBooking, newCustomer, newParties, PASSWORD } from '../support/people';
 import { passQueueTime } from '../support/queue';
 import { signInAgain } from '../support/sign-in';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
-const server = useServer({ settings: { contactEmail: 'help@example.com' } });
+const server = useOwnServer({ settings: { contactEmail: 'help@example.com' } });
 
 const anotherAddress = () => `${randomUUID()}@example.com`;
 const moveTo = (person, email: string) => person.put('/me/email', { email, currentPassword: PASSWORD });

@@ -4,9 +4,9 @@ import { setScene } from '../support/every-endpoint/scene';
 import { validRequest } from '../support/every-endpoint/valid-request';
 import { livedInPair } from '../support/lived-in-pair';
 import { markSuspended, newParties, PARIS } from '../support/people';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
-const server = useServer({ settings: { limitRequestRates: true } });
+const server = useOwnServer({ settings: { limitRequestRates: true } });
 
 const SEARCH = `/tradespeople?lat=${PARIS.lat}&lon=${PARIS.lon}&radiusKm=10`;
 

@@ -2,11 +2,15 @@ import { SECOND } from '@tradesman/contract/rules/durations';
 import { HEARTBEAT_SECONDS } from '@tradesman/contract/rules/heartbeat';
 import { afterAll, expect, test, vi } from 'vitest';
 import { newCustomer } from '../support/people';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
-vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'], shouldAdvanceTime: true });
+vi.useFakeTimers({
+  toFake: ['setInterval', 'clearInterval'],
+  shouldAdvanceTime: true,
+  shouldClearNativeTimers: true,
+});
 afterAll(() => void vi.useRealTimers());
-const server = useServer();
+const server = useOwnServer();
 
 test('a stream with no news carries a comment at once, and at each heartbeat', async () => {
   const { token } = await newCustomer(server);

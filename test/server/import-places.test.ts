@@ -11,9 +11,9 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { newCustomer, type Person } from '../support/people';
 import { loadTestPlaces } from '../support/places';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
-const server = useServer();
+const server = useOwnServer();
 let customer: Person;
 let folder: string;
 beforeAll(async () => {

@@ -9,12 +9,12 @@ import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { findInDatabase } from '../support/dump';
 import { afterNoon, newBooking, newCustomer, newParties, type Person } from '../support/people';
 import { uploadPhoto } from '../support/photos';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
 // Over two batches of a purge, and five pages of an export.
 const ROWS = 1100;
 
-const server = useServer({ log: createLogger('silent') });
+const server = useOwnServer({ log: createLogger('silent') });
 let customer: Person;
 let pro: Person;
 

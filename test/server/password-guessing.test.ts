@@ -5,11 +5,11 @@ import { mailedResetCode } from '../support/mail';
 import { afterNoon, newCustomer, PASSWORD } from '../support/people';
 import { startTestServer } from '../support/test-server';
 import { times } from '../support/times';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
 // As in development, request rates are not limited. The test plays the proxy that names each caller's address.
 const settings = { trustedProxies: ['127.0.0.1'] };
-const server = useServer({ settings });
+const server = useOwnServer({ settings });
 
 const signIn = (from: string, email: string, password: string, via = server) =>
   via.anonymous.send('POST', '/auth/signin', { email, password }, { 'x-forwarded-for': from });

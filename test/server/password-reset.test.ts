@@ -7,11 +7,11 @@ import { statusOfMe } from '../support/sign-in';
 import { mailerFor, startSmtpInbox } from '../support/smtp-inbox';
 import { openStream } from '../support/stream';
 import { times } from '../support/times';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
 const inbox = await startSmtpInbox();
 afterAll(() => inbox.stop());
-const server = useServer({
+const server = useOwnServer({
   mailer: mailerFor(inbox.url, { from: 'Tradesman Booking <hello@example.com>' }),
   // The tests play the proxy that names each caller's network.
   settings: { limitRequestRates: true, trustedProxies: ['127.0.0.1'] },

@@ -8,9 +8,9 @@ import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { newBooking, newCustomer, newTradesperson, THURSDAY_NOON, type Person } from '../support/people';
 import { picture, uploadPhoto } from '../support/photos';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
-const server = useServer();
+const server = useOwnServer();
 let customer: Person;
 beforeAll(async () => void (customer = await newCustomer(server)));
 

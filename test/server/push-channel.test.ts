@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createEventStreamChannel } from '../../app/src/device/event-stream-channel';
 import { newBooking, newCustomer, newTradesperson } from '../support/people';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
-const server = useServer();
+const server = useOwnServer();
 
 function register(token: string, send: typeof fetch = fetch) {
   const heard = { titles: [] as string[], gaps: 0, statuses: [] as number[] };

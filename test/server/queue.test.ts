@@ -5,7 +5,7 @@ import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { startExpoPushService } from '../support/expo-push-service';
 import { newBooking, newParties, THURSDAY_NOON } from '../support/people';
 import { failedTasks, passQueueTime, queueRunsDry } from '../support/queue';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
 const expo = await startExpoPushService();
 afterAll(() => expo.stop());
@@ -13,7 +13,7 @@ const mailRequest = vi.fn(async () => {});
 const mailer = {
   send: async ({ subject }) => (subject === 'The customer sent you a request' ? mailRequest() : undefined),
 };
-const server = useServer({ mailer, push: expo.push });
+const server = useOwnServer({ mailer, push: expo.push });
 
 const queueMail = async () => newBooking(...(await newParties(server)));
 

@@ -4,9 +4,9 @@ import { expect, test } from 'vitest';
 import { JPEG } from '../support/every-endpoint/valid-request';
 import { newCustomer } from '../support/people';
 import { startRequest } from '../support/raw-request';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
-const server = useServer();
+const server = useOwnServer();
 
 test('uploads that never finish use up only their own account’s share, and give it back', async () => {
   const [hog, other] = await Promise.all([newCustomer(server), newCustomer(server)]);

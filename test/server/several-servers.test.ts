@@ -10,10 +10,10 @@ import { validRequest } from '../support/every-endpoint/valid-request';
 import { newCustomer, PASSWORD } from '../support/people';
 import { startServerProcess, type ServerProcess } from '../support/server-process';
 import { openStream } from '../support/stream';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
 const settings = { limitRequestRates: true, trustedProxies: ['127.0.0.1'] };
-const first = useServer({ settings });
+const first = useOwnServer({ settings });
 let second: ServerProcess;
 beforeAll(async () => void (second = await startServerProcess(first.databaseUrl, { settings })));
 afterAll(() => second.stop());

@@ -13,7 +13,7 @@ async function stateOf({ db, mailbox, clock }: SharedServer) {
   return { rowCounts, mail: [...mailbox.items], now: clock.now() };
 }
 
-test('the browser tests’ server keeps nothing of one test for the next', async () => {
+test('a shared server keeps nothing of one test for the next', async () => {
   const server = await startSharedServer({});
   onTestFinished(() => server.stop());
   const fresh = await stateOf(server);

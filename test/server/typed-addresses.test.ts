@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { newCustomer, type Person } from '../support/people';
 import { placesFile } from '../support/places';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
-const server = useServer();
+const server = useOwnServer();
 let customer: Person;
 beforeAll(async () => {
   customer = await newCustomer(server);

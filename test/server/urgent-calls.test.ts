@@ -22,11 +22,11 @@ import {
 } from '../support/people';
 import { accept, enquiryTo, quoteOf } from '../support/quotes';
 import { openStream } from '../support/stream';
-import { useServer } from './use-server';
+import { useOwnServer } from './use-server';
 
 const expo = await startExpoPushService();
 afterAll(() => expo.stop());
-const server = useServer({ push: expo.push });
+const server = useOwnServer({ push: expo.push });
 
 let customer: Person;
 let pro: Tradesperson;

@@ -1,8 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import { databaseName, dropDatabase, withDatabaseName } from '@tradesman/dev/postgres';
 import { withPatientDatabase } from '@tradesman/server/db/database';
 import { migrate } from '@tradesman/server/db/migrate';
 import { sql } from 'kysely';
-import { createEmptyDatabase, scratchName } from './empty-database';
+import { createEmptyDatabase } from './empty-database';
 import { loadTestPlaces } from './places';
 
 /** Migrates one database for the whole run. Each test server works on a copy of it. */
@@ -16,12 +17,20 @@ export default async function createTemplate() {
     throw error;
   }
   process.env.TEMPLATE_DATABASE_URL = url;
-  return () => dropDatabase(url);
+  return () => dropWithCopies(url);
+}
+
+async function dropWithCopies(template: string) {
+  const { rows } = await withPatientDatabase(withDatabaseName(template, 'postgres'), (db) =>
+    sql<{ datname: string }>`
+      select datname from pg_database where starts_with(datname, ${databaseName(template)})`.execute(db),
+  );
+  for (const { datname } of rows) await dropDatabase(withDatabaseName(template, datname));
 }
 
 export async function copyTemplate() {
   const template = process.env.TEMPLATE_DATABASE_URL!;
-  const name = scratchName();
+  const name = `${databaseName(template)}_${randomBytes(4).toString('hex')}`;
   const url = withDatabaseName(template, name);
   await withPatientDatabase(withDatabaseName(url, 'postgres'), async (db) => {
     await sql.raw(`create database ${name} template ${databaseName(template)}`).execute(db);
