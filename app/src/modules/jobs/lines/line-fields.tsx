@@ -1,6 +1,6 @@
 import { amountOf } from '@tradesman/contract/rules/totals';
 import X from 'lucide-react-native/icons/x';
-import { memo, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,32 +11,32 @@ import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import { readLines, type TypedLines } from './typed-lines';
+import type { TypedLines } from './typed-lines';
+import { useTypedLine } from './use-priced-lines';
 
-interface LineFieldsProps {
+export interface LineFieldsProps {
   index: number;
   isDiscount: boolean;
+  /** One with no price takes it anyway. */
+  takesFocus: boolean;
   onRemove?: (index: number) => void;
 }
 
-export const LineFields = memo(function LineFields({
+export function LineFields({
   index,
-  isDiscount,
+  isDiscount, takesFocus,
   onRemove,
 }: LineFieldsProps): ReactNode {
   const { t } = useTranslation('lines');
   const formats = useFormats();
   const { control, getValues, setFocus } = useFormContext<TypedLines>();
-  const [line, currency, chargesTax, formRate] = useWatch({
-    control,
-    name: [`lines.${index}`, 'currency', 'chargesTax', 'taxRate'],
-  });
+  const [chargesTax, formRate] = useWatch({ control, name: ['chargesTax', 'taxRate'] });
+  const { currency, lines } = useTypedLine(index).priced;
   useEffect(() => {
-    if (!getValues(`lines.${index}.unitPrice`)) setFocus(`lines.${index}.unitPrice`);
-  }, [getValues, setFocus, index]);
+    if (takesFocus || !getValues(`lines.${index}.unitPrice`)) setFocus(`lines.${index}.unitPrice`);
+  }, [getValues, setFocus, index, takesFocus]);
 
-  // A line that has just been removed is drawn once more.
-  const [read] = readLines({ ...getValues(), lines: line ? [line] : [] }, formats.language).priced.lines;
+  const [read] = lines;
   const number = { control, inputMode: 'decimal', selectTextOnFocus: true } as const;
   return (
     <Card gap={2} label={t('line', { number: index + 1 })}>
@@ -77,6 +77,6 @@ export const LineFields = memo(function LineFields({
       </Text>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({ price: { flex: 1.6 } });

@@ -16,11 +16,14 @@ import { FormTextField } from '../../../ui/form-fields';
 import { Row } from '../../../ui/row';
 import { Section } from '../../../ui/section';
 import { AddLineSheet } from './add-line-sheet';
-import { LineFields } from './line-fields';
+import { EditableLine } from './editable-line';
 import { LinesCard } from './lines-card';
 import { PricingSheet } from './pricing-sheet';
 import { BLANK_LINE, type TypedLine, type TypedLines } from './typed-lines';
 import { usePricedLines } from './use-priced-lines';
+
+// The fields of more would be slow to draw, and a long way to scroll.
+const MOST_OPEN_LINES = 10;
 
 /** For a form that holds `TypedLines`. `onePriceName` describes a lone price once other lines join it. */
 export function LinesEditor({ onePriceName }: { onePriceName: string }): ReactNode {
@@ -69,10 +72,13 @@ export function LinesEditor({ onePriceName }: { onePriceName: string }): ReactNo
     >
       {isItemised ? (
         fields.map(({ id, isDiscount }, index) => (
-          <LineFields
+          <EditableLine
             key={id}
             index={index}
             isDiscount={isDiscount}
+            // A new line comes last.
+            startsFolded={fields.length > MOST_OPEN_LINES && index < fields.length - 1}
+            hasFault={!!errors.lines?.[index]}
             onRemove={fields.length > 1 ? remove : undefined}
           />
         ))

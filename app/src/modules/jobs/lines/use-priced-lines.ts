@@ -9,3 +9,13 @@ export function usePricedLines(): PricedLines {
   const { control } = useFormContext<TypedLines>();
   return useWatch({ control, compute: (typed: TypedLines) => readLines(typed, language).priced });
 }
+
+/** The same for one of them. It is not among the priced lines while it has a fault. */
+export function useTypedLine(index: number): { description?: string; priced: PricedLines } {
+  const { language } = useFormats();
+  const { control, getValues } = useFormContext<TypedLines>();
+  const [line, currency] = useWatch({ control, name: [`lines.${index}`, 'currency', 'chargesTax', 'taxRate'] });
+  // A line that has just been removed is drawn once more.
+  const { priced } = readLines({ ...getValues(), currency, lines: line ? [line] : [] }, language);
+  return { description: line?.description, priced };
+}

@@ -1,8 +1,8 @@
 import type { Job } from '@tradesman/contract/api/jobs';
 import type { Visit } from '@tradesman/contract/api/own-jobs';
 import { positionOf } from '@tradesman/contract/rules/job-position';
-import type { ReactNode } from 'react';
-import { useController, useFormContext, useFormState } from 'react-hook-form';
+import type { ComponentProps, ReactNode } from 'react';
+import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeptDraft } from '../../../editing/kept-draft';
 import { SaveButton, withFirstFault } from '../../../editing/save-button';
@@ -24,7 +24,7 @@ interface OfferFrameProps<Typed> {
   kind: QuoteKind;
   title: string;
   datesHint: string;
-  sendLabel: string;
+  sendLabel: (typed: Typed) => string;
   /** What the form holds without a draft. */
   fresh: Typed;
   draft: FormDraft<Typed>;
@@ -53,9 +53,9 @@ export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Type
   const footer = (
     <>
       <Banner tone="danger" message={isOpen ? isRefused && t('changeADate') : t('jobClosed')} />
-      <SaveButton
+      <SendButton
         formState={{ errors: withFirstFault(errors), isSubmitting: isSubmitting || isSent, isDirty: false }}
-        label={sendLabel}
+        labelFor={sendLabel}
         disabled={!isOpen || !hasItsDates || isSettling}
         onPress={() => onSend(checked.slots.map(({ start, end }) => ({ start, end })))}
       />
@@ -91,4 +91,13 @@ export function OfferFrame<Typed extends TypedOffer>(props: OfferFrameProps<Type
       />
     </Screen>
   );
+}
+
+/** Follows the form by itself, so that a keystroke does not draw the whole screen again. */
+function SendButton<Typed extends TypedOffer>({
+  labelFor,
+  ...button
+}: ComponentProps<typeof SaveButton> & { labelFor: (typed: Typed) => string }): ReactNode {
+  const { control } = useFormContext<Typed>();
+  return <SaveButton {...button} label={useWatch({ control, compute: labelFor })} />;
 }

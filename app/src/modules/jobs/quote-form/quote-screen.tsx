@@ -18,6 +18,7 @@ import { Card } from '../../../ui/card';
 import { FormRadioGroup, FormSwitchRow, FormTextField } from '../../../ui/form-fields';
 import { LinesEditor } from '../lines/lines-editor';
 import { blankLines, readLines } from '../lines/typed-lines';
+import { usePricedLines } from '../lines/use-priced-lines';
 import { WithUsualPrices } from '../lines/with-usual-prices';
 import { ResultingTotal } from '../quotes/quote-terms';
 import { FormLastDayField } from './last-day-field';
@@ -65,14 +66,18 @@ function QuoteForm({ job, latest, draft }: QuoteFormProps): ReactNode {
   const quote = useSend(quotesApi.send, SHOWS_OWN_ERRORS);
 
   const { control } = form;
-  const [effect, currency, times] = useWatch({ control, name: ['effect', 'currency', 'times'] });
-  const total = useWatch({
-    control,
-    compute: (typed: TypedQuote) => totalsOf(readLines(typed, language).priced).total,
-  });
+  const [effect, times] = useWatch({ control, name: ['effect', 'times'] });
   const { agreedPrice, enquiry } = job;
   const isAsked = enquiry?.status === 'open';
   const couldBeALook = isAsked && times.length === 1;
+
+  function sendLabel(typed: TypedQuote): string {
+    const { total } = totalsOf(readLines(typed, language).priced);
+    return dotted(
+      isOwnJob(job) ? t('form.saveQuote') : t('form.sendQuote'),
+      total > 0 && formats.money(total, typed.currency),
+    );
+  }
 
   const price = (
     <>
@@ -88,12 +93,7 @@ function QuoteForm({ job, latest, draft }: QuoteFormProps): ReactNode {
               label: t(`form.effect.${value}`),
             }))}
           />
-          <ResultingTotal
-            job={job}
-            adds={effect === 'adds'}
-            agreedTotal={sumOf([total, effect === 'adds' ? agreedPrice : 0])}
-            currency={currency}
-          />
+          <LiveResult job={job} adds={effect === 'adds'} />
         </>
       )}
     </>
@@ -105,10 +105,7 @@ function QuoteForm({ job, latest, draft }: QuoteFormProps): ReactNode {
         kind="quote"
         title={t('kind.quote')}
         datesHint={t(isAsked ? 'form.datesHint.quote' : 'form.datesHint.more')}
-        sendLabel={dotted(
-          isOwnJob(job) ? t('form.saveQuote') : t('form.sendQuote'),
-          total > 0 && formats.money(total, currency),
-        )}
+        sendLabel={sendLabel}
         fresh={fresh}
         draft={draft}
         isSent={quote.isSuccess}
@@ -137,4 +134,10 @@ function QuoteForm({ job, latest, draft }: QuoteFormProps): ReactNode {
       </OfferFrame>
     </FormProvider>
   );
+}
+
+function LiveResult({ job, adds }: { job: Job; adds: boolean }): ReactNode {
+  const priced = usePricedLines();
+  const agreedTotal = sumOf([totalsOf(priced).total, adds ? (job.agreedPrice ?? 0) : 0]);
+  return <ResultingTotal job={job} adds={adds} agreedTotal={agreedTotal} currency={priced.currency} />;
 }
