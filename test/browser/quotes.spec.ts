@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { newBooking, newCustomer, newOwnJob, newTradesperson, PASSWORD } from '../support/people';
+import { quoteOf } from '../support/quotes';
 import { addPhoto, button, chooseRueExemple, expectStatus, field, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis } from './search-scene';
@@ -15,7 +16,7 @@ const newMasons = (server: { url: string }, ...names: string[]) =>
     ),
   );
 
-const line = (page: Page, number: number) => page.getByRole('group', { name: `Line ${number}` });
+const line = (page: Page, number: number) => page.getByRole('group', { name: `Line ${number}`, exact: true });
 
 test('three people quote for a wall, and the one accepted is booked for three days', async ({
   server,
@@ -178,4 +179,38 @@ test('an own client’s answer is recorded, and extra work shows the total that 
   await expect(shown(page, 'New total: €155.50')).toBeVisible();
   await expect(shown(page, /VAT|tax/i)).toBeHidden();
   await recordAcceptance('€155.50');
+});
+
+test('a long quote is folded, and a line opens when it is pressed or faulty', async ({ server, openApp }) => {
+  const plumber = await newTradesperson(server);
+  const { id } = await newOwnJob(plumber);
+  const lines = Array.from({ length: 25 }, (_, nth) => ({
+    description: `Lot ${nth + 1}`,
+    quantity: 2,
+    unitPrice: 10,
+    taxRate: 20,
+  }));
+  await plumber.post(`/jobs/${id}/quotes`, quoteOf(0, { lines }));
+  const page = await openApp(plumber, `/job/${id}`);
+  await press(page, 'Show all 25 lines');
+  await expect(shown(page, 'Lot 25')).toBeVisible();
+
+  await press(page, 'Revise');
+  await press(page, 'Lot 3, 2 × €10 · €20.00, Change');
+  await expect(field(line(page, 3), 'Price each')).toBeFocused();
+  await field(line(page, 3), 'Price each').clear();
+  await press(page, /^Lot 1,/);
+  await press(page, 'Remove line 1');
+  await expect(button(page, 'Save quote · €460')).toBeVisible();
+
+  await page.reload();
+  await expect(button(page, 'Lot 3, Change')).toBeVisible();
+  await press(page, /^Save quote/);
+  await expect(line(page, 2)).toContainText('Enter a price.');
+  await expect(field(line(page, 2), 'Price each')).toBeFocused();
+  await field(line(page, 2), 'Price each').fill('30');
+  await press(page, 'Save quote · €520');
+  await expect(shown(page, /Your quote is ready/)).toBeVisible();
+  const { quotes } = await plumber.get(`/jobs/${id}`);
+  expect(quotes.at(-1)!.lines).toMatchObject([lines[1], { ...lines[2], unitPrice: 30 }, ...lines.slice(3)]);
 });

@@ -9,6 +9,7 @@ export const lines = {
   addDiscount: 'Add a discount',
   discount: 'Discount',
   line: 'Line {{number}}',
+  showAll: 'Show all {{total}} lines',
   remove: 'Remove line {{number}}',
   description: 'Description',
   quantity: 'Quantity',

@@ -12,6 +12,7 @@ export const lines: Translation<typeof english> = {
   addDiscount: 'Ajouter une remise',
   discount: 'Remise',
   line: 'Ligne {{number}}',
+  showAll: 'Afficher les {{total}} lignes',
   remove: 'Retirer la ligne {{number}}',
   description: 'Désignation',
   quantity: 'Quantité',

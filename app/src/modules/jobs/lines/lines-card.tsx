@@ -1,7 +1,9 @@
 import type { PricedLines } from '@tradesman/contract/rules/totals';
 import { sayLines, type AmountRow } from '@tradesman/contract/text/priced-lines';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../text/formats';
+import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Columns } from '../../../ui/columns';
 import { Divider } from '../../../ui/divider';
@@ -14,12 +16,25 @@ interface LinesCardProps {
   totalsOnly?: boolean;
 }
 
+// More would put the total a long way down.
+const SHOWN_AT_FIRST = 20;
+
 export function LinesCard({ priced, totalsOnly }: LinesCardProps): ReactNode {
+  const { t } = useTranslation('lines');
   const { lines, steps, total } = sayLines(priced, useFormats());
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? lines : lines.slice(0, SHOWN_AT_FIRST);
   return (
     <Card>
-      {!totalsOnly && lines.map((line, index) => <Amount key={index} {...line} />)}
-      {!totalsOnly && <Divider />}
+      {!totalsOnly && (
+        <>
+          {shown.map((line, index) => <Amount key={index} {...line} />)}
+          {shown.length < lines.length && (
+            <Button small variant="quiet" label={t('showAll', { total: lines.length })} onPress={() => setShowsAll(true)} />
+          )}
+          <Divider />
+        </>
+      )}
       {steps.map((step) => (
         <Amount key={step.label} {...step} />
       ))}

@@ -116,7 +116,7 @@ export function LinesEditor({ onePriceName }: { onePriceName: string }): ReactNo
 }
 
 function TaxRow({ tax, onPress }: { tax: string; onPress: () => void }): ReactNode {
-  const { t } = useTranslation('lines', { keyPrefix: 'tax' });
+  const { t } = useTranslation('lines');
   const { control } = useFormContext<TypedLines>();
   const [rate, includesTax] = useWatch({ control, name: ['taxRate', 'pricesIncludeTax'] });
   const ratesDiffer = useWatch({
@@ -125,11 +125,11 @@ function TaxRow({ tax, onPress }: { tax: string; onPress: () => void }): ReactNo
   });
   const how = includesTax ? 'included' : 'onTop';
   const title = ratesDiffer
-    ? t(`byLine.${how}`, { tax })
-    : t(how, { tax, rate: rate.replace('%', '').trim() || '…' });
+    ? t(`tax.byLine.${how}`, { tax })
+    : t(`tax.${how}`, { tax, rate: rate.replace('%', '').trim() || '…' });
   return (
     <Card divided>
-      <ChangeRow icon={Percent} label={t('rate')} title={title} onPress={onPress} />
+      <ChangeRow icon={Percent} label={t('tax.rate')} title={title} onPress={onPress} />
     </Card>
   );
 }

@@ -13,9 +13,10 @@ export function usePricedLines(): PricedLines {
 /** The same for one of them. It is not among the priced lines while it has a fault. */
 export function useTypedLine(index: number): { description?: string; priced: PricedLines } {
   const { language } = useFormats();
-  const { control, getValues } = useFormContext<TypedLines>();
-  const [line, currency] = useWatch({ control, name: [`lines.${index}`, 'currency', 'chargesTax', 'taxRate'] });
+  const name = [`lines.${index}`, 'currency', 'chargesTax', 'taxRate', 'pricesIncludeTax'] as const;
+  const [line, currency, chargesTax, taxRate, pricesIncludeTax] = useWatch<TypedLines, typeof name>({ name });
+  const pricing = { currency, chargesTax, taxRate, pricesIncludeTax, isItemised: true };
   // A line that has just been removed is drawn once more.
-  const { priced } = readLines({ ...getValues(), currency, lines: line ? [line] : [] }, language);
+  const { priced } = readLines({ ...pricing, lines: line ? [line] : [] }, language);
   return { description: line?.description, priced };
 }
