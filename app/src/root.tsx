@@ -4,6 +4,7 @@ import { SessionProvider } from './data/session-provider';
 import { DeviceContext, type Device } from './device/device';
 import { ErrorReporting } from './modules/monitoring/error-reporting';
 import { TextProvider } from './text/text-provider';
+import { ColorsProvider } from './ui/colors-provider';
 
 interface RootProps {
   device: Device;
@@ -16,7 +17,7 @@ export function Root({ device, routes }: RootProps): ReactNode {
       <TextProvider locale={device.locale}>
         <SessionProvider>
           <device.keyboard.Provider>
-            <ExpoRoot context={routes} wrapper={ErrorReporting} />
+            <ColorsProvider><ExpoRoot context={routes} wrapper={ErrorReporting} /></ColorsProvider>
           </device.keyboard.Provider>
         </SessionProvider>
       </TextProvider>

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { itemsOf, type PagedQueryState } from '../ui/paged-list';
+import { itemsOf, pagingOf, type PagedQueryState } from '../ui/paged-list';
 import { useWhileInSight } from './use-while-in-sight';
 
 export interface SteadyList<Item> extends PagedQueryState<Item> {
@@ -26,7 +26,7 @@ export function useSteadyList<Item extends { id: string }>(query: PagedQueryStat
   const tidy = (): void => setShown(undefined);
   const listed = new Set(itemsOf(data).map(({ id }) => id));
   return {
-    ...query,
+    ...pagingOf(query),
     data: steady,
     refetch: () => query.refetch().then(tidy),
     tidy,

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { SCROLLER_TAB_INDEX } from './browser-keys';
 import { ErrorState } from './error-state';
@@ -48,9 +48,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       data={items}
       tabIndex={SCROLLER_TAB_INDEX}
       keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => (
-        <Stack style={{ paddingBottom: space(gap) }}>{renderItem(item, index, items)}</Stack>
-      )}
+      renderItem={({ item, index }) => <Entry {...{ item, index, items, renderItem, gap }} />}
       ListHeaderComponent={
         <Stack style={hasTop && styles.top}>
           {header}
@@ -79,6 +77,13 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   );
 }
 
+type EntryProps<Item> = Pick<PagedListProps<Item>, 'renderItem'> & { item: Item; index: number; items: Item[]; gap: number };
+
+// A list renders all of its entries again each time that it adds a few.
+const Entry = memo(function Entry({ item, index, items, renderItem, gap }: EntryProps<unknown>): ReactNode {
+  return <Stack style={{ paddingBottom: space(gap) }}>{renderItem(item, index, items)}</Stack>;
+}) as <Item>(props: EntryProps<Item>) => ReactNode;
+
 /** An item that moved between two fetches can be on two pages. It is shown once. */
 export function itemsOf<Item extends { id: string }>(data: Pages<Item> | undefined): Item[] {
   const all = data?.pages.flatMap((page) => page.items) ?? [];
@@ -87,7 +92,13 @@ export function itemsOf<Item extends { id: string }>(data: Pages<Item> | undefin
 
 /** The same query, showing these items in place of its own. */
 export function withItems<Item>(query: PagedQueryState<unknown>, items: Item[]): PagedQueryState<Item> {
-  return { ...query, data: query.data && { pages: [{ items }] } };
+  return { ...pagingOf(query), data: query.data && { pages: [{ items }] } };
+}
+
+/** Spreading the query itself would read `isFetching`, and so render its screen twice more at each refresh. */
+export function pagingOf(query: PagedQueryState<unknown>): Omit<PagedQueryState<unknown>, 'data'> {
+  const { error, isPaused, refetch, hasNextPage, isFetchNextPageError, isFetchingNextPage, fetchNextPage } = query;
+  return { error, isPaused, refetch, hasNextPage, isFetchNextPageError, isFetchingNextPage, fetchNextPage };
 }
 
 const styles = StyleSheet.create({

@@ -6,11 +6,10 @@ import { useClients } from '../../../data/clients';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
-import { Loaded } from '../../../ui/loaded';
-import { MoreButton } from '../../../ui/more-button';
-import { itemsOf } from '../../../ui/paged-list';
+import { itemsOf, PagedList, withItems } from '../../../ui/paged-list';
 import { SearchField } from '../../../ui/search-field';
 import { Sheet } from '../../../ui/sheet';
+import { Stack } from '../../../ui/stack';
 import { useDebounced } from '../../../ui/use-debounced';
 import { ClientListRow } from './client-list-row';
 import { NewClientSheet } from './new-client-sheet';
@@ -32,7 +31,8 @@ export function ClientSheet({ title, only, onPick, onClose }: ClientSheetProps):
   const clients = itemsOf(query.data).filter((client) => only?.(client) ?? true);
   const nobody = only ? t('clients:noMatch') : t(searched ? 'client.noMatch' : 'client.noneYet');
   return (
-    <Sheet tall title={title} onClose={onClose}>
+    <Sheet tall scroll={false} title={title} onClose={onClose}>
+<Stack padX={4} padY={1}>
       <SearchField
         label={t('client.search')}
         hideLabel
@@ -42,23 +42,23 @@ export function ClientSheet({ title, only, onPick, onClose }: ClientSheetProps):
         autoCapitalize="words"
         autoFocus
       />
-      {!only && (
-        <Button variant="secondary" icon={UserPlus} label={t('client.new')} onPress={() => setAdding(true)} />
-      )}
-      <Loaded query={query}>
-        {() =>
-          clients.length === 0 ? (
-            <Banner announce tone="muted" message={nobody} />
-          ) : (
-            <Card divided>
-              {clients.map((client) => (
-                <ClientListRow key={client.id} client={client} onPress={onPick} />
-              ))}
-            </Card>
+      </Stack>
+      <PagedList
+        key={searched}
+        gap={2}
+        query={withItems(query, clients)}
+        header={
+          !only && (
+            <Button variant="secondary" icon={UserPlus} label={t('client.new')} onPress={() => setAdding(true)} />
           )
         }
-      </Loaded>
-      <MoreButton query={query} />
+        renderItem={(client) => (
+          <Card divided>
+            <ClientListRow client={client} onPress={onPick} />
+          </Card>
+        )}
+        empty={<Banner announce tone="muted" message={nobody} />}
+      />
       {adding && <NewClientSheet typed={text.trim()} onDone={onPick} onClose={() => setAdding(false)} />}
     </Sheet>
   );
