@@ -17,7 +17,9 @@ export function Root({ device, routes }: RootProps): ReactNode {
       <TextProvider locale={device.locale}>
         <SessionProvider>
           <device.keyboard.Provider>
-            <ColorsProvider><ExpoRoot context={routes} wrapper={ErrorReporting} /></ColorsProvider>
+            <ColorsProvider>
+              <ExpoRoot context={routes} wrapper={ErrorReporting} />
+            </ColorsProvider>
           </device.keyboard.Provider>
         </SessionProvider>
       </TextProvider>

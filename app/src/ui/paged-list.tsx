@@ -77,7 +77,12 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   );
 }
 
-type EntryProps<Item> = Pick<PagedListProps<Item>, 'renderItem'> & { item: Item; index: number; items: Item[]; gap: number };
+type EntryProps<Item> = Pick<PagedListProps<Item>, 'renderItem'> & {
+  item: Item;
+  index: number;
+  items: Item[];
+  gap: number;
+};
 
 // A list renders all of its entries again each time that it adds a few.
 const Entry = memo(function Entry({ item, index, items, renderItem, gap }: EntryProps<unknown>): ReactNode {
@@ -97,7 +102,8 @@ export function withItems<Item>(query: PagedQueryState<unknown>, items: Item[]):
 
 /** Spreading the query itself would read `isFetching`, and so render its screen twice more at each refresh. */
 export function pagingOf(query: PagedQueryState<unknown>): Omit<PagedQueryState<unknown>, 'data'> {
-  const { error, isPaused, refetch, hasNextPage, isFetchNextPageError, isFetchingNextPage, fetchNextPage } = query;
+  const { error, isPaused, refetch, hasNextPage, isFetchNextPageError, isFetchingNextPage, fetchNextPage } =
+    query;
   return { error, isPaused, refetch, hasNextPage, isFetchNextPageError, isFetchingNextPage, fetchNextPage };
 }
 

@@ -31,7 +31,11 @@ function FoldedLine({ index, onPress }: { index: number; onPress: () => void }):
   const name = t('line', { number: index + 1 });
   return (
     <Card divided>
-      <ChangeRow title={description || name} detail={dotted(words?.detail, words?.amount)} onPress={onPress} />
+      <ChangeRow
+        title={description || name}
+        detail={dotted(words?.detail, words?.amount)}
+        onPress={onPress}
+      />
     </Card>
   );
 }

@@ -22,11 +22,7 @@ export interface LineFieldsProps {
   onRemove?: (index: number) => void;
 }
 
-export function LineFields({
-  index,
-  isDiscount, takesFocus,
-  onRemove,
-}: LineFieldsProps): ReactNode {
+export function LineFields({ index, isDiscount, takesFocus, onRemove }: LineFieldsProps): ReactNode {
   const { t } = useTranslation('lines');
   const formats = useFormats();
   const { control, getValues, setFocus } = useFormContext<TypedLines>();

@@ -28,9 +28,16 @@ export function LinesCard({ priced, totalsOnly }: LinesCardProps): ReactNode {
     <Card>
       {!totalsOnly && (
         <>
-          {shown.map((line, index) => <Amount key={index} {...line} />)}
+          {shown.map((line, index) => (
+            <Amount key={index} {...line} />
+          ))}
           {shown.length < lines.length && (
-            <Button small variant="quiet" label={t('showAll', { total: lines.length })} onPress={() => setShowsAll(true)} />
+            <Button
+              small
+              variant="quiet"
+              label={t('showAll', { total: lines.length })}
+              onPress={() => setShowsAll(true)}
+            />
           )}
           <Divider />
         </>

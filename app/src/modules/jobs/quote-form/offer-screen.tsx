@@ -43,7 +43,7 @@ function OfferForm({ job, draft }: { job: Job; draft: FormDraft<TypedOffer> }): 
         kind="offer"
         title={t(`enquiries:offer.${purpose}`)}
         datesHint={t(`form.datesHint.${purpose}`)}
-        sendLabel={() => isOwnJob(job) ? t('form.saveOffer') : t('form.sendOffer')}
+        sendLabel={() => (isOwnJob(job) ? t('form.saveOffer') : t('form.sendOffer'))}
         fresh={fresh}
         draft={draft}
         isSent={offer.isSuccess}

@@ -32,16 +32,16 @@ export function ClientSheet({ title, only, onPick, onClose }: ClientSheetProps):
   const nobody = only ? t('clients:noMatch') : t(searched ? 'client.noMatch' : 'client.noneYet');
   return (
     <Sheet tall scroll={false} title={title} onClose={onClose}>
-<Stack padX={4} padY={1}>
-      <SearchField
-        label={t('client.search')}
-        hideLabel
-        value={text}
-        onChangeText={setText}
-        maxLength={100}
-        autoCapitalize="words"
-        autoFocus
-      />
+      <Stack padX={4} padY={1}>
+        <SearchField
+          label={t('client.search')}
+          hideLabel
+          value={text}
+          onChangeText={setText}
+          maxLength={100}
+          autoCapitalize="words"
+          autoFocus
+        />
       </Stack>
       <PagedList
         key={searched}
@@ -49,7 +49,12 @@ export function ClientSheet({ title, only, onPick, onClose }: ClientSheetProps):
         query={withItems(query, clients)}
         header={
           !only && (
-            <Button variant="secondary" icon={UserPlus} label={t('client.new')} onPress={() => setAdding(true)} />
+            <Button
+              variant="secondary"
+              icon={UserPlus}
+              label={t('client.new')}
+              onPress={() => setAdding(true)}
+            />
           )
         }
         renderItem={(client) => (
