@@ -2,7 +2,7 @@ import type { Db } from '@tradesman/server/db/schema';
 import { notFound } from '@tradesman/server/http/api-error';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
-import { landTile, townTile } from './map-tiles';
+import { type Coasts, landTile, townTile } from './map-tiles';
 
 export const LAND_COLOR = '#F1F0E8';
 const MAX_ZOOM = 11;
@@ -12,14 +12,17 @@ const tileParams = z
   .refine(({ zoom, x, y }) => Math.max(x, y) < 2 ** zoom);
 
 /** A map that needs no outside host: coasts and town names, without streets. */
-export async function mapStyle(http: FastifyInstance, { db }: { db: Db }): Promise<void> {
+export async function mapStyle(
+  http: FastifyInstance,
+  { db, coasts }: { db: Db; coasts?: Coasts },
+): Promise<void> {
   // Tile addresses must be absolute, and a phone knows this server by another name than a browser does.
   http.get('/dev/map/style.json', async ({ protocol, host }) => styleAt(`${protocol}://${host}/dev/map`));
 
   http.get('/dev/map/:source/:zoom/:x/:y', async ({ params }, reply) => {
     const tile = tileParams.safeParse(params).data;
     if (!tile) throw notFound();
-    const bytes = tile.source === 'land' ? landTile(tile) : await townTile(db, tile);
+    const bytes = tile.source === 'land' ? landTile(tile, coasts) : await townTile(db, tile);
     return reply.type('application/vnd.mapbox-vector-tile').send(Buffer.from(bytes));
   });
 }

@@ -17,10 +17,14 @@ interface Tile {
 const TOWNS_A_TILE = 40;
 const FORMAT = { version: 2, extent: 4096 };
 
-let land: GeoJSONVT | undefined;
+/** Natural Earth's scales. The fine coasts take seconds to index, when the first tile is asked for. */
+const SCALES = { fine: '10m', rough: '110m' };
+export type Coasts = keyof typeof SCALES;
 
-export function landTile({ zoom, x, y }: Tile): Uint8Array {
-  land ??= new GeoJSONVT(readLand());
+const indexed: Partial<Record<Coasts, GeoJSONVT>> = {};
+
+export function landTile({ zoom, x, y }: Tile, coasts: Coasts = 'fine'): Uint8Array {
+  const land = (indexed[coasts] ??= new GeoJSONVT(readLand(coasts)));
   return fromGeojsonVt({ land: land.getTile(zoom, x, y) ?? { features: [] } }, FORMAT);
 }
 
@@ -41,8 +45,8 @@ export async function townTile(db: Db, { zoom, x, y }: Tile): Promise<Uint8Array
   return fromGeojsonVt({ towns: geoJSONToTile({ type: 'FeatureCollection', features }, zoom, x, y) }, FORMAT);
 }
 
-function readLand(): MultiPolygon {
-  const atlas = createRequire(import.meta.url)('world-atlas/land-10m.json') as Topology<{
+function readLand(coasts: Coasts): MultiPolygon {
+  const atlas = createRequire(import.meta.url)(`world-atlas/land-${SCALES[coasts]}.json`) as Topology<{
     land: GeometryCollection;
   }>;
   const { features } = feature(atlas, atlas.objects.land) as FeatureCollection<MultiPolygon>;

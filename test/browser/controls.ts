@@ -13,6 +13,14 @@ export const press = (within: Within, name: Name) => button(within, name).last()
 export const pick = (within: Within, role: 'radio' | 'checkbox' | 'tab' | 'switch', name: Name) =>
   within.getByRole(role, { name, exact: true }).click();
 
+/** Opens another screen of the running app, as the browser's own Back does, which saves loading it again. */
+export function go(page: Page, path: string) {
+  return page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/app${path}`);
+}
+
 const BETWEEN_TAPS_MS = 650;
 
 /** On the same spot, as a thumb does that thinks it has missed. */

@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { test as base, expect, type BrowserContextOptions, type Page, type WebError } from '@playwright/test';
 import { mapStyle } from '@tradesman/dev/stand-ins/map-style';
-import { landTile } from '@tradesman/dev/stand-ins/map-tiles';
 import type { Settings } from '@tradesman/server/context';
 import { serveWebApp } from '@tradesman/server/http/web-app';
 import { BUILT_APP } from '../support/built-app';
@@ -19,8 +18,8 @@ interface Fixtures {
   serverSettings: Partial<Pick<Settings, 'termsUrl' | 'privacyUrl' | 'contactEmail'>>;
   /** The real server with the built app. Each test finds it at `THURSDAY_NOON`, with no accounts and no mail. */
   server: TestServer;
-  /** Opens the app on a phone of its own, signed in as `person` unless that is null. */
-  openApp: (person: Person | null, path?: string, device?: BrowserContextOptions) => Promise<Page>;
+  /** Opens the app on a phone of its own, signed in as `person` unless that is null. A null path loads nothing yet. */
+  openApp: (person: Person | null, path?: string | null, device?: BrowserContextOptions) => Promise<Page>;
 }
 
 interface WorkerFixtures {
@@ -34,12 +33,10 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   sharedServer: [
     // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
-      // The first tile blocks this process while it indexes every coast, which could time out a test's queries.
-      landTile({ zoom: 0, x: 0, y: 0 });
       const server = await startSharedServer({
         prepare({ http, context }) {
           serveWebApp(http, BUILT_APP);
-          http.register(mapStyle, { db: context.db });
+          http.register(mapStyle, { db: context.db, coasts: 'rough' });
         },
       });
       await provide(server);
@@ -64,7 +61,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     const loans: Loan[] = [];
     const uncaught: Error[] = [];
     const noteUncaught = (failure: WebError) => uncaught.push(failure.error());
-    await provide(async (person, path = '/', { viewport, ...device } = {}) => {
+    await provide(async (person, path = '/', { viewport, permissions, geolocation, ...device } = {}) => {
       const stored = person && {
         token: person.token,
         'account.user': JSON.stringify(await person.get('/me')),
@@ -72,9 +69,11 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       const loan = await borrowPhone(stored ?? {}, device);
       loans.push(loan);
       const page = await loan.context.on('weberror', noteUncaught).newPage();
+      if (permissions) await loan.context.grantPermissions(permissions);
+      if (geolocation) await loan.context.setGeolocation(geolocation);
       if (viewport) await page.setViewportSize(viewport);
       await page.addInitScript(moveClockBy, PHONE_TIME - Date.now());
-      await page.goto(`${server.url}/app${path}`);
+      if (path !== null) await page.goto(`${server.url}/app${path}`);
       return page;
     });
     for (const { context, giveBack } of loans) {

@@ -12,7 +12,7 @@ interface Phone {
 }
 
 /** Wiping a phone would not undo these. */
-const ALTER_CONTEXT = /^(addInitScript|expose|grant|route|set(?!Offline))/;
+const ALTER_CONTEXT = /^(addInitScript|expose|route|set(?!Offline|Geolocation))/;
 const ALTER_CLOCK = /^(?!constructor)/;
 
 /**
@@ -33,7 +33,7 @@ export function lendPhones(browser: Browser, origin: string) {
 
   async function wipe({ context, keeper }: Phone) {
     for (const page of context.pages()) if (page !== keeper) await page.close();
-    await context.setOffline(false);
+    await Promise.all([context.setOffline(false), context.clearPermissions(), context.setGeolocation(null)]);
     const devTools = await context.newCDPSession(keeper);
     await devTools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
     await devTools.detach();
