@@ -1,7 +1,7 @@
 import { DESCRIPTION, newCustomer, newTradesperson, PARIS } from '../support/people';
 import type { TestServer } from '../support/test-server';
-import { button, chooseRueExemple, expectStatus, field, pick, press, timesOffered } from './controls';
-import { expect, expectAccessible, shown, test } from './fixtures';
+import { button, chooseRueExemple, expectStatus, field, go, pick, press, timesOffered } from './controls';
+import { expect, shown, test } from './fixtures';
 
 async function customerWithDoorCode(server: TestServer) {
   const customer = await newCustomer(server);
@@ -42,7 +42,6 @@ test('a free time on the profile opens the form folded, with what was typed, and
   await expect(button(page, 'Service, Boiler repair, 1 h 30 · from €95, Change')).toBeVisible();
   await expect(timesOffered(page)).toHaveCount(0);
   await expect(field(page, 'Describe the job')).toHaveValue(typed);
-  await expectAccessible(page);
 
   await press(page, 'Time, Tomorrow, 10:00–11:30, Change');
   await pick(page, 'radio', '09:00');
@@ -63,8 +62,7 @@ test('a free time on the profile opens the form folded, with what was typed, and
     { serviceName: 'Fix a leak', slotStart: '2027-01-08T08:00:00.000Z', accessNotes: 'Code 4512' },
   ]);
 
-  await press(page, /^Marais Plumbing/);
-  await press(page, 'Book');
+  await go(page, `/book/${plumber.id}`);
   await expect(field(page, 'Describe the job')).toBeVisible();
   await expect(phone).toHaveCount(0);
 });

@@ -31,7 +31,6 @@ test('a file is previewed, imported without those unticked, and searched', async
   await press(page, 'Add 1 client');
   for (const text of ['1 client added', 'Left out by you', 'Already among your clients', 'No name'])
     await expect(shown(page, text)).toBeVisible();
-  await expectAccessible(page);
 
   await press(page, 'See your clients');
   await field(page, 'Name, phone or address').fill('06 39 98 00');

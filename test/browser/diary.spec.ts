@@ -69,6 +69,7 @@ test('the week’s gaps take a job or busy time, and next week stays readable of
 }) => {
   const [customer, plumber] = await newParties(server, DRIVES);
   await newOwnJob(plumber, { ...PARK_ROW, visits: [visitAt('2027-01-11T08:00Z')] });
+  await plumber.post('/me/clients', { name: 'Jo Lane' });
   const page = await openApp(plumber, '/bookings');
   await press(page, 'Next week');
   await expect(button(page, 'Free 10:00–17:00')).toBeVisible();
@@ -76,9 +77,7 @@ test('the week’s gaps take a job or busy time, and next week stays readable of
   await newBooking(customer, plumber, { slotStart: '2027-01-11T13:00Z' });
   await press(page, 'Free 10:00–14:00');
   await press(page, 'Add a job');
-  await field(page, 'Name or phone number').fill('Jo Lane');
-  await press(page, 'New client');
-  await press(page, 'Add client');
+  await press(page.getByRole('dialog'), /^Jo Lane/);
   await field(page, 'Or in your own words').fill('Bleed radiators');
   await press(page, 'Done');
   await expect(button(page, 'Add for Mon 11 Jan, 10:00')).toBeVisible();

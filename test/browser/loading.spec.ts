@@ -8,9 +8,9 @@ const SCRIPTS_BUT_THE_ENTRY = /\/(later-screens|english|french|gl-map)-\w+\.js$/
 
 const cover = (page: Page) => page.locator('#first-paint');
 
-async function reloadWithout(page: Page, scripts: RegExp) {
+async function loadWithout(page: Page, origin: string, scripts: RegExp) {
   await page.route(scripts, (request) => request.abort());
-  await page.reload();
+  await page.goto(`${origin}/app/`);
 }
 
 for (const [locale, colorScheme, width, signUp] of [
@@ -26,19 +26,21 @@ for (const [locale, colorScheme, width, signUp] of [
     await expect(cover(page)).toHaveCount(0);
     const drawnByTheApp = await page.screenshot({ clip });
 
-    await reloadWithout(page, /\.js$/);
+    await page.route(/\.js$/, (request) => request.abort());
+    await page.reload();
     await expect(cover(page)).toBeVisible();
     expect((await page.screenshot({ clip })).equals(drawnByTheApp)).toBe(true);
   });
 }
 
 test('Welcome needs only the entry, which keeps to its size, and can go on the home screen', async ({
+  server,
   openApp,
 }) => {
   expect(entryKilobytes()).toBeLessThanOrEqual(MAX_ENTRY_KILOBYTES);
 
-  const page = await openApp(null);
-  await reloadWithout(page, SCRIPTS_BUT_THE_ENTRY);
+  const page = await openApp(null, null);
+  await loadWithout(page, server.url, SCRIPTS_BUT_THE_ENTRY);
   await press(page, 'Sign in');
   await expect(shown(page, 'This could not be loaded')).toBeVisible();
 
@@ -56,8 +58,8 @@ test('someone who is signed in never sees Welcome, and can retry a failed downlo
   server,
   openApp,
 }) => {
-  const page = await openApp(await customerInParis(server));
-  await reloadWithout(page, /\.js$/);
+  const page = await openApp(await customerInParis(server), null);
+  await loadWithout(page, server.url, /\.js$/);
   await expect(cover(page).locator('> :visible')).toHaveClass(['splash']);
 
   // The splash stays over the entry's skeleton for as long as the screens are on their way.

@@ -36,7 +36,7 @@ test('a double click counts once, whatever comes under the pointer', async ({ se
   let changes = 0;
   page.on('request', (request) => request.url().endsWith('/status') && changes++);
 
-  await button(page, /^Confirm/).dblclick();
+  await button(page, /^Confirm, /).dblclick();
   await button(page, /^Start/).dblclick({ delay: 50 });
   await expect(button(page, 'Start now')).toBeVisible();
   expect(changes).toBe(1);

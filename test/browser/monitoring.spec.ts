@@ -1,7 +1,6 @@
 import { findInDatabase } from '../support/dump';
 import { newBooking, newOperator, newTradesperson, signUp } from '../support/people';
-import { loadTestPlaces } from '../support/places';
-import { chooseRueExemple, press, takeOverClock } from './controls';
+import { chooseRueExemple, go, press, takeOverClock } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis, resultsOn } from './search-scene';
 
@@ -39,9 +38,8 @@ test('a crashed screen offers a way back, and operators see the app’s errors w
   await expect.poll(reports).toHaveLength(2);
   expect(await findInDatabase(server.db, ['Ysolde'])).toEqual([]);
 
-  // Until the app has heard the answer, a restart would send the report again.
   await page.waitForFunction(() => localStorage.getItem('unsentErrors') === '[]');
-  await page.goto(`${server.url}/app/operator/errors`);
+  await go(page, '/operator/errors');
   await expect(page.getByRole('button', { name: /Error/ })).toHaveText([
     /^Uncaught errorOnceRangeError\/account · Browser 1\.0\.0/,
     /^Crashed screenOnceTypeError.*\/booking\/\[id\] · Browser/,
@@ -51,7 +49,7 @@ test('a crashed screen offers a way back, and operators see the app’s errors w
   await expectAccessible(page);
 });
 
-test('operators see charts of searches with no result, requests and the share confirmed', async ({
+test('operators see what was searched for in vain, what became of requests, and where a set-up stopped', async ({
   server,
   openApp,
 }) => {
@@ -60,63 +58,60 @@ test('operators see charts of searches with no result, requests and the share co
   const declined = await newBooking(operator, plumber);
   await plumber.patch(`/bookings/${declined.id}/status`, { status: 'declined' });
   await newBooking(operator, plumber, { status: 'confirmed' });
-
-  const page = await openApp(operator);
-  await expect(resultsOn(page)).toHaveCount(1);
-  await page.clock.pauseAt((await takeOverClock(page)) + 60_000);
-  for (const text of ['xy', 'xyz', 'xyzzy']) {
-    const answered = page.waitForResponse((reply) => new URL(reply.url()).searchParams.get('q') === text);
-    await page.getByRole('textbox').fill(text);
-    await page.clock.runFor(500);
-    await (await answered).finished();
-    await page.clock.runFor(500);
-  }
-  await page.clock.resume();
-  await expect
-    .poll(async () => (await operator.get('/operator/daily-figures')).days.at(-1))
-    .toMatchObject({ appOpenings: 1, searches: 2 });
-
-  const desk = await openApp(operator, '/operator/charts');
-  const chart = (name: string) => desk.getByRole('group', { name, exact: true });
-  await expect(chart('Searches with no result')).toContainText('1Out of 2');
-  await expect(chart('Share confirmed')).toContainText('50%');
-  await press(chart('Requests'), 'Show each day');
-  await expect(chart('Requests').getByRole('listitem').first()).toHaveText('Thu 7 Jan2');
-  await expectAccessible(desk);
-});
-
-test('operators see where a set-up stopped, and each trade that a guest missed, once', async ({
-  server,
-  openApp,
-}) => {
-  await loadTestPlaces(server.databaseUrl);
-  const operator = await newOperator(server);
-  await newTradesperson(server);
   await signUp(server, 'tradesperson', 'Canal Repairs');
-  const guest = await openApp(null);
-  await press(guest, 'Look around first');
-  await press(guest, 'Choose a location');
-  await chooseRueExemple(guest);
-  await expect(resultsOn(guest)).toHaveCount(1);
+  const page = await openApp(operator);
 
-  await takeOverClock(guest);
-  for (const text of ['crumbling mortar', 'xyzzy', 'crumbling mortar and bricks', 'locked out']) {
-    await guest.getByRole('textbox').fill('');
+  await test.step('a search counts once its typing has settled, and shows in the charts', async () => {
+    await expect(resultsOn(page)).toHaveCount(1);
+    await page.clock.pauseAt((await takeOverClock(page)) + 60_000);
+    for (const text of ['xy', 'xyz', 'xyzzy']) {
+      const answered = page.waitForResponse((reply) => new URL(reply.url()).searchParams.get('q') === text);
+      await page.getByRole('textbox').fill(text);
+      await page.clock.runFor(500);
+      await (await answered).finished();
+      await page.clock.runFor(500);
+    }
+    await page.clock.resume();
+    await expect
+      .poll(async () => (await operator.get('/operator/daily-figures')).days.at(-1))
+      .toMatchObject({ appOpenings: 1, searches: 2 });
+
+    await go(page, '/operator/charts');
+    const chart = (name: string) => page.getByRole('group', { name, exact: true });
+    await expect(chart('Searches with no result')).toContainText('1Out of 2');
+    await expect(chart('Share confirmed')).toContainText('50%');
+    await press(chart('Requests'), 'Show each day');
+    await expect(chart('Requests').getByRole('listitem').first()).toHaveText('Thu 7 Jan2');
+  });
+
+  await test.step('each trade that a guest missed counts once', async () => {
+    const guest = await openApp(null);
+    await press(guest, 'Look around first');
+    await press(guest, 'Choose a location');
+    await chooseRueExemple(guest);
     await expect(resultsOn(guest)).toHaveCount(1);
-    await guest.getByRole('textbox').fill(text);
-    await expect(shown(guest, 'No tradespeople found')).toBeVisible();
-    await guest.clock.fastForward(2000);
-  }
-  await expect
-    .poll(async () => (await operator.get('/operator/unmet-searches')).items[0]?.trades)
-    .toHaveLength(2);
 
-  const page = await openApp(operator, '/operator');
-  await press(page, /^Searches that found nobody/);
-  await expect(page.getByRole('group', { name: 'Paris' })).toContainText('2 searchesLocksmith1Mason1');
-  await expectAccessible(page);
-  await press(page, 'Back');
-  await press(page, /^Accounts/);
-  await expect(page.getByRole('group', { name: 'Canal Repairs' })).toContainText('0 of 3 steps done');
-  await expect(page.getByRole('group', { name: 'Marais Plumbing' })).toContainText('Set-up finished');
+    await takeOverClock(guest);
+    for (const text of ['crumbling mortar', 'xyzzy', 'crumbling mortar and bricks', 'locked out']) {
+      await guest.getByRole('textbox').fill('');
+      await expect(resultsOn(guest)).toHaveCount(1);
+      await guest.getByRole('textbox').fill(text);
+      await expect(shown(guest, 'No tradespeople found')).toBeVisible();
+      await guest.clock.fastForward(2000);
+    }
+    await expect
+      .poll(async () => (await operator.get('/operator/unmet-searches')).items[0]?.trades)
+      .toHaveLength(2);
+
+    await go(page, '/operator');
+    await press(page, /^Searches that found nobody/);
+    await expect(page.getByRole('group', { name: 'Paris' })).toContainText('2 searchesLocksmith1Mason1');
+  });
+
+  await test.step('accounts show their steps', async () => {
+    await press(page, 'Back');
+    await press(page, /^Accounts/);
+    await expect(page.getByRole('group', { name: 'Canal Repairs' })).toContainText('0 of 3 steps done');
+    await expect(page.getByRole('group', { name: 'Marais Plumbing' })).toContainText('Set-up finished');
+  });
 });

@@ -3,7 +3,7 @@ import { chromium, type BrowserContext, type Page } from '@playwright/test';
 import { DAY } from '@tradesman/contract/rules/durations';
 import { migrate } from '@tradesman/server/db/migrate';
 import { thriftyChromium } from '../support/chromium';
-import { PARIS, PASSWORD } from '../support/people';
+import { DESCRIPTION, PARIS, PASSWORD } from '../support/people';
 import { loadTestPlaces } from '../support/places';
 import { prepareSite, runProductionServer, type Site } from '../support/production-server';
 import {
@@ -18,15 +18,10 @@ import {
 } from './controls';
 import { expect, shown, test } from './fixtures';
 
-const DESCRIPTION = 'The pipe under the kitchen sink drips.';
-
 let site: Site;
 let server: ReturnType<typeof runProductionServer>;
 const phones: BrowserContext[] = [];
 const faults: string[] = [];
-
-// The later tests use the first one's tradesperson, and its customer's phone as it was left.
-test.describe.configure({ mode: 'serial' });
 
 test.beforeAll(async () => {
   site = await prepareSite();
@@ -37,10 +32,12 @@ test.beforeAll(async () => {
   await server.ready();
 });
 
-test.afterEach(async () => {
+async function switchOffPhones() {
   await Promise.all(phones.splice(0).map((phone) => phone.close()));
   expect(faults).toEqual([]);
-});
+}
+
+test.afterEach(switchOffPhones);
 
 test.afterAll(async () => {
   await server.stop();
@@ -92,7 +89,7 @@ async function followChecklist(page: Page) {
   ]);
 }
 
-test('over TLS, from an empty database: two people sign up, and a job is booked and followed to completion', async () => {
+async function signUpAndBook() {
   const [van, home] = await Promise.all([switchOnPhoneOf('tradesperson'), switchOnPhoneOf('customer')]);
   await Promise.all([
     signUp(van, 'Tradesperson', 'Marais Plumbing').then(() => followChecklist(van)),
@@ -112,7 +109,7 @@ test('over TLS, from an empty database: two people sign up, and a job is booked 
   await press(home, 'Request booking');
   await expectStatus(home, 'Requested');
 
-  await press(van, /^Confirm/);
+  await press(van, /^Confirm, /);
   await expectStatus(home, 'Confirmed');
   await press(van, /^Start/);
   await press(van, 'Start now');
@@ -131,9 +128,9 @@ test('over TLS, from an empty database: two people sign up, and a job is booked 
   await expect
     .poll(() => home.evaluate(() => JSON.stringify(localStorage).match(/bathroom tap/g) ?? []))
     .toHaveLength(3);
-});
+}
 
-test('from a shared link with no account to a Requested booking, with nothing typed twice', async () => {
+async function bookFromSharedLink() {
   const page = await switchOnPhoneOf('neighbour');
   const read = async (path: string) => (await page.goto(site.url + path))!.json();
   const { items } = await read(`/tradespeople?lat=${PARIS.lat}&lon=${PARIS.lon}&radiusKm=10`);
@@ -146,20 +143,30 @@ test('from a shared link with no account to a Requested booking, with nothing ty
   await offered.click();
   await press(page, /^Job address/);
   await chooseRueExemple(page);
+  await press(page, 'Add a flat number or access notes');
+  await field(page, 'Flat or floor').fill('3B');
   await field(page, 'Describe the job').fill(DESCRIPTION);
   await addPhoto(page);
   await press(page, 'Request booking');
   await field(page, 'Name').fill('Noor Haddad');
   await field(page, 'E-mail').fill('neighbour@example.com');
   await field(page, 'Password').fill(PASSWORD);
+  const saved = page.waitForResponse(
+    (reply) => reply.url().endsWith('/me/addresses') && reply.request().method() === 'POST',
+  );
   await press(page, 'Sign up');
 
   await expectStatus(page, 'Requested');
   for (const kept of [time, '12 Rue Exemple', DESCRIPTION]) await expect(shown(page, kept)).toBeVisible();
   await expect(button(page, 'Photo 1 of 1')).toBeVisible();
-});
 
-test('restarted a week later with no network, the app loads and shows its lists and details', async () => {
+  await saved;
+  await page.goto(`${site.url}/app/help`);
+  await expect(button(page, /^Job address, 12 Rue Exemple, 75004 Paris/)).toBeVisible();
+  await expect(button(page, /^Flat and access notes, 3B/)).toBeVisible();
+}
+
+async function restartOffline() {
   await server.stop();
   const page = await switchOnPhoneOf('customer');
   await page.context().setOffline(true);
@@ -184,4 +191,13 @@ test('restarted a week later with no network, the app loads and shows its lists 
   await pick(page, 'tab', 'Search');
   await press(page, /^Marais Plumbing/);
   await expect(button(page, 'Book')).toBeDisabled();
+}
+
+test('the production build serves its first people over TLS, from an empty database', async () => {
+  test.slow();
+  await test.step('two people sign up, and a job is booked and followed to completion', signUpAndBook);
+  await switchOffPhones();
+  await test.step('a shared link leads to a booking, with nothing typed twice', bookFromSharedLink);
+  await switchOffPhones();
+  await test.step('restarted a week later with no network, the app shows its lists', restartOffline);
 });

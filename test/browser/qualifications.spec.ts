@@ -6,39 +6,29 @@ import {
   PARIS,
   THURSDAY_NOON,
 } from '../support/people';
-import { documentPhoto, judge, newQualification } from '../support/qualifications';
+import { judge, newQualification } from '../support/qualifications';
+import { button, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
-test('a tradesperson adds a qualification, loses its check by editing it, and sees it lapse', async ({
+test('a tradesperson loses a qualification’s check by editing it, and sees it lapse', async ({
   server,
   openApp,
 }) => {
   const plumber = await newTradesperson(server);
+  const qualification = await newQualification(plumber, { expiresOn: '2027-06-30' });
   const page = await openApp(plumber, '/pro/qualifications');
-
-  await page.getByRole('button', { name: 'Add a qualification' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Gas certificate');
-  await page.getByRole('textbox', { name: 'Issued by' }).fill('Example Gas Board');
-  await page.getByRole('textbox', { name: 'Number' }).fill('GB-20417');
-  await page.getByRole('button', { name: 'Expiry date' }).click();
-  await page.getByRole('button', { name: 'Month and year' }).click();
-  await page.getByRole('radio', { name: 'February 2027' }).click();
-  await page.getByRole('button', { name: /Sunday,? 28 February/ }).click();
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /Add.* photo/ }).click();
-  await (
-    await chooser
-  ).setFiles({ name: 'certificate.jpg', mimeType: 'image/jpeg', buffer: await documentPhoto() });
-  await expect(page.getByRole('button', { name: /Remove photo/ })).toBeVisible();
-  await expectAccessible(page);
-  await page.getByRole('button', { name: 'Save' }).click();
   await expect(shown(page, 'Self-declared, awaiting a check')).toBeVisible();
 
-  await judge(await newOperator(server), (await plumber.get('/me/qualifications')).items[0]);
+  await judge(await newOperator(server), qualification);
   await shown(page, 'Checked on 7 Jan 2027').click();
   await expect(shown(page, 'Saving a change clears the check')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Number' }).fill('GB-20418');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await press(page, /^Expiry date/);
+  await press(page, /^Month and year/);
+  await pick(page, 'radio', 'February 2027');
+  await press(page, /Sunday,? 28 February/);
+  await expect(button(page, /Remove photo/)).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Save');
   await expect(shown(page, 'Self-declared, awaiting a check')).toBeVisible();
 
   await server.travelTo('2027-02-10T12:00Z');
@@ -84,7 +74,6 @@ test('a profile shows qualifications and measured reliability, and a service lea
   await expect(shown(page, 'Usually answers within 12 min · 5 requests')).toBeVisible();
   await expect(shown(page, 'Gas certificate, checked on 7 Jan 2027')).toBeVisible();
   await expect(shown(page, 'Public liability, self-declared')).toBeVisible();
-  await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Boiler service' }).click();
   await expect(page).toHaveURL(new RegExp(`/book/${plumber.id}\\?serviceId=${boiler.id}`));

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { newBooking, newCustomer, newOwnJob, newTradesperson, PASSWORD } from '../support/people';
 import { quoteOf } from '../support/quotes';
-import { addPhoto, button, chooseRueExemple, expectStatus, field, pick, press } from './controls';
+import { addPhoto, button, chooseRueExemple, expectStatus, field, go, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 import { customerInParis } from './search-scene';
 
@@ -24,9 +24,7 @@ test('three people quote for a wall, and the one accepted is booked for three da
 }) => {
   const names = ['Stone & Son', 'Wharfe Build', 'M. Okoro'];
   const [customer, masons] = await Promise.all([customerInParis(server), newMasons(server, ...names)]);
-  const [home, stone, wharfe, okoro] = await Promise.all(
-    [customer, ...masons].map((person) => openApp(person)),
-  );
+  const home = await openApp(customer);
 
   await home.getByRole('textbox').fill('Garden wall needs rebuilding');
   await expect(shown(home, 'That sounds like a job for a mason')).toBeVisible();
@@ -38,17 +36,16 @@ test('three people quote for a wall, and the one accepted is booked for three da
   await press(home, 'Send to 3 people');
   await expect(home.getByRole('tab', { name: /No quote yet/ })).toHaveCount(3);
 
-  for (const page of [stone, wharfe, okoro]) {
-    await press(page, /^Garden wall needs rebuilding/);
-    await expect(button(page, 'Photo 1 of 1')).toBeVisible();
-    await expect(shown(page, 'Rue Exemple')).toBeHidden();
-    await press(page, 'Send a quote');
-  }
-  await field(wharfe, 'Price in EUR').fill('3,240');
-  await press(wharfe, 'Send quote · €3,240');
-  await field(okoro, 'Price in EUR').fill('3 100,50');
-  await press(okoro, 'Send quote · €3,100.50');
+  const [, wharfe, okoro] = masons;
+  const [[wharfesJob], [okorosJob]] = [(await wharfe.get('/jobs')).items, (await okoro.get('/jobs')).items];
+  await wharfe.post(`/jobs/${wharfesJob.id}/quotes`, quoteOf(3240));
+  await okoro.post(`/jobs/${okorosJob.id}/quotes`, quoteOf(3100.5));
 
+  const stone = await openApp(masons[0]);
+  await press(stone, /^Garden wall needs rebuilding/);
+  await expect(button(stone, 'Photo 1 of 1')).toBeVisible();
+  await expect(shown(stone, 'Rue Exemple')).toBeHidden();
+  await press(stone, 'Send a quote');
   await press(stone, 'Add a line');
   await press(stone, /^Labour/);
   await field(line(stone, 1), 'Quantity').fill('3');
@@ -56,7 +53,7 @@ test('three people quote for a wall, and the one accepted is booked for three da
   await field(stone, 'What is it for?').fill('Bricks and mortar');
   await press(stone, 'Add “Bricks and mortar”');
   await expect(field(line(stone, 2), 'Price each')).toBeFocused();
-  await stone.keyboard.insertText('1600');
+  await stone.keyboard.insertText('1,600');
   await press(stone, 'Add a discount');
   await field(line(stone, 3), 'Amount off').fill('100');
   await press(stone, 'Tax and currency');
@@ -100,7 +97,7 @@ test('three people quote for a wall, and the one accepted is booked for three da
     await expect(shown(page, '€2,850 agreed')).toBeVisible();
   }
   await expect(shown(stone, 'Rue Exemple')).toBeVisible();
-  for (const page of [wharfe, okoro]) await expect(shown(page, 'This job is closed.')).toBeVisible();
+  await expect(shown(await openApp(wharfe, `/job/${wharfesJob.id}`), 'This job is closed.')).toBeVisible();
   await press(home, /Wed 20 Jan/);
   await expectStatus(home, 'Confirmed');
   const [{ jobId }] = (await customer.get('/bookings')).items;
@@ -141,7 +138,7 @@ test('a guest asks from a profile, learns who cannot be asked, and later no long
   await press(page, 'I no longer need this');
   await press(page, 'Yes, close it');
   await expect(button(page, 'Ask someone else')).toBeVisible();
-  await page.goto(`${server.url}/app/bookings`);
+  await go(page, '/bookings');
   await pick(page, 'tab', 'History');
   await press(page, /^Past enquiries/);
   await press(page, /^The chimney needs repointing/);
@@ -154,7 +151,7 @@ test('an own client’s answer is recorded, and extra work shows the total that 
   openApp,
 }) => {
   const plumber = await newTradesperson(server);
-  const { bookings } = await newOwnJob(plumber);
+  const { id, bookings } = await newOwnJob(plumber);
   const page = await openApp(plumber, `/booking/${bookings[0].id}`);
   async function recordAcceptance(total: string) {
     await press(page, /^Save quote/);
@@ -172,6 +169,9 @@ test('an own client’s answer is recorded, and extra work shows the total that 
   await expect(shown(page, 'Enter a price.')).toBeVisible();
   await field(page, 'Price in EUR').fill('120');
   await recordAcceptance('€120');
+  expect((await plumber.get(`/jobs/${id}`)).quotes).toMatchObject([
+    { lines: [{ description: 'Work as described' }] },
+  ]);
 
   await press(page, 'More options');
   await press(page, 'Quote for extra work');

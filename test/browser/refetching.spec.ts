@@ -87,7 +87,7 @@ for (const [screen, expected] of [
     const { jobId: id } = await newBooking(customer, plumber);
     const messages = `/jobs/${id}/messages`;
     for (const text of ['One', 'Two', 'Three', 'Four']) await customer.post(messages, { text });
-    const page = await openApp(customer);
+    const page = await openApp(customer, null);
     await openAtRest(page, `${server.url}/app/${screen === 'inbox' ? 'inbox' : `messages/${id}`}`);
 
     const requestsSince = watchRequests(page);

@@ -27,10 +27,7 @@ test('in a town with no street data, a sentence finds a person, a slot is booked
       service: { name: 'Fit a socket' },
     }),
   ]);
-  const [home, van] = await Promise.all([
-    openApp(customer, '/', IN_ENGLAND),
-    openApp(plumber, '/', IN_ENGLAND),
-  ]);
+  const [home, van] = await Promise.all([openApp(customer, '/', IN_ENGLAND), openApp(plumber)]);
   await press(home, 'Choose a location');
   await field(home, 'Search for an address').fill(ADDRESS);
   await press(home, /^Bath/);

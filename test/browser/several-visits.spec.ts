@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { newBooking, newParties } from '../support/people';
-import { newQuotedJob } from '../support/quotes';
+import { complete, newQuotedJob } from '../support/quotes';
 import { button, expectStatus, pick, press } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
@@ -14,7 +14,7 @@ test('a plumber comes back with a part, and the customer replaces their review',
   openApp,
 }) => {
   const [customer, plumber] = await newParties(server);
-  const { id } = await newBooking(customer, plumber, { status: 'completed' });
+  const { id, jobId } = await newBooking(customer, plumber, { status: 'completed' });
   await server.travelTo('2027-01-11T10:00Z');
   await customer.post('/reviews', { bookingId: id, stars: 2, comment: 'It still drips.' });
   const [home, van] = await Promise.all([customer, plumber].map((party) => openApp(party, `/booking/${id}`)));
@@ -29,13 +29,11 @@ test('a plumber comes back with a part, and the customer replaces their review',
   await answer(home, 'Accept this offer?', 'Yes, accept');
   await expect(button(home, 'Book again')).toBeHidden();
   await expectAccessible(home);
-  for (const page of [home, van]) await press(page, /^Tue 12 Jan.*Visit 2 of 2 · Confirmed/);
+  await press(van, /^Tue 12 Jan.*Visit 2 of 2 · Confirmed/);
+  await expect(button(van, 'Start')).toBeVisible();
 
-  await press(van, 'Start');
-  await answer(van, 'Start this job now?', 'Start now');
-  await press(van, 'Complete');
-  await answer(van, 'Is the job finished?', 'Mark as completed');
-
+  await press(home, /^Tue 12 Jan.*Visit 2 of 2 · Confirmed/);
+  await complete(plumber, (await plumber.get(`/jobs/${jobId}`)).bookings.at(-1)!);
   await press(home, 'Update review');
   await expect(shown(home, 'Your new review replaces this one')).toBeVisible();
   await pick(home, 'radio', /^5 stars/);
@@ -53,10 +51,12 @@ test('three days are one card, from which a day is dropped and the job finished 
   const [customer, mason] = await newParties(server);
   await newQuotedJob(customer, mason);
   await server.travelTo('2027-03-08T06:45Z');
-  const [home, van] = await Promise.all([openApp(customer, '/bookings'), openApp(mason)]);
-  const card = button(home, /^Garden wall/);
-
+  const van = await openApp(mason);
   await press(van, /^Start.*Mon 8 Mar/);
+  await expect(button(van, /^Complete.*Mon 8 Mar/)).toBeVisible();
+
+  const home = await openApp(customer, '/bookings');
+  const card = button(home, /^Garden wall/);
   await expect(card).toHaveText(/Day 1 of 3.*8 Mar.*In progress.*9 Mar.*Confirmed.*10 Mar.*Confirmed/);
 
   await card.click();

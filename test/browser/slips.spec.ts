@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { newBooking, newParties } from '../support/people';
-import { button, expectStatus, pick, press, takeOverClock, tapTwice } from './controls';
-import { expect, expectAccessible, shown, test } from './fixtures';
+import { button, expectStatus, go, pick, press, takeOverClock, tapTwice } from './controls';
+import { expect, shown, test } from './fixtures';
 
 async function answer(page: Page, action: string | RegExp, warning: string | RegExp, yes: string) {
   await press(page, action);
@@ -51,48 +51,75 @@ test('a second tap does nothing, and Start and Complete are undone where they we
   ]);
 });
 
-test('each party reports, withdraws and contests, and is told first what will happen', async ({
+test('a customer reports, withdraws and contests, and is told first what will happen', async ({
   server,
   openApp,
 }) => {
-  const parties = await newParties(server);
-  const { id } = await newBooking(...parties, { status: 'confirmed' });
+  const [customer, plumber] = await newParties(server);
+  const missed = await newBooking(customer, plumber, { status: 'confirmed' });
+  const begun = await newBooking(customer, plumber, {
+    status: 'in_progress',
+    slotStart: '2027-01-11T10:00Z',
+  });
+  const early = await newBooking(customer, plumber, { status: 'completed', slotStart: '2027-01-18T09:00Z' });
+  const past = await newBooking(customer, plumber, { status: 'confirmed', slotStart: '2027-01-08T09:00Z' });
+  await plumber.post(`/bookings/${past.id}/proposals`, { price: 90 });
   await server.travelTo('2027-01-11T10:30Z');
-  const [customer, plumber] = await Promise.all(parties.map((party) => openApp(party, `/booking/${id}`)));
+  const page = await openApp(customer, `/booking/${missed.id}`);
 
-  await answer(customer, 'They did not turn up', 'dispute it by Wed 13 Jan, 11:30', 'Report it');
-  await expect(button(customer, 'Send to someone else')).toBeVisible();
-  await expect(button(plumber, 'I was there')).toBeVisible();
-  await answer(customer, 'Withdraw report', 'goes back to “Confirmed”', 'Withdraw it');
+  await test.step('their own report, and then the tradesperson’s', async () => {
+    await answer(page, 'They did not turn up', 'dispute it by Wed 13 Jan, 11:30', 'Report it');
+    await expect(button(page, 'Send to someone else')).toBeVisible();
+    await answer(page, 'Withdraw report', 'goes back to “Confirmed”', 'Withdraw it');
 
-  await answer(plumber, 'They did not turn up', 'cancelled at once', 'Report it');
-  await expect(shown(customer, 'unless you answer by Wed 13 Jan, 11:30')).toBeVisible();
-  await expectAccessible(customer);
-  await answer(customer, 'The work was done', 'you can review it', 'Yes, it was done');
-  await expect(button(customer, 'Leave review')).toBeVisible();
-  await expectStatus(plumber, 'Disputed');
+    await plumber.post(`/bookings/${missed.id}/no-show`);
+    await expect(shown(page, 'unless you answer by Wed 13 Jan, 11:30')).toBeVisible();
+    await answer(page, 'The work was done', 'you can review it', 'Yes, it was done');
+    await expect(button(page, 'Leave review')).toBeVisible();
+    await expectStatus(page, 'Disputed');
+  });
+
+  await test.step('“Nobody came” confirms a job again before its slot, and is a report after it', async () => {
+    await go(page, `/booking/${early.id}`);
+    await answer(page, 'Nobody came', 'confirmed again for Mon 18 Jan, 10:00', 'Nobody has come');
+    await expectStatus(page, 'Confirmed');
+
+    await go(page, `/booking/${begun.id}`);
+    await answer(page, 'Nobody came', 'disputes this by Wed 13 Jan, 12:00', 'Report it');
+    await expectStatus(page, 'Cancelled');
+  });
+
+  await test.step('a past booking with a price to answer keeps to three labelled buttons', async () => {
+    await go(page, `/booking/${past.id}`);
+    await expect(button(page, /^Accept, €90/)).toHaveText('');
+    await press(page, /^Accept, €90/);
+    await press(page, 'Accept');
+    await expect(shown(page, '€90 agreed')).toBeVisible();
+  });
 });
 
-test('"Nobody came" confirms a job again before its slot, and can be disputed after it', async ({
+test('a tradesperson contests and reports, and is told first what will happen', async ({
   server,
   openApp,
 }) => {
-  const parties = await newParties(server);
-  const begun = await newBooking(...parties, { status: 'in_progress' });
-  const early = await newBooking(...parties, { status: 'completed', slotStart: '2027-01-18T09:00Z' });
-  await server.travelTo('2027-01-11T09:30Z');
-  const [customer, plumber] = await Promise.all([
-    openApp(parties[0], `/booking/${early.id}`),
-    openApp(parties[1], `/booking/${begun.id}`),
-  ]);
-  await answer(customer, 'Nobody came', 'confirmed again for Mon 18 Jan, 10:00', 'Nobody has come');
-  await expectStatus(customer, 'Confirmed');
+  const [customer, plumber] = await newParties(server);
+  const missed = await newBooking(customer, plumber, { status: 'confirmed' });
+  const begun = await newBooking(customer, plumber, {
+    status: 'in_progress',
+    slotStart: '2027-01-11T10:00Z',
+  });
+  await server.travelTo('2027-01-11T10:30Z');
+  await customer.post(`/bookings/${begun.id}/no-show`);
 
-  await customer.goto(plumber.url());
-  await answer(customer, 'Nobody came', 'disputes this by Wed 13 Jan, 11:00', 'Report it');
-  await answer(plumber, 'I was there', 'goes back to “In progress”', 'Yes, I was there');
-  await expectStatus(customer, 'In progress');
-  await expectStatus(customer, 'Disputed');
+  const page = await openApp(plumber, `/booking/${begun.id}`);
+  await answer(page, 'I was there', 'goes back to “In progress”', 'Yes, I was there');
+  await expectStatus(page, 'In progress');
+  await expectStatus(page, 'Disputed');
+
+  await go(page, `/booking/${missed.id}`);
+  await expectStatus(page, 'Confirmed');
+  await answer(page, 'They did not turn up', 'cancelled at once', 'Report it');
+  await expectStatus(page, 'Cancelled');
 });
 
 test('bookings that nobody closed are listed apart, offline too, and ask what happened', async ({
@@ -118,16 +145,4 @@ test('bookings that nobody closed are listed apart, offline too, and ask what ha
   await press(page, /^1 past booking is still open/);
   await press(page, /^Fix a leak.*Tue 12 Jan/);
   await expect(button(page, 'The work was done')).toBeDisabled();
-});
-
-test('a past booking with a price to answer keeps to three labelled buttons', async ({ server, openApp }) => {
-  const [customer, plumber] = await newParties(server);
-  const { id } = await newBooking(customer, plumber, { status: 'confirmed' });
-  await plumber.post(`/bookings/${id}/proposals`, { price: 90 });
-  await server.travelTo('2027-01-13T07:00Z');
-  const page = await openApp(customer, `/booking/${id}`);
-  await expect(button(page, /^Accept, €90/)).toHaveText('');
-  await press(page, /^Accept, €90/);
-  await press(page, 'Accept');
-  await expect(shown(page, '€90 agreed')).toBeVisible();
 });

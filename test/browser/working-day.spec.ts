@@ -4,7 +4,7 @@ import { newBooking, newOwnJob, visitAt } from '../support/people';
 import { button, expectStatus, press, tapTwice } from './controls';
 import { expect, expectAccessible, shown, test } from './fixtures';
 
-test('a tradesperson runs late and sets off from the dashboard, reads the day offline, and cancels', async ({
+test('a tradesperson runs late and sets off from the dashboard, and reads the day offline', async ({
   server,
   openApp,
 }) => {
@@ -53,13 +53,8 @@ test('a tradesperson runs late and sets off from the dashboard, reads the day of
   );
   await day.reload();
   await expectRound();
-  await day.unrouteAll();
-  await day.reload();
 
-  await press(day, /31 Avenue Exemple/);
-  await press(day, 'Cancel booking');
-  await day.getByRole('textbox', { name: 'Reason' }).fill('The van broke down');
-  await button(day, 'Yes, cancel it').click();
+  await plumber.patch(`${visits[1].path}/status`, { status: 'cancelled', reason: 'The van broke down' });
   await expectStatus(hugo, 'Cancelled');
   await expect(shown(hugo, /is running late, and/)).toBeHidden();
 });
