@@ -4,8 +4,8 @@ const patient = { testTimeout: 180_000, hookTimeout: 180_000, expect: { poll: { 
 
 export default defineConfig({
   test: {
-    // These tests often wait, so three suit even two cores. More could use up PostgreSQL's hundred connections.
-    maxWorkers: 3,
+    // Each worker must warm up the server's code, and takes up to a third of PostgreSQL's hundred connections.
+    maxWorkers: 2,
     projects: [
       { test: { name: 'rules', include: ['rules/**/*.test.ts'], isolate: false, ...patient } },
       {
@@ -13,8 +13,9 @@ export default defineConfig({
           name: 'server',
           include: ['server/**/*.test.ts'],
           globalSetup: 'support/template-database.ts',
-          // Each file has its own database and server, so loading the modules again would only cost time.
+          // Each file starts with an empty database, so loading the modules again would only cost time.
           isolate: false,
+          execArgv: ['--max-semi-space-size=64'],
           ...patient,
         },
       },

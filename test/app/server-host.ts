@@ -1,23 +1,25 @@
-// Starts a real server for each file that asks. It runs outside Jest, whose modules and globals are a phone's.
+// Lends real servers to the files of flows. It runs outside Jest, whose modules and globals are a phone's.
 import Fastify from 'fastify';
+import { startSharedServer, type SharedServer } from '../support/shared-server';
 import createTemplate from '../support/template-database';
-import { startTestServer, type TestServer } from '../support/test-server';
 
 const dropTemplate = await createTemplate();
-const servers = new Map<unknown, TestServer>();
+const servers = new Map<unknown, SharedServer>();
+const spares: SharedServer[] = [];
 const host = Fastify();
 
-host.post('/start', async () => {
-  const server = await startTestServer();
+host.post('/borrow', async () => {
+  const server = spares.pop() ?? (await startSharedServer({}));
   servers.set(server.url, server);
   return server.url;
 });
 
-host.post('/stop', async ({ body: url }) => {
+host.post('/give-back', async ({ body: url }) => {
   const server = servers.get(url)!;
-  servers.delete(url);
-  await server.stop();
-  return 'stopped';
+  await server.reset();
+  server.checkLog();
+  spares.push(server);
+  return 'emptied';
 });
 
 process.once('disconnect', async () => {

@@ -1,4 +1,4 @@
-/** The real server. Each file of flows gets its own, with an empty database. */
+/** The real server. Each file of flows finds its database empty. */
 export const server = { url: '' };
 
 async function askHost(path: string, body?: string) {
@@ -6,6 +6,6 @@ async function askHost(path: string, body?: string) {
 }
 
 export function useServer() {
-  beforeAll(async () => void (server.url = await askHost('/start')));
-  afterAll(async () => expect(await askHost('/stop', server.url)).toBe('stopped'));
+  beforeAll(async () => void (server.url = await askHost('/borrow')));
+  afterAll(async () => expect(await askHost('/give-back', server.url)).toBe('emptied'));
 }

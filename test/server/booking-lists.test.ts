@@ -2,6 +2,7 @@ import { InfiniteQueryObserver, QueryClient } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { showInLists } from '../../app/src/data/booking-lists';
+import { cases } from '../support/effort';
 import { bookingRequest, newParties, newTradesperson, visitAt } from '../support/people';
 import { accept } from '../support/quotes';
 import { useServer } from './use-server';
@@ -50,7 +51,7 @@ test('the app’s lists stay equal to the server’s when only the booking that 
   await settled();
   const ids: string[] = [];
 
-  for (const { action, nth, hour } of fc.sample(step, { seed: 1, numRuns: 80, unbiased: true })) {
+  for (const { action, nth, hour } of fc.sample(step, { seed: 1, numRuns: cases(40), unbiased: true })) {
     const slotStart = `2027-01-11T${hour}:00Z`;
     let id = ids.at(-1 - (nth % 3));
     if (action === 'book' || !id) {

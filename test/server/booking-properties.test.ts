@@ -1,6 +1,7 @@
 import { HOUR } from '@tradesman/contract/rules/durations';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { cases } from '../support/effort';
 import { bookingRequest, MONDAY_TEN, newParties, THURSDAY_NOON, visitAt } from '../support/people';
 import { newQuotedJob } from '../support/quotes';
 import { useServer } from './use-server';
@@ -67,7 +68,7 @@ test('whatever both parties and the clock do, a booking stays fair and can be cl
       expect(['completed', 'cancelled']).toContain(booking.status);
     },
   );
-  await fc.assert(property, { seed: 15, numRuns: 30, endOnFailure: true });
+  await fc.assert(property, { seed: 15, numRuns: cases(30), endOnFailure: true });
   expect([...seen]).toEqual(expect.arrayContaining([...CONTESTS, 'completion_undone', 'no_show_withdrawn']));
 });
 

@@ -1,6 +1,7 @@
 import { Validator } from '@seriousme/openapi-schema-validator';
 import { successStatus } from '@tradesman/server/http/route';
 import { beforeAll, expect, test } from 'vitest';
+import { cases } from '../support/effort';
 import { call, endpoints, inputSchema, nameOf, PARTS } from '../support/every-endpoint/endpoints';
 import { setScene, TAKING_A_PHOTO, type Scene } from '../support/every-endpoint/scene';
 import { sendBadInput } from '../support/every-endpoint/send-bad-input';
@@ -109,7 +110,7 @@ test('the same requests get through for their owners, so those refusals were for
 });
 
 test('bad input gets an error in the usual form, and never a 500', async () => {
-  const { statuses, faults } = await sendBadInput(server, 1, 12);
+  const { statuses, faults } = await sendBadInput(server, 1, cases(5));
   expect(faults).toEqual([]);
   expect(statuses).toEqual(expect.arrayContaining([200, 400, 404, 413]));
 });

@@ -5,13 +5,11 @@ import { startCluster } from '../support/soak/cluster';
 import { OUTAGES } from '../support/soak/faults';
 import { runSoak } from '../support/soak/run-soak';
 import { copyTemplate } from '../support/template-database';
-import { stopKeptServer } from './use-server';
 
 test(
   'two servers lose nothing through one round of every fault, and recover unaided',
   { timeout: 180_000 },
   async () => {
-    await stopKeptServer();
     const databaseUrl = await copyTemplate();
     onTestFinished(() => dropDatabase(databaseUrl));
     const cluster = await startCluster(databaseUrl);

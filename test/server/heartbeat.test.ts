@@ -2,7 +2,9 @@ import { SECOND } from '@tradesman/contract/rules/durations';
 import { HEARTBEAT_SECONDS } from '@tradesman/contract/rules/heartbeat';
 import { afterAll, expect, test, vi } from 'vitest';
 import { newCustomer } from '../support/people';
-import { useOwnServer } from './use-server';
+import { stopKeptServer, useOwnServer } from './use-server';
+
+await stopKeptServer();
 
 vi.useFakeTimers({
   toFake: ['setInterval', 'clearInterval'],

@@ -2,7 +2,9 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createEventStreamChannel } from '../../app/src/device/event-stream-channel';
 import { newBooking, newCustomer, newTradesperson } from '../support/people';
-import { useOwnServer } from './use-server';
+import { stopKeptServer, useOwnServer } from './use-server';
+
+await stopKeptServer();
 
 const server = useOwnServer();
 

@@ -5,7 +5,9 @@ import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { startExpoPushService } from '../support/expo-push-service';
 import { newBooking, newParties, THURSDAY_NOON } from '../support/people';
 import { failedTasks, passQueueTime, queueRunsDry } from '../support/queue';
-import { useOwnServer } from './use-server';
+import { stopKeptServer, useOwnServer } from './use-server';
+
+await stopKeptServer();
 
 const expo = await startExpoPushService();
 afterAll(() => expo.stop());

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { tableNames } from '../support/dump';
 import { call, creatingEndpoints, nameOf } from '../support/every-endpoint/endpoints';
-import { setScene } from '../support/every-endpoint/scene';
+import { setScene, type Scene } from '../support/every-endpoint/scene';
 import { validRequest } from '../support/every-endpoint/valid-request';
 import { newBooking, newCustomer, newTradesperson, PARIS } from '../support/people';
 import { useServer } from './use-server';
@@ -20,21 +20,27 @@ async function countRows() {
   return (await sql.raw(`select ${counts.join(', ')}`).execute(server.db)).rows;
 }
 
+async function sceneWithNoReview() {
+  const scene = await setScene(server);
+  const [customer, tradesperson] = scene.callersOf({ access: 'signed_in' });
+  const unreviewed = await newBooking(customer, tradesperson, {
+    status: 'completed',
+    slotStart: '2027-01-14T09:00:00Z',
+  });
+  return { ...scene, fields: { ...scene.fields, bookingId: unreviewed.id } };
+}
+
+let scene: Scene;
+
 test.each(creatingEndpoints.map((endpoint) => [nameOf(endpoint), endpoint] as const))(
   '%s creates once, whether its repeats come together or later',
   async (_name, endpoint) => {
-    const scene = await setScene(server);
-    const [customer, tradesperson] = scene.callersOf({ ...endpoint, access: 'signed_in' });
-    const unreviewed = await newBooking(customer, tradesperson, {
-      status: 'completed',
-      slotStart: '2027-01-14T09:00:00Z',
-    });
-    const fields = { ...scene.fields, bookingId: unreviewed.id };
-    const request = { ...validRequest(endpoint, { ...scene, fields }), headers: KEY };
+    if (!(await scene?.isIntact())) scene = await sceneWithNoReview();
+    const request = { ...validRequest(endpoint, scene), headers: KEY };
     const send = () => call(server, endpoint, request, scene.callersOf(endpoint)[0].token);
 
     const [first, ...others] = await Promise.all([send(), send(), send()]);
-    expect(first).toMatchObject({ status: 201 });
+    expect(first.status, JSON.stringify(first.body)).toBe(201);
     expect(others).toEqual([first, first]);
 
     const rows = await countRows();

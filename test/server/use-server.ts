@@ -17,13 +17,12 @@ export function useServer() {
 
 /** The same, for a file that sets the server up differently or changes more than its rows. */
 export function useOwnServer(overrides?: Overrides) {
-  beforeAll(stopKeptServer);
   const server = forEachTest(() => startTestServer(overrides));
   afterAll(() => server.stop());
   return server;
 }
 
-/** Frees its share of PostgreSQL's hundred connections. */
+/** For a file that fakes the timers, which that server's background work would use too. */
 export async function stopKeptServer() {
   await kept?.stop();
   kept = undefined;

@@ -93,6 +93,7 @@ export async function setScene(server: Stage) {
       intoId: ownJob.clientId,
       tradespersonIds: [tradesperson.id],
       'POST /jobs/:id/visit-offers visits': [visitAt('2027-01-28T09:00:00Z')],
+      'POST /bookings/:id/proposals slotStart': '2027-01-15T09:00:00Z',
       'POST /me/jobs visits': [visitAt('2027-01-26T09:00:00Z')],
       'PUT /me/visits/:id start': '2027-01-27T09:00:00Z',
       'PUT /me/visits/:id end': '2027-01-27T10:00:00Z',
@@ -103,7 +104,7 @@ export async function setScene(server: Stage) {
     },
   };
 
-  function callersOf({ access }: Endpoint): Person[] {
+  function callersOf({ access }: Pick<Endpoint, 'access'>): Person[] {
     if (access === 'anyone') return [];
     if (access === 'guest' || access === 'signed_in') return [customer, tradesperson];
     return [{ customer, tradesperson, operator }[access]];
