@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
 import { busyMonday } from '../support/busy-monday';
+import { findInDatabase } from '../support/dump';
+import { newInvoice } from '../support/invoices';
+import { linkOf, openPage } from '../support/open-page';
 import {
   bookingRequest,
   inboxOf,
@@ -13,6 +16,7 @@ import {
   signUp,
   visitAt,
 } from '../support/people';
+import { complete, quoteOf } from '../support/quotes';
 import { useServer } from './use-server';
 
 const server = useServer();
@@ -191,6 +195,36 @@ test('when a client deletes their account, the tradesperson is told in time to k
     addressLine: '4 Model Lane',
     bookings: [{ status: 'confirmed' }, { status: 'confirmed' }],
   });
+});
+
+test('a job that goes to another client takes neither the first one’s link nor their name', async () => {
+  const plumber = await newTradesperson(server);
+  const [first, next] = await Promise.all(['Ottoline Frayne', 'Ann Cole'].map((name) => plumber.post('/me/clients', { name })));
+  const job = await newOwnJob(plumber, { clientId: first.id, title: 'Ottoline’s tap' });
+  const url = await linkOf(plumber, job.id);
+  await server.travelTo('2027-01-12T12:00Z');
+  expect(await findInDatabase(server.db, ['Ottoline'])).toContain('public.notifications: Ottoline');
+
+  await plumber.patch(`/me/jobs/${job.id}`, { clientId: next.id, title: 'Tap' });
+  expect((await openPage(url)).status).toBe(404);
+  await plumber.delete(`/me/clients/${first.id}?forget=true`);
+  expect(await findInDatabase(server.db, ['Ottoline'])).toEqual([]);
+});
+
+test.each([
+  ['a quote', (plumber, id) => plumber.post(`/jobs/${id}/quotes`, quoteOf(120))],
+  ['an invoice', newInvoice],
+  ['a record of the work', (plumber, id) => plumber.put(`/jobs/${id}/work-record`, { note: 'New trap.' })],
+])('a job with %s can be edited, but stays with its client', async (_, addPaper) => {
+  const plumber = await newTradesperson(server);
+  const { id, clientId, bookings } = await newOwnJob(plumber);
+  await complete(plumber, bookings[0]);
+  await addPaper(plumber, id);
+  const other = await plumber.post('/me/clients', { name: 'Ann Cole' });
+
+  expect((await plumber.send('PATCH', `/me/jobs/${id}`, { clientId: other.id })).code).toBe('wrong_status');
+  const edit = { clientId, title: 'Two taps' };
+  expect(await plumber.patch(`/me/jobs/${id}`, edit)).toMatchObject(edit);
 });
 
 test('it needs no profile, service or hours', async () => {

@@ -60,14 +60,12 @@ describe('a link', () => {
     });
   });
 
-  test('gives no paper of a customer’s job, of another job, or of the job’s earlier client', async () => {
+  test('gives no paper of a customer’s job, or of another job', async () => {
     const { customer, pro, jobId, invoice } = await newInvoicedJob(server);
     const quote = await pro.post(`/jobs/${jobId}/quotes`, quoteOf(50));
     const own = await newOwnJob(pro, { visits: [visitAt('2027-01-20T09:00:00Z')] });
-    const earlier = await newInvoice(pro, own.id);
-    await pro.patch(`/me/jobs/${own.id}`, {
-      clientId: (await pro.post('/me/clients', { name: 'Mr Okafor' })).id,
-    });
+    const other = await newOwnJob(pro, { clientId: own.clientId, visits: [visitAt('2027-01-19T09:00:00Z')] });
+    const earlier = await newInvoice(pro, other.id);
 
     for (const url of [await linkOf(customer, jobId), await linkOf(pro, jobId), await linkOf(pro, own.id)]) {
       expect(await openPage(url)).toMatchObject({ status: 200, text: expect.not.stringMatching(/€|PDF/) });

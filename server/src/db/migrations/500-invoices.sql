@@ -17,7 +17,7 @@ create table invoices (
   id uuid primary key,
   seq bigint generated always as identity,
   job_id uuid not null references jobs on delete cascade,
-  -- Whom it names. An own job can be given to another client afterwards.
+  -- Its job's client, by whom it is listed and erased.
   client_id uuid not null,
   customer_id uuid references users,
   tradesperson_id uuid not null references users,

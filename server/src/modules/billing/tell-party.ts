@@ -7,7 +7,7 @@ import { notificationFor, type BookingNotification } from '../jobs/bookings/noti
 import { selectJobs, type StoredJob } from '../jobs/read-jobs';
 import { dropSupersededAlerts, notify, sendStreamEvent, type NewNotification } from '../notifications/notify';
 
-type About = Pick<Invoice, 'id' | 'jobId' | 'clientId'>;
+type About = Pick<Invoice, 'id' | 'jobId'>;
 
 const NOTICES_OF_AN_INVOICE: RateLimit = { max: 3, seconds: 24 * 3600 };
 
@@ -19,10 +19,8 @@ export function aboutInvoice(
   news: BookingNotification,
 ): NewNotification {
   const topic = `invoice ${invoice.id}`;
-  // An own job may have gone to another client since, who must not be named as owing this.
-  const customer = { ...job.customer, deleted: job.customer.deleted || job.clientId !== invoice.clientId };
   const terms = { invoiceId: invoice.id, topic, supersedes: [topic] };
-  return notificationFor({ ...job, customer }, recipient, { ...news, ...terms });
+  return notificationFor(job, recipient, { ...news, ...terms });
 }
 
 /** For what happens to an invoice only once. */

@@ -24,7 +24,6 @@ interface NamingInvoice {
   id: string;
   seq: number;
   jobId: string;
-  customerId: string | null;
   timezone: string;
   /** What it calls the leaver. */
   name: string | null;
@@ -45,7 +44,7 @@ export function selectInvoicesNaming(
     .selectFrom('invoices')
     .innerJoin('jobs', 'jobs.id', 'invoices.jobId')
     .innerJoin('users', 'users.id', `invoices.${PARTY_COLUMN[otherParty(role)]}`)
-    .select(['invoices.id', 'invoices.seq', 'jobId', 'invoices.customerId', 'timezone'])
+    .select(['invoices.id', 'invoices.seq', 'jobId', 'timezone'])
     .select(['users.id as userId', 'users.language']);
   const records = db.selectFrom('clients').select('clients.id').where('userId', '=', id);
   return role === 'customer'

@@ -53,7 +53,7 @@ async function warnOfInvoices(trx: Trx, leaver: InvoicesToMail['leaver'], now: D
     .execute();
 
   const warnings = latestOfEach.map((invoice): NewNotification => {
-    const { id, jobId, customerId, name, timezone, userId, language } = invoice;
+    const { id, jobId, name, timezone, userId, language } = invoice;
     const words = PURGE_WORDING[language];
     const someone = words.someone[leaver.role];
     const body = `${words.invoices(sayWhen(purgeTime(now), timezone, language))} ${words.download}`;
@@ -63,8 +63,7 @@ async function warnOfInvoices(trx: Trx, leaver: InvoicesToMail['leaver'], now: D
       jobId,
       invoiceId: id,
       kind: 'invoice',
-      // An own job may go to another client, and the purge would then not find this name.
-      title: words.hasLeft((customerId && name) ?? someone),
+      title: words.hasLeft(name ?? someone),
       plainTitle: words.hasLeft(someone),
       body,
       plainBody: body,

@@ -1,4 +1,5 @@
 import type { Invoice } from '@tradesman/contract/api/invoices';
+import { otherParty } from '@tradesman/contract/rules/transitions';
 import { router, useLocalSearchParams } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -46,9 +47,6 @@ function WholeInvoice({ invoice, query }: { invoice: Invoice; query: QueryState<
   const job = useJob(jobId).data;
   const issuer = useIssuerActions(invoice, job);
   const paying = usePayingFooter(invoice);
-  // An own job may have gone to another client since.
-  const other =
-    role === 'customer' ? job?.tradesperson : job && { ...job.customer, displayName: invoice.clientName };
   const onlyVisit = job?.bookings.length === 1 ? job.bookings[0] : undefined;
   return (
     <Screen
@@ -56,7 +54,7 @@ function WholeInvoice({ invoice, query }: { invoice: Invoice; query: QueryState<
       title={name}
       onRefresh={query.refetch}
       footer={paying.footer}
-      action={other && <PersonMenu person={other} jobId={jobId} actions={issuer.actions} />}
+      action={job && <PersonMenu person={job[otherParty(role)]} jobId={jobId} actions={issuer.actions} />}
     >
       <Loaded query={query}>{() => <Headline invoice={invoice} />}</Loaded>
       <OverAgreedBanner over={invoice.overAgreed} currency={currency} />

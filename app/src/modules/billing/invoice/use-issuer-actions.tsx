@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../data/connection';
@@ -37,8 +36,7 @@ export function useIssuerActions(invoice: Invoice, job: Job | undefined): Issuer
 
   const { id, kind, number, status, due } = invoice;
   const isCancelled = status === 'credited';
-  // An own job may have gone to another client since.
-  const isOnLink = isOwnJob(job) && job.clientId === invoice.clientId;
+  const isOnLink = isOwnJob(job);
   const openCorrection = (): void => router.replace(`/pro/invoice/${job.id}?corrects=${id}`);
   const send = { icon: Share2, label: t('send.action'), disabled, onPress: () => setOpen('send') };
   const correct = {
@@ -55,14 +53,6 @@ export function useIssuerActions(invoice: Invoice, job: Job | undefined): Issuer
     onPress: () => setOpen('credit'),
   };
 
-  // No booking leads to an earlier client's record, where they can be forgotten.
-  const openClient = {
-    icon: UserRound,
-    label: invoice.clientName,
-    disabled,
-    onPress: () => router.push(`/pro/client/${invoice.clientId}`),
-  };
-
   const hello = t('door:texts.hello', { tradesperson: job.tradesperson.displayName });
   const sheets = {
     send: (
@@ -75,7 +65,6 @@ export function useIssuerActions(invoice: Invoice, job: Job | undefined): Issuer
     actions: [
       isOnLink && send,
       kind === 'invoice' && job.takesInvoices && correct,
-      job.clientId !== invoice.clientId && openClient,
       !isCancelled && credit,
     ].filter((action) => action !== false),
     offer: isOnLink && due > 0 && (

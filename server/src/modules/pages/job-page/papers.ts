@@ -18,11 +18,8 @@ import { WORDING } from './wording';
 
 type PaperCall = Call<typeof jobLinksApi.invoicePdf>;
 
-/** An own job can be given to another client, who must not see what the earlier one was sent. */
 export function invoicesBehind({ job, isForClient }: OpenLink, now: Date): InvoiceSummary[] {
-  return job.invoices
-    .filter(({ clientId }) => isForClient && clientId === job.clientId)
-    .map((invoice) => showInvoiceSummary(invoice, now));
+  return isForClient ? job.invoices.map((invoice) => showInvoiceSummary(invoice, now)) : [];
 }
 
 export function pdfLink(kind: 'invoices' | 'quotes', id: string, { path, words }: View): Html {

@@ -47,12 +47,9 @@ export async function editClient({ db, caller, params: { id }, body }: Call<Api[
   return readClient(db, id);
 }
 
-/**
- * Only the record: `jobs/clients/remove-client.ts` does the rest. Its jobs still need a name for it,
- * and its invoices a way to be forgotten, even once their job has gone to another client.
- */
+/** Only the record: `jobs/clients/remove-client.ts` does the rest. Its jobs still need a name for it. */
 export async function removeRecord(trx: Trx, id: string, newName: string | undefined): Promise<void> {
-  const { userId, latestJob, anInvoice } = await trx
+  const { userId, latestJob } = await trx
     .selectFrom('clients')
     .select([
       'userId',
@@ -63,13 +60,11 @@ export async function removeRecord(trx: Trx, id: string, newName: string | undef
         .orderBy('seq', 'desc')
         .limit(1)
         .as('latestJob'),
-      trx.selectFrom('invoices').select('id').where('clientId', '=', id).limit(1).as('anInvoice'),
     ])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   const emptied = { ...NOTHING_NOTED, name: userId ? null : newName, removedAfterJob: latestJob ?? 0 };
-  if (userId || latestJob || anInvoice)
-    await trx.updateTable('clients').set(emptied).where('id', '=', id).execute();
+  if (userId || latestJob) await trx.updateTable('clients').set(emptied).where('id', '=', id).execute();
   else await trx.deleteFrom('clients').where('id', '=', id).execute();
 }
 
