@@ -173,6 +173,15 @@ test.each([
   expect(await dueFor(customer)).toHaveLength(listed);
 });
 
+test('a suspended account, which can book nothing, is not reminded', async () => {
+  await save({ dueAgainMonths: 1 });
+  await save({ dueAgainMonths: 1 }, (await ownJobDone()).id);
+  const operator = await newOperator(server);
+  for (const { id } of [customer, pro]) await operator.put(`/operator/accounts/${id}/suspension`, { reason: 'Abuse.' });
+  await server.travelTo(REMINDER_TIME);
+  for (const person of [customer, pro]) expect(await told(person, 'due_again')).toEqual([]);
+});
+
 test('other work, another address and a request that fell through do not count as booking it again', async () => {
   await save({ dueAgainMonths: 1 });
   const tap = await pro.post('/me/services', { name: 'New tap', currency: 'EUR', durationMinutes: 60 });

@@ -44,7 +44,7 @@ async function remindOf(trx: Trx, jobIds: string[], now: Date): Promise<void> {
     const visit = visits.find(({ id }) => id === visitId);
     if (!visit) return [];
     const recipient = isOwnJob(visit) ? 'tradesperson' : 'customer';
-    if (!visit[recipient].notificationsOn) return [];
+    if (!visit[recipient].notificationsOn || visit[recipient].suspended) return [];
     const news = isOwnJob(visit) ? ADD_OWN_JOB_AGAIN : bookable ? BOOK_AGAIN : BOOK_SOMEONE_ELSE;
     return { ...notificationFor(visit, recipient, news), jobId, onceKey: `due_again:${jobId}:${dueOn}` };
   });
