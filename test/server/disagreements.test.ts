@@ -68,6 +68,20 @@ describe('a slip', () => {
 });
 
 describe('a no-show', () => {
+  test('is reported once, however often its key is sent', async () => {
+    const { customer, plumber, path, dispute } = await visit();
+    const report = (key: string) => customer.send('POST', `${path}/no-show`, undefined, { 'idempotency-key': key });
+    at(SLOT_END);
+    const [first, second] = await Promise.all([report('once'), report('once')]);
+    expect([first.status, second.status, second.body]).toEqual([201, 201, first.body]);
+    expect((await report('another')).code).toBe('wrong_status');
+
+    await dispute(plumber);
+    const late = await report('once');
+    expect(late).toMatchObject({ status: 201, body: { disputed: true } });
+    expect(late.body.statusHistory.slice(2)).toMatchObject([{ kind: 'no_show' }, { kind: 'was_there' }]);
+  });
+
   test('cancels the booking at once, from its end plus any delay, and nothing that follows erases it', async () => {
     const { customer, plumber, path, read, set, report, withdraw, dispute } = await visit();
     at('2027-01-11T08:00Z');

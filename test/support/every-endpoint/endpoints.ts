@@ -14,7 +14,7 @@ export const endpoints = features
   .flatMap(({ routes }) => routes.map(({ endpoint }) => endpoint))
   .sort((a, b) => turnOf(a) - turnOf(b));
 
-// A no-show adds no row of its own, and the transition table refuses a second one.
+// A no-show report needs a visit that is over, so `disagreements.test.ts` tests its repeats.
 export const creatingEndpoints = endpoints.filter(
   (endpoint) => creates(endpoint) && !endpoint.path.endsWith('/no-show'),
 );

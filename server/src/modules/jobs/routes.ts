@@ -92,7 +92,7 @@ export const jobs: Feature = {
     route(workingDayApi.setOff, setOff),
     route(workingDayApi.reportDelay, reportDelay),
     route(workingDayApi.correctLaterDelays, correctLaterDelays),
-    route(noShowsApi.claim, (call) => changeStatus(call, { ask: 'report' })),
+    route(noShowsApi.claim, (call) => changeStatus(call, { ask: 'report', onceKey: call.newId })),
     route(noShowsApi.withdraw, (call) => changeStatus(call, { ask: 'withdraw' })),
     route(noShowsApi.dispute, (call) => changeStatus(call, { ask: 'dispute' })),
     route(notificationsApi.comingReminders, listComingReminders),

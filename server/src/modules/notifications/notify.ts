@@ -87,6 +87,10 @@ export async function notify(trx: Trx, notifications: NewNotification[], now: Da
   await queueAlerts(trx, wanted);
 }
 
+export async function wasNotified(trx: Trx, onceKey: string): Promise<boolean> {
+  return !!(await trx.selectFrom('notifications').select('id').where('onceKey', '=', onceKey).executeTakeFirst());
+}
+
 function fullTopic({ bookingId, jobId, userId }: NewNotification, topic: string): string {
   return `${bookingId ?? jobId ?? userId}:${topic}`;
 }

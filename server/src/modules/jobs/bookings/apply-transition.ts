@@ -19,6 +19,8 @@ export interface Change {
   reason?: string | null;
   /** For a booking that is called off: why, and because of which party. */
   cancellation?: { cause: CancelCause; side: Role };
+  /** For the notification, where there is only one. */
+  onceKey?: string;
 }
 
 /**
@@ -32,7 +34,7 @@ export async function applyTransition(
   now: Date,
 ): Promise<StoredBooking[]> {
   if (bookings.length === 0) return [];
-  const { transition, by } = change;
+  const { transition, by, onceKey } = change;
   const event: JobEvent = { kind: transition.event, status: transition.to, at: now.toISOString(), by };
   await insertEvents(trx, bookings, [event]).execute();
   const answer = ANSWERS.find((each) => each === event.kind);
@@ -60,6 +62,7 @@ export async function applyTransition(
         role,
         statusNotification(booking, transition.event, role, ofJob.length - 1),
       ),
+      onceKey,
       speaksForJob: booking === ofJob[0],
     }));
   });

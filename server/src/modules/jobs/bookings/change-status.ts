@@ -10,6 +10,7 @@ import {
 import type { Translated } from '@tradesman/contract/text/language';
 import { ApiError } from '../../../http/api-error';
 import type { Call } from '../../../http/route';
+import { wasNotified } from '../../notifications/notify';
 import { closeQuotesWithVisit } from '../quotes/close-with-visit';
 import { applyTransition } from './apply-transition';
 import { changeOwnBooking } from './change-own-booking';
@@ -27,15 +28,19 @@ interface Wish {
   from?: BookingStatus;
   to?: BookingStatus;
   reason?: string | null;
+  /** The other party's notification keeps it, which is how a repeat is known. */
+  onceKey?: string;
 }
 
 /** Every change of status that a party asks for: the transition table decides what it comes to. */
 export function changeStatus(
   call: Call<typeof bookingsApi.get>,
-  { ask, from, to, reason }: Wish,
+  { ask, from, to, reason, onceKey }: Wish,
 ): Promise<Booking> {
   const { caller, params, now } = call;
   return changeOwnBooking(call, params.id, async (trx, booking) => {
+    if (onceKey && (await wasNotified(trx, onceKey))) return showBooking(booking, caller.role, now);
+
     const ofRole = transitionsOf(caller.role, ask).filter((transition) => !to || transition.to === to);
     if (ofRole.length === 0) throw new ApiError('forbidden');
     const open = ofRole.filter((transition) => isOpen(transition, booking, now));
@@ -50,7 +55,7 @@ export function changeStatus(
 
     // After a block, a reason would be a way to write to the other party.
     const keptReason = reason && takesReason(transition.to) && !booking.frozen ? reason : null;
-    const change = { transition, by: caller.id, reason: keptReason };
+    const change = { transition, by: caller.id, reason: keptReason, onceKey };
     const [changed = booking] = await applyTransition(trx, [booking], change, now);
     // A no-show leaves quotes open, since its report can be withdrawn.
     const isDropped = transition.event === 'cancelled' || transition.event === 'declined';
