@@ -5,7 +5,7 @@ type Subject = Pick<PushMessage['data'], 'kind' | 'bookingId' | 'jobId' | 'invoi
 /** The screen that a notification opens. */
 export function notificationPath({ kind, bookingId, jobId, invoiceId }: Subject): string {
   if (invoiceId) return `/invoice/${invoiceId}`;
-  // An alert from before jobs had ids of their own names only the booking, whose id its job then took.
+  // Where a message's alert names only a booking, the job has that same id.
   if (kind === 'message') return `/messages/${jobId ?? bookingId}`;
   if (kind === 'problem') return `/problem/${jobId}`;
   if (kind === 'due_again') return `/again/${bookingId}`;

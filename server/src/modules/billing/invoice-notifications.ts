@@ -4,7 +4,7 @@ import type { Role } from '@tradesman/contract/rules/roles';
 import { sumOf } from '@tradesman/contract/rules/totals';
 import { withFirstOfMonth } from '@tradesman/contract/text/first-of-month';
 import type { Translated } from '@tradesman/contract/text/language';
-import type { BookingNotification } from '../jobs/bookings/notify-party';
+import type { PartyNotification } from '../jobs/bookings/notify-party';
 
 // Each takes the invoice as it stood before what it tells of.
 
@@ -15,7 +15,7 @@ function sayDay(date: string): Translated {
   return { en: say('en-GB'), fr: withFirstOfMonth(say('fr'), 'fr') };
 }
 
-export function issuedNotification({ deposit, due, currency, dueDate }: InvoiceSummary): BookingNotification {
+export function issuedNotification({ deposit, due, currency, dueDate }: InvoiceSummary): PartyNotification {
   const [amount, day] = [sayMoney(due, currency), sayDay(dueDate)];
   return {
     kind: 'invoice',
@@ -36,7 +36,7 @@ export function issuedNotification({ deposit, due, currency, dueDate }: InvoiceS
   };
 }
 
-export function creditedNotification({ number, paid, currency }: InvoiceSummary): BookingNotification {
+export function creditedNotification({ number, paid, currency }: InvoiceSummary): PartyNotification {
   const amount = sayMoney(paid, currency);
   return {
     kind: 'invoice',
@@ -63,7 +63,7 @@ export function creditedNotification({ number, paid, currency }: InvoiceSummary)
 export function paymentNotification(
   { number, due, currency }: InvoiceSummary,
   paid: number,
-): BookingNotification {
+): PartyNotification {
   const [amount, left] = [sayMoney(paid, currency), sayMoney(sumOf([due, -paid]), currency)];
   return {
     kind: 'payment',
@@ -89,7 +89,7 @@ export function paymentNotification(
 export function paymentRemovedNotification(
   { number, due, currency }: InvoiceSummary,
   removed: number,
-): BookingNotification {
+): PartyNotification {
   const left = sayMoney(sumOf([due, removed]), currency);
   return {
     kind: 'payment',
@@ -107,7 +107,7 @@ export function paymentRemovedNotification(
   };
 }
 
-export function saidPaidNotification({ number, due, currency }: InvoiceSummary): BookingNotification {
+export function saidPaidNotification({ number, due, currency }: InvoiceSummary): PartyNotification {
   const amount = sayMoney(due, currency);
   return {
     kind: 'payment',
@@ -124,7 +124,7 @@ export function saidPaidNotification({ number, due, currency }: InvoiceSummary):
   };
 }
 
-export function notPaidYetNotification({ number, due, currency }: InvoiceSummary): BookingNotification {
+export function notPaidYetNotification({ number, due, currency }: InvoiceSummary): PartyNotification {
   const amount = sayMoney(due, currency);
   return {
     kind: 'payment',
@@ -142,7 +142,7 @@ export function notPaidYetNotification({ number, due, currency }: InvoiceSummary
   };
 }
 
-export function notArrivedNotification({ number, due, currency }: InvoiceSummary): BookingNotification {
+export function notArrivedNotification({ number, due, currency }: InvoiceSummary): PartyNotification {
   const amount = sayMoney(due, currency);
   return {
     kind: 'payment',
@@ -160,12 +160,12 @@ export function notArrivedNotification({ number, due, currency }: InvoiceSummary
   };
 }
 
-export function overdueNotification(invoice: InvoiceSummary, recipient: Role): BookingNotification {
+export function overdueNotification(invoice: InvoiceSummary, recipient: Role): PartyNotification {
   const word = invoice.saidPaidAt ? wordUnconfirmed : wordOverdue;
   return { kind: 'invoice', wording: word(invoice, sayMoney(invoice.due, invoice.currency))[recipient] };
 }
 
-type ToEach = Record<Role, BookingNotification['wording']>;
+type ToEach = Record<Role, PartyNotification['wording']>;
 
 function wordOverdue({ number, dueDate }: InvoiceSummary, amount: Translated): ToEach {
   const day = sayDay(dueDate);

@@ -3,7 +3,7 @@ import type { Invoice } from '@tradesman/contract/api/invoices';
 import type { Role } from '@tradesman/contract/rules/roles';
 import type { Trx } from '../../db/schema';
 import { takeUse } from '../../http/rate-limit';
-import { notificationFor, type BookingNotification } from '../jobs/bookings/notify-party';
+import { notificationFor, type PartyNotification } from '../jobs/bookings/notify-party';
 import { selectJobs, type StoredJob } from '../jobs/read-jobs';
 import { dropSupersededAlerts, notify, sendStreamEvent, type NewNotification } from '../notifications/notify';
 
@@ -16,7 +16,7 @@ export function aboutInvoice(
   job: StoredJob,
   invoice: About,
   recipient: Role,
-  news: BookingNotification,
+  news: PartyNotification,
 ): NewNotification {
   const topic = `invoice ${invoice.id}`;
   const terms = { invoiceId: invoice.id, topic, supersedes: [topic] };
@@ -28,7 +28,7 @@ export async function tell(
   trx: Trx,
   recipient: Role,
   invoice: About,
-  news: BookingNotification,
+  news: PartyNotification,
   now: Date,
 ): Promise<void> {
   await notify(trx, [aboutInvoice(await readJob(trx, invoice), invoice, recipient, news)], now);
@@ -39,7 +39,7 @@ export async function tellSparingly(
   trx: Trx,
   recipient: Role,
   invoice: About,
-  news: BookingNotification,
+  news: PartyNotification,
   now: Date,
 ): Promise<void> {
   const job = await readJob(trx, invoice);

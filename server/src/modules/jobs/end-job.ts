@@ -6,7 +6,7 @@ import type { Trx } from '../../db/schema';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
 import { applyTransition } from './bookings/apply-transition';
-import { notifyParty, type BookingNotification } from './bookings/notify-party';
+import { notifyParty, type PartyNotification } from './bookings/notify-party';
 import { changeJob } from './change-job';
 import { CLOSED, DECLINED, OFFER_CLOSED } from './enquiries/enquiry-notifications';
 import { settleEnquiry } from './enquiries/write-enquiries';
@@ -71,7 +71,7 @@ export async function closeJob(
 }
 
 /** A job with a visit may still have a bill or a problem to settle, so the end of an offer is not the end of the job. */
-function newsOfClosing(job: LoadedJob): BookingNotification {
+function newsOfClosing(job: LoadedJob): PartyNotification {
   const wasOnlyAnOffer = job.enquiry?.status !== 'open' && !awaitsDates(job);
   const hasVisit = job.bookings.some(({ status }) => DIARY_STATUSES.includes(status));
   return wasOnlyAnOffer && hasVisit ? OFFER_CLOSED : CLOSED;

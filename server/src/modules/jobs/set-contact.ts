@@ -3,13 +3,13 @@ import { isOwnJob } from '@tradesman/contract/rules/booking-state';
 import { isStillToDo } from '@tradesman/contract/rules/job-days';
 import { ApiError } from '../../http/api-error';
 import type { Call } from '../../http/route';
-import { notifyParty, type BookingNotification } from './bookings/notify-party';
+import { notifyParty, type PartyNotification } from './bookings/notify-party';
 import { changeJob } from './change-job';
 import { storedContact } from './describe-job';
 import { readWholeJob } from './read-whole-job';
 
 // It names nobody at the door, since an inbox outlasts the time for which they are shared.
-const CONTACT_CHANGED: BookingNotification = {
+const CONTACT_CHANGED: PartyNotification = {
   kind: 'status_change',
   subkind: 'door_changed',
   topic: 'contact',

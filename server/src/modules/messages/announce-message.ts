@@ -2,14 +2,14 @@ import { MINUTE, shift } from '@tradesman/contract/rules/durations';
 import type { Role } from '@tradesman/contract/rules/roles';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/schema';
-import { notificationFor, type BookingNotification } from '../jobs/bookings/notify-party';
+import { notificationFor, type PartyNotification } from '../jobs/bookings/notify-party';
 import type { StoredJob } from '../jobs/read-jobs';
 import { sendStreamEvent, notify } from '../notifications/notify';
 
 const ONE_ALERT_EVERY = 10 * MINUTE;
 
 // The message's text is left out, since it often holds an address or a door code.
-const NEW_MESSAGE: BookingNotification = {
+const NEW_MESSAGE: PartyNotification = {
   kind: 'message',
   wording: {
     en: [({ who }) => `${who} sent you a message`, ({ job }) => `It is about ${job}. Open it to reply.`],

@@ -1,6 +1,6 @@
-import type { BookingNotification } from '../jobs/bookings/notify-party';
+import type { PartyNotification } from '../jobs/bookings/notify-party';
 
-export const REVIEWED: BookingNotification = {
+export const REVIEWED: PartyNotification = {
   kind: 'review',
   wording: {
     en: [({ who }) => `${who} left you a review`, ({ job }) => `See what they thought of ${job}.`],
@@ -8,7 +8,7 @@ export const REVIEWED: BookingNotification = {
   },
 };
 
-export const REPLACED: BookingNotification = {
+export const REPLACED: PartyNotification = {
   kind: 'review',
   wording: {
     en: [({ who }) => `${who} updated their review`, ({ job }) => `See what they now think of ${job}.`],
@@ -16,7 +16,7 @@ export const REPLACED: BookingNotification = {
   },
 };
 
-export const REPLIED: BookingNotification = {
+export const REPLIED: PartyNotification = {
   kind: 'review',
   wording: {
     en: [({ who }) => `${who} replied to your review`, ({ job }) => `Read what they said about ${job}.`],

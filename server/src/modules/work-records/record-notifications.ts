@@ -1,7 +1,7 @@
-import type { BookingNotification } from '../jobs/bookings/notify-party';
+import type { PartyNotification } from '../jobs/bookings/notify-party';
 
 // The note is left out, since it may hold an address or a code.
-export const WORK_RECORDED: BookingNotification = {
+export const WORK_RECORDED: PartyNotification = {
   kind: 'work_record',
   // So that undoing Complete drops its alert.
   topic: 'status',
@@ -11,7 +11,7 @@ export const WORK_RECORDED: BookingNotification = {
   },
 };
 
-export const BOOK_AGAIN: BookingNotification = {
+export const BOOK_AGAIN: PartyNotification = {
   kind: 'due_again',
   wording: {
     en: [({ job }) => `Time to book ${job} again`, ({ who }) => `${who} did it last: choose a free time.`],
@@ -22,7 +22,7 @@ export const BOOK_AGAIN: BookingNotification = {
   },
 };
 
-export const BOOK_SOMEONE_ELSE: BookingNotification = {
+export const BOOK_SOMEONE_ELSE: PartyNotification = {
   kind: 'due_again',
   wording: {
     en: [BOOK_AGAIN.wording.en[0], () => 'See who can do it near you.'],
@@ -30,7 +30,7 @@ export const BOOK_SOMEONE_ELSE: BookingNotification = {
   },
 };
 
-export const ADD_OWN_JOB_AGAIN: BookingNotification = {
+export const ADD_OWN_JOB_AGAIN: PartyNotification = {
   kind: 'due_again',
   wording: {
     en: [({ who }) => `${who} is due another visit`, ({ job }) => `Add ${job} to your diary.`],

@@ -24,7 +24,7 @@ type Say = (facts: Facts) => string;
 /** The title says who did what. The body says which job, and what to do next. */
 export type Wording = Translated<[title: string | Say, body: Say]>;
 
-export interface BookingNotification
+export interface PartyNotification
   extends AlertTerms, Pick<NewNotification, 'kind' | 'subkind' | 'invoiceId'> {
   wording: Wording;
 }
@@ -43,7 +43,7 @@ const NAMED_JOB: Translated<(service: string) => string> = {
 export function notificationFor(
   about: StoredJob | (StoredJob & Pick<StoredBooking, 'id' | 'slotStart'>),
   recipient: Role,
-  { wording, ...terms }: BookingNotification,
+  { wording, ...terms }: PartyNotification,
 ): NewNotification {
   const { id: userId, language } = about[recipient];
   const other = otherParty(recipient);
@@ -86,7 +86,7 @@ export function notifyParty(
   trx: Trx,
   about: StoredBooking | StoredJob,
   recipient: Role,
-  notification: BookingNotification,
+  notification: PartyNotification,
   now: Date,
 ): Promise<void> {
   return notify(trx, [notificationFor(about, recipient, notification)], now);

@@ -5,7 +5,7 @@ import { shift } from '@tradesman/contract/rules/durations';
 import type { Role } from '@tradesman/contract/rules/roles';
 import type { Translated } from '@tradesman/contract/text/language';
 import type { AlertTerms } from '../../notifications/notify';
-import { followedBy, VISIT_TOPICS, type BookingNotification } from './notify-party';
+import { followedBy, VISIT_TOPICS, type PartyNotification } from './notify-party';
 import type { StoredBooking } from './read-bookings';
 import { showBooking } from './show-booking';
 import {
@@ -50,7 +50,7 @@ export function statusNotification(
   event: Told,
   recipient: Role,
   laterVisits = 0,
-): BookingNotification {
+): PartyNotification {
   const occasion = occasionOf(booking, event, recipient);
   const news = tellOf(occasion);
   const wording = followedBy(
@@ -65,11 +65,11 @@ export function statusNotification(
 export function confirmedAtOnceNotification(
   { slotEnd }: StoredBooking,
   recipient: Role,
-): BookingNotification {
+): PartyNotification {
   return { ...tellOf(recipient === 'tradesperson' ? 'confirmed_at_once' : 'confirmed'), alertUntil: slotEnd };
 }
 
-function tellOf(occasion: Occasion): BookingNotification {
+function tellOf(occasion: Occasion): PartyNotification {
   const [kind, subkind] = KINDS[occasion];
   return { kind, subkind, topic: 'status', wording: STATUS_WORDING[occasion] };
 }

@@ -1,4 +1,4 @@
-import type { BookingNotification } from '../bookings/notify-party';
+import type { PartyNotification } from '../bookings/notify-party';
 import type { StoredEnquiry } from '../load-jobs';
 
 /** The topics of the alerts that take a job's enquiry or quote to be open. */
@@ -6,7 +6,7 @@ const OPEN_TOPICS = ['enquiry', 'quote', 'visit_offer'];
 
 const ENDED = { kind: 'enquiry', supersedes: OPEN_TOPICS } as const;
 
-export function newEnquiryNotification({ urgent, lapsesAt }: StoredEnquiry): BookingNotification {
+export function newEnquiryNotification({ urgent, lapsesAt }: StoredEnquiry): PartyNotification {
   return {
     kind: 'enquiry',
     topic: 'enquiry',
@@ -31,7 +31,7 @@ export function newEnquiryNotification({ urgent, lapsesAt }: StoredEnquiry): Boo
   };
 }
 
-export const STILL_UNANSWERED: BookingNotification = {
+export const STILL_UNANSWERED: PartyNotification = {
   kind: 'enquiry',
   topic: 'enquiry',
   supersedes: ['enquiry'],
@@ -41,7 +41,7 @@ export const STILL_UNANSWERED: BookingNotification = {
   },
 };
 
-export const DECLINED: BookingNotification = {
+export const DECLINED: PartyNotification = {
   ...ENDED,
   subkind: 'declined',
   wording: {
@@ -51,7 +51,7 @@ export const DECLINED: BookingNotification = {
 };
 
 // The same for a block, a deletion and the choice of someone else, so that it gives none of them away.
-export const CLOSED: BookingNotification = {
+export const CLOSED: PartyNotification = {
   ...ENDED,
   subkind: 'withdrawn',
   wording: {
@@ -60,7 +60,7 @@ export const CLOSED: BookingNotification = {
   },
 };
 
-export const OFFER_CLOSED: BookingNotification = {
+export const OFFER_CLOSED: PartyNotification = {
   ...CLOSED,
   kind: 'quote',
   wording: {
@@ -69,7 +69,7 @@ export const OFFER_CLOSED: BookingNotification = {
   },
 };
 
-export const LAPSED: BookingNotification = {
+export const LAPSED: PartyNotification = {
   ...ENDED,
   subkind: 'expired',
   wording: {

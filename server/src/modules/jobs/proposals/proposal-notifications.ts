@@ -2,7 +2,7 @@ import { sayMoney } from '@tradesman/contract/rules/money';
 import type { Language, Translated } from '@tradesman/contract/text/language';
 import { sayWhen } from '../../../time/say-when';
 import type { AlertTerms } from '../../notifications/notify';
-import { VISIT_TOPICS, type BookingNotification, type Wording } from '../bookings/notify-party';
+import { VISIT_TOPICS, type PartyNotification, type Wording } from '../bookings/notify-party';
 import type { StoredBooking, StoredProposal } from '../bookings/read-bookings';
 
 const TERMS: Translated<{ time: string; price: string; and: string }> = {
@@ -60,7 +60,7 @@ export function proposalNotification(
   outcome: Outcome,
   proposal: StoredProposal,
   booking: StoredBooking,
-): BookingNotification {
+): PartyNotification {
   const terms = { en: sayTerms(proposal, booking, 'en'), fr: sayTerms(proposal, booking, 'fr') };
   return {
     kind: 'proposal',
@@ -70,7 +70,7 @@ export function proposalNotification(
   };
 }
 
-export function slotGoneNotification(proposal: StoredProposal): BookingNotification {
+export function slotGoneNotification(proposal: StoredProposal): PartyNotification {
   return {
     kind: 'proposal',
     subkind: 'expired',

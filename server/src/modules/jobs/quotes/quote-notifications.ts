@@ -3,7 +3,7 @@ import { sayMoney } from '@tradesman/contract/rules/money';
 import { totalsOf } from '@tradesman/contract/rules/totals';
 import type { Language, Translated } from '@tradesman/contract/text/language';
 import { sayWhen } from '../../../time/say-when';
-import { followedBy, type BookingNotification, type Wording } from '../bookings/notify-party';
+import { followedBy, type PartyNotification, type Wording } from '../bookings/notify-party';
 import type { LoadedJob } from '../load-jobs';
 import { leavesDatesToAgree } from './accept-quote';
 import type { StoredQuote } from './read-quotes';
@@ -63,7 +63,7 @@ const TERMS: Translated<{ with: string; visits: (count: number, when: string) =>
   },
 };
 
-export function newQuoteNotification(quote: StoredQuote, job: LoadedJob): BookingNotification {
+export function newQuoteNotification(quote: StoredQuote, job: LoadedJob): PartyNotification {
   const urgent = isUrgentCall(job);
   return {
     ...whileOpen(quote),
@@ -73,7 +73,7 @@ export function newQuoteNotification(quote: StoredQuote, job: LoadedJob): Bookin
   };
 }
 
-export function endingSoonNotification(quote: StoredQuote, job: LoadedJob): BookingNotification {
+export function endingSoonNotification(quote: StoredQuote, job: LoadedJob): PartyNotification {
   return { ...whileOpen(quote), wording: word(ENDING_SOON, quote, job) };
 }
 
@@ -81,7 +81,7 @@ export function answerNotification(
   answer: QuoteAnswer,
   quote: StoredQuote,
   job: LoadedJob,
-): BookingNotification {
+): PartyNotification {
   const urgent = isUrgentCall(job) && answer === 'accepted';
   const wording = (urgent && wordUrgentAcceptance(quote, job)) || word(ANSWERED[answer], quote, job);
   const needsDates = answer === 'accepted' && leavesDatesToAgree(job, quote);
@@ -94,7 +94,7 @@ export function answerNotification(
   };
 }
 
-export const NEW_DATES_ASKED: BookingNotification = {
+export const NEW_DATES_ASKED: PartyNotification = {
   kind: 'quote',
   topic: 'enquiry',
   wording: {
@@ -103,7 +103,7 @@ export const NEW_DATES_ASKED: BookingNotification = {
   },
 };
 
-function whileOpen(quote: StoredQuote): Omit<BookingNotification, 'wording'> {
+function whileOpen(quote: StoredQuote): Omit<PartyNotification, 'wording'> {
   const topic = topicOf(quote);
   return { kind: 'quote', topic, supersedes: ['enquiry', topic], alertUntil: quote.expiresAt };
 }

@@ -1,6 +1,6 @@
 import { MINUTE, shift } from '@tradesman/contract/rules/durations';
 import type { Translated } from '@tradesman/contract/text/language';
-import type { BookingNotification, Wording } from '../bookings/notify-party';
+import type { PartyNotification, Wording } from '../bookings/notify-party';
 import type { StoredBooking } from '../bookings/read-bookings';
 import { localExpected } from './show-arrival';
 
@@ -9,7 +9,7 @@ export const NOT_AWAITED: Translated = {
   fr: 'Ce n’est possible que pour une intervention confirmée, non commencée et prévue dans les 24 heures.',
 };
 
-export const ON_MY_WAY: BookingNotification = {
+export const ON_MY_WAY: PartyNotification = {
   kind: 'on_my_way',
   topic: 'on_my_way',
   wording: {
@@ -46,7 +46,7 @@ const expectedAt = (time: string): Wording => ({
   ],
 });
 
-export function delayNotification(booking: StoredBooking): BookingNotification {
+export function delayNotification(booking: StoredBooking): PartyNotification {
   const wording = booking.delayMinutes > 0 ? expectedAt(localExpected(booking).slice(11, 16)) : BACK_ON_TIME;
   const alertUntil = shift(booking.slotStart, booking.delayMinutes * MINUTE);
   return { kind: 'running_late', wording, alertUntil, topic: 'running_late', supersedes: ['running_late'] };
