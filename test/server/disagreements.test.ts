@@ -70,7 +70,8 @@ describe('a slip', () => {
 describe('a no-show', () => {
   test('is reported once, however often its key is sent', async () => {
     const { customer, plumber, path, dispute } = await visit();
-    const report = (key: string) => customer.send('POST', `${path}/no-show`, undefined, { 'idempotency-key': key });
+    const report = (key: string) =>
+      customer.send('POST', `${path}/no-show`, undefined, { 'idempotency-key': key });
     at(SLOT_END);
     const [first, second] = await Promise.all([report('once'), report('once')]);
     expect([first.status, second.status, second.body]).toEqual([201, 201, first.body]);

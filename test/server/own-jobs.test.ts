@@ -199,7 +199,9 @@ test('when a client deletes their account, the tradesperson is told in time to k
 
 test('a job that goes to another client takes neither the first one’s link nor their name', async () => {
   const plumber = await newTradesperson(server);
-  const [first, next] = await Promise.all(['Ottoline Frayne', 'Ann Cole'].map((name) => plumber.post('/me/clients', { name })));
+  const [first, next] = await Promise.all(
+    ['Ottoline Frayne', 'Ann Cole'].map((name) => plumber.post('/me/clients', { name })),
+  );
   const job = await newOwnJob(plumber, { clientId: first.id, title: 'Ottoline’s tap' });
   const url = await linkOf(plumber, job.id);
   await server.travelTo('2027-01-12T12:00Z');

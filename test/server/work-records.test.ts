@@ -177,7 +177,8 @@ test('a suspended account, which can book nothing, is not reminded', async () =>
   await save({ dueAgainMonths: 1 });
   await save({ dueAgainMonths: 1 }, (await ownJobDone()).id);
   const operator = await newOperator(server);
-  for (const { id } of [customer, pro]) await operator.put(`/operator/accounts/${id}/suspension`, { reason: 'Abuse.' });
+  for (const { id } of [customer, pro])
+    await operator.put(`/operator/accounts/${id}/suspension`, { reason: 'Abuse.' });
   await server.travelTo(REMINDER_TIME);
   for (const person of [customer, pro]) expect(await told(person, 'due_again')).toEqual([]);
 });

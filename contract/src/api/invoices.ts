@@ -40,7 +40,6 @@ const invoice = listedInvoice.extend({
   note: z.string().nullable(),
   language: z.enum(LANGUAGES).describe('Of its PDF.'),
   workedOn: dateOut.nullable().describe('The day of the last visit that it bills. A deposit has none.'),
-  clientId: z.string(),
   customerId: z.string().nullable(),
   tradespersonId: z.string(),
   seller,

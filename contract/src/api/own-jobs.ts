@@ -111,7 +111,12 @@ export const ownJobsApi = {
     access: 'tradesperson',
     rateLimit: { max: 600, seconds: 3600 },
     params: idParam,
-    body: ownJobDetails.extend({ clientId: id.describe('It cannot change once the job has a quote, an invoice or a work record.') }).partial().check(wholePosition),
+    body: ownJobDetails
+      .extend({
+        clientId: id.describe('It cannot change once the job has a quote, an invoice or a work record.'),
+      })
+      .partial()
+      .check(wholePosition),
     response: job,
   },
   addVisit: {

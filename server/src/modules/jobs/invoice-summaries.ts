@@ -6,7 +6,7 @@ import type { Db, Tables } from '../../db/schema';
 
 // prettier-ignore
 export const INVOICE_SUMMARY_COLUMNS = [
-  'id', 'jobId', 'clientId', 'kind', 'number', 'counterpartId', 'deposit', 'whileFrozen', 'currency', 'pricesIncludeTax',
+  'id', 'jobId', 'kind', 'number', 'counterpartId', 'deposit', 'whileFrozen', 'currency', 'pricesIncludeTax',
   'net', 'tax', 'total', 'taxes', 'paid', 'due', 'issuedOn', 'dueDate', 'overdueAt', 'saidPaidAt', 'updatedAt',
 ] as const;
 

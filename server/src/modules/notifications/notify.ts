@@ -88,7 +88,11 @@ export async function notify(trx: Trx, notifications: NewNotification[], now: Da
 }
 
 export async function wasNotified(trx: Trx, onceKey: string): Promise<boolean> {
-  return !!(await trx.selectFrom('notifications').select('id').where('onceKey', '=', onceKey).executeTakeFirst());
+  return !!(await trx
+    .selectFrom('notifications')
+    .select('id')
+    .where('onceKey', '=', onceKey)
+    .executeTakeFirst());
 }
 
 function fullTopic({ bookingId, jobId, userId }: NewNotification, topic: string): string {

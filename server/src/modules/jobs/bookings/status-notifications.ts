@@ -62,10 +62,7 @@ export function statusNotification(
 }
 
 /** The booking is new, so it has no earlier alerts to supersede. */
-export function confirmedAtOnceNotification(
-  { slotEnd }: StoredBooking,
-  recipient: Role,
-): PartyNotification {
+export function confirmedAtOnceNotification({ slotEnd }: StoredBooking, recipient: Role): PartyNotification {
   return { ...tellOf(recipient === 'tradesperson' ? 'confirmed_at_once' : 'confirmed'), alertUntil: slotEnd };
 }
 
