@@ -72,6 +72,10 @@ const withAPage: Situation = async (customer, { id }) => ({
 /** For the endpoints that need more than the scene holds before they accept a request. */
 export const SITUATIONS: Record<string, Situation> = {
   'POST /auth/signup': async ({ email }) => ({ email: `another-${email}` }),
+  'PUT /me/email': async (caller) => ({ caller, email: `another-${caller.email}` }),
+  'POST /auth/email/resend': async (caller) => ({ caller }),
+  'POST /bookings': async (caller, { id, serviceId }) => ({ caller, tradespersonId: id, serviceId }),
+  'POST /enquiries': async (caller, { id }) => ({ caller, tradespersonIds: [id] }),
   'POST /auth/email/confirm': mailed,
   'GET /unsubscribe/:key': mailed,
   'POST /unsubscribe/:key': mailed,
