@@ -1,4 +1,4 @@
-import { execSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { createHash, randomBytes, X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
@@ -17,9 +17,8 @@ export type Site = Awaited<ReturnType<typeof prepareSite>>;
 
 export const SERVER_FOLDER = fileURLToPath(new URL('../../server', import.meta.url));
 
-/** What an operator has ready: the server built, a certificate, a mail server, and an empty database with its owner. */
+/** What an operator has ready: a certificate, a mail server, and an empty database with its owner. */
 export async function prepareSite() {
-  execSync('npm run build', { cwd: SERVER_FOLDER });
   const folder = await mkdtemp(join(tmpdir(), 'tradesman-'));
   const [certificate, database, smtp, port] = await Promise.all([
     writeCertificate(folder, 'site'),
@@ -52,7 +51,7 @@ export async function prepareSite() {
   };
 }
 
-/** Runs what `npm start` runs, with these settings and no others. The web app must be in app/dist. */
+/** Runs what `npm start` runs, with these settings and no others. `npm run build` comes first. */
 export function runProductionServer(settings: Record<string, string | undefined>) {
   const child = spawn(process.execPath, [join(SERVER_FOLDER, 'dist/main.js')], { env: settings });
   const exitCode = once(child, 'close').then(([code]) => code as number | null);
