@@ -126,9 +126,12 @@ test('a declined job goes to its own trade without retyping, and opens the servi
     photoUrls: [await uploadPhoto(customer)],
     flat: '2B',
   });
-  await handyman.patch(`/bookings/${id}/status`, { status: 'declined' });
-
   const page = await openApp(customer, `/booking/${id}`);
+  await press(page, 'Cancel booking');
+  await expect(button(page, 'Yes, cancel it')).toBeVisible();
+  await handyman.patch(`/bookings/${id}/status`, { status: 'declined' });
+  await expect(button(page, 'Yes, cancel it')).toBeHidden();
+
   await press(page, 'Send to someone else');
   await expect(button(page, /^Canal Repairs.*Réparation de fuite/)).toBeVisible();
   await expect(button(page.getByRole('main'), /^(Volta|Marais Plumbing)/)).toHaveCount(0);

@@ -10,6 +10,7 @@ import { useUser } from '../../data/session';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Outcome } from '../../ui/outcome';
 import { useCloseGuard } from '../../ui/use-close-guard';
+import { useCloseWhen } from '../../ui/use-close-when';
 import { ReasonField } from './reason-field';
 
 /** A customer who cancels a job that they are still asking about only stops asking that one person. */
@@ -31,11 +32,12 @@ export function EndJobSheet({ job, ending, onClose }: EndJobSheetProps): ReactNo
   const name = job[otherParty(useUser().role)].displayName;
   const [wording] = useState(wordingOfEnding(job, ending));
   const [reason, setReason] = useState('');
-  const { mutate, error, isPending, isSuccess } = useJobChange(jobsApi.end, {
+  const { mutate, error, isIdle, isPending, isSuccess } = useJobChange(jobsApi.end, {
     jobId: job.id,
     hasWorked: ({ endings, enquiry }) =>
       ending === 'declined' ? enquiry?.status === ending : !endings.includes(ending),
   });
+  useCloseWhen(isIdle && !job.endings.includes(ending), onClose);
   const guard = useCloseGuard(!isSuccess && reason.trim() !== '', onClose);
   const reasonFault =
     failedWith(error, 'reason_required', 'invalid') && (error.fields.reason ?? error.message);

@@ -14,6 +14,7 @@ import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { useCloseGuard } from '../../../ui/use-close-guard';
+import { useCloseWhen } from '../../../ui/use-close-when';
 import { ReasonField } from '../reason-field';
 import { partEndedBy } from '../visits/part-ended';
 import { useJobEndings } from '../visits/use-series-actions';
@@ -45,13 +46,14 @@ function wordingOf({ event, to }: Offer, isOwn: boolean, hasBegun: boolean): Wor
   return event === 'was_there' && to !== 'cancelled' ? 'wasThereAndWorked' : (event as Wording);
 }
 
-export function ActionSheet({
-  offer,
-  booking,
-  unfinished,
-  clash,
-  onClose,
-}: Question & { onClose: () => void }): ReactNode {
+interface ActionSheetProps extends Question {
+  /** Whether the booking, as it is now, still allows this. */
+  isOffered: boolean;
+  onClose: () => void;
+}
+
+export function ActionSheet(props: ActionSheetProps): ReactNode {
+  const { offer, booking, unfinished, clash, isOffered, onClose } = props;
   const { t } = useTranslation(['actions', 'availability', 'bookings', 'visits']);
   const now = useNow();
   const online = useOnline();
@@ -60,6 +62,7 @@ export function ActionSheet({
   const [reason, setReason] = useState('');
   const guard = useCloseGuard(!answer && reason.trim() !== '', onClose);
   const wholeJob = useJobEndings(booking, onClose);
+  useCloseWhen(!isOffered && !isPending && !answer && !error && !wholeJob.sheet, onClose);
   if (wholeJob.sheet) return wholeJob.sheet;
 
   const { ask, event, to } = offer;

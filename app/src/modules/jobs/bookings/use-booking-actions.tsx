@@ -70,9 +70,14 @@ export function useBookingActions(booking: Booking): BookingActions {
     disabled: !online || isSettling || hasJustSetOff || (isSending && pressed !== offer.event),
     onPress: () => press(offer),
   });
+  const open = Object.fromEntries(
+    offersFor(booking, role, now).map((offer) => [offer.event, toAction(offer)]),
+  );
   return {
-    open: Object.fromEntries(offersFor(booking, role, now).map((offer) => [offer.event, toAction(offer)])),
+    open,
     isSettling,
-    question: asked && <ActionSheet {...asked} onClose={() => setAsked(undefined)} />,
+    question: asked && (
+      <ActionSheet {...asked} isOffered={asked.offer.event in open} onClose={() => setAsked(undefined)} />
+    ),
   };
 }

@@ -113,7 +113,9 @@ export function OffersScreen({
       )}
       {phase === 'waiting' && <Meanwhile trade={trade} description={description} />}
       {accepting && <AcceptOfferSheet {...accepting} onClose={() => setAccepting(undefined)} />}
-      {closing && <CloseEnquirySheet urgent id={id} onClose={() => setClosing(false)} />}
+      {closing && (
+        <CloseEnquirySheet urgent id={id} isOpen={phase === 'waiting'} onClose={() => setClosing(false)} />
+      )}
       {visit && !accepting && <Redirect href={`/booking/${visit.id}`} />}
     </Screen>
   );

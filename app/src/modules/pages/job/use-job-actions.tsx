@@ -29,8 +29,9 @@ export function useJobActions(job: Job, asked: Job[]): JobActions {
   const { t } = useTranslation('enquiries');
   const { role } = useUser();
   const online = useOnline();
-  const [sheet, setSheet] = useState<ReactNode>();
-  const close = (): void => setSheet(null);
+  const [askedEnding, askEnding] = useState<JobEnding>();
+  const [closingId, setClosingId] = useState<string>();
+  const openId = asked.find(({ enquiry }) => enquiry?.status === 'open')?.enquiry?.id;
 
   function ending(status: JobEnding): MenuAction {
     const wording = wordingOfEnding(job, status);
@@ -39,13 +40,12 @@ export function useJobActions(job: Job, asked: Job[]): JobActions {
       icon: status === 'completed' ? CheckCheck : X,
       danger: status !== 'completed',
       disabled: !online,
-      onPress: () => setSheet(<EndJobSheet job={job} ending={status} onClose={close} />),
+      onPress: () => askEnding(status),
     };
   }
   const endings = job.endings.map(ending);
 
   function ofCustomer(): Omit<JobActions, 'sheet'> {
-    const openId = asked.find(({ enquiry }) => enquiry?.status === 'open')?.enquiry?.id;
     const cameToNothing =
       asked.length > 0 && asked.every((each) => ['declined', 'closed', 'lapsed'].includes(stageOf(each)));
     const askAgain = {
@@ -57,7 +57,7 @@ export function useJobActions(job: Job, asked: Job[]): JobActions {
       label: t('close.action'),
       icon: X,
       disabled: !online,
-      onPress: () => setSheet(<CloseEnquirySheet id={id} onClose={close} />),
+      onPress: () => setClosingId(id),
     });
     return {
       main: cameToNothing ? [askAgain] : [],
@@ -91,5 +91,12 @@ export function useJobActions(job: Job, asked: Job[]): JobActions {
     return { main, wayOut, others: rest.filter((action) => ![...main, wayOut].includes(action)) };
   }
 
+  const sheet = askedEnding ? (
+    <EndJobSheet job={job} ending={askedEnding} onClose={() => askEnding(undefined)} />
+  ) : (
+    closingId && (
+      <CloseEnquirySheet id={closingId} isOpen={!!openId} onClose={() => setClosingId(undefined)} />
+    )
+  );
   return { ...(role === 'customer' ? ofCustomer() : ofTradesperson()), sheet };
 }
