@@ -18,14 +18,14 @@ test('what was done goes from the Dashboard to the logbook, which finds it and b
   await press(van, /^Add a note or photos/);
   await field(van, 'Note of the work').fill('The stopcock is behind the fridge.');
   await addPhoto(van);
-  await pick(van, 'radio', '3 months');
+  await pick(van, 'radio', '1 month');
   await press(van, 'Save');
   await expect(button(van, 'Create invoice')).toBeVisible();
 
   const cards = button(home, /^Fix a leak Completed/);
   await expect(cards).toHaveText([/stopcock/, /Marais Plumbing/]);
   await expect(button(home, '1 photo')).toBeVisible();
-  await expect(button(home, 'Fix a leak is due in April')).toBeVisible();
+  await expect(button(home, 'Fix a leak is due in February')).toBeVisible();
   await expectAccessible(home);
 
   // Beside Leave review and Book again, the card has room for one more button.

@@ -203,6 +203,14 @@ test('other work, another address and a request that fell through do not count a
   expect((await pro.send('PUT', `/jobs/${done.jobId}/work-record/reminder`, { on: false })).status).toBe(404);
 });
 
+test('the logbook shows work that is due only from two months before', async () => {
+  await save({ dueAgainMonths: 3 });
+  await server.travelTo('2027-02-06T12:00Z');
+  expect(await dueFor(customer)).toEqual([]);
+  await server.travelTo('2027-02-09T12:00Z');
+  expect(await dueFor(customer)).toMatchObject([{ date: '2027-04-11' }]);
+});
+
 test('an own job reminds the tradesperson, until they forget the client', async () => {
   const [job, url] = [await ownJobDone(), await uploadPhoto(pro)];
   await save({ dueAgainMonths: 1 });

@@ -13,8 +13,8 @@ import { isAtAddressAndOfTrade } from './filters';
 import { homeOf, readHomes } from './read-homes';
 
 const SORT_KEY = z.tuple([date, z.int()]);
-// A yearly job shows from the day that it is done.
-const DAYS_SHOWN_AHEAD = 400;
+// Two months are enough to find a time. Until then, only the job's own page says when it is due.
+const DAYS_SHOWN_AHEAD = 62;
 const DAYS_SHOWN_AFTERWARDS = 180;
 const READ_AT_ONCE = 50;
 
