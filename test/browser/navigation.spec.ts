@@ -9,7 +9,7 @@ test('an unknown link offers the way back, and a token that the server refuses w
 }) => {
   const customer = await newCustomer(server);
   const page = await openApp(customer, '/nowhere');
-  await expect(shown(page, 'Page not found')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Page not found', level: 1 })).toBeVisible();
   await press(page, 'Back to the start');
   await expect(page.getByRole('tab', { name: 'Search', selected: true })).toBeVisible();
 

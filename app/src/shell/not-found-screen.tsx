@@ -10,6 +10,7 @@ export function NotFoundScreen(): ReactNode {
   return (
     <Screen>
       <EmptyState
+        namesScreen
         icon={Signpost}
         title={t('notFound.title')}
         message={t('notFound.body')}

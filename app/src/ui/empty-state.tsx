@@ -11,11 +11,14 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   tone?: Tone;
+  /** On a screen with no title of its own, this title is the heading. */
+  namesScreen?: boolean;
   /** The next step. */
   action?: { label: string; onPress: () => unknown; busy?: boolean };
 }
 
-export function EmptyState({ icon, title, message, tone = 'primary', action }: EmptyStateProps): ReactNode {
+export function EmptyState(props: EmptyStateProps): ReactNode {
+  const { icon, title, message, tone = 'primary', namesScreen, action } = props;
   const colors = useColors();
   return (
     <Stack align="center" gap={4} padX={6} padY={8}>
@@ -23,7 +26,7 @@ export function EmptyState({ icon, title, message, tone = 'primary', action }: E
         <Icon icon={icon} size="huge" color={tone} />
       </Stack>
       <Stack gap={1} role={tone === 'danger' ? 'alert' : undefined} style={{ alignSelf: 'stretch' }}>
-        <Text variant="heading" level="none" align="center">
+        <Text variant="heading" level={namesScreen ? 1 : 'none'} align="center">
           {title}
         </Text>
         {!!message && (

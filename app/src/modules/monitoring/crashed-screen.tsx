@@ -33,6 +33,7 @@ export function CrashedScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
     <Screen footer={<Button label={t('goHome')} onPress={goHome} />}>
       <Stack grow justify="center">
         <EmptyState
+          namesScreen
           icon={CircleAlert}
           tone="danger"
           title={t('crashed.title')}

@@ -11,6 +11,7 @@ export function GoneScreen(): ReactNode {
   return (
     <Screen back>
       <EmptyState
+        namesScreen
         icon={UserX}
         title={t('gone')}
         action={{ label: t('common:goHome'), onPress: () => router.dismissTo('/') }}
