@@ -35,7 +35,7 @@ test('a lock-out at night: three taps and a sentence to ask, and two taps to ans
   await expect(field(van, 'Hourly rate')).toHaveValue('55.00');
   await field(van, 'Call-out fee').fill('72,50');
   await press(van, 'Start taking calls');
-  await expect(shown(van, 'Until 08:00 · €72.50 call-out')).toBeVisible();
+  await expect(shown(van, 'Until tomorrow, 08:00 · €72.50 call-out')).toBeVisible();
   await pick(van, 'tab', 'Dashboard');
 
   const customersTaps = await countTaps(phone);

@@ -40,6 +40,8 @@ export interface Formats {
   time: (time: string) => string;
   /** Mon 11 Jan, 09:00. Given `now`, it says today or tomorrow where it can. */
   dateAndTime: (localTime: string, now?: Date) => string;
+  /** 18:00 today, and otherwise with its day, so that it is not read as a time that has passed. */
+  comingTime: (localTime: string, now: Date) => string;
   /** Paris time */
   zoneTime: (timezone: string) => string;
   /** 1 h 30 */
@@ -120,6 +122,8 @@ export function createFormats(language: Language, locale: Locale): Formats {
     return today && dateOf(localTime) === addDays(today, 1) ? words.tomorrow : shortDate(localTime);
   }
 
+  const dateAndTime = (localTime: string, now?: Date): string => `${day(localTime, now)}, ${time(localTime)}`;
+
   const zoneTime = (timezone: string): string =>
     words.zoneTime(zoneNameParts(timezone, language).at(-1) ?? timezone);
 
@@ -138,7 +142,9 @@ export function createFormats(language: Language, locale: Locale): Formats {
     nearDate: (localTime, now) => capitalised(day(localTime, now)),
     dateWithYear: dayFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
     time,
-    dateAndTime: (localTime, now) => `${day(localTime, now)}, ${time(localTime)}`,
+    dateAndTime,
+    comingTime: (localTime, now) =>
+      dateOf(localTime) === todayAt(localTime, now) ? time(localTime) : dateAndTime(localTime, now),
     zoneTime,
     duration,
     distance: (km) => `${oneDecimal(km)} km`,

@@ -4,6 +4,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWhileOnCall } from '../../data/on-call';
+import { useNow } from '../../data/session';
 import { dotted, useFormats } from '../../text/formats';
 import { Banner } from '../../ui/banner';
 import { Text } from '../../ui/text';
@@ -19,11 +20,12 @@ interface Person {
 export function OnCallLine({ person, quiet }: { person: Person; quiet?: boolean }): ReactNode {
   const { t } = useTranslation('helpNow');
   const formats = useFormats();
+  const now = useNow();
   const onCall = useWhileOnCall(person.onCall);
   if (!onCall) return null;
   const { localUntil, phone } = onCall;
   const until = dotted(
-    t('onCallUntil', { time: formats.time(localUntil) }),
+    t('onCallUntil', { time: formats.comingTime(localUntil, now) }),
     formats.zoneNote(localUntil, person.timezone),
   );
   const rates = sayRates(onCall, formats);

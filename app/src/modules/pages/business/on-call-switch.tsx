@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../data/connection';
 import { useOwnOnCall, useWhileOnCall } from '../../../data/on-call';
+import { useNow } from '../../../data/session';
 import { keyOf, useSend } from '../../../data/use-endpoint';
 import { useStored } from '../../../data/use-stored';
 import { dotted, useFormats } from '../../../text/formats';
@@ -22,6 +23,7 @@ import { OnCallWarning } from './on-call-warning';
 export function OnCallSwitch({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation('helpNow', { keyPrefix: 'duty' });
   const formats = useFormats();
+  const now = useNow();
   const online = useOnline();
   const client = useQueryClient();
   const query = useOwnOnCall();
@@ -43,7 +45,7 @@ export function OnCallSwitch({ profile }: { profile: Profile }): ReactNode {
   const summary =
     onCall &&
     dotted(
-      t('untilTime', { time: formats.time(onCall.localUntil) }),
+      t('untilTime', { time: formats.comingTime(onCall.localUntil, now) }),
       sayRates({ ...onCall, hourlyRate: null }, formats),
     );
   return (
