@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormats } from '../../../text/formats';
 import { Card } from '../../../ui/card';
+import { Columns } from '../../../ui/columns';
 import { FormTextField } from '../../../ui/form-fields';
 import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/row';
@@ -49,7 +50,7 @@ export function LineFields({ index, isDiscount, takesFocus, onRemove }: LineFiel
           <IconButton icon={X} label={t('remove', { number: index + 1 })} onPress={() => onRemove(index)} />
         )}
       </Row>
-      <Row align="start">
+      <Columns align="start">
         <FormTextField grow {...number} name={`lines.${index}.quantity`} label={t('quantity')} />
         <Stack style={styles.price}>
           <FormTextField
@@ -67,7 +68,7 @@ export function LineFields({ index, isDiscount, takesFocus, onRemove }: LineFiel
             placeholder={formRate}
           />
         )}
-      </Row>
+      </Columns>
       <Text variant="strong" align="right">
         {formats.exactMoney(read ? amountOf(read, currency) : 0, currency)}
       </Text>

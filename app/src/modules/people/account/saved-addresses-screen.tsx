@@ -35,7 +35,7 @@ export function SavedAddressesScreen(): ReactNode {
                   key={address.id}
                   address={address}
                   icon={MapPin}
-                  trailing={
+                  aside={
                     address.isDefault ? <Badge tone="primary" label={t('addresses.default')} /> : undefined
                   }
                   onPress={() => router.push(`/account/address?id=${address.id}`)}
