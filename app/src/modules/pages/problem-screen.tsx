@@ -70,7 +70,7 @@ function Problems({ items, canRaise, job }: JobsProblems & { job: Job | undefine
     <>
       <Banner announce tone={PROBLEM_LOOKS[problem.status].tone} message={sayNextStep(problem)} />
       <ProblemCard problem={problem} />
-      {job && <OpenQuotes job={job} />}
+      {job && problem.status !== 'settled' && <OpenQuotes job={job} />}
       {visits.length > 0 && (
         <Card divided>
           {visits.map((visit) => (
