@@ -8,6 +8,7 @@ import { useSchemaForm } from '../../data/use-schema-form';
 import { ChangeRow } from '../../editing/change-row';
 import { SaveSheet } from '../../editing/save-sheet';
 import { dotted } from '../../text/formats';
+import { spacedPhone } from '../../text/spaced-phone';
 import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form-fields';
 import { ListRow } from '../../ui/list-row';
@@ -24,7 +25,8 @@ interface ContactRowProps {
 
 export function DoorContactRow({ contact, isPast, trailing, onChange }: ContactRowProps): ReactNode {
   const { t } = useTranslation('door', { keyPrefix: 'contact' });
-  const { contactName: name, contactPhone: detail } = contact;
+  const name = contact.contactName;
+  const detail = spacedPhone(contact.contactPhone);
   const coming = name ? t('named', { name }) : t('unnamed');
   const row = { icon: User, title: isPast ? dotted(t('past'), name) : coming, detail };
   return onChange ? <ChangeRow {...row} onPress={onChange} /> : <ListRow {...row} trailing={trailing} />;

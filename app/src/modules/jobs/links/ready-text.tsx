@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../device/device';
 import { asMessage } from '../../../device/share';
 import { dotted } from '../../../text/formats';
+import { spacedPhone } from '../../../text/spaced-phone';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Text } from '../../../ui/text';
@@ -33,7 +34,7 @@ export function ReadyText({ to, text, url, busy }: ReadyTextProps): ReactNode {
     <Card gap={2} label={addressee}>
       {to && (
         <Text variant="smallStrong" color="muted">
-          {dotted(addressee, to.phone !== to.name && to.phone)}
+          {dotted(addressee, to.phone !== to.name && spacedPhone(to.phone))}
         </Text>
       )}
       <Text>{asMessage(message)}</Text>

@@ -9,6 +9,7 @@ import { useWindowDimensions } from 'react-native';
 import { useWithClientPhone } from '../../../data/clients';
 import { useUser } from '../../../data/session';
 import { dotted, useFormats } from '../../../text/formats';
+import { spacedPhone } from '../../../text/spaced-phone';
 import { Card } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { Row } from '../../../ui/row';
@@ -40,7 +41,7 @@ export function OtherParty({ job, rating }: { job: Booking | Job; rating?: strin
             detail={
               isTradesperson
                 ? dotted(rating, formats.trades(job.trades))
-                : dotted(phone, isOwnJob(job) && t('ownJobs:ownClient'))
+                : dotted(spacedPhone(phone), isOwnJob(job) && t('ownJobs:ownClient'))
             }
             trailing={null}
             onPress={deleted ? undefined : () => router.push(theirScreen)}

@@ -13,6 +13,7 @@ import { useSchemaForm } from '../../../data/use-schema-form';
 import { useLikelyCurrency } from '../../../editing/currency-field';
 import { SaveSheet } from '../../../editing/save-sheet';
 import { useFormats } from '../../../text/formats';
+import { spacedPhone } from '../../../text/spaced-phone';
 import { SelectField } from '../../../ui/select-field';
 import { Text } from '../../../ui/text';
 import { RateFields, ratesAsTyped, readRates, typedRates } from '../../people/pro-setup/rate-fields';
@@ -78,7 +79,7 @@ export function OnCallSheet({ onCall, rates, onStarted, onClose }: OnCallSheetPr
         <RateFields />
       </FormProvider>
       <Text variant="small" color="muted">
-        {t('ratesShow')} {phone ? t('phoneShows', { phone }) : t('noPhone')}
+        {t('ratesShow')} {phone ? t('phoneShows', { phone: spacedPhone(phone) }) : t('noPhone')}
       </Text>
     </SaveSheet>
   );

@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { spacedPhone } from '../../../text/spaced-phone';
 import { Card } from '../../../ui/card';
 import { dial } from '../../../ui/dial';
 import { ListRow } from '../../../ui/list-row';
@@ -25,7 +26,7 @@ export function ClientCard({ client }: { client: ClientRecord }): ReactNode {
         <PersonAvatar name={name} photoUrl={photoUrl} size="medium" />
         <Stack gap={0} grow>
           <Text variant="heading">{name}</Text>
-          {!!phone && <Text selectable>{phone}</Text>}
+          {!!phone && <Text selectable>{spacedPhone(phone)}</Text>}
           <Text variant="small" color="muted">
             {t(userId ? 'hasAccount' : 'ownJobs:ownClient')}
           </Text>
@@ -35,7 +36,7 @@ export function ClientCard({ client }: { client: ClientRecord }): ReactNode {
       {!!sharedPhone && sharedPhone !== phone && (
         <ListRow
           icon={Phone}
-          title={sharedPhone}
+          title={spacedPhone(sharedPhone)}
           detail={t('sharedPhone')}
           onPress={() => dial(sharedPhone)}
         />

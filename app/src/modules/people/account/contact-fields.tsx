@@ -7,6 +7,7 @@ import type * as z from 'zod';
 import { useUser } from '../../../data/session';
 import { useOwnQualifications } from '../../../data/tradespeople';
 import { useDevice } from '../../../device/device';
+import { spacedPhone } from '../../../text/spaced-phone';
 import { Banner } from '../../../ui/banner';
 import { FormTextField } from '../../../ui/form-fields';
 import { NameField } from './identity-fields';
@@ -18,7 +19,7 @@ export function useStoredContact(): Contact {
   const { role, displayName, phone } = useUser();
   const { region } = useDevice().locale;
   const isUnnamed = Object.values(UNNAMED[role]).includes(displayName);
-  return { displayName: isUnnamed ? '' : displayName, phone, region };
+  return { displayName: isUnnamed ? '' : displayName, phone: spacedPhone(phone), region };
 }
 
 /** For a form whose schema includes `contactSchema`. */

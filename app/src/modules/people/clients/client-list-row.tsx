@@ -2,6 +2,7 @@ import type { Client } from '@tradesman/contract/api/clients';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dotted } from '../../../text/formats';
+import { spacedPhone } from '../../../text/spaced-phone';
 import { ListRow } from '../../../ui/list-row';
 import { PersonAvatar } from '../../photos/person-avatar';
 
@@ -18,7 +19,12 @@ export function ClientListRow({ client, onPress }: ClientListRowProps): ReactNod
       strong
       leading={<PersonAvatar name={name} photoUrl={photoUrl} size="small" />}
       title={name}
-      detail={dotted(trusted && t('trusted.label'), userId && t('hasAccount'), addressLine, phone ?? email)}
+      detail={dotted(
+        trusted && t('trusted.label'),
+        userId && t('hasAccount'),
+        addressLine,
+        spacedPhone(phone) ?? email,
+      )}
       onPress={() => onPress(client)}
     />
   );

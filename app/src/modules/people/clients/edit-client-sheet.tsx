@@ -4,6 +4,7 @@ import { useEditClient } from '../../../data/clients';
 import { SHOWS_OWN_ERRORS } from '../../../data/use-endpoint';
 import { useSchemaForm } from '../../../data/use-schema-form';
 import { SaveSheet } from '../../../editing/save-sheet';
+import { spacedPhone } from '../../../text/spaced-phone';
 import { ClientField, clientForm, type ClientFieldName } from './client-fields';
 
 interface EditClientSheetProps {
@@ -15,6 +16,7 @@ interface EditClientSheetProps {
 export function EditClientSheet({ client, fields, onClose }: EditClientSheetProps): ReactNode {
   const { control, formState, submitTo } = useSchemaForm(clientForm, {
     ...client,
+    phone: spacedPhone(client.phone),
     email: client.email ?? '',
   });
   const { dirtyFields } = formState;

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { dotted } from '../../../text/formats';
+import { spacedPhone } from '../../../text/spaced-phone';
 import { SCROLLER_TAB_INDEX } from '../../../ui/browser-keys';
 import { Button } from '../../../ui/button';
 import { Divider } from '../../../ui/divider';
@@ -38,7 +39,7 @@ export function PeopleToAdd({ header, people, leftOut, onChange }: PeopleToAddPr
           role="checkbox"
           aria-checked={!leftOut.has(row)}
           title={name}
-          detail={dotted(phone, email, addressLine)}
+          detail={dotted(spacedPhone(phone), email, addressLine)}
           trailing={<TickBox ticked={!leftOut.has(row)} />}
           onPress={() => toggle(row)}
         />

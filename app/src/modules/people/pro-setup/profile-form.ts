@@ -17,6 +17,7 @@ import { useSchemaForm, type SchemaForm } from '../../../data/use-schema-form';
 import { useDevice } from '../../../device/device';
 import { useLikelyCurrency } from '../../../editing/currency-field';
 import { useFormats } from '../../../text/formats';
+import { spacedPhone } from '../../../text/spaced-phone';
 import { addressText } from '../../places/address';
 import { contactSchema, useStoredContact } from '../account/contact-fields';
 import { ratesAsTyped, readRates, typedRates } from './rate-fields';
@@ -89,7 +90,7 @@ export function useProfileForm(
     });
     form.reset({
       displayName: user.displayName,
-      phone: user.phone,
+      phone: spacedPhone(user.phone),
       region,
       ...typedFrom(stored),
       ...ratesAsTyped(stored, checked.currency, language),
