@@ -46,7 +46,10 @@ export async function runSoak(cluster: Cluster, db: Db, plan: SoakPlan) {
 
   async function holdUntil(what: string, count: () => number, more: number) {
     const goal = count() + more;
-    await Promise.all([sleep(plan.faultMs), until(what, () => count() >= goal)]);
+    const held = sleep(plan.faultMs);
+    // One at a time, so that a slow machine is not taken for a stuck server.
+    for (let next = count() + 1; next <= goal; next++) await until(what, () => count() >= next);
+    await held;
   }
   const whileBookingsSucceed = () =>
     holdUntil('bookings succeed', () => ledger.statuses.length, plan.changesBetweenFaults);
