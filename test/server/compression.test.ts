@@ -20,15 +20,22 @@ beforeAll(async () => {
 });
 
 const sizeOf = ({ headers }: { headers: Headers }) => Number(headers.get('content-length'));
-const read = (who: Pick<Person, 'send'>, path: string, encodings: string) =>
-  who.send('GET', path, undefined, { 'accept-encoding': encodings });
+
+/** Through `fetch`, which unpacks the answer. */
+async function read({ token }: { token?: string }, path: string, encodings: string) {
+  const reply = await fetch(server.url + path, {
+    headers: { 'accept-encoding': encodings, ...(token && { authorization: `Bearer ${token}` }) },
+  });
+  const isJson = reply.headers.get('content-type')!.includes('json');
+  return { headers: reply.headers, body: await (isJson ? reply.json() : reply.text()) };
+}
 
 test.each([
   [EITHER['accept-encoding'], 'br'],
   ['gzip', 'gzip'],
 ])('a large read for a caller that accepts %s comes as %s, and says the same', async (accepted, encoding) => {
-  const plain = await read(server.anonymous, slotsPath, 'identity');
-  const packed = await read(server.anonymous, slotsPath, accepted);
+  const plain = await read({}, slotsPath, 'identity');
+  const packed = await read({}, slotsPath, accepted);
   expect(plain.headers.get('content-encoding')).toBeNull();
   expect(packed.headers.get('content-encoding')).toBe(encoding);
   expect(packed.headers.get('vary')).toContain('accept-encoding');

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { databaseName, dropDatabase, withDatabaseName } from '@tradesman/dev/postgres';
 import { prepareDatabase } from '@tradesman/dev/prepare-database';
+import { SetupProblem } from '@tradesman/dev/setup-problem';
 import { expect, onTestFinished, test } from 'vitest';
 import { client } from '../support/client';
 import { newCustomer } from '../support/people';
@@ -94,12 +95,13 @@ test('says in one line what to do about a busy port, no PostgreSQL, or a databas
   await newCustomer(server);
   const refusals = await Promise.all([
     startDev({ PORT: new URL(server.url).port }),
-    startDev({ DATABASE_URL: 'postgres://127.0.0.1:1/nothing' }),
     startDev({ DATABASE_URL: server.databaseUrl }),
   ]);
   expect(refusals.map(({ exitCode, output }) => [exitCode, output])).toEqual([
     [1, expect.stringMatching(/^Port \d+ is in use.*set PORT.*\n$/)],
-    [1, expect.stringMatching(/^Could not connect to PostgreSQL.*DATABASE_URL.*README.*\n$/)],
     [1, expect.stringMatching(/^This database has users.*DATABASE_URL.*\n$/)],
   ]);
+  const problem = await prepareDatabase('postgres://127.0.0.1:1/nothing').catch((error) => error);
+  expect(problem).toBeInstanceOf(SetupProblem);
+  expect(problem.message).toMatch(/^Could not connect to PostgreSQL.*DATABASE_URL.*README.*$/);
 });

@@ -1,21 +1,34 @@
+import { request, type IncomingMessage } from 'node:http';
 import type { AnswerAt, BodyAt, Method } from './published-paths';
 
 /** Calls the API by its published paths, as an outside program would. */
 export function client(baseUrl: string, token?: string) {
   async function send(method: string, path: string, body?: unknown, headers: Record<string, string> = {}) {
     const isBytes = body instanceof Uint8Array;
-    const response = await fetch(baseUrl + path, {
-      method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'content-type': isBytes ? 'image/jpeg' : 'application/json' }),
-        ...headers,
-      },
-      ...(body !== undefined && { body: isBytes ? Buffer.from(body) : JSON.stringify(body) }),
+    const content = body === undefined ? undefined : Buffer.from(isBytes ? body : JSON.stringify(body));
+    const allHeaders = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(content && {
+        'content-type': isBytes ? 'image/jpeg' : 'application/json',
+        'content-length': content.length,
+      }),
+      ...headers,
+    };
+    // Not `fetch`, which takes several times the work, and the tests send tens of thousands of these.
+    const response = await new Promise<IncomingMessage>((resolve, reject) => {
+      request(baseUrl + path, { method, headers: allHeaders }, resolve)
+        .on('error', reject)
+        .end(content);
     });
-    const isJson = response.headers.get('content-type')?.startsWith('application/json');
-    const answer: any = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());
-    return { status: response.status, headers: response.headers, body: answer, code: answer.error?.code };
+    const bytes = Buffer.concat(await response.toArray());
+    const isJson = response.headers['content-type']?.startsWith('application/json');
+    const answer: any = isJson ? JSON.parse(String(bytes)) : bytes;
+    return {
+      status: response.statusCode!,
+      headers: new Headers(response.headers as Record<string, string>),
+      body: answer,
+      code: answer.error?.code,
+    };
   }
 
   function succeeding<M extends Method>(method: M) {

@@ -1,2 +1,7 @@
-/** How many cases a costly property tries. `TEST_EFFORT=10` makes that ten times as many. */
-export const cases = (usual: number) => usual * Number(process.env.TEST_EFFORT ?? 1);
+// `npm test` must fit in ten minutes on two cores. `TEST_EFFORT=5` gives it leave to take longer.
+const effort = Number(process.env.TEST_EFFORT ?? 1);
+
+export const isThorough = effort > 1;
+
+/** How many cases a costly property tries. */
+export const cases = (usual: number) => usual * effort;
