@@ -80,7 +80,11 @@ function ToastCard({
           hide();
           onPress?.();
         }}
-        style={[styles.card, !onPress && styles.letsTapsThrough, { backgroundColor: colors.card, borderColor: colors.outline }]}
+        style={[
+          styles.card,
+          !onPress && styles.letsTapsThrough,
+          { backgroundColor: colors.card, borderColor: colors.outline },
+        ]}
       >
         <Icon icon={icon} color={color} />
         <Stack gap={0} grow>
