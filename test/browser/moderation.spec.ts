@@ -54,6 +54,8 @@ test('a customer reports a message, a booking and a review, then blocks and unbl
   await expectAccessible(page);
   await sendReport(page, 'Abusive or threatening');
 
+  // Or the toast could slide over that button in the middle of its press.
+  await shown(page, 'An operator will look into it.').click();
   await press(page, 'Open the booking');
   await press(page, 'More options');
   await press(page, 'Report this booking');

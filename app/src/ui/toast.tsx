@@ -80,11 +80,7 @@ function ToastCard({
           hide();
           onPress?.();
         }}
-        style={[
-          styles.card,
-          !onPress && styles.letsTapsThrough,
-          { backgroundColor: colors.card, borderColor: colors.outline },
-        ]}
+        style={[styles.card, { backgroundColor: colors.card, borderColor: colors.outline }]}
       >
         <Icon icon={icon} color={color} />
         <Stack gap={0} grow>
@@ -110,8 +106,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   noWayBack: { paddingStart: space(3) },
-  // A second button in the header lies beneath it, and a tap that is on its way there should arrive.
-  letsTapsThrough: { pointerEvents: 'none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
