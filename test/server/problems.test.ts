@@ -2,6 +2,7 @@ import { DAY, MINUTE } from '@tradesman/contract/rules/durations';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { findInDatabase } from '../support/dump';
+import { mailedLink } from '../support/mail';
 import { afterNoon, inboxOf, newBooking, newOperator, newParties, visitAt } from '../support/people';
 import { photoIdOf, uploadPhoto } from '../support/photos';
 import { accept, complete, newQuotedJob, quoteOf } from '../support/quotes';
@@ -58,6 +59,7 @@ test('a problem reopens the conversation and allows a free return visit, which a
 
   const photo = await uploadPhoto(customer);
   await raise({ photoUrls: [photo] });
+  expect(await mailedLink(server, pro.email, '/problem/')).toContain(`/app/problem/${booking.jobId}`);
   expect(await latest(pro)).toMatchObject({
     description: WORDS,
     photoUrls: [photo],

@@ -1,6 +1,7 @@
 import { DAY } from '@tradesman/contract/rules/durations';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { findInDatabase } from '../support/dump';
+import { mailedLink } from '../support/mail';
 import {
   afterNoon,
   inboxOf,
@@ -154,6 +155,7 @@ test('a date that is set at night, with less than two weeks to go, reminds in th
   expect(await told(customer, 'due_again')).toEqual([]);
   await server.travelTo('2027-02-02T09:00Z');
   expect(await told(customer, 'due_again')).toHaveLength(1);
+  expect(await mailedLink(server, customer.email, '/again/')).toContain(`/app/again/${done.id}`);
 });
 
 test.each([

@@ -4,15 +4,21 @@ import { sendMail, type MailWording } from '../send-mail';
 import { MAIL_ALERT } from './queue-alerts';
 import { readWantedAlerts, type Alert } from './wanted-alerts';
 
-const OPEN: Translated<Record<'invoice' | 'booking' | 'job' | 'inbox', string>> = {
+type Screen = 'invoice' | 'again' | 'problem' | 'booking' | 'job' | 'inbox';
+
+const OPEN: Translated<Record<Screen, string>> = {
   en: {
     invoice: 'Open the invoice:',
+    again: 'Book it again:',
+    problem: 'Open the problem:',
     booking: 'Open the booking:',
     job: 'Open the job:',
     inbox: 'Open your inbox:',
   },
   fr: {
     invoice: 'Ouvrir la facture :',
+    again: 'Réserver à nouveau :',
+    problem: 'Voir le problème :',
     booking: 'Ouvrir la réservation :',
     job: 'Ouvrir l’intervention :',
     inbox: 'Ouvrir vos alertes :',
@@ -38,7 +44,7 @@ function wordAlert(
   publicUrl: string,
 ): MailWording {
   const { invoiceId, bookingId, jobId } = message.data;
-  const screen = invoiceId ? 'invoice' : bookingId ? 'booking' : jobId ? 'job' : 'inbox';
+  const screen = screenOf(message.data);
   const url = [publicUrl, 'app', screen, invoiceId ?? bookingId ?? jobId].filter(Boolean).join('/');
   const link = `${OPEN[language][screen]}\n${url}`;
   return {
@@ -47,4 +53,11 @@ function wordAlert(
     fullSubject: message.title,
     fullText: `${message.body}\n\n${link}`,
   };
+}
+
+function screenOf({ kind, invoiceId, bookingId, jobId }: Alert['message']['data']): Screen {
+  if (invoiceId) return 'invoice';
+  if (kind === 'due_again') return 'again';
+  if (kind === 'problem') return 'problem';
+  return bookingId ? 'booking' : jobId ? 'job' : 'inbox';
 }
