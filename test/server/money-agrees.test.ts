@@ -6,7 +6,6 @@ import { regionalFormats } from '@tradesman/server/html/visitor-formats';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readLines } from '../../app/src/modules/jobs/lines/typed-lines';
-import { cases } from '../support/effort';
 import { newInvoicedJob, spreadsheetOf } from '../support/invoices';
 import { invoicePdf } from '../support/pdf';
 import { useServer } from './use-server';
@@ -84,5 +83,5 @@ test('the form, the API, the PDF and the spreadsheet agree to the cent', async (
     const row = (await spreadsheetOf(pro)).find((each) => each.Number === invoice.number);
     expect([row.Net, row.Tax, row.Total].map(digitsOf)).toEqual(inUnits(net, tax, total));
   });
-  await fc.assert(agree, { seed: 19, numRuns: cases(20), endOnFailure: true });
+  await fc.assert(agree, { seed: 19, numRuns: 25, endOnFailure: true });
 });
